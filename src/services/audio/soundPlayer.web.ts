@@ -1,0 +1,78 @@
+import { Asset } from 'expo-asset';
+
+import { useAudioStore } from './audioStore';
+import { SOUND_ASSETS } from './soundAssets';
+import type { SoundPlayer } from './soundPlayer.types';
+import { RING_SOUNDS, type SoundName } from './sounds';
+
+// expo-audio hides the rejection of a blocked autoplay, so this uses audio elements directly.
+
+const AUDIBLE_SOUNDS: SoundName[] = [...RING_SOUNDS, 'notice'];
+
+const elements = new Map<SoundName, HTMLAudioElement>();
+const loopingSounds = new Set<SoundName>();
+
+function getElement(sound: SoundName): HTMLAudioElement {
+  const existingElement = elements.get(sound);
+  if (existingElement) return existingElement;
+
+  const element = new Audio(Asset.fromModule(SOUND_ASSETS[sound]).uri);
+  element.preload = 'auto';
+  element.dataset.sound = sound;
+  // Media keys and unplugged headphones pause an element.
+  element.addEventListener('pause', () => {
+    if (loopingSounds.has(sound)) void startPlayback(sound);
+  });
+  document.body.append(element);
+  elements.set(sound, element);
+  return element;
+}
+
+async function startPlayback(sound: SoundName): Promise<void> {
+  const element = getElement(sound);
+  if (element.error) element.load();
+  try {
+    await element.play();
+    useAudioStore.setState({ isBlocked: false });
+  } catch (error) {
+    const isPausedByApp = error instanceof DOMException && error.name === 'AbortError';
+    if (isPausedByApp) return;
+    useAudioStore.setState({ isBlocked: true });
+    unlockOnNextGesture();
+  }
+}
+
+/** Safari allows playback per element, and only once a user gesture has called its `play`. */
+function unlockElements(): void {
+  for (const sound of AUDIBLE_SOUNDS) {
+    void startPlayback(sound);
+    if (!loopingSounds.has(sound)) getElement(sound).pause();
+  }
+  void startPlayback('silence');
+}
+
+function unlockOnNextGesture(): void {
+  document.addEventListener('click', unlockElements, { capture: true, once: true });
+}
+
+export const soundPlayer: SoundPlayer = {
+  prepare() {
+    AUDIBLE_SOUNDS.forEach(getElement);
+    loopingSounds.forEach((sound) => void startPlayback(sound));
+    // The autoplay policy also applies to an unmuted silent file, so this detects a block early.
+    void startPlayback('silence');
+  },
+
+  play(sound, { isLooping }) {
+    if (isLooping) loopingSounds.add(sound);
+    const element = getElement(sound);
+    element.loop = isLooping;
+    element.currentTime = 0;
+    void startPlayback(sound);
+  },
+
+  stop(sound) {
+    loopingSounds.delete(sound);
+    elements.get(sound)?.pause();
+  },
+};
