@@ -1,0 +1,53 @@
+import * as Notifications from 'expo-notifications';
+
+import { CHANNEL_IDS, DISCONNECTED_NOTIFICATION_ID, getSoundFileName } from './channels';
+import type { NotificationContent, NotificationPermission } from './notifier.types';
+
+// The calls to expo-notifications that Android and iOS share.
+
+export function toPermission(
+  status: Notifications.NotificationPermissionsStatus,
+): NotificationPermission {
+  if (status.granted) return 'granted';
+  return status.canAskAgain ? 'prompt' : 'denied';
+}
+
+export async function requestPermission(): Promise<void> {
+  await Notifications.requestPermissionsAsync({
+    ios: { allowAlert: true, allowSound: true, allowBadge: false },
+  });
+}
+
+export function toContentInput(
+  content: NotificationContent,
+): Notifications.NotificationContentInput {
+  return {
+    title: content.title,
+    body: content.body,
+    data: content.target,
+    sound: getSoundFileName(content.sound),
+    interruptionLevel: content.sound === 'notice' ? 'active' : 'timeSensitive',
+  };
+}
+
+export async function scheduleDisconnected(
+  content: NotificationContent,
+  delaySeconds: number,
+): Promise<void> {
+  // A request replaces the pending one with the same identifier, but not one already shown.
+  await Notifications.scheduleNotificationAsync({
+    identifier: DISCONNECTED_NOTIFICATION_ID,
+    content: toContentInput(content),
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
+      seconds: delaySeconds,
+      channelId: CHANNEL_IDS[content.sound],
+    },
+  });
+  await Notifications.dismissNotificationAsync(DISCONNECTED_NOTIFICATION_ID);
+}
+
+export async function cancelDisconnected(): Promise<void> {
+  await Notifications.cancelScheduledNotificationAsync(DISCONNECTED_NOTIFICATION_ID);
+  await Notifications.dismissNotificationAsync(DISCONNECTED_NOTIFICATION_ID);
+}

@@ -1,0 +1,55 @@
+import type { SoundName } from '../audio/sounds';
+import type { NotificationTarget } from './notificationTarget';
+
+/** Each sound has its own Android channel. */
+export type NotificationSound = Exclude<SoundName, 'silence'>;
+
+export type NotificationContent = {
+  title: string;
+  body: string;
+  sound: NotificationSound;
+  target: NotificationTarget;
+};
+
+export type NotificationLabels = {
+  channelNames: Record<NotificationSound, string>;
+  accept: string;
+  decline: string;
+};
+
+export type NotificationAction = 'open' | 'accept' | 'decline';
+
+export type NotificationResponse = { action: NotificationAction; target: NotificationTarget };
+
+/** `prompt`: the system would show its dialog. `denied`: only the system settings can grant it. */
+export type NotificationPermission = 'granted' | 'prompt' | 'denied' | 'unsupported';
+
+export type NotificationSettings = {
+  permission: NotificationPermission;
+  /** The most urgent alert sound that the user blocked or silenced in the system settings. */
+  blockedSound: NotificationSound | null;
+  /** `null` on platforms without battery optimization. */
+  isBatteryOptimized: boolean | null;
+};
+
+export type Notifier = {
+  /** Creates channels and action buttons. Call again when the language changes. */
+  configure(labels: NotificationLabels): Promise<void>;
+  readSettings(): Promise<NotificationSettings>;
+  requestPermission(): Promise<void>;
+  /** Opens the app's notification settings, or those of one channel. `null` on the web. */
+  openSettings: ((sound: NotificationSound | null) => Promise<void>) | null;
+  openBatterySettings: (() => Promise<void>) | null;
+  /** Shows or replaces the one notification for everything that rings. */
+  showRinging(content: NotificationContent): Promise<void>;
+  clearRinging(): Promise<void>;
+  /** Shows a notification that sounds once, replacing an earlier one with the same `id`. */
+  showNotice(id: string, content: NotificationContent): Promise<void>;
+  /** Replaces the pending disconnection warning. The system shows it even if the app was killed. */
+  scheduleDisconnected(content: NotificationContent, delaySeconds: number): Promise<void>;
+  cancelDisconnected(): Promise<void>;
+  /** Removes every notification that is shown. */
+  clearAll(): Promise<void>;
+  /** Also reports the response that launched the app. Returns a function that unsubscribes. */
+  onResponse(handler: (response: NotificationResponse) => Promise<void>): () => void;
+};

@@ -1,0 +1,88 @@
+import { DISCONNECTED_NOTIFICATION_ID, RINGING_NOTIFICATION_ID } from './channels';
+import type {
+  NotificationContent,
+  NotificationPermission,
+  NotificationResponse,
+  Notifier,
+} from './notifier.types';
+
+const shownNotifications = new Map<string, Notification>();
+let responseHandler: ((response: NotificationResponse) => Promise<void>) | null = null;
+let disconnectedTimer: ReturnType<typeof setTimeout> | undefined;
+
+function getPermission(): NotificationPermission {
+  if (!('Notification' in window) || !window.isSecureContext) return 'unsupported';
+  return Notification.permission === 'default' ? 'prompt' : Notification.permission;
+}
+
+function closeNotification(id: string): void {
+  shownNotifications.get(id)?.close();
+  shownNotifications.delete(id);
+}
+
+/** Notifications are silent because the ringer plays the sound. A focused page shows its own UI. */
+function showNotification(id: string, { title, body, sound, target }: NotificationContent): void {
+  closeNotification(id);
+  if (getPermission() !== 'granted' || document.hasFocus()) return;
+
+  const requireInteraction = sound !== 'notice';
+  const notification = new Notification(title, { body, silent: true, requireInteraction });
+  notification.addEventListener('click', () => {
+    window.focus();
+    closeNotification(id);
+    void responseHandler?.({ action: 'open', target });
+  });
+  shownNotifications.set(id, notification);
+}
+
+export const notifier: Notifier = {
+  // Browsers have no channels, and action buttons need a service worker.
+  async configure() {},
+
+  async readSettings() {
+    return { permission: getPermission(), blockedSound: null, isBatteryOptimized: null };
+  },
+
+  async requestPermission() {
+    await Notification.requestPermission();
+  },
+
+  openSettings: null,
+  openBatterySettings: null,
+
+  async showRinging(content) {
+    showNotification(RINGING_NOTIFICATION_ID, content);
+  },
+
+  async clearRinging() {
+    closeNotification(RINGING_NOTIFICATION_ID);
+  },
+
+  async showNotice(id, content) {
+    showNotification(id, content);
+  },
+
+  async scheduleDisconnected(content, delaySeconds) {
+    await notifier.cancelDisconnected();
+    disconnectedTimer = setTimeout(
+      () => showNotification(DISCONNECTED_NOTIFICATION_ID, content),
+      delaySeconds * 1_000,
+    );
+  },
+
+  async cancelDisconnected() {
+    clearTimeout(disconnectedTimer);
+    closeNotification(DISCONNECTED_NOTIFICATION_ID);
+  },
+
+  async clearAll() {
+    [...shownNotifications.keys()].forEach(closeNotification);
+  },
+
+  onResponse(handler) {
+    responseHandler = handler;
+    return () => {
+      responseHandler = null;
+    };
+  },
+};
