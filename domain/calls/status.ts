@@ -1,0 +1,80 @@
+import type { Call, CallStatus } from '../model/call';
+
+export const OPEN_STATUSES: CallStatus[] = [
+  'sent',
+  'received',
+  'accepted',
+  'coming',
+  'with_patient',
+];
+
+/** `patient` and `holder` write the call themselves; firestore.rules mirrors their rows. */
+export type StatusWriter = 'patient' | 'holder' | 'server';
+
+const TRANSITIONS: Record<StatusWriter, Partial<Record<CallStatus, CallStatus[]>>> = {
+  patient: {
+    sent: ['cancelled'],
+    received: ['cancelled'],
+    accepted: ['cancelled'],
+    coming: ['cancelled'],
+  },
+  holder: {
+    accepted: ['coming', 'with_patient', 'resolved'],
+    coming: ['with_patient', 'resolved'],
+    with_patient: ['resolved'],
+  },
+  // The moves back to `received` are hand-over, the arrival timeout and release.
+  server: {
+    sent: ['received', 'accepted', 'cancelled'],
+    received: ['accepted', 'cancelled'],
+    accepted: ['received', 'coming', 'with_patient', 'resolved', 'cancelled'],
+    coming: ['received', 'with_patient', 'resolved', 'cancelled'],
+    with_patient: ['received', 'resolved'],
+  },
+};
+
+export function canTransition(writer: StatusWriter, from: CallStatus, to: CallStatus): boolean {
+  return TRANSITIONS[writer][from]?.includes(to) ?? false;
+}
+
+/** The field that records when a call reached each status. */
+export const STATUS_TIME_FIELDS = {
+  sent: 'createdAt',
+  received: 'receivedAt',
+  accepted: 'acceptedAt',
+  coming: 'comingAt',
+  with_patient: 'arrivedAt',
+  resolved: 'resolvedAt',
+  cancelled: 'cancelledAt',
+} as const satisfies Record<CallStatus, keyof Call>;
+
+export function isCallOpen(call: Pick<Call, 'status'>): boolean {
+  return OPEN_STATUSES.includes(call.status);
+}
+
+/** True until someone accepts, including while a hand-over waits for the chosen colleague. */
+export function isCallWaiting(call: Pick<Call, 'status'>): boolean {
+  return call.status === 'sent' || call.status === 'received';
+}
+
+export function isCallUrgent(call: Pick<Call, 'type'>): boolean {
+  return call.type !== 'regular';
+}
+
+/** True while the call or its urgent alert lacks an acceptance, which is when devices ring. */
+export function needsAcceptance(call: Pick<Call, 'status' | 'urgentPending'>): boolean {
+  return isCallWaiting(call) || (isCallOpen(call) && call.urgentPending);
+}
+
+export function isCallEscalated(call: Pick<Call, 'status' | 'escalationStep'>): boolean {
+  return isCallWaiting(call) && call.escalationStep > 0;
+}
+
+/** Emergencies first, then the longest wait. */
+export function compareCalls(
+  first: Pick<Call, 'type' | 'createdAt'>,
+  second: Pick<Call, 'type' | 'createdAt'>,
+): number {
+  const urgencyOrder = Number(isCallUrgent(second)) - Number(isCallUrgent(first));
+  return urgencyOrder || first.createdAt.getTime() - second.createdAt.getTime();
+}

@@ -1,0 +1,48 @@
+import type { AccountErrorCode } from './requests/accounts';
+import type { CallErrorCode } from './requests/calls';
+import type { ChatErrorCode } from './requests/chat';
+import type { HospitalErrorCode } from './requests/hospital';
+import type { NoticeErrorCode } from './requests/notices';
+import type { SharedPostErrorCode } from './requests/sharedPosts';
+
+type CommonErrorCode =
+  | 'invalid_request'
+  | 'unauthenticated'
+  | 'forbidden'
+  | 'not_found'
+  | 'rate_limited'
+  | 'conflict'
+  | 'pin_required'
+  | 'wrong_pin'
+  | 'pin_locked'
+  | 'unreachable'
+  | 'internal';
+
+/** Each code is a key under `errors` in the catalogs. */
+export type ErrorCode =
+  | CommonErrorCode
+  | AccountErrorCode
+  | CallErrorCode
+  | ChatErrorCode
+  | HospitalErrorCode
+  | NoticeErrorCode
+  | SharedPostErrorCode;
+
+/** Values for the placeholders of the translated message. */
+export type ErrorParams = Record<string, string | number>;
+
+/** A refusal or failure that the app can explain to the user. */
+export class RequestError extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly params: ErrorParams = {},
+  ) {
+    super(message);
+    this.name = 'RequestError';
+  }
+}
+
+export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): error is RequestError {
+  return error instanceof RequestError && codes.includes(error.code);
+}

@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import { HOSPITAL_CODE_LENGTH, isValidCode, normalizeCode } from './codes';
+import { LANGUAGES } from './languages';
+import {
+  MAX_DEPARTMENTS_PER_MEMBER,
+  MAX_NAME_LENGTH,
+  MAX_PASSWORD_LENGTH,
+  MIN_PASSWORD_LENGTH,
+} from './limits';
+
+// Forms and server share these schemas. Each message is a key under `validation` in the catalogs.
+
+/** Firestore reserves ids that start and end with two underscores. */
+export const idSchema = z.string('required').regex(/^[A-Za-z0-9][\w-]{0,199}$/, 'required');
+
+export const languageSchema = z.enum(LANGUAGES, 'required');
+
+export const nameSchema = z
+  .string('required')
+  .trim()
+  .min(1, 'required')
+  .max(MAX_NAME_LENGTH, 'tooLong');
+
+export const staffLoginSchema = z
+  .string('required')
+  .trim()
+  .toLowerCase()
+  .normalize()
+  .min(1, 'required')
+  .max(40, 'tooLong')
+  .regex(/^[\p{L}\p{N}][\p{L}\p{M}\p{N}._@-]*$/u, 'loginCharacters');
+
+export const newPasswordSchema = z
+  .string('required')
+  .min(MIN_PASSWORD_LENGTH, 'passwordTooShort')
+  .max(MAX_PASSWORD_LENGTH, 'tooLong');
+
+export const enteredPasswordSchema = z
+  .string('required')
+  .min(1, 'required')
+  .max(MAX_PASSWORD_LENGTH, 'tooLong');
+
+export const PIN_LENGTH = 4;
+export const pinSchema = z
+  .string('required')
+  .regex(/^\d+$/, 'pinFormat')
+  .length(PIN_LENGTH, 'pinFormat');
+
+export const hospitalCodeSchema = z
+  .string('required')
+  .max(40, 'hospitalCodeFormat')
+  .overwrite(normalizeCode)
+  .min(1, 'required')
+  .refine((code) => isValidCode(code, HOSPITAL_CODE_LENGTH), 'hospitalCodeFormat');
+
+/** An empty string means that there is no number. */
+export const phoneSchema = z
+  .string()
+  .trim()
+  .max(30, 'tooLong')
+  .regex(/^(\+?[\d\s().#*,/-]*\d[\d\s().#*,/-]*)?$/, 'phoneFormat');
+
+export const departmentIdsSchema = z
+  .array(idSchema)
+  .max(MAX_DEPARTMENTS_PER_MEMBER, 'tooManyDepartments')
+  .overwrite((ids) => [...new Set(ids)]);
+
+export const emptyInputSchema = z.strictObject({});

@@ -1,0 +1,18 @@
+export const MAX_NAME_LENGTH = 80;
+export const MAX_ROOM_LABEL_LENGTH = 40;
+export const MAX_REASON_LENGTH = 500;
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_LENGTH = 128;
+
+/** Firestore's `in` filter takes at most 30 values, and one query covers a member's departments. */
+export const MAX_DEPARTMENTS_PER_MEMBER = 30;
+
+export const MAX_FAILED_ATTEMPTS = 5;
+export const LOCKOUT_SECONDS = 15 * 60;
+
+/** Regular and emergency calls are counted separately. */
+export const MAX_CALLS_PER_ROOM = 3;
+export const ROOM_CALL_WINDOW_SECONDS = 5 * 60;
+export const URGENT_COOLDOWN_SECONDS = 60;
+
+export const DEVICE_OFFLINE_SECONDS = 90;

@@ -1,0 +1,69 @@
+export const CHAIN_TYPES = ['emergency', 'regular'] as const;
+export type ChainType = (typeof CHAIN_TYPES)[number];
+
+export const BUILT_IN_TARGETS = [
+  'department_nurses',
+  'head_nurse',
+  'on_call_doctor',
+  'whole_hospital',
+] as const;
+export type ChainTarget = (typeof BUILT_IN_TARGETS)[number] | `role:${string}`;
+
+export interface StepSettings {
+  afterSeconds: number;
+  targets: ChainTarget[];
+  loud: boolean;
+  /** The last step always repeats; null there means DEFAULT_REPEAT_SECONDS. */
+  repeatEverySeconds: number | null;
+}
+
+export interface ChainStep extends StepSettings {
+  id: string;
+  hospitalId: string;
+  callType: ChainType;
+  /** Zero-based position in the chain. */
+  order: number;
+}
+
+export const DEFAULT_REPEAT_SECONDS = 60;
+
+export const DEFAULT_CHAINS: Record<ChainType, StepSettings[]> = {
+  emergency: [
+    {
+      afterSeconds: 0,
+      targets: ['department_nurses', 'on_call_doctor', 'head_nurse'],
+      loud: true,
+      repeatEverySeconds: null,
+    },
+    {
+      afterSeconds: 60,
+      targets: ['whole_hospital'],
+      loud: true,
+      repeatEverySeconds: DEFAULT_REPEAT_SECONDS,
+    },
+  ],
+  regular: [
+    { afterSeconds: 0, targets: ['department_nurses'], loud: false, repeatEverySeconds: null },
+    { afterSeconds: 90, targets: ['department_nurses'], loud: true, repeatEverySeconds: null },
+    {
+      afterSeconds: 180,
+      targets: ['head_nurse', 'on_call_doctor'],
+      loud: true,
+      repeatEverySeconds: DEFAULT_REPEAT_SECONDS,
+    },
+  ],
+};
+
+export function createChainSteps(
+  hospitalId: string,
+  callType: ChainType,
+  steps: StepSettings[],
+): ChainStep[] {
+  return steps.map((step, order) => ({
+    ...step,
+    id: `${callType}_${order}`,
+    hospitalId,
+    callType,
+    order,
+  }));
+}

@@ -1,0 +1,110 @@
+import { z } from 'zod';
+import { normalizeCode } from '../codes';
+import { emptyInputSchema, idSchema, languageSchema } from '../fields';
+import type { Language } from '../languages';
+import { MAX_REASON_LENGTH, MAX_ROOM_LABEL_LENGTH } from '../limits';
+import { REASON_KEYS } from '../model/call';
+import { CHAIN_TYPES } from '../model/chain';
+import { DEVICE_PLATFORMS } from '../model/device';
+import { HELP_LEVELS } from '../model/helpRequest';
+
+/** A malformed code passes here so that it gets `room_not_found`, like any other wrong code. */
+const roomCodeSchema = z.string().max(64).overwrite(normalizeCode);
+const idempotencyKeySchema = z.string().regex(/^[\w-]{8,64}$/);
+const patientCallSchema = z.strictObject({ hospitalId: idSchema, callId: idSchema });
+const staffCallSchema = z.strictObject({ callId: idSchema });
+const helpRequestIdSchema = z.strictObject({ helpRequestId: idSchema });
+
+export const callSchemas = {
+  // Without sign-in.
+  getRoom: z.strictObject({ roomCode: roomCodeSchema }),
+  createPatientToken: z.strictObject({ roomCode: roomCodeSchema }),
+  getServerTime: emptyInputSchema,
+
+  // Patients.
+  createCall: z.strictObject({
+    roomCode: roomCodeSchema,
+    idempotencyKey: idempotencyKeySchema,
+    type: z.enum(CHAIN_TYPES),
+    reasonKey: z.enum(REASON_KEYS).nullable(),
+    text: z.string().trim().min(1).max(MAX_REASON_LENGTH).nullable(),
+    lang: languageSchema,
+  }),
+  /** Cancels the call that the key created, or blocks the key if its request has yet to arrive. */
+  withdrawCallRequest: z.strictObject({
+    roomCode: roomCodeSchema,
+    idempotencyKey: idempotencyKeySchema,
+  }),
+  reportFeelingWorse: patientCallSchema.extend({ idempotencyKey: idempotencyKeySchema }),
+  /** Needed while `urgentPending` is set, when the rules refuse the patient's own write. */
+  cancelOwnCall: patientCallSchema,
+
+  // Staff, on their own device or with a PIN at a shared post.
+  acceptCall: staffCallSchema,
+  acceptUrgentAlert: staffCallSchema,
+  /** For the changes that the rules do not let the caller write. */
+  changeCallStatus: staffCallSchema.extend({
+    status: z.enum(['coming', 'with_patient', 'resolved', 'cancelled']),
+  }),
+  /** A null `colleagueId` returns the call to the pool. */
+  handOverCall: staffCallSchema.extend({ colleagueId: idSchema.nullable() }),
+  requestHelp: z.strictObject({
+    idempotencyKey: idempotencyKeySchema,
+    level: z.enum(HELP_LEVELS),
+    departmentId: idSchema,
+    callId: idSchema.nullable(),
+    location: z.string().trim().max(MAX_ROOM_LABEL_LENGTH).nullable(),
+  }),
+  answerHelpRequest: helpRequestIdSchema,
+  closeHelpRequest: helpRequestIdSchema,
+
+  // A board, with no PIN.
+  acknowledgeCalls: z.strictObject({ callIds: z.array(idSchema).min(1).max(50) }),
+
+  // Staff, on their own device.
+  /** Keeps `previousToken` if it is the caller's, and removes it from anyone else in the hospital. */
+  registerDevice: z.strictObject({
+    previousToken: idSchema.nullable(),
+    platform: z.enum(DEVICE_PLATFORMS),
+    notificationsGranted: z.boolean(),
+  }),
+  /** Sign-out. Without another online device, the caller goes off shift and releases their calls. */
+  unregisterDevice: z.strictObject({ token: idSchema }),
+  acknowledgeAlert: z.strictObject({ token: idSchema, alertId: idSchema }),
+  sendTestAlert: z.strictObject({ token: idSchema }),
+  setShift: z.strictObject({ onShift: z.boolean() }),
+};
+
+export interface RoomSummary {
+  hospitalId: string;
+  hospitalName: string;
+  departmentName: string;
+  roomLabel: string;
+  stationPhone: string | null;
+  defaultLang: Language;
+  longWaitSeconds: number;
+}
+
+export interface CallResults {
+  getRoom: RoomSummary;
+  createPatientToken: { customToken: string };
+  /** The new call, or the session's open call in that room, upgraded if the request is an emergency. */
+  createCall: { hospitalId: string; callId: string; createdAtMs: number };
+  requestHelp: { helpRequestId: string };
+  registerDevice: { token: string };
+}
+
+export type CallErrorCode =
+  | 'room_not_found'
+  | 'call_limit_reached'
+  /** With `seconds`. */
+  | 'urgent_cooldown'
+  /** With `name`. */
+  | 'already_accepted'
+  /** With `name`. */
+  | 'already_answered'
+  | 'call_closed'
+  | 'call_changed'
+  | 'colleague_unavailable'
+  | 'no_help_recipient'
+  | 'notifications_required';

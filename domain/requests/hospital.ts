@@ -1,0 +1,3 @@
+export const hospitalSchemas = {};
+export type HospitalResults = object;
+export type HospitalErrorCode = never;

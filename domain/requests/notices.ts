@@ -1,0 +1,3 @@
+export const noticeSchemas = {};
+export type NoticeResults = object;
+export type NoticeErrorCode = never;

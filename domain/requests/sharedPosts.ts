@@ -1,0 +1,3 @@
+export const sharedPostSchemas = {};
+export type SharedPostResults = object;
+export type SharedPostErrorCode = never;

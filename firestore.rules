@@ -1,0 +1,210 @@
+rules_version = '2';
+
+// Whatever is not allowed here is denied, including credentials, code indexes, rate limits and
+// the alert outbox. A client writes only listed fields of a document that it owns.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function isSignedIn() {
+      return request.auth != null;
+    }
+
+    function hasHospitalClaim() {
+      return isSignedIn() && 'hospitalId' in request.auth.token;
+    }
+
+    function hasSharedPostClaim() {
+      return request.auth.token.get('sharedPost', false) == true;
+    }
+
+    // Claims outlive a deactivation by up to an hour, so each check reads the live document.
+    function getCallerDocument(hospitalId, collection) {
+      return get(/databases/$(database)/documents/hospitals/$(hospitalId)/$(collection)/$(request.auth.uid)).data;
+    }
+
+    function belongsTo(hospitalId) {
+      return hasHospitalClaim() && request.auth.token.hospitalId == hospitalId;
+    }
+
+    function isStaffOf(hospitalId) {
+      return belongsTo(hospitalId) && !hasSharedPostClaim()
+        && getCallerDocument(hospitalId, 'staff').status == 'active';
+    }
+
+    function isSharedPostOf(hospitalId) {
+      return belongsTo(hospitalId) && hasSharedPostClaim()
+        && getCallerDocument(hospitalId, 'devices').sharedPost == true;
+    }
+
+    function changesOnly(fields) {
+      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
+    }
+
+    function isServerTime(field) {
+      return request.resource.data[field] == request.time;
+    }
+
+    // Never written. Reading it proves that the connection works.
+    match /system/connectionProbe {
+      allow get: if isSignedIn();
+    }
+
+    match /system/escalationJob {
+      allow get: if hasHospitalClaim()
+        && (isStaffOf(request.auth.token.hospitalId) || isSharedPostOf(request.auth.token.hospitalId));
+    }
+
+    match /releaseNotices/{noticeId} {
+      allow read: if hasHospitalClaim() && isStaffOf(request.auth.token.hospitalId);
+    }
+
+    match /hospitals/{hospitalId} {
+      function isStaff() {
+        return isStaffOf(hospitalId);
+      }
+
+      function isSharedPost() {
+        return isSharedPostOf(hospitalId);
+      }
+
+      function isMember() {
+        return isStaff() || isSharedPost();
+      }
+
+      function isAdmin() {
+        return isStaff() && getCallerDocument(hospitalId, 'staff').isAdmin == true;
+      }
+
+      function isCaller(uid) {
+        return belongsTo(hospitalId) && request.auth.uid == uid;
+      }
+
+      function getDepartmentIds() {
+        return getCallerDocument(hospitalId, hasSharedPostClaim() ? 'devices' : 'staff').departmentIds;
+      }
+
+      // `target` is a call or a help request.
+      function canMemberRead(target) {
+        return (isMember() && target.departmentId in getDepartmentIds())
+          || (isStaff() && request.auth.uid in target.alertedStaffIds);
+      }
+
+      function isPatientOf(call) {
+        return isSignedIn() && !hasHospitalClaim() && call.patientSessionId == request.auth.uid;
+      }
+
+      allow get: if isMember();
+
+      match /departments/{departmentId} {
+        allow read: if isMember();
+      }
+
+      match /roles/{roleId} {
+        allow read: if isMember();
+      }
+
+      match /shifts/{shiftId} {
+        allow read: if isStaff();
+      }
+
+      match /notices/{noticeId} {
+        allow read: if isStaff();
+      }
+
+      match /rooms/{roomId} {
+        allow read: if isAdmin();
+      }
+
+      match /chainSteps/{stepId} {
+        allow read: if isAdmin();
+      }
+
+      match /invites/{inviteId} {
+        allow read: if isAdmin();
+      }
+
+      match /logEntries/{entryId} {
+        allow read: if isAdmin();
+      }
+
+      match /staff/{staffId} {
+        // A deactivated person can still see their own status, and so learns why alerts stopped.
+        allow get: if isCaller(staffId);
+        allow read: if isAdmin()
+          || (isStaff() && resource.data.status == 'active')
+          || (isSharedPost() && resource.data.status == 'active'
+            && resource.data.departmentIds.hasAny(getDepartmentIds()));
+        allow update: if isCaller(staffId) && isStaff()
+          && changesOnly(['lang', 'alertWhenOffShift', 'noticesReadAt'])
+          && request.resource.data.lang in ['en', 'es', 'fr', 'de', 'pt', 'it', 'ru', 'uk', 'tr', 'ar', 'hi', 'zh']
+          && request.resource.data.alertWhenOffShift is bool
+          && (request.resource.data.noticesReadAt == resource.data.noticesReadAt || isServerTime('noticesReadAt'));
+      }
+
+      match /devices/{deviceId} {
+        function isOwnedByStaff(device) {
+          return isStaff() && device.staffId == request.auth.uid;
+        }
+
+        // A revoked shared post sees its own document disappear.
+        allow get: if isCaller(deviceId);
+        allow read: if isMember();
+        allow update: if isCaller(deviceId) && isSharedPost()
+          && changesOnly(['lastSeen']) && isServerTime('lastSeen');
+        allow update: if isOwnedByStaff(resource.data)
+          && changesOnly(['lastSeen', 'notificationsGranted', 'departmentIds'])
+          && isServerTime('lastSeen')
+          && request.resource.data.notificationsGranted is bool
+          && request.resource.data.departmentIds is list
+          && request.resource.data.departmentIds.size() <= getDepartmentIds().size()
+          && request.resource.data.departmentIds.hasOnly(getDepartmentIds());
+
+        match /alerts/{alertId} {
+          allow read: if isOwnedByStaff(
+            get(/databases/$(database)/documents/hospitals/$(hospitalId)/devices/$(deviceId)).data);
+        }
+      }
+
+      match /helpRequests/{helpRequestId} {
+        allow read: if canMemberRead(resource.data);
+      }
+
+      match /calls/{callId} {
+        // The statuses mirror the `patient` and `holder` rows in domain/calls/status.ts.
+        function isStatusChange(previousStatuses, status, timeField) {
+          return resource.data.status in previousStatuses
+            && request.resource.data.status == status
+            && changesOnly(['status', 'statusChangedAt', 'statusActorId', timeField])
+            && request.resource.data.statusActorId == request.auth.uid
+            && isServerTime('statusChangedAt') && isServerTime(timeField);
+        }
+
+        function canReadCall(call) {
+          return isPatientOf(call) || canMemberRead(call);
+        }
+
+        function canReadParentCall() {
+          return canReadCall(get(/databases/$(database)/documents/hospitals/$(hospitalId)/calls/$(callId)).data);
+        }
+
+        allow read: if canReadCall(resource.data);
+
+        // Closing a call with an unanswered urgent alert goes through the server.
+        allow update: if isPatientOf(resource.data) && !resource.data.urgentPending
+          && isStatusChange(['sent', 'received', 'accepted', 'coming'], 'cancelled', 'cancelledAt');
+        allow update: if isStaff() && resource.data.holderStaffId == request.auth.uid
+          && (isStatusChange(['accepted'], 'coming', 'comingAt')
+            || isStatusChange(['accepted', 'coming'], 'with_patient', 'arrivedAt')
+            || (!resource.data.urgentPending
+              && isStatusChange(['accepted', 'coming', 'with_patient'], 'resolved', 'resolvedAt')));
+
+        match /messages/{messageId} {
+          allow read: if canReadParentCall();
+        }
+
+        match /voiceFiles/{voiceFileId} {
+          allow get: if canReadParentCall();
+        }
+      }
+    }
+  }
+}

@@ -1,0 +1,3 @@
+import type { Operation, RequestContext } from '../core/operations';
+
+export const callOperations: Record<string, Operation<RequestContext>> = {};

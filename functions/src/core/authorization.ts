@@ -1,0 +1,129 @@
+import { RequestError } from '../../../domain/errors';
+import type { Device } from '../../../domain/model/device';
+import type { Staff } from '../../../domain/model/staff';
+import { getHospitalCollections, readDocument, type HospitalCollections } from './collections';
+import { getCredentialReference, verifyCredential } from './credentials';
+import type { RequestContext } from './operations';
+
+// A token's claims outlive a deactivation by up to an hour, so each check reads the live document.
+
+interface HospitalContext extends RequestContext {
+  hospitalId: string;
+  collections: HospitalCollections;
+}
+
+/** A staff member's own device, or a shared post with nobody identified. */
+export type MemberContext = HospitalContext & { departmentIds: string[] } & (
+    { staff: Staff; sharedPost: null } | { staff: null; sharedPost: Device }
+  );
+
+export interface StaffContext extends HospitalContext {
+  staff: Staff;
+  /** Set when the person acts through a shared post. */
+  sharedPost: Device | null;
+}
+
+function requireUid({ caller }: RequestContext): string {
+  if (caller.uid === null) throw new RequestError('unauthenticated', 'The request has no ID token');
+  return caller.uid;
+}
+
+/** Returns the patient session id. */
+export function requirePatient(context: RequestContext): string {
+  const uid = requireUid(context);
+  if (context.caller.hospitalId !== null)
+    throw new RequestError('forbidden', `Caller ${uid} is not a patient`);
+  return uid;
+}
+
+async function readActiveStaff(collections: HospitalCollections, staffId: string): Promise<Staff> {
+  const staff = await readDocument(collections.staff.doc(staffId));
+  if (staff?.status !== 'active')
+    throw new RequestError('forbidden', `Staff member ${staffId} is not active`);
+  return staff;
+}
+
+export async function requireMember(context: RequestContext): Promise<MemberContext> {
+  const uid = requireUid(context);
+  const { hospitalId, isSharedPost } = context.caller;
+  if (hospitalId === null) throw new RequestError('forbidden', `Caller ${uid} has no hospital`);
+  const collections = getHospitalCollections(context.database, hospitalId);
+  const hospitalContext = { ...context, hospitalId, collections };
+
+  if (!isSharedPost) {
+    const staff = await readActiveStaff(collections, uid);
+    return { ...hospitalContext, staff, sharedPost: null, departmentIds: staff.departmentIds };
+  }
+  const sharedPost = await readDocument(collections.devices.doc(uid));
+  if (!sharedPost?.sharedPost)
+    throw new RequestError('forbidden', `Shared post ${uid} was revoked`);
+  return { ...hospitalContext, staff: null, sharedPost, departmentIds: sharedPost.departmentIds };
+}
+
+/** A staff member on their own sign-in. */
+export async function requireStaff(context: RequestContext): Promise<StaffContext> {
+  const member = await requireMember(context);
+  if (member.staff === null)
+    throw new RequestError('forbidden', 'A shared post cannot run this operation');
+  return member;
+}
+
+/** A staff member on their own sign-in, or identified by PIN at a shared post. */
+export async function requireActingStaff(context: RequestContext): Promise<StaffContext> {
+  const member = await requireMember(context);
+  if (member.staff !== null) return member;
+
+  if (context.sharedPostActor === null)
+    throw new RequestError('pin_required', 'A shared post must send sharedPostActor');
+  const { staffId, pin } = context.sharedPostActor;
+  const staff = await readActiveStaff(member.collections, staffId);
+  if (!staff.departmentIds.some((id) => member.departmentIds.includes(id))) {
+    throw new RequestError(
+      'forbidden',
+      `Staff member ${staffId} is outside the post's departments`,
+    );
+  }
+  const outcome = await verifyCredential(
+    context,
+    getCredentialReference(member.collections, 'pin', staffId),
+    pin,
+  );
+  if (outcome === 'locked') throw new RequestError('pin_locked', `The PIN of ${staffId} is locked`);
+  if (outcome === 'invalid')
+    throw new RequestError('wrong_pin', `The PIN of ${staffId} does not match`);
+  return { ...member, staff };
+}
+
+export async function requireAdmin(context: RequestContext): Promise<StaffContext> {
+  const staffContext = await requireStaff(context);
+  if (!staffContext.staff.isAdmin) {
+    throw new RequestError(
+      'forbidden',
+      `Staff member ${staffContext.staff.id} is not an administrator`,
+    );
+  }
+  return staffContext;
+}
+
+/**
+ * For a call or help request: staff reach those of their departments and those that alerted them.
+ * A shared post never reaches outside its own departments, whoever stands at it.
+ */
+export function requireAccess(
+  context: StaffContext | MemberContext,
+  target: { id: string; departmentId: string; alertedStaffIds: string[] },
+): void {
+  const { staff, sharedPost } = context;
+  const isAllowedForPost =
+    sharedPost === null || sharedPost.departmentIds.includes(target.departmentId);
+  const isAllowedForStaff =
+    staff === null ||
+    staff.departmentIds.includes(target.departmentId) ||
+    target.alertedStaffIds.includes(staff.id);
+  if (!isAllowedForPost || !isAllowedForStaff) {
+    throw new RequestError(
+      'forbidden',
+      `Document ${target.id} is outside the caller's departments`,
+    );
+  }
+}

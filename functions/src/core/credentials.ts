@@ -1,0 +1,89 @@
+import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
+import { addSeconds } from 'date-fns/addSeconds';
+import type { DocumentReference } from 'firebase-admin/firestore';
+import { LOCKOUT_SECONDS, MAX_FAILED_ATTEMPTS } from '../../../domain/limits';
+import { getCollection, type HospitalCollections } from './collections';
+import type { ServerDependencies } from './dependencies';
+import { runOptimisticTransaction } from './optimisticTransaction';
+
+interface ScryptParameters {
+  cost: number;
+  blockSize: number;
+  parallelization: number;
+}
+
+/** 16 MiB per hash. Each credential stores its parameters, so they can be raised later. */
+const SCRYPT_PARAMETERS: ScryptParameters = { cost: 2 ** 14, blockSize: 8, parallelization: 5 };
+const SALT_BYTE_COUNT = 16;
+const HASH_BYTE_COUNT = 32;
+
+export interface Credential {
+  salt: string;
+  hash: string;
+  parameters: ScryptParameters;
+  failedAttemptCount: number;
+  lockedUntil: Date | null;
+}
+
+export const UNLOCKED = { failedAttemptCount: 0, lockedUntil: null };
+
+/** `ownerId` is a staff id, or the hospital id for the recovery code. */
+export function getCredentialReference(
+  collections: HospitalCollections,
+  kind: 'password' | 'pin' | 'recovery',
+  ownerId: string,
+): DocumentReference<Credential> {
+  return getCollection<Credential>(collections.hospital, 'credentials').doc(`${kind}_${ownerId}`);
+}
+
+function deriveHash(secret: string, salt: string, parameters: ScryptParameters): Promise<Buffer> {
+  return new Promise((resolve, reject) => {
+    scrypt(secret.normalize('NFKC'), salt, HASH_BYTE_COUNT, parameters, (error, hash) =>
+      error ? reject(error) : resolve(hash),
+    );
+  });
+}
+
+export async function createCredential(secret: string): Promise<Credential> {
+  const salt = randomBytes(SALT_BYTE_COUNT).toString('base64');
+  const hash = await deriveHash(secret, salt, SCRYPT_PARAMETERS);
+  return { salt, hash: hash.toString('base64'), parameters: SCRYPT_PARAMETERS, ...UNLOCKED };
+}
+
+/** Counts the attempt as failed before it is checked, so that concurrent guesses share the limit. */
+function recordAttempt(
+  { database, getCurrentTime }: ServerDependencies,
+  reference: DocumentReference<Credential>,
+): Promise<Credential | 'locked' | undefined> {
+  return runOptimisticTransaction(database, async (transaction) => {
+    const credential = await transaction.get(reference);
+    if (credential === undefined) return undefined;
+    const now = getCurrentTime();
+    if (credential.lockedUntil !== null && credential.lockedUntil > now) return 'locked';
+
+    const failedAttemptCount =
+      credential.lockedUntil === null ? credential.failedAttemptCount + 1 : 1;
+    const lockedUntil =
+      failedAttemptCount >= MAX_FAILED_ATTEMPTS ? addSeconds(now, LOCKOUT_SECONDS) : null;
+    transaction.update(reference, { failedAttemptCount, lockedUntil });
+    return credential;
+  });
+}
+
+export async function verifyCredential(
+  dependencies: ServerDependencies,
+  reference: DocumentReference<Credential>,
+  secret: string,
+): Promise<'valid' | 'invalid' | 'locked'> {
+  const credential = await recordAttempt(dependencies, reference);
+  if (credential === 'locked') return 'locked';
+  if (credential === undefined) {
+    // Hashing anyway keeps the response time from revealing which logins exist.
+    await createCredential(secret);
+    return 'invalid';
+  }
+  const hash = await deriveHash(secret, credential.salt, credential.parameters);
+  if (!timingSafeEqual(hash, Buffer.from(credential.hash, 'base64'))) return 'invalid';
+  await reference.update(UNLOCKED);
+  return 'valid';
+}

@@ -1,0 +1,53 @@
+import {
+  HttpsError,
+  onCall,
+  type CallableOptions,
+  type CallableRequest,
+  type FunctionsErrorCode,
+} from 'firebase-functions/https';
+import { RequestError, type ErrorCode } from '../../domain/errors';
+import type { EndpointName } from '../../domain/requests/endpoints';
+import type { ServerDependencies } from './core/dependencies';
+import type { Caller } from './core/operations';
+import { executeRequest } from './endpoints';
+
+/** The app reads `details.code`. The HTTP status serves logs and monitoring. */
+const FUNCTIONS_ERROR_CODES: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
+  invalid_request: 'invalid-argument',
+  unauthenticated: 'unauthenticated',
+  forbidden: 'permission-denied',
+  not_found: 'not-found',
+  rate_limited: 'resource-exhausted',
+  conflict: 'aborted',
+};
+
+function getCaller({ auth, rawRequest }: CallableRequest): Caller {
+  const hospitalId: unknown = auth?.token.hospitalId;
+  // Google's front end appends the peer's address; earlier entries come from the client.
+  const peerAddress = rawRequest.get('x-forwarded-for')?.split(',').at(-1)?.trim();
+  return {
+    uid: auth?.uid ?? null,
+    hospitalId: typeof hospitalId === 'string' ? hospitalId : null,
+    isSharedPost: auth?.token.sharedPost === true,
+    ipAddress: peerAddress ?? rawRequest.ip ?? 'unknown',
+  };
+}
+
+export function createCallable(
+  dependencies: ServerDependencies,
+  endpointName: EndpointName,
+  options: CallableOptions,
+) {
+  return onCall<unknown>(options, async (request) => {
+    try {
+      return await executeRequest(dependencies, endpointName, getCaller(request), request.data);
+    } catch (error) {
+      if (!(error instanceof RequestError)) throw error;
+      const { code, message, params } = error;
+      throw new HttpsError(FUNCTIONS_ERROR_CODES[code] ?? 'failed-precondition', message, {
+        code,
+        params,
+      });
+    }
+  });
+}
