@@ -1,0 +1,180 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const globals = require('globals');
+const typescriptEslint = require('typescript-eslint');
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'bench/**'];
+const APP_FILES = ['src/**/*.{ts,tsx}', 'App*.tsx', 'index.ts'];
+
+/** Imports point one way: screens → hooks → services → domain, and functions → domain. */
+const IMPORT_BOUNDARIES = [
+  {
+    target: ['./src', './domain', './functions', './index.ts', './App*.tsx'],
+    from: ['./dev', './test', './bench', './scripts'],
+    message: 'Production code must not import development or test code.',
+  },
+  { target: './domain', from: ['./src', './functions'] },
+  { target: './functions', from: './src' },
+  { target: './src', from: './functions' },
+  { target: './src/services', from: ['./src/hooks', './src/components', './src/screens'] },
+  { target: './src/hooks', from: './src/screens' },
+  { target: './src/components', from: './src/screens' },
+];
+
+const COLOR_LITERAL = {
+  selector: 'Literal[value=/^(#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$|(rgb|hsl)a?\\()/i]',
+  message: 'Use a color token from src/theme.',
+};
+
+const APP_SYNTAX_RESTRICTIONS = [
+  {
+    selector: 'JSXText[value=/[A-Za-z]/]',
+    message: 'User-visible text belongs in the catalogs under src/i18n/locales.',
+  },
+  {
+    selector:
+      'JSXAttribute[name.name=/^(accessibilityHint|accessibilityLabel|aria-label|description|label|message|placeholder|subtitle|title)$/] > Literal[value=/[A-Za-z]/]',
+    message: 'User-visible text belongs in the catalogs under src/i18n/locales.',
+  },
+  {
+    selector:
+      'ObjectExpression > Property[key.name=/^(left|right|(margin|padding)(Left|Right)|border(Top|Bottom)?(Left|Right)(Color|Radius|Width))$/]',
+    message: 'Use start and end, which follow the writing direction.',
+  },
+];
+
+module.exports = defineConfig([
+  globalIgnores([
+    '.cache',
+    '.data',
+    '**/.expo',
+    '**/dist',
+    'android',
+    'ios',
+    'test-results',
+    'functions/models',
+  ]),
+  expoConfig,
+  {
+    // TypeScript already checks these, and they are the slowest rules of the run.
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
+    rules: {
+      ...Object.assign({}, ...typescriptEslint.configs.recommendedTypeChecked.map((c) => c.rules)),
+      '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: false }],
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|ttf|wav|mp3|m4a)$'] }],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+      '@typescript-eslint/require-await': 'off',
+      '@typescript-eslint/unbound-method': 'off',
+    },
+  },
+  {
+    files: [...APP_FILES, 'domain/**/*.ts', 'functions/**/*.ts'],
+    ignores: TEST_FILES,
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          basePath: __dirname,
+          zones: IMPORT_BOUNDARIES.flatMap(({ target, ...zone }) =>
+            [target].flat().map((singleTarget) => ({ ...zone, target: singleTarget })),
+          ),
+        },
+      ],
+    },
+  },
+  {
+    files: APP_FILES,
+    ignores: [...TEST_FILES, 'src/services/firebase/**'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^@?firebase',
+              allowTypeImports: true,
+              message: 'Only src/services/firebase imports the Firebase SDK.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['domain/**/*.ts'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(node:|@?firebase|@?react|expo)',
+              message: 'The domain layer is shared by app and server, and performs no I/O.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: APP_FILES,
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-syntax': ['error', COLOR_LITERAL, ...APP_SYNTAX_RESTRICTIONS] },
+  },
+  {
+    files: ['src/theme/**/*.{ts,tsx}'],
+    rules: { 'no-restricted-syntax': ['error', ...APP_SYNTAX_RESTRICTIONS] },
+  },
+  {
+    files: [...APP_FILES, 'domain/**/*.ts'],
+    ignores: [...TEST_FILES, '**/*.web.{ts,tsx}'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...[
+          'Audio',
+          'Notification',
+          'document',
+          'history',
+          'localStorage',
+          'location',
+          'navigator',
+          'sessionStorage',
+          'window',
+        ].map((name) => ({ name, message: 'Browser APIs belong in a .web file.' })),
+      ],
+    },
+  },
+  {
+    // Jest's matchers and mock factories are typed as `any`.
+    files: TEST_FILES,
+    rules: {
+      '@typescript-eslint/no-unsafe-argument': 'off',
+      '@typescript-eslint/no-unsafe-assignment': 'off',
+      '@typescript-eslint/no-unsafe-member-access': 'off',
+      '@typescript-eslint/no-unsafe-return': 'off',
+    },
+  },
+  {
+    // Playwright passes fixtures a function that it names `use`, and requires a destructured argument.
+    files: ['test/**', 'bench/**'],
+    rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' },
+  },
+]);

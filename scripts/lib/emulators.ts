@@ -1,0 +1,170 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createWriteStream } from 'node:fs';
+import { copyFile, mkdir, writeFile } from 'node:fs/promises';
+import net from 'node:net';
+import os from 'node:os';
+import path from 'node:path';
+import {
+  DEMO_PROJECT_ID,
+  getEmulatorPorts,
+  LOOPBACK_HOST,
+  OFFLINE_ENVIRONMENT,
+  type EmulatorProfile,
+} from './emulatorSettings';
+import { CACHE_DIRECTORY, ROOT_DIRECTORY } from './paths';
+import { assertEmulatorPrerequisites } from './prerequisites';
+
+const READY_MESSAGE = 'All emulators ready';
+
+export interface EmulatorOptions {
+  profile: EmulatorProfile;
+  /** Also runs the functions that were built into `getFunctionsDirectory(profile)`. */
+  hasFunctions?: boolean;
+  /** Imported at start and exported at stop. */
+  dataDirectory?: string;
+  host?: string;
+}
+
+export interface RunningEmulators {
+  logPath: string;
+  /** Resolves when the Firebase CLI has exited, for any reason. */
+  exited: Promise<unknown>;
+  stop(): Promise<void>;
+}
+
+function getProjectDirectory(profile: EmulatorProfile): string {
+  return path.join(CACHE_DIRECTORY, 'emulators', profile);
+}
+
+export function getFunctionsDirectory(profile: EmulatorProfile): string {
+  return path.join(getProjectDirectory(profile), 'functions');
+}
+
+export function isPortListening(port: number): Promise<boolean> {
+  return new Promise((resolve) => {
+    const socket = net.connect(port, LOOPBACK_HOST, () => {
+      socket.destroy();
+      resolve(true);
+    });
+    socket.on('error', () => resolve(false));
+  });
+}
+
+/** The CLI reads ports only from firebase.json, so each profile gets a generated project. */
+async function writeProject({ profile, hasFunctions, host = LOOPBACK_HOST }: EmulatorOptions) {
+  const ports = getEmulatorPorts(profile);
+  const config = {
+    firestore: { rules: 'firestore.rules' },
+    functions: hasFunctions ? { source: 'functions' } : undefined,
+    emulators: {
+      auth: { host, port: ports.auth },
+      firestore: { host, port: ports.firestore, websocketPort: ports.firestoreWebsocket },
+      functions: { host, port: ports.functions },
+      hub: { host: LOOPBACK_HOST, port: ports.hub },
+      logging: { host: LOOPBACK_HOST, port: ports.logging },
+      eventarc: { host: LOOPBACK_HOST, port: ports.eventarc },
+      tasks: { host: LOOPBACK_HOST, port: ports.tasks },
+      ui: { enabled: false },
+      singleProjectMode: false,
+    },
+  };
+  const directory = getProjectDirectory(profile);
+  await mkdir(directory, { recursive: true });
+  await writeFile(path.join(directory, 'firebase.json'), JSON.stringify(config, null, 2));
+  await copyRules(profile);
+}
+
+/** A running Firestore emulator reloads the rules when its copy changes. */
+export async function copyRules(profile: EmulatorProfile): Promise<void> {
+  await copyFile(
+    path.join(ROOT_DIRECTORY, 'firestore.rules'),
+    path.join(getProjectDirectory(profile), 'firestore.rules'),
+  );
+}
+
+/**
+ * A private temporary and configuration directory keeps the hub locator files of concurrent runs
+ * apart, hides the developer's Firebase login, and marks the message of the day as fetched.
+ */
+async function createCliEnvironment(profile: EmulatorProfile): Promise<NodeJS.ProcessEnv> {
+  const directory = path.join(os.tmpdir(), `wardlight-${getEmulatorPorts(profile).hub}`);
+  await mkdir(path.join(directory, 'configstore'), { recursive: true });
+  await writeFile(
+    path.join(directory, 'configstore', 'firebase-tools.json'),
+    JSON.stringify({ motd: { fetched: Date.now() }, usage: false }),
+  );
+  return {
+    // Every concurrent request occupies a 180 MB worker process.
+    FUNCTIONS_EMULATOR_PARALLEL: '6',
+    FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+    // The optimizing compiler costs a short-lived JVM more CPU time than it saves.
+    JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC -Xmx2g',
+    ...process.env,
+    ...OFFLINE_ENVIRONMENT,
+    TMPDIR: directory,
+    XDG_CONFIG_HOME: directory,
+  };
+}
+
+export async function startEmulators(options: EmulatorOptions): Promise<RunningEmulators> {
+  const { profile, hasFunctions, dataDirectory } = options;
+  assertEmulatorPrerequisites();
+  for (const port of Object.values(getEmulatorPorts(profile))) {
+    if (await isPortListening(port)) {
+      throw new Error(
+        `Port ${port} is in use. Stop its process, or set WARDLIGHT_PORT_OFFSET=100.`,
+      );
+    }
+  }
+  await writeProject(options);
+  if (dataDirectory) await mkdir(dataDirectory, { recursive: true });
+
+  const cli = spawn(
+    'firebase',
+    [
+      'emulators:start',
+      `--project=${DEMO_PROJECT_ID}`,
+      `--only=auth,firestore${hasFunctions ? ',functions' : ''}`,
+      ...(dataDirectory ? [`--import=${dataDirectory}`, '--export-on-exit'] : []),
+    ],
+    {
+      cwd: getProjectDirectory(profile),
+      env: await createCliEnvironment(profile),
+      stdio: ['ignore', 'pipe', 'pipe'],
+      // Ctrl-C must not reach the CLI directly: a second SIGINT makes it skip the export.
+      detached: true,
+    },
+  );
+  const exited = once(cli, 'exit');
+  const interrupt = () => cli.killed || cli.kill('SIGINT');
+  process.once('exit', interrupt);
+
+  const logPath = path.join(getProjectDirectory(profile), 'emulators.log');
+  const logStream = createWriteStream(logPath);
+  let startupOutput = '';
+  const ready = new Promise<boolean>((resolve) => {
+    const handleOutput = (chunk: Buffer) => {
+      startupOutput += chunk.toString();
+      if (!startupOutput.includes(READY_MESSAGE)) return;
+      cli.stdout.off('data', handleOutput);
+      resolve(true);
+    };
+    cli.stdout.on('data', handleOutput);
+    void exited.then(() => resolve(false));
+  });
+  cli.stdout.pipe(logStream, { end: false });
+  cli.stderr.pipe(logStream, { end: false });
+
+  async function stop() {
+    interrupt();
+    await exited;
+  }
+
+  // The CLI reports "ready" even when the functions bundle threw while loading.
+  if (!(await ready) || startupOutput.includes('Failed to load function definition')) {
+    await stop();
+    throw new Error(`The emulators did not start. See ${logPath}\n\n${startupOutput}`);
+  }
+  return { logPath, exited, stop };
+}

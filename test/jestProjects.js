@@ -1,0 +1,73 @@
+const path = require('node:path');
+
+const rootDir = path.join(__dirname, '..');
+const modulePathIgnorePatterns = ['<rootDir>/(\\.cache|\\.data|dist|functions/dist)/'];
+
+/** Packages that ship only ES modules, which Jest has to transform. */
+const ES_MODULE_PACKAGES = [
+  'copy-anything',
+  'eld',
+  'is-what',
+  'nanoid',
+  'p-timeout',
+  'p-wait-for',
+  'react-error-boundary',
+  'superjson',
+];
+
+const UNTRANSPILED_APP_PACKAGES = [
+  '@expo',
+  '@firebase',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'expo',
+  'firebase',
+  'lucide-react-native',
+  'react-native',
+  'standard-navigation',
+];
+
+function createNodeProject(displayName, testMatch) {
+  return {
+    displayName,
+    rootDir,
+    testMatch,
+    modulePathIgnorePatterns,
+    testEnvironment: 'node',
+    // The package exports this entry for the `import` condition only.
+    moduleNameMapper: { '^eld/small$': '<rootDir>/node_modules/eld/src/entries/static.small.js' },
+    transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+    transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
+    setupFiles: ['<rootDir>/test/support/setUpPropertyTests.ts'],
+  };
+}
+
+/** A file named `*.<platform>.test.ts(x)` runs under that platform's preset only. */
+function createAppProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const otherPlatforms = ['ios', 'android', 'web'].filter((name) => name !== platform);
+  const isNative = platform !== 'web';
+  return {
+    displayName: platform,
+    rootDir,
+    preset: `jest-expo/${platform}`,
+    testMatch: isNative
+      ? ['<rootDir>/src/**/*.test.{ts,tsx}', '<rootDir>/*.test.{ts,tsx}']
+      : ['<rootDir>/src/**/*.web.test.{ts,tsx}'],
+    testPathIgnorePatterns: [
+      '<rootDir>/src/plugins/',
+      `\\.(${otherPlatforms.join('|')})\\.test\\.`,
+    ],
+    modulePathIgnorePatterns,
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${[...UNTRANSPILED_APP_PACKAGES, ...ES_MODULE_PACKAGES].join('|')})`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    setupFiles: ['<rootDir>/test/support/setUpPropertyTests.ts'],
+    setupFilesAfterEnv: isNative ? ['<rootDir>/test/support/mockNativeModules.ts'] : [],
+  };
+}
+
+module.exports = { createAppProject, createNodeProject };
