@@ -1,0 +1,146 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles, useAppTheme, useLayoutSize, useReducedMotion } from '../../theme';
+import { requestConfirmation } from './confirmation';
+import { ConfirmationHost } from './ConfirmationHost';
+import { IconButton } from './IconButton';
+import { ScreenHeader } from './ScreenHeader';
+import { ToastHost } from './ToastHost';
+
+interface BottomSheetProps {
+  visible?: boolean;
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  /** Asks before closing, so that typed text is not lost. */
+  hasUnsavedChanges?: boolean;
+  /** Actions pinned below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** Pass false when the content is a list that scrolls by itself; the sheet then is full height. */
+  scrollable?: boolean;
+  maxWidth?: 'narrow' | 'medium';
+  children: ReactNode;
+}
+
+/** A sheet at the bottom of a phone, and a centered dialog on wider screens. */
+export function BottomSheet({
+  visible = true,
+  title,
+  subtitle,
+  onClose,
+  hasUnsavedChanges = false,
+  footer,
+  scrollable = true,
+  maxWidth = 'narrow',
+  children,
+}: BottomSheetProps) {
+  const { t } = useTranslation();
+  const { sizes, spacing } = useAppTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isPhone = useLayoutSize() === 'phone';
+  const isMotionReduced = useReducedMotion();
+
+  async function requestClose() {
+    const canClose =
+      !hasUnsavedChanges ||
+      (await requestConfirmation({
+        title: t('components.discard.title'),
+        confirmLabel: t('components.discard.confirm'),
+        cancelLabel: t('components.discard.cancel'),
+        destructive: true,
+      }));
+    if (canClose) onClose();
+  }
+  const handleClose = () => void requestClose();
+
+  if (!visible) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      aria-label={title}
+      onRequestClose={handleClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <View
+          style={[
+            styles.frame,
+            !isPhone && styles.centeredFrame,
+            { paddingTop: insets.top + spacing.xxl },
+          ]}
+        >
+          <View
+            aria-hidden
+            style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={handleClose}
+          />
+          <View
+            onAccessibilityEscape={handleClose}
+            style={[
+              styles.sheet,
+              !scrollable && styles.fill,
+              isPhone
+                ? { paddingBottom: insets.bottom }
+                : [styles.dialog, { maxWidth: sizes.contentWidth[maxWidth] }],
+            ]}
+          >
+            <View style={styles.header}>
+              <ScreenHeader
+                title={title}
+                subtitle={subtitle}
+                titleSize="small"
+                trailing={
+                  <IconButton
+                    icon={X}
+                    accessibilityLabel={t('common.close')}
+                    onPress={handleClose}
+                  />
+                }
+              />
+            </View>
+            {scrollable ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={[styles.content, styles.fill]}>{children}</View>
+            )}
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+      <ConfirmationHost />
+      <ToastHost />
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows }) => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  centeredFrame: { justifyContent: 'center', padding: spacing.xxl },
+  fill: { flex: 1 },
+  sheet: {
+    width: '100%',
+    flexShrink: 1,
+    borderTopStartRadius: radii.xl,
+    borderTopEndRadius: radii.xl,
+    backgroundColor: colors.background,
+    boxShadow: shadows.raised,
+  },
+  dialog: { borderRadius: radii.xl, borderWidth: sizes.border, borderColor: colors.border },
+  header: { padding: spacing.xl, paddingBottom: spacing.sm },
+  content: { gap: spacing.lg, padding: spacing.xl, paddingTop: spacing.xs },
+  footer: { gap: spacing.md, padding: spacing.xl, paddingTop: spacing.sm },
+}));

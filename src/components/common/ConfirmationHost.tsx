@@ -1,0 +1,103 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect, useId } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { createThemedStyles } from '../../theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { registerConfirmationHost, useConfirmationStore } from './confirmation';
+import { IconCircle } from './IconCircle';
+
+/** Shows the dialog of `requestConfirmation`. Mounted at the root and inside every Modal. */
+export function ConfirmationHost() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const hostId = useId();
+  const request = useConfirmationStore((state) =>
+    state.hostIds.at(-1) === hostId ? state.request : null,
+  );
+
+  useEffect(() => registerConfirmationHost(hostId), [hostId]);
+  useEffect(() => {
+    if (request) Keyboard.dismiss();
+  }, [request]);
+
+  if (!request) return null;
+
+  const decline = () => request.settle(false);
+  const dialog = (
+    <ScrollView style={styles.backdrop} contentContainerStyle={styles.centered}>
+      <View style={styles.dialog}>
+        <View style={styles.summary}>
+          <IconCircle
+            icon={request.destructive ? TriangleAlert : CircleQuestionMark}
+            tone={request.destructive ? 'emergency' : 'primary'}
+          />
+          <AppText role="heading" variant="heading" align="center">
+            {request.title}
+          </AppText>
+          {request.message && (
+            <AppText tone="muted" align="center">
+              {request.message}
+            </AppText>
+          )}
+        </View>
+        <Button
+          size="large"
+          variant={request.destructive ? 'emergency' : 'primary'}
+          label={request.confirmLabel}
+          onPress={() => request.settle(true)}
+        />
+        <Button
+          size="large"
+          variant="outline"
+          label={request.cancelLabel ?? t('common.cancel')}
+          onPress={decline}
+        />
+      </View>
+    </ScrollView>
+  );
+
+  // iOS drops a Modal that is presented while another one is opening or closing, and it has no
+  // back button to intercept, so an overlay inside the topmost host is used there.
+  if (Platform.OS === 'ios') {
+    return (
+      <View aria-modal onAccessibilityEscape={decline} style={StyleSheet.absoluteFill}>
+        {dialog}
+      </View>
+    );
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={request.title}
+      onRequestClose={decline}
+    >
+      {dialog}
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows }) => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  centered: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+    paddingVertical: sizes.patientTouchTarget,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: sizes.contentWidth.narrow - sizes.touchTarget * 2,
+    gap: spacing.md,
+    padding: spacing.xxl,
+    borderRadius: radii.xl,
+    backgroundColor: colors.card,
+    boxShadow: shadows.raised,
+  },
+  summary: { alignItems: 'center', gap: spacing.md, marginBottom: spacing.sm },
+}));

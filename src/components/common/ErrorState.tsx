@@ -1,0 +1,31 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from './EmptyState';
+import { useAnnouncement } from './useAnnouncement';
+
+interface ErrorStateProps {
+  title?: string;
+  message?: string;
+  onRetry?: () => unknown;
+}
+
+export function ErrorState({ title, message, onRetry }: ErrorStateProps) {
+  const { t } = useTranslation();
+  const titleText = title ?? t('components.loadFailed.title');
+  const liveRegionProps = useAnnouncement(titleText, 'alert');
+  return (
+    <View style={styles.container} {...liveRegionProps}>
+      <EmptyState
+        icon={CloudAlert}
+        tone="emergency"
+        title={titleText}
+        message={message ?? t('components.loadFailed.message')}
+        action={onRetry && { label: t('common.retry'), icon: RotateCw, onPress: onRetry }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { flexGrow: 1 } });

@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { createThemedStyles } from '../../theme';
+import { AppText } from './AppText';
+import { useAnnouncement } from './useAnnouncement';
+
+export interface FieldFrameProps {
+  label: string;
+  hint?: string;
+  /** Translated text. It replaces `hint`. */
+  error?: string;
+  containerStyle?: StyleProp<ViewStyle>;
+}
+
+function FieldError({ message }: { message: string }) {
+  const liveRegionProps = useAnnouncement(message, 'alert');
+  return (
+    <AppText variant="secondary" tone="emergency" {...liveRegionProps}>
+      {message}
+    </AppText>
+  );
+}
+
+/** The label above a form control and the hint or error below it. */
+export function FieldFrame({
+  label,
+  hint,
+  error,
+  containerStyle,
+  children,
+}: FieldFrameProps & { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.field, containerStyle]}>
+      <AppText variant="secondaryStrong">{label}</AppText>
+      {children}
+      {error && <FieldError message={error} />}
+      {!error && hint && (
+        <AppText variant="secondary" tone="muted">
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+export const useInputStyles = createThemedStyles(
+  ({ colors, spacing, radii, sizes, typography, opacities }) => ({
+    box: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      minHeight: sizes.touchTarget + spacing.xs,
+      borderRadius: radii.sm,
+      borderWidth: sizes.border,
+      borderColor: colors.borderStrong,
+      backgroundColor: colors.card,
+    },
+    focused: { borderColor: colors.primary.text, boxShadow: `0 0 0 1px ${colors.primary.text}` },
+    invalid: { borderColor: colors.emergency.text },
+    disabled: { opacity: opacities.disabled },
+    input: {
+      flex: 1,
+      minWidth: 0,
+      alignSelf: 'stretch',
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.md,
+      // A line height misaligns the caret of a single-line input on iOS.
+      fontFamily: typography.body.fontFamily,
+      fontSize: typography.body.fontSize,
+      color: colors.text,
+      // The box draws the focus ring.
+      outlineWidth: 0,
+    },
+  }),
+);
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  field: { gap: spacing.xs },
+}));

@@ -1,0 +1,50 @@
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles } from '../../theme';
+import { AppText } from './AppText';
+import { Card } from './Card';
+
+interface ListSectionProps {
+  title?: string;
+  footnote?: string;
+  children: ReactNode;
+}
+
+/** Groups rows in one card, with a divider between each two. */
+export function ListSection({ title, footnote, children }: ListSectionProps) {
+  const styles = useStyles();
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <View style={styles.section}>
+      {title && (
+        <AppText role="heading" variant="secondaryStrong" tone="muted" style={styles.title}>
+          {title}
+        </AppText>
+      )}
+      <Card padded={false}>
+        {rows.map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && <View style={styles.divider} />}
+            {row}
+          </Fragment>
+        ))}
+      </Card>
+      {footnote && (
+        <AppText variant="secondary" tone="muted" style={styles.footnote}>
+          {footnote}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing, sizes }) => ({
+  section: { gap: spacing.sm },
+  title: { marginTop: spacing.sm, paddingHorizontal: spacing.xs },
+  footnote: { paddingHorizontal: spacing.xs },
+  divider: {
+    height: sizes.border,
+    marginHorizontal: spacing.lg,
+    backgroundColor: colors.neutral.tint,
+  },
+}));

@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles, useAppTheme, useLayoutSize, type AppTheme } from '../../theme';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+interface ScreenLayoutProps extends ScreenHeaderProps {
+  children: ReactNode;
+  /** Pinned below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** Pass false when the content is a list that scrolls by itself. */
+  scrollable?: boolean;
+  /** Pass false for a list that pads its own content, so that card shadows are not clipped. */
+  padded?: boolean;
+  maxWidth?: keyof AppTheme['sizes']['contentWidth'];
+  /** A tab bar below the screen already covers the bottom safe area. */
+  hasTabBar?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+export function ScreenLayout({
+  children,
+  footer,
+  scrollable = true,
+  padded = true,
+  maxWidth = 'medium',
+  hasTabBar = false,
+  contentStyle,
+  testID,
+  ...headerProps
+}: ScreenLayoutProps) {
+  const { sizes, spacing } = useAppTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isPhone = useLayoutSize() === 'phone';
+
+  const hasHeader = Boolean(headerProps.title ?? headerProps.onBack ?? headerProps.trailing);
+  const gutter = { paddingHorizontal: isPhone ? spacing.xl : spacing.xxxl };
+  const column = [styles.column, { maxWidth: sizes.contentWidth[maxWidth] }];
+  const content = [column, padded && gutter, styles.content, !hasHeader && styles.topPadding];
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingBottom: hasTabBar ? 0 : insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+
+  return (
+    // Android draws edge to edge, where the window no longer resizes for the keyboard.
+    <KeyboardAvoidingView behavior="padding" style={styles.screen} testID={testID}>
+      <View style={[styles.fill, safeArea]}>
+        {hasHeader && (
+          <View style={[column, gutter, styles.header, !isPhone && styles.wideHeader]}>
+            <ScreenHeader {...headerProps} />
+          </View>
+        )}
+        {scrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[content, styles.scrollContent, contentStyle]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[content, styles.fill, contentStyle]}>{children}</View>
+        )}
+        {footer && <View style={[column, gutter, styles.footer]}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  column: { width: '100%', alignSelf: 'center' },
+  header: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  wideHeader: { paddingTop: spacing.xxl, paddingBottom: spacing.md },
+  content: { gap: spacing.md, paddingTop: spacing.xs },
+  topPadding: { paddingTop: spacing.lg },
+  scrollContent: { flexGrow: 1, paddingBottom: spacing.lg },
+  footer: { gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.lg },
+}));

@@ -1,0 +1,81 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { createThemedStyles, useAppTheme } from '../../theme';
+import { FieldFrame, useInputStyles, type FieldFrameProps } from './FieldFrame';
+import { IconButton } from './IconButton';
+
+export interface TextFieldProps extends FieldFrameProps, TextInputProps {
+  ref?: Ref<TextInput>;
+  /** Shown inside the box, after the input. */
+  trailing?: ReactNode;
+}
+
+/** With `secureTextEntry`, the field has a button that reveals the text. */
+export function TextField({
+  label,
+  hint,
+  error,
+  containerStyle,
+  trailing,
+  secureTextEntry = false,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}: TextFieldProps) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const inputStyles = useInputStyles();
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+
+  return (
+    <FieldFrame label={label} hint={hint} error={error} containerStyle={containerStyle}>
+      <View
+        style={[
+          inputStyles.box,
+          isFocused && inputStyles.focused,
+          error !== undefined && inputStyles.invalid,
+          inputProps.editable === false && inputStyles.disabled,
+        ]}
+      >
+        <TextInput
+          aria-label={label}
+          aria-invalid={error !== undefined}
+          accessibilityHint={error ?? hint}
+          placeholderTextColor={colors.muted}
+          secureTextEntry={secureTextEntry && !isRevealed}
+          autoCapitalize={secureTextEntry ? 'none' : undefined}
+          autoCorrect={secureTextEntry ? false : undefined}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[inputStyles.input, inputProps.multiline && styles.multiline, style]}
+          {...inputProps}
+        />
+        {secureTextEntry && (
+          <IconButton
+            variant="text"
+            icon={isRevealed ? EyeOff : Eye}
+            accessibilityLabel={t(isRevealed ? 'components.hideText' : 'components.showText')}
+            onPress={() => setIsRevealed(!isRevealed)}
+          />
+        )}
+        {trailing}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const useStyles = createThemedStyles(({ sizes }) => ({
+  multiline: { minHeight: sizes.touchTarget * 3, textAlignVertical: 'top' },
+}));

@@ -1,0 +1,62 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { createThemedStyles, useAppTheme, type Tone } from '../../theme';
+import { AppText } from './AppText';
+import { TONE_ICONS } from './Banner';
+import { useConfirmationStore } from './confirmation';
+import { IconCircle } from './IconCircle';
+import { useToastStore } from './toast';
+
+function ToastCard({ text1, props, isVisible }: ToastConfigParams<{ tone: Tone }>) {
+  const styles = useStyles();
+  // The library parks a hidden toast off screen, where screen readers would still find it.
+  if (!isVisible) return null;
+  return (
+    <View role="alert" style={styles.toast}>
+      <IconCircle icon={TONE_ICONS[props.tone]} tone={props.tone} size="xs" />
+      <AppText variant="label" style={styles.message}>
+        {text1}
+      </AppText>
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = { notice: (params) => <ToastCard {...params} /> };
+
+/** Shows the toasts of `showToast`. Mounted at the root and inside every Modal. */
+export function ToastHost() {
+  const { spacing } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const request = useToastStore((state) => state.request);
+  const hostCount = useConfirmationStore((state) => state.hostIds.length);
+
+  // Toast.show draws in the topmost host, so it is repeated when a Modal opens or closes.
+  useEffect(() => {
+    const visibilityTime = request ? request.expiresAtMs - Date.now() : 0;
+    if (!request || visibilityTime <= 0) return;
+    const props = { tone: request.tone };
+    Toast.show({ type: 'notice', text1: request.message, props, visibilityTime });
+    return () => Toast.hide();
+  }, [request, hostCount]);
+
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.md} />;
+}
+
+const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows }) => ({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    width: '90%',
+    maxWidth: sizes.contentWidth.narrow,
+    padding: spacing.md,
+    borderRadius: radii.md,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    boxShadow: shadows.raised,
+  },
+  message: { flex: 1 },
+}));

@@ -1,0 +1,51 @@
+import { create } from 'zustand';
+
+export interface ConfirmationOptions {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  /** Defaults to "Cancel". */
+  cancelLabel?: string;
+  destructive?: boolean;
+  /** Closes the dialog as declined, for a question that has stopped applying. */
+  signal?: AbortSignal;
+}
+
+interface ConfirmationRequest extends ConfirmationOptions {
+  settle: (isConfirmed: boolean) => void;
+}
+
+interface ConfirmationState {
+  request: ConfirmationRequest | null;
+  /** Mounted hosts in mount order. The last one is topmost and shows the dialog. */
+  hostIds: string[];
+}
+
+export const useConfirmationStore = create<ConfirmationState>(() => ({
+  request: null,
+  hostIds: [],
+}));
+
+/** Resolves to true when the user confirms. A newer request declines the one that is showing. */
+export function requestConfirmation(options: ConfirmationOptions): Promise<boolean> {
+  useConfirmationStore.getState().request?.settle(false);
+  return new Promise((resolve) => {
+    const decline = () => settle(false);
+    function settle(isConfirmed: boolean) {
+      options.signal?.removeEventListener('abort', decline);
+      useConfirmationStore.setState({ request: null });
+      resolve(isConfirmed);
+    }
+    options.signal?.addEventListener('abort', decline);
+    useConfirmationStore.setState({ request: { ...options, settle } });
+  });
+}
+
+/** Returns a function that unregisters the host. */
+export function registerConfirmationHost(hostId: string): () => void {
+  useConfirmationStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+  return () =>
+    useConfirmationStore.setState(({ hostIds }) => ({
+      hostIds: hostIds.filter((id) => id !== hostId),
+    }));
+}
