@@ -1,0 +1,3 @@
+import { closeTestServers } from '../support/testServer';
+
+afterAll(closeTestServers);

@@ -1,0 +1,21 @@
+import { randomUUID } from 'node:crypto';
+import type { Caller } from '../../functions/src/core/operations';
+
+export const SIGNED_OUT_CALLER: Caller = {
+  uid: null,
+  hospitalId: null,
+  isSharedPost: false,
+  ipAddress: '192.0.2.1',
+};
+
+export function createPatientCaller(uid = `patient-${randomUUID()}`): Caller & { uid: string } {
+  return { ...SIGNED_OUT_CALLER, uid };
+}
+
+export function createStaffCaller(staff: { id: string; hospitalId: string }): Caller {
+  return { ...SIGNED_OUT_CALLER, uid: staff.id, hospitalId: staff.hospitalId };
+}
+
+export function createSharedPostCaller(device: { id: string; hospitalId: string }): Caller {
+  return { ...createStaffCaller(device), isSharedPost: true };
+}
