@@ -19,4 +19,6 @@ config.resolver.blockList = [
   ),
 ];
 
+config.resolver.assetExts.push('woff2');
+
 module.exports = config;

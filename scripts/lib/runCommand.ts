@@ -7,7 +7,7 @@ import { ROOT_DIRECTORY } from './paths';
 export async function runCommand(
   command: string,
   commandArguments: string[],
-  options: SpawnOptions = {},
+  options: Omit<SpawnOptions, 'env'> & { env?: Record<string, string> } = {},
 ): Promise<void> {
   const child = spawn(command, commandArguments, {
     cwd: ROOT_DIRECTORY,
