@@ -25,6 +25,8 @@ export interface Hospital {
   timeZone: string;
   stationPhone: string | null;
   alertSettings: AlertSettings;
+  /** When QR sheets were first printed, which completes a step of the set-up guide. */
+  sheetsPrintedAt: Date | null;
   dataFormatVersion: number;
   createdAt: Date;
 }
