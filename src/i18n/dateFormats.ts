@@ -1,0 +1,40 @@
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import type { Language } from '../../domain/languages';
+
+const DATE_FORMATS = {
+  time: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
+  timeWithSeconds: { hour: '2-digit', minute: '2-digit', second: '2-digit', hourCycle: 'h23' },
+  date: { day: 'numeric', month: 'short', year: 'numeric' },
+  dateAndTime: {
+    day: 'numeric',
+    month: 'short',
+    hour: '2-digit',
+    minute: '2-digit',
+    hourCycle: 'h23',
+  },
+  weekday: { weekday: 'long' },
+  shortWeekday: { weekday: 'short' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+/** Without `timeZone`, uses the device's. Clock times are 24-hour, as on wards. */
+export function formatDate(
+  date: Date,
+  format: keyof typeof DATE_FORMATS,
+  language: Language,
+  timeZone?: string,
+): string {
+  return date.toLocaleString(language, { ...DATE_FORMATS[format], timeZone });
+}
+
+/** `mm:ss`, or `h:mm:ss` from one hour on. */
+export function formatDuration(totalSeconds: number): string {
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutesAndSeconds = [Math.floor(totalSeconds / 60) % 60, totalSeconds % 60]
+    .map((part) => String(part).padStart(2, '0'))
+    .join(':');
+  return hours > 0 ? `${hours}:${minutesAndSeconds}` : minutesAndSeconds;
+}
+
+export function formatElapsedTime(start: Date, now: Date): string {
+  return formatDuration(Math.max(0, differenceInSeconds(now, start)));
+}

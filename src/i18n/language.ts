@@ -1,0 +1,39 @@
+import './pluralRules';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { isLanguage, type Language } from '../../domain/languages';
+import { CATALOG_LOADERS } from './catalogs';
+import englishCatalog from './locales/en';
+
+export const i18n = createInstance();
+
+/** Synchronous, and starts in English. */
+export function initializeI18n(): void {
+  void i18n.use(initReactI18next).init({
+    lng: 'en',
+    fallbackLng: 'en',
+    resources: { en: { translation: englishCatalog } },
+    initAsync: false,
+    // React renders strings as text. Code that builds HTML escapes them itself.
+    interpolation: { escapeValue: false },
+  });
+}
+
+export async function loadCatalog(language: Language): Promise<void> {
+  const loader = CATALOG_LOADERS[language];
+  if (loader === undefined || i18n.hasResourceBundle(language, 'translation')) return;
+  i18n.addResourceBundle(language, 'translation', (await loader()).default);
+}
+
+let requestedLanguage: Language = 'en';
+
+/** Rejects, leaving the language unchanged, if the catalog cannot be downloaded. */
+export async function changeLanguage(language: Language): Promise<void> {
+  requestedLanguage = language;
+  await loadCatalog(language);
+  if (requestedLanguage === language) await i18n.changeLanguage(language);
+}
+
+export function getCurrentLanguage(): Language {
+  return isLanguage(i18n.language) ? i18n.language : 'en';
+}

@@ -1,0 +1,5 @@
+import type { ScreenTable } from '../screenTable';
+
+export type AdminRoutes = Record<never, never>;
+
+export const adminScreens: ScreenTable<AdminRoutes> = {};

@@ -1,0 +1,5 @@
+import type { ScreenTable } from '../screenTable';
+
+export type ChatRoutes = Record<never, never>;
+
+export const chatScreens: ScreenTable<ChatRoutes> = {};

@@ -1,0 +1,5 @@
+import type { ScreenTable } from '../screenTable';
+
+export type PatientRoutes = Record<never, never>;
+
+export const patientScreens: ScreenTable<PatientRoutes> = {};

@@ -1,0 +1,5 @@
+import type { ScreenTable } from '../screenTable';
+
+export type ProfileRoutes = Record<never, never>;
+
+export const profileScreens: ScreenTable<ProfileRoutes> = {};

@@ -1,0 +1,5 @@
+import type { ScreenTable } from '../screenTable';
+
+export type StationRoutes = Record<never, never>;
+
+export const stationScreens: ScreenTable<StationRoutes> = {};

@@ -1,0 +1,58 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import { accountScreens, type AccountRoutes } from './routes/accountRoutes';
+import { activityScreens, type ActivityRoutes } from './routes/activityRoutes';
+import { adminScreens, type AdminRoutes } from './routes/adminRoutes';
+import { callScreens, type CallRoutes } from './routes/callRoutes';
+import { chatScreens, type ChatRoutes } from './routes/chatRoutes';
+import { patientScreens, type PatientRoutes } from './routes/patientRoutes';
+import { profileScreens, type ProfileRoutes } from './routes/profileRoutes';
+import { stationScreens, type StationRoutes } from './routes/stationRoutes';
+import type { Audience, ScreenEntry } from './screenTable';
+
+export const TAB_NAMES = ['Calls', 'Station', 'Help', 'Profile', 'AdminHome'] as const;
+export type TabName = (typeof TAB_NAMES)[number];
+export type TabRoutes = Record<TabName, undefined>;
+
+type AreaRoutes = AccountRoutes &
+  ActivityRoutes &
+  AdminRoutes &
+  CallRoutes &
+  ChatRoutes &
+  PatientRoutes &
+  ProfileRoutes &
+  StationRoutes;
+
+export type RootRoutes = Omit<AreaRoutes, TabName> & {
+  Main: NavigatorScreenParams<TabRoutes> | undefined;
+};
+
+/** Account screens come first, because the first screen for a signed-out user is the initial one. */
+const SCREENS: Record<string, ScreenEntry> = {
+  ...accountScreens,
+  ...activityScreens,
+  ...adminScreens,
+  ...callScreens,
+  ...chatScreens,
+  ...patientScreens,
+  ...profileScreens,
+  ...stationScreens,
+};
+
+const NAMED_SCREENS = Object.entries(SCREENS).map(([name, entry]) => ({ name, ...entry }));
+
+export const TAB_SCREENS = TAB_NAMES.flatMap((name) =>
+  SCREENS[name] ? [{ ...SCREENS[name], name }] : [],
+);
+
+export const STACK_SCREENS = NAMED_SCREENS.filter(
+  ({ name }) => !TAB_NAMES.some((tabName) => tabName === name),
+);
+
+export function filterByAudience<Screen extends ScreenEntry>(
+  screens: Screen[],
+  audiences: Audience[],
+): Screen[] {
+  return screens.filter((screen) =>
+    screen.audiences.some((audience) => audiences.includes(audience)),
+  );
+}

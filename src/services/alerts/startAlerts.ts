@@ -1,0 +1,3 @@
+export function startAlerts(): () => void {
+  return () => undefined;
+}

@@ -1,0 +1,49 @@
+import { canTransition, isCallWaiting, STATUS_TIME_FIELDS } from '../../../domain/calls/status';
+import { hasErrorCode, RequestError } from '../../../domain/errors';
+import type { Call } from '../../../domain/model/call';
+import type { OperationInput } from '../../../domain/requests/endpoints';
+import { updateDocument } from '../firebase/database';
+import { getHospitalPath } from '../firebase/paths';
+import { SERVER_TIME } from '../firebase/types';
+import { getMemberSession } from '../session/sessionStore';
+import { sendRequestAsStaff } from '../session/staffRequests';
+
+export type StaffStatusChange = OperationInput<'handleCallRequest', 'changeCallStatus'>['status'];
+
+/** Accepts the call, or its urgent alert if somebody already holds the call. */
+export async function acceptCall(
+  call: Pick<Call, 'id' | 'status' | 'urgentPending'>,
+): Promise<void> {
+  const operation = call.urgentPending && !isCallWaiting(call) ? 'acceptUrgentAlert' : 'acceptCall';
+  await sendRequestAsStaff('handleCallRequest', operation, { callId: call.id });
+}
+
+async function writeStatusAsHolder(call: Call, status: StaffStatusChange): Promise<void> {
+  try {
+    await updateDocument<Call>(getHospitalPath(call.hospitalId, 'calls', call.id), {
+      status,
+      statusActorId: call.holderStaffId,
+      statusChangedAt: SERVER_TIME,
+      [STATUS_TIME_FIELDS[status]]: SERVER_TIME,
+    });
+  } catch (error) {
+    if (!hasErrorCode(error, 'forbidden')) throw error;
+    throw new RequestError('call_changed', `Call ${call.id} can no longer move to ${status}`);
+  }
+}
+
+export async function changeCallStatus(call: Call, status: StaffStatusChange): Promise<void> {
+  const session = getMemberSession();
+  const isHolder = session.status === 'staff' && session.staff.id === call.holderStaffId;
+  const closesUrgentAlert = call.urgentPending && status === 'resolved';
+  if (isHolder && canTransition('holder', call.status, status) && !closesUrgentAlert) {
+    await writeStatusAsHolder(call, status);
+  } else {
+    await sendRequestAsStaff('handleCallRequest', 'changeCallStatus', { callId: call.id, status });
+  }
+}
+
+/** A null `colleagueId` returns the call to the pool. */
+export async function handOverCall(callId: string, colleagueId: string | null): Promise<void> {
+  await sendRequestAsStaff('handleCallRequest', 'handOverCall', { callId, colleagueId });
+}

@@ -1,0 +1,131 @@
+import { isEqual, throttle } from 'es-toolkit';
+import { z } from 'zod';
+import { compareCalls } from '../../../domain/calls/status';
+import type { Call } from '../../../domain/model/call';
+import type { HelpRequest } from '../../../domain/model/helpRequest';
+import { subscribeToQueryUnion } from '../firebase/queryUnion';
+import type { Observer, Unsubscribe } from '../firebase/types';
+import { getServerTime } from '../serverClock';
+import {
+  getMember,
+  getMemberSession,
+  isMemberSession,
+  sessionStore,
+  type MemberSession,
+} from '../session/sessionStore';
+import { createDocumentSchema } from '../storage/documentSchema';
+import { createStoredValue } from '../storage/storedValue';
+import {
+  buildOpenCallQueries,
+  buildOpenHelpRequestQueries,
+  type CallScope,
+} from './openCallQueries';
+import { openCallsStore, type OpenCallsState } from './openCallsStore';
+
+const STORE_INTERVAL_MS = 2_000;
+
+type Lists = Pick<OpenCallsState, 'calls' | 'helpRequests'>;
+
+const storedLists = createStoredValue(
+  'wardlight.openCalls.v1',
+  z.object({
+    memberId: z.string(),
+    calls: z.array(createDocumentSchema<Call>()),
+    helpRequests: z.array(createDocumentSchema<HelpRequest>()),
+    updatedAt: z.date().nullable(),
+  }),
+);
+
+function getScope(session: MemberSession): CallScope {
+  return {
+    hospitalId: session.hospital.id,
+    departmentIds: getMember(session).departmentIds,
+    staffId: session.status === 'staff' ? session.staff.id : null,
+  };
+}
+
+function subscribeToScope(scope: CallScope): Unsubscribe {
+  const liveListNames = new Set<keyof Lists>();
+
+  function createObserver<Name extends keyof Lists>(
+    name: Name,
+    sort: (list: Lists[Name]) => Lists[Name],
+  ): Observer<Lists[Name]> {
+    return {
+      onData: (list) => {
+        liveListNames.add(name);
+        openCallsStore.setState(({ status }) => ({
+          [name]: sort(list),
+          status: liveListNames.size === 2 ? 'live' : status,
+          updatedAt: getServerTime(),
+        }));
+      },
+      onError: () => {
+        liveListNames.delete(name);
+        openCallsStore.setState({ status: 'error' });
+      },
+    };
+  }
+
+  const stopCalls = subscribeToQueryUnion(
+    buildOpenCallQueries(scope),
+    createObserver('calls', (calls) => calls.sort(compareCalls)),
+  );
+  const stopHelpRequests = subscribeToQueryUnion(
+    buildOpenHelpRequestQueries(scope),
+    createObserver('helpRequests', (requests) =>
+      requests.sort((first, second) => first.createdAt.getTime() - second.createdAt.getTime()),
+    ),
+  );
+  return () => {
+    stopCalls();
+    stopHelpRequests();
+  };
+}
+
+/** Restores the member's last lists and stores each change. Stopping erases them. */
+function startPersistence(memberId: string): Unsubscribe {
+  let isActive = true;
+  void storedLists.read().then((stored) => {
+    if (!isActive || stored?.memberId !== memberId || openCallsStore.getState().updatedAt !== null)
+      return;
+    const { calls, helpRequests, updatedAt } = stored;
+    openCallsStore.setState({ status: 'restored', calls, helpRequests, updatedAt });
+  });
+
+  const storeLists = throttle(({ status, ...lists }: OpenCallsState) => {
+    if (status === 'live') storedLists.write({ memberId, ...lists });
+  }, STORE_INTERVAL_MS);
+  const stopWatching = openCallsStore.subscribe(storeLists);
+
+  return () => {
+    isActive = false;
+    stopWatching();
+    storeLists.cancel();
+    storedLists.clear();
+  };
+}
+
+let stopListeners: Unsubscribe | undefined;
+
+/** Replaces the listeners, for a retry or after the member's departments changed. */
+export function reloadOpenCalls(): void {
+  stopListeners?.();
+  stopListeners = subscribeToScope(getScope(getMemberSession()));
+}
+
+export function startOpenCalls(): Unsubscribe {
+  const stopPersistence = startPersistence(getMember(getMemberSession()).id);
+  reloadOpenCalls();
+  const stopWatchingScope = sessionStore.subscribe(({ session }, { session: previousSession }) => {
+    if (!isMemberSession(session) || !isMemberSession(previousSession)) return;
+    if (!isEqual(getScope(session), getScope(previousSession))) reloadOpenCalls();
+  });
+
+  return () => {
+    stopWatchingScope();
+    stopListeners?.();
+    stopPersistence();
+    openCallsStore.setState(openCallsStore.getInitialState());
+  };
+}

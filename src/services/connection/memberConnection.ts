@@ -1,0 +1,3 @@
+export function startConnectionMonitor(): () => void {
+  return () => undefined;
+}

@@ -1,0 +1,27 @@
+import { loadAppClient } from './clients';
+import { runRequest } from './requestErrors';
+import type { Identity, SignedInUser, Unsubscribe } from './types';
+
+export function getCurrentUid(identity: Identity): Promise<string | null> {
+  return runRequest(async () => (await loadAppClient(identity)).getCurrentUid());
+}
+
+/** Rejects with `rate_limited` when the address has used up its anonymous sign-ups. */
+export function signInAnonymously(): Promise<string> {
+  return runRequest(async () => (await loadAppClient('patient')).signInAnonymously());
+}
+
+export function signInWithToken(identity: Identity, customToken: string): Promise<string> {
+  return runRequest(async () => (await loadAppClient(identity)).signInWithToken(customToken));
+}
+
+export async function signOutIdentity(identity: Identity): Promise<void> {
+  await (await loadAppClient(identity)).signOut();
+}
+
+export async function subscribeToUser(
+  identity: Identity,
+  listener: (user: SignedInUser | null) => void,
+): Promise<Unsubscribe> {
+  return (await loadAppClient(identity)).subscribeToUser(listener);
+}

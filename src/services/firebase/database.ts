@@ -1,0 +1,98 @@
+import { loadFirestoreClient } from './clients';
+import type { FirestoreClient } from './firestoreClient';
+import { runRequest, toRequestError } from './requestErrors';
+import type { DocumentChanges, Identity, Observer, QuerySpec, Unsubscribe } from './types';
+
+const RESUBSCRIBE_DELAY_MS = 5_000;
+
+interface DatabaseOptions {
+  identity?: Identity;
+  timeoutMs?: number;
+}
+
+/** The SDK ends a listener at its first error. This reports the error and listens again. */
+function keepListening<Data>(
+  identity: Identity,
+  observer: Observer<Data>,
+  listen: (client: FirestoreClient, onError: (error: unknown) => void) => Unsubscribe,
+): Unsubscribe {
+  let isActive = true;
+  let stopListener: Unsubscribe | undefined;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function handleError(error: unknown) {
+    if (!isActive) return;
+    retryTimer = setTimeout(startListener, RESUBSCRIBE_DELAY_MS);
+    observer.onError(toRequestError(error));
+  }
+
+  function startListener() {
+    loadFirestoreClient(identity)
+      .then((client) => {
+        if (isActive) stopListener = listen(client, handleError);
+      })
+      .catch(handleError);
+  }
+
+  startListener();
+  return () => {
+    isActive = false;
+    clearTimeout(retryTimer);
+    stopListener?.();
+  };
+}
+
+/** The data is null while the document does not exist. */
+export function subscribeToDocument<Model>(
+  path: string,
+  observer: Observer<Model | null>,
+  { identity = 'member' }: DatabaseOptions = {},
+): Unsubscribe {
+  return keepListening(identity, observer, (client, onError) =>
+    client.listenToDocument(path, (model) => observer.onData(model as Model | null), onError),
+  );
+}
+
+export function subscribeToQuery<Model>(
+  spec: QuerySpec<Model>,
+  observer: Observer<Model[]>,
+  { identity = 'member' }: DatabaseOptions = {},
+): Unsubscribe {
+  return keepListening(identity, observer, (client, onError) =>
+    client.listenToQuery(spec, (models) => observer.onData(models), onError),
+  );
+}
+
+export function fetchDocument<Model>(
+  path: string,
+  { identity = 'member', timeoutMs }: DatabaseOptions = {},
+): Promise<Model | null> {
+  return runRequest(
+    async () => (await (await loadFirestoreClient(identity)).fetchDocument(path)) as Model | null,
+    timeoutMs,
+  );
+}
+
+export function fetchQuery<Model>(
+  spec: QuerySpec<Model>,
+  { identity = 'member', timeoutMs }: DatabaseOptions = {},
+): Promise<Model[]> {
+  return runRequest(async () => (await loadFirestoreClient(identity)).fetchQuery(spec), timeoutMs);
+}
+
+/** Resolves when the server has committed the change. Listeners see nothing before that. */
+export function updateDocument<Model>(
+  path: string,
+  changes: DocumentChanges<Model>,
+  { identity = 'member', timeoutMs }: DatabaseOptions = {},
+): Promise<void> {
+  return runRequest(
+    async () => (await loadFirestoreClient(identity)).updateDocument(path, changes),
+    timeoutMs,
+  );
+}
+
+/** Replaces the SDK's streams at once. Unaided, it can take two minutes to notice a dead one. */
+export async function reconnectFirestore(identity: Identity): Promise<void> {
+  await (await loadFirestoreClient(identity)).reconnect();
+}

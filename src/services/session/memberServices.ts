@@ -1,0 +1,47 @@
+import { once } from 'es-toolkit';
+import { changeLanguage } from '../../i18n/language';
+import { startAlerts } from '../alerts/startAlerts';
+import { startOpenCalls } from '../calls/openCalls';
+import { startConnectionMonitor } from '../connection/memberConnection';
+import type { Unsubscribe } from '../firebase/types';
+import { startSession } from './session';
+import {
+  getMember,
+  isMemberSession,
+  sessionStore,
+  type MemberSession,
+  type Session,
+} from './sessionStore';
+
+function getMemberId(session: Session): string | null {
+  return isMemberSession(session) ? getMember(session).id : null;
+}
+
+function getSessionLanguage(session: Session) {
+  if (session.status === 'staff') return session.staff.lang;
+  return session.status === 'sharedPost' ? session.hospital.defaultLang : null;
+}
+
+function startServicesFor(session: MemberSession): Unsubscribe[] {
+  const stopFunctions = [startOpenCalls(), startConnectionMonitor()];
+  return session.status === 'staff' ? [...stopFunctions, startAlerts()] : stopFunctions;
+}
+
+/** Runs the listeners, heartbeat and alerts of whoever is signed in, independently of React. */
+export const startMemberServices = once((): Promise<void> => {
+  let stopFunctions: Unsubscribe[] = [];
+
+  sessionStore.subscribe(({ session }, { session: previousSession }) => {
+    if (getMemberId(session) !== getMemberId(previousSession)) {
+      stopFunctions.forEach((stop) => stop());
+      stopFunctions = isMemberSession(session) ? startServicesFor(session) : [];
+    }
+    const language = getSessionLanguage(session);
+    if (language !== null && language !== getSessionLanguage(previousSession)) {
+      changeLanguage(language).catch((error: unknown) =>
+        console.warn(`Catalog "${language}" failed to load`, error),
+      );
+    }
+  });
+  return startSession();
+});

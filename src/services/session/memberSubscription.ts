@@ -1,0 +1,73 @@
+import type { Device } from '../../../domain/model/device';
+import type { Department, Hospital } from '../../../domain/model/hospital';
+import type { Role, Staff } from '../../../domain/model/staff';
+import { subscribeToDocument, subscribeToQuery } from '../firebase/database';
+import { getHospitalPath } from '../firebase/paths';
+import type { Observer, Unsubscribe } from '../firebase/types';
+import type { HospitalData, MemberSession } from './sessionStore';
+
+export interface MemberIdentity {
+  uid: string;
+  hospitalId: string;
+  isSharedPost: boolean;
+}
+
+type OwnDocument = { status: 'staff'; staff: Staff } | { status: 'sharedPost'; device: Device };
+
+/** Reports the session once all its documents have arrived, and null when access is revoked. */
+export function subscribeToMember(
+  { uid, hospitalId, isSharedPost }: MemberIdentity,
+  observer: Observer<MemberSession | null>,
+): Unsubscribe {
+  const parts: Partial<HospitalData & { own: OwnDocument }> = {};
+
+  function updateParts(changes: typeof parts) {
+    const { own, hospital, departments, roles } = Object.assign(parts, changes);
+    if (own && hospital && departments && roles)
+      observer.onData({ ...own, hospital, departments, roles });
+  }
+
+  function createObserver<Data>(onData: (data: Data) => void): Observer<Data> {
+    return { onData, onError: (error) => observer.onError(error) };
+  }
+
+  function subscribeToOwnDocument(): Unsubscribe {
+    if (isSharedPost) {
+      return subscribeToDocument<Device>(
+        getHospitalPath(hospitalId, 'devices', uid),
+        createObserver((device) =>
+          device ? updateParts({ own: { status: 'sharedPost', device } }) : observer.onData(null),
+        ),
+      );
+    }
+    return subscribeToDocument<Staff>(
+      getHospitalPath(hospitalId, 'staff', uid),
+      createObserver((staff) =>
+        staff?.status === 'active'
+          ? updateParts({ own: { status: 'staff', staff } })
+          : observer.onData(null),
+      ),
+    );
+  }
+
+  const subscriptions = [
+    subscribeToOwnDocument(),
+    subscribeToDocument<Hospital>(
+      getHospitalPath(hospitalId),
+      createObserver((hospital) => (hospital ? updateParts({ hospital }) : observer.onData(null))),
+    ),
+    subscribeToQuery<Department>(
+      { path: getHospitalPath(hospitalId, 'departments') },
+      createObserver((departments) =>
+        updateParts({
+          departments: departments.sort((first, second) => first.name.localeCompare(second.name)),
+        }),
+      ),
+    ),
+    subscribeToQuery<Role>(
+      { path: getHospitalPath(hospitalId, 'roles') },
+      createObserver((roles) => updateParts({ roles })),
+    ),
+  ];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}

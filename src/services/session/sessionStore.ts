@@ -1,0 +1,60 @@
+import { createStore } from 'zustand/vanilla';
+import type { Device } from '../../../domain/model/device';
+import type { Department, Hospital } from '../../../domain/model/hospital';
+import type { Role, Staff } from '../../../domain/model/staff';
+
+export interface HospitalData {
+  hospital: Hospital;
+  /** Every department of the hospital, sorted by name. */
+  departments: Department[];
+  roles: Role[];
+}
+
+export interface StaffSession extends HospitalData {
+  status: 'staff';
+  staff: Staff;
+}
+
+export interface SharedPostSession extends HospitalData {
+  status: 'sharedPost';
+  device: Device;
+}
+
+/** A member of a hospital is a staff member or a shared post. */
+export type MemberSession = StaffSession | SharedPostSession;
+
+export type Session =
+  | { status: 'loading' }
+  /** Signed in, but the hospital's data has never arrived. Loading continues. */
+  | { status: 'unavailable' }
+  /** `wasRevoked` is true when the server, not the user, ended the session. */
+  | { status: 'signedOut'; wasRevoked: boolean }
+  | MemberSession;
+
+/** A store, not React state: on Android alerts keep working after the activity is destroyed. */
+export const sessionStore = createStore<{ session: Session }>(() => ({
+  session: { status: 'loading' },
+}));
+
+export function isMemberSession(session: Session): session is MemberSession {
+  return session.status === 'staff' || session.status === 'sharedPost';
+}
+
+/** The member's own document. Its id is the Firebase Auth uid. */
+export function getMember(session: MemberSession): Staff | Device {
+  return session.status === 'staff' ? session.staff : session.device;
+}
+
+export function getMemberSession(): MemberSession {
+  const { session } = sessionStore.getState();
+  if (!isMemberSession(session))
+    throw new Error(`Expected a member session, got "${session.status}"`);
+  return session;
+}
+
+export function getStaffSession(): StaffSession {
+  const session = getMemberSession();
+  if (session.status !== 'staff')
+    throw new Error(`Expected a staff session, got "${session.status}"`);
+  return session;
+}
