@@ -5,7 +5,7 @@ import type { Role } from '../../domain/model/staff';
 
 export function describeError(t: TFunction, error: unknown): string {
   return error instanceof RequestError
-    ? t(`errors.${error.code}`, { replace: error.params })
+    ? t(`errors.${error.code}`, error.params)
     : t('errors.internal');
 }
 

@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { Session } from '../services/session/sessionStore';
 import { accountScreens, type AccountRoutes } from './routes/accountRoutes';
 import { activityScreens, type ActivityRoutes } from './routes/activityRoutes';
 import { adminScreens, type AdminRoutes } from './routes/adminRoutes';
@@ -48,10 +49,16 @@ export const STACK_SCREENS = NAMED_SCREENS.filter(
   ({ name }) => !TAB_NAMES.some((tabName) => tabName === name),
 );
 
-export function filterByAudience<Screen extends ScreenEntry>(
+function getAudiences(session: Session): Audience[] {
+  if (session.status === 'staff') return session.staff.isAdmin ? ['staff', 'admin'] : ['staff'];
+  return [session.status === 'sharedPost' ? 'sharedPost' : 'signedOut'];
+}
+
+export function filterBySession<Screen extends ScreenEntry>(
   screens: Screen[],
-  audiences: Audience[],
+  session: Session,
 ): Screen[] {
+  const audiences = getAudiences(session);
   return screens.filter((screen) =>
     screen.audiences.some((audience) => audiences.includes(audience)),
   );

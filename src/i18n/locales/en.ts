@@ -18,7 +18,6 @@ export default {
   ...chat,
   errors: {
     ...lead.errors,
-    ...patient.errors,
     ...calls.errors,
     ...alerts.errors,
     ...station.errors,
@@ -28,7 +27,6 @@ export default {
   },
   validation: {
     ...lead.validation,
-    ...patient.validation,
     ...calls.validation,
     ...alerts.validation,
     ...station.validation,

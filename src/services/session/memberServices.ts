@@ -28,7 +28,7 @@ function startServicesFor(session: MemberSession): Unsubscribe[] {
 }
 
 /** Runs the listeners, heartbeat and alerts of whoever is signed in, independently of React. */
-export const startMemberServices = once((): Promise<void> => {
+const watchSession = once(() => {
   let stopFunctions: Unsubscribe[] = [];
 
   sessionStore.subscribe(({ session }, { session: previousSession }) => {
@@ -43,5 +43,16 @@ export const startMemberServices = once((): Promise<void> => {
       );
     }
   });
-  return startSession();
 });
+
+let startPromise: Promise<void> | undefined;
+
+/** Safe to call again. A start that failed, such as a failed download of the SDK, is repeated. */
+export function startMemberServices(): Promise<void> {
+  watchSession();
+  startPromise ??= startSession().catch((error: unknown) => {
+    startPromise = undefined;
+    throw error;
+  });
+  return startPromise;
+}

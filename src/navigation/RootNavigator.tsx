@@ -1,0 +1,94 @@
+import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { isRightToLeft } from '../../domain/languages';
+import { AlertHost } from '../components/alerts/AlertHost';
+import { Button } from '../components/common/Button';
+import { ErrorState } from '../components/common/ErrorState';
+import { LoadingState } from '../components/common/LoadingState';
+import { ScreenLayout } from '../components/common/ScreenLayout';
+import { SharedPostHost } from '../components/station/SharedPostHost';
+import { MemberSessionContext } from '../context/MemberSessionContext';
+import { useSession } from '../hooks/useSession';
+import { useSessionStart } from '../hooks/useSessionStart';
+import { useLanguage } from '../i18n/useLanguage';
+import { useAppTheme, useLayoutSize, useReducedMotion, type AppTheme } from '../theme';
+import { createLinkingOptions } from './links';
+import { MainTabs } from './MainTabs';
+import { navigationRef } from './navigationRef';
+import { filterBySession, STACK_SCREENS } from './screens';
+
+const Stack = createStackNavigator();
+
+function createNavigationTheme({ isDark, colors }: AppTheme): Theme {
+  const { background, card, text, border } = colors;
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  return {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, primary: colors.primary.text, background, card, text, border },
+  };
+}
+
+export function RootNavigator() {
+  const { t } = useTranslation();
+  const theme = useAppTheme();
+  const language = useLanguage();
+  const isPhone = useLayoutSize() === 'phone';
+  const isMotionReduced = useReducedMotion();
+  const { retry, signOut } = useSessionStart();
+  const session = useSession();
+  const linking = useMemo(() => createLinkingOptions(), []);
+
+  if (session.status === 'loading') {
+    return (
+      <ScreenLayout>
+        <LoadingState />
+      </ScreenLayout>
+    );
+  }
+  if (session.status === 'unavailable') {
+    return (
+      <ScreenLayout
+        maxWidth="narrow"
+        footer={<Button variant="outline" label={t('common.signOut')} onPress={signOut} />}
+      >
+        <ErrorState title={t('errors.unreachable')} onRetry={retry} />
+      </ScreenLayout>
+    );
+  }
+
+  const memberSession = session.status === 'signedOut' ? null : session;
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      <MemberSessionContext value={memberSession}>
+        <NavigationContainer
+          ref={navigationRef}
+          linking={linking}
+          theme={createNavigationTheme(theme)}
+          direction={isRightToLeft(language) ? 'rtl' : 'ltr'}
+          documentTitle={{ formatter: () => t('common.appName') }}
+        >
+          <Stack.Navigator
+            screenOptions={{
+              headerShown: false,
+              cardStyle: styles.fill,
+              ...((isMotionReduced || !isPhone) && { animation: 'none' }),
+            }}
+          >
+            {memberSession && <Stack.Screen name="Main" component={MainTabs} />}
+            {filterBySession(STACK_SCREENS, session).map(({ name, component }) => (
+              <Stack.Screen key={name} name={name} component={component} />
+            ))}
+          </Stack.Navigator>
+          {session.status === 'staff' && <AlertHost />}
+          {session.status === 'sharedPost' && <SharedPostHost />}
+        </NavigationContainer>
+      </MemberSessionContext>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
