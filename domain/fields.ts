@@ -66,3 +66,19 @@ export const departmentIdsSchema = z
   .overwrite((ids) => [...new Set(ids)]);
 
 export const emptyInputSchema = z.strictObject({});
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch (error) {
+    if (error instanceof RangeError) return false;
+    throw error;
+  }
+}
+
+/** An IANA name. The pattern excludes offsets such as +02:00, which ignore daylight saving time. */
+export const timeZoneSchema = z
+  .string('required')
+  .regex(/^[A-Za-z][\w/+-]{0,63}$/, 'required')
+  .refine(isTimeZone, 'required');

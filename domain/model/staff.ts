@@ -51,7 +51,11 @@ export function createBuiltInRoles(hospitalId: string): Role[] {
     hospitalId,
     name: builtIn,
     builtIn,
-    isAdmin: builtIn === 'admin',
+    isAdmin: isAdminRole(builtIn),
     receivesEmergency: false,
   }));
+}
+
+export function isAdminRole(roleId: string): boolean {
+  return roleId === ('admin' satisfies BuiltInRole);
 }

@@ -1,5 +1,184 @@
-export const accountSchemas = {};
-export type AccountResults = object;
-export const staffAdminSchemas = {};
-export type StaffAdminResults = object;
-export type AccountErrorCode = never;
+import { z } from 'zod';
+import { isValidCode, normalizeCode } from '../codes';
+import {
+  departmentIdsSchema,
+  emptyInputSchema,
+  enteredPasswordSchema,
+  hospitalCodeSchema,
+  idSchema,
+  languageSchema,
+  nameSchema,
+  newPasswordSchema,
+  phoneSchema,
+  staffLoginSchema,
+  timeZoneSchema,
+} from '../fields';
+import { isAdminRole, type Role } from '../model/staff';
+
+export const RECOVERY_CODE_LENGTH = 20;
+export const MAX_ROLES_PER_MEMBER = 20;
+export const MAX_INVITE_USES = 500;
+export const MAX_INVITE_DAYS = 90;
+
+/** A random value that a retry repeats. Recovery codes are derived from it, so it is never stored. */
+const idempotencyKeySchema = z.uuid();
+
+const recoveryCodeSchema = z
+  .string('required')
+  .max(80, 'recoveryCodeFormat')
+  .overwrite(normalizeCode)
+  .min(1, 'required')
+  .refine((code) => isValidCode(code, RECOVERY_CODE_LENGTH), 'recoveryCodeFormat');
+
+export const newAccountSchema = z.strictObject({
+  displayName: nameSchema,
+  login: staffLoginSchema,
+  password: newPasswordSchema,
+});
+
+export const assignmentSchema = z.strictObject({
+  roleIds: z
+    .array(idSchema)
+    .min(1, 'roleRequired')
+    .max(MAX_ROLES_PER_MEMBER, 'tooManyRoles')
+    .overwrite((ids) => [...new Set(ids)]),
+  departmentIds: departmentIdsSchema,
+});
+
+/** Malformed values pass here so that a damaged link gets `invite_invalid`. */
+const inviteLinkSchema = z.strictObject({
+  hospitalCode: z.string().max(40).overwrite(normalizeCode),
+  token: z.string().max(80).overwrite(normalizeCode),
+});
+
+const registrationSchema = newAccountSchema.extend({
+  idempotencyKey: idempotencyKeySchema,
+  lang: languageSchema,
+});
+
+export const accountSchemas = {
+  // Without sign-in.
+  signIn: z.strictObject({
+    hospitalCode: hospitalCodeSchema,
+    login: staffLoginSchema,
+    password: enteredPasswordSchema,
+  }),
+  createHospital: registrationSchema.extend({
+    hospitalName: nameSchema,
+    defaultLang: languageSchema,
+    timeZone: timeZoneSchema,
+    stationPhone: phoneSchema,
+  }),
+  getJoinOptions: z.strictObject({ hospitalCode: hospitalCodeSchema }),
+  requestToJoin: registrationSchema.extend({
+    hospitalCode: hospitalCodeSchema,
+    departmentIds: departmentIdsSchema,
+  }),
+  getInvite: inviteLinkSchema,
+  claimInvite: registrationSchema.extend(inviteLinkSchema.shape),
+  /** Sets an administrator's password and replaces the recovery code. */
+  recoverAdmin: z.strictObject({
+    idempotencyKey: idempotencyKeySchema,
+    hospitalCode: hospitalCodeSchema,
+    recoveryCode: recoveryCodeSchema,
+    login: staffLoginSchema,
+    password: newPasswordSchema,
+  }),
+
+  // Staff, on their own device.
+  changePassword: z.strictObject({
+    currentPassword: enteredPasswordSchema,
+    newPassword: newPasswordSchema,
+  }),
+};
+
+export interface JoinOptions {
+  hospitalName: string;
+  departments: { id: string; name: string }[];
+}
+
+export interface InviteSummary {
+  hospitalName: string;
+  role: Pick<Role, 'name' | 'builtIn'>;
+  departmentNames: string[];
+}
+
+export interface AccountResults {
+  signIn: { customToken: string };
+  createHospital: {
+    hospitalId: string;
+    hospitalCode: string;
+    recoveryCode: string;
+    customToken: string;
+  };
+  getJoinOptions: JoinOptions;
+  getInvite: InviteSummary;
+  claimInvite: { customToken: string };
+  recoverAdmin: { recoveryCode: string; customToken: string };
+}
+
+const staffIdSchema = z.strictObject({ staffId: idSchema });
+const roleSettingsSchema = z.strictObject({ name: nameSchema, receivesEmergency: z.boolean() });
+
+export const staffAdminSchemas = {
+  createStaff: newAccountSchema.extend(assignmentSchema.shape),
+  updateStaff: assignmentSchema.extend({ staffId: idSchema, displayName: nameSchema }),
+  approveJoinRequest: assignmentSchema.extend({ staffId: idSchema }),
+  rejectJoinRequest: staffIdSchema,
+  deactivateStaff: staffIdSchema,
+  reactivateStaff: staffIdSchema,
+  resetPassword: staffIdSchema.extend({ password: newPasswordSchema }),
+  /** Ends the lockout of both the password and the PIN. */
+  unlockStaff: staffIdSchema,
+  getLockedStaff: emptyInputSchema,
+  replaceRecoveryCode: emptyInputSchema,
+
+  createInvite: z
+    .strictObject({
+      roleId: idSchema,
+      departmentIds: departmentIdsSchema,
+      validDays: z.int('required').min(1, 'required').max(MAX_INVITE_DAYS, 'required'),
+      maxUses: z.int('required').min(1, 'required').max(MAX_INVITE_USES, 'required'),
+    })
+    .refine(({ roleId, maxUses }) => !isAdminRole(roleId) || maxUses === 1, {
+      path: ['maxUses'],
+      error: 'adminInviteSingleUse',
+    }),
+  revokeInvite: z.strictObject({ inviteId: idSchema }),
+
+  createRole: roleSettingsSchema,
+  /** A built-in role keeps its name. */
+  updateRole: roleSettingsSchema.extend({ roleId: idSchema }),
+  deleteRole: z.strictObject({ roleId: idSchema }),
+};
+
+export interface StaffAdminResults {
+  createStaff: { staffId: string };
+  getLockedStaff: { staffIds: string[] };
+  replaceRecoveryCode: { recoveryCode: string };
+  createInvite: { inviteId: string; token: string };
+  createRole: { roleId: string };
+}
+
+export type AccountErrorCode =
+  | 'wrong_details'
+  | 'wrong_password'
+  | 'account_locked'
+  | 'account_disabled'
+  | 'request_pending'
+  | 'request_rejected'
+  | 'request_already_decided'
+  | 'too_many_requests_pending'
+  | 'hospital_not_found'
+  | 'login_taken'
+  | 'invite_invalid'
+  | 'invite_expired'
+  | 'invite_used_up'
+  | 'wrong_recovery_code'
+  /** With `logins`. */
+  | 'admin_not_found'
+  | 'last_admin'
+  | 'role_name_taken'
+  | 'too_many_roles'
+  /** With `staffCount`, `inviteCount` and `chainStepCount`. */
+  | 'role_in_use';

@@ -27,13 +27,21 @@ export interface Credential {
 
 export const UNLOCKED = { failedAttemptCount: 0, lockedUntil: null };
 
+export function getCredentialCollection(collections: HospitalCollections) {
+  return getCollection<Credential>(collections.hospital, 'credentials');
+}
+
 /** `ownerId` is a staff id, or the hospital id for the recovery code. */
 export function getCredentialReference(
   collections: HospitalCollections,
   kind: 'password' | 'pin' | 'recovery',
   ownerId: string,
 ): DocumentReference<Credential> {
-  return getCollection<Credential>(collections.hospital, 'credentials').doc(`${kind}_${ownerId}`);
+  return getCredentialCollection(collections).doc(`${kind}_${ownerId}`);
+}
+
+export function getCredentialOwnerId({ id }: DocumentReference<Credential>): string {
+  return id.slice(id.indexOf('_') + 1);
 }
 
 function deriveHash(secret: string, salt: string, parameters: ScryptParameters): Promise<Buffer> {
@@ -48,6 +56,20 @@ export async function createCredential(secret: string): Promise<Credential> {
   const salt = randomBytes(SALT_BYTE_COUNT).toString('base64');
   const hash = await deriveHash(secret, salt, SCRYPT_PARAMETERS);
   return { salt, hash: hash.toString('base64'), parameters: SCRYPT_PARAMETERS, ...UNLOCKED };
+}
+
+/** Compares without a lockout. A secret that a person chose needs `verifyCredential`. */
+export async function matchesCredential(
+  credential: Credential | undefined,
+  secret: string,
+): Promise<boolean> {
+  if (credential === undefined) {
+    // Hashing anyway keeps the response time from revealing which logins exist.
+    await createCredential(secret);
+    return false;
+  }
+  const hash = await deriveHash(secret, credential.salt, credential.parameters);
+  return timingSafeEqual(hash, Buffer.from(credential.hash, 'base64'));
 }
 
 /** Counts the attempt as failed before it is checked, so that concurrent guesses share the limit. */
@@ -77,13 +99,7 @@ export async function verifyCredential(
 ): Promise<'valid' | 'invalid' | 'locked'> {
   const credential = await recordAttempt(dependencies, reference);
   if (credential === 'locked') return 'locked';
-  if (credential === undefined) {
-    // Hashing anyway keeps the response time from revealing which logins exist.
-    await createCredential(secret);
-    return 'invalid';
-  }
-  const hash = await deriveHash(secret, credential.salt, credential.parameters);
-  if (!timingSafeEqual(hash, Buffer.from(credential.hash, 'base64'))) return 'invalid';
+  if (!(await matchesCredential(credential, secret))) return 'invalid';
   await reference.update(UNLOCKED);
   return 'valid';
 }

@@ -1,0 +1,86 @@
+import type { z } from 'zod';
+import { RequestError, type ErrorCode } from '../../../domain/errors';
+import type { Staff, StaffStatus } from '../../../domain/model/staff';
+import type { accountSchemas } from '../../../domain/requests/accounts';
+import { addLogEntry } from '../core/activityLog';
+import { requireStaff } from '../core/authorization';
+import { getHospitalCollections, readRequiredDocument } from '../core/collections';
+import { createCredential, getCredentialReference, verifyCredential } from '../core/credentials';
+import type { ServerDependencies } from '../core/dependencies';
+import type { RequestContext } from '../core/operations';
+import { runOptimisticTransaction } from '../core/optimisticTransaction';
+import { enforceRateLimit, runWithFailureLimit } from '../core/rateLimit';
+import { findHospitalByCode, getAddressKey } from './hospitalLookup';
+import { getStaffId } from './initialDocuments';
+import { SIGN_IN_FAILURE_LIMIT, SIGN_IN_LIMIT } from './rateLimits';
+
+const STATUS_ERROR_CODES: Record<Exclude<StaffStatus, 'active'>, ErrorCode> = {
+  pending: 'request_pending',
+  rejected: 'request_rejected',
+  disabled: 'account_disabled',
+};
+
+/** Resolves to the active staff member. Any other status is revealed only to the right password. */
+export function authenticateStaff(
+  context: RequestContext,
+  hospitalId: string,
+  login: string,
+  password: string,
+): Promise<Staff> {
+  const collections = getHospitalCollections(context.database, hospitalId);
+  const staffId = getStaffId(hospitalId, login);
+  const failureKey = getAddressKey(context, hospitalId);
+
+  return runWithFailureLimit(context, SIGN_IN_FAILURE_LIMIT, failureKey, async () => {
+    await enforceRateLimit(context, SIGN_IN_LIMIT, getAddressKey(context, staffId));
+    const credential = getCredentialReference(collections, 'password', staffId);
+    const outcome = await verifyCredential(context, credential, password);
+    if (outcome === 'locked') throw new RequestError('account_locked', 'The password is locked');
+    if (outcome === 'invalid') {
+      throw new RequestError('wrong_details', 'The login or the password does not match');
+    }
+    const staff = await readRequiredDocument(collections.staff.doc(staffId));
+    if (staff.status === 'active') return staff;
+    throw new RequestError(STATUS_ERROR_CODES[staff.status], `Account status is ${staff.status}`);
+  });
+}
+
+export function issueStaffToken(
+  { auth }: Pick<ServerDependencies, 'auth'>,
+  { id, hospitalId, isAdmin }: Pick<Staff, 'id' | 'hospitalId' | 'isAdmin'>,
+): Promise<string> {
+  return auth.createCustomToken(id, { hospitalId, staffId: id, isAdmin });
+}
+
+export async function signIn(
+  context: RequestContext,
+  { hospitalCode, login, password }: z.output<typeof accountSchemas.signIn>,
+) {
+  const { hospital } = await findHospitalByCode(context, hospitalCode, 'wrong_details');
+  const staff = await authenticateStaff(context, hospital.id, login, password);
+  return { customToken: await issueStaffToken(context, staff) };
+}
+
+export async function changePassword(
+  context: RequestContext,
+  { currentPassword, newPassword }: z.output<typeof accountSchemas.changePassword>,
+): Promise<void> {
+  const { collections, staff } = await requireStaff(context);
+  const reference = getCredentialReference(collections, 'password', staff.id);
+  const outcome = await verifyCredential(context, reference, currentPassword);
+  if (outcome === 'locked') throw new RequestError('account_locked', 'The password is locked');
+  if (outcome === 'invalid') {
+    throw new RequestError('wrong_password', 'currentPassword does not match');
+  }
+  const credential = await createCredential(newPassword);
+  await runOptimisticTransaction(context.database, (transaction) => {
+    transaction.set(reference, credential);
+    addLogEntry(transaction, collections, {
+      action: 'password_changed',
+      actor: staff,
+      targetId: staff.id,
+      targetLabel: staff.displayName,
+      at: context.getCurrentTime(),
+    });
+  });
+}

@@ -1,0 +1,78 @@
+import type { z } from 'zod';
+import { HOSPITAL_CODE_LENGTH } from '../../../domain/codes';
+import type { accountSchemas } from '../../../domain/requests/accounts';
+import { addLogEntry, listChanges } from '../core/activityLog';
+import { getHospitalCollections } from '../core/collections';
+import { createCredential, getCredentialReference } from '../core/credentials';
+import { deriveId } from '../core/derivedIds';
+import type { RequestContext } from '../core/operations';
+import { runOptimisticTransaction } from '../core/optimisticTransaction';
+import { generateCode } from '../core/randomCodes';
+import { enforceRateLimit } from '../core/rateLimit';
+import { authenticateStaff, issueStaffToken } from './authentication';
+import { addHospital, addStaff, buildHospital, buildStaff } from './initialDocuments';
+import { HOSPITAL_CREATION_LIMIT } from './rateLimits';
+import { deriveRecoveryCode } from './recovery';
+
+export async function createHospital(
+  context: RequestContext,
+  input: z.output<typeof accountSchemas.createHospital>,
+) {
+  await enforceRateLimit(context, HOSPITAL_CREATION_LIMIT, context.caller.ipAddress);
+  const { login, password, displayName, lang } = input;
+  const hospitalId = deriveId('hospital', input.idempotencyKey);
+  const collections = getHospitalCollections(context.database, hospitalId);
+  const recoveryCode = deriveRecoveryCode(input.idempotencyKey);
+  const createdAt = context.getCurrentTime();
+  const settings = {
+    name: input.hospitalName,
+    defaultLang: input.defaultLang,
+    timeZone: input.timeZone,
+    stationPhone: input.stationPhone || null,
+  };
+  const [passwordCredential, recoveryCredential] = await Promise.all([
+    createCredential(password),
+    createCredential(recoveryCode),
+  ]);
+
+  // A hospital code that is in use fails the commit, and the next attempt generates another.
+  const { hospital, admin } = await runOptimisticTransaction(
+    context.database,
+    async (transaction) => {
+      const existing = await transaction.get(collections.hospital);
+      if (existing !== undefined) {
+        const admin = await authenticateStaff(context, hospitalId, login, password);
+        return { hospital: existing, admin };
+      }
+      const code = generateCode(HOSPITAL_CODE_LENGTH);
+      const hospital = buildHospital({ ...settings, id: hospitalId, code, createdAt });
+      const admin = buildStaff({
+        hospitalId,
+        login,
+        displayName,
+        lang,
+        roleIds: ['admin'],
+        departmentIds: [],
+        status: 'active',
+        createdAt,
+      });
+      addHospital(transaction, collections, hospital);
+      addStaff(transaction, collections, admin, passwordCredential);
+      transaction.create(
+        getCredentialReference(collections, 'recovery', hospitalId),
+        recoveryCredential,
+      );
+      addLogEntry(transaction, collections, {
+        action: 'hospital_created',
+        actor: admin,
+        targetId: hospitalId,
+        targetLabel: hospital.name,
+        changes: listChanges({}, settings),
+        at: createdAt,
+      });
+      return { hospital, admin };
+    },
+  );
+  const customToken = await issueStaffToken(context, admin);
+  return { hospitalId, hospitalCode: hospital.code, recoveryCode, customToken };
+}

@@ -1,0 +1,31 @@
+import { HOSPITAL_CODE_LENGTH, isValidCode } from '../../../domain/codes';
+import { RequestError, type ErrorCode } from '../../../domain/errors';
+import {
+  getHospitalCollections,
+  getRootCollections,
+  readDocument,
+  type HospitalCollections,
+} from '../core/collections';
+import type { RequestContext } from '../core/operations';
+import { enforceRateLimit } from '../core/rateLimit';
+import { UNKNOWN_CODE_LIMIT } from './rateLimits';
+
+/** Rejects with `errorCode` if no hospital has `hospitalCode`. */
+export async function findHospitalByCode(
+  context: RequestContext,
+  hospitalCode: string,
+  errorCode: ErrorCode,
+): Promise<HospitalCollections> {
+  const entry = isValidCode(hospitalCode, HOSPITAL_CODE_LENGTH)
+    ? await readDocument(getRootCollections(context.database).hospitalCodes.doc(hospitalCode))
+    : undefined;
+  if (entry !== undefined) return getHospitalCollections(context.database, entry.hospitalId);
+
+  await enforceRateLimit(context, UNKNOWN_CODE_LIMIT, context.caller.ipAddress);
+  throw new RequestError(errorCode, 'No hospital has this hospitalCode');
+}
+
+/** The rate-limit key of the caller's IP address within one hospital or account. */
+export function getAddressKey({ caller }: RequestContext, scopeId: string): string {
+  return `${caller.ipAddress} ${scopeId}`;
+}

@@ -1,0 +1,102 @@
+import { RequestError } from '../../../domain/errors';
+import { CHAIN_TYPES, createChainSteps, DEFAULT_CHAINS } from '../../../domain/model/chain';
+import {
+  DATA_FORMAT_VERSION,
+  DEFAULT_ALERT_SETTINGS,
+  type Hospital,
+} from '../../../domain/model/hospital';
+import { createBuiltInRoles, isAdminRole, type Staff } from '../../../domain/model/staff';
+import { getRootCollections, type HospitalCollections } from '../core/collections';
+import { getCredentialReference, type Credential } from '../core/credentials';
+import { deriveId } from '../core/derivedIds';
+import type { OptimisticTransaction } from '../core/optimisticTransaction';
+
+export function buildHospital(
+  fields: Omit<Hospital, 'alertSettings' | 'dataFormatVersion' | 'sheetsPrintedAt'>,
+): Hospital {
+  return {
+    ...fields,
+    alertSettings: DEFAULT_ALERT_SETTINGS,
+    dataFormatVersion: DATA_FORMAT_VERSION,
+    sheetsPrintedAt: null,
+  };
+}
+
+/** Adds the hospital with its code, built-in roles and default chains. */
+export function addHospital(
+  transaction: OptimisticTransaction,
+  collections: HospitalCollections,
+  hospital: Hospital,
+): void {
+  const { hospitalCodes } = getRootCollections(collections.hospital.firestore);
+  transaction.create(collections.hospital, hospital);
+  transaction.create(hospitalCodes.doc(hospital.code), {
+    id: hospital.code,
+    hospitalId: hospital.id,
+  });
+  for (const role of createBuiltInRoles(hospital.id)) {
+    transaction.create(collections.roles.doc(role.id), role);
+  }
+  for (const callType of CHAIN_TYPES) {
+    for (const step of createChainSteps(hospital.id, callType, DEFAULT_CHAINS[callType])) {
+      transaction.create(collections.chainSteps.doc(step.id), step);
+    }
+  }
+}
+
+/** Deriving the id from the login makes logins unique within a hospital without an index. */
+export function getStaffId(hospitalId: string, login: string): string {
+  return deriveId('staff', hospitalId, login);
+}
+
+type NewStaff = Pick<
+  Staff,
+  | 'hospitalId'
+  | 'login'
+  | 'displayName'
+  | 'roleIds'
+  | 'departmentIds'
+  | 'lang'
+  | 'status'
+  | 'createdAt'
+>;
+
+export function buildStaff(fields: NewStaff): Staff {
+  return {
+    ...fields,
+    id: getStaffId(fields.hospitalId, fields.login),
+    isAdmin: fields.roleIds.some(isAdminRole),
+    onShift: false,
+    alertWhenOffShift: true,
+    pushTokens: [],
+    hasPin: false,
+    noticesReadAt: null,
+  };
+}
+
+/** Reads the login's document, so that the commit fails if someone else takes it first. */
+export async function isLoginAvailable(
+  transaction: OptimisticTransaction,
+  collections: HospitalCollections,
+  login: string,
+): Promise<boolean> {
+  const staffId = getStaffId(collections.hospital.id, login);
+  const existing = await transaction.get(collections.staff.doc(staffId));
+  // A rejected applicant never had a token, so their login can be used again.
+  return existing === undefined || existing.status === 'rejected';
+}
+
+export function createLoginTakenError(login: string): RequestError {
+  return new RequestError('login_taken', `Login "${login}" is in use`);
+}
+
+/** In an existing hospital, call `isLoginAvailable` first. */
+export function addStaff(
+  transaction: OptimisticTransaction,
+  collections: HospitalCollections,
+  staff: Staff,
+  password: Credential,
+): void {
+  transaction.set(collections.staff.doc(staff.id), staff);
+  transaction.set(getCredentialReference(collections, 'password', staff.id), password);
+}

@@ -1,0 +1,101 @@
+import type { z } from 'zod';
+import { RequestError } from '../../../domain/errors';
+import { getInviteStatus, type Invite, type InviteLink } from '../../../domain/model/invite';
+import type { accountSchemas, InviteSummary } from '../../../domain/requests/accounts';
+import { addLogEntry, listChanges } from '../core/activityLog';
+import { readDocument, readQuery, readRequiredDocument } from '../core/collections';
+import { createCredential } from '../core/credentials';
+import { deriveId } from '../core/derivedIds';
+import type { RequestContext } from '../core/operations';
+import { runOptimisticTransaction } from '../core/optimisticTransaction';
+import { enforceRateLimit } from '../core/rateLimit';
+import {
+  describeAssignment,
+  getAssignmentIds,
+  readAssignment,
+  readDepartments,
+} from '../staff/assignments';
+import { getInviteCollection } from '../staff/invites';
+import { authenticateStaff, issueStaffToken } from './authentication';
+import { findHospitalByCode, getAddressKey } from './hospitalLookup';
+import { addStaff, buildStaff, createLoginTakenError, isLoginAvailable } from './initialDocuments';
+import { LOOKUP_LIMIT, REGISTRATION_LIMIT, UNKNOWN_CODE_LIMIT } from './rateLimits';
+
+async function findInvite(context: RequestContext, { hospitalCode, token }: InviteLink) {
+  const collections = await findHospitalByCode(context, hospitalCode, 'invite_invalid');
+  const [invite] = await readQuery(getInviteCollection(collections).where('token', '==', token));
+  if (invite !== undefined) return { collections, invite };
+
+  await enforceRateLimit(context, UNKNOWN_CODE_LIMIT, context.caller.ipAddress);
+  throw new RequestError('invite_invalid', 'No invite has this token');
+}
+
+function requireOpenInvite(invite: Invite | undefined, now: Date): Invite {
+  if (invite === undefined) throw new RequestError('invite_invalid', 'The invite was revoked');
+  const status = getInviteStatus(invite, now);
+  if (status === 'open') return invite;
+  throw new RequestError(`invite_${status}`, `Invite ${invite.id} has status ${status}`);
+}
+
+export async function getInvite(context: RequestContext, link: InviteLink): Promise<InviteSummary> {
+  await enforceRateLimit(context, LOOKUP_LIMIT, context.caller.ipAddress);
+  const { collections, invite } = await findInvite(context, link);
+  const { roleId, departmentIds } = requireOpenInvite(invite, context.getCurrentTime());
+  const [hospital, { name, builtIn }, departments] = await Promise.all([
+    readRequiredDocument(collections.hospital),
+    readRequiredDocument(collections.roles.doc(roleId)),
+    readDepartments(collections, departmentIds),
+  ]);
+  return {
+    hospitalName: hospital.name,
+    role: { name, builtIn },
+    departmentNames: departments.map((department) => department.name),
+  };
+}
+
+export async function claimInvite(
+  context: RequestContext,
+  input: z.output<typeof accountSchemas.claimInvite>,
+) {
+  const { login, password, displayName, lang } = input;
+  const { collections, invite } = await findInvite(context, input);
+  const { hospitalId } = invite;
+  await enforceRateLimit(context, REGISTRATION_LIMIT, getAddressKey(context, hospitalId));
+  const reference = getInviteCollection(collections).doc(invite.id);
+  const assignment = await readAssignment(collections, { ...invite, roleIds: [invite.roleId] });
+  const credential = await createCredential(password);
+  const logEntryId = deriveId('claim', input.idempotencyKey, login);
+
+  const staff = await runOptimisticTransaction(context.database, async (transaction) => {
+    const currentInvite = await transaction.get(reference);
+    if (!(await isLoginAvailable(transaction, collections, login))) {
+      const isRetry = (await readDocument(collections.logEntries.doc(logEntryId))) !== undefined;
+      if (isRetry) return authenticateStaff(context, hospitalId, login, password);
+      throw createLoginTakenError(login);
+    }
+    const now = context.getCurrentTime();
+    const { usesLeft } = requireOpenInvite(currentInvite, now);
+    const newStaff = buildStaff({
+      ...getAssignmentIds(assignment),
+      hospitalId,
+      login,
+      displayName,
+      lang,
+      status: 'active',
+      createdAt: now,
+    });
+    transaction.update(reference, { usesLeft: usesLeft - 1 });
+    addStaff(transaction, collections, newStaff, credential);
+    addLogEntry(transaction, collections, {
+      id: logEntryId,
+      action: 'invite_claimed',
+      actor: newStaff,
+      targetId: newStaff.id,
+      targetLabel: displayName,
+      changes: listChanges({}, { login, ...describeAssignment(assignment) }),
+      at: now,
+    });
+    return newStaff;
+  });
+  return { customToken: await issueStaffToken(context, staff) };
+}

@@ -1,0 +1,74 @@
+import { addHours } from 'date-fns/addHours';
+import type { z } from 'zod';
+import { INVITE_TOKEN_LENGTH, type Invite } from '../../../domain/model/invite';
+import type { staffAdminSchemas } from '../../../domain/requests/accounts';
+import { addLogEntry, listChanges } from '../core/activityLog';
+import type { StaffContext } from '../core/authorization';
+import { getCollection, type HospitalCollections } from '../core/collections';
+import { runOptimisticTransaction } from '../core/optimisticTransaction';
+import { generateCode } from '../core/randomCodes';
+import { describeAssignment, readAssignment, readRequiredAssignment } from './assignments';
+
+export function getInviteCollection({ hospital }: HospitalCollections) {
+  return getCollection<Invite>(hospital, 'invites');
+}
+
+export async function createInvite(
+  context: StaffContext,
+  { roleId, departmentIds, validDays, maxUses }: z.output<typeof staffAdminSchemas.createInvite>,
+) {
+  const { collections, hospitalId } = context;
+  const assignment = await readRequiredAssignment(collections, {
+    roleIds: [roleId],
+    departmentIds,
+  });
+  const reference = getInviteCollection(collections).doc();
+  const createdAt = context.getCurrentTime();
+  const invite: Invite = {
+    id: reference.id,
+    hospitalId,
+    token: generateCode(INVITE_TOKEN_LENGTH),
+    roleId,
+    departmentIds,
+    expiresAt: addHours(createdAt, validDays * 24),
+    maxUses,
+    usesLeft: maxUses,
+    createdAt,
+  };
+  await runOptimisticTransaction(context.database, (transaction) => {
+    transaction.create(reference, invite);
+    addLogEntry(transaction, collections, {
+      action: 'invite_created',
+      actor: context.staff,
+      targetId: invite.id,
+      targetLabel: null,
+      changes: listChanges({}, { ...describeAssignment(assignment), validDays, usesLeft: maxUses }),
+      at: createdAt,
+    });
+  });
+  return { inviteId: invite.id, token: invite.token };
+}
+
+export function revokeInvite(
+  context: StaffContext,
+  { inviteId }: z.output<typeof staffAdminSchemas.revokeInvite>,
+): Promise<void> {
+  const { collections } = context;
+  const reference = getInviteCollection(collections).doc(inviteId);
+  return runOptimisticTransaction(context.database, async (transaction) => {
+    const invite = await transaction.getRequired(reference);
+    const assignment = await readAssignment(collections, { ...invite, roleIds: [invite.roleId] });
+    transaction.delete(reference);
+    addLogEntry(transaction, collections, {
+      action: 'invite_revoked',
+      actor: context.staff,
+      targetId: inviteId,
+      targetLabel: null,
+      changes: listChanges(
+        { ...describeAssignment(assignment), usesLeft: invite.usesLeft },
+        { roleIds: null, departmentIds: null, usesLeft: null },
+      ),
+      at: context.getCurrentTime(),
+    });
+  });
+}

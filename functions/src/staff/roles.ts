@@ -1,0 +1,105 @@
+import type { z } from 'zod';
+import { RequestError } from '../../../domain/errors';
+import { findRoleUsage, isRoleInUse } from '../../../domain/accounts/roleUsage';
+import type { LogAction, LogChange } from '../../../domain/model/logEntry';
+import type { Role } from '../../../domain/model/staff';
+import type { staffAdminSchemas } from '../../../domain/requests/accounts';
+import { addLogEntry, listChanges } from '../core/activityLog';
+import type { StaffContext } from '../core/authorization';
+import { readQuery } from '../core/collections';
+import {
+  runOptimisticTransaction,
+  type OptimisticTransaction,
+} from '../core/optimisticTransaction';
+import { getInviteCollection } from './invites';
+
+export const MAX_ROLE_COUNT = 100;
+
+function addRoleLogEntry(
+  transaction: OptimisticTransaction,
+  context: StaffContext,
+  action: LogAction,
+  role: Role,
+  changes: LogChange[] = [],
+): void {
+  addLogEntry(transaction, context.collections, {
+    action,
+    actor: context.staff,
+    targetId: role.id,
+    targetLabel: role.name,
+    changes,
+    at: context.getCurrentTime(),
+  });
+}
+
+function requireUniqueName(roles: Role[], { id, name }: Role): void {
+  if (roles.some((role) => role.id !== id && role.name.toLowerCase() === name.toLowerCase())) {
+    throw new RequestError('role_name_taken', `A role is already named "${name}"`);
+  }
+}
+
+export async function createRole(
+  context: StaffContext,
+  settings: z.output<typeof staffAdminSchemas.createRole>,
+) {
+  const { collections, hospitalId } = context;
+  const reference = collections.roles.doc();
+  const role: Role = { ...settings, id: reference.id, hospitalId, builtIn: null, isAdmin: false };
+  await runOptimisticTransaction(context.database, async (transaction) => {
+    const roles = await readQuery(collections.roles);
+    if (roles.length >= MAX_ROLE_COUNT) {
+      throw new RequestError('too_many_roles', `A hospital has at most ${MAX_ROLE_COUNT} roles`);
+    }
+    requireUniqueName(roles, role);
+    transaction.create(reference, role);
+    addRoleLogEntry(transaction, context, 'role_created', role, listChanges({}, settings));
+  });
+  return { roleId: role.id };
+}
+
+export function updateRole(
+  context: StaffContext,
+  { roleId, name, receivesEmergency }: z.output<typeof staffAdminSchemas.updateRole>,
+): Promise<void> {
+  const { collections } = context;
+  const reference = collections.roles.doc(roleId);
+  return runOptimisticTransaction(context.database, async (transaction) => {
+    const role = await transaction.getRequired(reference);
+    const settings = { name: role.builtIn === null ? name : role.name, receivesEmergency };
+    const changes = listChanges(role, settings);
+    if (changes.length === 0) return;
+    requireUniqueName(await readQuery(collections.roles), { ...role, ...settings });
+    transaction.update(reference, settings);
+    addRoleLogEntry(transaction, context, 'role_updated', role, changes);
+  });
+}
+
+export function deleteRole(
+  context: StaffContext,
+  { roleId }: z.output<typeof staffAdminSchemas.deleteRole>,
+): Promise<void> {
+  const { collections } = context;
+  const reference = collections.roles.doc(roleId);
+  const inviteCollection = getInviteCollection(collections);
+
+  return runOptimisticTransaction(context.database, async (transaction) => {
+    const role = await transaction.getRequired(reference);
+    if (role.builtIn !== null) throw new RequestError('forbidden', `Role ${roleId} is built in`);
+    const [staff, invites, chainSteps] = await Promise.all([
+      readQuery(collections.staff.where('roleIds', 'array-contains', roleId)),
+      readQuery(inviteCollection.where('roleId', '==', roleId)),
+      readQuery(collections.chainSteps),
+    ]);
+    const usage = findRoleUsage(roleId, { staff, invites, chainSteps }, context.getCurrentTime());
+    if (isRoleInUse(usage)) {
+      throw new RequestError('role_in_use', `Role ${roleId} is in use`, {
+        staffCount: usage.staff.length,
+        inviteCount: usage.invites.length,
+        chainStepCount: usage.chainSteps.length,
+      });
+    }
+    for (const closedInvite of invites) transaction.delete(inviteCollection.doc(closedInvite.id));
+    transaction.delete(reference);
+    addRoleLogEntry(transaction, context, 'role_deleted', role);
+  });
+}

@@ -1,0 +1,72 @@
+import type { z } from 'zod';
+import { RequestError } from '../../../domain/errors';
+import { isAdminRole } from '../../../domain/model/staff';
+import type { staffAdminSchemas } from '../../../domain/requests/accounts';
+import {
+  addStaff,
+  buildStaff,
+  createLoginTakenError,
+  isLoginAvailable,
+} from '../accounts/initialDocuments';
+import { listChanges } from '../core/activityLog';
+import type { StaffContext } from '../core/authorization';
+import { readRequiredDocument } from '../core/collections';
+import { createCredential } from '../core/credentials';
+import { runOptimisticTransaction } from '../core/optimisticTransaction';
+import { requireAnotherAdmin } from './administrators';
+import { describeAssignment, readAssignment, readRequiredAssignment } from './assignments';
+import { addStaffLogEntry } from './staffLog';
+
+export async function createStaff(
+  context: StaffContext,
+  { password, ...fields }: z.output<typeof staffAdminSchemas.createStaff>,
+) {
+  const { collections, hospitalId } = context;
+  const [hospital, assignment, credential] = await Promise.all([
+    readRequiredDocument(collections.hospital),
+    readRequiredAssignment(collections, fields),
+    createCredential(password),
+  ]);
+  const staff = buildStaff({
+    ...fields,
+    hospitalId,
+    lang: hospital.defaultLang,
+    status: 'active',
+    createdAt: context.getCurrentTime(),
+  });
+  await runOptimisticTransaction(context.database, async (transaction) => {
+    if (!(await isLoginAvailable(transaction, collections, staff.login))) {
+      throw createLoginTakenError(staff.login);
+    }
+    addStaff(transaction, collections, staff, credential);
+    const changes = listChanges({}, { login: staff.login, ...describeAssignment(assignment) });
+    addStaffLogEntry(transaction, context, 'staff_created', staff, changes);
+  });
+  return { staffId: staff.id };
+}
+
+export async function updateStaff(
+  context: StaffContext,
+  { staffId, ...fields }: z.output<typeof staffAdminSchemas.updateStaff>,
+): Promise<void> {
+  const { collections } = context;
+  const reference = collections.staff.doc(staffId);
+  const assignment = await readRequiredAssignment(collections, fields);
+  const isAdmin = fields.roleIds.some(isAdminRole);
+
+  await runOptimisticTransaction(context.database, async (transaction) => {
+    const staff = await transaction.getRequired(reference);
+    if (staff.status === 'pending' || staff.status === 'rejected') {
+      throw new RequestError('conflict', `Staff member ${staffId} has status ${staff.status}`);
+    }
+    if (staff.isAdmin && !isAdmin) await requireAnotherAdmin(transaction, collections, staffId);
+
+    const previousAssignment = await readAssignment(collections, staff);
+    const changes = listChanges(
+      { displayName: staff.displayName, ...describeAssignment(previousAssignment) },
+      { displayName: fields.displayName, ...describeAssignment(assignment) },
+    );
+    transaction.update(reference, { ...fields, isAdmin });
+    if (changes.length > 0) addStaffLogEntry(transaction, context, 'staff_updated', staff, changes);
+  });
+}

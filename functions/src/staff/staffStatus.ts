@@ -1,0 +1,87 @@
+import type { z } from 'zod';
+import { RequestError } from '../../../domain/errors';
+import { isAdminRole, type Staff } from '../../../domain/model/staff';
+import type { staffAdminSchemas } from '../../../domain/requests/accounts';
+import { listChanges } from '../core/activityLog';
+import type { StaffContext } from '../core/authorization';
+import { runOptimisticTransaction } from '../core/optimisticTransaction';
+import { requireAnotherAdmin } from './administrators';
+import { describeAssignment, readAssignment, readRequiredAssignment } from './assignments';
+import { addStaffLogEntry } from './staffLog';
+
+interface StaffIdInput {
+  staffId: string;
+}
+
+function requirePending({ id, status }: Staff): void {
+  if (status === 'pending') return;
+  throw new RequestError('request_already_decided', `Staff member ${id} has status ${status}`);
+}
+
+export async function approveJoinRequest(
+  context: StaffContext,
+  { staffId, ...ids }: z.output<typeof staffAdminSchemas.approveJoinRequest>,
+): Promise<void> {
+  const { collections } = context;
+  const reference = collections.staff.doc(staffId);
+  const assignment = await readRequiredAssignment(collections, ids);
+
+  await runOptimisticTransaction(context.database, async (transaction) => {
+    const staff = await transaction.getRequired(reference);
+    requirePending(staff);
+    const requestedAssignment = await readAssignment(collections, staff);
+    const changes = listChanges(
+      { status: staff.status, ...describeAssignment(requestedAssignment) },
+      { status: 'active', ...describeAssignment(assignment) },
+    );
+    const isAdmin = ids.roleIds.some(isAdminRole);
+    transaction.update(reference, { ...ids, isAdmin, status: 'active' });
+    addStaffLogEntry(transaction, context, 'join_approved', staff, changes);
+  });
+}
+
+export function rejectJoinRequest(context: StaffContext, { staffId }: StaffIdInput): Promise<void> {
+  const reference = context.collections.staff.doc(staffId);
+  return runOptimisticTransaction(context.database, async (transaction) => {
+    const staff = await transaction.getRequired(reference);
+    if (staff.status === 'rejected') return;
+    requirePending(staff);
+    const update = { status: 'rejected' } as const;
+    transaction.update(reference, update);
+    addStaffLogEntry(transaction, context, 'join_rejected', staff, listChanges(staff, update));
+  });
+}
+
+export async function deactivateStaff(
+  context: StaffContext,
+  { staffId }: StaffIdInput,
+): Promise<void> {
+  const { collections } = context;
+  const reference = collections.staff.doc(staffId);
+
+  await runOptimisticTransaction(context.database, async (transaction) => {
+    const staff = await transaction.getRequired(reference);
+    if (staff.status === 'disabled') return;
+    if (staff.status !== 'active') {
+      throw new RequestError('conflict', `Staff member ${staffId} has status ${staff.status}`);
+    }
+    if (staff.isAdmin) await requireAnotherAdmin(transaction, collections, staffId);
+    const update = { status: 'disabled', onShift: false } as const;
+    transaction.update(reference, { ...update, pushTokens: [] });
+    addStaffLogEntry(transaction, context, 'staff_deactivated', staff, listChanges(staff, update));
+  });
+}
+
+export function reactivateStaff(context: StaffContext, { staffId }: StaffIdInput): Promise<void> {
+  const reference = context.collections.staff.doc(staffId);
+  return runOptimisticTransaction(context.database, async (transaction) => {
+    const staff = await transaction.getRequired(reference);
+    if (staff.status === 'active') return;
+    if (staff.status !== 'disabled') {
+      throw new RequestError('conflict', `Staff member ${staffId} has status ${staff.status}`);
+    }
+    const update = { status: 'active' } as const;
+    transaction.update(reference, update);
+    addStaffLogEntry(transaction, context, 'staff_reactivated', staff, listChanges(staff, update));
+  });
+}
