@@ -67,3 +67,8 @@ export function createChainSteps(
     order,
   }));
 }
+
+/** Returns null for a built-in target. */
+export function getTargetRoleId(target: ChainTarget): string | null {
+  return target.startsWith('role:') ? target.slice('role:'.length) : null;
+}

@@ -1,3 +1,145 @@
-export const hospitalSchemas = {};
-export type HospitalResults = object;
-export type HospitalErrorCode = never;
+import { z } from 'zod';
+import {
+  emptyInputSchema,
+  idSchema,
+  languageSchema,
+  nameSchema,
+  phoneSchema,
+  timeZoneSchema,
+} from '../fields';
+import { MAX_ROOM_LABEL_LENGTH } from '../limits';
+import { BUILT_IN_TARGETS, CHAIN_TYPES } from '../model/chain';
+import { WEEKDAYS } from '../model/shift';
+import { cleanLabel, hasUnreadableCharacters, MAX_IMPORT_ROW_COUNT } from '../rooms/labels';
+
+export const MAX_STEP_SECONDS = 3600;
+export const MIN_REPEAT_SECONDS = 10;
+export const MAX_STEP_COUNT = 10;
+export const MAX_SLOTS_PER_DAY = 12;
+const MAX_TARGETS_PER_STEP = 30;
+const MAX_STAFF_PER_SLOT = 50;
+
+function createIntegerSchema(minimum: number, maximum: number, message: string) {
+  return z.int(message).min(minimum, message).max(maximum, message);
+}
+
+export const departmentNameSchema = z
+  .string('required')
+  .overwrite(cleanLabel)
+  .refine((name) => !hasUnreadableCharacters(name), 'unreadableCharacters')
+  .pipe(nameSchema);
+
+export const roomLabelSchema = z
+  .string('required')
+  .overwrite(cleanLabel)
+  .min(1, 'required')
+  .max(MAX_ROOM_LABEL_LENGTH, 'tooLong')
+  .refine((label) => !hasUnreadableCharacters(label), 'unreadableCharacters');
+
+const waitSecondsSchema = createIntegerSchema(60, 3600, 'waitMinutesRange');
+
+const chainTargetSchema = z.union([
+  z.enum(BUILT_IN_TARGETS),
+  z.templateLiteral(['role:', z.string().regex(/^[A-Za-z0-9][\w-]{0,199}$/)]),
+]);
+
+export const chainStepSchema = z.strictObject({
+  afterSeconds: createIntegerSchema(0, MAX_STEP_SECONDS, 'stepSecondsRange'),
+  targets: z
+    .array(chainTargetSchema)
+    .min(1, 'targetRequired')
+    .max(MAX_TARGETS_PER_STEP, 'tooLong')
+    .overwrite((targets) => [...new Set(targets)]),
+  loud: z.boolean(),
+  repeatEverySeconds: createIntegerSchema(
+    MIN_REPEAT_SECONDS,
+    MAX_STEP_SECONDS,
+    'repeatSecondsRange',
+  ).nullable(),
+});
+
+export const chainStepsSchema = z
+  .array(chainStepSchema)
+  .max(MAX_STEP_COUNT, 'tooLong')
+  .refine((steps) => steps[0]?.afterSeconds === 0, 'firstStepAtOnce')
+  .refine(
+    (steps) =>
+      steps.every((step, index) => step.afterSeconds > (steps[index - 1]?.afterSeconds ?? -1)),
+    'stepTimeTaken',
+  );
+
+const timeOfDaySchema = z.string('timeFormat').regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'timeFormat');
+
+export const shiftSlotSchema = z.strictObject({
+  start: timeOfDaySchema,
+  end: timeOfDaySchema,
+  staffIds: z.array(idSchema).min(1, 'staffRequired').max(MAX_STAFF_PER_SLOT, 'tooManyStaff'),
+});
+
+const departmentFields = { name: departmentNameSchema, stationPhone: phoneSchema };
+
+export const hospitalSchemas = {
+  updateHospital: z.strictObject({
+    name: nameSchema,
+    defaultLang: languageSchema,
+    timeZone: timeZoneSchema,
+    stationPhone: phoneSchema,
+  }),
+  updateAlertSettings: z.strictObject({
+    longWaitSeconds: waitSecondsSchema,
+    emergencyArrivalSeconds: waitSecondsSchema,
+    regularArrivalSeconds: waitSecondsSchema,
+    retentionDays: createIntegerSchema(7, 90, 'retentionDaysRange'),
+  }),
+  recordSheetsPrinted: emptyInputSchema,
+
+  createDepartment: z.strictObject(departmentFields),
+  updateDepartment: z.strictObject({
+    ...departmentFields,
+    departmentId: idSchema,
+    active: z.boolean(),
+  }),
+  deleteDepartment: z.strictObject({ departmentId: idSchema }),
+
+  createRoom: z.strictObject({ departmentId: idSchema, label: roomLabelSchema }),
+  updateRoom: z.strictObject({
+    roomId: idSchema,
+    departmentId: idSchema,
+    label: roomLabelSchema,
+    active: z.boolean(),
+  }),
+  deleteRoom: z.strictObject({ roomId: idSchema }),
+  replaceRoomCode: z.strictObject({ roomId: idSchema }),
+  /** Creates the rooms and departments that do not exist yet, and changes no other. */
+  importRooms: z.strictObject({
+    rows: z
+      .array(z.strictObject({ departmentName: departmentNameSchema, label: roomLabelSchema }))
+      .min(1)
+      .max(MAX_IMPORT_ROW_COUNT),
+  }),
+
+  /** Gives each of `weekdays` exactly these slots. */
+  saveSchedule: z.strictObject({
+    departmentId: idSchema,
+    weekdays: z.array(z.literal(WEEKDAYS)).min(1).max(WEEKDAYS.length),
+    slots: z.array(shiftSlotSchema).max(MAX_SLOTS_PER_DAY),
+  }),
+  saveChain: z.strictObject({ callType: z.enum(CHAIN_TYPES), steps: chainStepsSchema }),
+};
+
+export type HospitalInput<Name extends keyof typeof hospitalSchemas> = z.output<
+  (typeof hospitalSchemas)[Name]
+>;
+
+export interface HospitalResults {
+  createDepartment: { departmentId: string };
+  createRoom: { roomId: string };
+  importRooms: { createdRoomCount: number };
+}
+
+export type HospitalErrorCode =
+  | 'department_name_taken'
+  | 'room_label_taken'
+  | 'has_open_calls'
+  /** With `name`. */
+  | 'staff_not_in_department';

@@ -1,9 +1,30 @@
 import { hospitalSchemas, type HospitalResults } from '../../../domain/requests/hospital';
-import { defineOperations } from '../core/operations';
 import type { StaffContext } from '../core/authorization';
+import { defineOperations } from '../core/operations';
+import { saveSchedule } from '../shifts/saveSchedule';
+import { deleteDepartment } from './deleteDepartment';
+import { createDepartment, updateDepartment } from './departments';
+import { importRooms } from './importRooms';
+import { createRoom, deleteRoom, replaceRoomCode, updateRoom } from './rooms';
+import { saveChain } from './saveChain';
+import { recordSheetsPrinted, updateAlertSettings, updateHospital } from './settings';
 
 export const hospitalOperations = defineOperations<
   typeof hospitalSchemas,
   HospitalResults,
   StaffContext
->(hospitalSchemas, {});
+>(hospitalSchemas, {
+  updateHospital,
+  updateAlertSettings,
+  recordSheetsPrinted,
+  createDepartment,
+  updateDepartment,
+  deleteDepartment,
+  createRoom,
+  updateRoom,
+  deleteRoom,
+  replaceRoomCode,
+  importRooms,
+  saveSchedule,
+  saveChain,
+});

@@ -1,0 +1,36 @@
+import { addLogEntry, type NewLogEntry } from '../core/activityLog';
+import type { StaffContext } from '../core/authorization';
+import { getCollection } from '../core/collections';
+import {
+  runOptimisticTransaction,
+  type OptimisticTransaction,
+} from '../core/optimisticTransaction';
+
+interface Revision {
+  revision: number;
+}
+
+/**
+ * Runs a hospital's configuration edits one at a time. Their checks, such as "no room has this
+ * label", rest on queries, and a transaction does not detect a document that starts to match a
+ * query. Each edit therefore increments one revision document, on which concurrent edits conflict.
+ */
+export function runConfigurationTransaction<Result>(
+  { database, collections }: StaffContext,
+  body: (transaction: OptimisticTransaction) => Promise<Result>,
+): Promise<Result> {
+  const reference = getCollection<Revision>(collections.hospital, 'revisions').doc('configuration');
+  return runOptimisticTransaction(database, async (transaction) => {
+    const current = await transaction.get(reference);
+    transaction.set(reference, { revision: (current?.revision ?? 0) + 1 });
+    return body(transaction);
+  });
+}
+
+export function logEdit(
+  transaction: OptimisticTransaction,
+  { collections, staff, getCurrentTime }: StaffContext,
+  entry: Omit<NewLogEntry, 'actor' | 'at'>,
+): void {
+  addLogEntry(transaction, collections, { ...entry, actor: staff, at: getCurrentTime() });
+}

@@ -1,0 +1,139 @@
+import { ROOM_CODE_LENGTH } from '../../../domain/codes';
+import { RequestError } from '../../../domain/errors';
+import type { Room } from '../../../domain/model/hospital';
+import type { HospitalInput, HospitalResults } from '../../../domain/requests/hospital';
+import { getLabelKey } from '../../../domain/rooms/labels';
+import { listChanges } from '../core/activityLog';
+import type { StaffContext } from '../core/authorization';
+import { getRootCollections, readQuery } from '../core/collections';
+import type { OptimisticTransaction } from '../core/optimisticTransaction';
+import { generateCode } from '../core/randomCodes';
+import { logEdit, runConfigurationTransaction } from './configurationTransaction';
+import { requireNoOpenCalls } from './openCalls';
+
+/** Keeps a commit, with its index entries, well under Firestore's 10 MiB limit. */
+export const ROOMS_PER_TRANSACTION = 1000;
+
+type RoomFields = Pick<Room, 'departmentId' | 'label'>;
+
+/** A code that is in use fails the commit, and the next attempt draws another. */
+function addRoomCode(
+  transaction: OptimisticTransaction,
+  { database, hospitalId }: StaffContext,
+  roomId: string,
+): string {
+  const roomCode = generateCode(ROOM_CODE_LENGTH);
+  const reference = getRootCollections(database).roomCodes.doc(roomCode);
+  transaction.create(reference, { id: roomCode, hospitalId, roomId });
+  return roomCode;
+}
+
+export function addRoom(
+  transaction: OptimisticTransaction,
+  context: StaffContext,
+  fields: RoomFields,
+): string {
+  const reference = context.collections.rooms.doc();
+  const roomCode = addRoomCode(transaction, context, reference.id);
+  transaction.create(reference, { ...fields, id: reference.id, roomCode, active: true });
+  return reference.id;
+}
+
+export function removeRoom(
+  transaction: OptimisticTransaction,
+  { database, collections }: StaffContext,
+  room: Room,
+): void {
+  transaction.delete(collections.rooms.doc(room.id));
+  transaction.delete(getRootCollections(database).roomCodes.doc(room.roomCode));
+}
+
+async function requireUnusedLabel(
+  { collections }: StaffContext,
+  { departmentId, label }: RoomFields,
+  ownId: string | null,
+): Promise<void> {
+  const rooms = await readQuery(collections.rooms.where('departmentId', '==', departmentId));
+  const duplicate = rooms.find(
+    (room) => room.id !== ownId && getLabelKey(room.label) === getLabelKey(label),
+  );
+  if (duplicate !== undefined) {
+    throw new RequestError('room_label_taken', `Room ${duplicate.id} has that label`);
+  }
+}
+
+function getLogTarget({ id, label, departmentId }: Pick<Room, 'id' | 'label' | 'departmentId'>) {
+  return { targetId: id, targetLabel: label, departmentId };
+}
+
+export function createRoom(
+  context: StaffContext,
+  fields: HospitalInput<'createRoom'>,
+): Promise<HospitalResults['createRoom']> {
+  const { departments } = context.collections;
+  return runConfigurationTransaction(context, async (transaction) => {
+    const department = await transaction.getRequired(departments.doc(fields.departmentId));
+    await requireUnusedLabel(context, fields, null);
+
+    const roomId = addRoom(transaction, context, fields);
+    logEdit(transaction, context, {
+      action: 'room_created',
+      ...getLogTarget({ ...fields, id: roomId }),
+      changes: listChanges({}, { label: fields.label, department: department.name }),
+    });
+    return { roomId };
+  });
+}
+
+export async function updateRoom(
+  context: StaffContext,
+  { roomId, ...fields }: HospitalInput<'updateRoom'>,
+): Promise<void> {
+  const { rooms, departments } = context.collections;
+  await runConfigurationTransaction(context, async (transaction) => {
+    const room = await transaction.getRequired(rooms.doc(roomId));
+    const oldDepartment = await transaction.getRequired(departments.doc(room.departmentId));
+    const newDepartment = await transaction.getRequired(departments.doc(fields.departmentId));
+    const changes = listChanges(
+      { label: room.label, department: oldDepartment.name, active: room.active },
+      { label: fields.label, department: newDepartment.name, active: fields.active },
+    );
+    if (changes.length === 0) return;
+    await requireUnusedLabel(context, fields, roomId);
+
+    transaction.update(rooms.doc(roomId), fields);
+    logEdit(transaction, context, {
+      action: 'room_updated',
+      ...getLogTarget({ ...fields, id: roomId }),
+      changes,
+    });
+  });
+}
+
+export async function deleteRoom(
+  context: StaffContext,
+  { roomId }: HospitalInput<'deleteRoom'>,
+): Promise<void> {
+  await runConfigurationTransaction(context, async (transaction) => {
+    const room = await transaction.getRequired(context.collections.rooms.doc(roomId));
+    await requireNoOpenCalls(context.collections, 'roomId', roomId);
+
+    removeRoom(transaction, context, room);
+    logEdit(transaction, context, { action: 'room_deleted', ...getLogTarget(room) });
+  });
+}
+
+/** The log entry omits both codes, because the log can be exported and a code lets anyone call. */
+export async function replaceRoomCode(
+  context: StaffContext,
+  { roomId }: HospitalInput<'replaceRoomCode'>,
+): Promise<void> {
+  const reference = context.collections.rooms.doc(roomId);
+  await runConfigurationTransaction(context, async (transaction) => {
+    const room = await transaction.getRequired(reference);
+
+    transaction.delete(getRootCollections(context.database).roomCodes.doc(room.roomCode));
+    transaction.update(reference, { roomCode: addRoomCode(transaction, context, roomId) });
+    logEdit(transaction, context, { action: 'room_code_replaced', ...getLogTarget(room) });
+  });
+}

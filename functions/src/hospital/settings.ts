@@ -1,0 +1,66 @@
+import type { HospitalInput } from '../../../domain/requests/hospital';
+import { listChanges } from '../core/activityLog';
+import type { StaffContext } from '../core/authorization';
+import { readRequiredDocument } from '../core/collections';
+import { getFirstBoundary, getShiftCollection } from '../shifts/boundaries';
+import { logEdit, runConfigurationTransaction } from './configurationTransaction';
+
+export async function updateHospital(
+  context: StaffContext,
+  input: HospitalInput<'updateHospital'>,
+): Promise<void> {
+  const { collections } = context;
+  const fields = { ...input, stationPhone: input.stationPhone || null };
+
+  await runConfigurationTransaction(context, async (transaction) => {
+    const hospital = await transaction.getRequired(collections.hospital);
+    const changes = listChanges(hospital, fields);
+    if (changes.length === 0) return;
+
+    if (fields.timeZone !== hospital.timeZone) {
+      const shiftCollection = getShiftCollection(collections);
+      const now = context.getCurrentTime();
+      for (const shift of await transaction.query(shiftCollection)) {
+        transaction.update(shiftCollection.doc(shift.id), {
+          nextBoundaryAt: getFirstBoundary(shift, fields.timeZone, now),
+        });
+      }
+    }
+    transaction.update(collections.hospital, fields);
+    logEdit(transaction, context, {
+      action: 'hospital_updated',
+      targetId: hospital.id,
+      targetLabel: fields.name,
+      changes,
+    });
+  });
+}
+
+export async function updateAlertSettings(
+  context: StaffContext,
+  alertSettings: HospitalInput<'updateAlertSettings'>,
+): Promise<void> {
+  await runConfigurationTransaction(context, async (transaction) => {
+    const hospital = await transaction.getRequired(context.collections.hospital);
+    const changes = listChanges(hospital.alertSettings, alertSettings);
+    if (changes.length === 0) return;
+
+    transaction.update(context.collections.hospital, { alertSettings });
+    logEdit(transaction, context, {
+      action: 'alert_settings_updated',
+      targetId: hospital.id,
+      targetLabel: hospital.name,
+      changes,
+    });
+  });
+}
+
+export async function recordSheetsPrinted({
+  collections,
+  getCurrentTime,
+}: StaffContext): Promise<void> {
+  const { sheetsPrintedAt } = await readRequiredDocument(collections.hospital);
+  if (sheetsPrintedAt === null) {
+    await collections.hospital.update({ sheetsPrintedAt: getCurrentTime() });
+  }
+}
