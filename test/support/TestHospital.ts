@@ -16,6 +16,7 @@ import type { HelpRequest } from '../../domain/model/helpRequest';
 import type { Department, Hospital, Room } from '../../domain/model/hospital';
 import type { LogEntry } from '../../domain/model/logEntry';
 import { createBuiltInRoles, type Role, type Staff } from '../../domain/model/staff';
+import { getStaffId } from '../../functions/src/accounts/initialDocuments';
 import {
   getHospitalCollections,
   getRootCollections,
@@ -140,12 +141,13 @@ export class TestHospital {
   /** By default an active, on-shift nurse of the default department, with an online device. */
   async addStaff(options: StaffOptions = {}): Promise<TestStaff> {
     const { device = 'online', password, pin, ...overrides } = options;
-    const id = overrides.id ?? createId('staff');
+    const login = overrides.login ?? createId('staff');
+    const id = overrides.id ?? getStaffId(this.id, login);
     const token = `${id}-device`;
     const staff = documents.buildStaff({
       id,
       hospitalId: this.id,
-      login: id,
+      login,
       departmentIds: [this.department.id],
       pushTokens: device === 'none' ? [] : [token],
       hasPin: pin !== undefined,

@@ -27,6 +27,7 @@ export function buildHospital(overrides: Partial<Hospital> = {}): Hospital {
     alertSettings: DEFAULT_ALERT_SETTINGS,
     sheetsPrintedAt: null,
     dataFormatVersion: DATA_FORMAT_VERSION,
+    sheetsPrintedAt: null,
     createdAt: TEST_START_TIME,
     ...overrides,
   };

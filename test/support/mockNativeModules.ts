@@ -100,7 +100,16 @@ jest.mock('expo-notifications', () => {
     scheduleNotificationAsync: jest.fn(async () => 'notification-1'),
     cancelScheduledNotificationAsync: jest.fn(async () => {}),
     dismissNotificationAsync: jest.fn(async () => {}),
+    dismissAllNotificationsAsync: jest.fn(async () => {}),
+    getNotificationChannelAsync: jest.fn(async () => null),
+    clearLastNotificationResponse: jest.fn(),
     getLastNotificationResponse: jest.fn(() => null),
     addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   };
 });
+
+// The stack navigator reads InteractionManager, which warns about its deprecation in every file.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({
+  __esModule: true,
+  default: jest.fn(),
+}));
