@@ -1,0 +1,65 @@
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useGoBack } from '../../navigation/useAppNavigation';
+import { useLayoutSize } from '../../theme';
+import { Button, type ButtonProps } from '../common/Button';
+import { ScreenLayout } from '../common/ScreenLayout';
+import type { AdminSectionName } from './adminSections';
+import { AdminSidebar } from './AdminSidebar';
+
+interface AdminLayoutProps extends Omit<ComponentProps<typeof ScreenLayout>, 'onBack'> {
+  /** Highlighted in the sidebar. Its name and description are the default title and subtitle. */
+  section: AdminSectionName;
+  /** A screen below the section's own, which keeps its back button beside the sidebar. */
+  isSubpage?: boolean;
+  /** The main action: in the header on a wide screen, pinned to the bottom on a phone. */
+  action?: ButtonProps;
+}
+
+export function AdminLayout({
+  section,
+  isSubpage = false,
+  action,
+  trailing,
+  footer,
+  ...layoutProps
+}: AdminLayoutProps) {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const isPhone = useLayoutSize() === 'phone';
+  const headerButton = action && !isPhone ? <Button {...action} /> : null;
+  const footerButton = action && isPhone ? <Button size="large" {...action} /> : null;
+
+  return (
+    <View style={styles.row}>
+      {!isPhone && <AdminSidebar section={section} />}
+      <ScreenLayout
+        title={t(`admin.sections.${section}.title`)}
+        subtitle={isSubpage ? undefined : t(`admin.sections.${section}.description`)}
+        titleSize={isPhone ? 'small' : 'large'}
+        maxWidth="wide"
+        onBack={isPhone || isSubpage ? goBack : undefined}
+        trailing={
+          (trailing || headerButton) && (
+            <>
+              {trailing}
+              {headerButton}
+            </>
+          )
+        }
+        footer={
+          (footer || footerButton) && (
+            <>
+              {footer}
+              {footerButton}
+            </>
+          )
+        }
+        {...layoutProps}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flex: 1, flexDirection: 'row' } });

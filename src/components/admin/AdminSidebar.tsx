@@ -1,0 +1,106 @@
+import type { LucideIcon } from 'lucide-react-native';
+import House from 'lucide-react-native/icons/house';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStaffSession } from '../../hooks/useSession';
+import { createThemedStyles, useAppTheme } from '../../theme';
+import { AppText } from '../common/AppText';
+import { BrandMark } from '../common/BrandMark';
+import { PressableSurface } from '../common/PressableSurface';
+import { ADMIN_SECTIONS, type AdminSectionName } from './adminSections';
+import { useSectionNavigation } from './useSectionNavigation';
+
+interface SidebarLinkProps {
+  icon: LucideIcon;
+  label: string;
+  isCurrent?: boolean;
+  onPress: () => void;
+}
+
+function SidebarLink({ icon: Icon, label, isCurrent = false, onPress }: SidebarLinkProps) {
+  const { colors, sizes } = useAppTheme();
+  const styles = useStyles();
+  const color = isCurrent ? colors.primary.text : colors.muted;
+  return (
+    <PressableSurface
+      aria-current={isCurrent ? 'page' : undefined}
+      onPress={onPress}
+      style={[styles.link, isCurrent && styles.currentLink]}
+    >
+      <Icon color={color} size={sizes.icon.sm} />
+      <AppText variant="label" color={color} style={styles.fill}>
+        {label}
+      </AppText>
+    </PressableSurface>
+  );
+}
+
+export function AdminSidebar({ section }: { section: AdminSectionName }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { hospital } = useStaffSession();
+  const { openHome, switchSection } = useSectionNavigation();
+
+  return (
+    <View
+      role="navigation"
+      aria-label={t('admin.title')}
+      style={[styles.sidebar, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+    >
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.brand}>
+          <BrandMark />
+          <View style={styles.fill}>
+            <AppText variant="bodyStrong">{t('common.appName')}</AppText>
+            <AppText variant="secondary" tone="muted">
+              {hospital.name}
+            </AppText>
+          </View>
+        </View>
+        <SidebarLink icon={House} label={t('admin.home')} onPress={openHome} />
+        <View style={styles.divider} />
+        {ADMIN_SECTIONS.map(({ name, icon }) => (
+          <SidebarLink
+            key={name}
+            icon={icon}
+            label={t(`admin.sections.${name}.title`)}
+            isCurrent={name === section}
+            onPress={() => switchSection(name)}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
+  sidebar: {
+    width: sizes.sidebarWidth,
+    backgroundColor: colors.card,
+    borderEndWidth: sizes.border,
+    borderColor: colors.border,
+  },
+  content: { padding: spacing.md },
+  fill: { flex: 1 },
+  brand: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.sm,
+    paddingTop: spacing.md,
+    marginBottom: spacing.sm,
+  },
+  divider: { height: sizes.border, margin: spacing.sm, backgroundColor: colors.border },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.sm,
+  },
+  currentLink: { backgroundColor: colors.primary.tint },
+}));

@@ -1,0 +1,22 @@
+import Hospital from 'lucide-react-native/icons/hospital';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Shield from 'lucide-react-native/icons/shield';
+import Users from 'lucide-react-native/icons/users';
+
+/** In menu order. Each name is a route without parameters. */
+export const ADMIN_SECTIONS = [
+  { name: 'AdminHospital', icon: Hospital },
+  { name: 'AdminDepartments', icon: DoorOpen },
+  { name: 'AdminStaff', icon: Users },
+  { name: 'AdminRoles', icon: Shield },
+  { name: 'AdminShifts', icon: CalendarDays },
+  { name: 'AdminChains', icon: ListOrdered },
+  { name: 'AdminDevices', icon: MonitorSmartphone },
+  { name: 'ActivityLog', icon: ScrollText },
+] as const;
+
+export type AdminSectionName = (typeof ADMIN_SECTIONS)[number]['name'];

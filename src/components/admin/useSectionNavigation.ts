@@ -1,0 +1,15 @@
+import { CommonActions } from '@react-navigation/native';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import type { AdminSectionName } from './adminSections';
+
+export function useSectionNavigation() {
+  const navigation = useAppNavigation();
+  return {
+    openHome: () => navigation.popTo('Main', { screen: 'AdminHome' }),
+    /** Replaces every screen above the tabs, so that visited sections do not stay mounted. */
+    switchSection: (name: AdminSectionName) =>
+      navigation.dispatch((state) =>
+        CommonActions.reset({ index: 1, routes: [...state.routes.slice(0, 1), { name }] }),
+      ),
+  };
+}
