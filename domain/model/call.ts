@@ -40,6 +40,13 @@ export interface CallEvent {
   colleagueName: string | null;
 }
 
+export interface ArrivalTimer {
+  durationSeconds: number;
+  dueAt: Date;
+  /** The first expiry reminds the holder. The second returns the call to the pool. */
+  reminded: boolean;
+}
+
 export interface Call extends CallChatFields {
   id: string;
   hospitalId: string;
@@ -74,7 +81,16 @@ export interface Call extends CallChatFields {
   chain: StepSettings[];
   /** Zero-based index of the last step sent. */
   escalationStep: number;
+  /** When that step was due. The next step and the repeats count from here. */
+  stepStartedAt: Date;
+  /** When the next step or repeat is due, while the call needs an acceptance. */
+  chainDueAt: Date | null;
+  /** Runs from acceptance until the holder arrives. */
+  arrivalTimer: ArrivalTimer | null;
+  /** The earlier of the two timers. The escalation job queries it. */
   nextEscalationAt: Date | null;
+  /** Numbers the call's alerts, which makes their ids deterministic. */
+  alertCount: number;
   alertedStaffIds: string[];
 
   events: CallEvent[];

@@ -1,0 +1,82 @@
+import { addSeconds } from 'date-fns/addSeconds';
+import type { Call } from '../model/call';
+import {
+  DEFAULT_CHAINS,
+  DEFAULT_REPEAT_SECONDS,
+  type ChainStep,
+  type ChainTarget,
+  type ChainType,
+  type StepSettings,
+} from '../model/chain';
+
+export type ChainProgress = Pick<Call, 'chain' | 'escalationStep' | 'stepStartedAt'>;
+
+/** The chain that a call copies. Roles that receive emergencies join an emergency's first step. */
+export function buildCallChain(
+  callType: ChainType,
+  storedSteps: ChainStep[],
+  emergencyRoleIds: string[],
+): StepSettings[] {
+  const steps =
+    storedSteps.length > 0
+      ? [...storedSteps].sort((first, second) => first.order - second.order)
+      : DEFAULT_CHAINS[callType];
+  const roleTargets =
+    callType === 'emergency' ? emergencyRoleIds.map((id): ChainTarget => `role:${id}`) : [];
+
+  return steps.map(({ afterSeconds, targets, loud, repeatEverySeconds }, index) => ({
+    afterSeconds,
+    targets: index === 0 ? [...new Set([...targets, ...roleTargets])] : targets,
+    loud,
+    repeatEverySeconds,
+  }));
+}
+
+export function isLastStep({ chain, escalationStep }: ChainProgress): boolean {
+  return escalationStep >= chain.length - 1;
+}
+
+function getNextStepTime({ chain, escalationStep, stepStartedAt }: ChainProgress): Date | null {
+  const [step, nextStep] = chain.slice(escalationStep);
+  if (step === undefined || nextStep === undefined) return null;
+  return addSeconds(stepStartedAt, nextStep.afterSeconds - step.afterSeconds);
+}
+
+/** The current step's first repeat later than `time`. */
+function getNextRepeatTime(progress: ChainProgress, time: Date): Date | null {
+  const repeatSeconds =
+    progress.chain[progress.escalationStep]?.repeatEverySeconds ??
+    (isLastStep(progress) ? DEFAULT_REPEAT_SECONDS : null);
+  if (repeatSeconds === null) return null;
+  const elapsedSeconds = Math.max(0, time.getTime() - progress.stepStartedAt.getTime()) / 1000;
+  const repeatCount = Math.floor(elapsedSeconds / repeatSeconds) + 1;
+  return addSeconds(progress.stepStartedAt, repeatCount * repeatSeconds);
+}
+
+export function getEarliestTime(times: (Date | null)[]): Date | null {
+  const timesMs = times.filter((time) => time !== null).map((time) => time.getTime());
+  return timesMs.length > 0 ? new Date(Math.min(...timesMs)) : null;
+}
+
+/** When the next step or repeat is due. Never null, because the last step always repeats. */
+export function getChainDueTime(progress: ChainProgress, now: Date): Date | null {
+  return getEarliestTime([getNextStepTime(progress), getNextRepeatTime(progress, now)]);
+}
+
+/** Moves past every step that is due at `now`, keeping the chain's original schedule. */
+export function advanceToDueStep<Progress extends ChainProgress>(
+  progress: Progress,
+  now: Date,
+): Progress {
+  const nextStepTime = getNextStepTime(progress);
+  if (nextStepTime === null || nextStepTime > now) return progress;
+  return advanceToDueStep(
+    { ...progress, escalationStep: progress.escalationStep + 1, stepStartedAt: nextStepTime },
+    now,
+  );
+}
+
+export function hasRepeatElapsed(progress: ChainProgress, now: Date): boolean {
+  const firstRepeatTime = getNextRepeatTime(progress, progress.stepStartedAt);
+  return firstRepeatTime !== null && firstRepeatTime <= now;
+}

@@ -1,0 +1,52 @@
+import type { ChainTarget } from '../model/chain';
+import type { Staff } from '../model/staff';
+
+type TargetFields = Pick<Staff, 'roleIds' | 'departmentIds'>;
+
+const ROLE_TARGET_PREFIX = 'role:';
+
+/** Ignores status and shift. On-call doctors cover the hospital; other roles, their departments. */
+export function matchesTarget(
+  member: TargetFields,
+  target: ChainTarget,
+  departmentId: string,
+): boolean {
+  const hasDepartmentRole = (roleId: string) =>
+    member.roleIds.includes(roleId) && member.departmentIds.includes(departmentId);
+
+  switch (target) {
+    case 'whole_hospital':
+      return true;
+    case 'on_call_doctor':
+      return member.roleIds.includes('on_call_doctor');
+    case 'department_nurses':
+      return hasDepartmentRole('nurse');
+    case 'head_nurse':
+      return hasDepartmentRole('head_nurse');
+    default:
+      return hasDepartmentRole(target.slice(ROLE_TARGET_PREFIX.length));
+  }
+}
+
+/** Whether a whole-hospital alert or the fallback reaches this person. */
+export function acceptsBroadcast(member: Pick<Staff, 'onShift' | 'alertWhenOffShift'>): boolean {
+  return member.onShift || member.alertWhenOffShift;
+}
+
+/** The members that `targets` reach now. Only `whole_hospital` reaches people who are off shift. */
+export function selectRecipients(
+  staff: Staff[],
+  targets: ChainTarget[],
+  departmentId: string,
+): Staff[] {
+  const isAvailable = (member: Staff, target: ChainTarget) =>
+    target === 'whole_hospital' ? acceptsBroadcast(member) : member.onShift;
+
+  return staff.filter(
+    (member) =>
+      member.status === 'active' &&
+      targets.some(
+        (target) => isAvailable(member, target) && matchesTarget(member, target, departmentId),
+      ),
+  );
+}

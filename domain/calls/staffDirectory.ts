@@ -1,0 +1,57 @@
+import { uniqBy } from 'es-toolkit';
+import type { ChainTarget } from '../model/chain';
+import type { Staff } from '../model/staff';
+import { acceptsBroadcast, selectRecipients } from './recipients';
+
+/**
+ * A hospital's active staff, seen from one department. The narrow lists keep the reads of an alert
+ * proportional to its recipients.
+ */
+export interface StaffDirectory {
+  departmentId: string;
+  listDepartmentStaffOnShift(): Promise<Staff[]>;
+  listOnCallDoctorsOnShift(): Promise<Staff[]>;
+  listDepartmentStaff(): Promise<Staff[]>;
+  listHospitalStaff(): Promise<Staff[]>;
+  findStaff(staffId: string): Promise<Staff | undefined>;
+  /** The department's board counts as a device. */
+  hasOnlineDevice(staff: Staff[]): Promise<boolean>;
+}
+
+export function mergeStaff(...lists: Staff[][]): Staff[] {
+  return uniqBy(lists.flat(), (member) => member.id);
+}
+
+/** The same directory without one person, such as the holder who gives up a call. */
+export function excludeStaff(directory: StaffDirectory, staffId: string | null): StaffDirectory {
+  const exclude = (list: () => Promise<Staff[]>) => async () =>
+    (await list()).filter((member) => member.id !== staffId);
+  return {
+    ...directory,
+    listDepartmentStaffOnShift: exclude(directory.listDepartmentStaffOnShift),
+    listOnCallDoctorsOnShift: exclude(directory.listOnCallDoctorsOnShift),
+    listDepartmentStaff: exclude(directory.listDepartmentStaff),
+    listHospitalStaff: exclude(directory.listHospitalStaff),
+  };
+}
+
+export async function listTargetRecipients(
+  directory: StaffDirectory,
+  targets: ChainTarget[],
+): Promise<Staff[]> {
+  if (targets.includes('whole_hospital')) {
+    return selectRecipients(await directory.listHospitalStaff(), targets, directory.departmentId);
+  }
+  const candidateLists = await Promise.all([
+    directory.listDepartmentStaffOnShift(),
+    targets.includes('on_call_doctor') ? directory.listOnCallDoctorsOnShift() : [],
+  ]);
+  return selectRecipients(mergeStaff(...candidateLists), targets, directory.departmentId);
+}
+
+/** The department's staff whether on shift or not, or else the hospital's. */
+export async function listFallbackRecipients(directory: StaffDirectory): Promise<Staff[]> {
+  const departmentStaff = (await directory.listDepartmentStaff()).filter(acceptsBroadcast);
+  if (departmentStaff.length > 0) return departmentStaff;
+  return listTargetRecipients(directory, ['whole_hospital']);
+}

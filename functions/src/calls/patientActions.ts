@@ -1,0 +1,53 @@
+import { applyFeelingWorse, applyPatientCancel } from '../../../domain/calls/patientActions';
+import { RequestError } from '../../../domain/errors';
+import type { Call } from '../../../domain/model/call';
+import { requirePatient } from '../core/authorization';
+import { getHospitalCollections } from '../core/collections';
+import type { RequestContext } from '../core/operations';
+import { getCallRequestReference } from './callRequests';
+import { readCallChain } from './readCallChain';
+import { updateCall } from './updateCall';
+
+interface CallKey {
+  hospitalId: string;
+  callId: string;
+}
+
+function requireOwnCall(call: Call, patientSessionId: string): void {
+  if (call.patientSessionId !== patientSessionId) {
+    throw new RequestError('forbidden', `Call ${call.id} belongs to another patient session`);
+  }
+}
+
+export async function reportFeelingWorse(
+  context: RequestContext,
+  { idempotencyKey, ...callKey }: CallKey & { idempotencyKey: string },
+): Promise<void> {
+  const patientSessionId = requirePatient(context);
+  const collections = getHospitalCollections(context.database, callKey.hospitalId);
+  const requestReference = getCallRequestReference(collections, patientSessionId, idempotencyKey);
+
+  await updateCall(context, callKey, async ({ call, directory, now, transaction }) => {
+    requireOwnCall(call, patientSessionId);
+    const [previousRequest, emergencyChain] = await Promise.all([
+      transaction.get(requestReference),
+      readCallChain(collections, 'emergency'),
+    ]);
+    if (previousRequest !== undefined) return { call };
+    transaction.create(requestReference, {
+      id: requestReference.id,
+      callId: call.id,
+      createdCall: false,
+      createdAt: now,
+    });
+    return applyFeelingWorse(call, emergencyChain, directory, now);
+  });
+}
+
+export async function cancelOwnCall(context: RequestContext, callKey: CallKey): Promise<void> {
+  const patientSessionId = requirePatient(context);
+  await updateCall(context, callKey, ({ call, now }) => {
+    requireOwnCall(call, patientSessionId);
+    return { call: applyPatientCancel(call, now) };
+  });
+}
