@@ -25,7 +25,6 @@ export function buildHospital(overrides: Partial<Hospital> = {}): Hospital {
     timeZone: 'Europe/London',
     stationPhone: '+44 20 7946 0100',
     alertSettings: DEFAULT_ALERT_SETTINGS,
-    sheetsPrintedAt: null,
     dataFormatVersion: DATA_FORMAT_VERSION,
     sheetsPrintedAt: null,
     createdAt: TEST_START_TIME,
