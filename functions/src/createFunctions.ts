@@ -1,9 +1,33 @@
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import { onDocumentWritten } from 'firebase-functions/firestore';
+import { onSchedule } from 'firebase-functions/scheduler';
+import type { Call } from '../../domain/model/call';
+import { convertTimestamps } from '../../domain/timestamps';
+import { handleCallWritten } from './calls/statusLog';
 import type { ServerDependencies } from './core/dependencies';
 import { createCallable } from './createCallable';
+import { runEscalationJob } from './escalation/escalationJob';
+
+/** Just under a schedule's two-minute period, because the scheduler skips a start during a run. */
+const ESCALATION_RUN_MS = 110_000;
+
+/** Two schedules start on alternating minutes, so one run is alive whenever the other restarts. */
+function createEscalationSchedule(dependencies: ServerDependencies, schedule: string) {
+  return onSchedule({ schedule, timeoutSeconds: 120, memory: '512MiB' }, () =>
+    runEscalationJob(dependencies, AbortSignal.timeout(ESCALATION_RUN_MS)),
+  );
+}
+
+function parseCall(snapshot: DocumentSnapshot | undefined): Call | undefined {
+  return convertTimestamps(snapshot?.data()) as Call | undefined;
+}
 
 export function createFunctions(dependencies: ServerDependencies) {
   return {
-    handleCallRequest: createCallable(dependencies, 'handleCallRequest', { memory: '512MiB' }),
+    handleCallRequest: createCallable(dependencies, 'handleCallRequest', {
+      memory: '512MiB',
+      minInstances: 1,
+    }),
     handleAccountRequest: createCallable(dependencies, 'handleAccountRequest', {
       memory: '512MiB',
     }),
@@ -14,5 +38,12 @@ export function createFunctions(dependencies: ServerDependencies) {
     handleTranslationRequest: createCallable(dependencies, 'handleTranslationRequest', {
       memory: '2GiB',
     }),
+    logCallStatus: onDocumentWritten(
+      { document: 'hospitals/{hospitalId}/calls/{callId}', retry: true },
+      ({ data }) =>
+        handleCallWritten(dependencies, parseCall(data?.before), parseCall(data?.after)),
+    ),
+    escalateOnEvenMinutes: createEscalationSchedule(dependencies, '*/2 * * * *'),
+    escalateOnOddMinutes: createEscalationSchedule(dependencies, '1-59/2 * * * *'),
   };
 }

@@ -1,11 +1,14 @@
 import { applyFeelingWorse, applyPatientCancel } from '../../../domain/calls/patientActions';
+import { canTransition } from '../../../domain/calls/status';
 import { RequestError } from '../../../domain/errors';
 import type { Call } from '../../../domain/model/call';
 import { requirePatient } from '../core/authorization';
 import { getHospitalCollections } from '../core/collections';
 import type { RequestContext } from '../core/operations';
+import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { getCallRequestReference } from './callRequests';
 import { readCallChain } from './readCallChain';
+import { requireRoomCode } from './rooms';
 import { updateCall } from './updateCall';
 
 interface CallKey {
@@ -50,4 +53,32 @@ export async function cancelOwnCall(context: RequestContext, callKey: CallKey): 
     requireOwnCall(call, patientSessionId);
     return { call: applyPatientCancel(call, now) };
   });
+}
+
+export async function withdrawCallRequest(
+  context: RequestContext,
+  { roomCode, idempotencyKey }: { roomCode: string; idempotencyKey: string },
+): Promise<void> {
+  const patientSessionId = requirePatient(context);
+  const { hospitalId } = await requireRoomCode(context, roomCode);
+  const collections = getHospitalCollections(context.database, hospitalId);
+  const reference = getCallRequestReference(collections, patientSessionId, idempotencyKey);
+
+  const request = await runOptimisticTransaction(context.database, async (transaction) => {
+    const previousRequest = await transaction.get(reference);
+    if (previousRequest === undefined) {
+      const createdAt = context.getCurrentTime();
+      transaction.create(reference, {
+        id: reference.id,
+        callId: null,
+        createdCall: false,
+        createdAt,
+      });
+    }
+    return previousRequest;
+  });
+  if (!request?.createdCall || request.callId === null) return;
+  await updateCall(context, { hospitalId, callId: request.callId }, ({ call, now }) => ({
+    call: canTransition('patient', call.status, 'cancelled') ? applyPatientCancel(call, now) : call,
+  }));
 }

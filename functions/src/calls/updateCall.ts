@@ -83,7 +83,7 @@ export function writeCallUpdate(
   });
 }
 
-interface DecisionInput {
+export interface DecisionInput {
   call: Call;
   directory: StaffDirectory;
   now: Date;

@@ -1,0 +1,51 @@
+import type { Call } from '../model/call';
+import type { Room } from '../model/hospital';
+import { INITIAL_CHAT_FIELDS } from '../model/message';
+import type { RoomSummary } from '../requests/calls';
+
+type PatientFields = Pick<Call, 'patientSessionId' | 'patientLang' | 'type' | 'reasonKey' | 'text'>;
+
+/** A call whose chain has yet to start. */
+export function buildNewCall(
+  id: string,
+  room: Room,
+  summary: RoomSummary,
+  patientFields: PatientFields,
+  now: Date,
+): Call {
+  return {
+    ...INITIAL_CHAT_FIELDS,
+    ...patientFields,
+    id,
+    hospitalId: summary.hospitalId,
+    roomId: room.id,
+    departmentId: room.departmentId,
+    roomLabel: summary.roomLabel,
+    departmentName: summary.departmentName,
+    stationPhone: summary.stationPhone,
+    longWaitSeconds: summary.longWaitSeconds,
+    status: 'sent',
+    statusChangedAt: now,
+    statusActorId: patientFields.patientSessionId,
+    holderStaffId: null,
+    holderName: null,
+    urgentPending: false,
+    lastUrgentAt: null,
+    chain: [],
+    escalationStep: 0,
+    stepStartedAt: now,
+    chainDueAt: null,
+    arrivalTimer: null,
+    nextEscalationAt: null,
+    alertCount: 0,
+    alertedStaffIds: [],
+    events: [],
+    createdAt: now,
+    receivedAt: null,
+    acceptedAt: null,
+    comingAt: null,
+    arrivedAt: null,
+    resolvedAt: null,
+    cancelledAt: null,
+  };
+}

@@ -1,0 +1,139 @@
+import { randomUUID } from 'node:crypto';
+import { FieldValue } from 'firebase-admin/firestore';
+import type { z } from 'zod';
+import { RequestError } from '../../../domain/errors';
+import { isDeviceOnline, type Device } from '../../../domain/model/device';
+import type { Staff } from '../../../domain/model/staff';
+import type { callSchemas } from '../../../domain/requests/calls';
+import { changeShift } from '../calls/changeShift';
+import { readPersonalDevices } from '../calls/staffDirectory';
+import { requireStaff, type StaffContext } from '../core/authorization';
+import { readDocument, type HospitalCollections } from '../core/collections';
+import type { RequestContext } from '../core/operations';
+import { runOptimisticTransaction } from '../core/optimisticTransaction';
+import { enforceRateLimit, type RateLimit } from '../core/rateLimit';
+import { deliverAlert, enqueueAlert } from './outbox';
+
+/** Browsers that are closed without signing out would otherwise add up. */
+export const MAX_DEVICES_PER_MEMBER = 10;
+const TEST_ALERT_LIMIT: RateLimit = { name: 'testAlert', maxCount: 10, windowSeconds: 60 };
+
+export function requireOwnToken(staff: Staff, token: string): void {
+  if (!staff.pushTokens.includes(token)) {
+    throw new RequestError('not_found', `Staff member ${staff.id} has no device ${token}`);
+  }
+}
+
+/** The device's alerts become unreadable with it, and the purge deletes them. */
+export async function deletePersonalDevice(
+  { devices, staff }: HospitalCollections,
+  staffId: string,
+  token: string,
+): Promise<void> {
+  await devices.firestore
+    .batch()
+    .delete(devices.doc(token))
+    .update(staff.doc(staffId), { pushTokens: FieldValue.arrayRemove(token) })
+    .commit();
+}
+
+/** Someone whose last online device is gone cannot be alerted, so their shift ends. */
+async function signOutDevice(context: StaffContext, staffId: string, token: string): Promise<void> {
+  const { collections, hospitalId } = context;
+  const owner = await readDocument(collections.staff.doc(staffId));
+  if (owner === undefined) return;
+  await deletePersonalDevice(collections, staffId, token);
+  const remainingDevices = await readPersonalDevices(collections, [owner]);
+  if (remainingDevices.some((device) => isDeviceOnline(device, context.getCurrentTime()))) return;
+  await changeShift(context, { hospitalId, staffId, onShift: false, actor: context.staff });
+}
+
+async function deleteExcessDevices({ collections, staff }: StaffContext): Promise<void> {
+  if (staff.pushTokens.length < MAX_DEVICES_PER_MEMBER) return;
+  const devices = await readPersonalDevices(collections, [staff]);
+  const excessDevices = devices
+    .sort((first, second) => second.lastSeen.getTime() - first.lastSeen.getTime())
+    .slice(MAX_DEVICES_PER_MEMBER - 1);
+  await Promise.all(excessDevices.map(({ id }) => deletePersonalDevice(collections, staff.id, id)));
+}
+
+async function saveDevice({ collections, database, staff }: StaffContext, device: Device) {
+  await database
+    .batch()
+    .set(collections.devices.doc(device.id), device)
+    .update(collections.staff.doc(staff.id), { pushTokens: FieldValue.arrayUnion(device.id) })
+    .commit();
+}
+
+export async function registerDevice(
+  requestContext: RequestContext,
+  { previousToken, ...capabilities }: z.output<typeof callSchemas.registerDevice>,
+): Promise<{ token: string }> {
+  const context = await requireStaff(requestContext);
+  const { collections, hospitalId, staff } = context;
+  const now = context.getCurrentTime();
+  const previousDevice =
+    previousToken === null ? undefined : await readDocument(collections.devices.doc(previousToken));
+
+  if (previousDevice?.staffId === staff.id) {
+    await saveDevice(context, { ...previousDevice, ...capabilities, lastSeen: now });
+    return { token: previousDevice.id };
+  }
+  if (previousDevice?.staffId) {
+    await signOutDevice(context, previousDevice.staffId, previousDevice.id);
+  }
+  await deleteExcessDevices(context);
+  const token = await context.createPushSender(hospitalId).register(staff.id);
+  await saveDevice(context, {
+    ...capabilities,
+    id: token,
+    hospitalId,
+    staffId: staff.id,
+    sharedPost: false,
+    name: null,
+    departmentIds: [],
+    lastSeen: now,
+    createdAt: now,
+  });
+  return { token };
+}
+
+export async function unregisterDevice(
+  requestContext: RequestContext,
+  { token }: { token: string },
+): Promise<void> {
+  const context = await requireStaff(requestContext);
+  const device = await readDocument(context.collections.devices.doc(token));
+  if (device !== undefined && device.staffId !== context.staff.id) {
+    throw new RequestError('forbidden', `Device ${token} belongs to someone else`);
+  }
+  await signOutDevice(context, context.staff.id, token);
+}
+
+/** Takes the same path as a real alert. */
+export async function sendTestAlert(
+  requestContext: RequestContext,
+  { token }: { token: string },
+): Promise<void> {
+  const context = await requireStaff(requestContext);
+  const { hospitalId, staff } = context;
+  requireOwnToken(staff, token);
+  await enforceRateLimit(context, TEST_ALERT_LIMIT, staff.id);
+  const pendingSend = await runOptimisticTransaction(context.database, (transaction) =>
+    enqueueAlert(transaction, context, {
+      hospitalId,
+      departmentId: null,
+      recipients: [{ pushTokens: [token], lang: staff.lang }],
+      payload: {
+        alertId: `test_${randomUUID()}`,
+        kind: 'test',
+        callId: null,
+        helpRequestId: null,
+        type: 'regular',
+        loud: false,
+        roomLabel: null,
+      },
+    }),
+  );
+  await deliverAlert(context, pendingSend);
+}
