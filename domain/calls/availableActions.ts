@@ -1,0 +1,39 @@
+import type { Call } from '../model/call';
+import { canTransition, isCallOpen, isCallWaiting, needsAcceptance } from './status';
+
+export type ProgressAction = 'accept' | 'coming' | 'with_patient' | 'resolved';
+
+type CallState = Pick<Call, 'status' | 'urgentPending' | 'holderStaffId'>;
+
+/** At a shared post, where `staffId` is null, the holder may be the next person to walk up. */
+function mayBeHolder(call: CallState, staffId: string | null): boolean {
+  return (
+    !isCallWaiting(call) && isCallOpen(call) && (staffId === null || call.holderStaffId === staffId)
+  );
+}
+
+/** The actions that move a call forward, the expected one first. */
+export function getProgressActions(call: CallState, staffId: string | null): ProgressAction[] {
+  const actions: ProgressAction[] = needsAcceptance(call) ? ['accept'] : [];
+  // Anyone may resolve a call whose nurse has arrived, so a forgotten one never blocks a bed.
+  if (call.status === 'with_patient') return [...actions, 'resolved'];
+  if (!mayBeHolder(call, staffId)) return actions;
+  return call.status === 'accepted'
+    ? [...actions, 'coming', 'with_patient']
+    : [...actions, 'with_patient'];
+}
+
+export function canHandOver(call: CallState, staffId: string | null): boolean {
+  const isOfferedToCaller =
+    isCallWaiting(call) && staffId !== null && call.holderStaffId === staffId;
+  return mayBeHolder(call, staffId) || isOfferedToCaller;
+}
+
+/** A holder can close a call without a visit, for example after answering it in chat. */
+export function canResolveWithoutVisit(call: CallState, staffId: string | null): boolean {
+  return mayBeHolder(call, staffId) && call.status !== 'with_patient';
+}
+
+export function canCancel(call: CallState): boolean {
+  return canTransition('server', call.status, 'cancelled');
+}

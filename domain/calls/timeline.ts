@@ -1,0 +1,40 @@
+import type { Call, CallEventKind } from '../model/call';
+
+export type TimelineKind =
+  | CallEventKind
+  | 'called'
+  | 'received'
+  | 'coming'
+  | 'arrived'
+  | 'resolved'
+  | 'cancelled'
+  | 'cancelled_by_patient';
+
+export interface TimelineEntry {
+  kind: TimelineKind;
+  at: Date;
+  staffId: string | null;
+  staffName: string | null;
+  colleagueName: string | null;
+}
+
+const NOBODY = { staffId: null, staffName: null, colleagueName: null };
+
+/** Merges a call's status times with its events, oldest first. */
+export function buildTimeline(call: Call): TimelineEntry[] {
+  const holder = { ...NOBODY, staffId: call.holderStaffId, staffName: call.holderName };
+  const cancellationKind =
+    call.statusActorId === call.patientSessionId ? 'cancelled_by_patient' : 'cancelled';
+  const candidates: (Omit<TimelineEntry, 'at'> & { at: Date | null })[] = [
+    { ...NOBODY, kind: 'called', at: call.createdAt },
+    { ...NOBODY, kind: 'received', at: call.receivedAt },
+    ...call.events,
+    { ...holder, kind: 'coming', at: call.comingAt },
+    { ...holder, kind: 'arrived', at: call.arrivedAt },
+    { ...NOBODY, kind: 'resolved', at: call.resolvedAt },
+    { ...NOBODY, kind: cancellationKind, at: call.cancelledAt },
+  ];
+  return candidates
+    .filter((entry): entry is TimelineEntry => entry.at !== null)
+    .sort((first, second) => first.at.getTime() - second.at.getTime());
+}

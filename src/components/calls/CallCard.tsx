@@ -1,0 +1,70 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { isCallEscalated, isCallUrgent, needsAcceptance } from '../../../domain/calls/status';
+import type { Call } from '../../../domain/model/call';
+import { useCallActions, type CallAction } from '../../hooks/useCallActions';
+import { useOwnStaffId } from '../../hooks/useSession';
+import { getCallTitle } from '../../i18n/labels';
+import { Button } from '../common/Button';
+import type { ButtonVariant } from '../common/buttonColors';
+import { Pill } from '../common/Pill';
+import { getCallBadge } from './callBadge';
+import { getCallIcon } from './reasonIcons';
+import { RequestCard } from './RequestCard';
+
+interface CallCardProps {
+  call: Call;
+  isSelected: boolean;
+  onOpen: (callId: string) => void;
+}
+
+function getCardTone(call: Call) {
+  if (isCallUrgent(call)) return needsAcceptance(call) ? 'onGradient' : 'emergency';
+  return isCallEscalated(call) ? 'warning' : 'primary';
+}
+
+function getButtonVariant({ kind }: CallAction, isOnGradient: boolean): ButtonVariant {
+  if (isOnGradient) return kind === 'accept' ? 'onGradient' : 'onGradientSecondary';
+  if (kind === 'accept') return 'primary';
+  return kind === 'with_patient' ? 'successTint' : 'primaryTint';
+}
+
+export const CallCard = memo(function CallCard({ call, isSelected, onOpen }: CallCardProps) {
+  const { t } = useTranslation();
+  const ownStaffId = useOwnStaffId();
+  const { progressActions } = useCallActions(call);
+  const tone = getCardTone(call);
+  const isOnGradient = tone === 'onGradient';
+  const badge = getCallBadge(t, call, ownStaffId);
+  // Resolving a colleague's call is rare, so that button is only in the detail.
+  const cardActions = progressActions.filter(
+    ({ kind }) => kind === 'accept' || call.holderStaffId === ownStaffId,
+  );
+
+  return (
+    <RequestCard
+      testID="call-card"
+      icon={getCallIcon(call)}
+      title={call.roomLabel}
+      subtitle={`${getCallTitle(t, call)} · ${call.departmentName}`}
+      createdAt={call.createdAt}
+      tone={tone}
+      isSelected={isSelected}
+      onPress={() => onOpen(call.id)}
+      badges={badge && <Pill label={badge.label} tone={isOnGradient ? tone : badge.tone} />}
+      actions={cardActions.map((action) => (
+        <Button
+          key={`${call.id}:${action.kind}`}
+          label={action.label}
+          accessibilityLabel={action.accessibilityLabel}
+          variant={getButtonVariant(action, isOnGradient)}
+          onPress={action.run}
+          style={styles.action}
+        />
+      ))}
+    />
+  );
+});
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, flexShrink: 1 } });

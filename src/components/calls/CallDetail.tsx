@@ -1,0 +1,97 @@
+import PhoneOff from 'lucide-react-native/icons/phone-off';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isCallOpen } from '../../../domain/calls/status';
+import { useCall } from '../../hooks/useCall';
+import { useOpenCalls } from '../../hooks/useOpenCalls';
+import { describeError } from '../../i18n/labels';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { ErrorState } from '../common/ErrorState';
+import { IconButton } from '../common/IconButton';
+import { LoadingState } from '../common/LoadingState';
+import { ScreenLayout } from '../common/ScreenLayout';
+import { HelpRequestCard } from '../help/HelpRequestCard';
+import { CallProgressButtons, CallSecondaryButtons } from './CallDetailActions';
+import { CallSummary } from './CallSummary';
+import { CallTimeline } from './CallTimeline';
+import { ElapsedTimer } from './ElapsedTimer';
+
+interface CallDetailProps {
+  callId: string;
+  /** A `screen` has a back button; a `panel` beside a list has a close button. */
+  presentation: 'screen' | 'panel';
+  onClose: () => void;
+  /** Shown above the call. */
+  banner?: ReactNode;
+}
+
+export function CallDetail({ callId, presentation, onClose, banner }: CallDetailProps) {
+  const { t } = useTranslation();
+  const liveCall = useCall(callId);
+  const { helpRequests } = useOpenCalls();
+  const call = liveCall.data;
+  const isPanel = presentation === 'panel';
+  const layoutProps = {
+    testID: 'call-detail',
+    titleSize: 'small' as const,
+    hasTabBar: isPanel,
+    onBack: isPanel ? undefined : onClose,
+  };
+  const closeButton = isPanel && (
+    <IconButton icon={X} accessibilityLabel={t('common.close')} onPress={onClose} />
+  );
+
+  if (!call) {
+    return (
+      <ScreenLayout {...layoutProps} title={t('callDetail.title')} trailing={closeButton}>
+        {liveCall.status === 'loading' && <LoadingState />}
+        {liveCall.status === 'error' && (
+          <ErrorState message={describeError(t, liveCall.error)} onRetry={liveCall.retry} />
+        )}
+        {liveCall.status === 'ready' && (
+          <EmptyState icon={PhoneOff} title={t('errors.not_found')} />
+        )}
+      </ScreenLayout>
+    );
+  }
+
+  const isOpen = isCallOpen(call);
+  return (
+    <ScreenLayout
+      {...layoutProps}
+      title={call.roomLabel}
+      subtitle={call.departmentName}
+      trailing={
+        <>
+          {isOpen && <ElapsedTimer start={call.createdAt} variant="headline" />}
+          {closeButton}
+        </>
+      }
+      footer={
+        isOpen ? (
+          <CallProgressButtons call={call} />
+        ) : (
+          <Button size="large" label={t('common.done')} onPress={onClose} />
+        )
+      }
+    >
+      {banner}
+      {call.status === 'resolved' && <Banner tone="success" message={t('callDetail.resolved')} />}
+      {call.status === 'cancelled' && <Banner tone="neutral" message={t('callDetail.cancelled')} />}
+      {isOpen && call.urgentPending && (
+        <Banner tone="emergency" filled message={t('callDetail.urgentUnanswered')} />
+      )}
+      <CallSummary call={call} />
+      {helpRequests
+        .filter((request) => request.callId === call.id)
+        .map((request) => (
+          <HelpRequestCard key={request.id} request={request} />
+        ))}
+      <CallTimeline call={call} />
+      <CallSecondaryButtons call={call} />
+    </ScreenLayout>
+  );
+}

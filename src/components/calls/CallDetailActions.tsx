@@ -1,0 +1,121 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Repeat2 from 'lucide-react-native/icons/repeat-2';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  canCancel,
+  canHandOver,
+  canResolveWithoutVisit,
+  type ProgressAction,
+} from '../../../domain/calls/availableActions';
+import { isCallOpen, isCallUrgent } from '../../../domain/calls/status';
+import type { Call } from '../../../domain/model/call';
+import { useCallActions } from '../../hooks/useCallActions';
+import { useOwnStaffId } from '../../hooks/useSession';
+import { createThemedStyles } from '../../theme';
+import { Button } from '../common/Button';
+import type { ButtonVariant } from '../common/buttonColors';
+import { CallHelpSheet } from '../help/CallHelpSheet';
+import { HandOverSheet } from './HandOverSheet';
+
+const ACTION_ICONS: Record<ProgressAction, LucideIcon> = {
+  accept: Check,
+  coming: Footprints,
+  with_patient: UserCheck,
+  resolved: CheckCheck,
+};
+
+function getFilledVariant(call: Call, kind: ProgressAction): ButtonVariant {
+  if (kind === 'accept') return isCallUrgent(call) ? 'emergency' : 'primary';
+  return kind === 'with_patient' ? 'success' : 'primary';
+}
+
+/** The actions that move the call forward. The expected one is filled and lowest, under the thumb. */
+export function CallProgressButtons({ call }: { call: Call }) {
+  const { progressActions } = useCallActions(call);
+  return progressActions
+    .map(({ kind, label, run }, index) => (
+      <Button
+        key={kind}
+        size={index === 0 ? 'large' : 'medium'}
+        variant={index === 0 ? getFilledVariant(call, kind) : 'successTint'}
+        icon={ACTION_ICONS[kind]}
+        label={label}
+        onPress={run}
+      />
+    ))
+    .reverse();
+}
+
+export function CallSecondaryButtons({ call }: { call: Call }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const ownStaffId = useOwnStaffId();
+  const { resolveCall, cancelCall } = useCallActions(call);
+  const [openSheet, setOpenSheet] = useState<'help' | 'handOver' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        {canResolveWithoutVisit(call, ownStaffId) && (
+          <Button
+            variant="text"
+            label={t('call.action.resolved')}
+            onPress={resolveCall}
+            style={styles.button}
+          />
+        )}
+        {canCancel(call) && (
+          <Button
+            variant="emergencyText"
+            label={t('call.action.cancelled')}
+            onPress={cancelCall}
+            style={styles.button}
+          />
+        )}
+      </View>
+      <View style={styles.row}>
+        <Button
+          variant="outline"
+          icon={MessageSquareText}
+          label={t('call.action.chat')}
+          onPress={() => undefined}
+          style={styles.button}
+        />
+        {isCallOpen(call) && (
+          <Button
+            variant="outline"
+            icon={Megaphone}
+            label={t('call.action.callForHelp')}
+            onPress={() => setOpenSheet('help')}
+            style={styles.button}
+          />
+        )}
+      </View>
+      {canHandOver(call, ownStaffId) && (
+        <Button
+          variant="outline"
+          icon={Repeat2}
+          label={t('call.action.handOver')}
+          onPress={() => setOpenSheet('handOver')}
+        />
+      )}
+      {openSheet === 'help' && <CallHelpSheet call={call} onClose={closeSheet} />}
+      {openSheet === 'handOver' && <HandOverSheet call={call} onClose={closeSheet} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing, sizes }) => ({
+  container: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  button: { flexGrow: 1, flexShrink: 1, minWidth: sizes.contentWidth.narrow / 3 },
+}));

@@ -1,0 +1,119 @@
+import { FlashList } from '@shopify/flash-list';
+import Building from 'lucide-react-native/icons/building';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Moon from 'lucide-react-native/icons/moon';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { isCallUrgent } from '../../../domain/calls/status';
+import { useOpenCalls } from '../../hooks/useOpenCalls';
+import { useStaffSession } from '../../hooks/useSession';
+import { createThemedStyles, useAppTheme, useLayoutSize } from '../../theme';
+import { Banner } from '../common/Banner';
+import { EmptyState } from '../common/EmptyState';
+import { ErrorState } from '../common/ErrorState';
+import { LoadingState } from '../common/LoadingState';
+import { HelpRequestCard } from '../help/HelpRequestCard';
+import { CallCard } from './CallCard';
+
+/** FlashList would otherwise hold the scroll position, and hide an emergency inserted at the top. */
+const KEEP_TOP_VISIBLE = { disabled: true };
+
+interface OpenCallListProps {
+  /** Scrolls with the list, so that banners cannot crowd the calls out at large text sizes. */
+  header: ReactElement;
+  selectedCallId: string | null;
+  onOpenCall: (callId: string) => void;
+}
+
+/** "No calls" is claimed only while the list is known to be current. */
+function NoCallsState() {
+  const { t } = useTranslation();
+  const { staff } = useStaffSession();
+  const { status, reload } = useOpenCalls();
+  if (status === 'error') return <ErrorState title={t('myCalls.loadFailed')} onRetry={reload} />;
+  if (status !== 'live') return <LoadingState />;
+  if (staff.departmentIds.length === 0) {
+    return (
+      <EmptyState
+        icon={Building}
+        title={t('myCalls.noDepartment.title')}
+        message={t('myCalls.noDepartment.message')}
+      />
+    );
+  }
+  return staff.onShift ? (
+    <EmptyState
+      icon={CircleCheck}
+      tone="success"
+      title={t('myCalls.empty.title')}
+      message={t('myCalls.empty.onShift')}
+    />
+  ) : (
+    <EmptyState
+      icon={Moon}
+      title={t('myCalls.empty.title')}
+      message={t('myCalls.empty.offShift')}
+    />
+  );
+}
+
+export function OpenCallList({ header, selectedCallId, onOpenCall }: OpenCallListProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { spacing } = useAppTheme();
+  const gutter = { paddingHorizontal: useLayoutSize() === 'phone' ? spacing.xl : spacing.xxxl };
+  const { status, calls, helpRequests, reload } = useOpenCalls();
+  const items = [
+    ...calls.filter(isCallUrgent),
+    ...helpRequests,
+    ...calls.filter((call) => !isCallUrgent(call)),
+  ];
+
+  if (items.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={[styles.emptyContent, gutter]}>
+        {header}
+        <NoCallsState />
+      </ScrollView>
+    );
+  }
+  return (
+    <FlashList
+      data={items}
+      extraData={selectedCallId}
+      keyExtractor={({ id }) => id}
+      getItemType={(item) => ('level' in item ? 'helpRequest' : 'call')}
+      maintainVisibleContentPosition={KEEP_TOP_VISIBLE}
+      contentContainerStyle={gutter}
+      ListHeaderComponent={
+        <>
+          {header}
+          {status === 'error' && (
+            <Banner
+              tone="emergency"
+              message={t('myCalls.loadFailed')}
+              action={{ label: t('common.retry'), onPress: reload }}
+              style={styles.banner}
+            />
+          )}
+        </>
+      }
+      renderItem={({ item }) => (
+        <View style={styles.item}>
+          {'level' in item ? (
+            <HelpRequestCard request={item} />
+          ) : (
+            <CallCard call={item} isSelected={item.id === selectedCallId} onOpen={onOpenCall} />
+          )}
+        </View>
+      )}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  emptyContent: { flexGrow: 1 },
+  banner: { marginBottom: spacing.sm },
+  item: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+}));

@@ -1,0 +1,117 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles, type Tone } from '../../theme';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { GradientSurface } from '../common/GradientSurface';
+import { IconCircle } from '../common/IconCircle';
+import { PressableSurface } from '../common/PressableSurface';
+import { ElapsedTimer } from './ElapsedTimer';
+
+interface RequestCardProps {
+  icon: LucideIcon;
+  title: string;
+  subtitle: string;
+  createdAt: Date;
+  /** `onGradient` fills the card with the emergency gradient. */
+  tone: Tone | 'onGradient';
+  /** Pills, shown under the timer. */
+  badges?: ReactNode;
+  /** Buttons, which share a row while they fit. */
+  actions: ReactNode[];
+  isSelected?: boolean;
+  onPress?: () => void;
+  testID: string;
+}
+
+/** The card of a call or a help request. */
+export function RequestCard({
+  icon,
+  title,
+  subtitle,
+  createdAt,
+  tone,
+  badges,
+  actions,
+  isSelected = false,
+  onPress,
+  testID,
+}: RequestCardProps) {
+  const styles = useStyles();
+  const isOnGradient = tone === 'onGradient';
+  const summary = (
+    <>
+      <IconCircle icon={icon} tone={tone} shape="square" />
+      <View style={styles.details}>
+        <View style={styles.line}>
+          <AppText variant="heading" tone={isOnGradient ? tone : 'default'} style={styles.text}>
+            {title}
+          </AppText>
+          <ElapsedTimer start={createdAt} tone={tone === 'primary' ? 'default' : tone} />
+        </View>
+        <View style={styles.line}>
+          <AppText variant="secondary" tone={isOnGradient ? tone : 'muted'} style={styles.text}>
+            {subtitle}
+          </AppText>
+          {badges}
+        </View>
+      </View>
+    </>
+  );
+  const content = (
+    <>
+      {onPress ? (
+        <PressableSurface onPress={onPress} style={styles.summary}>
+          {summary}
+        </PressableSurface>
+      ) : (
+        <View style={styles.summary}>{summary}</View>
+      )}
+      {actions.length > 0 && <View style={styles.actions}>{actions}</View>}
+    </>
+  );
+  const cardStyle = [styles.card, isSelected && styles.selected];
+
+  return isOnGradient ? (
+    <GradientSurface gradient="emergency" testID={testID} style={cardStyle}>
+      {content}
+    </GradientSurface>
+  ) : (
+    <Card padded={false} testID={testID} style={cardStyle}>
+      {content}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
+  card: { gap: 0, borderRadius: radii.lg },
+  selected: {
+    outlineWidth: sizes.border * 2,
+    outlineStyle: 'solid',
+    outlineColor: colors.primary.text,
+  },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.lg,
+  },
+  details: { flex: 1, gap: spacing.xs },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
+}));

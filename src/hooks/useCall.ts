@@ -1,0 +1,14 @@
+import { useStore } from 'zustand';
+import type { Call } from '../../domain/model/call';
+import { openCallsStore } from '../services/calls/openCallsStore';
+import { getHospitalPath } from '../services/firebase/paths';
+import { useLiveDocument, type LiveData } from './useLiveData';
+import { useMemberSession } from './useSession';
+
+/** An open call comes from the list, at once and also offline. Its own listener follows it after it closes. */
+export function useCall(callId: string): LiveData<Call | null> {
+  const { hospital } = useMemberSession();
+  const openCall = useStore(openCallsStore, ({ calls }) => calls.find(({ id }) => id === callId));
+  const liveCall = useLiveDocument<Call>(getHospitalPath(hospital.id, 'calls', callId));
+  return openCall ? { status: 'ready', data: openCall, retry: liveCall.retry } : liveCall;
+}

@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { getProgressActions, type ProgressAction } from '../../domain/calls/availableActions';
+import { isCallWaiting } from '../../domain/calls/status';
+import type { Call } from '../../domain/model/call';
+import { requestConfirmation } from '../components/common/confirmation';
+import { playHaptic } from '../components/common/haptics';
+import { runWithErrorToast } from '../components/common/runWithErrorToast';
+import { acceptCall, changeCallStatus, handOverCall } from '../services/calls/callActions';
+import { useOwnStaffId } from './useSession';
+
+export interface CallAction {
+  kind: ProgressAction;
+  label: string;
+  /** Names the room, for a button in a list. */
+  accessibilityLabel: string;
+  /** Shows its own confirmation and error, and resolves to whether the server made the change. */
+  run: () => Promise<boolean>;
+}
+
+export function useCallActions(call: Call) {
+  const { t } = useTranslation();
+  const staffId = useOwnStaffId();
+  const room = call.roomLabel;
+
+  async function resolveCall(): Promise<boolean> {
+    const isConfirmed =
+      !call.urgentPending ||
+      (await requestConfirmation({
+        title: t('callDetail.resolveUrgent.title', { room }),
+        message: t('callDetail.urgentUnanswered'),
+        confirmLabel: t('call.action.resolved'),
+        cancelLabel: t('callDetail.keepCall'),
+        destructive: true,
+      }));
+    return isConfirmed && runWithErrorToast(() => changeCallStatus(call, 'resolved'));
+  }
+
+  async function cancelCall(): Promise<boolean> {
+    const isConfirmed = await requestConfirmation({
+      title: t('callDetail.cancel.title', { room }),
+      message: t(call.urgentPending ? 'callDetail.urgentUnanswered' : 'callDetail.cancel.message'),
+      confirmLabel: t('call.action.cancelled'),
+      cancelLabel: t('callDetail.keepCall'),
+      destructive: true,
+    });
+    return isConfirmed && runWithErrorToast(() => changeCallStatus(call, 'cancelled'));
+  }
+
+  async function runProgressAction(kind: ProgressAction): Promise<boolean> {
+    if (kind === 'resolved') return resolveCall();
+    const isDone = await runWithErrorToast(() =>
+      kind === 'accept' ? acceptCall(call) : changeCallStatus(call, kind),
+    );
+    if (isDone) playHaptic('success');
+    return isDone;
+  }
+
+  const progressActions = getProgressActions(call, staffId).map((kind): CallAction => {
+    const label = t(
+      kind === 'accept' && !isCallWaiting(call)
+        ? 'call.action.acceptUrgent'
+        : `call.action.${kind}`,
+    );
+    return {
+      kind,
+      label,
+      accessibilityLabel: t('myCalls.actionInRoom', { action: label, room }),
+      run: () => runProgressAction(kind),
+    };
+  });
+
+  return {
+    progressActions,
+    resolveCall,
+    cancelCall,
+    handOver: (colleagueId: string | null) =>
+      runWithErrorToast(() => handOverCall(call.id, colleagueId)),
+  };
+}

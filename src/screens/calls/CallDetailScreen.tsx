@@ -1,0 +1,7 @@
+import { CallDetail } from '../../components/calls/CallDetail';
+import { useGoBack, useRouteParams } from '../../navigation/useAppNavigation';
+
+export function CallDetailScreen() {
+  const { callId } = useRouteParams<'CallDetail'>();
+  return <CallDetail key={callId} callId={callId} presentation="screen" onClose={useGoBack()} />;
+}
