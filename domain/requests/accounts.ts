@@ -57,7 +57,7 @@ const registrationSchema = newAccountSchema.extend({
 });
 
 export const accountSchemas = {
-  // Without sign-in.
+  // Without sign-in. Only `signIn` returns a token.
   signIn: z.strictObject({
     hospitalCode: hospitalCodeSchema,
     login: staffLoginSchema,
@@ -105,16 +105,10 @@ export interface InviteSummary {
 
 export interface AccountResults {
   signIn: { customToken: string };
-  createHospital: {
-    hospitalId: string;
-    hospitalCode: string;
-    recoveryCode: string;
-    customToken: string;
-  };
+  createHospital: { hospitalId: string; hospitalCode: string; recoveryCode: string };
   getJoinOptions: JoinOptions;
   getInvite: InviteSummary;
-  claimInvite: { customToken: string };
-  recoverAdmin: { recoveryCode: string; customToken: string };
+  recoverAdmin: { recoveryCode: string };
 }
 
 const staffIdSchema = z.strictObject({ staffId: idSchema });

@@ -9,11 +9,11 @@ import type { RequestContext } from '../core/operations';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { generateCode } from '../core/randomCodes';
 import { enforceRateLimit } from '../core/rateLimit';
-import { authenticateStaff, issueStaffToken } from './authentication';
 import { addHospital, addStaff, buildHospital, buildStaff } from './initialDocuments';
 import { HOSPITAL_CREATION_LIMIT } from './rateLimits';
 import { deriveRecoveryCode } from './recovery';
 
+/** The hospital id is derived from `idempotencyKey`, so a retry finds the first attempt's result. */
 export async function createHospital(
   context: RequestContext,
   input: z.output<typeof accountSchemas.createHospital>,
@@ -36,14 +36,11 @@ export async function createHospital(
   ]);
 
   // A hospital code that is in use fails the commit, and the next attempt generates another.
-  const { hospital, admin } = await runOptimisticTransaction(
+  const hospitalCode = await runOptimisticTransaction(
     context.database,
     async (transaction) => {
       const existing = await transaction.get(collections.hospital);
-      if (existing !== undefined) {
-        const admin = await authenticateStaff(context, hospitalId, login, password);
-        return { hospital: existing, admin };
-      }
+      if (existing !== undefined) return existing.code;
       const code = generateCode(HOSPITAL_CODE_LENGTH);
       const hospital = buildHospital({ ...settings, id: hospitalId, code, createdAt });
       const admin = buildStaff({
@@ -70,9 +67,8 @@ export async function createHospital(
         changes: listChanges({}, settings),
         at: createdAt,
       });
-      return { hospital, admin };
+      return code;
     },
   );
-  const customToken = await issueStaffToken(context, admin);
-  return { hospitalId, hospitalCode: hospital.code, recoveryCode, customToken };
+  return { hospitalId, hospitalCode, recoveryCode };
 }

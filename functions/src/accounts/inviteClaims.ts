@@ -16,7 +16,6 @@ import {
   readDepartments,
 } from '../staff/assignments';
 import { getInviteCollection } from '../staff/invites';
-import { authenticateStaff, issueStaffToken } from './authentication';
 import { findHospitalByCode, getAddressKey } from './hospitalLookup';
 import { addStaff, buildStaff, createLoginTakenError, isLoginAvailable } from './initialDocuments';
 import { LOOKUP_LIMIT, REGISTRATION_LIMIT, UNKNOWN_CODE_LIMIT } from './rateLimits';
@@ -56,7 +55,7 @@ export async function getInvite(context: RequestContext, link: InviteLink): Prom
 export async function claimInvite(
   context: RequestContext,
   input: z.output<typeof accountSchemas.claimInvite>,
-) {
+): Promise<void> {
   const { login, password, displayName, lang } = input;
   const { collections, invite } = await findInvite(context, input);
   const { hospitalId } = invite;
@@ -66,16 +65,16 @@ export async function claimInvite(
   const credential = await createCredential(password);
   const logEntryId = deriveId('claim', input.idempotencyKey, login);
 
-  const staff = await runOptimisticTransaction(context.database, async (transaction) => {
+  await runOptimisticTransaction(context.database, async (transaction) => {
     const currentInvite = await transaction.get(reference);
     if (!(await isLoginAvailable(transaction, collections, login))) {
       const isRetry = (await readDocument(collections.logEntries.doc(logEntryId))) !== undefined;
-      if (isRetry) return authenticateStaff(context, hospitalId, login, password);
+      if (isRetry) return;
       throw createLoginTakenError(login);
     }
     const now = context.getCurrentTime();
     const { usesLeft } = requireOpenInvite(currentInvite, now);
-    const newStaff = buildStaff({
+    const staff = buildStaff({
       ...getAssignmentIds(assignment),
       hospitalId,
       login,
@@ -85,17 +84,15 @@ export async function claimInvite(
       createdAt: now,
     });
     transaction.update(reference, { usesLeft: usesLeft - 1 });
-    addStaff(transaction, collections, newStaff, credential);
+    addStaff(transaction, collections, staff, credential);
     addLogEntry(transaction, collections, {
       id: logEntryId,
       action: 'invite_claimed',
-      actor: newStaff,
-      targetId: newStaff.id,
+      actor: staff,
+      targetId: staff.id,
       targetLabel: displayName,
       changes: listChanges({}, { login, ...describeAssignment(assignment) }),
       at: now,
     });
-    return newStaff;
   });
-  return { customToken: await issueStaffToken(context, staff) };
 }

@@ -9,7 +9,6 @@ import type { RequestContext } from '../core/operations';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { enforceRateLimit } from '../core/rateLimit';
 import { queryActiveAdmins } from '../staff/administrators';
-import { issueStaffToken } from './authentication';
 import { findHospitalByCode, getAddressKey } from './hospitalLookup';
 import { RECOVERY_LIMIT } from './rateLimits';
 
@@ -30,7 +29,7 @@ export async function recoverAdmin(
   const reference = getCredentialReference(collections, 'recovery', hospitalId);
   const nextCode = deriveRecoveryCode(input.idempotencyKey);
 
-  const admin = await runOptimisticTransaction(context.database, async (transaction) => {
+  await runOptimisticTransaction(context.database, async (transaction) => {
     const stored = await transaction.get(reference);
     const isFirstAttempt = await matchesCredential(stored, input.recoveryCode);
     // After a lost response, the stored code is already the one that this request derives.
@@ -57,7 +56,6 @@ export async function recoverAdmin(
       targetLabel: staff.displayName,
       at: context.getCurrentTime(),
     });
-    return staff;
   });
-  return { recoveryCode: nextCode, customToken: await issueStaffToken(context, admin) };
+  return { recoveryCode: nextCode };
 }
