@@ -36,39 +36,36 @@ export async function createHospital(
   ]);
 
   // A hospital code that is in use fails the commit, and the next attempt generates another.
-  const hospitalCode = await runOptimisticTransaction(
-    context.database,
-    async (transaction) => {
-      const existing = await transaction.get(collections.hospital);
-      if (existing !== undefined) return existing.code;
-      const code = generateCode(HOSPITAL_CODE_LENGTH);
-      const hospital = buildHospital({ ...settings, id: hospitalId, code, createdAt });
-      const admin = buildStaff({
-        hospitalId,
-        login,
-        displayName,
-        lang,
-        roleIds: ['admin'],
-        departmentIds: [],
-        status: 'active',
-        createdAt,
-      });
-      addHospital(transaction, collections, hospital);
-      addStaff(transaction, collections, admin, passwordCredential);
-      transaction.create(
-        getCredentialReference(collections, 'recovery', hospitalId),
-        recoveryCredential,
-      );
-      addLogEntry(transaction, collections, {
-        action: 'hospital_created',
-        actor: admin,
-        targetId: hospitalId,
-        targetLabel: hospital.name,
-        changes: listChanges({}, settings),
-        at: createdAt,
-      });
-      return code;
-    },
-  );
+  const hospitalCode = await runOptimisticTransaction(context.database, async (transaction) => {
+    const existing = await transaction.get(collections.hospital);
+    if (existing !== undefined) return existing.code;
+    const code = generateCode(HOSPITAL_CODE_LENGTH);
+    const hospital = buildHospital({ ...settings, id: hospitalId, code, createdAt });
+    const admin = buildStaff({
+      hospitalId,
+      login,
+      displayName,
+      lang,
+      roleIds: ['admin'],
+      departmentIds: [],
+      status: 'active',
+      createdAt,
+    });
+    addHospital(transaction, collections, hospital);
+    addStaff(transaction, collections, admin, passwordCredential);
+    transaction.create(
+      getCredentialReference(collections, 'recovery', hospitalId),
+      recoveryCredential,
+    );
+    addLogEntry(transaction, collections, {
+      action: 'hospital_created',
+      actor: admin,
+      targetId: hospitalId,
+      targetLabel: hospital.name,
+      changes: listChanges({}, settings),
+      at: createdAt,
+    });
+    return code;
+  });
   return { hospitalId, hospitalCode, recoveryCode };
 }

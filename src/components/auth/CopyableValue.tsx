@@ -1,0 +1,57 @@
+import Copy from 'lucide-react-native/icons/copy';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { copyText } from '../../services/clipboard';
+import { createThemedStyles } from '../../theme';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { IconButton } from '../common/IconButton';
+import { runWithErrorToast } from '../common/runWithErrorToast';
+import { showToast } from '../common/toast';
+
+interface CopyableValueProps {
+  label: string;
+  value: string;
+  hint?: string;
+  testID?: string;
+}
+
+export function CopyableValue({ label, value, hint, testID }: CopyableValueProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  async function copyValue() {
+    if (await runWithErrorToast(() => copyText(value))) showToast(t('account.copied'));
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <View style={styles.text}>
+          <AppText variant="secondaryStrong" tone="muted">
+            {label}
+          </AppText>
+          <AppText selectable variant="heading" tabular testID={testID}>
+            {value}
+          </AppText>
+        </View>
+        <IconButton
+          icon={Copy}
+          accessibilityLabel={t('account.copyValue', { label })}
+          onPress={copyValue}
+        />
+      </View>
+      {hint && (
+        <AppText variant="secondary" tone="muted">
+          {hint}
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  card: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1, gap: spacing.xs },
+}));

@@ -1,0 +1,36 @@
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useLastHospitalCode } from '../../hooks/useLastHospitalCode';
+import { FormTextField } from '../common/FormTextField';
+import type { FormControlProps } from '../common/useFormField';
+
+type HospitalCodeFieldProps<Values extends FieldValues, Output> = FormControlProps<
+  Values,
+  Output
+> & { onSubmitEditing: () => void };
+
+/** Starts with the code that was last used on this device. */
+export function HospitalCodeField<Values extends FieldValues, Output>({
+  control,
+  name,
+  onSubmitEditing,
+}: HospitalCodeFieldProps<Values, Output>) {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name });
+  useLastHospitalCode((code) => field.value === '' && field.onChange(code));
+
+  return (
+    <FormTextField
+      control={control}
+      name={name}
+      label={t('account.hospitalCode')}
+      hint={t('account.hospitalCodeHint')}
+      autoCapitalize="characters"
+      autoCorrect={false}
+      autoComplete="off"
+      enterKeyHint="next"
+      submitBehavior="submit"
+      onSubmitEditing={onSubmitEditing}
+    />
+  );
+}

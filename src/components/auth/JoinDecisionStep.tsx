@@ -1,0 +1,71 @@
+import Check from 'lucide-react-native/icons/check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import LogIn from 'lucide-react-native/icons/log-in';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import UserX from 'lucide-react-native/icons/user-x';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { hasErrorCode } from '../../../domain/errors';
+import { useJoinDecision } from '../../hooks/useJoinDecision';
+import { describeError } from '../../i18n/labels';
+import type { SignInDetails } from '../../services/accounts/accounts';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { ListRow } from '../common/ListRow';
+import { ListSection } from '../common/ListSection';
+import { useAnnouncement } from '../common/useAnnouncement';
+import { AuthLayout } from './AuthLayout';
+
+interface JoinDecisionStepProps {
+  details: SignInDetails;
+  onBack: () => void;
+}
+
+export function JoinDecisionStep({ details, onBack }: JoinDecisionStepProps) {
+  const { t } = useTranslation();
+  const { error, checkDecision } = useJoinDecision(details);
+  const isRejected = hasErrorCode(error, 'request_rejected');
+  const title = t(isRejected ? 'errors.request_rejected' : 'errors.request_pending');
+  const liveRegionProps = useAnnouncement(title, 'status');
+
+  return (
+    <AuthLayout onBack={onBack}>
+      <View {...liveRegionProps}>
+        <EmptyState
+          icon={isRejected ? UserX : Hourglass}
+          tone={isRejected ? 'emergency' : 'warning'}
+          title={title}
+          message={t(isRejected ? 'join.rejectedMessage' : 'join.pendingMessage')}
+        />
+      </View>
+      {isRejected ? (
+        <Button size="large" label={t('common.done')} onPress={onBack} />
+      ) : (
+        <>
+          <ListSection>
+            <ListRow icon={Check} tone="success" title={t('join.steps.sent')} />
+            <ListRow icon={Hourglass} tone="warning" title={t('join.steps.review')} />
+            <ListRow
+              icon={LogIn}
+              tone="neutral"
+              title={t('join.steps.signIn')}
+              subtitle={t('join.steps.signInDetails', {
+                hospitalCode: details.hospitalCode,
+                login: details.login,
+              })}
+            />
+          </ListSection>
+          {error !== null && <Banner tone="warning" message={describeError(t, error)} />}
+          <Button
+            variant="outline"
+            size="large"
+            icon={RotateCw}
+            label={t('join.checkNow')}
+            onPress={checkDecision}
+          />
+        </>
+      )}
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { accountSchemas } from '../../../domain/requests/accounts';
+import { NEXT_INPUT_PROPS } from '../../components/auth/inputProps';
+import { SubmitSection } from '../../components/auth/SubmitSection';
+import { FormTextField } from '../../components/common/FormTextField';
+import { ScreenLayout } from '../../components/common/ScreenLayout';
+import { showToast } from '../../components/common/toast';
+import { useRequestForm } from '../../hooks/useRequestForm';
+import { useGoBack } from '../../navigation/useAppNavigation';
+import { changePassword } from '../../services/accounts/accounts';
+import { createThemedStyles } from '../../theme';
+
+export function ChangePasswordScreen() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const goBack = useGoBack();
+  const form = useRequestForm({
+    schema: accountSchemas.changePassword,
+    defaultValues: { currentPassword: '', newPassword: '' },
+    errorFields: { wrong_password: 'currentPassword' },
+    onSubmit: async (input) => {
+      await changePassword(input);
+      showToast(t('changePassword.changed'));
+      goBack();
+    },
+  });
+
+  return (
+    <ScreenLayout
+      title={t('changePassword.title')}
+      maxWidth="narrow"
+      contentStyle={styles.content}
+      onBack={goBack}
+    >
+      <FormTextField
+        control={form.control}
+        name="currentPassword"
+        label={t('changePassword.current')}
+        secureTextEntry
+        autoComplete="current-password"
+        {...NEXT_INPUT_PROPS}
+        onSubmitEditing={() => form.setFocus('newPassword')}
+      />
+      <FormTextField
+        control={form.control}
+        name="newPassword"
+        label={t('account.newPassword')}
+        hint={t('account.passwordHint')}
+        secureTextEntry
+        autoComplete="new-password"
+        onSubmitEditing={form.submit}
+      />
+      <SubmitSection label={t('changePassword.title')} form={form} />
+    </ScreenLayout>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  content: { gap: spacing.lg, paddingTop: spacing.md },
+}));

@@ -1,0 +1,121 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { LANGUAGE_NAMES, LANGUAGES } from '../../../domain/languages';
+import { accountSchemas, newAccountSchema } from '../../../domain/requests/accounts';
+import { AuthLayout } from '../../components/auth/AuthLayout';
+import { EMPTY_ACCOUNT, NewAccountFields } from '../../components/auth/NewAccountFields';
+import { SaveCodesStep, type IssuedCodes } from '../../components/auth/SaveCodesStep';
+import { SubmitSection } from '../../components/auth/SubmitSection';
+import { FormSelectField } from '../../components/common/FormSelectField';
+import { FormTextField } from '../../components/common/FormTextField';
+import { FormTimeZoneField } from '../../components/common/FormTimeZoneField';
+import { SegmentedProgress } from '../../components/common/SegmentedProgress';
+import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
+import { useRequestForm } from '../../hooks/useRequestForm';
+import { useLanguage } from '../../i18n/useLanguage';
+import { useGoBack } from '../../navigation/useAppNavigation';
+import { useLeaveConfirmation } from '../../navigation/useLeaveConfirmation';
+import { createHospital } from '../../services/accounts/accounts';
+import { getDeviceTimeZone } from '../../services/accounts/deviceTimeZone';
+
+const STEP_COUNT = 2;
+const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+
+const settingsSchema = accountSchemas.createHospital.pick({
+  hospitalName: true,
+  defaultLang: true,
+  timeZone: true,
+  stationPhone: true,
+});
+
+function StepProgress({ step }: { step: number }) {
+  const { t } = useTranslation();
+  return (
+    <SegmentedProgress
+      completedCount={step}
+      totalCount={STEP_COUNT}
+      accessibilityLabel={t('createHospital.step', { step, total: STEP_COUNT })}
+    />
+  );
+}
+
+export function CreateHospitalScreen() {
+  const { t } = useTranslation();
+  const lang = useLanguage();
+  const goBack = useGoBack();
+  const addIdempotencyKey = useIdempotencyKey();
+  const [settings, setSettings] = useState<z.output<typeof settingsSchema> | null>(null);
+  const [codes, setCodes] = useState<IssuedCodes | null>(null);
+
+  const settingsForm = useRequestForm({
+    schema: settingsSchema,
+    defaultValues: {
+      hospitalName: '',
+      defaultLang: lang,
+      timeZone: getDeviceTimeZone(),
+      stationPhone: '',
+    },
+    onSubmit: setSettings,
+  });
+  const adminForm = useRequestForm({
+    schema: newAccountSchema,
+    defaultValues: EMPTY_ACCOUNT,
+    onSubmit: async (account) => {
+      const input = addIdempotencyKey({ ...settingsForm.getValues(), ...account, lang });
+      const { hospitalCode, recoveryCode } = await createHospital(input);
+      const { login, password } = account;
+      setCodes({ recoveryCode, details: { hospitalCode, login, password } });
+    },
+  });
+  useLeaveConfirmation(codes === null && (settingsForm.isDirty || adminForm.isDirty));
+
+  if (codes) return <SaveCodesStep title={t('createHospital.readyTitle')} {...codes} />;
+  if (settings) {
+    return (
+      <AuthLayout
+        key="admin"
+        title={t('createHospital.adminTitle')}
+        subtitle={t('createHospital.adminSubtitle', { hospitalName: settings.hospitalName })}
+        onBack={() => setSettings(null)}
+      >
+        <StepProgress step={2} />
+        <NewAccountFields form={adminForm} onSubmitEditing={adminForm.submit} />
+        <SubmitSection label={t('createHospital.submit')} form={adminForm} />
+      </AuthLayout>
+    );
+  }
+  return (
+    <AuthLayout
+      key="settings"
+      title={t('createHospital.title')}
+      subtitle={t('createHospital.subtitle')}
+      onBack={goBack}
+    >
+      <StepProgress step={1} />
+      <FormTextField
+        control={settingsForm.control}
+        name="hospitalName"
+        label={t('createHospital.name')}
+        autoCapitalize="words"
+      />
+      <FormSelectField
+        control={settingsForm.control}
+        name="defaultLang"
+        label={t('createHospital.language')}
+        options={LANGUAGE_OPTIONS}
+      />
+      <FormTimeZoneField control={settingsForm.control} name="timeZone" />
+      <FormTextField
+        control={settingsForm.control}
+        name="stationPhone"
+        label={t('createHospital.phone')}
+        hint={t('createHospital.phoneHint')}
+        inputMode="tel"
+        autoComplete="off"
+        onSubmitEditing={settingsForm.submit}
+      />
+      <SubmitSection label={t('account.continue')} form={settingsForm} />
+    </AuthLayout>
+  );
+}
