@@ -35,6 +35,7 @@ export function createAppClient(identity: Identity, services: AppServices) {
     signInAnonymously: async () => (await signInAnonymously(auth)).user.uid,
     signInWithToken: async (customToken: string) =>
       (await signInWithCustomToken(auth, customToken)).user.uid,
+    reloadUser: async () => auth.currentUser?.reload(),
     signOut: () => signOut(auth),
     callFunction: async (name: string, body: unknown, timeoutMs: number) =>
       (await httpsCallable(functions, name, { timeout: timeoutMs })(body)).data,

@@ -25,3 +25,8 @@ export async function subscribeToUser(
 ): Promise<Unsubscribe> {
   return (await loadAppClient(identity)).subscribeToUser(listener);
 }
+
+/** The SDK signs the user out if the server has revoked their sign-in. */
+export function reloadUser(identity: Identity): Promise<void> {
+  return runRequest(async () => (await loadAppClient(identity)).reloadUser());
+}

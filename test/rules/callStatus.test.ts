@@ -1,0 +1,76 @@
+import { doc, serverTimestamp, updateDoc } from 'firebase/firestore';
+import { canTransition, STATUS_TIME_FIELDS } from '../../domain/calls/status';
+import { CALL_STATUSES, type Call, type CallStatus } from '../../domain/model/call';
+import { buildCall } from '../support/documents';
+import { HOSPITAL_PATH, setUpRules, type User } from './rulesEnvironment';
+
+const { getDatabase, seedDocument, isAllowed, listAllowedUsers } = setUpRules('demo-rules-status');
+const CALL_PATH = `${HOSPITAL_PATH}/calls/call`;
+
+function seedCall(overrides: Partial<Call>) {
+  return seedDocument(
+    CALL_PATH,
+    buildCall({ patientSessionId: 'patient', holderStaffId: 'nurse', ...overrides }),
+  );
+}
+
+function writeStatus(user: User, status: CallStatus, otherChanges: object = {}) {
+  return updateDoc(doc(getDatabase(user), CALL_PATH), {
+    status,
+    statusActorId: user,
+    statusChangedAt: serverTimestamp(),
+    [STATUS_TIME_FIELDS[status]]: serverTimestamp(),
+    ...otherChanges,
+  });
+}
+
+const STATUS_PAIRS = CALL_STATUSES.flatMap((from) =>
+  CALL_STATUSES.map((to) => [from, to] as const),
+);
+
+test.each(STATUS_PAIRS)('the rules match the transition table for %s to %s', async (from, to) => {
+  const expectedWriters = [
+    ...(canTransition('patient', from, to) ? ['patient'] : []),
+    ...(canTransition('holder', from, to) ? ['nurse'] : []),
+  ];
+  await seedCall({ status: from });
+
+  const writers = await listAllowedUsers(async (_database, user) => {
+    await writeStatus(user, to);
+    await seedCall({ status: from });
+  });
+
+  expect(writers).toEqual(expectedWriters);
+});
+
+test('a deactivated holder cannot move the call', async () => {
+  await seedCall({ status: 'accepted', holderStaffId: 'deactivated' });
+  expect(await isAllowed(writeStatus('deactivated', 'coming'))).toBe(false);
+});
+
+test.each([
+  ['a client time for the change', { statusChangedAt: new Date() }],
+  ['a client time for the status', { comingAt: new Date() }],
+  ["another person's id", { statusActorId: 'colleague' }],
+  ['a new holder', { holderStaffId: 'colleague' }],
+  ['a changed escalation time', { nextEscalationAt: new Date() }],
+])('a status change with %s is refused', async (_name, changes) => {
+  await seedCall({ status: 'accepted' });
+  expect(await isAllowed(writeStatus('nurse', 'coming', changes))).toBe(false);
+});
+
+describe('while an urgent alert is unanswered', () => {
+  beforeEach(() => seedCall({ status: 'accepted', urgentPending: true }));
+
+  test('the patient cannot cancel directly', async () => {
+    expect(await isAllowed(writeStatus('patient', 'cancelled'))).toBe(false);
+  });
+
+  test('the holder cannot resolve directly', async () => {
+    expect(await isAllowed(writeStatus('nurse', 'resolved'))).toBe(false);
+  });
+
+  test('the holder can still mark their arrival', async () => {
+    expect(await isAllowed(writeStatus('nurse', 'with_patient'))).toBe(true);
+  });
+});

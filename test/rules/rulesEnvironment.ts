@@ -1,0 +1,114 @@
+import { readFileSync } from 'node:fs';
+import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
+import { doc, setDoc, setLogLevel } from 'firebase/firestore';
+import { buildDevice, buildStaff } from '../support/documents';
+
+export const HOSPITAL_PATH = 'hospitals/hospital-1';
+
+const staffClaims = (hospitalId = 'hospital-1', isAdmin = false) => ({ hospitalId, isAdmin });
+const postClaims = { hospitalId: 'hospital-1', sharedPost: true };
+
+/** Each user's uid is their key. `nurse`, `colleague` and `post` belong to department-1. */
+const CLAIMS = {
+  signedOut: null,
+  patient: {},
+  otherPatient: {},
+  nurse: staffClaims(),
+  colleague: staffClaims(),
+  otherDepartmentNurse: staffClaims(),
+  admin: staffClaims('hospital-1', true),
+  demotedAdmin: staffClaims('hospital-1', true),
+  deactivated: staffClaims('hospital-1', true),
+  applicant: staffClaims(),
+  otherHospitalAdmin: staffClaims('hospital-2', true),
+  post: postClaims,
+  otherDepartmentPost: postClaims,
+  revokedPost: postClaims,
+};
+
+export type User = keyof typeof CLAIMS;
+const USERS = Object.keys(CLAIMS) as User[];
+
+const STAFF = [
+  buildStaff({ id: 'nurse' }),
+  buildStaff({ id: 'colleague' }),
+  buildStaff({ id: 'otherDepartmentNurse', departmentIds: ['department-2'] }),
+  buildStaff({ id: 'admin', roleIds: ['admin'], departmentIds: [] }),
+  buildStaff({ id: 'demotedAdmin', departmentIds: [] }),
+  buildStaff({ id: 'deactivated', roleIds: ['admin'], status: 'disabled' }),
+  buildStaff({ id: 'applicant', status: 'pending' }),
+  buildStaff({ id: 'otherHospitalAdmin', hospitalId: 'hospital-2', roleIds: ['admin'] }),
+];
+
+const DEVICES = [
+  buildDevice({ id: 'phone', staffId: 'nurse' }),
+  buildDevice({ id: 'post', staffId: null, sharedPost: true, departmentIds: ['department-1'] }),
+  buildDevice({
+    id: 'otherDepartmentPost',
+    staffId: null,
+    sharedPost: true,
+    departmentIds: ['department-2'],
+  }),
+];
+
+/** Loads the rules and seeds the users, for all tests of the calling file. */
+export function setUpRules(projectId: string) {
+  let environment: RulesTestEnvironment;
+  const databases = new Map<User, ReturnType<typeof createDatabase>>();
+
+  function createDatabase(user: User) {
+    const claims = CLAIMS[user];
+    return (
+      claims ? environment.authenticatedContext(user, claims) : environment.unauthenticatedContext()
+    ).firestore();
+  }
+
+  function getDatabase(user: User) {
+    const database = databases.get(user) ?? createDatabase(user);
+    databases.set(user, database);
+    return database;
+  }
+
+  function seedDocument(path: string, data: object) {
+    return environment.withSecurityRulesDisabled((context) =>
+      setDoc(doc(context.firestore(), path), data),
+    );
+  }
+
+  /** Any failure but a refusal by the rules fails the test. */
+  async function isAllowed(request: Promise<unknown>) {
+    try {
+      await request;
+      return true;
+    } catch (error) {
+      if ((error as { code?: string }).code === 'permission-denied') return false;
+      throw error;
+    }
+  }
+
+  async function listAllowedUsers(
+    request: (database: ReturnType<typeof getDatabase>, user: User) => Promise<unknown>,
+  ) {
+    const allowedUsers: User[] = [];
+    for (const user of USERS) {
+      if (await isAllowed(request(getDatabase(user), user))) allowedUsers.push(user);
+    }
+    return allowedUsers;
+  }
+
+  beforeAll(async () => {
+    setLogLevel('silent');
+    environment = await initializeTestEnvironment({
+      projectId,
+      firestore: { rules: readFileSync('firestore.rules', 'utf8') },
+    });
+    await environment.clearFirestore();
+    for (const staff of STAFF)
+      await seedDocument(`hospitals/${staff.hospitalId}/staff/${staff.id}`, staff);
+    for (const device of DEVICES)
+      await seedDocument(`${HOSPITAL_PATH}/devices/${device.id}`, device);
+  });
+  afterAll(() => environment.cleanup());
+
+  return { getDatabase, seedDocument, isAllowed, listAllowedUsers };
+}
