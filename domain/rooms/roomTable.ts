@@ -26,7 +26,7 @@ export interface RoomRow {
 }
 
 export type RoomSourceError =
-  | { code: 'notUtf8' | 'noHeader' | 'noRows' | 'tooManyRows' }
+  | { code: 'notUtf8' | 'noHeader' | 'noRows' | 'tooManyRows' | 'fileTooLarge' }
   | { code: 'unclosedQuote' | 'invalidRange'; value: string };
 
 /** The rooms that a file, pasted rows or a range describe. */

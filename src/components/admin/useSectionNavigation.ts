@@ -5,11 +5,16 @@ import type { AdminSectionName } from './adminSections';
 export function useSectionNavigation() {
   const navigation = useAppNavigation();
   return {
+    openSection: (name: AdminSectionName) => navigation.dispatch(CommonActions.navigate(name)),
     openHome: () => navigation.popTo('Main', { screen: 'AdminHome' }),
     /** Replaces every screen above the tabs, so that visited sections do not stay mounted. */
     switchSection: (name: AdminSectionName) =>
       navigation.dispatch((state) =>
-        CommonActions.reset({ index: 1, routes: [...state.routes.slice(0, 1), { name }] }),
+        CommonActions.reset({
+          ...state,
+          index: 1,
+          routes: [...state.routes.slice(0, 1), { name }],
+        }),
       ),
   };
 }

@@ -1,0 +1,123 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Printer from 'lucide-react-native/icons/printer';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { Room } from '../../../domain/model/hospital';
+import { hospitalSchemas } from '../../../domain/requests/hospital';
+import { useStaffSession } from '../../hooks/useSession';
+import { sendAdminRequest } from '../../services/admin/adminRequests';
+import { getRoomUrl } from '../../services/admin/roomLinks';
+import { BottomSheet } from '../common/BottomSheet';
+import { Button } from '../common/Button';
+import { requestConfirmation } from '../common/confirmation';
+import { FormSelectField } from '../common/FormSelectField';
+import { FormSwitchRow } from '../common/FormSwitchRow';
+import { FormTextField } from '../common/FormTextField';
+import { runWithErrorToast } from '../common/runWithErrorToast';
+import { showToast } from '../common/toast';
+import { ButtonRow } from './ButtonRow';
+import { getDepartmentOptions } from './departmentOptions';
+import { RoomQrCode } from './RoomQrCode';
+import { saveNamedItem } from './saveNamedItem';
+
+interface RoomEditorProps {
+  room: Room;
+  onClose: () => void;
+  onPrint: () => void;
+}
+
+export function RoomEditor({ room, onClose, onPrint }: RoomEditorProps) {
+  const { t } = useTranslation();
+  const { departments } = useStaffSession();
+  const { id: roomId, label, departmentId, active } = room;
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(hospitalSchemas.updateRoom),
+    defaultValues: { roomId, label, departmentId, active },
+  });
+
+  const submit = handleSubmit((values) =>
+    saveNamedItem(
+      async () => {
+        await sendAdminRequest('updateRoom', values);
+        showToast(t('common.saved'));
+        onClose();
+      },
+      (error) => setError('label', error),
+    ),
+  );
+
+  async function replaceCode() {
+    const isConfirmed = await requestConfirmation({
+      title: t('rooms.replaceTitle', { name: label }),
+      message: t('rooms.replaceMessage'),
+      confirmLabel: t('rooms.replaceCode'),
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    await runWithErrorToast(async () => {
+      await sendAdminRequest('replaceRoomCode', { roomId });
+      showToast(t('rooms.codeReplaced'));
+    });
+  }
+
+  async function deleteRoom() {
+    const isConfirmed = await requestConfirmation({
+      title: t('departments.deleteTitle', { name: label }),
+      message: t('rooms.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    await runWithErrorToast(async () => {
+      await sendAdminRequest('deleteRoom', { roomId });
+      showToast(t('departments.deleted', { name: label }));
+      onClose();
+    });
+  }
+
+  return (
+    <BottomSheet
+      title={label}
+      subtitle={room.roomCode}
+      onClose={onClose}
+      hasUnsavedChanges={formState.isDirty}
+      footer={
+        formState.isDirty ? (
+          <Button size="large" label={t('common.save')} onPress={submit} />
+        ) : (
+          <Button
+            size="large"
+            icon={Printer}
+            label={t('qrSheets.printOne')}
+            disabled={!active}
+            onPress={onPrint}
+          />
+        )
+      }
+    >
+      <RoomQrCode url={getRoomUrl(room)} roomLabel={label} />
+      <FormTextField control={control} name="label" label={t('rooms.label')} autoCorrect={false} />
+      {departments.length > 1 && (
+        <FormSelectField
+          control={control}
+          name="departmentId"
+          label={t('common.department')}
+          options={getDepartmentOptions(departments)}
+        />
+      )}
+      <FormSwitchRow
+        control={control}
+        name="active"
+        title={t('departments.active')}
+        subtitle={t('rooms.activeHint')}
+      />
+      <ButtonRow
+        fill
+        buttons={[
+          { label: t('rooms.replaceCode'), onPress: replaceCode },
+          { label: t('common.delete'), variant: 'emergencyTint', onPress: deleteRoom },
+        ]}
+      />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,83 @@
+import { FlashList } from '@shopify/flash-list';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Room } from '../../../domain/model/hospital';
+import { getLabelKey } from '../../../domain/rooms/labels';
+import { createThemedStyles, useLayoutSize } from '../../theme';
+import { Card } from '../common/Card';
+import { EmptyState } from '../common/EmptyState';
+import { ListRow } from '../common/ListRow';
+import { Pill } from '../common/Pill';
+import { SearchField } from '../common/SearchField';
+
+const MIN_SEARCHABLE_ROOM_COUNT = 10;
+const COLUMN_COUNTS = { phone: 1, tablet: 2, desktop: 3 };
+
+interface RoomListProps {
+  rooms: Room[];
+  /** Scrolls with the list, above the search field. */
+  header: ReactNode;
+  onSelect: (room: Room) => void;
+}
+
+export function RoomList({ rooms, header, onSelect }: RoomListProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const layoutSize = useLayoutSize();
+  const [searchText, setSearchText] = useState('');
+  const searchKey = getLabelKey(searchText);
+  const matchingRooms = rooms.filter(
+    (room) =>
+      getLabelKey(room.label).includes(searchKey) ||
+      getLabelKey(room.roomCode) === searchKey.replace(' ', ''),
+  );
+
+  return (
+    <FlashList
+      data={matchingRooms}
+      numColumns={COLUMN_COUNTS[layoutSize]}
+      keyExtractor={(room) => room.id}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={layoutSize === 'phone' ? styles.phoneContent : styles.wideContent}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          {(rooms.length >= MIN_SEARCHABLE_ROOM_COUNT || searchText !== '') && (
+            <SearchField
+              label={t('rooms.search')}
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+          )}
+        </View>
+      }
+      ListEmptyComponent={<EmptyState icon={SearchX} tone="neutral" title={t('rooms.noMatch')} />}
+      renderItem={({ item: room }) => (
+        <View style={styles.cell}>
+          <Card padded={false}>
+            <ListRow
+              icon={QrCode}
+              tone={room.active ? 'primary' : 'neutral'}
+              title={room.label}
+              subtitle={room.roomCode}
+              trailing={room.active ? null : <Pill label={t('admin.inactive')} />}
+              onPress={() => onSelect(room)}
+            />
+          </Card>
+        </View>
+      )}
+    />
+  );
+}
+
+// Each cell pads itself, so the list's padding is the screen's gutter minus that.
+const useStyles = createThemedStyles(({ spacing }) => ({
+  phoneContent: { paddingHorizontal: spacing.xl - spacing.xs, paddingBottom: spacing.lg },
+  wideContent: { paddingHorizontal: spacing.xxxl - spacing.xs, paddingBottom: spacing.lg },
+  header: { gap: spacing.md, paddingHorizontal: spacing.xs, paddingBottom: spacing.md },
+  cell: { padding: spacing.xs },
+}));

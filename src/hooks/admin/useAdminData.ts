@@ -1,0 +1,36 @@
+import { useMemo } from 'react';
+import type { ChainStep } from '../../../domain/model/chain';
+import type { Room } from '../../../domain/model/hospital';
+import type { Shift } from '../../../domain/model/shift';
+import type { Staff } from '../../../domain/model/staff';
+import { sortByLabel } from '../../../domain/rooms/labels';
+import {
+  buildActiveStaffQuery,
+  buildChainStepQuery,
+  buildRoomQuery,
+  buildShiftQuery,
+} from '../../services/admin/adminQueries';
+import { useLiveQuery, type LiveData } from '../useLiveData';
+import { useStaffSession } from '../useSession';
+
+/** Every room of the hospital, sorted by label. All screens share one listener through the SDK. */
+export function useRooms(): LiveData<Room[]> {
+  const rooms = useLiveQuery(buildRoomQuery(useStaffSession().hospital.id));
+  const sortedRooms = useMemo(
+    () => sortByLabel(rooms.data ?? [], (room) => room.label),
+    [rooms.data],
+  );
+  return rooms.status === 'ready' ? { ...rooms, data: sortedRooms } : rooms;
+}
+
+export function useShifts(departmentId: string): LiveData<Shift[]> {
+  return useLiveQuery(buildShiftQuery(useStaffSession().hospital.id, departmentId));
+}
+
+export function useChainSteps(): LiveData<ChainStep[]> {
+  return useLiveQuery(buildChainStepQuery(useStaffSession().hospital.id));
+}
+
+export function useActiveStaff(): LiveData<Staff[]> {
+  return useLiveQuery(buildActiveStaffQuery(useStaffSession().hospital.id));
+}

@@ -1,0 +1,53 @@
+import { sendAdminRequest } from '../../services/admin/adminRequests';
+import { printer } from '../../services/printing/printer';
+import { createRoomSheet } from '../../services/printing/roomSheet';
+import { buildRoomSheetHtml } from '../../services/printing/roomSheetHtml';
+import { useStaffSession } from '../useSession';
+import { useRooms } from './useAdminData';
+import { useSheetTranslator } from './useSheetTranslator';
+
+/** With neither id, selects the whole hospital. */
+interface SheetSelection {
+  departmentId: string | undefined;
+  roomId: string | undefined;
+}
+
+/** The sheets of the selected rooms that take calls. `ready` is undefined until `sources` load. */
+export function useRoomSheets({ departmentId, roomId }: SheetSelection) {
+  const { hospital, departments } = useStaffSession();
+  const rooms = useRooms();
+  const translator = useSheetTranslator(hospital.defaultLang);
+  const sources = [rooms, translator];
+  const translateSheet = translator.data;
+  if (rooms.status !== 'ready' || translateSheet === undefined) return { sources };
+
+  const selectedRooms = rooms.data.filter(
+    (room) => room.active && (roomId === undefined || room.id === roomId),
+  );
+  const sheets = departments
+    .filter(({ id, active }) => active && (departmentId === undefined || id === departmentId))
+    .flatMap((department) =>
+      selectedRooms
+        .filter((room) => room.departmentId === department.id)
+        .map((room) => createRoomSheet(hospital, department, room)),
+    );
+  const buildHtml = () => buildRoomSheetHtml(sheets, hospital.defaultLang, translateSheet);
+
+  async function recordFirstPrint() {
+    if (hospital.sheetsPrintedAt === null) await sendAdminRequest('recordSheetsPrinted', {});
+  }
+
+  async function print() {
+    if (await printer.printHtml(await buildHtml())) await recordFirstPrint();
+  }
+
+  const { sharePdf: shareHtmlAsPdf } = printer;
+  const sharePdf =
+    shareHtmlAsPdf &&
+    (async () => {
+      await shareHtmlAsPdf(await buildHtml(), translateSheet('qrSheets.title'));
+      await recordFirstPrint();
+    });
+
+  return { sources, ready: { sheets, translateSheet, print, sharePdf } };
+}

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { ADMIN_SECTIONS } from '../../components/admin/adminSections';
+import { Columns } from '../../components/admin/Columns';
+import { SetupGuide } from '../../components/admin/SetupGuide';
+import { useSectionNavigation } from '../../components/admin/useSectionNavigation';
+import { Banner } from '../../components/common/Banner';
+import { ListRow } from '../../components/common/ListRow';
+import { ListSection } from '../../components/common/ListSection';
+import { LoadingState } from '../../components/common/LoadingState';
+import { Pill } from '../../components/common/Pill';
+import { ScreenLayout } from '../../components/common/ScreenLayout';
+import { useSetupProgress } from '../../hooks/admin/useSetupProgress';
+import { useStaffSession } from '../../hooks/useSession';
+
+export function AdminHomeScreen() {
+  const { t } = useTranslation();
+  const { hospital } = useStaffSession();
+  const { openSection } = useSectionNavigation();
+  const progress = useSetupProgress();
+  const isGuideShown =
+    progress.status === 'ready' && Object.values(progress.isDone).includes(false);
+
+  return (
+    <ScreenLayout
+      hasTabBar
+      maxWidth={isGuideShown ? 'wide' : 'medium'}
+      title={t('admin.title')}
+      subtitle={hospital.name}
+      trailing={
+        <Pill
+          tone="primary"
+          size="large"
+          label={t('admin.hospitalCode', { code: hospital.code })}
+        />
+      }
+    >
+      {progress.status === 'error' && (
+        <Banner
+          tone="warning"
+          message={t('errors.unreachable')}
+          action={{ label: t('common.retry'), onPress: progress.retry }}
+        />
+      )}
+      {progress.status === 'loading' ? (
+        <LoadingState />
+      ) : (
+        <Columns>
+          {isGuideShown && <SetupGuide isDone={progress.isDone} testRoom={progress.testRoom} />}
+          <ListSection>
+            {ADMIN_SECTIONS.map(({ name, icon }) => (
+              <ListRow
+                key={name}
+                icon={icon}
+                title={t(`admin.sections.${name}.title`)}
+                subtitle={t(`admin.sections.${name}.description`)}
+                onPress={() => openSection(name)}
+              />
+            ))}
+          </ListSection>
+        </Columns>
+      )}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,84 @@
+import Printer from 'lucide-react-native/icons/printer';
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AdminLayout } from '../../components/admin/AdminLayout';
+import { Columns } from '../../components/admin/Columns';
+import { getDepartmentOptions } from '../../components/admin/departmentOptions';
+import { PendingState } from '../../components/admin/PendingState';
+import { SheetPreview } from '../../components/admin/SheetPreview';
+import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
+import { EmptyState } from '../../components/common/EmptyState';
+import { runWithErrorToast } from '../../components/common/runWithErrorToast';
+import { SelectField } from '../../components/common/SelectField';
+import { useRoomSheets } from '../../hooks/admin/useRoomSheets';
+import { useStaffSession } from '../../hooks/useSession';
+import { useRouteParams } from '../../navigation/useAppNavigation';
+
+const ALL_DEPARTMENTS = '*';
+
+export function QrSheetsScreen() {
+  const { t } = useTranslation();
+  const params = useRouteParams<'AdminQrSheets'>();
+  const { departments } = useStaffSession();
+  const [departmentId, setDepartmentId] = useState(params?.departmentId ?? ALL_DEPARTMENTS);
+  const { sources, ready } = useRoomSheets({
+    roomId: params?.roomId,
+    departmentId: departmentId === ALL_DEPARTMENTS ? undefined : departmentId,
+  });
+  const firstSheet = ready?.sheets[0];
+  const sharePdf = ready?.sharePdf;
+
+  return (
+    <AdminLayout
+      section="AdminDepartments"
+      isSubpage
+      title={t('qrSheets.title')}
+      action={
+        firstSheet && {
+          icon: Printer,
+          label: t('qrSheets.print', { count: ready.sheets.length }),
+          onPress: () => runWithErrorToast(ready.print),
+        }
+      }
+    >
+      {ready === undefined ? (
+        <PendingState sources={sources} />
+      ) : (
+        <Columns>
+          <Card>
+            {params?.roomId === undefined && departments.length > 1 && (
+              <SelectField
+                label={t('common.department')}
+                options={[
+                  { value: ALL_DEPARTMENTS, label: t('qrSheets.allDepartments') },
+                  ...getDepartmentOptions(departments),
+                ]}
+                value={departmentId}
+                onChange={setDepartmentId}
+              />
+            )}
+            <AppText variant="secondary" tone="muted">
+              {t('qrSheets.hint')}
+            </AppText>
+            {firstSheet && sharePdf && (
+              <Button
+                variant="outline"
+                icon={Share}
+                label={t('qrSheets.share')}
+                onPress={() => runWithErrorToast(sharePdf)}
+              />
+            )}
+          </Card>
+          {firstSheet ? (
+            <SheetPreview sheet={firstSheet} t={ready.translateSheet} />
+          ) : (
+            <EmptyState icon={Printer} tone="neutral" title={t('qrSheets.emptyTitle')} />
+          )}
+        </Columns>
+      )}
+    </AdminLayout>
+  );
+}

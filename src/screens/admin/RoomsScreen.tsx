@@ -1,0 +1,130 @@
+import BedSingle from 'lucide-react-native/icons/bed-single';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Printer from 'lucide-react-native/icons/printer';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Department } from '../../../domain/model/hospital';
+import { AdminLayout } from '../../components/admin/AdminLayout';
+import { ButtonRow } from '../../components/admin/ButtonRow';
+import { DepartmentEditor } from '../../components/admin/DepartmentEditor';
+import { NewRoomEditor } from '../../components/admin/NewRoomEditor';
+import { PendingState } from '../../components/admin/PendingState';
+import { RoomEditor } from '../../components/admin/RoomEditor';
+import { RoomList } from '../../components/admin/RoomList';
+import { Banner } from '../../components/common/Banner';
+import { EmptyState } from '../../components/common/EmptyState';
+import { IconButton } from '../../components/common/IconButton';
+import { useRooms } from '../../hooks/admin/useAdminData';
+import { useStaffSession } from '../../hooks/useSession';
+import { useAppNavigation, useGoBack, useRouteParams } from '../../navigation/useAppNavigation';
+
+function DepartmentRooms({ department }: { department: Department }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const goBack = useGoBack();
+  const allRooms = useRooms();
+  const [openEditor, setOpenEditor] = useState<'department' | 'newRoom' | null>(null);
+  const [selectedRoomId, setSelectedRoomId] = useState<string | null>(null);
+
+  const departmentId = department.id;
+  const rooms = allRooms.data?.filter((room) => room.departmentId === departmentId);
+  const selectedRoom = rooms?.find((room) => room.id === selectedRoomId);
+  const hasRooms = rooms !== undefined && rooms.length > 0;
+  const importButton = {
+    icon: ListPlus,
+    label: t('rooms.addMany'),
+    onPress: () => navigation.navigate('AdminRoomImport', { departmentId }),
+  };
+  const printButton = {
+    icon: Printer,
+    label: t('qrSheets.printAll'),
+    onPress: () => navigation.navigate('AdminQrSheets', { departmentId }),
+  };
+  const inactiveNotice = !department.active && (
+    <Banner tone="warning" message={t('departments.inactiveNotice')} />
+  );
+
+  function printRoom(roomId: string) {
+    setSelectedRoomId(null);
+    navigation.navigate('AdminQrSheets', { roomId });
+  }
+
+  // The editors sit outside the layout, which remounts its content when the first room appears.
+  return (
+    <>
+      <AdminLayout
+        section="AdminDepartments"
+        isSubpage
+        title={department.name}
+        subtitle={rooms && t('departments.roomCount', { count: rooms.length })}
+        scrollable={!hasRooms}
+        padded={!hasRooms}
+        trailing={
+          <IconButton
+            icon={Pencil}
+            accessibilityLabel={t('departments.edit')}
+            onPress={() => setOpenEditor('department')}
+          />
+        }
+        action={{ icon: Plus, label: t('rooms.add'), onPress: () => setOpenEditor('newRoom') }}
+      >
+        {rooms === undefined && <PendingState sources={[allRooms]} />}
+        {rooms?.length === 0 && (
+          <>
+            {inactiveNotice}
+            <EmptyState
+              icon={BedSingle}
+              title={t('rooms.emptyTitle')}
+              message={t('rooms.emptyMessage')}
+              action={{ ...importButton, variant: 'outline' }}
+            />
+          </>
+        )}
+        {hasRooms && (
+          <RoomList
+            rooms={rooms}
+            onSelect={(room) => setSelectedRoomId(room.id)}
+            header={
+              <>
+                {inactiveNotice}
+                <ButtonRow buttons={[importButton, printButton]} />
+              </>
+            }
+          />
+        )}
+      </AdminLayout>
+      {openEditor === 'department' && (
+        <DepartmentEditor
+          department={department}
+          onClose={() => setOpenEditor(null)}
+          onDeleted={goBack}
+        />
+      )}
+      {openEditor === 'newRoom' && (
+        <NewRoomEditor department={department} onClose={() => setOpenEditor(null)} />
+      )}
+      {selectedRoom && (
+        <RoomEditor
+          room={selectedRoom}
+          onClose={() => setSelectedRoomId(null)}
+          onPrint={() => printRoom(selectedRoom.id)}
+        />
+      )}
+    </>
+  );
+}
+
+export function RoomsScreen() {
+  const { t } = useTranslation();
+  const { departmentId } = useRouteParams<'AdminRooms'>();
+  const department = useStaffSession().departments.find(({ id }) => id === departmentId);
+  if (department) return <DepartmentRooms department={department} />;
+  return (
+    <AdminLayout section="AdminDepartments" isSubpage>
+      <EmptyState icon={DoorOpen} tone="neutral" title={t('errors.not_found')} />
+    </AdminLayout>
+  );
+}
