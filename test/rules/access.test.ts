@@ -54,10 +54,13 @@ beforeAll(async () => {
   await seedDocument(`${HOSPITAL_PATH}/helpRequests/help`, buildHelpRequest());
 });
 
-test.each(PATHS)('only the listed users read %s', async (path) => {
-  const readers = await listAllowedUsers((database) => getDoc(doc(database, path)));
-  expect(readers.sort()).toEqual([...READERS[path]].sort());
-});
+test.each(Object.entries(READERS))(
+  'only the listed users read %s',
+  async (path, expectedReaders) => {
+    const readers = await listAllowedUsers((database) => getDoc(doc(database, path)));
+    expect(readers.sort()).toEqual([...expectedReaders].sort());
+  },
+);
 
 test.each(PATHS)('nobody creates a document beside %s', async (path) => {
   expect(
