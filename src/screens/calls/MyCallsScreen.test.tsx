@@ -15,6 +15,8 @@ function renderMyCalls(state: Partial<OpenCallsState>) {
   return renderWithProviders(<MyCallsScreen />);
 }
 
+// FlashList measures itself on timers, which must not fire between tests.
+jest.useFakeTimers();
 beforeEach(() => jest.clearAllMocks());
 
 test('an empty live list says that there are no calls', () => {
