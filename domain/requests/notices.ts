@@ -1,3 +1,16 @@
-export const noticeSchemas = {};
+import { z } from 'zod';
+import { idSchema } from '../fields';
+import { MAX_NOTICE_BODY_LENGTH, MAX_NOTICE_TITLE_LENGTH } from '../model/notice';
+
+export const noticeTextSchema = z.strictObject({
+  title: z.string('required').trim().min(1, 'required').max(MAX_NOTICE_TITLE_LENGTH, 'tooLong'),
+  body: z.string('required').trim().min(1, 'required').max(MAX_NOTICE_BODY_LENGTH, 'tooLong'),
+});
+export type NoticeText = z.output<typeof noticeTextSchema>;
+
+export const noticeSchemas = {
+  postNotice: noticeTextSchema.extend({ idempotencyKey: z.string().regex(/^[\w-]{8,64}$/) }),
+  deleteNotice: z.strictObject({ noticeId: idSchema }),
+};
 export type NoticeResults = object;
 export type NoticeErrorCode = never;

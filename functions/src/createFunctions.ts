@@ -1,5 +1,6 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { onDocumentWritten } from 'firebase-functions/firestore';
+import { setGlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
 import type { Call } from '../../domain/model/call';
 import { convertTimestamps } from '../../domain/timestamps';
@@ -7,6 +8,11 @@ import { handleCallWritten } from './calls/statusLog';
 import type { ServerDependencies } from './core/dependencies';
 import { createCallable } from './createCallable';
 import { runEscalationJob } from './escalation/escalationJob';
+import { runPurgeJob } from './retention/purgeJob';
+import { runShiftJob } from './shifts/shiftJob';
+
+/** The build inlines the app's setting, so that both sides name the same region. */
+const REGION = process.env.EXPO_PUBLIC_FUNCTIONS_REGION ?? 'us-central1';
 
 /** Just under a schedule's two-minute period, because the scheduler skips a start during a run. */
 const ESCALATION_RUN_MS = 110_000;
@@ -23,6 +29,7 @@ function parseCall(snapshot: DocumentSnapshot | undefined): Call | undefined {
 }
 
 export function createFunctions(dependencies: ServerDependencies) {
+  setGlobalOptions({ region: REGION });
   return {
     handleCallRequest: createCallable(dependencies, 'handleCallRequest', {
       memory: '512MiB',
@@ -45,5 +52,10 @@ export function createFunctions(dependencies: ServerDependencies) {
     ),
     escalateOnEvenMinutes: createEscalationSchedule(dependencies, '*/2 * * * *'),
     escalateOnOddMinutes: createEscalationSchedule(dependencies, '1-59/2 * * * *'),
+    applyShiftSchedules: onSchedule('* * * * *', () => runShiftJob(dependencies)),
+    purgeExpiredData: onSchedule(
+      { schedule: '17 */6 * * *', timeoutSeconds: 1800, memory: '512MiB' },
+      () => runPurgeJob(dependencies),
+    ),
   };
 }

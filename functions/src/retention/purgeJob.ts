@@ -1,0 +1,98 @@
+import { subDays } from 'date-fns/subDays';
+import type { Firestore, Query } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+import type { Alert } from '../../../domain/model/alert';
+import type { Hospital } from '../../../domain/model/hospital';
+import { deletePersonalDevice } from '../alerts/devices';
+import { getCallRequests } from '../calls/callRequests';
+import { getRoomActivities } from '../calls/createCall';
+import {
+  getCollectionGroup,
+  getHospitalCollections,
+  getRootCollections,
+  readQuery,
+  type HospitalCollections,
+} from '../core/collections';
+import type { ServerDependencies } from '../core/dependencies';
+
+/** The most values that Firestore's `in` filter takes. */
+const CALLS_PER_PAGE = 30;
+const DOCUMENTS_PER_BATCH = 400;
+/** Longer than any retention period, because a phone that is off shift sends no heartbeat. */
+const STALE_DEVICE_DAYS = 120;
+
+async function deleteMatches<Model>(query: Query<Model>): Promise<void> {
+  for (;;) {
+    // Selecting no field keeps voice recordings out of memory.
+    const { docs } = await query.select().limit(DOCUMENTS_PER_BATCH).get();
+    if (docs.length === 0) return;
+    const batch = query.firestore.batch();
+    for (const { ref } of docs) batch.delete(ref);
+    await batch.commit();
+  }
+}
+
+function getHospitalAlerts(database: Firestore, hospitalId: string): Query<Alert> {
+  return getCollectionGroup<Alert>(database, 'alerts').where('hospitalId', '==', hospitalId);
+}
+
+/** A call is deleted after all that belongs to it, so an interrupted run finds it again. */
+async function purgeClosedCalls(collections: HospitalCollections, cutoff: Date): Promise<void> {
+  const { calls, hospital } = collections;
+  const alerts = getHospitalAlerts(calls.firestore, hospital.id);
+  const expiredCalls = calls
+    .where('status', 'in', ['resolved', 'cancelled'])
+    .where('statusChangedAt', '<', cutoff)
+    .limit(CALLS_PER_PAGE);
+
+  for (;;) {
+    const callIds = (await readQuery(expiredCalls)).map((call) => call.id);
+    if (callIds.length === 0) return;
+    const subcollections = await Promise.all(callIds.map((id) => calls.doc(id).listCollections()));
+    await Promise.all([
+      ...subcollections.flat().map(deleteMatches),
+      deleteMatches(alerts.where('callId', 'in', callIds).orderBy('createdAt')),
+      deleteMatches(getCallRequests(collections).where('callId', 'in', callIds)),
+    ]);
+    await Promise.all(callIds.map((id) => calls.doc(id).delete()));
+  }
+}
+
+async function purgeStaleDevices(collections: HospitalCollections, now: Date): Promise<void> {
+  const staleDevices = await readQuery(
+    collections.devices.where('lastSeen', '<', subDays(now, STALE_DEVICE_DAYS)),
+  );
+  for (const { id, staffId } of staleDevices) {
+    // A shared post stays until an administrator revokes it.
+    if (staffId !== null) await deletePersonalDevice(collections, staffId, id);
+  }
+}
+
+async function purgeHospital(database: Firestore, hospital: Hospital, now: Date): Promise<void> {
+  const collections = getHospitalCollections(database, hospital.id);
+  const cutoff = subDays(now, hospital.alertSettings.retentionDays);
+  const alerts = getHospitalAlerts(database, hospital.id);
+  const callRequests = getCallRequests(collections);
+
+  await purgeClosedCalls(collections, cutoff);
+  await Promise.all([
+    deleteMatches(alerts.where('callId', '==', null).where('createdAt', '<', cutoff)),
+    deleteMatches(callRequests.where('callId', '==', null).where('createdAt', '<', cutoff)),
+    deleteMatches(getRoomActivities(collections).where('lastCallAt', '<', cutoff)),
+    deleteMatches(
+      collections.helpRequests.where('status', '==', 'closed').where('createdAt', '<', cutoff),
+    ),
+    purgeStaleDevices(collections, now),
+  ]);
+}
+
+/** Deletes what has outlived each hospital's retention. It keeps no state between runs. */
+export async function runPurgeJob({ database, getCurrentTime }: ServerDependencies): Promise<void> {
+  for (const hospital of await readQuery(getRootCollections(database).hospitals)) {
+    try {
+      await purgeHospital(database, hospital, getCurrentTime());
+    } catch (error) {
+      logger.error(`The purge failed for hospital ${hospital.id}`, error);
+    }
+  }
+}
