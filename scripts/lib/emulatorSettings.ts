@@ -3,6 +3,8 @@ export const LOOPBACK_HOST = '127.0.0.1';
 /** The `demo-` prefix makes the Firebase CLI refuse to contact a real project. */
 export const DEMO_PROJECT_ID = 'demo-wardlight';
 
+export const DEFAULT_REGION = 'us-central1';
+
 /** Each profile has its own ports and data, so tests never touch the data of `npm run dev`. */
 export type EmulatorProfile = 'development' | 'integration' | 'browser';
 

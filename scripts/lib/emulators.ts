@@ -12,7 +12,7 @@ import {
   OFFLINE_ENVIRONMENT,
   type EmulatorProfile,
 } from './emulatorSettings';
-import { CACHE_DIRECTORY, ROOT_DIRECTORY } from './paths';
+import { CACHE_DIRECTORY, RULES_PATH } from './paths';
 import { assertEmulatorPrerequisites } from './prerequisites';
 
 const READY_MESSAGE = 'All emulators ready';
@@ -51,6 +51,12 @@ export function isPortListening(port: number): Promise<boolean> {
   });
 }
 
+export async function assertPortIsFree(port: number): Promise<void> {
+  if (await isPortListening(port)) {
+    throw new Error(`Port ${port} is in use. Stop its process, or set WARDLIGHT_PORT_OFFSET=100.`);
+  }
+}
+
 /** The CLI reads ports only from firebase.json, so each profile gets a generated project. */
 async function writeProject({ profile, hasFunctions, host = LOOPBACK_HOST }: EmulatorOptions) {
   const ports = getEmulatorPorts(profile);
@@ -77,10 +83,7 @@ async function writeProject({ profile, hasFunctions, host = LOOPBACK_HOST }: Emu
 
 /** A running Firestore emulator reloads the rules when its copy changes. */
 export async function copyRules(profile: EmulatorProfile): Promise<void> {
-  await copyFile(
-    path.join(ROOT_DIRECTORY, 'firestore.rules'),
-    path.join(getProjectDirectory(profile), 'firestore.rules'),
-  );
+  await copyFile(RULES_PATH, path.join(getProjectDirectory(profile), 'firestore.rules'));
 }
 
 /**
@@ -110,13 +113,7 @@ async function createCliEnvironment(profile: EmulatorProfile): Promise<NodeJS.Pr
 export async function startEmulators(options: EmulatorOptions): Promise<RunningEmulators> {
   const { profile, hasFunctions, dataDirectory } = options;
   assertEmulatorPrerequisites();
-  for (const port of Object.values(getEmulatorPorts(profile))) {
-    if (await isPortListening(port)) {
-      throw new Error(
-        `Port ${port} is in use. Stop its process, or set WARDLIGHT_PORT_OFFSET=100.`,
-      );
-    }
-  }
+  await Promise.all(Object.values(getEmulatorPorts(profile)).map(assertPortIsFree));
   await writeProject(options);
   if (dataDirectory) await mkdir(dataDirectory, { recursive: true });
 

@@ -5,7 +5,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { FakePushSender } from '../../dev/fakes/FakePushSender';
 import type { Hospital } from '../../domain/model/hospital';
 import type { ServerDependencies } from '../../functions/src/core/dependencies';
-import { createRequestSender } from './operations';
+import { createRequestSender } from '../../dev/operations';
 import { TestClock } from './TestClock';
 import { TestHospital } from './TestHospital';
 

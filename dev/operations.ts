@@ -1,8 +1,8 @@
-import type { EndpointName, Endpoints } from '../../domain/requests/endpoints';
-import type { SharedPostActor } from '../../domain/requests/envelope';
-import type { ServerDependencies } from '../../functions/src/core/dependencies';
-import type { Caller } from '../../functions/src/core/operations';
-import { ENDPOINTS, executeRequest } from '../../functions/src/endpoints';
+import type { EndpointName, Endpoints } from '../domain/requests/endpoints';
+import type { SharedPostActor } from '../domain/requests/envelope';
+import type { ServerDependencies } from '../functions/src/core/dependencies';
+import type { Caller } from '../functions/src/core/operations';
+import { ENDPOINTS, executeRequest } from '../functions/src/endpoints';
 
 /** Operation names are unique across endpoints. */
 export type Operations = Endpoints['handleCallRequest'] &

@@ -1,0 +1,43 @@
+import { defineConfig } from '@playwright/test';
+import { findChromiumPath } from './scripts/lib/prerequisites';
+import type { AppOptions } from './test/support/browser/fixtures';
+
+const SCREENSHOT_LANGUAGES = ['en', 'de', 'ar'] as const;
+
+export default defineConfig<AppOptions>({
+  globalSetup: './test/support/browser/globalSetup.ts',
+  // The tests share one emulator project, which is cleared before each test.
+  workers: 1,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: [['list'], ['./bench/support/FigureReporter.ts']],
+  use: {
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: findChromiumPath(),
+      args: [
+        '--autoplay-policy=no-user-gesture-required',
+        '--disable-background-networking',
+        '--disable-component-update',
+        '--disable-gpu',
+        '--disable-quic',
+        '--disable-sync',
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+        // The gateway's certificate is self-signed.
+        '--ignore-certificate-errors',
+      ],
+    },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 900_000 },
+    ...SCREENSHOT_LANGUAGES.map((language) => ({
+      name: `screenshots-${language}`,
+      testDir: 'test/screenshots',
+      timeout: 600_000,
+      use: { language },
+    })),
+  ],
+});

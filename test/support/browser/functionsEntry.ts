@@ -1,0 +1,16 @@
+// The production entry, except that translation needs no models, plus the benchmarks' baseline.
+import { onCall } from 'firebase-functions/https';
+import { FakeTranslator } from '../../../dev/fakes/FakeTranslator';
+import { createFunctions } from '../../../functions/src/createFunctions';
+import { createProductionDependencies } from '../../../functions/src/productionDependencies';
+
+export * from '../../../functions/src/index';
+
+const dependencies = { ...createProductionDependencies(), translator: new FakeTranslator() };
+
+export const { handleTranslationRequest } = createFunctions(dependencies);
+
+/** The least that any callable can do before a listener sees a change: one write. */
+export const writeBaselineDocument = onCall<{ path: string }>(async ({ data }) => {
+  await dependencies.database.doc(data.path).set({ createdAt: new Date() });
+});

@@ -1,0 +1,113 @@
+import { randomUUID } from 'node:crypto';
+import { delay, retry } from 'es-toolkit';
+import type { ErrorCode } from '../../../domain/errors';
+import type { ChainType } from '../../../domain/model/chain';
+import type { Room } from '../../../domain/model/hospital';
+import type { Operations } from '../../../dev/operations';
+import type { ListeningClient } from './ListeningClient';
+import { ESCALATION_SECONDS } from './loadHospital';
+
+/** Posts one request body to handleCallRequest. Rejects when the response is lost. */
+export type Transport = (body: unknown, idToken: string) => Promise<Response>;
+
+export interface JourneyPlan {
+  type: ChainType;
+  isLeftToEscalate: boolean;
+  isHandedOver: boolean;
+  hasChat: boolean;
+}
+
+export interface Participants {
+  patient: { uid: string; idToken: string };
+  room: Room;
+  nurses: ListeningClient[];
+}
+
+export interface JourneyResult extends JourneyPlan, Participants {
+  callId: string;
+  startedAtMs: number;
+  /** For each contest between concurrent accepts, the staff who were told that they won. */
+  winnerIds: string[][];
+}
+
+interface CallableResponse<Result> {
+  result?: { result: Result };
+  error?: { details?: { code: ErrorCode } };
+}
+
+/** Repeats the same request until the server answers, as the app does after a lost response. */
+function sendUntilAnswered<Name extends keyof Operations>(
+  transport: Transport,
+  sender: { idToken: string },
+  operation: Name,
+  input: Operations[Name]['input'],
+) {
+  return retry(
+    async () => {
+      const response = await transport({ operation, input }, sender.idToken);
+      const body = (await response.json()) as CallableResponse<Operations[Name]['result']>;
+      const refusal = body.error?.details?.code;
+      if (!response.ok && !refusal) throw new Error(`${operation} returned ${response.status}`);
+      return { result: body.result?.result, refusal };
+    },
+    { retries: 240, delay: 250 },
+  );
+}
+
+/** Runs one call from the patient's tap to Resolve. Any unexpected refusal rejects. */
+export async function runCallJourney(
+  transport: Transport,
+  plan: JourneyPlan,
+  participants: Participants,
+): Promise<JourneyResult> {
+  const { patient, room, nurses } = participants;
+
+  async function send<Name extends keyof Operations>(
+    sender: { idToken: string },
+    operation: Name,
+    input: Operations[Name]['input'],
+  ) {
+    const { result, refusal } = await sendUntilAnswered(transport, sender, operation, input);
+    if (refusal !== undefined) throw new Error(`${operation} was refused with ${refusal}`);
+    return result as Operations[Name]['result'];
+  }
+
+  const startedAtMs = performance.now();
+  const { callId, hospitalId } = await send(patient, 'createCall', {
+    roomCode: room.roomCode,
+    idempotencyKey: randomUUID(),
+    type: plan.type,
+    reasonKey: plan.type === 'regular' ? 'water' : null,
+    text: null,
+    lang: 'en',
+  });
+
+  const winnerIds: string[][] = [];
+  async function acceptConcurrently(contestants: ListeningClient[]): Promise<ListeningClient> {
+    const answers = await Promise.all(
+      contestants.map((nurse) => sendUntilAnswered(transport, nurse, 'acceptCall', { callId })),
+    );
+    const winners = contestants.filter((_nurse, index) => answers[index]?.refusal === undefined);
+    winnerIds.push(winners.map(({ staff }) => staff.id));
+    if (winners[0] === undefined) throw new Error(`Nobody could accept call ${callId}`);
+    return winners[0];
+  }
+
+  await delay(plan.isLeftToEscalate ? (ESCALATION_SECONDS + 2) * 1000 : 500);
+  let holder = await acceptConcurrently(nurses.slice(0, 2));
+  if (plan.isHandedOver) {
+    await send(holder, 'handOverCall', { callId, colleagueId: null });
+    holder = await acceptConcurrently(nurses.slice(2));
+  }
+  if (plan.hasChat) {
+    await send(patient, 'sendMessage', {
+      hospitalId,
+      callId,
+      messageId: randomUUID(),
+      lang: 'en',
+      content: { kind: 'text', text: 'Please bring a blanket too' },
+    });
+  }
+  await send(holder, 'changeCallStatus', { callId, status: 'resolved' });
+  return { ...plan, ...participants, callId, startedAtMs, winnerIds };
+}

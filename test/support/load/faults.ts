@@ -1,0 +1,89 @@
+import { fork, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import { delay } from 'es-toolkit';
+import fc from 'fast-check';
+import type { Call } from '../../../domain/model/call';
+import { handleCallWritten } from '../../../functions/src/calls/statusLog';
+import type { ServerDependencies } from '../../../functions/src/core/dependencies';
+import { getEmulatorPorts, LOOPBACK_HOST } from '../../../scripts/lib/emulatorSettings';
+import type { TestHospital } from '../TestHospital';
+import type { Transport } from './callJourney';
+import { LOAD_SEED } from './loadScenario';
+
+/** The first port after the emulators' own. */
+const CALLABLE_PORT = getEmulatorPorts('browser').tasks + 1;
+
+/** A production handler in a child process. */
+export class ServerProcess {
+  private child: ChildProcess | null = null;
+
+  constructor(private readonly role: 'callable' | 'job') {}
+
+  async start(): Promise<void> {
+    this.child = fork(path.join(__dirname, 'serverProcess.ts'), [this.role, `${CALLABLE_PORT}`], {
+      execArgv: ['--import', 'tsx'],
+      stdio: 'ignore',
+    });
+    await once(this.child, 'message', { signal: AbortSignal.timeout(60_000) });
+  }
+
+  /** Ends the process in the middle of whatever it is doing. */
+  async stop(): Promise<void> {
+    if (this.child?.kill('SIGKILL')) await once(this.child, 'exit');
+  }
+}
+
+/** Reaches the callable's ServerProcess, and loses one response in five after the commit. */
+export function createLossyTransport(): Transport {
+  const losses = fc.sample(fc.constantFrom(true, false, false, false, false), {
+    seed: LOAD_SEED,
+    numRuns: 20_000,
+    unbiased: true,
+  });
+  return async (data, idToken) => {
+    const response = await fetch(`http://${LOOPBACK_HOST}:${CALLABLE_PORT}/`, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json', authorization: `Bearer ${idToken}` },
+      body: JSON.stringify({ data }),
+    });
+    if (!losses.pop()) return response;
+    await response.body?.cancel();
+    throw new Error('Injected loss of a response');
+  };
+}
+
+/** Runs the status trigger a second time for each change, racing the emulator's own run. */
+export function replayTriggers(dependencies: ServerDependencies, hospital: TestHospital) {
+  const previousCalls = new Map<string, Call>();
+  const replays: Promise<void>[] = [];
+  const stopListening = hospital.collections.calls.onSnapshot((snapshot) => {
+    for (const { doc } of snapshot.docChanges()) {
+      const [before, after] = [previousCalls.get(doc.id), doc.data()];
+      previousCalls.set(doc.id, after);
+      // A listener can merge writes, and only a pair that a trigger could receive is a replay.
+      const isCreation = before === undefined && doc.createTime.isEqual(doc.updateTime);
+      const isFinalChange = before?.status === 'accepted' && after.status === 'resolved';
+      if (isCreation || isFinalChange) replays.push(handleCallWritten(dependencies, before, after));
+    }
+  });
+  return async (): Promise<number> => {
+    stopListening();
+    return (await Promise.all(replays)).length;
+  };
+}
+
+/** Alternates `upSeconds` of service with an outage until `signal` aborts. Returns their count. */
+export async function repeatOutages(
+  target: { stop(): Promise<unknown>; start(): Promise<unknown> },
+  { upSeconds, downSeconds }: { upSeconds: number; downSeconds: number },
+  signal: AbortSignal,
+): Promise<number> {
+  for (let outageCount = 0; ; outageCount += 1) {
+    await delay(upSeconds * 1000);
+    if (signal.aborted) return outageCount;
+    await target.stop();
+    await delay(downSeconds * 1000);
+    await target.start();
+  }
+}
