@@ -1,0 +1,103 @@
+// Worker thread entry point. An exception ends the thread, and the parent starts another: the
+// engine's state is undefined after an abort.
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { parentPort } from 'node:worker_threads';
+
+import { loadBergamotModule } from './bergamotModule';
+import type {
+  AlignedMemory,
+  BergamotModule,
+  BlockingService,
+  TranslationModel,
+} from './bergamotModule';
+import { MODEL_FILE_NAMES } from './modelFiles';
+
+/** The worker replies with the translated text. */
+export interface WorkerRequest {
+  text: string;
+  /** One model, or two for a pivot. */
+  modelDirectories: string[];
+}
+
+/** The decoder settings that Firefox uses for these models. */
+const MODEL_CONFIG_YAML = `
+beam-size: 1
+normalize: 1.0
+word-penalty: 0
+cpu-threads: 0
+gemm-precision: int8shiftAlphaAll
+skip-cost: true
+alignment: soft
+quiet: true
+quiet-translation: true
+max-length-break: 128
+mini-batch-words: 1024
+workspace: 128
+max-length-factor: 2.0
+`;
+const WEIGHTS_ALIGNMENT_BYTES = 256;
+const TABLE_ALIGNMENT_BYTES = 64;
+
+const modelsByDirectory = new Map<string, TranslationModel>();
+
+function readAligned(engine: BergamotModule, filePath: string, alignment: number): AlignedMemory {
+  const bytes = readFileSync(filePath);
+  const memory = new engine.AlignedMemory(bytes.byteLength, alignment);
+  memory.getByteArrayView().set(bytes);
+  return memory;
+}
+
+function loadModel(engine: BergamotModule, directory: string): TranslationModel {
+  const read = (fileName: string, alignment: number) =>
+    readAligned(engine, path.join(directory, fileName), alignment);
+
+  const vocabularies = new engine.AlignedMemoryList();
+  vocabularies.push_back(read(MODEL_FILE_NAMES.sourceVocabulary, TABLE_ALIGNMENT_BYTES));
+  if (existsSync(path.join(directory, MODEL_FILE_NAMES.targetVocabulary))) {
+    vocabularies.push_back(read(MODEL_FILE_NAMES.targetVocabulary, TABLE_ALIGNMENT_BYTES));
+  }
+  return new engine.TranslationModel(
+    MODEL_CONFIG_YAML,
+    read(MODEL_FILE_NAMES.weights, WEIGHTS_ALIGNMENT_BYTES),
+    read(MODEL_FILE_NAMES.shortlist, TABLE_ALIGNMENT_BYTES),
+    vocabularies,
+    null,
+  );
+}
+
+function getModel(engine: BergamotModule, directory: string): TranslationModel {
+  const model = modelsByDirectory.get(directory) ?? loadModel(engine, directory);
+  modelsByDirectory.set(directory, model);
+  return model;
+}
+
+function translateText(engine: BergamotModule, service: BlockingService, request: WorkerRequest) {
+  const [first, second] = request.modelDirectories.map((directory) => getModel(engine, directory));
+  if (!first) throw new Error('modelDirectories must not be empty');
+
+  const texts = new engine.VectorString();
+  texts.push_back(request.text);
+  const options = new engine.VectorResponseOptions();
+  options.push_back({ alignment: false, html: false, qualityScores: false });
+
+  const responses = second
+    ? service.translateViaPivoting(first, second, texts, options)
+    : service.translate(first, texts, options);
+  const response = responses.get(0);
+  const translatedText = response.getTranslatedText();
+  for (const nativeObject of [response, responses, options, texts]) nativeObject.delete();
+  return translatedText;
+}
+
+async function serveRequests() {
+  const port = parentPort;
+  if (!port) throw new Error('bergamotWorker must run in a worker thread');
+  const engine = await loadBergamotModule();
+  const service = new engine.BlockingService({ cacheSize: 0 });
+  port.on('message', (request: WorkerRequest) => {
+    port.postMessage(translateText(engine, service, request));
+  });
+}
+
+void serveRequests();

@@ -1,0 +1,33 @@
+import { existsSync, readdirSync } from 'node:fs';
+import path from 'node:path';
+
+import type { Language } from '../../../domain/languages';
+
+/** Every model translates to or from this language. */
+export const PIVOT_LANGUAGE = 'en' satisfies Language;
+
+export const MODEL_FILE_NAMES = {
+  weights: 'model.bin',
+  shortlist: 'shortlist.bin',
+  sourceVocabulary: 'source.spm',
+  /** Absent when both languages share `sourceVocabulary`. */
+  targetVocabulary: 'target.spm',
+} as const;
+
+/** A direction such as `es-en`, which is also the name of the model's directory. */
+export type ModelName = `${Language}-${Language}`;
+
+/** Returns the models that translate `from` into `to`, in order of application. */
+export function getModelRoute(from: Language, to: Language): ModelName[] {
+  if (from === PIVOT_LANGUAGE || to === PIVOT_LANGUAGE) return [`${from}-${to}`];
+  return [`${from}-${PIVOT_LANGUAGE}`, `${PIVOT_LANGUAGE}-${to}`];
+}
+
+export function isModelInstalled(modelsDirectory: string, modelName: string): boolean {
+  return existsSync(path.join(modelsDirectory, modelName, MODEL_FILE_NAMES.weights));
+}
+
+export function listInstalledModels(modelsDirectory: string): string[] {
+  if (!existsSync(modelsDirectory)) return [];
+  return readdirSync(modelsDirectory).filter((name) => isModelInstalled(modelsDirectory, name));
+}

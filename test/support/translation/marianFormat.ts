@@ -1,0 +1,89 @@
+// Encoders for the three file formats that Bergamot reads. All numbers are little-endian.
+
+const ALIGNMENT_BYTES = 256;
+const ITEM_TYPES = { text: 0x101, float32: 0x404, quantizedInt8: 0x4101 };
+const SHORTLIST_MAGIC = 0xf11a48d5013417f5n;
+const PIECE_TYPES = { normal: 1, unknown: 2, control: 3 };
+
+export interface ModelItem {
+  name: string;
+  type: number;
+  shape: number[];
+  data: Buffer;
+}
+
+const encodeUint64 = (...values: (number | bigint)[]) =>
+  Buffer.from(BigUint64Array.from(values, BigInt).buffer);
+const encodeFloat32 = (values: number[]) => Buffer.from(Float32Array.from(values).buffer);
+const getPaddingLength = (byteLength: number) =>
+  Math.ceil(byteLength / ALIGNMENT_BYTES) * ALIGNMENT_BYTES - byteLength;
+const padData = (data: Buffer) =>
+  Buffer.concat([data, Buffer.alloc(getPaddingLength(data.length))]);
+
+export function createTextItem(name: string, text: string): ModelItem {
+  const data = Buffer.from(`${text}\0`);
+  return { name, type: ITEM_TYPES.text, shape: [data.length], data };
+}
+
+export function createVectorItem(name: string, values: number[]): ModelItem {
+  return { name, type: ITEM_TYPES.float32, shape: [1, values.length], data: encodeFloat32(values) };
+}
+
+/** `rows` must hold integers, so that a quantization multiplier of 1 is exact. */
+export function createMatrixItem(name: string, rows: number[][]): ModelItem {
+  const values = Int8Array.from(rows.flat());
+  return {
+    name,
+    type: ITEM_TYPES.quantizedInt8,
+    shape: [rows.length, values.length / rows.length],
+    data: Buffer.concat([Buffer.from(values.buffer), encodeFloat32([1])]),
+  };
+}
+
+/** Marian's binary format, version 1: headers, names, shapes, padding, then data. */
+export function encodeModel(items: ModelItem[]): Buffer {
+  const metadata = Buffer.concat([
+    encodeUint64(1, items.length),
+    ...items.map(({ name, type, shape, data }) =>
+      encodeUint64(name.length + 1, type, shape.length, padData(data).length),
+    ),
+    ...items.map(({ name }) => Buffer.from(`${name}\0`)),
+    ...items.map(({ shape }) => Buffer.from(Int32Array.from(shape).buffer)),
+  ]);
+  const paddingLength = getPaddingLength(metadata.length + BigUint64Array.BYTES_PER_ELEMENT);
+  return Buffer.concat([
+    metadata,
+    encodeUint64(paddingLength),
+    Buffer.alloc(paddingLength),
+    ...items.map(({ data }) => padData(data)),
+  ]);
+}
+
+/** A binary shortlist that allows every word: all count as frequent and none has a list. */
+export function encodeShortlist(vocabularySize: number): Buffer {
+  const offsets = new Array<number>(vocabularySize + 1).fill(0);
+  const [checksum, listLength, totalListLength] = [0, 0, 0];
+  return encodeUint64(
+    ...[SHORTLIST_MAGIC, checksum, vocabularySize, listLength, offsets.length, totalListLength],
+    ...offsets,
+  );
+}
+
+/** A length-delimited protobuf field. `payload` must be shorter than 128 bytes. */
+function encodeField(fieldNumber: number, payload: Buffer): Buffer {
+  return Buffer.concat([Buffer.from([(fieldNumber << 3) | 2, payload.length]), payload]);
+}
+
+function encodePiece(text: string, type: number): Buffer {
+  const typeField = Buffer.from([3 << 3, type]);
+  return encodeField(1, Buffer.concat([encodeField(1, Buffer.from(text)), typeField]));
+}
+
+/** A SentencePiece model with `</s>` at index 0, `<unk>` at index 1, then one piece per word. */
+export function encodeVocabulary(words: string[]): Buffer {
+  return Buffer.concat([
+    encodePiece('</s>', PIECE_TYPES.control),
+    encodePiece('<unk>', PIECE_TYPES.unknown),
+    ...words.map((word) => encodePiece(`▁${word}`, PIECE_TYPES.normal)),
+  ]);
+}
