@@ -1,4 +1,7 @@
 import { chatSchemas, type ChatResults } from '../../../domain/requests/chat';
 import { defineOperations } from '../core/operations';
+import { sendMessage } from './sendMessage';
 
-export const chatOperations = defineOperations<typeof chatSchemas, ChatResults>(chatSchemas, {});
+export const chatOperations = defineOperations<typeof chatSchemas, ChatResults>(chatSchemas, {
+  sendMessage,
+});

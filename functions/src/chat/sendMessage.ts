@@ -1,0 +1,122 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import { isCallOpen, isCallWaiting } from '../../../domain/calls/status';
+import { MAX_MESSAGES_PER_MINUTE } from '../../../domain/chat/limits';
+import { URGENT_QUICK_REPLY_KEY } from '../../../domain/chat/quickReplies';
+import { hasErrorCode, RequestError } from '../../../domain/errors';
+import type { Call } from '../../../domain/model/call';
+import type { Message } from '../../../domain/model/message';
+import type { Staff } from '../../../domain/model/staff';
+import type { MessageContent, SendMessageInput } from '../../../domain/requests/chat';
+import { deliverAlert, enqueueAlert, type NewAlert } from '../alerts/outbox';
+import { reportFeelingWorse } from '../calls/patientActions';
+import { requireActingStaff } from '../core/authorization';
+import { getHospitalCollections, readDocument } from '../core/collections';
+import { deriveId } from '../core/derivedIds';
+import type { RequestContext } from '../core/operations';
+import { runOptimisticTransaction, type Changes } from '../core/optimisticTransaction';
+import { enforceRateLimit, type RateLimit } from '../core/rateLimit';
+import { requireChatAccess } from './chatAccess';
+import { getChatCollections } from './chatCollections';
+import { buildContentFields, requireValidContent } from './messageContent';
+
+const MESSAGE_LIMIT: RateLimit = {
+  name: 'message',
+  maxCount: MAX_MESSAGES_PER_MINUTE,
+  windowSeconds: 60,
+};
+
+/** The holder, or everyone alerted so far while nobody has accepted the call. */
+async function readRecipients({ database }: RequestContext, call: Call): Promise<Staff[]> {
+  const staffIds =
+    call.holderStaffId === null || isCallWaiting(call)
+      ? call.alertedStaffIds
+      : [call.holderStaffId];
+  const { staff } = getHospitalCollections(database, call.hospitalId);
+  const members = await Promise.all(staffIds.map((staffId) => readDocument(staff.doc(staffId))));
+  return members.filter((member): member is Staff => member?.status === 'active');
+}
+
+function buildMessageAlert(call: Call, messageId: string, recipients: Staff[]): NewAlert {
+  return {
+    hospitalId: call.hospitalId,
+    departmentId: call.departmentId,
+    recipients,
+    payload: {
+      alertId: deriveId('message', call.id, messageId),
+      kind: 'message',
+      callId: call.id,
+      helpRequestId: null,
+      type: 'regular',
+      loud: false,
+      roomLabel: call.roomLabel,
+    },
+  };
+}
+
+function buildCallChanges(message: Message, content: MessageContent): Changes<Call> {
+  const increment = FieldValue.increment(1);
+  if (message.senderKind === 'staff') return { staffMessageCount: increment };
+  const { voiceFileId, voiceSummary } = message;
+  const isCallReason = content.kind === 'voice' && content.isCallReason;
+  return { patientMessageCount: increment, ...(isCallReason && { voiceFileId, voiceSummary }) };
+}
+
+async function raiseUrgentAlert(
+  context: RequestContext,
+  { hospitalId, callId, messageId }: SendMessageInput,
+): Promise<void> {
+  try {
+    await reportFeelingWorse(context, { hospitalId, callId, idempotencyKey: messageId });
+  } catch (error) {
+    // Within the cooldown, staff already have an urgent alert and need only the message.
+    if (!hasErrorCode(error, 'urgent_cooldown')) throw error;
+  }
+}
+
+/** Stores a message for the authenticated sender. A repeated `messageId` changes nothing. */
+export async function sendMessage(context: RequestContext, input: SendMessageInput): Promise<void> {
+  const { content, messageId } = input;
+  const access = await requireChatAccess(context, input, requireActingStaff);
+  const { call, callReference, staff } = access;
+  const senderKind = staff === null ? 'patient' : 'staff';
+  requireValidContent(content, senderKind);
+
+  const { messages, voiceFiles } = getChatCollections(callReference);
+  const messageReference = messages.doc(messageId);
+  // Only a concurrent duplicate causes a second attempt, which returns before the side effects.
+  const pendingSend = await runOptimisticTransaction(context.database, async (transaction) => {
+    const [storedMessage, recipients] = await Promise.all([
+      transaction.get(messageReference),
+      senderKind === 'patient' ? readRecipients(context, call) : [],
+    ]);
+    if (storedMessage !== undefined) return null;
+    if (!isCallOpen(call))
+      throw new RequestError('call_closed', `Call ${call.id} is ${call.status}`);
+
+    // The alert precedes the rate limit, which must never block it.
+    if (content.kind === 'quick_reply' && content.key === URGENT_QUICK_REPLY_KEY) {
+      await raiseUrgentAlert(context, input);
+    }
+    await enforceRateLimit(context, MESSAGE_LIMIT, access.participantId);
+
+    const message: Message = {
+      id: messageId,
+      callId: call.id,
+      senderKind,
+      staffId: staff?.id ?? null,
+      staffName: staff?.displayName ?? null,
+      ...buildContentFields(input),
+      translations: {},
+      createdAt: context.getCurrentTime(),
+    };
+    transaction.create(messageReference, message);
+    if (content.kind === 'voice') {
+      const audio = Buffer.from(content.audioBase64, 'base64');
+      transaction.create(voiceFiles.doc(messageId), { id: messageId, audio });
+    }
+    // The call was read outside the transaction, so an accept or escalation causes no conflict.
+    transaction.update(callReference, buildCallChanges(message, content));
+    return enqueueAlert(transaction, context, buildMessageAlert(call, messageId, recipients));
+  });
+  await deliverAlert(context, pendingSend);
+}
