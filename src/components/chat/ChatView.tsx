@@ -1,0 +1,153 @@
+import Lock from 'lucide-react-native/icons/lock';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { isCallOpen } from '../../../domain/calls/status';
+import type { Call } from '../../../domain/model/call';
+import { useChat, type Chat, type ChatParticipant } from '../../hooks/chat/useChat';
+import { useDraftText } from '../../hooks/chat/useDraftText';
+import { Banner } from '../common/Banner';
+import { EmptyState } from '../common/EmptyState';
+import { ErrorState } from '../common/ErrorState';
+import { LoadingState } from '../common/LoadingState';
+import { ScreenLayout } from '../common/ScreenLayout';
+import { READER_SIZES } from './chatAppearance';
+import { Composer } from './Composer';
+import { MessageList } from './MessageList';
+import { buildMessageRows } from './messageRows';
+import { QuickReplies } from './QuickReplies';
+import { useIncomingAnnouncement } from './useIncomingAnnouncement';
+
+interface ChatPartProps {
+  call: Call;
+  chat: Chat;
+  participant: ChatParticipant;
+}
+
+function ChatContent({ call, chat, participant }: ChatPartProps) {
+  const { t } = useTranslation();
+  const rows = buildMessageRows(call, chat, participant);
+  const isFirstLoad = chat.status === 'loading' && chat.messages.length === 0;
+
+  if (isFirstLoad && chat.pendingMessages.length === 0) return <LoadingState />;
+  if (rows.length > 0) return <MessageList rows={rows} chat={chat} participant={participant} />;
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.state}
+    >
+      {chat.status === 'error' ? (
+        <ErrorState onRetry={chat.reloadMessages} />
+      ) : (
+        <EmptyState
+          icon={MessagesSquare}
+          title={t('chat.empty.title')}
+          message={isCallOpen(call) ? t(`chat.empty.${participant.kind}`) : undefined}
+        />
+      )}
+    </ScrollView>
+  );
+}
+
+/** At most one banner, so that the composer still fits above the keyboard. */
+function ChatBanner({
+  call,
+  chat,
+  participant,
+  isOffline,
+}: ChatPartProps & { isOffline: boolean }) {
+  const { t } = useTranslation();
+  const size = READER_SIZES[participant.kind].control;
+  const isWaiting = chat.pendingMessages.some(({ status }) => status === 'waiting');
+
+  if (!isCallOpen(call)) {
+    return <Banner tone="neutral" size={size} icon={Lock} message={t('chat.closed')} />;
+  }
+  if (isOffline || isWaiting) {
+    const message = t(`chat.offline.${participant.kind}`);
+    return <Banner tone="warning" size={size} icon={WifiOff} message={message} />;
+  }
+  // An empty list shows the error in its place.
+  if (chat.status === 'error' && buildMessageRows(call, chat, participant).length > 0) {
+    const action = { label: t('common.retry'), onPress: chat.reloadMessages };
+    return <Banner tone="emergency" size={size} message={t('chat.loadFailed')} action={action} />;
+  }
+  if (participant.kind === 'patient' && call.urgentPending) {
+    return <Banner tone="emergency" size={size} message={t('chat.urgentSent')} />;
+  }
+  return null;
+}
+
+function ChatComposer({ call, chat, participant }: ChatPartProps) {
+  const [text, setText] = useDraftText(`${participant.id}/${call.id}`);
+
+  function sendText() {
+    if (text.trim() === '') return;
+    chat.sendMessage({ kind: 'text', text: text.trim() });
+    setText('');
+  }
+
+  return (
+    <Composer
+      senderKind={participant.kind}
+      text={text}
+      onChangeText={setText}
+      onSendText={sendText}
+      onSendRecording={(recording) =>
+        chat.sendMessage({ kind: 'voice', recording, isCallReason: false })
+      }
+      quickReplies={
+        <QuickReplies
+          senderKind={participant.kind}
+          onSelect={(key) => chat.sendMessage({ kind: 'quick_reply', key })}
+        />
+      }
+    />
+  );
+}
+
+interface ChatViewProps {
+  call: Call;
+  participant: ChatParticipant;
+  title: string;
+  subtitle: string;
+  isOffline: boolean;
+  /** Messages count as read only while this is true. */
+  isVisible: boolean;
+  onBack: () => void;
+}
+
+/** A call's chat, for either side. Give it `call.id` as its key. */
+export function ChatView({
+  call,
+  participant,
+  isOffline,
+  isVisible,
+  ...headerProps
+}: ChatViewProps) {
+  const chat = useChat(call, participant, isVisible);
+  useIncomingAnnouncement(chat, participant.kind);
+  const partProps = { call, chat, participant };
+  return (
+    <ScreenLayout
+      {...headerProps}
+      audience={participant.kind}
+      maxWidth={participant.kind === 'patient' ? 'narrow' : 'medium'}
+      scrollable={false}
+      padded={false}
+      footer={
+        <>
+          <ChatBanner {...partProps} isOffline={isOffline} />
+          {isCallOpen(call) && <ChatComposer {...partProps} />}
+        </>
+      }
+    >
+      <ChatContent {...partProps} />
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({ state: { flexGrow: 1 } });

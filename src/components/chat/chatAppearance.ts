@@ -1,0 +1,31 @@
+import type { SenderKind } from '../../../domain/model/message';
+import type { AppTheme } from '../../theme';
+
+/** Patients get text of at least 17 points and larger touch targets. */
+export const READER_SIZES = {
+  patient: { note: 'body', noteStrong: 'bodyStrong', control: 'large' },
+  staff: { note: 'caption', noteStrong: 'secondaryStrong', control: 'medium' },
+} as const satisfies Record<SenderKind, object>;
+
+/** `colleague` is another staff member's message on a staff screen. */
+export type BubbleVariant = 'own' | 'colleague' | 'incoming';
+
+export interface BubbleColors {
+  background: string;
+  text: string;
+  muted: string;
+  accent: string;
+}
+
+export function getBubbleColors({ colors }: AppTheme, variant: BubbleVariant): BubbleColors {
+  if (variant === 'own') {
+    const { fill, onFill } = colors.primary;
+    return { background: fill, text: onFill, muted: onFill, accent: onFill };
+  }
+  return {
+    background: variant === 'colleague' ? colors.primary.tint : colors.card,
+    text: colors.text,
+    muted: colors.muted,
+    accent: colors.primary.text,
+  };
+}

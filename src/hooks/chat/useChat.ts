@@ -1,0 +1,85 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+
+import type { Call } from '../../../domain/model/call';
+import type { Message, SenderKind } from '../../../domain/model/message';
+import { useLanguage } from '../../i18n/useLanguage';
+import { buildMessageQuery, type ChatTarget } from '../../services/chat/chatTarget';
+import type { Outbox } from '../../services/chat/Outbox';
+import type { MessageDraft } from '../../services/chat/pendingMessage';
+import { markChatRead } from '../../services/chat/readMarkers';
+import { useLiveQuery } from '../useLiveData';
+
+export const MESSAGE_PAGE_SIZE = 50;
+
+export interface ChatParticipant {
+  kind: SenderKind;
+  /** The `senderId` of this participant's messages in `outbox`. */
+  id: string;
+  outbox: Outbox;
+}
+
+/** The latest messages, oldest first. They stay on screen while a longer page loads. */
+function useMessagePages(target: ChatTarget) {
+  const [limit, setLimit] = useState(MESSAGE_PAGE_SIZE);
+  const query = useLiveQuery(buildMessageQuery(target, limit), target.identity);
+  const [loadedPage, setLoadedPage] = useState<{ data: Message[]; limit: number } | null>(null);
+  if (query.status === 'ready' && query.data !== loadedPage?.data) {
+    setLoadedPage({ data: query.data, limit });
+  }
+  return {
+    status: query.status,
+    messages: useMemo(() => [...(loadedPage?.data ?? [])].reverse(), [loadedPage]),
+    hasEarlierMessages: loadedPage !== null && loadedPage.data.length === loadedPage.limit,
+    loadEarlierMessages: () => setLimit(limit + MESSAGE_PAGE_SIZE),
+    reloadMessages: query.retry,
+  };
+}
+
+export function useChat(call: Call, participant: ChatParticipant, isVisible: boolean) {
+  const { kind, id: participantId, outbox } = participant;
+  const language = useLanguage();
+  const target = useMemo<ChatTarget>(
+    () => ({
+      hospitalId: call.hospitalId,
+      callId: call.id,
+      identity: kind === 'patient' ? 'patient' : 'member',
+    }),
+    [call.hospitalId, call.id, kind],
+  );
+  const pages = useMessagePages(target);
+  const { messages, status } = pages;
+
+  const outboxMessages = useStore(outbox.store, (state) => state.messages);
+  const isDelivered = (messageId: string) => messages.some(({ id }) => id === messageId);
+  const pendingMessages = outboxMessages.filter(
+    ({ id, callId, senderId }) =>
+      callId === call.id && senderId === participantId && !isDelivered(id),
+  );
+
+  useEffect(() => void outbox.resume(), [outbox]);
+
+  useEffect(() => {
+    const deliveredIds = new Set(messages.map(({ id }) => id));
+    for (const { id } of outboxMessages) if (deliveredIds.has(id)) outbox.remove(id);
+  }, [messages, outbox, outboxMessages]);
+
+  useEffect(() => {
+    if (isVisible && status === 'ready') void markChatRead(call, kind);
+  }, [call, isVisible, kind, status]);
+
+  function sendMessage(draft: MessageDraft) {
+    const isSecondTap = pendingMessages.some(
+      (pending) =>
+        pending.status !== 'failed' &&
+        pending.draft.kind === 'quick_reply' &&
+        draft.kind === 'quick_reply' &&
+        pending.draft.key === draft.key,
+    );
+    if (!isSecondTap) outbox.enqueue(call, draft, language);
+  }
+
+  return { ...pages, target, pendingMessages, sendMessage };
+}
+
+export type Chat = ReturnType<typeof useChat>;

@@ -1,0 +1,159 @@
+import { customAlphabet } from 'nanoid/non-secure';
+import { createStore } from 'zustand/vanilla';
+
+import { URGENT_QUICK_REPLY_KEY } from '../../../domain/chat/quickReplies';
+import { CODE_ALPHABET } from '../../../domain/codes';
+import { hasErrorCode, RequestError } from '../../../domain/errors';
+import type { Language } from '../../../domain/languages';
+import type { Call } from '../../../domain/model/call';
+import type { SendMessageInput } from '../../../domain/requests/chat';
+import {
+  buildSendInput,
+  isPendingMessage,
+  type MessageDraft,
+  type PendingMessage,
+} from './pendingMessage';
+import { deleteRecording } from './recordingFiles';
+import { readStoredList, writeStoredList } from './storedList';
+
+export const RETRY_DELAY_MS = 3_000;
+const TEXT_TIMEOUT_MS = 10_000;
+/** A two-minute recording at about 100 kbit/s of upload. */
+const VOICE_TIMEOUT_MS = 60_000;
+export const MAX_STORED_AGE_MS = 24 * 60 * 60 * 1000;
+
+/** An id is no secret and need only be unique within one call. */
+const createMessageId = customAlphabet(CODE_ALPHABET, 20);
+
+export interface OutboxOptions {
+  storageKey: string;
+  sendMessage: (input: SendMessageInput, options: { timeoutMs: number }) => Promise<unknown>;
+  /** Only this sender's messages go out, so nobody's are sent under a later sign-in. */
+  getSenderId: () => string | null;
+  /** False where each attempt needs the user, as a PIN does. */
+  canRetryUnattended: () => boolean;
+}
+
+/** Messages of one lane are sent in order. An urgent reply never waits behind an upload. */
+function getLane({ callId, draft }: PendingMessage): string {
+  const isUrgent = draft.kind === 'quick_reply' && draft.key === URGENT_QUICK_REPLY_KEY;
+  return isUrgent ? `${callId}/urgent` : callId;
+}
+
+function isUnsent({ status }: PendingMessage): boolean {
+  return status === 'sending' || status === 'waiting';
+}
+
+function releaseDraft({ draft }: PendingMessage): void {
+  if (draft.kind === 'voice') deleteRecording(draft.recording.uri);
+}
+
+/** Holds messages, across restarts, until the server has them. A retry reuses the message's id. */
+export class Outbox {
+  readonly store = createStore<{ messages: PendingMessage[] }>(() => ({ messages: [] }));
+  private readonly activeLanes = new Set<string>();
+  private restorePromise: Promise<void> | undefined;
+
+  constructor(private readonly options: OutboxOptions) {}
+
+  /** Loads the stored messages once, and sends whatever is unsent. */
+  async resume(): Promise<void> {
+    await (this.restorePromise ??= this.restoreMessages());
+    for (const lane of this.getMessages().map(getLane)) void this.sendLane(lane);
+  }
+
+  enqueue(call: Pick<Call, 'id' | 'hospitalId'>, draft: MessageDraft, lang: Language): void {
+    const senderId = this.options.getSenderId();
+    if (senderId === null) throw new Error('A message needs a signed-in sender');
+    const message: PendingMessage = {
+      id: createMessageId(),
+      hospitalId: call.hospitalId,
+      callId: call.id,
+      senderId,
+      lang,
+      draft,
+      queuedAtMs: Date.now(),
+      status: 'sending',
+      errorCode: null,
+    };
+    this.store.setState({ messages: [...this.getMessages(), message] });
+    void this.resume();
+  }
+
+  retry(messageId: string): void {
+    this.updateMessages(({ id }) => id === messageId, { status: 'sending', errorCode: null });
+    void this.resume();
+  }
+
+  remove(messageId: string): void {
+    const messages = this.getMessages();
+    messages.filter(({ id }) => id === messageId).forEach(releaseDraft);
+    this.store.setState({ messages: messages.filter(({ id }) => id !== messageId) });
+  }
+
+  private getMessages(): PendingMessage[] {
+    return this.store.getState().messages;
+  }
+
+  private updateMessages(
+    isMatch: (message: PendingMessage) => boolean,
+    changes: Partial<PendingMessage>,
+  ): void {
+    this.store.setState({
+      messages: this.getMessages().map((item) => (isMatch(item) ? { ...item, ...changes } : item)),
+    });
+  }
+
+  private async restoreMessages(): Promise<void> {
+    const { storageKey, canRetryUnattended } = this.options;
+    const storedMessages = await readStoredList(storageKey, isPendingMessage);
+    this.store.subscribe(({ messages }) =>
+      writeStoredList(
+        storageKey,
+        messages.filter(({ status }) => status !== 'sent'),
+      ),
+    );
+    this.store.setState({ messages: [...storedMessages, ...this.getMessages()] });
+
+    for (const message of storedMessages) {
+      if (Date.now() - message.queuedAtMs > MAX_STORED_AGE_MS) this.remove(message.id);
+      else if (isUnsent(message) && !canRetryUnattended()) {
+        this.updateMessages(({ id }) => id === message.id, { status: 'failed' });
+      }
+    }
+  }
+
+  private async sendLane(lane: string): Promise<void> {
+    if (this.activeLanes.has(lane)) return;
+    this.activeLanes.add(lane);
+    const isQueued = (message: PendingMessage) =>
+      isUnsent(message) &&
+      getLane(message) === lane &&
+      message.senderId === this.options.getSenderId();
+
+    let next = this.getMessages().find(isQueued);
+    while (next) {
+      if ((await this.attemptSend(next)) === 'retry') {
+        this.updateMessages(isQueued, { status: 'waiting' });
+        await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS));
+      }
+      next = this.getMessages().find(isQueued);
+    }
+    this.activeLanes.delete(lane);
+  }
+
+  private async attemptSend(message: PendingMessage): Promise<'settled' | 'retry'> {
+    const isThisMessage = ({ id }: PendingMessage) => id === message.id;
+    const timeoutMs = message.draft.kind === 'voice' ? VOICE_TIMEOUT_MS : TEXT_TIMEOUT_MS;
+    try {
+      await this.options.sendMessage(await buildSendInput(message), { timeoutMs });
+      this.updateMessages(isThisMessage, { status: 'sent' });
+    } catch (error) {
+      const isTransient = hasErrorCode(error, 'unreachable', 'conflict');
+      if (isTransient && this.options.canRetryUnattended()) return 'retry';
+      const errorCode = error instanceof RequestError ? error.code : 'internal';
+      this.updateMessages(isThisMessage, { status: 'failed', errorCode });
+    }
+    return 'settled';
+  }
+}

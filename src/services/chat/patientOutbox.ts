@@ -1,0 +1,26 @@
+import { isLanguage } from '../../../domain/languages';
+import type { Call } from '../../../domain/model/call';
+import type { VoiceRecording } from '../../../domain/model/message';
+import { i18n } from '../../i18n/language';
+import { sendRequest } from '../firebase/requests';
+import { Outbox } from './Outbox';
+
+/** A device has one patient session, and the server checks that it owns the call. */
+export const PATIENT_SENDER_ID = 'patient';
+
+export const patientOutbox = new Outbox({
+  storageKey: 'wardlight.patientOutbox',
+  sendMessage: (input, options) =>
+    sendRequest('handleCallRequest', 'sendMessage', input, { ...options, identity: 'patient' }),
+  getSenderId: () => PATIENT_SENDER_ID,
+  canRetryUnattended: () => true,
+});
+
+/** Call after the server has acknowledged the call, so that the upload never delays it. */
+export function queueVoiceReason(
+  call: Pick<Call, 'id' | 'hospitalId'>,
+  recording: VoiceRecording,
+): void {
+  const language = isLanguage(i18n.language) ? i18n.language : 'en';
+  patientOutbox.enqueue(call, { kind: 'voice', recording, isCallReason: true }, language);
+}

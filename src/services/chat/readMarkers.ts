@@ -1,0 +1,58 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Call } from '../../../domain/model/call';
+import type { SenderKind } from '../../../domain/model/message';
+import { readStoredList, writeStoredList } from './storedList';
+
+const STORAGE_KEY = 'wardlight.chatReadMarkers';
+const MAX_MARKER_COUNT = 100;
+
+/** How many of the other side's messages this device has shown for one call. */
+interface ReadMarker {
+  callId: string;
+  readerKind: SenderKind;
+  readCount: number;
+}
+
+/** Newest first. Null until storage has been read. */
+export const readMarkerStore = createStore<{ markers: ReadMarker[] | null }>(() => ({
+  markers: null,
+}));
+
+function isReadMarker(value: unknown): value is ReadMarker {
+  return typeof (value as Partial<ReadMarker> | null)?.readCount === 'number';
+}
+
+function isMarkerOf(marker: ReadMarker, call: Call, readerKind: SenderKind): boolean {
+  return marker.callId === call.id && marker.readerKind === readerKind;
+}
+
+function getIncomingCount(call: Call, readerKind: SenderKind): number {
+  return readerKind === 'patient' ? call.staffMessageCount : call.patientMessageCount;
+}
+
+export function countUnread(markers: ReadMarker[], call: Call, readerKind: SenderKind): number {
+  const readCount = markers.find((marker) => isMarkerOf(marker, call, readerKind))?.readCount ?? 0;
+  return Math.max(0, getIncomingCount(call, readerKind) - readCount);
+}
+
+let restorePromise: Promise<void> | undefined;
+
+export function restoreReadMarkers(): Promise<void> {
+  return (restorePromise ??= readStoredList(STORAGE_KEY, isReadMarker).then((markers) =>
+    readMarkerStore.setState({ markers }),
+  ));
+}
+
+export async function markChatRead(call: Call, readerKind: SenderKind): Promise<void> {
+  await restoreReadMarkers();
+  const previousMarkers = readMarkerStore.getState().markers ?? [];
+  if (countUnread(previousMarkers, call, readerKind) === 0) return;
+
+  const markers = [
+    { callId: call.id, readerKind, readCount: getIncomingCount(call, readerKind) },
+    ...previousMarkers.filter((marker) => !isMarkerOf(marker, call, readerKind)),
+  ].slice(0, MAX_MARKER_COUNT);
+  readMarkerStore.setState({ markers });
+  writeStoredList(STORAGE_KEY, markers);
+}

@@ -1,0 +1,14 @@
+import { getMember, isMemberSession, sessionStore } from '../session/sessionStore';
+import { sendRequestAsStaff } from '../session/staffRequests';
+import { Outbox } from './Outbox';
+
+export const staffOutbox = new Outbox({
+  storageKey: 'wardlight.staffOutbox',
+  sendMessage: (input, options) =>
+    sendRequestAsStaff('handleCallRequest', 'sendMessage', input, options),
+  getSenderId() {
+    const { session } = sessionStore.getState();
+    return isMemberSession(session) ? getMember(session).id : null;
+  },
+  canRetryUnattended: () => sessionStore.getState().session.status !== 'sharedPost',
+});

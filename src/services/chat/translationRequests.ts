@@ -1,0 +1,39 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Language } from '../../../domain/languages';
+import { sendRequest } from '../firebase/requests';
+import type { ChatTarget } from './chatTarget';
+
+/** Allows for the translation function's cold start. The original is on screen meanwhile. */
+const TRANSLATION_TIMEOUT_MS = 30_000;
+
+export interface TranslationRequest {
+  target: ChatTarget;
+  /** Null for the written call reason. */
+  messageId: string | null;
+  lang: Language;
+}
+
+/** `requested` outlasts the response, because the translation itself arrives through a listener. */
+export const translationRequestStore = createStore<Partial<Record<string, 'requested' | 'failed'>>>(
+  () => ({}),
+);
+
+export function getTranslationKey({ target, messageId, lang }: TranslationRequest): string {
+  return [target.identity, target.callId, messageId ?? 'reason', lang].join('/');
+}
+
+/** Does nothing while the same request is outstanding or has succeeded. */
+export function requestTranslation(request: TranslationRequest): void {
+  const key = getTranslationKey(request);
+  if (translationRequestStore.getState()[key] === 'requested') return;
+  translationRequestStore.setState({ [key]: 'requested' });
+
+  const { target, messageId, lang } = request;
+  sendRequest(
+    'handleTranslationRequest',
+    'translateText',
+    { hospitalId: target.hospitalId, callId: target.callId, messageId, lang },
+    { identity: target.identity, timeoutMs: TRANSLATION_TIMEOUT_MS },
+  ).catch(() => translationRequestStore.setState({ [key]: 'failed' }));
+}

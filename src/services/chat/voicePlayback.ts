@@ -1,0 +1,85 @@
+import { createStore } from 'zustand/vanilla';
+
+import { RequestError } from '../../../domain/errors';
+import type { VoiceFile } from '../../../domain/model/message';
+import { fetchDocument } from '../firebase/database';
+import { getChatPath, type ChatTarget } from './chatTarget';
+import { readRecordingAsBase64 } from './recordingFiles';
+import { createVoicePlayer } from './voicePlayer';
+import type { VoicePlayer } from './voicePlayer.types';
+
+const DOWNLOAD_TIMEOUT_MS = 45_000;
+
+/** A voice file on the server, or a recording on this phone. */
+export type VoiceSource = { target: ChatTarget; voiceFileId: string } | { uri: string };
+
+export interface Playback {
+  /** The control that started this playback. */
+  ownerId: string;
+  status: 'loading' | 'playing' | 'paused' | 'failed';
+  positionMs: number;
+}
+
+/** One voice message plays at a time. */
+export const playbackStore = createStore<{ playback: Playback | null }>(() => ({ playback: null }));
+
+let activePlayer: VoicePlayer | null = null;
+let activeLoad: AbortController | null = null;
+
+async function loadAudioAsBase64(source: VoiceSource): Promise<string> {
+  if ('uri' in source) return readRecordingAsBase64(source.uri);
+  const path = getChatPath(source.target, 'voiceFiles', source.voiceFileId);
+  const voiceFile = await fetchDocument<VoiceFile<{ toBase64(): string }>>(path, {
+    identity: source.target.identity,
+    timeoutMs: DOWNLOAD_TIMEOUT_MS,
+  });
+  if (voiceFile === null) throw new RequestError('not_found', `Document ${path} does not exist`);
+  return voiceFile.audio.toBase64();
+}
+
+function updatePlayback(changes: Partial<Playback>): void {
+  playbackStore.setState(({ playback }) => ({ playback: playback && { ...playback, ...changes } }));
+}
+
+function reportFailure(error: unknown): void {
+  console.warn('Voice playback failed', error);
+  updatePlayback({ status: 'failed', positionMs: 0 });
+}
+
+export function stopPlayback(): void {
+  activeLoad?.abort();
+  activePlayer?.release();
+  activePlayer = null;
+  playbackStore.setState({ playback: null });
+}
+
+export async function startPlayback(ownerId: string, source: VoiceSource): Promise<void> {
+  stopPlayback();
+  activeLoad = new AbortController();
+  const { signal } = activeLoad;
+  playbackStore.setState({ playback: { ownerId, status: 'loading', positionMs: 0 } });
+  try {
+    const audioBase64 = await loadAudioAsBase64(source);
+    if (signal.aborted) return;
+    activePlayer = createVoicePlayer(audioBase64, {
+      onProgress: (positionMs) => updatePlayback({ status: 'playing', positionMs }),
+      onPause: () => updatePlayback({ status: 'paused' }),
+      onEnd: stopPlayback,
+      onError: reportFailure,
+    });
+    updatePlayback({ status: 'playing' });
+    await activePlayer.play();
+  } catch (error) {
+    if (!signal.aborted) reportFailure(error);
+  }
+}
+
+export function pausePlayback(): void {
+  activePlayer?.pause();
+  updatePlayback({ status: 'paused' });
+}
+
+export function resumePlayback(): void {
+  updatePlayback({ status: 'playing' });
+  activePlayer?.play().catch(reportFailure);
+}

@@ -1,0 +1,24 @@
+import type { CreateVoicePlayer } from './voicePlayer.types';
+
+export const createVoicePlayer: CreateVoicePlayer = (audioBase64, events) => {
+  const audio = new Audio(`data:audio/mp4;base64,${audioBase64}`);
+  const listeners = new AbortController();
+  const listen = (eventName: keyof HTMLMediaElementEventMap, listener: () => void) =>
+    audio.addEventListener(eventName, listener, { signal: listeners.signal });
+
+  listen('timeupdate', () => {
+    if (!audio.paused) events.onProgress(audio.currentTime * 1000);
+  });
+  listen('pause', events.onPause);
+  listen('ended', events.onEnd);
+  listen('error', () => events.onError(new Error(audio.error?.message)));
+
+  return {
+    play: () => audio.play(),
+    pause: () => audio.pause(),
+    release() {
+      listeners.abort();
+      audio.pause();
+    },
+  };
+};
