@@ -131,8 +131,8 @@ export const staffAdminSchemas = {
     .strictObject({
       roleId: idSchema,
       departmentIds: departmentIdsSchema,
-      validDays: z.int('required').min(1, 'required').max(MAX_INVITE_DAYS, 'required'),
-      maxUses: z.int('required').min(1, 'required').max(MAX_INVITE_USES, 'required'),
+      validDays: z.int('inviteDays').min(1, 'inviteDays').max(MAX_INVITE_DAYS, 'inviteDays'),
+      maxUses: z.int('inviteUses').min(1, 'inviteUses').max(MAX_INVITE_USES, 'inviteUses'),
     })
     .refine(({ roleId, maxUses }) => !isAdminRole(roleId) || maxUses === 1, {
       path: ['maxUses'],

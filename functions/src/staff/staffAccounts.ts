@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit';
 import type { z } from 'zod';
 import { RequestError } from '../../../domain/errors';
 import { isAdminRole } from '../../../domain/model/staff';
@@ -8,6 +9,7 @@ import {
   createLoginTakenError,
   isLoginAvailable,
 } from '../accounts/initialDocuments';
+import { releaseHeldCalls } from '../calls/releaseHeldCalls';
 import { listChanges } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
 import { readRequiredDocument } from '../core/collections';
@@ -49,24 +51,30 @@ export async function updateStaff(
   context: StaffContext,
   { staffId, ...fields }: z.output<typeof staffAdminSchemas.updateStaff>,
 ): Promise<void> {
-  const { collections } = context;
+  const { collections, hospitalId } = context;
   const reference = collections.staff.doc(staffId);
   const assignment = await readRequiredAssignment(collections, fields);
   const isAdmin = fields.roleIds.some(isAdminRole);
 
-  await runOptimisticTransaction(context.database, async (transaction) => {
-    const staff = await transaction.getRequired(reference);
-    if (staff.status === 'pending' || staff.status === 'rejected') {
-      throw new RequestError('conflict', `Staff member ${staffId} has status ${staff.status}`);
-    }
-    if (staff.isAdmin && !isAdmin) await requireAnotherAdmin(transaction, collections, staffId);
+  const leftDepartmentIds = await runOptimisticTransaction(
+    context.database,
+    async (transaction) => {
+      const staff = await transaction.getRequired(reference);
+      if (staff.status === 'pending' || staff.status === 'rejected') {
+        throw new RequestError('conflict', `Staff member ${staffId} has status ${staff.status}`);
+      }
+      if (staff.isAdmin && !isAdmin) await requireAnotherAdmin(transaction, collections, staffId);
 
-    const previousAssignment = await readAssignment(collections, staff);
-    const changes = listChanges(
-      { displayName: staff.displayName, ...describeAssignment(previousAssignment) },
-      { displayName: fields.displayName, ...describeAssignment(assignment) },
-    );
-    transaction.update(reference, { ...fields, isAdmin });
-    if (changes.length > 0) addStaffLogEntry(transaction, context, 'staff_updated', staff, changes);
-  });
+      const previousAssignment = await readAssignment(collections, staff);
+      const changes = listChanges(
+        { displayName: staff.displayName, ...describeAssignment(previousAssignment) },
+        { displayName: fields.displayName, ...describeAssignment(assignment) },
+      );
+      transaction.update(reference, { ...fields, isAdmin });
+      if (changes.length > 0)
+        addStaffLogEntry(transaction, context, 'staff_updated', staff, changes);
+      return difference(staff.departmentIds, fields.departmentIds);
+    },
+  );
+  await releaseHeldCalls(context, { hospitalId, staffId, departmentIds: leftDepartmentIds });
 }

@@ -1,7 +1,9 @@
+import { FirebaseAuthError } from 'firebase-admin/auth';
 import type { z } from 'zod';
 import { RequestError } from '../../../domain/errors';
 import { isAdminRole, type Staff } from '../../../domain/model/staff';
 import type { staffAdminSchemas } from '../../../domain/requests/accounts';
+import { releaseHeldCalls } from '../calls/releaseHeldCalls';
 import { listChanges } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
@@ -52,11 +54,21 @@ export function rejectJoinRequest(context: StaffContext, { staffId }: StaffIdInp
   });
 }
 
+/** Otherwise a reactivation would restore the sign-in of a lost phone. */
+async function revokeSessions({ auth }: StaffContext, staffId: string): Promise<void> {
+  try {
+    await auth.revokeRefreshTokens(staffId);
+  } catch (error) {
+    // Firebase Auth creates the user at the first sign-in.
+    if (!(error instanceof FirebaseAuthError && error.code === 'auth/user-not-found')) throw error;
+  }
+}
+
 export async function deactivateStaff(
   context: StaffContext,
   { staffId }: StaffIdInput,
 ): Promise<void> {
-  const { collections } = context;
+  const { collections, hospitalId } = context;
   const reference = collections.staff.doc(staffId);
 
   await runOptimisticTransaction(context.database, async (transaction) => {
@@ -68,8 +80,11 @@ export async function deactivateStaff(
     if (staff.isAdmin) await requireAnotherAdmin(transaction, collections, staffId);
     const update = { status: 'disabled', onShift: false } as const;
     transaction.update(reference, { ...update, pushTokens: [] });
+    for (const token of staff.pushTokens) transaction.delete(collections.devices.doc(token));
     addStaffLogEntry(transaction, context, 'staff_deactivated', staff, listChanges(staff, update));
   });
+  await releaseHeldCalls(context, { hospitalId, staffId });
+  await revokeSessions(context, staffId);
 }
 
 export function reactivateStaff(context: StaffContext, { staffId }: StaffIdInput): Promise<void> {

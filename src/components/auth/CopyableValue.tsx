@@ -1,13 +1,11 @@
 import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { copyText } from '../../services/clipboard';
 import { createThemedStyles } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
-import { runWithErrorToast } from '../common/runWithErrorToast';
-import { showToast } from '../common/toast';
+import { copyWithToast } from './copyWithToast';
 
 interface CopyableValueProps {
   label: string;
@@ -19,10 +17,6 @@ interface CopyableValueProps {
 export function CopyableValue({ label, value, hint, testID }: CopyableValueProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-
-  async function copyValue() {
-    if (await runWithErrorToast(() => copyText(value))) showToast(t('account.copied'));
-  }
 
   return (
     <Card style={styles.card}>
@@ -38,7 +32,7 @@ export function CopyableValue({ label, value, hint, testID }: CopyableValueProps
         <IconButton
           icon={Copy}
           accessibilityLabel={t('account.copyValue', { label })}
-          onPress={copyValue}
+          onPress={() => copyWithToast(value)}
         />
       </View>
       {hint && (

@@ -1,4 +1,6 @@
 import type { InviteLink } from '../../../domain/model/invite';
+import { AdminRolesScreen } from '../../screens/admin/AdminRolesScreen';
+import { AdminStaffScreen, type StaffTab } from '../../screens/admin/AdminStaffScreen';
 import { ChangePasswordScreen } from '../../screens/auth/ChangePasswordScreen';
 import { ClaimInviteScreen } from '../../screens/auth/ClaimInviteScreen';
 import { CreateHospitalScreen } from '../../screens/auth/CreateHospitalScreen';
@@ -16,6 +18,8 @@ export type AccountRoutes = {
   RecoverAdmin: undefined;
   ClaimInvite: InviteLink;
   ChangePassword: undefined;
+  AdminStaff: { tab: StaffTab } | undefined;
+  AdminRoles: undefined;
 };
 
 export const accountScreens: ScreenTable<AccountRoutes> = {
@@ -38,4 +42,6 @@ export const accountScreens: ScreenTable<AccountRoutes> = {
     path: 'change-password',
     audiences: ['staff'],
   },
+  AdminStaff: { component: AdminStaffScreen, path: 'admin/staff', audiences: ['admin'] },
+  AdminRoles: { component: AdminRolesScreen, path: 'admin/roles', audiences: ['admin'] },
 };

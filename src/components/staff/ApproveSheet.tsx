@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import type { Staff } from '../../../domain/model/staff';
+import { staffAdminSchemas } from '../../../domain/requests/accounts';
+import { useAssignmentOptions } from '../../hooks/useAssignmentOptions';
+import { useRequestForm } from '../../hooks/useRequestForm';
+import { sendStaffAdminRequest } from '../../services/accounts/staffAdministration';
+import { SubmitSection } from '../auth/SubmitSection';
+import { Banner } from '../common/Banner';
+import { BottomSheet } from '../common/BottomSheet';
+import { showToast } from '../common/toast';
+import { DepartmentsField, RolesField } from './AssignmentFields';
+
+export function ApproveSheet({ applicant, onClose }: { applicant: Staff; onClose: () => void }) {
+  const { t } = useTranslation();
+  const { getExistingIds } = useAssignmentOptions();
+  const { departmentIds } = getExistingIds(applicant);
+  const form = useRequestForm({
+    schema: staffAdminSchemas.approveJoinRequest,
+    defaultValues: { staffId: applicant.id, roleIds: ['nurse'], departmentIds },
+    onSubmit: async (input) => {
+      await sendStaffAdminRequest('approveJoinRequest', input);
+      onClose();
+      showToast(t('staffAdmin.reactivated', { name: applicant.displayName }));
+    },
+  });
+
+  return (
+    <BottomSheet
+      title={applicant.displayName}
+      subtitle={t('staffAdmin.login', { login: applicant.login })}
+      hasUnsavedChanges={form.isDirty}
+      onClose={onClose}
+      footer={<SubmitSection label={t('joinRequests.approve')} form={form} />}
+    >
+      <RolesField control={form.control} />
+      <DepartmentsField control={form.control} />
+      <Banner tone="primary" message={t('joinRequests.verifyHint')} />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,36 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles } from '../../theme';
+
+interface CardListProps<Item> {
+  items: Item[];
+  renderCard: (item: Item) => ReactElement;
+  emptyState: ReactElement;
+}
+
+export function CardList<Item extends { id: string }>({
+  items,
+  renderCard,
+  emptyState,
+}: CardListProps<Item>) {
+  const styles = useStyles();
+  return (
+    <View style={styles.frame}>
+      <FlashList
+        data={items}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={emptyState}
+        renderItem={({ item }) => <View style={styles.cell}>{renderCard(item)}</View>}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  // The list is wider than its column so that it does not clip the cards' shadows.
+  frame: { flex: 1, marginHorizontal: -spacing.md },
+  cell: { paddingHorizontal: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+}));

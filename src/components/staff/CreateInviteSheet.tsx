@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { staffAdminSchemas } from '../../../domain/requests/accounts';
+import { useAssignmentOptions } from '../../hooks/useAssignmentOptions';
+import { useRequestForm } from '../../hooks/useRequestForm';
+import { sendStaffAdminRequest } from '../../services/accounts/staffAdministration';
+import { SubmitSection } from '../auth/SubmitSection';
+import { BottomSheet } from '../common/BottomSheet';
+import { Button } from '../common/Button';
+import { FormChipField } from '../common/FormChipField';
+import { FormTextField } from '../common/FormTextField';
+import { DepartmentsField } from './AssignmentFields';
+import { InviteLinkCard } from './InviteLinkCard';
+
+const DEFAULT_VALID_DAYS = 7;
+const DEFAULT_MAX_USES = 10;
+
+export function CreateInviteSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const { roleOptions, defaultDepartmentIds } = useAssignmentOptions();
+  const [token, setToken] = useState<string | null>(null);
+  const form = useRequestForm({
+    schema: staffAdminSchemas.createInvite,
+    defaultValues: {
+      roleId: 'nurse',
+      departmentIds: defaultDepartmentIds,
+      validDays: DEFAULT_VALID_DAYS,
+      maxUses: DEFAULT_MAX_USES,
+    },
+    onSubmit: async (input) => setToken((await sendStaffAdminRequest('createInvite', input)).token),
+  });
+  const { control } = form;
+
+  if (token !== null) {
+    return (
+      <BottomSheet
+        title={t('invites.readyTitle')}
+        subtitle={t('invites.linkHint')}
+        onClose={onClose}
+        footer={<Button size="large" label={t('common.done')} onPress={onClose} />}
+      >
+        <InviteLinkCard token={token} />
+      </BottomSheet>
+    );
+  }
+  return (
+    <BottomSheet
+      title={t('invites.new')}
+      hasUnsavedChanges={form.isDirty}
+      onClose={onClose}
+      footer={<SubmitSection label={t('invites.create')} form={form} />}
+    >
+      <FormChipField
+        control={control}
+        name="roleId"
+        label={t('invites.role')}
+        options={roleOptions}
+      />
+      <DepartmentsField control={control} />
+      <FormTextField numeric control={control} name="maxUses" label={t('invites.maxUses')} />
+      <FormTextField numeric control={control} name="validDays" label={t('invites.validDays')} />
+    </BottomSheet>
+  );
+}

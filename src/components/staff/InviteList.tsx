@@ -1,0 +1,128 @@
+import QrCode from 'lucide-react-native/icons/qr-code';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getInviteStatus, type Invite } from '../../../domain/model/invite';
+import { useAssignmentOptions } from '../../hooks/useAssignmentOptions';
+import { useLiveQuery } from '../../hooks/useLiveData';
+import { useServerTime } from '../../hooks/useServerTime';
+import { useStaffSession } from '../../hooks/useSession';
+import { formatDate } from '../../i18n/dateFormats';
+import { useLanguage } from '../../i18n/useLanguage';
+import {
+  buildInviteQuery,
+  sendStaffAdminRequest,
+} from '../../services/accounts/staffAdministration';
+import { Banner } from '../common/Banner';
+import { BottomSheet } from '../common/BottomSheet';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { requestConfirmation } from '../common/confirmation';
+import { EmptyState } from '../common/EmptyState';
+import { ErrorState } from '../common/ErrorState';
+import { ListRow } from '../common/ListRow';
+import { LoadingState } from '../common/LoadingState';
+import { Pill } from '../common/Pill';
+import { runWithErrorToast } from '../common/runWithErrorToast';
+import { CardList } from './CardList';
+import { InviteLinkCard } from './InviteLinkCard';
+
+function useInviteDescription(invite: Invite) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { getRoleNames, getDepartmentNames } = useAssignmentOptions();
+  const status = useServerTime((now) => getInviteStatus(invite, now));
+  const names = [getRoleNames([invite.roleId]), getDepartmentNames(invite.departmentIds)];
+  return {
+    status,
+    title: names
+      .map((list) => list.join(', '))
+      .filter(Boolean)
+      .join(' · '),
+    subtitle: t('invites.summary', {
+      usedCount: invite.maxUses - invite.usesLeft,
+      maxUses: invite.maxUses,
+      date: formatDate(invite.expiresAt, 'dateAndTime', language),
+    }),
+  };
+}
+
+function InviteCard({ invite, onPress }: { invite: Invite; onPress: () => void }) {
+  const { t } = useTranslation();
+  const { status, title, subtitle } = useInviteDescription(invite);
+  const tone = status === 'open' ? 'success' : 'neutral';
+  return (
+    <Card padded={false}>
+      <ListRow
+        icon={QrCode}
+        tone={tone}
+        title={title}
+        subtitle={subtitle}
+        trailing={<Pill tone={tone} label={t(`invites.status.${status}`)} />}
+        onPress={onPress}
+      />
+    </Card>
+  );
+}
+
+function InviteSheet({ invite, onClose }: { invite: Invite; onClose: () => void }) {
+  const { t } = useTranslation();
+  const { status, title, subtitle } = useInviteDescription(invite);
+  const label = t(status === 'open' ? 'invites.revoke' : 'common.delete');
+
+  async function revokeInvite() {
+    const isConfirmed =
+      status !== 'open' ||
+      (await requestConfirmation({
+        title: t('invites.revokeTitle'),
+        message: t('invites.revokeMessage'),
+        confirmLabel: label,
+        destructive: true,
+      }));
+    if (!isConfirmed) return;
+    await runWithErrorToast(() => sendStaffAdminRequest('revokeInvite', { inviteId: invite.id }));
+  }
+
+  return (
+    <BottomSheet
+      title={title}
+      subtitle={subtitle}
+      onClose={onClose}
+      footer={<Button variant="emergencyTint" label={label} onPress={revokeInvite} />}
+    >
+      {status === 'open' ? (
+        <InviteLinkCard token={invite.token} />
+      ) : (
+        <Banner tone="neutral" message={t(`errors.invite_${status}`)} />
+      )}
+    </BottomSheet>
+  );
+}
+
+export function InviteList() {
+  const { t } = useTranslation();
+  const { hospital } = useStaffSession();
+  const invites = useLiveQuery(buildInviteQuery(hospital.id));
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+
+  if (invites.status === 'loading') return <LoadingState />;
+  if (invites.status === 'error') return <ErrorState onRetry={invites.retry} />;
+  const selected = invites.data.find(({ id }) => id === selectedId);
+  return (
+    <>
+      <CardList
+        items={invites.data}
+        emptyState={
+          <EmptyState
+            icon={QrCode}
+            title={t('invites.emptyTitle')}
+            message={t('invites.emptyMessage')}
+          />
+        }
+        renderCard={(invite) => (
+          <InviteCard invite={invite} onPress={() => setSelectedId(invite.id)} />
+        )}
+      />
+      {selected && <InviteSheet invite={selected} onClose={() => setSelectedId(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,115 @@
+import Inbox from 'lucide-react-native/icons/inbox';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Staff } from '../../../domain/model/staff';
+import { useAssignmentOptions } from '../../hooks/useAssignmentOptions';
+import { useStaffSession } from '../../hooks/useSession';
+import { formatDate } from '../../i18n/dateFormats';
+import { useLanguage } from '../../i18n/useLanguage';
+import { sendStaffAdminRequest } from '../../services/accounts/staffAdministration';
+import { createThemedStyles } from '../../theme';
+import { AppText } from '../common/AppText';
+import { Avatar } from '../common/Avatar';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { requestConfirmation } from '../common/confirmation';
+import { EmptyState } from '../common/EmptyState';
+import { runWithErrorToast } from '../common/runWithErrorToast';
+import { ApproveSheet } from './ApproveSheet';
+import { CardList } from './CardList';
+
+function JoinRequestCard({ applicant, onApprove }: { applicant: Staff; onApprove: () => void }) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const styles = useStyles();
+  const { getDepartmentNames } = useAssignmentOptions();
+  const { id: staffId, displayName: name } = applicant;
+  const details = [applicant.login, getDepartmentNames(applicant.departmentIds).join(', ')];
+
+  async function rejectRequest() {
+    const isConfirmed = await requestConfirmation({
+      title: t('joinRequests.rejectTitle', { name }),
+      confirmLabel: t('joinRequests.reject'),
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    await runWithErrorToast(() => sendStaffAdminRequest('rejectJoinRequest', { staffId }));
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.person}>
+        <Avatar name={name} tone="warning" />
+        <View style={styles.text}>
+          <AppText variant="bodyStrong">{name}</AppText>
+          <AppText variant="secondary" tone="muted">
+            {details.filter(Boolean).join(' · ')}
+          </AppText>
+          <AppText variant="secondary" tone="muted">
+            {formatDate(applicant.createdAt, 'dateAndTime', language)}
+          </AppText>
+        </View>
+      </View>
+      <View style={styles.actions}>
+        <Button
+          variant="outline"
+          label={t('joinRequests.reject')}
+          accessibilityLabel={t('joinRequests.rejectNamed', { name })}
+          style={styles.action}
+          onPress={rejectRequest}
+        />
+        <Button
+          label={t('joinRequests.approve')}
+          accessibilityLabel={t('joinRequests.approveNamed', { name })}
+          style={styles.action}
+          onPress={onApprove}
+        />
+      </View>
+    </Card>
+  );
+}
+
+export function JoinRequestList({ applicants }: { applicants: Staff[] }) {
+  const { t } = useTranslation();
+  const { hospital } = useStaffSession();
+  const [selected, setSelected] = useState<Staff | null>(null);
+  const oldestFirst = [...applicants].sort(
+    (first, second) => first.createdAt.getTime() - second.createdAt.getTime(),
+  );
+
+  return (
+    <>
+      <CardList
+        items={oldestFirst}
+        emptyState={
+          <EmptyState
+            icon={Inbox}
+            title={t('joinRequests.emptyTitle')}
+            message={t('joinRequests.emptyMessage', { hospitalCode: hospital.code })}
+          />
+        }
+        renderCard={(applicant) => (
+          <JoinRequestCard applicant={applicant} onApprove={() => setSelected(applicant)} />
+        )}
+      />
+      {selected && <ApproveSheet applicant={selected} onClose={() => setSelected(null)} />}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing, sizes }) => ({
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  // The buttons share the row when they fit and otherwise wrap to a full-width row of their own.
+  person: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    flexGrow: 1000,
+    flexShrink: 1,
+    flexBasis: sizes.contentWidth.narrow / 2,
+  },
+  text: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, flexGrow: 1, flexShrink: 1 },
+  action: { flexGrow: 1, minWidth: sizes.circle.xl },
+}));

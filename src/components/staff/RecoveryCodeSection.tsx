@@ -1,0 +1,61 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { sendStaffAdminRequest } from '../../services/accounts/staffAdministration';
+import { RecoveryCodeCard } from '../auth/RecoveryCodeCard';
+import { AppText } from '../common/AppText';
+import { BottomSheet } from '../common/BottomSheet';
+import { Button } from '../common/Button';
+import { ListRow } from '../common/ListRow';
+import { ListSection } from '../common/ListSection';
+import { runWithErrorToast } from '../common/runWithErrorToast';
+
+function RecoveryCodeSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const [recoveryCode, setRecoveryCode] = useState<string | null>(null);
+
+  const replaceCode = () =>
+    runWithErrorToast(async () => {
+      setRecoveryCode((await sendStaffAdminRequest('replaceRecoveryCode', {})).recoveryCode);
+    });
+
+  if (recoveryCode === null) {
+    return (
+      <BottomSheet
+        title={t('recovery.code')}
+        onClose={onClose}
+        footer={<Button size="large" label={t('recovery.replace')} onPress={replaceCode} />}
+      >
+        <AppText>{t('recovery.replaceMessage')}</AppText>
+      </BottomSheet>
+    );
+  }
+  return (
+    <BottomSheet
+      hasUnsavedChanges
+      title={t('recovery.code')}
+      onClose={onClose}
+      footer={<Button size="large" label={t('recovery.saved')} onPress={onClose} />}
+    >
+      <RecoveryCodeCard recoveryCode={recoveryCode} />
+    </BottomSheet>
+  );
+}
+
+export function RecoveryCodeSection() {
+  const { t } = useTranslation();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  return (
+    <>
+      <ListSection title={t('recovery.title')}>
+        <ListRow
+          icon={KeyRound}
+          title={t('recovery.replace')}
+          subtitle={t('recovery.replaceHint')}
+          onPress={() => setIsSheetVisible(true)}
+        />
+      </ListSection>
+      {isSheetVisible && <RecoveryCodeSheet onClose={() => setIsSheetVisible(false)} />}
+    </>
+  );
+}

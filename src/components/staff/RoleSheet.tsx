@@ -1,0 +1,84 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isRoleInUse, type RoleUsage } from '../../../domain/accounts/roleUsage';
+import type { Role } from '../../../domain/model/staff';
+import { staffAdminSchemas } from '../../../domain/requests/accounts';
+import { useRequestForm } from '../../hooks/useRequestForm';
+import { getRoleName } from '../../i18n/labels';
+import { sendStaffAdminRequest } from '../../services/accounts/staffAdministration';
+import { SubmitSection } from '../auth/SubmitSection';
+import { Banner } from '../common/Banner';
+import { BottomSheet } from '../common/BottomSheet';
+import { Button } from '../common/Button';
+import { requestConfirmation } from '../common/confirmation';
+import { FormSwitchRow } from '../common/FormSwitchRow';
+import { FormTextField } from '../common/FormTextField';
+import { runWithErrorToast } from '../common/runWithErrorToast';
+import { RoleUsageSection } from './RoleUsageSection';
+
+interface ExistingRole {
+  role: Role;
+  usage: RoleUsage;
+}
+
+function DeleteRoleButton({ role, usage }: ExistingRole) {
+  const { t } = useTranslation();
+  const [isRefused, setIsRefused] = useState(false);
+
+  async function deleteRole() {
+    if (isRoleInUse(usage)) return setIsRefused(true);
+    const isConfirmed = await requestConfirmation({
+      title: t('roles.deleteTitle', { name: role.name }),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    await runWithErrorToast(() => sendStaffAdminRequest('deleteRole', { roleId: role.id }));
+  }
+
+  if (isRefused && isRoleInUse(usage)) return <Banner tone="warning" message={t('roles.inUse')} />;
+  return (
+    <Button variant="emergencyTint" icon={Trash} label={t('roles.delete')} onPress={deleteRole} />
+  );
+}
+
+/** Creates a role if `role` is absent. */
+export function RoleSheet({
+  role,
+  usage,
+  onClose,
+}: Partial<ExistingRole> & { onClose: () => void }) {
+  const { t } = useTranslation();
+  const isCustom = !role?.builtIn;
+  const form = useRequestForm({
+    schema: staffAdminSchemas.createRole,
+    defaultValues: { name: role?.name ?? '', receivesEmergency: role?.receivesEmergency ?? false },
+    errorFields: { role_name_taken: 'name' },
+    onSubmit: async (settings) => {
+      if (role) await sendStaffAdminRequest('updateRole', { ...settings, roleId: role.id });
+      else await sendStaffAdminRequest('createRole', settings);
+      onClose();
+    },
+  });
+
+  return (
+    <BottomSheet
+      title={role ? getRoleName(t, role) : t('roles.new')}
+      subtitle={role?.builtIn ? t(`roles.descriptions.${role.builtIn}`) : undefined}
+      hasUnsavedChanges={form.isDirty}
+      onClose={onClose}
+      footer={<SubmitSection label={t(role ? 'common.save' : 'roles.create')} form={form} />}
+    >
+      {isCustom && <FormTextField control={form.control} name="name" label={t('roles.name')} />}
+      <FormSwitchRow
+        control={form.control}
+        name="receivesEmergency"
+        title={t('roles.receivesEmergency')}
+        subtitle={t('roles.receivesEmergencyHint')}
+      />
+      {usage && isRoleInUse(usage) && <RoleUsageSection {...usage} />}
+      {role && usage && isCustom && <DeleteRoleButton role={role} usage={usage} />}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,127 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import UserX from 'lucide-react-native/icons/user-x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Staff } from '../../../domain/model/staff';
+import { staffAdminSchemas } from '../../../domain/requests/accounts';
+import { useAssignmentOptions } from '../../hooks/useAssignmentOptions';
+import { useRequestForm } from '../../hooks/useRequestForm';
+import { useOwnStaffId } from '../../hooks/useSession';
+import { sendStaffAdminRequest } from '../../services/accounts/staffAdministration';
+import { SubmitSection } from '../auth/SubmitSection';
+import { BottomSheet } from '../common/BottomSheet';
+import { Button } from '../common/Button';
+import { requestConfirmation } from '../common/confirmation';
+import { FormTextField } from '../common/FormTextField';
+import { runWithErrorToast } from '../common/runWithErrorToast';
+import { showToast } from '../common/toast';
+import { DepartmentsField, RolesField } from './AssignmentFields';
+import { ResetPasswordSheet } from './ResetPasswordSheet';
+
+interface StaffSheetProps {
+  staff: Staff;
+  canUnlock: boolean;
+  onUnlocked: () => void;
+  onClose: () => void;
+}
+
+export function StaffSheet({ staff, canUnlock, onUnlocked, onClose }: StaffSheetProps) {
+  const { t } = useTranslation();
+  const { getExistingIds } = useAssignmentOptions();
+  const [isResetVisible, setIsResetVisible] = useState(false);
+  const { id: staffId, displayName: name } = staff;
+  const isOwnAccount = useOwnStaffId() === staffId;
+  const isActive = staff.status === 'active';
+  const form = useRequestForm({
+    schema: staffAdminSchemas.updateStaff,
+    defaultValues: { staffId, displayName: name, ...getExistingIds(staff) },
+    onSubmit: async (input) => {
+      await sendStaffAdminRequest('updateStaff', input);
+      onClose();
+      showToast(t('common.saved'));
+    },
+  });
+
+  const unlockStaff = () =>
+    runWithErrorToast(async () => {
+      await sendStaffAdminRequest('unlockStaff', { staffId });
+      showToast(t('staffAdmin.unlocked', { name }));
+      onUnlocked();
+    });
+
+  const reactivateStaff = () =>
+    runWithErrorToast(async () => {
+      await sendStaffAdminRequest('reactivateStaff', { staffId });
+      showToast(t('staffAdmin.reactivated', { name }));
+    });
+
+  async function deactivateStaff() {
+    const isConfirmed = await requestConfirmation({
+      title: t('staffAdmin.deactivateTitle', { name }),
+      message: t('staffAdmin.deactivateMessage'),
+      confirmLabel: t('staffAdmin.deactivate'),
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    if (await runWithErrorToast(() => sendStaffAdminRequest('deactivateStaff', { staffId }))) {
+      onClose();
+    }
+  }
+
+  return (
+    <BottomSheet
+      title={name}
+      subtitle={t('staffAdmin.login', { login: staff.login })}
+      hasUnsavedChanges={form.isDirty}
+      onClose={onClose}
+      footer={<SubmitSection label={t('common.save')} form={form} />}
+    >
+      {canUnlock && (
+        <Button
+          variant="warningTint"
+          icon={LockOpen}
+          label={t('staffAdmin.unlock')}
+          onPress={unlockStaff}
+        />
+      )}
+      {!isActive && (
+        <Button
+          variant="successTint"
+          icon={UserCheck}
+          label={t('staffAdmin.reactivate')}
+          onPress={reactivateStaff}
+        />
+      )}
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label={t('account.name')}
+        autoCapitalize="words"
+        autoComplete="off"
+      />
+      <RolesField control={form.control} />
+      <DepartmentsField control={form.control} />
+      {!isOwnAccount && (
+        <Button
+          variant="outline"
+          icon={KeyRound}
+          label={t('staffAdmin.resetPassword')}
+          onPress={() => setIsResetVisible(true)}
+        />
+      )}
+      {!isOwnAccount && isActive && (
+        <Button
+          variant="emergencyTint"
+          icon={UserX}
+          label={t('staffAdmin.deactivate')}
+          onPress={deactivateStaff}
+        />
+      )}
+      {isResetVisible && (
+        <ResetPasswordSheet staff={staff} onClose={() => setIsResetVisible(false)} />
+      )}
+    </BottomSheet>
+  );
+}

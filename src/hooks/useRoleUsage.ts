@@ -1,0 +1,28 @@
+import { findRoleUsage } from '../../domain/accounts/roleUsage';
+import {
+  buildAllStaffQuery,
+  buildChainStepQuery,
+  buildInviteQuery,
+} from '../services/accounts/staffAdministration';
+import { getServerTime } from '../services/serverClock';
+import { useLiveQuery } from './useLiveData';
+import { useStaffSession } from './useSession';
+
+/** `getUsage` is null until staff, invites and chains have all arrived. */
+export function useRoleUsage() {
+  const { hospital } = useStaffSession();
+  const staff = useLiveQuery(buildAllStaffQuery(hospital.id));
+  const invites = useLiveQuery(buildInviteQuery(hospital.id));
+  const chainSteps = useLiveQuery(buildChainStepQuery(hospital.id));
+  const queries = [staff, invites, chainSteps];
+  const documents =
+    staff.data && invites.data && chainSteps.data
+      ? { staff: staff.data, invites: invites.data, chainSteps: chainSteps.data }
+      : null;
+
+  return {
+    getUsage: documents && ((roleId: string) => findRoleUsage(roleId, documents, getServerTime())),
+    hasFailed: queries.some(({ status }) => status === 'error'),
+    retry: () => queries.forEach(({ retry }) => retry()),
+  };
+}
