@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, type TextVariant } from '../../theme';
 import { AppText } from './AppText';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -9,13 +9,15 @@ export interface FieldFrameProps {
   hint?: string;
   /** Translated text. It replaces `hint`. */
   error?: string;
+  /** `patient` enlarges the label and hint to the patient minimum. */
+  audience?: 'staff' | 'patient';
   containerStyle?: StyleProp<ViewStyle>;
 }
 
-function FieldError({ message }: { message: string }) {
+function FieldError({ message, variant }: { message: string; variant: TextVariant }) {
   const liveRegionProps = useAnnouncement(message, 'alert');
   return (
-    <AppText variant="secondary" tone="emergency" {...liveRegionProps}>
+    <AppText variant={variant} tone="emergency" {...liveRegionProps}>
       {message}
     </AppText>
   );
@@ -26,17 +28,20 @@ export function FieldFrame({
   label,
   hint,
   error,
+  audience = 'staff',
   containerStyle,
   children,
 }: FieldFrameProps & { children: ReactNode }) {
   const styles = useStyles();
+  const isPatient = audience === 'patient';
+  const noteVariant = isPatient ? 'body' : 'secondary';
   return (
     <View style={[styles.field, containerStyle]}>
-      <AppText variant="secondaryStrong">{label}</AppText>
+      <AppText variant={isPatient ? 'bodyStrong' : 'secondaryStrong'}>{label}</AppText>
       {children}
-      {error && <FieldError message={error} />}
+      {error && <FieldError message={error} variant={noteVariant} />}
       {!error && hint && (
-        <AppText variant="secondary" tone="muted">
+        <AppText variant={noteVariant} tone="muted">
           {hint}
         </AppText>
       )}

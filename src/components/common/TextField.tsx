@@ -18,6 +18,7 @@ export function TextField({
   label,
   hint,
   error,
+  audience,
   containerStyle,
   trailing,
   secureTextEntry = false,
@@ -34,7 +35,13 @@ export function TextField({
   const [isRevealed, setIsRevealed] = useState(false);
 
   return (
-    <FieldFrame label={label} hint={hint} error={error} containerStyle={containerStyle}>
+    <FieldFrame
+      label={label}
+      hint={hint}
+      error={error}
+      audience={audience}
+      containerStyle={containerStyle}
+    >
       <View
         style={[
           inputStyles.box,

@@ -1,0 +1,36 @@
+import { registerRootComponent } from 'expo';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppErrorBoundary } from './src/components/common/AppErrorBoundary';
+import { ConfirmationHost } from './src/components/common/ConfirmationHost';
+import { LanguageDirection } from './src/components/common/LanguageDirection';
+import { applyDeviceLanguage } from './src/i18n/deviceLanguage';
+import { initializeI18n } from './src/i18n/language';
+import { RootScreen } from './src/navigation/RootScreen';
+import { setAppServices, type AppServices } from './src/services/appServices';
+import { prepareDocument } from './src/theme/prepareDocument';
+import { watchReducedMotion } from './src/theme/useReducedMotion';
+import { useSystemAppearance } from './src/theme/useSystemAppearance';
+
+function App() {
+  useSystemAppearance();
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <LanguageDirection>
+        <AppErrorBoundary>
+          <RootScreen />
+        </AppErrorBoundary>
+        <ConfirmationHost />
+      </LanguageDirection>
+    </SafeAreaProvider>
+  );
+}
+
+/** Called once by an entry point. The first render waits for none of the asynchronous steps. */
+export function startApp(services: AppServices): void {
+  setAppServices(services);
+  initializeI18n();
+  prepareDocument();
+  void applyDeviceLanguage();
+  void watchReducedMotion();
+  registerRootComponent(App);
+}

@@ -1,0 +1,4 @@
+import { startApp } from './App';
+import { readSettings } from './src/services/settings';
+
+startApp({ settings: readSettings() });

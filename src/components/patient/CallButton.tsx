@@ -1,0 +1,49 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+import { useIsShortWindow } from '../../hooks/patient/useIsShortWindow';
+import { createThemedStyles } from '../../theme';
+import { AppText } from '../common/AppText';
+import { GradientSurface } from '../common/GradientSurface';
+import { IconCircle } from '../common/IconCircle';
+import { PressableSurface } from '../common/PressableSurface';
+
+interface CallButtonProps {
+  gradient: 'emergency' | 'primary';
+  icon: LucideIcon;
+  title: string;
+  description: string;
+  onPress: () => void;
+}
+
+export function CallButton({ gradient, icon, title, description, onPress }: CallButtonProps) {
+  const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
+  return (
+    <PressableSurface onPress={onPress} style={styles.button} testID={`call-button-${gradient}`}>
+      <GradientSurface gradient={gradient} style={styles.surface}>
+        <IconCircle icon={icon} tone="onGradient" size={isShortWindow ? 'md' : 'xl'} />
+        <View style={styles.text}>
+          <AppText variant="hero" tone="onGradient" align="center">
+            {title}
+          </AppText>
+          <AppText tone="onGradient" align="center">
+            {description}
+          </AppText>
+        </View>
+      </GradientSurface>
+    </PressableSurface>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing, radii }) => ({
+  button: { flexGrow: 1, borderRadius: radii.xl },
+  surface: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.xl,
+  },
+  text: { alignSelf: 'stretch', gap: spacing.xs },
+}));

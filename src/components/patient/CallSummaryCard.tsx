@@ -1,0 +1,84 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Clock from 'lucide-react-native/icons/clock';
+import Siren from 'lucide-react-native/icons/siren';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { isCallUrgent } from '../../../domain/calls/status';
+import { useServerTime } from '../../hooks/useServerTime';
+import { formatElapsedTime } from '../../i18n/dateFormats';
+import { getCallTitle } from '../../i18n/labels';
+import type { ActiveCall } from '../../services/patient/roomState';
+import { createThemedStyles, useAppTheme } from '../../theme';
+import { getCallIcon } from '../calls/reasonIcons';
+import { AppText } from '../common/AppText';
+import { Avatar } from '../common/Avatar';
+import { Card } from '../common/Card';
+import { IconCircle } from '../common/IconCircle';
+import { Pill } from '../common/Pill';
+import { useAnnouncement } from '../common/useAnnouncement';
+
+function getHeadlineKey({ status, isReassigning }: ActiveCall) {
+  if (isReassigning) return 'reassigning';
+  return status === 'resolved' || status === 'cancelled' ? 'received' : status;
+}
+
+function CallTimer({ createdAtMs }: { createdAtMs: number }) {
+  const { t } = useTranslation();
+  const { colors, sizes } = useAppTheme();
+  const styles = useStyles();
+  const elapsedTime = useServerTime((now) => formatElapsedTime(new Date(createdAtMs), now));
+  return (
+    <View accessible role="timer" style={styles.timer}>
+      <Clock color={colors.muted} size={sizes.icon.sm} />
+      <AppText variant="bodyStrong" tone="muted" tabular>
+        {elapsedTime}
+      </AppText>
+      <AppText tone="muted">{t('patient.status.sinceCall')}</AppText>
+    </View>
+  );
+}
+
+export function CallSummaryCard({ call }: { call: ActiveCall }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const headline = t(`patient.status.${getHeadlineKey(call)}`, { name: call.nurseName });
+  const liveRegionProps = useAnnouncement(headline);
+  const isUrgent = isCallUrgent(call);
+  const tone = isUrgent ? 'emergency' : 'primary';
+
+  return (
+    <Card style={styles.card}>
+      {call.nurseName ? (
+        <Avatar name={call.nurseName} size="lg" filled />
+      ) : (
+        <IconCircle icon={isUrgent ? Siren : BellRing} tone={tone} size="lg" filled />
+      )}
+      <View style={styles.headline} {...liveRegionProps}>
+        <AppText role="heading" variant="headline" align="center">
+          {headline}
+        </AppText>
+      </View>
+      <CallTimer createdAtMs={call.createdAtMs} />
+      <Pill
+        size="large"
+        tone={tone}
+        icon={getCallIcon(call)}
+        label={getCallTitle(t, call)}
+        style={styles.reason}
+      />
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  card: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.xl },
+  headline: { alignSelf: 'stretch' },
+  timer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.xs,
+  },
+  reason: { alignSelf: 'center' },
+}));

@@ -1,0 +1,26 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { requestConfirmation } from '../../components/common/confirmation';
+
+/** Returns a handler that asks before `onCancel`. The question closes when its view unmounts. */
+export function useCancelConfirmation(onCancel: () => void): () => void {
+  const { t } = useTranslation();
+  const openQuestion = useRef<AbortController>(null);
+
+  useEffect(() => () => openQuestion.current?.abort(), []);
+
+  async function confirmCancel() {
+    openQuestion.current = new AbortController();
+    const isConfirmed = await requestConfirmation({
+      title: t('patient.cancel.title'),
+      message: t('patient.cancel.message'),
+      confirmLabel: t('patient.cancel.confirm'),
+      cancelLabel: t('patient.cancel.keep'),
+      destructive: true,
+      signal: openQuestion.current.signal,
+    });
+    if (isConfirmed) onCancel();
+  }
+
+  return () => void confirmCancel();
+}

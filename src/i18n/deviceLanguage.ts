@@ -1,0 +1,39 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales } from 'expo-localization';
+import { isLanguage, type Language } from '../../domain/languages';
+import { changeLanguage } from './language';
+
+const STORAGE_KEY = 'wardlight.language';
+
+function logStorageFailure(error: unknown): null {
+  console.warn(`AsyncStorage failed for key "${STORAGE_KEY}"`, error);
+  return null;
+}
+
+/** The language chosen on this device, or else the first supported one of the system's. */
+async function readDeviceLanguage(): Promise<Language | undefined> {
+  const chosenLanguage = await AsyncStorage.getItem(STORAGE_KEY).catch(logStorageFailure);
+  return [chosenLanguage, ...getLocales().map((locale) => locale.languageCode)].find(isLanguage);
+}
+
+async function tryChangeLanguage(language: Language): Promise<void> {
+  await changeLanguage(language).catch((error: unknown) =>
+    console.warn(`Catalog "${language}" failed to load`, error),
+  );
+}
+
+export async function applyDeviceLanguage(): Promise<void> {
+  const language = await readDeviceLanguage();
+  if (language) await tryChangeLanguage(language);
+}
+
+/** Has an effect only on a device with no chosen language and no supported system language. */
+export async function applyHospitalLanguage(defaultLanguage: Language): Promise<void> {
+  if ((await readDeviceLanguage()) === undefined) await tryChangeLanguage(defaultLanguage);
+}
+
+/** Rejects, saving nothing, if the catalog cannot be downloaded. */
+export async function chooseDeviceLanguage(language: Language): Promise<void> {
+  await changeLanguage(language);
+  await AsyncStorage.setItem(STORAGE_KEY, language).catch(logStorageFailure);
+}

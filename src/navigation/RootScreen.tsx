@@ -1,0 +1,1 @@
+export { NavigatorRoot as RootScreen } from './NavigatorRoot';

@@ -1,0 +1,25 @@
+import { parseRoomCode } from '../../domain/roomLinks';
+import { ErrorState } from '../components/common/ErrorState';
+import { LoadingState } from '../components/common/LoadingState';
+import { ScreenLayout } from '../components/common/ScreenLayout';
+import { RoomFlow } from '../screens/patient/RoomFlow';
+import { loadDeferredScreens, useDeferredScreens } from './useDeferredScreens';
+
+// Read once, so that the flow is never replaced by the navigator while the page is open.
+const linkedRoomCode = parseRoomCode(window.location.href);
+
+function DeferredNavigator() {
+  const { screens, hasFailed } = useDeferredScreens();
+  if (screens) return <screens.NavigatorRoot />;
+  return (
+    <ScreenLayout>
+      {hasFailed ? <ErrorState onRetry={loadDeferredScreens} /> : <LoadingState />}
+    </ScreenLayout>
+  );
+}
+
+/** A room link shows the call buttons from the first download, without the navigator. */
+export function RootScreen() {
+  if (linkedRoomCode === null) return <DeferredNavigator />;
+  return <RoomFlow roomCode={linkedRoomCode} onEnterCode={() => window.location.assign('/room')} />;
+}

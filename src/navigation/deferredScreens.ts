@@ -1,0 +1,3 @@
+// The web build's one lazy chunk of screens. With two, the modules that they share would move
+// into a common chunk, which loads before the first paint.
+export { NavigatorRoot } from './NavigatorRoot';

@@ -1,0 +1,29 @@
+import { useEffect } from 'react';
+import { create } from 'zustand';
+import type * as DeferredScreens from './deferredScreens';
+
+interface DeferredScreensState {
+  screens: typeof DeferredScreens | null;
+  hasFailed: boolean;
+}
+
+const useDeferredScreensStore = create<DeferredScreensState>(() => ({
+  screens: null,
+  hasFailed: false,
+}));
+
+/** Can be called again after a failure, which React.lazy would remember for good. */
+export async function loadDeferredScreens(): Promise<void> {
+  useDeferredScreensStore.setState({ hasFailed: false });
+  try {
+    useDeferredScreensStore.setState({ screens: await import('./deferredScreens') });
+  } catch (error) {
+    console.warn('The deferred screens failed to load', error);
+    useDeferredScreensStore.setState({ hasFailed: true });
+  }
+}
+
+export function useDeferredScreens(): DeferredScreensState {
+  useEffect(() => void loadDeferredScreens(), []);
+  return useDeferredScreensStore();
+}

@@ -1,0 +1,104 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/common/Button';
+import { ScreenLayout } from '../../components/common/ScreenLayout';
+import { CallNotices } from '../../components/patient/CallNotices';
+import { CallSteps } from '../../components/patient/CallSteps';
+import { CallSummaryCard } from '../../components/patient/CallSummaryCard';
+import { EmergencyButton } from '../../components/patient/EmergencyButton';
+import { FeelWorseButton } from '../../components/patient/FeelWorseButton';
+import { LanguageButton } from '../../components/patient/LanguageButton';
+import { StationPhoneCard } from '../../components/patient/StationPhone';
+import { useCancelConfirmation } from '../../hooks/patient/useCancelConfirmation';
+import { hasRequest, type ActiveCall, type RoomState } from '../../services/patient/roomState';
+import { createThemedStyles } from '../../theme';
+
+interface CallStatusViewProps {
+  state: RoomState;
+  call: ActiveCall;
+  onFeelWorse: () => void;
+  onEmergency: () => void;
+  onCancel: () => void;
+  onCallAgain: () => void;
+  onOpenChat: () => void;
+  onChooseLanguage: () => void;
+}
+
+export function CallStatusView({
+  state,
+  call,
+  onFeelWorse,
+  onEmergency,
+  onCancel,
+  onCallAgain,
+  onOpenChat,
+  onChooseLanguage,
+}: CallStatusViewProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const confirmCancel = useCancelConfirmation(onCancel);
+  const { room, liveCall } = state;
+  const unreadCount = 0;
+  const phone = liveCall?.stationPhone ?? room?.stationPhone ?? null;
+  const isNursePresent = call.status === 'with_patient';
+  const isSendingUrgent = hasRequest(state, 'urgent', 'create');
+
+  const footer = (
+    <>
+      <FeelWorseButton
+        availableAtMs={call.urgentAvailableAtMs}
+        isSending={isSendingUrgent}
+        onPress={onFeelWorse}
+      />
+      <View style={styles.actions}>
+        <Button
+          size="large"
+          variant="primaryTint"
+          icon={MessageSquareText}
+          label={t('call.action.chat')}
+          accessibilityLabel={
+            unreadCount > 0 ? t('patient.status.unreadChat', { count: unreadCount }) : undefined
+          }
+          badgeCount={unreadCount}
+          onPress={onOpenChat}
+          style={styles.action}
+        />
+        <Button
+          size="large"
+          variant="outline"
+          icon={isNursePresent ? BellRing : undefined}
+          label={t(isNursePresent ? 'patient.callAgain' : 'call.action.cancelled')}
+          onPress={isNursePresent ? onCallAgain : confirmCancel}
+          style={styles.action}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <ScreenLayout
+      audience="patient"
+      maxWidth="narrow"
+      titleSize="small"
+      title={liveCall?.roomLabel ?? room?.roomLabel ?? t('patient.landing.title')}
+      subtitle={liveCall?.departmentName ?? room?.departmentName}
+      trailing={<LanguageButton onPress={onChooseLanguage} />}
+      footer={footer}
+    >
+      <CallNotices state={state} call={call} />
+      <CallSummaryCard call={call} />
+      <CallSteps status={call.status} />
+      {phone && <StationPhoneCard phone={phone} />}
+      {call.type === 'regular' && !isNursePresent && !isSendingUrgent && (
+        <EmergencyButton variant="emergencyText" onPress={onEmergency} />
+      )}
+    </ScreenLayout>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  action: { flexGrow: 1, flexShrink: 1, minWidth: '47%' },
+}));

@@ -1,0 +1,92 @@
+import QrCode from 'lucide-react-native/icons/qr-code';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+import { isValidCode, normalizeCode, ROOM_CODE_LENGTH } from '../../../domain/codes';
+import { parseRoomCode } from '../../../domain/roomLinks';
+import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
+import { IconCircle } from '../../components/common/IconCircle';
+import { ScreenLayout } from '../../components/common/ScreenLayout';
+import { TextField } from '../../components/common/TextField';
+import { LanguageSheetButton } from '../../components/patient/LanguageSheetButton';
+import { LastRoomCard } from '../../components/patient/LastRoomCard';
+import { useAppNavigation, useGoBack } from '../../navigation/useAppNavigation';
+import { createThemedStyles } from '../../theme';
+
+export function EnterRoomCodeScreen() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const goBack = useGoBack();
+  const [text, setText] = useState('');
+  const [isMalformed, setIsMalformed] = useState(false);
+
+  function openRoom() {
+    const roomCode = parseRoomCode(text) ?? normalizeCode(text);
+    if (isValidCode(roomCode, ROOM_CODE_LENGTH)) navigation.navigate('Room', { roomCode });
+    else setIsMalformed(true);
+  }
+
+  return (
+    <ScreenLayout
+      audience="patient"
+      maxWidth="narrow"
+      title={t('patient.landing.title')}
+      onBack={goBack}
+      trailing={<LanguageSheetButton />}
+      footer={<Button size="large" label={t('patient.code.open')} onPress={openRoom} />}
+    >
+      <LastRoomCard />
+      <Card>
+        <View style={styles.instruction}>
+          <IconCircle icon={QrCode} shape="square" />
+          <AppText style={styles.instructionText}>
+            {t(Platform.OS === 'web' ? 'patient.code.useCameraApp' : 'patient.code.findCode')}
+          </AppText>
+        </View>
+        {Platform.OS !== 'web' && (
+          <Button
+            size="large"
+            variant="primaryTint"
+            icon={ScanLine}
+            label={t('patient.scan.title')}
+            onPress={() => navigation.navigate('ScanCode')}
+          />
+        )}
+      </Card>
+      <Card>
+        <TextField
+          audience="patient"
+          label={t('patient.code.label')}
+          hint={t('patient.code.hint')}
+          error={isMalformed ? t('patient.code.malformed') : undefined}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          enterKeyHint="go"
+          value={text}
+          onChangeText={(nextText) => {
+            setText(nextText);
+            setIsMalformed(false);
+          }}
+          onSubmitEditing={openRoom}
+          style={styles.code}
+        />
+      </Card>
+    </ScreenLayout>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing, typography }) => ({
+  instruction: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  instructionText: { flex: 1 },
+  code: {
+    fontSize: typography.headline.fontSize,
+    fontWeight: typography.subheading.fontWeight,
+    letterSpacing: spacing.xs / 2,
+    textAlign: 'center',
+  },
+}));

@@ -1,0 +1,97 @@
+import type { LucideIcon } from 'lucide-react-native';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import { useTranslation } from 'react-i18next';
+import { Platform, useWindowDimensions, View } from 'react-native';
+import { REASON_KEYS, type ReasonKey } from '../../../domain/model/call';
+import { REASON_ICONS } from '../../components/calls/reasonIcons';
+import { AppText } from '../../components/common/AppText';
+import { Card } from '../../components/common/Card';
+import { IconCircle } from '../../components/common/IconCircle';
+import { ScreenLayout } from '../../components/common/ScreenLayout';
+import { EmergencyButton } from '../../components/patient/EmergencyButton';
+import { useIsShortWindow } from '../../hooks/patient/useIsShortWindow';
+import { createThemedStyles } from '../../theme';
+
+/** Above this font scale, a word no longer fits in half the screen's width. */
+const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+
+interface ReasonTileProps {
+  icon: LucideIcon;
+  label: string;
+  onPress: () => void;
+}
+
+function ReasonTile({ icon, label, onPress }: ReasonTileProps) {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
+  return (
+    <Card
+      onPress={onPress}
+      style={[styles.tile, fontScale > MAX_TWO_COLUMN_FONT_SCALE && styles.fullWidthTile]}
+    >
+      <IconCircle icon={icon} size={isShortWindow ? 'lg' : 'xl'} />
+      <AppText variant="subheading" align="center" style={styles.label}>
+        {label}
+      </AppText>
+    </Card>
+  );
+}
+
+interface ReasonPickerViewProps {
+  roomLabel?: string;
+  onPickReason: (reasonKey: ReasonKey) => void;
+  onWriteReason: () => void;
+  onEmergency: () => void;
+  onBack: () => void;
+}
+
+export function ReasonPickerView({
+  roomLabel,
+  onPickReason,
+  onWriteReason,
+  onEmergency,
+  onBack,
+}: ReasonPickerViewProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <ScreenLayout
+      audience="patient"
+      maxWidth="narrow"
+      title={t('patient.reason.title')}
+      subtitle={roomLabel}
+      onBack={onBack}
+      footer={<EmergencyButton onPress={onEmergency} />}
+    >
+      <View style={styles.grid}>
+        {REASON_KEYS.map((reasonKey) => (
+          <ReasonTile
+            key={reasonKey}
+            icon={REASON_ICONS[reasonKey]}
+            label={t(`call.reason.${reasonKey}`)}
+            onPress={() => onPickReason(reasonKey)}
+          />
+        ))}
+        <ReasonTile
+          icon={MessageSquareText}
+          label={t(Platform.OS === 'web' ? 'patient.reason.write' : 'patient.reason.writeOrSay')}
+          onPress={onWriteReason}
+        />
+      </View>
+    </ScreenLayout>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+  },
+  fullWidthTile: { flexBasis: '100%' },
+  label: { alignSelf: 'stretch' },
+}));

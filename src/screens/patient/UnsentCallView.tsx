@@ -1,0 +1,139 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import type { RoomSummary } from '../../../domain/requests/calls';
+import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
+import { ScreenLayout } from '../../components/common/ScreenLayout';
+import { useAnnouncement } from '../../components/common/useAnnouncement';
+import { CallSteps } from '../../components/patient/CallSteps';
+import { EmergencyButton } from '../../components/patient/EmergencyButton';
+import { StationPhoneButton } from '../../components/patient/StationPhone';
+import { WarningCard } from '../../components/patient/WarningCard';
+import { useCancelConfirmation } from '../../hooks/patient/useCancelConfirmation';
+import { useServerTime } from '../../hooks/useServerTime';
+import { formatElapsedTime } from '../../i18n/dateFormats';
+import type { CreateRequest, RoomState } from '../../services/patient/roomState';
+import { createThemedStyles, useAppTheme } from '../../theme';
+
+function SendingTimer({ queuedAtMs }: { queuedAtMs: number }) {
+  // `queuedAtMs` is device time, so only the hook's tick is used and not its clock.
+  const elapsedTime = useServerTime(() => formatElapsedTime(new Date(queuedAtMs), new Date()));
+  return (
+    <AppText tone="muted" tabular>
+      {elapsedTime}
+    </AppText>
+  );
+}
+
+function SendingCard({ type }: { type: 'emergency' | 'regular' }) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const styles = useStyles();
+  const title = t(`patient.unsent.${type}`);
+  const liveRegionProps = useAnnouncement(title);
+  const { tint, text } = colors[type === 'emergency' ? 'emergency' : 'primary'];
+  return (
+    <Card style={styles.sendingCard} {...liveRegionProps}>
+      <View style={[styles.spinner, { backgroundColor: tint }]}>
+        <ActivityIndicator aria-hidden size="large" color={text} />
+      </View>
+      <AppText role="heading" variant="headline" align="center">
+        {title}
+      </AppText>
+      <AppText tone="muted" align="center">
+        {t('patient.unsent.keepOpen')}
+      </AppText>
+    </Card>
+  );
+}
+
+interface UnsentCallViewProps {
+  room: RoomSummary | null;
+  request: CreateRequest;
+  delivery: RoomState['delivery'];
+  onConfirmExpired: () => void;
+  onEmergency: () => void;
+  onCancel: () => void;
+}
+
+export function UnsentCallView({
+  room,
+  request,
+  delivery,
+  onConfirmExpired,
+  onEmergency,
+  onCancel,
+}: UnsentCallViewProps) {
+  const { t } = useTranslation();
+  const confirmCancel = useCancelConfirmation(onCancel);
+  const phone = room?.stationPhone ?? null;
+  const isExpired = delivery === 'expired';
+
+  return (
+    <ScreenLayout
+      audience="patient"
+      maxWidth="narrow"
+      titleSize="small"
+      title={room?.roomLabel ?? t('patient.landing.title')}
+      subtitle={room?.departmentName}
+      footer={
+        <>
+          {request.draft.type === 'regular' && <EmergencyButton onPress={onEmergency} />}
+          <Button
+            size="large"
+            variant="outline"
+            label={t('call.action.cancelled')}
+            onPress={isExpired ? onCancel : confirmCancel}
+          />
+        </>
+      }
+    >
+      {delivery === 'normal' && <SendingCard type={request.draft.type} />}
+      {delivery === 'delayed' && (
+        <WarningCard
+          icon={WifiOff}
+          title={t('patient.unsent.warning')}
+          message={t(phone ? 'patient.unsent.adviceWithPhone' : 'patient.unsent.advice')}
+        />
+      )}
+      {isExpired ? (
+        <>
+          <WarningCard
+            icon={ClockAlert}
+            title={t('patient.expired.title')}
+            message={t('patient.expired.message')}
+          />
+          <Button
+            size="large"
+            icon={BellRing}
+            label={t('patient.expired.confirm')}
+            onPress={onConfirmExpired}
+          />
+        </>
+      ) : (
+        <>
+          <StationPhoneButton phone={phone} />
+          <CallSteps
+            status={null}
+            sendingTimer={<SendingTimer queuedAtMs={request.queuedAtMs} />}
+          />
+        </>
+      )}
+    </ScreenLayout>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing, sizes, radii }) => ({
+  sendingCard: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xl },
+  spinner: {
+    width: sizes.circle.lg,
+    height: sizes.circle.lg,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+  },
+}));

@@ -1,0 +1,41 @@
+import { findUnsentCall, type RoomState } from '../../services/patient/roomState';
+
+/** Where the patient has navigated. `home` is whatever the call's state calls for. */
+export type RoomPage = 'home' | 'landing' | 'reason' | 'write' | 'language' | 'chat';
+
+export type RoomView = Exclude<RoomPage, 'home'> | 'not_found' | 'unsent' | 'status' | 'outcome';
+
+export const PARENT_PAGES: Record<RoomPage, RoomPage | null> = {
+  home: null,
+  landing: 'home',
+  reason: 'home',
+  write: 'reason',
+  language: 'home',
+  chat: 'home',
+};
+
+function getHomeView(state: RoomState): RoomView {
+  if (state.outcome === 'limited' || state.outcome === 'failed') return 'outcome';
+  // A call outlasts the replacement of its room's code.
+  if (state.activeCall) return 'status';
+  if (findUnsentCall(state)) return 'unsent';
+  if (state.outcome) return 'outcome';
+  return state.roomLookup === 'not_found' ? 'not_found' : 'landing';
+}
+
+/** The view for `page`, or the home view when the call's state no longer allows that page. */
+export function selectRoomView(state: RoomState, page: RoomPage): RoomView {
+  const homeView = getHomeView(state);
+  switch (page) {
+    case 'home':
+      return homeView;
+    case 'language':
+      return page;
+    case 'chat':
+      return homeView === 'status' ? page : homeView;
+    case 'landing':
+    case 'reason':
+    case 'write':
+      return homeView === 'not_found' ? homeView : page;
+  }
+}

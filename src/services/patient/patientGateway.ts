@@ -1,0 +1,35 @@
+import type { OperationInput, OperationName } from '../../../domain/requests/endpoints';
+import { getCurrentLanguage } from '../../i18n/language';
+import { sendRequest } from '../firebase/requests';
+import type { PatientGateway } from './patientGateway.types';
+import { ensurePatientSignIn } from './patientSignIn';
+
+const REQUEST_OPTIONS = { identity: 'patient', timeoutMs: 10_000 } as const;
+
+export function createPatientGateway(roomCode: string): PatientGateway {
+  async function sendAsPatient<Name extends OperationName<'handleCallRequest'>>(
+    operation: Name,
+    input: OperationInput<'handleCallRequest', Name>,
+  ) {
+    await ensurePatientSignIn(roomCode);
+    return sendRequest('handleCallRequest', operation, input, REQUEST_OPTIONS);
+  }
+
+  return {
+    getRoom: () => sendRequest('handleCallRequest', 'getRoom', { roomCode }, REQUEST_OPTIONS),
+    createCall: ({ idempotencyKey, draft: { type, reasonKey, text } }) =>
+      sendAsPatient('createCall', {
+        roomCode,
+        idempotencyKey,
+        type,
+        reasonKey,
+        text,
+        lang: getCurrentLanguage(),
+      }),
+    withdrawCallRequest: (idempotencyKey) =>
+      sendAsPatient('withdrawCallRequest', { roomCode, idempotencyKey }),
+    reportFeelingWorse: ({ hospitalId, callId }, idempotencyKey) =>
+      sendAsPatient('reportFeelingWorse', { hospitalId, callId, idempotencyKey }),
+    cancelCall: ({ hospitalId, callId }) => sendAsPatient('cancelOwnCall', { hospitalId, callId }),
+  };
+}
