@@ -1,6 +1,8 @@
 export interface AppSettings {
   firebase: { apiKey: string; projectId: string; appId: string };
   functionsRegion: string;
+  /** Polled during an outage, to learn when the network is back. */
+  firestoreOrigin: string;
   /** The site that room and invite links point to, without a trailing slash. */
   webOrigin: string;
 }
@@ -28,6 +30,7 @@ export function readSettings(): AppSettings {
       'EXPO_PUBLIC_FUNCTIONS_REGION',
       process.env.EXPO_PUBLIC_FUNCTIONS_REGION,
     ),
+    firestoreOrigin: 'https://firestore.googleapis.com',
     webOrigin: requireSetting('EXPO_PUBLIC_WEB_ORIGIN', process.env.EXPO_PUBLIC_WEB_ORIGIN).replace(
       /\/$/,
       '',

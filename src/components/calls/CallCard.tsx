@@ -1,8 +1,10 @@
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { isCallEscalated, isCallUrgent, needsAcceptance } from '../../../domain/calls/status';
 import type { Call } from '../../../domain/model/call';
+import { useUnreadMessageCount } from '../../hooks/chat/useUnreadMessageCount';
 import { useCallActions, type CallAction } from '../../hooks/useCallActions';
 import { useOwnStaffId } from '../../hooks/useSession';
 import { getCallTitle } from '../../i18n/labels';
@@ -34,6 +36,7 @@ export const CallCard = memo(function CallCard({ call, isSelected, onOpen }: Cal
   const { t } = useTranslation();
   const ownStaffId = useOwnStaffId();
   const { progressActions } = useCallActions(call);
+  const unreadCount = useUnreadMessageCount(call, 'staff');
   const tone = getCardTone(call);
   const isOnGradient = tone === 'onGradient';
   const badge = getCallBadge(t, call, ownStaffId);
@@ -52,7 +55,18 @@ export const CallCard = memo(function CallCard({ call, isSelected, onOpen }: Cal
       tone={tone}
       isSelected={isSelected}
       onPress={() => onOpen(call.id)}
-      badges={badge && <Pill label={badge.label} tone={isOnGradient ? tone : badge.tone} />}
+      badges={
+        <>
+          {unreadCount > 0 && (
+            <Pill
+              icon={MessageSquareText}
+              label={t('myCalls.unreadMessages', { count: unreadCount })}
+              tone={isOnGradient ? tone : 'primary'}
+            />
+          )}
+          {badge && <Pill label={badge.label} tone={isOnGradient ? tone : badge.tone} />}
+        </>
+      }
       actions={cardActions.map((action) => (
         <Button
           key={`${call.id}:${action.kind}`}

@@ -17,8 +17,10 @@ import {
 } from '../../../domain/calls/availableActions';
 import { isCallOpen, isCallUrgent } from '../../../domain/calls/status';
 import type { Call } from '../../../domain/model/call';
+import { useUnreadMessageCount } from '../../hooks/chat/useUnreadMessageCount';
 import { useCallActions } from '../../hooks/useCallActions';
 import { useOwnStaffId } from '../../hooks/useSession';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { createThemedStyles } from '../../theme';
 import { Button } from '../common/Button';
 import type { ButtonVariant } from '../common/buttonColors';
@@ -59,6 +61,8 @@ export function CallSecondaryButtons({ call }: { call: Call }) {
   const styles = useStyles();
   const ownStaffId = useOwnStaffId();
   const { resolveCall, cancelCall } = useCallActions(call);
+  const navigation = useAppNavigation();
+  const unreadCount = useUnreadMessageCount(call, 'staff');
   const [openSheet, setOpenSheet] = useState<'help' | 'handOver' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
@@ -87,7 +91,8 @@ export function CallSecondaryButtons({ call }: { call: Call }) {
           variant="outline"
           icon={MessageSquareText}
           label={t('call.action.chat')}
-          onPress={() => undefined}
+          badgeCount={unreadCount}
+          onPress={() => navigation.navigate('CallChat', { callId: call.id })}
           style={styles.button}
         />
         {isCallOpen(call) && (

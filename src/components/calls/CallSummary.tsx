@@ -5,6 +5,7 @@ import type { Call } from '../../../domain/model/call';
 import { getCallTitle } from '../../i18n/labels';
 import { useLanguage } from '../../i18n/useLanguage';
 import { createThemedStyles } from '../../theme';
+import { CallReason } from '../chat/CallReason';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconCircle } from '../common/IconCircle';
@@ -43,6 +44,7 @@ export function CallSummary({ call }: { call: Call }) {
           )}
         </View>
       </View>
+      <CallReason call={call} />
     </Card>
   );
 }

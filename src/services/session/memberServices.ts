@@ -2,6 +2,7 @@ import { once } from 'es-toolkit';
 import { changeLanguage } from '../../i18n/language';
 import { startAlerts } from '../alerts/startAlerts';
 import { startOpenCalls } from '../calls/openCalls';
+import { staffOutbox } from '../chat/staffOutbox';
 import { startConnectionMonitor } from '../connection/memberConnection';
 import type { Unsubscribe } from '../firebase/types';
 import { startSession } from './session';
@@ -23,6 +24,7 @@ function getSessionLanguage(session: Session) {
 }
 
 function startServicesFor(session: MemberSession): Unsubscribe[] {
+  void staffOutbox.resume();
   const stopFunctions = [startOpenCalls(), startConnectionMonitor()];
   return session.status === 'staff' ? [...stopFunctions, startAlerts()] : stopFunctions;
 }

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import type { Device } from '../../../domain/model/device';
 import type { Department, Hospital } from '../../../domain/model/hospital';
 import type { Role, Staff } from '../../../domain/model/staff';
@@ -27,6 +28,15 @@ export function subscribeToMember(
       observer.onData({ ...own, hospital, departments, roles });
   }
 
+  /** A heartbeat changes only `lastSeen`, which is no reason to render every screen again. */
+  function updateDevice(device: Device) {
+    const { own } = parts;
+    const isHeartbeat =
+      own?.status === 'sharedPost' &&
+      isEqual(own.device, { ...device, lastSeen: own.device.lastSeen });
+    if (!isHeartbeat) updateParts({ own: { status: 'sharedPost', device } });
+  }
+
   function createObserver<Data>(onData: (data: Data) => void): Observer<Data> {
     return { onData, onError: (error) => observer.onError(error) };
   }
@@ -35,9 +45,7 @@ export function subscribeToMember(
     if (isSharedPost) {
       return subscribeToDocument<Device>(
         getHospitalPath(hospitalId, 'devices', uid),
-        createObserver((device) =>
-          device ? updateParts({ own: { status: 'sharedPost', device } }) : observer.onData(null),
-        ),
+        createObserver((device) => (device ? updateDevice(device) : observer.onData(null))),
       );
     }
     return subscribeToDocument<Staff>(
