@@ -5,7 +5,7 @@ export const BACKGROUND_PROBE_INTERVAL_MS = 30_000;
 
 /** With the foreground interval, an outage is reported at most 18 s after it begins. */
 export const PROBE_TIMEOUT_MS = 8000;
-const MAX_PROBE_TIMEOUT_MS = 32_000;
+export const MAX_PROBE_TIMEOUT_MS = 32_000;
 
 /** Leaves half of the 5 s recovery target for the reconnection itself. */
 export const REACHABILITY_INTERVAL_MS = 2500;

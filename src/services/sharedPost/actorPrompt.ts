@@ -1,9 +1,54 @@
-import { RequestError } from '../../../domain/errors';
+import { createStore } from 'zustand/vanilla';
+import { hasErrorCode, RequestError } from '../../../domain/errors';
 import type { SharedPostActor } from '../../../domain/requests/envelope';
+
+export interface ActorPrompt {
+  id: number;
+  /** Rejects, and leaves the prompt open, if the PIN is refused. */
+  submit(actor: SharedPostActor): Promise<void>;
+  dismiss(): void;
+}
+
+/** The open "Who are you?" prompt. A PIN serves one request and is never kept. */
+export const actorPromptStore = createStore<{ prompt: ActorPrompt | null }>(() => ({
+  prompt: null,
+}));
+
+let promptCount = 0;
 
 /** Rejects with `pin_required`, which is not shown as an error, if the prompt is dismissed. */
 export function runWithSharedPostActor<Result>(
-  _request: (actor: SharedPostActor) => Promise<Result>,
+  request: (actor: SharedPostActor) => Promise<Result>,
 ): Promise<Result> {
-  return Promise.reject(new RequestError('pin_required', 'The actor prompt was dismissed'));
+  actorPromptStore.getState().prompt?.dismiss();
+
+  return new Promise((resolve, reject) => {
+    const prompt: ActorPrompt = { id: (promptCount += 1), submit, dismiss };
+    let pendingResult: Promise<Result> | null = null;
+
+    function close(): void {
+      if (actorPromptStore.getState().prompt === prompt)
+        actorPromptStore.setState({ prompt: null });
+    }
+
+    async function submit(actor: SharedPostActor): Promise<void> {
+      const result = request(actor);
+      pendingResult = result;
+      await result.catch((error: unknown) => {
+        pendingResult = null;
+        if (hasErrorCode(error, 'wrong_pin', 'pin_locked')) throw error;
+      });
+      close();
+      resolve(result);
+    }
+
+    /** A request that is already under way still reports its outcome. */
+    function dismiss(): void {
+      close();
+      if (pendingResult) resolve(pendingResult);
+      else reject(new RequestError('pin_required', 'The actor prompt was dismissed'));
+    }
+
+    actorPromptStore.setState({ prompt });
+  });
 }

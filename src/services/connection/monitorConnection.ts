@@ -1,0 +1,53 @@
+import { AppState } from 'react-native';
+import { fetchDocument, reconnectFirestore } from '../firebase/database';
+import type { Identity } from '../firebase/types';
+import { checkReachability } from './checkReachability';
+import {
+  BACKGROUND_PROBE_INTERVAL_MS,
+  FOREGROUND_PROBE_INTERVAL_MS,
+  MAX_PROBE_TIMEOUT_MS,
+  startConnectionMonitor,
+  type ConnectionMonitor,
+  type ConnectionStatus,
+} from './connectionMonitor';
+import { subscribeToNetworkChanges } from './networkChanges';
+
+/** Nothing listens to this document: the SDK would answer such a fetch from the listener's data. */
+export function fetchProbeDocument(identity: Identity): Promise<unknown> {
+  return fetchDocument('system/connectionProbe', { identity, timeoutMs: MAX_PROBE_TIMEOUT_MS });
+}
+
+/** Monitors the Firestore connection of `identity`, and renews it on resume and network change. */
+export function monitorConnection(
+  identity: Identity,
+  onStatus: (status: ConnectionStatus) => void,
+  probe = () => fetchProbeDocument(identity),
+): ConnectionMonitor {
+  const monitor = startConnectionMonitor({
+    probe,
+    onStatus,
+    checkReachability,
+    reconnect: () => reconnectFirestore(identity),
+    getProbeIntervalMs: () =>
+      AppState.currentState === 'background'
+        ? BACKGROUND_PROBE_INTERVAL_MS
+        : FOREGROUND_PROBE_INTERVAL_MS,
+  });
+
+  // iOS also reports `inactive` for a system dialog, which leaves the streams intact.
+  let wasInBackground = AppState.currentState === 'background';
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active' && wasInBackground) monitor.reconnectNow();
+    if (state !== 'inactive') wasInBackground = state === 'background';
+  });
+  const stopWatchingNetwork = subscribeToNetworkChanges(monitor.reconnectNow);
+
+  return {
+    ...monitor,
+    stop: () => {
+      appStateSubscription.remove();
+      stopWatchingNetwork();
+      monitor.stop();
+    },
+  };
+}
