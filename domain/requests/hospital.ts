@@ -36,7 +36,7 @@ export const roomLabelSchema = z
   .max(MAX_ROOM_LABEL_LENGTH, 'tooLong')
   .refine((label) => !hasUnreadableCharacters(label), 'unreadableCharacters');
 
-const waitSecondsSchema = createIntegerSchema(60, 3600, 'waitMinutesRange');
+export const waitSecondsSchema = createIntegerSchema(60, 3600, 'waitMinutesRange');
 
 const chainTargetSchema = z.union([
   z.enum(BUILT_IN_TARGETS),

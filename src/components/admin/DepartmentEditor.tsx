@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Department } from '../../../domain/model/hospital';
 import { hospitalSchemas } from '../../../domain/requests/hospital';
+import { useRequestForm } from '../../hooks/useRequestForm';
 import { sendAdminRequest } from '../../services/admin/adminRequests';
+import { SubmitSection } from '../auth/SubmitSection';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { requestConfirmation } from '../common/confirmation';
@@ -11,7 +11,6 @@ import { FormSwitchRow } from '../common/FormSwitchRow';
 import { FormTextField } from '../common/FormTextField';
 import { runWithErrorToast } from '../common/runWithErrorToast';
 import { showToast } from '../common/toast';
-import { saveNamedItem } from './saveNamedItem';
 
 const formSchema = hospitalSchemas.updateDepartment.omit({ departmentId: true });
 
@@ -30,34 +29,29 @@ export function DepartmentEditor({
   onDeleted,
 }: DepartmentEditorProps) {
   const { t } = useTranslation();
-  const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(formSchema),
+  const form = useRequestForm({
+    schema: formSchema,
     defaultValues: {
       name: department?.name ?? '',
       stationPhone: department?.stationPhone ?? '',
       active: department?.active ?? true,
     },
+    errorFields: { department_name_taken: 'name' },
+    onSubmit: async ({ active, ...fields }) => {
+      if (department) {
+        await sendAdminRequest('updateDepartment', {
+          ...fields,
+          active,
+          departmentId: department.id,
+        });
+        showToast(t('common.saved'));
+      } else {
+        const { departmentId } = await sendAdminRequest('createDepartment', fields);
+        onCreated?.(departmentId);
+      }
+      onClose();
+    },
   });
-
-  const submit = handleSubmit(({ active, ...fields }) =>
-    saveNamedItem(
-      async () => {
-        if (department) {
-          await sendAdminRequest('updateDepartment', {
-            ...fields,
-            active,
-            departmentId: department.id,
-          });
-          showToast(t('common.saved'));
-        } else {
-          const { departmentId } = await sendAdminRequest('createDepartment', fields);
-          onCreated?.(departmentId);
-        }
-        onClose();
-      },
-      (error) => setError('name', error),
-    ),
-  );
 
   async function deleteDepartment({ id: departmentId, name }: Department) {
     const isConfirmed = await requestConfirmation({
@@ -78,24 +72,17 @@ export function DepartmentEditor({
     <BottomSheet
       title={t(department ? 'departments.edit' : 'departments.add')}
       onClose={onClose}
-      hasUnsavedChanges={formState.isDirty}
-      footer={
-        <Button
-          size="large"
-          label={t(department ? 'common.save' : 'common.add')}
-          loading={formState.isSubmitting}
-          onPress={submit}
-        />
-      }
+      hasUnsavedChanges={form.isDirty}
+      footer={<SubmitSection label={t(department ? 'common.save' : 'common.add')} form={form} />}
     >
       <FormTextField
-        control={control}
+        control={form.control}
         name="name"
         label={t('departments.name')}
         autoFocus={!department}
       />
       <FormTextField
-        control={control}
+        control={form.control}
         name="stationPhone"
         label={t('hospitalSettings.stationPhone')}
         hint={t('departments.stationPhoneHint')}
@@ -104,7 +91,7 @@ export function DepartmentEditor({
       {department && (
         <>
           <FormSwitchRow
-            control={control}
+            control={form.control}
             name="active"
             title={t('departments.active')}
             subtitle={t('departments.activeHint')}

@@ -1,14 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Department } from '../../../domain/model/hospital';
 import { hospitalSchemas } from '../../../domain/requests/hospital';
+import { useRequestForm } from '../../hooks/useRequestForm';
 import { sendAdminRequest } from '../../services/admin/adminRequests';
+import { SubmitSection } from '../auth/SubmitSection';
 import { BottomSheet } from '../common/BottomSheet';
-import { Button } from '../common/Button';
 import { FormTextField } from '../common/FormTextField';
 import { showToast } from '../common/toast';
-import { saveNamedItem } from './saveNamedItem';
 
 export function NewRoomEditor({
   department,
@@ -18,46 +16,34 @@ export function NewRoomEditor({
   onClose: () => void;
 }) {
   const { t } = useTranslation();
-  const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(hospitalSchemas.createRoom),
+  const form = useRequestForm({
+    schema: hospitalSchemas.createRoom,
     defaultValues: { departmentId: department.id, label: '' },
+    errorFields: { room_label_taken: 'label' },
+    onSubmit: async (values) => {
+      await sendAdminRequest('createRoom', values);
+      showToast(t('rooms.added', { name: values.label }));
+      onClose();
+    },
   });
-
-  const submit = handleSubmit((values) =>
-    saveNamedItem(
-      async () => {
-        await sendAdminRequest('createRoom', values);
-        showToast(t('rooms.added', { name: values.label }));
-        onClose();
-      },
-      (error) => setError('label', error),
-    ),
-  );
 
   return (
     <BottomSheet
       title={t('rooms.add')}
       subtitle={department.name}
       onClose={onClose}
-      hasUnsavedChanges={formState.isDirty}
-      footer={
-        <Button
-          size="large"
-          label={t('common.add')}
-          loading={formState.isSubmitting}
-          onPress={submit}
-        />
-      }
+      hasUnsavedChanges={form.isDirty}
+      footer={<SubmitSection label={t('common.add')} form={form} />}
     >
       <FormTextField
-        control={control}
+        control={form.control}
         name="label"
         label={t('rooms.label')}
         hint={t('rooms.labelHint')}
         autoFocus
         autoCorrect={false}
         enterKeyHint="done"
-        onSubmitEditing={formState.isSubmitting ? undefined : () => submit()}
+        onSubmitEditing={form.submit}
       />
     </BottomSheet>
   );

@@ -1,12 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import Printer from 'lucide-react-native/icons/printer';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Room } from '../../../domain/model/hospital';
 import { hospitalSchemas } from '../../../domain/requests/hospital';
+import { useRequestForm } from '../../hooks/useRequestForm';
 import { useStaffSession } from '../../hooks/useSession';
 import { sendAdminRequest } from '../../services/admin/adminRequests';
 import { getRoomUrl } from '../../services/admin/roomLinks';
+import { SubmitSection } from '../auth/SubmitSection';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { requestConfirmation } from '../common/confirmation';
@@ -18,7 +18,6 @@ import { showToast } from '../common/toast';
 import { ButtonRow } from './ButtonRow';
 import { getDepartmentOptions } from './departmentOptions';
 import { RoomQrCode } from './RoomQrCode';
-import { saveNamedItem } from './saveNamedItem';
 
 interface RoomEditorProps {
   room: Room;
@@ -30,21 +29,16 @@ export function RoomEditor({ room, onClose, onPrint }: RoomEditorProps) {
   const { t } = useTranslation();
   const { departments } = useStaffSession();
   const { id: roomId, label, departmentId, active } = room;
-  const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(hospitalSchemas.updateRoom),
+  const form = useRequestForm({
+    schema: hospitalSchemas.updateRoom,
     defaultValues: { roomId, label, departmentId, active },
+    errorFields: { room_label_taken: 'label' },
+    onSubmit: async (values) => {
+      await sendAdminRequest('updateRoom', values);
+      showToast(t('common.saved'));
+      onClose();
+    },
   });
-
-  const submit = handleSubmit((values) =>
-    saveNamedItem(
-      async () => {
-        await sendAdminRequest('updateRoom', values);
-        showToast(t('common.saved'));
-        onClose();
-      },
-      (error) => setError('label', error),
-    ),
-  );
 
   async function replaceCode() {
     const isConfirmed = await requestConfirmation({
@@ -80,10 +74,10 @@ export function RoomEditor({ room, onClose, onPrint }: RoomEditorProps) {
       title={label}
       subtitle={room.roomCode}
       onClose={onClose}
-      hasUnsavedChanges={formState.isDirty}
+      hasUnsavedChanges={form.isDirty}
       footer={
-        formState.isDirty ? (
-          <Button size="large" label={t('common.save')} onPress={submit} />
+        form.isDirty ? (
+          <SubmitSection label={t('common.save')} form={form} />
         ) : (
           <Button
             size="large"
@@ -96,17 +90,22 @@ export function RoomEditor({ room, onClose, onPrint }: RoomEditorProps) {
       }
     >
       <RoomQrCode url={getRoomUrl(room)} roomLabel={label} />
-      <FormTextField control={control} name="label" label={t('rooms.label')} autoCorrect={false} />
+      <FormTextField
+        control={form.control}
+        name="label"
+        label={t('rooms.label')}
+        autoCorrect={false}
+      />
       {departments.length > 1 && (
         <FormSelectField
-          control={control}
+          control={form.control}
           name="departmentId"
           label={t('common.department')}
           options={getDepartmentOptions(departments)}
         />
       )}
       <FormSwitchRow
-        control={control}
+        control={form.control}
         name="active"
         title={t('departments.active')}
         subtitle={t('rooms.activeHint')}

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Room } from '../../../domain/model/hospital';
-import { getLabelKey } from '../../../domain/rooms/labels';
+import { matchesSearch } from '../../../domain/search';
 import { createThemedStyles, useLayoutSize } from '../../theme';
 import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
@@ -28,12 +28,7 @@ export function RoomList({ rooms, header, onSelect }: RoomListProps) {
   const styles = useStyles();
   const layoutSize = useLayoutSize();
   const [searchText, setSearchText] = useState('');
-  const searchKey = getLabelKey(searchText);
-  const matchingRooms = rooms.filter(
-    (room) =>
-      getLabelKey(room.label).includes(searchKey) ||
-      getLabelKey(room.roomCode) === searchKey.replace(' ', ''),
-  );
+  const matchingRooms = rooms.filter((room) => matchesSearch([room.label], searchText));
 
   return (
     <FlashList

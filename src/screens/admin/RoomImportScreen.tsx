@@ -8,7 +8,6 @@ import { getDepartmentOptions } from '../../components/admin/departmentOptions';
 import { ImportPreviewList } from '../../components/admin/ImportPreviewList';
 import { PendingState } from '../../components/admin/PendingState';
 import { RoomSourceFields } from '../../components/admin/RoomSourceFields';
-import { useDiscardConfirmation } from '../../components/admin/useDiscardConfirmation';
 import { Banner } from '../../components/common/Banner';
 import { Card } from '../../components/common/Card';
 import { ChipGroup } from '../../components/common/ChipGroup';
@@ -20,6 +19,7 @@ import { useRooms } from '../../hooks/admin/useAdminData';
 import { SOURCE_KINDS, useRoomSource } from '../../hooks/admin/useRoomSource';
 import { useStaffSession } from '../../hooks/useSession';
 import { useAppNavigation, useRouteParams } from '../../navigation/useAppNavigation';
+import { useLeaveConfirmation } from '../../navigation/useLeaveConfirmation';
 import { sendAdminRequest } from '../../services/admin/adminRequests';
 
 export function RoomImportScreen() {
@@ -48,7 +48,7 @@ export function RoomImportScreen() {
   const needsDepartment = input.kind === 'range' || table?.rows[0]?.departmentName === null;
 
   // Leaving waits for a render, in which the confirmation is switched off.
-  useDiscardConfirmation(newRows.length > 0 && !isImported);
+  useLeaveConfirmation(newRows.length > 0 && !isImported);
   const showRooms = useEffectEvent(() => {
     if (department && needsDepartment)
       navigation.popTo('AdminRooms', { departmentId: department.id });

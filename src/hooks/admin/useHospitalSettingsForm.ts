@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import type { Hospital } from '../../../domain/model/hospital';
+import { hospitalSchemas, waitSecondsSchema } from '../../../domain/requests/hospital';
+import { sendAdminRequest } from '../../services/admin/adminRequests';
+import { useRequestForm } from '../useRequestForm';
+import { useStaffSession } from '../useSession';
+
+const SECONDS_PER_MINUTE = 60;
+
+/** The form shows minutes where the server takes seconds. */
+const minutesSchema = z
+  .number('waitMinutesRange')
+  .refine(
+    (minutes) => waitSecondsSchema.safeParse(minutes * SECONDS_PER_MINUTE).success,
+    'waitMinutesRange',
+  );
+
+const formSchema = z.object({
+  details: hospitalSchemas.updateHospital,
+  alerts: z.object({
+    longWaitMinutes: minutesSchema,
+    emergencyArrivalMinutes: minutesSchema,
+    regularArrivalMinutes: minutesSchema,
+    retentionDays: hospitalSchemas.updateAlertSettings.shape.retentionDays,
+  }),
+});
+
+function getFormValues(hospital: Hospital): z.input<typeof formSchema> {
+  const { name, defaultLang, timeZone, stationPhone, alertSettings } = hospital;
+  return {
+    details: { name, defaultLang, timeZone, stationPhone: stationPhone ?? '' },
+    alerts: {
+      longWaitMinutes: alertSettings.longWaitSeconds / SECONDS_PER_MINUTE,
+      emergencyArrivalMinutes: alertSettings.emergencyArrivalSeconds / SECONDS_PER_MINUTE,
+      regularArrivalMinutes: alertSettings.regularArrivalSeconds / SECONDS_PER_MINUTE,
+      retentionDays: alertSettings.retentionDays,
+    },
+  };
+}
+
+interface HospitalSettingsFormOptions {
+  confirmShorterRetention: (retentionDays: number) => Promise<boolean>;
+  onSaved: () => void;
+}
+
+export function useHospitalSettingsForm({
+  confirmShorterRetention,
+  onSaved,
+}: HospitalSettingsFormOptions) {
+  const { hospital } = useStaffSession();
+  const form = useRequestForm({
+    schema: formSchema,
+    defaultValues: getFormValues(hospital),
+    onSubmit: async ({ details, alerts }): Promise<void> => {
+      const isShorter = alerts.retentionDays < hospital.alertSettings.retentionDays;
+      if (isShorter && !(await confirmShorterRetention(alerts.retentionDays))) return;
+      await sendAdminRequest('updateHospital', details);
+      await sendAdminRequest('updateAlertSettings', {
+        longWaitSeconds: alerts.longWaitMinutes * SECONDS_PER_MINUTE,
+        emergencyArrivalSeconds: alerts.emergencyArrivalMinutes * SECONDS_PER_MINUTE,
+        regularArrivalSeconds: alerts.regularArrivalMinutes * SECONDS_PER_MINUTE,
+        retentionDays: alerts.retentionDays,
+      });
+      form.reset(form.getValues());
+      onSaved();
+    },
+  });
+  return form;
+}

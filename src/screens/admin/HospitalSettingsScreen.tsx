@@ -1,0 +1,122 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { LANGUAGE_NAMES, LANGUAGES } from '../../../domain/languages';
+import { AdminLayout } from '../../components/admin/AdminLayout';
+import { Columns } from '../../components/admin/Columns';
+import { CopyableValue } from '../../components/auth/CopyableValue';
+import { AppText } from '../../components/common/AppText';
+import { Banner } from '../../components/common/Banner';
+import { Card } from '../../components/common/Card';
+import { requestConfirmation } from '../../components/common/confirmation';
+import { FormSelectField } from '../../components/common/FormSelectField';
+import { FormTextField } from '../../components/common/FormTextField';
+import { FormTimeZoneField } from '../../components/common/FormTimeZoneField';
+import { showToast } from '../../components/common/toast';
+import { useHospitalSettingsForm } from '../../hooks/admin/useHospitalSettingsForm';
+import { useStaffSession } from '../../hooks/useSession';
+import { describeError } from '../../i18n/labels';
+import { useLeaveConfirmation } from '../../navigation/useLeaveConfirmation';
+import { createThemedStyles } from '../../theme';
+
+const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+
+export function HospitalSettingsScreen() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { hospital } = useStaffSession();
+  const { control, submit, submitError, isDirty, isSubmitting } = useHospitalSettingsForm({
+    confirmShorterRetention: (days) =>
+      requestConfirmation({
+        title: t('hospitalSettings.shortenTitle', { days }),
+        message: t('hospitalSettings.shortenMessage'),
+        confirmLabel: t('common.save'),
+        destructive: true,
+      }),
+    onSaved: () => showToast(t('common.saved')),
+  });
+  useLeaveConfirmation(isDirty);
+
+  return (
+    <AdminLayout
+      section="AdminHospital"
+      action={{
+        label: t('common.save'),
+        disabled: !isDirty,
+        loading: isSubmitting,
+        onPress: submit,
+      }}
+      footer={
+        submitError !== null && <Banner tone="emergency" message={describeError(t, submitError)} />
+      }
+    >
+      <Columns>
+        <View style={styles.fields}>
+          <CopyableValue
+            label={t('hospitalSettings.code')}
+            value={hospital.code}
+            hint={t('hospitalSettings.codeHint')}
+          />
+          <Card style={styles.fields}>
+            <AppText role="heading" variant="subheading">
+              {t('hospitalSettings.details')}
+            </AppText>
+            <FormTextField
+              control={control}
+              name="details.name"
+              label={t('hospitalSettings.name')}
+            />
+            <FormSelectField
+              control={control}
+              name="details.defaultLang"
+              label={t('hospitalSettings.defaultLang')}
+              hint={t('hospitalSettings.defaultLangHint')}
+              options={LANGUAGE_OPTIONS}
+            />
+            <FormTimeZoneField control={control} name="details.timeZone" />
+            <FormTextField
+              control={control}
+              name="details.stationPhone"
+              label={t('hospitalSettings.stationPhone')}
+              hint={t('hospitalSettings.stationPhoneHint')}
+              inputMode="tel"
+            />
+          </Card>
+        </View>
+        <Card style={styles.fields}>
+          <AppText role="heading" variant="subheading">
+            {t('hospitalSettings.alerts')}
+          </AppText>
+          <FormTextField
+            numeric
+            control={control}
+            name="alerts.longWaitMinutes"
+            label={t('hospitalSettings.longWait')}
+            hint={t('hospitalSettings.longWaitHint')}
+          />
+          <FormTextField
+            numeric
+            control={control}
+            name="alerts.emergencyArrivalMinutes"
+            label={t('hospitalSettings.emergencyArrival')}
+          />
+          <FormTextField
+            numeric
+            control={control}
+            name="alerts.regularArrivalMinutes"
+            label={t('hospitalSettings.regularArrival')}
+            hint={t('hospitalSettings.arrivalHint')}
+          />
+          <FormTextField
+            numeric
+            control={control}
+            name="alerts.retentionDays"
+            label={t('hospitalSettings.retention')}
+            hint={t('hospitalSettings.retentionHint')}
+          />
+        </Card>
+      </Columns>
+    </AdminLayout>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({ fields: { gap: spacing.lg } }));
