@@ -37,7 +37,6 @@ const CALL_SOUNDS: NotificationSound[] = ['emergency', 'regular_loud', 'regular'
 const CHANNEL_SOUNDS: NotificationSound[] = [...CALL_SOUNDS, 'connection_lost', 'notice'];
 const VIBRATION_PATTERN_MS = [0, 400, 200, 400, 200, 400];
 
-let actionLabels = { accept: '', decline: '' };
 let ringingSound: NotificationSound | null = null;
 let responseHandler: ((response: NotificationResponse) => Promise<void>) | null = null;
 
@@ -98,8 +97,7 @@ async function reportLaunchResponse(): Promise<void> {
 }
 
 export const notifier: Notifier = {
-  async configure({ channelNames, accept, decline }) {
-    actionLabels = { accept, decline };
+  async configure(channelNames) {
     await Promise.all(CHANNEL_SOUNDS.map((sound) => createChannel(sound, channelNames[sound])));
   },
 
@@ -121,7 +119,7 @@ export const notifier: Notifier = {
     notifyKit.openNotificationSettings(sound ? CHANNEL_IDS[sound] : undefined),
   openBatterySettings: () => notifyKit.openBatteryOptimizationSettings(),
 
-  async showRinging(content) {
+  async showRinging(content, labels) {
     // An update may keep looping the previous channel's sound.
     if (ringingSound && ringingSound !== content.sound) await notifier.clearRinging();
     ringingSound = content.sound;
@@ -136,8 +134,8 @@ export const notifier: Notifier = {
         autoCancel: false,
         // Without `launchActivity`, the buttons work on the lock screen.
         actions: [
-          { title: actionLabels.accept, pressAction: { id: 'accept' } },
-          { title: actionLabels.decline, pressAction: { id: 'decline' } },
+          { title: labels.accept, pressAction: { id: 'accept' } },
+          { title: labels.decline, pressAction: { id: 'decline' } },
         ],
       },
     });

@@ -16,7 +16,7 @@ const RINGING_CATEGORY_ID = 'ringing';
 
 /** iOS: time-sensitive local notifications. The looping sound comes from the ringer. */
 export const notifier: Notifier = {
-  async configure(labels) {
+  async configure() {
     // The handler runs only in the foreground, where the incoming alert replaces the banner. The
     // notification's sound follows the ringer volume, so it is heard even at zero media volume.
     Notifications.setNotificationHandler({
@@ -27,11 +27,6 @@ export const notifier: Notifier = {
         shouldSetBadge: false,
       }),
     });
-    const options = { opensAppToForeground: false };
-    await Notifications.setNotificationCategoryAsync(RINGING_CATEGORY_ID, [
-      { identifier: 'accept', buttonTitle: labels.accept, options },
-      { identifier: 'decline', buttonTitle: labels.decline, options },
-    ]);
   },
 
   async readSettings() {
@@ -48,7 +43,12 @@ export const notifier: Notifier = {
   openSettings: () => Linking.openSettings(),
   openBatterySettings: null,
 
-  async showRinging(content) {
+  async showRinging(content, labels) {
+    const options = { opensAppToForeground: false };
+    await Notifications.setNotificationCategoryAsync(RINGING_CATEGORY_ID, [
+      { identifier: 'accept', buttonTitle: labels.accept, options },
+      { identifier: 'decline', buttonTitle: labels.decline, options },
+    ]);
     await Notifications.scheduleNotificationAsync({
       identifier: RINGING_NOTIFICATION_ID,
       content: { ...toContentInput(content), categoryIdentifier: RINGING_CATEGORY_ID },

@@ -11,11 +11,7 @@ export type NotificationContent = {
   target: NotificationTarget;
 };
 
-export type NotificationLabels = {
-  channelNames: Record<NotificationSound, string>;
-  accept: string;
-  decline: string;
-};
+export type ActionLabels = { accept: string; decline: string };
 
 export type NotificationAction = 'open' | 'accept' | 'decline';
 
@@ -33,15 +29,15 @@ export type NotificationSettings = {
 };
 
 export type Notifier = {
-  /** Creates channels and action buttons. Call again when the language changes. */
-  configure(labels: NotificationLabels): Promise<void>;
+  /** Call before any other method, and again when the language changes. */
+  configure(channelNames: Record<NotificationSound, string>): Promise<void>;
   readSettings(): Promise<NotificationSettings>;
   requestPermission(): Promise<void>;
   /** Opens the app's notification settings, or those of one channel. `null` on the web. */
   openSettings: ((sound: NotificationSound | null) => Promise<void>) | null;
   openBatterySettings: (() => Promise<void>) | null;
   /** Shows or replaces the one notification for everything that rings. */
-  showRinging(content: NotificationContent): Promise<void>;
+  showRinging(content: NotificationContent, labels: ActionLabels): Promise<void>;
   clearRinging(): Promise<void>;
   /** Shows a notification that sounds once, replacing an earlier one with the same `id`. */
   showNotice(id: string, content: NotificationContent): Promise<void>;

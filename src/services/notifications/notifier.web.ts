@@ -36,7 +36,7 @@ function showNotification(id: string, { title, body, sound, target }: Notificati
 }
 
 export const notifier: Notifier = {
-  // Browsers have no channels, and action buttons need a service worker.
+  // Browsers have no channels.
   async configure() {},
 
   async readSettings() {
@@ -50,6 +50,7 @@ export const notifier: Notifier = {
   openSettings: null,
   openBatterySettings: null,
 
+  // Action buttons need a service worker, so a click opens the page and its incoming alert.
   async showRinging(content) {
     showNotification(RINGING_NOTIFICATION_ID, content);
   },

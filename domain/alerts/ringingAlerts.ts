@@ -1,0 +1,143 @@
+import { isCallWaiting, needsAcceptance } from '../calls/status';
+import type { Alert, AlertKind } from '../model/alert';
+import type { Call } from '../model/call';
+import type { HelpRequest } from '../model/helpRequest';
+
+/** Most urgent first. */
+const ALERT_SOUNDS = ['emergency', 'regular_loud', 'regular'] as const;
+export type AlertSound = (typeof ALERT_SOUNDS)[number];
+
+const RINGING_KINDS = ['call', 'hand_over', 'arrival_reminder', 'help'] as const;
+export type RingingKind = (typeof RINGING_KINDS)[number];
+
+/** How long an alert waits for the list of open calls before it rings without it. */
+export const UNVERIFIED_DELAY_MS = 3_000;
+/** An open call repeats its alert, so an older alert that cannot be verified has been answered. */
+export const UNVERIFIED_MAX_AGE_MS = 120_000;
+
+export type ReceivedAlert = Alert & { receivedAt: Date };
+
+/** A call or help request that rings on this device. */
+export interface RingingAlert {
+  /** The id of the call or help request. */
+  targetId: string;
+  kind: RingingKind;
+  type: Alert['type'];
+  sound: AlertSound;
+  roomLabel: string | null;
+  /** When the call or help request was made. */
+  startedAt: Date;
+  /** When its newest alert was sent. */
+  alertedAt: Date;
+  call: Call | null;
+  helpRequest: HelpRequest | null;
+}
+
+export interface RingingInput {
+  staffId: string;
+  alerts: readonly ReceivedAlert[];
+  openCalls: readonly Call[];
+  helpRequests: readonly HelpRequest[];
+  /** False while the two lists are loading or failed to load, when an absent entry may be open. */
+  areListsLoaded: boolean;
+  /** For each target id, the `alertedAt` of the alert that the user last answered or declined. */
+  dismissals: Readonly<Record<string, Date>>;
+  now: Date;
+}
+
+export function isRingingKind(kind: AlertKind): kind is RingingKind {
+  return RINGING_KINDS.some((ringingKind) => ringingKind === kind);
+}
+
+function getAlertSound(type: Alert['type'], isLoud: boolean): AlertSound {
+  if (type !== 'regular' && type !== 'need_help') return 'emergency';
+  return isLoud ? 'regular_loud' : 'regular';
+}
+
+/** Keeps an old alert silent when an accepted call is later handed to someone else. */
+function precedesAcceptance(alert: Alert, call: Call): boolean {
+  return call.events.some(
+    ({ kind, at }) => (kind === 'accepted' || kind === 'urgent_accepted') && at > alert.createdAt,
+  );
+}
+
+function isCallAlertPending(alert: Alert, call: Call, staffId: string): boolean {
+  if (precedesAcceptance(alert, call)) return false;
+  if (alert.kind !== 'arrival_reminder') return needsAcceptance(call);
+  return call.holderStaffId === staffId && (call.status === 'accepted' || call.status === 'coming');
+}
+
+function shouldRingUnverified(alert: ReceivedAlert, now: Date): boolean {
+  return (
+    now.getTime() - alert.receivedAt.getTime() >= UNVERIFIED_DELAY_MS &&
+    now.getTime() - alert.createdAt.getTime() < UNVERIFIED_MAX_AGE_MS
+  );
+}
+
+function getCallAlertKind(call: Call, staffId: string): RingingKind {
+  if (!needsAcceptance(call)) return 'arrival_reminder';
+  return isCallWaiting(call) && call.holderStaffId === staffId ? 'hand_over' : 'call';
+}
+
+function toRingingAlert(alert: ReceivedAlert, input: RingingInput): RingingAlert | null {
+  const targetId = alert.kind === 'help' ? alert.helpRequestId : alert.callId;
+  if (!isRingingKind(alert.kind) || targetId === null) return null;
+  const dismissedAt = input.dismissals[targetId];
+  if (dismissedAt && alert.createdAt <= dismissedAt) return null;
+
+  const fromPayload: RingingAlert = {
+    targetId,
+    kind: alert.kind,
+    type: alert.type,
+    sound: getAlertSound(alert.type, alert.loud),
+    roomLabel: alert.roomLabel,
+    startedAt: alert.createdAt,
+    alertedAt: alert.createdAt,
+    call: null,
+    helpRequest: null,
+  };
+
+  const helpRequest = input.helpRequests.find(({ id }) => id === targetId);
+  if (helpRequest) {
+    if (helpRequest.status !== 'open') return null;
+    return { ...fromPayload, helpRequest, startedAt: helpRequest.createdAt };
+  }
+
+  const call = input.openCalls.find(({ id }) => id === targetId);
+  if (call) {
+    if (!isCallAlertPending(alert, call, input.staffId)) return null;
+    return {
+      ...fromPayload,
+      call,
+      kind: getCallAlertKind(call, input.staffId),
+      type: call.type,
+      sound: getAlertSound(call.type, alert.loud),
+      startedAt: call.createdAt,
+    };
+  }
+
+  return !input.areListsLoaded && shouldRingUnverified(alert, input.now) ? fromPayload : null;
+}
+
+function compareByUrgency(first: RingingAlert, second: RingingAlert): number {
+  return (
+    ALERT_SOUNDS.indexOf(first.sound) - ALERT_SOUNDS.indexOf(second.sound) ||
+    first.startedAt.getTime() - second.startedAt.getTime()
+  );
+}
+
+/** What rings on a device: one entry for each unanswered target, most urgent and oldest first. */
+export function deriveRingingAlerts(input: RingingInput): RingingAlert[] {
+  const pendingAlerts = input.alerts
+    .flatMap((alert) => toRingingAlert(alert, input) ?? [])
+    .sort(compareByUrgency);
+
+  // A target keeps its most urgent entry, and the time of its newest one.
+  const alertsByTarget = new Map<string, RingingAlert>();
+  for (const alert of pendingAlerts) {
+    const keptAlert = alertsByTarget.get(alert.targetId) ?? alert;
+    const alertedAt = alert.alertedAt > keptAlert.alertedAt ? alert.alertedAt : keptAlert.alertedAt;
+    alertsByTarget.set(alert.targetId, { ...keptAlert, alertedAt });
+  }
+  return [...alertsByTarget.values()];
+}
