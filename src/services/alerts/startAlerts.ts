@@ -1,3 +1,66 @@
-export function startAlerts(): () => void {
-  return () => undefined;
+import { AppState } from 'react-native';
+import type { AppPushSender } from '../../../domain/pushSender';
+import { i18n } from '../../i18n/language';
+import { prepareSounds } from '../audio/ringer';
+import { backgroundSession } from '../background/backgroundSession';
+import type { Unsubscribe } from '../firebase/types';
+import { notifier } from '../notifications/notifier';
+import { getStaffSession } from '../session/sessionStore';
+import { handleNotificationResponse } from './alertActions';
+import { alertStore } from './alertStore';
+import { createFirestorePushSender } from './firestorePushSender';
+import { enqueueNotificationTask } from './notificationQueue';
+import { isPermissionGranted } from './notificationSettings';
+import { receiveAlert } from './receiveAlert';
+import { startRegistration } from './registration';
+import { startRinging } from './ringing';
+import { startSupervision } from './supervision';
+
+function configureSystem(): void {
+  void enqueueNotificationTask(() =>
+    notifier.configure(i18n.t('alert.sound', { returnObjects: true })),
+  );
+  void enqueueNotificationTask(() =>
+    backgroundSession.start({ title: i18n.t('common.appName'), body: i18n.t('alert.listening') }),
+  );
+}
+
+/** Sets up channels and the background session, and keeps their text in the current language. */
+function startSystemIntegration(): Unsubscribe {
+  configureSystem();
+  i18n.on('languageChanged', configureSystem);
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') configureSystem();
+  });
+  return () => {
+    i18n.off('languageChanged', configureSystem);
+    appStateSubscription.remove();
+    void enqueueNotificationTask(backgroundSession.stop);
+    void enqueueNotificationTask(notifier.clearAll);
+  };
+}
+
+function createSender(): AppPushSender {
+  return createFirestorePushSender({
+    hospitalId: getStaffSession().hospital.id,
+    isPermissionGranted,
+    onListenerStatus: (listenerStatus) => alertStore.setState({ listenerStatus }),
+  });
+}
+
+/** Delivers the signed-in staff member's alerts on this device until the result is called. */
+export function startAlerts(sender: AppPushSender = createSender()): Unsubscribe {
+  prepareSounds();
+  const stopFunctions = [
+    startSystemIntegration(),
+    startRinging(getStaffSession().staff.id),
+    startRegistration(sender),
+    startSupervision(),
+    sender.onReceive(receiveAlert),
+    notifier.onResponse(handleNotificationResponse),
+  ];
+  return () => {
+    stopFunctions.forEach((stop) => stop());
+    alertStore.setState(alertStore.getInitialState());
+  };
 }

@@ -1,0 +1,86 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { RingingAlert } from '../../../domain/alerts/ringingAlerts';
+import { isCallEscalated } from '../../../domain/calls/status';
+import { useServerTime } from '../../hooks/useServerTime';
+import { formatElapsedTime } from '../../i18n/dateFormats';
+import { getAlertLocation, getAlertTitle } from '../../services/alerts/alertText';
+import { createThemedStyles } from '../../theme';
+import { AppText } from '../common/AppText';
+import { Pill } from '../common/Pill';
+import { useAnnouncement } from '../common/useAnnouncement';
+
+/** A longer label would break inside a word at the display size. */
+const MAX_DISPLAY_LABEL_LENGTH = 12;
+
+export function AlertTimer({ start, variant }: { start: Date; variant: 'title' | 'label' }) {
+  const elapsedTime = useServerTime((now) => formatElapsedTime(start, now));
+  return (
+    <AppText variant={variant} tone="onGradient" tabular>
+      {elapsedTime}
+    </AppText>
+  );
+}
+
+function getReason(t: TFunction, { call, helpRequest }: RingingAlert): string | null {
+  if (helpRequest) return t('alert.helpFrom', { name: helpRequest.fromStaffName });
+  if (call?.type !== 'regular' || call.reasonKey === null) return null;
+  return t(`call.reason.${call.reasonKey}`);
+}
+
+export function AlertSummary({ alert }: { alert: RingingAlert }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const title = getAlertTitle(t, alert);
+  const location = getAlertLocation(alert);
+  const reason = getReason(t, alert);
+  const departmentName = (alert.call ?? alert.helpRequest)?.departmentName;
+  const liveRegionProps = useAnnouncement(`${title}\n${location}`, 'alert');
+
+  return (
+    <View style={styles.summary}>
+      <View style={styles.text} {...liveRegionProps}>
+        <AppText variant="heading" tone="onGradient" align="center">
+          {title}
+        </AppText>
+        <AppText
+          role="heading"
+          variant={location.length > MAX_DISPLAY_LABEL_LENGTH ? 'hero' : 'display'}
+          tone="onGradient"
+          align="center"
+        >
+          {location}
+        </AppText>
+        {reason !== null && (
+          <AppText variant="heading" tone="onGradient" align="center">
+            {reason}
+          </AppText>
+        )}
+        {departmentName !== undefined && departmentName !== location && (
+          <AppText tone="onGradient" align="center">
+            {departmentName}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.status}>
+        <AlertTimer start={alert.startedAt} variant="title" />
+        {alert.call && isCallEscalated(alert.call) && (
+          <Pill tone="onGradient" size="large" label={t('call.escalated')} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  summary: { alignSelf: 'stretch', gap: spacing.lg },
+  text: { gap: spacing.xs },
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+  },
+}));

@@ -1,0 +1,101 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { RingingAlert } from '../../../domain/alerts/ringingAlerts';
+import { getAlertTitle } from '../../services/alerts/alertText';
+import { createThemedStyles, useAppTheme } from '../../theme';
+import { ConfirmationHost } from '../common/ConfirmationHost';
+import { GradientSurface } from '../common/GradientSurface';
+import { ToastHost } from '../common/ToastHost';
+import { AlertButtons } from './AlertButtons';
+import { getAlertIcon } from './alertIcons';
+import { AlertOverlay } from './AlertOverlay';
+import { AlertSummary } from './AlertSummary';
+import { OtherAlerts } from './OtherAlerts';
+import { PulsingIcon } from './PulsingIcon';
+import { SoundBlockedBanner } from './SoundBlockedBanner';
+
+/** The pulsing icon's diameter, as a fraction of the window's height. */
+const ICON_HEIGHT_RATIO = { alone: 0.25, withOthers: 0.15 };
+
+interface IncomingAlertProps {
+  mostUrgentAlert: RingingAlert;
+  /** Everything that rings, most urgent first. */
+  alerts: RingingAlert[];
+  onAccept: (alert: RingingAlert) => Promise<void>;
+  onDecline: (alert: RingingAlert) => void;
+}
+
+export function IncomingAlert({ mostUrgentAlert, alerts, ...handlers }: IncomingAlertProps) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const [selection, setSelection] = useState<{ targetId: string; mostUrgentId: string }>();
+
+  // The keyboard would cover the buttons. The field beneath keeps its text.
+  useEffect(() => Keyboard.dismiss(), []);
+
+  // A selection lapses when a different alert becomes the most urgent.
+  const selectedId = selection?.mostUrgentId === mostUrgentAlert.targetId && selection.targetId;
+  const alert = alerts.find(({ targetId }) => targetId === selectedId) ?? mostUrgentAlert;
+  const otherAlerts = alerts.filter((candidate) => candidate !== alert);
+  const hasOthers = otherAlerts.length > 0;
+  const tone = alert.sound === 'emergency' ? 'emergency' : 'primary';
+  const safeArea = { paddingTop: insets.top, paddingBottom: insets.bottom };
+
+  return (
+    <AlertOverlay accessibilityLabel={getAlertTitle(t, alert)}>
+      <StatusBar style="light" />
+      <GradientSurface gradient={tone} style={[styles.screen, safeArea]} testID="incoming-alert">
+        {/* Focusable first, so that a key pressed while typing cannot land on a button. */}
+        <ScrollView tabIndex={0} style={styles.scroll} contentContainerStyle={styles.content}>
+          <PulsingIcon
+            icon={getAlertIcon(alert)}
+            color={colors[tone].fill}
+            diameter={height * ICON_HEIGHT_RATIO[hasOthers ? 'withOthers' : 'alone']}
+          />
+          <AlertSummary alert={alert} />
+          {hasOthers && (
+            <OtherAlerts
+              alerts={otherAlerts}
+              onSelect={({ targetId }) =>
+                setSelection({ targetId, mostUrgentId: mostUrgentAlert.targetId })
+              }
+            />
+          )}
+        </ScrollView>
+        <View style={styles.footer}>
+          <SoundBlockedBanner />
+          <AlertButtons key={alert.targetId} alert={alert} {...handlers} />
+        </View>
+      </GradientSurface>
+      <ConfirmationHost />
+      <ToastHost />
+    </AlertOverlay>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing, sizes }) => {
+  const column = {
+    width: '100%',
+    maxWidth: sizes.contentWidth.narrow,
+    alignSelf: 'center',
+    padding: spacing.xl,
+  } as const;
+  return {
+    screen: { flex: 1 },
+    scroll: { outlineWidth: 0 },
+    content: {
+      ...column,
+      flexGrow: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.xxl,
+    },
+    footer: { ...column, paddingTop: spacing.sm, gap: spacing.md },
+  };
+});

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { RingingAlert } from '../../../domain/alerts/ringingAlerts';
+import { getAlertLocation, getAlertTitle } from '../../services/alerts/alertText';
+import { createThemedStyles } from '../../theme';
+import { AppText } from '../common/AppText';
+import { IconCircle } from '../common/IconCircle';
+import { PressableSurface } from '../common/PressableSurface';
+import { getAlertIcon } from './alertIcons';
+import { AlertTimer } from './AlertSummary';
+
+/** The heading counts all of them; the rest appear as these are answered. */
+const MAX_LISTED_ALERTS = 5;
+
+interface OtherAlertsProps {
+  alerts: RingingAlert[];
+  onSelect: (alert: RingingAlert) => void;
+}
+
+export function OtherAlerts({ alerts, onSelect }: OtherAlertsProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.list}>
+      <AppText variant="label" tone="onGradient">
+        {t('alert.moreWaiting', { count: alerts.length })}
+      </AppText>
+      {alerts.slice(0, MAX_LISTED_ALERTS).map((alert) => (
+        <PressableSurface key={alert.targetId} style={styles.row} onPress={() => onSelect(alert)}>
+          <IconCircle icon={getAlertIcon(alert)} tone="onGradient" size="sm" />
+          <View style={styles.text}>
+            <AppText variant="bodyStrong" tone="onGradient">
+              {getAlertLocation(alert)}
+            </AppText>
+            <AppText variant="secondary" tone="onGradient">
+              {getAlertTitle(t, alert)}
+            </AppText>
+          </View>
+          <AlertTimer start={alert.startedAt} variant="label" />
+        </PressableSurface>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
+  list: { alignSelf: 'stretch', gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.md,
+    backgroundColor: colors.gradientShade,
+  },
+  text: { flex: 1 },
+}));

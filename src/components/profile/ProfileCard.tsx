@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStaffSession } from '../../hooks/useSession';
+import { getRoleName } from '../../i18n/labels';
+import { createThemedStyles } from '../../theme';
+import { AppText } from '../common/AppText';
+import { Avatar } from '../common/Avatar';
+import { Card } from '../common/Card';
+import { Pill } from '../common/Pill';
+
+export function ProfileCard() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { staff, hospital, departments, roles } = useStaffSession();
+  const ownDepartments = departments.filter(({ id }) => staff.departmentIds.includes(id));
+  const roleNames = roles
+    .filter(({ id }) => staff.roleIds.includes(id))
+    .map((role) => getRoleName(t, role));
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.identity}>
+        <Avatar name={staff.displayName} tone="primary" size="lg" filled />
+        <View style={styles.text}>
+          <AppText variant="heading">{staff.displayName}</AppText>
+          <AppText variant="label" tone="primary">
+            {roleNames.join(' · ')}
+          </AppText>
+          <AppText variant="secondary" tone="muted">
+            {hospital.name}
+          </AppText>
+        </View>
+      </View>
+      <View role="group" aria-label={t('common.departments')} style={styles.departments}>
+        {ownDepartments.map(({ id, name }) => (
+          <Pill key={id} tone="primary" size="large" label={name} />
+        ))}
+        {ownDepartments.length === 0 && (
+          <AppText variant="secondary" tone="muted">
+            {t('profile.noDepartments')}
+          </AppText>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  card: { gap: spacing.lg },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  text: { flex: 1, gap: spacing.xs },
+  departments: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+}));

@@ -1,0 +1,39 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { showToast } from '../components/common/toast';
+import { navigationRef } from '../navigation/navigationRef';
+import { openTarget } from '../navigation/notificationTargets';
+import { alertStore } from '../services/alerts/alertStore';
+import type { Tone } from '../theme';
+import type { AlertKind } from '../../domain/model/alert';
+
+const NOTICE_TONES: Partial<Record<AlertKind, Tone>> = {
+  emergency_cancelled: 'warning',
+  test: 'success',
+};
+
+export function useNoticeToasts(): void {
+  useEffect(
+    () =>
+      alertStore.subscribe(({ lastNotice }, previous) => {
+        if (lastNotice === null || lastNotice === previous.lastNotice) return;
+        const { kind, title, body } = lastNotice;
+        showToast(`${title}\n${body}`, NOTICE_TONES[kind] ?? 'primary');
+      }),
+    [],
+  );
+}
+
+/** Opens the target of a tapped notification. After a cold start, that waits for the navigator. */
+export function usePendingTargetNavigation(): void {
+  const pendingTarget = useStore(alertStore, (state) => state.pendingTarget);
+  useEffect(() => {
+    if (pendingTarget === null) return;
+    const openPendingTarget = () => {
+      alertStore.setState({ pendingTarget: null });
+      openTarget(pendingTarget);
+    };
+    if (!navigationRef.isReady()) return navigationRef.addListener('ready', openPendingTarget);
+    openPendingTarget();
+  }, [pendingTarget]);
+}

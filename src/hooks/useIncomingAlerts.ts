@@ -1,0 +1,19 @@
+import { useStore } from 'zustand';
+import type { RingingAlert } from '../../domain/alerts/ringingAlerts';
+import { runWithErrorToast } from '../components/common/runWithErrorToast';
+import { openTarget } from '../navigation/notificationTargets';
+import { acceptAlert, dismissAlert } from '../services/alerts/alertActions';
+import { ringingStore } from '../services/alerts/alertStore';
+import { getAlertTarget } from '../services/alerts/alertText';
+
+async function acceptAndOpenAlert(alert: RingingAlert): Promise<void> {
+  await runWithErrorToast(async () => {
+    await acceptAlert(alert);
+    openTarget(getAlertTarget(alert));
+  });
+}
+
+export function useIncomingAlerts() {
+  const alerts = useStore(ringingStore, (state) => state.alerts);
+  return { alerts, accept: acceptAndOpenAlert, decline: dismissAlert };
+}

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '../../domain/errors';
+import { requestConfirmation } from '../components/common/confirmation';
+import { runWithErrorToast } from '../components/common/runWithErrorToast';
+import { showToast } from '../components/common/toast';
+import { sendTestAlert } from '../services/alerts/alertActions';
+import { playSoundOnce } from '../services/audio/ringer';
+import { endSession, signOut } from '../services/session/session';
+import { updateOwnPreferences } from '../services/staff/ownProfile';
+
+/** Each action reports its own failure. */
+export function useProfileActions() {
+  const { t } = useTranslation();
+
+  function confirmSignOut(title: string, message: string): Promise<boolean> {
+    const confirmLabel = t('common.signOut');
+    return requestConfirmation({ title, message, confirmLabel, destructive: true });
+  }
+
+  async function signOutWithConfirmation(): Promise<void> {
+    if (!(await confirmSignOut(t('profile.signOutTitle'), t('profile.signOutMessage')))) return;
+    try {
+      await signOut();
+    } catch (error) {
+      if (!hasErrorCode(error, 'unreachable')) throw error;
+      const title = t('profile.signOutOfflineTitle');
+      if (await confirmSignOut(title, t('profile.signOutOfflineMessage'))) await endSession();
+    }
+  }
+
+  async function runAlertTest(): Promise<void> {
+    const hasArrived = await sendTestAlert();
+    if (!hasArrived) showToast(t('profile.testMissing'), 'emergency');
+  }
+
+  return {
+    playSound: playSoundOnce,
+    testAlert: () => runWithErrorToast(runAlertTest),
+    savePreferences: (changes: Parameters<typeof updateOwnPreferences>[0]) =>
+      runWithErrorToast(() => updateOwnPreferences(changes)),
+    signOut: () => runWithErrorToast(signOutWithConfirmation),
+  };
+}

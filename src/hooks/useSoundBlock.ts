@@ -1,0 +1,7 @@
+import { useAudioStore } from '../services/audio/audioStore';
+import { prepareSounds } from '../services/audio/ringer';
+
+/** `unblock` has to run inside a tap, since browsers allow playback only after a user gesture. */
+export function useSoundBlock() {
+  return { isBlocked: useAudioStore((state) => state.isBlocked), unblock: prepareSounds };
+}

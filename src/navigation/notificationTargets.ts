@@ -1,0 +1,23 @@
+import { StackActions } from '@react-navigation/native';
+import type { NotificationTarget } from '../services/notifications/notificationTarget';
+import { navigationRef } from './navigationRef';
+
+const CALL_ROUTE_NAMES = { call: 'CallDetail', chat: 'Chat' } as const;
+
+export function isTargetOpen({ screen, id }: NotificationTarget): boolean {
+  if (!navigationRef.isReady() || (screen !== 'call' && screen !== 'chat')) return false;
+  const route = navigationRef.getCurrentRoute();
+  const params: { callId?: string } | undefined = route?.params;
+  return route?.name === CALL_ROUTE_NAMES[screen] && params?.callId === id;
+}
+
+/** Pushes onto the stack, so that the screen beneath keeps its state and its typed text. */
+export function openTarget(target: NotificationTarget): void {
+  const { screen, id } = target;
+  if (screen === 'call' || screen === 'chat') {
+    if (isTargetOpen(target)) return;
+    navigationRef.dispatch(StackActions.push(CALL_ROUTE_NAMES[screen], { callId: id }));
+  } else {
+    navigationRef.navigate('Main', { screen: screen === 'help' ? 'Help' : 'Calls' });
+  }
+}

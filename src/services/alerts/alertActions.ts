@@ -1,0 +1,99 @@
+import pTimeout from 'p-timeout';
+import type { RingingAlert } from '../../../domain/alerts/ringingAlerts';
+import { hasErrorCode, RequestError } from '../../../domain/errors';
+import { describeError } from '../../i18n/labels';
+import { i18n } from '../../i18n/language';
+import { acceptCall } from '../calls/callActions';
+import { answerHelpRequest } from '../calls/helpActions';
+import { deviceStore } from '../device/deviceRegistration';
+import { sendRequest } from '../firebase/requests';
+import type { NotificationTarget } from '../notifications/notificationTarget';
+import { notifier } from '../notifications/notifier';
+import type { NotificationResponse } from '../notifications/notifier.types';
+import { alertStore, ringingStore } from './alertStore';
+import { enqueueNotificationTask } from './notificationQueue';
+
+const TEST_ALERT_TIMEOUT_MS = 15_000;
+
+/** Silences this device until the target's next alert. */
+export function dismissAlert({ targetId, alertedAt }: RingingAlert): void {
+  alertStore.setState(({ dismissals }) => ({
+    dismissals: { ...dismissals, [targetId]: alertedAt },
+  }));
+}
+
+async function sendAcceptance({
+  kind,
+  targetId,
+  call,
+}: Pick<RingingAlert, 'kind' | 'targetId' | 'call'>): Promise<void> {
+  if (kind === 'help') return answerHelpRequest(targetId);
+  if (kind === 'arrival_reminder') {
+    const input = { callId: targetId, status: 'with_patient' } as const;
+    await sendRequest('handleCallRequest', 'changeCallStatus', input);
+  } else if (call) {
+    await acceptCall(call);
+  } else {
+    await sendRequest('handleCallRequest', 'acceptCall', { callId: targetId });
+  }
+}
+
+/** Rejects if the server refuses or is unreachable. The alert then rings on unless it is settled. */
+export async function acceptAlert(alert: RingingAlert): Promise<void> {
+  try {
+    await sendAcceptance(alert);
+    dismissAlert(alert);
+  } catch (error) {
+    if (hasErrorCode(error, 'already_accepted', 'already_answered', 'call_closed', 'not_found')) {
+      dismissAlert(alert);
+    }
+    throw error;
+  }
+}
+
+function findRingingAlert(target: NotificationTarget): RingingAlert | undefined {
+  return ringingStore.getState().alerts.find(({ targetId }) => targetId === target.id);
+}
+
+async function acceptFromNotification(target: NotificationTarget): Promise<void> {
+  const alert = findRingingAlert(target);
+  const kind = target.screen === 'help' ? 'help' : 'call';
+  try {
+    // Nothing rings yet when the button has launched the app.
+    await (alert ? acceptAlert(alert) : sendAcceptance({ kind, targetId: target.id, call: null }));
+  } catch (error) {
+    const content = { title: describeError(i18n.t, error), body: alert?.roomLabel ?? '', target };
+    await enqueueNotificationTask(() =>
+      notifier.showNotice('accept_failed', { ...content, sound: 'notice' }),
+    );
+  }
+}
+
+export async function handleNotificationResponse({
+  action,
+  target,
+}: NotificationResponse): Promise<void> {
+  if (action === 'accept') return acceptFromNotification(target);
+  if (action === 'open') return alertStore.setState({ pendingTarget: target });
+  const alert = findRingingAlert(target);
+  if (alert) dismissAlert(alert);
+}
+
+/** Resolves to whether the alert came back to this device. Rejects if it could not be sent. */
+export async function sendTestAlert(): Promise<boolean> {
+  const { token } = deviceStore.getState();
+  if (token === null) throw new RequestError('unreachable', 'The device token is null');
+
+  let stopWatching: (() => void) | undefined;
+  const arrival = new Promise<boolean>((resolve) => {
+    stopWatching = alertStore.subscribe(({ lastNotice }, previous) => {
+      if (lastNotice !== previous.lastNotice && lastNotice?.kind === 'test') resolve(true);
+    });
+  });
+  try {
+    await sendRequest('handleCallRequest', 'sendTestAlert', { token });
+    return await pTimeout(arrival, { milliseconds: TEST_ALERT_TIMEOUT_MS, fallback: () => false });
+  } finally {
+    stopWatching?.();
+  }
+}

@@ -1,0 +1,31 @@
+import { isEqual } from 'es-toolkit';
+import { createStore } from 'zustand/vanilla';
+import { notifier } from '../notifications/notifier';
+import type { NotificationSettings } from '../notifications/notifier.types';
+
+/** The system's settings for this app; null until they have been read. */
+export const notificationSettingsStore = createStore<{ settings: NotificationSettings | null }>(
+  () => ({ settings: null }),
+);
+
+export function isPermissionGranted(): boolean {
+  return notificationSettingsStore.getState().settings?.permission === 'granted';
+}
+
+export async function refreshNotificationSettings(): Promise<NotificationSettings> {
+  const settings = await notifier.readSettings();
+  if (!isEqual(settings, notificationSettingsStore.getState().settings)) {
+    notificationSettingsStore.setState({ settings });
+  }
+  return settings;
+}
+
+/** Shows the system's dialog if it can still be shown. Resolves to whether permission is granted. */
+export async function requestNotificationPermission(): Promise<boolean> {
+  const { permission } = await refreshNotificationSettings();
+  if (permission === 'prompt') {
+    await notifier.requestPermission();
+    await refreshNotificationSettings();
+  }
+  return isPermissionGranted();
+}

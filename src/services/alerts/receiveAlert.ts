@@ -1,0 +1,41 @@
+import { AppState } from 'react-native';
+import { isRingingKind } from '../../../domain/alerts/ringingAlerts';
+import type { Alert } from '../../../domain/model/alert';
+import { i18n } from '../../i18n/language';
+import { isTargetOpen } from '../../navigation/notificationTargets';
+import { playSoundOnce } from '../audio/ringer';
+import { notifier } from '../notifications/notifier';
+import { getServerTime } from '../serverClock';
+import { alertStore } from './alertStore';
+import { buildNoticeContent } from './alertText';
+import { MAX_LOADED_ALERTS } from './firestorePushSender';
+import { enqueueNotificationTask } from './notificationQueue';
+
+/** A device that was switched off does not replay the notices of a whole shift. */
+const MAX_NOTICE_AGE_MS = 10 * 60_000;
+
+function presentNotice(alert: Alert): void {
+  const ageMs = getServerTime().getTime() - alert.createdAt.getTime();
+  const content = buildNoticeContent(i18n.t, alert);
+  if (!content || alert.acknowledgedAt || ageMs > MAX_NOTICE_AGE_MS) return;
+
+  const isVisible = AppState.currentState === 'active';
+  if (isVisible && alert.kind === 'message' && isTargetOpen(content.target)) return;
+
+  playSoundOnce(content.sound);
+  alertStore.setState({
+    lastNotice: { kind: alert.kind, title: content.title, body: content.body },
+  });
+  // A visible app shows a toast instead, but a test has to exercise the notification too.
+  if (!isVisible || alert.kind === 'test') {
+    void enqueueNotificationTask(() => notifier.showNotice(alert.kind, content));
+  }
+}
+
+export function receiveAlert(alert: Alert): void {
+  if (!isRingingKind(alert.kind)) return presentNotice(alert);
+  const receivedAlert = { ...alert, receivedAt: getServerTime() };
+  alertStore.setState(({ receivedAlerts }) => ({
+    receivedAlerts: [...receivedAlerts, receivedAlert].slice(-MAX_LOADED_ALERTS),
+  }));
+}

@@ -1,0 +1,28 @@
+import { RequestError } from '../../../domain/errors';
+import type { Staff } from '../../../domain/model/staff';
+import { requestNotificationPermission } from '../alerts/notificationSettings';
+import { synchronizeRegistration } from '../alerts/registration';
+import { updateDocument } from '../firebase/database';
+import { getHospitalPath } from '../firebase/paths';
+import { sendRequest } from '../firebase/requests';
+import { getStaffSession } from '../session/sessionStore';
+
+export function updateOwnPreferences(
+  changes: Partial<Pick<Staff, 'lang' | 'alertWhenOffShift'>>,
+): Promise<void> {
+  const { hospital, staff } = getStaffSession();
+  return updateDocument<Staff>(getHospitalPath(hospital.id, 'staff', staff.id), changes);
+}
+
+/** Asks for notification permission if it is undecided, and rejects without it. */
+export async function startOwnShift(): Promise<void> {
+  if (!(await requestNotificationPermission())) {
+    throw new RequestError('notifications_required', 'Notification permission is not granted');
+  }
+  await synchronizeRegistration();
+  await sendRequest('handleCallRequest', 'setShift', { onShift: true });
+}
+
+export async function endOwnShift(): Promise<void> {
+  await sendRequest('handleCallRequest', 'setShift', { onShift: false });
+}
