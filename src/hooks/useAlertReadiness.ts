@@ -10,7 +10,7 @@ import {
 import { synchronizeRegistration } from '../services/alerts/registration';
 import { useAudioStore } from '../services/audio/audioStore';
 import { prepareSounds } from '../services/audio/ringer';
-import { useConnectionStore } from '../services/connection/connectionStore';
+import { connectionStore } from '../services/connection/connectionStore';
 import { notifier } from '../services/notifications/notifier';
 import type { NotificationSettings } from '../services/notifications/notifier.types';
 
@@ -88,7 +88,7 @@ export function useAlertReadiness() {
   const { t } = useTranslation();
   const settings = useStore(notificationSettingsStore, (state) => state.settings);
   const listenerStatus = useStore(alertStore, (state) => state.listenerStatus);
-  const connectionStatus = useConnectionStore((state) => state.status);
+  const connectionStatus = useStore(connectionStore, (state) => state.status);
   const isSoundBlocked = useAudioStore((state) => state.isBlocked);
   const isConnectionLost = connectionStatus === 'lost';
   const isConnected = listenerStatus === 'listening' && connectionStatus === 'connected';

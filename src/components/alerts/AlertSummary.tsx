@@ -3,25 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { RingingAlert } from '../../../domain/alerts/ringingAlerts';
 import { isCallEscalated } from '../../../domain/calls/status';
-import { useServerTime } from '../../hooks/useServerTime';
-import { formatElapsedTime } from '../../i18n/dateFormats';
 import { getAlertLocation, getAlertTitle } from '../../services/alerts/alertText';
 import { createThemedStyles } from '../../theme';
+import { ElapsedTimer } from '../calls/ElapsedTimer';
 import { AppText } from '../common/AppText';
 import { Pill } from '../common/Pill';
 import { useAnnouncement } from '../common/useAnnouncement';
 
 /** A longer label would break inside a word at the display size. */
 const MAX_DISPLAY_LABEL_LENGTH = 12;
-
-export function AlertTimer({ start, variant }: { start: Date; variant: 'title' | 'label' }) {
-  const elapsedTime = useServerTime((now) => formatElapsedTime(start, now));
-  return (
-    <AppText variant={variant} tone="onGradient" tabular>
-      {elapsedTime}
-    </AppText>
-  );
-}
 
 function getReason(t: TFunction, { call, helpRequest }: RingingAlert): string | null {
   if (helpRequest) return t('alert.helpFrom', { name: helpRequest.fromStaffName });
@@ -64,7 +54,7 @@ export function AlertSummary({ alert }: { alert: RingingAlert }) {
         )}
       </View>
       <View style={styles.status}>
-        <AlertTimer start={alert.startedAt} variant="title" />
+        <ElapsedTimer tone="onGradient" start={alert.startedAt} variant="title" />
         {alert.call && isCallEscalated(alert.call) && (
           <Pill tone="onGradient" size="large" label={t('call.escalated')} />
         )}

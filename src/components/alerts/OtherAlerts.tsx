@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import type { RingingAlert } from '../../../domain/alerts/ringingAlerts';
 import { getAlertLocation, getAlertTitle } from '../../services/alerts/alertText';
 import { createThemedStyles } from '../../theme';
+import { ElapsedTimer } from '../calls/ElapsedTimer';
 import { AppText } from '../common/AppText';
 import { IconCircle } from '../common/IconCircle';
 import { PressableSurface } from '../common/PressableSurface';
 import { getAlertIcon } from './alertIcons';
-import { AlertTimer } from './AlertSummary';
 
 /** The heading counts all of them; the rest appear as these are answered. */
 const MAX_LISTED_ALERTS = 5;
@@ -36,7 +36,7 @@ export function OtherAlerts({ alerts, onSelect }: OtherAlertsProps) {
               {getAlertTitle(t, alert)}
             </AppText>
           </View>
-          <AlertTimer start={alert.startedAt} variant="label" />
+          <ElapsedTimer tone="onGradient" start={alert.startedAt} variant="label" />
         </PressableSurface>
       ))}
     </View>

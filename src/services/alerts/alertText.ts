@@ -1,12 +1,16 @@
 import type { TFunction } from 'i18next';
 import type { RingingAlert } from '../../../domain/alerts/ringingAlerts';
 import type { Alert } from '../../../domain/model/alert';
+import type { CallType } from '../../../domain/model/call';
 import { HOME_TARGET, type NotificationTarget } from '../notifications/notificationTarget';
 import type { ActionLabels, NotificationContent } from '../notifications/notifier.types';
 
+export function isCallType(type: Alert['type']): type is CallType {
+  return type === 'emergency' || type === 'regular' || type === 'urgent_worse';
+}
+
 function getTypeName(t: TFunction, type: Alert['type']): string {
-  const isCallType = type === 'emergency' || type === 'regular' || type === 'urgent_worse';
-  return isCallType ? t(`call.type.${type}`) : t(`call.helpLevel.${type}`);
+  return isCallType(type) ? t(`call.type.${type}`) : t(`call.helpLevel.${type}`);
 }
 
 export function getAlertTitle(t: TFunction, { kind, type }: RingingAlert): string {

@@ -20,10 +20,10 @@ let activeRegistration: Registration | null = null;
 
 async function registerIfOutdated(registration: Registration): Promise<void> {
   await refreshNotificationSettings();
-  if (registration !== activeRegistration) return;
+  const { token, isUnregistering } = deviceStore.getState();
+  if (registration !== activeRegistration || isUnregistering) return;
 
   const { staff } = getStaffSession();
-  const { token } = deviceStore.getState();
   const isGranted = isPermissionGranted();
   const isRegistered = token !== null && staff.pushTokens.includes(token);
   if (isRegistered && registration.reportedPermission === isGranted) return;
@@ -56,6 +56,7 @@ export async function synchronizeRegistration(): Promise<void> {
 export function startRegistration(sender: AppPushSender): Unsubscribe {
   const registration: Registration = { sender, reportedPermission: null, pendingCheck: null };
   activeRegistration = registration;
+  deviceStore.setState(deviceStore.getInitialState());
 
   function checkRegistration(): void {
     if (registration.pendingCheck) return;

@@ -1,6 +1,6 @@
 import { DEVICE_OFFLINE_SECONDS } from '../../../domain/limits';
 import { i18n } from '../../i18n/language';
-import { useConnectionStore } from '../connection/connectionStore';
+import { connectionStore } from '../connection/connectionStore';
 import type { Unsubscribe } from '../firebase/types';
 import { HOME_TARGET } from '../notifications/notificationTarget';
 import { notifier } from '../notifications/notifier';
@@ -38,7 +38,7 @@ export function startSupervision(): Unsubscribe {
   const stopWatchingShift = sessionStore.subscribe(({ session }, previous) => {
     if (isOnShift(session) !== isOnShift(previous.session)) resetWarning();
   });
-  const stopWatchingHeartbeat = useConnectionStore.subscribe(({ lastConfirmedAt }, previous) => {
+  const stopWatchingHeartbeat = connectionStore.subscribe(({ lastConfirmedAt }, previous) => {
     const isListening = alertStore.getState().listenerStatus === 'listening';
     if (isListening && lastConfirmedAt !== previous.lastConfirmedAt) resetWarning();
   });

@@ -10,8 +10,17 @@ export const DEVICE_PLATFORM = Platform.OS as DevicePlatform;
 /** Outlives a session, so that the next person's registration takes the token from its last owner. */
 const storedToken = createStoredValue('wardlight.deviceToken.v1', z.string());
 
-/** The signed-in staff member's push token, which is the id of this device's document. */
-export const deviceStore = createStore<{ token: string | null }>(() => ({ token: null }));
+interface DeviceState {
+  /** The signed-in staff member's push token, which is the id of this device's document. */
+  token: string | null;
+  /** True from the start of a sign-out, when a missing device must not be registered again. */
+  isUnregistering: boolean;
+}
+
+export const deviceStore = createStore<DeviceState>(() => ({
+  token: null,
+  isUnregistering: false,
+}));
 
 export async function registerCurrentDevice(notificationsGranted: boolean): Promise<string> {
   const { token } = await sendRequest('handleCallRequest', 'registerDevice', {
@@ -27,7 +36,13 @@ export async function registerCurrentDevice(notificationsGranted: boolean): Prom
 export async function unregisterCurrentDevice(): Promise<void> {
   const token = await storedToken.read();
   if (token === null) return;
-  await sendRequest('handleCallRequest', 'unregisterDevice', { token });
+  deviceStore.setState({ isUnregistering: true });
+  try {
+    await sendRequest('handleCallRequest', 'unregisterDevice', { token });
+  } catch (error) {
+    deviceStore.setState({ isUnregistering: false });
+    throw error;
+  }
   storedToken.clear();
   deviceStore.setState({ token: null });
 }

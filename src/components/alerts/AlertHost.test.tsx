@@ -1,0 +1,161 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RequestError } from '../../../domain/errors';
+import type { Call } from '../../../domain/model/call';
+import {
+  advanceTime,
+  deliverAlert,
+  deliverCall,
+  getRequestInputs,
+  respondToNotification,
+  setOpenCalls,
+  setRequestError,
+  startAlertDevice,
+  stopAlertDevice,
+} from '../../../test/support/alertDevice';
+import { buildCall, buildHelpRequest } from '../../../test/support/documents';
+import { renderWithProviders } from '../../../test/support/renderWithProviders';
+import { navigationRef } from '../../navigation/navigationRef';
+import { openTarget } from '../../navigation/notificationTargets';
+import { openCallsStore } from '../../services/calls/openCallsStore';
+import { getStaffSession } from '../../services/session/sessionStore';
+import { TAP_GUARD_MS } from './AlertButtons';
+import { AlertHost } from './AlertHost';
+
+jest.mock('../../navigation/notificationTargets');
+jest.mock('../../services/audio/ringer');
+jest.mock('../../services/firebase/database');
+jest.mock('../../services/firebase/requests');
+
+const CALL_TARGET = { screen: 'call', id: 'call-1' } as const;
+const EMERGENCY = buildCall({ id: 'call-2', type: 'emergency', roomLabel: '211' });
+
+function renderHost() {
+  renderWithProviders(<AlertHost />, { session: getStaffSession() });
+}
+
+async function renderWithCalls(...calls: Call[]) {
+  for (const call of calls) await deliverCall(call);
+  renderHost();
+}
+
+async function pressButton(name: string | RegExp) {
+  await act(() => advanceTime(TAP_GUARD_MS));
+  fireEvent.press(screen.getByRole('button', { name }));
+  await act(() => advanceTime());
+}
+
+beforeEach(() => startAlertDevice());
+afterEach(() => act(stopAlertDevice));
+
+it('shows the room, reason, department and waiting time of a call', async () => {
+  await renderWithCalls(buildCall());
+  await act(() => advanceTime(8_000));
+
+  expect(screen.getByTestId('incoming-alert')).toHaveTextContent(
+    /Regular call204 BWaterCardiology00:08/,
+  );
+});
+
+it('accepts the call and opens it', async () => {
+  await renderWithCalls(buildCall());
+
+  await pressButton('Accept');
+
+  expect(getRequestInputs('acceptCall')).toEqual([{ callId: 'call-1' }]);
+  expect(openTarget).toHaveBeenCalledWith(CALL_TARGET);
+});
+
+it('ignores a tap in the instant that it appears', async () => {
+  await renderWithCalls(buildCall());
+
+  fireEvent.press(screen.getByRole('button', { name: 'Accept' }));
+
+  expect(getRequestInputs('acceptCall')).toEqual([]);
+});
+
+it('names the colleague who accepted first, and closes', async () => {
+  const refusal = new RequestError('already_accepted', 'Held', { name: 'James Okafor' });
+  setRequestError('acceptCall', refusal);
+  await renderWithCalls(buildCall());
+
+  await pressButton('Accept');
+
+  expect(screen.getByText('Already accepted by James Okafor')).toBeOnTheScreen();
+  expect(screen.queryByTestId('incoming-alert')).toBeNull();
+});
+
+it('stays when Accept does not reach the server', async () => {
+  setRequestError('acceptCall', new RequestError('unreachable', 'Timed out'));
+  await renderWithCalls(buildCall());
+
+  await pressButton('Accept');
+
+  expect(screen.getByText('Can’t reach the server, try again')).toBeOnTheScreen();
+  expect(screen.getByTestId('incoming-alert')).toBeOnTheScreen();
+});
+
+it('shows the emergency first, and the next call after "Can’t go"', async () => {
+  await renderWithCalls(buildCall(), EMERGENCY);
+  expect(screen.getByRole('heading')).toHaveTextContent('211');
+
+  await pressButton('Can’t go');
+
+  expect(screen.getByRole('heading')).toHaveTextContent('204 B');
+});
+
+it('accepts another waiting call after it is selected', async () => {
+  await renderWithCalls(buildCall(), EMERGENCY);
+
+  await pressButton(/204 B/);
+  await pressButton('Accept');
+
+  expect(getRequestInputs('acceptCall')).toEqual([{ callId: 'call-1' }]);
+});
+
+it('replaces a selected call with a new emergency', async () => {
+  await renderWithCalls(buildCall(), buildCall({ id: 'call-3', roomLabel: '207' }));
+  await pressButton(/207/);
+
+  await act(() => deliverCall(EMERGENCY));
+
+  expect(screen.getByRole('heading')).toHaveTextContent('211');
+});
+
+it('answers a help request', async () => {
+  openCallsStore.setState({ helpRequests: [buildHelpRequest()] });
+  await deliverAlert({ kind: 'help', type: 'need_help', helpRequestId: 'help-request-1' });
+  renderHost();
+
+  await pressButton('I’m coming');
+
+  expect(getRequestInputs('answerHelpRequest')).toEqual([{ helpRequestId: 'help-request-1' }]);
+});
+
+it('marks arrival from an arrival reminder', async () => {
+  await setOpenCalls([buildCall({ status: 'coming', holderStaffId: 'staff-1' })]);
+  await deliverAlert({ kind: 'arrival_reminder' });
+  renderHost();
+
+  await pressButton('I’m with the patient');
+
+  expect(getRequestInputs('changeCallStatus')).toEqual([
+    { callId: 'call-1', status: 'with_patient' },
+  ]);
+});
+
+it('shows a cancelled emergency as a toast', async () => {
+  renderHost();
+
+  await act(() => deliverAlert({ kind: 'emergency_cancelled', roomLabel: '211' }));
+
+  expect(screen.getByText('Emergency cancelled 211')).toBeOnTheScreen();
+});
+
+it('opens the call of a notification that was tapped before the screens existed', async () => {
+  await respondToNotification({ action: 'open', target: CALL_TARGET });
+  jest.spyOn(navigationRef, 'isReady').mockReturnValueOnce(true);
+
+  renderHost();
+
+  expect(openTarget).toHaveBeenCalledWith(CALL_TARGET);
+});

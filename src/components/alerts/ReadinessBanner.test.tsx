@@ -1,0 +1,110 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import type { Staff } from '../../../domain/model/staff';
+import {
+  advanceTime,
+  getRequestInputs,
+  setAppState,
+  startAlertDevice,
+  stopAlertDevice,
+  WORKING_SETTINGS,
+} from '../../../test/support/alertDevice';
+import { renderWithProviders } from '../../../test/support/renderWithProviders';
+import { useAudioStore } from '../../services/audio/audioStore';
+import { prepareSounds } from '../../services/audio/ringer';
+import { connectionStore } from '../../services/connection/connectionStore';
+import { notifier } from '../../services/notifications/notifier';
+import type { NotificationSettings } from '../../services/notifications/notifier.types';
+import { ReadinessBanner } from './ReadinessBanner';
+import { GoOnShiftButton, ShiftStatusPill } from './ShiftStatus';
+
+jest.mock('../../services/audio/ringer');
+jest.mock('../../services/firebase/database');
+jest.mock('../../services/firebase/requests');
+
+async function renderStatus(settings: Partial<NotificationSettings>, staff: Partial<Staff> = {}) {
+  const session = await startAlertDevice(staff, settings);
+  connectionStore.setState({ status: 'connected' });
+  useAudioStore.setState({ isBlocked: false });
+  renderWithProviders(
+    <>
+      <ShiftStatusPill />
+      <ReadinessBanner />
+      <GoOnShiftButton />
+    </>,
+    { session },
+  );
+}
+
+async function pressButton(name: string) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await act(() => advanceTime());
+}
+
+afterEach(() => act(stopAlertDevice));
+
+it('says that alerts work, with no banner, when every check passes', async () => {
+  await renderStatus({});
+
+  expect(screen.getByText('On shift · alerts working')).toBeOnTheScreen();
+  expect(screen.queryByRole('button')).toBeNull();
+});
+
+it('stops saying that alerts work when the connection is lost', async () => {
+  await renderStatus({});
+
+  act(() => connectionStore.setState({ status: 'lost' }));
+
+  expect(screen.getByText('On shift · check alerts')).toBeOnTheScreen();
+});
+
+it('scenario 9: names a blocked emergency channel and opens its setting', async () => {
+  const openSettings = jest.fn();
+  notifier.openSettings = openSettings;
+  await renderStatus({ blockedSound: 'emergency' });
+  expect(screen.getByText('“Emergency” alerts are blocked or silent')).toBeOnTheScreen();
+
+  await pressButton('Open settings');
+
+  expect(openSettings).toHaveBeenCalledWith('emergency');
+});
+
+it('keeps the banner until permission is granted in the system settings', async () => {
+  await renderStatus({ permission: 'denied' });
+  expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
+
+  jest.mocked(notifier.readSettings).mockResolvedValue(WORKING_SETTINGS);
+  await act(() => setAppState('active'));
+
+  expect(screen.queryByText('Notifications are off')).toBeNull();
+});
+
+it('retries playback from the blocked-sound banner', async () => {
+  await renderStatus({});
+  act(() => useAudioStore.setState({ isBlocked: true }));
+  jest.mocked(prepareSounds).mockClear();
+
+  await pressButton('Sound is off, tap to turn on');
+
+  expect(prepareSounds).toHaveBeenCalledTimes(1);
+});
+
+it('refuses to go on shift while permission is denied', async () => {
+  await renderStatus({ permission: 'denied' }, { onShift: false });
+
+  await pressButton('Go on shift');
+
+  expect(screen.getByText('Allow notifications before you go on shift.')).toBeOnTheScreen();
+  expect(getRequestInputs('setShift')).toEqual([]);
+});
+
+it('asks for permission, reports it and goes on shift in one tap', async () => {
+  await renderStatus({ permission: 'prompt' }, { onShift: false });
+  jest.mocked(notifier.requestPermission).mockImplementation(async () => {
+    jest.mocked(notifier.readSettings).mockResolvedValue(WORKING_SETTINGS);
+  });
+
+  await pressButton('Go on shift');
+
+  expect(getRequestInputs('registerDevice').at(-1)).toMatchObject({ notificationsGranted: true });
+  expect(getRequestInputs('setShift')).toEqual([{ onShift: true }]);
+});

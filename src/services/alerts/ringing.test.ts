@@ -1,0 +1,183 @@
+import { RequestError } from '../../../domain/errors';
+import {
+  advanceTime,
+  deliverAlert,
+  deliverCall,
+  getRequestInputs,
+  getRingingSound,
+  respondToNotification,
+  setAppState,
+  setOpenCalls,
+  setRequestError,
+  startAlertDevice,
+  stopAlertDevice,
+} from '../../../test/support/alertDevice';
+import { buildCall } from '../../../test/support/documents';
+import { i18n } from '../../i18n/language';
+import { playSoundOnce } from '../audio/ringer';
+import { openCallsStore } from '../calls/openCallsStore';
+import { notifier } from '../notifications/notifier';
+import { alertStore } from './alertStore';
+
+jest.mock('../audio/ringer');
+jest.mock('../firebase/database');
+jest.mock('../firebase/requests');
+
+const CALL_TARGET = { screen: 'call', id: 'call-1' } as const;
+
+beforeEach(() => startAlertDevice());
+afterEach(stopAlertDevice);
+
+describe('on a locked phone', () => {
+  beforeEach(() => setAppState('background'));
+
+  it('acceptance 7: an emergency sounds and shows', async () => {
+    await deliverCall(buildCall({ type: 'emergency', roomLabel: '211' }));
+
+    expect(getRingingSound()).toBe('emergency');
+    expect(notifier.showRinging).toHaveBeenLastCalledWith(
+      { title: 'Emergency', body: '211', sound: 'emergency', target: CALL_TARGET },
+      { accept: 'Accept', decline: 'Can’t go' },
+    );
+  });
+
+  it('shows the room and the call type but not the reason', async () => {
+    await deliverCall(buildCall({ reasonKey: 'toilet', text: 'Please hurry' }));
+
+    expect(jest.mocked(notifier.showRinging).mock.lastCall?.[0]).toMatchObject({
+      title: 'Regular call',
+      body: '204 B',
+    });
+  });
+
+  it('shows the emergency first and counts the other calls', async () => {
+    await deliverCall(buildCall());
+    await deliverCall(buildCall({ id: 'call-2', type: 'emergency', roomLabel: '211' }));
+
+    expect(jest.mocked(notifier.showRinging).mock.lastCall?.[0]).toMatchObject({
+      title: 'Emergency',
+      body: '211\n1 more alert waiting',
+    });
+  });
+
+  it('writes the notification in the interface language', async () => {
+    i18n.addResource('es', 'translation', 'call.type.emergency', 'Emergencia');
+    await i18n.changeLanguage('es');
+
+    await deliverCall(buildCall({ type: 'emergency' }));
+
+    expect(jest.mocked(notifier.showRinging).mock.lastCall?.[0].title).toBe('Emergencia');
+  });
+
+  it('scenario 4: stops ringing when a colleague accepts', async () => {
+    await deliverCall(buildCall());
+    jest.mocked(notifier.clearRinging).mockClear();
+
+    await setOpenCalls([buildCall({ status: 'accepted', holderStaffId: 'staff-2' })]);
+
+    expect(getRingingSound()).toBeNull();
+    expect(notifier.clearRinging).toHaveBeenCalledTimes(1);
+  });
+
+  it('accepts from the notification', async () => {
+    await deliverCall(buildCall());
+
+    await respondToNotification({ action: 'accept', target: CALL_TARGET });
+
+    expect(getRequestInputs('acceptCall')).toEqual([{ callId: 'call-1' }]);
+    expect(getRingingSound()).toBeNull();
+  });
+
+  it('accepts from a notification before the call has loaded', async () => {
+    await respondToNotification({ action: 'accept', target: CALL_TARGET });
+
+    expect(getRequestInputs('acceptCall')).toEqual([{ callId: 'call-1' }]);
+  });
+
+  it('keeps ringing and says so when Accept does not reach the server', async () => {
+    await deliverCall(buildCall());
+    setRequestError('acceptCall', new RequestError('unreachable', 'Timed out'));
+
+    await respondToNotification({ action: 'accept', target: CALL_TARGET });
+
+    expect(getRingingSound()).toBe('regular');
+    expect(jest.mocked(notifier.showNotice).mock.lastCall?.[1].title).toBe(
+      'Can’t reach the server, try again',
+    );
+  });
+
+  it('is silent after "Can’t go" until the next alert', async () => {
+    await deliverCall(buildCall());
+    await respondToNotification({ action: 'decline', target: CALL_TARGET });
+    await advanceTime(90_000);
+    expect(getRingingSound()).toBeNull();
+
+    await deliverAlert({ loud: true });
+
+    expect(getRingingSound()).toBe('regular_loud');
+  });
+
+  it.each([
+    ['message', 'New message', { screen: 'chat', id: 'call-1' }],
+    ['emergency_cancelled', 'Emergency cancelled', { screen: 'home', id: '' }],
+    ['shift_start', 'Your shift is starting', { screen: 'home', id: '' }],
+  ] as const)('shows a %s alert once, without ringing', async (kind, title, target) => {
+    await deliverAlert({ kind });
+
+    expect(jest.mocked(notifier.showNotice).mock.calls).toMatchObject([[kind, { title, target }]]);
+    expect(playSoundOnce).toHaveBeenCalledWith('notice');
+    expect(getRingingSound()).toBeNull();
+  });
+
+  it('does not repeat a notice that was acknowledged before a restart', async () => {
+    await deliverAlert({ kind: 'message', acknowledgedAt: new Date() });
+
+    expect(notifier.showNotice).not.toHaveBeenCalled();
+  });
+});
+
+describe('on resume', () => {
+  it('scenario 7: rings for a call that arrived during sleep', async () => {
+    await advanceTime(300_000);
+    const call = buildCall();
+
+    await deliverAlert({ createdAt: call.createdAt });
+    await setOpenCalls([call]);
+
+    expect(getRingingSound()).toBe('regular');
+  });
+
+  it('never rings for a call that opened and closed during sleep', async () => {
+    await deliverAlert();
+    await advanceTime(10_000);
+
+    expect(notifier.showRinging).not.toHaveBeenCalled();
+  });
+});
+
+it('rings from the alert alone when the open calls fail to load', async () => {
+  openCallsStore.setState({ status: 'error' });
+
+  await deliverAlert({ type: 'emergency' });
+  await advanceTime(3_000);
+
+  expect(getRingingSound()).toBe('emergency');
+});
+
+it('leaves a call to the station board only while the app is visible', async () => {
+  alertStore.setState({ suppressedTargetIds: ['call-1'] });
+  await deliverCall(buildCall());
+  expect(getRingingSound()).toBeNull();
+
+  await setAppState('background');
+
+  expect(getRingingSound()).toBe('regular');
+});
+
+it('stops ringing on sign-out', async () => {
+  await deliverCall(buildCall());
+
+  await stopAlertDevice();
+
+  expect(getRingingSound()).toBeNull();
+});

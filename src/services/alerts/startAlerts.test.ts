@@ -1,0 +1,176 @@
+import { RequestError } from '../../../domain/errors';
+import {
+  advanceTime,
+  deliverAlert,
+  DEVICE_TOKEN,
+  getRequestInputs,
+  setAppState,
+  setRequestError,
+  startAlertDevice,
+  stopAlertDevice,
+  WORKING_SETTINGS,
+} from '../../../test/support/alertDevice';
+import { buildStaffSession } from '../../../test/support/sessions';
+import { connectionStore } from '../connection/connectionStore';
+import { unregisterCurrentDevice } from '../device/deviceRegistration';
+import { notifier } from '../notifications/notifier';
+import { sessionStore } from '../session/sessionStore';
+import { alertStore } from './alertStore';
+import { REGISTRATION_CHECK_INTERVAL_MS } from './registration';
+
+jest.mock('../audio/ringer');
+jest.mock('../firebase/database');
+jest.mock('../firebase/requests');
+
+const UNREACHABLE = new RequestError('unreachable', 'Timed out');
+
+function removeDeviceOnServer() {
+  sessionStore.setState({ session: buildStaffSession({ pushTokens: [] }) });
+}
+
+async function confirmHeartbeat() {
+  connectionStore.setState({ status: 'connected', lastConfirmedAt: new Date() });
+  await advanceTime();
+}
+
+afterEach(stopAlertDevice);
+
+describe('registration', () => {
+  it('happens once while nothing changes', async () => {
+    await startAlertDevice();
+
+    await advanceTime(60_000);
+
+    expect(getRequestInputs('registerDevice')).toMatchObject([{ notificationsGranted: true }]);
+  });
+
+  it('is retried after a failure', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    setRequestError('registerDevice', UNREACHABLE);
+    await startAlertDevice();
+    expect(alertStore.getState().listenerStatus).toBe('failed');
+
+    setRequestError('registerDevice', null);
+    await advanceTime(REGISTRATION_CHECK_INTERVAL_MS);
+
+    expect(alertStore.getState().listenerStatus).toBe('listening');
+  });
+
+  it('reports a permission that was withdrawn in the system settings', async () => {
+    await startAlertDevice();
+    jest
+      .mocked(notifier.readSettings)
+      .mockResolvedValue({ ...WORKING_SETTINGS, permission: 'denied' });
+
+    await setAppState('active');
+
+    expect(getRequestInputs('registerDevice').at(-1)).toMatchObject({
+      previousToken: DEVICE_TOKEN,
+      notificationsGranted: false,
+    });
+  });
+
+  it('is repeated when the server has removed the device', async () => {
+    await startAlertDevice();
+
+    removeDeviceOnServer();
+    await advanceTime(REGISTRATION_CHECK_INTERVAL_MS);
+
+    expect(getRequestInputs('registerDevice')).toHaveLength(2);
+  });
+
+  it('is not repeated during a sign-out', async () => {
+    await startAlertDevice();
+
+    await unregisterCurrentDevice();
+    removeDeviceOnServer();
+    await advanceTime(REGISTRATION_CHECK_INTERVAL_MS);
+
+    expect(getRequestInputs('registerDevice')).toHaveLength(1);
+  });
+});
+
+describe('acknowledgement', () => {
+  beforeEach(() => startAlertDevice());
+
+  it('is sent once for each alert', async () => {
+    await deliverAlert({ id: 'first' });
+    await deliverAlert({ id: 'second' });
+
+    expect(getRequestInputs('acknowledgeAlert')).toEqual([
+      { token: DEVICE_TOKEN, alertId: 'first' },
+      { token: DEVICE_TOKEN, alertId: 'second' },
+    ]);
+  });
+
+  it('is skipped for an alert that already has one', async () => {
+    await deliverAlert({ acknowledgedAt: new Date() });
+
+    expect(getRequestInputs('acknowledgeAlert')).toEqual([]);
+  });
+
+  it('is retried until the server has it', async () => {
+    setRequestError('acknowledgeAlert', UNREACHABLE);
+    await deliverAlert();
+
+    setRequestError('acknowledgeAlert', null);
+    await advanceTime(60_000);
+
+    expect(getRequestInputs('acknowledgeAlert')).toHaveLength(2);
+  });
+
+  it('is not retried after sign-out', async () => {
+    setRequestError('acknowledgeAlert', UNREACHABLE);
+    await deliverAlert();
+
+    await stopAlertDevice();
+    await advanceTime(60_000);
+
+    expect(getRequestInputs('acknowledgeAlert')).toHaveLength(1);
+  });
+});
+
+describe('the disconnection warning', () => {
+  it('is scheduled 90 s ahead during a shift', async () => {
+    await startAlertDevice();
+
+    expect(notifier.scheduleDisconnected).toHaveBeenCalledWith(
+      expect.objectContaining({ title: 'Alerts are disconnected', sound: 'connection_lost' }),
+      90,
+    );
+  });
+
+  it('is postponed by each confirmed heartbeat', async () => {
+    await startAlertDevice();
+
+    await confirmHeartbeat();
+
+    expect(notifier.scheduleDisconnected).toHaveBeenCalledTimes(2);
+  });
+
+  it('is not postponed while the alert listener has failed', async () => {
+    await startAlertDevice();
+    alertStore.setState({ listenerStatus: 'failed' });
+
+    await confirmHeartbeat();
+
+    expect(notifier.scheduleDisconnected).toHaveBeenCalledTimes(1);
+  });
+
+  it('is cancelled when the shift ends', async () => {
+    await startAlertDevice();
+
+    sessionStore.setState({ session: buildStaffSession({ onShift: false }) });
+    await advanceTime();
+
+    expect(notifier.cancelDisconnected).toHaveBeenCalledTimes(1);
+  });
+
+  it('is cancelled on sign-out', async () => {
+    await startAlertDevice();
+
+    await stopAlertDevice();
+
+    expect(notifier.cancelDisconnected).toHaveBeenCalledTimes(1);
+  });
+});

@@ -1,0 +1,141 @@
+// Runs the real alert services against fakes. A test file that uses it first mocks, with jest.mock,
+// firebase/database, firebase/requests and audio/ringer.
+import { AppState, type AppStateStatus } from 'react-native';
+import type { Alert } from '../../domain/model/alert';
+import type { Call } from '../../domain/model/call';
+import type { Staff } from '../../domain/model/staff';
+import { initializeI18n } from '../../src/i18n/language';
+import { startAlerts } from '../../src/services/alerts/startAlerts';
+import { setRingSound } from '../../src/services/audio/ringer';
+import { openCallsStore } from '../../src/services/calls/openCallsStore';
+import { subscribeToQuery } from '../../src/services/firebase/database';
+import { sendRequest } from '../../src/services/firebase/requests';
+import type { Observer } from '../../src/services/firebase/types';
+import { notifier } from '../../src/services/notifications/notifier';
+import type {
+  NotificationResponse,
+  NotificationSettings,
+} from '../../src/services/notifications/notifier.types';
+import { sessionStore } from '../../src/services/session/sessionStore';
+import { buildAlert } from './documents';
+import { buildStaffSession } from './sessions';
+import { TEST_START_TIME } from './TestClock';
+
+export const DEVICE_TOKEN = 'device-1';
+
+export const WORKING_SETTINGS: NotificationSettings = {
+  permission: 'granted',
+  blockedSound: null,
+  isBatteryOptimized: false,
+};
+
+let stopAlerts: (() => void) | undefined;
+let deliveredAlerts: Alert[] = [];
+const appStateListeners = new Set<(state: AppStateStatus) => void>();
+const requestErrors = new Map<string, Error>();
+
+export async function advanceTime(milliseconds = 0): Promise<void> {
+  await jest.advanceTimersByTimeAsync(milliseconds);
+}
+
+/** Makes every request for `operation` fail with `error`, or succeed again if it is null. */
+export function setRequestError(operation: string, error: Error | null): void {
+  if (error) requestErrors.set(operation, error);
+  else requestErrors.delete(operation);
+}
+
+function installFakes(settings: NotificationSettings): void {
+  (sendRequest as jest.Mock).mockImplementation(async (_, operation: string) => {
+    const error = requestErrors.get(operation);
+    if (error) throw error;
+    return operation === 'registerDevice' ? { token: DEVICE_TOKEN } : null;
+  });
+  jest.mocked(subscribeToQuery).mockImplementation((_, observer) => {
+    observer.onData([]);
+    return jest.fn();
+  });
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+  jest.spyOn(notifier, 'readSettings').mockResolvedValue(settings);
+  jest.spyOn(notifier, 'onResponse').mockReturnValue(jest.fn());
+  for (const method of [
+    'requestPermission',
+    'showRinging',
+    'clearRinging',
+    'showNotice',
+    'scheduleDisconnected',
+    'cancelDisconnected',
+  ] as const) {
+    jest.spyOn(notifier, method).mockResolvedValue();
+  }
+}
+
+/** Signs a nurse in, in the foreground, on fake timers. Resolves to the session. */
+export async function startAlertDevice(
+  staff: Partial<Staff> = {},
+  settings: Partial<NotificationSettings> = {},
+) {
+  jest.useFakeTimers({ now: TEST_START_TIME });
+  jest.clearAllMocks();
+  initializeI18n();
+  installFakes({ ...WORKING_SETTINGS, ...settings });
+  AppState.currentState = 'active';
+  const session = buildStaffSession({ pushTokens: [DEVICE_TOKEN], ...staff });
+  sessionStore.setState({ session });
+  openCallsStore.setState({ status: 'live', calls: [], helpRequests: [] });
+  stopAlerts = startAlerts();
+  await advanceTime();
+  return session;
+}
+
+export async function stopAlertDevice(): Promise<void> {
+  stopAlerts?.();
+  stopAlerts = undefined;
+  deliveredAlerts = [];
+  requestErrors.clear();
+  await advanceTime();
+}
+
+export async function setOpenCalls(calls: Call[]): Promise<void> {
+  openCallsStore.setState({ status: 'live', calls });
+  await advanceTime();
+}
+
+export async function deliverAlert(overrides: Partial<Alert> = {}): Promise<void> {
+  const id = `alert-${deliveredAlerts.length + 1}`;
+  deliveredAlerts = [buildAlert({ id, createdAt: new Date(), ...overrides }), ...deliveredAlerts];
+  const observer = jest.mocked(subscribeToQuery).mock.lastCall?.[1] as Observer<Alert[]>;
+  observer.onData(deliveredAlerts);
+  await advanceTime();
+}
+
+/** Opens `call` and delivers its first alert. */
+export async function deliverCall(call: Call): Promise<void> {
+  await setOpenCalls([...openCallsStore.getState().calls, call]);
+  await deliverAlert({ callId: call.id, type: call.type, roomLabel: call.roomLabel });
+}
+
+export async function setAppState(state: AppStateStatus): Promise<void> {
+  AppState.currentState = state;
+  appStateListeners.forEach((listener) => listener(state));
+  await advanceTime();
+}
+
+export async function respondToNotification(response: NotificationResponse): Promise<void> {
+  await jest.mocked(notifier.onResponse).mock.lastCall?.[0](response);
+  await advanceTime();
+}
+
+export function getRingingSound() {
+  return jest.mocked(setRingSound).mock.lastCall?.[1];
+}
+
+/** The input of each request for `operation` so far. */
+export function getRequestInputs(operation: string): unknown[] {
+  return jest
+    .mocked(sendRequest)
+    .mock.calls.filter(([, name]) => name === operation)
+    .map(([, , input]) => input);
+}
