@@ -1,4 +1,5 @@
 import { StackActions } from '@react-navigation/native';
+import { isEqual } from 'es-toolkit';
 import type { NotificationTarget } from '../services/notifications/notificationTarget';
 import { navigationRef } from './navigationRef';
 
@@ -7,8 +8,7 @@ const CALL_ROUTE_NAMES = { call: 'CallDetail', chat: 'Chat' } as const;
 export function isTargetOpen({ screen, id }: NotificationTarget): boolean {
   if (!navigationRef.isReady() || (screen !== 'call' && screen !== 'chat')) return false;
   const route = navigationRef.getCurrentRoute();
-  const params: { callId?: string } | undefined = route?.params;
-  return route?.name === CALL_ROUTE_NAMES[screen] && params?.callId === id;
+  return route?.name === CALL_ROUTE_NAMES[screen] && isEqual(route.params, { callId: id });
 }
 
 /** Pushes onto the stack, so that the screen beneath keeps its state and its typed text. */

@@ -83,7 +83,7 @@ function buildNotification(id: string, content: NotificationContent): Notificati
   };
 }
 
-async function handleEvent({ type, detail }: Event): Promise<void> {
+export async function handleNotificationEvent({ type, detail }: Event): Promise<void> {
   if (type !== EventType.PRESS && type !== EventType.ACTION_PRESS) return;
   await responseHandler?.({
     action: parseNotificationAction(detail.pressAction?.id),
@@ -93,7 +93,7 @@ async function handleEvent({ type, detail }: Event): Promise<void> {
 
 async function reportLaunchResponse(): Promise<void> {
   const launchDetail = await notifyKit.getInitialNotification();
-  if (launchDetail) await handleEvent({ type: EventType.PRESS, detail: launchDetail });
+  if (launchDetail) await handleNotificationEvent({ type: EventType.PRESS, detail: launchDetail });
 }
 
 export const notifier: Notifier = {
@@ -160,8 +160,8 @@ export const notifier: Notifier = {
 
   onResponse(handler) {
     responseHandler = handler;
-    notifyKit.onBackgroundEvent(handleEvent);
-    const unsubscribe = notifyKit.onForegroundEvent((event) => void handleEvent(event));
+    notifyKit.onBackgroundEvent(handleNotificationEvent);
+    const unsubscribe = notifyKit.onForegroundEvent((event) => void handleNotificationEvent(event));
     void reportLaunchResponse();
     return () => {
       responseHandler = null;
