@@ -3,7 +3,7 @@ import { isEqual } from 'es-toolkit';
 import type { NotificationTarget } from '../services/notifications/notificationTarget';
 import { navigationRef } from './navigationRef';
 
-const CALL_ROUTE_NAMES = { call: 'CallDetail', chat: 'Chat' } as const;
+const CALL_ROUTE_NAMES = { call: 'CallDetail', chat: 'CallChat' } as const;
 
 export function isTargetOpen({ screen, id }: NotificationTarget): boolean {
   if (!navigationRef.isReady() || (screen !== 'call' && screen !== 'chat')) return false;

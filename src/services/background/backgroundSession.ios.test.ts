@@ -28,6 +28,8 @@ it('acceptance 7: a looping background audio session keeps the app listening', a
 
 it('does not resume playback after the session stops', async () => {
   await backgroundSession.start(TEXT);
+  await jest.advanceTimersByTimeAsync(0);
+  player.play.mockClear();
 
   await backgroundSession.stop();
   await jest.advanceTimersByTimeAsync(5_000);

@@ -1,0 +1,110 @@
+import {
+  createPatientCall,
+  expectRingingSound,
+  waitUntilAlertsWork,
+} from '../support/browser/alerts';
+import { expect, test } from '../support/browser/fixtures';
+
+test('scenario 4: accepting on one phone stops the other from ringing', async ({
+  hospital,
+  server,
+  openMember,
+  t,
+}) => {
+  const first = await openMember(await hospital.addStaff({ device: 'none' }));
+  const second = await openMember(await hospital.addStaff({ device: 'none' }));
+  await waitUntilAlertsWork(first.page, t);
+  await waitUntilAlertsWork(second.page, t);
+  await createPatientCall(server, hospital.room);
+  await expectRingingSound(second.page, 'regular');
+
+  const incomingAlert = first.page.getByTestId('incoming-alert');
+  await incomingAlert.getByRole('button', { name: t('call.action.accept') }).click();
+
+  await expectRingingSound(second.page, null);
+  await expect(second.page.getByTestId('incoming-alert')).toBeHidden();
+});
+
+test('scenario 7: after an outage only the call that is still open rings', async ({
+  hospital,
+  server,
+  openMember,
+  t,
+}) => {
+  const { page, network, playedSounds } = await openMember(
+    await hospital.addStaff({ device: 'none' }),
+  );
+  await waitUntilAlertsWork(page, t);
+  network.reset();
+  const otherRoom = await hospital.addRoom({ label: '211' });
+  const { patient, ...emergency } = await createPatientCall(server, otherRoom, {
+    type: 'emergency',
+  });
+  await server.sendRequest(patient, 'cancelOwnCall', emergency);
+  await createPatientCall(server, hospital.room);
+
+  network.restore();
+
+  await expect(page.getByTestId('incoming-alert')).toContainText(hospital.room.label);
+  await expectRingingSound(page, 'regular');
+  expect(playedSounds).not.toContain('emergency');
+});
+
+test('an alert covers an open sheet and keeps the text typed in it', async ({
+  hospital,
+  server,
+  openMember,
+  t,
+}) => {
+  const { page } = await openMember(
+    await hospital.addAdmin({ onShift: true, roleIds: ['admin', 'nurse'] }),
+  );
+  await waitUntilAlertsWork(page, t);
+  await page.goto('/admin/departments');
+  await page
+    .getByRole('button', { name: t('departments.add') })
+    .first()
+    .click();
+  const nameField = page.getByRole('dialog').getByRole('textbox').first();
+  await nameField.fill('Maternity');
+
+  await createPatientCall(server, hospital.room, { type: 'emergency' });
+  await expectRingingSound(page, 'emergency');
+  await page.keyboard.press('Enter');
+  await page.getByRole('button', { name: t('call.action.cannotGo'), exact: true }).click();
+
+  await expect(nameField).toHaveValue('Maternity');
+  await expectRingingSound(page, null);
+});
+
+test('a nurse goes on shift and receives a test alert through the server', async ({
+  hospital,
+  openMember,
+  t,
+}) => {
+  const nurse = await hospital.addStaff({ device: 'none', onShift: false });
+  const { page, playedSounds } = await openMember(nurse);
+  await page.getByRole('button', { name: t('shiftStatus.goOnShift') }).click();
+  await waitUntilAlertsWork(page, t);
+
+  await page.getByRole('tab', { name: t('tabs.Profile') }).click();
+  await page.getByRole('button', { name: t('profile.sendTest') }).click();
+
+  await expect(page.getByText(t('alert.test'))).toBeVisible();
+  await expect.poll(() => playedSounds).toEqual(['regular']);
+});
+
+test('without notification permission a banner shows and the shift does not start', async ({
+  hospital,
+  openMember,
+  t,
+}) => {
+  const nurse = await hospital.addStaff({ device: 'none', onShift: false });
+  const { page } = await openMember(nurse, { hasNotificationPermission: false });
+
+  await page.getByRole('button', { name: t('shiftStatus.goOnShift') }).click();
+
+  await expect(page.getByText(t('errors.notifications_required'))).toBeVisible();
+  await expect(page.getByText(t('readiness.permission.problem'))).toBeVisible();
+  expect((await hospital.readStaff(nurse.id)).onShift).toBe(false);
+});
