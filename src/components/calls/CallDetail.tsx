@@ -1,6 +1,5 @@
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isCallOpen } from '../../../domain/calls/status';
 import { useCall } from '../../hooks/useCall';
@@ -14,6 +13,7 @@ import { IconButton } from '../common/IconButton';
 import { LoadingState } from '../common/LoadingState';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { HelpRequestCard } from '../help/HelpRequestCard';
+import { ConnectionBanner } from '../station/ConnectionBanner';
 import { CallProgressButtons, CallSecondaryButtons } from './CallDetailActions';
 import { CallSummary } from './CallSummary';
 import { CallTimeline } from './CallTimeline';
@@ -24,11 +24,9 @@ interface CallDetailProps {
   /** A `screen` has a back button; a `panel` beside a list has a close button. */
   presentation: 'screen' | 'panel';
   onClose: () => void;
-  /** Shown above the call. */
-  banner?: ReactNode;
 }
 
-export function CallDetail({ callId, presentation, onClose, banner }: CallDetailProps) {
+export function CallDetail({ callId, presentation, onClose }: CallDetailProps) {
   const { t } = useTranslation();
   const liveCall = useCall(callId);
   const { helpRequests } = useOpenCalls();
@@ -78,7 +76,7 @@ export function CallDetail({ callId, presentation, onClose, banner }: CallDetail
         )
       }
     >
-      {banner}
+      {!isPanel && <ConnectionBanner />}
       {call.status === 'resolved' && <Banner tone="success" message={t('callDetail.resolved')} />}
       {call.status === 'cancelled' && <Banner tone="neutral" message={t('callDetail.cancelled')} />}
       {isOpen && call.urgentPending && (

@@ -2,10 +2,12 @@ import { FlashList } from '@shopify/flash-list';
 import Building from 'lucide-react-native/icons/building';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Moon from 'lucide-react-native/icons/moon';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { isCallUrgent } from '../../../domain/calls/status';
+import { useConnectionStatus } from '../../hooks/useConnection';
 import { useOpenCalls } from '../../hooks/useOpenCalls';
 import { useStaffSession } from '../../hooks/useSession';
 import { createThemedStyles, useAppTheme, useLayoutSize } from '../../theme';
@@ -31,6 +33,17 @@ function NoCallsState() {
   const { t } = useTranslation();
   const { staff } = useStaffSession();
   const { status, reload } = useOpenCalls();
+  const isConnectionLost = useConnectionStatus() === 'lost';
+  if (isConnectionLost) {
+    return (
+      <EmptyState
+        icon={WifiOff}
+        tone="neutral"
+        title={t('myCalls.unknown.title')}
+        message={t('myCalls.unknown.message')}
+      />
+    );
+  }
   if (status === 'error') return <ErrorState title={t('myCalls.loadFailed')} onRetry={reload} />;
   if (status !== 'live') return <LoadingState />;
   if (staff.departmentIds.length === 0) {

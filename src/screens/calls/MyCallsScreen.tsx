@@ -2,10 +2,13 @@ import MousePointerClick from 'lucide-react-native/icons/mouse-pointer-click';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ReadinessBanner } from '../../components/alerts/ReadinessBanner';
+import { GoOnShiftButton, ShiftStatusPill } from '../../components/alerts/ShiftStatus';
 import { CallDetail } from '../../components/calls/CallDetail';
 import { OpenCallList } from '../../components/calls/OpenCallList';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
+import { ConnectionBanner } from '../../components/station/ConnectionBanner';
 import { useOpenCalls } from '../../hooks/useOpenCalls';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { createThemedStyles, useLayoutSize } from '../../theme';
@@ -27,9 +30,21 @@ export function MyCallsScreen() {
 
   return (
     <View style={styles.columns}>
-      <ScreenLayout title={t('myCalls.title')} scrollable={false} padded={false} hasTabBar>
+      <ScreenLayout
+        title={t('myCalls.title')}
+        subtitle={<ShiftStatusPill />}
+        scrollable={false}
+        padded={false}
+        hasTabBar
+      >
         <OpenCallList
-          header={<View style={styles.banners} />}
+          header={
+            <View style={styles.banners}>
+              <ConnectionBanner />
+              <ReadinessBanner />
+              <GoOnShiftButton />
+            </View>
+          }
           selectedCallId={isPhone ? null : selectedCallId}
           onOpenCall={openCall}
         />

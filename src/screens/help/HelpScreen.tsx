@@ -9,6 +9,7 @@ import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { TextField } from '../../components/common/TextField';
 import { HelpLevelButtons } from '../../components/help/HelpLevelButtons';
 import { HelpRequestCard } from '../../components/help/HelpRequestCard';
+import { ConnectionBanner } from '../../components/station/ConnectionBanner';
 import { useSendHelpRequest } from '../../hooks/useHelpActions';
 import { useOpenCalls } from '../../hooks/useOpenCalls';
 import { useStaffSession } from '../../hooks/useSession';
@@ -49,6 +50,7 @@ export function HelpScreen() {
       subtitle={t('help.subtitle', { department: department.name })}
       hasTabBar
     >
+      <ConnectionBanner />
       {ownRequests.map((request) => (
         <HelpRequestCard key={request.id} request={request} />
       ))}

@@ -1,0 +1,129 @@
+import { subSeconds } from 'date-fns/subSeconds';
+import { captureScreen } from '../support/browser/captureScreen';
+import { expect, test } from '../support/browser/fixtures';
+import { pressButton } from '../support/browser/wardSetup';
+import type { TestHospital, TestStaff } from '../support/TestHospital';
+
+const getPastTime = (seconds: number) => subSeconds(new Date(), seconds);
+
+function addOwnCall(hospital: TestHospital, nurse: TestStaff) {
+  return hospital.addCall({
+    roomLabel: 'Room 204 · B',
+    status: 'coming',
+    holderStaffId: nurse.id,
+    holderName: nurse.displayName,
+    patientLang: 'es',
+    text: 'No alcanzo mi vaso.',
+    createdAt: getPastTime(84),
+    receivedAt: getPastTime(83),
+    comingAt: getPastTime(14),
+    events: [
+      {
+        kind: 'accepted',
+        at: getPastTime(33),
+        staffId: nurse.id,
+        staffName: nurse.displayName,
+        colleagueName: null,
+      },
+    ],
+  });
+}
+
+test('My calls', async ({ hospital, openMember, t }) => {
+  const nurse = await hospital.addStaff({ device: 'none' });
+  const { page, network } = await openMember(nurse);
+  await expect(page.getByText(t('shiftStatus.working'))).toBeVisible();
+  await captureScreen(page, 'calls-empty');
+
+  await addOwnCall(hospital, nurse);
+  await hospital.addCall({ roomLabel: 'Room 211', type: 'emergency', createdAt: getPastTime(8) });
+  await hospital.addCall({
+    roomLabel: 'Room 207 · A',
+    reasonKey: 'pain',
+    escalationStep: 1,
+    createdAt: getPastTime(107),
+  });
+  await hospital.addCall({
+    roomLabel: 'Room 215',
+    reasonKey: 'toilet',
+    status: 'with_patient',
+    holderStaffId: 'tom',
+    holderName: 'Tom',
+    createdAt: getPastTime(51),
+  });
+  await expect(page.getByText('Room 215')).toBeVisible();
+  await captureScreen(page, 'calls-list');
+
+  await hospital.addHelpRequest({ level: 'doctor_urgent' });
+  await hospital.addCall({
+    roomLabel: 'Isolation suite 14, bathroom by window',
+    type: 'urgent_worse',
+    urgentPending: true,
+    status: 'accepted',
+    holderStaffId: 'long',
+    holderName: 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff',
+    createdAt: getPastTime(4000),
+  });
+  await expect(page.getByText(/^Isolation suite/)).toBeVisible();
+  await captureScreen(page, 'calls-long-names');
+
+  network.reset();
+  await expect(page.getByText(t('connection.lost'))).toBeVisible({ timeout: 25_000 });
+  await captureScreen(page, 'calls-offline');
+});
+
+test('My calls off shift', async ({ hospital, openMember, t }) => {
+  const { page } = await openMember(await hospital.addStaff({ device: 'none', onShift: false }));
+  await expect(page.getByText(t('myCalls.empty.offShift'))).toBeVisible();
+  await captureScreen(page, 'calls-off-shift');
+});
+
+test('call detail', async ({ hospital, server, openMember, t }) => {
+  const nurse = await hospital.addStaff({ device: 'none' });
+  await hospital.addStaff({ displayName: 'Tom Becker' });
+  await hospital.addStaff({ displayName: 'Amina Yusuf', roleIds: ['head_nurse'] });
+  const call = await addOwnCall(hospital, nurse);
+  const { page } = await openMember(nurse, { path: `/calls/${call.id}` });
+  await expect(page.getByText(t('callDetail.timeline'))).toBeVisible();
+  await captureScreen(page, 'calls-detail');
+
+  await pressButton(page, t('call.action.handOver'));
+  await expect(page.getByText('Tom Becker')).toBeVisible();
+  await captureScreen(page, 'calls-hand-over');
+  await pressButton(page, t('common.close'));
+
+  await pressButton(page, t('call.action.callForHelp'));
+  await captureScreen(page, 'calls-help-sheet');
+  await pressButton(page, t('common.close'));
+
+  await server.sendRequest(nurse.caller, 'changeCallStatus', {
+    callId: call.id,
+    status: 'resolved',
+  });
+  await expect(page.getByText(t('callDetail.resolved'))).toBeVisible();
+  await captureScreen(page, 'calls-detail-resolved');
+
+  await page.goto('/calls/unknown');
+  await expect(page.getByText(t('errors.forbidden'))).toBeVisible();
+  await captureScreen(page, 'calls-detail-error');
+});
+
+test('Get help', async ({ hospital, openMember, t }) => {
+  const orthopaedics = await hospital.addDepartment({ name: 'Orthopaedics' });
+  const nurse = await hospital.addStaff({
+    device: 'none',
+    departmentIds: [hospital.department.id, orthopaedics.id],
+  });
+  const { page } = await openMember(nurse, { path: '/help' });
+  await expect(page.getByText(t('help.location'))).toBeVisible();
+  await captureScreen(page, 'help-levels');
+
+  await hospital.addHelpRequest({
+    fromStaffId: nurse.id,
+    status: 'answered',
+    answeredBy: 'tom',
+    answeredByName: 'Tom',
+  });
+  await expect(page.getByTestId('help-request-card')).toBeVisible();
+  await captureScreen(page, 'help-answered');
+});
