@@ -1,0 +1,171 @@
+import { range } from 'es-toolkit';
+import { MAX_DEVICES_PER_MEMBER } from '../../functions/src/alerts/devices';
+import {
+  createFirestorePushSender,
+  getDeviceAlerts,
+} from '../../functions/src/alerts/firestorePushSender';
+import { enqueueAlert, getOutbox } from '../../functions/src/alerts/outbox';
+import { readDocument, readQuery } from '../../functions/src/core/collections';
+import { runOptimisticTransaction } from '../../functions/src/core/optimisticTransaction';
+import { processDueWork, runEscalationJob } from '../../functions/src/escalation/escalationJob';
+import { CallScenario } from '../support/CallScenario';
+import { buildAlert } from '../support/documents';
+import type { TestStaff } from '../support/TestHospital';
+
+const { id, hospitalId, createdAt, acknowledgedAt, ...PAYLOAD } = buildAlert();
+
+let scenario: CallScenario;
+let nurse: TestStaff;
+
+beforeEach(async () => {
+  scenario = await CallScenario.create();
+  nurse = await scenario.addStaff('nurse');
+});
+
+async function pollAtSeconds(seconds: number[]) {
+  for (const second of seconds) {
+    scenario.skipToSecond(second);
+    await processDueWork(scenario.server.dependencies);
+  }
+}
+
+describe('outbox', () => {
+  test('a delivered alert leaves the outbox', async () => {
+    await scenario.createCall();
+    expect(await readQuery(getOutbox(scenario.server.database))).toEqual([]);
+  });
+
+  test('a send that fails twice is delivered by the second retry', async () => {
+    scenario.server.pushSender.failNextSends(2);
+    await scenario.createCall();
+    await pollAtSeconds(range(10));
+    expect(scenario.takeAlerts()).toEqual(['2 s nurse: regular']);
+  });
+
+  test('a third failure is logged, and the call keeps escalating', async () => {
+    scenario.server.pushSender.failNextSends(3);
+    await scenario.createCall();
+    await pollAtSeconds([...range(10), 90]);
+    expect(await scenario.listLogActions()).toEqual(['alert_send_failed', 'call_escalated']);
+    expect(scenario.takeAlerts()).toEqual(['90 s nurse: regular loud']);
+  });
+
+  test('a device that always fails does not block the others', async () => {
+    const { token } = await scenario.addStaff('broken');
+    const { pushSender } = scenario.server;
+    const send = pushSender.send.bind(pushSender);
+    pushSender.send = (tokens, payload) =>
+      tokens.includes(token) ? Promise.reject(new Error('Broken device')) : send(tokens, payload);
+    await scenario.createCall();
+    await pollAtSeconds([0]);
+    expect(scenario.takeAlerts()).toEqual(['0 s nurse: regular']);
+  });
+
+  test('the job delivers an alert whose process died after the commit', async () => {
+    const { database, dependencies } = scenario.server;
+    const alert = { hospitalId: scenario.hospital.id, departmentId: null, payload: PAYLOAD };
+    await runOptimisticTransaction(database, (transaction) =>
+      enqueueAlert(transaction, dependencies, { ...alert, recipients: [nurse] }),
+    );
+    await pollAtSeconds(range(10));
+    expect(scenario.takeAlerts()).toEqual(['3 s nurse: regular']);
+  });
+
+  test('the job writes its heartbeat', async () => {
+    await runEscalationJob(scenario.server.dependencies, AbortSignal.timeout(1));
+    const heartbeat = await scenario.server.database.doc('system/escalationJob').get();
+    expect(heartbeat.get('lastRunAt').toDate()).toEqual(scenario.server.clock.getCurrentTime());
+  });
+});
+
+describe('Firestore sender', () => {
+  const send = (tokens: string[], callId: string | null = null) =>
+    createFirestorePushSender(scenario.server.database, scenario.hospital.id).send(tokens, {
+      ...PAYLOAD,
+      callId,
+    });
+  const readAlerts = (token: string) =>
+    readQuery(getDeviceAlerts(scenario.hospital.collections, token));
+  const acknowledge = (staff: TestStaff, token: string) =>
+    scenario.server.sendRequest(staff.caller, 'acknowledgeAlert', {
+      token,
+      alertId: PAYLOAD.alertId,
+    });
+
+  test('sending again reaches the missing device and keeps an acknowledgement', async () => {
+    await send([nurse.token]);
+    await acknowledge(nurse, nurse.token);
+    await send([nurse.token, 'second-device']);
+    expect(await readAlerts(nurse.token)).toMatchObject([{ acknowledgedAt: expect.any(Date) }]);
+    expect(await readAlerts('second-device')).toMatchObject([{ acknowledgedAt: null }]);
+  });
+
+  test('the first acknowledgement moves the call to received', async () => {
+    const callId = await scenario.createCall();
+    await send([nurse.token], callId);
+    await acknowledge(nurse, nurse.token);
+    expect((await scenario.hospital.readCall(callId)).status).toBe('received');
+  });
+
+  test("nobody can acknowledge a colleague's alert", async () => {
+    await send([nurse.token]);
+    await expect(acknowledge(await scenario.addStaff('other'), nurse.token)).rejects.toMatchObject({
+      code: 'not_found',
+    });
+  });
+});
+
+describe('devices', () => {
+  async function register(staff: TestStaff, previousToken: string | null, isGranted = true) {
+    const input = { previousToken, platform: 'ios' as const, notificationsGranted: isGranted };
+    return (await scenario.server.sendRequest(staff.caller, 'registerDevice', input)).token;
+  }
+
+  test('a device keeps its token across registrations', async () => {
+    expect(await register(nurse, nurse.token)).toBe(nurse.token);
+  });
+
+  test('a device that changes hands stops receiving for its previous owner', async () => {
+    const successor = await scenario.addStaff('successor', { device: 'none' });
+    const token = await register(successor, nurse.token);
+    expect(await scenario.hospital.readStaff(nurse.id)).toMatchObject({
+      pushTokens: [],
+      onShift: false,
+    });
+    expect((await scenario.hospital.readStaff(successor.id)).pushTokens).toEqual([token]);
+  });
+
+  test("registering with a shared post's id leaves the post alone", async () => {
+    const post = await scenario.hospital.addSharedPost();
+    await register(nurse, post.id);
+    const device = await readDocument(scenario.hospital.collections.devices.doc(post.id));
+    expect(device).toMatchObject({ sharedPost: true });
+  });
+
+  test('a person keeps only their most recently seen devices', async () => {
+    for (const _index of range(MAX_DEVICES_PER_MEMBER + 1)) await register(nurse, null);
+    const { pushTokens } = await scenario.hospital.readStaff(nurse.id);
+    expect(pushTokens).toHaveLength(MAX_DEVICES_PER_MEMBER);
+    expect(pushTokens).toContain(nurse.token);
+  });
+
+  test('signing out of one of two online devices keeps the shift', async () => {
+    const token = await register(nurse, null);
+    await scenario.server.sendRequest(nurse.caller, 'unregisterDevice', { token });
+    expect((await scenario.hospital.readStaff(nurse.id)).onShift).toBe(true);
+  });
+
+  test('going on shift needs a device with notification permission', async () => {
+    const staff = await scenario.addStaff('denied', { device: 'none', onShift: false });
+    await register(staff, null, false);
+    await expect(
+      scenario.server.sendRequest(staff.caller, 'setShift', { onShift: true }),
+    ).rejects.toMatchObject({ code: 'notifications_required' });
+  });
+
+  test('a test alert reaches only the device that asked for it', async () => {
+    await register(nurse, null);
+    await scenario.server.sendRequest(nurse.caller, 'sendTestAlert', { token: nurse.token });
+    expect(scenario.takeAlerts()).toEqual(['0 s nurse: test']);
+  });
+});

@@ -1,0 +1,65 @@
+import type { Notice } from '../../domain/model/notice';
+import { getCollection, readQuery } from '../../functions/src/core/collections';
+import { getTeamNotices } from '../../functions/src/notices/operations';
+import { publishReleaseNews } from '../../functions/src/notices/releaseNews';
+import { TEST_START_TIME } from '../support/TestClock';
+import type { TestHospital, TestStaff } from '../support/TestHospital';
+import { createTestServer, type TestServer } from '../support/testServer';
+
+const TEXT = { title: 'Fire drill', body: 'Thursday at 14:00.' };
+
+let server: TestServer;
+let hospital: TestHospital;
+
+beforeEach(async () => {
+  server = createTestServer();
+  hospital = await server.createHospital();
+});
+
+const readNotices = () => readQuery(getTeamNotices(hospital.collections));
+const addHeadNurse = () => hospital.addStaff({ roleIds: ['head_nurse'] });
+const postNotice = (staff: TestStaff) =>
+  server.sendRequest(staff.caller, 'postNotice', { ...TEXT, idempotencyKey: 'first-notice' });
+
+async function deleteOnlyNotice(staff: TestStaff) {
+  const [notice] = await readNotices();
+  await server.sendRequest(staff.caller, 'deleteNotice', { noticeId: notice?.id ?? '' });
+}
+
+test.each(['admin', 'head_nurse'])('the role %s can post a team message', async (role) => {
+  const author = await hospital.addStaff({ roleIds: [role] });
+  await postNotice(author);
+  expect(await readNotices()).toMatchObject([{ ...TEXT, kind: 'team', authorId: author.id }]);
+});
+
+test('a nurse cannot post', async () => {
+  await expect(postNotice(await hospital.addStaff())).rejects.toMatchObject({ code: 'forbidden' });
+});
+
+test('a retry posts and logs once', async () => {
+  const author = await addHeadNurse();
+  await postNotice(author);
+  await postNotice(author);
+  expect(await readNotices()).toHaveLength(1);
+  expect(await hospital.readLogEntries()).toMatchObject([{ action: 'notice_posted' }]);
+});
+
+test("an administrator can delete anyone's message", async () => {
+  await postNotice(await addHeadNurse());
+  await deleteOnlyNotice(await hospital.addAdmin());
+  expect(await readNotices()).toEqual([]);
+});
+
+test("a head nurse cannot delete someone else's message", async () => {
+  await postNotice(await addHeadNurse());
+  await expect(deleteOnlyNotice(await addHeadNurse())).rejects.toMatchObject({ code: 'forbidden' });
+});
+
+test('publishing a release again corrects its text and keeps its date', async () => {
+  await publishReleaseNews(server.dependencies, '1.1.0', TEXT);
+  server.clock.advanceSeconds(60);
+  await publishReleaseNews(server.dependencies, '1.1.0', { ...TEXT, title: 'Corrected' });
+  expect(await readQuery(getCollection<Notice>(server.database, 'releaseNotices'))).toMatchObject([
+    { kind: 'release', title: 'Corrected', createdAt: TEST_START_TIME },
+  ]);
+});
