@@ -1,48 +1,46 @@
+/** Every action, by the category that the log is filtered by. */
 export const LOG_ACTIONS = {
-  calls: [
-    'call_sent',
+  newCalls: ['call_sent'],
+  urgentCalls: ['call_upgraded', 'call_felt_worse', 'call_urgent_accepted'],
+  callProgress: [
     'call_received',
     'call_accepted',
     'call_coming',
     'call_with_patient',
     'call_resolved',
     'call_cancelled',
-    'call_escalated',
-    'call_upgraded',
-    'call_felt_worse',
-    'call_urgent_accepted',
-    'call_handed_over',
-    'call_returned_to_pool',
-    'call_arrival_reminded',
-    'call_arrival_timed_out',
-    'call_released',
-    'alert_send_failed',
   ],
+  escalations: ['call_escalated', 'call_arrival_reminded', 'call_arrival_timed_out'],
+  handOvers: ['call_handed_over', 'call_returned_to_pool', 'call_released'],
   help: ['help_requested', 'help_answered', 'help_closed'],
-  staff: [
-    'staff_created',
-    'staff_updated',
-    'staff_deactivated',
-    'staff_reactivated',
-    'staff_unlocked',
+  failedAlerts: ['alert_send_failed'],
+  shifts: ['shift_started', 'shift_ended', 'schedule_updated'],
+  joining: [
     'join_requested',
     'join_approved',
     'join_rejected',
     'invite_created',
     'invite_revoked',
     'invite_claimed',
+  ],
+  staff: [
+    'staff_created',
+    'staff_updated',
+    'staff_deactivated',
+    'staff_reactivated',
+    'role_created',
+    'role_updated',
+    'role_deleted',
+  ],
+  credentials: [
+    'staff_unlocked',
     'password_reset',
     'password_changed',
     'pin_changed',
     'admin_recovered',
     'recovery_code_replaced',
-    'shift_started',
-    'shift_ended',
   ],
-  configuration: [
-    'hospital_created',
-    'hospital_updated',
-    'alert_settings_updated',
+  rooms: [
     'department_created',
     'department_updated',
     'department_deleted',
@@ -51,19 +49,22 @@ export const LOG_ACTIONS = {
     'room_updated',
     'room_deleted',
     'room_code_replaced',
-    'role_created',
-    'role_updated',
-    'role_deleted',
-    'schedule_updated',
-    'chain_updated',
-    'shared_post_created',
-    'shared_post_removed',
-    'notice_posted',
-    'notice_deleted',
   ],
+  settings: ['hospital_created', 'hospital_updated', 'alert_settings_updated', 'chain_updated'],
+  devices: ['shared_post_created', 'shared_post_removed'],
+  notices: ['notice_posted', 'notice_deleted'],
 } as const;
 
-export type LogAction = (typeof LOG_ACTIONS)[keyof typeof LOG_ACTIONS][number];
+export type LogCategory = keyof typeof LOG_ACTIONS;
+export type LogAction = (typeof LOG_ACTIONS)[LogCategory][number];
+
+export const LOG_CATEGORIES = Object.keys(LOG_ACTIONS) as LogCategory[];
+
+export function getLogCategory(action: LogAction): LogCategory {
+  const hasAction = (category: LogCategory) =>
+    LOG_ACTIONS[category].some((item) => item === action);
+  return LOG_CATEGORIES.find(hasAction) ?? 'settings';
+}
 
 /** Lists hold display names, except roles and chain targets, which hold ids if they are built in. */
 export type LogValue = string | number | boolean | string[] | null;

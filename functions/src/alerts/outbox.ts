@@ -5,7 +5,7 @@ import * as logger from 'firebase-functions/logger';
 import type { Language } from '../../../domain/languages';
 import type { AlertPayload } from '../../../domain/model/alert';
 import type { Staff } from '../../../domain/model/staff';
-import { addLogEntry } from '../core/activityLog';
+import { addLogEntry, listChanges } from '../core/activityLog';
 import { getCollection, getHospitalCollections } from '../core/collections';
 import type { ServerDependencies } from '../core/dependencies';
 import {
@@ -117,9 +117,10 @@ function recordFailure(
       targetId: payload.callId ?? payload.helpRequestId ?? payload.alertId,
       targetLabel: payload.roomLabel,
       departmentId,
-      changes: [
-        { field: 'deviceCount', position: null, before: null, after: failedDestinations.length },
-      ],
+      changes: listChanges(
+        {},
+        { label: payload.roomLabel, deviceCount: failedDestinations.length },
+      ),
       at: getCurrentTime(),
     });
   });

@@ -3,7 +3,7 @@ import { isCallUrgent } from '../../../domain/calls/status';
 import type { Call } from '../../../domain/model/call';
 import type { Staff } from '../../../domain/model/staff';
 import { deliverAlert, enqueueAlert } from '../alerts/outbox';
-import { addLogEntry } from '../core/activityLog';
+import { addLogEntry, listChanges } from '../core/activityLog';
 import {
   getHospitalCollections,
   readDocument,
@@ -65,7 +65,7 @@ export async function handleCallWritten(
       targetId: call.id,
       targetLabel: call.roomLabel,
       departmentId,
-      changes: before ? [] : [{ field: 'type', position: null, before: null, after: call.type }],
+      changes: before ? [] : listChanges({}, { type: call.type }),
       at: statusChangedAt,
     });
     return enqueueAlert(transaction, dependencies, {

@@ -1,0 +1,109 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { LOG_CATEGORIES } from '../../../domain/model/logEntry';
+import { useLiveQuery } from '../../hooks/useLiveData';
+import { useMemberSession } from '../../hooks/useSession';
+import { describeError } from '../../i18n/labels';
+import { buildAllStaffQuery } from '../../services/accounts/staffAdministration';
+import type { LogFilter } from '../../services/activityLog/logQueries';
+import { createThemedStyles } from '../../theme';
+import type { SelectOption } from '../common/ChipGroup';
+import type { FieldFrameProps } from '../common/FieldFrame';
+import { SelectField } from '../common/SelectField';
+import { DayField } from './DayField';
+
+/** No id starts with an asterisk. */
+const ALL = '*';
+
+interface FilterSelectProps<Value extends string> extends FieldFrameProps {
+  options: SelectOption<Value>[];
+  value: Value | null;
+  onChange: (value: Value | null) => void;
+}
+
+function FilterSelect<Value extends string>({
+  options,
+  value,
+  onChange,
+  ...fieldProps
+}: FilterSelectProps<Value>) {
+  const { t } = useTranslation();
+  return (
+    <SelectField<Value | typeof ALL>
+      {...fieldProps}
+      options={[{ value: ALL, label: t('activityLog.all') }, ...options]}
+      value={value ?? ALL}
+      onChange={(selectedValue) => onChange(selectedValue === ALL ? null : selectedValue)}
+    />
+  );
+}
+
+interface LogFilterFieldsProps {
+  filter: LogFilter;
+  onChange: (filter: LogFilter) => void;
+  horizontal?: boolean;
+}
+
+export function LogFilterFields({ filter, onChange, horizontal = false }: LogFilterFieldsProps) {
+  const { t, i18n } = useTranslation();
+  const styles = useStyles();
+  const { hospital, departments } = useMemberSession();
+  const staff = useLiveQuery(buildAllStaffQuery(hospital.id));
+
+  const fieldStyle = horizontal && styles.field;
+  const { firstDay, lastDay } = filter;
+  const isReversed = firstDay && lastDay && differenceInCalendarDays(lastDay, firstDay) < 0;
+  const personOptions = (staff.data ?? [])
+    .map(({ id, displayName }) => ({ value: id, label: displayName }))
+    .sort((first, second) => first.label.localeCompare(second.label, i18n.language));
+
+  return (
+    <View style={[styles.fields, horizontal && styles.row]}>
+      <FilterSelect
+        containerStyle={fieldStyle}
+        label={t('activityLog.action')}
+        options={LOG_CATEGORIES.map((value) => ({
+          value,
+          label: t(`activityLog.categories.${value}`),
+        }))}
+        value={filter.category}
+        onChange={(category) => onChange({ ...filter, category })}
+      />
+      <FilterSelect
+        containerStyle={fieldStyle}
+        label={t('activityLog.person')}
+        options={personOptions}
+        value={filter.actorId}
+        error={staff.status === 'error' ? describeError(t, staff.error) : undefined}
+        onChange={(actorId) => onChange({ ...filter, actorId })}
+      />
+      <FilterSelect
+        containerStyle={fieldStyle}
+        label={t('common.department')}
+        options={departments.map(({ id, name }) => ({ value: id, label: name }))}
+        value={filter.departmentId}
+        onChange={(departmentId) => onChange({ ...filter, departmentId })}
+      />
+      <DayField
+        label={t('activityLog.from')}
+        containerStyle={fieldStyle}
+        value={firstDay}
+        onChange={(day) => onChange({ ...filter, firstDay: day })}
+      />
+      <DayField
+        label={t('activityLog.to')}
+        containerStyle={fieldStyle}
+        value={lastDay}
+        error={isReversed ? t('activityLog.rangeReversed') : undefined}
+        onChange={(day) => onChange({ ...filter, lastDay: day })}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing, sizes }) => ({
+  fields: { gap: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  field: { flexGrow: 1, flexBasis: sizes.contentWidth.narrow / 3 },
+}));

@@ -1,0 +1,90 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { canDeleteNotice, type Notice } from '../../../domain/model/notice';
+import { useStaffSession } from '../../hooks/useSession';
+import { formatDate } from '../../i18n/dateFormats';
+import { useLanguage } from '../../i18n/useLanguage';
+import { deleteNotice } from '../../services/notices/notices';
+import { createThemedStyles } from '../../theme';
+import { AppText } from '../common/AppText';
+import { Avatar } from '../common/Avatar';
+import { Card } from '../common/Card';
+import { requestConfirmation } from '../common/confirmation';
+import { IconButton } from '../common/IconButton';
+import { IconCircle } from '../common/IconCircle';
+import { runWithErrorToast } from '../common/runWithErrorToast';
+
+export function NoticeCard({ notice, isUnread }: { notice: Notice; isUnread: boolean }) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const styles = useStyles();
+  const { staff } = useStaffSession();
+
+  async function confirmDeletion() {
+    const isConfirmed = await requestConfirmation({
+      title: t('notices.deleteTitle'),
+      message: notice.title,
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (isConfirmed) await runWithErrorToast(() => deleteNotice(notice.id));
+  }
+
+  return (
+    <Card style={isUnread && styles.unread}>
+      <View style={styles.header}>
+        {notice.authorName === null ? (
+          <IconCircle icon={Sparkles} size="sm" filled />
+        ) : (
+          <Avatar name={notice.authorName} tone="success" size="sm" />
+        )}
+        <View style={styles.byline}>
+          <AppText variant="secondaryStrong">
+            {notice.authorName ?? t('notices.kinds.release')}
+          </AppText>
+          <AppText variant="secondary" tone="muted">
+            {formatDate(notice.createdAt, 'dateAndTime', language)}
+          </AppText>
+        </View>
+        {isUnread && (
+          <View style={styles.unreadMark}>
+            <View style={styles.dot} />
+            <AppText variant="caption" tone="primary">
+              {t('notices.unread')}
+            </AppText>
+          </View>
+        )}
+        {canDeleteNotice(staff, notice) && (
+          <IconButton
+            variant="text"
+            icon={Trash}
+            accessibilityLabel={t('notices.delete', { title: notice.title })}
+            onPress={confirmDeletion}
+          />
+        )}
+      </View>
+      <View style={styles.text}>
+        <AppText role="heading" variant="bodyStrong">
+          {notice.title}
+        </AppText>
+        <AppText selectable>{notice.body}</AppText>
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
+  unread: { backgroundColor: colors.primary.tint },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  byline: { flex: 1 },
+  unreadMark: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  dot: {
+    width: spacing.sm,
+    height: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.primary.text,
+  },
+  text: { gap: spacing.xs },
+}));

@@ -1,0 +1,48 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { noticeTextSchema } from '../../../domain/requests/notices';
+import { postNotice } from '../../services/notices/notices';
+import { BottomSheet } from '../common/BottomSheet';
+import { Button } from '../common/Button';
+import { FormTextField } from '../common/FormTextField';
+import { runWithErrorToast } from '../common/runWithErrorToast';
+import { showToast } from '../common/toast';
+
+export function NoticeComposer({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  // One key for the sheet, so that editing and resending after a lost response posts only once.
+  const [idempotencyKey] = useState(randomUUID);
+  const { control, handleSubmit, setFocus, formState } = useForm({
+    resolver: zodResolver(noticeTextSchema),
+    defaultValues: { title: '', body: '' },
+  });
+
+  const submit = handleSubmit(async (text) => {
+    if (!(await runWithErrorToast(() => postNotice(text, idempotencyKey)))) return;
+    onClose();
+    showToast(t('notices.posted'));
+  });
+
+  return (
+    <BottomSheet
+      title={t('notices.compose')}
+      subtitle={t('notices.composeHint')}
+      hasUnsavedChanges={formState.isDirty}
+      onClose={onClose}
+      footer={<Button size="large" label={t('notices.post')} onPress={() => submit()} />}
+    >
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('notices.subject')}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('body')}
+      />
+      <FormTextField control={control} name="body" label={t('notices.body')} multiline />
+    </BottomSheet>
+  );
+}
