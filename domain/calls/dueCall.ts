@@ -4,7 +4,7 @@ import { reconcileTimers, type CallUpdate } from './callUpdate';
 import { continueChain } from './chainAlerts';
 import type { StaffDirectory } from './staffDirectory';
 
-/** Handles the call's most pressing expired timer. If both expired, the call stays due. */
+/** Sends at most one alert. If a second is due as well, the call stays due for the next poll. */
 export async function processTimers(
   storedCall: Call,
   directory: StaffDirectory,
@@ -12,11 +12,15 @@ export async function processTimers(
 ): Promise<CallUpdate> {
   // The rules let patient and holder change the status, but not the timers that this makes obsolete.
   const call = reconcileTimers(storedCall);
-  if (call.chainDueAt !== null && call.chainDueAt <= now) {
-    return continueChain(call, directory, now);
+  const { chainDueAt, arrivalTimer } = call;
+  const isChainDue = chainDueAt !== null && chainDueAt <= now;
+  // A return to the pool also sends the steps that are due. A mere reminder waits for the chain.
+  if (
+    arrivalTimer !== null &&
+    arrivalTimer.dueAt <= now &&
+    (arrivalTimer.reminded || !isChainDue)
+  ) {
+    return expireArrivalTimer(call, arrivalTimer, directory, now);
   }
-  if (call.arrivalTimer !== null && call.arrivalTimer.dueAt <= now) {
-    return expireArrivalTimer(call, call.arrivalTimer, directory, now);
-  }
-  return { call };
+  return isChainDue ? continueChain(call, directory, now) : { call };
 }

@@ -2,6 +2,9 @@ import { DEFAULT_CHAINS } from '../../domain/model/chain';
 import { processDueWork } from '../../functions/src/escalation/escalationJob';
 import { CallScenario } from '../support/CallScenario';
 
+// Injected faults are logged.
+jest.mock('firebase-functions/logger');
+
 let scenario: CallScenario;
 
 beforeEach(async () => {

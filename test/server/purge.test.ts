@@ -7,6 +7,9 @@ import { runPurgeJob } from '../../functions/src/retention/purgeJob';
 import { CallScenario } from '../support/CallScenario';
 import type { TestStaff } from '../support/TestHospital';
 
+// Injected faults are logged.
+jest.mock('firebase-functions/logger');
+
 const SECONDS_PER_DAY = 86_400;
 const CALL_DATA_COLLECTIONS = ['calls', 'messages', 'voiceFiles', 'alerts', 'callRequests'];
 
