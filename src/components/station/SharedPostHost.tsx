@@ -1,3 +1,21 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useLiveQuery } from '../../hooks/useLiveData';
+import { useMemberSession } from '../../hooks/useSession';
+import { getMember } from '../../services/session/sessionStore';
+import { actorPromptStore } from '../../services/sharedPost/actorPrompt';
+import { buildColleagueQuery } from '../../services/staff/colleagueQueries';
+import { ActorPromptSheet } from './ActorPromptSheet';
+
+/** Shows "Who are you?". It listens to the staff list all the time, so the sheet opens filled. */
 export function SharedPostHost() {
-  return null;
+  const session = useMemberSession();
+  const prompt = useStore(actorPromptStore, (state) => state.prompt);
+  const staff = useLiveQuery(
+    buildColleagueQuery(session.hospital.id, getMember(session).departmentIds),
+  );
+
+  useEffect(() => () => actorPromptStore.getState().prompt?.dismiss(), []);
+
+  return prompt && <ActorPromptSheet key={prompt.id} prompt={prompt} staff={staff} />;
 }

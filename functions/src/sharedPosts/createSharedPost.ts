@@ -1,0 +1,52 @@
+import { RequestError } from '../../../domain/errors';
+import type { DevicePlatform } from '../../../domain/model/device';
+import type { SharedPostResults, SharedPostSettings } from '../../../domain/requests/sharedPosts';
+import { addLogEntry, listChanges } from '../core/activityLog';
+import { requireStaff } from '../core/authorization';
+import type { RequestContext } from '../core/operations';
+import { runOptimisticTransaction } from '../core/optimisticTransaction';
+
+export async function createSharedPost(
+  context: RequestContext,
+  { name, departmentIds, platform }: SharedPostSettings & { platform: DevicePlatform },
+): Promise<SharedPostResults['createSharedPost']> {
+  const { staff, hospitalId, collections } = await requireStaff(context);
+  if (!staff.isAdmin && !departmentIds.every((id) => staff.departmentIds.includes(id))) {
+    throw new RequestError('forbidden', `departmentIds exceeds the departments of ${staff.id}`);
+  }
+
+  const reference = collections.devices.doc();
+  // Signed first, so that a signing failure leaves no device that nobody can use.
+  const customToken = await context.auth.createCustomToken(reference.id, {
+    hospitalId,
+    sharedPost: true,
+  });
+
+  await runOptimisticTransaction(context.database, async (transaction) => {
+    const departments = await Promise.all(
+      departmentIds.map((id) => transaction.getRequired(collections.departments.doc(id))),
+    );
+    const now = context.getCurrentTime();
+    transaction.create(reference, {
+      id: reference.id,
+      hospitalId,
+      staffId: null,
+      sharedPost: true,
+      name,
+      platform,
+      departmentIds,
+      notificationsGranted: false,
+      lastSeen: now,
+      createdAt: now,
+    });
+    addLogEntry(transaction, collections, {
+      action: 'shared_post_created',
+      actor: staff,
+      targetId: reference.id,
+      targetLabel: name,
+      changes: listChanges({}, { departmentIds: departments.map((department) => department.name) }),
+      at: now,
+    });
+  });
+  return { deviceId: reference.id, customToken };
+}

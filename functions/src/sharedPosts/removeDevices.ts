@@ -1,0 +1,84 @@
+import { RequestError } from '../../../domain/errors';
+import type { Staff } from '../../../domain/model/staff';
+import { authenticateStaff } from '../accounts/authentication';
+import { changeShift } from '../calls/changeShift';
+import { addLogEntry } from '../core/activityLog';
+import { requireAdmin, requireMember, type StaffContext } from '../core/authorization';
+import { readRequiredDocument } from '../core/collections';
+import type { RequestContext } from '../core/operations';
+import { runOptimisticTransaction } from '../core/optimisticTransaction';
+
+type HospitalContext = Omit<StaffContext, 'staff' | 'sharedPost'>;
+
+/** Rules and operations read the device document, so its token grants nothing once that is gone. */
+function deleteSharedPost(context: HospitalContext, deviceId: string, actor: Staff): Promise<void> {
+  const { collections } = context;
+  const reference = collections.devices.doc(deviceId);
+  return runOptimisticTransaction(context.database, async (transaction) => {
+    const device = await transaction.getRequired(reference);
+    transaction.delete(reference);
+    addLogEntry(transaction, collections, {
+      action: 'shared_post_removed',
+      actor,
+      targetId: deviceId,
+      targetLabel: device.name,
+      at: context.getCurrentTime(),
+    });
+  });
+}
+
+async function revokeSignIns({ auth }: RequestContext, uid: string): Promise<void> {
+  try {
+    await auth.revokeRefreshTokens(uid);
+  } catch (error) {
+    // Firebase Auth creates the user at the first sign-in; without one there is nothing to revoke.
+    if ((error as { code?: string }).code !== 'auth/user-not-found') throw error;
+  }
+}
+
+/** Firebase Auth revokes a person's sign-ins only all together, so every device of theirs goes. */
+async function revokePersonalDevices(context: StaffContext, staffId: string): Promise<void> {
+  const { collections, hospitalId, staff: actor } = context;
+  const ownerReference = collections.staff.doc(staffId);
+  // First, so that a device that sees its document disappear already finds its sign-in revoked.
+  await revokeSignIns(context, staffId);
+  await runOptimisticTransaction(context.database, async (transaction) => {
+    const owner = await transaction.getRequired(ownerReference);
+    const devices = await collections.devices.where('staffId', '==', staffId).get();
+    for (const { ref } of devices.docs) transaction.delete(ref);
+    transaction.update(ownerReference, { pushTokens: [] });
+    addLogEntry(transaction, collections, {
+      action: 'device_revoked',
+      actor,
+      targetId: staffId,
+      targetLabel: owner.displayName,
+      at: context.getCurrentTime(),
+    });
+  });
+  await changeShift(context, { hospitalId, staffId, onShift: false, actor });
+}
+
+export async function revokeDevice(
+  requestContext: RequestContext,
+  { deviceId }: { deviceId: string },
+): Promise<void> {
+  const context = await requireAdmin(requestContext);
+  const { staffId } = await readRequiredDocument(context.collections.devices.doc(deviceId));
+  if (staffId === null) await deleteSharedPost(context, deviceId, context.staff);
+  else await revokePersonalDevices(context, staffId);
+}
+
+export async function leaveSharedPost(
+  requestContext: RequestContext,
+  { login, password }: { login: string; password: string },
+): Promise<void> {
+  const context = await requireMember(requestContext);
+  const { sharedPost, hospitalId } = context;
+  if (sharedPost === null) throw new RequestError('forbidden', 'The caller is not a shared post');
+
+  const staff = await authenticateStaff(context, hospitalId, login, password);
+  if (!staff.isAdmin && !staff.departmentIds.some((id) => sharedPost.departmentIds.includes(id))) {
+    throw new RequestError('not_post_staff', `${staff.id} is outside the post's departments`);
+  }
+  await deleteSharedPost(context, sharedPost.id, staff);
+}

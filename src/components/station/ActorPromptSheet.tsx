@@ -1,0 +1,115 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { PIN_LENGTH } from '../../../domain/fields';
+import type { Staff } from '../../../domain/model/staff';
+import type { LiveData } from '../../hooks/useLiveData';
+import { describeError } from '../../i18n/labels';
+import type { ActorPrompt } from '../../services/sharedPost/actorPrompt';
+import { createThemedStyles } from '../../theme';
+import { AppText } from '../common/AppText';
+import { Avatar } from '../common/Avatar';
+import { BottomSheet } from '../common/BottomSheet';
+import { Button } from '../common/Button';
+import { ErrorState } from '../common/ErrorState';
+import { playHaptic } from '../common/haptics';
+import { LoadingState } from '../common/LoadingState';
+import { PinPad } from './PinPad';
+import { StaffPicker } from './StaffPicker';
+
+/** An abandoned sheet must not keep covering the board. */
+export const PROMPT_IDLE_TIMEOUT_MS = 30_000;
+
+interface ActorPromptSheetProps {
+  prompt: ActorPrompt;
+  staff: LiveData<Staff[]>;
+}
+
+export function ActorPromptSheet({ prompt, staff }: ActorPromptSheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [searchText, setSearchText] = useState('');
+  const [actor, setActor] = useState<Staff | null>(null);
+  const [pin, setPin] = useState('');
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  useEffect(() => {
+    const timer = setTimeout(prompt.dismiss, PROMPT_IDLE_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [prompt, searchText, actor, pin]);
+
+  function selectActor(nextActor: Staff | null) {
+    setActor(nextActor);
+    setPin('');
+    setErrorMessage(undefined);
+  }
+
+  function changePin(staffId: string, nextPin: string) {
+    setPin(nextPin);
+    setErrorMessage(undefined);
+    if (nextPin.length < PIN_LENGTH) return;
+    prompt.submit({ staffId, pin: nextPin }).catch((error: unknown) => {
+      playHaptic('error');
+      setPin('');
+      setErrorMessage(describeError(t, error));
+    });
+  }
+
+  const isChecking = pin.length === PIN_LENGTH;
+  return (
+    <BottomSheet
+      title={t('sharedPost.whoAreYou')}
+      subtitle={actor ? t('sharedPost.enterPin') : t('sharedPost.chooseName')}
+      onClose={prompt.dismiss}
+    >
+      {!actor && staff.status === 'loading' && <LoadingState />}
+      {!actor && staff.status === 'error' && (
+        <ErrorState message={describeError(t, staff.error)} onRetry={staff.retry} />
+      )}
+      {!actor && staff.status === 'ready' && (
+        <StaffPicker
+          staff={staff.data}
+          searchText={searchText}
+          onSearchTextChange={setSearchText}
+          onSelect={selectActor}
+        />
+      )}
+      {actor && (
+        <>
+          <View style={styles.actor}>
+            <Avatar name={actor.displayName} />
+            <AppText variant="bodyStrong" style={styles.name}>
+              {actor.displayName}
+            </AppText>
+            <Button
+              variant="text"
+              label={t('sharedPost.notYou')}
+              disabled={isChecking}
+              onPress={() => selectActor(null)}
+            />
+          </View>
+          <PinPad
+            value={pin}
+            onChange={(nextPin) => changePin(actor.id, nextPin)}
+            error={errorMessage}
+            isBusy={isChecking}
+          />
+        </>
+      )}
+    </BottomSheet>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
+  actor: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    paddingStart: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.md,
+    backgroundColor: colors.card,
+  },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: sizes.circle.xl },
+}));

@@ -1,0 +1,95 @@
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import AlarmClockOff from 'lucide-react-native/icons/alarm-clock-off';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import Wifi from 'lucide-react-native/icons/wifi';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+import type { Board } from '../../hooks/station/useBoard';
+import type { BoardSound } from '../../hooks/station/useBoardSound';
+import { useServerTime } from '../../hooks/useServerTime';
+import { formatDate, formatDuration } from '../../i18n/dateFormats';
+import { useLanguage } from '../../i18n/useLanguage';
+import { createThemedStyles } from '../../theme';
+import { AppText } from '../common/AppText';
+import { Chip } from '../common/Chip';
+import { Pill } from '../common/Pill';
+
+const CONNECTION_TONES = {
+  connected: 'success',
+  connecting: 'neutral',
+  lost: 'emergency',
+} as const;
+
+export function ConnectionPill({ board }: { board: Board }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isLoading = board.connectionStatus === 'connected' && board.loadStatus !== 'live';
+  const status = isLoading ? 'connecting' : board.connectionStatus;
+  return (
+    <Pill
+      size="large"
+      tone={CONNECTION_TONES[status]}
+      icon={status === 'lost' ? WifiOff : Wifi}
+      label={t(`connection.status.${status}`)}
+      style={styles.pill}
+    />
+  );
+}
+
+function SnoozedChip({ endsAt, onPress }: { endsAt: Date; onPress: () => void }) {
+  const { t } = useTranslation();
+  const time = useServerTime((now) =>
+    formatDuration(Math.max(0, differenceInSeconds(endsAt, now))),
+  );
+  return (
+    <Chip
+      icon={VolumeX}
+      label={t('station.sound.snoozed', { time })}
+      accessibilityLabel={t('station.sound.resume')}
+      onPress={onPress}
+    />
+  );
+}
+
+/** Offers the one thing that can be done with the sound now: unblock, snooze, resume or test. */
+export function SoundChip({ sound }: { sound: BoardSound }) {
+  const { t } = useTranslation();
+  if (sound.isBlocked)
+    return <Chip icon={VolumeX} label={t('station.sound.off')} onPress={sound.playTestSound} />;
+  if (sound.canSnooze) {
+    return (
+      <Chip
+        icon={AlarmClockOff}
+        label={t('station.sound.snooze', { minutes: sound.snoozeMinutes })}
+        onPress={sound.startSnooze}
+      />
+    );
+  }
+  if (sound.snoozeEndsAt)
+    return <SnoozedChip endsAt={sound.snoozeEndsAt} onPress={sound.endSnooze} />;
+  return (
+    <Chip
+      icon={Volume2}
+      label={t('station.sound.on')}
+      accessibilityLabel={t('station.sound.test')}
+      onPress={sound.playTestSound}
+    />
+  );
+}
+
+export function BoardClock() {
+  const language = useLanguage();
+  const styles = useStyles();
+  const minuteMs = useServerTime((now) => new Date(now).setSeconds(0, 0));
+  return (
+    <AppText role="timer" variant="title" tabular style={styles.clock}>
+      {formatDate(new Date(minuteMs), 'time', language)}
+    </AppText>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  pill: { alignSelf: 'center' },
+  clock: { marginHorizontal: spacing.md },
+}));

@@ -1,0 +1,76 @@
+import Monitor from 'lucide-react-native/icons/monitor';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Tablet from 'lucide-react-native/icons/tablet';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { isDeviceOnline } from '../../../domain/model/device';
+import type { NamedDevice } from '../../hooks/station/useDevices';
+import { useLastConfirmedTime } from '../../hooks/useConnection';
+import { useMemberSession } from '../../hooks/useSession';
+import { formatDate } from '../../i18n/dateFormats';
+import { useLanguage } from '../../i18n/useLanguage';
+import { getServerTime } from '../../services/serverClock';
+import { revokeDevice } from '../../services/sharedPost/sharedPosts';
+import { Button } from '../common/Button';
+import { requestConfirmation } from '../common/confirmation';
+import { ListRow } from '../common/ListRow';
+import { Pill } from '../common/Pill';
+import { runWithErrorToast } from '../common/runWithErrorToast';
+import { showToast } from '../common/toast';
+
+export function DeviceRow({ device, name }: NamedDevice) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { departments } = useMemberSession();
+  const isOnline = isDeviceOnline(device, useLastConfirmedTime() ?? getServerTime());
+  const kind = device.sharedPost ? 'sharedPost' : 'personal';
+  const handheldIcon = device.sharedPost ? Tablet : Smartphone;
+  const departmentNames = departments
+    .filter(({ id }) => device.sharedPost && device.departmentIds.includes(id))
+    .map((department) => department.name);
+  const lastSeen = formatDate(device.lastSeen, 'dateAndTime', language);
+  const facts = [
+    t(`devices.platform.${device.platform}`),
+    departmentNames.join(', '),
+    !isOnline && t('devices.lastSeen', { time: lastSeen }),
+  ];
+
+  async function confirmRevocation() {
+    const isConfirmed = await requestConfirmation({
+      title: t(`devices.confirm.${kind}.title`, { name }),
+      message: t(`devices.confirm.${kind}.message`, { name }),
+      confirmLabel: t('devices.revoke'),
+      destructive: true,
+    });
+    if (isConfirmed && (await runWithErrorToast(() => revokeDevice(device.id)))) {
+      showToast(t('devices.revoked'));
+    }
+  }
+
+  return (
+    <ListRow
+      icon={device.platform === 'web' ? Monitor : handheldIcon}
+      tone={isOnline ? 'primary' : 'neutral'}
+      title={name}
+      subtitle={facts.filter(Boolean).join(' · ')}
+      trailing={
+        <>
+          <Pill
+            tone={isOnline ? 'success' : 'neutral'}
+            label={isOnline ? t('devices.online') : t('connection.status.lost')}
+            style={styles.pill}
+          />
+          <Button
+            key={device.id}
+            variant="emergencyText"
+            label={t('devices.revoke')}
+            accessibilityLabel={t('devices.revokeLabel', { name })}
+            onPress={confirmRevocation}
+          />
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pill: { alignSelf: 'center' } });

@@ -1,0 +1,77 @@
+import { FlashList } from '@shopify/flash-list';
+import Tablet from 'lucide-react-native/icons/tablet';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AdminLayout } from '../../components/admin/AdminLayout';
+import { AppText } from '../../components/common/AppText';
+import { ErrorState } from '../../components/common/ErrorState';
+import { ListRow } from '../../components/common/ListRow';
+import { ListSection } from '../../components/common/ListSection';
+import { LoadingState } from '../../components/common/LoadingState';
+import { Card } from '../../components/common/Card';
+import { ConnectionBanner } from '../../components/station/ConnectionBanner';
+import { DeviceRow } from '../../components/station/DeviceRow';
+import { useDevices } from '../../hooks/station/useDevices';
+import { describeError } from '../../i18n/labels';
+import { createThemedStyles } from '../../theme';
+
+export function AdminDevicesScreen() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isLoading, error, retry, sharedPosts, personalDevices } = useDevices();
+
+  const header = (
+    <View style={styles.header}>
+      <ConnectionBanner />
+      <ListSection title={t('devices.sharedPosts')}>
+        {sharedPosts.map((entry) => (
+          <DeviceRow key={entry.device.id} {...entry} />
+        ))}
+        {sharedPosts.length === 0 && (
+          <ListRow
+            icon={Tablet}
+            tone="neutral"
+            title={t('devices.noSharedPosts')}
+            subtitle={t('devices.noSharedPostsMessage')}
+          />
+        )}
+      </ListSection>
+      {personalDevices.length > 0 && (
+        <AppText role="heading" variant="secondaryStrong" tone="muted" style={styles.heading}>
+          {t('devices.personal')}
+        </AppText>
+      )}
+    </View>
+  );
+
+  return (
+    <AdminLayout section="AdminDevices" scrollable={false}>
+      {error && <ErrorState message={describeError(t, error)} onRetry={retry} />}
+      {!error && isLoading && <LoadingState />}
+      {!error && !isLoading && (
+        <View style={styles.list}>
+          <FlashList
+            data={personalDevices}
+            keyExtractor={({ device }) => device.id}
+            ListHeaderComponent={header}
+            contentContainerStyle={styles.content}
+            renderItem={({ item }) => (
+              <Card padded={false} style={styles.card}>
+                <DeviceRow {...item} />
+              </Card>
+            )}
+          />
+        </View>
+      )}
+    </AdminLayout>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  // The list clips its content, so it extends into the gutter to keep the cards' shadows.
+  list: { flex: 1, marginHorizontal: -spacing.sm },
+  content: { paddingHorizontal: spacing.sm, paddingBottom: spacing.lg },
+  header: { gap: spacing.md, paddingBottom: spacing.sm },
+  heading: { marginTop: spacing.sm, paddingHorizontal: spacing.xs },
+  card: { marginBottom: spacing.sm },
+}));

@@ -1,0 +1,124 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Building from 'lucide-react-native/icons/building';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LogOut from 'lucide-react-native/icons/log-out';
+import MonitorCheck from 'lucide-react-native/icons/monitor-check';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { sharedPostSettingsSchema } from '../../../domain/requests/sharedPosts';
+import { AppText } from '../../components/common/AppText';
+import { Banner } from '../../components/common/Banner';
+import { Button } from '../../components/common/Button';
+import { requestConfirmation } from '../../components/common/confirmation';
+import { EmptyState } from '../../components/common/EmptyState';
+import { FormChipField } from '../../components/common/FormChipField';
+import { FormTextField } from '../../components/common/FormTextField';
+import { GradientSurface } from '../../components/common/GradientSurface';
+import { IconCircle } from '../../components/common/IconCircle';
+import { runWithErrorToast } from '../../components/common/runWithErrorToast';
+import { ScreenLayout } from '../../components/common/ScreenLayout';
+import { useStaffSession } from '../../hooks/useSession';
+import { useAppNavigation, useGoBack } from '../../navigation/useAppNavigation';
+import { enterSharedMode } from '../../services/sharedPost/sharedPosts';
+import { createThemedStyles } from '../../theme';
+
+const FEATURES = [
+  { key: 'staysOn', icon: MonitorCheck },
+  { key: 'asksPin', icon: KeyRound },
+  { key: 'signsOut', icon: LogOut },
+] as const;
+
+export function SharedPostSetupScreen() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const goBack = useGoBack();
+  const { staff, departments } = useStaffSession();
+  const options = departments
+    .filter(({ id }) => staff.isAdmin || staff.departmentIds.includes(id))
+    .map(({ id, name }) => ({ value: id, label: name }));
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(sharedPostSettingsSchema),
+    defaultValues: {
+      name: '',
+      departmentIds: options.length === 1 ? options.map(({ value }) => value) : staff.departmentIds,
+    },
+  });
+
+  const submitForm = handleSubmit(async (settings) => {
+    const isConfirmed = await requestConfirmation({
+      title: t('sharedPost.setup.confirmTitle'),
+      message: t('sharedPost.setup.confirmMessage'),
+      confirmLabel: t('sharedPost.setup.confirm'),
+    });
+    if (isConfirmed) await runWithErrorToast(() => enterSharedMode(settings));
+  });
+
+  const layoutProps = { title: t('sharedPost.title'), onBack: goBack };
+  if (options.length === 0) {
+    return (
+      <ScreenLayout {...layoutProps}>
+        <EmptyState
+          icon={Building}
+          tone="neutral"
+          title={t('myCalls.noDepartment.title')}
+          message={t('sharedPost.setup.noDepartment')}
+        />
+      </ScreenLayout>
+    );
+  }
+
+  return (
+    <ScreenLayout
+      {...layoutProps}
+      contentStyle={styles.content}
+      footer={<Button size="large" label={t('sharedPost.setup.submit')} onPress={submitForm} />}
+    >
+      <GradientSurface gradient="primary" style={styles.hero}>
+        <AppText role="heading" variant="heading" tone="onGradient">
+          {t('sharedPost.setup.heading')}
+        </AppText>
+        {FEATURES.map(({ key, icon }) => (
+          <View key={key} style={styles.feature}>
+            <IconCircle icon={icon} tone="onGradient" size="sm" />
+            <AppText variant="label" tone="onGradient" style={styles.featureText}>
+              {t(`sharedPost.setup.${key}`)}
+            </AppText>
+          </View>
+        ))}
+      </GradientSurface>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('sharedPost.setup.name')}
+        hint={t('sharedPost.setup.nameHint')}
+      />
+      <FormChipField
+        control={control}
+        name="departmentIds"
+        label={t('common.departments')}
+        options={options}
+        multiple
+      />
+      {!staff.hasPin && staff.departmentIds.length > 0 && (
+        <Banner
+          tone="primary"
+          icon={KeyRound}
+          message={t('sharedPost.setup.ownPinMissing')}
+          action={{
+            label: t('sharedPost.setup.setPin'),
+            onPress: () => navigation.navigate('SetPin'),
+          }}
+        />
+      )}
+    </ScreenLayout>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing, radii }) => ({
+  content: { gap: spacing.xl },
+  hero: { gap: spacing.md, padding: spacing.xl, borderRadius: radii.xl },
+  feature: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  featureText: { flex: 1 },
+}));

@@ -1,0 +1,138 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { SoundBlockedBanner } from '../../components/alerts/SoundBlockedBanner';
+import { CallDetail } from '../../components/calls/CallDetail';
+import { ScreenLayout } from '../../components/common/ScreenLayout';
+import { BoardFilterBar } from '../../components/station/BoardFilterBar';
+import { BoardGrid } from '../../components/station/BoardGrid';
+import { BoardClock, ConnectionPill, SoundChip } from '../../components/station/BoardIndicators';
+import { BoardMenu } from '../../components/station/BoardMenu';
+import { BoardWarnings } from '../../components/station/BoardWarnings';
+import { ConnectionBanner } from '../../components/station/ConnectionBanner';
+import { ShiftRosterPanel } from '../../components/station/ShiftRosterPanel';
+import { useBoard } from '../../hooks/station/useBoard';
+import { useBoardPresence } from '../../hooks/station/useBoardPresence';
+import { useBoardSound } from '../../hooks/station/useBoardSound';
+import { useCancelledEmergencies } from '../../hooks/station/useCancelledEmergencies';
+import { useIsBoardActive } from '../../hooks/station/useIsBoardActive';
+import { useShiftRoster } from '../../hooks/station/useShiftRoster';
+import { useMemberSession } from '../../hooks/useSession';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { createThemedStyles, useLayoutSize } from '../../theme';
+
+/** Two columns of cards beside the roster, which a tablet in landscape has. */
+const MIN_WIDTH_FOR_ROSTER = 1000;
+/** In a lower window, such as a phone in landscape, pinned filters would leave no room for cards. */
+const MIN_HEIGHT_FOR_PINNED_CONTROLS = 600;
+const DETAIL_PANEL_WIDTH = 400;
+const MAX_NAMES_IN_TITLE = 2;
+
+export function StationScreen() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const session = useMemberSession();
+  const { width, height } = useWindowDimensions();
+  const isPhone = useLayoutSize() === 'phone';
+  const [selectedCallId, setSelectedCallId] = useState<string | null>(null);
+
+  const board = useBoard();
+  const isActive = useIsBoardActive();
+  const sound = useBoardSound(board, isActive);
+  const roster = useShiftRoster(board);
+  const { cancelledCalls, dismissNotice } = useCancelledEmergencies(isActive);
+  useBoardPresence(board, isActive);
+
+  const openCall = useCallback(
+    (callId: string) =>
+      isPhone ? navigation.navigate('CallDetail', { callId }) : setSelectedCallId(callId),
+    [isPhone, navigation],
+  );
+
+  const detailCallId = isPhone ? null : selectedCallId;
+  const hasDepartments = board.departments.length > 0;
+  const hasRosterPanel = hasDepartments && width >= MIN_WIDTH_FOR_ROSTER && detailCallId === null;
+  const hasPinnedControls = !isPhone && height >= MIN_HEIGHT_FOR_PINNED_CONTROLS;
+  const names = board.selectedDepartments.map(({ name }) => name);
+  const hasNamesInTitle = hasDepartments && names.length <= MAX_NAMES_IN_TITLE;
+
+  const indicators = (
+    <>
+      <ConnectionPill board={board} />
+      <SoundChip sound={sound} />
+    </>
+  );
+  const controls = (
+    <View style={[styles.controls, !hasPinnedControls && styles.scrollingControls]}>
+      {isPhone && <View style={styles.indicators}>{indicators}</View>}
+      <BoardWarnings
+        board={board}
+        roster={roster}
+        cancelledCalls={cancelledCalls}
+        onDismissCancelledCall={dismissNotice}
+      />
+      {hasDepartments && (
+        <BoardFilterBar board={board} roster={hasRosterPanel ? undefined : roster} />
+      )}
+    </View>
+  );
+
+  return (
+    <View style={styles.columns}>
+      <ScreenLayout
+        testID="station-board"
+        title={hasNamesInTitle ? names.join(', ') : t('station.title')}
+        subtitle={session.status === 'sharedPost' ? session.device.name : undefined}
+        trailing={
+          <>
+            {!isPhone && indicators}
+            {!isPhone && detailCallId === null && <BoardClock />}
+            <BoardMenu />
+          </>
+        }
+        scrollable={false}
+        maxWidth="full"
+        hasTabBar={session.status === 'staff'}
+        contentStyle={styles.content}
+      >
+        <ConnectionBanner />
+        <SoundBlockedBanner />
+        {hasPinnedControls && controls}
+        <View style={styles.body}>
+          <BoardGrid
+            board={board}
+            selectedCallId={detailCallId}
+            onOpenCall={openCall}
+            header={hasPinnedControls ? undefined : controls}
+          />
+          {hasRosterPanel && <ShiftRosterPanel roster={roster} />}
+        </View>
+      </ScreenLayout>
+      {detailCallId !== null && (
+        <View style={styles.detailPanel}>
+          <CallDetail
+            key={detailCallId}
+            callId={detailCallId}
+            presentation="panel"
+            onClose={() => setSelectedCallId(null)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing, sizes }) => ({
+  columns: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
+  content: { gap: spacing.sm },
+  controls: { gap: spacing.sm },
+  scrollingControls: { paddingHorizontal: spacing.sm },
+  indicators: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  body: { flex: 1, flexDirection: 'row', gap: spacing.xl },
+  detailPanel: {
+    width: DETAIL_PANEL_WIDTH,
+    borderStartWidth: sizes.border,
+    borderColor: colors.border,
+  },
+}));

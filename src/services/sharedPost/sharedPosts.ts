@@ -1,0 +1,30 @@
+import type { OperationInput } from '../../../domain/requests/endpoints';
+import type { SharedPostSettings } from '../../../domain/requests/sharedPosts';
+import { DEVICE_PLATFORM, unregisterCurrentDevice } from '../device/deviceRegistration';
+import { sendRequest } from '../firebase/requests';
+import { endSession, signInAsMember } from '../session/session';
+
+export async function savePin(pin: string): Promise<void> {
+  await sendRequest('handleAccountRequest', 'setPin', { pin });
+}
+
+/** Replaces the staff member's sign-in on this device with the post's own. */
+export async function enterSharedMode(settings: SharedPostSettings): Promise<void> {
+  const { customToken } = await sendRequest('handleAccountRequest', 'createSharedPost', {
+    ...settings,
+    platform: DEVICE_PLATFORM,
+  });
+  await unregisterCurrentDevice();
+  await signInAsMember(customToken);
+}
+
+export async function leaveSharedMode(
+  credentials: OperationInput<'handleAccountRequest', 'leaveSharedPost'>,
+): Promise<void> {
+  await sendRequest('handleAccountRequest', 'leaveSharedPost', credentials);
+  await endSession();
+}
+
+export async function revokeDevice(deviceId: string): Promise<void> {
+  await sendRequest('handleAccountRequest', 'revokeDevice', { deviceId });
+}
