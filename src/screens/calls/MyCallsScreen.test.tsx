@@ -3,7 +3,7 @@ import { RequestError } from '../../../domain/errors';
 import { buildCall, buildHelpRequest } from '../../../test/support/documents';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { openCallsStore, type OpenCallsState } from '../../services/calls/openCallsStore';
-import { updateDocument } from '../../services/firebase/database';
+import { subscribeToQuery, updateDocument } from '../../services/firebase/database';
 import { sendRequest } from '../../services/firebase/requests';
 import { MyCallsScreen } from './MyCallsScreen';
 
@@ -17,7 +17,10 @@ function renderMyCalls(state: Partial<OpenCallsState>) {
 
 // FlashList measures itself on timers, which must not fire between tests.
 jest.useFakeTimers();
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.mocked(subscribeToQuery).mockReturnValue(jest.fn());
+});
 
 test('an empty live list says that there are no calls', () => {
   renderMyCalls({});

@@ -8,6 +8,7 @@ import { CallDetail } from '../../components/calls/CallDetail';
 import { OpenCallList } from '../../components/calls/OpenCallList';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
+import { NoticeBell } from '../../components/notices/NoticeBell';
 import { ConnectionBanner } from '../../components/station/ConnectionBanner';
 import { useOpenCalls } from '../../hooks/useOpenCalls';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -33,6 +34,7 @@ export function MyCallsScreen() {
       <ScreenLayout
         title={t('myCalls.title')}
         subtitle={<ShiftStatusPill />}
+        trailing={<NoticeBell />}
         scrollable={false}
         padded={false}
         hasTabBar
