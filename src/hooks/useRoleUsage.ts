@@ -1,10 +1,7 @@
 import { findRoleUsage } from '../../domain/accounts/roleUsage';
-import {
-  buildAllStaffQuery,
-  buildChainStepQuery,
-  buildInviteQuery,
-} from '../services/accounts/staffAdministration';
+import { buildAllStaffQuery, buildInviteQuery } from '../services/accounts/staffAdministration';
 import { getServerTime } from '../services/serverClock';
+import { useChainSteps } from './admin/useAdminData';
 import { useLiveQuery } from './useLiveData';
 import { useStaffSession } from './useSession';
 
@@ -13,7 +10,7 @@ export function useRoleUsage() {
   const { hospital } = useStaffSession();
   const staff = useLiveQuery(buildAllStaffQuery(hospital.id));
   const invites = useLiveQuery(buildInviteQuery(hospital.id));
-  const chainSteps = useLiveQuery(buildChainStepQuery(hospital.id));
+  const chainSteps = useChainSteps();
   const queries = [staff, invites, chainSteps];
   const documents =
     staff.data && invites.data && chainSteps.data

@@ -26,6 +26,6 @@ export async function findHospitalByCode(
 }
 
 /** The rate-limit key of the caller's IP address within one hospital or account. */
-export function getAddressKey({ caller }: RequestContext, scopeId: string): string {
+export function getAddressKey({ caller }: Pick<RequestContext, 'caller'>, scopeId: string): string {
   return `${caller.ipAddress} ${scopeId}`;
 }

@@ -1,4 +1,3 @@
-import type { ChainStep } from '../../../domain/model/chain';
 import { buildInviteUrl, type Invite, type InviteLink } from '../../../domain/model/invite';
 import type { Staff } from '../../../domain/model/staff';
 import type { staffAdminSchemas } from '../../../domain/requests/accounts';
@@ -25,10 +24,6 @@ export function buildAllStaffQuery(hospitalId: string): QuerySpec<Staff> {
 
 export function buildInviteQuery(hospitalId: string): QuerySpec<Invite> {
   return { path: getHospitalPath(hospitalId, 'invites'), orderBy: [['createdAt', 'desc']] };
-}
-
-export function buildChainStepQuery(hospitalId: string): QuerySpec<ChainStep> {
-  return { path: getHospitalPath(hospitalId, 'chainSteps') };
 }
 
 export function getInviteUrl(link: InviteLink): string {

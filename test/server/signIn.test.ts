@@ -1,0 +1,150 @@
+import { range } from 'es-toolkit';
+import { LOCKOUT_SECONDS, MAX_FAILED_ATTEMPTS } from '../../domain/limits';
+import { SIGNED_OUT_CALLER } from '../support/callers';
+import { countOutcomes, getOutcome } from '../support/outcomes';
+import type { TestHospital, TestStaff } from '../support/TestHospital';
+import { createTestServer } from '../support/testServer';
+
+const PASSWORD = 'correct horse';
+const server = createTestServer();
+let hospital: TestHospital;
+let nurse: TestStaff;
+
+beforeEach(async () => {
+  hospital = await server.createHospital();
+  nurse = await hospital.addStaff({ login: 'maria', password: PASSWORD });
+});
+
+function signIn(overrides: { hospitalCode?: string; login?: string; password?: string } = {}) {
+  return server.sendRequest(SIGNED_OUT_CALLER, 'signIn', {
+    hospitalCode: hospital.document.code,
+    login: 'maria',
+    password: PASSWORD,
+    ...overrides,
+  });
+}
+
+function guessPasswords(count: number) {
+  return countOutcomes(range(count).map((index) => signIn({ password: `guess ${index}` })));
+}
+
+describe('signIn', () => {
+  test('the token has the staff id as uid, and the hospital and administrator claims', async () => {
+    const [, payload = ''] = (await signIn()).customToken.split('.');
+    expect(JSON.parse(Buffer.from(payload, 'base64url').toString())).toMatchObject({
+      uid: nurse.id,
+      claims: { hospitalId: hospital.id, staffId: nurse.id, isAdmin: false },
+    });
+  });
+
+  test('hospital code and login ignore letter case and surrounding spaces', async () => {
+    const hospitalCode = ` ${hospital.document.code.toLowerCase()} `;
+    expect(await getOutcome(signIn({ hospitalCode, login: ' MARIA ' }))).toBe('ok');
+  });
+
+  test.each([{ hospitalCode: 'ZZZZZZ' }, { login: 'nobody' }, { password: 'Correct horse' }])(
+    'a wrong %j gives the same refusal',
+    async (overrides) => {
+      expect(await getOutcome(signIn(overrides))).toBe('wrong_details');
+    },
+  );
+
+  test('an account does not sign in to another hospital', async () => {
+    const { document } = await server.createHospital();
+    expect(await getOutcome(signIn({ hospitalCode: document.code }))).toBe('wrong_details');
+  });
+
+  test.each([
+    ['pending', 'request_pending'],
+    ['rejected', 'request_rejected'],
+    ['disabled', 'account_disabled'],
+  ] as const)('status %s is revealed only to the right password', async (status, code) => {
+    await hospital.addStaff({ login: 'tom', password: PASSWORD, status });
+    expect(await getOutcome(signIn({ login: 'tom', password: 'wrong' }))).toBe('wrong_details');
+    expect(await getOutcome(signIn({ login: 'tom' }))).toBe(code);
+  });
+});
+
+describe('lockout', () => {
+  test('five wrong passwords lock out the right one', async () => {
+    await guessPasswords(MAX_FAILED_ATTEMPTS);
+    expect(await getOutcome(signIn())).toBe('account_locked');
+  });
+
+  test('of 20 concurrent guesses, five are checked', async () => {
+    expect(await guessPasswords(20)).toEqual({ wrong_details: 5, account_locked: 15 });
+  });
+
+  test('it lasts 15 minutes', async () => {
+    await guessPasswords(MAX_FAILED_ATTEMPTS);
+    server.clock.advanceSeconds(LOCKOUT_SECONDS - 1);
+    expect(await getOutcome(signIn())).toBe('account_locked');
+    server.clock.advanceSeconds(1);
+    expect(await getOutcome(signIn())).toBe('ok');
+  });
+
+  test('a sign-in resets the count of failures', async () => {
+    await guessPasswords(MAX_FAILED_ATTEMPTS - 1);
+    await signIn();
+    await guessPasswords(MAX_FAILED_ATTEMPTS - 1);
+    expect(await getOutcome(signIn())).toBe('ok');
+  });
+
+  test('a signed-in device keeps its alerts', async () => {
+    await guessPasswords(MAX_FAILED_ATTEMPTS);
+    await server.sendRequest(nurse.caller, 'sendTestAlert', { token: nurse.token });
+    expect(server.pushSender.takeDeliveries()).toMatchObject([{ token: nurse.token }]);
+  });
+
+  test('an administrator sees who is locked', async () => {
+    const admin = await hospital.addAdmin({ password: PASSWORD });
+    await guessPasswords(MAX_FAILED_ATTEMPTS);
+    expect(await server.sendRequest(admin.caller, 'getLockedStaff', {})).toEqual({
+      staffIds: [nurse.id],
+    });
+  });
+
+  test('an administrator can end it', async () => {
+    const admin = await hospital.addAdmin();
+    await guessPasswords(MAX_FAILED_ATTEMPTS);
+    await server.sendRequest(admin.caller, 'unlockStaff', { staffId: nurse.id });
+    expect(await getOutcome(signIn())).toBe('ok');
+  });
+});
+
+describe('passwords', () => {
+  const newPassword = 'battery staple';
+
+  test('a change replaces the old password', async () => {
+    await server.sendRequest(nurse.caller, 'changePassword', {
+      currentPassword: PASSWORD,
+      newPassword,
+    });
+    expect(await getOutcome(signIn())).toBe('wrong_details');
+    expect(await getOutcome(signIn({ password: newPassword }))).toBe('ok');
+  });
+
+  test('a change needs the current password', async () => {
+    const input = { currentPassword: 'wrong', newPassword };
+    expect(await getOutcome(server.sendRequest(nurse.caller, 'changePassword', input))).toBe(
+      'wrong_password',
+    );
+  });
+
+  test('a password of 7 characters is refused', async () => {
+    const input = { currentPassword: PASSWORD, newPassword: '1234567' };
+    expect(await getOutcome(server.sendRequest(nurse.caller, 'changePassword', input))).toBe(
+      'invalid_request',
+    );
+  });
+
+  test('a reset lets a locked-out person sign in', async () => {
+    const admin = await hospital.addAdmin();
+    await guessPasswords(MAX_FAILED_ATTEMPTS);
+    await server.sendRequest(admin.caller, 'resetPassword', {
+      staffId: nurse.id,
+      password: newPassword,
+    });
+    expect(await getOutcome(signIn({ password: newPassword }))).toBe('ok');
+  });
+});
