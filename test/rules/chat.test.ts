@@ -1,0 +1,36 @@
+import { collection, doc, getDocs, limit, orderBy, query, setDoc, updateDoc } from 'firebase/firestore';
+import { buildMessage } from '../support/chat/messages';
+import { buildCall } from '../support/documents';
+import { HOSPITAL_PATH, setUpRules } from './rulesEnvironment';
+
+const { seedDocument, listAllowedUsers } = setUpRules('demo-rules-chat');
+const CALL_PATH = `${HOSPITAL_PATH}/calls/call`;
+const MESSAGES_PATH = `${CALL_PATH}/messages`;
+
+beforeAll(async () => {
+  await seedDocument(CALL_PATH, buildCall({ patientSessionId: 'patient' }));
+  await seedDocument(`${MESSAGES_PATH}/message`, buildMessage());
+});
+
+test('only the call’s own patient and its department list the chat', async () => {
+  const readers = await listAllowedUsers((database) =>
+    getDocs(query(collection(database, MESSAGES_PATH), orderBy('createdAt', 'desc'), limit(50))),
+  );
+  expect(readers.sort()).toEqual(['colleague', 'nurse', 'patient', 'post']);
+});
+
+test('nobody writes a message in a nurse’s name', async () => {
+  const message = buildMessage({ senderKind: 'staff', staffId: 'nurse' });
+  expect(
+    await listAllowedUsers((database) => setDoc(doc(database, MESSAGES_PATH, message.id), message)),
+  ).toEqual([]);
+});
+
+test.each([
+  ['a message', `${MESSAGES_PATH}/message`, 'translations.en'],
+  ['the written reason', CALL_PATH, 'textTranslations.en'],
+])('nobody writes a translation of %s', async (_, path, field) => {
+  expect(
+    await listAllowedUsers((database) => updateDoc(doc(database, path), field, 'Forged')),
+  ).toEqual([]);
+});
