@@ -1,4 +1,13 @@
-import { collection, doc, getDocs, limit, orderBy, query, setDoc, updateDoc } from 'firebase/firestore';
+import {
+  collection,
+  doc,
+  getDocs,
+  limit,
+  orderBy,
+  query,
+  setDoc,
+  updateDoc,
+} from 'firebase/firestore';
 import { buildMessage } from '../support/chat/messages';
 import { buildCall } from '../support/documents';
 import { HOSPITAL_PATH, setUpRules } from './rulesEnvironment';

@@ -31,7 +31,8 @@ function createMp4(byteLength: number): Buffer {
 
 const getChat = () => getChatCollections(hospital.collections.calls.doc(call.id));
 const readMessages = () => readQuery(getChat().messages);
-const updateCall = (changes: Partial<Call>) => hospital.collections.calls.doc(call.id).update(changes);
+const updateCall = (changes: Partial<Call>) =>
+  hospital.collections.calls.doc(call.id).update(changes);
 
 function sendMessage(caller: Caller, content: MessageContent | string) {
   return server.sendRequest(caller, 'sendMessage', buildMessageInput(call, content));
@@ -241,7 +242,8 @@ describe('refusals', () => {
   test('a caller without sign-in', () =>
     expectRefusal(sendMessage(SIGNED_OUT_CALLER, 'Hi'), 'unauthenticated'));
 
-  test('another patient', () => expectRefusal(sendMessage(createPatientCaller(), 'Hi'), 'forbidden'));
+  test('another patient', () =>
+    expectRefusal(sendMessage(createPatientCaller(), 'Hi'), 'forbidden'));
 
   test('staff of another department', async () => {
     const { caller } = await hospital.addStaff({ departmentIds: ['other-department'] });

@@ -31,7 +31,11 @@ export function requireValidContent(content: MessageContent, senderKind: SenderK
   }
 }
 
-export function buildContentFields({ content, lang, messageId }: SendMessageInput): ContentFields {
+export async function buildContentFields({
+  content,
+  lang,
+  messageId,
+}: SendMessageInput): Promise<ContentFields> {
   const emptyFields = {
     lang,
     text: null,
@@ -41,7 +45,7 @@ export function buildContentFields({ content, lang, messageId }: SendMessageInpu
   };
   switch (content.kind) {
     case 'text':
-      return { ...emptyFields, text: content.text, lang: detectLanguage(content.text, lang) };
+      return { ...emptyFields, text: content.text, lang: await detectLanguage(content.text, lang) };
     case 'quick_reply':
       return { ...emptyFields, quickReplyKey: content.key };
     case 'voice': {

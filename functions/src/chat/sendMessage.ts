@@ -105,7 +105,7 @@ export async function sendMessage(context: RequestContext, input: SendMessageInp
       senderKind,
       staffId: staff?.id ?? null,
       staffName: staff?.displayName ?? null,
-      ...buildContentFields(input),
+      ...(await buildContentFields(input)),
       translations: {},
       createdAt: context.getCurrentTime(),
     };

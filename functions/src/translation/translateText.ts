@@ -47,7 +47,7 @@ async function translateReason(
 ) {
   if (call.text === null) return;
   // Detection happens here so that creating a call never waits for it.
-  const textLang = call.textLang ?? detectLanguage(call.text, call.patientLang);
+  const textLang = call.textLang ?? (await detectLanguage(call.text, call.patientLang));
   if (call.textLang === null) await callReference.update('textLang', textLang);
   if (textLang === readerLang || call.textTranslations[readerLang] !== undefined) return;
 

@@ -28,7 +28,10 @@ const pressButton = (name: string | RegExp) =>
 
 beforeEach(() => {
   translationRequestStore.setState({}, true);
-  jest.mocked(sendRequest).mockReset().mockResolvedValue(null as never);
+  jest
+    .mocked(sendRequest)
+    .mockReset()
+    .mockResolvedValue(null as never);
 });
 
 describe('a written reason', () => {

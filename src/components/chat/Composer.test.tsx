@@ -198,7 +198,9 @@ describe('recording', () => {
   });
 
   test('a denied microphone permission leads to the settings', async () => {
-    jest.mocked(requestRecordingPermissionsAsync).mockResolvedValueOnce({ granted: false } as never);
+    jest
+      .mocked(requestRecordingPermissionsAsync)
+      .mockResolvedValueOnce({ granted: false } as never);
     const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
     renderComposer();
 

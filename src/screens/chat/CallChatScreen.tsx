@@ -6,6 +6,7 @@ import { ErrorState } from '../../components/common/ErrorState';
 import { LoadingState } from '../../components/common/LoadingState';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { useCall } from '../../hooks/useCall';
+import { useConnectionStatus } from '../../hooks/useConnection';
 import { useMemberSession } from '../../hooks/useSession';
 import { describeError } from '../../i18n/labels';
 import { useLanguage } from '../../i18n/useLanguage';
@@ -20,6 +21,7 @@ export function CallChatScreen() {
   const language = useLanguage();
   const memberId = getMember(useMemberSession()).id;
   const isFocused = useIsFocused();
+  const isOffline = useConnectionStatus() === 'lost';
   const liveCall = useCall(callId);
   const call = liveCall.data;
 
@@ -46,7 +48,7 @@ export function CallChatScreen() {
       participant={{ kind: 'staff', id: memberId, outbox: staffOutbox }}
       title={call.roomLabel}
       subtitle={call.patientLang === language ? call.departmentName : languagePair}
-      isOffline={false}
+      isOffline={isOffline}
       isVisible={isFocused}
       onBack={goBack}
     />
