@@ -1,0 +1,58 @@
+import { useAudioStore } from './audioStore';
+import { soundPlayer } from './soundPlayer';
+
+jest.mock('expo-asset', () => ({ Asset: { fromModule: () => ({ uri: '/sound.wav' }) } }));
+
+const playingSounds = new Set<string | undefined>();
+let isAutoplayAllowed = false;
+
+async function playElement(this: HTMLMediaElement) {
+  if (!isAutoplayAllowed) throw new DOMException('No user gesture', 'NotAllowedError');
+  playingSounds.add(this.dataset.sound);
+}
+
+function pauseElement(this: HTMLMediaElement) {
+  playingSounds.delete(this.dataset.sound);
+}
+
+function flushPromises() {
+  return new Promise((resolve) => setTimeout(resolve));
+}
+
+beforeEach(() => {
+  isAutoplayAllowed = false;
+  useAudioStore.setState({ isBlocked: false });
+  jest.spyOn(HTMLMediaElement.prototype, 'play').mockImplementation(playElement);
+  jest.spyOn(HTMLMediaElement.prototype, 'pause').mockImplementation(pauseElement);
+});
+
+afterEach(() => soundPlayer.stop('emergency'));
+
+it('detects blocked autoplay before anything rings', async () => {
+  soundPlayer.prepare();
+  await flushPromises();
+
+  expect(useAudioStore.getState().isBlocked).toBe(true);
+});
+
+it('stays blocked after a click if playback is still refused', async () => {
+  soundPlayer.prepare();
+  await flushPromises();
+
+  document.body.click();
+  await flushPromises();
+
+  expect(useAudioStore.getState().isBlocked).toBe(true);
+});
+
+it('starts a blocked loop, and no other audible sound, on the next click', async () => {
+  soundPlayer.play('emergency', { isLooping: true });
+  await flushPromises();
+
+  isAutoplayAllowed = true;
+  document.body.click();
+  await flushPromises();
+
+  expect([...playingSounds]).toEqual(['emergency', 'silence']);
+  expect(useAudioStore.getState().isBlocked).toBe(false);
+});
