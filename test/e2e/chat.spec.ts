@@ -1,0 +1,143 @@
+import { range } from 'es-toolkit';
+import { readQuery } from '../../functions/src/core/collections';
+import { createTranslateFunction } from '../support/browser/catalogs';
+import { expect, test } from '../support/browser/fixtures';
+import { createPatientCaller } from '../support/callers';
+import {
+  addMessages,
+  callAndOpenChat,
+  getChat,
+  getChatPagePath,
+  getMessageInput,
+  getMessageList,
+  SAMPLE_AUDIO,
+  sendText,
+} from '../support/chat/chatPages';
+import { buildMessage, buildMessageInput, buildVoiceContent } from '../support/chat/messages';
+
+test('acceptance 8: a Spanish patient and an English nurse each read their own language', async ({
+  hospital,
+  openMember,
+  openPatient,
+  t,
+}) => {
+  const spanish = await createTranslateFunction('es');
+  const patient = await openPatient(hospital.room, { language: 'es' });
+  const call = await callAndOpenChat(patient.page, spanish, hospital);
+  const nurse = await hospital.addStaff({ device: 'none' });
+  const staff = await openMember(nurse, { path: getChatPagePath(call) });
+  const staffMessages = getMessageList(staff.page, t);
+
+  await sendText(patient.page, spanish, 'No alcanzo mi vaso.');
+  await expect(staffMessages.getByText("I can't reach my glass.")).toBeVisible();
+  await staffMessages.getByRole('button', { name: 'Show original' }).click();
+  await expect(staffMessages.getByText('No alcanzo mi vaso.')).toBeVisible();
+
+  await sendText(staff.page, t, 'I will bring you water.');
+  await expect(getMessageList(patient.page, spanish).getByText('Le traeré agua.')).toBeVisible();
+});
+
+test('a text that cannot be translated arrives as the original, marked "Not translated"', async ({
+  hospital,
+  openMember,
+  server,
+  t,
+}) => {
+  const patient = createPatientCaller();
+  const call = await hospital.addCall({ patientSessionId: patient.uid, patientLang: 'es' });
+  const nurse = await hospital.addStaff({ device: 'none' });
+  const { page } = await openMember(nurse, { path: getChatPagePath(call) });
+
+  const input = buildMessageInput(call, 'La ventana está abierta.', 'es');
+  await server.sendRequest(patient, 'sendMessage', input);
+
+  await expect(getMessageList(page, t).getByText('La ventana está abierta.')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Not translated' })).toBeVisible();
+});
+
+test('a colleague who opens the chat later reads the reason and messages in a third language', async ({
+  hospital,
+  openMember,
+}) => {
+  const call = await hospital.addCall({ patientLang: 'es', text: 'No alcanzo mi vaso.' });
+  await addMessages(hospital, call, [
+    buildMessage({ senderKind: 'staff', staffId: 'maria', text: 'I will bring you water.' }),
+  ]);
+  const colleague = await hospital.addStaff({ device: 'none' });
+
+  const { page } = await openMember(colleague, { path: getChatPagePath(call), language: 'de' });
+
+  const messages = getMessageList(page, await createTranslateFunction('de'));
+  await expect(messages.getByText('Ich komme nicht an mein Glas.')).toBeVisible();
+  await expect(messages.getByText('Ich bringe Ihnen Wasser.')).toBeVisible();
+});
+
+test('a message written offline survives a reload and is stored once', async ({
+  hospital,
+  openPatient,
+  t,
+}) => {
+  const { page, network } = await openPatient(hospital.room);
+  const call = await callAndOpenChat(page, t, hospital);
+  network.refuseRequests('sendMessage');
+  await sendText(page, t, 'I am cold');
+  await expect(page.getByText(t('chat.delivery.waiting'))).toBeVisible();
+
+  await page.reload();
+  network.dropResponses('sendMessage');
+  await page.getByRole('button', { name: t('call.action.chat') }).click();
+
+  await expect(page.getByRole('img', { name: t('chat.delivery.sent') })).toBeVisible();
+  expect(await readQuery(getChat(hospital, call).messages)).toMatchObject([{ text: 'I am cold' }]);
+});
+
+test('a staff reply shows as unread on the patient’s status screen until the chat is opened', async ({
+  hospital,
+  openPatient,
+  server,
+  t,
+}) => {
+  const { page } = await openPatient(hospital.room);
+  const call = await callAndOpenChat(page, t, hospital);
+  await page.getByRole('button', { name: t('common.back') }).click();
+  const nurse = await hospital.addStaff({ device: 'none' });
+
+  await server.sendRequest(nurse.caller, 'sendMessage', buildMessageInput(call, 'Coming'));
+  await page.getByRole('button', { name: t('patient.status.unreadChat', { count: 1 }) }).click();
+  await expect(getMessageList(page, t).getByText('Coming')).toBeVisible();
+  await page.getByRole('button', { name: t('common.back') }).click();
+
+  await expect(page.getByRole('button', { name: 'Chat', exact: true })).toBeVisible();
+});
+
+test('the staff board plays a spoken reason', async ({ hospital, openMember, server }) => {
+  const patient = createPatientCaller();
+  const call = await hospital.addCall({ patientSessionId: patient.uid });
+  const content = buildVoiceContent(SAMPLE_AUDIO, { isCallReason: true });
+  await server.sendRequest(patient, 'sendMessage', buildMessageInput(call, content));
+  const { page } = await openMember(await hospital.addSharedPost(), { size: 'desktop' });
+
+  await page.getByTestId('board-call').getByText(call.roomLabel).click();
+  await page.getByRole('button', { name: 'Play voice message, 00:06' }).click();
+
+  const player = page.getByRole('button', { name: 'Pause voice message' }).locator('..');
+  await expect(player).toContainText(/00:0[1-5]/);
+});
+
+test('a long chat opens at its latest message and follows new ones', async ({
+  hospital,
+  openMember,
+  t,
+}) => {
+  const call = await hospital.addCall();
+  const messages = range(120).map((index) => buildMessage({ text: `Message ${index + 1}` }));
+  await addMessages(hospital, call, messages);
+  const nurse = await hospital.addStaff({ device: 'none' });
+  const { page } = await openMember(nurse, { path: getChatPagePath(call) });
+  await expect(page.getByText('Message 120')).toBeInViewport();
+
+  await getMessageInput(page, t).fill('On my way');
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByRole('img', { name: t('chat.delivery.sent') })).toBeInViewport();
+});

@@ -1,0 +1,87 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import type { Message } from '../../domain/model/message';
+import { captureScreen } from '../support/browser/captureScreen';
+import { expect, test } from '../support/browser/fixtures';
+import {
+  addMessages,
+  callAndOpenChat,
+  getChatPagePath,
+  getMessageList,
+  sendText,
+} from '../support/chat/chatPages';
+import { buildMessage, SAMPLE_LEVELS } from '../support/chat/messages';
+
+const VOICE_FIELDS: Partial<Message> = {
+  text: null,
+  voiceFileId: 'voice-1',
+  voiceSummary: { durationMs: 6000, levels: SAMPLE_LEVELS },
+};
+
+async function waitForTranslations(page: Page, t: TFunction) {
+  await getMessageList(page, t).waitFor();
+  await expect(page.getByText(t('chat.translation.translating'))).toHaveCount(0);
+}
+
+test('staff chat', async ({ hospital, openMember, t }) => {
+  const nurse = await hospital.addStaff({ device: 'none', displayName: 'Maria Lopez' });
+  const call = await hospital.addCall({ patientLang: 'es', status: 'coming' });
+  const callReference = hospital.collections.calls.doc(call.id);
+  const { page, network } = await openMember(nurse, { path: getChatPagePath(call) });
+  await page.getByText(t('chat.empty.title')).waitFor();
+  await captureScreen(page, 'chat-staff-empty');
+
+  const fromNurse = { senderKind: 'staff', staffId: nurse.id, staffName: 'Maria Lopez' } as const;
+  await callReference.update({ text: 'No alcanzo mi vaso.' });
+  await addMessages(hospital, call, [
+    buildMessage({ ...fromNurse, text: null, quickReplyKey: 'stay_in_bed' }),
+    buildMessage({ lang: 'es', text: 'Tomé 2 pastillas al mediodía.' }),
+    buildMessage({ lang: 'es', text: 'La ventana está abierta.' }),
+    buildMessage(VOICE_FIELDS),
+    buildMessage({
+      senderKind: 'staff',
+      staffId: 'colleague',
+      staffName: 'Dr. Aleksandra Wiśniewska-Kowalczyk',
+      text: null,
+      quickReplyKey: 'on_my_way',
+    }),
+  ]);
+  await page.getByText('La ventana está abierta.').first().waitFor();
+  await waitForTranslations(page, t);
+  await captureScreen(page, 'chat-staff-conversation');
+
+  network.refuseRequests('sendMessage');
+  await sendText(page, t, 'I will close the window and bring a second blanket.');
+  await page.getByText(t('chat.delivery.waiting')).waitFor();
+  await captureScreen(page, 'chat-staff-offline');
+
+  await callReference.update({ status: 'resolved' });
+  network.restore();
+  await page.getByRole('button', { name: t('common.delete') }).waitFor();
+  await captureScreen(page, 'chat-staff-closed');
+});
+
+test('patient chat', async ({ hospital, openPatient, t }) => {
+  const { page, network } = await openPatient(hospital.room);
+  const call = await callAndOpenChat(page, t, hospital);
+  await page.getByText(t('chat.empty.title')).waitFor();
+  await captureScreen(page, 'chat-patient-empty');
+
+  const fromNurse = { senderKind: 'staff', staffId: 'maria', staffName: 'Maria Lopez' } as const;
+  await addMessages(hospital, call, [
+    buildMessage({ text: null, quickReplyKey: 'drip_beeping' }),
+    buildMessage({ ...fromNurse, lang: 'es', text: 'Le traeré agua.' }),
+    buildMessage({ ...fromNurse, ...VOICE_FIELDS }),
+  ]);
+  await waitForTranslations(page, t);
+  await captureScreen(page, 'chat-patient-conversation');
+
+  await page.getByRole('button', { name: t('chat.quickReplies.cannot_breathe') }).click();
+  await page.getByText(t('chat.urgentSent')).waitFor();
+  await captureScreen(page, 'chat-patient-urgent');
+
+  network.refuseRequests('sendMessage');
+  await page.getByRole('button', { name: t('chat.quickReplies.yes'), exact: true }).click();
+  await page.getByText(t('chat.delivery.waiting')).waitFor();
+  await captureScreen(page, 'chat-patient-offline');
+});
