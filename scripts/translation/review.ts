@@ -23,7 +23,10 @@ async function printTranslations(
 ) {
   console.log(`\n${from} -> ${to}`);
   for (const sentence of sentences) {
-    console.log(`  ${sentence}\n    = ${await translator.translate(sentence, from, to)}`);
+    const output = await translator
+      .translate(sentence, from, to)
+      .catch((error: unknown) => `NOT TRANSLATED (${String(error)})`);
+    console.log(`  ${sentence}\n    = ${output}`);
   }
 }
 

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RequestError } from '../../../domain/errors';
 import type { Call } from '../../../domain/model/call';
 import { SAMPLE_LEVELS } from '../../../test/support/chat/messages';
+import { advanceTime } from '../../../test/support/chat/voiceMocks';
 import { buildCall } from '../../../test/support/documents';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { translationRequestStore } from '../../services/chat/translationRequests';
@@ -20,13 +21,16 @@ const TRANSLATED_REASON = { ...SPANISH_REASON, textTranslations: { en: 'I am thi
 
 async function renderReason(overrides: Partial<Call>) {
   renderWithProviders(<CallReason call={buildCall(overrides)} />);
-  await act(async () => undefined);
+  await advanceTime(100);
 }
 
 const pressButton = (name: string | RegExp) =>
   act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
+afterEach(() => jest.useRealTimers());
+
 beforeEach(() => {
+  jest.useFakeTimers();
   translationRequestStore.setState({}, true);
   jest
     .mocked(sendRequest)
