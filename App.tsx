@@ -6,6 +6,7 @@ import { LanguageDirection } from './src/components/common/LanguageDirection';
 import { applyDeviceLanguage } from './src/i18n/deviceLanguage';
 import { initializeI18n } from './src/i18n/language';
 import { RootScreen } from './src/navigation/RootScreen';
+import { registerHeadlessLaunch } from './src/services/alerts/headlessLaunch';
 import { setAppServices, type AppServices } from './src/services/appServices';
 import { prepareDocument } from './src/theme/prepareDocument';
 import { watchReducedMotion } from './src/theme/useReducedMotion';
@@ -29,6 +30,7 @@ function App() {
 export function startApp(services: AppServices): void {
   setAppServices(services);
   initializeI18n();
+  registerHeadlessLaunch();
   prepareDocument();
   void applyDeviceLanguage();
   void watchReducedMotion();

@@ -11,6 +11,7 @@ import { EmergencyButton } from '../../components/patient/EmergencyButton';
 import { FeelWorseButton } from '../../components/patient/FeelWorseButton';
 import { LanguageButton } from '../../components/patient/LanguageButton';
 import { StationPhoneCard } from '../../components/patient/StationPhone';
+import { useUnreadMessageCount } from '../../hooks/chat/useUnreadMessageCount';
 import { useCancelConfirmation } from '../../hooks/patient/useCancelConfirmation';
 import { hasRequest, type ActiveCall, type RoomState } from '../../services/patient/roomState';
 import { createThemedStyles } from '../../theme';
@@ -40,7 +41,7 @@ export function CallStatusView({
   const styles = useStyles();
   const confirmCancel = useCancelConfirmation(onCancel);
   const { room, liveCall } = state;
-  const unreadCount = 0;
+  const unreadCount = useUnreadMessageCount(liveCall, 'patient');
   const phone = liveCall?.stationPhone ?? room?.stationPhone ?? null;
   const isNursePresent = call.status === 'with_patient';
   const isSendingUrgent = hasRequest(state, 'urgent', 'create');

@@ -9,7 +9,9 @@ import { findUnsentCall, hasRequest, type CallDraft } from '../../services/patie
 import { CallOutcomeView } from './CallOutcomeView';
 import { CallStatusView } from './CallStatusView';
 import { LanguagePickerView } from './LanguagePickerView';
+import { PendingChatView } from './PendingChatView';
 import { ReasonPickerView } from './ReasonPickerView';
+import { prefetchRoomChat, RoomChat } from './RoomChat';
 import { RoomLandingView } from './RoomLandingView';
 import { RoomNotFoundView } from './RoomNotFoundView';
 import { PARENT_PAGES, selectRoomView, type RoomPage } from './roomViews';
@@ -29,7 +31,7 @@ export function RoomFlow({ roomCode, onEnterCode, onExit }: RoomFlowProps) {
   const [page, setPage] = useState<RoomPage>('home');
   const [text, setText] = useState('');
   const [recording, setRecording] = useState<VoiceRecording | null>(null);
-  const { room, activeCall, outcome } = state;
+  const { room, activeCall, liveCall, outcome } = state;
   const unsentCall = findUnsentCall(state);
   const view = selectRoomView(state, page);
 
@@ -41,6 +43,12 @@ export function RoomFlow({ roomCode, onEnterCode, onExit }: RoomFlowProps) {
   useEffect(() => {
     if (defaultLanguage) void applyHospitalLanguage(defaultLanguage);
   }, [defaultLanguage]);
+
+  // Waits for the call's first snapshot, so that the download delays no part of the call.
+  const hasLiveCall = liveCall !== null;
+  useEffect(() => {
+    if (hasLiveCall) prefetchRoomChat();
+  }, [hasLiveCall]);
 
   function sendCall(type: CallDraft['type'], reasonKey: ReasonKey | null) {
     playHaptic('impact');
@@ -104,6 +112,10 @@ export function RoomFlow({ roomCode, onEnterCode, onExit }: RoomFlowProps) {
         onBack={goBack}
       />
     );
+  }
+  if (view === 'chat') {
+    if (!liveCall) return <PendingChatView onBack={goBack} />;
+    return <RoomChat call={liveCall} isOffline={state.isConnectionLost} onBack={goBack} />;
   }
   if (view === 'unsent' && unsentCall) {
     return (

@@ -7,7 +7,10 @@ import {
   applyUrgentCooldown,
   EMERGENCY_DRAFT,
   enqueueCall,
+  enqueueUrgentAlert,
   findUnsentCall,
+  type CallDraft,
+  type CallReference,
   type PatientRequest,
   type RoomState,
 } from './roomState';
@@ -23,6 +26,8 @@ export interface RequestQueueDependencies {
   gateway: PatientGateway;
   createIdempotencyKey: () => string;
   getServerNowMs: () => number;
+  /** Runs once for each acknowledged call, however many attempts it took. */
+  onCallCreated: (call: CallReference, draft: CallDraft) => void;
 }
 
 type StateUpdate = (state: RoomState) => RoomState;
@@ -50,6 +55,7 @@ export function createRequestQueue({
   gateway,
   createIdempotencyKey,
   getServerNowMs,
+  onCallCreated,
 }: RequestQueueDependencies) {
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -63,6 +69,7 @@ export function createRequestQueue({
     switch (request.kind) {
       case 'create': {
         const created = await gateway.createCall(request);
+        if (isQueued(request)) onCallCreated(created, request.draft);
         return (state) => applyCallCreated(state, request.draft, created);
       }
       case 'urgent':
@@ -85,7 +92,13 @@ export function createRequestQueue({
           return (state) => ({ ...state, outcome: 'limited' });
         }
         if (hasErrorCode(error, 'room_not_found')) {
-          return (state) => ({ ...state, roomLookup: 'not_found' });
+          // An open call outlasts its room's code, and an urgent alert upgrades it without one.
+          return (state) =>
+            enqueueUrgentAlert(
+              { ...state, roomLookup: 'not_found' },
+              createIdempotencyKey(),
+              getServerNowMs(),
+            );
         }
         if (hasErrorCode(error, 'invalid_request', 'forbidden', 'call_closed')) {
           return (state) => ({ ...state, outcome: 'failed' });

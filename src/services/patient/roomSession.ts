@@ -2,6 +2,7 @@ import { nanoid } from 'nanoid/non-secure';
 import { createStore } from 'zustand';
 import { isValidCode, ROOM_CODE_LENGTH } from '../../../domain/codes';
 import { hasErrorCode } from '../../../domain/errors';
+import { patientOutbox, queueVoiceReason } from '../chat/patientOutbox';
 import type { Unsubscribe } from '../firebase/types';
 import { getServerTime } from '../serverClock';
 import { createPatientGateway } from './patientGateway';
@@ -25,10 +26,20 @@ import { watchCall } from './watchCall';
 const createIdempotencyKey = () => nanoid();
 const getServerNowMs = () => getServerTime().getTime();
 
+function uploadVoiceReason({ hospitalId, callId }: CallReference, { recording }: CallDraft): void {
+  if (recording) queueVoiceReason({ id: callId, hospitalId }, recording);
+}
+
 function createRoomSession(roomCode: string) {
   const store = createStore<RoomState>(() => INITIAL_ROOM_STATE);
   const gateway = createPatientGateway(roomCode);
-  const queue = createRequestQueue({ store, gateway, createIdempotencyKey, getServerNowMs });
+  const queue = createRequestQueue({
+    store,
+    gateway,
+    createIdempotencyKey,
+    getServerNowMs,
+    onCallCreated: uploadVoiceReason,
+  });
   let stopWatchingCall: Unsubscribe | undefined;
   let lookupRetryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -82,6 +93,7 @@ function createRoomSession(roomCode: string) {
     store.subscribe(handleStateChange);
     followCall(store.getState().activeCall);
     queue.flush();
+    void patientOutbox.resume();
   }
 
   const restoration = restoreState();

@@ -1,0 +1,47 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+import { renderWithProviders } from '../../../test/support/renderWithProviders';
+import { BottomSheet } from './BottomSheet';
+import { showToast } from './toast';
+
+function renderSheet(hasUnsavedChanges: boolean) {
+  const onClose = jest.fn();
+  const view = renderWithProviders(
+    <BottomSheet title="Edit room" hasUnsavedChanges={hasUnsavedChanges} onClose={onClose}>
+      {null}
+    </BottomSheet>,
+  );
+  return { ...view, onClose };
+}
+
+const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
+
+beforeEach(() => jest.useFakeTimers());
+
+it('closes at once without unsaved changes', () => {
+  const { onClose } = renderSheet(false);
+  pressButton('Close');
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it('closes with unsaved changes only after a confirmation', async () => {
+  const { onClose } = renderSheet(true);
+  pressButton('Close');
+  expect(onClose).not.toHaveBeenCalled();
+  pressButton('Discard');
+  await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
+});
+
+it('shows a confirmation inside its own Modal, the only place where iOS can show it', () => {
+  renderSheet(true);
+  const sheet = screen.UNSAFE_getByType(Modal);
+  pressButton('Close');
+  expect(within(sheet).getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('keeps a toast on screen when the sheet closes under it', () => {
+  const { rerender } = renderSheet(false);
+  act(() => showToast('Changes saved'));
+  rerender(<></>);
+  expect(screen.getByText('Changes saved')).toBeOnTheScreen();
+});

@@ -1,0 +1,44 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { FakePatientGateway } from '../../../test/support/FakePatientGateway';
+import { renderWithProviders } from '../../../test/support/renderWithProviders';
+import { createPatientGateway } from '../../services/patient/patientGateway';
+import { EMERGENCY_DRAFT, enqueueCall, INITIAL_ROOM_STATE } from '../../services/patient/roomState';
+import { writeLastRoomCode, writeRoomState } from '../../services/patient/roomStorage';
+import { EnterRoomCodeScreen } from './EnterRoomCodeScreen';
+
+jest.mock('../../services/patient/patientGateway');
+jest.mock('../../services/patient/patientSignIn', () => ({ ensurePatientSignIn: async () => {} }));
+jest.mock('../../services/patient/watchCall', () => ({ watchCall: () => () => {} }));
+
+const ROOM_ACTION = { payload: { name: 'Room', params: { roomCode: 'ABCDEFGH23' } } };
+
+async function submitCode(text: string) {
+  const view = renderWithProviders(<EnterRoomCodeScreen />);
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Room code'), text));
+  fireEvent.press(screen.getByRole('button', { name: 'Open my room' }));
+  return view;
+}
+
+it('opens a code typed in lower case with a space', async () => {
+  const { onNavigate } = await submitCode('abcde fgh23');
+  expect(onNavigate.mock.calls).toMatchObject([[ROOM_ACTION]]);
+});
+
+it('shows an error at the field for a short code', async () => {
+  const { onNavigate } = await submitCode('ABCDE');
+  expect(screen.getByText('Check the code. It has 10 letters and digits.')).toBeOnTheScreen();
+  expect(onNavigate).not.toHaveBeenCalled();
+});
+
+it('resumes the last room’s unsent call and links to it', async () => {
+  const gateway = new FakePatientGateway();
+  jest.mocked(createPatientGateway).mockReturnValue(gateway);
+  writeLastRoomCode('ABCDEFGH23');
+  writeRoomState('ABCDEFGH23', enqueueCall(INITIAL_ROOM_STATE, EMERGENCY_DRAFT, 'key-1', 0));
+
+  const { onNavigate } = renderWithProviders(<EnterRoomCodeScreen />);
+  fireEvent.press(await screen.findByRole('button', { name: /See your open call/ }));
+
+  expect(gateway.openCalls).toHaveLength(1);
+  expect(onNavigate.mock.calls).toMatchObject([[ROOM_ACTION]]);
+});

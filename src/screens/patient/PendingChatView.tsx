@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LoadingState } from '../../components/common/LoadingState';
+import { ScreenLayout } from '../../components/common/ScreenLayout';
+
+interface PendingChatViewProps {
+  onBack: () => void;
+  /** Replaces the loading indicator. */
+  children?: ReactNode;
+}
+
+/** Stands in for the chat until its code and its call have loaded. */
+export function PendingChatView({ onBack, children = <LoadingState /> }: PendingChatViewProps) {
+  const { t } = useTranslation();
+  return (
+    <ScreenLayout
+      audience="patient"
+      maxWidth="narrow"
+      title={t('chat.patientTitle')}
+      onBack={onBack}
+    >
+      {children}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,18 @@
+import { ErrorState } from '../../components/common/ErrorState';
+import { loadDeferredScreens, useDeferredScreens } from '../../navigation/useDeferredScreens';
+import type { PatientChatScreenProps } from '../chat/PatientChatScreen';
+import { PendingChatView } from './PendingChatView';
+
+export function RoomChat(props: PatientChatScreenProps) {
+  const { screens, hasFailed } = useDeferredScreens();
+  if (screens) return <screens.PatientChatScreen {...props} />;
+  return (
+    <PendingChatView onBack={props.onBack}>
+      {hasFailed ? <ErrorState onRetry={loadDeferredScreens} /> : undefined}
+    </PendingChatView>
+  );
+}
+
+export function prefetchRoomChat(): void {
+  void loadDeferredScreens();
+}

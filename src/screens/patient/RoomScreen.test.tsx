@@ -1,0 +1,222 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { customAlphabet } from 'nanoid/non-secure';
+import { BackHandler, Linking } from 'react-native';
+import { CODE_ALPHABET, ROOM_CODE_LENGTH } from '../../../domain/codes';
+import { RequestError } from '../../../domain/errors';
+import type { Call, CallEvent } from '../../../domain/model/call';
+import { buildCall } from '../../../test/support/documents';
+import { FakePatientGateway } from '../../../test/support/FakePatientGateway';
+import { renderWithProviders } from '../../../test/support/renderWithProviders';
+import { createPatientGateway } from '../../services/patient/patientGateway';
+import { REGULAR_CALL_EXPIRY_MS } from '../../services/patient/requestQueue';
+import { watchCall } from '../../services/patient/watchCall';
+import { RoomScreen } from './RoomScreen';
+
+jest.mock('../../services/patient/patientGateway');
+jest.mock('../../services/patient/patientSignIn', () => ({ ensurePatientSignIn: async () => {} }));
+jest.mock('../../services/patient/watchCall', () => ({ watchCall: jest.fn(() => () => {}) }));
+jest.mock('../../services/firebase/database', () => ({ subscribeToQuery: () => () => {} }));
+
+// A room's session lasts as long as the process, so each test gets a room of its own.
+const createRoomCode = customAlphabet(CODE_ALPHABET, ROOM_CODE_LENGTH);
+
+let gateway: FakePatientGateway;
+
+const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+const getCallObserver = () => jest.mocked(watchCall).mock.lastCall?.[1];
+
+async function openRoom(roomCode = createRoomCode()): Promise<void> {
+  renderWithProviders(<RoomScreen />, { params: { roomCode } });
+  await advanceTime(0);
+}
+
+async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime(0);
+}
+
+async function callForWater(): Promise<void> {
+  await openRoom();
+  await pressButton(/^Regular call/);
+  await pressButton('Water');
+}
+
+function receiveCall(overrides: Partial<Call>): void {
+  act(() => getCallObserver()?.onCall(buildCall({ createdAt: new Date(), ...overrides })));
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  gateway = new FakePatientGateway();
+  jest.mocked(createPatientGateway).mockReturnValue(gateway);
+});
+afterEach(() => jest.clearAllTimers());
+
+describe('landing', () => {
+  it('names the room, its department and its hospital', async () => {
+    await openRoom();
+    expect(screen.getByText('204 B')).toBeOnTheScreen();
+    expect(screen.getByText('Cardiology, Riverside Hospital')).toBeOnTheScreen();
+  });
+
+  it('dials the station', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await openRoom();
+    await pressButton(/Nurse station/);
+    expect(openUrl).toHaveBeenCalledWith('tel:+442079460100');
+  });
+
+  it('refuses a malformed code without a network', async () => {
+    gateway.network = 'offline';
+    await openRoom('SHORT');
+    expect(screen.getByText('Room not found, ask staff')).toBeOnTheScreen();
+  });
+
+  it('sends an emergency in one tap', async () => {
+    await openRoom();
+    await pressButton(/^Emergency/);
+    expect(gateway.calls).toMatchObject([{ type: 'emergency' }]);
+  });
+
+  it('sends a written reason', async () => {
+    await openRoom();
+    await pressButton(/^Regular call/);
+    await pressButton('Write or say');
+    fireEvent.changeText(screen.getByLabelText('Your message'), ' I am cold ');
+    await pressButton('Send the call');
+    expect(gateway.calls).toMatchObject([{ type: 'regular', text: 'I am cold' }]);
+  });
+
+  it('returns from the reasons on the system back button', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openRoom();
+    await pressButton(/^Regular call/);
+    act(() => void addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
+    expect(screen.getByText('I need help right now')).toBeOnTheScreen();
+  });
+
+  it('lists each language in its own script', async () => {
+    await openRoom();
+    await pressButton('Language');
+    expect(screen.getByRole('radio', { name: 'English' })).toBeChecked();
+    expect(screen.getByRole('radio', { name: 'العربية' })).not.toBeChecked();
+  });
+});
+
+describe('before the acknowledgement', () => {
+  it('warns, offers the phone and does not say "Alert sent"', async () => {
+    await openRoom();
+    gateway.network = 'offline';
+    await pressButton(/^Emergency/);
+    expect(screen.getByText('Not connected — your call may not be sent')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /7946 0100/ })).toBeOnTheScreen();
+    expect(screen.queryByText('Alert sent')).toBeNull();
+  });
+
+  it('sends an expired regular call once the patient agrees', async () => {
+    gateway.network = 'offline';
+    await callForWater();
+    jest.setSystemTime(Date.now() + REGULAR_CALL_EXPIRY_MS);
+    gateway.network = 'online';
+    await advanceTime(1000);
+    expect(gateway.calls).toEqual([]);
+    await pressButton('Yes, send my call');
+    expect(gateway.calls).toMatchObject([{ reasonKey: 'water' }]);
+  });
+
+  it('offers the phone when the room limit refuses the call', async () => {
+    gateway.refusals.createCall = new RequestError('call_limit_reached', '');
+    await callForWater();
+    expect(screen.getByText(/Please call out loud/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /7946 0100/ })).toBeOnTheScreen();
+  });
+});
+
+describe('status', () => {
+  beforeEach(callForWater);
+
+  it('names the nurse who is on the way', () => {
+    receiveCall({ status: 'coming', holderName: 'Maria' });
+    expect(screen.getByText('Maria is on the way')).toBeOnTheScreen();
+    expect(screen.getByLabelText('A nurse accepted the call: done')).toBeOnTheScreen();
+  });
+
+  it('does not name a colleague who has only been offered the call', () => {
+    const events = [{ kind: 'accepted' }, { kind: 'handed_over' }] as CallEvent[];
+    receiveCall({ status: 'received', holderName: 'Tom', events });
+    expect(screen.getByText('Finding you another nurse')).toBeOnTheScreen();
+    expect(screen.getByLabelText('A nurse accepted the call: not yet')).toBeOnTheScreen();
+    expect(screen.queryByText(/Tom/)).toBeNull();
+  });
+
+  it('suggests calling out loud at the hospital’s long-wait time', async () => {
+    receiveCall({ longWaitSeconds: 20 });
+    await advanceTime(19_000);
+    expect(screen.queryByText('This is taking a while')).toBeNull();
+    await advanceTime(1000);
+    expect(screen.getByText('This is taking a while')).toBeOnTheScreen();
+  });
+
+  it('says when it may be out of date', () => {
+    act(() => getCallObserver()?.onConnectionLost(true));
+    expect(screen.getByText('Connection lost')).toBeOnTheScreen();
+  });
+
+  it('counts down to the next urgent alert', async () => {
+    await pressButton('I feel worse — urgent');
+    await advanceTime(15_000);
+    expect(screen.getByText('Sent. Wait 45 s to send again')).toBeOnTheScreen();
+  });
+
+  it('warns when an urgent alert cannot be sent', async () => {
+    gateway.network = 'offline';
+    await pressButton('I feel worse — urgent');
+    expect(screen.getByText(/your urgent alert may not be sent/)).toBeOnTheScreen();
+  });
+
+  it('upgrades the open call to an emergency', async () => {
+    await pressButton('This is an emergency');
+    expect(gateway.calls).toMatchObject([{ id: 'call-1', type: 'emergency' }]);
+  });
+
+  it('keeps the call when the cancellation is declined', async () => {
+    await pressButton('Cancel call');
+    await pressButton('No, I still need help');
+    expect(gateway.openCalls).toHaveLength(1);
+  });
+
+  it('says "Call cancelled" only when the server has confirmed it', async () => {
+    gateway.network = 'offline';
+    await pressButton('Cancel call');
+    await pressButton('Yes, cancel it');
+    expect(screen.getByText('Cancelling your call…')).toBeOnTheScreen();
+    gateway.network = 'online';
+    await advanceTime(1000);
+    expect(screen.getByText('Call cancelled')).toBeOnTheScreen();
+  });
+
+  it('offers the call buttons while the nurse is in the room', async () => {
+    receiveCall({ status: 'with_patient', holderName: 'Maria' });
+    await pressButton('Call again');
+    expect(screen.getByText('I need help right now')).toBeOnTheScreen();
+  });
+
+  it('opens the chat', async () => {
+    receiveCall({});
+    await pressButton('Chat');
+    expect(screen.getByRole('button', { name: /can’t breathe/ })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['resolved', 'Your call is finished'],
+    ['cancelled', 'Staff cancelled this call'],
+  ] as const)('reports a call that staff %s', (status, expectedText) => {
+    receiveCall({ status, statusActorId: 'staff-1' });
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('shows the call buttons for a call that closed an hour ago', () => {
+    receiveCall({ status: 'resolved', statusChangedAt: new Date(Date.now() - 3_600_000) });
+    expect(screen.getByText('I need help right now')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,153 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import { subMinutes } from 'date-fns/subMinutes';
+import { SLOW_REQUEST_MS } from '../../src/services/patient/requestQueue';
+import { captureScreen } from '../support/browser/captureScreen';
+import { expect, test } from '../support/browser/fixtures';
+import {
+  getCompletedStep,
+  getEmergencyButton,
+  getRegularCallButton,
+  placeRegularCall,
+  reachRoomLimit,
+  tapRegularCall,
+} from '../support/browser/patientPage';
+
+test('before a call', async ({ hospital, openPatient, t }) => {
+  const { page } = await openPatient(await hospital.addRoom({ label: 'Room 204 · Bed B' }));
+  await expect(page.getByText(hospital.department.name)).toBeVisible();
+  await captureScreen(page, 'patient-landing');
+
+  await page.getByRole('button', { name: t('common.language') }).click();
+  await captureScreen(page, 'patient-language');
+  await page.getByRole('button', { name: t('common.back') }).click();
+
+  await getRegularCallButton(page).click();
+  await captureScreen(page, 'patient-reasons');
+  await page.getByRole('button', { name: t('patient.reason.write') }).click();
+  await page.getByRole('textbox').fill('I can’t reach my glass.');
+  await captureScreen(page, 'patient-written-reason');
+});
+
+test('long names and no station phone', async ({ hospital, openPatient }) => {
+  await hospital.collections.hospital.update({ stationPhone: null });
+  const { id, name } = await hospital.addDepartment({
+    name: 'Cardiothoracic Intensive Care and Recovery',
+  });
+  const room = await hospital.addRoom({
+    departmentId: id,
+    label: 'Isolation room 1204, bed by the window',
+  });
+  const { page } = await openPatient(room);
+  await expect(page.getByText(name)).toBeVisible();
+  await captureScreen(page, 'patient-landing-long-names');
+});
+
+test('a call from start to finish', async ({ hospital, server, openPatient, t }) => {
+  const nurse = await hospital.addStaff({ displayName: 'Maria' });
+  const { page } = await openPatient(hospital.room);
+  const callId = await placeRegularCall(page, t, hospital);
+  const changeStatus = (status: 'coming' | 'with_patient' | 'resolved') =>
+    server.sendRequest(nurse.caller, 'changeCallStatus', { callId, status });
+  await captureScreen(page, 'patient-status-sent');
+
+  await server.sendRequest(nurse.caller, 'acceptCall', { callId });
+  await changeStatus('coming');
+  await expect(page.getByText(t('patient.status.coming', { name: 'Maria' }))).toBeVisible();
+  await captureScreen(page, 'patient-status-coming');
+
+  await changeStatus('with_patient');
+  await expect(getCompletedStep(page, t, 'with_patient')).toBeVisible();
+  await captureScreen(page, 'patient-status-with-patient');
+
+  await changeStatus('resolved');
+  await expect(page.getByText(t('patient.outcome.resolved.title'))).toBeVisible();
+  await captureScreen(page, 'patient-finished');
+});
+
+test('a call that goes badly', async ({ hospital, server, openPatient, t }) => {
+  const nurse = await hospital.addStaff();
+  const { page, network } = await openPatient(hospital.room);
+  const callId = await placeRegularCall(page, t, hospital);
+
+  await page.getByRole('button', { name: t('patient.worse.action') }).click();
+  await expect(page.getByText(t('patient.worse.pending'))).toBeVisible();
+  await captureScreen(page, 'patient-status-urgent');
+
+  await server.sendRequest(nurse.caller, 'acceptCall', { callId });
+  await server.sendRequest(nurse.caller, 'handOverCall', { callId, colleagueId: null });
+  await hospital.collections.calls.doc(callId).update({ createdAt: subMinutes(new Date(), 6) });
+  await expect(page.getByText(t('patient.longWait.title'))).toBeVisible();
+  await captureScreen(page, 'patient-status-long-wait');
+
+  network.reset();
+  await expect(page.getByText(t('patient.lost.title'))).toBeVisible({ timeout: 40_000 });
+  await captureScreen(page, 'patient-status-connection-lost');
+
+  await page.getByRole('button', { name: t('call.action.cancelled') }).click();
+  await captureScreen(page, 'patient-cancel-confirmation');
+  await page.getByRole('button', { name: t('patient.cancel.confirm') }).click();
+  await captureScreen(page, 'patient-cancelling');
+  network.restore();
+  await expect(page.getByText(t('patient.outcome.cancelled.title'))).toBeVisible();
+  await captureScreen(page, 'patient-cancelled');
+});
+
+test('an unsent emergency', async ({ hospital, openPatient, t }) => {
+  const { page, network } = await openPatient(hospital.room);
+  await expect(page.getByText(hospital.department.name)).toBeVisible();
+  network.reset();
+  await getEmergencyButton(page).click();
+  await expect(page.getByText(t('patient.unsent.warning'))).toBeVisible();
+  await captureScreen(page, 'patient-unsent');
+
+  network.restore();
+  await expect(getCompletedStep(page, t, 'sent')).toBeVisible();
+  await captureScreen(page, 'patient-status-emergency');
+});
+
+test('a regular call that stays unsent', async ({ hospital, openPatient, t }) => {
+  const { page, network } = await openPatient(hospital.room);
+  await expect(page.getByText(hospital.department.name)).toBeVisible();
+  network.reset();
+  await tapRegularCall(page, t);
+  await page.clock.setSystemTime(addMinutes(new Date(), 11));
+  await expect(page.getByText(t('patient.expired.title'))).toBeVisible();
+  await captureScreen(page, 'patient-expired');
+});
+
+test('a call that is being sent', async ({ hospital, openPatient, t }) => {
+  const { page, network } = await openPatient(hospital.room, { path: null });
+  // Holds the view, which would otherwise give way to the warning.
+  await page.addInitScript((delayMs) => {
+    const startTimer = window.setTimeout.bind(window);
+    const startShortTimer = (handler: TimerHandler, timeoutMs = 0) =>
+      timeoutMs >= delayMs ? 0 : startTimer(handler, timeoutMs);
+    Object.assign(window, { setTimeout: startShortTimer });
+  }, SLOW_REQUEST_MS);
+  await page.goto(`/r/${hospital.room.roomCode}`);
+  await expect(page.getByText(hospital.department.name)).toBeVisible();
+  network.blackhole();
+  await tapRegularCall(page, t);
+  await captureScreen(page, 'patient-sending');
+});
+
+test('a refused call', async ({ hospital, server, openPatient, t }) => {
+  await reachRoomLimit(server, hospital);
+  const { page } = await openPatient(hospital.room);
+  await tapRegularCall(page, t);
+  await expect(page.getByText(t('patient.outcome.limited.message'))).toBeVisible();
+  await captureScreen(page, 'patient-limited');
+});
+
+test('finding the room', async ({ hospital, openPatient, t }) => {
+  const { page } = await openPatient(hospital.room);
+  await expect(page.getByText(hospital.department.name)).toBeVisible();
+  await page.goto('/r/ZZZZZZZZZZ');
+  await expect(page.getByText(t('errors.room_not_found'))).toBeVisible();
+  await captureScreen(page, 'patient-not-found');
+
+  await page.getByRole('button', { name: t('patient.code.type') }).click();
+  await page.getByRole('textbox').fill('ABCDE');
+  await page.getByRole('button', { name: t('patient.code.open') }).click();
+  await captureScreen(page, 'patient-enter-code');
+});
