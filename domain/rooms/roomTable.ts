@@ -66,14 +66,14 @@ function findHeaderLayout(text: string, localHeadings: ColumnHeadings): TableLay
 
 function readRow(cells: string[], rowNumber: number, { columns, headings }: TableLayout): RoomRow {
   const getCell = (column: Column) => cells[columns.indexOf(column)] ?? '';
+  const lastColumnIndex = columns.findLastIndex((column, index) => column ?? headings[index]);
   const isRoomMissing = columns.includes('room') && getCell('room') === '';
   return {
     rowNumber,
     departmentName: columns.includes('department') ? getCell('department') : null,
     label: isRoomMissing ? '' : cleanLabel(`${getCell('room')} ${getCell('bed')}`),
-    hasExtraCells: cells.some(
-      (cell, index) => cell !== '' && !columns[index] && !headings[index] && index > 0,
-    ),
+    // An unquoted comma spills past the last column and would otherwise cut the label short.
+    hasExtraCells: cells.slice(lastColumnIndex + 1).some((cell) => cell !== ''),
   };
 }
 

@@ -52,7 +52,7 @@ export function SetupGuide({ isDone, testRoom }: SetupGuideProps) {
     departments: () => openSection('AdminDepartments'),
     rooms: () => navigation.navigate('AdminRoomImport'),
     print: () => navigation.navigate('AdminQrSheets'),
-    invite: () => openSection('AdminStaff'),
+    invite: () => navigation.navigate('AdminStaff', { tab: 'invites' }),
     testCall: () => setIsTestCallOpen(true),
   };
 

@@ -12,6 +12,7 @@ import { FormSelectField } from '../../components/common/FormSelectField';
 import { FormTextField } from '../../components/common/FormTextField';
 import { FormTimeZoneField } from '../../components/common/FormTimeZoneField';
 import { showToast } from '../../components/common/toast';
+import { RecoveryCodeSection } from '../../components/staff/RecoveryCodeSection';
 import { useHospitalSettingsForm } from '../../hooks/admin/useHospitalSettingsForm';
 import { useStaffSession } from '../../hooks/useSession';
 import { describeError } from '../../i18n/labels';
@@ -82,38 +83,42 @@ export function HospitalSettingsScreen() {
             />
           </Card>
         </View>
-        <Card style={styles.fields}>
-          <AppText role="heading" variant="subheading">
-            {t('hospitalSettings.alerts')}
-          </AppText>
-          <FormTextField
-            numeric
-            control={control}
-            name="alerts.longWaitMinutes"
-            label={t('hospitalSettings.longWait')}
-            hint={t('hospitalSettings.longWaitHint')}
-          />
-          <FormTextField
-            numeric
-            control={control}
-            name="alerts.emergencyArrivalMinutes"
-            label={t('hospitalSettings.emergencyArrival')}
-          />
-          <FormTextField
-            numeric
-            control={control}
-            name="alerts.regularArrivalMinutes"
-            label={t('hospitalSettings.regularArrival')}
-            hint={t('hospitalSettings.arrivalHint')}
-          />
-          <FormTextField
-            numeric
-            control={control}
-            name="alerts.retentionDays"
-            label={t('hospitalSettings.retention')}
-            hint={t('hospitalSettings.retentionHint')}
-          />
-        </Card>
+        <View style={styles.fields}>
+          {' '}
+          <Card style={styles.fields}>
+            <AppText role="heading" variant="subheading">
+              {t('hospitalSettings.alerts')}
+            </AppText>
+            <FormTextField
+              numeric
+              control={control}
+              name="alerts.longWaitMinutes"
+              label={t('hospitalSettings.longWait')}
+              hint={t('hospitalSettings.longWaitHint')}
+            />
+            <FormTextField
+              numeric
+              control={control}
+              name="alerts.emergencyArrivalMinutes"
+              label={t('hospitalSettings.emergencyArrival')}
+            />
+            <FormTextField
+              numeric
+              control={control}
+              name="alerts.regularArrivalMinutes"
+              label={t('hospitalSettings.regularArrival')}
+              hint={t('hospitalSettings.arrivalHint')}
+            />
+            <FormTextField
+              numeric
+              control={control}
+              name="alerts.retentionDays"
+              label={t('hospitalSettings.retention')}
+              hint={t('hospitalSettings.retentionHint')}
+            />
+          </Card>
+          <RecoveryCodeSection />
+        </View>
       </Columns>
     </AdminLayout>
   );

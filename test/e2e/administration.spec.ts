@@ -1,0 +1,94 @@
+import { buildRoomUrl } from '../../domain/codes';
+import { readQuery } from '../../functions/src/core/collections';
+import { addDepartment, addRoom, getButton, printRoomSheet } from '../support/browser/adminSteps';
+import { expect, test } from '../support/browser/fixtures';
+import { decodePrintedQrCodes, openPrintedDocument } from '../support/browser/printing';
+import { SITE_ORIGIN } from '../support/browser/site';
+import { createPatientCaller } from '../support/callers';
+
+test('acceptance 11: after emergency step 2 is changed to 30 s, the next emergency escalates at 30 s and the log shows the edit', async ({
+  hospital,
+  server,
+  openMember,
+  t,
+}) => {
+  const otherDepartment = await hospital.addDepartment({ name: 'Oncology' });
+  await hospital.addStaff();
+  const colleague = await hospital.addStaff({ departmentIds: [otherDepartment.id] });
+  const { page } = await openMember(await hospital.addAdmin(), {
+    path: '/admin/chains',
+    size: 'desktop',
+  });
+
+  await getButton(page, t('chains.editStep', { number: 2 })).click();
+  await page.getByRole('textbox', { name: t('chains.afterSeconds') }).fill('30');
+  await getButton(page, t('common.done')).click();
+  await getButton(page, t('common.save')).click();
+  await expect(page.getByText(t('common.saved'))).toBeVisible();
+
+  const { callId } = await server.sendRequest(createPatientCaller(), 'createCall', {
+    roomCode: hospital.room.roomCode,
+    idempotencyKey: 'acceptance-11',
+    type: 'emergency',
+    reasonKey: null,
+    text: null,
+    lang: 'en',
+  });
+  const newCall = await hospital.readCall(callId);
+  expect(newCall.alertedStaffIds).not.toContain(colleague.id);
+  expect(Number(newCall.nextEscalationAt) - Number(newCall.createdAt)).toBe(30_000);
+
+  await getButton(page, t('admin.sections.ActivityLog.title')).click();
+  await expect(page.getByText(/60 s.*30 s/)).toBeVisible();
+
+  await expect
+    .poll(async () => (await hospital.readCall(callId)).alertedStaffIds, { timeout: 50_000 })
+    .toContain(colleague.id);
+  const { events, createdAt } = await hospital.readCall(callId);
+  const escalatedAt = events.find((event) => event.kind === 'escalated')?.at;
+  expect(Number(escalatedAt) - Number(createdAt)).toBeGreaterThanOrEqual(30_000);
+});
+
+test('the sheet of a room added on a phone holds the QR code of that room', async ({
+  hospital,
+  openMember,
+  t,
+}) => {
+  const { page } = await openMember(await hospital.addAdmin(), { path: '/admin/departments' });
+
+  await addDepartment(page, t, 'Oncology');
+  await addRoom(page, t, '12 A');
+  const url = await printRoomSheet(page, t, '12 A');
+
+  const rooms = await readQuery(hospital.collections.rooms.where('label', '==', '12 A'));
+  expect(rooms.map(({ roomCode }) => buildRoomUrl(SITE_ORIGIN, roomCode))).toEqual([url]);
+});
+
+test('rooms imported from a file print on one page each', async ({ hospital, openMember, t }) => {
+  const { page } = await openMember(await hospital.addAdmin(), {
+    path: '/admin/departments',
+    size: 'desktop',
+  });
+  const longNames = `${'Department '.repeat(7)};${'Room '.repeat(8)}`;
+  const csv = `Ward list\r\nDepartment;Room\r\nPédiatrie;007\r\n${longNames}\r\n`;
+
+  await getButton(page, t('roomImport.title')).click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, t('roomImport.chooseFile')).click();
+  await (
+    await fileChooser
+  ).setFiles({ name: 'rooms.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) });
+  await getButton(page, t('roomImport.submit', { count: 2 })).click();
+  await getButton(page, t('qrSheets.printAll')).click();
+  await getButton(page, t('qrSheets.print', { count: 3 })).click();
+
+  const rooms = await readQuery(hospital.collections.rooms);
+  expect((await decodePrintedQrCodes(page)).sort()).toEqual(
+    rooms.map(({ roomCode }) => buildRoomUrl(SITE_ORIGIN, roomCode)).sort(),
+  );
+  const printedPage = await openPrintedDocument(page);
+  for (const format of ['A4', 'Letter']) {
+    const pdf = await printedPage.pdf({ format });
+    expect(pdf.toString('latin1').match(/\/Type \/Page\b/g), format).toHaveLength(3);
+  }
+});
