@@ -1,4 +1,3 @@
-import type { ChainStep } from '../../../domain/model/chain';
 import type { Room } from '../../../domain/model/hospital';
 import type { Invite } from '../../../domain/model/invite';
 import type { LogEntry } from '../../../domain/model/logEntry';
@@ -16,10 +15,6 @@ export function buildShiftQuery(hospitalId: string, departmentId: string): Query
     path: getHospitalPath(hospitalId, 'shifts'),
     where: [['departmentId', '==', departmentId]],
   };
-}
-
-export function buildChainStepQuery(hospitalId: string): QuerySpec<ChainStep> {
-  return { path: getHospitalPath(hospitalId, 'chainSteps'), orderBy: [['order', 'asc']] };
 }
 
 export function buildActiveStaffQuery(hospitalId: string): QuerySpec<Staff> {

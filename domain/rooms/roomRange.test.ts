@@ -1,0 +1,53 @@
+import fc from 'fast-check';
+import { parseRoomRange } from './roomRange';
+
+function getLabels(roomsText: string, bedsText = ''): string[] {
+  const source = parseRoomRange(roomsText, bedsText);
+  if (source.error) throw new Error(`Expected rows, got the error ${source.error.code}`);
+  return source.rows.map((row) => row.label);
+}
+
+test.each([
+  ['201-202, beds A and B', '', ['201 A', '201 B', '202 A', '202 B']],
+  ['201 – 202', 'A-B', ['201 A', '201 B', '202 A', '202 B']],
+  ['7', '1-3', ['7 1', '7 2', '7 3']],
+  ['009-011', '', ['009', '010', '011']],
+  ['A9-A11', '', ['A9', 'A10', 'A11']],
+  ['ICU 1-2; Bathroom', '', ['ICU 1', 'ICU 2', 'Bathroom']],
+  ['3-101 - 3-102', '', ['3-101', '3-102']],
+  ['B-12', '', ['B-12']],
+])('expands rooms "%s" with beds "%s"', (roomsText, bedsText, expectedLabels) => {
+  expect(getLabels(roomsText, bedsText)).toEqual(expectedLabels);
+});
+
+test('gives every bed of every room in a range one label', () => {
+  fc.assert(
+    fc.property(
+      fc.nat(9000),
+      fc.nat(60),
+      fc.subarray(['A', 'B', 'C', 'D'], { minLength: 1 }),
+      (first, span, beds) => {
+        const labels = getLabels(`${first}-${first + span}`, beds.join(', '));
+        expect(new Set(labels).size).toBe((span + 1) * beds.length);
+        expect([labels[0], labels.at(-1)]).toEqual([
+          `${first} ${beds[0]}`,
+          `${first + span} ${beds.at(-1)}`,
+        ]);
+      },
+    ),
+  );
+});
+
+test('names a range that counts down', () => {
+  expect(parseRoomRange('101, 230-201', '').error).toEqual({
+    code: 'invalidRange',
+    value: '230-201',
+  });
+});
+
+test.each([
+  ['1-999999999', ''],
+  ['1-2501', 'A, B'],
+])('refuses rooms "%s" with beds "%s" as too many', (roomsText, bedsText) => {
+  expect(parseRoomRange(roomsText, bedsText).error).toEqual({ code: 'tooManyRows' });
+});

@@ -1,0 +1,150 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { RequestError } from '../../../domain/errors';
+import { CHAIN_TYPES, createChainSteps, DEFAULT_CHAINS } from '../../../domain/model/chain';
+import { DEFAULT_ALERT_SETTINGS } from '../../../domain/model/hospital';
+import { getSentRequests, stubCollections } from '../../../test/support/adminScreens';
+import { buildStaff } from '../../../test/support/documents';
+import { renderWithProviders } from '../../../test/support/renderWithProviders';
+import { buildAdminSession } from '../../../test/support/sessions';
+import { sendRequest } from '../../services/firebase/requests';
+import { ChainsScreen } from './ChainsScreen';
+import { HospitalSettingsScreen } from './HospitalSettingsScreen';
+import { ShiftsScreen } from './ShiftsScreen';
+
+jest.mock('../../services/firebase/database');
+jest.mock('../../services/firebase/requests');
+jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));
+
+const session = buildAdminSession();
+const NIGHT = { start: '19:00', end: '07:00' };
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+beforeEach(() => {
+  jest.mocked(sendRequest).mockReset();
+  stubCollections({
+    staff: [buildStaff()],
+    chainSteps: CHAIN_TYPES.flatMap((type) =>
+      createChainSteps('hospital-1', type, DEFAULT_CHAINS[type]),
+    ),
+    shifts: [
+      { ...NIGHT, weekday: 1, staffId: 'staff-1' },
+      { start: '07:00', end: '19:00', weekday: 1, staffId: 'deactivated-staff' },
+    ],
+  });
+});
+
+describe('HospitalSettingsScreen', () => {
+  beforeEach(() => renderWithProviders(<HospitalSettingsScreen />, { session }));
+
+  test('sends the entered minutes as seconds', async () => {
+    fireEvent.changeText(screen.getByLabelText('Long-wait hint, in minutes'), '3');
+    await pressButton('Save changes');
+
+    await screen.findByText('Changes saved');
+    expect(getSentRequests()).toContainEqual([
+      'updateAlertSettings',
+      { ...DEFAULT_ALERT_SETTINGS, longWaitSeconds: 180 },
+    ]);
+  });
+
+  test('asks before a shorter retention deletes calls', async () => {
+    fireEvent.changeText(screen.getByLabelText('Days to keep finished calls'), '7');
+    await pressButton('Save changes');
+
+    expect(await screen.findByText('Delete calls older than 7 days?')).toBeOnTheScreen();
+    expect(getSentRequests()).toEqual([]);
+  });
+});
+
+describe('ChainsScreen', () => {
+  beforeEach(() => renderWithProviders(<ChainsScreen />, { session }));
+
+  async function setSecondStepTime(seconds: string) {
+    await pressButton('Edit step 2');
+    fireEvent.changeText(screen.getByLabelText('Seconds after the call'), seconds);
+    await pressButton('Done');
+  }
+
+  test('warns about a step that reaches nobody', () => {
+    fireEvent.press(screen.getByRole('radio', { name: 'Regular' }));
+
+    expect(
+      screen.getByText(/^Right now step 3 reaches nobody in Cardiology[^\n]*$/),
+    ).toBeOnTheScreen();
+  });
+
+  test('refuses the time of another step at the field', async () => {
+    await setSecondStepTime('0');
+
+    expect(await screen.findByText('Another step already starts at this time')).toBeOnTheScreen();
+  });
+
+  test('saves the steps in time order', async () => {
+    fireEvent.press(screen.getByRole('radio', { name: 'Regular' }));
+    await setSecondStepTime('200');
+    await screen.findByText('After 200 s');
+    await pressButton('Save changes');
+
+    await screen.findByText('Changes saved');
+    const steps = [0, 180, 200].map((afterSeconds) => ({ afterSeconds }));
+    expect(getSentRequests()).toMatchObject([['saveChain', { callType: 'regular', steps }]]);
+  });
+
+  test('keeps an edit after a failed save', async () => {
+    jest.mocked(sendRequest).mockRejectedValue(new RequestError('unreachable', ''));
+    await setSecondStepTime('30');
+    await screen.findByText('After 30 s');
+    await pressButton('Save changes');
+
+    await screen.findByText('Can’t reach the server, try again');
+    expect(screen.getByText('After 30 s')).toBeOnTheScreen();
+  });
+
+  test('resets an edited chain to the default', async () => {
+    await setSecondStepTime('30');
+    await screen.findByText('After 30 s');
+    await pressButton('Reset to default');
+
+    expect(screen.getByText('After 60 s')).toBeOnTheScreen();
+  });
+});
+
+describe('ShiftsScreen', () => {
+  beforeEach(() => {
+    renderWithProviders(<ShiftsScreen />, { session });
+    fireEvent.press(screen.getByRole('radio', { name: /^Monday/ }));
+  });
+
+  test('counts the hours of a deactivated person as uncovered', () => {
+    expect(screen.getByText(/Nobody is scheduled: .00:00–19:00/)).toBeOnTheScreen();
+  });
+
+  test('copies a day to the chosen days', async () => {
+    await pressButton('Copy to other days');
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Wednesday' }));
+    await pressButton('Copy shifts');
+
+    await screen.findByText('Changes saved');
+    expect(getSentRequests()).toMatchObject([
+      ['saveSchedule', { weekdays: [3], slots: [{ ...NIGHT, staffIds: ['staff-1'] }] }],
+    ]);
+  });
+
+  test('saves the time chosen in the system picker', async () => {
+    await pressButton(/Maria Santos/);
+    if (Platform.OS === 'android') await pressButton('Starts');
+    const [startPicker] = screen.UNSAFE_getAllByType(DateTimePicker);
+    fireEvent(startPicker!, 'valueChange', {}, new Date(2001, 0, 15, 21, 30));
+    await pressButton('Save changes');
+
+    await screen.findByText('Changes saved');
+    expect(getSentRequests()).toMatchObject([
+      ['saveSchedule', { slots: [{ start: '21:30', end: '07:00' }] }],
+    ]);
+  });
+});

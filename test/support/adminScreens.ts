@@ -1,0 +1,20 @@
+import { RequestError } from '../../domain/errors';
+import { subscribeToQuery } from '../../src/services/firebase/database';
+import { sendRequest } from '../../src/services/firebase/requests';
+
+// For test files that mock src/services/firebase/database and src/services/firebase/requests.
+
+/** Answers every query with the listed documents of its collection, ignoring filters. */
+export function stubCollections(documentsByCollection: Record<string, object[] | 'error'>): void {
+  jest.mocked(subscribeToQuery).mockImplementation(({ path }, observer) => {
+    const documents = documentsByCollection[path.slice(path.lastIndexOf('/') + 1)] ?? [];
+    if (documents === 'error') observer.onError(new RequestError('unreachable', `Stub of ${path}`));
+    else observer.onData(documents);
+    return () => undefined;
+  });
+}
+
+/** The requests so far, as pairs of operation and input. */
+export function getSentRequests(): unknown[][] {
+  return jest.mocked(sendRequest).mock.calls.map(([, operation, input]) => [operation, input]);
+}
