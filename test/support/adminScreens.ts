@@ -1,4 +1,7 @@
+import { fireEvent, screen } from '@testing-library/react-native';
 import { RequestError } from '../../domain/errors';
+import { useConfirmationStore } from '../../src/components/common/confirmation';
+import { useToastStore } from '../../src/components/common/toast';
 import { subscribeToQuery } from '../../src/services/firebase/database';
 import { sendRequest } from '../../src/services/firebase/requests';
 
@@ -17,4 +20,15 @@ export function stubCollections(documentsByCollection: Record<string, object[] |
 /** The requests so far, as pairs of operation and input. */
 export function getSentRequests(): unknown[][] {
   return jest.mocked(sendRequest).mock.calls.map(([, operation, input]) => [operation, input]);
+}
+
+/** A dialog or toast lives in a store, so it would otherwise reappear in the next test. */
+export function resetScreenState(): void {
+  jest.mocked(sendRequest).mockReset();
+  useConfirmationStore.setState({ request: null });
+  useToastStore.setState({ request: null });
+}
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole('button', { name }));
 }

@@ -2,7 +2,12 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { RequestError } from '../../../domain/errors';
-import { getSentRequests, stubCollections } from '../../../test/support/adminScreens';
+import {
+  getSentRequests,
+  pressButton,
+  resetScreenState,
+  stubCollections,
+} from '../../../test/support/adminScreens';
 import {
   buildHospital,
   buildLogEntry,
@@ -27,12 +32,8 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 const session = buildAdminSession();
 const params = { departmentId: 'department-1' };
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 beforeEach(() => {
-  jest.mocked(sendRequest).mockReset();
+  resetScreenState();
   jest.mocked(printAsync).mockReset();
   stubCollections({
     rooms: [buildRoom(), buildRoom({ id: 'room-2', label: '205', active: false })],

@@ -4,7 +4,12 @@ import { Platform } from 'react-native';
 import { RequestError } from '../../../domain/errors';
 import { CHAIN_TYPES, createChainSteps, DEFAULT_CHAINS } from '../../../domain/model/chain';
 import { DEFAULT_ALERT_SETTINGS } from '../../../domain/model/hospital';
-import { getSentRequests, stubCollections } from '../../../test/support/adminScreens';
+import {
+  getSentRequests,
+  pressButton,
+  resetScreenState,
+  stubCollections,
+} from '../../../test/support/adminScreens';
 import { buildStaff } from '../../../test/support/documents';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { buildAdminSession } from '../../../test/support/sessions';
@@ -20,12 +25,8 @@ jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));
 const session = buildAdminSession();
 const NIGHT = { start: '19:00', end: '07:00' };
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 beforeEach(() => {
-  jest.mocked(sendRequest).mockReset();
+  resetScreenState();
   stubCollections({
     staff: [buildStaff()],
     chainSteps: CHAIN_TYPES.flatMap((type) =>
