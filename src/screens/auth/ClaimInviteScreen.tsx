@@ -19,6 +19,7 @@ import { ListRow } from '../../components/common/ListRow';
 import { ListSection } from '../../components/common/ListSection';
 import { LoadingState } from '../../components/common/LoadingState';
 import { runWithErrorToast } from '../../components/common/runWithErrorToast';
+import { LanguageSheetButton } from '../../components/patient/LanguageSheetButton';
 import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { useRequestResult } from '../../hooks/useRequestResult';
@@ -135,6 +136,7 @@ export function ClaimInviteScreen() {
   const { hospitalCode, token } = useRouteParams<'ClaimInvite'>();
   const link = { hospitalCode: normalizeCode(hospitalCode), token };
   const invite = useRequestResult(token, () => getInvite(link));
+  const isSignedOut = useSession().status === 'signedOut';
   const [details, setDetails] = useState<SignInDetails | null>(null);
 
   if (details) return <ClaimedStep details={details} />;
@@ -153,6 +155,7 @@ export function ClaimInviteScreen() {
     <AuthLayout
       title={t('join.hospitalTitle', { hospitalName: invite.data.hospitalName })}
       subtitle={t('claimInvite.subtitle')}
+      trailing={isSignedOut && <LanguageSheetButton />}
       onBack={goBack}
     >
       <InviteDetails {...invite.data} />

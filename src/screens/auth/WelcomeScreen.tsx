@@ -10,6 +10,8 @@ import { RevokedBanner } from '../../components/auth/RevokedBanner';
 import { Button } from '../../components/common/Button';
 import { ListRow } from '../../components/common/ListRow';
 import { ListSection } from '../../components/common/ListSection';
+import { LanguageSheetButton } from '../../components/patient/LanguageSheetButton';
+import { LastRoomCard } from '../../components/patient/LastRoomCard';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useLayoutSize } from '../../theme';
 
@@ -20,8 +22,12 @@ export function WelcomeScreen() {
   const isDesktop = layoutSize === 'desktop';
 
   return (
-    <AuthLayout title={isDesktop ? t('welcome.title') : undefined}>
+    <AuthLayout
+      title={isDesktop ? t('welcome.title') : undefined}
+      trailing={<LanguageSheetButton />}
+    >
       <RevokedBanner />
+      <LastRoomCard />
       {!isDesktop && (
         <BrandPanel
           showsFeatures={layoutSize === 'tablet'}
