@@ -1,0 +1,172 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderWithProviders } from '../../../test/support/renderWithProviders';
+import {
+  fillFields,
+  getRequestInputs,
+  mockResponses,
+  pressButton,
+} from '../../../test/support/screenActions';
+import { buildSharedPostSession, buildStaffSession } from '../../../test/support/sessions';
+import { signInAsMember } from '../../services/session/session';
+import { ClaimInviteScreen } from './ClaimInviteScreen';
+import { CreateHospitalScreen } from './CreateHospitalScreen';
+import { JoinHospitalScreen } from './JoinHospitalScreen';
+import { RecoverAdminScreen } from './RecoverAdminScreen';
+
+jest.mock('../../services/firebase/requests');
+jest.mock('../../services/session/session');
+jest.mock('../../services/accounts/deviceTimeZone', () => ({
+  getDeviceTimeZone: () => 'Europe/London',
+}));
+jest.useFakeTimers();
+
+const session = { status: 'signedOut', wasRevoked: false } as const;
+const ACCOUNT = { Name: 'Tom Weber', Login: 'tom', Password: 'correct horse' };
+const recoveryCode = 'AAAAABBBBBCCCCCDDDDD';
+const signIn = { customToken: 'token' };
+
+beforeEach(() => jest.clearAllMocks());
+
+describe('Create a hospital', () => {
+  beforeEach(() => {
+    mockResponses({ signIn, createHospital: { hospitalCode: 'ABC234', recoveryCode } });
+    renderWithProviders(<CreateHospitalScreen />, { session });
+    fillFields({ 'Hospital name': 'Riverside General' });
+  });
+
+  async function submitHospital() {
+    await pressButton('Continue');
+    fillFields(ACCOUNT);
+    await pressButton('Create hospital');
+  }
+
+  test("the time zone defaults to the device's", async () => {
+    await submitHospital();
+    expect(getRequestInputs('createHospital')).toMatchObject([{ timeZone: 'Europe/London' }]);
+  });
+
+  test('a time zone is found by city', async () => {
+    await pressButton(/^Time zone/);
+    fillFields({ 'Search by city or country': 'barcelona' });
+    await pressButton(/Europe \/ Madrid/);
+    await submitHospital();
+    expect(getRequestInputs('createHospital')).toMatchObject([{ timeZone: 'Europe/Madrid' }]);
+  });
+
+  test('going back a step keeps what was typed', async () => {
+    await pressButton('Continue');
+    await pressButton('Back');
+    expect(screen.getByLabelText('Hospital name')).toHaveDisplayValue('Riverside General');
+  });
+
+  test('the sign-in waits until the recovery code is saved', async () => {
+    await submitHospital();
+    expect(screen.getByText('AAAAA BBBBB CCCCC DDDDD')).toBeOnTheScreen();
+    expect(signInAsMember).not.toHaveBeenCalled();
+    await pressButton('I’ve saved it');
+    expect(signInAsMember).toHaveBeenCalledWith('token');
+  });
+
+  test('a retry repeats the request with its idempotency key', async () => {
+    mockResponses({ createHospital: 'unreachable' });
+    await submitHospital();
+    await pressButton('Create hospital');
+    const [firstInput, secondInput] = getRequestInputs('createHospital');
+    expect(firstInput).toMatchObject({ idempotencyKey: expect.any(String) });
+    expect(secondInput).toEqual(firstInput);
+  });
+
+  test('a changed password gets a new idempotency key', async () => {
+    mockResponses({ createHospital: 'unreachable' });
+    await submitHospital();
+    fillFields({ Password: 'battery staple' });
+    await pressButton('Create hospital');
+    const inputs = getRequestInputs('createHospital') as { idempotencyKey: string }[];
+    expect(new Set(inputs.map(({ idempotencyKey }) => idempotencyKey)).size).toBe(2);
+  });
+});
+
+describe('Request to join', () => {
+  const getJoinOptions = {
+    hospitalName: 'Riverside',
+    departments: [{ id: 'd1', name: 'Surgery' }],
+  };
+
+  async function submitCode() {
+    renderWithProviders(<JoinHospitalScreen />, { session });
+    fillFields({ 'Hospital code': 'ABC234' });
+    await pressButton('Continue');
+  }
+
+  test('an unknown hospital code is shown at its field', async () => {
+    mockResponses({ getJoinOptions: 'hospital_not_found' });
+    await submitCode();
+    expect(screen.getByHintText('No hospital has this code')).toHaveDisplayValue('ABC234');
+  });
+
+  test('a request carries the chosen departments and leads to Pending approval', async () => {
+    mockResponses({ getJoinOptions });
+    await submitCode();
+    fillFields(ACCOUNT);
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Surgery' }));
+    await pressButton('Send request');
+    expect(getRequestInputs('requestToJoin')).toMatchObject([{ departmentIds: ['d1'] }]);
+    expect(screen.getByText('Pending approval')).toBeOnTheScreen();
+  });
+
+  test('a taken login is shown at its field', async () => {
+    mockResponses({ getJoinOptions, requestToJoin: 'login_taken' });
+    await submitCode();
+    fillFields(ACCOUNT);
+    await pressButton('Send request');
+    expect(screen.getByHintText(/login is taken/)).toHaveDisplayValue('tom');
+  });
+});
+
+describe('Invite', () => {
+  const params = { hospitalCode: 'ABC234', token: 'TOKEN' };
+  const getInvite = { hospitalName: 'Riverside', role: { builtIn: 'nurse' }, departmentNames: [] };
+
+  test('a claim shows the hospital code before it signs in', async () => {
+    mockResponses({ getInvite, signIn });
+    renderWithProviders(<ClaimInviteScreen />, { session, params });
+    await screen.findByText('Join Riverside');
+    fillFields(ACCOUNT);
+    await pressButton('Create account');
+    expect(screen.getByText('ABC234')).toBeOnTheScreen();
+    await pressButton('Continue');
+    expect(signInAsMember).toHaveBeenCalledWith('token');
+  });
+
+  test.each([
+    ['invite_expired', 'This invite has expired'],
+    ['unreachable', 'Try again'],
+  ] as const)('%s shows "%s"', async (code, text) => {
+    mockResponses({ getInvite: code });
+    renderWithProviders(<ClaimInviteScreen />, { session, params });
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  });
+
+  test.each([
+    [/Maria Santos is signed in/, buildStaffSession()],
+    [/shared device/, buildSharedPostSession()],
+  ])('a signed-in device shows %s in place of the form', async (text, memberSession) => {
+    mockResponses({ getInvite });
+    renderWithProviders(<ClaimInviteScreen />, { session: memberSession, params });
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Password')).not.toBeOnTheScreen();
+  });
+});
+
+test('a recovery shows the next recovery code', async () => {
+  mockResponses({ recoverAdmin: { recoveryCode } });
+  renderWithProviders(<RecoverAdminScreen />, { session });
+  fillFields({
+    'Hospital code': 'ABC234',
+    'Recovery code': 'eeeee fffff ggggg hhhhh',
+    'Administrator’s login': 'helen',
+    'New password': 'battery staple',
+  });
+  await pressButton('Set new password');
+  expect(screen.getByText('AAAAA BBBBB CCCCC DDDDD')).toBeOnTheScreen();
+});
