@@ -1,13 +1,23 @@
 import './pluralRules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { isLanguage, type Language } from '../../domain/languages';
-import { CATALOG_LOADERS } from './catalogs';
+import { languageStore, type LanguageState } from './languageStore';
 import englishCatalog from './locales/en';
+
+export { changeLanguage, getCurrentLanguage, loadCatalog } from './languageStore';
 
 export const i18n = createInstance();
 
-/** Synchronous, and starts in English. */
+function applyLanguageState({ language, catalogs }: LanguageState): void {
+  for (const [code, catalog] of Object.entries(catalogs)) {
+    if (!i18n.hasResourceBundle(code, 'translation')) {
+      i18n.addResourceBundle(code, 'translation', catalog);
+    }
+  }
+  if (i18n.language !== language) void i18n.changeLanguage(language);
+}
+
+/** Synchronous. From then on i18next follows `languageStore`. */
 export function initializeI18n(): void {
   void i18n.use(initReactI18next).init({
     lng: 'en',
@@ -17,23 +27,6 @@ export function initializeI18n(): void {
     // React renders strings as text. Code that builds HTML escapes them itself.
     interpolation: { escapeValue: false },
   });
-}
-
-export async function loadCatalog(language: Language): Promise<void> {
-  const loader = CATALOG_LOADERS[language];
-  if (loader === undefined || i18n.hasResourceBundle(language, 'translation')) return;
-  i18n.addResourceBundle(language, 'translation', (await loader()).default);
-}
-
-let requestedLanguage: Language = 'en';
-
-/** Rejects, leaving the language unchanged, if the catalog cannot be downloaded. */
-export async function changeLanguage(language: Language): Promise<void> {
-  requestedLanguage = language;
-  await loadCatalog(language);
-  if (requestedLanguage === language) await i18n.changeLanguage(language);
-}
-
-export function getCurrentLanguage(): Language {
-  return isLanguage(i18n.language) ? i18n.language : 'en';
+  applyLanguageState(languageStore.getState());
+  languageStore.subscribe(applyLanguageState);
 }
