@@ -4,9 +4,9 @@ import type { Room } from '../../../domain/model/hospital';
 import type { Shift } from '../../../domain/model/shift';
 import type { Staff } from '../../../domain/model/staff';
 import { sortByLabel } from '../../../domain/rooms/labels';
-import { buildChainStepQuery } from '../../services/accounts/staffAdministration';
 import {
   buildActiveStaffQuery,
+  buildChainStepQuery,
   buildRoomQuery,
   buildShiftQuery,
 } from '../../services/admin/adminQueries';

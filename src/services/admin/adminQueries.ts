@@ -1,3 +1,4 @@
+import type { ChainStep } from '../../../domain/model/chain';
 import type { Room } from '../../../domain/model/hospital';
 import type { Invite } from '../../../domain/model/invite';
 import type { LogEntry } from '../../../domain/model/logEntry';
@@ -15,6 +16,10 @@ export function buildShiftQuery(hospitalId: string, departmentId: string): Query
     path: getHospitalPath(hospitalId, 'shifts'),
     where: [['departmentId', '==', departmentId]],
   };
+}
+
+export function buildChainStepQuery(hospitalId: string): QuerySpec<ChainStep> {
+  return { path: getHospitalPath(hospitalId, 'chainSteps') };
 }
 
 export function buildActiveStaffQuery(hospitalId: string): QuerySpec<Staff> {
