@@ -216,6 +216,11 @@ describe('roles', () => {
     expect(await getOutcome(createRole('MIDWIFE'))).toBe('role_name_taken');
   });
 
+  test('of concurrent roles with one name, one is created', async () => {
+    const outcomes = await countOutcomes([createRole('Midwife'), createRole('Midwife')]);
+    expect(outcomes).toEqual({ ok: 1, role_name_taken: 1 });
+  });
+
   test('a built-in role takes the emergency flag and keeps its name', async () => {
     const input = { roleId: 'doctor', name: 'Physician', receivesEmergency: true };
     await server.sendRequest(admin.caller, 'updateRole', input);

@@ -1,35 +1,18 @@
 import type { z } from 'zod';
 import { RequestError } from '../../../domain/errors';
 import { findRoleUsage, isRoleInUse } from '../../../domain/accounts/roleUsage';
-import type { LogAction, LogChange } from '../../../domain/model/logEntry';
 import type { Role } from '../../../domain/model/staff';
 import type { staffAdminSchemas } from '../../../domain/requests/accounts';
-import { addLogEntry, listChanges } from '../core/activityLog';
+import { listChanges } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
 import { readQuery } from '../core/collections';
-import {
-  runOptimisticTransaction,
-  type OptimisticTransaction,
-} from '../core/optimisticTransaction';
+import { logEdit, runConfigurationTransaction } from '../hospital/configurationTransaction';
 import { getInviteCollection } from './invites';
 
 export const MAX_ROLE_COUNT = 100;
 
-function addRoleLogEntry(
-  transaction: OptimisticTransaction,
-  context: StaffContext,
-  action: LogAction,
-  role: Role,
-  changes: LogChange[] = [],
-): void {
-  addLogEntry(transaction, context.collections, {
-    action,
-    actor: context.staff,
-    targetId: role.id,
-    targetLabel: role.name,
-    changes,
-    at: context.getCurrentTime(),
-  });
+function getLogTarget({ id, name }: Role) {
+  return { targetId: id, targetLabel: name };
 }
 
 function requireUniqueName(roles: Role[], { id, name }: Role): void {
@@ -45,14 +28,15 @@ export async function createRole(
   const { collections, hospitalId } = context;
   const reference = collections.roles.doc();
   const role: Role = { ...settings, id: reference.id, hospitalId, builtIn: null, isAdmin: false };
-  await runOptimisticTransaction(context.database, async (transaction) => {
+  await runConfigurationTransaction(context, async (transaction) => {
     const roles = await readQuery(collections.roles);
     if (roles.length >= MAX_ROLE_COUNT) {
       throw new RequestError('too_many_roles', `A hospital has at most ${MAX_ROLE_COUNT} roles`);
     }
     requireUniqueName(roles, role);
     transaction.create(reference, role);
-    addRoleLogEntry(transaction, context, 'role_created', role, listChanges({}, settings));
+    const changes = listChanges({}, settings);
+    logEdit(transaction, context, { action: 'role_created', ...getLogTarget(role), changes });
   });
   return { roleId: role.id };
 }
@@ -63,14 +47,14 @@ export function updateRole(
 ): Promise<void> {
   const { collections } = context;
   const reference = collections.roles.doc(roleId);
-  return runOptimisticTransaction(context.database, async (transaction) => {
+  return runConfigurationTransaction(context, async (transaction) => {
     const role = await transaction.getRequired(reference);
     const settings = { name: role.builtIn === null ? name : role.name, receivesEmergency };
     const changes = listChanges(role, settings);
     if (changes.length === 0) return;
     requireUniqueName(await readQuery(collections.roles), { ...role, ...settings });
     transaction.update(reference, settings);
-    addRoleLogEntry(transaction, context, 'role_updated', role, changes);
+    logEdit(transaction, context, { action: 'role_updated', ...getLogTarget(role), changes });
   });
 }
 
@@ -82,7 +66,7 @@ export function deleteRole(
   const reference = collections.roles.doc(roleId);
   const inviteCollection = getInviteCollection(collections);
 
-  return runOptimisticTransaction(context.database, async (transaction) => {
+  return runConfigurationTransaction(context, async (transaction) => {
     const role = await transaction.getRequired(reference);
     if (role.builtIn !== null) throw new RequestError('forbidden', `Role ${roleId} is built in`);
     const [staff, invites, chainSteps] = await Promise.all([
@@ -100,6 +84,6 @@ export function deleteRole(
     }
     for (const closedInvite of invites) transaction.delete(inviteCollection.doc(closedInvite.id));
     transaction.delete(reference);
-    addRoleLogEntry(transaction, context, 'role_deleted', role);
+    logEdit(transaction, context, { action: 'role_deleted', ...getLogTarget(role) });
   });
 }

@@ -1,4 +1,3 @@
-import { FirebaseAuthError } from 'firebase-admin/auth';
 import type { z } from 'zod';
 import { RequestError } from '../../../domain/errors';
 import { isAdminRole, type Staff } from '../../../domain/model/staff';
@@ -7,6 +6,7 @@ import { releaseHeldCalls } from '../calls/releaseHeldCalls';
 import { listChanges } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
+import { revokeSignIns } from '../core/signIns';
 import { requireAnotherAdmin } from './administrators';
 import { describeAssignment, readAssignment, readRequiredAssignment } from './assignments';
 import { addStaffLogEntry } from './staffLog';
@@ -54,16 +54,6 @@ export function rejectJoinRequest(context: StaffContext, { staffId }: StaffIdInp
   });
 }
 
-/** Otherwise a reactivation would restore the sign-in of a lost phone. */
-async function revokeSessions({ auth }: StaffContext, staffId: string): Promise<void> {
-  try {
-    await auth.revokeRefreshTokens(staffId);
-  } catch (error) {
-    // Firebase Auth creates the user at the first sign-in.
-    if (!(error instanceof FirebaseAuthError && error.code === 'auth/user-not-found')) throw error;
-  }
-}
-
 export async function deactivateStaff(
   context: StaffContext,
   { staffId }: StaffIdInput,
@@ -84,7 +74,8 @@ export async function deactivateStaff(
     addStaffLogEntry(transaction, context, 'staff_deactivated', staff, listChanges(staff, update));
   });
   await releaseHeldCalls(context, { hospitalId, staffId });
-  await revokeSessions(context, staffId);
+  // Otherwise a reactivation would restore the sign-in of a lost phone.
+  await revokeSignIns(context, staffId);
 }
 
 export function reactivateStaff(context: StaffContext, { staffId }: StaffIdInput): Promise<void> {

@@ -48,11 +48,7 @@ export function AdminStaffScreen() {
     if (allStaff.status === 'loading') return <LoadingState />;
     if (allStaff.status === 'error') return <ErrorState onRetry={allStaff.retry} />;
     if (tab === 'requests') return <JoinRequestList applicants={applicants} />;
-    return (
-      <StaffList
-        staff={allStaff.data.filter(({ status }) => status === 'active' || status === 'disabled')}
-      />
-    );
+    return <StaffList staff={allStaff.data.filter(({ status }) => status !== 'pending')} />;
   }
 
   return (

@@ -17,9 +17,12 @@ export function sendStaffAdminRequest<Name extends keyof typeof staffAdminSchema
   return sendRequest('handleAdminRequest', operation, input, { timeoutMs: REQUEST_TIMEOUT_MS });
 }
 
-/** Includes applicants and deactivated staff. */
+/** Everyone but rejected applicants. */
 export function buildAllStaffQuery(hospitalId: string): QuerySpec<Staff> {
-  return { path: getHospitalPath(hospitalId, 'staff') };
+  return {
+    path: getHospitalPath(hospitalId, 'staff'),
+    where: [['status', 'in', ['pending', 'active', 'disabled']]],
+  };
 }
 
 export function buildInviteQuery(hospitalId: string): QuerySpec<Invite> {
