@@ -113,3 +113,5 @@ jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({
   __esModule: true,
   default: jest.fn(),
 }));
+
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');

@@ -28,6 +28,7 @@ setAppServices({
     firebase: { apiKey: 'test-key', projectId: 'demo-wardlight', appId: 'test-app' },
     functionsRegion: 'us-central1',
     webOrigin: TEST_WEB_ORIGIN,
+    firestoreOrigin: 'https://firestore.example',
   },
 });
 

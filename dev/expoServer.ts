@@ -1,0 +1,67 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import pWaitFor from 'p-wait-for';
+import { isPortListening } from '../scripts/lib/emulators';
+import {
+  DEFAULT_REGION,
+  DEMO_PROJECT_ID,
+  getEmulatorPorts,
+  getPortOffset,
+  OFFLINE_ENVIRONMENT,
+} from '../scripts/lib/emulatorSettings';
+
+export const EXPO_PORT = 8081 + getPortOffset();
+
+function getAppSettings(host: string) {
+  const ports = getEmulatorPorts('development');
+  return {
+    EXPO_PUBLIC_FIREBASE_API_KEY: 'development-key',
+    EXPO_PUBLIC_FIREBASE_APP_ID: 'development-app',
+    EXPO_PUBLIC_FIREBASE_PROJECT_ID: DEMO_PROJECT_ID,
+    EXPO_PUBLIC_FUNCTIONS_REGION: DEFAULT_REGION,
+    EXPO_PUBLIC_WEB_ORIGIN: `http://${host}:${EXPO_PORT}`,
+    EXPO_PUBLIC_EMULATOR_HOST: host,
+    EXPO_PUBLIC_AUTH_EMULATOR_PORT: String(ports.auth),
+    EXPO_PUBLIC_FIRESTORE_EMULATOR_PORT: String(ports.firestore),
+    EXPO_PUBLIC_FUNCTIONS_EMULATOR_PORT: String(ports.functions),
+  };
+}
+
+/** Serves the development entry. `host` is the address at which the app reaches this computer. */
+export async function startExpoServer(host: string, isOpenToNetwork: boolean) {
+  const server = spawn(
+    'expo',
+    ['start', `--port=${EXPO_PORT}`, isOpenToNetwork ? '--lan' : '--localhost'],
+    {
+      cwd: __dirname,
+      // Without a terminal, Expo neither clears the screen nor captures Ctrl-C.
+      stdio: ['ignore', 'pipe', 'inherit'],
+      env: {
+        ...process.env,
+        ...OFFLINE_ENVIRONMENT,
+        ...getAppSettings(host),
+        REACT_NATIVE_PACKAGER_HOSTNAME: host,
+        // Makes `localhost` the IPv4 loopback address, which the emulators use.
+        NODE_OPTIONS: '--dns-result-order=ipv4first',
+      },
+    },
+  );
+  server.stdout.pipe(process.stdout);
+  const exited = once(server, 'exit');
+  process.once('exit', () => server.kill());
+
+  await pWaitFor(
+    () => {
+      if (server.exitCode !== null) throw new Error(`Expo exited with ${server.exitCode}`);
+      return isPortListening(EXPO_PORT);
+    },
+    { interval: 250 },
+  );
+  return {
+    exited,
+    async stop() {
+      server.kill();
+      await exited;
+    },
+  };
+}

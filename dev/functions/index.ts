@@ -1,0 +1,8 @@
+import { createFunctions } from '../../functions/src/createFunctions';
+import { createProductionDependencies } from '../../functions/src/productionDependencies';
+import { selectTranslator } from '../fakes/selectTranslator';
+
+// dev/start.ts sets the variable.
+const { translator } = selectTranslator(String(process.env.TRANSLATION_MODELS_DIRECTORY));
+
+module.exports = createFunctions({ ...createProductionDependencies(), translator });

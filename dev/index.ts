@@ -1,0 +1,19 @@
+import { connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFunctionsEmulator } from 'firebase/functions';
+import { startApp } from '../App';
+import { readSettings } from '../src/services/settings';
+
+// dev/start.ts sets these variables.
+const host = String(process.env.EXPO_PUBLIC_EMULATOR_HOST);
+const authPort = Number(process.env.EXPO_PUBLIC_AUTH_EMULATOR_PORT);
+const firestorePort = Number(process.env.EXPO_PUBLIC_FIRESTORE_EMULATOR_PORT);
+const functionsPort = Number(process.env.EXPO_PUBLIC_FUNCTIONS_EMULATOR_PORT);
+
+startApp({
+  settings: { ...readSettings(), firestoreOrigin: `http://${host}:${firestorePort}` },
+  configureAuth: (auth) =>
+    connectAuthEmulator(auth, `http://${host}:${authPort}`, { disableWarnings: true }),
+  configureFirestore: (firestore) => connectFirestoreEmulator(firestore, host, firestorePort),
+  configureFunctions: (functions) => connectFunctionsEmulator(functions, host, functionsPort),
+});

@@ -1,0 +1,95 @@
+// Usage: npm run dev [-- [--empty] [--host <this computer's network address>]]
+import { existsSync, unwatchFile, watchFile } from 'node:fs';
+import { rename, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import { createProductionDependencies } from '../functions/src/productionDependencies';
+import {
+  bundleFunctions,
+  DEVELOPMENT_FUNCTIONS_ENTRY,
+  watchFunctions,
+} from '../scripts/lib/bundleFunctions';
+import {
+  assertPortIsFree,
+  copyRules,
+  getFunctionsDirectory,
+  startEmulators,
+} from '../scripts/lib/emulators';
+import { getEmulatorEnvironment, LOOPBACK_HOST } from '../scripts/lib/emulatorSettings';
+import { MODELS_DIRECTORY, ROOT_DIRECTORY, RULES_PATH } from '../scripts/lib/paths';
+import { assertEmulatorPrerequisites } from '../scripts/lib/prerequisites';
+import { runScript, waitForShutdownSignal } from '../scripts/lib/runScript';
+import { formatDemoHospital } from './banner';
+import { EXPO_PORT, startExpoServer } from './expoServer';
+import { selectTranslator } from './fakes/selectTranslator';
+import { startJobs } from './jobs';
+import { seedDemoHospital } from './seed/seedDemoHospital';
+
+const DATA_DIRECTORY = path.join(ROOT_DIRECTORY, '.data', 'current');
+const PREVIOUS_DATA_DIRECTORY = path.join(ROOT_DIRECTORY, '.data', 'previous');
+
+async function archiveData(): Promise<void> {
+  if (!existsSync(DATA_DIRECTORY)) return;
+  await rm(PREVIOUS_DATA_DIRECTORY, { recursive: true, force: true });
+  await rename(DATA_DIRECTORY, PREVIOUS_DATA_DIRECTORY);
+  console.log('Moved the saved data to .data/previous.');
+}
+
+/** Starts the emulators and reloads the functions and rules when their source changes. */
+async function startBackend(isOpenToNetwork: boolean) {
+  const functionsDirectory = getFunctionsDirectory('development');
+  await bundleFunctions(DEVELOPMENT_FUNCTIONS_ENTRY, functionsDirectory);
+  const stopWatching = await watchFunctions(DEVELOPMENT_FUNCTIONS_ENTRY, functionsDirectory);
+  process.env.TRANSLATION_MODELS_DIRECTORY = MODELS_DIRECTORY;
+  const emulators = await startEmulators({
+    profile: 'development',
+    hasFunctions: true,
+    dataDirectory: DATA_DIRECTORY,
+    host: isOpenToNetwork ? '0.0.0.0' : LOOPBACK_HOST,
+  });
+  watchFile(RULES_PATH, { interval: 1000 }, () => void copyRules('development'));
+  return {
+    ...emulators,
+    async stop() {
+      unwatchFile(RULES_PATH);
+      await Promise.all([stopWatching(), emulators.stop()]);
+    },
+  };
+}
+
+runScript(async () => {
+  const { values: options } = parseArgs({
+    options: { empty: { type: 'boolean' }, host: { type: 'string' } },
+  });
+  const isOpenToNetwork = options.host !== undefined;
+  const host = options.host ?? LOOPBACK_HOST;
+  const webOrigin = `http://${host}:${EXPO_PORT}`;
+  assertEmulatorPrerequisites();
+  await assertPortIsFree(EXPO_PORT);
+  if (options.empty) await archiveData();
+
+  const shutdownSignal = waitForShutdownSignal();
+  console.log('Starting the Firebase emulators and Expo…');
+  const [backend, expoServer] = await Promise.all([
+    startBackend(isOpenToNetwork),
+    startExpoServer(host, isOpenToNetwork),
+  ]);
+
+  Object.assign(process.env, getEmulatorEnvironment('development'));
+  const dependencies = createProductionDependencies();
+  const room = options.empty ? undefined : await seedDemoHospital(dependencies);
+  const jobs = startJobs(dependencies);
+
+  console.log('\nWardlight is running. Ctrl-C saves the data and stops everything.\n');
+  console.log(`Translator:  ${selectTranslator(MODELS_DIRECTORY).description}`);
+  console.log(`Server log:  ${path.relative(ROOT_DIRECTORY, backend.logPath)}`);
+  console.log(`Staff:       ${webOrigin}`);
+  console.log(room ? await formatDemoHospital(webOrigin, room) : 'Open it to create a hospital.');
+  if (isOpenToNetwork) console.warn('\nAnyone on this network can read and change the data.');
+
+  await Promise.race([shutdownSignal, backend.exited, expoServer.exited]);
+  console.log('\nSaving the data and stopping…');
+  await Promise.race([jobs.stop(), backend.exited]);
+  await Promise.all([backend.stop(), expoServer.stop()]);
+  process.exit();
+});

@@ -1,0 +1,131 @@
+import { randomUUID } from 'node:crypto';
+import type { Operations } from '../../dev/operations';
+import { DEFAULT_CHAINS } from '../../domain/model/chain';
+import { DEFAULT_ALERT_SETTINGS } from '../../domain/model/hospital';
+import { createPatientCaller } from './callers';
+import type { TestServer } from './testServer';
+
+/** The least privileged kind of caller that an operation serves. */
+export type Audience = 'public' | 'patient' | 'staff' | 'sharedPost' | 'admin';
+
+export type SampleRequests = {
+  [Name in keyof Operations]: [audience: Audience, input: Operations[Name]['input']];
+};
+
+const PASSWORD = 'correct horse';
+
+/** Creates a hospital with one of everything, and a well-formed request for every operation. */
+export async function createSampleHospital(server: TestServer) {
+  const hospital = await server.createHospital();
+  const [admin, nurse, applicant, sharedPost, role] = await Promise.all([
+    hospital.addAdmin({ password: PASSWORD }),
+    hospital.addStaff({ password: PASSWORD }),
+    hospital.addStaff({ status: 'pending', device: 'none' }),
+    hospital.addSharedPost(),
+    hospital.addRole(),
+  ]);
+  const patient = createPatientCaller();
+  const { id: departmentId } = hospital.department;
+  const { id: roomId, roomCode } = hospital.room;
+  const { id: hospitalId, code: hospitalCode } = hospital.document;
+  const { id: staffId, login, token } = nurse;
+  const { id: callId } = await hospital.addCall({ patientSessionId: patient.uid, text: 'Water' });
+  const { id: helpRequestId } = await hospital.addHelpRequest();
+
+  const departmentIds = [departmentId];
+  const inviteInput = { roleId: role.id, departmentIds, validDays: 7, maxUses: 1 };
+  const invite = await server.sendRequest(admin.caller, 'createInvite', inviteInput);
+  const inviteLink = { hospitalCode, token: invite.token };
+
+  const idempotencyKey = randomUUID();
+  const account = { displayName: 'Nina Berg', login: 'nina', password: PASSWORD };
+  const registration = { ...account, idempotencyKey, lang: 'en' } as const;
+  const assignment = { roleIds: [role.id], departmentIds };
+  const settings = {
+    defaultLang: 'en',
+    timeZone: 'Europe/Berlin',
+    stationPhone: '555 0100',
+  } as const;
+  const recoveryCode = 'ABCDEFGHJKMNPQRSTUVW';
+  const content = { kind: 'text', text: 'Hello' } as const;
+
+  // prettier-ignore
+  const requests: SampleRequests = {
+    getRoom: ['public', { roomCode }],
+    createPatientToken: ['public', { roomCode }],
+    getServerTime: ['public', {}],
+    signIn: ['public', { hospitalCode, login, password: PASSWORD }],
+    createHospital: ['public', { ...registration, ...settings, hospitalName: 'Hillside' }],
+    getJoinOptions: ['public', { hospitalCode }],
+    requestToJoin: ['public', { ...registration, hospitalCode, departmentIds }],
+    getInvite: ['public', inviteLink],
+    claimInvite: ['public', { ...registration, ...inviteLink }],
+    recoverAdmin: ['public', { idempotencyKey, hospitalCode, recoveryCode, login: admin.login, password: PASSWORD }],
+
+    createCall: ['patient', { roomCode, idempotencyKey, type: 'regular', reasonKey: 'other', text: 'Cold', lang: 'en' }],
+    withdrawCallRequest: ['patient', { roomCode, idempotencyKey }],
+    reportFeelingWorse: ['patient', { hospitalId, callId, idempotencyKey }],
+    cancelOwnCall: ['patient', { hospitalId, callId }],
+    sendMessage: ['patient', { hospitalId, callId, messageId: randomUUID(), lang: 'en', content }],
+    translateText: ['patient', { hospitalId, callId, messageId: null, lang: 'es' }],
+
+    acceptCall: ['staff', { callId }],
+    acceptUrgentAlert: ['staff', { callId }],
+    changeCallStatus: ['staff', { callId, status: 'cancelled' }],
+    handOverCall: ['staff', { callId, colleagueId: admin.id }],
+    requestHelp: ['staff', { idempotencyKey, level: 'critical_all', departmentId, callId, location: 'Hall' }],
+    answerHelpRequest: ['staff', { helpRequestId }],
+    closeHelpRequest: ['staff', { helpRequestId }],
+    acknowledgeCalls: ['staff', { callIds: [callId] }],
+    registerDevice: ['staff', { previousToken: token, platform: 'ios', notificationsGranted: true }],
+    unregisterDevice: ['staff', { token }],
+    acknowledgeAlert: ['staff', { token, alertId: `${callId}_1` }],
+    sendTestAlert: ['staff', { token }],
+    setShift: ['staff', { onShift: false }],
+    changePassword: ['staff', { currentPassword: PASSWORD, newPassword: 'battery staple' }],
+    setPin: ['staff', { pin: '4829' }],
+    createSharedPost: ['staff', { name: 'Desk', departmentIds, platform: 'web' }],
+    leaveSharedPost: ['sharedPost', { login, password: PASSWORD }],
+
+    postNotice: ['admin', { idempotencyKey, title: 'Drill', body: 'Fire drill at ten' }],
+    deleteNotice: ['admin', { noticeId: 'notice-1' }],
+    revokeDevice: ['admin', { deviceId: sharedPost.id }],
+    createStaff: ['admin', { ...account, ...assignment }],
+    updateStaff: ['admin', { ...assignment, staffId, displayName: 'Maria Silva' }],
+    approveJoinRequest: ['admin', { ...assignment, staffId: applicant.id }],
+    rejectJoinRequest: ['admin', { staffId: applicant.id }],
+    deactivateStaff: ['admin', { staffId }],
+    reactivateStaff: ['admin', { staffId }],
+    resetPassword: ['admin', { staffId, password: PASSWORD }],
+    unlockStaff: ['admin', { staffId }],
+    getLockedStaff: ['admin', {}],
+    replaceRecoveryCode: ['admin', {}],
+    createInvite: ['admin', inviteInput],
+    revokeInvite: ['admin', { inviteId: invite.inviteId }],
+    createRole: ['admin', { name: 'Porter', receivesEmergency: false }],
+    updateRole: ['admin', { roleId: role.id, name: 'Porter', receivesEmergency: true }],
+    deleteRole: ['admin', { roleId: role.id }],
+    updateHospital: ['admin', { ...settings, name: 'Hillside' }],
+    updateAlertSettings: ['admin', DEFAULT_ALERT_SETTINGS],
+    recordSheetsPrinted: ['admin', {}],
+    createDepartment: ['admin', { name: 'Surgery', stationPhone: '555 0101' }],
+    updateDepartment: ['admin', { departmentId, name: 'Surgery', stationPhone: '555 0101', active: true }],
+    deleteDepartment: ['admin', { departmentId }],
+    createRoom: ['admin', { departmentId, label: '301' }],
+    updateRoom: ['admin', { roomId, departmentId, label: '301', active: true }],
+    deleteRoom: ['admin', { roomId }],
+    replaceRoomCode: ['admin', { roomId }],
+    importRooms: ['admin', { rows: [{ departmentName: 'Surgery', label: '301' }] }],
+    saveSchedule: ['admin', { departmentId, weekdays: [1], slots: [{ start: '07:00', end: '15:00', staffIds: [staffId] }] }],
+    saveChain: ['admin', { callType: 'regular', steps: [...DEFAULT_CHAINS.regular, { afterSeconds: 600, targets: [`role:${role.id}`], loud: true, repeatEverySeconds: 60 }] }],
+  };
+
+  const callers = {
+    public: createPatientCaller(),
+    patient,
+    staff: nurse.caller,
+    sharedPost: sharedPost.caller,
+    admin: admin.caller,
+  };
+  return { hospital, requests, callers };
+}
