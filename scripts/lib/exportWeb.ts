@@ -1,10 +1,18 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
-import { brotliCompress } from 'node:zlib';
+import { brotliCompress, constants } from 'node:zlib';
 import { listFiles } from './files';
 import { runCommand } from './runCommand';
 
 const COMPRESSIBLE_FILE_PATTERN = /\.(css|html|js|json|svg|ttf)$/;
+
+async function writeCompressedCopy(filePath: string): Promise<void> {
+  const content = await readFile(filePath);
+  // The highest quality takes several seconds a megabyte, and only the staff chunk is that large.
+  const quality = content.length > 1_500_000 ? 9 : constants.BROTLI_MAX_QUALITY;
+  const params = { [constants.BROTLI_PARAM_QUALITY]: quality };
+  await writeFile(`${filePath}.br`, await promisify(brotliCompress)(content, { params }));
+}
 
 /** Exports the production entry, with a `.br` copy of each file for hosts that serve them. */
 export async function exportWeb(
@@ -16,13 +24,6 @@ export async function exportWeb(
   });
   const filePaths = await listFiles(outputDirectory);
   await Promise.all(
-    filePaths
-      .filter((filePath) => COMPRESSIBLE_FILE_PATTERN.test(filePath))
-      .map(async (filePath) => {
-        await writeFile(
-          `${filePath}.br`,
-          await promisify(brotliCompress)(await readFile(filePath)),
-        );
-      }),
+    filePaths.filter((path) => COMPRESSIBLE_FILE_PATTERN.test(path)).map(writeCompressedCopy),
   );
 }
