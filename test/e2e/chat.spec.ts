@@ -118,10 +118,10 @@ test('the staff board plays a spoken reason', async ({ hospital, openMember, ser
   const { page } = await openMember(await hospital.addSharedPost(), { size: 'desktop' });
 
   await page.getByTestId('board-call').getByText(call.roomLabel).click();
-  await page.getByRole('button', { name: 'Play voice message, 00:06' }).click();
+  await page.getByRole('button', { name: 'Play voice message, 0:06' }).click();
 
   const player = page.getByRole('button', { name: 'Pause voice message' }).locator('..');
-  await expect(player).toContainText(/00:0[1-5]/);
+  await expect(player).toContainText(/0:0[1-5]/);
 });
 
 test('a long chat opens at its latest message and follows new ones', async ({

@@ -115,11 +115,11 @@ describe('a spoken reason', () => {
   });
 
   test('shows its position during playback', async () => {
-    await pressButton('Play voice message, 00:06');
+    await pressButton('Play voice message, 0:06');
 
     act(() => getPlayerEvents()?.onProgress(2500));
 
-    expect(screen.getByText('00:02')).toBeOnTheScreen();
+    expect(screen.getByText('0:02')).toBeOnTheScreen();
   });
 
   test('can be paused', async () => {

@@ -94,7 +94,7 @@ describe('recording', () => {
 
     await holdRecordButton(4000);
 
-    expect(screen.getByText('00:04')).toBeOnTheScreen();
+    expect(screen.getByText('0:04')).toBeOnTheScreen();
     expect(screen.getByText('Slide to cancel')).toBeOnTheScreen();
   });
 

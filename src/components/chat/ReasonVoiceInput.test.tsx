@@ -43,7 +43,7 @@ afterEach(() => jest.useRealTimers());
 test('a stopped recording can be played before the call is sent', async () => {
   await recordReason(4000);
 
-  expect(screen.getByRole('button', { name: 'Play voice message, 00:04' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Play voice message, 0:04' })).toBeOnTheScreen();
 });
 
 test('deleting the recording removes its file and offers another', async () => {

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { VoiceRecorder } from '../../hooks/chat/useVoiceRecorder';
-import { formatDuration } from '../../i18n/dateFormats';
 import { createThemedStyles, useAppTheme } from '../../theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { useMirroredStyle } from '../common/useMirroredStyle';
+import { formatVoiceTime } from './formatVoiceTime';
 import { Waveform } from './Waveform';
 
 /** While the finger is down, the cancel hint takes part of the meter's width. */
@@ -30,7 +30,7 @@ export function RecordingBar({ recorder }: { recorder: VoiceRecorder }) {
     <View style={styles.bar}>
       <View accessible role="img" aria-label={t('chat.voice.recording')} style={styles.dot} />
       <AppText variant="bodyStrong" tabular>
-        {formatDuration(Math.floor(progress.durationMs / 1000))}
+        {formatVoiceTime(progress.durationMs)}
       </AppText>
       <Waveform levels={meterLevels} color={colors.emergency.text} />
       {mode === 'held' ? (

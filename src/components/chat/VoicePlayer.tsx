@@ -5,12 +5,12 @@ import { ActivityIndicator, View } from 'react-native';
 
 import type { SenderKind, VoiceSummary } from '../../../domain/model/message';
 import { useVoicePlayback } from '../../hooks/chat/useVoicePlayback';
-import { formatDuration } from '../../i18n/dateFormats';
 import type { VoiceSource } from '../../services/chat/voicePlayback';
 import { createThemedStyles, useAppTheme } from '../../theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { getBubbleColors, READER_SIZES, type BubbleVariant } from './chatAppearance';
+import { formatVoiceTime } from './formatVoiceTime';
 import { Waveform } from './Waveform';
 
 interface VoicePlayerProps {
@@ -33,7 +33,7 @@ export function VoicePlayer({
   const { note, control } = READER_SIZES[readerKind];
   const isActive = status === 'playing' || status === 'loading';
   const hasStarted = status === 'playing' || status === 'paused';
-  const duration = formatDuration(Math.round(durationMs / 1000));
+  const duration = formatVoiceTime(Math.max(durationMs, 1000));
 
   return (
     <View style={styles.player}>
@@ -54,7 +54,7 @@ export function VoicePlayer({
           <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
         ) : (
           <AppText variant={note} color={colors.muted} tabular>
-            {hasStarted ? formatDuration(Math.floor(positionMs / 1000)) : duration}
+            {hasStarted ? formatVoiceTime(positionMs) : duration}
           </AppText>
         )}
       </View>

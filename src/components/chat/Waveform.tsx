@@ -38,8 +38,9 @@ const useStyles = createThemedStyles(({ sizes, radii }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
+    gap: sizes.border,
     height: sizes.icon.lg,
     overflow: 'hidden',
   },
-  bar: { width: sizes.border * 3, borderRadius: radii.full },
+  bar: { flexShrink: 1, width: sizes.border * 3, borderRadius: radii.full },
 }));
