@@ -1,0 +1,173 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RequestError } from '../../../domain/errors';
+import {
+  advanceTime,
+  provideStaffAndDevices,
+  renderBoard,
+} from '../../../test/support/boardScreen';
+import { buildCall, buildDevice, buildStaff } from '../../../test/support/documents';
+import { renderWithProviders } from '../../../test/support/renderWithProviders';
+import { buildAdminSession, buildSharedPostSession } from '../../../test/support/sessions';
+import { PROMPT_IDLE_TIMEOUT_MS } from '../../components/station/ActorPromptSheet';
+import { signInWithToken } from '../../services/firebase/auth';
+import { sendRequest } from '../../services/firebase/requests';
+import { AdminDevicesScreen } from './AdminDevicesScreen';
+import { SetPinScreen } from './SetPinScreen';
+import { SharedPostSetupScreen } from './SharedPostSetupScreen';
+
+jest.mock('../../services/firebase/auth');
+jest.mock('../../services/firebase/database');
+jest.mock('../../services/firebase/requests');
+jest.mock('expo-keep-awake');
+jest.useFakeTimers();
+
+async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime(100);
+}
+
+async function enterPin(pin: string): Promise<void> {
+  for (const digit of pin) await pressButton(digit);
+}
+
+beforeEach(() => jest.clearAllMocks());
+
+describe('"Who are you?"', () => {
+  async function startAccepting() {
+    await renderBoard({
+      session: buildSharedPostSession(),
+      calls: [buildCall({ status: 'received' })],
+      staff: [buildStaff({ hasPin: true }), buildStaff({ id: 'staff-2', displayName: 'Tom' })],
+    });
+    await pressButton('Accept: 204 B');
+  }
+
+  async function acceptWithPin(pin: string) {
+    await startAccepting();
+    await pressButton(/Maria Santos/);
+    await enterPin(pin);
+  }
+
+  test('sends the action with the chosen person and their PIN', async () => {
+    await acceptWithPin('4821');
+
+    expect(sendRequest).toHaveBeenCalledWith(
+      'handleCallRequest',
+      'acceptCall',
+      { callId: 'call-1' },
+      { sharedPostActor: { staffId: 'staff-1', pin: '4821' } },
+    );
+  });
+
+  test('asks again for the next action', async () => {
+    await acceptWithPin('4821');
+
+    await pressButton('Accept: 204 B');
+
+    expect(screen.getByText('Choose your name, then enter your PIN.')).toBeOnTheScreen();
+    expect(sendRequest).toHaveBeenCalledTimes(1);
+  });
+
+  test('stays open and empties the pad after a wrong PIN', async () => {
+    jest.mocked(sendRequest).mockRejectedValueOnce(new RequestError('wrong_pin', 'Mismatch'));
+
+    await acceptWithPin('0000');
+
+    expect(screen.getByText('Wrong PIN')).toBeOnTheScreen();
+    expect(screen.getByLabelText('0 of 4 digits entered')).toBeOnTheScreen();
+  });
+
+  test("closes and shows the action's own refusal", async () => {
+    const refusal = new RequestError('already_accepted', 'Held', { name: 'Tom' });
+    jest.mocked(sendRequest).mockRejectedValueOnce(refusal);
+
+    await acceptWithPin('4821');
+
+    expect(screen.getByText('Already accepted by Tom')).toBeOnTheScreen();
+    expect(screen.queryByText('Who are you?')).not.toBeOnTheScreen();
+  });
+
+  test('tells a person without a PIN where to set one', async () => {
+    await startAccepting();
+
+    expect(screen.getByText(/No PIN yet/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Tom/ })).not.toBeOnTheScreen();
+  });
+
+  test('uncovers the board when it is abandoned', async () => {
+    await startAccepting();
+
+    await advanceTime(PROMPT_IDLE_TIMEOUT_MS);
+
+    expect(screen.queryByText('Who are you?')).not.toBeOnTheScreen();
+    expect(sendRequest).not.toHaveBeenCalled();
+  });
+});
+
+test('leaving shared mode with a wrong password shows the refusal', async () => {
+  await renderBoard({ session: buildSharedPostSession() });
+  jest.mocked(sendRequest).mockRejectedValueOnce(new RequestError('wrong_details', 'Mismatch'));
+  await pressButton('Board options');
+  await pressButton('Leave shared mode');
+
+  fireEvent.changeText(screen.getByLabelText('Login'), 'maria');
+  fireEvent.changeText(screen.getByLabelText('Password'), 'wrong password');
+  await pressButton('Leave shared mode');
+
+  expect(screen.getByText('Wrong details')).toBeOnTheScreen();
+});
+
+describe('SetPinScreen', () => {
+  test('saves a PIN that was entered twice', async () => {
+    renderWithProviders(<SetPinScreen />);
+
+    await enterPin('48214821');
+
+    expect(sendRequest).toHaveBeenCalledWith('handleAccountRequest', 'setPin', { pin: '4821' });
+  });
+
+  test('starts again when the second entry differs', async () => {
+    renderWithProviders(<SetPinScreen />);
+
+    await enterPin('48214822');
+
+    expect(screen.getByText('The PINs didn’t match. Start again.')).toBeOnTheScreen();
+    expect(sendRequest).not.toHaveBeenCalled();
+  });
+});
+
+describe('SharedPostSetupScreen', () => {
+  test('asks for a device name', async () => {
+    renderWithProviders(<SharedPostSetupScreen />);
+
+    await pressButton('Make this a shared post');
+
+    expect(screen.getByText('Fill this in')).toBeOnTheScreen();
+  });
+
+  test("replaces the person's sign-in with the post's", async () => {
+    jest.mocked(sendRequest).mockResolvedValueOnce({ deviceId: 'post-1', customToken: 'token' });
+    renderWithProviders(<SharedPostSetupScreen />);
+
+    fireEvent.changeText(screen.getByLabelText('Device name'), 'Front desk');
+    await pressButton('Make this a shared post');
+    await pressButton('Share this device');
+
+    expect(signInWithToken).toHaveBeenCalledWith('member', 'token');
+  });
+});
+
+test('an administrator revokes a shared post after a confirmation', async () => {
+  const post = buildDevice({ id: 'post-1', sharedPost: true, staffId: null, name: 'Front desk' });
+  provideStaffAndDevices([buildStaff()], [post, buildDevice()]);
+  renderWithProviders(<AdminDevicesScreen />, { session: buildAdminSession() });
+
+  await pressButton('Revoke Front desk');
+  expect(sendRequest).not.toHaveBeenCalled();
+  fireEvent.press(screen.getAllByRole('button', { name: 'Revoke' }).at(-1)!);
+  await advanceTime(100);
+
+  expect(sendRequest).toHaveBeenCalledWith('handleAccountRequest', 'revokeDevice', {
+    deviceId: 'post-1',
+  });
+});
