@@ -60,6 +60,10 @@ test('the board of a shared post', async ({ hospital, openMember, t }) => {
   await captureScreen(page, 'station-wrong-pin');
   await clickButton(t('common.close'));
 
+  await clickButton(t('tabs.Help'));
+  await captureScreen(page, 'station-help');
+  await clickButton(t('common.close'));
+
   await clickButton(t('station.menu'));
   await clickButton(t('sharedPost.leave.action'));
   await captureScreen(page, 'station-leave');

@@ -7,6 +7,7 @@ import { requireAdmin, requireMember, type StaffContext } from '../core/authoriz
 import { readRequiredDocument } from '../core/collections';
 import type { RequestContext } from '../core/operations';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
+import { revokeSignIns } from '../core/signIns';
 
 type HospitalContext = Omit<StaffContext, 'staff' | 'sharedPost'>;
 
@@ -25,15 +26,6 @@ function deleteSharedPost(context: HospitalContext, deviceId: string, actor: Sta
       at: context.getCurrentTime(),
     });
   });
-}
-
-async function revokeSignIns({ auth }: RequestContext, uid: string): Promise<void> {
-  try {
-    await auth.revokeRefreshTokens(uid);
-  } catch (error) {
-    // Firebase Auth creates the user at the first sign-in; without one there is nothing to revoke.
-    if ((error as { code?: string }).code !== 'auth/user-not-found') throw error;
-  }
 }
 
 /** Firebase Auth revokes a person's sign-ins only all together, so every device of theirs goes. */

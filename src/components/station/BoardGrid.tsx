@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { partition } from 'es-toolkit';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { isCallUrgent, needsAcceptance } from '../../../domain/calls/status';
+import { isCallUrgent } from '../../../domain/calls/status';
 import type { Call } from '../../../domain/model/call';
 import type { HelpRequest } from '../../../domain/model/helpRequest';
 import type { Board } from '../../hooks/station/useBoard';
@@ -21,8 +21,9 @@ interface BoardGridProps {
   board: Board;
   selectedCallId: string | null;
   onOpenCall: (callId: string) => void;
-  /** Scrolls with the cards. */
+  /** These scroll with the cards. */
   header?: ReactElement;
+  footer?: ReactElement;
 }
 
 type BoardItem = Call | HelpRequest;
@@ -31,7 +32,7 @@ function isHelpRequest(item: BoardItem): item is HelpRequest {
   return 'level' in item;
 }
 
-export function BoardGrid({ board, selectedCallId, onOpenCall, header }: BoardGridProps) {
+export function BoardGrid({ board, selectedCallId, onOpenCall, header, footer }: BoardGridProps) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
@@ -41,12 +42,9 @@ export function BoardGrid({ board, selectedCallId, onOpenCall, header }: BoardGr
   const showsDepartment = board.departments.length > 1;
   const columnCount = Math.max(1, Math.floor(width / (MIN_COLUMN_WIDTH * Math.max(1, fontScale))));
 
-  const newestAlarmId =
-    urgentCalls.findLast(needsAcceptance)?.id ??
-    board.helpRequests.findLast(({ status }) => status === 'open')?.id;
   useEffect(() => {
-    if (newestAlarmId !== undefined) listRef.current?.scrollToOffset({ offset: 0 });
-  }, [newestAlarmId]);
+    if (board.alarmId !== null) listRef.current?.scrollToOffset({ offset: 0 });
+  }, [board.alarmId]);
 
   return (
     <View style={styles.grid} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
@@ -54,6 +52,8 @@ export function BoardGrid({ board, selectedCallId, onOpenCall, header }: BoardGr
         <BoardEmptyState board={board} header={header} />
       ) : (
         <FlashList
+          // FlashList 2.0 keeps the old row heights when `numColumns` changes.
+          key={columnCount}
           ref={listRef}
           data={items}
           numColumns={columnCount}
@@ -61,6 +61,7 @@ export function BoardGrid({ board, selectedCallId, onOpenCall, header }: BoardGr
           getItemType={(item) => (isHelpRequest(item) ? 'help' : 'call')}
           maintainVisibleContentPosition={CONTENT_POSITION}
           ListHeaderComponent={header}
+          ListFooterComponent={footer}
           contentContainerStyle={styles.content}
           renderItem={({ item }) => (
             <View style={styles.cell}>

@@ -1,5 +1,6 @@
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import AlarmClockOff from 'lucide-react-native/icons/alarm-clock-off';
+import Users from 'lucide-react-native/icons/users';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import Wifi from 'lucide-react-native/icons/wifi';
@@ -7,6 +8,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import type { Board } from '../../hooks/station/useBoard';
 import type { BoardSound } from '../../hooks/station/useBoardSound';
+import type { ShiftRoster } from '../../hooks/station/useShiftRoster';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatDate, formatDuration } from '../../i18n/dateFormats';
 import { useLanguage } from '../../i18n/useLanguage';
@@ -74,6 +76,30 @@ export function SoundChip({ sound }: { sound: BoardSound }) {
       label={t('station.sound.on')}
       accessibilityLabel={t('station.sound.test')}
       onPress={sound.playTestSound}
+    />
+  );
+}
+
+/** Stands in for the roster panel where there is no room for it. */
+export function RosterChip({ roster, onPress }: { roster: ShiftRoster; onPress: () => void }) {
+  const { t } = useTranslation();
+  const total = roster.entries?.length;
+  const offline = roster.entries?.filter(({ isOnline }) => !isOnline).length ?? 0;
+
+  function getDescription(): string {
+    if (total === undefined) return t('station.roster.title');
+    return offline > 0
+      ? t('station.roster.summaryWithOffline', { total, offline })
+      : t('station.roster.summary', { total });
+  }
+
+  return (
+    <Chip
+      icon={Users}
+      trailingIcon={offline > 0 ? WifiOff : undefined}
+      label={total === undefined ? t('station.roster.title') : String(total)}
+      accessibilityLabel={getDescription()}
+      onPress={onPress}
     />
   );
 }

@@ -8,12 +8,14 @@ import { useOpenCalls } from '../../hooks/useOpenCalls';
 import { formatDate } from '../../i18n/dateFormats';
 import { useLanguage } from '../../i18n/useLanguage';
 import { getServerTime } from '../../services/serverClock';
+import { useLayoutSize } from '../../theme';
 import { Banner } from '../common/Banner';
 
 /** Renders nothing unless the connection is lost or the open calls come from this device's storage. */
 export function ConnectionBanner({ style }: { style?: StyleProp<ViewStyle> }) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isPhone = useLayoutSize() === 'phone';
   const isLost = useConnectionStatus() === 'lost';
   const isRestored = useOpenCalls().status === 'restored';
   const updatedAt = useLastUpdateTime();
@@ -28,7 +30,7 @@ export function ConnectionBanner({ style }: { style?: StyleProp<ViewStyle> }) {
     <Banner
       tone={isLost ? 'emergency' : 'warning'}
       filled={isLost}
-      size="large"
+      size={isPhone ? 'medium' : 'large'}
       icon={isLost ? WifiOff : History}
       title={isLost ? t('connection.lost') : t('connection.restored')}
       message={updatedAt === null ? t('connection.noUpdate') : describeUpdate(updatedAt)}

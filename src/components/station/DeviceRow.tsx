@@ -2,7 +2,6 @@ import Monitor from 'lucide-react-native/icons/monitor';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Tablet from 'lucide-react-native/icons/tablet';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { isDeviceOnline } from '../../../domain/model/device';
 import type { NamedDevice } from '../../hooks/station/useDevices';
 import { useLastConfirmedTime } from '../../hooks/useConnection';
@@ -14,7 +13,6 @@ import { revokeDevice } from '../../services/sharedPost/sharedPosts';
 import { Button } from '../common/Button';
 import { requestConfirmation } from '../common/confirmation';
 import { ListRow } from '../common/ListRow';
-import { Pill } from '../common/Pill';
 import { runWithErrorToast } from '../common/runWithErrorToast';
 import { showToast } from '../common/toast';
 
@@ -32,7 +30,7 @@ export function DeviceRow({ device, name }: NamedDevice) {
   const facts = [
     t(`devices.platform.${device.platform}`),
     departmentNames.join(', '),
-    !isOnline && t('devices.lastSeen', { time: lastSeen }),
+    isOnline ? t('devices.online') : t('devices.lastSeen', { time: lastSeen }),
   ];
 
   async function confirmRevocation() {
@@ -50,27 +48,18 @@ export function DeviceRow({ device, name }: NamedDevice) {
   return (
     <ListRow
       icon={device.platform === 'web' ? Monitor : handheldIcon}
-      tone={isOnline ? 'primary' : 'neutral'}
+      tone={isOnline ? 'success' : 'neutral'}
       title={name}
       subtitle={facts.filter(Boolean).join(' · ')}
       trailing={
-        <>
-          <Pill
-            tone={isOnline ? 'success' : 'neutral'}
-            label={isOnline ? t('devices.online') : t('connection.status.lost')}
-            style={styles.pill}
-          />
-          <Button
-            key={device.id}
-            variant="emergencyText"
-            label={t('devices.revoke')}
-            accessibilityLabel={t('devices.revokeLabel', { name })}
-            onPress={confirmRevocation}
-          />
-        </>
+        <Button
+          key={device.id}
+          variant="emergencyTint"
+          label={t('devices.revoke')}
+          accessibilityLabel={t('devices.revokeLabel', { name })}
+          onPress={confirmRevocation}
+        />
       }
     />
   );
 }
-
-const styles = StyleSheet.create({ pill: { alignSelf: 'center' } });

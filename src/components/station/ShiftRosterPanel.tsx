@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 import type { ShiftRoster } from '../../hooks/station/useShiftRoster';
 import { createThemedStyles } from '../../theme';
 import { AppText } from '../common/AppText';
+import { BottomSheet } from '../common/BottomSheet';
 import { Card } from '../common/Card';
 import { ShiftRosterList } from './ShiftRosterList';
 
@@ -19,6 +20,23 @@ export function ShiftRosterPanel({ roster }: { roster: ShiftRoster }) {
         <ShiftRosterList roster={roster} />
       </ScrollView>
     </Card>
+  );
+}
+
+export function ShiftRosterSheet({
+  roster,
+  onClose,
+}: {
+  roster: ShiftRoster;
+  onClose: () => void;
+}) {
+  const { t } = useTranslation();
+  return (
+    <BottomSheet title={t('station.roster.title')} onClose={onClose}>
+      <Card>
+        <ShiftRosterList roster={roster} />
+      </Card>
+    </BottomSheet>
   );
 }
 

@@ -1,14 +1,16 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 /** Lets a computer's keyboard operate the PIN pad. */
 export function useDigitKeys(onDigit: (digit: string) => void, onDelete: () => void): void {
+  const handleKeyDown = useEffectEvent(({ key, repeat, ctrlKey, metaKey }: KeyboardEvent) => {
+    if (repeat || ctrlKey || metaKey) return;
+    if (/^\d$/.test(key)) onDigit(key);
+    if (key === 'Backspace') onDelete();
+  });
+
   useEffect(() => {
-    function handleKeyDown({ key, repeat, ctrlKey, metaKey }: KeyboardEvent) {
-      if (repeat || ctrlKey || metaKey) return;
-      if (/^\d$/.test(key)) onDigit(key);
-      if (key === 'Backspace') onDelete();
-    }
-    document.addEventListener('keydown', handleKeyDown);
-    return () => document.removeEventListener('keydown', handleKeyDown);
-  }, [onDigit, onDelete]);
+    const listener = (event: KeyboardEvent) => handleKeyDown(event);
+    document.addEventListener('keydown', listener);
+    return () => document.removeEventListener('keydown', listener);
+  }, []);
 }

@@ -1,3 +1,4 @@
+import { isCallUrgent, needsAcceptance } from '../../../domain/calls/status';
 import { filterBoardCalls, getSelectedDepartmentIds } from '../../../domain/station/boardFilters';
 import { getMember } from '../../services/session/sessionStore';
 import { useConnectionStatus } from '../useConnection';
@@ -14,12 +15,21 @@ export function useBoard() {
   const connectionStatus = useConnectionStatus();
   const selectedIds = getSelectedDepartmentIds(departmentIds, filters.hiddenDepartmentIds);
   const departments = session.departments.filter(({ id }) => departmentIds.includes(id));
+  const boardCalls = filterBoardCalls(calls, departmentIds, filters);
+  const boardHelpRequests = helpRequests.filter(({ departmentId }) =>
+    departmentIds.includes(departmentId),
+  );
+  const newestAlarm =
+    boardCalls.visibleCalls.filter(isCallUrgent).filter(needsAcceptance).at(-1) ??
+    boardHelpRequests.filter((request) => request.status === 'open').at(-1);
 
   return {
-    ...filterBoardCalls(calls, departmentIds, filters),
+    ...boardCalls,
+    /** The newest unanswered emergency or help request. */
+    alarmId: newestAlarm?.id ?? null,
     /** Unfiltered, since a person is busy wherever their call is. */
     openCalls: calls,
-    helpRequests: helpRequests.filter(({ departmentId }) => departmentIds.includes(departmentId)),
+    helpRequests: boardHelpRequests,
     departments,
     selectedDepartments: departments.filter(({ id }) => selectedIds.includes(id)),
     filters,

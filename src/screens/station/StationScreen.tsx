@@ -6,11 +6,18 @@ import { CallDetail } from '../../components/calls/CallDetail';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { BoardFilterBar } from '../../components/station/BoardFilterBar';
 import { BoardGrid } from '../../components/station/BoardGrid';
-import { BoardClock, ConnectionPill, SoundChip } from '../../components/station/BoardIndicators';
+import {
+  BoardClock,
+  ConnectionPill,
+  RosterChip,
+  SoundChip,
+} from '../../components/station/BoardIndicators';
 import { BoardMenu } from '../../components/station/BoardMenu';
 import { BoardWarnings } from '../../components/station/BoardWarnings';
 import { ConnectionBanner } from '../../components/station/ConnectionBanner';
-import { ShiftRosterPanel } from '../../components/station/ShiftRosterPanel';
+import { DepartmentFilterSheet } from '../../components/station/DepartmentFilterSheet';
+import { SharedPostHelpButton } from '../../components/station/SharedPostHelpButton';
+import { ShiftRosterPanel, ShiftRosterSheet } from '../../components/station/ShiftRosterPanel';
 import { useBoard } from '../../hooks/station/useBoard';
 import { useBoardPresence } from '../../hooks/station/useBoardPresence';
 import { useBoardSound } from '../../hooks/station/useBoardSound';
@@ -26,7 +33,6 @@ const MIN_WIDTH_FOR_ROSTER = 1000;
 /** In a lower window, such as a phone in landscape, pinned filters would leave no room for cards. */
 const MIN_HEIGHT_FOR_PINNED_CONTROLS = 600;
 const DETAIL_PANEL_WIDTH = 400;
-const MAX_NAMES_IN_TITLE = 2;
 
 export function StationScreen() {
   const { t } = useTranslation();
@@ -36,6 +42,8 @@ export function StationScreen() {
   const { width, height } = useWindowDimensions();
   const isPhone = useLayoutSize() === 'phone';
   const [selectedCallId, setSelectedCallId] = useState<string | null>(null);
+  const [openSheet, setOpenSheet] = useState<'departments' | 'roster' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
 
   const board = useBoard();
   const isActive = useIsBoardActive();
@@ -54,26 +62,36 @@ export function StationScreen() {
   const hasDepartments = board.departments.length > 0;
   const hasRosterPanel = hasDepartments && width >= MIN_WIDTH_FOR_ROSTER && detailCallId === null;
   const hasPinnedControls = !isPhone && height >= MIN_HEIGHT_FOR_PINNED_CONTROLS;
+  const hasIndicatorsInHeader = !isPhone && detailCallId === null;
   const names = board.selectedDepartments.map(({ name }) => name);
-  const hasNamesInTitle = hasDepartments && names.length <= MAX_NAMES_IN_TITLE;
+  const hasNamesInTitle = hasDepartments && names.length <= (hasRosterPanel ? 2 : 1);
+  // Where the controls scroll with the cards, warnings must not push an emergency off the screen.
+  const hasWarningsBelowCards = !hasPinnedControls && board.alarmId !== null;
 
   const indicators = (
     <>
       <ConnectionPill board={board} />
       <SoundChip sound={sound} />
+      {hasDepartments && !hasRosterPanel && (
+        <RosterChip roster={roster} onPress={() => setOpenSheet('roster')} />
+      )}
     </>
   );
+  const warnings = (
+    <BoardWarnings
+      board={board}
+      roster={roster}
+      cancelledCalls={cancelledCalls}
+      onDismissCancelledCall={dismissNotice}
+    />
+  );
+  const controlsStyle = [styles.controls, !hasPinnedControls && styles.scrollingControls];
   const controls = (
-    <View style={[styles.controls, !hasPinnedControls && styles.scrollingControls]}>
-      {isPhone && <View style={styles.indicators}>{indicators}</View>}
-      <BoardWarnings
-        board={board}
-        roster={roster}
-        cancelledCalls={cancelledCalls}
-        onDismissCancelledCall={dismissNotice}
-      />
+    <View style={controlsStyle}>
+      {!hasIndicatorsInHeader && <View style={styles.indicators}>{indicators}</View>}
+      {!hasWarningsBelowCards && warnings}
       {hasDepartments && (
-        <BoardFilterBar board={board} roster={hasRosterPanel ? undefined : roster} />
+        <BoardFilterBar board={board} onOpenDepartments={() => setOpenSheet('departments')} />
       )}
     </View>
   );
@@ -83,11 +101,18 @@ export function StationScreen() {
       <ScreenLayout
         testID="station-board"
         title={hasNamesInTitle ? names.join(', ') : t('station.title')}
+        titleSize={isPhone && session.status === 'sharedPost' ? 'small' : 'large'}
         subtitle={session.status === 'sharedPost' ? session.device.name : undefined}
         trailing={
           <>
-            {!isPhone && indicators}
-            {!isPhone && detailCallId === null && <BoardClock />}
+            {hasIndicatorsInHeader && indicators}
+            {hasIndicatorsInHeader && <BoardClock />}
+            {session.status === 'sharedPost' && (
+              <SharedPostHelpButton
+                postName={session.device.name}
+                departments={board.departments}
+              />
+            )}
             <BoardMenu />
           </>
         }
@@ -105,6 +130,9 @@ export function StationScreen() {
             selectedCallId={detailCallId}
             onOpenCall={openCall}
             header={hasPinnedControls ? undefined : controls}
+            footer={
+              hasWarningsBelowCards ? <View style={controlsStyle}>{warnings}</View> : undefined
+            }
           />
           {hasRosterPanel && <ShiftRosterPanel roster={roster} />}
         </View>
@@ -119,6 +147,8 @@ export function StationScreen() {
           />
         </View>
       )}
+      {openSheet === 'departments' && <DepartmentFilterSheet board={board} onClose={closeSheet} />}
+      {openSheet === 'roster' && <ShiftRosterSheet roster={roster} onClose={closeSheet} />}
     </View>
   );
 }
