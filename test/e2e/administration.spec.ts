@@ -92,3 +92,22 @@ test('rooms imported from a file print on one page each', async ({ hospital, ope
     expect(pdf.toString('latin1').match(/\/Type \/Page\b/g), format).toHaveLength(3);
   }
 });
+
+test('the sidebar asks before it discards unsaved settings', async ({
+  hospital,
+  openMember,
+  t,
+}) => {
+  const { page } = await openMember(await hospital.addAdmin(), {
+    path: '/admin/hospital',
+    size: 'desktop',
+  });
+
+  await page.getByRole('textbox', { name: t('hospitalSettings.name') }).fill('Hillside');
+  await getButton(page, t('admin.home')).click();
+  await getButton(page, t('components.discard.cancel')).click();
+  await getButton(page, t('admin.sections.AdminShifts.title')).click();
+  await getButton(page, t('components.discard.confirm')).click();
+
+  await expect(page).toHaveURL(/\/admin\/shifts$/);
+});

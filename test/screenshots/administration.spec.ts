@@ -41,6 +41,7 @@ test('administration of an empty hospital', async ({ hospital, openMember, t }) 
 test('departments, rooms and sheets', async ({ hospital, openMember, t }) => {
   await hospital.addDepartment({ name: 'Orthopaedics and Trauma Rehabilitation, East Wing' });
   await hospital.addDepartment({ name: 'Day surgery', active: false });
+  await hospital.addStaff({ status: 'pending', device: 'none' });
   await Promise.all(
     range(205, 218).map((number) =>
       hospital.addRoom({ label: `${number} A`, active: number !== 206 }),
@@ -48,6 +49,8 @@ test('departments, rooms and sheets', async ({ hospital, openMember, t }) => {
   );
   const { page } = await openMember(await hospital.addAdmin(), { path: '/admin' });
 
+  await expect(page.getByText(t('setupGuide.title'))).toBeVisible();
+  await captureScreen(page, 'admin-home');
   await page.getByRole('button', { name: t('setupGuide.steps.testCall.title') }).click();
   await captureDialog(page, 'admin-test-call');
   await page.getByRole('button', { name: t('admin.sections.AdminDepartments.title') }).click();
@@ -66,9 +69,12 @@ test('departments, rooms and sheets', async ({ hospital, openMember, t }) => {
   await captureScreen(page, 'admin-sheets');
   await getButton(page, t('qrSheets.print', { count: 13 })).click();
   const printedPage = await openPrintedDocument(page);
-  await printedPage.screenshot({
-    path: `screenshots/${hospital.document.defaultLang}/printed-sheet.png`,
-  });
+  await printedPage
+    .locator('section')
+    .first()
+    .screenshot({
+      path: `screenshots/${hospital.document.defaultLang}/printed-sheet.png`,
+    });
 });
 
 test('room import', async ({ hospital, openMember, t }) => {

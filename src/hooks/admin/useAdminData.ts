@@ -6,6 +6,7 @@ import type { Staff } from '../../../domain/model/staff';
 import { sortByLabel } from '../../../domain/rooms/labels';
 import {
   buildActiveStaffQuery,
+  buildApplicantQuery,
   buildChainStepQuery,
   buildRoomQuery,
   buildShiftQuery,
@@ -29,6 +30,10 @@ export function useShifts(departmentId: string): LiveData<Shift[]> {
 
 export function useChainSteps(): LiveData<ChainStep[]> {
   return useLiveQuery(buildChainStepQuery(useStaffSession().hospital.id));
+}
+
+export function useApplicants(): LiveData<Staff[]> {
+  return useLiveQuery(buildApplicantQuery(useStaffSession().hospital.id));
 }
 
 export function useActiveStaff(): LiveData<Staff[]> {

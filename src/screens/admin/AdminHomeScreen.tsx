@@ -1,3 +1,4 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 import { ADMIN_SECTIONS } from '../../components/admin/adminSections';
 import { Columns } from '../../components/admin/Columns';
@@ -9,13 +10,17 @@ import { ListSection } from '../../components/common/ListSection';
 import { LoadingState } from '../../components/common/LoadingState';
 import { Pill } from '../../components/common/Pill';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
+import { useApplicants } from '../../hooks/admin/useAdminData';
 import { useSetupProgress } from '../../hooks/admin/useSetupProgress';
 import { useStaffSession } from '../../hooks/useSession';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 export function AdminHomeScreen() {
   const { t } = useTranslation();
   const { hospital } = useStaffSession();
   const { openSection } = useSectionNavigation();
+  const navigation = useAppNavigation();
+  const applicantCount = useApplicants().data?.length ?? 0;
   const progress = useSetupProgress();
   const isGuideShown =
     progress.status === 'ready' && Object.values(progress.isDone).includes(false);
@@ -34,6 +39,16 @@ export function AdminHomeScreen() {
         />
       }
     >
+      {applicantCount > 0 && (
+        <ListSection>
+          <ListRow
+            icon={UserPlus}
+            tone="warning"
+            title={t('admin.joinRequests', { number: applicantCount })}
+            onPress={() => navigation.navigate('AdminStaff', { tab: 'requests' })}
+          />
+        </ListSection>
+      )}
       {progress.status === 'error' && (
         <Banner
           tone="warning"

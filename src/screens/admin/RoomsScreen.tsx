@@ -1,6 +1,6 @@
 import BedSingle from 'lucide-react-native/icons/bed-single';
 import DoorOpen from 'lucide-react-native/icons/door-open';
-import ListPlus from 'lucide-react-native/icons/list-plus';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Printer from 'lucide-react-native/icons/printer';
@@ -34,8 +34,8 @@ function DepartmentRooms({ department }: { department: Department }) {
   const selectedRoom = rooms?.find((room) => room.id === selectedRoomId);
   const hasRooms = rooms !== undefined && rooms.length > 0;
   const importButton = {
-    icon: ListPlus,
-    label: t('rooms.addMany'),
+    icon: FileUp,
+    label: t('roomImport.title'),
     onPress: () => navigation.navigate('AdminRoomImport', { departmentId }),
   };
   const printButton = {

@@ -26,6 +26,10 @@ export function buildActiveStaffQuery(hospitalId: string): QuerySpec<Staff> {
   return { path: getHospitalPath(hospitalId, 'staff'), where: [['status', '==', 'active']] };
 }
 
+export function buildApplicantQuery(hospitalId: string): QuerySpec<Staff> {
+  return { path: getHospitalPath(hospitalId, 'staff'), where: [['status', '==', 'pending']] };
+}
+
 /** Each reads just enough documents to tell whether a step of the set-up guide is done. */
 export function buildSetupQueries(hospitalId: string): {
   room: QuerySpec<Room>;

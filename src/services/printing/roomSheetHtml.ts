@@ -8,6 +8,7 @@ import { SHEET_STEPS, type RoomSheet } from './roomSheet';
 const { colors } = lightTheme;
 
 // A sheet is at most 245 mm high, which fits both A4 and US Letter inside the margins.
+// The last rule spares a browser from laying out thousands of sheets before it prints them.
 const STYLES = `
 @page { margin: 12mm; }
 * { box-sizing: border-box; margin: 0; }
