@@ -79,11 +79,31 @@ test('profile', async ({ hospital, openMember, t }) => {
 
 test('notification permission missing', async ({ hospital, openMember, t }) => {
   const nurse = await hospital.addStaff({ device: 'none', onShift: false });
-  const { page } = await openMember(nurse, { hasNotificationPermission: false });
+  const { page } = await openMember(nurse, { path: null });
+  // Headless Chromium denies every permission that it was not granted, so it never leaves one open.
+  await page.addInitScript(
+    `Object.defineProperty(Notification, 'permission', { value: 'default' })`,
+  );
+  await page.goto('/');
   await expect(page.getByText(t('readiness.permission.problem'))).toBeVisible();
   await captureScreen(page, 'calls-permission-missing');
 
   await page.getByRole('tab', { name: t('tabs.Profile') }).click();
   await page.getByRole('button', { name: t('profile.sendTest') }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'profile-permission-missing');
+});
+
+test('sound blocked by the browser', async ({ hospital, server, openMember, t }) => {
+  const { page } = await openMember(await hospital.addStaff({ device: 'none' }), { path: null });
+  await page.addInitScript(`
+    HTMLMediaElement.prototype.play = () => Promise.reject(new DOMException('', 'NotAllowedError'));
+  `);
+  await page.goto('/profile');
+  await expect(page.getByText(t('readiness.server.name'))).toBeVisible();
+  await expect(page.getByText(t('common.loading'))).toBeHidden();
+  await page.getByRole('tab', { name: t('tabs.Calls') }).click();
+  await captureScreen(page, 'calls-sound-blocked');
+
+  await createPatientCall(server, hospital.room, { type: 'emergency' });
+  await captureAlert(page, t('readiness.sound.problem'), 'sound-blocked');
 });

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { RingingAlert } from '../../../domain/alerts/ringingAlerts';
 import { isCallEscalated } from '../../../domain/calls/status';
 import { getAlertLocation, getAlertTitle } from '../../services/alerts/alertText';
@@ -10,8 +10,9 @@ import { AppText } from '../common/AppText';
 import { Pill } from '../common/Pill';
 import { useAnnouncement } from '../common/useAnnouncement';
 
-/** A longer label would break inside a word at the display size. */
-const MAX_DISPLAY_LABEL_LENGTH = 12;
+/** With a longer label or a narrower window, the display size can break a word in large text. */
+const MAX_DISPLAY_LABEL_LENGTH = 10;
+const MIN_DISPLAY_WINDOW_WIDTH = 360;
 
 function getReason(t: TFunction, { call, helpRequest }: RingingAlert): string | null {
   if (helpRequest) return t('alert.helpFrom', { name: helpRequest.fromStaffName });
@@ -24,6 +25,9 @@ export function AlertSummary({ alert }: { alert: RingingAlert }) {
   const styles = useStyles();
   const title = getAlertTitle(t, alert);
   const location = getAlertLocation(alert);
+  const { width } = useWindowDimensions();
+  const fitsDisplaySize =
+    location.length <= MAX_DISPLAY_LABEL_LENGTH && width >= MIN_DISPLAY_WINDOW_WIDTH;
   const reason = getReason(t, alert);
   const departmentName = (alert.call ?? alert.helpRequest)?.departmentName;
   const liveRegionProps = useAnnouncement(`${title}\n${location}`, 'alert');
@@ -36,7 +40,7 @@ export function AlertSummary({ alert }: { alert: RingingAlert }) {
         </AppText>
         <AppText
           role="heading"
-          variant={location.length > MAX_DISPLAY_LABEL_LENGTH ? 'hero' : 'display'}
+          variant={fitsDisplaySize ? 'display' : 'hero'}
           tone="onGradient"
           align="center"
         >

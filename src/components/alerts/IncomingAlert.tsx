@@ -19,6 +19,7 @@ import { SoundBlockedBanner } from './SoundBlockedBanner';
 
 /** The pulsing icon's diameter, as a fraction of the window's height. */
 const ICON_HEIGHT_RATIO = { alone: 0.25, withOthers: 0.15 };
+const MAX_ICON_DIAMETER = 220;
 
 interface IncomingAlertProps {
   mostUrgentAlert: RingingAlert;
@@ -44,19 +45,25 @@ export function IncomingAlert({ mostUrgentAlert, alerts, ...handlers }: Incoming
   const alert = alerts.find(({ targetId }) => targetId === selectedId) ?? mostUrgentAlert;
   const otherAlerts = alerts.filter((candidate) => candidate !== alert);
   const hasOthers = otherAlerts.length > 0;
+  const iconHeightRatio = ICON_HEIGHT_RATIO[hasOthers ? 'withOthers' : 'alone'];
   const tone = alert.sound === 'emergency' ? 'emergency' : 'primary';
   const safeArea = { paddingTop: insets.top, paddingBottom: insets.bottom };
 
   return (
     <AlertOverlay accessibilityLabel={getAlertTitle(t, alert)}>
       <StatusBar style="light" />
-      <GradientSurface gradient={tone} style={[styles.screen, safeArea]} testID="incoming-alert">
-        {/* Focusable first, so that a key pressed while typing cannot land on a button. */}
-        <ScrollView tabIndex={0} style={styles.scroll} contentContainerStyle={styles.content}>
+      {/* Takes the initial focus, so that a key pressed while typing cannot land on a button. */}
+      <GradientSurface
+        tabIndex={-1}
+        gradient={tone}
+        style={[styles.screen, safeArea]}
+        testID="incoming-alert"
+      >
+        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
           <PulsingIcon
             icon={getAlertIcon(alert)}
             color={colors[tone].fill}
-            diameter={height * ICON_HEIGHT_RATIO[hasOthers ? 'withOthers' : 'alone']}
+            diameter={Math.min(MAX_ICON_DIAMETER, height * iconHeightRatio)}
           />
           <AlertSummary alert={alert} />
           {hasOthers && (
@@ -69,7 +76,7 @@ export function IncomingAlert({ mostUrgentAlert, alerts, ...handlers }: Incoming
           )}
         </ScrollView>
         <View style={styles.footer}>
-          <SoundBlockedBanner />
+          <SoundBlockedBanner variant="onGradientSecondary" />
           <AlertButtons key={alert.targetId} alert={alert} {...handlers} />
         </View>
       </GradientSurface>
@@ -88,7 +95,6 @@ const useStyles = createThemedStyles(({ spacing, sizes }) => {
   } as const;
   return {
     screen: { flex: 1 },
-    scroll: { outlineWidth: 0 },
     content: {
       ...column,
       flexGrow: 1,
