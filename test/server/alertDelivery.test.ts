@@ -64,6 +64,13 @@ describe('outbox', () => {
     expect(scenario.takeAlerts()).toEqual(['0 s nurse: regular']);
   });
 
+  test('a send that never settles is retried', async () => {
+    jest.spyOn(scenario.server.pushSender, 'send').mockReturnValueOnce(new Promise(jest.fn()));
+    await scenario.createCall();
+    await pollAtSeconds([0]);
+    expect(scenario.takeAlerts()).toEqual(['0 s nurse: regular']);
+  });
+
   test('the job delivers an alert whose process died after the commit', async () => {
     const { database, dependencies } = scenario.server;
     const alert = { hospitalId: scenario.hospital.id, departmentId: null, payload: PAYLOAD };

@@ -1,5 +1,5 @@
 import { addSeconds } from 'date-fns/addSeconds';
-import { chunk, groupBy } from 'es-toolkit';
+import { chunk, groupBy, withTimeout } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import type { Language } from '../../../domain/languages';
@@ -15,6 +15,8 @@ import {
 
 /** The job takes over a send whose process has not finished it after this long. */
 export const SEND_LEASE_SECONDS = 3;
+/** A send that hangs counts as failed, so that it cannot stall the job. */
+const SEND_TIMEOUT_MS = 3_000;
 const RETRY_DELAYS_SECONDS = [0, 2];
 const MAX_TOKENS_PER_SEND = 250;
 
@@ -80,7 +82,8 @@ async function sendToDestinations(
     chunk(group, batchSize).map(async (batch) => {
       try {
         const tokens = batch.map(({ token }) => token);
-        await pushSender.send(tokens, { ...payload, lang: lang as Language });
+        const send = () => pushSender.send(tokens, { ...payload, lang: lang as Language });
+        await withTimeout(send, SEND_TIMEOUT_MS);
         return [];
       } catch (error) {
         logger.warn(`Send ${id} failed for ${batch.length} devices`, error);
