@@ -62,7 +62,7 @@ export const callSchemas = {
   acknowledgeCalls: z.strictObject({ callIds: z.array(idSchema).min(1).max(50) }),
 
   // Staff, on their own device.
-  /** Keeps `previousToken` if it is the caller's, and removes it from anyone else in the hospital. */
+  /** Keeps `previousToken` if it is the caller's, and otherwise issues a new token. */
   registerDevice: z.strictObject({
     previousToken: idSchema.nullable(),
     platform: z.enum(DEVICE_PLATFORMS),

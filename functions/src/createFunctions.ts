@@ -19,7 +19,8 @@ const ESCALATION_RUN_MS = 110_000;
 
 /** Two schedules start on alternating minutes, so one run is alive whenever the other restarts. */
 function createEscalationSchedule(dependencies: ServerDependencies, schedule: string) {
-  return onSchedule({ schedule, timeoutSeconds: 120, memory: '512MiB' }, () =>
+  // The job mostly waits, and a third of a vCPU costs about a third as much.
+  return onSchedule({ schedule, timeoutSeconds: 120, memory: '512MiB', cpu: 'gcf_gen1' }, () =>
     runEscalationJob(dependencies, AbortSignal.timeout(ESCALATION_RUN_MS)),
   );
 }

@@ -123,6 +123,13 @@ describe('withdrawing a request', () => {
     expect(await readCalls()).toEqual([]);
   });
 
+  test('of unknown keys is limited', async () => {
+    for (const _index of range(30)) await withdraw(scenario.buildCallInput());
+    await expect(withdraw(scenario.buildCallInput())).rejects.toMatchObject({
+      code: 'rate_limited',
+    });
+  });
+
   test('leaves a call that an earlier request created', async () => {
     await scenario.createCall();
     const input = scenario.buildCallInput();

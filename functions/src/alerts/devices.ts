@@ -37,17 +37,6 @@ export async function deletePersonalDevice(
     .commit();
 }
 
-/** Someone whose last online device is gone cannot be alerted, so their shift ends. */
-async function signOutDevice(context: StaffContext, staffId: string, token: string): Promise<void> {
-  const { collections, hospitalId } = context;
-  const owner = await readDocument(collections.staff.doc(staffId));
-  if (owner === undefined) return;
-  await deletePersonalDevice(collections, staffId, token);
-  const remainingDevices = await readPersonalDevices(collections, [owner]);
-  if (remainingDevices.some((device) => isDeviceOnline(device, context.getCurrentTime()))) return;
-  await changeShift(context, { hospitalId, staffId, onShift: false, actor: context.staff });
-}
-
 async function deleteExcessDevices({ collections, staff }: StaffContext): Promise<void> {
   if (staff.pushTokens.length < MAX_DEVICES_PER_MEMBER) return;
   const devices = await readPersonalDevices(collections, [staff]);
@@ -79,9 +68,6 @@ export async function registerDevice(
     await saveDevice(context, { ...previousDevice, ...capabilities, lastSeen: now });
     return { token: previousDevice.id };
   }
-  if (previousDevice?.staffId) {
-    await signOutDevice(context, previousDevice.staffId, previousDevice.id);
-  }
   await deleteExcessDevices(context);
   const token = await context.createPushSender(hospitalId).register(staff.id);
   await saveDevice(context, {
@@ -98,16 +84,22 @@ export async function registerDevice(
   return { token };
 }
 
+/** Someone whose last online device is gone cannot be alerted, so their shift ends. */
 export async function unregisterDevice(
   requestContext: RequestContext,
   { token }: { token: string },
 ): Promise<void> {
   const context = await requireStaff(requestContext);
-  const device = await readDocument(context.collections.devices.doc(token));
-  if (device !== undefined && device.staffId !== context.staff.id) {
+  const { collections, hospitalId, staff } = context;
+  const device = await readDocument(collections.devices.doc(token));
+  if (device !== undefined && device.staffId !== staff.id) {
     throw new RequestError('forbidden', `Device ${token} belongs to someone else`);
   }
-  await signOutDevice(context, context.staff.id, token);
+  await deletePersonalDevice(collections, staff.id, token);
+  const remainingDevices = await readPersonalDevices(collections, [staff]);
+  const now = context.getCurrentTime();
+  if (remainingDevices.some((remainingDevice) => isDeviceOnline(remainingDevice, now))) return;
+  await changeShift(context, { hospitalId, staffId: staff.id, onShift: false, actor: staff });
 }
 
 /** Takes the same path as a real alert. */

@@ -6,10 +6,13 @@ import { requirePatient } from '../core/authorization';
 import { getHospitalCollections } from '../core/collections';
 import type { RequestContext } from '../core/operations';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
+import { enforceRateLimit, type RateLimit } from '../core/rateLimit';
 import { getCallRequestReference } from './callRequests';
 import { readCallChain } from './readCallChain';
 import { requireRoomCode } from './rooms';
 import { updateCall } from './updateCall';
+
+const WITHDRAWAL_LIMIT: RateLimit = { name: 'withdrawal', maxCount: 30, windowSeconds: 300 };
 
 interface CallKey {
   hospitalId: string;
@@ -67,6 +70,7 @@ export async function withdrawCallRequest(
   const request = await runOptimisticTransaction(context.database, async (transaction) => {
     const previousRequest = await transaction.get(reference);
     if (previousRequest === undefined) {
+      await enforceRateLimit(context, WITHDRAWAL_LIMIT, `${roomCode} ${context.caller.ipAddress}`);
       const createdAt = context.getCurrentTime();
       transaction.create(reference, {
         id: reference.id,

@@ -25,7 +25,7 @@ export function DayField({ value, onChange, ...frameProps }: DayFieldProps) {
             flex: 1,
             minWidth: 0,
             alignSelf: 'stretch',
-            paddingInline: spacing.md,
+            paddingInline: spacing.lg,
             border: 'none',
             borderRadius: radii.sm,
             background: 'none',

@@ -36,9 +36,9 @@ export function NoticeCard({ notice, isUnread }: { notice: Notice; isUnread: boo
     <Card style={isUnread && styles.unread}>
       <View style={styles.header}>
         {notice.authorName === null ? (
-          <IconCircle icon={Sparkles} size="sm" filled />
+          <IconCircle icon={Sparkles} size="sm" filled={isUnread} />
         ) : (
-          <Avatar name={notice.authorName} tone="success" size="sm" />
+          <Avatar name={notice.authorName} filled={isUnread} />
         )}
         <View style={styles.byline}>
           <AppText variant="secondaryStrong">

@@ -29,7 +29,6 @@ export function NoticeComposer({ onClose }: { onClose: () => void }) {
   return (
     <BottomSheet
       title={t('notices.compose')}
-      subtitle={t('notices.composeHint')}
       hasUnsavedChanges={formState.isDirty}
       onClose={onClose}
       footer={<Button size="large" label={t('notices.post')} onPress={() => submit()} />}
@@ -42,7 +41,13 @@ export function NoticeComposer({ onClose }: { onClose: () => void }) {
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('body')}
       />
-      <FormTextField control={control} name="body" label={t('notices.body')} multiline />
+      <FormTextField
+        control={control}
+        name="body"
+        label={t('notices.body')}
+        hint={t('notices.composeHint')}
+        multiline
+      />
     </BottomSheet>
   );
 }
