@@ -152,7 +152,7 @@ describe('devices', () => {
   });
 
   test('a person keeps only their most recently seen devices', async () => {
-    for (const _index of range(MAX_DEVICES_PER_MEMBER + 1)) await register(nurse, null);
+    for (let index = 0; index <= MAX_DEVICES_PER_MEMBER; index += 1) await register(nurse, null);
     const { pushTokens } = await scenario.hospital.readStaff(nurse.id);
     expect(pushTokens).toHaveLength(MAX_DEVICES_PER_MEMBER);
     expect(pushTokens).toContain(nurse.token);

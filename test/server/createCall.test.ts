@@ -20,7 +20,7 @@ const sendCall = (input: ReturnType<CallScenario['buildCallInput']>, patient = s
   scenario.server.sendRequest(patient, 'createCall', input);
 
 async function exhaustRoomLimit(type: ChainType) {
-  for (const _index of range(3)) await scenario.createCall(type, createPatientCaller());
+  for (let index = 0; index < 3; index += 1) await scenario.createCall(type, createPatientCaller());
 }
 
 describe('room codes', () => {
@@ -53,7 +53,7 @@ describe('room codes', () => {
   });
 
   test('guessing is limited, but a valid room at the same address can still call', async () => {
-    for (const _index of range(60)) await expect(getRoom('wrong')).rejects.toThrow();
+    for (let index = 0; index < 60; index += 1) await expect(getRoom('wrong')).rejects.toThrow();
     await expect(getRoom('wrong')).rejects.toMatchObject({ code: 'rate_limited' });
     await scenario.createCall('emergency');
     expect(scenario.takeAlerts()).toEqual(['0 s nurse: emergency loud']);
@@ -124,7 +124,7 @@ describe('withdrawing a request', () => {
   });
 
   test('of unknown keys is limited', async () => {
-    for (const _index of range(30)) await withdraw(scenario.buildCallInput());
+    for (let index = 0; index < 30; index += 1) await withdraw(scenario.buildCallInput());
     await expect(withdraw(scenario.buildCallInput())).rejects.toMatchObject({
       code: 'rate_limited',
     });
