@@ -1,4 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigationState, useRoute } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useMemberSession } from '../hooks/useSession';
 import { useLayoutSize } from '../theme';
 import { filterBySession, TAB_SCREENS, type TabRoutes } from './screens';
@@ -6,12 +9,20 @@ import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
+/** Without this, a browser keeps the controls of a hidden tab in the keyboard's focus order. */
+function TabScene({ children }: { children: ReactNode }) {
+  const { key } = useRoute();
+  const isSelected = useNavigationState(({ routes, index }) => routes[index]?.key === key);
+  return <View style={isSelected ? styles.visible : styles.hidden}>{children}</View>;
+}
+
 export function MainTabs() {
   const screens = filterBySession(TAB_SCREENS, useMemberSession());
   const isRail = useLayoutSize() === 'desktop';
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false, tabBarPosition: isRail ? 'left' : 'bottom' }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={(props) => screens.length > 1 && <TabBar {...props} isRail={isRail} />}
     >
       {screens.map(({ name, component }) => (
@@ -20,3 +31,5 @@ export function MainTabs() {
     </Tabs.Navigator>
   );
 }
+
+const styles = StyleSheet.create({ visible: { flex: 1 }, hidden: { display: 'none' } });

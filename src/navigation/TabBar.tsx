@@ -84,6 +84,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
   brand: { alignItems: 'center', paddingTop: spacing.xxl, paddingBottom: spacing.lg },
   barTabs: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignSelf: 'center',
     width: '100%',
     maxWidth: sizes.contentWidth.medium,
@@ -98,6 +99,6 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
     paddingVertical: spacing.xs,
     borderRadius: radii.sm,
   },
-  barTab: { flexGrow: 1, flexShrink: 1, minWidth: sizes.patientTouchTarget },
+  barTab: { flexGrow: 1, minWidth: sizes.patientTouchTarget },
   selectedTab: { backgroundColor: colors.primary.tint },
 }));

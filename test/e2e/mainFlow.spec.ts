@@ -1,13 +1,12 @@
 import type { Page } from '@playwright/test';
+import { addDepartment, addRoom, printRoomSheet } from '../support/browser/adminSteps';
 import { expectRingingSound } from '../support/browser/alerts';
 import type { Client } from '../support/browser/clients';
 import { expect, test as baseTest } from '../support/browser/fixtures';
 import {
   createHospital,
   createNurse,
-  createRoom,
   pressButton,
-  printAndScanSheet,
   signInAndStartShift,
 } from '../support/browser/wardSetup';
 
@@ -18,11 +17,14 @@ interface Ward {
 }
 
 const test = baseTest.extend<{ ward: Ward }>({
-  ward: async ({ openClient }, use) => {
+  ward: async ({ openClient, t }, use) => {
     const admin = await openClient();
     const hospitalCode = await createHospital(admin.page, 'Riverside General');
-    await createRoom(admin.page, 'Cardiology', '204 B');
-    const patient = await openClient({ path: await printAndScanSheet(admin.page, '204 B') });
+    await admin.page.getByRole('tab', { name: 'Admin' }).click();
+    await pressButton(admin.page, /^Add a department/);
+    await addDepartment(admin.page, t, 'Cardiology');
+    await addRoom(admin.page, t, '204 B');
+    const patient = await openClient({ path: await printRoomSheet(admin.page, t, '204 B') });
     await admin.page.goto('/admin/staff');
 
     await use({

@@ -58,7 +58,7 @@ export function CallTimeline({ call }: { call: Call }) {
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing, sizes }) => ({
   card: { gap: spacing.md },
   header: {
     flexDirection: 'row',
@@ -67,6 +67,6 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  entry: { flexDirection: 'row', gap: spacing.md },
-  description: { flex: 1 },
+  entry: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  description: { flexGrow: 1, flexShrink: 1, flexBasis: sizes.contentWidth.narrow / 3 },
 }));
