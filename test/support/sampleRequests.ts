@@ -30,7 +30,7 @@ export async function createSampleHospital(server: TestServer) {
   const { id: hospitalId, code: hospitalCode } = hospital.document;
   const { id: staffId, login, token } = nurse;
   const { id: callId } = await hospital.addCall({ patientSessionId: patient.uid, text: 'Water' });
-  const { id: helpRequestId } = await hospital.addHelpRequest();
+  const { id: helpRequestId } = await hospital.addHelpRequest({ fromStaffId: staffId });
 
   const departmentIds = [departmentId];
   const inviteInput = { roleId: role.id, departmentIds, validDays: 7, maxUses: 1 };

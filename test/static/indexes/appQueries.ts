@@ -11,9 +11,26 @@ import {
 
 const OPERATOR_PATTERN = /^(==|<=?|>=?|in|array-contains(-any)?)$/;
 
-function getProperty(spec: ts.ObjectLiteralExpression, name: string): ts.Node | undefined {
+/** The constant or function of the same file that `node` starts with. */
+function findDeclaration(node: ts.Node): ts.Node | undefined {
+  const name = findNodes(node, ts.isIdentifier)[0]?.text;
+  return [
+    ...findNodes(node.getSourceFile(), ts.isVariableDeclaration),
+    ...findNodes(node.getSourceFile(), ts.isFunctionDeclaration),
+  ].find((declaration) => declaration.name?.getText() === name);
+}
+
+function getOwnProperty(spec: ts.ObjectLiteralExpression, name: string): ts.Node | undefined {
   const property = spec.properties.find((item) => item.name?.getText() === name);
   return property && (ts.isPropertyAssignment(property) ? property.initializer : property);
+}
+
+/** Also looks in a spec that this one spreads. */
+function getProperty(spec: ts.ObjectLiteralExpression, name: string): ts.Node | undefined {
+  const spread = spec.properties.find(ts.isSpreadAssignment);
+  const declaration = spread && findDeclaration(spread);
+  const baseSpec = declaration && findNodes(declaration, ts.isObjectLiteralExpression)[0];
+  return getOwnProperty(spec, name) ?? (baseSpec && getOwnProperty(baseSpec, name));
 }
 
 function readString(node: ts.Node | undefined, parent: ts.Node): string {
@@ -25,11 +42,7 @@ function readString(node: ts.Node | undefined, parent: ts.Node): string {
 function readCollection(path: ts.Node): string | null {
   const literal = findNodes(path, ts.isStringLiteral).at(-1);
   if (literal) return literal.text;
-  const name = findNodes(path, ts.isIdentifier)[0]?.text;
-  const declaration = [
-    ...findNodes(path.getSourceFile(), ts.isVariableDeclaration),
-    ...findNodes(path.getSourceFile(), ts.isFunctionDeclaration),
-  ].find((item) => item.name?.getText() === name);
+  const declaration = findDeclaration(path);
   return (declaration && findNodes(declaration, ts.isStringLiteral).at(-1)?.text) ?? null;
 }
 

@@ -1,14 +1,18 @@
 // The production entry, except that translation needs no models, plus the benchmarks' baseline.
 import { onCall } from 'firebase-functions/https';
 import { FakeTranslator } from '../../../dev/fakes/FakeTranslator';
-import { createFunctions } from '../../../functions/src/createFunctions';
+import { createCallable } from '../../../functions/src/createCallable';
 import { createProductionDependencies } from '../../../functions/src/productionDependencies';
 
 export * from '../../../functions/src/index';
 
 const dependencies = { ...createProductionDependencies(), translator: new FakeTranslator() };
 
-export const { handleTranslationRequest } = createFunctions(dependencies);
+export const handleTranslationRequest = createCallable(
+  dependencies,
+  'handleTranslationRequest',
+  {},
+);
 
 /** The least that any callable can do before a listener sees a change: one write. */
 export const writeBaselineDocument = onCall<{ path: string }>(async ({ data }) => {

@@ -1,0 +1,100 @@
+// Writes the fixture of the current data format, from data that the real operations create.
+import { randomUUID } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { DEMO_ADMIN, DEMO_HOSPITAL_ID } from '../dev/seed/demoData';
+import { seedDemoHospital } from '../dev/seed/seedDemoHospital';
+import { DATA_FORMAT_VERSION } from '../domain/model/hospital';
+import { getStaffId } from '../functions/src/accounts/initialDocuments';
+import { createFirestorePushSender } from '../functions/src/alerts/firestorePushSender';
+import { getHospitalCollections, readQuery } from '../functions/src/core/collections';
+import { runScript } from '../scripts/lib/runScript';
+import { createPatientCaller, createStaffCaller } from './support/callers';
+import { readRawDocuments } from './support/rawDocuments';
+import { closeTestServers, createTestServer, type TestServer } from './support/testServer';
+
+const hospitalId = DEMO_HOSPITAL_ID;
+
+function getCaller(login: string) {
+  return createStaffCaller({ id: getStaffId(hospitalId, login), hospitalId });
+}
+
+/** Leaves one resolved call with a message, and one call that is still waiting. */
+async function addCalls({ sendRequest }: TestServer, roomCode: string): Promise<void> {
+  const createCall = (patientId: string) =>
+    sendRequest(createPatientCaller(patientId), 'createCall', {
+      roomCode,
+      idempotencyKey: randomUUID(),
+      type: 'regular',
+      reasonKey: 'water',
+      text: null,
+      lang: 'en',
+    });
+  const nurse = getCaller('maria');
+  await sendRequest(nurse, 'registerDevice', {
+    previousToken: null,
+    platform: 'android',
+    notificationsGranted: true,
+  });
+  const { callId } = await createCall('patient-1');
+  await sendRequest(nurse, 'acceptCall', { callId });
+  await sendRequest(nurse, 'sendMessage', {
+    hospitalId,
+    callId,
+    messageId: randomUUID(),
+    lang: 'en',
+    content: { kind: 'text', text: 'On my way' },
+  });
+  await sendRequest(nurse, 'changeCallStatus', { callId, status: 'resolved' });
+  await createCall('patient-2');
+}
+
+async function addWardData({ sendRequest }: TestServer, departmentId: string): Promise<void> {
+  const admin = getCaller(DEMO_ADMIN.login);
+  const departmentIds = [departmentId];
+  await sendRequest(admin, 'createInvite', {
+    roleId: 'nurse',
+    departmentIds,
+    validDays: 7,
+    maxUses: 5,
+  });
+  await sendRequest(admin, 'createSharedPost', { name: 'Desk', departmentIds, platform: 'web' });
+  await sendRequest(admin, 'postNotice', {
+    idempotencyKey: randomUUID(),
+    title: 'Fire drill',
+    body: 'Tuesday at ten.',
+  });
+  await sendRequest(admin, 'saveSchedule', {
+    departmentId,
+    weekdays: [1],
+    slots: [{ start: '07:00', end: '15:00', staffIds: [getStaffId(hospitalId, 'maria')] }],
+  });
+  await sendRequest(getCaller('james'), 'requestHelp', {
+    idempotencyKey: randomUUID(),
+    level: 'need_help',
+    departmentId,
+    callId: null,
+    location: 'Corridor',
+  });
+}
+
+runScript(async () => {
+  const server: TestServer = createTestServer({
+    createPushSender: (id) =>
+      createFirestorePushSender(server.database, id, server.clock.getCurrentTime),
+  });
+  await seedDemoHospital(server.dependencies);
+  const collections = getHospitalCollections(server.database, hospitalId);
+  await collections.hospital.update({ timeZone: 'Europe/London' });
+  const [room] = await readQuery(collections.rooms.orderBy('label').limit(1));
+  if (room === undefined) throw new Error('The demo hospital has no room');
+  await addCalls(server, room.roomCode);
+  await addWardData(server, room.departmentId);
+
+  const lines = (await readRawDocuments(server.projectId)).map((item) => JSON.stringify(item));
+  const fixturePath = path.join(__dirname, 'fixtures', `dataFormat${DATA_FORMAT_VERSION}.jsonl`);
+  // A released fixture must never change, so this refuses to overwrite one.
+  await writeFile(fixturePath, `${lines.join('\n')}\n`, { flag: 'wx' });
+  await closeTestServers();
+  console.log(`Wrote ${lines.length} documents to ${fixturePath}`);
+});
