@@ -24,5 +24,10 @@ export function useRequestResult<Data>(requestKey: string, request: () => Promis
   }, [key]);
 
   const state: RequestState<Data> = latest?.key === key ? latest.state : { status: 'loading' };
-  return { ...state, reload: () => setAttempt((count) => count + 1) };
+  return {
+    ...state,
+    /** The previous result stays here while the next request is pending. */
+    latestData: latest?.state.data,
+    reload: () => setAttempt((count) => count + 1),
+  };
 }

@@ -1,17 +1,28 @@
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, useLayoutSize } from '../../theme';
+import { IconCircle } from '../common/IconCircle';
 import { ScreenHeader, type ScreenHeaderProps } from '../common/ScreenHeader';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { BrandPanel } from './BrandPanel';
 
 interface AuthLayoutProps extends Pick<ScreenHeaderProps, 'title' | 'onBack' | 'trailing'> {
   subtitle?: string;
+  /** Marks the last step of a flow with a check above the title. */
+  isComplete?: boolean;
   children: ReactNode;
 }
 
 /** One narrow column. A computer shows it beside the brand panel. */
-export function AuthLayout({ title, subtitle, onBack, trailing, children }: AuthLayoutProps) {
+export function AuthLayout({
+  title,
+  subtitle,
+  isComplete = false,
+  onBack,
+  trailing,
+  children,
+}: AuthLayoutProps) {
   const styles = useStyles();
   const layoutSize = useLayoutSize();
   return (
@@ -23,6 +34,7 @@ export function AuthLayout({ title, subtitle, onBack, trailing, children }: Auth
         trailing={trailing}
         contentStyle={[styles.content, layoutSize !== 'phone' && styles.centeredContent]}
       >
+        {isComplete && <IconCircle icon={Check} tone="success" size="lg" />}
         {title && <ScreenHeader title={title} subtitle={subtitle} />}
         {children}
       </ScreenLayout>
@@ -32,7 +44,7 @@ export function AuthLayout({ title, subtitle, onBack, trailing, children }: Auth
 
 const useStyles = createThemedStyles(({ colors, spacing, sizes }) => ({
   screen: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
-  panel: { width: '45%', margin: spacing.lg, padding: spacing.xxxl },
+  panel: { width: '45%', margin: spacing.lg },
   content: { gap: spacing.lg },
   centeredContent: { justifyContent: 'center', paddingBottom: sizes.circle.xl },
 }));

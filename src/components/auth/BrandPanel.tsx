@@ -37,10 +37,10 @@ export function BrandPanel({ showsFeatures = false, style }: BrandPanelProps) {
         </View>
       </View>
       <View style={styles.text}>
-        <AppText role="heading" variant="hero" tone="onGradient" align="center">
+        <AppText role="heading" variant="title" tone="onGradient" align="center">
           {t('common.appName')}
         </AppText>
-        <AppText tone="onGradient" align="center">
+        <AppText tone="onGradient" align="center" style={styles.tagline}>
           {t('welcome.tagline')}
         </AppText>
       </View>
@@ -69,7 +69,8 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows }
       alignItems: 'center',
       justifyContent: 'center',
       gap: spacing.lg,
-      padding: spacing.xxl,
+      paddingVertical: spacing.xxl,
+      paddingHorizontal: spacing.sm,
       borderRadius: radii.xl,
     },
     emblem: { width: outerSize, height: outerSize, alignItems: 'center', justifyContent: 'center' },
@@ -88,8 +89,9 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows }
       borderRadius: radii.full,
       boxShadow: shadows.raised,
     },
-    text: { gap: spacing.xs, maxWidth: sizes.contentWidth.narrow },
-    features: { gap: spacing.lg, marginTop: spacing.xxl, maxWidth: sizes.contentWidth.narrow },
+    text: { gap: spacing.xs, width: '100%', maxWidth: sizes.contentWidth.narrow },
+    tagline: { paddingHorizontal: spacing.lg },
+    features: { gap: spacing.lg, marginTop: spacing.xxl, paddingHorizontal: spacing.lg },
     feature: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
     featureText: { flexShrink: 1 },
   };

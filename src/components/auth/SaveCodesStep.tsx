@@ -22,7 +22,7 @@ export function SaveCodesStep({ title, details, recoveryCode }: IssuedCodes & { 
   });
 
   return (
-    <AuthLayout title={title} subtitle={t('recovery.saveCodes')}>
+    <AuthLayout isComplete title={title} subtitle={t('recovery.saveCodes')}>
       <CopyableValue
         label={t('account.hospitalCode')}
         value={details.hospitalCode}

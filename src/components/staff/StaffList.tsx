@@ -40,7 +40,7 @@ export function StaffList({ staff }: { staff: Staff[] }) {
   const lockouts = useRequestResult(selectedId ?? '', () =>
     sendStaffAdminRequest('getLockedStaff', {}),
   );
-  const isLocked = ({ id }: Staff) => lockouts.data?.staffIds.includes(id) ?? false;
+  const isLocked = ({ id }: Staff) => lockouts.latestData?.staffIds.includes(id) ?? false;
   const getDetails = (member: Staff) => [
     getRoleNames(member.roleIds).join(', '),
     getDepartmentNames(member.departmentIds).join(', '),

@@ -18,7 +18,7 @@ import { FormTextField } from '../common/FormTextField';
 import { runWithErrorToast } from '../common/runWithErrorToast';
 import { showToast } from '../common/toast';
 import { DepartmentsField, RolesField } from './AssignmentFields';
-import { ResetPasswordSheet } from './ResetPasswordSheet';
+import { ResetPasswordForm } from './ResetPasswordForm';
 
 interface StaffSheetProps {
   staff: Staff;
@@ -70,6 +70,14 @@ export function StaffSheet({ staff, canUnlock, onUnlocked, onClose }: StaffSheet
     }
   }
 
+  if (isResetVisible) {
+    const closeReset = () => setIsResetVisible(false);
+    return (
+      <BottomSheet title={t('staffAdmin.resetPassword')} subtitle={name} onClose={closeReset}>
+        <ResetPasswordForm staffId={staffId} onReset={closeReset} />
+      </BottomSheet>
+    );
+  }
   return (
     <BottomSheet
       title={name}
@@ -118,9 +126,6 @@ export function StaffSheet({ staff, canUnlock, onUnlocked, onClose }: StaffSheet
           label={t('staffAdmin.deactivate')}
           onPress={deactivateStaff}
         />
-      )}
-      {isResetVisible && (
-        <ResetPasswordSheet staff={staff} onClose={() => setIsResetVisible(false)} />
       )}
     </BottomSheet>
   );

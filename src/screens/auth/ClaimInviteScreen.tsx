@@ -122,7 +122,11 @@ function ClaimedStep({ details }: { details: SignInDetails }) {
   }
 
   return (
-    <AuthLayout title={t('claimInvite.readyTitle')} subtitle={t('claimInvite.readySubtitle')}>
+    <AuthLayout
+      isComplete
+      title={t('claimInvite.readyTitle')}
+      subtitle={t('claimInvite.readySubtitle')}
+    >
       <CopyableValue label={t('account.hospitalCode')} value={details.hospitalCode} />
       <CopyableValue label={t('account.login')} value={details.login} />
       <Button size="large" label={t('account.continue')} onPress={openApp} />

@@ -1,34 +1,26 @@
 import { useTranslation } from 'react-i18next';
-import type { Staff } from '../../../domain/model/staff';
 import { staffAdminSchemas } from '../../../domain/requests/accounts';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { sendStaffAdminRequest } from '../../services/accounts/staffAdministration';
 import { SubmitSection } from '../auth/SubmitSection';
 import { Banner } from '../common/Banner';
-import { BottomSheet } from '../common/BottomSheet';
 import { FormTextField } from '../common/FormTextField';
 import { showToast } from '../common/toast';
 
-export function ResetPasswordSheet({ staff, onClose }: { staff: Staff; onClose: () => void }) {
+export function ResetPasswordForm({ staffId, onReset }: { staffId: string; onReset: () => void }) {
   const { t } = useTranslation();
   const form = useRequestForm({
     schema: staffAdminSchemas.resetPassword,
-    defaultValues: { staffId: staff.id, password: '' },
+    defaultValues: { staffId, password: '' },
     onSubmit: async (input) => {
       await sendStaffAdminRequest('resetPassword', input);
-      onClose();
+      onReset();
       showToast(t('changePassword.changed'));
     },
   });
 
   return (
-    <BottomSheet
-      title={t('staffAdmin.resetPassword')}
-      subtitle={staff.displayName}
-      hasUnsavedChanges={form.isDirty}
-      onClose={onClose}
-      footer={<SubmitSection label={t('recovery.submit')} form={form} />}
-    >
+    <>
       <FormTextField
         control={form.control}
         name="password"
@@ -40,6 +32,7 @@ export function ResetPasswordSheet({ staff, onClose }: { staff: Staff; onClose: 
         onSubmitEditing={form.submit}
       />
       <Banner tone="primary" message={t('staffAdmin.resetHint')} />
-    </BottomSheet>
+      <SubmitSection label={t('recovery.submit')} form={form} />
+    </>
   );
 }
