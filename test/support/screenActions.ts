@@ -16,11 +16,11 @@ export function fillFields(textsByLabel: Record<string, string>): void {
 
 /** Sets the result or the error code of each operation. The test file mocks `firebase/requests`. */
 export function mockResponses(responses: Record<string, object | ErrorCode>): void {
-  jest.mocked(sendRequest).mockImplementation((async (_endpoint: string, operation: string) => {
+  jest.mocked(sendRequest).mockImplementation(async (_endpoint, operation) => {
     const response = responses[operation] ?? null;
     if (typeof response === 'string') throw new RequestError(response, `${operation} was refused`);
     return response;
-  }) as typeof sendRequest);
+  });
 }
 
 export function getRequestInputs(operation: string): unknown[] {
