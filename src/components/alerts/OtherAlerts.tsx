@@ -32,11 +32,13 @@ export function OtherAlerts({ alerts, onSelect }: OtherAlertsProps) {
             <AppText variant="bodyStrong" tone="onGradient">
               {getAlertLocation(alert)}
             </AppText>
-            <AppText variant="secondary" tone="onGradient">
-              {getAlertTitle(t, alert)}
-            </AppText>
+            <View style={styles.details}>
+              <AppText variant="secondary" tone="onGradient">
+                {getAlertTitle(t, alert)}
+              </AppText>
+              <ElapsedTimer tone="onGradient" start={alert.startedAt} variant="label" />
+            </View>
           </View>
-          <ElapsedTimer tone="onGradient" start={alert.startedAt} variant="label" />
         </PressableSurface>
       ))}
     </View>
@@ -55,4 +57,10 @@ const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
     backgroundColor: colors.gradientShade,
   },
   text: { flex: 1 },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
 }));
