@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { applyDeviceLanguage, applyHospitalLanguage, chooseDeviceLanguage } from './deviceLanguage';
-import { changeLanguage } from './language';
+import { changeLanguage } from './languageStore';
 
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
-jest.mock('./language', () => ({ changeLanguage: jest.fn(async () => {}) }));
+jest.mock('./languageStore', () => ({ changeLanguage: jest.fn(async () => {}) }));
 
 function setSystemLanguages(...languageCodes: string[]): void {
   const locales = languageCodes.map((languageCode) => ({ languageCode }));

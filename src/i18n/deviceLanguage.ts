@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getLocales } from 'expo-localization';
 import { isLanguage, type Language } from '../../domain/languages';
-import { changeLanguage } from './language';
+import { changeLanguage } from './languageStore';
+import { getSystemLanguages } from './systemLanguages';
 
 const STORAGE_KEY = 'wardlight.language';
 
@@ -13,7 +13,7 @@ function logStorageFailure(error: unknown): null {
 /** The language chosen on this device, or else the first supported one of the system's. */
 async function readDeviceLanguage(): Promise<Language | undefined> {
   const chosenLanguage = await AsyncStorage.getItem(STORAGE_KEY).catch(logStorageFailure);
-  return [chosenLanguage, ...getLocales().map((locale) => locale.languageCode)].find(isLanguage);
+  return [chosenLanguage, ...getSystemLanguages()].find(isLanguage);
 }
 
 async function tryChangeLanguage(language: Language): Promise<void> {

@@ -13,7 +13,7 @@ const useDeferredScreensStore = create<DeferredScreensState>(() => ({
 }));
 
 /** Can be called again after a failure, which React.lazy would remember for good. */
-export async function loadDeferredScreens(): Promise<void> {
+export async function loadDeferredScreens(): Promise<DeferredScreensState['screens']> {
   useDeferredScreensStore.setState({ hasFailed: false });
   try {
     useDeferredScreensStore.setState({ screens: await import('./deferredScreens') });
@@ -21,6 +21,7 @@ export async function loadDeferredScreens(): Promise<void> {
     console.warn('The deferred screens failed to load', error);
     useDeferredScreensStore.setState({ hasFailed: true });
   }
+  return useDeferredScreensStore.getState().screens;
 }
 
 export function useDeferredScreens(): DeferredScreensState {

@@ -10,7 +10,7 @@ const FONT_SUBSETS = [
 ];
 
 const GLOBAL_CSS = `
-  :focus-visible { outline: 3px solid var(--focus-color); outline-offset: 2px; }
+  :where(:focus-visible) { outline: 3px solid var(--focus-color); outline-offset: 2px; }
   select:focus-visible { outline: 3px solid var(--focus-color) !important; }
   body { -webkit-font-smoothing: antialiased; }
   [role='button'] { touch-action: manipulation; }

@@ -143,7 +143,7 @@ test('finding the room', async ({ hospital, openPatient, t }) => {
   const { page } = await openPatient(hospital.room);
   await expect(page.getByText(hospital.department.name)).toBeVisible();
   await page.goto('/r/ZZZZZZZZZZ');
-  await expect(page.getByText(t('errors.room_not_found'))).toBeVisible();
+  await expect(page.getByText(t('patient.notFound'))).toBeVisible();
   await captureScreen(page, 'patient-not-found');
 
   await page.getByRole('button', { name: t('patient.code.type') }).click();

@@ -6,7 +6,8 @@ import { showToast } from './toast';
 
 function renderSheet(hasUnsavedChanges: boolean) {
   const onClose = jest.fn();
-  const view = renderWithProviders(
+  const view = renderWithProviders(<></>);
+  view.rerender(
     <BottomSheet title="Edit room" hasUnsavedChanges={hasUnsavedChanges} onClose={onClose}>
       {null}
     </BottomSheet>,

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,6 +22,8 @@ interface BottomSheetProps {
   /** Pass false when the content is a list that scrolls by itself; the sheet then is full height. */
   scrollable?: boolean;
   maxWidth?: 'narrow' | 'medium';
+  /** Replaces the Modal, for a sheet that must open above another one on iOS. */
+  Overlay?: ComponentType<{ accessibilityLabel: string; children: ReactNode }>;
   children: ReactNode;
 }
 
@@ -35,6 +37,7 @@ export function BottomSheet({
   footer,
   scrollable = true,
   maxWidth = 'narrow',
+  Overlay,
   children,
 }: BottomSheetProps) {
   const { t } = useTranslation();
@@ -58,16 +61,9 @@ export function BottomSheet({
   const handleClose = () => void requestClose();
 
   if (!visible) return null;
-  return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      aria-label={title}
-      onRequestClose={handleClose}
-    >
+
+  const content = (
+    <>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <View
           style={[
@@ -122,6 +118,21 @@ export function BottomSheet({
       </KeyboardAvoidingView>
       <ConfirmationHost />
       <ToastHost />
+    </>
+  );
+
+  if (Overlay) return <Overlay accessibilityLabel={title}>{content}</Overlay>;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      aria-label={title}
+      onRequestClose={handleClose}
+    >
+      {content}
     </Modal>
   );
 }

@@ -40,7 +40,7 @@ export function Button({
 }: ButtonProps) {
   const theme = useAppTheme();
   const styles = useStyles();
-  const { isPending, handlePress } = usePressProgress(onPress);
+  const { isPending, handlePress } = usePressProgress(onPress, loading);
   const isBusy = loading || isPending;
   const { background, content, border } = getButtonColors(theme, variant);
   const iconSize = size === 'hero' ? theme.sizes.icon.md : theme.sizes.icon.sm;
@@ -50,7 +50,7 @@ export function Button({
       aria-label={accessibilityLabel ?? label}
       aria-busy={isBusy}
       disabled={disabled}
-      onPress={isBusy ? undefined : handlePress}
+      onPress={handlePress}
       testID={testID}
       style={[
         styles.button,

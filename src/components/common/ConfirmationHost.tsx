@@ -1,17 +1,16 @@
-import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useId } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 import { createThemedStyles } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { registerConfirmationHost, useConfirmationStore } from './confirmation';
+import { CircleQuestionMark, TriangleAlert } from './coreIcons';
 import { IconCircle } from './IconCircle';
 
 /** Shows the dialog of `requestConfirmation`. Mounted at the root and inside every Modal. */
 export function ConfirmationHost() {
-  const { t } = useTranslation();
+  const { t } = useCoreTranslation();
   const styles = useStyles();
   const hostId = useId();
   const request = useConfirmationStore((state) =>

@@ -1,7 +1,6 @@
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useCoreTranslation } from '../../i18n/useCoreTranslation';
+import { CloudAlert, RotateCw } from './coreIcons';
 import { EmptyState } from './EmptyState';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -12,7 +11,7 @@ interface ErrorStateProps {
 }
 
 export function ErrorState({ title, message, onRetry }: ErrorStateProps) {
-  const { t } = useTranslation();
+  const { t } = useCoreTranslation();
   const titleText = title ?? t('components.loadFailed.title');
   const liveRegionProps = useAnnouncement(titleText, 'alert');
   return (

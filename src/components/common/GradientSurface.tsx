@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ViewProps } from 'react-native';
 import { useAppTheme, type GradientName } from '../../theme';
 
-interface GradientSurfaceProps extends ViewProps {
+export interface GradientSurfaceProps extends ViewProps {
   gradient: GradientName;
 }
 

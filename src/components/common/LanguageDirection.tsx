@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isRightToLeft } from '../../../domain/languages';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 
 /** Lays out `children` in the language's direction. I18nManager.forceRTL would need a restart. */
 export function LanguageDirection({ children }: { children: ReactNode }) {
-  const direction = isRightToLeft(useLanguage()) ? 'rtl' : 'ltr';
+  const { language } = useCoreTranslation();
+  const direction = isRightToLeft(language) ? 'rtl' : 'ltr';
   return <View style={[styles.root, { direction }]}>{children}</View>;
 }
 

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, useAppTheme, type Tone } from '../../theme';
+import { createThemedStyles, useAppTheme, useIsTextCramped, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { IconCircle } from './IconCircle';
 import { PressableSurface } from './PressableSurface';
@@ -42,10 +42,11 @@ export function ListRow({
 }: ListRowProps) {
   const { colors, sizes } = useAppTheme();
   const styles = useStyles();
+  const isTextCramped = useIsTextCramped();
   const mirroredStyle = useMirroredStyle();
   const content = (
     <>
-      {leading ?? (icon && <IconCircle icon={icon} tone={tone} size="sm" />)}
+      {leading ?? (icon && !isTextCramped && <IconCircle icon={icon} tone={tone} size="sm" />)}
       <View style={styles.body}>
         <View style={styles.text}>
           <AppText variant="bodyStrong">{title}</AppText>

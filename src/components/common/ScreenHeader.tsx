@@ -1,9 +1,9 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 import { createThemedStyles } from '../../theme';
 import { AppText } from './AppText';
+import { ChevronLeft } from './coreIcons';
 import { IconButton } from './IconButton';
 
 export interface ScreenHeaderProps {
@@ -26,7 +26,7 @@ export function ScreenHeader({
   titleSize = onBack ? 'small' : 'large',
   audience = 'staff',
 }: ScreenHeaderProps) {
-  const { t } = useTranslation();
+  const { t } = useCoreTranslation();
   const styles = useStyles();
   const isPatient = audience === 'patient';
   return (

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { Platform, Switch, View } from 'react-native';
-import { createThemedStyles, useAppTheme, type Tone } from '../../theme';
+import { createThemedStyles, useAppTheme, useIsTextCramped, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { IconCircle } from './IconCircle';
 
@@ -28,11 +28,12 @@ export function SwitchRow({
 }: SwitchRowProps) {
   const { colors } = useAppTheme();
   const styles = useStyles();
+  const isTextCramped = useIsTextCramped();
   // react-native-web colors the thumb of an enabled switch through a property of its own.
   const webProps = Platform.select({ web: { activeThumbColor: colors.paper, style: styles.web } });
   return (
     <View style={[styles.row, inset && styles.inset]}>
-      {icon && <IconCircle icon={icon} tone={tone} size="sm" />}
+      {icon && !isTextCramped && <IconCircle icon={icon} tone={tone} size="sm" />}
       <View style={styles.text}>
         <AppText variant="bodyStrong">{title}</AppText>
         {subtitle && (

@@ -1,10 +1,8 @@
-import Megaphone from 'lucide-react-native/icons/megaphone';
-import Siren from 'lucide-react-native/icons/siren';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useTranslation } from 'react-i18next';
 import { useServerTime } from '../../hooks/useServerTime';
+import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 import { hasRequest, type ActiveCall, type RoomState } from '../../services/patient/roomState';
 import { Banner } from '../common/Banner';
+import { Megaphone, Siren, WifiOff } from '../common/coreIcons';
 import { StationPhoneButton } from './StationPhone';
 
 interface CallNoticesProps {
@@ -14,7 +12,7 @@ interface CallNoticesProps {
 
 /** The most important thing that the call's steps do not say, if there is one. */
 export function CallNotices({ state, call }: CallNoticesProps) {
-  const { t } = useTranslation();
+  const { t } = useCoreTranslation();
   const { room, liveCall } = state;
   const longWaitSeconds = liveCall?.longWaitSeconds ?? room?.longWaitSeconds ?? Infinity;
   const isLongWait = useServerTime(

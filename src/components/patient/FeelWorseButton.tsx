@@ -1,9 +1,8 @@
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
 import { useServerTime } from '../../hooks/useServerTime';
+import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 import { announceMessage } from '../common/announce';
 import { Button } from '../common/Button';
+import { Hourglass, TriangleAlert } from '../common/coreIcons';
 
 interface FeelWorseButtonProps {
   /** Server time at which the next urgent alert is allowed. */
@@ -13,7 +12,7 @@ interface FeelWorseButtonProps {
 }
 
 export function FeelWorseButton({ availableAtMs, isSending, onPress }: FeelWorseButtonProps) {
-  const { t } = useTranslation();
+  const { t } = useCoreTranslation();
   const seconds = useServerTime((now) =>
     Math.max(0, Math.ceil((availableAtMs - now.getTime()) / 1000)),
   );

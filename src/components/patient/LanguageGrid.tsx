@@ -1,20 +1,18 @@
-import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '../../../domain/languages';
 import { chooseDeviceLanguage } from '../../i18n/deviceLanguage';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 import { createThemedStyles, useAppTheme } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Card } from '../common/Card';
+import { Check } from '../common/coreIcons';
 
 export function LanguageGrid({ onChosen }: { onChosen: () => void }) {
-  const { t } = useTranslation();
+  const { t, language: currentLanguage } = useCoreTranslation();
   const { colors, sizes } = useAppTheme();
   const styles = useStyles();
-  const currentLanguage = useLanguage();
   const [hasFailed, setHasFailed] = useState(false);
 
   function chooseLanguage(language: Language) {

@@ -1,8 +1,6 @@
-import BellRing from 'lucide-react-native/icons/bell-ring';
-import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/common/Button';
+import { BellRing, MessageSquareText } from '../../components/common/coreIcons';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { CallNotices } from '../../components/patient/CallNotices';
 import { CallSteps } from '../../components/patient/CallSteps';
@@ -13,6 +11,7 @@ import { LanguageButton } from '../../components/patient/LanguageButton';
 import { StationPhoneCard } from '../../components/patient/StationPhone';
 import { useUnreadMessageCount } from '../../hooks/chat/useUnreadMessageCount';
 import { useCancelConfirmation } from '../../hooks/patient/useCancelConfirmation';
+import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 import { hasRequest, type ActiveCall, type RoomState } from '../../services/patient/roomState';
 import { createThemedStyles } from '../../theme';
 
@@ -37,7 +36,7 @@ export function CallStatusView({
   onOpenChat,
   onChooseLanguage,
 }: CallStatusViewProps) {
-  const { t } = useTranslation();
+  const { t } = useCoreTranslation();
   const styles = useStyles();
   const confirmCancel = useCancelConfirmation(onCancel);
   const { room, liveCall } = state;
@@ -60,7 +59,7 @@ export function CallStatusView({
           icon={MessageSquareText}
           label={t('call.action.chat')}
           accessibilityLabel={
-            unreadCount > 0 ? t('patient.status.unreadChat', { count: unreadCount }) : undefined
+            unreadCount > 0 ? t('patient.status.unreadChat', { unreadCount }) : undefined
           }
           badgeCount={unreadCount}
           onPress={onOpenChat}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LoadingState } from '../../components/common/LoadingState';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
+import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 
 interface PendingChatViewProps {
   onBack: () => void;
@@ -11,12 +11,12 @@ interface PendingChatViewProps {
 
 /** Stands in for the chat until its code and its call have loaded. */
 export function PendingChatView({ onBack, children = <LoadingState /> }: PendingChatViewProps) {
-  const { t } = useTranslation();
+  const { t } = useCoreTranslation();
   return (
     <ScreenLayout
       audience="patient"
       maxWidth="narrow"
-      title={t('chat.patientTitle')}
+      title={t('call.action.chat')}
       onBack={onBack}
     >
       {children}

@@ -1,15 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
-import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions, View } from 'react-native';
 import { REASON_KEYS, type ReasonKey } from '../../../domain/model/call';
 import { REASON_ICONS } from '../../components/calls/reasonIcons';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
+import { MessageSquareText } from '../../components/common/coreIcons';
 import { IconCircle } from '../../components/common/IconCircle';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { EmergencyButton } from '../../components/patient/EmergencyButton';
 import { useIsShortWindow } from '../../hooks/patient/useIsShortWindow';
+import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 import { createThemedStyles } from '../../theme';
 
 /** Above this font scale, a word no longer fits in half the screen's width. */
@@ -53,7 +53,7 @@ export function ReasonPickerView({
   onEmergency,
   onBack,
 }: ReasonPickerViewProps) {
-  const { t } = useTranslation();
+  const { t } = useCoreTranslation();
   const styles = useStyles();
   return (
     <ScreenLayout

@@ -1,4 +1,8 @@
+import { patientOutbox } from '../../services/chat/patientOutbox';
+
 export { PatientChatScreen as RoomChat } from '../chat/PatientChatScreen';
 
-/** Phones have the chat in their bundle. */
-export function prefetchRoomChat(): void {}
+/** Sends the messages that a restart left unsent. */
+export async function prepareRoomChat(): Promise<void> {
+  await patientOutbox.resume();
+}

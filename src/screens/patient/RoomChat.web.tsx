@@ -13,6 +13,7 @@ export function RoomChat(props: PatientChatScreenProps) {
   );
 }
 
-export function prefetchRoomChat(): void {
-  void loadDeferredScreens();
+/** Downloads the chat, and sends the messages that a reload left unsent. */
+export async function prepareRoomChat(): Promise<void> {
+  await (await loadDeferredScreens())?.patientOutbox.resume();
 }

@@ -11,7 +11,7 @@ import { CallStatusView } from './CallStatusView';
 import { LanguagePickerView } from './LanguagePickerView';
 import { PendingChatView } from './PendingChatView';
 import { ReasonPickerView } from './ReasonPickerView';
-import { prefetchRoomChat, RoomChat } from './RoomChat';
+import { prepareRoomChat, RoomChat } from './RoomChat';
 import { RoomLandingView } from './RoomLandingView';
 import { RoomNotFoundView } from './RoomNotFoundView';
 import { PARENT_PAGES, selectRoomView, type RoomPage } from './roomViews';
@@ -47,7 +47,7 @@ export function RoomFlow({ roomCode, onEnterCode, onExit }: RoomFlowProps) {
   // Waits for the call's first snapshot, so that the download delays no part of the call.
   const hasLiveCall = liveCall !== null;
   useEffect(() => {
-    if (hasLiveCall) prefetchRoomChat();
+    if (hasLiveCall) void prepareRoomChat();
   }, [hasLiveCall]);
 
   function sendCall(type: CallDraft['type'], reasonKey: ReasonKey | null) {

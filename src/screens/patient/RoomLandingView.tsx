@@ -1,11 +1,10 @@
-import BellRing from 'lucide-react-native/icons/bell-ring';
-import Siren from 'lucide-react-native/icons/siren';
-import { useTranslation } from 'react-i18next';
 import type { RoomSummary } from '../../../domain/requests/calls';
+import { BellRing, Siren } from '../../components/common/coreIcons';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { CallButton } from '../../components/patient/CallButton';
 import { LanguageButton } from '../../components/patient/LanguageButton';
 import { StationPhoneCard } from '../../components/patient/StationPhone';
+import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 
 interface RoomLandingViewProps {
   /** Null while it loads. The buttons work without it. */
@@ -25,7 +24,7 @@ export function RoomLandingView({
   onChooseLanguage,
   onExit,
 }: RoomLandingViewProps) {
-  const { t } = useTranslation();
+  const { t } = useCoreTranslation();
 
   function getSubtitle(): string {
     if (isUnreachable) return t('patient.landing.offline');

@@ -1,10 +1,9 @@
-import Keyboard from 'lucide-react-native/icons/keyboard';
-import SearchX from 'lucide-react-native/icons/search-x';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
+import { Keyboard, SearchX } from '../../components/common/coreIcons';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { LanguageButton } from '../../components/patient/LanguageButton';
 import { WarningCard } from '../../components/patient/WarningCard';
+import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 
 interface RoomNotFoundViewProps {
   onEnterCode: () => void;
@@ -13,7 +12,7 @@ interface RoomNotFoundViewProps {
 }
 
 export function RoomNotFoundView({ onEnterCode, onChooseLanguage, onExit }: RoomNotFoundViewProps) {
-  const { t } = useTranslation();
+  const { t } = useCoreTranslation();
   return (
     <ScreenLayout
       audience="patient"
@@ -27,7 +26,7 @@ export function RoomNotFoundView({ onEnterCode, onChooseLanguage, onExit }: Room
     >
       <WarningCard
         icon={SearchX}
-        title={t('errors.room_not_found')}
+        title={t('patient.notFound')}
         message={t('patient.notFoundHint')}
       />
     </ScreenLayout>

@@ -2,7 +2,6 @@ import { nanoid } from 'nanoid/non-secure';
 import { createStore } from 'zustand';
 import { isValidCode, ROOM_CODE_LENGTH } from '../../../domain/codes';
 import { hasErrorCode } from '../../../domain/errors';
-import { patientOutbox, queueVoiceReason } from '../chat/patientOutbox';
 import type { Unsubscribe } from '../firebase/types';
 import { getServerTime } from '../serverClock';
 import { createPatientGateway } from './patientGateway';
@@ -20,15 +19,12 @@ import {
   type RoomState,
 } from './roomState';
 import { readRoomState, writeLastRoomCode, writeRoomState } from './roomStorage';
+import { uploadVoiceReason } from './voiceReason';
 import { watchCall } from './watchCall';
 
 // Keys are scoped to the uid, so they need no secrecy, and crypto.randomUUID needs HTTPS.
 const createIdempotencyKey = () => nanoid();
 const getServerNowMs = () => getServerTime().getTime();
-
-function uploadVoiceReason({ hospitalId, callId }: CallReference, { recording }: CallDraft): void {
-  if (recording) queueVoiceReason({ id: callId, hospitalId }, recording);
-}
 
 function createRoomSession(roomCode: string) {
   const store = createStore<RoomState>(() => INITIAL_ROOM_STATE);
@@ -93,7 +89,6 @@ function createRoomSession(roomCode: string) {
     store.subscribe(handleStateChange);
     followCall(store.getState().activeCall);
     queue.flush();
-    void patientOutbox.resume();
   }
 
   const restoration = restoreState();
