@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { Modal } from 'react-native';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { BottomSheet } from './BottomSheet';
+import { useConfirmationStore } from './confirmation';
 import { showToast } from './toast';
 
 function renderSheet(hasUnsavedChanges: boolean) {
@@ -17,7 +18,10 @@ function renderSheet(hasUnsavedChanges: boolean) {
 
 const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  useConfirmationStore.setState({ request: null });
+});
 
 it('closes at once without unsaved changes', () => {
   const { onClose } = renderSheet(false);
