@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RequestError } from '../../domain/errors';
 import { useConfirmationStore } from '../../src/components/common/confirmation';
 import { useToastStore } from '../../src/components/common/toast';
@@ -30,5 +30,6 @@ export function resetScreenState(): void {
 }
 
 export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }

@@ -9,7 +9,7 @@ import type { AdminSectionName } from './adminSections';
 import { AdminSidebar } from './AdminSidebar';
 
 interface AdminLayoutProps extends Omit<ComponentProps<typeof ScreenLayout>, 'onBack'> {
-  /** Highlighted in the sidebar. Its name and description are the default title and subtitle. */
+  /** Highlighted in the sidebar. It gives the default title and, on wide screens, the subtitle. */
   section: AdminSectionName;
   /** A screen below the section's own, which keeps its back button beside the sidebar. */
   isSubpage?: boolean;
@@ -36,7 +36,7 @@ export function AdminLayout({
       {!isPhone && <AdminSidebar section={section} />}
       <ScreenLayout
         title={t(`admin.sections.${section}.title`)}
-        subtitle={isSubpage ? undefined : t(`admin.sections.${section}.description`)}
+        subtitle={isPhone || isSubpage ? undefined : t(`admin.sections.${section}.description`)}
         titleSize={isPhone ? 'small' : 'large'}
         maxWidth="wide"
         onBack={isPhone || isSubpage ? goBack : undefined}

@@ -14,7 +14,7 @@ import { Pill } from '../common/Pill';
 import { SearchField } from '../common/SearchField';
 
 const MIN_SEARCHABLE_ROOM_COUNT = 10;
-const COLUMN_COUNTS = { phone: 1, tablet: 2, desktop: 3 };
+const COLUMN_COUNTS = { phone: 1, tablet: 1, desktop: 3 };
 
 interface RoomListProps {
   rooms: Room[];

@@ -32,12 +32,12 @@ export function WeekStrip({ shifts, selectedWeekday, onSelect }: WeekStripProps)
   const { t } = useTranslation();
   const language = useLanguage();
   const styles = useStyles();
-  const layoutSize = useLayoutSize();
-  const barHeight = layoutSize === 'desktop' ? styles.tallBar : styles.shortBar;
+  const isPhone = useLayoutSize() === 'phone';
+  const barHeight = isPhone ? styles.shortBar : styles.tallBar;
 
   return (
     <Card padded={false} style={styles.card}>
-      {layoutSize !== 'phone' && (
+      {!isPhone && (
         <View aria-hidden style={[styles.axis, barHeight]}>
           {AXIS_MINUTES.map((minute) => (
             <AppText key={minute} variant="caption" tone="muted" tabular>
@@ -64,6 +64,7 @@ export function WeekStrip({ shifts, selectedWeekday, onSelect }: WeekStripProps)
                 variant="caption"
                 tone={isSelected ? 'primary' : 'muted'}
                 numberOfLines={1}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={MAX_LABEL_SCALE}
               >
                 {formatWeekday(weekday, language, 'shortWeekday')}

@@ -29,16 +29,10 @@ export function AdminHomeScreen() {
     <ScreenLayout
       hasTabBar
       maxWidth={isGuideShown ? 'wide' : 'medium'}
-      title={t('admin.title')}
+      title={t('tabs.AdminHome')}
       subtitle={hospital.name}
-      trailing={
-        <Pill
-          tone="primary"
-          size="large"
-          label={t('admin.hospitalCode', { code: hospital.code })}
-        />
-      }
     >
+      <Pill tone="primary" size="large" label={t('admin.hospitalCode', { code: hospital.code })} />
       {applicantCount > 0 && (
         <ListSection>
           <ListRow
