@@ -70,7 +70,6 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows }
       justifyContent: 'center',
       gap: spacing.lg,
       paddingVertical: spacing.xxl,
-      paddingHorizontal: spacing.sm,
       borderRadius: radii.xl,
     },
     emblem: { width: outerSize, height: outerSize, alignItems: 'center', justifyContent: 'center' },
@@ -90,8 +89,8 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows }
       boxShadow: shadows.raised,
     },
     text: { gap: spacing.xs, width: '100%', maxWidth: sizes.contentWidth.narrow },
-    tagline: { paddingHorizontal: spacing.lg },
-    features: { gap: spacing.lg, marginTop: spacing.xxl, paddingHorizontal: spacing.lg },
+    tagline: { paddingHorizontal: spacing.xxl },
+    features: { gap: spacing.lg, marginTop: spacing.xxl, paddingHorizontal: spacing.xxl },
     feature: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
     featureText: { flexShrink: 1 },
   };

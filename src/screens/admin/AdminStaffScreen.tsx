@@ -52,7 +52,7 @@ export function AdminStaffScreen() {
   }
 
   return (
-    <AdminLayout section="AdminStaff" subtitle={undefined} scrollable={false} action={actions[tab]}>
+    <AdminLayout section="AdminStaff" scrollable={false} action={actions[tab]}>
       <ChipGroup<StaffTab>
         accessibilityLabel={t('admin.sections.AdminStaff.title')}
         options={[
