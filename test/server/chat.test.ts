@@ -124,6 +124,13 @@ describe('sending', () => {
 
     await expect(sendMessage(patient, 'Hi')).rejects.toMatchObject({ code: 'rate_limited' });
   });
+
+  test('accepts messages again a minute later', async () => {
+    await exhaustRateLimit();
+    server.clock.advanceSeconds(60);
+
+    await expect(sendMessage(patient, 'Hi')).resolves.toBeNull();
+  });
 });
 
 describe('notifications', () => {

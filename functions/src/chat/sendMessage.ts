@@ -1,6 +1,5 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { isCallOpen, isCallWaiting } from '../../../domain/calls/status';
-import { MAX_MESSAGES_PER_MINUTE } from '../../../domain/chat/limits';
 import { URGENT_QUICK_REPLY_KEY } from '../../../domain/chat/quickReplies';
 import { hasErrorCode, RequestError } from '../../../domain/errors';
 import type { Call } from '../../../domain/model/call';
@@ -14,16 +13,10 @@ import { getHospitalCollections, readDocument } from '../core/collections';
 import { deriveId } from '../core/derivedIds';
 import type { RequestContext } from '../core/operations';
 import { runOptimisticTransaction, type Changes } from '../core/optimisticTransaction';
-import { enforceRateLimit, type RateLimit } from '../core/rateLimit';
 import { requireChatAccess } from './chatAccess';
 import { getChatCollections } from './chatCollections';
 import { buildContentFields, requireValidContent } from './messageContent';
-
-const MESSAGE_LIMIT: RateLimit = {
-  name: 'message',
-  maxCount: MAX_MESSAGES_PER_MINUTE,
-  windowSeconds: 60,
-};
+import { readMessageCounter } from './messageRateLimit';
 
 /** The holder, or everyone alerted so far while nobody has accepted the call. */
 async function readRecipients({ database }: RequestContext, call: Call): Promise<Staff[]> {
@@ -83,21 +76,21 @@ export async function sendMessage(context: RequestContext, input: SendMessageInp
 
   const { messages, voiceFiles } = getChatCollections(callReference);
   const messageReference = messages.doc(messageId);
-  // Only a concurrent duplicate causes a second attempt, which returns before the side effects.
   const pendingSend = await runOptimisticTransaction(context.database, async (transaction) => {
-    const [storedMessage, recipients] = await Promise.all([
+    const [storedMessage, countMessage, recipients] = await Promise.all([
       transaction.get(messageReference),
+      readMessageCounter(transaction, context, access.participantId),
       senderKind === 'patient' ? readRecipients(context, call) : [],
     ]);
     if (storedMessage !== undefined) return null;
     if (!isCallOpen(call))
       throw new RequestError('call_closed', `Call ${call.id} is ${call.status}`);
 
-    // The alert precedes the rate limit, which must never block it.
+    // The alert is idempotent and commits by itself, so the rate limit never blocks it.
     if (content.kind === 'quick_reply' && content.key === URGENT_QUICK_REPLY_KEY) {
       await raiseUrgentAlert(context, input);
     }
-    await enforceRateLimit(context, MESSAGE_LIMIT, access.participantId);
+    countMessage();
 
     const message: Message = {
       id: messageId,

@@ -1,6 +1,4 @@
-import Lock from 'lucide-react-native/icons/lock';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -8,12 +6,11 @@ import { isCallOpen } from '../../../domain/calls/status';
 import type { Call } from '../../../domain/model/call';
 import { useChat, type Chat, type ChatParticipant } from '../../hooks/chat/useChat';
 import { useDraftText } from '../../hooks/chat/useDraftText';
-import { Banner } from '../common/Banner';
 import { EmptyState } from '../common/EmptyState';
 import { ErrorState } from '../common/ErrorState';
 import { LoadingState } from '../common/LoadingState';
 import { ScreenLayout } from '../common/ScreenLayout';
-import { READER_SIZES } from './chatAppearance';
+import { ChatBanner } from './ChatBanner';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import { buildMessageRows } from './messageRows';
@@ -50,35 +47,6 @@ function ChatContent({ call, chat, participant }: ChatPartProps) {
       )}
     </ScrollView>
   );
-}
-
-/** At most one banner, so that the composer still fits above the keyboard. */
-function ChatBanner({
-  call,
-  chat,
-  participant,
-  isOffline,
-}: ChatPartProps & { isOffline: boolean }) {
-  const { t } = useTranslation();
-  const size = READER_SIZES[participant.kind].control;
-  const isWaiting = chat.pendingMessages.some(({ status }) => status === 'waiting');
-
-  if (!isCallOpen(call)) {
-    return <Banner tone="neutral" size={size} icon={Lock} message={t('chat.closed')} />;
-  }
-  if (isOffline || isWaiting) {
-    const message = t(`chat.offline.${participant.kind}`);
-    return <Banner tone="warning" size={size} icon={WifiOff} message={message} />;
-  }
-  // An empty list shows the error in its place.
-  if (chat.status === 'error' && buildMessageRows(call, chat, participant).length > 0) {
-    const action = { label: t('common.retry'), onPress: chat.reloadMessages };
-    return <Banner tone="emergency" size={size} message={t('chat.loadFailed')} action={action} />;
-  }
-  if (participant.kind === 'patient' && call.urgentPending) {
-    return <Banner tone="emergency" size={size} message={t('chat.urgentSent')} />;
-  }
-  return null;
 }
 
 function ChatComposer({ call, chat, participant }: ChatPartProps) {

@@ -8,10 +8,10 @@ import { formatDate } from '../../i18n/dateFormats';
 import { useLanguage } from '../../i18n/useLanguage';
 import type { ChatTarget } from '../../services/chat/chatTarget';
 import { useAppTheme } from '../../theme';
-import { AppText } from '../common/AppText';
 import { Bubble } from './Bubble';
 import { getBubbleColors, type BubbleVariant } from './chatAppearance';
 import { REASON_ROW_ID, type DeliveredMessage } from './messageRows';
+import { MessageText } from './MessageText';
 import { TranslatedText } from './TranslatedText';
 import { VoicePlayer } from './VoicePlayer';
 
@@ -31,12 +31,13 @@ function MessageBody({ message, variant, target, readerKind }: MessageBubbleProp
   if (quickReplyKey !== null) {
     const isAlarming = quickReplyKey === URGENT_QUICK_REPLY_KEY && variant === 'incoming';
     return (
-      <AppText
-        variant={isAlarming ? 'bodyStrong' : 'body'}
+      <MessageText
+        readerKind={readerKind}
+        isEmphasized={isAlarming}
         color={isAlarming ? theme.colors.emergency.text : color}
       >
         {t(`chat.quickReplies.${quickReplyKey}`)}
-      </AppText>
+      </MessageText>
     );
   }
   if (voiceFileId !== null && voiceSummary !== null) {
@@ -49,7 +50,12 @@ function MessageBody({ message, variant, target, readerKind }: MessageBubbleProp
       />
     );
   }
-  if (text === null || variant === 'own') return <AppText color={color}>{text}</AppText>;
+  if (text === null || variant === 'own')
+    return (
+      <MessageText readerKind={readerKind} color={color}>
+        {text}
+      </MessageText>
+    );
   return (
     <TranslatedText
       // The list recycles rows, and "Show original" must not carry over to another message.

@@ -14,6 +14,7 @@ import { Button } from '../common/Button';
 import { useAnnouncement } from '../common/useAnnouncement';
 import { Bubble } from './Bubble';
 import { READER_SIZES } from './chatAppearance';
+import { MessageText } from './MessageText';
 import { VoicePlayer } from './VoicePlayer';
 
 const STATUS_ICONS = { sending: Clock, waiting: WifiOff, failed: CircleAlert, sent: Check };
@@ -76,9 +77,9 @@ export function PendingBubble({ message, participant }: PendingBubbleProps) {
             variant="own"
           />
         ) : (
-          <AppText color={colors.primary.onFill}>
+          <MessageText readerKind={participant.kind} color={colors.primary.onFill}>
             {draft.kind === 'text' ? draft.text : t(`chat.quickReplies.${draft.key}`)}
-          </AppText>
+          </MessageText>
         )}
       </Bubble>
       {status === 'failed' && <FailureActions message={message} participant={participant} />}

@@ -11,6 +11,7 @@ import { createThemedStyles, useAppTheme } from '../../theme';
 import { AppText } from '../common/AppText';
 import { PressableSurface } from '../common/PressableSurface';
 import { READER_SIZES } from './chatAppearance';
+import { MessageText } from './MessageText';
 
 interface TranslationMarkProps {
   label: string;
@@ -56,22 +57,22 @@ export function TranslatedText({ source, target, messageId, readerKind }: Transl
   if (state.status === 'translated' && containsDigit(source.text)) {
     return (
       <View style={styles.container}>
-        <AppText>{state.translation}</AppText>
+        <MessageText readerKind={readerKind}>{state.translation}</MessageText>
         <TranslationMark
           label={t('chat.translation.withOriginal')}
           tone="primary"
           readerKind={readerKind}
         />
-        <AppText>{source.text}</AppText>
+        <MessageText readerKind={readerKind}>{source.text}</MessageText>
       </View>
     );
   }
 
   return (
     <View style={styles.container}>
-      <AppText>
+      <MessageText readerKind={readerKind}>
         {state.status === 'translated' && !showsOriginal ? state.translation : source.text}
-      </AppText>
+      </MessageText>
       {state.status === 'translated' && (
         <TranslationMark
           label={t(`chat.translation.${showsOriginal ? 'showTranslation' : 'showOriginal'}`)}

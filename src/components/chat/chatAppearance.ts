@@ -3,8 +3,13 @@ import type { AppTheme } from '../../theme';
 
 /** Patients get text of at least 17 points and larger touch targets. */
 export const READER_SIZES = {
-  patient: { note: 'body', noteStrong: 'bodyStrong', control: 'large' },
-  staff: { note: 'caption', noteStrong: 'secondaryStrong', control: 'medium' },
+  patient: { message: 'heading', note: 'body', noteStrong: 'bodyStrong', control: 'large' },
+  staff: {
+    message: 'bodyStrong',
+    note: 'caption',
+    noteStrong: 'secondaryStrong',
+    control: 'medium',
+  },
 } as const satisfies Record<SenderKind, object>;
 
 /** `colleague` is another staff member's message on a staff screen. */
