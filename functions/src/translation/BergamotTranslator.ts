@@ -72,9 +72,9 @@ export class BergamotTranslator implements Translator {
     };
     try {
       this.worker.postMessage(request);
-      const [translatedText] = await once(this.worker, 'message', {
+      const [translatedText] = (await once(this.worker, 'message', {
         signal: AbortSignal.timeout(this.timeoutMs),
-      });
+      })) as [string];
       return translatedText;
     } catch (cause) {
       await this.stopWorker();

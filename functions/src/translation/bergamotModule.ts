@@ -50,6 +50,8 @@ export interface BergamotModule {
   ) => TranslationModel;
 }
 
+type GemmRoutine = (...args: number[]) => void;
+
 /** The binary imports its matrix routines, which only Firefox provides, and exports fallbacks. */
 const GEMM_FALLBACK_EXPORTS = {
   int8_prepare_a: 'int8PrepareAFallback',
@@ -68,10 +70,12 @@ function resolveEngineFile(extension: 'js' | 'wasm'): string {
 }
 
 function instantiateEngine(imports: WebAssembly.Imports): WebAssembly.Instance {
-  const gemmImports = Object.entries(GEMM_FALLBACK_EXPORTS).map(([importName, exportName]) => [
-    importName,
-    (...args: number[]) => (instance.exports[exportName] as CallableFunction)(...args),
-  ]);
+  const gemmImports = Object.entries(GEMM_FALLBACK_EXPORTS).map(
+    ([importName, exportName]): [string, GemmRoutine] => [
+      importName,
+      (...args: number[]) => (instance.exports[exportName] as GemmRoutine)(...args),
+    ],
+  );
   const instance: WebAssembly.Instance = new WebAssembly.Instance(
     new WebAssembly.Module(readFileSync(resolveEngineFile('wasm'))),
     { ...imports, wasm_gemm: Object.fromEntries(gemmImports) },
@@ -100,6 +104,7 @@ export function loadBergamotModule(): Promise<BergamotModule> {
         resolve(this);
       },
     };
-    compileFunction(readFileSync(filename, 'utf8'), ['Module'], { filename })(emscriptenModule);
+    const runScript = compileFunction(readFileSync(filename, 'utf8'), ['Module'], { filename });
+    runScript.call(undefined, emscriptenModule);
   });
 }

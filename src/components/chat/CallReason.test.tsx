@@ -32,10 +32,7 @@ afterEach(() => jest.useRealTimers());
 beforeEach(() => {
   jest.useFakeTimers();
   translationRequestStore.setState({}, true);
-  jest
-    .mocked(sendRequest)
-    .mockReset()
-    .mockResolvedValue(null as never);
+  jest.mocked(sendRequest).mockReset().mockResolvedValue(null);
 });
 
 describe('a written reason', () => {

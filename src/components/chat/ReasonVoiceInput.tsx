@@ -11,8 +11,8 @@ import { useVoiceRecorder } from '../../hooks/chat/useVoiceRecorder';
 import type { VoiceIssue } from '../../hooks/chat/voiceIssue';
 import { deleteRecording } from '../../services/chat/recordingFiles';
 import { createThemedStyles } from '../../theme';
+import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
-import { IconButton } from '../common/IconButton';
 import type { ReasonVoiceInputProps } from './ReasonVoiceInput.types';
 import { RecordingBar } from './RecordingBar';
 import { RecordingPreview } from './RecordingPreview';
@@ -35,21 +35,6 @@ export function ReasonVoiceInput({
     onChangeText,
     onIssueChange: setIssue,
   });
-
-  if (recorder.mode !== null) {
-    return (
-      <View style={styles.row}>
-        <RecordingBar recorder={recorder} />
-        <IconButton
-          icon={Square}
-          variant="primary"
-          size="large"
-          accessibilityLabel={t('chat.voice.stop')}
-          onPress={recorder.finishRecording}
-        />
-      </View>
-    );
-  }
 
   return (
     <>
@@ -82,6 +67,24 @@ export function ReasonVoiceInput({
         label={t(isListening ? 'chat.voice.stopDictation' : 'chat.voice.dictate')}
         onPress={isListening ? stopDictation : startDictation}
       />
+      {/* The sheet covers Send, which would leave the screen and lose a running recording. */}
+      <BottomSheet
+        visible={recorder.mode !== null}
+        title={t('chat.voice.recording')}
+        onClose={recorder.finishRecording}
+        footer={
+          <Button
+            size="large"
+            icon={Square}
+            label={t('chat.voice.stop')}
+            onPress={recorder.finishRecording}
+          />
+        }
+      >
+        <View style={styles.row}>
+          <RecordingBar recorder={recorder} />
+        </View>
+      </BottomSheet>
     </>
   );
 }

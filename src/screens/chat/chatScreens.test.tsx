@@ -62,7 +62,7 @@ beforeEach(() => {
   jest.clearAllMocks();
   jest.mocked(subscribeToQuery).mockReturnValue(jest.fn());
   jest.mocked(subscribeToDocument).mockReturnValue(jest.fn());
-  jest.mocked(sendRequest).mockResolvedValue(null as never);
+  jest.mocked(sendRequest).mockResolvedValue(null);
   patientOutbox.store.setState({ messages: [] });
 });
 
