@@ -1,8 +1,7 @@
-const { createAppProject, createNodeProject } = require('./test/jestProjects');
+const { createAppProject, createNodeProject, RUN_OPTIONS } = require('./test/jestProjects');
 
 module.exports = {
-  // The first render of a file loads and transforms React Native's lazily required modules.
-  testTimeout: 60_000,
+  ...RUN_OPTIONS,
   projects: [
     createNodeProject('node', [
       '<rootDir>/{domain,functions/src,dev,scripts,src/plugins,test/static}/**/*.test.ts',

@@ -6,12 +6,15 @@ import { DEMO_ADMIN, DEMO_HOSPITAL_ID } from '../dev/seed/demoData';
 import { seedDemoHospital } from '../dev/seed/seedDemoHospital';
 import { DATA_FORMAT_VERSION } from '../domain/model/hospital';
 import { getStaffId } from '../functions/src/accounts/initialDocuments';
-import { createFirestorePushSender } from '../functions/src/alerts/firestorePushSender';
 import { getHospitalCollections, readQuery } from '../functions/src/core/collections';
 import { runScript } from '../scripts/lib/runScript';
 import { createPatientCaller, createStaffCaller } from './support/callers';
 import { readRawDocuments } from './support/rawDocuments';
-import { closeTestServers, createTestServer, type TestServer } from './support/testServer';
+import {
+  closeTestServers,
+  createServerWithRealSender,
+  type TestServer,
+} from './support/testServer';
 
 const hospitalId = DEMO_HOSPITAL_ID;
 
@@ -79,10 +82,7 @@ async function addWardData({ sendRequest }: TestServer, departmentId: string): P
 }
 
 runScript(async () => {
-  const server: TestServer = createTestServer({
-    createPushSender: (id) =>
-      createFirestorePushSender(server.database, id, server.clock.getCurrentTime),
-  });
+  const server = createServerWithRealSender();
   await seedDemoHospital(server.dependencies);
   const collections = getHospitalCollections(server.database, hospitalId);
   await collections.hospital.update({ timeZone: 'Europe/London' });

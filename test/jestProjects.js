@@ -1,3 +1,4 @@
+const os = require('node:os');
 const path = require('node:path');
 
 const rootDir = path.join(__dirname, '..');
@@ -70,4 +71,11 @@ function createAppProject(platform) {
   };
 }
 
-module.exports = { createAppProject, createNodeProject };
+const RUN_OPTIONS = {
+  // Jest's default leaves one core idle, which is half of a CI machine.
+  maxWorkers: Math.min(os.availableParallelism(), 6),
+  // A file's first test loads and transforms React Native's lazily required modules.
+  testTimeout: 60_000,
+};
+
+module.exports = { createAppProject, createNodeProject, RUN_OPTIONS };

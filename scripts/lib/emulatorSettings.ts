@@ -18,6 +18,8 @@ const BASE_PORTS: Record<EmulatorProfile, number> = {
 export const OFFLINE_ENVIRONMENT = {
   EXPO_NO_TELEMETRY: '1',
   EXPO_OFFLINE: '1',
+  // Otherwise `expo start` downloads React Native DevTools, even when it is offline.
+  EXPO_UNSTABLE_HEADLESS: '1',
   METADATA_SERVER_DETECTION: 'none',
   NO_UPDATE_NOTIFIER: '1',
   npm_config_offline: 'true',

@@ -6,7 +6,7 @@ const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'goo
 export function assertEmulatorPrerequisites(): void {
   // macOS ships a `java` stub that exits with an error when no runtime is installed.
   if (spawnSync('java', ['-version']).status !== 0) {
-    throw new Error('Java was not found on PATH. The Firestore emulator needs Java 21 or later.');
+    throw new Error('Java was not found on PATH. The Firestore emulator needs Java 17 or later.');
   }
   if (which.sync('firebase', { nothrow: true }) === null) {
     throw new Error(

@@ -1,6 +1,6 @@
-const { createNodeProject } = require('../jestProjects');
+const { createNodeProject, RUN_OPTIONS } = require('../jestProjects');
 
 module.exports = {
   ...createNodeProject('rules', ['<rootDir>/test/rules/**/*.test.ts']),
-  testTimeout: 60_000,
+  ...RUN_OPTIONS,
 };

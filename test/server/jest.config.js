@@ -1,7 +1,7 @@
-const { createNodeProject } = require('../jestProjects');
+const { createNodeProject, RUN_OPTIONS } = require('../jestProjects');
 
 module.exports = {
   ...createNodeProject('server', ['<rootDir>/test/server/**/*.test.ts']),
   setupFilesAfterEnv: ['<rootDir>/test/server/setUp.ts'],
-  testTimeout: 60_000,
+  ...RUN_OPTIONS,
 };

@@ -1,12 +1,9 @@
-import { createFirestorePushSender } from '../../functions/src/alerts/firestorePushSender';
 import { measureCallUsage } from '../support/load/callCost';
 import { addWard } from '../support/load/loadHospital';
-import { createTestServer, type TestServer } from '../support/testServer';
+import { createServerWithRealSender } from '../support/testServer';
 
 test('20 calls read and write as much with 400 beds and 200 staff as with 40 and 20', async () => {
-  const server: TestServer = createTestServer({
-    createPushSender: (hospitalId) => createFirestorePushSender(server.database, hospitalId),
-  });
+  const server = createServerWithRealSender();
   const hospital = await server.createHospital();
   const ward = await addWard(hospital, 0);
   const smallUsage = await measureCallUsage(server, hospital, {

@@ -4,6 +4,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { FakePushSender } from '../../dev/fakes/FakePushSender';
 import type { Hospital } from '../../domain/model/hospital';
+import { createFirestorePushSender } from '../../functions/src/alerts/firestorePushSender';
 import type { ServerDependencies } from '../../functions/src/core/dependencies';
 import { createRequestSender } from '../../dev/operations';
 import { TestClock } from './TestClock';
@@ -40,6 +41,15 @@ export function createTestServer(overrides: Partial<ServerDependencies> = {}) {
 }
 
 export type TestServer = ReturnType<typeof createTestServer>;
+
+/** A test server that stores alerts as production does, instead of recording them in memory. */
+export function createServerWithRealSender(): TestServer {
+  const server: TestServer = createTestServer({
+    createPushSender: (hospitalId) =>
+      createFirestorePushSender(server.database, hospitalId, server.clock.getCurrentTime),
+  });
+  return server;
+}
 
 export async function closeTestServers(): Promise<void> {
   for (const app of getApps()) {
