@@ -1,5 +1,4 @@
 import { registerRootComponent } from 'expo';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppErrorBoundary } from './src/components/common/AppErrorBoundary';
 import { ConfirmationHost } from './src/components/common/ConfirmationHost';
 import { LanguageDirection } from './src/components/common/LanguageDirection';
@@ -15,14 +14,12 @@ import { restoreThemePreference } from './src/theme/useThemePreference';
 function App() {
   useSystemAppearance();
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <LanguageDirection>
-        <AppErrorBoundary>
-          <RootScreen />
-        </AppErrorBoundary>
-        <ConfirmationHost />
-      </LanguageDirection>
-    </SafeAreaProvider>
+    <LanguageDirection>
+      <AppErrorBoundary>
+        <RootScreen />
+      </AppErrorBoundary>
+      <ConfirmationHost />
+    </LanguageDirection>
   );
 }
 

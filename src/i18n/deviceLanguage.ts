@@ -16,7 +16,8 @@ async function readDeviceLanguage(): Promise<Language | undefined> {
   return [chosenLanguage, ...getSystemLanguages()].find(isLanguage);
 }
 
-async function tryChangeLanguage(language: Language): Promise<void> {
+/** Keeps the current language if the catalog cannot be downloaded. */
+export async function tryChangeLanguage(language: Language): Promise<void> {
   await changeLanguage(language).catch((error: unknown) =>
     console.warn(`Catalog "${language}" failed to load`, error),
   );

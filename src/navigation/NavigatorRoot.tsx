@@ -1,3 +1,4 @@
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from '../components/common/ToastHost';
 import { initializeI18n } from '../i18n/language';
 import { RootNavigator } from './RootNavigator';
@@ -5,12 +6,12 @@ import { RootNavigator } from './RootNavigator';
 // Runs at startup on phones, and with the deferred screens on the web.
 initializeI18n();
 
-/** The toast host is here and not in App.tsx, because the patient's first download omits it. */
+/** Holds the providers and hosts that a room link does without; App.tsx holds the others. */
 export function NavigatorRoot() {
   return (
-    <>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <RootNavigator />
       <ToastHost />
-    </>
+    </SafeAreaProvider>
   );
 }

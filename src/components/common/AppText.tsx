@@ -41,6 +41,7 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[
+        styles.text,
         theme.typography[variant],
         { color: color ?? getTextColor(theme, tone) },
         styles[align],
@@ -53,6 +54,8 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
+  // In CSS, unlike Yoga, a flex item does not shrink below its longest word by default.
+  text: Platform.select({ web: { minWidth: 0, maxWidth: '100%' }, default: {} }),
   // React Native mirrors 'left' in a right-to-left layout; react-native-web mirrors only 'start'.
   start: { textAlign: Platform.select({ web: 'start', default: 'left' }) } as TextStyle,
   center: { textAlign: 'center' },

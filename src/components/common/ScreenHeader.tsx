@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useCoreTranslation } from '../../i18n/useCoreTranslation';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, useIsTextCramped } from '../../theme';
 import { AppText } from './AppText';
 import { ChevronLeft } from './coreIcons';
 import { IconButton } from './IconButton';
@@ -28,6 +28,8 @@ export function ScreenHeader({
 }: ScreenHeaderProps) {
   const { t } = useCoreTranslation();
   const styles = useStyles();
+  const isTextCramped = useIsTextCramped();
+  const isTitleLarge = titleSize === 'large' && !isTextCramped;
   const isPatient = audience === 'patient';
   return (
     <View style={styles.header}>
@@ -43,15 +45,12 @@ export function ScreenHeader({
         )}
         <View style={styles.titles}>
           {title && (
-            <AppText role="heading" variant={titleSize === 'large' ? 'title' : 'heading'}>
+            <AppText role="heading" variant={isTitleLarge ? 'title' : 'heading'}>
               {title}
             </AppText>
           )}
           {typeof subtitle === 'string' ? (
-            <AppText
-              variant={isPatient || titleSize === 'large' ? 'body' : 'secondary'}
-              tone="muted"
-            >
+            <AppText variant={isPatient || isTitleLarge ? 'body' : 'secondary'} tone="muted">
               {subtitle}
             </AppText>
           ) : (

@@ -2,13 +2,17 @@ import type { ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
+  useWindowDimensions,
   View,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, useAppTheme, useLayoutSize, type AppTheme } from '../../theme';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { useScreenInsets } from './useScreenInsets';
+
+/** In dp at a font scale of 1. Below it, a pinned header and footer would hide the content. */
+const MIN_HEIGHT_FOR_PINNING = 480;
 
 interface ScreenLayoutProps extends ScreenHeaderProps {
   children: ReactNode;
@@ -38,9 +42,11 @@ export function ScreenLayout({
 }: ScreenLayoutProps) {
   const { sizes, spacing } = useAppTheme();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const insets = useScreenInsets();
   const isPhone = useLayoutSize() === 'phone';
+  const { height, fontScale } = useWindowDimensions();
 
+  const isPinned = !scrollable || height / fontScale >= MIN_HEIGHT_FOR_PINNING;
   const hasHeader = Boolean(headerProps.title ?? headerProps.onBack ?? headerProps.trailing);
   const gutter = { paddingHorizontal: isPhone ? spacing.xl : spacing.xxxl };
   const column = [styles.column, { maxWidth: sizes.contentWidth[maxWidth] }];
@@ -48,30 +54,33 @@ export function ScreenLayout({
   const safeArea = {
     paddingTop: insets.top,
     paddingBottom: hasTabBar ? 0 : insets.bottom,
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
+    paddingHorizontal: Math.max(insets.left ?? 0, insets.right ?? 0),
   };
+
+  const headerView = hasHeader && (
+    <View style={[column, gutter, styles.header, !isPhone && styles.wideHeader]}>
+      <ScreenHeader {...headerProps} />
+    </View>
+  );
+  const footerView = footer && <View style={[column, gutter, styles.footer]}>{footer}</View>;
 
   return (
     // Android draws edge to edge, where the window no longer resizes for the keyboard.
     <KeyboardAvoidingView behavior="padding" style={styles.screen} testID={testID}>
       <View style={[styles.fill, safeArea]}>
-        {hasHeader && (
-          <View style={[column, gutter, styles.header, !isPhone && styles.wideHeader]}>
-            <ScreenHeader {...headerProps} />
-          </View>
-        )}
+        {isPinned && headerView}
         {scrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[content, styles.scrollContent, contentStyle]}
-          >
-            {children}
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grow}>
+            {!isPinned && headerView}
+            <View style={[content, styles.grow, styles.bottomPadding, contentStyle]}>
+              {children}
+            </View>
+            {!isPinned && footerView}
           </ScrollView>
         ) : (
           <View style={[content, styles.fill, contentStyle]}>{children}</View>
         )}
-        {footer && <View style={[column, gutter, styles.footer]}>{footer}</View>}
+        {isPinned && footerView}
       </View>
     </KeyboardAvoidingView>
   );
@@ -85,6 +94,7 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
   wideHeader: { paddingTop: spacing.xxl, paddingBottom: spacing.md },
   content: { gap: spacing.md, paddingTop: spacing.xs },
   topPadding: { paddingTop: spacing.lg },
-  scrollContent: { flexGrow: 1, paddingBottom: spacing.lg },
+  grow: { flexGrow: 1 },
+  bottomPadding: { paddingBottom: spacing.lg },
   footer: { gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.lg },
 }));

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 import { useIsShortWindow } from '../../hooks/patient/useIsShortWindow';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, useIsTextCramped } from '../../theme';
 import { AppText } from '../common/AppText';
 import { GradientSurface } from '../common/GradientSurface';
 import { IconCircle } from '../common/IconCircle';
@@ -18,12 +18,13 @@ interface CallButtonProps {
 export function CallButton({ gradient, icon, title, description, onPress }: CallButtonProps) {
   const styles = useStyles();
   const isShortWindow = useIsShortWindow();
+  const isTextCramped = useIsTextCramped();
   return (
     <PressableSurface onPress={onPress} style={styles.button} testID={`call-button-${gradient}`}>
       <GradientSurface gradient={gradient} style={styles.surface}>
         <IconCircle icon={icon} tone="onGradient" size={isShortWindow ? 'md' : 'xl'} />
         <View style={styles.text}>
-          <AppText variant="hero" tone="onGradient" align="center">
+          <AppText variant={isTextCramped ? 'headline' : 'hero'} tone="onGradient" align="center">
             {title}
           </AppText>
           <AppText tone="onGradient" align="center">
@@ -42,7 +43,8 @@ const useStyles = createThemedStyles(({ spacing, radii }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
-    padding: spacing.lg,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.lg,
     borderRadius: radii.xl,
   },
   text: { alignSelf: 'stretch', gap: spacing.xs },

@@ -72,14 +72,15 @@ export function CallSteps({ status, sendingTimer }: CallStepsProps) {
                 ]}
               />
             </View>
-            <AppText
-              variant={isCompleted || isSending ? 'bodyStrong' : 'body'}
-              tone={isCompleted || isSending ? 'default' : 'muted'}
-              style={styles.label}
-            >
-              {label}
-            </AppText>
-            {isSending && sendingTimer}
+            <View style={styles.text}>
+              <AppText
+                variant={isCompleted || isSending ? 'bodyStrong' : 'body'}
+                tone={isCompleted || isSending ? 'default' : 'muted'}
+              >
+                {label}
+              </AppText>
+              {isSending && sendingTimer}
+            </View>
           </View>
         );
       })}
@@ -105,5 +106,12 @@ const useStyles = createThemedStyles(({ colors, spacing, sizes, radii }) => ({
   },
   completed: { borderColor: colors.success.fill, backgroundColor: colors.success.fill },
   sending: { borderColor: colors.success.text, backgroundColor: colors.success.tint },
-  label: { flex: 1, paddingVertical: spacing.md },
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    paddingVertical: spacing.md,
+  },
 }));

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '../../../domain/languages';
 import { chooseDeviceLanguage } from '../../i18n/deviceLanguage';
 import { useCoreTranslation } from '../../i18n/useCoreTranslation';
-import { createThemedStyles, useAppTheme } from '../../theme';
+import { createThemedStyles, useAppTheme, useIsTextCramped } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Card } from '../common/Card';
@@ -13,6 +13,7 @@ export function LanguageGrid({ onChosen }: { onChosen: () => void }) {
   const { t, language: currentLanguage } = useCoreTranslation();
   const { colors, sizes } = useAppTheme();
   const styles = useStyles();
+  const isTextCramped = useIsTextCramped();
   const [hasFailed, setHasFailed] = useState(false);
 
   function chooseLanguage(language: Language) {
@@ -34,7 +35,11 @@ export function LanguageGrid({ onChosen }: { onChosen: () => void }) {
               aria-checked={isSelected}
               accessibilityLanguage={language}
               onPress={() => chooseLanguage(language)}
-              style={[styles.option, isSelected && styles.selected]}
+              style={[
+                styles.option,
+                isTextCramped && styles.fullWidth,
+                isSelected && styles.selected,
+              ]}
             >
               {isSelected && <Check color={color} size={sizes.icon.sm} />}
               <AppText variant="subheading" color={color}>
@@ -56,9 +61,10 @@ const useStyles = createThemedStyles(({ colors, spacing, sizes }) => ({
     justifyContent: 'center',
     gap: spacing.sm,
     flexGrow: 1,
-    minWidth: '47%',
+    flexBasis: '40%',
     minHeight: sizes.heroTouchTarget,
     paddingHorizontal: spacing.sm,
   },
+  fullWidth: { flexBasis: '100%' },
   selected: { backgroundColor: colors.primary.fill },
 }));

@@ -24,6 +24,7 @@ interface CallStatusViewProps {
   onCallAgain: () => void;
   onOpenChat: () => void;
   onChooseLanguage: () => void;
+  onExit?: () => void;
 }
 
 export function CallStatusView({
@@ -35,6 +36,7 @@ export function CallStatusView({
   onCallAgain,
   onOpenChat,
   onChooseLanguage,
+  onExit,
 }: CallStatusViewProps) {
   const { t } = useCoreTranslation();
   const styles = useStyles();
@@ -84,6 +86,7 @@ export function CallStatusView({
       titleSize="small"
       title={liveCall?.roomLabel ?? room?.roomLabel ?? t('patient.landing.title')}
       subtitle={liveCall?.departmentName ?? room?.departmentName}
+      onBack={onExit}
       trailing={<LanguageButton onPress={onChooseLanguage} />}
       footer={footer}
     >

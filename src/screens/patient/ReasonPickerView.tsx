@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { Platform, useWindowDimensions, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { REASON_KEYS, type ReasonKey } from '../../../domain/model/call';
 import { REASON_ICONS } from '../../components/calls/reasonIcons';
 import { AppText } from '../../components/common/AppText';
@@ -10,10 +10,7 @@ import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { EmergencyButton } from '../../components/patient/EmergencyButton';
 import { useIsShortWindow } from '../../hooks/patient/useIsShortWindow';
 import { useCoreTranslation } from '../../i18n/useCoreTranslation';
-import { createThemedStyles } from '../../theme';
-
-/** Above this font scale, a word no longer fits in half the screen's width. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+import { createThemedStyles, useIsTextCramped } from '../../theme';
 
 interface ReasonTileProps {
   icon: LucideIcon;
@@ -23,13 +20,19 @@ interface ReasonTileProps {
 
 function ReasonTile({ icon, label, onPress }: ReasonTileProps) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
   const isShortWindow = useIsShortWindow();
+  if (useIsTextCramped()) {
+    return (
+      <Card onPress={onPress} style={styles.row}>
+        <IconCircle icon={icon} />
+        <AppText variant="subheading" style={styles.rowLabel}>
+          {label}
+        </AppText>
+      </Card>
+    );
+  }
   return (
-    <Card
-      onPress={onPress}
-      style={[styles.tile, fontScale > MAX_TWO_COLUMN_FONT_SCALE && styles.fullWidthTile]}
-    >
+    <Card onPress={onPress} style={styles.tile}>
       <IconCircle icon={icon} size={isShortWindow ? 'lg' : 'xl'} />
       <AppText variant="subheading" align="center" style={styles.label}>
         {label}
@@ -92,6 +95,7 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     gap: spacing.sm,
     paddingHorizontal: spacing.sm,
   },
-  fullWidthTile: { flexBasis: '100%' },
+  row: { flexBasis: '100%', flexDirection: 'row', alignItems: 'center', padding: spacing.md },
+  rowLabel: { flex: 1 },
   label: { alignSelf: 'stretch' },
 }));

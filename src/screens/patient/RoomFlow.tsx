@@ -126,6 +126,7 @@ export function RoomFlow({ roomCode, onEnterCode, onExit }: RoomFlowProps) {
         onConfirmExpired={session.confirmExpiredCall}
         onEmergency={sendEmergency}
         onCancel={session.cancelCall}
+        onExit={onExit}
       />
     );
   }
@@ -140,6 +141,7 @@ export function RoomFlow({ roomCode, onEnterCode, onExit }: RoomFlowProps) {
         onCallAgain={() => setPage('landing')}
         onOpenChat={() => setPage('chat')}
         onChooseLanguage={chooseLanguage}
+        onExit={onExit}
       />
     );
   }

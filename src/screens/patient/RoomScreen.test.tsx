@@ -26,7 +26,10 @@ const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAs
 const getCallObserver = () => jest.mocked(watchCall).mock.lastCall?.[1];
 
 async function openRoom(roomCode = createRoomCode()): Promise<void> {
-  renderWithProviders(<RoomScreen />, { params: { roomCode } });
+  renderWithProviders(<RoomScreen />, {
+    session: { status: 'signedOut', wasRevoked: false },
+    params: { roomCode },
+  });
   await advanceTime(0);
 }
 

@@ -8,7 +8,7 @@ import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { useAnnouncement } from '../../components/common/useAnnouncement';
 import { CallSteps } from '../../components/patient/CallSteps';
 import { EmergencyButton } from '../../components/patient/EmergencyButton';
-import { StationPhoneButton } from '../../components/patient/StationPhone';
+import { StationPhoneButton, StationPhoneCard } from '../../components/patient/StationPhone';
 import { WarningCard } from '../../components/patient/WarningCard';
 import { useCancelConfirmation } from '../../hooks/patient/useCancelConfirmation';
 import { useServerTime } from '../../hooks/useServerTime';
@@ -56,6 +56,7 @@ interface UnsentCallViewProps {
   onConfirmExpired: () => void;
   onEmergency: () => void;
   onCancel: () => void;
+  onExit?: () => void;
 }
 
 export function UnsentCallView({
@@ -65,6 +66,7 @@ export function UnsentCallView({
   onConfirmExpired,
   onEmergency,
   onCancel,
+  onExit,
 }: UnsentCallViewProps) {
   const { t } = useCoreTranslation();
   const confirmCancel = useCancelConfirmation(onCancel);
@@ -78,6 +80,7 @@ export function UnsentCallView({
       titleSize="small"
       title={room?.roomLabel ?? t('patient.landing.title')}
       subtitle={room?.departmentName}
+      onBack={onExit}
       footer={
         <>
           {request.draft.type === 'regular' && <EmergencyButton onPress={onEmergency} />}
@@ -111,6 +114,7 @@ export function UnsentCallView({
             label={t('patient.expired.confirm')}
             onPress={onConfirmExpired}
           />
+          <StationPhoneCard phone={phone} />
         </>
       ) : (
         <>
