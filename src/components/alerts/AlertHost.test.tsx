@@ -121,6 +121,16 @@ it('replaces a selected call with a new emergency', async () => {
   expect(screen.getByRole('heading')).toHaveTextContent('211');
 });
 
+it('keeps a selected call when a more urgent one is answered elsewhere', async () => {
+  const regularCalls = [buildCall(), buildCall({ id: 'call-3', roomLabel: '207' })];
+  await renderWithCalls(...regularCalls, EMERGENCY);
+  await pressButton(/207/);
+
+  await act(() => setOpenCalls(regularCalls));
+
+  expect(screen.getByRole('heading')).toHaveTextContent('207');
+});
+
 it('answers a help request', async () => {
   openCallsStore.setState({ helpRequests: [buildHelpRequest()] });
   await deliverAlert({ kind: 'help', type: 'need_help', helpRequestId: 'help-request-1' });

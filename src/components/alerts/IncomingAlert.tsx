@@ -35,13 +35,17 @@ export function IncomingAlert({ mostUrgentAlert, alerts, ...handlers }: Incoming
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const [selection, setSelection] = useState<{ targetId: string; mostUrgentId: string }>();
+  const [selection, setSelection] = useState<{ targetId: string; knownAlerts: RingingAlert[] }>();
 
   // The keyboard would cover the buttons. The field beneath keeps its text.
   useEffect(() => Keyboard.dismiss(), []);
 
-  // A selection lapses when a different alert becomes the most urgent.
-  const selectedId = selection?.mostUrgentId === mostUrgentAlert.targetId && selection.targetId;
+  // A selection lapses when the most urgent alert is new or has become more urgent since.
+  const isSelectionCurrent = selection?.knownAlerts.some(
+    ({ targetId, sound }) =>
+      targetId === mostUrgentAlert.targetId && sound === mostUrgentAlert.sound,
+  );
+  const selectedId = isSelectionCurrent ? selection?.targetId : null;
   const alert = alerts.find(({ targetId }) => targetId === selectedId) ?? mostUrgentAlert;
   const otherAlerts = alerts.filter((candidate) => candidate !== alert);
   const hasOthers = otherAlerts.length > 0;
@@ -69,9 +73,7 @@ export function IncomingAlert({ mostUrgentAlert, alerts, ...handlers }: Incoming
           {hasOthers && (
             <OtherAlerts
               alerts={otherAlerts}
-              onSelect={({ targetId }) =>
-                setSelection({ targetId, mostUrgentId: mostUrgentAlert.targetId })
-              }
+              onSelect={({ targetId }) => setSelection({ targetId, knownAlerts: alerts })}
             />
           )}
         </ScrollView>
