@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
@@ -12,6 +11,7 @@ import { EmptyState } from '../common/EmptyState';
 import { ListRow } from '../common/ListRow';
 import { Pill } from '../common/Pill';
 import { SearchField } from '../common/SearchField';
+import { RecyclingList } from '../common/RecyclingList';
 
 const MIN_SEARCHABLE_ROOM_COUNT = 10;
 const COLUMN_COUNTS = { phone: 1, tablet: 1, desktop: 3 };
@@ -31,7 +31,7 @@ export function RoomList({ rooms, header, onSelect }: RoomListProps) {
   const matchingRooms = rooms.filter((room) => matchesSearch([room.label], searchText));
 
   return (
-    <FlashList
+    <RecyclingList
       data={matchingRooms}
       numColumns={COLUMN_COUNTS[layoutSize]}
       keyExtractor={(room) => room.id}

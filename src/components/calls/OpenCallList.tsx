@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Building from 'lucide-react-native/icons/building';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Moon from 'lucide-react-native/icons/moon';
@@ -17,6 +16,7 @@ import { ErrorState } from '../common/ErrorState';
 import { LoadingState } from '../common/LoadingState';
 import { HelpRequestCard } from '../help/HelpRequestCard';
 import { CallCard } from './CallCard';
+import { RecyclingList } from '../common/RecyclingList';
 
 /** FlashList would otherwise hold the scroll position, and hide an emergency inserted at the top. */
 const KEEP_TOP_VISIBLE = { disabled: true };
@@ -92,7 +92,7 @@ export function OpenCallList({ header, selectedCallId, onOpenCall }: OpenCallLis
     );
   }
   return (
-    <FlashList
+    <RecyclingList
       data={items}
       extraData={selectedCallId}
       keyExtractor={({ id }) => id}

@@ -1,0 +1,25 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useLayoutEffect, useRef, type ComponentProps, type Ref } from 'react';
+import { View } from 'react-native';
+
+/**
+ * A browser delivers `onLayout` a task late, to the handler of an earlier render. FlashList throws
+ * if that handler's row has since been removed, so only a mounted cell's current handler is called.
+ */
+function ListCell({ onLayout, ...viewProps }: ComponentProps<typeof View> & { ref?: Ref<View> }) {
+  const currentHandler = useRef(onLayout);
+  useLayoutEffect(() => {
+    currentHandler.current = onLayout;
+    return () => {
+      currentHandler.current = undefined;
+    };
+  }, [onLayout]);
+  return <View {...viewProps} onLayout={(event) => currentHandler.current?.(event)} />;
+}
+
+/** The app's FlashList. */
+export function RecyclingList<Item>(
+  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
+) {
+  return <FlashList CellRendererComponent={ListCell} {...props} />;
+}
