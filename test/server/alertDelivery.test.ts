@@ -12,9 +12,6 @@ import { CallScenario } from '../support/CallScenario';
 import { buildAlert } from '../support/documents';
 import type { TestStaff } from '../support/TestHospital';
 
-// Injected faults are logged.
-jest.mock('firebase-functions/logger');
-
 const { id, hospitalId, createdAt, acknowledgedAt, ...PAYLOAD } = buildAlert();
 
 let scenario: CallScenario;
