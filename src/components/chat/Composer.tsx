@@ -89,12 +89,16 @@ export function Composer({
   }
 
   const { isListening } = dictation;
+  const isRecording = recorder.mode !== null;
   return (
     <>
       {issue && <VoiceIssueBanner issue={issue} size={control} />}
-      {quickReplies}
+      {/* Hidden rather than removed, so that the list does not move under the lock hint. */}
+      <View aria-hidden={isRecording} style={isRecording && styles.hidden}>
+        {quickReplies}
+      </View>
       <View style={styles.row}>
-        {recorder.mode === null ? (
+        {!isRecording ? (
           <MessageInput
             value={text}
             editable={!isListening}
@@ -128,5 +132,6 @@ export function Composer({
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  hidden: { opacity: 0, pointerEvents: 'none' },
   dictationButton: { marginEnd: spacing.xs },
 }));
