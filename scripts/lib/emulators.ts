@@ -102,7 +102,7 @@ async function createCliEnvironment(profile: EmulatorProfile): Promise<NodeJS.Pr
     FUNCTIONS_EMULATOR_PARALLEL: '6',
     FUNCTIONS_DISCOVERY_TIMEOUT: '120',
     // The optimizing compiler costs a short-lived JVM more CPU time than it saves.
-    JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC -Xmx2g',
+    JAVA_TOOL_OPTIONS: `-Xmx2g -XX:+UseSerialGC ${profile === 'integration' ? '-XX:TieredStopAtLevel=1' : ''}`,
     ...process.env,
     ...OFFLINE_ENVIRONMENT,
     TMPDIR: directory,

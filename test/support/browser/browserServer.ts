@@ -1,3 +1,4 @@
+import { retry } from 'es-toolkit';
 import { createProductionDependencies } from '../../../functions/src/productionDependencies';
 import { DEMO_PROJECT_ID, getEmulatorEnvironment } from '../../../scripts/lib/emulatorSettings';
 import type { Hospital } from '../../../domain/model/hospital';
@@ -20,11 +21,16 @@ export function createBrowserServer() {
 
 export type BrowserServer = ReturnType<typeof createBrowserServer>;
 
-export async function clearDatabase(): Promise<void> {
+async function requestClear(): Promise<void> {
   const { FIRESTORE_EMULATOR_HOST } = EMULATOR_ENVIRONMENT;
   const response = await fetch(
     `http://${FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${DEMO_PROJECT_ID}/databases/(default)/documents`,
     { method: 'DELETE' },
   );
   if (!response.ok) throw new Error(`Clearing the database failed with status ${response.status}`);
+}
+
+/** The emulator refuses while a trigger of the previous test still holds a lock. */
+export function clearDatabase(): Promise<void> {
+  return retry(requestClear, { retries: 10, delay: 500 });
 }

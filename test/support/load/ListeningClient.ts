@@ -34,13 +34,20 @@ export class ListeningClient {
     connectFirestoreEmulator(this.firestore, LOOPBACK_HOST, getEmulatorPorts('browser').firestore);
   }
 
-  /** Resolves once every listener has its first snapshot. */
+  /** Resolves once the client listens for its alerts. */
   static async start(adminAuth: Auth, staff: TestStaff): Promise<ListeningClient> {
     const { app, user } = await signInCaller(adminAuth, staff.caller);
     const client = new ListeningClient(staff, await user.getIdToken(), app);
     await client.listenToAlerts();
-    await client.listenToCalls();
     return client;
+  }
+
+  async listenToCalls(): Promise<void> {
+    for (const spec of buildOpenCallQueries({ ...this.staff, staffId: null })) {
+      const filters = (spec.where ?? []).map((filter) => where(...filter));
+      const calls = query(collection(this.firestore, spec.path), ...filters);
+      await this.listen(calls, ({ size }) => this.openCallCounts.set(calls, size));
+    }
   }
 
   hasOpenCalls(): boolean {
@@ -79,13 +86,5 @@ export class ListeningClient {
         this.receivedAlerts.push({ alertId: doc.id, callId, receivedAtMs: performance.now() });
       }
     });
-  }
-
-  private async listenToCalls(): Promise<void> {
-    for (const spec of buildOpenCallQueries({ ...this.staff, staffId: this.staff.id })) {
-      const filters = (spec.where ?? []).map((filter) => where(...filter));
-      const calls = query(collection(this.firestore, spec.path), ...filters);
-      await this.listen(calls, ({ size }) => this.openCallCounts.set(calls, size));
-    }
   }
 }

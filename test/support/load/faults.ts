@@ -1,7 +1,7 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
-import { delay } from 'es-toolkit';
+import { delay, retry } from 'es-toolkit';
 import fc from 'fast-check';
 import type { Call } from '../../../domain/model/call';
 import { handleCallWritten } from '../../../functions/src/calls/statusLog';
@@ -64,7 +64,11 @@ export function replayTriggers(dependencies: ServerDependencies, hospital: TestH
       // A listener can merge writes, and only a pair that a trigger could receive is a replay.
       const isCreation = before === undefined && doc.createTime.isEqual(doc.updateTime);
       const isFinalChange = before?.status === 'accepted' && after.status === 'resolved';
-      if (isCreation || isFinalChange) replays.push(handleCallWritten(dependencies, before, after));
+      if (isCreation || isFinalChange) {
+        // The deployed trigger is retried after a failure too.
+        const runTrigger = () => handleCallWritten(dependencies, before, after);
+        replays.push(retry(runTrigger, { retries: 5, delay: 1000 }));
+      }
     }
   });
   return async (): Promise<number> => {

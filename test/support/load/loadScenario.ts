@@ -46,8 +46,14 @@ async function signInPatient(adminAuth: Auth): Promise<Participants['patient']> 
 export async function prepareLoad(adminAuth: Auth, hospital: TestHospital, size: LoadSize) {
   const wards = await addWards(hospital, size.wardCount);
   const clients: ListeningClient[] = [];
-  for (const staff of wards.flatMap(({ nursesOnShift }) => nursesOnShift)) {
-    clients.push(await ListeningClient.start(adminAuth, staff));
+  for (const { nursesOnShift } of wards) {
+    for (const [index, staff] of nursesOnShift.entries()) {
+      const client = await ListeningClient.start(adminAuth, staff);
+      // The emulator visits every listener during each commit and stalls above about 50 of them,
+      // so only one client of each ward also follows the list of open calls.
+      if (index === 0) await client.listenToCalls();
+      clients.push(client);
+    }
   }
 
   const callCount = size.callsPerSecond * size.durationSeconds;
