@@ -32,7 +32,8 @@ const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
   card: {
     alignItems: 'center',
     gap: spacing.sm,
-    padding: spacing.xxl,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xxl,
     borderRadius: radii.lg,
     backgroundColor: colors.warning.fill,
   },
