@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { isSameDay } from 'date-fns/isSameDay';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -15,6 +14,7 @@ import { EmptyState } from '../common/EmptyState';
 import { ErrorState } from '../common/ErrorState';
 import { LoadingState } from '../common/LoadingState';
 import { LogEntryRow } from './LogEntryRow';
+import { RecyclingList } from '../common/RecyclingList';
 
 function FirstPageState({ log }: { log: LogPages }) {
   const { t } = useTranslation();
@@ -75,7 +75,7 @@ export function LogList({ log }: { log: LogPages }) {
     );
   }
   return (
-    <FlashList
+    <RecyclingList
       // Lets a keyboard scroll the list, whose rows take no focus.
       tabIndex={0}
       data={entries}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import Globe from 'lucide-react-native/icons/globe';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -15,6 +14,7 @@ import { ListRow } from './ListRow';
 import { PressableSurface } from './PressableSurface';
 import { SearchField } from './SearchField';
 import { useFormField, type FormControlProps } from './useFormField';
+import { RecyclingList } from './RecyclingList';
 
 interface TimeZoneSheetProps {
   value: string;
@@ -29,7 +29,7 @@ function TimeZoneSheet({ value, onSelect, onClose }: TimeZoneSheetProps) {
   return (
     <BottomSheet title={t('timeZone.label')} scrollable={false} onClose={onClose}>
       <SearchField label={t('timeZone.search')} value={searchText} onChangeText={setSearchText} />
-      <FlashList
+      <RecyclingList
         data={searchTimeZones(searchText)}
         keyExtractor={({ name }) => name}
         keyboardShouldPersistTaps="handled"

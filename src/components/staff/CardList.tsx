@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../theme';
+import { RecyclingList } from '../common/RecyclingList';
 
 interface CardListProps<Item> {
   items: Item[];
@@ -17,7 +17,7 @@ export function CardList<Item extends { id: string }>({
   const styles = useStyles();
   return (
     <View style={styles.frame}>
-      <FlashList
+      <RecyclingList
         data={items}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
