@@ -103,7 +103,9 @@ test('a staff reply shows as unread on the patient’s status screen until the c
   const nurse = await hospital.addStaff({ device: 'none' });
 
   await server.sendRequest(nurse.caller, 'sendMessage', buildMessageInput(call, 'Coming'));
-  await page.getByRole('button', { name: t('patient.status.unreadChat', { unreadCount: 1 }) }).click();
+  await page
+    .getByRole('button', { name: t('patient.status.unreadChat', { unreadCount: 1 }) })
+    .click();
   await expect(getMessageList(page, t).getByText('Coming')).toBeVisible();
   await page.getByRole('button', { name: t('common.back') }).click();
 

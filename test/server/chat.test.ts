@@ -105,6 +105,16 @@ describe('sending', () => {
     expect(await hospital.readCall(call.id)).toMatchObject({ patientMessageCount: 1 });
   });
 
+  test('a retry repairs a count that an interrupted request left behind', async () => {
+    const input = buildMessageInput(call, 'Hi');
+    await server.sendRequest(patient, 'sendMessage', input);
+    await updateCall({ patientMessageCount: 0 });
+
+    await server.sendRequest(patient, 'sendMessage', input);
+
+    expect(await hospital.readCall(call.id)).toMatchObject({ patientMessageCount: 1 });
+  });
+
   test('a retry of a stored message succeeds after the call has closed', async () => {
     const input = buildMessageInput(call, 'Hi');
     await server.sendRequest(patient, 'sendMessage', input);

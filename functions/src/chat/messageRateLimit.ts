@@ -16,7 +16,7 @@ interface MessageCounter {
  * Reads the sender's counter and returns a function that counts one message or throws. The count
  * commits with the message, which saves the two round trips that `enforceRateLimit` would add.
  */
-export async function readMessageCounter(
+export async function readRateLimit(
   transaction: OptimisticTransaction,
   { database, getCurrentTime }: ServerDependencies,
   senderId: string,
@@ -30,7 +30,7 @@ export async function readMessageCounter(
       ? storedCounter
       : { count: 0, expiresAt: addMinutes(now, 1) };
 
-  return function countMessage() {
+  return function consumeRateLimit() {
     if (count >= MAX_MESSAGES_PER_MINUTE) {
       throw new RequestError('rate_limited', `Sender ${senderId} sent ${count} messages in 60 s`);
     }

@@ -1,22 +1,22 @@
-import { FieldValue } from 'firebase-admin/firestore';
 import { isCallOpen, isCallWaiting } from '../../../domain/calls/status';
 import { URGENT_QUICK_REPLY_KEY } from '../../../domain/chat/quickReplies';
 import { hasErrorCode, RequestError } from '../../../domain/errors';
 import type { Call } from '../../../domain/model/call';
 import type { Message } from '../../../domain/model/message';
 import type { Staff } from '../../../domain/model/staff';
-import type { MessageContent, SendMessageInput } from '../../../domain/requests/chat';
+import type { SendMessageInput } from '../../../domain/requests/chat';
 import { deliverAlert, enqueueAlert, type NewAlert } from '../alerts/outbox';
 import { reportFeelingWorse } from '../calls/patientActions';
 import { requireActingStaff } from '../core/authorization';
 import { getHospitalCollections, readDocument } from '../core/collections';
 import { deriveId } from '../core/derivedIds';
 import type { RequestContext } from '../core/operations';
-import { runOptimisticTransaction, type Changes } from '../core/optimisticTransaction';
+import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { requireChatAccess } from './chatAccess';
 import { getChatCollections } from './chatCollections';
 import { buildContentFields, requireValidContent } from './messageContent';
-import { readMessageCounter } from './messageRateLimit';
+import { updateMessageCount } from './messageCounts';
+import { readRateLimit } from './messageRateLimit';
 
 /** The holder, or everyone alerted so far while nobody has accepted the call. */
 async function readRecipients({ database }: RequestContext, call: Call): Promise<Staff[]> {
@@ -46,14 +46,6 @@ function buildMessageAlert(call: Call, messageId: string, recipients: Staff[]): 
   };
 }
 
-function buildCallChanges(message: Message, content: MessageContent): Changes<Call> {
-  const increment = FieldValue.increment(1);
-  if (message.senderKind === 'staff') return { staffMessageCount: increment };
-  const { voiceFileId, voiceSummary } = message;
-  const isCallReason = content.kind === 'voice' && content.isCallReason;
-  return { patientMessageCount: increment, ...(isCallReason && { voiceFileId, voiceSummary }) };
-}
-
 async function raiseUrgentAlert(
   context: RequestContext,
   { hospitalId, callId, messageId }: SendMessageInput,
@@ -77,9 +69,9 @@ export async function sendMessage(context: RequestContext, input: SendMessageInp
   const { messages, voiceFiles } = getChatCollections(callReference);
   const messageReference = messages.doc(messageId);
   const pendingSend = await runOptimisticTransaction(context.database, async (transaction) => {
-    const [storedMessage, countMessage, recipients] = await Promise.all([
+    const [storedMessage, consumeRateLimit, recipients] = await Promise.all([
       transaction.get(messageReference),
-      readMessageCounter(transaction, context, access.participantId),
+      readRateLimit(transaction, context, access.participantId),
       senderKind === 'patient' ? readRecipients(context, call) : [],
     ]);
     if (storedMessage !== undefined) return null;
@@ -90,7 +82,7 @@ export async function sendMessage(context: RequestContext, input: SendMessageInp
     if (content.kind === 'quick_reply' && content.key === URGENT_QUICK_REPLY_KEY) {
       await raiseUrgentAlert(context, input);
     }
-    countMessage();
+    consumeRateLimit();
 
     const message: Message = {
       id: messageId,
@@ -106,10 +98,11 @@ export async function sendMessage(context: RequestContext, input: SendMessageInp
     if (content.kind === 'voice') {
       const audio = Buffer.from(content.audioBase64, 'base64');
       transaction.create(voiceFiles.doc(messageId), { id: messageId, audio });
+      const { voiceFileId, voiceSummary } = message;
+      if (content.isCallReason) transaction.update(callReference, { voiceFileId, voiceSummary });
     }
-    // The call was read outside the transaction, so an accept or escalation causes no conflict.
-    transaction.update(callReference, buildCallChanges(message, content));
     return enqueueAlert(transaction, context, buildMessageAlert(call, messageId, recipients));
   });
   await deliverAlert(context, pendingSend);
+  await updateMessageCount(context.database, callReference, senderKind);
 }
