@@ -8,7 +8,7 @@ export const OUTAGE_SNOOZE_MINUTES = 5;
 /** A call or help request that nobody has answered. */
 export interface RingTarget {
   id: string;
-  /** Changes when the target escalates, which ends its snooze. */
+  /** Changes when the target escalates or becomes an emergency, which ends its snooze. */
   snoozeKey: string;
   sound: 'emergency' | 'regular_loud' | 'regular';
 }
@@ -18,7 +18,7 @@ function toCallTarget(call: Call): RingTarget {
   const regularSound = isLoud ? 'regular_loud' : 'regular';
   return {
     id: call.id,
-    snoozeKey: `${call.id}:${call.escalationStep}`,
+    snoozeKey: `${call.id}:${call.type}:${call.escalationStep}`,
     sound: isCallUrgent(call) ? 'emergency' : regularSound,
   };
 }
@@ -39,11 +39,4 @@ export function listRingTargets(
       .filter((request) => request.status === 'open' && request.fromStaffId !== ownStaffId)
       .map(toHelpTarget),
   ];
-}
-
-/** An emergency sounds whatever was snoozed. */
-export function listAudibleTargets(targets: RingTarget[], snoozedKeys: string[]): RingTarget[] {
-  return targets.filter(
-    ({ sound, snoozeKey }) => sound === 'emergency' || !snoozedKeys.includes(snoozeKey),
-  );
 }

@@ -2,7 +2,6 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { useEffect, useState } from 'react';
 import {
   CALL_SNOOZE_MINUTES,
-  listAudibleTargets,
   listRingTargets,
   OUTAGE_SNOOZE_MINUTES,
 } from '../../../domain/station/boardSound';
@@ -16,8 +15,9 @@ import { useOwnStaffId } from '../useSession';
 import type { Board } from './useBoard';
 
 interface Snooze {
+  /** What was ringing when the snooze began. Anything newer sounds at once. */
   keys: string[];
-  /** Nothing can be accepted during an outage, so its snooze silences everything until it ends. */
+  /** Nothing can be accepted during an outage, so its snooze also covers emergencies, and ends with it. */
   isForOutage: boolean;
   minutes: number;
   endsAt: Date;
@@ -51,10 +51,10 @@ export function useBoardSound(board: Board, isActive: boolean) {
     isActive && board.loadStatus !== 'restored'
       ? listRingTargets(board.monitoredCalls, board.helpRequests, ownStaffId)
       : [];
-  const isSilenced = snooze?.isForOutage === true;
-  const audibleTargets = isSilenced ? [] : listAudibleTargets(targets, snooze?.keys ?? []);
+  const isOutageSnoozed = snooze?.isForOutage === true;
+  const audibleTargets = targets.filter(({ snoozeKey }) => !snooze?.keys.includes(snoozeKey));
   const callSound = selectMostUrgentSound(audibleTargets.map(({ sound }) => sound));
-  const outageSound = isActive && isLost && !isSilenced ? 'connection_lost' : null;
+  const outageSound = isActive && isLost && !isOutageSnoozed ? 'connection_lost' : null;
 
   useEffect(() => {
     if (isActive) prepareSounds();
@@ -80,7 +80,7 @@ export function useBoardSound(board: Board, isActive: boolean) {
 
   const minutes = isLost ? OUTAGE_SNOOZE_MINUTES : CALL_SNOOZE_MINUTES;
   const isRinging = callSound !== null || outageSound !== null;
-  const isSnoozed = snooze !== null && !isRinging && (isSilenced || targets.length > 0);
+  const isSnoozed = snooze !== null && !isRinging && (isOutageSnoozed || targets.length > 0);
   return {
     isBlocked,
     canSnooze: isRinging && (isLost || callSound !== 'emergency'),

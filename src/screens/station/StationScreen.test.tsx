@@ -144,12 +144,22 @@ describe('sound', () => {
     expect(screen.queryByRole('button', { name: /Snooze/ })).not.toBeOnTheScreen();
   });
 
-  test('an emergency from a snoozed outage sounds on reconnection', async () => {
+  test('a new emergency sounds while an outage is snoozed', async () => {
     await renderBoard();
     setConnectionStatus('lost');
     pressButton('Snooze 5 min');
 
     setOpenCalls({ calls: [emergency] });
+
+    expect(getRingingSound()).toBe('emergency');
+  });
+
+  test('an emergency that was snoozed during an outage sounds on reconnection', async () => {
+    await renderBoard({ calls: [emergency] });
+    setConnectionStatus('lost');
+    pressButton('Snooze 5 min');
+    expect(getRingingSound()).toBeNull();
+
     setConnectionStatus('connected');
 
     expect(getRingingSound()).toBe('emergency');
