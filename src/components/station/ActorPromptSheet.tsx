@@ -1,12 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { PIN_LENGTH } from '../../../domain/fields';
 import type { Staff } from '../../../domain/model/staff';
 import type { LiveData } from '../../hooks/useLiveData';
 import { describeError } from '../../i18n/labels';
 import type { ActorPrompt } from '../../services/sharedPost/actorPrompt';
 import { createThemedStyles } from '../../theme';
+import { AlertOverlay } from '../alerts/AlertOverlay';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { BottomSheet } from '../common/BottomSheet';
@@ -61,6 +62,8 @@ export function ActorPromptSheet({ prompt, staff }: ActorPromptSheetProps) {
       title={t('sharedPost.whoAreYou')}
       subtitle={actor ? t('sharedPost.enterPin') : t('sharedPost.chooseName')}
       onClose={prompt.dismiss}
+      // Hand-over and help ask from inside their own sheet, above which iOS shows no second Modal.
+      Overlay={Platform.OS === 'ios' ? AlertOverlay : undefined}
     >
       {!actor && staff.status === 'loading' && <LoadingState />}
       {!actor && staff.status === 'error' && (
