@@ -49,7 +49,7 @@ export function handOverToColleague(
   if (!colleague?.onShift || colleague.id === call.holderStaffId) {
     throw new RequestError(
       'colleague_unavailable',
-      `Call ${call.id} can only be handed over to another active staff member on shift`,
+      `Call ${call.id} can only be handed over to another reachable staff member on shift`,
     );
   }
   const waitingCall = removeHolder(call, call.holderStaffId, now);

@@ -97,5 +97,7 @@ export async function applyHandOver(
     throw new RequestError('call_changed', `Staff member ${staff.id} does not hold ${call.id}`);
   }
   if (colleagueId === null) return returnToPool(call, 'returned_to_pool', directory, now);
-  return handOverToColleague(call, await directory.findStaff(colleagueId), now);
+  const colleague = await directory.findStaff(colleagueId);
+  const isReachable = colleague !== undefined && (await directory.hasOnlineDevice([colleague]));
+  return handOverToColleague(call, isReachable ? colleague : undefined, now);
 }

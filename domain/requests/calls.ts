@@ -68,7 +68,7 @@ export const callSchemas = {
     platform: z.enum(DEVICE_PLATFORMS),
     notificationsGranted: z.boolean(),
   }),
-  /** Sign-out. Without another online device, the caller goes off shift and releases their calls. */
+  /** Sign-out. Releases the caller's calls, and ends their shift unless another device is online. */
   unregisterDevice: z.strictObject({ token: idSchema }),
   acknowledgeAlert: z.strictObject({ token: idSchema, alertId: idSchema }),
   sendTestAlert: z.strictObject({ token: idSchema }),

@@ -7,6 +7,9 @@ import { runWithErrorToast } from '../components/common/runWithErrorToast';
 import { showToast } from '../components/common/toast';
 import { answerHelpRequest, closeHelpRequest, requestHelp } from '../services/calls/helpActions';
 
+/** A later tap is a new request, even if the outcome of the first was never learned. */
+const RETRY_WINDOW_MS = 60_000;
+
 export interface HelpTarget {
   departmentId: string;
   callId: string | null;
@@ -17,12 +20,19 @@ export interface HelpTarget {
 export function useSendHelpRequest(): (level: HelpLevel, target: HelpTarget) => Promise<boolean> {
   const { t } = useTranslation();
   // Repeating a request whose outcome is unknown reuses its key, so it cannot be created twice.
-  const unconfirmedKeys = useRef(new Map<string, string>());
+  const unconfirmedKeys = useRef(
+    new Map<string, { idempotencyKey: string; expiresAtMs: number }>(),
+  );
 
   return async (level, target) => {
     const signature = JSON.stringify([level, target]);
-    const idempotencyKey = unconfirmedKeys.current.get(signature) ?? randomUUID();
-    unconfirmedKeys.current.set(signature, idempotencyKey);
+    const previous = unconfirmedKeys.current.get(signature);
+    const attempt =
+      previous && previous.expiresAtMs > Date.now()
+        ? previous
+        : { idempotencyKey: randomUUID(), expiresAtMs: Date.now() + RETRY_WINDOW_MS };
+    unconfirmedKeys.current.set(signature, attempt);
+    const { idempotencyKey } = attempt;
     const isSent = await runWithErrorToast(() => requestHelp({ ...target, level, idempotencyKey }));
     if (isSent) {
       unconfirmedKeys.current.delete(signature);

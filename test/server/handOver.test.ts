@@ -54,6 +54,13 @@ describe('arrival timeout', () => {
 });
 
 describe('hand-over', () => {
+  test('a colleague whose phone is offline is refused', async () => {
+    const offlineColleague = await scenario.addStaff('offline', { device: 'offline' });
+    await expect(handOver(holder, offlineColleague.id)).rejects.toMatchObject({
+      code: 'colleague_unavailable',
+    });
+  });
+
   test('a return to the pool alerts the others and restarts the current step', async () => {
     scenario.skipToSecond(60);
     await handOver(holder, null);
@@ -134,6 +141,13 @@ describe('release', () => {
 
   test('signing out of the only device returns the call to the pool', async () => {
     await scenario.server.sendRequest(holder.caller, 'unregisterDevice', { token: holder.token });
+    expect(await readCall()).toMatchObject({ status: 'received', holderStaffId: null });
+  });
+
+  test('signing out of one of two devices returns the call to the pool', async () => {
+    const input = { previousToken: null, platform: 'web', notificationsGranted: true } as const;
+    const { token } = await scenario.server.sendRequest(holder.caller, 'registerDevice', input);
+    await scenario.server.sendRequest(holder.caller, 'unregisterDevice', { token });
     expect(await readCall()).toMatchObject({ status: 'received', holderStaffId: null });
   });
 

@@ -127,6 +127,17 @@ describe('the shift job', () => {
     expect(await runJobAt('03-03T08:00')).toBe(false);
   });
 
+  test('starts a running shift once a device may notify', async () => {
+    const device = hospital.collections.devices.doc(nurse.token);
+    await device.update({ notificationsGranted: false });
+    await scheduleNurse([TUESDAY], DAY_SHIFT);
+    await runJobAt('03-03T08:00');
+
+    await device.update({ notificationsGranted: true });
+
+    expect(await runJobAt('03-03T08:03')).toBe(true);
+  });
+
   test('neither starts nor reminds a deactivated person', async () => {
     await scheduleNurse([TUESDAY], DAY_SHIFT);
     await hospital.collections.staff.doc(nurse.id).update({ status: 'disabled' });

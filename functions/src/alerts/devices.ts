@@ -6,6 +6,7 @@ import { isDeviceOnline, type Device } from '../../../domain/model/device';
 import type { Staff } from '../../../domain/model/staff';
 import type { callSchemas } from '../../../domain/requests/calls';
 import { changeShift } from '../calls/changeShift';
+import { releaseHeldCalls } from '../calls/releaseHeldCalls';
 import { readPersonalDevices } from '../calls/staffDirectory';
 import { requireStaff, type StaffContext } from '../core/authorization';
 import { readDocument, type HospitalCollections } from '../core/collections';
@@ -84,7 +85,7 @@ export async function registerDevice(
   return { token };
 }
 
-/** Someone whose last online device is gone cannot be alerted, so their shift ends. */
+/** Releases the person's calls. Without another online device their shift ends too. */
 export async function unregisterDevice(
   requestContext: RequestContext,
   { token }: { token: string },
@@ -98,8 +99,11 @@ export async function unregisterDevice(
   await deletePersonalDevice(collections, staff.id, token);
   const remainingDevices = await readPersonalDevices(collections, [staff]);
   const now = context.getCurrentTime();
-  if (remainingDevices.some((remainingDevice) => isDeviceOnline(remainingDevice, now))) return;
-  await changeShift(context, { hospitalId, staffId: staff.id, onShift: false, actor: staff });
+  if (remainingDevices.some((remainingDevice) => isDeviceOnline(remainingDevice, now))) {
+    await releaseHeldCalls(context, { hospitalId, staffId: staff.id });
+  } else {
+    await changeShift(context, { hospitalId, staffId: staff.id, onShift: false, actor: staff });
+  }
 }
 
 /** Takes the same path as a real alert. */

@@ -61,16 +61,23 @@ async function applyDueBoundaries(
     for (const { id } of formerDepartmentShifts) transaction.delete(shiftCollection.doc(id));
 
     const dueShifts = shifts.filter((shift) => shift.nextBoundaryAt <= now);
-    advanceBoundaries(transaction, collections, dueShifts, timeZone, now);
-    if (dueShifts.length === 0 || staff?.status !== 'active') return null;
+    const advanceDueShifts = () =>
+      advanceBoundaries(transaction, collections, dueShifts, timeZone, now);
+    if (dueShifts.length === 0 || staff?.status !== 'active') {
+      advanceDueShifts();
+      return null;
+    }
 
     // changeShift is idempotent and commits first, so a crash here repeats it instead of losing it.
     const change = { hospitalId, staffId, actor: null };
     const startedOccurrence = dueShifts.map(findRunning).find(Boolean);
     if (startedOccurrence !== undefined) {
-      await changeShift(dependencies, { ...change, onShift: true });
+      const outcome = await changeShift(dependencies, { ...change, onShift: true });
+      // The start stays due, so that someone who signs in late still goes on shift.
+      if (outcome !== 'notifications_required') advanceDueShifts();
       return enqueueAlert(transaction, dependencies, createReminder(staff, startedOccurrence));
     }
+    advanceDueShifts();
     if (!shifts.some(findRunning)) await changeShift(dependencies, { ...change, onShift: false });
     return null;
   });

@@ -10,6 +10,7 @@ jest.mock('../../services/firebase/requests');
 const getInputs = () => jest.mocked(sendRequest).mock.calls.map(([, , input]) => input);
 const pressNeedHelp = () => fireEvent.press(screen.getByRole('button', { name: /Need help/ }));
 
+jest.useFakeTimers();
 beforeEach(() => jest.clearAllMocks());
 
 test('one tap sends the level, department and typed location', async () => {
@@ -31,6 +32,18 @@ test('a retry after an unknown outcome repeats the same request', async () => {
   await screen.findByText('Your request for help was sent');
   const [firstInput, secondInput] = getInputs();
   expect(secondInput).toEqual(firstInput);
+});
+
+test('the same tap minutes after an unknown outcome is a new request', async () => {
+  jest.mocked(sendRequest).mockRejectedValueOnce(new RequestError('unreachable', 'Timeout'));
+  renderWithProviders(<HelpScreen />);
+  pressNeedHelp();
+  await screen.findByText('Can’t reach the server, try again');
+  jest.setSystemTime(Date.now() + 120_000);
+  pressNeedHelp();
+  await screen.findByText('Your request for help was sent');
+  const [firstInput, secondInput] = getInputs();
+  expect(secondInput).not.toEqual(firstInput);
 });
 
 test('a person without a department is told what to do', () => {

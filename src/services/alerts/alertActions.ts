@@ -34,7 +34,8 @@ async function sendAcceptance({
   } else if (call) {
     await acceptCall(call);
   } else {
-    await sendRequest('handleCallRequest', 'acceptCall', { callId: targetId });
+    // This operation also accepts a waiting call, so it is right whatever the call's state.
+    await sendRequest('handleCallRequest', 'acceptUrgentAlert', { callId: targetId });
   }
 }
 
@@ -57,7 +58,8 @@ function findRingingAlert(target: NotificationTarget): RingingAlert | undefined 
 
 async function acceptFromNotification(target: NotificationTarget): Promise<void> {
   const alert = findRingingAlert(target);
-  const kind = target.screen === 'help' ? 'help' : 'call';
+  const callKind = target.isArrivalReminder ? 'arrival_reminder' : 'call';
+  const kind = target.screen === 'help' ? 'help' : callKind;
   try {
     // Nothing rings yet when the button has launched the app.
     await (alert ? acceptAlert(alert) : sendAcceptance({ kind, targetId: target.id, call: null }));

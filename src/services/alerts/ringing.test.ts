@@ -91,7 +91,18 @@ describe('on a locked phone', () => {
   it('accepts from a notification before the call has loaded', async () => {
     await respondToNotification({ action: 'accept', target: CALL_TARGET });
 
-    expect(getRequestInputs('acceptCall')).toEqual([{ callId: 'call-1' }]);
+    expect(getRequestInputs('acceptUrgentAlert')).toEqual([{ callId: 'call-1' }]);
+  });
+
+  it('marks the arrival from a reminder that launched the app', async () => {
+    await respondToNotification({
+      action: 'accept',
+      target: { ...CALL_TARGET, isArrivalReminder: true },
+    });
+
+    expect(getRequestInputs('changeCallStatus')).toEqual([
+      { callId: 'call-1', status: 'with_patient' },
+    ]);
   });
 
   it('keeps ringing and says so when Accept does not reach the server', async () => {

@@ -5,6 +5,8 @@ const notificationTargetSchema = z.object({
   screen: z.enum(['call', 'chat', 'help', 'home']),
   /** The call's id for `call` and `chat`, the help request's id for `help`, otherwise empty. */
   id: z.string(),
+  /** The button of an arrival reminder marks the arrival instead of accepting. */
+  isArrivalReminder: z.literal(true).optional(),
 });
 
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
