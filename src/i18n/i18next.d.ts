@@ -1,5 +1,5 @@
 import 'i18next';
-import type englishCatalog from './locales/en';
+import type englishCatalog from './locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -2,7 +2,7 @@ import './pluralRules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { languageStore, type LanguageState } from './languageStore';
-import englishCatalog from './locales/en';
+import englishCatalog from './locales/en.json';
 
 export { changeLanguage, getCurrentLanguage, loadCatalog } from './languageStore';
 

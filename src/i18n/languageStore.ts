@@ -13,9 +13,8 @@ export interface LanguageState {
 export const languageStore = createStore<LanguageState>(() => ({ language: 'en', catalogs: {} }));
 
 export async function loadCatalog(language: Language): Promise<void> {
-  const loader = CATALOG_LOADERS[language];
-  if (loader === undefined || language in languageStore.getState().catalogs) return;
-  const { default: catalog } = await loader();
+  if (language === 'en' || language in languageStore.getState().catalogs) return;
+  const { default: catalog } = await CATALOG_LOADERS[language]();
   languageStore.setState(({ catalogs }) => ({ catalogs: { ...catalogs, [language]: catalog } }));
 }
 

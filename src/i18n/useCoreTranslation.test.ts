@@ -1,4 +1,4 @@
-import { coreCatalog } from './coreCatalog';
+import coreCatalog from './coreCatalog.json';
 import { i18n, initializeI18n } from './language';
 import { translateCoreText, type CoreKey } from './useCoreTranslation';
 

@@ -1,6 +1,6 @@
 import type { ParseKeys } from 'i18next';
 import { useStore } from 'zustand';
-import { coreCatalog } from './coreCatalog';
+import coreCatalog from './coreCatalog.json';
 import { languageStore } from './languageStore';
 
 export type CoreKey = Extract<ParseKeys, `${keyof typeof coreCatalog}.${string}`>;

@@ -1,13 +1,12 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { createInstance, type ResourceKey, type TFunction } from 'i18next';
 import type { Language } from '../../../domain/languages';
 import { ROOT_DIRECTORY } from '../../../scripts/lib/paths';
-import englishCatalog from '../../../src/i18n/locales/en';
+import englishCatalog from '../../../src/i18n/locales/en.json';
 
 function readCatalog(language: Language): ResourceKey {
   const catalogPath = path.join(ROOT_DIRECTORY, 'src', 'i18n', 'locales', `${language}.json`);
-  if (!existsSync(catalogPath)) return englishCatalog;
   return JSON.parse(readFileSync(catalogPath, 'utf8')) as ResourceKey;
 }
 

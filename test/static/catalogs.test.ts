@@ -1,0 +1,65 @@
+import { readFileSync } from 'node:fs';
+import { flattenObject } from 'es-toolkit';
+import { LANGUAGES, type Language } from '../../domain/languages';
+import { extractCoreCatalog } from '../../scripts/lib/coreCatalog';
+import coreCatalog from '../../src/i18n/coreCatalog.json';
+
+function readTexts(language: Language): Record<string, string> {
+  return flattenObject(JSON.parse(readFileSync(`src/i18n/locales/${language}.json`, 'utf8')));
+}
+
+/** Maps each key that `language` needs, in all its plural forms, to the English text. */
+function listSourceTexts(language: Language): Record<string, string> {
+  const englishTexts = readTexts('en');
+  const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
+  const entries = Object.entries(englishTexts).flatMap(([key, text]) => {
+    const baseKey = key.replace(/_(one|other)$/, '');
+    if (!(`${baseKey}_one` in englishTexts)) return [[key, text]];
+    return pluralCategories.map((category) => [
+      `${baseKey}_${category}`,
+      englishTexts[`${baseKey}_other`],
+    ]);
+  });
+  return Object.fromEntries(entries);
+}
+
+/** A form for exactly zero, one or two can spell its number as a word. */
+function listPlaceholders(key: string, text: string): string[] {
+  const placeholders = [...new Set(text.match(/{{.*?}}/g))].sort();
+  const isCountOptional = /_(zero|one|two)$/.test(key);
+  return placeholders.filter((placeholder) => !(isCountOptional && placeholder === '{{count}}'));
+}
+
+describe.each(LANGUAGES)('the %s catalog', (language) => {
+  const texts = readTexts(language);
+  const sourceTexts = listSourceTexts(language);
+
+  test('has exactly the English keys, with its own plural forms', () => {
+    expect(Object.keys(texts).sort()).toEqual(Object.keys(sourceTexts).sort());
+  });
+
+  test('keeps every placeholder', () => {
+    const mismatchedKeys = Object.keys(texts).filter(
+      (key) =>
+        listPlaceholders(key, texts[key]).join() !==
+        listPlaceholders(key, sourceTexts[key] ?? '').join(),
+    );
+    expect(mismatchedKeys).toEqual([]);
+  });
+
+  test('has no empty text', () => {
+    expect(Object.keys(texts).filter((key) => texts[key].trim() === '')).toEqual([]);
+  });
+});
+
+// A text takes its direction from its first letter, so U+200F must precede a Latin name.
+test('no Arabic sentence starts with a placeholder', () => {
+  const sentences = Object.values(readTexts('ar')).filter((text) =>
+    /\p{Script=Arabic}/u.test(text),
+  );
+  expect(sentences.filter((text) => text.startsWith('{{'))).toEqual([]);
+});
+
+test('coreCatalog.json is what "npm run catalog" writes', () => {
+  expect(coreCatalog).toEqual(extractCoreCatalog());
+});
