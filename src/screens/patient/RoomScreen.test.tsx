@@ -7,6 +7,8 @@ import type { Call, CallEvent } from '../../../domain/model/call';
 import { buildCall } from '../../../test/support/documents';
 import { FakePatientGateway } from '../../../test/support/FakePatientGateway';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
+import { buildSharedPostSession } from '../../../test/support/sessions';
+import { getCurrentLanguage, languageStore } from '../../i18n/languageStore';
 import { createPatientGateway } from '../../services/patient/patientGateway';
 import { REGULAR_CALL_EXPIRY_MS } from '../../services/patient/requestQueue';
 import { watchCall } from '../../services/patient/watchCall';
@@ -104,6 +106,18 @@ describe('landing', () => {
     expect(screen.getByRole('radio', { name: 'English' })).toBeChecked();
     expect(screen.getByRole('radio', { name: 'العربية' })).not.toBeChecked();
   });
+});
+
+it('restores a shared post’s language when the room closes', async () => {
+  const { unmount } = renderWithProviders(<RoomScreen />, {
+    session: buildSharedPostSession(),
+    params: { roomCode: createRoomCode() },
+  });
+  await advanceTime(0);
+  act(() => languageStore.setState({ language: 'es' }));
+  unmount();
+  await advanceTime(0);
+  expect(getCurrentLanguage()).toBe('en');
 });
 
 describe('before the acknowledgement', () => {

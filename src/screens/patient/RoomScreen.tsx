@@ -3,6 +3,7 @@ import { normalizeCode } from '../../../domain/codes';
 import { useSession } from '../../hooks/useSession';
 import { tryChangeLanguage } from '../../i18n/deviceLanguage';
 import { useAppNavigation, useGoBack, useRouteParams } from '../../navigation/useAppNavigation';
+import { getSessionLanguage } from '../../services/session/sessionStore';
 import { RoomFlow } from './RoomFlow';
 
 export function RoomScreen() {
@@ -13,12 +14,11 @@ export function RoomScreen() {
   // A stray swipe must not hide an open call, and it would cut across the voice gestures.
   useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
 
-  // A staff member who tries a room's page in another language gets their own back afterwards.
-  const session = useSession();
-  const staffLanguage = session.status === 'staff' ? session.staff.lang : null;
+  // A language picked in a room must not persist on a staff device or a shared post.
+  const sessionLanguage = getSessionLanguage(useSession());
   useEffect(() => {
-    if (staffLanguage) return () => void tryChangeLanguage(staffLanguage);
-  }, [staffLanguage]);
+    if (sessionLanguage) return () => void tryChangeLanguage(sessionLanguage);
+  }, [sessionLanguage]);
 
   return (
     <RoomFlow

@@ -8,6 +8,7 @@ import type { Unsubscribe } from '../firebase/types';
 import { startSession } from './session';
 import {
   getMember,
+  getSessionLanguage,
   isMemberSession,
   sessionStore,
   type MemberSession,
@@ -16,11 +17,6 @@ import {
 
 function getMemberId(session: Session): string | null {
   return isMemberSession(session) ? getMember(session).id : null;
-}
-
-function getSessionLanguage(session: Session) {
-  if (session.status === 'staff') return session.staff.lang;
-  return session.status === 'sharedPost' ? session.hospital.defaultLang : null;
 }
 
 function startServicesFor(session: MemberSession): Unsubscribe[] {

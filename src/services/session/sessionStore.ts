@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import type { Language } from '../../../domain/languages';
 import type { Device } from '../../../domain/model/device';
 import type { Department, Hospital } from '../../../domain/model/hospital';
 import type { Role, Staff } from '../../../domain/model/staff';
@@ -43,6 +44,11 @@ export function isMemberSession(session: Session): session is MemberSession {
 /** The member's own document. Its id is the Firebase Auth uid. */
 export function getMember(session: MemberSession): Staff | Device {
   return session.status === 'staff' ? session.staff : session.device;
+}
+
+export function getSessionLanguage(session: Session): Language | null {
+  if (session.status === 'staff') return session.staff.lang;
+  return session.status === 'sharedPost' ? session.hospital.defaultLang : null;
 }
 
 export function getMemberSession(): MemberSession {
