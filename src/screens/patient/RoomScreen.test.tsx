@@ -218,6 +218,19 @@ describe('status', () => {
     expect(screen.getByText('I need help right now')).toBeOnTheScreen();
   });
 
+  it.each(['call_limit_reached', 'room_not_found'] as const)(
+    'returns to the open call after "Call again" is refused with %s',
+    async (errorCode) => {
+      receiveCall({ status: 'with_patient', holderName: 'Maria' });
+      gateway.refusals.createCall = new RequestError(errorCode, '');
+      await pressButton('Call again');
+      await pressButton(/^Regular call/);
+      await pressButton('Water');
+      await pressButton('Back');
+      expect(screen.getByRole('button', { name: 'I feel worse — urgent' })).toBeOnTheScreen();
+    },
+  );
+
   it('opens the chat', async () => {
     receiveCall({});
     await pressButton('Chat');

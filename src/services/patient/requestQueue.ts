@@ -9,8 +9,10 @@ import {
   enqueueCall,
   enqueueUrgentAlert,
   findUnsentCall,
+  restoreReplacedCall,
   type CallDraft,
   type CallReference,
+  type CreateRequest,
   type PatientRequest,
   type RoomState,
 } from './roomState';
@@ -84,24 +86,27 @@ export function createRequestQueue({
     }
   }
 
+  /** An open call outlasts its room's code, and an urgent alert upgrades it without one. */
+  function applyRoomNotFound(state: RoomState, { draft }: CreateRequest): RoomState {
+    const nextState: RoomState = { ...state, roomLookup: 'not_found' };
+    if (!state.activeCall) return nextState;
+    return draft.type === 'emergency'
+      ? enqueueUrgentAlert(nextState, createIdempotencyKey(), getServerNowMs())
+      : { ...nextState, outcome: 'failed' };
+  }
+
   /** Returns null for a failure that a retry can fix. */
   function getRefusalUpdate(request: PatientRequest, error: unknown): StateUpdate | null {
     switch (request.kind) {
       case 'create':
         if (hasErrorCode(error, 'call_limit_reached')) {
-          return (state) => ({ ...state, outcome: 'limited' });
+          return (state) => ({ ...restoreReplacedCall(state, request), outcome: 'limited' });
         }
         if (hasErrorCode(error, 'room_not_found')) {
-          // An open call outlasts its room's code, and an urgent alert upgrades it without one.
-          return (state) =>
-            enqueueUrgentAlert(
-              { ...state, roomLookup: 'not_found' },
-              createIdempotencyKey(),
-              getServerNowMs(),
-            );
+          return (state) => applyRoomNotFound(restoreReplacedCall(state, request), request);
         }
         if (hasErrorCode(error, 'invalid_request', 'forbidden', 'call_closed')) {
-          return (state) => ({ ...state, outcome: 'failed' });
+          return (state) => ({ ...restoreReplacedCall(state, request), outcome: 'failed' });
         }
         return null;
       case 'urgent':

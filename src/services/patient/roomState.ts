@@ -45,6 +45,8 @@ export interface CreateRequest {
   queuedAtMs: number;
   /** Keys of unacknowledged requests that this one replaced. Any of them may have committed. */
   supersededKeys: string[];
+  /** The `with_patient` call that this one replaces. It stays open if the server refuses this one. */
+  replacedCall?: ActiveCall;
 }
 
 export type PatientRequest =
@@ -110,6 +112,8 @@ export function enqueueCall(
   const unsentCall = findUnsentCall(state);
   if (unsentCall?.draft.type === 'emergency') return state;
 
+  // Calling again from `with_patient` starts a new call; otherwise the open call is upgraded.
+  const replacedCall = state.activeCall?.status === 'with_patient' ? state.activeCall : undefined;
   const keepsReason = unsentCall && draft.type === 'emergency';
   const request: CreateRequest = {
     kind: 'create',
@@ -117,12 +121,11 @@ export function enqueueCall(
     draft: keepsReason ? { ...unsentCall.draft, type: 'emergency' } : draft,
     queuedAtMs: nowMs,
     supersededKeys: unsentCall ? [...unsentCall.supersededKeys, unsentCall.idempotencyKey] : [],
+    replacedCall: replacedCall ?? unsentCall?.replacedCall,
   };
-  // Calling again from `with_patient` starts a new call; otherwise the open call is upgraded.
-  const startsNewCall = state.activeCall?.status === 'with_patient';
   return {
     ...state,
-    ...(startsNewCall && { activeCall: null, liveCall: null }),
+    ...(replacedCall && { activeCall: null, liveCall: null }),
     requests: [...state.requests.filter((queued) => queued !== unsentCall), request],
     delivery: state.delivery === 'expired' ? 'normal' : state.delivery,
     outcome: null,
@@ -185,6 +188,10 @@ export function applyCallCreated(
   return { ...state, activeCall, liveCall: null, outcome: null };
 }
 
+export function restoreReplacedCall(state: RoomState, request: CreateRequest): RoomState {
+  return { ...state, activeCall: request.replacedCall ?? state.activeCall };
+}
+
 function getClosedOutcome(call: Call): CallOutcome {
   if (call.status === 'resolved') return 'resolved';
   return call.statusActorId === call.patientSessionId ? 'cancelled' : 'cancelled_by_staff';
@@ -196,7 +203,8 @@ export function applyCallSnapshot(state: RoomState, call: Call, serverNowMs: num
 
   if (!isCallOpen(call)) {
     const isRecent = serverNowMs - call.statusChangedAt.getTime() < OUTCOME_LIFETIME_MS;
-    const outcome = isRecent ? getClosedOutcome(call) : null;
+    // An existing outcome is the refusal of a later call, which takes precedence.
+    const outcome = state.outcome ?? (isRecent ? getClosedOutcome(call) : null);
     return { ...state, activeCall: null, liveCall: null, outcome };
   }
 

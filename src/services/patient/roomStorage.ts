@@ -3,7 +3,7 @@ import type { StoredRoomState } from './roomState';
 
 const LAST_ROOM_KEY = 'wardlight.lastRoomCode';
 
-/** The version changes whenever StoredRoomState does. */
+/** The version changes with every incompatible change to StoredRoomState. */
 function getStorageKey(roomCode: string): string {
   return `wardlight.room.v1.${roomCode}`;
 }
