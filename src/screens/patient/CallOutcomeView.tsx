@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import type { Call } from '../../../domain/model/call';
 import type { RoomSummary } from '../../../domain/requests/calls';
 import { Button } from '../../components/common/Button';
 import {
@@ -11,6 +12,7 @@ import {
 import { EmptyState } from '../../components/common/EmptyState';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { useAnnouncement } from '../../components/common/useAnnouncement';
+import { ChatButton } from '../../components/patient/ChatButton';
 import { EmergencyButton } from '../../components/patient/EmergencyButton';
 import { StationPhoneButton } from '../../components/patient/StationPhone';
 import { WarningCard } from '../../components/patient/WarningCard';
@@ -45,13 +47,24 @@ interface CallOutcomeViewProps {
   room: RoomSummary | null;
   /** `cancelling` lasts until the server confirms the cancellation. */
   outcome: CallOutcome | 'cancelling';
+  closedCall: Call | null;
+  onOpenChat: () => void;
   onDismiss: () => void;
   onEmergency: () => void;
 }
 
-export function CallOutcomeView({ room, outcome, onDismiss, onEmergency }: CallOutcomeViewProps) {
+export function CallOutcomeView({
+  room,
+  outcome,
+  closedCall,
+  onOpenChat,
+  onDismiss,
+  onEmergency,
+}: CallOutcomeViewProps) {
   const { t } = useCoreTranslation();
   const isRefused = outcome === 'limited' || outcome === 'failed';
+  const hasMessages =
+    closedCall !== null && closedCall.staffMessageCount + closedCall.patientMessageCount > 0;
   return (
     <ScreenLayout
       audience="patient"
@@ -61,6 +74,7 @@ export function CallOutcomeView({ room, outcome, onDismiss, onEmergency }: CallO
       subtitle={room?.departmentName}
       footer={
         <>
+          {hasMessages && <ChatButton call={closedCall} onPress={onOpenChat} />}
           {isRefused ? (
             <Button size="large" variant="outline" label={t('common.back')} onPress={onDismiss} />
           ) : (

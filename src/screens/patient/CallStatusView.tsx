@@ -1,15 +1,15 @@
 import { View } from 'react-native';
 import { Button } from '../../components/common/Button';
-import { BellRing, MessageSquareText } from '../../components/common/coreIcons';
+import { BellRing } from '../../components/common/coreIcons';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { CallNotices } from '../../components/patient/CallNotices';
 import { CallSteps } from '../../components/patient/CallSteps';
 import { CallSummaryCard } from '../../components/patient/CallSummaryCard';
+import { ChatButton } from '../../components/patient/ChatButton';
 import { EmergencyButton } from '../../components/patient/EmergencyButton';
 import { FeelWorseButton } from '../../components/patient/FeelWorseButton';
 import { LanguageButton } from '../../components/patient/LanguageButton';
 import { StationPhoneCard } from '../../components/patient/StationPhone';
-import { useUnreadMessageCount } from '../../hooks/chat/useUnreadMessageCount';
 import { useCancelConfirmation } from '../../hooks/patient/useCancelConfirmation';
 import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 import { hasRequest, type ActiveCall, type RoomState } from '../../services/patient/roomState';
@@ -42,7 +42,6 @@ export function CallStatusView({
   const styles = useStyles();
   const confirmCancel = useCancelConfirmation(onCancel);
   const { room, liveCall } = state;
-  const unreadCount = useUnreadMessageCount(liveCall, 'patient');
   const phone = liveCall?.stationPhone ?? room?.stationPhone ?? null;
   const isNursePresent = call.status === 'with_patient';
   const isSendingUrgent = hasRequest(state, 'urgent', 'create');
@@ -55,18 +54,7 @@ export function CallStatusView({
         onPress={onFeelWorse}
       />
       <View style={styles.actions}>
-        <Button
-          size="large"
-          variant="primaryTint"
-          icon={MessageSquareText}
-          label={t('call.action.chat')}
-          accessibilityLabel={
-            unreadCount > 0 ? t('patient.status.unreadChat', { unreadCount }) : undefined
-          }
-          badgeCount={unreadCount}
-          onPress={onOpenChat}
-          style={styles.action}
-        />
+        <ChatButton call={liveCall} onPress={onOpenChat} style={styles.action} />
         <Button
           size="large"
           variant="outline"

@@ -31,9 +31,11 @@ export function RoomFlow({ roomCode, onEnterCode, onExit }: RoomFlowProps) {
   const [page, setPage] = useState<RoomPage>('home');
   const [text, setText] = useState('');
   const [recording, setRecording] = useState<VoiceRecording | null>(null);
-  const { room, activeCall, liveCall, outcome } = state;
+  const { room, activeCall, liveCall, closedCall, outcome } = state;
   const unsentCall = findUnsentCall(state);
   const view = selectRoomView(state, page);
+  // Otherwise the next call would open on its chat instead of its status.
+  if (page === 'chat' && view !== 'chat') setPage('home');
 
   const parentPage = view === page ? PARENT_PAGES[page] : null;
   const goBack = () => setPage(parentPage ?? 'home');
@@ -70,6 +72,7 @@ export function RoomFlow({ roomCode, onEnterCode, onExit }: RoomFlowProps) {
   }
 
   const sendEmergency = () => sendCall('emergency', null);
+  const openChat = () => setPage('chat');
   const chooseLanguage = () => setPage('language');
 
   // Storage answers within a frame or two, and an earlier tap could duplicate a stored call.
@@ -114,8 +117,9 @@ export function RoomFlow({ roomCode, onEnterCode, onExit }: RoomFlowProps) {
     );
   }
   if (view === 'chat') {
-    if (!liveCall) return <PendingChatView onBack={goBack} />;
-    return <RoomChat call={liveCall} isOffline={state.isConnectionLost} onBack={goBack} />;
+    const call = liveCall ?? closedCall;
+    if (!call) return <PendingChatView onBack={goBack} />;
+    return <RoomChat call={call} isOffline={state.isConnectionLost} onBack={goBack} />;
   }
   if (view === 'unsent' && unsentCall) {
     return (
@@ -139,7 +143,7 @@ export function RoomFlow({ roomCode, onEnterCode, onExit }: RoomFlowProps) {
         onEmergency={sendEmergency}
         onCancel={session.cancelCall}
         onCallAgain={() => setPage('landing')}
-        onOpenChat={() => setPage('chat')}
+        onOpenChat={openChat}
         onChooseLanguage={chooseLanguage}
         onExit={onExit}
       />
@@ -151,6 +155,8 @@ export function RoomFlow({ roomCode, onEnterCode, onExit }: RoomFlowProps) {
       <CallOutcomeView
         room={room}
         outcome={isCancelling ? 'cancelling' : outcome}
+        closedCall={closedCall}
+        onOpenChat={openChat}
         onDismiss={dismissOutcome}
         onEmergency={sendEmergency}
       />

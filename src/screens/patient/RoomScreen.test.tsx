@@ -237,6 +237,20 @@ describe('status', () => {
     expect(screen.getByRole('button', { name: /can’t breathe/ })).toBeOnTheScreen();
   });
 
+  it('keeps an open chat readable when the call closes', async () => {
+    receiveCall({});
+    await pressButton('Chat');
+    receiveCall({ status: 'resolved' });
+    expect(screen.getByText(/You can read the chat, but not write/)).toBeOnTheScreen();
+  });
+
+  it('offers a closed call’s chat with its unread count', async () => {
+    receiveCall({ status: 'resolved', staffMessageCount: 1 });
+    await advanceTime(0);
+    await pressButton('Chat, new messages: 1');
+    expect(screen.getByText(/You can read the chat, but not write/)).toBeOnTheScreen();
+  });
+
   it.each([
     ['resolved', 'Your call is finished'],
     ['cancelled', 'Staff cancelled this call'],

@@ -32,7 +32,7 @@ export function selectRoomView(state: RoomState, page: RoomPage): RoomView {
     case 'language':
       return page;
     case 'chat':
-      return homeView === 'status' ? page : homeView;
+      return homeView === 'status' || state.closedCall ? page : homeView;
     case 'landing':
     case 'reason':
     case 'write':

@@ -128,7 +128,7 @@ function createRoomSession(roomCode: string) {
     reportFeelingWorse: () =>
       enqueue((state) => enqueueUrgentAlert(state, createIdempotencyKey(), getServerNowMs())),
     cancelCall: () => enqueue(enqueueCancellation),
-    dismissOutcome: () => store.setState({ outcome: null }),
+    dismissOutcome: () => store.setState({ outcome: null, closedCall: null }),
   };
 }
 

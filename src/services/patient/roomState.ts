@@ -72,6 +72,8 @@ export interface RoomState extends StoredRoomState {
   delivery: 'normal' | 'delayed' | 'expired';
   /** The live document of `activeCall`, once its listener has delivered it. */
   liveCall: Call | null;
+  /** The final document of the last call, kept so that its chat stays readable. */
+  closedCall: Call | null;
   isConnectionLost: boolean;
   outcome: CallOutcome | null;
 }
@@ -84,6 +86,7 @@ export const INITIAL_ROOM_STATE: RoomState = {
   roomLookup: 'loading',
   delivery: 'normal',
   liveCall: null,
+  closedCall: null,
   isConnectionLost: false,
   outcome: null,
 };
@@ -126,6 +129,7 @@ export function enqueueCall(
   return {
     ...state,
     ...(replacedCall && { activeCall: null, liveCall: null }),
+    closedCall: null,
     requests: [...state.requests.filter((queued) => queued !== unsentCall), request],
     delivery: state.delivery === 'expired' ? 'normal' : state.delivery,
     outcome: null,
@@ -185,7 +189,7 @@ export function applyCallCreated(
     isUrgentPending: false,
     urgentAvailableAtMs: 0,
   };
-  return { ...state, activeCall, liveCall: null, outcome: null };
+  return { ...state, activeCall, liveCall: null, closedCall: null, outcome: null };
 }
 
 export function restoreReplacedCall(state: RoomState, request: CreateRequest): RoomState {
@@ -205,7 +209,7 @@ export function applyCallSnapshot(state: RoomState, call: Call, serverNowMs: num
     const isRecent = serverNowMs - call.statusChangedAt.getTime() < OUTCOME_LIFETIME_MS;
     // An existing outcome is the refusal of a later call, which takes precedence.
     const outcome = state.outcome ?? (isRecent ? getClosedOutcome(call) : null);
-    return { ...state, activeCall: null, liveCall: null, outcome };
+    return { ...state, activeCall: null, liveCall: null, closedCall: call, outcome };
   }
 
   const isWaiting = call.status === 'sent' || call.status === 'received';
