@@ -58,8 +58,7 @@ function findRingingAlert(target: NotificationTarget): RingingAlert | undefined 
 
 async function acceptFromNotification(target: NotificationTarget): Promise<void> {
   const alert = findRingingAlert(target);
-  const callKind = target.isArrivalReminder ? 'arrival_reminder' : 'call';
-  const kind = target.screen === 'help' ? 'help' : callKind;
+  const kind = target.screen === 'help' ? 'help' : (target.kind ?? 'call');
   try {
     // Nothing rings yet when the button has launched the app.
     await (alert ? acceptAlert(alert) : sendAcceptance({ kind, targetId: target.id, call: null }));

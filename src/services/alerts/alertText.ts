@@ -32,7 +32,7 @@ export function getActionLabels(t: TFunction, { kind }: RingingAlert): ActionLab
 }
 
 export function getAlertTarget({ kind, targetId }: RingingAlert): NotificationTarget {
-  if (kind === 'arrival_reminder') return { screen: 'call', id: targetId, isArrivalReminder: true };
+  if (kind === 'arrival_reminder') return { screen: 'call', id: targetId, kind };
   return { screen: kind === 'help' ? 'help' : 'call', id: targetId };
 }
 

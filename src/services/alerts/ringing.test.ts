@@ -97,7 +97,7 @@ describe('on a locked phone', () => {
   it('marks the arrival from a reminder that launched the app', async () => {
     await respondToNotification({
       action: 'accept',
-      target: { ...CALL_TARGET, isArrivalReminder: true },
+      target: { ...CALL_TARGET, kind: 'arrival_reminder' },
     });
 
     expect(getRequestInputs('changeCallStatus')).toEqual([

@@ -6,8 +6,10 @@ import {
   enableNetwork,
   getDocFromServer,
   getDocsFromServer,
-  getFirestore,
+  initializeFirestore,
   limit,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
   onSnapshot,
   orderBy,
   query,
@@ -30,7 +32,9 @@ function toModel(snapshot: DocumentSnapshot): unknown {
 
 /** Firestore for one identity. Load it through `loadFirestoreClient`. */
 export function createFirestoreClient(app: FirebaseApp, services: AppServices) {
-  const firestore = getFirestore(app);
+  // The default cache keeps closed calls until it holds 40 MB, and the app never reads the cache.
+  const localCache = memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() });
+  const firestore = initializeFirestore(app, { localCache });
   services.configureFirestore?.(firestore);
 
   function buildQuery<Model>(spec: QuerySpec<Model>) {

@@ -6,7 +6,7 @@ const notificationTargetSchema = z.object({
   /** The call's id for `call` and `chat`, the help request's id for `help`, otherwise empty. */
   id: z.string(),
   /** The button of an arrival reminder marks the arrival instead of accepting. */
-  isArrivalReminder: z.literal(true).optional(),
+  kind: z.literal('arrival_reminder').optional(),
 });
 
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
