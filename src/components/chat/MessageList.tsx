@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import type { Chat, ChatParticipant } from '../../hooks/chat/useChat';
 import { createThemedStyles, useLayoutSize } from '../../theme';
 import { Button } from '../common/Button';
+import { RecyclingList } from '../common/RecyclingList';
 import { READER_SIZES } from './chatAppearance';
 import { MessageBubble } from './MessageBubble';
 import type { MessageRow } from './messageRows';
@@ -39,7 +40,7 @@ export function MessageList({ rows, chat, participant }: MessageListProps) {
   return (
     // The keyboard or a banner changes the list's height.
     <View style={styles.list} onLayout={scrollToLatest}>
-      <FlashList
+      <RecyclingList
         ref={listRef}
         data={rows}
         keyExtractor={({ message }) => message.id}

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { URGENT_QUICK_REPLY_KEY } from '../../../domain/chat/quickReplies';
 import type { Call } from '../../../domain/model/call';
 import type { Message, SenderKind } from '../../../domain/model/message';
 import { useLanguage } from '../../i18n/useLanguage';
@@ -17,6 +18,8 @@ export interface ChatParticipant {
   /** The `senderId` of this participant's messages in `outbox`. */
   id: string;
   outbox: Outbox;
+  /** Receives the message id of each queued "I can't breathe" reply. */
+  onUrgentReply?: (messageId: string) => void;
 }
 
 /** The latest messages, oldest first. They stay on screen while a longer page loads. */
@@ -37,7 +40,7 @@ function useMessagePages(target: ChatTarget) {
 }
 
 export function useChat(call: Call, participant: ChatParticipant, isVisible: boolean) {
-  const { kind, id: participantId, outbox } = participant;
+  const { kind, id: participantId, outbox, onUrgentReply } = participant;
   const language = useLanguage();
   const target = useMemo<ChatTarget>(
     () => ({
@@ -76,7 +79,10 @@ export function useChat(call: Call, participant: ChatParticipant, isVisible: boo
         draft.kind === 'quick_reply' &&
         pending.draft.key === draft.key,
     );
-    if (!isSecondTap) outbox.enqueue(call, draft, language);
+    if (isSecondTap) return;
+    const messageId = outbox.enqueue(call, draft, language);
+    if (draft.kind === 'quick_reply' && draft.key === URGENT_QUICK_REPLY_KEY)
+      onUrgentReply?.(messageId);
   }
 
   return { ...pages, target, pendingMessages, sendMessage };

@@ -2,24 +2,28 @@ import { useTranslation } from 'react-i18next';
 
 import type { Call } from '../../../domain/model/call';
 import { ChatView } from '../../components/chat/ChatView';
-import type { ChatParticipant } from '../../hooks/chat/useChat';
 import { PATIENT_SENDER_ID, patientOutbox } from '../../services/chat/patientOutbox';
-
-const PATIENT: ChatParticipant = { kind: 'patient', id: PATIENT_SENDER_ID, outbox: patientOutbox };
 
 export interface PatientChatScreenProps {
   call: Call;
   isOffline?: boolean;
+  /** The server raises the reply's urgent alert with `messageId` as its idempotency key. */
+  onUrgentReply?: (messageId: string) => void;
   onBack: () => void;
 }
 
-export function PatientChatScreen({ call, isOffline = false, onBack }: PatientChatScreenProps) {
+export function PatientChatScreen({
+  call,
+  isOffline = false,
+  onUrgentReply,
+  onBack,
+}: PatientChatScreenProps) {
   const { t } = useTranslation();
   return (
     <ChatView
       key={call.id}
       call={call}
-      participant={PATIENT}
+      participant={{ kind: 'patient', id: PATIENT_SENDER_ID, outbox: patientOutbox, onUrgentReply }}
       title={t('chat.patientTitle')}
       subtitle={call.roomLabel}
       isOffline={isOffline}

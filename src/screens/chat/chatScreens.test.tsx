@@ -104,6 +104,17 @@ describe('the patient’s chat', () => {
     ]);
   });
 
+  test('reports "I can’t breathe" with the id of its message', async () => {
+    const onUrgentReply = jest.fn();
+    renderWithProviders(
+      <PatientChatScreen call={buildCall()} onUrgentReply={onUrgentReply} onBack={jest.fn()} />,
+    );
+
+    await pressButton('I can’t breathe');
+
+    expect(onUrgentReply.mock.calls).toEqual([[getSentInputs()[0]?.messageId]]);
+  });
+
   test('retries a failed message with the same id', async () => {
     jest.mocked(sendRequest).mockRejectedValueOnce(new RequestError('rate_limited', 'Injected'));
     await openPatientChat();

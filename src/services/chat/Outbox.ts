@@ -62,7 +62,8 @@ export class Outbox {
     for (const lane of this.getMessages().map(getLane)) void this.sendLane(lane);
   }
 
-  enqueue(call: Pick<Call, 'id' | 'hospitalId'>, draft: MessageDraft, lang: Language): void {
+  /** Returns the message's id. */
+  enqueue(call: Pick<Call, 'id' | 'hospitalId'>, draft: MessageDraft, lang: Language): string {
     const senderId = this.options.getSenderId();
     if (senderId === null) throw new Error('A message needs a signed-in sender');
     const message: PendingMessage = {
@@ -78,6 +79,7 @@ export class Outbox {
     };
     this.store.setState({ messages: [...this.getMessages(), message] });
     void this.resume();
+    return message.id;
   }
 
   retry(messageId: string): void {

@@ -2,15 +2,16 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Call } from '../../../domain/model/call';
 import type { SenderKind } from '../../../domain/model/message';
+import { getMember, isMemberSession, sessionStore } from '../session/sessionStore';
 import { readStoredList, writeStoredList } from './storedList';
 
 const STORAGE_KEY = 'wardlight.chatReadMarkers';
 const MAX_MARKER_COUNT = 100;
 
-/** How many of the other side's messages this device has shown for one call. */
+/** How many of the other side's messages this device has shown to one reader of one call. */
 interface ReadMarker {
   callId: string;
-  readerKind: SenderKind;
+  readerId: string;
   readCount: number;
 }
 
@@ -23,8 +24,14 @@ function isReadMarker(value: unknown): value is ReadMarker {
   return typeof (value as Partial<ReadMarker> | null)?.readCount === 'number';
 }
 
+/** Staff take turns on one phone, and each has their own unread count. */
+function getReaderId(readerKind: SenderKind): string {
+  const { session } = sessionStore.getState();
+  return readerKind === 'staff' && isMemberSession(session) ? getMember(session).id : readerKind;
+}
+
 function isMarkerOf(marker: ReadMarker, call: Call, readerKind: SenderKind): boolean {
-  return marker.callId === call.id && marker.readerKind === readerKind;
+  return marker.callId === call.id && marker.readerId === getReaderId(readerKind);
 }
 
 function getIncomingCount(call: Call, readerKind: SenderKind): number {
@@ -50,7 +57,11 @@ export async function markChatRead(call: Call, readerKind: SenderKind): Promise<
   if (countUnread(previousMarkers, call, readerKind) === 0) return;
 
   const markers = [
-    { callId: call.id, readerKind, readCount: getIncomingCount(call, readerKind) },
+    {
+      callId: call.id,
+      readerId: getReaderId(readerKind),
+      readCount: getIncomingCount(call, readerKind),
+    },
     ...previousMarkers.filter((marker) => !isMarkerOf(marker, call, readerKind)),
   ].slice(0, MAX_MARKER_COUNT);
   readMarkerStore.setState({ markers });

@@ -1,0 +1,24 @@
+import { buildCall } from '../../../test/support/documents';
+import { buildStaffSession } from '../../../test/support/sessions';
+import { sessionStore } from '../session/sessionStore';
+import { countUnread, markChatRead, readMarkerStore } from './readMarkers';
+
+const call = buildCall({ patientMessageCount: 2 });
+
+const signInAs = (id: string) => sessionStore.setState({ session: buildStaffSession({ id }) });
+const getMarkers = () => readMarkerStore.getState().markers ?? [];
+
+beforeEach(async () => {
+  signInAs('first-nurse');
+  await markChatRead(call, 'staff');
+});
+
+test('only messages after the last reading are unread', () => {
+  expect(countUnread(getMarkers(), { ...call, patientMessageCount: 3 }, 'staff')).toBe(1);
+});
+
+test('a colleague who signs in on the same phone has their own count', () => {
+  signInAs('second-nurse');
+
+  expect(countUnread(getMarkers(), call, 'staff')).toBe(2);
+});
