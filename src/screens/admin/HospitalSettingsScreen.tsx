@@ -84,7 +84,6 @@ export function HospitalSettingsScreen() {
           </Card>
         </View>
         <View style={styles.fields}>
-          {' '}
           <Card style={styles.fields}>
             <AppText role="heading" variant="subheading">
               {t('hospitalSettings.alerts')}
