@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -68,7 +69,9 @@ export function CreateHospitalScreen() {
       setCodes({ recoveryCode, details: { hospitalCode, login, password } });
     },
   });
-  useLeaveConfirmation(codes === null && (settingsForm.isDirty || adminForm.isDirty));
+  useLeaveConfirmation(settings === null && (settingsForm.isDirty || adminForm.isDirty));
+  // At step 2, the system's back button and swipe return to step 1 like the header's button.
+  usePreventRemove(settings !== null && codes === null, () => setSettings(null));
 
   if (codes) return <SaveCodesStep title={t('createHospital.readyTitle')} {...codes} />;
   if (settings) {
