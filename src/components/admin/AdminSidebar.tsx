@@ -42,13 +42,15 @@ export function AdminSidebar({ section }: { section: AdminSectionName }) {
   const insets = useSafeAreaInsets();
   const { hospital } = useStaffSession();
   const { openHome, switchSection } = useSectionNavigation();
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingBottom: insets.bottom,
+    // A large phone shows the sidebar in landscape, where the notch is at the side.
+    paddingStart: Math.max(insets.left, insets.right),
+  };
 
   return (
-    <View
-      role="navigation"
-      aria-label={t('admin.title')}
-      style={[styles.sidebar, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
-    >
+    <View role="navigation" aria-label={t('admin.title')} style={[styles.sidebar, safeArea]}>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.brand}>
           <BrandMark />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { isCallOpen } from '../../../domain/calls/status';
 import { useCall } from '../../hooks/useCall';
 import { useOpenCalls } from '../../hooks/useOpenCalls';
+import { useMemberSession } from '../../hooks/useSession';
 import { describeError } from '../../i18n/labels';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
@@ -30,12 +31,13 @@ export function CallDetail({ callId, presentation, onClose }: CallDetailProps) {
   const { t } = useTranslation();
   const liveCall = useCall(callId);
   const { helpRequests } = useOpenCalls();
+  const isSharedPost = useMemberSession().status === 'sharedPost';
   const call = liveCall.data;
   const isPanel = presentation === 'panel';
   const layoutProps = {
     testID: 'call-detail',
     titleSize: 'small' as const,
-    hasTabBar: isPanel,
+    hasTabBar: isPanel && !isSharedPost,
     onBack: isPanel ? undefined : onClose,
   };
   const closeButton = isPanel && (

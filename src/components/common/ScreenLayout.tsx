@@ -43,7 +43,10 @@ export function ScreenLayout({
   const { sizes, spacing } = useAppTheme();
   const styles = useStyles();
   const insets = useScreenInsets();
-  const isPhone = useLayoutSize() === 'phone';
+  const layoutSize = useLayoutSize();
+  const isPhone = layoutSize === 'phone';
+  // At desktop width, which a tablet reaches in landscape, the tab bar is a rail at the side.
+  const isAboveTabBar = hasTabBar && layoutSize !== 'desktop';
   const { height, fontScale } = useWindowDimensions();
 
   const isPinned = !scrollable || height / fontScale >= MIN_HEIGHT_FOR_PINNING;
@@ -53,7 +56,7 @@ export function ScreenLayout({
   const content = [column, padded && gutter, styles.content, !hasHeader && styles.topPadding];
   const safeArea = {
     paddingTop: insets.top,
-    paddingBottom: hasTabBar ? 0 : insets.bottom,
+    paddingBottom: isAboveTabBar ? 0 : insets.bottom,
     paddingHorizontal: Math.max(insets.left ?? 0, insets.right ?? 0),
   };
 
