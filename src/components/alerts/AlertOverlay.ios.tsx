@@ -9,9 +9,7 @@ export function AlertOverlay({ children }: AlertOverlayProps) {
   const direction = isRightToLeft(useLanguage()) ? 'rtl' : 'ltr';
   return (
     <FullWindowOverlay>
-      <View aria-modal style={[StyleSheet.absoluteFill, { direction }]}>
-        {children}
-      </View>
+      <View style={[StyleSheet.absoluteFill, { direction }]}>{children}</View>
     </FullWindowOverlay>
   );
 }

@@ -62,7 +62,11 @@ export function ConfirmationHost() {
   // back button to intercept, so an overlay inside the topmost host is used there.
   if (Platform.OS === 'ios') {
     return (
-      <View aria-modal onAccessibilityEscape={decline} style={StyleSheet.absoluteFill}>
+      <View
+        accessibilityViewIsModal
+        onAccessibilityEscape={decline}
+        style={StyleSheet.absoluteFill}
+      >
         {dialog}
       </View>
     );
