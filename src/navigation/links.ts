@@ -7,16 +7,20 @@ function buildPathTable(screens: { name: string; path: string }[]): Record<strin
   return Object.fromEntries(screens.map(({ name, path }) => [name, path]));
 }
 
-let isLaunchUrlConsumed = false;
-
-/** The navigator mounts again after each sign-in, and must not reopen the link that launched the app. */
-function consumeLaunchUrl(): Promise<string | null> | null {
-  if (isLaunchUrlConsumed) return null;
-  isLaunchUrlConsumed = true;
-  return getInitialURL();
-}
-
+/**
+ * Create the options once for each React root. Android mounts a new root, with a new launch URL,
+ * when a link opens the app while its process is still running.
+ */
 export function createLinkingOptions(): LinkingOptions<RootRoutes> {
+  let isLaunchUrlConsumed = false;
+
+  // NavigationContainer mounts again after each sign-in, and must not reopen the launch URL.
+  function consumeLaunchUrl(): Promise<string | null> | null {
+    if (isLaunchUrlConsumed) return null;
+    isLaunchUrlConsumed = true;
+    return getInitialURL();
+  }
+
   return {
     prefixes: [createURL('/'), getAppServices().settings.webOrigin],
     getInitialURL: consumeLaunchUrl,

@@ -1,0 +1,143 @@
+import { CommonActions } from '@react-navigation/native';
+import { act, render, screen } from '@testing-library/react-native';
+import { getInitialURL } from 'expo-linking';
+import { ErrorBoundary } from 'react-error-boundary';
+import { Linking } from 'react-native';
+import { stubCollections } from '../../test/support/adminScreens';
+import { buildCall, buildLogEntry, buildRoom } from '../../test/support/documents';
+import { TEST_WEB_ORIGIN } from '../../test/support/renderWithProviders';
+import { fillFields, mockResponses, pressButton } from '../../test/support/screenActions';
+import { buildAdminSession, buildSharedPostSession } from '../../test/support/sessions';
+import { openCallsStore } from '../services/calls/openCallsStore';
+import { fetchQuery, subscribeToDocument } from '../services/firebase/database';
+import { sessionStore, type Session } from '../services/session/sessionStore';
+import { navigationRef } from './navigationRef';
+import { NavigatorRoot } from './NavigatorRoot';
+import { filterBySession, STACK_SCREENS, TAB_SCREENS } from './screens';
+
+jest.mock('../services/firebase/auth');
+jest.mock('../services/firebase/database');
+jest.mock('../services/firebase/requests');
+jest.mock('../services/session/memberServices', () => ({ startMemberServices: async () => {} }));
+jest.mock('../services/accounts/deviceTimeZone', () => ({
+  getDeviceTimeZone: () => 'Europe/London',
+}));
+jest.mock('expo-linking', () => ({ createURL: () => 'wardlight://', getInitialURL: jest.fn() }));
+jest.mock('expo-camera', () => ({
+  CameraView: 'CameraView',
+  useCameraPermissions: () => [{ granted: true }, jest.fn(), jest.fn()],
+}));
+jest.useFakeTimers();
+
+const SIGNED_OUT: Session = { status: 'signedOut', wasRevoked: false };
+const ADMIN = buildAdminSession();
+const ROOM_URL = `${TEST_WEB_ORIGIN}/r/ABCD2345`;
+const INVITE_URL = `${TEST_WEB_ORIGIN}/invite/ABC234/token`;
+const call = buildCall();
+const room = buildRoom();
+const PATH_PARAMS: Record<string, string> = {
+  callId: call.id,
+  departmentId: room.departmentId,
+  roomCode: room.roomCode,
+  hospitalCode: 'ABC234',
+  token: 'token',
+};
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  stubCollections({ rooms: [room], staff: [ADMIN.staff] });
+  jest.mocked(subscribeToDocument).mockReturnValue(() => undefined);
+  jest.mocked(fetchQuery).mockResolvedValue([buildLogEntry()]);
+  mockResponses({
+    getRoom: { roomLabel: room.label },
+    getInvite: { hospitalName: 'Riverside', role: ADMIN.roles[0], departmentNames: [] },
+    getLockedStaff: { staffIds: [] },
+  });
+  openCallsStore.setState({ status: 'live', calls: [call] });
+});
+
+function rethrowError({ error }: { error: unknown }): never {
+  throw error;
+}
+
+async function launchApp(session: Session, launchUrl: string | null = null): Promise<void> {
+  sessionStore.setState({ session });
+  jest.mocked(getInitialURL).mockResolvedValue(launchUrl);
+  render(
+    <ErrorBoundary fallbackRender={rethrowError}>
+      <NavigatorRoot />
+    </ErrorBoundary>,
+  );
+  await act(() => jest.advanceTimersByTimeAsync(0));
+}
+
+async function receiveUrl(url: string): Promise<void> {
+  const listener = jest.mocked(Linking.addEventListener).mock.lastCall?.[1];
+  await act(async () => listener?.({ url }));
+}
+
+/** A string outside <Text> is an error on a phone, but a browser draws it. */
+function findStringsOutsideText(): unknown[] {
+  return screen.UNSAFE_root.findAll(
+    ({ type }) => typeof type === 'string' && String(type) !== 'Text',
+  )
+    .flatMap(({ children }) => children)
+    .filter((child) => typeof child === 'string');
+}
+
+function getRouteName(): string | undefined {
+  return navigationRef.getCurrentRoute()?.name;
+}
+
+describe.each([
+  ['signed out', SIGNED_OUT, 'Welcome'],
+  ['as an administrator', ADMIN, 'Calls'],
+  ['as a shared post', buildSharedPostSession(), 'Station'],
+])('%s', (_description, session, homeName) => {
+  test(`the app opens on ${homeName}`, async () => {
+    await launchApp(session);
+    expect(getRouteName()).toBe(homeName);
+  });
+
+  test.each(filterBySession([...TAB_SCREENS, ...STACK_SCREENS], session))(
+    'a launch URL renders $name',
+    async ({ name, path }) => {
+      const filledPath = path.replace(/:(\w+)/g, (_match, key: string) => PATH_PARAMS[key] ?? '');
+      await launchApp(session, `${TEST_WEB_ORIGIN}/${filledPath}`);
+      expect(getRouteName()).toBe(name);
+      expect(findStringsOutsideText()).toEqual([]);
+    },
+  );
+
+  test.each([
+    ['Room', ROOM_URL],
+    ['ClaimInvite', INVITE_URL],
+  ])('a link opens %s in the running app', async (name, url) => {
+    await launchApp(session);
+    await receiveUrl(url);
+    expect(getRouteName()).toBe(name);
+  });
+});
+
+test('a second React root in the same process opens its own launch URL', async () => {
+  await launchApp(SIGNED_OUT);
+  screen.unmount();
+  await launchApp(SIGNED_OUT, ROOM_URL);
+  expect(getRouteName()).toBe('Room');
+});
+
+test('a sign-in does not reopen the launch URL', async () => {
+  await launchApp(SIGNED_OUT, INVITE_URL);
+  await act(async () => sessionStore.setState({ session: { status: 'loading' } }));
+  await act(async () => sessionStore.setState({ session: ADMIN }));
+  expect(getRouteName()).toBe('Calls');
+});
+
+test('going back from step 2 of creating a hospital returns to step 1', async () => {
+  await launchApp(SIGNED_OUT);
+  await pressButton(/^Create a hospital/);
+  fillFields({ 'Hospital name': 'Riverside General' });
+  await pressButton('Continue');
+  await act(async () => navigationRef.dispatch(CommonActions.goBack()));
+  expect(screen.getByLabelText('Hospital name')).toHaveDisplayValue('Riverside General');
+});
