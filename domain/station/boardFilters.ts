@@ -13,7 +13,9 @@ export interface BoardFilters {
 export const DEFAULT_BOARD_FILTERS: BoardFilters = { status: 'all', hiddenDepartmentIds: [] };
 
 export interface BoardCalls<BoardCall> {
-  /** The calls of the selected departments, and every emergency. The board rings for these. */
+  /** The calls of all the board's departments. */
+  boardCalls: BoardCall[];
+  /** The calls of the selected departments, and every emergency. */
   monitoredCalls: BoardCall[];
   /** The monitored calls that pass the status filter, in display order. */
   visibleCalls: BoardCall[];
@@ -63,6 +65,7 @@ export function filterBoardCalls<BoardCall extends FilterableCall>(
     monitoredCalls.filter((call) => matchesStatus(call, filter)).length;
 
   return {
+    boardCalls,
     monitoredCalls,
     visibleCalls,
     countsByStatus: {

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { partition } from 'es-toolkit';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -10,6 +10,7 @@ import { createThemedStyles } from '../../theme';
 import { BoardCallCard } from './BoardCallCard';
 import { BoardEmptyState } from './BoardEmptyState';
 import { BoardHelpCard } from './BoardHelpCard';
+import { RecyclingList } from '../common/RecyclingList';
 
 /** Fits a seven-character room label and a reason beside its timer. */
 const MIN_COLUMN_WIDTH = 300;
@@ -51,7 +52,7 @@ export function BoardGrid({ board, selectedCallId, onOpenCall, header, footer }:
       {items.length === 0 ? (
         <BoardEmptyState board={board} header={header} />
       ) : (
-        <FlashList
+        <RecyclingList
           // FlashList 2.0 keeps the old row heights when `numColumns` changes.
           key={columnCount}
           ref={listRef}

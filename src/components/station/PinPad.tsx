@@ -51,7 +51,7 @@ export function PinPad({ value, onChange, error, isBusy = false }: PinPadProps) 
   );
 
   return (
-    <View style={styles.pad}>
+    <View testID="pin-pad" style={styles.pad}>
       <View
         accessible
         role="img"

@@ -15,16 +15,25 @@ export function useBoard() {
   const connectionStatus = useConnectionStatus();
   const selectedIds = getSelectedDepartmentIds(departmentIds, filters.hiddenDepartmentIds);
   const departments = session.departments.filter(({ id }) => departmentIds.includes(id));
-  const boardCalls = filterBoardCalls(calls, departmentIds, filters);
+  const { boardCalls, monitoredCalls, ...filteredCalls } = filterBoardCalls(
+    calls,
+    departmentIds,
+    filters,
+  );
   const boardHelpRequests = helpRequests.filter(({ departmentId }) =>
     departmentIds.includes(departmentId),
   );
   const newestAlarm =
-    boardCalls.visibleCalls.filter(isCallUrgent).filter(needsAcceptance).at(-1) ??
+    filteredCalls.visibleCalls.filter(isCallUrgent).filter(needsAcceptance).at(-1) ??
     boardHelpRequests.filter((request) => request.status === 'open').at(-1);
 
   return {
-    ...boardCalls,
+    ...filteredCalls,
+    /**
+     * What the board rings for and acknowledges, which must match what the server counts it for:
+     * all departments of a shared post, and the selected ones of a personal device.
+     */
+    monitoredCalls: session.status === 'sharedPost' ? boardCalls : monitoredCalls,
     /** The newest unanswered emergency or help request. */
     alarmId: newestAlarm?.id ?? null,
     /** Unfiltered, since a person is busy wherever their call is. */

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Tablet from 'lucide-react-native/icons/tablet';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,6 +13,7 @@ import { DeviceRow } from '../../components/station/DeviceRow';
 import { useDevices } from '../../hooks/station/useDevices';
 import { describeError } from '../../i18n/labels';
 import { createThemedStyles } from '../../theme';
+import { RecyclingList } from '../../components/common/RecyclingList';
 
 export function AdminDevicesScreen() {
   const { t } = useTranslation();
@@ -50,7 +50,7 @@ export function AdminDevicesScreen() {
       {!error && isLoading && <LoadingState />}
       {!error && !isLoading && (
         <View style={styles.list}>
-          <FlashList
+          <RecyclingList
             data={personalDevices}
             keyExtractor={({ device }) => device.id}
             ListHeaderComponent={header}

@@ -1,16 +1,24 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { RequestError } from '../../../domain/errors';
 import {
   advanceTime,
+  getRingingSound,
   provideStaffAndDevices,
   renderBoard,
 } from '../../../test/support/boardScreen';
-import { buildCall, buildDevice, buildStaff } from '../../../test/support/documents';
+import {
+  buildCall,
+  buildDepartment,
+  buildDevice,
+  buildStaff,
+} from '../../../test/support/documents';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { buildAdminSession, buildSharedPostSession } from '../../../test/support/sessions';
 import { PROMPT_IDLE_TIMEOUT_MS } from '../../components/station/ActorPromptSheet';
+import { deviceStore, registerCurrentDevice } from '../../services/device/deviceRegistration';
 import { signInWithToken } from '../../services/firebase/auth';
 import { sendRequest } from '../../services/firebase/requests';
+import { enterSharedMode } from '../../services/sharedPost/sharedPosts';
 import { AdminDevicesScreen } from './AdminDevicesScreen';
 import { SetPinScreen } from './SetPinScreen';
 import { SharedPostSetupScreen } from './SharedPostSetupScreen';
@@ -27,7 +35,10 @@ async function pressButton(name: string | RegExp): Promise<void> {
 }
 
 async function enterPin(pin: string): Promise<void> {
-  for (const digit of pin) await pressButton(digit);
+  for (const digit of pin) {
+    fireEvent.press(within(screen.getByTestId('pin-pad')).getByRole('button', { name: digit }));
+    await advanceTime(100);
+  }
 }
 
 beforeEach(() => jest.clearAllMocks());
@@ -102,6 +113,37 @@ describe('"Who are you?"', () => {
     expect(screen.queryByText('Who are you?')).not.toBeOnTheScreen();
     expect(sendRequest).not.toHaveBeenCalled();
   });
+});
+
+test('a shared post rings for a department that its filter hides', async () => {
+  const departments = [buildDepartment(), buildDepartment({ id: 'surgery', name: 'Surgery' })];
+  await renderBoard({
+    session: buildSharedPostSession(
+      { id: 'post-2', departmentIds: departments.map(({ id }) => id) },
+      { departments },
+    ),
+    calls: [buildCall({ status: 'received', departmentId: 'surgery' })],
+  });
+
+  await pressButton('Departments: 2');
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Surgery' }));
+  await pressButton('Done');
+
+  expect(screen.getByText('1 waiting call is hidden by the filters.')).toBeOnTheScreen();
+  expect(getRingingSound()).toBe('regular');
+});
+
+test("a failed switch to shared mode lets the person's device register again", async () => {
+  jest.mocked(sendRequest).mockResolvedValueOnce({ token: 'device-1' });
+  await registerCurrentDevice(true);
+  jest.mocked(sendRequest).mockResolvedValueOnce({ deviceId: 'post-1', customToken: 'token' });
+  jest.mocked(signInWithToken).mockRejectedValueOnce(new RequestError('unreachable', 'Timeout'));
+
+  await expect(
+    enterSharedMode({ name: 'Front desk', departmentIds: ['department-1'] }),
+  ).rejects.toMatchObject({ code: 'unreachable' });
+
+  expect(deviceStore.getState()).toEqual({ token: null, isUnregistering: false });
 });
 
 test('leaving shared mode with a wrong password shows the refusal', async () => {

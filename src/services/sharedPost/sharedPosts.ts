@@ -1,6 +1,10 @@
 import type { OperationInput } from '../../../domain/requests/endpoints';
 import type { SharedPostSettings } from '../../../domain/requests/sharedPosts';
-import { DEVICE_PLATFORM, unregisterCurrentDevice } from '../device/deviceRegistration';
+import {
+  DEVICE_PLATFORM,
+  deviceStore,
+  unregisterCurrentDevice,
+} from '../device/deviceRegistration';
 import { sendRequest } from '../firebase/requests';
 import { endSession, signInAsMember } from '../session/session';
 
@@ -15,7 +19,13 @@ export async function enterSharedMode(settings: SharedPostSettings): Promise<voi
     platform: DEVICE_PLATFORM,
   });
   await unregisterCurrentDevice();
-  await signInAsMember(customToken);
+  try {
+    await signInAsMember(customToken);
+  } catch (error) {
+    // The staff session continues, so its device must register again to receive alerts.
+    deviceStore.setState({ isUnregistering: false });
+    throw error;
+  }
 }
 
 export async function leaveSharedMode(
