@@ -1,9 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { sharedPostSchemas } from '../../../domain/requests/sharedPosts';
 import { describeError } from '../../i18n/labels';
 import { leaveSharedMode } from '../../services/sharedPost/sharedPosts';
+import { AlertOverlay } from '../alerts/AlertOverlay';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { BottomSheet } from '../common/BottomSheet';
@@ -28,6 +30,8 @@ export function LeaveSharedModeSheet({ onClose }: { onClose: () => void }) {
     <BottomSheet
       title={t('sharedPost.leave.action')}
       onClose={onClose}
+      // This replaces the menu's sheet, and iOS drops a Modal presented while another is closing.
+      Overlay={Platform.OS === 'ios' ? AlertOverlay : undefined}
       footer={
         <Button
           size="large"

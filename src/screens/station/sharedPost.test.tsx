@@ -41,7 +41,10 @@ async function enterPin(pin: string): Promise<void> {
   }
 }
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.mocked(sendRequest).mockResolvedValue(null);
+});
 
 describe('"Who are you?"', () => {
   async function startAccepting() {
