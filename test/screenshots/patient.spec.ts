@@ -59,6 +59,7 @@ test('a call from start to finish', async ({ hospital, server, openPatient, t })
   await expect(getCompletedStep(page, t, 'with_patient')).toBeVisible();
   await captureScreen(page, 'patient-status-with-patient');
 
+  await hospital.collections.calls.doc(callId).update({ staffMessageCount: 1 });
   await changeStatus('resolved');
   await expect(page.getByText(t('patient.outcome.resolved.title'))).toBeVisible();
   await captureScreen(page, 'patient-finished');
