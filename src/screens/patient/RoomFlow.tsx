@@ -119,7 +119,14 @@ export function RoomFlow({ roomCode, onEnterCode, onExit }: RoomFlowProps) {
   if (view === 'chat') {
     const call = liveCall ?? closedCall;
     if (!call) return <PendingChatView onBack={goBack} />;
-    return <RoomChat call={call} isOffline={state.isConnectionLost} onBack={goBack} />;
+    return (
+      <RoomChat
+        call={call}
+        isOffline={state.isConnectionLost}
+        onUrgentReply={session.reportFeelingWorse}
+        onBack={goBack}
+      />
+    );
   }
   if (view === 'unsent' && unsentCall) {
     return (

@@ -9,14 +9,17 @@ import { FakePatientGateway } from '../../../test/support/FakePatientGateway';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { buildSharedPostSession } from '../../../test/support/sessions';
 import { getCurrentLanguage, languageStore } from '../../i18n/languageStore';
+import { patientOutbox } from '../../services/chat/patientOutbox';
+import { sendRequest } from '../../services/firebase/requests';
 import { createPatientGateway } from '../../services/patient/patientGateway';
-import { REGULAR_CALL_EXPIRY_MS } from '../../services/patient/requestQueue';
+import { MAX_RETRY_DELAY_MS, REGULAR_CALL_EXPIRY_MS } from '../../services/patient/requestQueue';
 import { watchCall } from '../../services/patient/watchCall';
 import { RoomScreen } from './RoomScreen';
 
 jest.mock('../../services/patient/patientGateway');
 jest.mock('../../services/patient/patientSignIn', () => ({ ensurePatientSignIn: async () => {} }));
 jest.mock('../../services/patient/watchCall', () => ({ watchCall: jest.fn(() => () => {}) }));
+jest.mock('../../services/firebase/requests', () => ({ sendRequest: jest.fn(async () => {}) }));
 jest.mock('../../services/firebase/database', () => ({ subscribeToQuery: () => () => {} }));
 
 // A room's session lasts as long as the process, so each test gets a room of its own.
@@ -52,6 +55,7 @@ function receiveCall(overrides: Partial<Call>): void {
 
 beforeEach(() => {
   jest.useFakeTimers();
+  patientOutbox.store.setState({ messages: [] });
   gateway = new FakePatientGateway();
   jest.mocked(createPatientGateway).mockReturnValue(gateway);
 });
@@ -235,6 +239,28 @@ describe('status', () => {
     receiveCall({});
     await pressButton('Chat');
     expect(screen.getByRole('button', { name: /can’t breathe/ })).toBeOnTheScreen();
+  });
+
+  it('sends an emergency when the call closes before "I can’t breathe" is delivered', async () => {
+    receiveCall({});
+    await pressButton('Chat');
+    gateway.network = 'offline';
+    await pressButton(/can’t breathe/);
+    gateway.calls.forEach((call) => (call.isOpen = false));
+    gateway.network = 'online';
+    await advanceTime(MAX_RETRY_DELAY_MS);
+    expect(gateway.openCalls).toMatchObject([{ id: 'call-2', type: 'emergency' }]);
+  });
+
+  it('uses the message id of "I can’t breathe" as the alert’s idempotency key', async () => {
+    const reportFeelingWorse = jest.spyOn(gateway, 'reportFeelingWorse');
+    receiveCall({});
+    await pressButton('Chat');
+    await pressButton(/can’t breathe/);
+    const idempotencyKey = reportFeelingWorse.mock.lastCall?.[1];
+    expect(jest.mocked(sendRequest).mock.lastCall?.[2]).toMatchObject({
+      messageId: idempotencyKey,
+    });
   });
 
   it('keeps an open chat readable when the call closes', async () => {

@@ -125,8 +125,9 @@ function createRoomSession(roomCode: string) {
       const unsentCall = findUnsentCall(store.getState());
       if (unsentCall) sendCall(unsentCall.draft);
     },
-    reportFeelingWorse: () =>
-      enqueue((state) => enqueueUrgentAlert(state, createIdempotencyKey(), getServerNowMs())),
+    /** An urgent chat reply passes its message id, the key under which the server also alerts. */
+    reportFeelingWorse: (idempotencyKey = createIdempotencyKey()) =>
+      enqueue((state) => enqueueUrgentAlert(state, idempotencyKey, getServerNowMs())),
     cancelCall: () => enqueue(enqueueCancellation),
     dismissOutcome: () => store.setState({ outcome: null, closedCall: null }),
   };
