@@ -2,7 +2,6 @@ import type { AccountErrorCode } from './requests/accounts';
 import type { CallErrorCode } from './requests/calls';
 import type { ChatErrorCode } from './requests/chat';
 import type { HospitalErrorCode } from './requests/hospital';
-import type { NoticeErrorCode } from './requests/notices';
 import type { SharedPostErrorCode } from './requests/sharedPosts';
 
 type CommonErrorCode =
@@ -25,7 +24,6 @@ export type ErrorCode =
   | CallErrorCode
   | ChatErrorCode
   | HospitalErrorCode
-  | NoticeErrorCode
   | SharedPostErrorCode;
 
 /** Values for the placeholders of the translated message. */

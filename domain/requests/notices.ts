@@ -13,4 +13,3 @@ export const noticeSchemas = {
   deleteNotice: z.strictObject({ noticeId: idSchema }),
 };
 export type NoticeResults = object;
-export type NoticeErrorCode = never;

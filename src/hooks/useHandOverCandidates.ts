@@ -1,22 +1,40 @@
+import { sortBy } from 'es-toolkit';
 import type { Call } from '../../domain/model/call';
+import type { Staff } from '../../domain/model/staff';
+import { buildShiftRoster } from '../../domain/station/shiftRoster';
+import { getServerTime } from '../services/serverClock';
 import { buildColleagueQuery } from '../services/staff/colleagueQueries';
 import { useLiveQuery } from './useLiveData';
 import { useOpenCalls } from './useOpenCalls';
+import { useStaffDevices } from './useStaffDevices';
 
-/** The on-shift colleagues of the call's department, the least busy first. */
+export interface HandOverCandidate {
+  staff: Staff;
+  callCount: number;
+  isOffline: boolean;
+}
+
+/** The on-shift colleagues of the call's department: reachable first, then the least busy. */
 export function useHandOverCandidates(call: Call) {
   const colleagues = useLiveQuery(buildColleagueQuery(call.hospitalId, [call.departmentId]));
   const { calls } = useOpenCalls();
-  const candidates = (colleagues.data ?? [])
-    .filter((staff) => staff.onShift && staff.id !== call.holderStaffId)
-    .map((staff) => ({
+  const onShiftStaff = (colleagues.data ?? []).filter(
+    ({ id, onShift }) => onShift && id !== call.holderStaffId,
+  );
+  const { staffIds, devices } = useStaffDevices(
+    call.hospitalId,
+    onShiftStaff.map(({ id }) => id),
+  );
+  const candidates = buildShiftRoster(onShiftStaff, devices, calls, getServerTime()).map(
+    ({ staff, isOnline }): HandOverCandidate => ({
       staff,
       callCount: calls.filter(({ holderStaffId }) => holderStaffId === staff.id).length,
-    }))
-    .sort(
-      (first, second) =>
-        first.callCount - second.callCount ||
-        first.staff.displayName.localeCompare(second.staff.displayName),
-    );
-  return { status: colleagues.status, retry: colleagues.retry, candidates };
+      isOffline: staffIds.includes(staff.id) && !isOnline,
+    }),
+  );
+  return {
+    status: colleagues.status,
+    retry: colleagues.retry,
+    candidates: sortBy(candidates, ['isOffline', 'callCount']),
+  };
 }

@@ -18,7 +18,8 @@ export function fillFields(textsByLabel: Record<string, string>): void {
 export function mockResponses(responses: Record<string, object | ErrorCode>): void {
   jest.mocked(sendRequest).mockImplementation(async (_endpoint, operation) => {
     const response = responses[operation] ?? null;
-    if (typeof response === 'string') throw new RequestError(response, `${operation} was refused`);
+    if (typeof response === 'string')
+      throw new RequestError(response, `${String(operation)} was refused`);
     return response;
   });
 }

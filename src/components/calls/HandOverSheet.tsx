@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import type { Call } from '../../../domain/model/call';
 import { useCallActions } from '../../hooks/useCallActions';
-import { useHandOverCandidates } from '../../hooks/useHandOverCandidates';
+import { useHandOverCandidates, type HandOverCandidate } from '../../hooks/useHandOverCandidates';
 import { useMemberSession } from '../../hooks/useSession';
 import { getRoleName } from '../../i18n/labels';
 import { Avatar } from '../common/Avatar';
@@ -18,13 +18,11 @@ import { showToast } from '../common/toast';
 import { usePressProgress } from '../common/usePressProgress';
 import type { Staff } from '../../../domain/model/staff';
 
-interface ColleagueRowProps {
-  staff: Staff;
-  callCount: number;
+interface ColleagueRowProps extends HandOverCandidate {
   onSelect: (staff: Staff) => Promise<void>;
 }
 
-function ColleagueRow({ staff, callCount, onSelect }: ColleagueRowProps) {
+function ColleagueRow({ staff, callCount, isOffline, onSelect }: ColleagueRowProps) {
   const { t } = useTranslation();
   const { roles } = useMemberSession();
   const { isPending, handlePress } = usePressProgress(() => onSelect(staff));
@@ -36,8 +34,8 @@ function ColleagueRow({ staff, callCount, onSelect }: ColleagueRowProps) {
   return (
     <ListRow
       title={staff.displayName}
-      subtitle={[...roleNames, workload].join(' · ')}
-      leading={<Avatar name={staff.displayName} />}
+      subtitle={[...roleNames, isOffline ? t('station.roster.offline') : workload].join(' · ')}
+      leading={<Avatar name={staff.displayName} tone={isOffline ? 'warning' : 'success'} />}
       trailing={isPending && <ActivityIndicator aria-hidden />}
       onPress={handlePress}
     />

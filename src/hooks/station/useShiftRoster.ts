@@ -1,34 +1,16 @@
-import { useEffect, useState } from 'react';
 import type { JobHeartbeat } from '../../../domain/model/alert';
-import type { Device } from '../../../domain/model/device';
 import {
   buildShiftRoster,
   findUnstaffedDepartmentIds,
   isEscalationJobStale,
 } from '../../../domain/station/shiftRoster';
 import { buildColleagueQuery } from '../../services/staff/colleagueQueries';
-import { ESCALATION_JOB_PATH, subscribeToStaffDevices } from '../../services/station/deviceQueries';
+import { ESCALATION_JOB_PATH } from '../../services/station/deviceQueries';
 import { useLastConfirmedTime } from '../useConnection';
 import { useLiveDocument, useLiveQuery } from '../useLiveData';
 import { useMemberSession } from '../useSession';
+import { useStaffDevices } from '../useStaffDevices';
 import type { Board } from './useBoard';
-
-/** Returns the ids with the devices, since the result lags behind a change of `staffIds`. */
-function useStaffDevices(hospitalId: string, staffIds: string[]) {
-  const [result, setResult] = useState({ staffIds: [] as string[], devices: [] as Device[] });
-  const joinedIds = staffIds.join();
-
-  useEffect(() => {
-    if (joinedIds === '') return;
-    const ids = joinedIds.split(',');
-    return subscribeToStaffDevices(hospitalId, ids, {
-      onData: (devices) => setResult({ staffIds: ids, devices }),
-      onError: (error) => console.warn('The listener on staff devices failed', error),
-    });
-  }, [hospitalId, joinedIds]);
-
-  return result;
-}
 
 /**
  * Heartbeats are compared with the board's own last confirmed one, not with the current time.

@@ -43,8 +43,8 @@ function expectOperation(operation: string, input: object) {
 beforeEach(() => {
   jest.clearAllMocks();
   jest.mocked(subscribeToDocument).mockReturnValue(jest.fn());
-  jest.mocked(subscribeToQuery).mockImplementation((_spec, observer) => {
-    observer.onData(colleagues);
+  jest.mocked(subscribeToQuery).mockImplementation((spec, observer) => {
+    observer.onData(spec.path.endsWith('/staff') ? colleagues : []);
     return jest.fn();
   });
 });
@@ -82,6 +82,12 @@ test('hand-over offers only colleagues on shift', () => {
   pressButton('Can’t go — hand over');
   expect(screen.getByText('Tom')).toBeOnTheScreen();
   expect(screen.queryByText('Amina')).not.toBeOnTheScreen();
+});
+
+test('hand-over marks a colleague without an online device', () => {
+  renderOwnCall({ status: 'accepted' });
+  pressButton('Can’t go — hand over');
+  expect(screen.getByText('Nurse · Phone offline')).toBeOnTheScreen();
 });
 
 test('choosing a colleague hands the call to them', async () => {

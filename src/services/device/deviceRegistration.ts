@@ -7,7 +7,7 @@ import { createStoredValue } from '../storage/storedValue';
 
 export const DEVICE_PLATFORM = Platform.OS as DevicePlatform;
 
-/** Outlives a session, so that the next person's registration takes the token from its last owner. */
+/** Lets a restarted app keep its token. The server issues a new one to anyone but its owner. */
 const storedToken = createStoredValue('wardlight.deviceToken.v1', z.string());
 
 interface DeviceState {
