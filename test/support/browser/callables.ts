@@ -23,3 +23,11 @@ export function postToCallable(
     body: JSON.stringify({ data }),
   });
 }
+
+/** The emulator starts a worker for each concurrent request, which takes two seconds. */
+export async function startWorkers(workerCount: number): Promise<void> {
+  const body = { operation: 'getServerTime', input: {} };
+  await Promise.all(
+    Array.from({ length: workerCount }, () => postToCallable('handleCallRequest', body)),
+  );
+}

@@ -2,18 +2,12 @@ import { existsSync } from 'node:fs';
 import { bundleFunctions } from '../../../scripts/lib/bundleFunctions';
 import { getFunctionsDirectory, startEmulators } from '../../../scripts/lib/emulators';
 import { exportWeb } from '../../../scripts/lib/exportWeb';
-import { postToCallable } from './callables';
+import { startWorkers } from './callables';
 import { SITE_DIRECTORY, SITE_SETTINGS } from './site';
 
 async function exportSite(): Promise<void> {
   if (process.env.SKIP_EXPORT && existsSync(SITE_DIRECTORY)) return;
   await exportWeb(SITE_DIRECTORY, SITE_SETTINGS);
-}
-
-/** The emulator starts a worker for each concurrent request, which takes two seconds. */
-async function startWorkers(): Promise<void> {
-  const body = { operation: 'getServerTime', input: {} };
-  await Promise.all([1, 2].map(() => postToCallable('handleCallRequest', body)));
 }
 
 export default async function setUpBrowserTests(): Promise<() => Promise<void>> {
@@ -22,7 +16,7 @@ export default async function setUpBrowserTests(): Promise<() => Promise<void>> 
     startEmulators({ profile: 'browser', hasFunctions: true }),
     exportSite(),
   ]);
-  await startWorkers();
+  await startWorkers(2);
   console.log(`Emulator log: ${emulators.logPath}`);
   return emulators.stop;
 }

@@ -1,4 +1,4 @@
-import { delay, range } from 'es-toolkit';
+import { delay, range, Semaphore } from 'es-toolkit';
 import fc from 'fast-check';
 import type { Auth } from 'firebase-admin/auth';
 import { deleteApp } from 'firebase/app';
@@ -26,6 +26,12 @@ export const FULL_LOAD: LoadSize = { wardCount: 10, callsPerSecond: 3, durationS
 export const QUICK_LOAD: LoadSize = { wardCount: 2, callsPerSecond: 2, durationSeconds: 15 };
 
 export const LOAD_SEED = Number(process.env.PROPERTY_SEED ?? 1);
+
+/**
+ * About 8 calls are open at the full rate. Each one slows the emulator's commits, so without a
+ * bound a slow machine never recovers. With it, later calls start late and the rate drops.
+ */
+const MAX_OPEN_CALL_COUNT = 16;
 
 const oneInFour = fc.constantFrom(true, false, false, false);
 const planArbitrary = fc.record<JourneyPlan>({
@@ -70,14 +76,15 @@ export async function prepareLoad(adminAuth: Auth, hospital: TestHospital, size:
     });
   }
 
+  const openCalls = new Semaphore(MAX_OPEN_CALL_COUNT);
   return {
-    wards,
     clients,
     run: (transport: Transport): Promise<JourneyResult[]> =>
       Promise.all(
         journeys.map(async ({ plan, participants }, index) => {
           await delay((index * 1000) / size.callsPerSecond);
-          return runCallJourney(transport, plan, participants);
+          await openCalls.acquire();
+          return runCallJourney(transport, plan, participants).finally(() => openCalls.release());
         }),
       ),
     close: () => Promise.all(clients.map((client) => client.close())),
