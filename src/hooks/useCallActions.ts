@@ -17,7 +17,7 @@ export interface CallAction {
   run: () => Promise<boolean>;
 }
 
-export function useCallActions(call: Call) {
+export function useCallActions(call: Call, onResolved?: () => void) {
   const { t } = useTranslation();
   const staffId = useOwnStaffId();
   const room = call.roomLabel;
@@ -32,7 +32,10 @@ export function useCallActions(call: Call) {
         cancelLabel: t('callDetail.keepCall'),
         destructive: true,
       }));
-    return isConfirmed && runWithErrorToast(() => changeCallStatus(call, 'resolved'));
+    const isResolved =
+      isConfirmed && (await runWithErrorToast(() => changeCallStatus(call, 'resolved')));
+    if (isResolved) onResolved?.();
+    return isResolved;
   }
 
   async function cancelCall(): Promise<boolean> {

@@ -17,10 +17,15 @@ function TabScene({ children }: { children: ReactNode }) {
 }
 
 export function MainTabs() {
-  const screens = filterBySession(TAB_SCREENS, useMemberSession());
+  const session = useMemberSession();
+  const screens = filterBySession(TAB_SCREENS, session);
+  // Such as the creator of a new hospital, who has no calls to see and needs the set-up guide.
+  const isAdminOnly =
+    session.status === 'staff' && session.staff.isAdmin && session.staff.departmentIds.length === 0;
   const isRail = useLayoutSize() === 'desktop';
   return (
     <Tabs.Navigator
+      initialRouteName={isAdminOnly ? 'AdminHome' : undefined}
       screenOptions={{ headerShown: false, tabBarPosition: isRail ? 'left' : 'bottom' }}
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={(props) => screens.length > 1 && <TabBar {...props} isRail={isRail} />}

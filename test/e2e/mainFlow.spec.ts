@@ -20,7 +20,6 @@ const test = baseTest.extend<{ ward: Ward }>({
   ward: async ({ openClient, t }, use) => {
     const admin = await openClient();
     const hospitalCode = await createHospital(admin.page, 'Riverside General');
-    await admin.page.getByRole('tab', { name: 'Admin' }).click();
     await pressButton(admin.page, /^Add a department/);
     await addDepartment(admin.page, t, 'Cardiology');
     await addRoom(admin.page, t, '204 B');

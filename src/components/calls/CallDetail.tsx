@@ -13,6 +13,7 @@ import { ErrorState } from '../common/ErrorState';
 import { IconButton } from '../common/IconButton';
 import { LoadingState } from '../common/LoadingState';
 import { ScreenLayout } from '../common/ScreenLayout';
+import { showToast } from '../common/toast';
 import { HelpRequestCard } from '../help/HelpRequestCard';
 import { ConnectionBanner } from '../station/ConnectionBanner';
 import { CallProgressButtons, CallSecondaryButtons } from './CallDetailActions';
@@ -58,6 +59,11 @@ export function CallDetail({ callId, presentation, onClose }: CallDetailProps) {
     );
   }
 
+  function closeResolvedCall() {
+    showToast(t('callDetail.resolved'));
+    onClose();
+  }
+
   const isOpen = isCallOpen(call);
   return (
     <ScreenLayout
@@ -72,7 +78,7 @@ export function CallDetail({ callId, presentation, onClose }: CallDetailProps) {
       }
       footer={
         isOpen ? (
-          <CallProgressButtons call={call} />
+          <CallProgressButtons call={call} onResolved={closeResolvedCall} />
         ) : (
           <Button size="large" label={t('common.done')} onPress={onClose} />
         )
@@ -91,7 +97,7 @@ export function CallDetail({ callId, presentation, onClose }: CallDetailProps) {
           <HelpRequestCard key={request.id} request={request} />
         ))}
       <CallTimeline call={call} />
-      <CallSecondaryButtons call={call} />
+      <CallSecondaryButtons call={call} onResolved={closeResolvedCall} />
     </ScreenLayout>
   );
 }

@@ -34,14 +34,19 @@ const ACTION_ICONS: Record<ProgressAction, LucideIcon> = {
   resolved: CheckCheck,
 };
 
+interface CallButtonsProps {
+  call: Call;
+  onResolved: () => void;
+}
+
 function getFilledVariant(call: Call, kind: ProgressAction): ButtonVariant {
   if (kind === 'accept') return isCallUrgent(call) ? 'emergency' : 'primary';
   return kind === 'with_patient' ? 'success' : 'primary';
 }
 
 /** The actions that move the call forward. The expected one is filled and lowest, under the thumb. */
-export function CallProgressButtons({ call }: { call: Call }) {
-  const { progressActions } = useCallActions(call);
+export function CallProgressButtons({ call, onResolved }: CallButtonsProps) {
+  const { progressActions } = useCallActions(call, onResolved);
   return progressActions
     .map(({ kind, label, run }, index) => (
       <Button
@@ -56,11 +61,11 @@ export function CallProgressButtons({ call }: { call: Call }) {
     .reverse();
 }
 
-export function CallSecondaryButtons({ call }: { call: Call }) {
+export function CallSecondaryButtons({ call, onResolved }: CallButtonsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const ownStaffId = useOwnStaffId();
-  const { resolveCall, cancelCall } = useCallActions(call);
+  const { resolveCall, cancelCall } = useCallActions(call, onResolved);
   const navigation = useAppNavigation();
   const unreadCount = useUnreadMessageCount(call, 'staff');
   const [openSheet, setOpenSheet] = useState<'help' | 'handOver' | null>(null);
