@@ -6,7 +6,7 @@ import { expect, test as baseTest } from '../support/browser/fixtures';
 import {
   createHospital,
   createNurse,
-  pressButton,
+  pressLastButton,
   signInAndStartShift,
 } from '../support/browser/wardSetup';
 
@@ -20,7 +20,7 @@ const test = baseTest.extend<{ ward: Ward }>({
   ward: async ({ openClient, t }, use) => {
     const admin = await openClient();
     const hospitalCode = await createHospital(admin.page, 'Riverside General');
-    await pressButton(admin.page, /^Add a department/);
+    await pressLastButton(admin.page, /^Add a department/);
     await addDepartment(admin.page, t, 'Cardiology');
     await addRoom(admin.page, t, '204 B');
     const patient = await openClient({ path: await printRoomSheet(admin.page, t, '204 B') });
@@ -39,8 +39,8 @@ const test = baseTest.extend<{ ward: Ward }>({
 });
 
 async function callForWater(page: Page) {
-  await pressButton(page, /^Regular call/);
-  await pressButton(page, 'Water');
+  await pressLastButton(page, /^Regular call/);
+  await pressLastButton(page, 'Water');
 }
 
 function expectCompletedStep(page: Page, step: string) {
@@ -99,7 +99,7 @@ test('acceptance 4: "I’m with the patient" shows the patient "The nurse is wit
   await callForWater(ward.patientPage);
   await acceptIncomingAlert(maria.page);
 
-  await pressButton(maria.page, 'I’m with the patient');
+  await pressLastButton(maria.page, 'I’m with the patient');
 
   await expectCompletedStep(ward.patientPage, 'The nurse is with you');
 });

@@ -1,7 +1,7 @@
 import { subSeconds } from 'date-fns/subSeconds';
 import { captureScreen } from '../support/browser/captureScreen';
 import { expect, test } from '../support/browser/fixtures';
-import { pressButton } from '../support/browser/wardSetup';
+import { pressLastButton } from '../support/browser/wardSetup';
 import type { TestHospital, TestStaff } from '../support/TestHospital';
 
 const getPastTime = (seconds: number) => subSeconds(new Date(), seconds);
@@ -87,14 +87,14 @@ test('call detail', async ({ hospital, server, openMember, t }) => {
   await expect(page.getByText(t('callDetail.timeline'))).toBeVisible();
   await captureScreen(page, 'calls-detail');
 
-  await pressButton(page, t('call.action.handOver'));
+  await pressLastButton(page, t('call.action.handOver'));
   await expect(page.getByText('Tom Becker')).toBeVisible();
   await captureScreen(page, 'calls-hand-over');
-  await pressButton(page, t('common.close'));
+  await pressLastButton(page, t('common.close'));
 
-  await pressButton(page, t('call.action.callForHelp'));
+  await pressLastButton(page, t('call.action.callForHelp'));
   await captureScreen(page, 'calls-help-sheet');
-  await pressButton(page, t('common.close'));
+  await pressLastButton(page, t('common.close'));
 
   await server.sendRequest(nurse.caller, 'changeCallStatus', {
     callId: call.id,

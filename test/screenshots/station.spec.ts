@@ -2,6 +2,7 @@ import { subSeconds } from 'date-fns/subSeconds';
 import type { Call } from '../../domain/model/call';
 import type { Staff } from '../../domain/model/staff';
 import { captureScreen } from '../support/browser/captureScreen';
+import { pressLastButton } from '../support/browser/wardSetup';
 import { expect, test } from '../support/browser/fixtures';
 import type { TestHospital } from '../support/TestHospital';
 
@@ -44,30 +45,32 @@ async function addBusyWard(hospital: TestHospital) {
 test('the board of a shared post', async ({ hospital, openMember, t }) => {
   await addBusyWard(hospital);
   const { page, network } = await openMember(await hospital.addSharedPost(), { size: 'desktop' });
-  const clickButton = (name: string) => page.getByRole('button', { name }).last().click();
   await expect(page.getByTestId('shift-roster')).toBeVisible();
   await captureScreen(page, 'station-board');
 
   await page.getByTestId('board-call').getByText('204 · B').click();
   await captureScreen(page, 'station-detail');
-  await clickButton(t('common.close'));
+  await pressLastButton(page, t('common.close'));
 
-  await clickButton(t('myCalls.actionInRoom', { action: t('call.action.accept'), room: '211' }));
+  await pressLastButton(
+    page,
+    t('myCalls.actionInRoom', { action: t('call.action.accept'), room: '211' }),
+  );
   await captureScreen(page, 'station-who-are-you');
-  await clickButton('Amina');
+  await pressLastButton(page, /Amina/);
   await page.keyboard.type('0000');
   await expect(page.getByText(t('errors.wrong_pin'))).toBeVisible();
   await captureScreen(page, 'station-wrong-pin');
-  await clickButton(t('common.close'));
+  await pressLastButton(page, t('common.close'));
 
-  await clickButton(t('tabs.Help'));
+  await pressLastButton(page, t('tabs.Help'));
   await captureScreen(page, 'station-help');
-  await clickButton(t('common.close'));
+  await pressLastButton(page, t('common.close'));
 
-  await clickButton(t('station.menu'));
-  await clickButton(t('sharedPost.leave.action'));
+  await pressLastButton(page, t('station.menu'));
+  await pressLastButton(page, new RegExp(t('sharedPost.leave.action')));
   await captureScreen(page, 'station-leave');
-  await clickButton(t('common.close'));
+  await pressLastButton(page, t('common.close'));
 
   network.blackhole();
   await expect(page.getByText(t('connection.lost'))).toBeVisible({ timeout: 30_000 });

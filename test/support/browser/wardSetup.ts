@@ -1,37 +1,39 @@
 import { expect, type Page } from '@playwright/test';
+import { fillField } from './accounts';
 
 // Sets a ward up through the screens, as the administrator of an empty install does.
 
 const PASSWORD = 'correct horse battery';
 
-export function pressButton(page: Page, name: string | RegExp): Promise<void> {
+/** The last match is the one in an open sheet or dialog. */
+export function pressLastButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).last().click();
 }
 
 async function fillFields(page: Page, values: Record<string, string>): Promise<void> {
   for (const [name, value] of Object.entries(values)) {
-    await page.getByRole('textbox', { name, exact: true }).fill(value);
+    await fillField(page, name, value);
   }
 }
 
 /** Resolves to the hospital code. */
 export async function createHospital(page: Page, name: string): Promise<string> {
-  await pressButton(page, /^Create a hospital/);
+  await pressLastButton(page, /^Create a hospital/);
   await fillFields(page, { 'Hospital name': name, 'Station phone (optional)': '+1 555 010 0142' });
-  await pressButton(page, 'Continue');
+  await pressLastButton(page, 'Continue');
   await fillFields(page, { Name: 'Helen Carter', Login: 'helen', Password: PASSWORD });
-  await pressButton(page, 'Create hospital');
+  await pressLastButton(page, 'Create hospital');
   const hospitalCode = await page.getByTestId('hospital-code').innerText();
-  await pressButton(page, 'I’ve saved it');
+  await pressLastButton(page, 'I’ve saved it');
   await expect(page.getByRole('tab', { name: 'Admin' })).toBeVisible();
   return hospitalCode;
 }
 
 export async function createNurse(page: Page, name: string): Promise<void> {
-  await pressButton(page, 'New account');
+  await pressLastButton(page, 'New account');
   await fillFields(page, { Name: name, Login: name, Password: PASSWORD });
-  await pressButton(page, 'Create account');
-  await pressButton(page, 'Done');
+  await pressLastButton(page, 'Create account');
+  await pressLastButton(page, 'Done');
 }
 
 export async function signInAndStartShift(
@@ -39,9 +41,9 @@ export async function signInAndStartShift(
   hospitalCode: string,
   login: string,
 ): Promise<void> {
-  await pressButton(page, 'Staff sign-in');
+  await pressLastButton(page, 'Staff sign-in');
   await fillFields(page, { 'Hospital code': hospitalCode, Login: login, Password: PASSWORD });
-  await pressButton(page, 'Sign in');
-  await pressButton(page, 'Go on shift');
+  await pressLastButton(page, 'Sign in');
+  await pressLastButton(page, 'Go on shift');
   await expect(page.getByText('On shift · alerts working')).toBeVisible();
 }
