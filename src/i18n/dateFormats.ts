@@ -14,6 +14,7 @@ const DATE_FORMATS = {
   },
   weekday: { weekday: 'long' },
   shortWeekday: { weekday: 'short' },
+  narrowWeekday: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 /** Without `timeZone`, uses the device's. Clock times are 24-hour, as on wards. */

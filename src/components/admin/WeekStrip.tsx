@@ -31,6 +31,8 @@ interface WeekStripProps {
 export function WeekStrip({ shifts, selectedWeekday, onSelect }: WeekStripProps) {
   const { t } = useTranslation();
   const language = useLanguage();
+  // Arabic does not abbreviate weekdays, and a whole name does not fit a column.
+  const labelFormat = language === 'ar' ? 'narrowWeekday' : 'shortWeekday';
   const styles = useStyles();
   const isPhone = useLayoutSize() === 'phone';
   const barHeight = isPhone ? styles.shortBar : styles.tallBar;
@@ -67,7 +69,7 @@ export function WeekStrip({ shifts, selectedWeekday, onSelect }: WeekStripProps)
                 adjustsFontSizeToFit
                 maxFontSizeMultiplier={MAX_LABEL_SCALE}
               >
-                {formatWeekday(weekday, language, 'shortWeekday')}
+                {formatWeekday(weekday, language, labelFormat)}
               </AppText>
               <View style={[styles.bar, barHeight]}>
                 {uncoveredRanges.map(({ startMinute, endMinute }) => (

@@ -5,7 +5,7 @@ import { formatDate } from '../../i18n/dateFormats';
 export function formatWeekday(
   weekday: Weekday,
   language: Language,
-  format: 'weekday' | 'shortWeekday' = 'weekday',
+  format: 'weekday' | 'shortWeekday' | 'narrowWeekday' = 'weekday',
 ): string {
   // 1 January 2024 was a Monday.
   return formatDate(new Date(2024, 0, weekday, 12), format, language);

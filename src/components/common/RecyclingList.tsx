@@ -1,12 +1,16 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, type ComponentProps, type Ref } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 /**
  * A browser delivers `onLayout` a task late, to the handler of an earlier render. FlashList throws
  * if that handler's row has since been removed, so only a mounted cell's current handler is called.
  */
-function ListCell({ onLayout, ...viewProps }: ComponentProps<typeof View> & { ref?: Ref<View> }) {
+function ListCell({
+  onLayout,
+  style,
+  ...viewProps
+}: ComponentProps<typeof View> & { ref?: Ref<View> }) {
   const currentHandler = useRef(onLayout);
   useLayoutEffect(() => {
     currentHandler.current = onLayout;
@@ -14,7 +18,15 @@ function ListCell({ onLayout, ...viewProps }: ComponentProps<typeof View> & { re
       currentHandler.current = undefined;
     };
   }, [onLayout]);
-  return <View {...viewProps} onLayout={(event) => currentHandler.current?.(event)} />;
+  // FlashList positions columns with `left`, which a browser does not mirror for right-to-left text.
+  const { left: start, ...otherStyle } = StyleSheet.flatten(style);
+  return (
+    <View
+      {...viewProps}
+      style={{ ...otherStyle, start }}
+      onLayout={(event) => currentHandler.current?.(event)}
+    />
+  );
 }
 
 /** The app's FlashList. */

@@ -16,7 +16,7 @@ import {
 } from '../../../test/support/documents';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { buildAdminSession } from '../../../test/support/sessions';
-import { i18n } from '../../i18n/language';
+import spanishCatalog from '../../i18n/locales/es.json';
 import { sendRequest } from '../../services/firebase/requests';
 import { AdminHomeScreen } from './AdminHomeScreen';
 import { DepartmentsScreen } from './DepartmentsScreen';
@@ -26,6 +26,12 @@ import { RoomsScreen } from './RoomsScreen';
 
 jest.mock('../../services/firebase/database');
 jest.mock('../../services/firebase/requests');
+// Jest cannot run the import() that loads a catalog.
+jest.mock('../../i18n/catalogs', () => ({
+  CATALOG_LOADERS: {
+    es: async () => ({ default: jest.requireActual('../../i18n/locales/es.json') }),
+  },
+}));
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -138,14 +144,15 @@ describe('QrSheetsScreen', () => {
   });
 
   test("prints in the hospital's language, not the administrator's", async () => {
-    i18n.addResourceBundle('es', 'translation', { qrSheets: { heading: '¿Necesita ayuda?' } });
     const hospital = buildHospital({ defaultLang: 'es' });
     renderWithProviders(<QrSheetsScreen />, { session: buildAdminSession({ hospital }), params });
 
     await pressButton('Print 1 sheet');
 
     await waitFor(() => expect(sendRequest).toHaveBeenCalled());
-    expect(printAsync).toHaveBeenCalledWith({ html: expect.stringContaining('¿Necesita ayuda?') });
+    expect(printAsync).toHaveBeenCalledWith({
+      html: expect.stringContaining(spanishCatalog.qrSheets.heading),
+    });
   });
 
   test('shares the sheets as a PDF', async () => {
