@@ -31,10 +31,10 @@ interface WeekStripProps {
 export function WeekStrip({ shifts, selectedWeekday, onSelect }: WeekStripProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  // Arabic does not abbreviate weekdays, and a whole name does not fit a column.
-  const labelFormat = language === 'ar' ? 'narrowWeekday' : 'shortWeekday';
   const styles = useStyles();
   const isPhone = useLayoutSize() === 'phone';
+  // A phone's column holds one letter at large text sizes, and Arabic does not abbreviate weekdays.
+  const labelFormat = isPhone || language === 'ar' ? 'narrowWeekday' : 'shortWeekday';
   const barHeight = isPhone ? styles.shortBar : styles.tallBar;
 
   return (
