@@ -31,6 +31,7 @@ export async function createSampleHospital(server: TestServer) {
   const { id: staffId, login, token } = nurse;
   const { id: callId } = await hospital.addCall({ patientSessionId: patient.uid, text: 'Water' });
   const { id: helpRequestId } = await hospital.addHelpRequest({ fromStaffId: staffId });
+  const colleagueRequest = await hospital.addHelpRequest({ fromStaffId: admin.id });
 
   const departmentIds = [departmentId];
   const inviteInput = { roleId: role.id, departmentIds, validDays: 7, maxUses: 1 };
@@ -74,7 +75,7 @@ export async function createSampleHospital(server: TestServer) {
     changeCallStatus: ['staff', { callId, status: 'cancelled' }],
     handOverCall: ['staff', { callId, colleagueId: admin.id }],
     requestHelp: ['staff', { idempotencyKey, level: 'critical_all', departmentId, callId, location: 'Hall' }],
-    answerHelpRequest: ['staff', { helpRequestId }],
+    answerHelpRequest: ['staff', { helpRequestId: colleagueRequest.id }],
     closeHelpRequest: ['staff', { helpRequestId }],
     acknowledgeCalls: ['staff', { callIds: [callId] }],
     registerDevice: ['staff', { previousToken: token, platform: 'ios', notificationsGranted: true }],
