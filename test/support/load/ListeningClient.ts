@@ -23,7 +23,7 @@ import type { TestStaff } from '../TestHospital';
 /** Fewer than the app loads, because the emulator evaluates the rules for each on every change. */
 const LOADED_ALERT_COUNT = 12;
 
-/** A staff phone without its screen: the client SDK, under the rules, listening for calls and alerts. */
+/** A staff phone without its screen: the client SDK, listening for calls and alerts. */
 export class ListeningClient {
   /** Each arrival, with its `performance.now()` time. A duplicate appears twice. */
   readonly receivedAlerts: { alertId: string; callId: string; receivedAtMs: number }[] = [];
@@ -34,15 +34,26 @@ export class ListeningClient {
     readonly staff: TestStaff,
     readonly idToken: string,
     private readonly app: FirebaseApp,
+    enforcesRules: boolean,
   ) {
     this.firestore = getFirestore(app);
-    connectFirestoreEmulator(this.firestore, LOOPBACK_HOST, getEmulatorPorts('browser').firestore);
+    const options = enforcesRules ? {} : { mockUserToken: 'owner' };
+    connectFirestoreEmulator(
+      this.firestore,
+      LOOPBACK_HOST,
+      getEmulatorPorts('browser').firestore,
+      options,
+    );
   }
 
   /** Resolves once the client listens for its alerts. */
-  static async start(adminAuth: Auth, staff: TestStaff): Promise<ListeningClient> {
+  static async start(
+    adminAuth: Auth,
+    staff: TestStaff,
+    enforcesRules: boolean,
+  ): Promise<ListeningClient> {
     const { app, user } = await signInCaller(adminAuth, staff.caller);
-    const client = new ListeningClient(staff, await user.getIdToken(), app);
+    const client = new ListeningClient(staff, await user.getIdToken(), app, enforcesRules);
     await client.listenToAlerts();
     return client;
   }

@@ -20,10 +20,22 @@ export interface LoadSize {
   wardCount: number;
   callsPerSecond: number;
   durationSeconds: number;
+  /** The emulator evaluates each listener's rules on every commit, which caps 40 clients at 1 call/s. */
+  enforcesListenerRules: boolean;
 }
 
-export const FULL_LOAD: LoadSize = { wardCount: 10, callsPerSecond: 3, durationSeconds: 120 };
-export const QUICK_LOAD: LoadSize = { wardCount: 2, callsPerSecond: 2, durationSeconds: 15 };
+export const FULL_LOAD: LoadSize = {
+  wardCount: 10,
+  callsPerSecond: 3,
+  durationSeconds: 120,
+  enforcesListenerRules: false,
+};
+export const QUICK_LOAD: LoadSize = {
+  wardCount: 2,
+  callsPerSecond: 2,
+  durationSeconds: 15,
+  enforcesListenerRules: true,
+};
 
 export const LOAD_SEED = Number(process.env.PROPERTY_SEED ?? 1);
 
@@ -54,7 +66,7 @@ export async function prepareLoad(adminAuth: Auth, hospital: TestHospital, size:
   const clients: ListeningClient[] = [];
   for (const { nursesOnShift } of wards) {
     for (const [index, staff] of nursesOnShift.entries()) {
-      const client = await ListeningClient.start(adminAuth, staff);
+      const client = await ListeningClient.start(adminAuth, staff, size.enforcesListenerRules);
       // The emulator visits every listener during each commit and stalls above about 50 of them,
       // so only one client of each ward also follows the list of open calls.
       if (index === 0) await client.listenToCalls();
