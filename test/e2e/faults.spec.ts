@@ -2,6 +2,7 @@ import { expect, test } from '../support/browser/fixtures';
 import {
   createLossyTransport,
   repeatOutages,
+  replayAcceptances,
   replayTriggers,
   ServerProcess,
 } from '../support/load/faults';
@@ -37,7 +38,8 @@ test('crashes, lost responses, failed sends, replays and outages lose and duplic
     repeatOutages(job, { upSeconds: 5, downSeconds: 2 }, controller.signal),
     repeatOutages(clientNetwork, { upSeconds: 4, downSeconds: 3 }, controller.signal),
   ]);
-  const journeys = await load.run(createLossyTransport()).finally(() => controller.abort());
+  const transport = replayAcceptances(server.dependencies, hospital, createLossyTransport());
+  const journeys = await load.run(transport).finally(() => controller.abort());
 
   expect(await outageCounts).not.toContain(0);
   expect(await stopReplaying()).toBeGreaterThan(0);

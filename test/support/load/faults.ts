@@ -77,6 +77,26 @@ export function replayTriggers(dependencies: ServerDependencies, hospital: TestH
   };
 }
 
+/**
+ * Replays the trigger of each acceptance too, which the listener above can merge into the next
+ * write. Firestore delivers every event at least once; under load the emulator drops a few.
+ */
+export function replayAcceptances(
+  dependencies: ServerDependencies,
+  hospital: TestHospital,
+  transport: Transport,
+): Transport {
+  return async (body, idToken) => {
+    const response = await transport(body, idToken);
+    const { operation, input } = body as { operation: string; input: { callId: string } };
+    if (operation === 'acceptCall' && response.ok) {
+      const call = await hospital.readCall(input.callId);
+      await handleCallWritten(dependencies, { ...call, status: 'received' }, call);
+    }
+    return response;
+  };
+}
+
 /** Alternates `upSeconds` of service with an outage until `signal` aborts. Returns their count. */
 export async function repeatOutages(
   target: { stop(): Promise<unknown>; start(): Promise<unknown> },
