@@ -3,12 +3,12 @@ import type { TFunction } from 'i18next';
 import { getRootCollections, readQuery } from '../../functions/src/core/collections';
 import {
   fillNewAccount,
-  pressButton,
   submitJoinRequest,
   submitNewHospital,
   submitSignIn,
   TEST_ACCOUNT,
 } from '../support/browser/accounts';
+import { pressButton } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 
 function getCallsTab(page: Page, t: TFunction) {
@@ -75,10 +75,7 @@ test('a deactivated person is signed out and told why', async ({ hospital, openM
 
   await admin.page.getByRole('button', { name: nurse.displayName }).click();
   await pressButton(admin.page, t('staffAdmin.deactivate'));
-  await admin.page
-    .getByRole('button', { name: t('staffAdmin.deactivate') })
-    .last()
-    .click();
+  await pressButton(admin.page, t('staffAdmin.deactivate'));
 
   await expect(page.getByText(t('signIn.revoked.title'))).toBeVisible();
 });

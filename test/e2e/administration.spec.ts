@@ -1,6 +1,7 @@
 import { buildRoomUrl } from '../../domain/codes';
 import { readQuery } from '../../functions/src/core/collections';
-import { addDepartment, addRoom, getButton, printRoomSheet } from '../support/browser/adminSteps';
+import { addDepartment, addRoom, printRoomSheet } from '../support/browser/adminSteps';
+import { fillField, pressButton } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import { decodePrintedQrCodes, openPrintedDocument } from '../support/browser/printing';
 import { SITE_ORIGIN } from '../support/browser/site';
@@ -20,10 +21,10 @@ test('acceptance 11: after emergency step 2 is changed to 30 s, the next emergen
     size: 'desktop',
   });
 
-  await getButton(page, t('chains.editStep', { number: 2 })).click();
-  await page.getByRole('textbox', { name: t('chains.afterSeconds') }).fill('30');
-  await getButton(page, t('common.done')).click();
-  await getButton(page, t('common.save')).click();
+  await pressButton(page, t('chains.editStep', { number: 2 }));
+  await fillField(page, t('chains.afterSeconds'), '30');
+  await pressButton(page, t('common.done'));
+  await pressButton(page, t('common.save'));
   await expect(page.getByText(t('common.saved'))).toBeVisible();
 
   const { callId } = await server.sendRequest(createPatientCaller(), 'createCall', {
@@ -38,7 +39,7 @@ test('acceptance 11: after emergency step 2 is changed to 30 s, the next emergen
   expect(newCall.alertedStaffIds).not.toContain(colleague.id);
   expect(Number(newCall.nextEscalationAt) - Number(newCall.createdAt)).toBe(30_000);
 
-  await getButton(page, t('admin.sections.ActivityLog.title')).click();
+  await pressButton(page, t('admin.sections.ActivityLog.title'));
   await expect(page.getByText(/60 s.*30 s/)).toBeVisible();
 
   await expect
@@ -72,15 +73,15 @@ test('rooms imported from a file print on one page each', async ({ hospital, ope
   const longNames = `${'Department '.repeat(7)};${'Room '.repeat(8)}`;
   const csv = `Ward list\r\nDepartment;Room\r\nPédiatrie;007\r\n${longNames}\r\n`;
 
-  await getButton(page, t('roomImport.title')).click();
+  await pressButton(page, t('roomImport.title'));
   const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, t('roomImport.chooseFile')).click();
+  await pressButton(page, t('roomImport.chooseFile'));
   await (
     await fileChooser
   ).setFiles({ name: 'rooms.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) });
-  await getButton(page, t('roomImport.submit', { count: 2 })).click();
-  await getButton(page, t('qrSheets.printAll')).click();
-  await getButton(page, t('qrSheets.print', { count: 3 })).click();
+  await pressButton(page, t('roomImport.submit', { count: 2 }));
+  await pressButton(page, t('qrSheets.printAll'));
+  await pressButton(page, t('qrSheets.print', { count: 3 }));
 
   const rooms = await readQuery(hospital.collections.rooms);
   expect((await decodePrintedQrCodes(page)).sort()).toEqual(
@@ -103,11 +104,11 @@ test('the sidebar asks before it discards unsaved settings', async ({
     size: 'desktop',
   });
 
-  await page.getByRole('textbox', { name: t('hospitalSettings.name') }).fill('Hillside');
-  await getButton(page, t('admin.home')).click();
-  await getButton(page, t('components.discard.cancel')).click();
-  await getButton(page, t('admin.sections.AdminShifts.title')).click();
-  await getButton(page, t('components.discard.confirm')).click();
+  await fillField(page, t('hospitalSettings.name'), 'Hillside');
+  await pressButton(page, t('admin.home'));
+  await pressButton(page, t('components.discard.cancel'));
+  await pressButton(page, t('admin.sections.AdminShifts.title'));
+  await pressButton(page, t('components.discard.confirm'));
 
   await expect(page).toHaveURL(/\/admin\/shifts$/);
 });

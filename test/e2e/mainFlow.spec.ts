@@ -2,13 +2,9 @@ import type { Page } from '@playwright/test';
 import { addDepartment, addRoom, printRoomSheet } from '../support/browser/adminSteps';
 import { expectRingingSound } from '../support/browser/alerts';
 import type { Client } from '../support/browser/clients';
+import { pressButton } from '../support/browser/controls';
 import { expect, test as baseTest } from '../support/browser/fixtures';
-import {
-  createHospital,
-  createNurse,
-  pressLastButton,
-  signInAndStartShift,
-} from '../support/browser/wardSetup';
+import { createHospital, createNurse, signInAndStartShift } from '../support/browser/wardSetup';
 
 interface Ward {
   /** The patient's page, opened from the printed QR code. */
@@ -20,7 +16,7 @@ const test = baseTest.extend<{ ward: Ward }>({
   ward: async ({ openClient, t }, use) => {
     const admin = await openClient();
     const hospitalCode = await createHospital(admin.page, 'Riverside General');
-    await pressLastButton(admin.page, /^Add a department/);
+    await pressButton(admin.page, /^Add a department/);
     await addDepartment(admin.page, t, 'Cardiology');
     await addRoom(admin.page, t, '204 B');
     const patient = await openClient({ path: await printRoomSheet(admin.page, t, '204 B') });
@@ -39,8 +35,8 @@ const test = baseTest.extend<{ ward: Ward }>({
 });
 
 async function callForWater(page: Page) {
-  await pressLastButton(page, /^Regular call/);
-  await pressLastButton(page, 'Water');
+  await pressButton(page, /^Regular call/);
+  await pressButton(page, 'Water');
 }
 
 function expectCompletedStep(page: Page, step: string) {
@@ -99,7 +95,7 @@ test('acceptance 4: "I’m with the patient" shows the patient "The nurse is wit
   await callForWater(ward.patientPage);
   await acceptIncomingAlert(maria.page);
 
-  await pressLastButton(maria.page, 'I’m with the patient');
+  await pressButton(maria.page, 'I’m with the patient');
 
   await expectCompletedStep(ward.patientPage, 'The nurse is with you');
 });

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 import { range } from 'es-toolkit';
 import { WEEKDAYS } from '../../domain/model/shift';
-import { getButton } from '../support/browser/adminSteps';
 import { captureScreen } from '../support/browser/captureScreen';
+import { captureWithText } from '../support/browser/captureWithText';
+import { fillField, getButton, pressButton } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import { openPrintedDocument } from '../support/browser/printing';
 
@@ -20,22 +21,28 @@ test('administration of an empty hospital', async ({ hospital, openMember, t }) 
     path: '/admin',
   });
 
-  await expect(page.getByText(t('setupGuide.title'))).toBeVisible();
-  await captureScreen(page, 'admin-home-new');
+  await captureWithText(page, t('setupGuide.title'), 'admin-home-new');
+  await page.goto('/admin/shifts');
+  await captureWithText(page, t('departments.emptyTitle'), 'admin-shifts-no-department');
+  await page.goto('/admin');
   await page.getByRole('button', { name: t('setupGuide.steps.departments.title') }).click();
-  await expect(page.getByText(t('departments.emptyTitle'))).toBeVisible();
-  await captureScreen(page, 'admin-departments-empty');
-  await getButton(page, t('departments.add')).click();
-  await getButton(page, t('common.add')).click();
+  await captureWithText(page, t('departments.emptyTitle'), 'admin-departments-empty');
+  await pressButton(page, t('departments.add'));
+  await pressButton(page, t('common.add'));
   await captureScreen(page, 'admin-department-invalid');
-  await page.getByRole('textbox', { name: t('departments.name') }).fill('Oncology');
-  await getButton(page, t('common.add')).click();
-  await expect(page.getByText(t('rooms.emptyTitle'))).toBeVisible();
-  await captureScreen(page, 'admin-rooms-empty');
+  await fillField(page, t('departments.name'), 'Oncology');
+  await pressButton(page, t('common.add'));
+  await captureWithText(page, t('rooms.emptyTitle'), 'admin-rooms-empty');
+  await pressButton(page, t('rooms.add'));
+  await captureDialog(page, 'admin-room-add');
+
+  await page.goto('/admin/sheets');
+  await captureWithText(page, t('qrSheets.emptyTitle'), 'admin-sheets-empty');
+  await page.goto('/admin/departments/deleted');
+  await captureWithText(page, t('errors.not_found'), 'admin-department-not-found');
 
   await page.goto('/admin/shifts');
-  await expect(page.getByText(t('schedule.noStaffTitle'))).toBeVisible();
-  await captureScreen(page, 'admin-shifts-no-staff');
+  await captureWithText(page, t('schedule.noStaffTitle'), 'admin-shifts-no-staff');
 });
 
 test('departments, rooms and sheets', async ({ hospital, openMember, t }) => {
@@ -49,8 +56,7 @@ test('departments, rooms and sheets', async ({ hospital, openMember, t }) => {
   );
   const { page } = await openMember(await hospital.addAdmin(), { path: '/admin' });
 
-  await expect(page.getByText(t('setupGuide.title'))).toBeVisible();
-  await captureScreen(page, 'admin-home');
+  await captureWithText(page, t('setupGuide.title'), 'admin-home');
   await page.getByRole('button', { name: t('setupGuide.steps.testCall.title') }).click();
   await captureDialog(page, 'admin-test-call');
   await page.getByRole('button', { name: t('admin.sections.AdminDepartments.title') }).click();
@@ -59,15 +65,15 @@ test('departments, rooms and sheets', async ({ hospital, openMember, t }) => {
   await page.getByRole('button', { name: hospital.department.name }).click();
   await expect(page.getByRole('button', { name: hospital.room.label })).toBeVisible();
   await captureScreen(page, 'admin-rooms');
-  await getButton(page, t('departments.edit')).click();
+  await pressButton(page, t('departments.edit'));
   await captureDialog(page, 'admin-department-edit');
   await page.getByRole('button', { name: hospital.room.label }).click();
   await captureDialog(page, 'admin-room-edit');
 
-  await getButton(page, t('qrSheets.printAll')).click();
+  await pressButton(page, t('qrSheets.printAll'));
   await expect(getButton(page, t('qrSheets.print', { count: 13 }))).toBeVisible();
   await captureScreen(page, 'admin-sheets');
-  await getButton(page, t('qrSheets.print', { count: 13 })).click();
+  await pressButton(page, t('qrSheets.print', { count: 13 }));
   const printedPage = await openPrintedDocument(page);
   await printedPage
     .locator('section')
@@ -77,11 +83,34 @@ test('departments, rooms and sheets', async ({ hospital, openMember, t }) => {
     });
 });
 
+test('an inactive department', async ({ hospital, openMember, t }) => {
+  const { id: departmentId } = await hospital.addDepartment({
+    name: 'Orthopaedics and Trauma Rehabilitation, East Wing',
+    active: false,
+  });
+  const label = 'Accessible bathroom, north corridor';
+  await hospital.addRoom({ departmentId, label });
+  await Promise.all(
+    range(1, 10).map((number) => hospital.addRoom({ departmentId, label: `Bay ${number}` })),
+  );
+  const { page } = await openMember(await hospital.addAdmin(), {
+    path: `/admin/departments/${departmentId}`,
+  });
+
+  await captureWithText(page, label, 'admin-rooms-inactive');
+  await page.getByRole('searchbox').fill('xyz');
+  await captureWithText(page, t('rooms.noMatch'), 'admin-rooms-no-match');
+  await pressButton(page, t('departments.edit'));
+  await pressButton(page, t('common.delete'));
+  await captureWithText(page, t('departments.deleteMessage'), 'admin-department-delete');
+});
+
 test('room import', async ({ hospital, openMember, t }) => {
   const { page } = await openMember(await hospital.addAdmin(), { path: '/admin/import' });
 
-  await page.getByRole('textbox', { name: t('roomImport.rangeRooms') }).fill('203-230');
-  await page.getByRole('textbox', { name: t('roomImport.rangeBeds') }).fill('A, B');
+  await captureWithText(page, t('roomImport.previewEmpty'), 'admin-import-empty');
+  await fillField(page, t('roomImport.rangeRooms'), '203-230');
+  await fillField(page, t('roomImport.rangeBeds'), 'A, B');
   await captureScreen(page, 'admin-import-range');
 
   await page.getByRole('radio', { name: t('roomImport.sources.paste') }).click();
@@ -92,11 +121,10 @@ test('room import', async ({ hospital, openMember, t }) => {
 
   await page.getByRole('radio', { name: t('roomImport.sources.file') }).click();
   const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, t('roomImport.chooseFile')).click();
+  await pressButton(page, t('roomImport.chooseFile'));
   const buffer = Buffer.from('Department,Room\nPédiatrie,1', 'latin1');
   await (await fileChooser).setFiles({ name: 'rooms.csv', mimeType: 'text/csv', buffer });
-  await expect(page.getByText(t('roomImport.sourceErrors.notUtf8'))).toBeVisible();
-  await captureScreen(page, 'admin-import-refused');
+  await captureWithText(page, t('roomImport.sourceErrors.notUtf8'), 'admin-import-refused');
 });
 
 test('hospital settings, shifts and chains', async ({ hospital, server, openMember, t }) => {
@@ -119,24 +147,45 @@ test('hospital settings, shifts and chains', async ({ hospital, server, openMemb
     weekdays: [2, 3, 4],
     slots: [...slots, { start: '15:00', end: '19:00', staffIds }],
   });
-  const { page } = await openMember(admin, { path: '/admin/hospital' });
+  const { page, network } = await openMember(admin, { path: '/admin/hospital' });
 
-  await expect(page.getByText(t('hospitalSettings.codeHint'))).toBeVisible();
-  await captureScreen(page, 'admin-hospital');
+  await captureWithText(page, t('hospitalSettings.codeHint'), 'admin-hospital');
+  network.refuseRequests('updateHospital');
+  await fillField(page, t('hospitalSettings.name'), 'Hillside');
+  await pressButton(page, t('common.save'));
+  await captureWithText(page, t('errors.unreachable'), 'admin-hospital-save-failed');
 
   await page.goto('/admin/shifts');
   await page.getByRole('radio').first().click();
   await captureScreen(page, 'admin-shifts');
   await page.getByRole('button', { name: 'Maria Santos' }).click();
   await captureDialog(page, 'admin-shift-edit');
-  await getButton(page, t('schedule.copy')).click();
+  await pressButton(page, t('schedule.copy'));
   await captureDialog(page, 'admin-shift-copy');
 
   await page.goto('/admin/chains');
   await page.getByRole('radio', { name: t('chains.types.regular') }).click();
   await captureScreen(page, 'admin-chains');
-  await getButton(page, t('chains.editStep', { number: 3 })).click();
+  await pressButton(page, t('chains.editStep', { number: 3 }));
   await captureDialog(page, 'admin-chain-step');
+  await page.getByRole('radio', { name: t('chains.types.emergency') }).click();
+  await pressButton(page, t('chains.addStep'));
+  await page.getByRole('checkbox', { name: t('role.doctor'), exact: true }).click();
+  await pressButton(page, t('common.done'));
+  await captureWithText(page, t('chains.unsaved'), 'admin-chains-unsaved');
+});
+
+test('administration after the set-up', async ({ hospital, server, openMember, t }) => {
+  const admin = await hospital.addAdmin();
+  const nurse = await hospital.addStaff();
+  const call = await hospital.addCall();
+  await server.sendRequest(nurse.caller, 'acceptCall', { callId: call.id });
+  await server.sendRequest(admin.caller, 'recordSheetsPrinted', {});
+  const { page } = await openMember(admin, { path: '/admin' });
+
+  await expect(page.getByText(t('admin.sections.AdminRoles.description'))).toBeVisible();
+  await expect(page.getByText(t('setupGuide.title'))).toBeHidden();
+  await captureScreen(page, 'admin-home-complete');
 });
 
 test('administration without a connection', async ({ hospital, openMember, t }) => {

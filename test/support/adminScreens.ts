@@ -1,4 +1,3 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RequestError } from '../../domain/errors';
 import { useConfirmationStore } from '../../src/components/common/confirmation';
 import { useToastStore } from '../../src/components/common/toast';
@@ -27,9 +26,4 @@ export function resetScreenState(): void {
   jest.mocked(sendRequest).mockReset();
   useConfirmationStore.setState({ request: null });
   useToastStore.setState({ request: null });
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }

@@ -2,9 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RequestError, type ErrorCode } from '../../domain/errors';
 import { sendRequest } from '../../src/services/firebase/requests';
 
-/** Presses the topmost button with this name, and lets the promises that it starts settle. */
+/** Waits for a button with this name, presses the topmost, and lets the promises that it starts settle. */
 export async function pressButton(name: string | RegExp): Promise<void> {
-  const [button] = screen.getAllByRole('button', { name }).slice(-1);
+  const [button] = (await screen.findAllByRole('button', { name })).slice(-1);
   await act(async () => button && fireEvent.press(button));
 }
 

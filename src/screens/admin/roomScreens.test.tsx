@@ -4,7 +4,6 @@ import { shareAsync } from 'expo-sharing';
 import { RequestError } from '../../../domain/errors';
 import {
   getSentRequests,
-  pressButton,
   resetScreenState,
   stubCollections,
 } from '../../../test/support/adminScreens';
@@ -15,6 +14,7 @@ import {
   buildStaff,
 } from '../../../test/support/documents';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
+import { pressButton } from '../../../test/support/screenActions';
 import { buildAdminSession } from '../../../test/support/sessions';
 import spanishCatalog from '../../i18n/locales/es.json';
 import { sendRequest } from '../../services/firebase/requests';

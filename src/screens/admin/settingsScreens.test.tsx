@@ -6,12 +6,12 @@ import { CHAIN_TYPES, createChainSteps, DEFAULT_CHAINS } from '../../../domain/m
 import { DEFAULT_ALERT_SETTINGS } from '../../../domain/model/hospital';
 import {
   getSentRequests,
-  pressButton,
   resetScreenState,
   stubCollections,
 } from '../../../test/support/adminScreens';
 import { buildStaff } from '../../../test/support/documents';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
+import { pressButton } from '../../../test/support/screenActions';
 import { buildAdminSession } from '../../../test/support/sessions';
 import { sendRequest } from '../../services/firebase/requests';
 import { ChainsScreen } from './ChainsScreen';

@@ -1,15 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
+import { fillField, pressButton } from './controls';
 
 export const TEST_ACCOUNT = { displayName: 'Tom Weber', login: 'tom', password: 'correct horse' };
-
-export function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-export function fillField(page: Page, name: string, text: string): Promise<void> {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
-}
 
 export async function fillNewAccount(page: Page, t: TFunction): Promise<void> {
   await fillField(page, t('account.name'), TEST_ACCOUNT.displayName);

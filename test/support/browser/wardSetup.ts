@@ -1,14 +1,11 @@
 import { expect, type Page } from '@playwright/test';
-import { fillField } from './accounts';
+import { fillField, pressButton } from './controls';
 
 // Sets a ward up through the screens, as the administrator of an empty install does.
 
 const PASSWORD = 'correct horse battery';
 
-/** The last match is the one in an open sheet or dialog. */
-export function pressLastButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
+export { pressButton as pressLastButton };
 
 async function fillFields(page: Page, values: Record<string, string>): Promise<void> {
   for (const [name, value] of Object.entries(values)) {
@@ -18,22 +15,22 @@ async function fillFields(page: Page, values: Record<string, string>): Promise<v
 
 /** Resolves to the hospital code. */
 export async function createHospital(page: Page, name: string): Promise<string> {
-  await pressLastButton(page, /^Create a hospital/);
+  await pressButton(page, /^Create a hospital/);
   await fillFields(page, { 'Hospital name': name, 'Station phone (optional)': '+1 555 010 0142' });
-  await pressLastButton(page, 'Continue');
+  await pressButton(page, 'Continue');
   await fillFields(page, { Name: 'Helen Carter', Login: 'helen', Password: PASSWORD });
-  await pressLastButton(page, 'Create hospital');
+  await pressButton(page, 'Create hospital');
   const hospitalCode = await page.getByTestId('hospital-code').innerText();
-  await pressLastButton(page, 'I’ve saved it');
+  await pressButton(page, 'I’ve saved it');
   await expect(page.getByRole('tab', { name: 'Admin' })).toBeVisible();
   return hospitalCode;
 }
 
 export async function createNurse(page: Page, name: string): Promise<void> {
-  await pressLastButton(page, 'New account');
+  await pressButton(page, 'New account');
   await fillFields(page, { Name: name, Login: name, Password: PASSWORD });
-  await pressLastButton(page, 'Create account');
-  await pressLastButton(page, 'Done');
+  await pressButton(page, 'Create account');
+  await pressButton(page, 'Done');
 }
 
 export async function signInAndStartShift(
@@ -41,9 +38,9 @@ export async function signInAndStartShift(
   hospitalCode: string,
   login: string,
 ): Promise<void> {
-  await pressLastButton(page, 'Staff sign-in');
+  await pressButton(page, 'Staff sign-in');
   await fillFields(page, { 'Hospital code': hospitalCode, Login: login, Password: PASSWORD });
-  await pressLastButton(page, 'Sign in');
-  await pressLastButton(page, 'Go on shift');
+  await pressButton(page, 'Sign in');
+  await pressButton(page, 'Go on shift');
   await expect(page.getByText('On shift · alerts working')).toBeVisible();
 }
