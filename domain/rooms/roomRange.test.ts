@@ -16,8 +16,28 @@ test.each([
   ['ICU 1-2; Bathroom', '', ['ICU 1', 'ICU 2', 'Bathroom']],
   ['3-101 - 3-102', '', ['3-101', '3-102']],
   ['B-12', '', ['B-12']],
+  ['٢٠١-٢٠٢', '', ['201', '202']],
 ])('expands rooms "%s" with beds "%s"', (roomsText, bedsText, expectedLabels) => {
   expect(getLabels(roomsText, bedsText)).toEqual(expectedLabels);
+});
+
+test.each([
+  ['a-c', ['a', 'b', 'c']],
+  ['А-Г', ['А', 'Б', 'В', 'Г']],
+  ['д-є', ['д', 'е', 'є']],
+  ['أ-د', ['أ', 'ب', 'ج', 'د']],
+  ['क-ग', ['क', 'ख', 'ग']],
+  ['甲-丙', ['甲', '乙', '丙']],
+])('expands the letter range "%s" in its own alphabet', (rangeText, expectedLabels) => {
+  expect(getLabels(rangeText)).toEqual(expectedLabels);
+});
+
+test('keeps two letters of different alphabets as one label', () => {
+  expect(getLabels('A-Б')).toEqual(['A-Б']);
+});
+
+test('names a letter range that counts down', () => {
+  expect(parseRoomRange('1', 'Г-А').error).toEqual({ code: 'invalidRange', value: 'Г-А' });
 });
 
 test('gives every bed of every room in a range one label', () => {

@@ -5,7 +5,26 @@ const LIST_SEPARATOR = /[,;&،，、]| and /i;
 const BEDS_KEYWORD = /\bbeds?\b/i;
 /** "201-230", "A1-A12" or "ICU 01-12": the prefix is optional on the second number. */
 const NUMBER_RANGE = /^(.*?)(\d{1,9}) ?[-–—] ?(?:\1)?(\d{1,9})$/;
-const LETTER_RANGE = /^([A-Z]) ?[-–—] ?([A-Z])$|^([a-z]) ?[-–—] ?([a-z])$/;
+const LETTER_RANGE = /^(\p{L}) ?[-–—] ?(\p{L})$/u;
+
+/** Letters in the order that lists use, which outside Latin is not the order of their code points. */
+const LETTER_SEQUENCES = [
+  'ABCDEFGHIJKLMNOPQRSTUVWXYZ',
+  // Russian, then Ukrainian.
+  'АБВГДЕЖЗИКЛМНОПРСТУФХЦЧШЩЭЮЯ',
+  'АБВГДЕЄЖЗИІКЛМНОПРСТУФХЦЧШЩЮЯ',
+  // Arabic in abjad order, starting with alef with and without hamza.
+  'أبجدهوزحطي',
+  'ابجدهوزحطي',
+  'कखगघङचछजझञ',
+  '甲乙丙丁戊己庚辛壬癸',
+].flatMap((letters) => [letters, letters.toLowerCase()]);
+
+const ARABIC_INDIC_DIGITS = '٠١٢٣٤٥٦٧٨٩';
+
+function convertToAsciiDigits(text: string): string {
+  return text.replace(/[٠-٩]/g, (digit) => String(ARABIC_INDIC_DIGITS.indexOf(digit)));
+}
 
 function splitList(text: string): string[] {
   return cleanLabel(text).split(LIST_SEPARATOR).map(cleanLabel).filter(Boolean);
@@ -19,18 +38,20 @@ function listIntegers(first: number, last: number): number[] {
 
 /** Returns no labels for a descending range. */
 function expandItem(item: string): string[] {
-  const [, prefix = '', firstNumber, lastNumber] = NUMBER_RANGE.exec(item) ?? [];
+  const [, prefix = '', firstNumber, lastNumber] =
+    NUMBER_RANGE.exec(convertToAsciiDigits(item)) ?? [];
   if (firstNumber !== undefined && lastNumber !== undefined) {
     return listIntegers(Number(firstNumber), Number(lastNumber)).map(
       (number) => prefix + String(number).padStart(firstNumber.length, '0'),
     );
   }
-  if (LETTER_RANGE.test(item)) {
-    return listIntegers(item.charCodeAt(0), item.charCodeAt(item.length - 1)).map((code) =>
-      String.fromCharCode(code),
-    );
-  }
-  return [item];
+  const [, firstLetter, lastLetter] = LETTER_RANGE.exec(item) ?? [];
+  if (firstLetter === undefined || lastLetter === undefined) return [item];
+  const sequence = LETTER_SEQUENCES.find(
+    (letters) => letters.includes(firstLetter) && letters.includes(lastLetter),
+  );
+  if (sequence === undefined) return [item];
+  return [...sequence.slice(sequence.indexOf(firstLetter), sequence.indexOf(lastLetter) + 1)];
 }
 
 /**
