@@ -11,7 +11,6 @@ export function useRoleUsage() {
   const staff = useLiveQuery(buildAllStaffQuery(hospital.id));
   const invites = useLiveQuery(buildInviteQuery(hospital.id));
   const chainSteps = useChainSteps();
-  const queries = [staff, invites, chainSteps];
   const documents =
     staff.data && invites.data && chainSteps.data
       ? { staff: staff.data, invites: invites.data, chainSteps: chainSteps.data }
@@ -19,7 +18,6 @@ export function useRoleUsage() {
 
   return {
     getUsage: documents && ((roleId: string) => findRoleUsage(roleId, documents, getServerTime())),
-    hasFailed: queries.some(({ status }) => status === 'error'),
-    retry: () => queries.forEach(({ retry }) => retry()),
+    sources: [staff, invites, chainSteps],
   };
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useLastHospitalCode } from '../../hooks/useLastHospitalCode';
 import { FormTextField } from '../common/FormTextField';
 import type { FormControlProps } from '../common/useFormField';
+import { NEXT_INPUT_PROPS } from './inputProps';
 
 type HospitalCodeFieldProps<Values extends FieldValues, Output> = FormControlProps<
   Values,
@@ -28,8 +29,7 @@ export function HospitalCodeField<Values extends FieldValues, Output>({
       autoCapitalize="characters"
       autoCorrect={false}
       autoComplete="off"
-      enterKeyHint="next"
-      submitBehavior="submit"
+      {...NEXT_INPUT_PROPS}
       onSubmitEditing={onSubmitEditing}
     />
   );

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ComponentProps, ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
 import { createThemedStyles } from '../../theme';
+import { PendingState } from '../admin/PendingState';
 import { RecyclingList } from '../common/RecyclingList';
 
 interface CardListProps<Item> {
@@ -29,8 +30,19 @@ export function CardList<Item extends { id: string }>({
   );
 }
 
+/** Scrolls like the list that it stands in for, so that large text cannot hide the retry button. */
+export function PendingCardList(props: ComponentProps<typeof PendingState>) {
+  const styles = useStyles();
+  return (
+    <ScrollView contentContainerStyle={styles.pendingContent}>
+      <PendingState {...props} />
+    </ScrollView>
+  );
+}
+
 const useStyles = createThemedStyles(({ spacing }) => ({
   // The list is wider than its column so that it does not clip the cards' shadows.
   frame: { flex: 1, marginHorizontal: -spacing.md },
   cell: { paddingHorizontal: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  pendingContent: { flexGrow: 1 },
 }));

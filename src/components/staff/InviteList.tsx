@@ -8,22 +8,18 @@ import { useServerTime } from '../../hooks/useServerTime';
 import { useStaffSession } from '../../hooks/useSession';
 import { formatDate } from '../../i18n/dateFormats';
 import { useLanguage } from '../../i18n/useLanguage';
-import {
-  buildInviteQuery,
-  sendStaffAdminRequest,
-} from '../../services/accounts/staffAdministration';
+import { buildInviteQuery } from '../../services/accounts/staffAdministration';
+import { sendAdminRequest } from '../../services/admin/adminRequests';
 import { Banner } from '../common/Banner';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { requestConfirmation } from '../common/confirmation';
 import { EmptyState } from '../common/EmptyState';
-import { ErrorState } from '../common/ErrorState';
 import { ListRow } from '../common/ListRow';
-import { LoadingState } from '../common/LoadingState';
 import { Pill } from '../common/Pill';
 import { runWithErrorToast } from '../common/runWithErrorToast';
-import { CardList } from './CardList';
+import { CardList, PendingCardList } from './CardList';
 import { InviteLinkCard } from './InviteLinkCard';
 
 function useInviteDescription(invite: Invite) {
@@ -79,7 +75,7 @@ function InviteSheet({ invite, onClose }: { invite: Invite; onClose: () => void 
         destructive: true,
       }));
     if (!isConfirmed) return;
-    await runWithErrorToast(() => sendStaffAdminRequest('revokeInvite', { inviteId: invite.id }));
+    await runWithErrorToast(() => sendAdminRequest('revokeInvite', { inviteId: invite.id }));
   }
 
   return (
@@ -104,8 +100,7 @@ export function InviteList() {
   const invites = useLiveQuery(buildInviteQuery(hospital.id));
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
-  if (invites.status === 'loading') return <LoadingState />;
-  if (invites.status === 'error') return <ErrorState onRetry={invites.retry} />;
+  if (invites.status !== 'ready') return <PendingCardList sources={[invites]} />;
   const selected = invites.data.find(({ id }) => id === selectedId);
   return (
     <>

@@ -7,7 +7,7 @@ import { useAssignmentOptions } from '../../hooks/useAssignmentOptions';
 import { useStaffSession } from '../../hooks/useSession';
 import { formatDate } from '../../i18n/dateFormats';
 import { useLanguage } from '../../i18n/useLanguage';
-import { sendStaffAdminRequest } from '../../services/accounts/staffAdministration';
+import { sendAdminRequest } from '../../services/admin/adminRequests';
 import { createThemedStyles } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
@@ -34,7 +34,7 @@ function JoinRequestCard({ applicant, onApprove }: { applicant: Staff; onApprove
       destructive: true,
     });
     if (!isConfirmed) return;
-    await runWithErrorToast(() => sendStaffAdminRequest('rejectJoinRequest', { staffId }));
+    await runWithErrorToast(() => sendAdminRequest('rejectJoinRequest', { staffId }));
   }
 
   return (

@@ -1,11 +1,12 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { sendStaffAdminRequest } from '../../services/accounts/staffAdministration';
+import { sendAdminRequest } from '../../services/admin/adminRequests';
 import { RecoveryCodeCard } from '../auth/RecoveryCodeCard';
 import { AppText } from '../common/AppText';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
+import { requestConfirmation } from '../common/confirmation';
 import { ListRow } from '../common/ListRow';
 import { ListSection } from '../common/ListSection';
 import { runWithErrorToast } from '../common/runWithErrorToast';
@@ -16,8 +17,17 @@ function RecoveryCodeSheet({ onClose }: { onClose: () => void }) {
 
   const replaceCode = () =>
     runWithErrorToast(async () => {
-      setRecoveryCode((await sendStaffAdminRequest('replaceRecoveryCode', {})).recoveryCode);
+      setRecoveryCode((await sendAdminRequest('replaceRecoveryCode', {})).recoveryCode);
     });
+
+  async function confirmClose() {
+    const isConfirmed = await requestConfirmation({
+      title: t('recovery.leave.title'),
+      message: t('recovery.shownOnce'),
+      confirmLabel: t('recovery.leave.confirm'),
+    });
+    if (isConfirmed) onClose();
+  }
 
   if (recoveryCode === null) {
     return (
@@ -32,9 +42,8 @@ function RecoveryCodeSheet({ onClose }: { onClose: () => void }) {
   }
   return (
     <BottomSheet
-      hasUnsavedChanges
       title={t('recovery.code')}
-      onClose={onClose}
+      onClose={() => void confirmClose()}
       footer={<Button size="large" label={t('recovery.saved')} onPress={onClose} />}
     >
       <RecoveryCodeCard recoveryCode={recoveryCode} />

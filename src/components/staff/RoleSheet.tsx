@@ -6,7 +6,7 @@ import type { Role } from '../../../domain/model/staff';
 import { staffAdminSchemas } from '../../../domain/requests/accounts';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { getRoleName } from '../../i18n/labels';
-import { sendStaffAdminRequest } from '../../services/accounts/staffAdministration';
+import { sendAdminRequest } from '../../services/admin/adminRequests';
 import { SubmitSection } from '../auth/SubmitSection';
 import { Banner } from '../common/Banner';
 import { BottomSheet } from '../common/BottomSheet';
@@ -34,7 +34,7 @@ function DeleteRoleButton({ role, usage }: ExistingRole) {
       destructive: true,
     });
     if (!isConfirmed) return;
-    await runWithErrorToast(() => sendStaffAdminRequest('deleteRole', { roleId: role.id }));
+    await runWithErrorToast(() => sendAdminRequest('deleteRole', { roleId: role.id }));
   }
 
   if (isRefused && isRoleInUse(usage)) return <Banner tone="warning" message={t('roles.inUse')} />;
@@ -56,8 +56,8 @@ export function RoleSheet({
     defaultValues: { name: role?.name ?? '', receivesEmergency: role?.receivesEmergency ?? false },
     errorFields: { role_name_taken: 'name' },
     onSubmit: async (settings) => {
-      if (role) await sendStaffAdminRequest('updateRole', { ...settings, roleId: role.id });
-      else await sendStaffAdminRequest('createRole', settings);
+      if (role) await sendAdminRequest('updateRole', { ...settings, roleId: role.id });
+      else await sendAdminRequest('createRole', settings);
       onClose();
     },
   });

@@ -9,7 +9,7 @@ import { staffAdminSchemas } from '../../../domain/requests/accounts';
 import { useAssignmentOptions } from '../../hooks/useAssignmentOptions';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { useOwnStaffId } from '../../hooks/useSession';
-import { sendStaffAdminRequest } from '../../services/accounts/staffAdministration';
+import { sendAdminRequest } from '../../services/admin/adminRequests';
 import { SubmitSection } from '../auth/SubmitSection';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
@@ -38,7 +38,7 @@ export function StaffSheet({ staff, canUnlock, onUnlocked, onClose }: StaffSheet
     schema: staffAdminSchemas.updateStaff,
     defaultValues: { staffId, displayName: name, ...getExistingIds(staff) },
     onSubmit: async (input) => {
-      await sendStaffAdminRequest('updateStaff', input);
+      await sendAdminRequest('updateStaff', input);
       onClose();
       showToast(t('common.saved'));
     },
@@ -46,14 +46,14 @@ export function StaffSheet({ staff, canUnlock, onUnlocked, onClose }: StaffSheet
 
   const unlockStaff = () =>
     runWithErrorToast(async () => {
-      await sendStaffAdminRequest('unlockStaff', { staffId });
+      await sendAdminRequest('unlockStaff', { staffId });
       showToast(t('staffAdmin.unlocked', { name }));
       onUnlocked();
     });
 
   const reactivateStaff = () =>
     runWithErrorToast(async () => {
-      await sendStaffAdminRequest('reactivateStaff', { staffId });
+      await sendAdminRequest('reactivateStaff', { staffId });
       showToast(t('staffAdmin.reactivated', { name }));
     });
 
@@ -65,7 +65,7 @@ export function StaffSheet({ staff, canUnlock, onUnlocked, onClose }: StaffSheet
       destructive: true,
     });
     if (!isConfirmed) return;
-    if (await runWithErrorToast(() => sendStaffAdminRequest('deactivateStaff', { staffId }))) {
+    if (await runWithErrorToast(() => sendAdminRequest('deactivateStaff', { staffId }))) {
       onClose();
     }
   }

@@ -13,10 +13,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BuiltInRole, Role } from '../../../domain/model/staff';
 import { AdminLayout } from '../../components/admin/AdminLayout';
-import { ErrorState } from '../../components/common/ErrorState';
+import { PendingState } from '../../components/admin/PendingState';
 import { ListRow } from '../../components/common/ListRow';
 import { ListSection } from '../../components/common/ListSection';
-import { LoadingState } from '../../components/common/LoadingState';
 import { Pill } from '../../components/common/Pill';
 import { RoleSheet } from '../../components/staff/RoleSheet';
 import { sortRoles } from '../../hooks/useAssignmentOptions';
@@ -36,14 +35,14 @@ const ROLE_ICONS: Record<BuiltInRole, LucideIcon> = {
 export function AdminRolesScreen() {
   const { t } = useTranslation();
   const { roles } = useStaffSession();
-  const { getUsage, hasFailed, retry } = useRoleUsage();
+  const { getUsage, sources } = useRoleUsage();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [isCreating, setIsCreating] = useState(false);
 
   if (getUsage === null) {
     return (
       <AdminLayout section="AdminRoles">
-        {hasFailed ? <ErrorState onRetry={retry} /> : <LoadingState />}
+        <PendingState sources={sources} />
       </AdminLayout>
     );
   }

@@ -4,8 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AdminLayout } from '../../components/admin/AdminLayout';
 import { ChipGroup } from '../../components/common/ChipGroup';
-import { ErrorState } from '../../components/common/ErrorState';
-import { LoadingState } from '../../components/common/LoadingState';
+import { PendingCardList } from '../../components/staff/CardList';
 import { CreateInviteSheet } from '../../components/staff/CreateInviteSheet';
 import { CreateStaffSheet } from '../../components/staff/CreateStaffSheet';
 import { InviteList } from '../../components/staff/InviteList';
@@ -45,8 +44,7 @@ export function AdminStaffScreen() {
 
   function renderTab() {
     if (tab === 'invites') return <InviteList />;
-    if (allStaff.status === 'loading') return <LoadingState />;
-    if (allStaff.status === 'error') return <ErrorState onRetry={allStaff.retry} />;
+    if (allStaff.status !== 'ready') return <PendingCardList sources={[allStaff]} />;
     if (tab === 'requests') return <JoinRequestList applicants={applicants} />;
     return <StaffList staff={allStaff.data.filter(({ status }) => status !== 'pending')} />;
   }

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { LANGUAGE_NAMES, LANGUAGES } from '../../../domain/languages';
 import { AdminLayout } from '../../components/admin/AdminLayout';
 import { Columns } from '../../components/admin/Columns';
 import { CopyableValue } from '../../components/auth/CopyableValue';
@@ -11,6 +10,7 @@ import { requestConfirmation } from '../../components/common/confirmation';
 import { FormSelectField } from '../../components/common/FormSelectField';
 import { FormTextField } from '../../components/common/FormTextField';
 import { FormTimeZoneField } from '../../components/common/FormTimeZoneField';
+import { LANGUAGE_OPTIONS } from '../../components/common/languageOptions';
 import { showToast } from '../../components/common/toast';
 import { RecoveryCodeSection } from '../../components/staff/RecoveryCodeSection';
 import { useHospitalSettingsForm } from '../../hooks/admin/useHospitalSettingsForm';
@@ -18,8 +18,6 @@ import { useStaffSession } from '../../hooks/useSession';
 import { describeError } from '../../i18n/labels';
 import { useLeaveConfirmation } from '../../navigation/useLeaveConfirmation';
 import { createThemedStyles } from '../../theme';
-
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 export function HospitalSettingsScreen() {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
-import { RequestError } from '../../../domain/errors';
 import { createChainSteps } from '../../../domain/model/chain';
 import type { Invite } from '../../../domain/model/invite';
 import { createBuiltInRoles } from '../../../domain/model/staff';
+import { stubCollections } from '../../../test/support/adminScreens';
 import { buildHospital, buildRole, buildStaff } from '../../../test/support/documents';
 import { renderWithProviders, TEST_WEB_ORIGIN } from '../../../test/support/renderWithProviders';
 import {
@@ -14,7 +14,6 @@ import {
 } from '../../../test/support/screenActions';
 import { buildAdminSession } from '../../../test/support/sessions';
 import { RecoveryCodeSection } from '../../components/staff/RecoveryCodeSection';
-import { subscribeToQuery } from '../../services/firebase/database';
 import { AdminRolesScreen } from './AdminRolesScreen';
 import { AdminStaffScreen } from './AdminStaffScreen';
 
@@ -41,13 +40,6 @@ const invite: Invite = {
   createdAt: new Date(0),
 };
 
-function mockCollections(collections: Record<string, object[]>) {
-  jest.mocked(subscribeToQuery).mockImplementation(({ path }, observer) => {
-    observer.onData(collections[path.slice(path.lastIndexOf('/') + 1)] ?? []);
-    return () => undefined;
-  });
-}
-
 async function renderAsAdmin(element: ReactElement, params?: object) {
   renderWithProviders(element, { session, params });
   await act(() => jest.advanceTimersByTimeAsync(0));
@@ -55,7 +47,7 @@ async function renderAsAdmin(element: ReactElement, params?: object) {
 
 beforeEach(() => {
   jest.clearAllMocks();
-  mockCollections({ staff, invites: [invite] });
+  stubCollections({ staff, invites: [invite] });
   mockResponses({ getLockedStaff: { staffIds: [] } });
 });
 
@@ -74,10 +66,7 @@ describe('People', () => {
   });
 
   test('a failed load offers a retry', async () => {
-    jest.mocked(subscribeToQuery).mockImplementation((_spec, observer) => {
-      observer.onError(new RequestError('unreachable', 'Offline'));
-      return () => undefined;
-    });
+    stubCollections({ staff: 'error' });
     await renderAsAdmin(<AdminStaffScreen />);
     expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   });
@@ -174,7 +163,7 @@ describe('Roles', () => {
     const chainSteps = createChainSteps('hospital-1', 'emergency', [
       { afterSeconds: 0, targets: ['role:midwife'], loud: true, repeatEverySeconds: null },
     ]);
-    mockCollections({ staff: [buildStaff({ roleIds: ['midwife'] })], chainSteps });
+    stubCollections({ staff: [buildStaff({ roleIds: ['midwife'] })], chainSteps });
     await renderAsAdmin(<AdminRolesScreen />);
     await pressButton(/Midwife/);
     await pressButton('Delete role');
@@ -198,4 +187,13 @@ test('replacing the recovery code shows the new one', async () => {
   await pressButton(/Replace the recovery code/);
   await pressButton('Replace the recovery code');
   expect(screen.getByText('AAAAA BBBBB CCCCC DDDDD')).toBeOnTheScreen();
+});
+
+test('closing a new recovery code warns that it is shown only once', async () => {
+  mockResponses({ replaceRecoveryCode: { recoveryCode: 'AAAAABBBBBCCCCCDDDDD' } });
+  await renderAsAdmin(<RecoveryCodeSection />);
+  await pressButton(/Replace the recovery code/);
+  await pressButton('Replace the recovery code');
+  await pressButton('Close');
+  expect(screen.getByText('Leave without the recovery code?')).toBeOnTheScreen();
 });

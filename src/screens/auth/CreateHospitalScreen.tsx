@@ -2,7 +2,6 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { LANGUAGE_NAMES, LANGUAGES } from '../../../domain/languages';
 import { accountSchemas, newAccountSchema } from '../../../domain/requests/accounts';
 import { AuthLayout } from '../../components/auth/AuthLayout';
 import { EMPTY_ACCOUNT, NewAccountFields } from '../../components/auth/NewAccountFields';
@@ -11,6 +10,7 @@ import { SubmitSection } from '../../components/auth/SubmitSection';
 import { FormSelectField } from '../../components/common/FormSelectField';
 import { FormTextField } from '../../components/common/FormTextField';
 import { FormTimeZoneField } from '../../components/common/FormTimeZoneField';
+import { LANGUAGE_OPTIONS } from '../../components/common/languageOptions';
 import { SegmentedProgress } from '../../components/common/SegmentedProgress';
 import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { useRequestForm } from '../../hooks/useRequestForm';
@@ -21,7 +21,6 @@ import { createHospital } from '../../services/accounts/accounts';
 import { getDeviceTimeZone } from '../../services/accounts/deviceTimeZone';
 
 const STEP_COUNT = 2;
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 const settingsSchema = accountSchemas.createHospital.pick({
   hospitalName: true,
