@@ -1,7 +1,7 @@
 import { rawTimeZones } from '@vvo/tzdb';
 import { matchesSearch } from '../search';
 
-export interface TimeZoneOption {
+interface TimeZoneOption {
   /** IANA name. */
   name: string;
   /** The country and its largest cities, in English. */

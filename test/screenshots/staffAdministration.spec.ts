@@ -1,5 +1,6 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { getCredentialReference } from '../../functions/src/core/credentials';
+import { getInviteCollection } from '../../functions/src/staff/invites';
 import { fillNewAccount } from '../support/browser/accounts';
 import { captureScreen } from '../support/browser/captureScreen';
 import { captureWithText } from '../support/browser/captureWithText';
@@ -98,7 +99,7 @@ test('invites', async ({ hospital, openMember, t }) => {
   await page.getByRole('button', { name: t('role.nurse') }).click();
   await captureWithText(page, t('invites.revoke'), 'staff-invite');
 
-  const [invite] = await hospital.collections.invites.listDocuments();
+  const [invite] = await getInviteCollection(hospital.collections).listDocuments();
   await invite?.update({ usesLeft: 0 });
   await captureWithText(page, t('errors.invite_used_up'), 'staff-invite-used-up');
 });

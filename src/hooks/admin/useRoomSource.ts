@@ -5,7 +5,7 @@ import { parsePastedRooms, type RoomSource } from '../../../domain/rooms/roomTab
 import { pickRoomFile, type RoomFile } from '../../services/admin/pickRoomFile';
 
 export const SOURCE_KINDS = ['range', 'file', 'paste'] as const;
-export type SourceKind = (typeof SOURCE_KINDS)[number];
+type SourceKind = (typeof SOURCE_KINDS)[number];
 
 interface SourceInput {
   kind: SourceKind;

@@ -13,7 +13,7 @@ export const SETUP_STEPS = [
 ] as const;
 export type SetupStep = (typeof SETUP_STEPS)[number];
 
-export type SetupProgress =
+type SetupProgress =
   | { status: 'loading' }
   | { status: 'error'; retry: () => void }
   | { status: 'ready'; isDone: Record<SetupStep, boolean>; testRoom: Room | undefined };
