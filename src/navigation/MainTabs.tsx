@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMemberSession } from '../hooks/useSession';
 import { useLayoutSize } from '../theme';
+import { ScreenFocusProvider } from './ScreenFocusProvider';
 import { filterBySession, TAB_SCREENS, type TabRoutes } from './screens';
 import { TabBar } from './TabBar';
 
@@ -13,7 +14,11 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 function TabScene({ children }: { children: ReactNode }) {
   const { key } = useRoute();
   const isSelected = useNavigationState(({ routes, index }) => routes[index]?.key === key);
-  return <View style={isSelected ? styles.visible : styles.hidden}>{children}</View>;
+  return (
+    <View style={isSelected ? styles.visible : styles.hidden}>
+      <ScreenFocusProvider>{children}</ScreenFocusProvider>
+    </View>
+  );
 }
 
 export function MainTabs() {

@@ -2,7 +2,7 @@ import { CommonActions } from '@react-navigation/native';
 import { act, render, screen } from '@testing-library/react-native';
 import { getInitialURL } from 'expo-linking';
 import { ErrorBoundary } from 'react-error-boundary';
-import { Linking } from 'react-native';
+import { Linking, Modal } from 'react-native';
 import { stubCollections } from '../../test/support/adminScreens';
 import { buildCall, buildLogEntry, buildRoom } from '../../test/support/documents';
 import { TEST_WEB_ORIGIN } from '../../test/support/renderWithProviders';
@@ -13,6 +13,7 @@ import { fetchQuery, subscribeToDocument } from '../services/firebase/database';
 import { sessionStore, type Session } from '../services/session/sessionStore';
 import { navigationRef } from './navigationRef';
 import { NavigatorRoot } from './NavigatorRoot';
+import { openTarget } from './notificationTargets';
 import { filterBySession, STACK_SCREENS, TAB_SCREENS } from './screens';
 
 jest.mock('../services/firebase/auth');
@@ -131,6 +132,43 @@ test('a sign-in does not reopen the launch URL', async () => {
   await act(async () => sessionStore.setState({ session: { status: 'loading' } }));
   await act(async () => sessionStore.setState({ session: ADMIN }));
   expect(getRouteName()).toBe('Calls');
+});
+
+test('a link that arrives while the session is loading opens once it has loaded', async () => {
+  await launchApp({ status: 'loading' });
+  await receiveUrl(ROOM_URL);
+  await act(async () => sessionStore.setState({ session: ADMIN }));
+  expect(getRouteName()).toBe('Room');
+});
+
+test('a sign-in does not reopen a link that arrived while the session was loading', async () => {
+  await launchApp({ status: 'loading' });
+  await receiveUrl(INVITE_URL);
+  await act(async () => sessionStore.setState({ session: SIGNED_OUT }));
+  await act(async () => sessionStore.setState({ session: { status: 'loading' } }));
+  await act(async () => sessionStore.setState({ session: ADMIN }));
+  expect(getRouteName()).toBe('Calls');
+});
+
+test.each([
+  ['a tab', 'station', 'Board options', { screen: 'help', id: 'help-1' }],
+  ['a stack screen', `calls/${call.id}`, 'Call for help', { screen: 'call', id: 'call-2' }],
+] as const)(
+  'a sheet of %s is hidden when an alert opens another screen',
+  async (_description, path, buttonName, target) => {
+    await launchApp(ADMIN, `${TEST_WEB_ORIGIN}/${path}`);
+    await pressButton(buttonName);
+    await act(async () => openTarget(target));
+    expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+  },
+);
+
+test('a hidden sheet returns with its screen', async () => {
+  await launchApp(ADMIN, `${TEST_WEB_ORIGIN}/station`);
+  await pressButton('Board options');
+  await act(async () => openTarget({ screen: 'call', id: call.id }));
+  await act(async () => navigationRef.goBack());
+  expect(screen.getByRole('heading', { name: 'Board options' })).toBeOnTheScreen();
 });
 
 test('going back from step 2 of creating a hospital returns to step 1', async () => {

@@ -1,6 +1,5 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -16,10 +15,11 @@ import { useSession } from '../hooks/useSession';
 import { useSessionStart } from '../hooks/useSessionStart';
 import { useLanguage } from '../i18n/useLanguage';
 import { useAppTheme, useLayoutSize, useReducedMotion, type AppTheme } from '../theme';
-import { createLinkingOptions } from './links';
 import { MainTabs } from './MainTabs';
 import { navigationRef } from './navigationRef';
+import { ScreenFocusProvider } from './ScreenFocusProvider';
 import { filterBySession, STACK_SCREENS } from './screens';
+import { useLinkingOptions } from './useLinkingOptions';
 
 const Stack = createStackNavigator();
 
@@ -40,7 +40,9 @@ export function RootNavigator() {
   const isMotionReduced = useReducedMotion();
   const { retry, signOut } = useSessionStart();
   const session = useSession();
-  const linking = useMemo(() => createLinkingOptions(), []);
+  const linking = useLinkingOptions(
+    session.status !== 'loading' && session.status !== 'unavailable',
+  );
 
   if (session.status === 'loading') {
     return (
@@ -77,6 +79,7 @@ export function RootNavigator() {
               cardStyle: styles.fill,
               ...((isMotionReduced || !isPhone) && { animation: 'none' }),
             }}
+            screenLayout={({ children }) => <ScreenFocusProvider>{children}</ScreenFocusProvider>}
           >
             {memberSession && <Stack.Screen name="Main" component={MainTabs} />}
             {filterBySession(STACK_SCREENS, session).map(({ name, component }) => (

@@ -8,9 +8,9 @@ import { chatScreens, type ChatRoutes } from './routes/chatRoutes';
 import { patientScreens, type PatientRoutes } from './routes/patientRoutes';
 import { profileScreens, type ProfileRoutes } from './routes/profileRoutes';
 import { stationScreens, type StationRoutes } from './routes/stationRoutes';
-import type { Audience, ScreenEntry } from './screenTable';
+import type { Audience, ScreenEntry, ScreenTable } from './screenTable';
 
-export const TAB_NAMES = ['Calls', 'Station', 'Help', 'Profile', 'AdminHome'] as const;
+const TAB_NAMES = ['Calls', 'Station', 'Help', 'Profile', 'AdminHome'] as const;
 export type TabName = (typeof TAB_NAMES)[number];
 export type TabRoutes = Record<TabName, undefined>;
 
@@ -28,7 +28,7 @@ export type RootRoutes = Omit<AreaRoutes, TabName> & {
 };
 
 /** Account screens come first, because the first screen for a signed-out user is the initial one. */
-const SCREENS: Record<string, ScreenEntry> = {
+const SCREENS: ScreenTable<AreaRoutes> = {
   ...accountScreens,
   ...activityScreens,
   ...adminScreens,
@@ -41,9 +41,7 @@ const SCREENS: Record<string, ScreenEntry> = {
 
 const NAMED_SCREENS = Object.entries(SCREENS).map(([name, entry]) => ({ name, ...entry }));
 
-export const TAB_SCREENS = TAB_NAMES.flatMap((name) =>
-  SCREENS[name] ? [{ ...SCREENS[name], name }] : [],
-);
+export const TAB_SCREENS = TAB_NAMES.map((name) => ({ name, ...SCREENS[name] }));
 
 export const STACK_SCREENS = NAMED_SCREENS.filter(
   ({ name }) => !TAB_NAMES.some((tabName) => tabName === name),

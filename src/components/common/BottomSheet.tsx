@@ -1,8 +1,9 @@
 import X from 'lucide-react-native/icons/x';
-import type { ComponentType, ReactNode } from 'react';
+import { use, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScreenFocusContext } from '../../context/ScreenFocusContext';
 import { createThemedStyles, useAppTheme, useLayoutSize, useReducedMotion } from '../../theme';
 import { requestConfirmation } from './confirmation';
 import { ConfirmationHost } from './ConfirmationHost';
@@ -46,6 +47,7 @@ export function BottomSheet({
   const insets = useSafeAreaInsets();
   const isPhone = useLayoutSize() === 'phone';
   const isMotionReduced = useReducedMotion();
+  const isScreenFocused = use(ScreenFocusContext);
 
   async function requestClose() {
     const canClose =
@@ -60,7 +62,8 @@ export function BottomSheet({
   }
   const handleClose = () => void requestClose();
 
-  if (!visible) return null;
+  // A Modal is drawn above the whole navigator, and would cover a screen that an alert opens.
+  if (!visible || !isScreenFocused) return null;
 
   const content = (
     <>
