@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import type { AlertKind } from '../../domain/model/alert';
 import { showToast } from '../components/common/toast';
 import { navigationRef } from '../navigation/navigationRef';
 import { openTarget } from '../navigation/notificationTargets';
 import { alertStore } from '../services/alerts/alertStore';
 import type { Tone } from '../theme';
-import type { AlertKind } from '../../domain/model/alert';
 
 const NOTICE_TONES: Partial<Record<AlertKind, Tone>> = {
   emergency_cancelled: 'warning',

@@ -1,11 +1,12 @@
-import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { HelpLevel, HelpRequest } from '../../domain/model/helpRequest';
 import { requestConfirmation } from '../components/common/confirmation';
 import { runWithErrorToast } from '../components/common/runWithErrorToast';
 import { showToast } from '../components/common/toast';
 import { answerHelpRequest, closeHelpRequest, requestHelp } from '../services/calls/helpActions';
+import { createIdempotencyKeyCache } from '../services/idempotencyKeys';
+import { useOwnStaffId } from './useSession';
 
 /** A later tap is a new request, even if the outcome of the first was never learned. */
 const RETRY_WINDOW_MS = 60_000;
@@ -20,22 +21,13 @@ export interface HelpTarget {
 export function useSendHelpRequest(): (level: HelpLevel, target: HelpTarget) => Promise<boolean> {
   const { t } = useTranslation();
   // Repeating a request whose outcome is unknown reuses its key, so it cannot be created twice.
-  const unconfirmedKeys = useRef(
-    new Map<string, { idempotencyKey: string; expiresAtMs: number }>(),
-  );
+  const [keyCache] = useState(() => createIdempotencyKeyCache(RETRY_WINDOW_MS));
 
   return async (level, target) => {
-    const signature = JSON.stringify([level, target]);
-    const previous = unconfirmedKeys.current.get(signature);
-    const attempt =
-      previous && previous.expiresAtMs > Date.now()
-        ? previous
-        : { idempotencyKey: randomUUID(), expiresAtMs: Date.now() + RETRY_WINDOW_MS };
-    unconfirmedKeys.current.set(signature, attempt);
-    const { idempotencyKey } = attempt;
-    const isSent = await runWithErrorToast(() => requestHelp({ ...target, level, idempotencyKey }));
+    const input = { ...target, level };
+    const isSent = await runWithErrorToast(() => requestHelp(keyCache.addKey(input)));
     if (isSent) {
-      unconfirmedKeys.current.delete(signature);
+      keyCache.deleteKey(input);
       showToast(t('help.sent'));
     }
     return isSent;
@@ -44,6 +36,8 @@ export function useSendHelpRequest(): (level: HelpLevel, target: HelpTarget) => 
 
 export function useHelpRequestActions(request: HelpRequest) {
   const { t } = useTranslation();
+  const ownStaffId = useOwnStaffId();
+  const isSender = request.fromStaffId === ownStaffId;
 
   async function closeRequest(): Promise<void> {
     const isConfirmed =
@@ -59,6 +53,9 @@ export function useHelpRequestActions(request: HelpRequest) {
   }
 
   return {
+    canAnswer: request.status === 'open' && !isSender,
+    // A shared post learns who is acting only from the PIN prompt.
+    canClose: ownStaffId === null || isSender || request.answeredBy === ownStaffId,
     answerRequest: () => runWithErrorToast(() => answerHelpRequest(request.id)),
     closeRequest,
   };

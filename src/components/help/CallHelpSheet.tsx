@@ -10,14 +10,8 @@ export function CallHelpSheet({ call, onClose }: { call: Call; onClose: () => vo
   const sendHelpRequest = useSendHelpRequest();
 
   async function sendForCall(level: HelpLevel) {
-    if (
-      await sendHelpRequest(level, {
-        departmentId: call.departmentId,
-        callId: call.id,
-        location: null,
-      })
-    )
-      onClose();
+    const target = { departmentId: call.departmentId, callId: call.id, location: null };
+    if (await sendHelpRequest(level, target)) onClose();
   }
 
   return (

@@ -11,21 +11,20 @@ import { HELP_LEVEL_STYLES } from './helpLevels';
 export function HelpRequestCard({ request }: { request: HelpRequest }) {
   const { t } = useTranslation();
   const ownStaffId = useOwnStaffId();
-  const { answerRequest, closeRequest } = useHelpRequestActions(request);
+  const { canAnswer, canClose, answerRequest, closeRequest } = useHelpRequestActions(request);
   const { icon, tone } = HELP_LEVEL_STYLES[request.level];
   const isOpen = request.status === 'open';
   const isOnGradient = isOpen && request.level !== 'need_help';
   const isSender = request.fromStaffId === ownStaffId;
-  const isAnswerer = !isOpen && request.answeredBy === ownStaffId;
 
   function getStatusLabel(): string {
     if (isOpen) return t('help.waiting');
-    return isAnswerer
+    return request.answeredBy === ownStaffId
       ? t('myCalls.badge.own.coming')
       : t('help.coming', { name: request.answeredByName ?? '' });
   }
 
-  const answerButton = isOpen && !isSender && (
+  const answerButton = canAnswer && (
     <Button
       key={`${request.id}:answer`}
       label={t('call.action.answerHelp')}
@@ -34,7 +33,7 @@ export function HelpRequestCard({ request }: { request: HelpRequest }) {
       style={styles.action}
     />
   );
-  const closeButton = (isSender || isAnswerer || ownStaffId === null) && (
+  const closeButton = canClose && (
     <Button
       key={`${request.id}:close`}
       label={isOpen ? t('help.withdraw') : t('common.done')}

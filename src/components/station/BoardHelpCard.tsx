@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { HelpRequest } from '../../../domain/model/helpRequest';
 import { useHelpRequestActions } from '../../hooks/useHelpActions';
-import { useOwnStaffId } from '../../hooks/useSession';
 import { Button } from '../common/Button';
 import { HELP_LEVEL_STYLES } from '../help/helpLevels';
 import { ANSWER_BUTTON_VARIANTS, BoardCard, type BoardSurface } from './BoardCard';
@@ -22,12 +21,10 @@ export const BoardHelpCard = memo(function BoardHelpCard({
   showsDepartment,
 }: BoardHelpCardProps) {
   const { t } = useTranslation();
-  const ownStaffId = useOwnStaffId();
-  const { answerRequest, closeRequest } = useHelpRequestActions(request);
+  const { canAnswer, canClose, answerRequest, closeRequest } = useHelpRequestActions(request);
   const { roomLabel, departmentName, answeredByName: name } = request;
   const surface = getSurface(request);
   const isOpen = request.status === 'open';
-  const canClose = [null, request.fromStaffId, request.answeredBy].includes(ownStaffId);
 
   return (
     <BoardCard
@@ -47,7 +44,7 @@ export const BoardHelpCard = memo(function BoardHelpCard({
           : { name, description: t('help.coming', { name }), hasArrived: false }
       }
     >
-      {isOpen && request.fromStaffId !== ownStaffId && (
+      {canAnswer && (
         <Button
           key={`${request.id}:answer`}
           label={t('call.action.answerHelp')}

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RequestError } from '../../../domain/errors';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
+import { pressButton } from '../../../test/support/screenActions';
 import { buildStaffSession } from '../../../test/support/sessions';
 import { sendRequest } from '../../services/firebase/requests';
 import { HelpScreen } from './HelpScreen';
@@ -43,6 +44,15 @@ test('the same tap minutes after an unknown outcome is a new request', async () 
   pressNeedHelp();
   await screen.findByText('Your request for help was sent');
   const [firstInput, secondInput] = getInputs();
+  expect(secondInput).not.toEqual(firstInput);
+});
+
+test('the same tap after a confirmed request is a new request', async () => {
+  renderWithProviders(<HelpScreen />);
+  await pressButton(/Need help/);
+  await pressButton(/Need help/);
+  const [firstInput, secondInput] = getInputs();
+  expect(sendRequest).toHaveBeenCalledTimes(2);
   expect(secondInput).not.toEqual(firstInput);
 });
 
