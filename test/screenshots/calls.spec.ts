@@ -73,9 +73,20 @@ test('My calls', async ({ hospital, openMember, t }) => {
 });
 
 test('My calls off shift', async ({ hospital, openMember, t }) => {
-  const { page } = await openMember(await hospital.addStaff({ device: 'none', onShift: false }));
+  const nurse = await hospital.addStaff({ device: 'none', onShift: false });
+  const { page, network } = await openMember(nurse);
   await expect(page.getByText(t('myCalls.empty.offShift'))).toBeVisible();
   await captureScreen(page, 'calls-off-shift');
+
+  network.reset();
+  await expect(page.getByText(t('myCalls.unknown.title'))).toBeVisible({ timeout: 25_000 });
+  await captureScreen(page, 'calls-empty-offline');
+});
+
+test('My calls without a department', async ({ hospital, openMember, t }) => {
+  const { page } = await openMember(await hospital.addStaff({ device: 'none', departmentIds: [] }));
+  await expect(page.getByText(t('myCalls.noDepartment.title'))).toBeVisible();
+  await captureScreen(page, 'calls-no-department');
 });
 
 test('call detail', async ({ hospital, server, openMember, t }) => {
@@ -114,9 +125,14 @@ test('Get help', async ({ hospital, openMember, t }) => {
     device: 'none',
     departmentIds: [hospital.department.id, orthopaedics.id],
   });
+  await hospital.addStaff({ roleIds: ['doctor'] });
   const { page } = await openMember(nurse, { path: '/help' });
   await expect(page.getByText(t('help.location'))).toBeVisible();
   await captureScreen(page, 'help-levels');
+
+  await pressLastButton(page, new RegExp(t('call.helpLevel.doctor_urgent')));
+  await expect(page.getByText(t('help.sent'))).toBeVisible();
+  await captureScreen(page, 'help-sent');
 
   await hospital.addHelpRequest({
     fromStaffId: nurse.id,
@@ -124,6 +140,6 @@ test('Get help', async ({ hospital, openMember, t }) => {
     answeredBy: 'tom',
     answeredByName: 'Tom',
   });
-  await expect(page.getByTestId('help-request-card')).toBeVisible();
+  await expect(page.getByTestId('help-request-card')).toHaveCount(2);
   await captureScreen(page, 'help-answered');
 });

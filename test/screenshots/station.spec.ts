@@ -2,8 +2,9 @@ import { subSeconds } from 'date-fns/subSeconds';
 import type { Call } from '../../domain/model/call';
 import type { Staff } from '../../domain/model/staff';
 import { captureScreen } from '../support/browser/captureScreen';
-import { pressLastButton } from '../support/browser/wardSetup';
 import { expect, test } from '../support/browser/fixtures';
+import { VIEWPORTS } from '../support/browser/site';
+import { pressLastButton } from '../support/browser/wardSetup';
 import type { TestHospital } from '../support/TestHospital';
 
 const PIN = '4821';
@@ -61,6 +62,11 @@ test('the board of a shared post', async ({ hospital, openMember, t }) => {
   await page.keyboard.type('0000');
   await expect(page.getByText(t('errors.wrong_pin'))).toBeVisible();
   await captureScreen(page, 'station-wrong-pin');
+  await pressLastButton(page, t('common.close'));
+
+  await page.setViewportSize(VIEWPORTS.tablet);
+  await pressLastButton(page, t('station.roster.summaryWithOffline', { total: 4, offline: 1 }));
+  await captureScreen(page, 'station-roster');
   await pressLastButton(page, t('common.close'));
 
   await pressLastButton(page, t('tabs.Help'));

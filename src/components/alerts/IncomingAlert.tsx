@@ -83,7 +83,7 @@ export function IncomingAlert({ mostUrgentAlert, alerts, ...handlers }: Incoming
         </View>
       </GradientSurface>
       <ConfirmationHost />
-      <ToastHost />
+      <ToastHost position="top" />
     </AlertOverlay>
   );
 }

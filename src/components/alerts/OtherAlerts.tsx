@@ -6,6 +6,7 @@ import { createThemedStyles } from '../../theme';
 import { ElapsedTimer } from '../calls/ElapsedTimer';
 import { AppText } from '../common/AppText';
 import { IconCircle } from '../common/IconCircle';
+import { IconRow } from '../common/IconRow';
 import { PressableSurface } from '../common/PressableSurface';
 import { getAlertIcon } from './alertIcons';
 
@@ -27,8 +28,7 @@ export function OtherAlerts({ alerts, onSelect }: OtherAlertsProps) {
       </AppText>
       {alerts.slice(0, MAX_LISTED_ALERTS).map((alert) => (
         <PressableSurface key={alert.targetId} style={styles.row} onPress={() => onSelect(alert)}>
-          <IconCircle icon={getAlertIcon(alert)} tone="onGradient" size="sm" />
-          <View style={styles.text}>
+          <IconRow icon={<IconCircle icon={getAlertIcon(alert)} tone="onGradient" size="sm" />}>
             <AppText variant="bodyStrong" tone="onGradient">
               {getAlertLocation(alert)}
             </AppText>
@@ -38,7 +38,7 @@ export function OtherAlerts({ alerts, onSelect }: OtherAlertsProps) {
               </AppText>
               <ElapsedTimer tone="onGradient" start={alert.startedAt} variant="label" />
             </View>
-          </View>
+          </IconRow>
         </PressableSurface>
       ))}
     </View>
@@ -48,15 +48,11 @@ export function OtherAlerts({ alerts, onSelect }: OtherAlertsProps) {
 const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
   list: { alignSelf: 'stretch', gap: spacing.sm },
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: radii.md,
     backgroundColor: colors.gradientShade,
   },
-  text: { flex: 1 },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

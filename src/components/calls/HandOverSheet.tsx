@@ -2,6 +2,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import type { Call } from '../../../domain/model/call';
+import type { Staff } from '../../../domain/model/staff';
 import { useCallActions } from '../../hooks/useCallActions';
 import { useHandOverCandidates, type HandOverCandidate } from '../../hooks/useHandOverCandidates';
 import { useMemberSession } from '../../hooks/useSession';
@@ -16,7 +17,6 @@ import { ListSection } from '../common/ListSection';
 import { LoadingState } from '../common/LoadingState';
 import { showToast } from '../common/toast';
 import { usePressProgress } from '../common/usePressProgress';
-import type { Staff } from '../../../domain/model/staff';
 
 interface ColleagueRowProps extends HandOverCandidate {
   onSelect: (staff: Staff) => Promise<void>;

@@ -5,7 +5,6 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { isCallUrgent } from '../../../domain/calls/status';
 import { useConnectionStatus } from '../../hooks/useConnection';
 import { useOpenCalls } from '../../hooks/useOpenCalls';
 import { useStaffSession } from '../../hooks/useSession';
@@ -14,12 +13,10 @@ import { Banner } from '../common/Banner';
 import { EmptyState } from '../common/EmptyState';
 import { ErrorState } from '../common/ErrorState';
 import { LoadingState } from '../common/LoadingState';
+import { RecyclingList } from '../common/RecyclingList';
 import { HelpRequestCard } from '../help/HelpRequestCard';
 import { CallCard } from './CallCard';
-import { RecyclingList } from '../common/RecyclingList';
-
-/** FlashList would otherwise hold the scroll position, and hide an emergency inserted at the top. */
-const KEEP_TOP_VISIBLE = { disabled: true };
+import { isHelpRequest, mergeByPriority, REQUEST_LIST_PROPS } from './requestList';
 
 interface OpenCallListProps {
   /** Scrolls with the list, so that banners cannot crowd the calls out at large text sizes. */
@@ -77,11 +74,7 @@ export function OpenCallList({ header, selectedCallId, onOpenCall }: OpenCallLis
   const { spacing } = useAppTheme();
   const gutter = { paddingHorizontal: useLayoutSize() === 'phone' ? spacing.xl : spacing.xxxl };
   const { status, calls, helpRequests, reload } = useOpenCalls();
-  const items = [
-    ...calls.filter(isCallUrgent),
-    ...helpRequests,
-    ...calls.filter((call) => !isCallUrgent(call)),
-  ];
+  const items = mergeByPriority(calls, helpRequests);
 
   if (items.length === 0) {
     return (
@@ -93,11 +86,9 @@ export function OpenCallList({ header, selectedCallId, onOpenCall }: OpenCallLis
   }
   return (
     <RecyclingList
+      {...REQUEST_LIST_PROPS}
       data={items}
       extraData={selectedCallId}
-      keyExtractor={({ id }) => id}
-      getItemType={(item) => ('level' in item ? 'helpRequest' : 'call')}
-      maintainVisibleContentPosition={KEEP_TOP_VISIBLE}
       contentContainerStyle={gutter}
       ListHeaderComponent={
         <>
@@ -114,7 +105,7 @@ export function OpenCallList({ header, selectedCallId, onOpenCall }: OpenCallLis
       }
       renderItem={({ item }) => (
         <View style={styles.item}>
-          {'level' in item ? (
+          {isHelpRequest(item) ? (
             <HelpRequestCard request={item} />
           ) : (
             <CallCard call={item} isSelected={item.id === selectedCallId} onOpen={onOpenCall} />

@@ -6,7 +6,8 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { GradientSurface } from '../common/GradientSurface';
 import { IconCircle } from '../common/IconCircle';
-import { PressableSurface } from '../common/PressableSurface';
+import { IconRow } from '../common/IconRow';
+import { OptionalPressable } from '../common/OptionalPressable';
 import { ElapsedTimer } from './ElapsedTimer';
 
 interface RequestCardProps {
@@ -40,34 +41,27 @@ export function RequestCard({
 }: RequestCardProps) {
   const styles = useStyles();
   const isOnGradient = tone === 'onGradient';
-  const summary = (
-    <>
-      <IconCircle icon={icon} tone={tone} shape="square" />
-      <View style={styles.details}>
-        <View style={styles.line}>
-          <AppText variant="heading" tone={isOnGradient ? tone : 'default'} style={styles.text}>
-            {title}
-          </AppText>
-          <ElapsedTimer start={createdAt} tone={tone === 'primary' ? 'default' : tone} />
-        </View>
-        <View style={styles.line}>
-          <AppText variant="secondary" tone={isOnGradient ? tone : 'muted'} style={styles.text}>
-            {subtitle}
-          </AppText>
-          {badges}
-        </View>
-      </View>
-    </>
-  );
   const content = (
     <>
-      {onPress ? (
-        <PressableSurface onPress={onPress} style={styles.summary}>
-          {summary}
-        </PressableSurface>
-      ) : (
-        <View style={styles.summary}>{summary}</View>
-      )}
+      <OptionalPressable onPress={onPress} style={styles.summary}>
+        <IconRow
+          icon={<IconCircle icon={icon} tone={tone} shape="square" />}
+          contentStyle={styles.details}
+        >
+          <View style={styles.line}>
+            <AppText variant="heading" tone={isOnGradient ? tone : 'default'} style={styles.text}>
+              {title}
+            </AppText>
+            <ElapsedTimer start={createdAt} tone={tone === 'primary' ? 'default' : tone} />
+          </View>
+          <View style={styles.line}>
+            <AppText variant="secondary" tone={isOnGradient ? tone : 'muted'} style={styles.text}>
+              {subtitle}
+            </AppText>
+            {badges}
+          </View>
+        </IconRow>
+      </OptionalPressable>
       {actions.length > 0 && <View style={styles.actions}>{actions}</View>}
     </>
   );
@@ -87,18 +81,12 @@ export function RequestCard({
 const useStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
   card: { gap: 0, borderRadius: radii.lg },
   selected: {
-    outlineWidth: sizes.border * 2,
+    outlineWidth: sizes.borderStrong,
     outlineStyle: 'solid',
     outlineColor: colors.primary.text,
   },
-  summary: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.lg,
-    borderRadius: radii.lg,
-  },
-  details: { flex: 1, gap: spacing.xs },
+  summary: { padding: spacing.lg, borderRadius: radii.lg },
+  details: { gap: spacing.xs },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

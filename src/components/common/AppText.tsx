@@ -19,6 +19,8 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   hero: 1.4,
   title: 1.5,
   headline: 1.6,
+  heading: 1.7,
+  subheading: 1.8,
 };
 
 function getTextColor({ colors }: AppTheme, tone: TextTone): string {

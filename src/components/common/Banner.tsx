@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { createThemedStyles, useAppTheme, type Tone } from '../../theme';
+import { createThemedStyles, useAppTheme, useIsStackedLayout, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { CircleAlert, CircleCheck, Info, TriangleAlert } from './coreIcons';
@@ -41,6 +41,7 @@ export function Banner({
 }: BannerProps) {
   const { colors, sizes } = useAppTheme();
   const styles = useStyles();
+  const isStacked = useIsStackedLayout();
   const isUrgent = tone === 'emergency' || tone === 'warning';
   const liveRegionProps = useAnnouncement(
     title ? `${title}\n${message}` : message,
@@ -51,9 +52,9 @@ export function Banner({
 
   return (
     <View testID={testID} style={[styles.banner, { backgroundColor }, style]}>
-      <View style={styles.content} {...liveRegionProps}>
+      <View style={isStacked ? styles.stackedContent : styles.content} {...liveRegionProps}>
         <Icon color={color} size={sizes.icon.md} style={styles.icon} />
-        <View style={styles.text}>
+        <View style={!isStacked && styles.text}>
           {title && (
             <AppText variant={size === 'large' ? 'bodyStrong' : 'label'} color={color}>
               {title}
@@ -88,6 +89,7 @@ const useStyles = createThemedStyles(({ spacing, radii, sizes }) => ({
     flexShrink: 1,
     flexBasis: sizes.contentWidth.narrow / 2,
   },
+  stackedContent: { width: '100%', gap: spacing.xs },
   icon: { flexShrink: 0 },
   text: { flex: 1 },
   action: { flexGrow: 1, flexShrink: 1 },

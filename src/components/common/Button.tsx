@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
-import { createThemedStyles, useAppTheme } from '../../theme';
+import { createThemedStyles, useAppTheme, useIsStackedLayout } from '../../theme';
 import { AppText } from './AppText';
 import { getButtonColors, type ButtonVariant } from './buttonColors';
 import { CountBadge } from './CountBadge';
@@ -40,6 +40,7 @@ export function Button({
 }: ButtonProps) {
   const theme = useAppTheme();
   const styles = useStyles();
+  const isStacked = useIsStackedLayout();
   const { isPending, handlePress } = usePressProgress(onPress, loading);
   const isBusy = loading || isPending;
   const { background, content, border } = getButtonColors(theme, variant);
@@ -60,7 +61,9 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={content} />}
-      {!isBusy && Icon && <Icon color={content} size={iconSize} style={styles.icon} />}
+      {!isBusy && !isStacked && Icon && (
+        <Icon color={content} size={iconSize} style={styles.icon} />
+      )}
       <AppText variant={TEXT_VARIANTS[size]} color={content} align="center" style={styles.label}>
         {label}
       </AppText>

@@ -1,18 +1,13 @@
-import { View, type ViewProps } from 'react-native';
 import { createThemedStyles } from '../../theme';
-import { PressableSurface } from './PressableSurface';
+import { OptionalPressable, type OptionalPressableProps } from './OptionalPressable';
 
-interface CardProps extends ViewProps {
+interface CardProps extends OptionalPressableProps {
   padded?: boolean;
-  /** Makes the whole card one button, so it must then contain no other button. */
-  onPress?: () => void;
 }
 
-export function Card({ padded = true, onPress, style, ...viewProps }: CardProps) {
+export function Card({ padded = true, style, ...props }: CardProps) {
   const styles = useStyles();
-  const cardStyle = [styles.card, padded && styles.padded, style];
-  if (onPress) return <PressableSurface onPress={onPress} style={cardStyle} {...viewProps} />;
-  return <View style={cardStyle} {...viewProps} />;
+  return <OptionalPressable style={[styles.card, padded && styles.padded, style]} {...props} />;
 }
 
 const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({

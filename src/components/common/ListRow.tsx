@@ -2,10 +2,16 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, useAppTheme, useIsTextCramped, type Tone } from '../../theme';
+import {
+  createThemedStyles,
+  useAppTheme,
+  useIsStackedLayout,
+  useIsTextCramped,
+  type Tone,
+} from '../../theme';
 import { AppText } from './AppText';
 import { IconCircle } from './IconCircle';
-import { PressableSurface } from './PressableSurface';
+import { OptionalPressable } from './OptionalPressable';
 import { useMirroredStyle } from './useMirroredStyle';
 
 export interface ListRowProps {
@@ -43,12 +49,19 @@ export function ListRow({
   const { colors, sizes } = useAppTheme();
   const styles = useStyles();
   const isTextCramped = useIsTextCramped();
+  const isStacked = useIsStackedLayout();
   const mirroredStyle = useMirroredStyle();
-  const content = (
-    <>
+  return (
+    <OptionalPressable
+      aria-label={onPress && accessibilityLabel}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.row}
+      testID={testID}
+    >
       {leading ?? (icon && !isTextCramped && <IconCircle icon={icon} tone={tone} size="sm" />)}
-      <View style={styles.body}>
-        <View style={styles.text}>
+      <View style={[styles.body, isStacked && styles.fullWidth]}>
+        <View style={[styles.text, isStacked && styles.fullWidth]}>
           <AppText variant="bodyStrong">{title}</AppText>
           {subtitle ? (
             <AppText variant="secondary" tone="muted">
@@ -63,37 +76,20 @@ export function ListRow({
         ) : null}
         {trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
-      {showChevron && (
+      {showChevron && !isStacked && (
         <View style={mirroredStyle}>
           <ChevronRight color={colors.muted} size={sizes.icon.sm} />
         </View>
       )}
-    </>
-  );
-
-  if (!onPress) {
-    return (
-      <View style={styles.row} testID={testID}>
-        {content}
-      </View>
-    );
-  }
-  return (
-    <PressableSurface
-      aria-label={accessibilityLabel}
-      disabled={disabled}
-      onPress={onPress}
-      style={styles.row}
-      testID={testID}
-    >
-      {content}
-    </PressableSurface>
+    </OptionalPressable>
   );
 }
 
 const useStyles = createThemedStyles(({ spacing, sizes, radii }) => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.patientTouchTarget,
@@ -101,8 +97,16 @@ const useStyles = createThemedStyles(({ spacing, sizes, radii }) => ({
     paddingVertical: spacing.md,
     borderRadius: radii.lg,
   },
-  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  body: {
+    flexGrow: 1,
+    flexBasis: 0,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: sizes.contentWidth.narrow / 4 },
+  fullWidth: { flexBasis: '100%' },
   value: { flexShrink: 1 },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
 }));

@@ -1,10 +1,20 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useCoreTranslation } from '../../i18n/useCoreTranslation';
-import { createThemedStyles, useIsTextCramped } from '../../theme';
+import {
+  createThemedStyles,
+  useFontScale,
+  useIsStackedLayout,
+  useIsTextCramped,
+} from '../../theme';
 import { AppText } from './AppText';
 import { ChevronLeft } from './coreIcons';
 import { IconButton } from './IconButton';
+
+/** In dp at a font scale of 1. `trailing` wraps below a title that would be narrower. */
+const MIN_TITLE_WIDTHS = { heading: 130, title: 180 };
+/** Keeps a word of twelve letters whole beside the back button of a 320 dp window. */
+const MAX_TITLE_SCALE = 1.5;
 
 export interface ScreenHeaderProps {
   title?: string;
@@ -31,51 +41,62 @@ export function ScreenHeader({
   const isTextCramped = useIsTextCramped();
   const isTitleLarge = titleSize === 'large' && !isTextCramped;
   const isPatient = audience === 'patient';
+  const isStacked = useIsStackedLayout();
+  const hasTitleRow = isStacked && Boolean(onBack && trailing);
+  const hasSubtitleRow = isStacked && Boolean(subtitle);
+  const titleVariant = isTitleLarge ? 'title' : 'heading';
+  const minTitleWidth = MIN_TITLE_WIDTHS[titleVariant] * Math.min(useFontScale(), MAX_TITLE_SCALE);
+
+  const subtitleView =
+    typeof subtitle === 'string' ? (
+      <AppText variant={isPatient || isTitleLarge ? 'body' : 'secondary'} tone="muted">
+        {subtitle}
+      </AppText>
+    ) : (
+      subtitle && <View style={styles.subtitle}>{subtitle}</View>
+    );
+  const titles = (
+    <View style={[styles.titles, { flexBasis: hasTitleRow ? '100%' : minTitleWidth }]}>
+      {title && (
+        <AppText role="heading" variant={titleVariant} maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+          {title}
+        </AppText>
+      )}
+      {!hasSubtitleRow && subtitleView}
+    </View>
+  );
+
   return (
     <View style={styles.header}>
-      <View style={styles.leading}>
-        {onBack && (
-          <IconButton
-            icon={ChevronLeft}
-            directional
-            size={isPatient ? 'large' : 'medium'}
-            accessibilityLabel={t('common.back')}
-            onPress={onBack}
-          />
-        )}
-        <View style={styles.titles}>
-          {title && (
-            <AppText role="heading" variant={isTitleLarge ? 'title' : 'heading'}>
-              {title}
-            </AppText>
-          )}
-          {typeof subtitle === 'string' ? (
-            <AppText variant={isPatient || isTitleLarge ? 'body' : 'secondary'} tone="muted">
-              {subtitle}
-            </AppText>
-          ) : (
-            subtitle && <View style={styles.subtitle}>{subtitle}</View>
-          )}
-        </View>
-      </View>
+      {onBack && (
+        <IconButton
+          icon={ChevronLeft}
+          directional
+          size={isPatient ? 'large' : 'medium'}
+          accessibilityLabel={t('common.back')}
+          onPress={onBack}
+        />
+      )}
+      {!hasTitleRow && titles}
       {trailing && <View style={styles.trailing}>{trailing}</View>}
+      {hasTitleRow && titles}
+      {hasSubtitleRow && <View style={styles.subtitleRow}>{subtitleView}</View>}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ spacing, sizes }) => ({
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
-  leading: {
+  header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: sizes.contentWidth.narrow / 3,
-    minHeight: sizes.touchTarget,
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
   },
-  titles: { flex: 1 },
+  titles: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
   subtitle: { marginTop: spacing.xs },
+  subtitleRow: { width: '100%' },
   trailing: {
     flexDirection: 'row',
     flexWrap: 'wrap',

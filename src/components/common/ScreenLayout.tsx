@@ -7,7 +7,13 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { createThemedStyles, useAppTheme, useLayoutSize, type AppTheme } from '../../theme';
+import {
+  createThemedStyles,
+  useAppTheme,
+  useFontScale,
+  useLayoutSize,
+  type AppTheme,
+} from '../../theme';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useScreenInsets } from './useScreenInsets';
 
@@ -47,7 +53,8 @@ export function ScreenLayout({
   const isPhone = layoutSize === 'phone';
   // At desktop width, which a tablet reaches in landscape, the tab bar is a rail at the side.
   const isAboveTabBar = hasTabBar && layoutSize !== 'desktop';
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
 
   const isPinned = !scrollable || height / fontScale >= MIN_HEIGHT_FOR_PINNING;
   const hasHeader = Boolean(headerProps.title ?? headerProps.onBack ?? headerProps.trailing);

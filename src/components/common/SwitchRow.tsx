@@ -1,6 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { Platform, Switch, View } from 'react-native';
-import { createThemedStyles, useAppTheme, useIsTextCramped, type Tone } from '../../theme';
+import {
+  createThemedStyles,
+  useAppTheme,
+  useIsStackedLayout,
+  useIsTextCramped,
+  type Tone,
+} from '../../theme';
 import { AppText } from './AppText';
 import { IconCircle } from './IconCircle';
 
@@ -29,12 +35,13 @@ export function SwitchRow({
   const { colors } = useAppTheme();
   const styles = useStyles();
   const isTextCramped = useIsTextCramped();
+  const isStacked = useIsStackedLayout();
   // react-native-web colors the thumb of an enabled switch through a property of its own.
   const webProps = Platform.select({ web: { activeThumbColor: colors.paper, style: styles.web } });
   return (
-    <View style={[styles.row, inset && styles.inset]}>
+    <View style={[isStacked ? styles.stack : styles.row, inset && styles.inset]}>
       {icon && !isTextCramped && <IconCircle icon={icon} tone={tone} size="sm" />}
-      <View style={styles.text}>
+      <View style={isStacked ? styles.stackedText : styles.text}>
         <AppText variant="bodyStrong">{title}</AppText>
         {subtitle && (
           <AppText variant="secondary" tone="muted">
@@ -62,7 +69,9 @@ const useStyles = createThemedStyles(({ spacing, sizes }) => ({
     gap: spacing.md,
     minHeight: sizes.patientTouchTarget,
   },
+  stack: { alignItems: 'flex-start', gap: spacing.sm },
   inset: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   text: { flex: 1 },
+  stackedText: { alignSelf: 'stretch' },
   web: { height: spacing.xxl + spacing.xs },
 }));

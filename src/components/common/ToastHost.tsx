@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { createThemedStyles, useAppTheme, type Tone } from '../../theme';
@@ -10,13 +10,14 @@ import { IconCircle } from './IconCircle';
 import { useToastStore } from './toast';
 
 function ToastCard({ text1, props, isVisible }: ToastConfigParams<{ tone: Tone }>) {
+  const { colors } = useAppTheme();
   const styles = useStyles();
   // The library parks a hidden toast off screen, where screen readers would still find it.
   if (!isVisible) return null;
   return (
     <View role="alert" style={styles.toast}>
       <IconCircle icon={TONE_ICONS[props.tone]} tone={props.tone} size="xs" />
-      <AppText variant="label" style={styles.message}>
+      <AppText variant="label" color={colors.neutral.onFill} style={styles.message}>
         {text1}
       </AppText>
     </View>
@@ -25,9 +26,18 @@ function ToastCard({ text1, props, isVisible }: ToastConfigParams<{ tone: Tone }
 
 const TOAST_CONFIG: ToastConfig = { notice: (params) => <ToastCard {...params} /> };
 
+/** In dp. Clears a tab bar, or a footer with one button. */
+const BOTTOM_OFFSET = 88;
+
+interface ToastHostProps {
+  /** Pass `top` only where there is no header to cover. */
+  position?: 'top' | 'bottom';
+}
+
 /** Shows the toasts of `showToast`. Mounted at the root and inside every Modal. */
-export function ToastHost() {
+export function ToastHost({ position = 'bottom' }: ToastHostProps) {
   const { spacing } = useAppTheme();
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const request = useToastStore((state) => state.request);
   const hostCount = useConfirmationStore((state) => state.hostIds.length);
@@ -41,11 +51,28 @@ export function ToastHost() {
     return () => Toast.hide();
   }, [request, hostCount]);
 
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.md} />;
+  return (
+    // The library's own keyboard avoidance works on iOS only.
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <View style={styles.fill}>
+        <Toast
+          config={TOAST_CONFIG}
+          position={position}
+          topOffset={insets.top + spacing.md}
+          bottomOffset={insets.bottom + BOTTOM_OFFSET}
+          avoidKeyboard={false}
+        />
+      </View>
+    </KeyboardAvoidingView>
+  );
 }
 
 const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows }) => ({
+  // A toast must never take the tap that was meant for an Accept button beneath it.
+  overlay: { pointerEvents: 'none' },
+  fill: { flex: 1 },
   toast: {
+    pointerEvents: 'none',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -55,7 +82,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows }
     borderRadius: radii.md,
     borderWidth: sizes.border,
     borderColor: colors.border,
-    backgroundColor: colors.card,
+    backgroundColor: colors.neutral.fill,
     boxShadow: shadows.raised,
   },
   message: { flex: 1 },

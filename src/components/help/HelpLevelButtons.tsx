@@ -5,6 +5,7 @@ import { createThemedStyles, useAppTheme } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconCircle } from '../common/IconCircle';
+import { IconRow } from '../common/IconRow';
 import { usePressProgress } from '../common/usePressProgress';
 import { HELP_LEVEL_STYLES } from './helpLevels';
 
@@ -20,15 +21,18 @@ function HelpLevelButton({ level, onSelect }: HelpLevelButtonsProps & { level: H
   const { icon, tone } = HELP_LEVEL_STYLES[level];
   return (
     <Card onPress={handlePress} aria-busy={isPending} style={styles.button}>
-      <IconCircle icon={icon} tone={tone} shape="square" filled />
-      <View style={styles.text}>
+      <IconRow
+        icon={<IconCircle icon={icon} tone={tone} shape="square" filled />}
+        style={styles.row}
+        contentStyle={styles.text}
+      >
         <AppText variant="heading" tone={tone}>
           {t(`call.helpLevel.${level}`)}
         </AppText>
         <AppText variant="secondary" tone="muted">
           {t(`help.recipients.${level}`)}
         </AppText>
-      </View>
+      </IconRow>
       {isPending && <ActivityIndicator aria-hidden color={colors[tone].text} />}
     </Card>
   );
@@ -54,5 +58,6 @@ const useStyles = createThemedStyles(({ spacing, sizes }) => ({
     gap: spacing.lg,
     minHeight: sizes.circle.xl,
   },
-  text: { flex: 1, gap: spacing.xs },
+  row: { flex: 1, gap: spacing.lg },
+  text: { gap: spacing.xs },
 }));

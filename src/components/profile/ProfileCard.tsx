@@ -6,6 +6,7 @@ import { createThemedStyles } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
+import { IconRow } from '../common/IconRow';
 import { Pill } from '../common/Pill';
 
 export function ProfileCard() {
@@ -19,18 +20,19 @@ export function ProfileCard() {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.identity}>
-        <Avatar name={staff.displayName} tone="primary" size="lg" filled />
-        <View style={styles.text}>
-          <AppText variant="heading">{staff.displayName}</AppText>
-          <AppText variant="label" tone="primary">
-            {roleNames.join(' · ')}
-          </AppText>
-          <AppText variant="secondary" tone="muted">
-            {hospital.name}
-          </AppText>
-        </View>
-      </View>
+      <IconRow
+        icon={<Avatar name={staff.displayName} tone="primary" size="lg" filled />}
+        style={styles.identity}
+        contentStyle={styles.text}
+      >
+        <AppText variant="heading">{staff.displayName}</AppText>
+        <AppText variant="label" tone="primary">
+          {roleNames.join(' · ')}
+        </AppText>
+        <AppText variant="secondary" tone="muted">
+          {hospital.name}
+        </AppText>
+      </IconRow>
       <View role="group" aria-label={t('common.departments')} style={styles.departments}>
         {ownDepartments.map(({ id, name }) => (
           <Pill key={id} tone="primary" size="large" label={name} />
@@ -47,7 +49,7 @@ export function ProfileCard() {
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   card: { gap: spacing.lg },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  text: { flex: 1, gap: spacing.xs },
+  identity: { gap: spacing.lg },
+  text: { gap: spacing.xs },
   departments: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 }));

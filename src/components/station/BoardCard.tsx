@@ -1,13 +1,20 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, useAppTheme, type AppTheme, type TextVariant } from '../../theme';
+import {
+  createThemedStyles,
+  useAppTheme,
+  useFontScale,
+  type AppTheme,
+  type TextVariant,
+} from '../../theme';
 import { ElapsedTimer } from '../calls/ElapsedTimer';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import type { ButtonVariant } from '../common/buttonColors';
 import { GradientSurface } from '../common/GradientSurface';
-import { PressableSurface } from '../common/PressableSurface';
+import { IconRow } from '../common/IconRow';
+import { OptionalPressable } from '../common/OptionalPressable';
 
 /** `emergency` and `escalated` are filled, and are kept for what nobody has answered. */
 export type BoardSurface = 'emergency' | 'escalated' | 'answeredEmergency' | 'plain';
@@ -18,6 +25,9 @@ export const ANSWER_BUTTON_VARIANTS: Record<BoardSurface, ButtonVariant> = {
   answeredEmergency: 'emergency',
   plain: 'primary',
 };
+
+/** In dp at a font scale of 1. The timer wraps below a title that would be narrower. */
+const MIN_TITLE_WIDTH = 120;
 
 interface BoardCardProps {
   surface: BoardSurface;
@@ -69,48 +79,45 @@ export function BoardCard({
 }: BoardCardProps) {
   const theme = useAppTheme();
   const styles = useStyles();
+  const fontScale = useFontScale();
   const textColors = getTextColors(theme, surface);
 
-  const summary = (
-    <>
-      <View style={styles.topLine}>
-        <View style={styles.titleGroup}>
-          <Icon color={textColors.title} size={theme.sizes.icon.md} style={styles.icon} />
-          <AppText variant="subheading" color={textColors.title} style={styles.shrinking}>
-            {title}
-          </AppText>
-        </View>
-        <ElapsedTimer start={startedAt} variant="title" color={textColors.text} />
-      </View>
-      <View style={styles.room}>
-        <AppText variant={getRoomVariant(roomLabel)} color={textColors.text}>
-          {roomLabel}
-        </AppText>
-        {details.length > 0 && (
-          <AppText variant="label" color={textColors.detail}>
-            {details.join(' · ')}
-          </AppText>
-        )}
-      </View>
-      {holder && (
-        <View style={styles.holder}>
-          <Avatar name={holder.name} size="xs" tone={holder.hasArrived ? 'primary' : 'success'} />
-          <AppText color={textColors.text} style={styles.shrinking}>
-            {holder.description}
-          </AppText>
-        </View>
-      )}
-    </>
-  );
   const content = (
     <>
-      {onPress ? (
-        <PressableSurface onPress={onPress} style={styles.summary}>
-          {summary}
-        </PressableSurface>
-      ) : (
-        <View style={styles.summary}>{summary}</View>
-      )}
+      <OptionalPressable onPress={onPress} style={styles.summary}>
+        <View style={styles.topLine}>
+          <View style={[styles.titleGroup, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+            <Icon color={textColors.title} size={theme.sizes.icon.md} style={styles.icon} />
+            <AppText variant="subheading" color={textColors.title} style={styles.shrinking}>
+              {title}
+            </AppText>
+          </View>
+          <ElapsedTimer start={startedAt} variant="title" color={textColors.text} />
+        </View>
+        <View style={styles.room}>
+          <AppText variant={getRoomVariant(roomLabel)} color={textColors.text}>
+            {roomLabel}
+          </AppText>
+          {details.length > 0 && (
+            <AppText variant="label" color={textColors.detail}>
+              {details.join(' · ')}
+            </AppText>
+          )}
+        </View>
+        {holder && (
+          <IconRow
+            icon={
+              <Avatar
+                name={holder.name}
+                size="xs"
+                tone={holder.hasArrived ? 'primary' : 'success'}
+              />
+            }
+          >
+            <AppText color={textColors.text}>{holder.description}</AppText>
+          </IconRow>
+        )}
+      </OptionalPressable>
       <View style={styles.actions}>{children}</View>
     </>
   );
@@ -155,11 +162,9 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows, 
     gap: spacing.sm,
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: sizes.contentWidth.narrow / 4,
   },
   icon: { flexShrink: 0 },
   shrinking: { flexShrink: 1, minWidth: 0 },
   room: { flexGrow: 1, minHeight: typography.display.lineHeight },
-  holder: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   actions: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
 }));

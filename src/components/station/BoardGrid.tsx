@@ -1,22 +1,21 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { partition } from 'es-toolkit';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { isCallUrgent } from '../../../domain/calls/status';
-import type { Call } from '../../../domain/model/call';
-import type { HelpRequest } from '../../../domain/model/helpRequest';
+import { View } from 'react-native';
 import type { Board } from '../../hooks/station/useBoard';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, useFontScale } from '../../theme';
+import {
+  isHelpRequest,
+  mergeByPriority,
+  REQUEST_LIST_PROPS,
+  type OpenRequest,
+} from '../calls/requestList';
+import { RecyclingList } from '../common/RecyclingList';
 import { BoardCallCard } from './BoardCallCard';
 import { BoardEmptyState } from './BoardEmptyState';
 import { BoardHelpCard } from './BoardHelpCard';
-import { RecyclingList } from '../common/RecyclingList';
 
 /** Fits a seven-character room label and a reason beside its timer. */
 const MIN_COLUMN_WIDTH = 300;
-
-/** The list would otherwise hold its scroll position and push a new emergency out of view. */
-const CONTENT_POSITION = { disabled: true };
 
 interface BoardGridProps {
   board: Board;
@@ -27,19 +26,12 @@ interface BoardGridProps {
   footer?: ReactElement;
 }
 
-type BoardItem = Call | HelpRequest;
-
-function isHelpRequest(item: BoardItem): item is HelpRequest {
-  return 'level' in item;
-}
-
 export function BoardGrid({ board, selectedCallId, onOpenCall, header, footer }: BoardGridProps) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [width, setWidth] = useState(0);
-  const listRef = useRef<FlashListRef<BoardItem>>(null);
-  const [urgentCalls, regularCalls] = partition(board.visibleCalls, isCallUrgent);
-  const items = [...urgentCalls, ...board.helpRequests, ...regularCalls];
+  const listRef = useRef<FlashListRef<OpenRequest>>(null);
+  const items = mergeByPriority(board.visibleCalls, board.helpRequests);
   const showsDepartment = board.departments.length > 1;
   const columnCount = Math.max(1, Math.floor(width / (MIN_COLUMN_WIDTH * Math.max(1, fontScale))));
 
@@ -58,9 +50,7 @@ export function BoardGrid({ board, selectedCallId, onOpenCall, header, footer }:
           ref={listRef}
           data={items}
           numColumns={columnCount}
-          keyExtractor={(item) => item.id}
-          getItemType={(item) => (isHelpRequest(item) ? 'help' : 'call')}
-          maintainVisibleContentPosition={CONTENT_POSITION}
+          {...REQUEST_LIST_PROPS}
           ListHeaderComponent={header}
           ListFooterComponent={footer}
           contentContainerStyle={styles.content}

@@ -2,7 +2,6 @@ import { isSameDay } from 'date-fns/isSameDay';
 import History from 'lucide-react-native/icons/history';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 import { useConnectionStatus, useLastUpdateTime } from '../../hooks/useConnection';
 import { useOpenCalls } from '../../hooks/useOpenCalls';
 import { formatDate } from '../../i18n/dateFormats';
@@ -12,7 +11,7 @@ import { useLayoutSize } from '../../theme';
 import { Banner } from '../common/Banner';
 
 /** Renders nothing unless the connection is lost or the open calls come from this device's storage. */
-export function ConnectionBanner({ style }: { style?: StyleProp<ViewStyle> }) {
+export function ConnectionBanner() {
   const { t } = useTranslation();
   const language = useLanguage();
   const isPhone = useLayoutSize() === 'phone';
@@ -34,7 +33,6 @@ export function ConnectionBanner({ style }: { style?: StyleProp<ViewStyle> }) {
       icon={isLost ? WifiOff : History}
       title={isLost ? t('connection.lost') : t('connection.restored')}
       message={updatedAt === null ? t('connection.noUpdate') : describeUpdate(updatedAt)}
-      style={style}
     />
   );
 }

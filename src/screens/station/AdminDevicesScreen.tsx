@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AdminLayout } from '../../components/admin/AdminLayout';
 import { AppText } from '../../components/common/AppText';
+import { Card } from '../../components/common/Card';
 import { ErrorState } from '../../components/common/ErrorState';
 import { ListRow } from '../../components/common/ListRow';
 import { ListSection } from '../../components/common/ListSection';
 import { LoadingState } from '../../components/common/LoadingState';
-import { Card } from '../../components/common/Card';
+import { RecyclingList } from '../../components/common/RecyclingList';
 import { ConnectionBanner } from '../../components/station/ConnectionBanner';
 import { DeviceRow } from '../../components/station/DeviceRow';
 import { useDevices } from '../../hooks/station/useDevices';
 import { describeError } from '../../i18n/labels';
 import { createThemedStyles } from '../../theme';
-import { RecyclingList } from '../../components/common/RecyclingList';
 
 export function AdminDevicesScreen() {
   const { t } = useTranslation();

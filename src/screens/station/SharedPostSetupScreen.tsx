@@ -5,7 +5,6 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import MonitorCheck from 'lucide-react-native/icons/monitor-check';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { sharedPostSettingsSchema } from '../../../domain/requests/sharedPosts';
 import { AppText } from '../../components/common/AppText';
 import { Banner } from '../../components/common/Banner';
@@ -16,6 +15,7 @@ import { FormChipField } from '../../components/common/FormChipField';
 import { FormTextField } from '../../components/common/FormTextField';
 import { GradientSurface } from '../../components/common/GradientSurface';
 import { IconCircle } from '../../components/common/IconCircle';
+import { IconRow } from '../../components/common/IconRow';
 import { runWithErrorToast } from '../../components/common/runWithErrorToast';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { useStaffSession } from '../../hooks/useSession';
@@ -80,12 +80,11 @@ export function SharedPostSetupScreen() {
           {t('sharedPost.setup.heading')}
         </AppText>
         {FEATURES.map(({ key, icon }) => (
-          <View key={key} style={styles.feature}>
-            <IconCircle icon={icon} tone="onGradient" size="sm" />
-            <AppText variant="label" tone="onGradient" style={styles.featureText}>
+          <IconRow key={key} icon={<IconCircle icon={icon} tone="onGradient" size="sm" />}>
+            <AppText variant="label" tone="onGradient">
               {t(`sharedPost.setup.${key}`)}
             </AppText>
-          </View>
+          </IconRow>
         ))}
       </GradientSurface>
       <FormTextField
@@ -119,6 +118,4 @@ export function SharedPostSetupScreen() {
 const useStyles = createThemedStyles(({ spacing, radii }) => ({
   content: { gap: spacing.xl },
   hero: { gap: spacing.md, padding: spacing.xl, borderRadius: radii.xl },
-  feature: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  featureText: { flex: 1 },
 }));

@@ -38,3 +38,33 @@ export function findOverflowingText(page: Page): Promise<string[]> {
       .map((element) => element.textContent.slice(0, 80));
   });
 }
+
+/** A longer word, such as an unusual surname, may not fit a small window in large text. */
+const MAX_UNBROKEN_WORD_LENGTH = 14;
+
+/** Words that continue on a second line. Links, codes and numbers do not count as words. */
+export function findBrokenWords(page: Page): Promise<string[]> {
+  return page.evaluate((maxLength) => {
+    const wordPattern = new RegExp(
+      String.raw`(?<=^|\s)\p{L}\p{Ll}{1,${maxLength - 1}}(?=\p{P}?(\s|$))`,
+      'gu',
+    );
+
+    function isBroken(node: Node, { 0: word, index }: RegExpExecArray): boolean {
+      const range = document.createRange();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      return new Set([...range.getClientRects()].map(({ top }) => Math.round(top))).size > 1;
+    }
+
+    return [...document.querySelectorAll('body *')]
+      .filter((element) => element.closest('[aria-hidden="true"]') === null)
+      .filter((element) => element.getBoundingClientRect().width > 1)
+      .flatMap((element) => [...element.childNodes])
+      .filter((node) => node instanceof Text)
+      .flatMap((node) =>
+        [...node.data.matchAll(wordPattern)].filter((match) => isBroken(node, match)),
+      )
+      .map(([word]) => word);
+  }, MAX_UNBROKEN_WORD_LENGTH);
+}

@@ -1,14 +1,15 @@
 import path from 'node:path';
 import { expect, test, type Page } from '@playwright/test';
 import { ROOT_DIRECTORY } from '../../../scripts/lib/paths';
-import { findAccessibilityViolations, findOverflowingText } from './accessibility';
+import { findAccessibilityViolations, findBrokenWords, findOverflowingText } from './accessibility';
 import type { AppOptions } from './fixtures';
+import { imitateFontScale } from './fontScale';
 import { VIEWPORTS } from './site';
 
 interface Variant {
   size: keyof typeof VIEWPORTS;
   colorScheme: 'light' | 'dark';
-  textScale?: number;
+  fontScale?: number;
 }
 
 const ENGLISH_VARIANTS: Record<string, Variant> = {
@@ -18,7 +19,7 @@ const ENGLISH_VARIANTS: Record<string, Variant> = {
   'tablet-dark': { size: 'tablet', colorScheme: 'dark' },
   'desktop-light': { size: 'desktop', colorScheme: 'light' },
   'desktop-dark': { size: 'desktop', colorScheme: 'dark' },
-  'large-text': { size: 'smallPhone', colorScheme: 'light', textScale: 2 },
+  'large-text': { size: 'smallPhone', colorScheme: 'light', fontScale: 2 },
 };
 
 const TRANSLATED_VARIANT_NAMES = ['phone-light', 'desktop-light'];
@@ -34,52 +35,31 @@ function selectVariants(language: string): [string, Variant][] {
   );
 }
 
-/** Imitates the system font scale of a phone, which multiplies font sizes and line heights only. */
-async function scaleText(page: Page, textScale: number): Promise<() => Promise<void>> {
-  const animations = await page.evaluateHandle((scale) => {
-    const scaleLength = (value: string) =>
-      value.endsWith('px') ? `${parseFloat(value) * scale}px` : value;
-    return [...document.querySelectorAll('body *')]
-      .filter(
-        (element) =>
-          element.matches('input, textarea, select') ||
-          [...element.childNodes].some((node) => node.nodeType === Node.TEXT_NODE),
-      )
-      .map((element) => {
-        const { fontSize, lineHeight } = getComputedStyle(element);
-        return {
-          element,
-          style: { fontSize: scaleLength(fontSize), lineHeight: scaleLength(lineHeight) },
-        };
-      })
-      .map(({ element, style }) => element.animate([style, style], { fill: 'forwards' }));
-  }, textScale);
-  return () => animations.evaluate((list) => list.forEach((animation) => animation.cancel()));
-}
-
 /**
  * Saves the current state as screenshots/<language>/<variant>/<name>.png for every variant.
- * Accessibility violations and overflowing text fail the test without ending it.
+ * Accessibility violations, overflowing text and broken words fail the test without ending it.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const { language = 'en' } = test.info().project.use as Partial<AppOptions>;
   const originalViewport = page.viewportSize() ?? VIEWPORTS.phone;
 
-  for (const [variantName, { size, colorScheme, textScale }] of selectVariants(language)) {
+  for (const [variantName, { size, colorScheme, fontScale }] of selectVariants(language)) {
     await page.setViewportSize(VIEWPORTS[size]);
     await page.emulateMedia({ colorScheme });
+    const restoreFontScale =
+      fontScale === undefined ? null : await imitateFontScale(page, fontScale);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
-    const restoreText = textScale === undefined ? null : await scaleText(page, textScale);
     await page.screenshot({
       path: path.join(ROOT_DIRECTORY, 'screenshots', language, variantName, `${name}.png`),
     });
 
     const label = `${name} (${variantName})`;
     expect.soft(await findOverflowingText(page), `Overflowing text in ${label}`).toEqual([]);
+    expect.soft(await findBrokenWords(page), `Broken words in ${label}`).toEqual([]);
     if (language === 'en' && (size === 'phone' || size === 'desktop')) {
       expect.soft(await findAccessibilityViolations(page), `Violations in ${label}`).toEqual([]);
     }
-    await restoreText?.();
+    await restoreFontScale?.();
   }
 
   await page.setViewportSize(originalViewport);
