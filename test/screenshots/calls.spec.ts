@@ -1,7 +1,7 @@
 import { subSeconds } from 'date-fns/subSeconds';
 import { captureScreen } from '../support/browser/captureScreen';
+import { pressButton } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
-import { pressLastButton } from '../support/browser/wardSetup';
 import type { TestHospital, TestStaff } from '../support/TestHospital';
 
 const getPastTime = (seconds: number) => subSeconds(new Date(), seconds);
@@ -98,14 +98,14 @@ test('call detail', async ({ hospital, server, openMember, t }) => {
   await expect(page.getByText(t('callDetail.timeline'))).toBeVisible();
   await captureScreen(page, 'calls-detail');
 
-  await pressLastButton(page, t('call.action.handOver'));
+  await pressButton(page, t('call.action.handOver'));
   await expect(page.getByText('Tom Becker')).toBeVisible();
   await captureScreen(page, 'calls-hand-over');
-  await pressLastButton(page, t('common.close'));
+  await pressButton(page, t('common.close'));
 
-  await pressLastButton(page, t('call.action.callForHelp'));
+  await pressButton(page, t('call.action.callForHelp'));
   await captureScreen(page, 'calls-help-sheet');
-  await pressLastButton(page, t('common.close'));
+  await pressButton(page, t('common.close'));
 
   await server.sendRequest(nurse.caller, 'changeCallStatus', {
     callId: call.id,
@@ -130,7 +130,7 @@ test('Get help', async ({ hospital, openMember, t }) => {
   await expect(page.getByText(t('help.location'))).toBeVisible();
   await captureScreen(page, 'help-levels');
 
-  await pressLastButton(page, new RegExp(t('call.helpLevel.doctor_urgent')));
+  await pressButton(page, new RegExp(t('call.helpLevel.doctor_urgent')));
   await expect(page.getByText(t('help.sent'))).toBeVisible();
   await captureScreen(page, 'help-sent');
 

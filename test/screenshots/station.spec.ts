@@ -2,9 +2,9 @@ import { subSeconds } from 'date-fns/subSeconds';
 import type { Call } from '../../domain/model/call';
 import type { Staff } from '../../domain/model/staff';
 import { captureScreen } from '../support/browser/captureScreen';
+import { pressButton } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import { VIEWPORTS } from '../support/browser/site';
-import { pressLastButton } from '../support/browser/wardSetup';
 import type { TestHospital } from '../support/TestHospital';
 
 const PIN = '4821';
@@ -51,32 +51,32 @@ test('the board of a shared post', async ({ hospital, openMember, t }) => {
 
   await page.getByTestId('board-call').getByText('204 · B').click();
   await captureScreen(page, 'station-detail');
-  await pressLastButton(page, t('common.close'));
+  await pressButton(page, t('common.close'));
 
-  await pressLastButton(
+  await pressButton(
     page,
     t('myCalls.actionInRoom', { action: t('call.action.accept'), room: '211' }),
   );
   await captureScreen(page, 'station-who-are-you');
-  await pressLastButton(page, /Amina/);
+  await pressButton(page, /Amina/);
   await page.keyboard.type('0000');
   await expect(page.getByText(t('errors.wrong_pin'))).toBeVisible();
   await captureScreen(page, 'station-wrong-pin');
-  await pressLastButton(page, t('common.close'));
+  await pressButton(page, t('common.close'));
 
   await page.setViewportSize(VIEWPORTS.tablet);
-  await pressLastButton(page, t('station.roster.summaryWithOffline', { total: 4, offline: 1 }));
+  await pressButton(page, t('station.roster.summaryWithOffline', { total: 4, offline: 1 }));
   await captureScreen(page, 'station-roster');
-  await pressLastButton(page, t('common.close'));
+  await pressButton(page, t('common.close'));
 
-  await pressLastButton(page, t('tabs.Help'));
+  await pressButton(page, t('tabs.Help'));
   await captureScreen(page, 'station-help');
-  await pressLastButton(page, t('common.close'));
+  await pressButton(page, t('common.close'));
 
-  await pressLastButton(page, t('station.menu'));
-  await pressLastButton(page, new RegExp(t('sharedPost.leave.action')));
+  await pressButton(page, t('station.menu'));
+  await pressButton(page, new RegExp(t('sharedPost.leave.action')));
   await captureScreen(page, 'station-leave');
-  await pressLastButton(page, t('common.close'));
+  await pressButton(page, t('common.close'));
 
   network.blackhole();
   await expect(page.getByText(t('connection.lost'))).toBeVisible({ timeout: 30_000 });

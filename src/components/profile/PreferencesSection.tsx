@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { LANGUAGE_NAMES, LANGUAGES } from '../../../domain/languages';
 import { useProfileActions } from '../../hooks/useProfileActions';
 import { useStaffSession } from '../../hooks/useSession';
 import { createThemedStyles, THEME_PREFERENCES, useThemePreference } from '../../theme';
 import { ChipGroup } from '../common/ChipGroup';
 import { FieldFrame } from '../common/FieldFrame';
+import { LANGUAGE_OPTIONS } from '../common/languageOptions';
 import { ListSection } from '../common/ListSection';
 import { SelectField } from '../common/SelectField';
-
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 export function PreferencesSection() {
   const { t } = useTranslation();
