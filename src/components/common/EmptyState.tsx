@@ -11,7 +11,7 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   tone?: Tone;
-  action?: Pick<ButtonProps, 'label' | 'onPress' | 'icon' | 'variant'>;
+  action?: Pick<ButtonProps, 'label' | 'onPress' | 'icon' | 'variant' | 'size'>;
   children?: ReactNode;
 }
 

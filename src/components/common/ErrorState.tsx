@@ -8,9 +8,11 @@ interface ErrorStateProps {
   title?: string;
   message?: string;
   onRetry?: () => unknown;
+  /** `large` keeps the retry button at the minimum size of patient screens. */
+  size?: 'medium' | 'large';
 }
 
-export function ErrorState({ title, message, onRetry }: ErrorStateProps) {
+export function ErrorState({ title, message, onRetry, size }: ErrorStateProps) {
   const { t } = useCoreTranslation();
   const titleText = title ?? t('components.loadFailed.title');
   const liveRegionProps = useAnnouncement(titleText, 'alert');
@@ -21,7 +23,7 @@ export function ErrorState({ title, message, onRetry }: ErrorStateProps) {
         tone="emergency"
         title={titleText}
         message={message ?? t('components.loadFailed.message')}
-        action={onRetry && { label: t('common.retry'), icon: RotateCw, onPress: onRetry }}
+        action={onRetry && { label: t('common.retry'), icon: RotateCw, onPress: onRetry, size }}
       />
     </View>
   );
