@@ -1,8 +1,12 @@
+import { subSeconds } from 'date-fns/subSeconds';
+import { JOB_STALE_SECONDS } from '../../domain/station/shiftRoster';
 import { expect, test } from '../support/browser/fixtures';
+import { getCompletedStep, getEmergencyButton } from '../support/browser/patientPage';
 import {
   createLossyTransport,
+  postToServerProcess,
   repeatOutages,
-  replayAcceptances,
+  routeCallRequests,
   replayTriggers,
   ServerProcess,
 } from '../support/load/faults';
@@ -14,16 +18,15 @@ const SIZE = process.env.FULL_LOAD ? FULL_LOAD : QUICK_LOAD;
 const callable = new ServerProcess('callable');
 const job = new ServerProcess('job');
 
-test.beforeEach(() => Promise.all([callable.start(), job.start()]));
+test.describe.configure({ timeout: SIZE.durationSeconds * 5000 + 300_000 });
+
+test.beforeEach(({ jobs }) => Promise.all([jobs.stop(), callable.start(), job.start()]));
 test.afterEach(() => Promise.all([callable.stop(), job.stop()]));
 
 test('crashes, lost responses, failed sends, replays and outages lose and duplicate nothing', async ({
   server,
   hospital,
-  jobs,
 }) => {
-  test.setTimeout(SIZE.durationSeconds * 5000 + 300_000);
-  await jobs.stop();
   const load = await prepareLoad(server.dependencies.auth, hospital, SIZE);
   const unstableClients = load.clients.filter((_client, index) => index % 2 === 0);
   const clientNetwork = {
@@ -38,11 +41,78 @@ test('crashes, lost responses, failed sends, replays and outages lose and duplic
     repeatOutages(job, { upSeconds: 5, downSeconds: 2 }, controller.signal),
     repeatOutages(clientNetwork, { upSeconds: 4, downSeconds: 3 }, controller.signal),
   ]);
-  const transport = replayAcceptances(server.dependencies, hospital, createLossyTransport());
-  const journeys = await load.run(transport).finally(() => controller.abort());
+  const journeys = await load.run(createLossyTransport()).finally(() => controller.abort());
 
   expect(await outageCounts).not.toContain(0);
   expect(await stopReplaying()).toBeGreaterThan(0);
   await expect.poll(() => findViolations(hospital, journeys), { timeout: 90_000 }).toEqual([]);
+  await load.close();
+});
+
+test('under load, each affected screen names its fault and recovers', async ({
+  server,
+  hospital,
+  openMember,
+  openPatient,
+  t,
+}) => {
+  const load = await prepareLoad(server.dependencies.auth, hospital, SIZE);
+  const waitingCall = await hospital.addCall({ status: 'received' });
+  const board = await openMember(await hospital.addSharedPost(), { size: 'desktop' });
+  const nurse = await openMember(await hospital.addStaff({ device: 'none' }));
+  const patient = await openPatient(await hospital.addRoom({ label: 'Day room' }));
+  for (const { page } of [board, nurse, patient])
+    await routeCallRequests(page, postToServerProcess);
+  const acceptButton = nurse.page.getByRole('button', { name: t('call.action.accept') });
+  await expect(acceptButton).toBeVisible();
+  await expect(patient.page.getByText('Day room')).toBeVisible();
+  const journeys = load.run(postToServerProcess);
+
+  await test.step('the escalation job crashes', async () => {
+    const warning = board.page.getByText(t('station.escalationStopped'));
+    await job.stop();
+    // Saves the wait until the last heartbeat is stale.
+    const lastRunAt = subSeconds(new Date(), JOB_STALE_SECONDS);
+    await server.database.doc('system/escalationJob').update({ lastRunAt });
+    await expect(warning).toBeVisible();
+    await job.start();
+    await expect(warning).toBeHidden();
+  });
+
+  await test.step('the callable crashes during an accept', async () => {
+    await callable.stop();
+    await acceptButton.click();
+    await expect(nurse.page.getByText(t('errors.unreachable'))).toBeVisible();
+    await callable.start();
+    await acceptButton.click();
+    await expect
+      .poll(() => hospital.readCall(waitingCall.id))
+      .toMatchObject({ status: 'accepted' });
+  });
+
+  await test.step('the callable crashes before a call', async () => {
+    await callable.stop();
+    await getEmergencyButton(patient.page).click();
+    await expect(patient.page.getByText(t('patient.unsent.warning'))).toBeVisible();
+    await callable.start();
+    await expect(getCompletedStep(patient.page, t, 'sent')).toBeVisible();
+    await expect(board.page.getByTestId('board-call').filter({ hasText: 'Day room' })).toHaveCount(
+      1,
+    );
+  });
+
+  await test.step('the board and a phone lose their connection', async () => {
+    const banners = [board, nurse].map(({ page }) => page.getByText(t('connection.lost')));
+    for (const { network } of [board, nurse]) network.reset();
+    for (const banner of banners) await expect(banner).toBeVisible({ timeout: 90_000 });
+    for (const { network } of [board, nurse]) network.restore();
+    for (const banner of banners) await expect(banner).toBeHidden();
+  });
+
+  await expect
+    .poll(async () => findViolations(hospital, await journeys), {
+      timeout: SIZE.durationSeconds * 3000 + 90_000,
+    })
+    .toEqual([]);
   await load.close();
 });

@@ -101,7 +101,7 @@ async function writeCall(
     const isUpgrade = type === 'emergency' && openCall.type === 'regular';
     const update = isUpgrade ? await applyUpgrade(openCall, chain, directory, now) : null;
     recordRequest(openCall.id, false);
-    const pendingSend = update && writeCallUpdate(transaction, context, openCall, update);
+    const pendingSend = update && (await writeCallUpdate(transaction, context, openCall, update));
     return { call: openCall, pendingSend };
   }
 
@@ -109,7 +109,7 @@ async function writeCall(
   transaction.set(activityReference, { id: roomId, recentCalls, lastCallAt: now });
   if (openCall !== undefined) {
     const resolvedCall = setStatus(openCall, 'resolved', patientSessionId, now);
-    writeCallUpdate(transaction, context, openCall, { call: resolvedCall });
+    await writeCallUpdate(transaction, context, openCall, { call: resolvedCall });
   }
   const call = buildNewCall(
     collections.calls.doc().id,
@@ -120,7 +120,7 @@ async function writeCall(
   );
   recordRequest(call.id, true);
   const update = await startChain(call, chain, directory, now);
-  return { call, pendingSend: writeCallUpdate(transaction, context, null, update) };
+  return { call, pendingSend: await writeCallUpdate(transaction, context, null, update) };
 }
 
 export async function createCall(

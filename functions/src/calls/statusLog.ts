@@ -1,8 +1,9 @@
 import { compact, uniq } from 'es-toolkit';
+import type { CallActor } from '../../../domain/calls/callUpdate';
 import { isCallUrgent } from '../../../domain/calls/status';
 import type { Call } from '../../../domain/model/call';
 import type { Staff } from '../../../domain/model/staff';
-import { deliverAlert, enqueueAlert } from '../alerts/outbox';
+import { deliverAlert, enqueueAlert, type PendingSend } from '../alerts/outbox';
 import { addLogEntry, listChanges } from '../core/activityLog';
 import {
   getHospitalCollections,
@@ -11,18 +12,28 @@ import {
 } from '../core/collections';
 import type { ServerDependencies } from '../core/dependencies';
 import { deriveId } from '../core/derivedIds';
-import { runOptimisticTransaction } from '../core/optimisticTransaction';
+import {
+  runOptimisticTransaction,
+  type OptimisticTransaction,
+} from '../core/optimisticTransaction';
 
-/** A move back to `received` is logged with its cause, by the transaction that makes it. */
-function isForwardChange(before: Call | undefined, after: Call): boolean {
-  if (before === undefined) return true;
+/** A move back to `received` is logged with its cause, as one of the call's events. */
+export function isForwardChange(before: Call | null, after: Call): boolean {
+  if (before === null) return true;
   if (before.status === after.status) return false;
   return after.status !== 'received' || before.status === 'sent';
 }
 
-async function readActor({ staff }: HospitalCollections, call: Call): Promise<Staff | null> {
-  if (call.statusActorId === null || call.statusActorId === call.patientSessionId) return null;
-  return (await readDocument(staff.doc(call.statusActorId))) ?? null;
+/** Derived from the change, so that the trigger finds an entry that is already written. */
+function getEntryId({ id, status, statusChangedAt, alertCount }: Call): string {
+  return deriveId(id, status, statusChangedAt.toISOString(), String(alertCount));
+}
+
+async function readActor({ staff }: HospitalCollections, call: Call): Promise<CallActor | null> {
+  const { statusActorId: id, holderStaffId, holderName } = call;
+  if (id === null || id === call.patientSessionId) return null;
+  if (id === holderStaffId && holderName !== null) return { id, displayName: holderName };
+  return (await readDocument(staff.doc(id))) ?? null;
 }
 
 async function readCancellationRecipients(
@@ -37,51 +48,58 @@ async function readCancellationRecipients(
   return members.filter((member): member is Staff => member?.status === 'active');
 }
 
+/** Logs the call's current status, and tells the alerted staff of a cancelled emergency. */
+export async function recordStatusChange(
+  transaction: OptimisticTransaction,
+  dependencies: ServerDependencies,
+  call: Call,
+): Promise<PendingSend | null> {
+  const { hospitalId, departmentId, status } = call;
+  const collections = getHospitalCollections(dependencies.database, hospitalId);
+  const [actor, recipients] = await Promise.all([
+    readActor(collections, call),
+    readCancellationRecipients(collections, call),
+  ]);
+  addLogEntry(transaction, collections, {
+    id: getEntryId(call),
+    action: `call_${status}`,
+    actor,
+    targetId: call.id,
+    targetLabel: call.roomLabel,
+    departmentId,
+    changes: status === 'sent' ? listChanges({}, { type: call.type }) : [],
+    at: call.statusChangedAt,
+  });
+  return enqueueAlert(transaction, dependencies, {
+    hospitalId,
+    departmentId,
+    recipients,
+    payload: {
+      alertId: `${call.id}_cancelled`,
+      kind: 'emergency_cancelled',
+      callId: call.id,
+      helpRequestId: null,
+      type: call.type,
+      loud: false,
+      roomLabel: call.roomLabel,
+    },
+  });
+}
+
 /**
- * Logs a status change, whoever wrote it, and tells the alerted staff of a cancelled emergency.
- * Triggers run at least once, so the entry's id is derived from the change.
+ * Records the status changes that holders and patients write directly. The server's own changes
+ * commit with their entry, and triggers run at least once, so an existing entry ends the run.
  */
 export async function handleCallWritten(
   dependencies: ServerDependencies,
   before: Call | undefined,
-  call: Call | undefined,
+  after: Call | undefined,
 ): Promise<void> {
-  if (call === undefined || !isForwardChange(before, call)) return;
-  const { hospitalId, departmentId, status, statusChangedAt } = call;
-  const collections = getHospitalCollections(dependencies.database, hospitalId);
-  const id = deriveId(call.id, status, statusChangedAt.toISOString(), String(call.alertCount));
-
+  if (after === undefined || !isForwardChange(before ?? null, after)) return;
+  const { logEntries } = getHospitalCollections(dependencies.database, after.hospitalId);
   const pendingSend = await runOptimisticTransaction(dependencies.database, async (transaction) => {
-    const [existingEntry, actor, recipients] = await Promise.all([
-      transaction.get(collections.logEntries.doc(id)),
-      readActor(collections, call),
-      readCancellationRecipients(collections, call),
-    ]);
-    if (existingEntry !== undefined) return null;
-    addLogEntry(transaction, collections, {
-      id,
-      action: `call_${status}`,
-      actor,
-      targetId: call.id,
-      targetLabel: call.roomLabel,
-      departmentId,
-      changes: before ? [] : listChanges({}, { type: call.type }),
-      at: statusChangedAt,
-    });
-    return enqueueAlert(transaction, dependencies, {
-      hospitalId,
-      departmentId,
-      recipients,
-      payload: {
-        alertId: `${call.id}_cancelled`,
-        kind: 'emergency_cancelled',
-        callId: call.id,
-        helpRequestId: null,
-        type: call.type,
-        loud: false,
-        roomLabel: call.roomLabel,
-      },
-    });
+    const existingEntry = await transaction.get(logEntries.doc(getEntryId(after)));
+    return existingEntry ? null : recordStatusChange(transaction, dependencies, after);
   });
   await deliverAlert(dependencies, pendingSend);
 }

@@ -12,6 +12,7 @@ import {
   type OptimisticTransaction,
 } from '../core/optimisticTransaction';
 import { createStaffDirectory } from './staffDirectory';
+import { isForwardChange, recordStatusChange } from './statusLog';
 
 /** Bounds the document's size. The activity log keeps every event. */
 const MAX_EVENT_COUNT = 100;
@@ -31,7 +32,7 @@ function logNewEvents(
   after: Call,
 ): void {
   for (const event of after.events.slice(before?.events.length ?? 0)) {
-    // An acceptance is a forward status change, which the trigger logs.
+    // An acceptance is a forward status change, which `recordStatusChange` logs.
     if (event.kind === 'accepted') continue;
     addLogEntry(transaction, collections, {
       action: `call_${event.kind}`,
@@ -46,12 +47,12 @@ function logNewEvents(
 }
 
 /** Writes a decision: the call, its log entries and its alert. `before` is null for a new call. */
-export function writeCallUpdate(
+export async function writeCallUpdate(
   transaction: OptimisticTransaction,
   dependencies: ServerDependencies,
   before: Call | null,
   update: CallUpdate,
-): PendingSend | null {
+): Promise<PendingSend | null> {
   const call = finalizeCall(update);
   const collections = getHospitalCollections(dependencies.database, call.hospitalId);
   const reference = collections.calls.doc(call.id);
@@ -65,7 +66,10 @@ export function writeCallUpdate(
     if (Object.keys(changes).length > 0) transaction.update(reference, changes);
   }
 
-  if (update.alert === undefined) return null;
+  const cancellationSend = isForwardChange(before, call)
+    ? await recordStatusChange(transaction, dependencies, call)
+    : null;
+  if (update.alert === undefined) return cancellationSend;
   const { kind, loud, recipients } = update.alert;
   return enqueueAlert(transaction, dependencies, {
     hospitalId: call.hospitalId,

@@ -1,6 +1,7 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
+import type { Page } from '@playwright/test';
 import { delay, retry } from 'es-toolkit';
 import fc from 'fast-check';
 import type { Call } from '../../../domain/model/call';
@@ -34,7 +35,18 @@ export class ServerProcess {
   }
 }
 
-/** Reaches the callable's ServerProcess, and loses one response in five after the commit. */
+/** Reaches the callable's ServerProcess, and rejects while that is stopped. */
+export const postToServerProcess: Transport = (data, idToken) =>
+  fetch(`http://${LOOPBACK_HOST}:${CALLABLE_PORT}/`, {
+    method: 'POST',
+    headers: {
+      'content-type': 'application/json',
+      ...(idToken && { authorization: `Bearer ${idToken}` }),
+    },
+    body: JSON.stringify({ data }),
+  });
+
+/** Loses one response in five after the commit. */
 export function createLossyTransport(): Transport {
   const losses = fc.sample(fc.constantFrom(true, false, false, false, false), {
     seed: LOAD_SEED,
@@ -42,11 +54,7 @@ export function createLossyTransport(): Transport {
     unbiased: true,
   });
   return async (data, idToken) => {
-    const response = await fetch(`http://${LOOPBACK_HOST}:${CALLABLE_PORT}/`, {
-      method: 'POST',
-      headers: { 'content-type': 'application/json', authorization: `Bearer ${idToken}` },
-      body: JSON.stringify({ data }),
-    });
+    const response = await postToServerProcess(data, idToken);
     if (!losses.pop()) return response;
     await response.body?.cancel();
     throw new Error('Injected loss of a response');
@@ -77,24 +85,15 @@ export function replayTriggers(dependencies: ServerDependencies, hospital: TestH
   };
 }
 
-/**
- * Replays the trigger of each acceptance too, which the listener above can merge into the next
- * write. Firestore delivers every event at least once; under load the emulator drops a few.
- */
-export function replayAcceptances(
-  dependencies: ServerDependencies,
-  hospital: TestHospital,
-  transport: Transport,
-): Transport {
-  return async (body, idToken) => {
-    const response = await transport(body, idToken);
-    const { operation, input } = body as { operation: string; input: { callId: string } };
-    if (operation === 'acceptCall' && response.ok) {
-      const call = await hospital.readCall(input.callId);
-      await handleCallWritten(dependencies, { ...call, status: 'received' }, call);
-    }
-    return response;
-  };
+/** Sends the page's call requests through `transport`, so that they meet its faults. */
+export async function routeCallRequests(page: Page, transport: Transport): Promise<void> {
+  await page.route('**/handleCallRequest', async (route) => {
+    const { data } = route.request().postDataJSON() as { data: unknown };
+    const idToken = route.request().headers().authorization?.replace('Bearer ', '') ?? '';
+    const response = await transport(data, idToken).catch(() => null);
+    if (response === null) return route.abort();
+    await route.fulfill({ status: response.status, json: await response.json() });
+  });
 }
 
 /** Alternates `upSeconds` of service with an outage until `signal` aborts. Returns their count. */
