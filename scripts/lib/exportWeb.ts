@@ -1,6 +1,7 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, constants } from 'node:zlib';
+import { addLaunchScreen } from './addLaunchScreen';
 import { listFiles } from './files';
 import { runCommand } from './runCommand';
 
@@ -29,6 +30,7 @@ export async function exportWeb(
   await runCommand('expo', ['export', '--platform', 'web', '--output-dir', outputDirectory], {
     env: { ...settings, NODE_ENV: 'production' },
   });
+  await addLaunchScreen(outputDirectory);
   const filePaths = await listFiles(outputDirectory);
   await Promise.all(
     filePaths.filter((path) => ENTRY_SCRIPT_PATTERN.test(path)).map(addCompileHint),

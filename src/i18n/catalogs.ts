@@ -1,11 +1,11 @@
 import type { ResourceKey } from 'i18next';
 import type { Language } from '../../domain/languages';
 
-/** On the web each catalog is its own download. English is built in, as the fallback. */
-export const CATALOG_LOADERS: Record<
-  Exclude<Language, 'en'>,
-  () => Promise<{ default: ResourceKey }>
-> = {
+export type Catalogs = Partial<Record<Language, ResourceKey>>;
+
+/** On the web each catalog is its own download. */
+export const CATALOG_LOADERS: Record<Language, () => Promise<{ default: ResourceKey }>> = {
+  en: () => import('./locales/en.json'),
   es: () => import('./locales/es.json'),
   fr: () => import('./locales/fr.json'),
   de: () => import('./locales/de.json'),

@@ -1,18 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { isLanguage, type Language } from '../../domain/languages';
+import { LANGUAGE_KEY } from '../services/storage/storageKeys';
 import { changeLanguage } from './languageStore';
 import { getSystemLanguages } from './systemLanguages';
 
-const STORAGE_KEY = 'wardlight.language';
-
 function logStorageFailure(error: unknown): null {
-  console.warn(`AsyncStorage failed for key "${STORAGE_KEY}"`, error);
+  console.warn(`AsyncStorage failed for key "${LANGUAGE_KEY}"`, error);
   return null;
 }
 
 /** The language chosen on this device, or else the first supported one of the system's. */
 async function readDeviceLanguage(): Promise<Language | undefined> {
-  const chosenLanguage = await AsyncStorage.getItem(STORAGE_KEY).catch(logStorageFailure);
+  const chosenLanguage = await AsyncStorage.getItem(LANGUAGE_KEY).catch(logStorageFailure);
   return [chosenLanguage, ...getSystemLanguages()].find(isLanguage);
 }
 
@@ -36,5 +35,5 @@ export async function applyHospitalLanguage(defaultLanguage: Language): Promise<
 /** Rejects, saving nothing, if the catalog cannot be downloaded. */
 export async function chooseDeviceLanguage(language: Language): Promise<void> {
   await changeLanguage(language);
-  await AsyncStorage.setItem(STORAGE_KEY, language).catch(logStorageFailure);
+  await AsyncStorage.setItem(LANGUAGE_KEY, language).catch(logStorageFailure);
 }

@@ -2,9 +2,8 @@ import './pluralRules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { languageStore, type LanguageState } from './languageStore';
-import englishCatalog from './locales/en.json';
 
-export { changeLanguage, getCurrentLanguage, loadCatalog } from './languageStore';
+export { changeLanguage, loadCatalog } from './languageStore';
 
 export const i18n = createInstance();
 
@@ -22,7 +21,7 @@ export function initializeI18n(): void {
   void i18n.use(initReactI18next).init({
     lng: 'en',
     fallbackLng: 'en',
-    resources: { en: { translation: englishCatalog } },
+    resources: {},
     initAsync: false,
     // React renders strings as text. Code that builds HTML escapes them itself.
     interpolation: { escapeValue: false },

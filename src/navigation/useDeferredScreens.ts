@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
+import { loadRequestedLanguage } from '../i18n/languageStore';
 import type * as DeferredScreens from './deferredScreens';
 
 interface DeferredScreensState {
@@ -16,7 +17,8 @@ const useDeferredScreensStore = create<DeferredScreensState>(() => ({
 export async function loadDeferredScreens(): Promise<DeferredScreensState['screens']> {
   useDeferredScreensStore.setState({ hasFailed: false });
   try {
-    useDeferredScreensStore.setState({ screens: await import('./deferredScreens') });
+    const [screens] = await Promise.all([import('./deferredScreens'), loadRequestedLanguage()]);
+    useDeferredScreensStore.setState({ screens });
   } catch (error) {
     console.warn('The deferred screens failed to load', error);
     useDeferredScreensStore.setState({ hasFailed: true });

@@ -1,4 +1,5 @@
-import { Platform, type TextStyle } from 'react-native';
+import type { TextStyle } from 'react-native';
+import { fontFamily } from './fontFamily';
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
 
@@ -20,13 +21,10 @@ export const sizes = {
 /** Minimum window widths in dp. */
 export const breakpoints = { tablet: 768, desktop: 1100 } as const;
 
-export const opacities = { pressed: 0.75, disabled: 0.45 } as const;
+/** In dp. Below it, the call buttons and reason pictures are drawn smaller. */
+export const SHORT_WINDOW_HEIGHT = 720;
 
-// Phones embed Inter at build time. Browsers draw the system font until it has loaded.
-const fontFamily = Platform.select({
-  web: 'Inter, system-ui, -apple-system, "Segoe UI", Roboto, sans-serif',
-  default: 'Inter',
-});
+export const opacities = { pressed: 0.75, disabled: 0.45 } as const;
 
 function createTextStyle(
   fontSize: number,

@@ -1,6 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-
-const SHORT_WINDOW_HEIGHT = 720;
+import { SHORT_WINDOW_HEIGHT } from '../../theme/tokens';
 
 /** True when the call buttons and reason pictures fit without scrolling only at a smaller size. */
 export function useIsShortWindow(): boolean {

@@ -2,9 +2,11 @@ import { useEffect, useState } from 'react';
 import type { ReasonKey } from '../../../domain/model/call';
 import type { VoiceRecording } from '../../../domain/model/message';
 import { playHaptic } from '../../components/common/haptics';
+import { useLaunchTap } from '../../hooks/patient/useLaunchTap';
 import { useRoomSession } from '../../hooks/patient/useRoomSession';
 import { useSystemBack } from '../../hooks/patient/useSystemBack';
 import { applyHospitalLanguage } from '../../i18n/deviceLanguage';
+import type { LaunchTap } from '../../launch/launchTap.web';
 import { findUnsentCall, hasRequest, type CallDraft } from '../../services/patient/roomState';
 import { CallOutcomeView } from './CallOutcomeView';
 import { CallStatusView } from './CallStatusView';
@@ -74,6 +76,12 @@ export function RoomFlow({ roomCode, onEnterCode, onExit }: RoomFlowProps) {
   const sendEmergency = () => sendCall('emergency', null);
   const openChat = () => setPage('chat');
   const chooseLanguage = () => setPage('language');
+
+  function handleLaunchTap(tap: LaunchTap) {
+    if (tap === 'emergency') sendEmergency();
+    else if (view === 'landing') setPage('reason');
+  }
+  useLaunchTap(state.isRestored ? handleLaunchTap : null);
 
   // Storage answers within a frame or two, and an earlier tap could duplicate a stored call.
   if (!state.isRestored) return null;

@@ -3,7 +3,7 @@ import { findUnsentCall, type RoomState } from '../../services/patient/roomState
 /** Where the patient has navigated. `home` is whatever the call's state calls for. */
 export type RoomPage = 'home' | 'landing' | 'reason' | 'write' | 'language' | 'chat';
 
-export type RoomView = Exclude<RoomPage, 'home'> | 'not_found' | 'unsent' | 'status' | 'outcome';
+type RoomView = Exclude<RoomPage, 'home'> | 'not_found' | 'unsent' | 'status' | 'outcome';
 
 export const PARENT_PAGES: Record<RoomPage, RoomPage | null> = {
   home: null,

@@ -23,7 +23,7 @@ export const REGULAR_CALL_EXPIRY_MS = 10 * 60_000;
 const FIRST_RETRY_DELAY_MS = 500;
 export const MAX_RETRY_DELAY_MS = 3000;
 
-export interface RequestQueueDependencies {
+interface RequestQueueDependencies {
   store: StoreApi<RoomState>;
   gateway: PatientGateway;
   createIdempotencyKey: () => string;

@@ -133,7 +133,7 @@ function createRoomSession(roomCode: string) {
   };
 }
 
-export type RoomSession = ReturnType<typeof createRoomSession>;
+type RoomSession = ReturnType<typeof createRoomSession>;
 
 const sessions = new Map<string, RoomSession>();
 

@@ -1,12 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getRoomKey } from '../storage/storageKeys';
 import type { StoredRoomState } from './roomState';
 
 const LAST_ROOM_KEY = 'wardlight.lastRoomCode';
-
-/** The version changes with every incompatible change to StoredRoomState. */
-function getStorageKey(roomCode: string): string {
-  return `wardlight.room.v1.${roomCode}`;
-}
 
 /** Storage can be full or blocked, as in a private tab. Calls are then sent from memory. */
 function logFailure(error: unknown): null {
@@ -31,7 +27,7 @@ function isStoredRoomState(value: unknown): value is StoredRoomState {
 
 /** Resolves to null for absent or unreadable data. */
 export function readRoomState(roomCode: string): Promise<StoredRoomState | null> {
-  return AsyncStorage.getItem(getStorageKey(roomCode))
+  return AsyncStorage.getItem(getRoomKey(roomCode))
     .then((json) => {
       const value: unknown = json === null ? null : JSON.parse(json);
       return isStoredRoomState(value) ? value : null;
@@ -42,7 +38,7 @@ export function readRoomState(roomCode: string): Promise<StoredRoomState | null>
 export function writeRoomState(roomCode: string, state: StoredRoomState): void {
   const { room, requests, activeCall } = state;
   const json = JSON.stringify({ room, requests, activeCall });
-  void AsyncStorage.setItem(getStorageKey(roomCode), json).catch(logFailure);
+  void AsyncStorage.setItem(getRoomKey(roomCode), json).catch(logFailure);
 }
 
 export function readLastRoomCode(): Promise<string | null> {

@@ -15,7 +15,7 @@ import {
 import { ListeningClient } from './ListeningClient';
 import { addWards } from './loadHospital';
 
-export interface LoadSize {
+interface LoadSize {
   /** Each ward has 40 beds, 20 staff records and 4 listening clients. */
   wardCount: number;
   callsPerSecond: number;

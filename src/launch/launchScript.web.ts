@@ -1,0 +1,117 @@
+// The entry of a script of its own, which runs while the app is still downloading. It shows the
+// call buttons of `launchMarkup.ts` on a room link, and keeps a tap for the app.
+import { isLanguage } from '../../domain/languages';
+import { parseRoomCode } from '../../domain/roomLinks';
+import { getSystemLanguages } from '../i18n/systemLanguages.web';
+import { SLOW_REQUEST_MS } from '../services/patient/requestQueue';
+import type { StoredRoomState } from '../services/patient/roomState';
+import { getRoomKey, LANGUAGE_KEY } from '../services/storage/storageKeys';
+import { LAUNCH_TAP_EVENT, readLaunchTap, writeLaunchTap, type LaunchTap } from './launchTap.web';
+
+/** How long an app that is still in English stays covered while its catalog downloads. */
+const CATALOG_TIMEOUT_MS = 1500;
+/** A press can end without any event, as when it opens a context menu. */
+const PRESS_TIMEOUT_MS = 3000;
+
+/** AsyncStorage keeps its values in localStorage, which a browser can block. */
+function readStorage(roomCode: string): { chosenLanguage: string | null; hasCall: boolean } {
+  try {
+    const json = localStorage.getItem(getRoomKey(roomCode)) ?? '{}';
+    const { activeCall, requests } = JSON.parse(json) as Partial<StoredRoomState>;
+    const hasCall = Boolean(activeCall ?? requests?.length);
+    return { chosenLanguage: localStorage.getItem(LANGUAGE_KEY), hasCall };
+  } catch {
+    return { chosenLanguage: null, hasCall: false };
+  }
+}
+
+function showTap(screen: HTMLElement, tap: LaunchTap): void {
+  screen.dataset.tap = tap;
+  setTimeout(() => screen.classList.add('offline'), SLOW_REQUEST_MS);
+}
+
+function keepTaps(screen: HTMLElement): void {
+  for (const button of screen.querySelectorAll('button')) {
+    button.addEventListener('click', () => {
+      if (screen.dataset.tap === 'emergency') return;
+      const tap = button.value as LaunchTap;
+      writeLaunchTap(tap);
+      showTap(screen, tap);
+      window.dispatchEvent(new Event(LAUNCH_TAP_EVENT));
+    });
+  }
+  const tapBeforeReload = readLaunchTap();
+  if (tapBeforeReload) showTap(screen, tapBeforeReload);
+}
+
+/** Reloading while offline would replace the warning with the browser's error page. */
+function reloadWhenOnline(): void {
+  setTimeout(() => {
+    fetch(location.href, { cache: 'no-store' }).then(() => location.reload(), reloadWhenOnline);
+  }, SLOW_REQUEST_MS);
+}
+
+function reportScriptFailure(screen: HTMLElement): void {
+  const handleError = ({ target }: Event) => {
+    if (!(target instanceof HTMLScriptElement && target.defer)) return;
+    window.removeEventListener('error', handleError, true);
+    screen.classList.add('offline');
+    reloadWhenOnline();
+  };
+  window.addEventListener('error', handleError, true);
+}
+
+/** Waits for the end of a press, because a button that disappears under a finger gets no click. */
+function removeWhenAppShows(screen: HTMLElement): void {
+  let pressTimer: ReturnType<typeof setTimeout> | undefined;
+  let hasCatalogTimedOut = false;
+  const observer = new MutationObserver(removeIfReady);
+
+  function removeIfReady(): void {
+    if (pressTimer !== undefined || !document.getElementById('root')?.textContent) return;
+    if (document.documentElement.lang === screen.lang || hasCatalogTimedOut) {
+      observer.disconnect();
+      screen.remove();
+    } else {
+      setTimeout(handleCatalogTimeout, CATALOG_TIMEOUT_MS);
+    }
+  }
+
+  function handleCatalogTimeout(): void {
+    hasCatalogTimedOut = true;
+    removeIfReady();
+  }
+
+  function startPress(): void {
+    clearTimeout(pressTimer);
+    pressTimer = setTimeout(endPress, PRESS_TIMEOUT_MS);
+  }
+
+  function endPress(): void {
+    clearTimeout(pressTimer);
+    pressTimer = undefined;
+    removeIfReady();
+  }
+
+  screen.addEventListener('pointerdown', startPress);
+  screen.addEventListener('click', endPress);
+  screen.addEventListener('pointercancel', endPress);
+  observer.observe(document.documentElement, { subtree: true, childList: true, attributes: true });
+}
+
+function showLaunchScreen(): void {
+  const roomCode = parseRoomCode(location.href);
+  if (roomCode === null) return;
+  const { chosenLanguage, hasCall } = readStorage(roomCode);
+  if (hasCall) return;
+  const language = [chosenLanguage, ...getSystemLanguages()].find(isLanguage) ?? 'en';
+  const template = document.querySelector<HTMLTemplateElement>(`template[lang="${language}"]`);
+  const screen = template?.content.firstElementChild;
+  if (!(screen instanceof HTMLElement)) throw new Error(`No launch template for "${language}"`);
+  document.body.append(screen);
+  keepTaps(screen);
+  reportScriptFailure(screen);
+  removeWhenAppShows(screen);
+}
+
+showLaunchScreen();

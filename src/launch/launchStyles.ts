@@ -1,0 +1,71 @@
+import { fontFamily } from '../theme/fontFamily.web';
+import { darkTheme, lightTheme, type AppTheme } from '../theme/themes';
+import { breakpoints, SHORT_WINDOW_HEIGHT, type TextVariant } from '../theme/tokens';
+
+const { colors, gradients, opacities, radii, sizes, spacing, typography } = lightTheme;
+
+function formatFont(variant: TextVariant): string {
+  const { fontWeight, fontSize, lineHeight } = typography[variant];
+  return `font: ${fontWeight} ${fontSize}px/${lineHeight}px ${fontFamily}`;
+}
+
+function formatColorRules(theme: AppTheme): string {
+  return `
+    #launch { background: ${theme.colors.background}; color: ${theme.colors.text} }
+    #launch header p { color: ${theme.colors.muted} }`;
+}
+
+function formatGutter(gutter: number): string {
+  return `padding-inline: calc(max(0px, 50% - ${sizes.contentWidth.narrow / 2}px) + ${gutter}px)`;
+}
+
+const TAPPED_BUTTON = `#launch :is(
+  [data-tap='emergency'] > [value='emergency'], [data-tap='regular'] > [value='regular'])`;
+
+/** The buttons must lie where the app then draws its own; a browser test compares the two. */
+export const LAUNCH_STYLES = `
+  #launch {
+    position: fixed; inset: 0; overflow: auto; display: flex; flex-direction: column;
+    padding-block: ${spacing.lg}px; ${formatGutter(spacing.xl)}; ${formatFont('body')}
+  }
+  ${formatColorRules(lightTheme)}
+  @media (prefers-color-scheme: dark) { ${formatColorRules(darkTheme)} }
+  #launch :is(h1, h2, p) { margin: 0 }
+  #launch h1 { ${formatFont('title')} }
+  #launch h2 { ${formatFont('heading')} }
+  #launch strong { ${formatFont('hero')}; margin-block: ${spacing.md}px ${spacing.xs}px }
+
+  #launch button {
+    flex: 1 0 auto; display: flex; flex-direction: column; align-items: center;
+    justify-content: center; margin-top: ${spacing.md}px; padding: ${spacing.lg}px ${spacing.xs}px;
+    border: 0; border-radius: ${radii.xl}px; color: ${colors.onGradient}; font: inherit;
+    cursor: pointer; touch-action: manipulation
+  }
+  #launch button:active { opacity: ${opacities.pressed} }
+  #launch [value='emergency'] { background: linear-gradient(135deg, ${gradients.emergency.join()}) }
+  #launch [value='regular'] { background: linear-gradient(135deg, ${gradients.primary.join()}) }
+  #launch .icon {
+    display: grid; place-items: center; width: ${sizes.circle.xl}px; aspect-ratio: 1;
+    border-radius: 50%; background: ${colors.gradientHighlight}
+  }
+  #launch .icon > * { width: 54%; height: 54% }
+
+  #launch :is(.progress, .warning), ${TAPPED_BUTTON} :is(.hint, svg) { display: none }
+  ${TAPPED_BUTTON} .progress { display: block }
+  ${TAPPED_BUTTON} .icon::after {
+    content: ''; width: 40%; aspect-ratio: 1; border: ${spacing.xs}px solid; border-radius: 50%;
+    border-top-color: transparent; animation: launch-spin 1s linear infinite
+  }
+  @keyframes launch-spin { to { transform: rotate(1turn) } }
+  #launch.offline .warning {
+    display: grid; justify-items: center; gap: ${spacing.xs}px; text-align: center;
+    margin-top: ${spacing.md}px; padding: ${spacing.lg}px ${spacing.md}px;
+    border-radius: ${radii.lg}px; background: ${colors.warning.fill}; color: ${colors.warning.onFill}
+  }
+
+  @media (prefers-reduced-motion: reduce) { #launch .icon::after { animation: none !important } }
+  @media (max-height: ${SHORT_WINDOW_HEIGHT - 1}px) { #launch .icon { width: ${sizes.circle.md}px } }
+  @media (min-width: ${breakpoints.tablet}px) {
+    #launch { padding-top: ${spacing.xxl}px; ${formatGutter(spacing.xxxl)} }
+    #launch header { padding-bottom: ${spacing.xs}px }
+  }`;

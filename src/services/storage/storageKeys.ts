@@ -1,0 +1,8 @@
+// The site's launch screen reads these keys too.
+
+export const LANGUAGE_KEY = 'wardlight.language';
+
+/** The version changes with every incompatible change to StoredRoomState. */
+export function getRoomKey(roomCode: string): string {
+  return `wardlight.room.v1.${roomCode}`;
+}

@@ -1,0 +1,2 @@
+/** Phones embed Inter at build time. */
+export const fontFamily = 'Inter';

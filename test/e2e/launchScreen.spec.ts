@@ -1,0 +1,134 @@
+import { expect, test } from '../support/browser/fixtures';
+import {
+  APP_SCRIPT_PATTERN,
+  getLaunchButton,
+  openLaunchScreen,
+} from '../support/browser/launchScreen';
+import {
+  getCompletedStep,
+  getEmergencyButton,
+  getRegularCallButton,
+  placeRegularCall,
+  readCalls,
+} from '../support/browser/patientPage';
+
+test('an emergency tapped before the app loads is sent once', async ({
+  hospital,
+  openClient,
+  t,
+}) => {
+  const { page } = await openClient({ path: null });
+  const releaseApp = await openLaunchScreen(page, hospital.room.roomCode);
+
+  await getLaunchButton(page, 'emergency').dblclick();
+  await expect(page.getByText(t('patient.unsent.emergency'))).toBeVisible();
+  releaseApp();
+
+  await expect(getCompletedStep(page, t, 'sent')).toBeVisible();
+  expect(await readCalls(hospital)).toMatchObject([{ type: 'emergency' }]);
+});
+
+test('a reload does not repeat a tap that the app has handled', async ({
+  hospital,
+  openClient,
+  t,
+}) => {
+  const { page } = await openClient({ path: null });
+  const releaseApp = await openLaunchScreen(page, hospital.room.roomCode);
+  await getLaunchButton(page, 'regular').click();
+  releaseApp();
+  await expect(
+    page.getByRole('button', { name: t('call.reason.water'), exact: true }),
+  ).toBeVisible();
+
+  await page.reload();
+
+  await expect(getEmergencyButton(page)).toBeVisible();
+});
+
+test('a press that lasts while the app appears still counts', async ({
+  hospital,
+  openClient,
+  t,
+}) => {
+  const { page } = await openClient({ path: null });
+  const releaseApp = await openLaunchScreen(page, hospital.room.roomCode);
+
+  await getLaunchButton(page, 'emergency').hover();
+  await page.mouse.down();
+  releaseApp();
+  await getEmergencyButton(page).waitFor();
+  await page.mouse.up();
+
+  await expect(getCompletedStep(page, t, 'sent')).toBeVisible();
+});
+
+test('a failed download of the app shows the warning, and the tap is sent afterwards', async ({
+  hospital,
+  openClient,
+  t,
+}) => {
+  const { page } = await openClient({ path: null });
+  await page.route(APP_SCRIPT_PATTERN, (route) => route.abort());
+  await page.goto(`/r/${hospital.room.roomCode}`);
+  await expect(page.getByText(t('patient.unsent.warning'))).toBeVisible();
+
+  await getLaunchButton(page, 'emergency').click();
+  await page.unrouteAll();
+
+  await expect(getCompletedStep(page, t, 'sent')).toBeVisible();
+  expect(await readCalls(hospital)).toMatchObject([{ type: 'emergency' }]);
+});
+
+test('a patient with an open call is not shown the call buttons first', async ({
+  hospital,
+  openPatient,
+  t,
+}) => {
+  const { page } = await openPatient(hospital.room);
+  await placeRegularCall(page, t, hospital);
+
+  await page.route(APP_SCRIPT_PATTERN, (route) => route.abort());
+  await page.reload();
+
+  await expect(getLaunchButton(page, 'emergency')).toHaveCount(0);
+});
+
+for (const size of ['phone', 'desktop'] as const) {
+  test(`on a ${size} the app draws its buttons where the launch screen had them`, async ({
+    hospital,
+    openClient,
+  }) => {
+    const { page } = await openClient({ path: null, size });
+    await page.route('**/appClient-*.js', (route) => route.abort());
+    const releaseApp = await openLaunchScreen(page, hospital.room.roomCode);
+    const emergencyBox = await getLaunchButton(page, 'emergency').boundingBox();
+    const regularBox = await getLaunchButton(page, 'regular').boundingBox();
+
+    releaseApp();
+
+    expect(await getEmergencyButton(page).boundingBox()).toEqual(emergencyBox);
+    expect(await getRegularCallButton(page).boundingBox()).toEqual(regularBox);
+  });
+}
+
+test.describe('in Arabic', () => {
+  test.use({ language: 'ar' });
+
+  test('the launch screen uses the language of the device', async ({ hospital, openClient, t }) => {
+    const { page } = await openClient({ path: null });
+    await openLaunchScreen(page, hospital.room.roomCode);
+    await expect(getLaunchButton(page, 'emergency')).toContainText(t('patient.landing.emergency'));
+  });
+
+  test('a catalog that fails to load does not keep the app covered', async ({
+    hospital,
+    openClient,
+  }) => {
+    const { page } = await openClient({ path: null });
+    await page.route('**/ar-*.js', (route) => route.abort());
+    await page.goto(`/r/${hospital.room.roomCode}`);
+    await expect(getLaunchButton(page, 'emergency')).toHaveCount(0);
+    await expect(getEmergencyButton(page)).toContainText('Emergency');
+  });
+});

@@ -1,0 +1,18 @@
+import type { Locator, Page } from '@playwright/test';
+import type { LaunchTap } from '../../../src/launch/launchTap.web';
+
+export const APP_SCRIPT_PATTERN = '**/index-*.js';
+
+export function getLaunchButton(page: Page, tap: LaunchTap): Locator {
+  return page.locator(`#launch [value="${tap}"]`);
+}
+
+/** Opens a room link with the app's download held back. Returns the function that releases it. */
+export async function openLaunchScreen(page: Page, roomCode: string): Promise<() => void> {
+  let releaseApp = () => {};
+  const release = new Promise<void>((resolve) => (releaseApp = resolve));
+  await page.route(APP_SCRIPT_PATTERN, (route) => release.then(() => route.continue()));
+  await page.goto(`/r/${roomCode}`, { waitUntil: 'commit' });
+  await getLaunchButton(page, 'emergency').waitFor();
+  return releaseApp;
+}
