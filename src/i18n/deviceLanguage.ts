@@ -24,7 +24,8 @@ export async function tryChangeLanguage(language: Language): Promise<void> {
 
 export async function applyDeviceLanguage(): Promise<void> {
   const language = await readDeviceLanguage();
-  if (language) await tryChangeLanguage(language);
+  // The site starts in English with the patient's texts, and a call must not wait for the others.
+  if (language && language !== 'en') await tryChangeLanguage(language);
 }
 
 /** Has an effect only on a device with no chosen language and no supported system language. */

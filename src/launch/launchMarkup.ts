@@ -1,5 +1,5 @@
 import escapeHtml from 'escape-html';
-import { BellRing, Siren, WifiOff, type LucideIcon } from 'lucide-react';
+import { BellRing, Megaphone, Siren, WifiOff, type LucideIcon } from 'lucide-react';
 import { createElement } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
 import { isRightToLeft, type Language } from '../../domain/languages';
@@ -12,7 +12,7 @@ function renderIcon(icon: LucideIcon): string {
 /** RoomLandingView's first state as static HTML, which the site's build writes into its page. */
 export function buildLaunchTemplate(
   language: Language,
-  { landing, unsent }: (typeof coreCatalog)['patient'],
+  { landing, unsent, noAnswer, callOutLoud }: (typeof coreCatalog)['patient'],
 ): string {
   return `<template lang="${language}">
     <main id="launch" lang="${language}" dir="${isRightToLeft(language) ? 'rtl' : 'ltr'}">
@@ -39,6 +39,10 @@ export function buildLaunchTemplate(
         <span class="hint">${escapeHtml(landing.regularHint)}</span>
         <span class="progress">${escapeHtml(unsent.keepOpen)}</span>
       </button>
+      <footer>
+        <span class="icon">${renderIcon(Megaphone)}</span>
+        <p>${escapeHtml(noAnswer)}<b>${escapeHtml(callOutLoud)}</b></p>
+      </footer>
     </main>
   </template>`;
 }

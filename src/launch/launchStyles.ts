@@ -12,7 +12,12 @@ function formatFont(variant: TextVariant): string {
 function formatColorRules(theme: AppTheme): string {
   return `
     #launch { background: ${theme.colors.background}; color: ${theme.colors.text} }
-    #launch header p { color: ${theme.colors.muted} }`;
+    #launch :is(header, footer) p { color: ${theme.colors.muted} }
+    #launch footer { background: ${theme.colors.card}; box-shadow: ${theme.shadows.card} }
+    #launch footer b { color: ${theme.colors.text} }
+    #launch footer .icon {
+      background: ${theme.colors.primary.tint}; color: ${theme.colors.primary.text}
+    }`;
 }
 
 function formatGutter(gutter: number): string {
@@ -49,6 +54,13 @@ export const LAUNCH_STYLES = `
     border-radius: 50%; background: ${colors.gradientHighlight}
   }
   #launch .icon > * { width: 54%; height: 54% }
+
+  #launch footer {
+    display: flex; align-items: center; gap: ${spacing.md}px; margin-top: ${spacing.md}px;
+    padding: ${spacing.md}px ${spacing.lg}px; border-radius: ${radii.lg}px
+  }
+  #launch footer .icon { flex: none; width: ${sizes.circle.md}px }
+  #launch footer b { display: block; ${formatFont('bodyStrong')} }
 
   #launch :is(.progress, .warning), ${TAPPED_BUTTON} :is(.hint, svg) { display: none }
   ${TAPPED_BUTTON} .progress { display: block }

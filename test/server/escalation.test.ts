@@ -194,7 +194,7 @@ describe('job faults', () => {
     const { dependencies, pushSender } = scenario.server;
     await Promise.all([processDueWork(dependencies), processDueWork(dependencies)]);
     expect(pushSender.attempts.map(({ payload }) => payload.loud)).toEqual([false, true]);
-    expect(await scenario.listLogActions()).toEqual(['call_escalated']);
+    expect(await scenario.listLogActions()).toEqual(['call_sent', 'call_escalated']);
   });
 
   test('a damaged call does not block the others', async () => {

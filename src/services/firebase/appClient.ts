@@ -1,4 +1,4 @@
-import { initializeApp } from 'firebase/app';
+import type { FirebaseApp } from 'firebase/app';
 import {
   initializeAuth,
   onAuthStateChanged,
@@ -10,15 +10,14 @@ import {
 import { getFunctions, httpsCallable } from 'firebase/functions';
 import type { AppServices } from '../appServices';
 import { authPersistence } from './authPersistence';
-import type { Identity, SignedInUser } from './types';
+import type { SignedInUser } from './types';
 
 function toSignedInUser(user: User): SignedInUser {
   return { uid: user.uid, getClaims: async () => (await user.getIdTokenResult()).claims };
 }
 
 /** Auth and Functions for one identity. Load it through `loadAppClient`. */
-export function createAppClient(identity: Identity, services: AppServices) {
-  const app = initializeApp(services.settings.firebase, identity);
+export function createAppClient(app: FirebaseApp, services: AppServices) {
   const auth = initializeAuth(app, { persistence: authPersistence });
   const functions = getFunctions(app, services.settings.functionsRegion);
   services.configureAuth?.(auth);

@@ -1,16 +1,22 @@
+import { initializeApp } from 'firebase/app';
 import { getAppServices } from '../appServices';
 import type { AppClient } from './appClient';
 import type { FirestoreClient } from './firestoreClient';
 import type { Identity } from './types';
 
-// Each Firebase package is imported by one lazy module, which keeps it out of the first download.
+// Auth, Functions and Firestore are each imported by one lazy module, which keeps them out of the
+// first download. They share firebase/app, which would otherwise need a script of its own.
 
 const appClients: Partial<Record<Identity, AppClient>> = {};
 const firestoreClients: Partial<Record<Identity, FirestoreClient>> = {};
 
 export async function loadAppClient(identity: Identity): Promise<AppClient> {
   const { createAppClient } = await import('./appClient');
-  return (appClients[identity] ??= createAppClient(identity, getAppServices()));
+  const services = getAppServices();
+  return (appClients[identity] ??= createAppClient(
+    initializeApp(services.settings.firebase, identity),
+    services,
+  ));
 }
 
 export async function loadFirestoreClient(identity: Identity): Promise<FirestoreClient> {

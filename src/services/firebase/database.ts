@@ -1,7 +1,14 @@
 import { loadFirestoreClient } from './clients';
 import type { FirestoreClient } from './firestoreClient';
 import { runRequest, toRequestError } from './requestErrors';
-import type { DocumentChanges, Identity, Observer, QuerySpec, Unsubscribe } from './types';
+import {
+  SERVER_TIME,
+  type DocumentChanges,
+  type Identity,
+  type Observer,
+  type QuerySpec,
+  type Unsubscribe,
+} from './types';
 
 const RESUBSCRIBE_DELAY_MS = 5_000;
 
@@ -86,10 +93,13 @@ export function updateDocument<Model>(
   changes: DocumentChanges<Model>,
   { identity = 'member', timeoutMs }: DatabaseOptions = {},
 ): Promise<void> {
-  return runRequest(
-    async () => (await loadFirestoreClient(identity)).updateDocument(path, changes),
-    timeoutMs,
-  );
+  return runRequest(async () => {
+    const client = await loadFirestoreClient(identity);
+    const fields = Object.entries(changes).map(
+      ([name, value]) => [name, value === SERVER_TIME ? client.serverTimestamp() : value] as const,
+    );
+    await client.updateDocument(path, Object.fromEntries(fields));
+  }, timeoutMs);
 }
 
 /** Replaces the SDK's streams at once. Unaided, it can take two minutes to notice a dead one. */

@@ -21,7 +21,7 @@ import {
 } from 'firebase/firestore';
 import { convertTimestamps } from '../../../domain/timestamps';
 import type { AppServices } from '../appServices';
-import { SERVER_TIME, type QuerySpec } from './types';
+import type { QuerySpec } from './types';
 
 /** Reports the change from cached to confirmed data even when the documents stay the same. */
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
@@ -90,20 +90,17 @@ export function createFirestoreClient(app: FirebaseApp, services: AppServices) {
       (await getDocsFromServer(buildQuery(spec))).docs.map(toModel) as Model[],
 
     // Unlike updateDoc, a transaction neither shows unconfirmed data nor queues the write offline.
-    updateDocument: (path: string, changes: object) => {
-      const fields = Object.entries(changes).map(
-        ([name, value]: [string, unknown]) =>
-          [name, value === SERVER_TIME ? serverTimestamp() : value] as const,
-      );
-      return runTransaction(
+    updateDocument: (path: string, fields: Record<string, unknown>) =>
+      runTransaction(
         firestore,
         (transaction) => {
-          transaction.update(doc(firestore, path), Object.fromEntries(fields));
+          transaction.update(doc(firestore, path), fields);
           return Promise.resolve();
         },
         { maxAttempts: 1 },
-      );
-    },
+      ),
+
+    serverTimestamp,
 
     reconnect: async () => {
       await disableNetwork(firestore);

@@ -1,14 +1,6 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-import { createInstance, type ResourceKey, type TFunction } from 'i18next';
+import { createInstance, type TFunction } from 'i18next';
 import type { Language } from '../../../domain/languages';
-import { ROOT_DIRECTORY } from '../../../scripts/lib/paths';
-import englishCatalog from '../../../src/i18n/locales/en.json';
-
-function readCatalog(language: Language): ResourceKey {
-  const catalogPath = path.join(ROOT_DIRECTORY, 'src', 'i18n', 'locales', `${language}.json`);
-  return JSON.parse(readFileSync(catalogPath, 'utf8')) as ResourceKey;
-}
+import { readCatalog } from '../../../scripts/lib/catalogFiles';
 
 /** Gives the text that the app shows in `language`, for selectors that work in any language. */
 export function createTranslateFunction(language: Language): Promise<TFunction> {
@@ -16,7 +8,7 @@ export function createTranslateFunction(language: Language): Promise<TFunction> 
     lng: language,
     fallbackLng: 'en',
     resources: {
-      en: { translation: englishCatalog },
+      en: { translation: readCatalog('en') },
       [language]: { translation: readCatalog(language) },
     },
     interpolation: { escapeValue: false },
