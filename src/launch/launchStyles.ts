@@ -1,6 +1,11 @@
 import { fontFamily } from '../theme/fontFamily.web';
 import { darkTheme, lightTheme, type AppTheme } from '../theme/themes';
-import { breakpoints, SHORT_WINDOW_HEIGHT, type TextVariant } from '../theme/tokens';
+import {
+  breakpoints,
+  MIN_UNCRAMPED_WIDTH,
+  SHORT_WINDOW_HEIGHT,
+  type TextVariant,
+} from '../theme/tokens';
 
 const { colors, gradients, opacities, radii, sizes, spacing, typography } = lightTheme;
 
@@ -77,6 +82,9 @@ export const LAUNCH_STYLES = `
 
   @media (prefers-reduced-motion: reduce) { #launch .icon::after { animation: none !important } }
   @media (max-height: ${SHORT_WINDOW_HEIGHT - 1}px) { #launch .icon { width: ${sizes.circle.md}px } }
+  @media (max-width: ${MIN_UNCRAMPED_WIDTH - 1}px) {
+    #launch :is(h1, strong) { ${formatFont('heading')} }
+  }
   @media (min-width: ${breakpoints.tablet}px) {
     #launch { padding-top: ${spacing.xxl}px; ${formatGutter(spacing.xxxl)} }
     #launch header { padding-bottom: ${spacing.xs}px }

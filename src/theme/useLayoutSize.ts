@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { breakpoints } from './tokens';
+import { breakpoints, MIN_UNCRAMPED_WIDTH, MIN_UNSTACKED_WIDTH } from './tokens';
 import { useFontScale } from './useFontScale';
 
 export type LayoutSize = 'phone' | 'tablet' | 'desktop';
@@ -9,10 +9,6 @@ export function useLayoutSize(): LayoutSize {
   if (width >= breakpoints.desktop) return 'desktop';
   return width >= breakpoints.tablet ? 'tablet' : 'phone';
 }
-
-/** Window widths in dp, divided by the font scale. */
-const MIN_UNCRAMPED_WIDTH = 340;
-const MIN_UNSTACKED_WIDTH = 230;
 
 /** True on a small phone or with large text, where long words need the room that decoration takes. */
 export function useIsTextCramped(): boolean {
