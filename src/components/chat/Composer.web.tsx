@@ -1,11 +1,10 @@
-import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInputKeyPressEvent, type TextStyle } from 'react-native';
 
 import { createThemedStyles } from '../../theme';
-import { IconButton } from '../common/IconButton';
 import type { ComposerProps } from './Composer.types';
 import { MessageInput } from './MessageInput';
+import { SendButton } from './SendButton';
 
 /** Makes the text area grow with its text, as a multiline input does on phones. */
 const GROWING_STYLE = { fieldSizing: 'content' } as TextStyle;
@@ -36,11 +35,7 @@ export function Composer({ text, onChangeText, onSendText, quickReplies }: Compo
           enterKeyHint="send"
           style={GROWING_STYLE}
         />
-        <IconButton
-          icon={SendHorizontal}
-          directional
-          variant="primary"
-          size="large"
+        <SendButton
           accessibilityLabel={t('chat.send')}
           disabled={text.trim() === ''}
           onPress={onSendText}

@@ -7,7 +7,7 @@ import { createThemedStyles } from '../../theme';
 import { IconButton } from '../common/IconButton';
 import { VoicePlayer } from './VoicePlayer';
 
-interface RecordingPreviewProps {
+export interface RecordingPreviewProps {
   recording: VoiceRecording;
   senderKind: SenderKind;
   onDiscard: () => void;

@@ -5,7 +5,7 @@ import { runDictation } from '../../services/chat/dictation';
 import { stopPlayback } from '../../services/chat/voicePlayback';
 import type { VoiceIssue } from './voiceIssue';
 
-interface DictationOptions {
+export interface DictationOptions {
   text: string;
   maxLength: number;
   onChangeText: (text: string) => void;

@@ -20,7 +20,7 @@ const NO_PROGRESS: RecordingProgress = { durationMs: 0, levels: [] };
 /** `held` lasts while the finger is down, and `locked` is hands-free. */
 export type RecordingMode = 'held' | 'locked';
 
-interface VoiceRecorderOptions {
+export interface VoiceRecorderOptions {
   /** The receiver owns the recording's file. */
   onRecorded: (recording: VoiceRecording, cause: 'finished' | 'time_limit') => void;
   /** Receives null when another attempt starts. */
