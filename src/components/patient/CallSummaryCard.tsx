@@ -24,13 +24,18 @@ function CallTimer({ createdAtMs }: { createdAtMs: number }) {
   const { colors, sizes } = useAppTheme();
   const styles = useStyles();
   const elapsedTime = useServerTime((now) => formatElapsedTime(new Date(createdAtMs), now));
+  // The time comes first in English and last in Turkish, Hindi and Chinese.
+  const [prefix, suffix] = t('patient.status.sinceCall', { time: elapsedTime }).split(elapsedTime);
   return (
     <View accessible role="timer" style={styles.timer}>
-      <Clock color={colors.muted} size={sizes.icon.sm} />
-      <AppText variant="bodyStrong" tone="muted" tabular>
-        {elapsedTime}
+      <Clock color={colors.muted} size={sizes.icon.sm} style={styles.timerIcon} />
+      <AppText tone="muted" align="center" style={styles.timerText}>
+        {prefix}
+        <AppText variant="bodyStrong" tone="muted" tabular>
+          {elapsedTime}
+        </AppText>
+        {suffix}
       </AppText>
-      <AppText tone="muted">{t('patient.status.sinceCall')}</AppText>
     </View>
   );
 }
@@ -72,12 +77,8 @@ export function CallSummaryCard({ call }: { call: ActiveCall }) {
 const useStyles = createThemedStyles(({ spacing }) => ({
   card: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.xl },
   headline: { alignSelf: 'stretch' },
-  timer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    columnGap: spacing.xs,
-  },
+  timer: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+  timerIcon: { flexShrink: 0 },
+  timerText: { flexShrink: 1 },
   reason: { alignSelf: 'center' },
 }));

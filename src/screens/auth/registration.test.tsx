@@ -47,7 +47,7 @@ describe('Create a hospital', () => {
 
   test('a time zone is found by city', async () => {
     await pressButton(/^Time zone/);
-    fillFields({ 'Search by city or country': 'barcelona' });
+    fillFields({ 'City or country, in English': 'barcelona' });
     await pressButton(/Europe \/ Madrid/);
     await submitHospital();
     expect(getRequestInputs('createHospital')).toMatchObject([{ timeZone: 'Europe/Madrid' }]);

@@ -1,0 +1,25 @@
+import { render, screen } from '@testing-library/react-native';
+import { languageStore } from '../../i18n/languageStore';
+import turkishCatalog from '../../i18n/locales/tr.json';
+import type { ActiveCall } from '../../services/patient/roomState';
+import { CallSummaryCard } from './CallSummaryCard';
+
+const CALL: ActiveCall = {
+  hospitalId: 'hospital-1',
+  callId: 'call-1',
+  type: 'regular',
+  reasonKey: 'water',
+  status: 'sent',
+  nurseName: null,
+  isReassigning: false,
+  isUrgentPending: false,
+  createdAtMs: 0,
+  urgentAvailableAtMs: 0,
+};
+
+it('puts the elapsed time where the language has it', () => {
+  jest.useFakeTimers({ now: CALL.createdAtMs + 84_000 });
+  languageStore.setState({ language: 'tr', catalogs: { tr: turkishCatalog } });
+  render(<CallSummaryCard call={CALL} />);
+  expect(screen.getByRole('timer')).toHaveTextContent('Çağrınızdan beri 01:24');
+});
