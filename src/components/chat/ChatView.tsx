@@ -1,15 +1,17 @@
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { isCallOpen } from '../../../domain/calls/status';
 import type { Call } from '../../../domain/model/call';
 import { useChat, type Chat, type ChatParticipant } from '../../hooks/chat/useChat';
 import { useDraftText } from '../../hooks/chat/useDraftText';
+import { createThemedStyles } from '../../theme';
 import { EmptyState } from '../common/EmptyState';
 import { ErrorState } from '../common/ErrorState';
 import { LoadingState } from '../common/LoadingState';
 import { ScreenLayout } from '../common/ScreenLayout';
+import { READER_SIZES } from './chatAppearance';
 import { ChatBanner } from './ChatBanner';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
@@ -25,6 +27,7 @@ interface ChatPartProps {
 
 function ChatContent({ call, chat, participant }: ChatPartProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const rows = buildMessageRows(call, chat, participant);
   const isFirstLoad = chat.status === 'loading' && chat.messages.length === 0;
 
@@ -37,7 +40,7 @@ function ChatContent({ call, chat, participant }: ChatPartProps) {
       contentContainerStyle={styles.state}
     >
       {chat.status === 'error' ? (
-        <ErrorState onRetry={chat.reloadMessages} />
+        <ErrorState size={READER_SIZES[participant.kind].control} onRetry={chat.reloadMessages} />
       ) : (
         <EmptyState
           icon={MessagesSquare}
@@ -96,6 +99,7 @@ export function ChatView({
   isVisible,
   ...headerProps
 }: ChatViewProps) {
+  const styles = useStyles();
   const chat = useChat(call, participant, isVisible);
   useIncomingAnnouncement(chat, participant.kind);
   const partProps = { call, chat, participant };
@@ -106,6 +110,7 @@ export function ChatView({
       maxWidth={participant.kind === 'patient' ? 'narrow' : 'medium'}
       scrollable={false}
       padded={false}
+      contentStyle={styles.content}
       footer={
         <>
           <ChatBanner {...partProps} isOffline={isOffline} />
@@ -118,4 +123,8 @@ export function ChatView({
   );
 }
 
-const styles = StyleSheet.create({ state: { flexGrow: 1 } });
+const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
+  // Messages scroll under this line.
+  content: { paddingTop: 0, borderTopWidth: sizes.border, borderTopColor: colors.border },
+  state: { flexGrow: 1, paddingHorizontal: spacing.lg },
+}));

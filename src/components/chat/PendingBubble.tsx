@@ -13,7 +13,7 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { useAnnouncement } from '../common/useAnnouncement';
 import { Bubble } from './Bubble';
-import { READER_SIZES } from './chatAppearance';
+import { getBubbleColors, READER_SIZES } from './chatAppearance';
 import { MessageText } from './MessageText';
 import { VoicePlayer } from './VoicePlayer';
 
@@ -59,12 +59,13 @@ function FailureActions({ message, participant: { kind, outbox } }: PendingBubbl
 /** The reader's own message, before the chat's listener has delivered it. */
 export function PendingBubble({ message, participant }: PendingBubbleProps) {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
   const { draft, status } = message;
+  const variant = status === 'waiting' || status === 'failed' ? 'unsent' : 'own';
+  const colors = getBubbleColors(useAppTheme(), variant);
   return (
     <>
       <Bubble
-        variant="own"
+        variant={variant}
         readerKind={participant.kind}
         note={t(`chat.delivery.${status}`)}
         noteIcon={STATUS_ICONS[status]}
@@ -74,10 +75,10 @@ export function PendingBubble({ message, participant }: PendingBubbleProps) {
             source={{ uri: draft.recording.uri }}
             summary={draft.recording}
             readerKind={participant.kind}
-            variant="own"
+            variant={variant}
           />
         ) : (
-          <MessageText readerKind={participant.kind} color={colors.primary.onFill}>
+          <MessageText readerKind={participant.kind} color={colors.text}>
             {draft.kind === 'text' ? draft.text : t(`chat.quickReplies.${draft.key}`)}
           </MessageText>
         )}

@@ -12,10 +12,13 @@ export const READER_SIZES = {
   },
 } as const satisfies Record<SenderKind, object>;
 
-/** `colleague` is another staff member's message on a staff screen. */
-export type BubbleVariant = 'own' | 'colleague' | 'incoming';
+/**
+ * `unsent` is the reader's own message after a failed attempt. `colleague` is another staff
+ * member's message on a staff screen.
+ */
+export type BubbleVariant = 'own' | 'unsent' | 'colleague' | 'incoming';
 
-export interface BubbleColors {
+interface BubbleColors {
   background: string;
   text: string;
   muted: string;
@@ -26,6 +29,10 @@ export function getBubbleColors({ colors }: AppTheme, variant: BubbleVariant): B
   if (variant === 'own') {
     const { fill, onFill } = colors.primary;
     return { background: fill, text: onFill, muted: onFill, accent: onFill };
+  }
+  if (variant === 'unsent') {
+    const { tint, text } = colors.warning;
+    return { background: tint, text: colors.text, muted: text, accent: text };
   }
   return {
     background: variant === 'colleague' ? colors.primary.tint : colors.card,

@@ -43,7 +43,7 @@ const useStyles = createThemedStyles(({ spacing, radii }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.lg,
     borderRadius: radii.xl,
   },

@@ -1,13 +1,19 @@
 import BedSingle from 'lucide-react-native/icons/bed-single';
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useLastRoomCode } from '../../hooks/patient/useLastRoomCode';
 import { useRoomSession } from '../../hooks/patient/useRoomSession';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { findUnsentCall, type RoomState } from '../../services/patient/roomState';
+import { createThemedStyles, useAppTheme } from '../../theme';
+import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { ListRow } from '../common/ListRow';
+import { IconCircle } from '../common/IconCircle';
+import { IconRow } from '../common/IconRow';
+import { useMirroredStyle } from '../common/useMirroredStyle';
 
 const APPEARANCES = {
   idle: { icon: BedSingle, tone: 'primary' },
@@ -22,18 +28,22 @@ function getActivity(state: RoomState): keyof typeof APPEARANCES {
 
 function RoomCard({ roomCode }: { roomCode: string }) {
   const { t } = useTranslation();
+  const { colors, sizes } = useAppTheme();
+  const styles = useStyles();
+  const mirroredStyle = useMirroredStyle();
   const navigation = useAppNavigation();
   const { state } = useRoomSession(roomCode);
   const activity = getActivity(state);
   if (!state.room || (state.roomLookup === 'not_found' && activity === 'idle')) return null;
   return (
-    <Card padded={false}>
-      <ListRow
-        {...APPEARANCES[activity]}
-        title={state.room.roomLabel}
-        subtitle={t(`patient.lastRoom.${activity}`)}
-        onPress={() => navigation.navigate('Room', { roomCode })}
-      />
+    <Card style={styles.card} onPress={() => navigation.navigate('Room', { roomCode })}>
+      <IconRow icon={<IconCircle {...APPEARANCES[activity]} filled />} style={styles.content}>
+        <AppText variant="bodyStrong">{state.room.roomLabel}</AppText>
+        <AppText tone="muted">{t(`patient.lastRoom.${activity}`)}</AppText>
+      </IconRow>
+      <View style={mirroredStyle}>
+        <ChevronRight color={colors.muted} size={sizes.icon.md} />
+      </View>
     </Card>
   );
 }
@@ -43,3 +53,8 @@ export function LastRoomCard() {
   const roomCode = useLastRoomCode();
   return roomCode === null ? null : <RoomCard roomCode={roomCode} />;
 }
+
+const useStyles = createThemedStyles(() => ({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  content: { flex: 1 },
+}));

@@ -1,4 +1,4 @@
-import { Linking, View } from 'react-native';
+import { Linking } from 'react-native';
 import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 import { createThemedStyles } from '../../theme';
 import { AppText } from '../common/AppText';
@@ -6,6 +6,7 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Megaphone, Phone } from '../common/coreIcons';
 import { IconCircle } from '../common/IconCircle';
+import { IconRow } from '../common/IconRow';
 
 function dialPhone(phone: string): void {
   // A tablet without a dialer rejects the URL; the number stays on screen for another phone.
@@ -25,13 +26,12 @@ export function StationPhoneCard({ phone }: { phone: string | null }) {
   const styles = useStyles();
   return (
     <Card style={styles.card} onPress={phone ? () => dialPhone(phone) : undefined}>
-      <IconCircle icon={phone ? Phone : Megaphone} />
-      <View style={styles.text}>
+      <IconRow icon={<IconCircle icon={phone ? Phone : Megaphone} />}>
         <AppText tone="muted">{t(phone ? 'patient.station' : 'patient.noAnswer')}</AppText>
         <AppText variant="bodyStrong">
           {phone ? formatPhone(phone) : t('patient.callOutLoud')}
         </AppText>
-      </View>
+      </IconRow>
     </Card>
   );
 }
@@ -50,6 +50,5 @@ export function StationPhoneButton({ phone }: { phone: string | null }) {
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
-  text: { flex: 1 },
+  card: { paddingVertical: spacing.md },
 }));

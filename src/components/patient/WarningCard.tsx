@@ -32,7 +32,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
   card: {
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.xl,
     paddingVertical: spacing.xxl,
     borderRadius: radii.lg,
     backgroundColor: colors.warning.fill,

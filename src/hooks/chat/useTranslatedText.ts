@@ -13,7 +13,7 @@ import {
   translationRequestStore,
 } from '../../services/chat/translationRequests';
 
-export type TranslationState =
+type TranslationState =
   | { status: 'same_language' | 'translating' }
   | { status: 'translated'; translation: string }
   | { status: 'failed'; retry: () => void };

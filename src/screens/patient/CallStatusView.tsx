@@ -1,15 +1,16 @@
 import { View } from 'react-native';
+import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
-import { BellRing } from '../../components/common/coreIcons';
+import { BellRing, Siren } from '../../components/common/coreIcons';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
-import { CallNotices } from '../../components/patient/CallNotices';
 import { CallSteps } from '../../components/patient/CallSteps';
 import { CallSummaryCard } from '../../components/patient/CallSummaryCard';
 import { ChatButton } from '../../components/patient/ChatButton';
 import { EmergencyButton } from '../../components/patient/EmergencyButton';
 import { FeelWorseButton } from '../../components/patient/FeelWorseButton';
 import { LanguageButton } from '../../components/patient/LanguageButton';
-import { StationPhoneCard } from '../../components/patient/StationPhone';
+import { StationPhoneButton, StationPhoneCard } from '../../components/patient/StationPhone';
+import { useCallWarning } from '../../components/patient/useCallWarning';
 import { useCancelConfirmation } from '../../hooks/patient/useCancelConfirmation';
 import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 import { hasRequest, type ActiveCall, type RoomState } from '../../services/patient/roomState';
@@ -43,6 +44,7 @@ export function CallStatusView({
   const confirmCancel = useCancelConfirmation(onCancel);
   const { room, liveCall } = state;
   const phone = liveCall?.stationPhone ?? room?.stationPhone ?? null;
+  const warning = useCallWarning(state, call, phone !== null);
   const isNursePresent = call.status === 'with_patient';
   const isSendingUrgent = hasRequest(state, 'urgent', 'create');
 
@@ -78,10 +80,18 @@ export function CallStatusView({
       trailing={<LanguageButton onPress={onChooseLanguage} />}
       footer={footer}
     >
-      <CallNotices state={state} call={call} />
+      {warning && (
+        <>
+          <Banner filled size="large" tone="warning" {...warning} />
+          <StationPhoneButton phone={phone} />
+        </>
+      )}
+      {!warning && call.isUrgentPending && (
+        <Banner size="large" tone="emergency" icon={Siren} message={t('patient.worse.pending')} />
+      )}
       <CallSummaryCard call={call} />
       <CallSteps status={call.status} />
-      {phone && <StationPhoneCard phone={phone} />}
+      {phone && !warning && <StationPhoneCard phone={phone} />}
       {call.type === 'regular' && !isNursePresent && !isSendingUrgent && (
         <EmergencyButton variant="emergencyText" onPress={onEmergency} />
       )}

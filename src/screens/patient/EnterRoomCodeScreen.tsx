@@ -2,13 +2,14 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { isValidCode, normalizeCode, ROOM_CODE_LENGTH } from '../../../domain/codes';
 import { parseRoomCode } from '../../../domain/roomLinks';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { IconCircle } from '../../components/common/IconCircle';
+import { IconRow } from '../../components/common/IconRow';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { TextField } from '../../components/common/TextField';
 import { LanguageSheetButton } from '../../components/patient/LanguageSheetButton';
@@ -41,12 +42,11 @@ export function EnterRoomCodeScreen() {
     >
       <LastRoomCard />
       <Card>
-        <View style={styles.instruction}>
-          <IconCircle icon={QrCode} shape="square" />
-          <AppText style={styles.instructionText}>
+        <IconRow icon={<IconCircle icon={QrCode} />}>
+          <AppText>
             {t(Platform.OS === 'web' ? 'patient.code.useCameraApp' : 'patient.code.findCode')}
           </AppText>
-        </View>
+        </IconRow>
         {Platform.OS !== 'web' && (
           <Button
             size="large"
@@ -81,8 +81,6 @@ export function EnterRoomCodeScreen() {
 }
 
 const useStyles = createThemedStyles(({ spacing, typography }) => ({
-  instruction: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  instructionText: { flex: 1 },
   code: {
     fontSize: typography.headline.fontSize,
     fontWeight: typography.subheading.fontWeight,

@@ -93,7 +93,7 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     flexBasis: '40%',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.md,
   },
   row: { flexBasis: '100%', flexDirection: 'row', alignItems: 'center', padding: spacing.md },
   rowLabel: { flex: 1 },

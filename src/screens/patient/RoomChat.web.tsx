@@ -8,7 +8,7 @@ export function RoomChat(props: PatientChatScreenProps) {
   if (screens) return <screens.PatientChatScreen {...props} />;
   return (
     <PendingChatView onBack={props.onBack}>
-      {hasFailed ? <ErrorState onRetry={loadDeferredScreens} /> : undefined}
+      {hasFailed ? <ErrorState size="large" onRetry={loadDeferredScreens} /> : undefined}
     </PendingChatView>
   );
 }

@@ -1,5 +1,6 @@
 import type { RoomSummary } from '../../../domain/requests/calls';
-import { BellRing, Siren } from '../../components/common/coreIcons';
+import { BellRing, Siren, WifiOff } from '../../components/common/coreIcons';
+import { Pill } from '../../components/common/Pill';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { CallButton } from '../../components/patient/CallButton';
 import { LanguageButton } from '../../components/patient/LanguageButton';
@@ -26,8 +27,12 @@ export function RoomLandingView({
 }: RoomLandingViewProps) {
   const { t } = useCoreTranslation();
 
-  function getSubtitle(): string {
-    if (isUnreachable) return t('patient.landing.offline');
+  function renderSubtitle() {
+    if (isUnreachable) {
+      return (
+        <Pill size="large" tone="warning" icon={WifiOff} label={t('patient.landing.offline')} />
+      );
+    }
     if (!room) return t('patient.landing.findingRoom');
     return t('patient.landing.location', {
       department: room.departmentName,
@@ -40,7 +45,7 @@ export function RoomLandingView({
       audience="patient"
       maxWidth="narrow"
       title={room?.roomLabel ?? t('patient.landing.title')}
-      subtitle={getSubtitle()}
+      subtitle={renderSubtitle()}
       onBack={onExit}
       trailing={<LanguageButton onPress={onChooseLanguage} />}
     >

@@ -183,6 +183,11 @@ describe('status', () => {
     expect(screen.getByText('Connection lost')).toBeOnTheScreen();
   });
 
+  it('offers the station’s phone once during a warning', () => {
+    act(() => getCallObserver()?.onConnectionLost(true));
+    expect(screen.getAllByRole('button', { name: /7946 0100/ })).toHaveLength(1);
+  });
+
   it('counts down to the next urgent alert', async () => {
     await pressButton('I feel worse — urgent');
     await advanceTime(15_000);

@@ -72,6 +72,9 @@ export function UnsentCallView({
   const confirmCancel = useCancelConfirmation(onCancel);
   const phone = room?.stationPhone ?? null;
   const isExpired = delivery === 'expired';
+  const steps = (
+    <CallSteps status={null} sendingTimer={<SendingTimer queuedAtMs={request.queuedAtMs} />} />
+  );
 
   return (
     <ScreenLayout
@@ -93,15 +96,25 @@ export function UnsentCallView({
         </>
       }
     >
-      {delivery === 'normal' && <SendingCard type={request.draft.type} />}
-      {delivery === 'delayed' && (
-        <WarningCard
-          icon={WifiOff}
-          title={t('patient.unsent.warning')}
-          message={t(phone ? 'patient.unsent.adviceWithPhone' : 'patient.unsent.advice')}
-        />
+      {delivery === 'normal' && (
+        <>
+          <SendingCard type={request.draft.type} />
+          {steps}
+          {phone && <StationPhoneCard phone={phone} />}
+        </>
       )}
-      {isExpired ? (
+      {delivery === 'delayed' && (
+        <>
+          <WarningCard
+            icon={WifiOff}
+            title={t('patient.unsent.warning')}
+            message={t(phone ? 'patient.unsent.adviceWithPhone' : 'patient.unsent.advice')}
+          />
+          <StationPhoneButton phone={phone} />
+          {steps}
+        </>
+      )}
+      {isExpired && (
         <>
           <WarningCard
             icon={ClockAlert}
@@ -115,14 +128,6 @@ export function UnsentCallView({
             onPress={onConfirmExpired}
           />
           <StationPhoneCard phone={phone} />
-        </>
-      ) : (
-        <>
-          <StationPhoneButton phone={phone} />
-          <CallSteps
-            status={null}
-            sendingTimer={<SendingTimer queuedAtMs={request.queuedAtMs} />}
-          />
         </>
       )}
     </ScreenLayout>

@@ -2,7 +2,7 @@ import { MAX_REASON_LENGTH } from '../../../domain/limits';
 import type { VoiceRecording } from '../../../domain/model/message';
 import { ReasonVoiceInput } from '../../components/chat/ReasonVoiceInput';
 import { Button } from '../../components/common/Button';
-import { Send } from '../../components/common/coreIcons';
+import { BellRing } from '../../components/common/coreIcons';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { TextField } from '../../components/common/TextField';
 import { EmergencyButton } from '../../components/patient/EmergencyButton';
@@ -40,7 +40,7 @@ export function WrittenReasonView({
       onBack={onBack}
       footer={
         <>
-          <Button size="large" icon={Send} label={t('patient.reason.send')} onPress={onSend} />
+          <Button size="large" icon={BellRing} label={t('patient.reason.send')} onPress={onSend} />
           <EmergencyButton onPress={onEmergency} />
         </>
       }

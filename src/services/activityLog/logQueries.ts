@@ -35,7 +35,7 @@ interface PageRange {
 }
 
 /** Newest first. The id orders entries of the same millisecond, so no page skips or repeats one. */
-export function buildLogQuery(
+function buildLogQuery(
   hospitalId: string,
   { firstDay, lastDay, category, actorId, departmentId }: LogFilter,
   { after, size }: PageRange,

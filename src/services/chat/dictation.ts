@@ -4,7 +4,7 @@ import type { Language } from '../../../domain/languages';
 import { beginMicrophoneUse, DICTATION_IOS_CATEGORY, endMicrophoneUse } from '../audio/audioMode';
 import { findDictationLocale } from './dictationLocale';
 
-export type DictationOutcome =
+type DictationOutcome =
   'completed' | 'microphone_denied' | 'dictation_unavailable' | 'dictation_failed';
 
 interface DictationOptions {

@@ -1,7 +1,6 @@
-import { isLanguage } from '../../../domain/languages';
 import type { Call } from '../../../domain/model/call';
 import type { VoiceRecording } from '../../../domain/model/message';
-import { i18n } from '../../i18n/language';
+import { getCurrentLanguage } from '../../i18n/languageStore';
 import { sendRequest } from '../firebase/requests';
 import { Outbox } from './Outbox';
 
@@ -21,6 +20,9 @@ export function queueVoiceReason(
   call: Pick<Call, 'id' | 'hospitalId'>,
   recording: VoiceRecording,
 ): void {
-  const language = isLanguage(i18n.language) ? i18n.language : 'en';
-  patientOutbox.enqueue(call, { kind: 'voice', recording, isCallReason: true }, language);
+  patientOutbox.enqueue(
+    call,
+    { kind: 'voice', recording, isCallReason: true },
+    getCurrentLanguage(),
+  );
 }

@@ -7,7 +7,7 @@ import type { ChatTarget } from './chatTarget';
 /** Allows for the translation function's cold start. The original is on screen meanwhile. */
 const TRANSLATION_TIMEOUT_MS = 30_000;
 
-export interface TranslationRequest {
+interface TranslationRequest {
   target: ChatTarget;
   /** Null for the written call reason. */
   messageId: string | null;

@@ -13,7 +13,7 @@ const DOWNLOAD_TIMEOUT_MS = 45_000;
 /** A voice file on the server, or a recording on this phone. */
 export type VoiceSource = { target: ChatTarget; voiceFileId: string } | { uri: string };
 
-export interface Playback {
+interface Playback {
   /** The control that started this playback. */
   ownerId: string;
   status: 'loading' | 'playing' | 'paused' | 'failed';

@@ -1,0 +1,28 @@
+import { useServerTime } from '../../hooks/useServerTime';
+import { useCoreTranslation } from '../../i18n/useCoreTranslation';
+import { hasRequest, type ActiveCall, type RoomState } from '../../services/patient/roomState';
+import { Megaphone, WifiOff } from '../common/coreIcons';
+
+/** The most important problem that the call's steps do not show, or null. */
+export function useCallWarning(state: RoomState, call: ActiveCall, hasStationPhone: boolean) {
+  const { t } = useCoreTranslation();
+  const { room, liveCall } = state;
+  const longWaitSeconds = liveCall?.longWaitSeconds ?? room?.longWaitSeconds ?? Infinity;
+  const isLongWait = useServerTime(
+    (now) =>
+      call.status !== 'with_patient' && now.getTime() - call.createdAtMs >= longWaitSeconds * 1000,
+  );
+
+  if (hasRequest(state, 'urgent', 'create') && state.delivery === 'delayed') {
+    const message = t(hasStationPhone ? 'patient.unsent.adviceWithPhone' : 'patient.unsent.advice');
+    return { icon: WifiOff, title: t('patient.worse.unsent'), message };
+  }
+  if (state.isConnectionLost) {
+    return { icon: WifiOff, title: t('patient.lost.title'), message: t('patient.lost.message') };
+  }
+  if (isLongWait) {
+    const message = t('patient.longWait.message');
+    return { icon: Megaphone, title: t('patient.longWait.title'), message };
+  }
+  return null;
+}
