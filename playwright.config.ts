@@ -1,8 +1,12 @@
 import { defineConfig } from '@playwright/test';
+import { z } from 'zod';
+import { LANGUAGES } from './domain/languages';
 import { findChromiumPath } from './scripts/lib/prerequisites';
 import type { AppOptions } from './test/support/browser/fixtures';
 
-const SCREENSHOT_LANGUAGES = ['en', 'de', 'ar'] as const;
+const SCREENSHOT_LANGUAGES = z
+  .array(z.enum(LANGUAGES))
+  .parse((process.env.SCREENSHOT_LANGUAGES ?? 'en,de,ar').split(','));
 
 export default defineConfig<AppOptions>({
   globalSetup: './test/support/browser/globalSetup.ts',

@@ -4,9 +4,12 @@ import { range } from 'es-toolkit';
 import type { LogEntry } from '../../domain/model/logEntry';
 import { listChanges } from '../../functions/src/core/activityLog';
 import { publishReleaseNews } from '../../functions/src/notices/releaseNews';
+import { DEFAULT_TIMEOUT_MS } from '../../src/services/firebase/requestErrors';
 import { addLogEntries, LOG_PATH } from '../support/browser/activityLog';
+import { waitUntilAlertsWork } from '../support/browser/alerts';
 import { captureScreen } from '../support/browser/captureScreen';
 import { expect, test } from '../support/browser/fixtures';
+import { disableLongTimers } from '../support/browser/timers';
 
 const SYSTEM = { actorId: null, actorName: null };
 const ADMIN = { actorName: 'Helen Carter', departmentId: null };
@@ -99,4 +102,18 @@ test('messages and news', async ({ hospital, server, openMember, t }) => {
   await expect(page.getByText('Fire drill on Thursday')).toBeVisible();
   await expect(page.getByText(t('notices.posted'))).toBeHidden();
   await captureScreen(page, 'notices-list');
+});
+
+test('messages and news without a connection', async ({ hospital, openMember, t }) => {
+  const { page, network } = await openMember(await hospital.addStaff({ device: 'none' }));
+  await waitUntilAlertsWork(page, t);
+  network.reset();
+  await expect(page.getByText(t('connection.lost'))).toBeVisible({ timeout: 30_000 });
+  await page.getByRole('button', { name: t('notices.open') }).click();
+  await expect(page.getByText(t('errors.unreachable'))).toBeVisible();
+  await captureScreen(page, 'notices-error');
+
+  await disableLongTimers(page, DEFAULT_TIMEOUT_MS);
+  await page.getByRole('button', { name: t('common.retry') }).click();
+  await captureScreen(page, 'notices-loading');
 });

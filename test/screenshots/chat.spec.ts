@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import type { Message } from '../../domain/model/message';
+import { DEFAULT_TIMEOUT_MS } from '../../src/services/firebase/requestErrors';
 import { captureScreen } from '../support/browser/captureScreen';
 import { expect, test } from '../support/browser/fixtures';
+import { disableLongTimers } from '../support/browser/timers';
 import {
   addMessages,
   callAndOpenChat,
@@ -11,6 +13,12 @@ import {
   sendText,
 } from '../support/chat/chatPages';
 import { buildMessage, SAMPLE_LEVELS } from '../support/chat/messages';
+
+const FROM_NURSE: Partial<Message> = {
+  senderKind: 'staff',
+  staffId: 'maria',
+  staffName: 'Maria Lopez',
+};
 
 const VOICE_FIELDS: Partial<Message> = {
   text: null,
@@ -31,10 +39,9 @@ test('staff chat', async ({ hospital, openMember, t }) => {
   await page.getByText(t('chat.empty.title')).waitFor();
   await captureScreen(page, 'chat-staff-empty');
 
-  const fromNurse = { senderKind: 'staff', staffId: nurse.id, staffName: 'Maria Lopez' } as const;
   await callReference.update({ text: 'No alcanzo mi vaso.' });
   await addMessages(hospital, call, [
-    buildMessage({ ...fromNurse, text: null, quickReplyKey: 'stay_in_bed' }),
+    buildMessage({ ...FROM_NURSE, staffId: nurse.id, text: null, quickReplyKey: 'stay_in_bed' }),
     buildMessage({ lang: 'es', text: 'Tomé 2 pastillas al mediodía.' }),
     buildMessage({ lang: 'es', text: 'La ventana está abierta.' }),
     buildMessage(VOICE_FIELDS),
@@ -67,11 +74,10 @@ test('patient chat', async ({ hospital, openPatient, t }) => {
   await page.getByText(t('chat.empty.title')).waitFor();
   await captureScreen(page, 'chat-patient-empty');
 
-  const fromNurse = { senderKind: 'staff', staffId: 'maria', staffName: 'Maria Lopez' } as const;
   await addMessages(hospital, call, [
     buildMessage({ text: null, quickReplyKey: 'drip_beeping' }),
-    buildMessage({ ...fromNurse, lang: 'es', text: 'Le traeré agua.' }),
-    buildMessage({ ...fromNurse, ...VOICE_FIELDS }),
+    buildMessage({ ...FROM_NURSE, lang: 'es', text: 'Le traeré agua.' }),
+    buildMessage({ ...FROM_NURSE, ...VOICE_FIELDS }),
   ]);
   await waitForTranslations(page, t);
   await captureScreen(page, 'chat-patient-conversation');
@@ -84,4 +90,41 @@ test('patient chat', async ({ hospital, openPatient, t }) => {
   await page.getByRole('button', { name: t('chat.quickReplies.yes'), exact: true }).click();
   await page.getByText(t('chat.delivery.waiting')).waitFor();
   await captureScreen(page, 'chat-patient-offline');
+});
+
+test('patient chat of a finished call', async ({ hospital, openPatient, t }) => {
+  const { page } = await openPatient(hospital.room);
+  const call = await callAndOpenChat(page, t, hospital);
+  await addMessages(hospital, call, [
+    buildMessage({ ...FROM_NURSE, text: null, quickReplyKey: 'two_minutes' }),
+    buildMessage({ text: null, quickReplyKey: 'thank_you' }),
+  ]);
+  await getMessageList(page, t).waitFor();
+  await hospital.collections.calls.doc(call.id).update({ status: 'resolved' });
+  await page.getByText(t('chat.closed')).waitFor();
+  await captureScreen(page, 'chat-patient-closed');
+});
+
+test('chat that is loading', async ({ hospital, openMember, t }) => {
+  const nurse = await hospital.addStaff({ device: 'none' });
+  const call = await hospital.addCall();
+  const { page, network } = await openMember(nurse, { path: `/calls/${call.id}` });
+  const chatButton = page.getByRole('button', { name: t('call.action.chat') });
+  await chatButton.waitFor();
+  await disableLongTimers(page, DEFAULT_TIMEOUT_MS);
+  network.blackhole();
+  await chatButton.click();
+  await page.getByText(t('common.loading')).waitFor();
+  await captureScreen(page, 'chat-staff-loading');
+});
+
+test('chat that fails to load', async ({ hospital, openPatient, t }) => {
+  const { page, network } = await openPatient(hospital.room);
+  await callAndOpenChat(page, t, hospital);
+  await page.getByRole('button', { name: t('common.back') }).click();
+  network.blackhole();
+  await page.getByRole('button', { name: t('call.action.chat') }).click();
+  await page.getByText(t('components.loadFailed.title')).waitFor();
+  await page.getByText(t('chat.offline.patient')).waitFor();
+  await captureScreen(page, 'chat-patient-error');
 });

@@ -11,6 +11,7 @@ import {
   reachRoomLimit,
   tapRegularCall,
 } from '../support/browser/patientPage';
+import { disableLongTimers } from '../support/browser/timers';
 
 test('before a call', async ({ hospital, openPatient, t }) => {
   const { page } = await openPatient(await hospital.addRoom({ label: 'Room 204 · Bed B' }));
@@ -40,6 +41,14 @@ test('long names and no station phone', async ({ hospital, openPatient }) => {
   const { page } = await openPatient(room);
   await expect(page.getByText(name)).toBeVisible();
   await captureScreen(page, 'patient-landing-long-names');
+});
+
+test('a room link without a connection to the server', async ({ hospital, openPatient, t }) => {
+  const { page } = await openPatient(hospital.room, { path: null });
+  await page.route(/cloudfunctions\.net/, (route) => route.abort());
+  await page.goto(`/r/${hospital.room.roomCode}`);
+  await expect(page.getByText(t('patient.landing.offline'))).toBeVisible();
+  await captureScreen(page, 'patient-landing-offline');
 });
 
 test('a call from start to finish', async ({ hospital, server, openPatient, t }) => {
@@ -107,7 +116,10 @@ test('an unsent emergency', async ({ hospital, openPatient, t }) => {
 });
 
 test('a regular call that stays unsent', async ({ hospital, openPatient, t }) => {
-  const { page, network } = await openPatient(hospital.room);
+  const { page, network } = await openPatient(hospital.room, { path: null });
+  // A clock that is installed later cannot clear the timers that the page has already started.
+  await page.clock.install();
+  await page.goto(`/r/${hospital.room.roomCode}`);
   await expect(page.getByText(hospital.department.name)).toBeVisible();
   network.reset();
   await tapRegularCall(page, t);
@@ -117,16 +129,9 @@ test('a regular call that stays unsent', async ({ hospital, openPatient, t }) =>
 });
 
 test('a call that is being sent', async ({ hospital, openPatient, t }) => {
-  const { page, network } = await openPatient(hospital.room, { path: null });
-  // Holds the view, which would otherwise give way to the warning.
-  await page.addInitScript((delayMs) => {
-    const startTimer = window.setTimeout.bind(window);
-    const startShortTimer = (handler: TimerHandler, timeoutMs = 0) =>
-      timeoutMs >= delayMs ? 0 : startTimer(handler, timeoutMs);
-    Object.assign(window, { setTimeout: startShortTimer });
-  }, SLOW_REQUEST_MS);
-  await page.goto(`/r/${hospital.room.roomCode}`);
+  const { page, network } = await openPatient(hospital.room);
   await expect(page.getByText(hospital.department.name)).toBeVisible();
+  await disableLongTimers(page, SLOW_REQUEST_MS);
   network.blackhole();
   await tapRegularCall(page, t);
   await captureScreen(page, 'patient-sending');
