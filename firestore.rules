@@ -16,7 +16,7 @@ service cloud.firestore {
       return request.auth.token.get('sharedPost', false) == true;
     }
 
-    // Claims outlive a deactivation by up to an hour, so each check reads the live document.
+    // An ID token outlives its revocation by up to an hour, so each check reads the live document.
     function getCallerDocument(hospitalId, collection) {
       return get(/databases/$(database)/documents/hospitals/$(hospitalId)/$(collection)/$(request.auth.uid)).data;
     }
@@ -25,9 +25,15 @@ service cloud.firestore {
       return hasHospitalClaim() && request.auth.token.hospitalId == hospitalId;
     }
 
+    // The comparison mirrors `isSignInRevoked` in domain/model/staff.ts.
+    function hasValidSignIn(staff) {
+      return staff.status == 'active'
+        && request.auth.token.get('signInVersion', 0) >= staff.get('signInVersion', 0);
+    }
+
     function isStaffOf(hospitalId) {
       return belongsTo(hospitalId) && !hasSharedPostClaim()
-        && getCallerDocument(hospitalId, 'staff').status == 'active';
+        && hasValidSignIn(getCallerDocument(hospitalId, 'staff'));
     }
 
     function isSharedPostOf(hospitalId) {
@@ -127,7 +133,7 @@ service cloud.firestore {
       }
 
       match /staff/{staffId} {
-        // A deactivated person can still see their own status, and so learns why alerts stopped.
+        // A revoked or deactivated sign-in still sees its own document, and so learns why alerts stopped.
         allow get: if isCaller(staffId);
         allow read: if isAdmin()
           || (isStaff() && resource.data.status == 'active')
@@ -145,8 +151,8 @@ service cloud.firestore {
           return isStaff() && device.staffId == request.auth.uid;
         }
 
-        // A revoked shared post sees its own document disappear.
-        allow get: if isCaller(deviceId);
+        // A revoked device sees its own document disappear.
+        allow get: if belongsTo(hospitalId) && resource == null;
         allow read: if isMember();
         allow update: if isCaller(deviceId) && isSharedPost()
           && changesOnly(['lastSeen']) && isServerTime('lastSeen');

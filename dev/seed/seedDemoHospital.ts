@@ -13,6 +13,7 @@ import {
 } from '../../functions/src/core/collections';
 import { createCredential, getCredentialReference } from '../../functions/src/core/credentials';
 import type { ServerDependencies } from '../../functions/src/core/dependencies';
+import type { Caller } from '../../functions/src/core/operations';
 import { runOptimisticTransaction } from '../../functions/src/core/optimisticTransaction';
 import { createRequestSender } from '../operations';
 import {
@@ -26,10 +27,11 @@ import {
   DEMO_STAFF,
 } from './demoData';
 
-const ADMIN_CALLER = {
+const ADMIN_CALLER: Caller = {
   uid: getStaffId(DEMO_HOSPITAL_ID, DEMO_ADMIN.login),
   hospitalId: DEMO_HOSPITAL_ID,
   isSharedPost: false,
+  signInVersion: 0,
   ipAddress: '127.0.0.1',
 };
 

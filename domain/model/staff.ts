@@ -20,8 +20,20 @@ export interface Staff {
   /** Ids of this person's device documents. */
   pushTokens: string[];
   hasPin: boolean;
+  /** Incremented to revoke every sign-in so far. Absent until the first revocation. */
+  signInVersion?: number;
   noticesReadAt: Date | null;
   createdAt: Date;
+}
+
+/** A token carries the version at which it was issued as its `signInVersion` claim. */
+export function getSignInVersion({ signInVersion }: { signInVersion?: unknown }): number {
+  return typeof signInVersion === 'number' ? signInVersion : 0;
+}
+
+/** firestore.rules mirrors this in `hasValidSignIn`. */
+export function isSignInRevoked(staff: Staff, tokenSignInVersion: number): boolean {
+  return tokenSignInVersion < getSignInVersion(staff);
 }
 
 export const BUILT_IN_ROLES = [

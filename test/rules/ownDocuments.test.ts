@@ -32,6 +32,7 @@ describe('a staff document', () => {
     { status: 'disabled' },
     { departmentIds: ['department-2'] },
     { pushTokens: ['phone'] },
+    { signInVersion: 0 },
     { onShift: false },
     { displayName: 'Someone else' },
     { lang: 'xx' },
@@ -43,6 +44,10 @@ describe('a staff document', () => {
 
   test('cannot be changed by a deactivated owner', async () => {
     expect(await listWriters('staff/deactivated', { lang: 'es' })).toEqual([]);
+  });
+
+  test('cannot be changed with a revoked sign-in', async () => {
+    expect(await listWriters('staff/revokedNurse', { lang: 'es' })).toEqual([]);
   });
 
   test('cannot be approved by the applicant', async () => {

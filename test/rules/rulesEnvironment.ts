@@ -8,17 +8,22 @@ export const HOSPITAL_PATH = 'hospitals/hospital-1';
 const staffClaims = (hospitalId = 'hospital-1', isAdmin = false) => ({ hospitalId, isAdmin });
 const postClaims = { hospitalId: 'hospital-1', sharedPost: true };
 
-/** Each user's uid is their key. `nurse`, `colleague` and `post` belong to department-1. */
+/**
+ * Each user's uid is their key. `nurse`, `colleague` and `post` belong to department-1.
+ * `colleague` signed in again after a revocation, and `nurse` has never had one.
+ */
 const CLAIMS = {
   signedOut: null,
   patient: {},
   otherPatient: {},
   nurse: staffClaims(),
-  colleague: staffClaims(),
+  colleague: { ...staffClaims(), signInVersion: 1 },
   otherDepartmentNurse: staffClaims(),
   admin: staffClaims('hospital-1', true),
   demotedAdmin: staffClaims('hospital-1', true),
   deactivated: staffClaims('hospital-1', true),
+  revokedAdmin: { ...staffClaims('hospital-1', true), signInVersion: 1 },
+  revokedNurse: staffClaims(),
   applicant: staffClaims(),
   otherHospitalAdmin: staffClaims('hospital-2', true),
   post: postClaims,
@@ -31,11 +36,13 @@ const USERS = Object.keys(CLAIMS) as User[];
 
 const STAFF = [
   buildStaff({ id: 'nurse' }),
-  buildStaff({ id: 'colleague' }),
+  buildStaff({ id: 'colleague', signInVersion: 1 }),
   buildStaff({ id: 'otherDepartmentNurse', departmentIds: ['department-2'] }),
   buildStaff({ id: 'admin', roleIds: ['admin'], departmentIds: [] }),
   buildStaff({ id: 'demotedAdmin', departmentIds: [] }),
   buildStaff({ id: 'deactivated', roleIds: ['admin'], status: 'disabled' }),
+  buildStaff({ id: 'revokedAdmin', roleIds: ['admin'], signInVersion: 2 }),
+  buildStaff({ id: 'revokedNurse', signInVersion: 1 }),
   buildStaff({ id: 'applicant', status: 'pending' }),
   buildStaff({ id: 'otherHospitalAdmin', hospitalId: 'hospital-2', roleIds: ['admin'] }),
 ];

@@ -18,7 +18,7 @@ import {
 import { processDueWork } from '../../functions/src/escalation/escalationJob';
 import { runPurgeJob } from '../../functions/src/retention/purgeJob';
 import { runShiftJob } from '../../functions/src/shifts/shiftJob';
-import { createSharedPostCaller, SIGNED_OUT_CALLER } from '../support/callers';
+import { createSharedPostCaller, createStaffCaller, SIGNED_OUT_CALLER } from '../support/callers';
 import { writeRawDocuments, type RawDocument } from '../support/rawDocuments';
 import { createTestServer } from '../support/testServer';
 
@@ -45,6 +45,12 @@ describe.each(range(1, DATA_FORMAT_VERSION + 1))('data format %i', (version) => 
     expect(await server.sendRequest(SIGNED_OUT_CALLER, 'signIn', input)).toEqual({
       customToken: expect.any(String),
     });
+  });
+
+  test('an existing sign-in accepts a waiting call', async () => {
+    const { server, openCall } = await openFixture();
+    const caller = createStaffCaller({ id: NURSE_ID, hospitalId: DEMO_HOSPITAL_ID });
+    expect(await server.sendRequest(caller, 'acceptCall', { callId: openCall.id })).toBeNull();
   });
 
   test('a printed room code opens its room', async () => {

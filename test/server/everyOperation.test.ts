@@ -107,6 +107,17 @@ describe('callers without the right', () => {
       expect(operations).toEqual([]);
     },
   );
+
+  test("an administrator's revoked sign-in can run only the public operations", async () => {
+    const operations = await listAcceptedOperations(
+      ['patient', 'staff', 'sharedPost', 'admin'],
+      async ({ hospital }) => {
+        const { caller } = await hospital.addAdmin({ signInVersion: 1 });
+        return { ...caller, signInVersion: 0 };
+      },
+    );
+    expect(operations).toEqual([]);
+  });
 });
 
 describe('requests with the ids of another hospital', () => {

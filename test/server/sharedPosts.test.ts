@@ -1,6 +1,7 @@
 import { LOCKOUT_SECONDS, MAX_FAILED_ATTEMPTS } from '../../domain/limits';
 import { readDocument, readQuery } from '../../functions/src/core/collections';
 import { getCredentialReference } from '../../functions/src/core/credentials';
+import { decodeCustomToken } from '../support/customTokens';
 import type { TestHospital } from '../support/TestHospital';
 import { createTestServer } from '../support/testServer';
 
@@ -13,10 +14,6 @@ let hospital: TestHospital;
 beforeEach(async () => {
   hospital = await server.createHospital();
 });
-
-function decodeTokenPayload(token: string): unknown {
-  return JSON.parse(Buffer.from(token.split('.')[1] ?? '', 'base64url').toString());
-}
 
 const readDevice = (id: string) => readDocument(hospital.collections.devices.doc(id));
 
@@ -33,7 +30,7 @@ describe('createSharedPost', () => {
       buildInput([hospital.department.id]),
     );
 
-    const { uid, claims } = decodeTokenPayload(customToken) as { uid: string; claims: object };
+    const { uid, claims } = decodeCustomToken(customToken);
     expect(uid).toBe(deviceId);
     expect(claims).toEqual({ hospitalId: hospital.id, sharedPost: true });
     expect(await readDevice(deviceId)).toMatchObject({ sharedPost: true, staffId: null });

@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 import { LOCKOUT_SECONDS, MAX_FAILED_ATTEMPTS } from '../../domain/limits';
 import { SIGNED_OUT_CALLER } from '../support/callers';
+import { decodeCustomToken } from '../support/customTokens';
 import { countOutcomes, getOutcome } from '../support/outcomes';
 import type { TestHospital, TestStaff } from '../support/TestHospital';
 import { createTestServer } from '../support/testServer';
@@ -30,8 +31,7 @@ function guessPasswords(count: number) {
 
 describe('signIn', () => {
   test('the token has the staff id as uid, and the hospital and administrator claims', async () => {
-    const [, payload = ''] = (await signIn()).customToken.split('.');
-    expect(JSON.parse(Buffer.from(payload, 'base64url').toString())).toMatchObject({
+    expect(decodeCustomToken((await signIn()).customToken)).toMatchObject({
       uid: nurse.id,
       claims: { hospitalId: hospital.id, staffId: nurse.id, isAdmin: false },
     });

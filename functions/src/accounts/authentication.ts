@@ -1,12 +1,11 @@
 import type { z } from 'zod';
 import { RequestError, type ErrorCode } from '../../../domain/errors';
-import type { Staff, StaffStatus } from '../../../domain/model/staff';
+import { getSignInVersion, type Staff, type StaffStatus } from '../../../domain/model/staff';
 import type { accountSchemas } from '../../../domain/requests/accounts';
 import { addLogEntry } from '../core/activityLog';
 import { requireStaff } from '../core/authorization';
 import { getHospitalCollections, readRequiredDocument } from '../core/collections';
 import { createCredential, getCredentialReference, verifyCredential } from '../core/credentials';
-import type { ServerDependencies } from '../core/dependencies';
 import type { RequestContext } from '../core/operations';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { enforceRateLimit, runWithFailureLimit } from '../core/rateLimit';
@@ -45,20 +44,19 @@ export function authenticateStaff(
   });
 }
 
-export function issueStaffToken(
-  { auth }: Pick<ServerDependencies, 'auth'>,
-  { id, hospitalId, isAdmin }: Pick<Staff, 'id' | 'hospitalId' | 'isAdmin'>,
-): Promise<string> {
-  return auth.createCustomToken(id, { hospitalId, staffId: id, isAdmin });
-}
-
 export async function signIn(
   context: RequestContext,
   { hospitalCode, login, password }: z.output<typeof accountSchemas.signIn>,
 ) {
   const { hospital } = await findHospitalByCode(context, hospitalCode, 'wrong_details');
   const staff = await authenticateStaff(context, hospital.id, login, password);
-  return { customToken: await issueStaffToken(context, staff) };
+  const customToken = await context.auth.createCustomToken(staff.id, {
+    hospitalId: hospital.id,
+    staffId: staff.id,
+    isAdmin: staff.isAdmin,
+    signInVersion: getSignInVersion(staff),
+  });
+  return { customToken };
 }
 
 export async function changePassword(

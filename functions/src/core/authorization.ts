@@ -1,11 +1,11 @@
 import { RequestError } from '../../../domain/errors';
 import type { Device } from '../../../domain/model/device';
-import type { Staff } from '../../../domain/model/staff';
+import { isSignInRevoked, type Staff } from '../../../domain/model/staff';
 import { getHospitalCollections, readDocument, type HospitalCollections } from './collections';
 import { getCredentialReference, verifyCredential } from './credentials';
 import type { RequestContext } from './operations';
 
-// A token's claims outlive a deactivation by up to an hour, so each check reads the live document.
+// An ID token outlives its revocation by up to an hour, so each check reads the live document.
 
 interface HospitalContext extends RequestContext {
   hospitalId: string;
@@ -45,13 +45,16 @@ async function readActiveStaff(collections: HospitalCollections, staffId: string
 
 export async function requireMember(context: RequestContext): Promise<MemberContext> {
   const uid = requireUid(context);
-  const { hospitalId, isSharedPost } = context.caller;
+  const { hospitalId, isSharedPost, signInVersion } = context.caller;
   if (hospitalId === null) throw new RequestError('forbidden', `Caller ${uid} has no hospital`);
   const collections = getHospitalCollections(context.database, hospitalId);
   const hospitalContext = { ...context, hospitalId, collections };
 
   if (!isSharedPost) {
     const staff = await readActiveStaff(collections, uid);
+    if (isSignInRevoked(staff, signInVersion)) {
+      throw new RequestError('forbidden', `Sign-in version ${signInVersion} of ${uid} was revoked`);
+    }
     return { ...hospitalContext, staff, sharedPost: null, departmentIds: staff.departmentIds };
   }
   const sharedPost = await readDocument(collections.devices.doc(uid));

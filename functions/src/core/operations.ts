@@ -11,6 +11,7 @@ export interface Caller {
   /** The token's claim. Patients have none. */
   hospitalId: string | null;
   isSharedPost: boolean;
+  signInVersion: number;
   ipAddress: string;
 }
 

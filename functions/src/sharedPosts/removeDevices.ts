@@ -1,5 +1,5 @@
 import { RequestError } from '../../../domain/errors';
-import type { Staff } from '../../../domain/model/staff';
+import { getSignInVersion, type Staff } from '../../../domain/model/staff';
 import { authenticateStaff } from '../accounts/authentication';
 import { changeShift } from '../calls/changeShift';
 import { addLogEntry } from '../core/activityLog';
@@ -7,7 +7,7 @@ import { requireAdmin, requireMember, type StaffContext } from '../core/authoriz
 import { readRequiredDocument } from '../core/collections';
 import type { RequestContext } from '../core/operations';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
-import { revokeSignIns } from '../core/signIns';
+import { revokeRefreshTokens } from '../core/refreshTokens';
 
 type HospitalContext = Omit<StaffContext, 'staff' | 'sharedPost'>;
 
@@ -33,12 +33,15 @@ async function revokePersonalDevices(context: StaffContext, staffId: string): Pr
   const { collections, hospitalId, staff: actor } = context;
   const ownerReference = collections.staff.doc(staffId);
   // First, so that a device that sees its document disappear already finds its sign-in revoked.
-  await revokeSignIns(context, staffId);
+  await revokeRefreshTokens(context, staffId);
   await runOptimisticTransaction(context.database, async (transaction) => {
     const owner = await transaction.getRequired(ownerReference);
     const devices = await collections.devices.where('staffId', '==', staffId).get();
     for (const { ref } of devices.docs) transaction.delete(ref);
-    transaction.update(ownerReference, { pushTokens: [] });
+    transaction.update(ownerReference, {
+      pushTokens: [],
+      signInVersion: getSignInVersion(owner) + 1,
+    });
     addLogEntry(transaction, collections, {
       action: 'device_revoked',
       actor,

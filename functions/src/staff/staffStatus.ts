@@ -1,12 +1,12 @@
 import type { z } from 'zod';
 import { RequestError } from '../../../domain/errors';
-import { isAdminRole, type Staff } from '../../../domain/model/staff';
+import { getSignInVersion, isAdminRole, type Staff } from '../../../domain/model/staff';
 import type { staffAdminSchemas } from '../../../domain/requests/accounts';
 import { releaseHeldCalls } from '../calls/releaseHeldCalls';
 import { listChanges } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
-import { revokeSignIns } from '../core/signIns';
+import { revokeRefreshTokens } from '../core/refreshTokens';
 import { requireAnotherAdmin } from './administrators';
 import { describeAssignment, readAssignment, readRequiredAssignment } from './assignments';
 import { addStaffLogEntry } from './staffLog';
@@ -69,13 +69,14 @@ export async function deactivateStaff(
     }
     if (staff.isAdmin) await requireAnotherAdmin(transaction, collections, staffId);
     const update = { status: 'disabled', onShift: false } as const;
-    transaction.update(reference, { ...update, pushTokens: [] });
+    // Otherwise a reactivation would restore the sign-in of a lost phone.
+    const signInVersion = getSignInVersion(staff) + 1;
+    transaction.update(reference, { ...update, pushTokens: [], signInVersion });
     for (const token of staff.pushTokens) transaction.delete(collections.devices.doc(token));
     addStaffLogEntry(transaction, context, 'staff_deactivated', staff, listChanges(staff, update));
   });
   await releaseHeldCalls(context, { hospitalId, staffId });
-  // Otherwise a reactivation would restore the sign-in of a lost phone.
-  await revokeSignIns(context, staffId);
+  await revokeRefreshTokens(context, staffId);
 }
 
 export function reactivateStaff(context: StaffContext, { staffId }: StaffIdInput): Promise<void> {

@@ -11,9 +11,12 @@ const API_KEY = SITE_SETTINGS.EXPO_PUBLIC_FIREBASE_API_KEY;
 const AUTH_EMULATOR_URL = `http://${getEmulatorEnvironment('browser').FIREBASE_AUTH_EMULATOR_HOST}`;
 
 /** Signs `caller` in at the Auth emulator, with the claims that the sign-in operations give. */
-export async function signInCaller(adminAuth: Auth, { uid, hospitalId, isSharedPost }: Caller) {
+export async function signInCaller(adminAuth: Auth, caller: Caller) {
+  const { uid, hospitalId, isSharedPost, signInVersion } = caller;
   if (uid === null) throw new Error('caller.uid must not be null');
-  const claims = isSharedPost ? { hospitalId, sharedPost: true } : { hospitalId, staffId: uid };
+  const claims = isSharedPost
+    ? { hospitalId, sharedPost: true }
+    : { hospitalId, staffId: uid, signInVersion };
   const customToken = await adminAuth.createCustomToken(uid, hospitalId === null ? {} : claims);
 
   const app = initializeApp(

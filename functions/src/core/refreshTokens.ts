@@ -1,8 +1,8 @@
 import { FirebaseAuthError } from 'firebase-admin/auth';
 import type { ServerDependencies } from './dependencies';
 
-/** Ends every sign-in of `uid` when its ID token expires, which takes up to an hour. */
-export async function revokeSignIns(
+/** ID tokens stay valid for up to an hour after this, so also increment `Staff.signInVersion`. */
+export async function revokeRefreshTokens(
   { auth }: Pick<ServerDependencies, 'auth'>,
   uid: string,
 ): Promise<void> {
