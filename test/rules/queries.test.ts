@@ -3,13 +3,17 @@ import {
   buildOpenCallQueries,
   buildOpenHelpRequestQueries,
 } from '../../src/services/calls/openCallQueries';
-import type { QuerySpec } from '../../src/services/firebase/types';
 import { buildColleagueQuery } from '../../src/services/staff/colleagueQueries';
 import { HOSPITAL_PATH, setUpRules } from './rulesEnvironment';
 
 const { listAllowedUsers } = setUpRules('demo-rules-queries');
 
-function listQueryReaders<Model>(spec: QuerySpec<Model>) {
+interface FilteredQuery {
+  path: string;
+  where?: Parameters<typeof where>[];
+}
+
+function listQueryReaders(spec: FilteredQuery) {
   const filters = (spec.where ?? []).map((filter) => where(...filter));
   return listAllowedUsers((database) =>
     getDocs(query(collection(database, spec.path), ...filters)),
@@ -20,18 +24,21 @@ describe.each([
   ['calls', buildOpenCallQueries],
   ['help requests', buildOpenHelpRequestQueries],
 ])('open %s', (_name, buildQueries) => {
-  const [departmentQuery, alertedQuery] = buildQueries({
-    hospitalId: 'hospital-1',
-    departmentIds: ['department-1'],
-    staffId: 'otherDepartmentNurse',
-  });
+  function listReadersByQuery(departmentIds: string[], staffId: string | null) {
+    const queries = buildQueries({ hospitalId: 'hospital-1', departmentIds, staffId });
+    return Promise.all(queries.map(listQueryReaders));
+  }
 
   test('of a department are listed only by its members', async () => {
-    expect(await listQueryReaders(departmentQuery)).toEqual(['nurse', 'colleague', 'post']);
+    expect(await listReadersByQuery(['department-1'], null)).toEqual([
+      ['nurse', 'colleague', 'post'],
+    ]);
   });
 
   test('that alerted a person are listed only by that person', async () => {
-    expect(await listQueryReaders(alertedQuery)).toEqual(['otherDepartmentNurse']);
+    expect(await listReadersByQuery([], 'otherDepartmentNurse')).toEqual([
+      ['otherDepartmentNurse'],
+    ]);
   });
 });
 

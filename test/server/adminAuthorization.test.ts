@@ -141,18 +141,21 @@ describe.each(Object.keys(INPUT_BUILDERS) as AdminOperationName[])('%s', (operat
 
   test('refuses everyone but an active administrator', async () => {
     const deactivatedAdmin = await hospital.addAdmin({ status: 'disabled' });
+    const headNurse = await hospital.addStaff({ roleIds: ['head_nurse'] });
     const sharedPost = await hospital.addSharedPost();
 
     expect({
       signedOut: await sendAs(SIGNED_OUT_CALLER),
       patient: await sendAs(createPatientCaller()),
       nurse: await sendAs(targets.nurse.caller),
+      headNurse: await sendAs(headNurse.caller),
       sharedPost: await sendAs(sharedPost.caller),
       deactivatedAdmin: await sendAs(deactivatedAdmin.caller),
     }).toEqual({
       signedOut: 'unauthenticated',
       patient: 'forbidden',
       nurse: 'forbidden',
+      headNurse: 'forbidden',
       sharedPost: 'forbidden',
       deactivatedAdmin: 'forbidden',
     });

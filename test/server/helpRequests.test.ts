@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import type { Operations } from '../../dev/operations';
 import type { HelpLevel } from '../../domain/model/helpRequest';
 import { readQuery } from '../../functions/src/core/collections';
 import { CallScenario } from '../support/CallScenario';
-import type { Operations } from '../support/operations';
 import type { TestStaff } from '../support/TestHospital';
 
 let scenario: CallScenario;

@@ -39,16 +39,15 @@ describe.each(LANGUAGES)('the %s catalog', (language) => {
   });
 
   test('keeps every placeholder', () => {
-    const mismatchedKeys = Object.keys(texts).filter(
-      (key) =>
-        listPlaceholders(key, texts[key]).join() !==
-        listPlaceholders(key, sourceTexts[key] ?? '').join(),
+    const mismatchedEntries = Object.entries(texts).filter(
+      ([key, text]) =>
+        listPlaceholders(key, text).join() !== listPlaceholders(key, sourceTexts[key] ?? '').join(),
     );
-    expect(mismatchedKeys).toEqual([]);
+    expect(mismatchedEntries).toEqual([]);
   });
 
   test('has no empty text', () => {
-    expect(Object.keys(texts).filter((key) => texts[key].trim() === '')).toEqual([]);
+    expect(Object.entries(texts).filter(([, text]) => text.trim() === '')).toEqual([]);
   });
 });
 
