@@ -1,7 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import pWaitFor from 'p-wait-for';
-import { isPortListening } from '../scripts/lib/emulators';
 import {
   DEFAULT_REGION,
   DEMO_PROJECT_ID,
@@ -9,6 +8,7 @@ import {
   getPortOffset,
   OFFLINE_ENVIRONMENT,
 } from '../scripts/lib/emulatorSettings';
+import { isPortListening } from '../scripts/lib/ports';
 
 export const EXPO_PORT = 8081 + getPortOffset();
 

@@ -9,14 +9,10 @@ import {
   DEVELOPMENT_FUNCTIONS_ENTRY,
   watchFunctions,
 } from '../scripts/lib/bundleFunctions';
-import {
-  assertPortIsFree,
-  copyRules,
-  getFunctionsDirectory,
-  startEmulators,
-} from '../scripts/lib/emulators';
+import { copyRules, getFunctionsDirectory, startEmulators } from '../scripts/lib/emulators';
 import { getEmulatorEnvironment, LOOPBACK_HOST } from '../scripts/lib/emulatorSettings';
 import { MODELS_DIRECTORY, ROOT_DIRECTORY, RULES_PATH } from '../scripts/lib/paths';
+import { assertPortIsFree } from '../scripts/lib/ports';
 import { assertEmulatorPrerequisites } from '../scripts/lib/prerequisites';
 import { runScript, waitForShutdownSignal } from '../scripts/lib/runScript';
 import { formatDemoHospital } from './banner';

@@ -1,4 +1,4 @@
-/** Synthesizes the files in assets/sounds. Run with `npx tsx scripts/generateSounds.ts`. */
+// Synthesizes the files in assets/sounds. Run with `npm run sounds`.
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 

@@ -1,8 +1,9 @@
 // Usage: withEmulators.ts [command...]
 // Runs the command against the Auth and Firestore emulators, which it starts unless they already
 // listen. Without a command, the emulators run until Ctrl-C, for later test runs to reuse.
-import { isPortListening, startEmulators } from './lib/emulators';
+import { startEmulators } from './lib/emulators';
 import { getEmulatorEnvironment, getEmulatorPorts } from './lib/emulatorSettings';
+import { isPortListening } from './lib/ports';
 import { runCommand } from './lib/runCommand';
 import { runScript, waitForShutdownSignal } from './lib/runScript';
 

@@ -1,7 +1,7 @@
 import type { Alert, AlertPayload } from '../../domain/model/alert';
 import type { PushSender } from '../../domain/pushSender';
 
-export interface Delivery extends AlertPayload {
+interface Delivery extends AlertPayload {
   token: string;
 }
 

@@ -12,7 +12,7 @@ export const DEMO_ROOMS = {
   Surgery: ['301 A', '301 B', '302', '303', 'Bathroom 3'],
 };
 
-export interface DemoAccount {
+interface DemoAccount {
   login: string;
   displayName: string;
   /** A built-in role's id, or the custom role's name. */

@@ -2,7 +2,6 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createWriteStream } from 'node:fs';
 import { copyFile, mkdir, writeFile } from 'node:fs/promises';
-import net from 'node:net';
 import os from 'node:os';
 import path from 'node:path';
 import {
@@ -13,11 +12,12 @@ import {
   type EmulatorProfile,
 } from './emulatorSettings';
 import { CACHE_DIRECTORY, RULES_PATH } from './paths';
+import { assertPortIsFree } from './ports';
 import { assertEmulatorPrerequisites } from './prerequisites';
 
 const READY_MESSAGE = 'All emulators ready';
 
-export interface EmulatorOptions {
+interface EmulatorOptions {
   profile: EmulatorProfile;
   /** Also runs the functions that were built into `getFunctionsDirectory(profile)`. */
   hasFunctions?: boolean;
@@ -26,7 +26,7 @@ export interface EmulatorOptions {
   host?: string;
 }
 
-export interface RunningEmulators {
+interface RunningEmulators {
   logPath: string;
   /** Resolves when the Firebase CLI has exited, for any reason. */
   exited: Promise<unknown>;
@@ -39,22 +39,6 @@ function getProjectDirectory(profile: EmulatorProfile): string {
 
 export function getFunctionsDirectory(profile: EmulatorProfile): string {
   return path.join(getProjectDirectory(profile), 'functions');
-}
-
-export function isPortListening(port: number): Promise<boolean> {
-  return new Promise((resolve) => {
-    const socket = net.connect(port, LOOPBACK_HOST, () => {
-      socket.destroy();
-      resolve(true);
-    });
-    socket.on('error', () => resolve(false));
-  });
-}
-
-export async function assertPortIsFree(port: number): Promise<void> {
-  if (await isPortListening(port)) {
-    throw new Error(`Port ${port} is in use. Stop its process, or set WARDLIGHT_PORT_OFFSET=100.`);
-  }
 }
 
 /** The CLI reads ports only from firebase.json, so each profile gets a generated project. */

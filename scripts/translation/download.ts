@@ -1,20 +1,22 @@
 import { parseArgs } from 'node:util';
 
 import { LANGUAGES } from '../../domain/languages';
-import { DEFAULT_MODELS_DIRECTORY, parseLanguages, reportFailure } from './commandOptions';
+import { MODELS_DIRECTORY } from '../lib/paths';
+import { runScript } from '../lib/runScript';
 import { downloadModels } from './modelDownloader';
+import { parseLanguages } from './parseLanguages';
 
 const MOZILLA_REGISTRY_URL =
   'https://storage.googleapis.com/moz-fx-translations-data--303e-prod-translations-data/db/models.json';
 
-async function runDownload() {
+runScript(async () => {
   const { values } = parseArgs({
     options: {
       languages: {
         type: 'string',
         default: process.env.WARDLIGHT_TRANSLATION_LANGUAGES ?? LANGUAGES.join(','),
       },
-      models: { type: 'string', default: DEFAULT_MODELS_DIRECTORY },
+      models: { type: 'string', default: MODELS_DIRECTORY },
       registry: { type: 'string', default: MOZILLA_REGISTRY_URL },
     },
   });
@@ -24,6 +26,4 @@ async function runDownload() {
     languages: parseLanguages(values.languages),
     onProgress: (modelName, status) => console.log(`${modelName}: ${status}`),
   });
-}
-
-runDownload().catch(reportFailure);
+});

@@ -39,7 +39,7 @@ type Registry = z.infer<typeof registrySchema>;
 type RegistryFile = z.infer<typeof fileSchema>;
 type ModelFiles = z.infer<typeof modelFilesSchema>;
 
-export type DownloadStatus = 'downloaded' | 'up to date' | 'not released';
+type DownloadStatus = 'downloaded' | 'up to date' | 'not released';
 
 interface DownloadOptions {
   registryUrl: string;

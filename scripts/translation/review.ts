@@ -8,7 +8,9 @@ import { LANGUAGES, type Language } from '../../domain/languages';
 import type { Translator } from '../../domain/translator';
 import { BergamotTranslator } from '../../functions/src/translation/BergamotTranslator';
 import { getModelRoute, listInstalledModels } from '../../functions/src/translation/modelFiles';
-import { DEFAULT_MODELS_DIRECTORY, parseLanguages, reportFailure } from './commandOptions';
+import { MODELS_DIRECTORY } from '../lib/paths';
+import { runScript } from '../lib/runScript';
+import { parseLanguages } from './parseLanguages';
 import { startSourceWorker } from './sourceWorker';
 
 /** Sentences by language. Other keys, such as a description, are ignored. */
@@ -30,12 +32,12 @@ async function printTranslations(
   }
 }
 
-async function runReview() {
+runScript(async () => {
   const { values } = parseArgs({
     options: {
       sentences: { type: 'string', default: path.join(__dirname, 'wardSentences.json') },
       to: { type: 'string', default: LANGUAGES.join(',') },
-      models: { type: 'string', default: DEFAULT_MODELS_DIRECTORY },
+      models: { type: 'string', default: MODELS_DIRECTORY },
     },
   });
   const installedModels = listInstalledModels(values.models);
@@ -64,6 +66,4 @@ async function runReview() {
   } finally {
     await translator.stopWorker();
   }
-}
-
-runReview().catch(reportFailure);
+});
