@@ -13,6 +13,9 @@ import {
 /** Firestore reserves ids that start and end with two underscores. */
 export const idSchema = z.string('required').regex(/^[A-Za-z0-9][\w-]{0,199}$/, 'required');
 
+/** Chosen by the sender and repeated by its retries. */
+export const idempotencyKeySchema = z.string().regex(/^[\w-]{8,64}$/);
+
 export const languageSchema = z.enum(LANGUAGES, 'required');
 
 export const nameSchema = z

@@ -1,4 +1,4 @@
-import { isCallWaiting, needsAcceptance } from '../calls/status';
+import { isAwaitingArrival, isCallWaiting, needsAcceptance } from '../calls/status';
 import type { Alert, AlertKind } from '../model/alert';
 import type { Call } from '../model/call';
 import type { HelpRequest } from '../model/helpRequest';
@@ -11,9 +11,9 @@ const RINGING_KINDS = ['call', 'hand_over', 'arrival_reminder', 'help'] as const
 export type RingingKind = (typeof RINGING_KINDS)[number];
 
 /** How long an alert waits for the list of open calls before it rings without it. */
-export const UNVERIFIED_DELAY_MS = 3_000;
+const UNVERIFIED_DELAY_MS = 3_000;
 /** An open call repeats its alert, so an older alert that cannot be verified has been answered. */
-export const UNVERIFIED_MAX_AGE_MS = 120_000;
+const UNVERIFIED_MAX_AGE_MS = 120_000;
 
 export type ReceivedAlert = Alert & { receivedAt: Date };
 
@@ -49,7 +49,7 @@ export function isRingingKind(kind: AlertKind): kind is RingingKind {
   return RINGING_KINDS.some((ringingKind) => ringingKind === kind);
 }
 
-function getAlertSound(type: Alert['type'], isLoud: boolean): AlertSound {
+export function getAlertSound(type: Alert['type'], isLoud: boolean): AlertSound {
   if (type !== 'regular' && type !== 'need_help') return 'emergency';
   return isLoud ? 'regular_loud' : 'regular';
 }
@@ -64,7 +64,7 @@ function precedesAcceptance(alert: Alert, call: Call): boolean {
 function isCallAlertPending(alert: Alert, call: Call, staffId: string): boolean {
   if (precedesAcceptance(alert, call)) return false;
   if (alert.kind !== 'arrival_reminder') return needsAcceptance(call);
-  return call.holderStaffId === staffId && (call.status === 'accepted' || call.status === 'coming');
+  return call.holderStaffId === staffId && isAwaitingArrival(call);
 }
 
 function shouldRingUnverified(alert: ReceivedAlert, now: Date): boolean {

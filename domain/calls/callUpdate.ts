@@ -2,7 +2,7 @@ import type { AlertKind } from '../model/alert';
 import type { Call, CallEventKind, CallStatus } from '../model/call';
 import type { Staff } from '../model/staff';
 import { getEarliestTime } from './chainProgress';
-import { isCallOpen, needsAcceptance, STATUS_TIME_FIELDS } from './status';
+import { isAwaitingArrival, isCallOpen, needsAcceptance, STATUS_TIME_FIELDS } from './status';
 
 export interface CallAlert {
   kind: AlertKind;
@@ -17,10 +17,6 @@ export interface CallUpdate {
 }
 
 export type CallActor = Pick<Staff, 'id' | 'displayName'>;
-
-export function isAwaitingArrival(call: Pick<Call, 'status'>): boolean {
-  return call.status === 'accepted' || call.status === 'coming';
-}
 
 export function setStatus(call: Call, status: CallStatus, actorId: string | null, now: Date): Call {
   return {

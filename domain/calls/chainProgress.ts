@@ -9,7 +9,7 @@ import {
   type StepSettings,
 } from '../model/chain';
 
-export type ChainProgress = Pick<Call, 'chain' | 'escalationStep' | 'stepStartedAt'>;
+type ChainProgress = Pick<Call, 'chain' | 'escalationStep' | 'stepStartedAt'>;
 
 /** The chain that a call copies. Roles that receive emergencies join an emergency's first step. */
 export function buildCallChain(

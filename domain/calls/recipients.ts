@@ -1,16 +1,10 @@
-import type { ChainTarget } from '../model/chain';
+import { ROLE_TARGET_PREFIX, type ChainTarget } from '../model/chain';
 import type { Staff } from '../model/staff';
 
 type TargetFields = Pick<Staff, 'roleIds' | 'departmentIds'>;
 
-const ROLE_TARGET_PREFIX = 'role:';
-
 /** Ignores status and shift. On-call doctors cover the hospital; other roles, their departments. */
-export function matchesTarget(
-  member: TargetFields,
-  target: ChainTarget,
-  departmentId: string,
-): boolean {
+function matchesTarget(member: TargetFields, target: ChainTarget, departmentId: string): boolean {
   const hasDepartmentRole = (roleId: string) =>
     member.roleIds.includes(roleId) && member.departmentIds.includes(departmentId);
 

@@ -9,7 +9,7 @@ export const OPEN_STATUSES: CallStatus[] = [
 ];
 
 /** `patient` and `holder` write the call themselves; firestore.rules mirrors their rows. */
-export type StatusWriter = 'patient' | 'holder' | 'server';
+type StatusWriter = 'patient' | 'holder' | 'server';
 
 const TRANSITIONS: Record<StatusWriter, Partial<Record<CallStatus, CallStatus[]>>> = {
   patient: {
@@ -55,6 +55,10 @@ export function isCallOpen(call: Pick<Call, 'status'>): boolean {
 /** True until someone accepts, including while a hand-over waits for the chosen colleague. */
 export function isCallWaiting(call: Pick<Call, 'status'>): boolean {
   return call.status === 'sent' || call.status === 'received';
+}
+
+export function isAwaitingArrival(call: Pick<Call, 'status'>): boolean {
+  return call.status === 'accepted' || call.status === 'coming';
 }
 
 export function isCallUrgent(call: Pick<Call, 'type'>): boolean {

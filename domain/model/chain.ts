@@ -7,6 +7,7 @@ export const BUILT_IN_TARGETS = [
   'on_call_doctor',
   'whole_hospital',
 ] as const;
+export const ROLE_TARGET_PREFIX = 'role:';
 export type ChainTarget = (typeof BUILT_IN_TARGETS)[number] | `role:${string}`;
 
 export interface StepSettings {
@@ -70,5 +71,5 @@ export function createChainSteps(
 
 /** Returns null for a built-in target. */
 export function getTargetRoleId(target: ChainTarget): string | null {
-  return target.startsWith('role:') ? target.slice('role:'.length) : null;
+  return target.startsWith(ROLE_TARGET_PREFIX) ? target.slice(ROLE_TARGET_PREFIX.length) : null;
 }

@@ -20,8 +20,8 @@ export const MAX_ROLES_PER_MEMBER = 20;
 export const MAX_INVITE_USES = 500;
 export const MAX_INVITE_DAYS = 90;
 
-/** A random value that a retry repeats. Recovery codes are derived from it, so it is never stored. */
-const idempotencyKeySchema = z.uuid();
+/** An idempotency key that must be unguessable and never stored: recovery codes derive from it. */
+const secretKeySchema = z.uuid();
 
 const recoveryCodeSchema = z
   .string('required')
@@ -52,7 +52,7 @@ const inviteLinkSchema = z.strictObject({
 });
 
 const registrationSchema = newAccountSchema.extend({
-  idempotencyKey: idempotencyKeySchema,
+  idempotencyKey: secretKeySchema,
   lang: languageSchema,
 });
 
@@ -78,7 +78,7 @@ export const accountSchemas = {
   claimInvite: registrationSchema.extend(inviteLinkSchema.shape),
   /** Sets an administrator's password and replaces the recovery code. */
   recoverAdmin: z.strictObject({
-    idempotencyKey: idempotencyKeySchema,
+    idempotencyKey: secretKeySchema,
     hospitalCode: hospitalCodeSchema,
     recoveryCode: recoveryCodeSchema,
     login: staffLoginSchema,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { normalizeCode } from '../codes';
-import { emptyInputSchema, idSchema, languageSchema } from '../fields';
+import { emptyInputSchema, idempotencyKeySchema, idSchema, languageSchema } from '../fields';
 import type { Language } from '../languages';
 import { MAX_REASON_LENGTH, MAX_ROOM_LABEL_LENGTH } from '../limits';
 import { REASON_KEYS } from '../model/call';
@@ -10,7 +10,6 @@ import { HELP_LEVELS } from '../model/helpRequest';
 
 /** A malformed code passes here so that it gets `room_not_found`, like any other wrong code. */
 const roomCodeSchema = z.string().max(64).overwrite(normalizeCode);
-const idempotencyKeySchema = z.string().regex(/^[\w-]{8,64}$/);
 const patientCallSchema = z.strictObject({ hospitalId: idSchema, callId: idSchema });
 const staffCallSchema = z.strictObject({ callId: idSchema });
 const helpRequestIdSchema = z.strictObject({ helpRequestId: idSchema });

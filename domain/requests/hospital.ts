@@ -40,7 +40,7 @@ export const waitSecondsSchema = createIntegerSchema(60, 3600, 'waitMinutesRange
 
 const chainTargetSchema = z.union([
   z.enum(BUILT_IN_TARGETS),
-  z.templateLiteral(['role:', z.string().regex(/^[A-Za-z0-9][\w-]{0,199}$/)]),
+  z.templateLiteral(['role:', idSchema]),
 ]);
 
 export const chainStepSchema = z.strictObject({

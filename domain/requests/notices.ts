@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from '../fields';
+import { idempotencyKeySchema, idSchema } from '../fields';
 import { MAX_NOTICE_BODY_LENGTH, MAX_NOTICE_TITLE_LENGTH } from '../model/notice';
 
 export const noticeTextSchema = z.strictObject({
@@ -9,7 +9,7 @@ export const noticeTextSchema = z.strictObject({
 export type NoticeText = z.output<typeof noticeTextSchema>;
 
 export const noticeSchemas = {
-  postNotice: noticeTextSchema.extend({ idempotencyKey: z.string().regex(/^[\w-]{8,64}$/) }),
+  postNotice: noticeTextSchema.extend({ idempotencyKey: idempotencyKeySchema }),
   deleteNotice: z.strictObject({ noticeId: idSchema }),
 };
 export type NoticeResults = object;

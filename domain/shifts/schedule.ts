@@ -4,7 +4,7 @@ import type { Shift, ShiftSlot, TimeRange, Weekday, WeeklyTimeRange } from '../m
 export const MINUTES_PER_DAY = 24 * 60;
 
 /** Minutes since midnight. `endMinute` is exclusive and can be MINUTES_PER_DAY. */
-export interface MinuteRange {
+interface MinuteRange {
   startMinute: number;
   endMinute: number;
 }

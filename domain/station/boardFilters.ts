@@ -1,4 +1,4 @@
-import { compareCalls, isCallUrgent, isCallWaiting } from '../calls/status';
+import { compareCalls, isAwaitingArrival, isCallUrgent, isCallWaiting } from '../calls/status';
 import type { Call } from '../model/call';
 
 export const STATUS_FILTERS = ['all', 'waiting', 'accepted', 'with_patient'] as const;
@@ -12,7 +12,7 @@ export interface BoardFilters {
 
 export const DEFAULT_BOARD_FILTERS: BoardFilters = { status: 'all', hiddenDepartmentIds: [] };
 
-export interface BoardCalls<BoardCall> {
+interface BoardCalls<BoardCall> {
   /** The calls of all the board's departments. */
   boardCalls: BoardCall[];
   /** The calls of the selected departments, and every emergency. */
@@ -41,7 +41,7 @@ function matchesStatus(call: FilterableCall, filter: StatusFilter): boolean {
     case 'waiting':
       return isCallWaiting(call);
     case 'accepted':
-      return call.status === 'accepted' || call.status === 'coming';
+      return isAwaitingArrival(call);
     case 'with_patient':
       return call.status === 'with_patient';
   }

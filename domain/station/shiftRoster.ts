@@ -65,7 +65,7 @@ export function findUnstaffedDepartmentIds(
   );
 }
 
-export const JOB_STALE_SECONDS = 60;
+const JOB_STALE_SECONDS = 60;
 
 /** A null `heartbeat` means that the job has never run. */
 export function isEscalationJobStale(heartbeat: JobHeartbeat | null, now: Date): boolean {

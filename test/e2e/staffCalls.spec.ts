@@ -3,8 +3,8 @@ import {
   expectRingingSound,
   waitUntilAlertsWork,
 } from '../support/browser/alerts';
+import { pressButton } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
-import { pressLastButton } from '../support/browser/wardSetup';
 
 test('every status that a nurse sets is logged under her name', async ({
   hospital,
@@ -16,11 +16,11 @@ test('every status that a nurse sets is logged under her name', async ({
   await server.sendRequest(maria.caller, 'acceptCall', { callId });
   const { page } = await openMember(maria, { path: `/calls/${callId}` });
 
-  await pressLastButton(page, 'I’m coming');
+  await pressButton(page, 'I’m coming');
   await expect(page.getByText('You are on the way')).toBeVisible();
-  await pressLastButton(page, 'I’m with the patient');
+  await pressButton(page, 'I’m with the patient');
   await expect(page.getByText('You arrived')).toBeVisible();
-  await pressLastButton(page, 'Resolve');
+  await pressButton(page, 'Resolve');
 
   await expect(page.getByText('No open calls')).toBeVisible();
   const readActions = async () =>
@@ -45,8 +45,8 @@ test('a call handed to a colleague rings on her phone until she accepts', async 
   await waitUntilAlertsWork(amina.page, t);
   const { page } = await openMember(maria, { path: `/calls/${callId}` });
 
-  await pressLastButton(page, 'Can’t go — hand over');
-  await pressLastButton(page, /^Amina/);
+  await pressButton(page, 'Can’t go — hand over');
+  await pressButton(page, /^Amina/);
   await expect.poll(() => amina.playedSounds).not.toEqual([]);
   await amina.page.getByTestId('incoming-alert').getByRole('button', { name: 'Accept' }).click();
 
@@ -59,7 +59,7 @@ test('a nurse who asks for help sees who is coming', async ({ hospital, openMemb
   await waitUntilAlertsWork(tom.page, t);
   const { page } = await openMember(await hospital.addStaff({ device: 'none' }), { path: '/help' });
 
-  await pressLastButton(page, /^Need help/);
+  await pressButton(page, /^Need help/);
   await tom.page.getByTestId('incoming-alert').getByRole('button', { name: 'I’m coming' }).click();
 
   await expect(page.getByText('Tom is coming')).toBeVisible();

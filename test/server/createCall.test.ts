@@ -3,6 +3,7 @@ import type { ChainType } from '../../domain/model/chain';
 import { readQuery } from '../../functions/src/core/collections';
 import { createPatientCaller, SIGNED_OUT_CALLER } from '../support/callers';
 import { CallScenario } from '../support/CallScenario';
+import { decodeCustomToken } from '../support/customTokens';
 import type { TestStaff } from '../support/TestHospital';
 
 let scenario: CallScenario;
@@ -65,9 +66,7 @@ describe('room codes', () => {
       'createPatientToken',
       { roomCode: scenario.hospital.room.roomCode },
     );
-    const payload = JSON.parse(
-      Buffer.from(customToken.split('.')[1] ?? '', 'base64url').toString(),
-    );
+    const payload = decodeCustomToken(customToken);
     expect(payload.uid).toMatch(/^patient-/);
     expect(payload.claims).toBeUndefined();
   });

@@ -1,6 +1,6 @@
 import type { Notice } from '../../domain/model/notice';
 import { getCollection, readQuery } from '../../functions/src/core/collections';
-import { getTeamNotices } from '../../functions/src/notices/operations';
+import { getTeamNotices } from '../../functions/src/notices/teamNotices';
 import { publishReleaseNews } from '../../functions/src/notices/releaseNews';
 import { TEST_START_TIME } from '../support/TestClock';
 import type { TestHospital, TestStaff } from '../support/TestHospital';

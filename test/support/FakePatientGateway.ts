@@ -3,7 +3,7 @@ import type { RoomSummary } from '../../domain/requests/calls';
 import type { PatientGateway } from '../../src/services/patient/patientGateway.types';
 import type { CallDraft, CallReference, CreateRequest } from '../../src/services/patient/roomState';
 
-export const TEST_ROOM: RoomSummary = {
+const TEST_ROOM: RoomSummary = {
   hospitalId: 'hospital-1',
   hospitalName: 'Riverside Hospital',
   departmentName: 'Cardiology',
@@ -14,7 +14,7 @@ export const TEST_ROOM: RoomSummary = {
 };
 
 /** `lost_response` commits and then fails. `blackhole` commits nothing and never answers. */
-export type NetworkMode = 'online' | 'offline' | 'lost_response' | 'blackhole';
+type NetworkMode = 'online' | 'offline' | 'lost_response' | 'blackhole';
 
 interface FakeCall extends Omit<CallDraft, 'recording'> {
   id: string;

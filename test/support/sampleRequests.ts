@@ -8,7 +8,7 @@ import type { TestServer } from './testServer';
 /** The least privileged kind of caller that an operation serves. */
 export type Audience = 'public' | 'patient' | 'staff' | 'sharedPost' | 'admin';
 
-export type SampleRequests = {
+type SampleRequests = {
   [Name in keyof Operations]: [audience: Audience, input: Operations[Name]['input']];
 };
 

@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import { RequestError, type ErrorCode } from '../../../domain/errors';
 import { getSignInVersion, type Staff, type StaffStatus } from '../../../domain/model/staff';
 import type { accountSchemas } from '../../../domain/requests/accounts';
-import { addLogEntry } from '../core/activityLog';
+import { logAccountAction } from '../core/activityLog';
 import { requireStaff } from '../core/authorization';
 import { getHospitalCollections, readRequiredDocument } from '../core/collections';
 import { createCredential, getCredentialReference, verifyCredential } from '../core/credentials';
@@ -60,10 +60,11 @@ export async function signIn(
 }
 
 export async function changePassword(
-  context: RequestContext,
+  requestContext: RequestContext,
   { currentPassword, newPassword }: z.output<typeof accountSchemas.changePassword>,
 ): Promise<void> {
-  const { collections, staff } = await requireStaff(context);
+  const context = await requireStaff(requestContext);
+  const { collections, staff } = context;
   const reference = getCredentialReference(collections, 'password', staff.id);
   const outcome = await verifyCredential(context, reference, currentPassword);
   if (outcome === 'locked') throw new RequestError('account_locked', 'The password is locked');
@@ -73,12 +74,6 @@ export async function changePassword(
   const credential = await createCredential(newPassword);
   await runOptimisticTransaction(context.database, (transaction) => {
     transaction.set(reference, credential);
-    addLogEntry(transaction, collections, {
-      action: 'password_changed',
-      actor: staff,
-      targetId: staff.id,
-      targetLabel: staff.displayName,
-      at: context.getCurrentTime(),
-    });
+    logAccountAction(transaction, context, 'password_changed', staff);
   });
 }

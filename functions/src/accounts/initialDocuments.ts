@@ -6,7 +6,7 @@ import {
   type Hospital,
 } from '../../../domain/model/hospital';
 import { createBuiltInRoles, isAdminRole, type Staff } from '../../../domain/model/staff';
-import { getRootCollections, type HospitalCollections } from '../core/collections';
+import { getRootCollections, readDocument, type HospitalCollections } from '../core/collections';
 import { getCredentialReference, type Credential } from '../core/credentials';
 import { deriveId } from '../core/derivedIds';
 import type { OptimisticTransaction } from '../core/optimisticTransaction';
@@ -88,6 +88,21 @@ export async function isLoginAvailable(
 
 export function createLoginTakenError(login: string): RequestError {
   return new RequestError('login_taken', `Login "${login}" is in use`);
+}
+
+/**
+ * Resolves to true if an earlier attempt created the account, which then also wrote `logEntryId`.
+ * Rejects if `login` belongs to someone else.
+ */
+export async function isRepeatedRegistration(
+  transaction: OptimisticTransaction,
+  collections: HospitalCollections,
+  login: string,
+  logEntryId: string,
+): Promise<boolean> {
+  if (await isLoginAvailable(transaction, collections, login)) return false;
+  if ((await readDocument(collections.logEntries.doc(logEntryId))) !== undefined) return true;
+  throw createLoginTakenError(login);
 }
 
 /** In an existing hospital, call `isLoginAvailable` first. */

@@ -3,7 +3,7 @@ import { RequestError } from '../../../domain/errors';
 import { getInviteStatus, type Invite, type InviteLink } from '../../../domain/model/invite';
 import type { accountSchemas, InviteSummary } from '../../../domain/requests/accounts';
 import { addLogEntry, listChanges } from '../core/activityLog';
-import { readDocument, readQuery, readRequiredDocument } from '../core/collections';
+import { readQuery, readRequiredDocument } from '../core/collections';
 import { createCredential } from '../core/credentials';
 import { deriveId } from '../core/derivedIds';
 import type { RequestContext } from '../core/operations';
@@ -17,7 +17,7 @@ import {
 } from '../staff/assignments';
 import { getInviteCollection } from '../staff/invites';
 import { findHospitalByCode, getAddressKey } from './hospitalLookup';
-import { addStaff, buildStaff, createLoginTakenError, isLoginAvailable } from './initialDocuments';
+import { addStaff, buildStaff, isRepeatedRegistration } from './initialDocuments';
 import { LOOKUP_LIMIT, REGISTRATION_LIMIT, UNKNOWN_CODE_LIMIT } from './rateLimits';
 
 async function findInvite(context: RequestContext, { hospitalCode, token }: InviteLink) {
@@ -67,11 +67,7 @@ export async function claimInvite(
 
   await runOptimisticTransaction(context.database, async (transaction) => {
     const currentInvite = await transaction.get(reference);
-    if (!(await isLoginAvailable(transaction, collections, login))) {
-      const isRetry = (await readDocument(collections.logEntries.doc(logEntryId))) !== undefined;
-      if (isRetry) return;
-      throw createLoginTakenError(login);
-    }
+    if (await isRepeatedRegistration(transaction, collections, login, logEntryId)) return;
     const now = context.getCurrentTime();
     const { usesLeft } = requireOpenInvite(currentInvite, now);
     const staff = buildStaff({

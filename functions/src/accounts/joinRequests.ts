@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import { RequestError } from '../../../domain/errors';
 import type { accountSchemas, JoinOptions } from '../../../domain/requests/accounts';
 import { addLogEntry, listChanges } from '../core/activityLog';
-import { readDocument, readQuery, readRequiredDocument } from '../core/collections';
+import { readQuery, readRequiredDocument } from '../core/collections';
 import { createCredential } from '../core/credentials';
 import { deriveId } from '../core/derivedIds';
 import type { RequestContext } from '../core/operations';
@@ -10,7 +10,7 @@ import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { enforceRateLimit } from '../core/rateLimit';
 import { readDepartments } from '../staff/assignments';
 import { findHospitalByCode, getAddressKey } from './hospitalLookup';
-import { addStaff, buildStaff, createLoginTakenError, isLoginAvailable } from './initialDocuments';
+import { addStaff, buildStaff, isRepeatedRegistration } from './initialDocuments';
 import { LOOKUP_LIMIT, REGISTRATION_LIMIT } from './rateLimits';
 
 export const MAX_PENDING_REQUESTS = 500;
@@ -52,11 +52,7 @@ export async function requestToJoin(
   const logEntryId = deriveId('join', input.idempotencyKey, login);
 
   await runOptimisticTransaction(context.database, async (transaction) => {
-    if (!(await isLoginAvailable(transaction, collections, login))) {
-      const isRetry = (await readDocument(collections.logEntries.doc(logEntryId))) !== undefined;
-      if (isRetry) return;
-      throw createLoginTakenError(login);
-    }
+    if (await isRepeatedRegistration(transaction, collections, login, logEntryId)) return;
     const staff = buildStaff({
       hospitalId,
       login,

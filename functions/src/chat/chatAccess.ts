@@ -4,6 +4,7 @@ import type { Call } from '../../../domain/model/call';
 import type { Staff } from '../../../domain/model/staff';
 import {
   requireAccess,
+  requireOwnCall,
   requirePatient,
   type MemberContext,
   type StaffContext,
@@ -34,9 +35,7 @@ export async function requireChatAccess(
   if (context.caller.hospitalId === null) {
     const patientSessionId = requirePatient(context);
     const call = await readRequiredDocument(callReference);
-    if (call.patientSessionId !== patientSessionId) {
-      throw new RequestError('forbidden', `Call ${callId} belongs to another patient session`);
-    }
+    requireOwnCall(call, patientSessionId);
     return { call, callReference, participantId: patientSessionId, staff: null };
   }
 

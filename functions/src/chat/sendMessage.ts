@@ -1,6 +1,7 @@
-import { isCallOpen, isCallWaiting } from '../../../domain/calls/status';
+import { requireOpenCall } from '../../../domain/calls/staffActions';
+import { isCallWaiting } from '../../../domain/calls/status';
 import { URGENT_QUICK_REPLY_KEY } from '../../../domain/chat/quickReplies';
-import { hasErrorCode, RequestError } from '../../../domain/errors';
+import { hasErrorCode } from '../../../domain/errors';
 import type { Call } from '../../../domain/model/call';
 import type { Message } from '../../../domain/model/message';
 import type { Staff } from '../../../domain/model/staff';
@@ -8,10 +9,11 @@ import type { SendMessageInput } from '../../../domain/requests/chat';
 import { deliverAlert, enqueueAlert, type NewAlert } from '../alerts/outbox';
 import { reportFeelingWorse } from '../calls/patientActions';
 import { requireActingStaff } from '../core/authorization';
-import { getHospitalCollections, readDocument } from '../core/collections';
+import { getHospitalCollections } from '../core/collections';
 import { deriveId } from '../core/derivedIds';
 import type { RequestContext } from '../core/operations';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
+import { readActiveStaff } from '../core/staffLookup';
 import { requireChatAccess } from './chatAccess';
 import { getChatCollections } from './chatCollections';
 import { buildContentFields, requireValidContent } from './messageContent';
@@ -19,14 +21,12 @@ import { updateMessageCount } from './messageCounts';
 import { readRateLimit } from './messageRateLimit';
 
 /** The holder, or everyone alerted so far while nobody has accepted the call. */
-async function readRecipients({ database }: RequestContext, call: Call): Promise<Staff[]> {
+function readRecipients({ database }: RequestContext, call: Call): Promise<Staff[]> {
   const staffIds =
     call.holderStaffId === null || isCallWaiting(call)
       ? call.alertedStaffIds
       : [call.holderStaffId];
-  const { staff } = getHospitalCollections(database, call.hospitalId);
-  const members = await Promise.all(staffIds.map((staffId) => readDocument(staff.doc(staffId))));
-  return members.filter((member): member is Staff => member?.status === 'active');
+  return readActiveStaff(getHospitalCollections(database, call.hospitalId), staffIds);
 }
 
 function buildMessageAlert(call: Call, messageId: string, recipients: Staff[]): NewAlert {
@@ -75,8 +75,7 @@ export async function sendMessage(context: RequestContext, input: SendMessageInp
       senderKind === 'patient' ? readRecipients(context, call) : [],
     ]);
     if (storedMessage !== undefined) return null;
-    if (!isCallOpen(call))
-      throw new RequestError('call_closed', `Call ${call.id} is ${call.status}`);
+    requireOpenCall(call);
 
     // The alert is idempotent and commits by itself, so the rate limit never blocks it.
     if (content.kind === 'quick_reply' && content.key === URGENT_QUICK_REPLY_KEY) {

@@ -1,10 +1,11 @@
 import { isEqual } from 'es-toolkit';
 import type { LogAction, LogChange, LogValue } from '../../../domain/model/logEntry';
 import type { Staff } from '../../../domain/model/staff';
+import type { StaffContext } from './authorization';
 import type { HospitalCollections } from './collections';
 import type { OptimisticTransaction } from './optimisticTransaction';
 
-export interface NewLogEntry {
+interface NewLogEntry {
   /** Pass a deterministic id if the same event can be processed twice. */
   id?: string;
   action: LogAction;
@@ -29,6 +30,31 @@ export function addLogEntry(
     actorId: actor?.id ?? null,
     actorName: actor?.displayName ?? null,
     departmentId,
+    changes,
+  });
+}
+
+/** Records what the calling staff member does now. */
+export function logAction(
+  transaction: OptimisticTransaction,
+  { collections, staff, getCurrentTime }: StaffContext,
+  entry: Omit<NewLogEntry, 'actor' | 'at'>,
+): void {
+  addLogEntry(transaction, collections, { ...entry, actor: staff, at: getCurrentTime() });
+}
+
+/** Records what the calling staff member does to the account of `target`. */
+export function logAccountAction(
+  transaction: OptimisticTransaction,
+  context: StaffContext,
+  action: LogAction,
+  target: Pick<Staff, 'id' | 'displayName'>,
+  changes: LogChange[] = [],
+): void {
+  logAction(transaction, context, {
+    action,
+    targetId: target.id,
+    targetLabel: target.displayName,
     changes,
   });
 }

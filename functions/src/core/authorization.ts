@@ -1,4 +1,5 @@
 import { RequestError } from '../../../domain/errors';
+import type { Call } from '../../../domain/model/call';
 import type { Device } from '../../../domain/model/device';
 import { isSignInRevoked, type Staff } from '../../../domain/model/staff';
 import { getHospitalCollections, readDocument, type HospitalCollections } from './collections';
@@ -36,7 +37,16 @@ export function requirePatient(context: RequestContext): string {
   return uid;
 }
 
-async function readActiveStaff(collections: HospitalCollections, staffId: string): Promise<Staff> {
+export function requireOwnCall(call: Call, patientSessionId: string): void {
+  if (call.patientSessionId !== patientSessionId) {
+    throw new RequestError('forbidden', `Call ${call.id} belongs to another patient session`);
+  }
+}
+
+async function requireActiveStaff(
+  collections: HospitalCollections,
+  staffId: string,
+): Promise<Staff> {
   const staff = await readDocument(collections.staff.doc(staffId));
   if (staff?.status !== 'active')
     throw new RequestError('forbidden', `Staff member ${staffId} is not active`);
@@ -51,7 +61,7 @@ export async function requireMember(context: RequestContext): Promise<MemberCont
   const hospitalContext = { ...context, hospitalId, collections };
 
   if (!isSharedPost) {
-    const staff = await readActiveStaff(collections, uid);
+    const staff = await requireActiveStaff(collections, uid);
     if (isSignInRevoked(staff, signInVersion)) {
       throw new RequestError('forbidden', `Sign-in version ${signInVersion} of ${uid} was revoked`);
     }
@@ -79,7 +89,7 @@ export async function requireActingStaff(context: RequestContext): Promise<Staff
   if (context.sharedPostActor === null)
     throw new RequestError('pin_required', 'A shared post must send sharedPostActor');
   const { staffId, pin } = context.sharedPostActor;
-  const staff = await readActiveStaff(member.collections, staffId);
+  const staff = await requireActiveStaff(member.collections, staffId);
   if (!staff.departmentIds.some((id) => member.departmentIds.includes(id))) {
     throw new RequestError(
       'forbidden',

@@ -1,4 +1,5 @@
 import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
+import { promisify } from 'node:util';
 import { addSeconds } from 'date-fns/addSeconds';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { LOCKOUT_SECONDS, MAX_FAILED_ATTEMPTS } from '../../../domain/limits';
@@ -44,12 +45,10 @@ export function getCredentialOwnerId({ id }: DocumentReference<Credential>): str
   return id.slice(id.indexOf('_') + 1);
 }
 
+const scryptAsync = promisify<string, string, number, ScryptParameters, Buffer>(scrypt);
+
 function deriveHash(secret: string, salt: string, parameters: ScryptParameters): Promise<Buffer> {
-  return new Promise((resolve, reject) => {
-    scrypt(secret.normalize('NFKC'), salt, HASH_BYTE_COUNT, parameters, (error, hash) =>
-      error ? reject(error) : resolve(hash),
-    );
-  });
+  return scryptAsync(secret.normalize('NFKC'), salt, HASH_BYTE_COUNT, parameters);
 }
 
 export async function createCredential(secret: string): Promise<Credential> {

@@ -24,7 +24,7 @@ const CONFLICT_CODES: unknown[] = [
   GrpcStatus.ABORTED,
 ];
 
-export type Changes<Model> = { [Field in keyof Model]?: Model[Field] | FieldValue };
+type Changes<Model> = { [Field in keyof Model]?: Model[Field] | FieldValue };
 
 /**
  * Reads without locks and commits one batch. A write to a document that was read succeeds only if

@@ -1,11 +1,13 @@
 import { FieldValue, type CollectionReference } from 'firebase-admin/firestore';
 import { RequestError } from '../../../domain/errors';
 import type { HospitalInput } from '../../../domain/requests/hospital';
+import { listChanges, logAction } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
-import { getCollection, readQuery, readRequiredDocument } from '../core/collections';
+import { readQuery, readRequiredDocument } from '../core/collections';
+import { runConfigurationTransaction } from '../core/configurationTransaction';
 import type { OptimisticTransaction } from '../core/optimisticTransaction';
 import { getShiftCollection } from '../shifts/boundaries';
-import { logEdit, runConfigurationTransaction } from './configurationTransaction';
+import { getInviteCollection } from '../staff/invites';
 import { requireNoOpenCalls } from './openCalls';
 import { removeRoom, ROOMS_PER_TRANSACTION } from './rooms';
 
@@ -50,7 +52,7 @@ async function removeFromDevices(
     const reference = devices.doc(device.id);
     if (device.sharedPost && device.departmentIds.length === 1) {
       transaction.delete(reference);
-      logEdit(transaction, context, {
+      logAction(transaction, context, {
         action: 'shared_post_removed',
         targetId: device.id,
         targetLabel: device.name,
@@ -75,11 +77,9 @@ export async function deleteDepartment(
   const department = await readRequiredDocument(reference);
   const { count: roomCount } = (await roomQuery.count().get()).data();
 
-  for (
-    let remaining = roomCount;
-    remaining > ROOMS_PER_TRANSACTION;
-    remaining -= ROOMS_PER_TRANSACTION
-  ) {
+  // The last transaction below removes the final chunk of rooms.
+  const chunkCount = Math.ceil(roomCount / ROOMS_PER_TRANSACTION);
+  for (let chunkIndex = 0; chunkIndex < chunkCount - 1; chunkIndex += 1) {
     await runConfigurationTransaction(context, async (transaction) => {
       await requireIdleDepartment(context, departmentId);
       const rooms = await transaction.query(roomQuery.limit(ROOMS_PER_TRANSACTION));
@@ -94,19 +94,17 @@ export async function deleteDepartment(
     for (const room of await transaction.query(roomQuery)) removeRoom(transaction, context, room);
     const shifts = await readQuery(shiftCollection.where('departmentId', '==', departmentId));
     for (const shift of shifts) transaction.delete(shiftCollection.doc(shift.id));
-    for (const collectionName of ['staff', 'invites']) {
-      const members = getCollection<DepartmentMember>(collections.hospital, collectionName);
-      await removeFromMembers(transaction, members, departmentId);
-    }
+    await removeFromMembers(transaction, collections.staff, departmentId);
+    await removeFromMembers(transaction, getInviteCollection(collections), departmentId);
     await removeFromDevices(transaction, context, departmentId);
 
     transaction.delete(reference);
-    logEdit(transaction, context, {
+    logAction(transaction, context, {
       action: 'department_deleted',
       targetId: departmentId,
       targetLabel: department.name,
       departmentId,
-      changes: [{ field: 'roomCount', position: null, before: roomCount, after: null }],
+      changes: listChanges({ roomCount }, { roomCount: null }),
     });
   });
 }

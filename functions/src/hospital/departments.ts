@@ -2,11 +2,11 @@ import { RequestError } from '../../../domain/errors';
 import type { Department } from '../../../domain/model/hospital';
 import type { HospitalInput, HospitalResults } from '../../../domain/requests/hospital';
 import { getLabelKey } from '../../../domain/rooms/labels';
-import { listChanges } from '../core/activityLog';
+import { listChanges, logAction } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
 import { readQuery } from '../core/collections';
+import { runConfigurationTransaction } from '../core/configurationTransaction';
 import type { OptimisticTransaction } from '../core/optimisticTransaction';
-import { logEdit, runConfigurationTransaction } from './configurationTransaction';
 
 async function requireUnusedName(
   { collections }: StaffContext,
@@ -30,7 +30,7 @@ export function addDepartment(
   const reference = context.collections.departments.doc();
   const department = { ...fields, id: reference.id, hospitalId: context.hospitalId, active: true };
   transaction.create(reference, department);
-  logEdit(transaction, context, {
+  logAction(transaction, context, {
     action: 'department_created',
     targetId: department.id,
     targetLabel: department.name,
@@ -67,7 +67,7 @@ export async function updateDepartment(
     await requireUnusedName(context, name, departmentId);
 
     transaction.update(reference, fields);
-    logEdit(transaction, context, {
+    logAction(transaction, context, {
       action: 'department_updated',
       targetId: departmentId,
       targetLabel: name,

@@ -6,10 +6,10 @@ import {
   type ImportRow,
 } from '../../../domain/rooms/importPreview';
 import { getLabelKey } from '../../../domain/rooms/labels';
-import { listChanges } from '../core/activityLog';
+import { listChanges, logAction } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
 import { readQuery } from '../core/collections';
-import { logEdit, runConfigurationTransaction } from './configurationTransaction';
+import { runConfigurationTransaction } from '../core/configurationTransaction';
 import { addDepartment } from './departments';
 import { addRoom, ROOMS_PER_TRANSACTION } from './rooms';
 
@@ -35,7 +35,7 @@ function importChunk(context: StaffContext, rows: ImportRow[]): Promise<number> 
         addRoom(transaction, context, { departmentId, label });
 
       const roomCount = rooms.filter((room) => room.departmentId === departmentId).length;
-      logEdit(transaction, context, {
+      logAction(transaction, context, {
         action: 'rooms_imported',
         targetId: departmentId,
         targetLabel: name,

@@ -3,12 +3,12 @@ import { RequestError } from '../../../domain/errors';
 import type { Room } from '../../../domain/model/hospital';
 import type { HospitalInput, HospitalResults } from '../../../domain/requests/hospital';
 import { getLabelKey } from '../../../domain/rooms/labels';
-import { listChanges } from '../core/activityLog';
+import { listChanges, logAction } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
 import { getRootCollections, readQuery } from '../core/collections';
+import { runConfigurationTransaction } from '../core/configurationTransaction';
 import type { OptimisticTransaction } from '../core/optimisticTransaction';
 import { generateCode } from '../core/randomCodes';
-import { logEdit, runConfigurationTransaction } from './configurationTransaction';
 import { requireNoOpenCalls } from './openCalls';
 
 /** Keeps a commit, with its index entries, well under Firestore's 10 MiB limit. */
@@ -76,7 +76,7 @@ export function createRoom(
     await requireUnusedLabel(context, fields, null);
 
     const roomId = addRoom(transaction, context, fields);
-    logEdit(transaction, context, {
+    logAction(transaction, context, {
       action: 'room_created',
       ...getLogTarget({ ...fields, id: roomId }),
       changes: listChanges({}, { label: fields.label, department: department.name }),
@@ -102,7 +102,7 @@ export async function updateRoom(
     await requireUnusedLabel(context, fields, roomId);
 
     transaction.update(rooms.doc(roomId), fields);
-    logEdit(transaction, context, {
+    logAction(transaction, context, {
       action: 'room_updated',
       ...getLogTarget({ ...fields, id: roomId }),
       changes,
@@ -119,7 +119,7 @@ export async function deleteRoom(
     await requireNoOpenCalls(context.collections, 'roomId', roomId);
 
     removeRoom(transaction, context, room);
-    logEdit(transaction, context, { action: 'room_deleted', ...getLogTarget(room) });
+    logAction(transaction, context, { action: 'room_deleted', ...getLogTarget(room) });
   });
 }
 
@@ -134,6 +134,6 @@ export async function replaceRoomCode(
 
     transaction.delete(getRootCollections(context.database).roomCodes.doc(room.roomCode));
     transaction.update(reference, { roomCode: addRoomCode(transaction, context, roomId) });
-    logEdit(transaction, context, { action: 'room_code_replaced', ...getLogTarget(room) });
+    logAction(transaction, context, { action: 'room_code_replaced', ...getLogTarget(room) });
   });
 }

@@ -2,10 +2,10 @@ import { range } from 'es-toolkit';
 import { createChainSteps, getTargetRoleId, type StepSettings } from '../../../domain/model/chain';
 import type { Role } from '../../../domain/model/staff';
 import type { HospitalInput } from '../../../domain/requests/hospital';
-import { listChanges } from '../core/activityLog';
+import { listChanges, logAction } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
 import { requireFound } from '../core/collections';
-import { logEdit, runConfigurationTransaction } from './configurationTransaction';
+import { runConfigurationTransaction } from '../core/configurationTransaction';
 
 function describeStep(step: StepSettings | undefined, roles: Role[]) {
   const targets = step?.targets.map(
@@ -58,7 +58,7 @@ export async function saveChain(
     for (const step of oldSteps.filter(({ order }) => order >= steps.length)) {
       transaction.delete(chainSteps.doc(step.id));
     }
-    logEdit(transaction, context, {
+    logAction(transaction, context, {
       action: 'chain_updated',
       targetId: callType,
       targetLabel: callType,

@@ -1,9 +1,9 @@
 import type { HospitalInput } from '../../../domain/requests/hospital';
-import { listChanges } from '../core/activityLog';
+import { listChanges, logAction } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
 import { readRequiredDocument } from '../core/collections';
+import { runConfigurationTransaction } from '../core/configurationTransaction';
 import { getFirstBoundary, getShiftCollection } from '../shifts/boundaries';
-import { logEdit, runConfigurationTransaction } from './configurationTransaction';
 
 export async function updateHospital(
   context: StaffContext,
@@ -27,7 +27,7 @@ export async function updateHospital(
       }
     }
     transaction.update(collections.hospital, fields);
-    logEdit(transaction, context, {
+    logAction(transaction, context, {
       action: 'hospital_updated',
       targetId: hospital.id,
       targetLabel: fields.name,
@@ -46,7 +46,7 @@ export async function updateAlertSettings(
     if (changes.length === 0) return;
 
     transaction.update(context.collections.hospital, { alertSettings });
-    logEdit(transaction, context, {
+    logAction(transaction, context, {
       action: 'alert_settings_updated',
       targetId: hospital.id,
       targetLabel: hospital.name,

@@ -1,16 +1,17 @@
 import { RequestError } from '../../../domain/errors';
 import type { DevicePlatform } from '../../../domain/model/device';
 import type { SharedPostResults, SharedPostSettings } from '../../../domain/requests/sharedPosts';
-import { addLogEntry, listChanges } from '../core/activityLog';
+import { listChanges, logAction } from '../core/activityLog';
 import { requireStaff } from '../core/authorization';
 import type { RequestContext } from '../core/operations';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
 
 export async function createSharedPost(
-  context: RequestContext,
+  requestContext: RequestContext,
   { name, departmentIds, platform }: SharedPostSettings & { platform: DevicePlatform },
 ): Promise<SharedPostResults['createSharedPost']> {
-  const { staff, hospitalId, collections } = await requireStaff(context);
+  const context = await requireStaff(requestContext);
+  const { staff, hospitalId, collections } = context;
   if (!staff.isAdmin && !departmentIds.every((id) => staff.departmentIds.includes(id))) {
     throw new RequestError('forbidden', `departmentIds exceeds the departments of ${staff.id}`);
   }
@@ -39,13 +40,11 @@ export async function createSharedPost(
       lastSeen: now,
       createdAt: now,
     });
-    addLogEntry(transaction, collections, {
+    logAction(transaction, context, {
       action: 'shared_post_created',
-      actor: staff,
       targetId: reference.id,
       targetLabel: name,
       changes: listChanges({}, { departmentIds: departments.map((department) => department.name) }),
-      at: now,
     });
   });
   return { deviceId: reference.id, customToken };

@@ -2,7 +2,7 @@ import { RequestError } from '../../../domain/errors';
 import { getSignInVersion, type Staff } from '../../../domain/model/staff';
 import { authenticateStaff } from '../accounts/authentication';
 import { changeShift } from '../calls/changeShift';
-import { addLogEntry } from '../core/activityLog';
+import { addLogEntry, logAccountAction } from '../core/activityLog';
 import { requireAdmin, requireMember, type StaffContext } from '../core/authorization';
 import { readRequiredDocument } from '../core/collections';
 import type { RequestContext } from '../core/operations';
@@ -42,13 +42,7 @@ async function revokePersonalDevices(context: StaffContext, staffId: string): Pr
       pushTokens: [],
       signInVersion: getSignInVersion(owner) + 1,
     });
-    addLogEntry(transaction, collections, {
-      action: 'device_revoked',
-      actor,
-      targetId: staffId,
-      targetLabel: owner.displayName,
-      at: context.getCurrentTime(),
-    });
+    logAccountAction(transaction, context, 'device_revoked', owner);
   });
   await changeShift(context, { hospitalId, staffId, onShift: false, actor });
 }

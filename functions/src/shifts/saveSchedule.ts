@@ -3,10 +3,10 @@ import { RequestError } from '../../../domain/errors';
 import type { Shift, Weekday } from '../../../domain/model/shift';
 import type { Staff } from '../../../domain/model/staff';
 import type { HospitalInput } from '../../../domain/requests/hospital';
-import { listChanges } from '../core/activityLog';
+import { listChanges, logAction } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
 import { readQuery, requireFound } from '../core/collections';
-import { logEdit, runConfigurationTransaction } from '../hospital/configurationTransaction';
+import { runConfigurationTransaction } from '../core/configurationTransaction';
 import { getFirstBoundary, getShiftCollection } from './boundaries';
 
 type ShiftFields = Omit<Shift, 'nextBoundaryAt'>;
@@ -83,7 +83,7 @@ export async function saveSchedule(
       ),
     );
     if (changes.length === 0) return;
-    logEdit(transaction, context, {
+    logAction(transaction, context, {
       action: 'schedule_updated',
       targetId: departmentId,
       targetLabel: department.name,

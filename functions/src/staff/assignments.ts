@@ -4,10 +4,10 @@ import type { Department } from '../../../domain/model/hospital';
 import type { Role, Staff } from '../../../domain/model/staff';
 import { readDocument, type HospitalCollections } from '../core/collections';
 
-export type AssignmentIds = Pick<Staff, 'roleIds' | 'departmentIds'>;
+type AssignmentIds = Pick<Staff, 'roleIds' | 'departmentIds'>;
 
 /** A person's roles and departments. */
-export interface Assignment {
+interface Assignment {
   roles: Role[];
   departments: Department[];
 }

@@ -2,7 +2,7 @@ import { addHours } from 'date-fns/addHours';
 import type { z } from 'zod';
 import { INVITE_TOKEN_LENGTH, type Invite } from '../../../domain/model/invite';
 import type { staffAdminSchemas } from '../../../domain/requests/accounts';
-import { addLogEntry, listChanges } from '../core/activityLog';
+import { listChanges, logAction } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
 import { getCollection, type HospitalCollections } from '../core/collections';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
@@ -37,13 +37,11 @@ export async function createInvite(
   };
   await runOptimisticTransaction(context.database, (transaction) => {
     transaction.create(reference, invite);
-    addLogEntry(transaction, collections, {
+    logAction(transaction, context, {
       action: 'invite_created',
-      actor: context.staff,
       targetId: invite.id,
       targetLabel: null,
       changes: listChanges({}, { ...describeAssignment(assignment), validDays, usesLeft: maxUses }),
-      at: createdAt,
     });
   });
   return { inviteId: invite.id, token: invite.token };
@@ -59,16 +57,14 @@ export function revokeInvite(
     const invite = await transaction.getRequired(reference);
     const assignment = await readAssignment(collections, { ...invite, roleIds: [invite.roleId] });
     transaction.delete(reference);
-    addLogEntry(transaction, collections, {
+    logAction(transaction, context, {
       action: 'invite_revoked',
-      actor: context.staff,
       targetId: inviteId,
       targetLabel: null,
       changes: listChanges(
         { ...describeAssignment(assignment), usesLeft: invite.usesLeft },
         { roleIds: null, departmentIds: null, usesLeft: null },
       ),
-      at: context.getCurrentTime(),
     });
   });
 }

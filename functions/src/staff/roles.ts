@@ -3,13 +3,13 @@ import { RequestError } from '../../../domain/errors';
 import { findRoleUsage, isRoleInUse } from '../../../domain/accounts/roleUsage';
 import type { Role } from '../../../domain/model/staff';
 import type { staffAdminSchemas } from '../../../domain/requests/accounts';
-import { listChanges } from '../core/activityLog';
+import { listChanges, logAction } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
 import { readQuery } from '../core/collections';
-import { logEdit, runConfigurationTransaction } from '../hospital/configurationTransaction';
+import { runConfigurationTransaction } from '../core/configurationTransaction';
 import { getInviteCollection } from './invites';
 
-export const MAX_ROLE_COUNT = 100;
+const MAX_ROLE_COUNT = 100;
 
 function getLogTarget({ id, name }: Role) {
   return { targetId: id, targetLabel: name };
@@ -36,7 +36,7 @@ export async function createRole(
     requireUniqueName(roles, role);
     transaction.create(reference, role);
     const changes = listChanges({}, settings);
-    logEdit(transaction, context, { action: 'role_created', ...getLogTarget(role), changes });
+    logAction(transaction, context, { action: 'role_created', ...getLogTarget(role), changes });
   });
   return { roleId: role.id };
 }
@@ -54,7 +54,7 @@ export function updateRole(
     if (changes.length === 0) return;
     requireUniqueName(await readQuery(collections.roles), { ...role, ...settings });
     transaction.update(reference, settings);
-    logEdit(transaction, context, { action: 'role_updated', ...getLogTarget(role), changes });
+    logAction(transaction, context, { action: 'role_updated', ...getLogTarget(role), changes });
   });
 }
 
@@ -84,6 +84,6 @@ export function deleteRole(
     }
     for (const closedInvite of invites) transaction.delete(inviteCollection.doc(closedInvite.id));
     transaction.delete(reference);
-    logEdit(transaction, context, { action: 'role_deleted', ...getLogTarget(role) });
+    logAction(transaction, context, { action: 'role_deleted', ...getLogTarget(role) });
   });
 }

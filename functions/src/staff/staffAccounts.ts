@@ -10,14 +10,13 @@ import {
   isLoginAvailable,
 } from '../accounts/initialDocuments';
 import { releaseHeldCalls } from '../calls/releaseHeldCalls';
-import { listChanges } from '../core/activityLog';
+import { listChanges, logAccountAction } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
 import { readRequiredDocument } from '../core/collections';
 import { createCredential } from '../core/credentials';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { requireAnotherAdmin } from './administrators';
 import { describeAssignment, readAssignment, readRequiredAssignment } from './assignments';
-import { addStaffLogEntry } from './staffLog';
 
 export async function createStaff(
   context: StaffContext,
@@ -42,7 +41,7 @@ export async function createStaff(
     }
     addStaff(transaction, collections, staff, credential);
     const changes = listChanges({}, { login: staff.login, ...describeAssignment(assignment) });
-    addStaffLogEntry(transaction, context, 'staff_created', staff, changes);
+    logAccountAction(transaction, context, 'staff_created', staff, changes);
   });
   return { staffId: staff.id };
 }
@@ -72,7 +71,7 @@ export async function updateStaff(
       );
       transaction.update(reference, { ...fields, isAdmin });
       if (changes.length > 0)
-        addStaffLogEntry(transaction, context, 'staff_updated', staff, changes);
+        logAccountAction(transaction, context, 'staff_updated', staff, changes);
       return difference(staff.departmentIds, fields.departmentIds);
     },
   );

@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 import type { z } from 'zod';
 import { RECOVERY_CODE_LENGTH, type staffAdminSchemas } from '../../../domain/requests/accounts';
-import { addLogEntry } from '../core/activityLog';
+import { logAccountAction, logAction } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
 import { readRequiredDocument } from '../core/collections';
 import {
@@ -13,7 +13,6 @@ import {
 } from '../core/credentials';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { generateCode } from '../core/randomCodes';
-import { addStaffLogEntry } from './staffLog';
 
 /** Signed-in devices stay signed in, so that a reset never silences a phone during a shift. */
 export async function resetPassword(
@@ -25,7 +24,7 @@ export async function resetPassword(
   const credential = await createCredential(password);
   await runOptimisticTransaction(context.database, (transaction) => {
     transaction.set(getCredentialReference(collections, 'password', staffId), credential);
-    addStaffLogEntry(transaction, context, 'password_reset', staff);
+    logAccountAction(transaction, context, 'password_reset', staff);
   });
 }
 
@@ -40,7 +39,7 @@ export async function unlockStaff(
       const reference = getCredentialReference(collections, kind, staffId);
       if ((await transaction.get(reference)) !== undefined) transaction.update(reference, UNLOCKED);
     }
-    addStaffLogEntry(transaction, context, 'staff_unlocked', staff);
+    logAccountAction(transaction, context, 'staff_unlocked', staff);
   });
 }
 
@@ -57,12 +56,10 @@ export async function replaceRecoveryCode(context: StaffContext) {
   const credential = await createCredential(recoveryCode);
   await runOptimisticTransaction(context.database, (transaction) => {
     transaction.set(getCredentialReference(collections, 'recovery', hospitalId), credential);
-    addLogEntry(transaction, collections, {
+    logAction(transaction, context, {
       action: 'recovery_code_replaced',
-      actor: context.staff,
       targetId: hospitalId,
       targetLabel: null,
-      at: context.getCurrentTime(),
     });
   });
   return { recoveryCode };

@@ -3,13 +3,12 @@ import { RequestError } from '../../../domain/errors';
 import { getSignInVersion, isAdminRole, type Staff } from '../../../domain/model/staff';
 import type { staffAdminSchemas } from '../../../domain/requests/accounts';
 import { releaseHeldCalls } from '../calls/releaseHeldCalls';
-import { listChanges } from '../core/activityLog';
+import { listChanges, logAccountAction } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { revokeRefreshTokens } from '../core/refreshTokens';
 import { requireAnotherAdmin } from './administrators';
 import { describeAssignment, readAssignment, readRequiredAssignment } from './assignments';
-import { addStaffLogEntry } from './staffLog';
 
 interface StaffIdInput {
   staffId: string;
@@ -38,7 +37,7 @@ export async function approveJoinRequest(
     );
     const isAdmin = ids.roleIds.some(isAdminRole);
     transaction.update(reference, { ...ids, isAdmin, status: 'active' });
-    addStaffLogEntry(transaction, context, 'join_approved', staff, changes);
+    logAccountAction(transaction, context, 'join_approved', staff, changes);
   });
 }
 
@@ -50,7 +49,7 @@ export function rejectJoinRequest(context: StaffContext, { staffId }: StaffIdInp
     requirePending(staff);
     const update = { status: 'rejected' } as const;
     transaction.update(reference, update);
-    addStaffLogEntry(transaction, context, 'join_rejected', staff, listChanges(staff, update));
+    logAccountAction(transaction, context, 'join_rejected', staff, listChanges(staff, update));
   });
 }
 
@@ -73,7 +72,7 @@ export async function deactivateStaff(
     const signInVersion = getSignInVersion(staff) + 1;
     transaction.update(reference, { ...update, pushTokens: [], signInVersion });
     for (const token of staff.pushTokens) transaction.delete(collections.devices.doc(token));
-    addStaffLogEntry(transaction, context, 'staff_deactivated', staff, listChanges(staff, update));
+    logAccountAction(transaction, context, 'staff_deactivated', staff, listChanges(staff, update));
   });
   await releaseHeldCalls(context, { hospitalId, staffId });
   await revokeRefreshTokens(context, staffId);
@@ -89,6 +88,6 @@ export function reactivateStaff(context: StaffContext, { staffId }: StaffIdInput
     }
     const update = { status: 'active' } as const;
     transaction.update(reference, update);
-    addStaffLogEntry(transaction, context, 'staff_reactivated', staff, listChanges(staff, update));
+    logAccountAction(transaction, context, 'staff_reactivated', staff, listChanges(staff, update));
   });
 }

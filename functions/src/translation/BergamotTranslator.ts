@@ -10,7 +10,7 @@ import type { WorkerRequest } from './bergamotWorker';
 import { getModelRoute, isModelInstalled, type ModelName } from './modelFiles';
 
 /** A fifth model exhausts the engine's 2 GiB address space, and unloading one frees nothing. */
-export const MAX_LOADED_MODELS = 4;
+const MAX_LOADED_MODELS = 4;
 const DEFAULT_TIMEOUT_MS = 15_000;
 
 interface BergamotTranslatorOptions {

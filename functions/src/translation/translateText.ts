@@ -12,7 +12,7 @@ import { detectLanguage } from './detectLanguage';
 
 const TRANSLATION_LIMIT: RateLimit = { name: 'translation', maxCount: 120, windowSeconds: 60 };
 
-async function translateOrFail(
+async function requireTranslation(
   { translator }: RequestContext,
   text: string,
   from: Language,
@@ -36,7 +36,7 @@ async function translateMessage(
   const { text, lang, translations } = await readRequiredDocument(messageReference);
   if (text === null || lang === readerLang || translations[readerLang] !== undefined) return;
 
-  const translation = await translateOrFail(context, text, lang, readerLang);
+  const translation = await requireTranslation(context, text, lang, readerLang);
   await messageReference.update(`translations.${readerLang}`, translation);
 }
 
@@ -51,7 +51,7 @@ async function translateReason(
   if (call.textLang === null) await callReference.update('textLang', textLang);
   if (textLang === readerLang || call.textTranslations[readerLang] !== undefined) return;
 
-  const translation = await translateOrFail(context, call.text, textLang, readerLang);
+  const translation = await requireTranslation(context, call.text, textLang, readerLang);
   await callReference.update(`textTranslations.${readerLang}`, translation);
 }
 

@@ -1,10 +1,6 @@
-import { addLogEntry, type NewLogEntry } from '../core/activityLog';
-import type { StaffContext } from '../core/authorization';
-import { getCollection } from '../core/collections';
-import {
-  runOptimisticTransaction,
-  type OptimisticTransaction,
-} from '../core/optimisticTransaction';
+import type { StaffContext } from './authorization';
+import { getCollection } from './collections';
+import { runOptimisticTransaction, type OptimisticTransaction } from './optimisticTransaction';
 
 interface Revision {
   revision: number;
@@ -25,12 +21,4 @@ export function runConfigurationTransaction<Result>(
     transaction.set(reference, { revision: (current?.revision ?? 0) + 1 });
     return body(transaction);
   });
-}
-
-export function logEdit(
-  transaction: OptimisticTransaction,
-  { collections, staff, getCurrentTime }: StaffContext,
-  entry: Omit<NewLogEntry, 'actor' | 'at'>,
-): void {
-  addLogEntry(transaction, collections, { ...entry, actor: staff, at: getCurrentTime() });
 }
