@@ -157,9 +157,8 @@ service cloud.firestore {
         allow update: if isCaller(deviceId) && isSharedPost()
           && changesOnly(['lastSeen']) && isServerTime('lastSeen');
         allow update: if isOwnedByStaff(resource.data)
-          && changesOnly(['lastSeen', 'notificationsGranted', 'departmentIds'])
+          && changesOnly(['lastSeen', 'departmentIds'])
           && isServerTime('lastSeen')
-          && request.resource.data.notificationsGranted is bool
           && request.resource.data.departmentIds is list
           && request.resource.data.departmentIds.size() <= getDepartmentIds().size()
           && request.resource.data.departmentIds.hasOnly(getDepartmentIds());

@@ -57,17 +57,14 @@ describe('a staff document', () => {
 
 describe('a personal device', () => {
   test('takes a heartbeat from its owner only', async () => {
-    const heartbeat = {
-      lastSeen: serverTimestamp(),
-      notificationsGranted: false,
-      departmentIds: ['department-1'],
-    };
+    const heartbeat = { lastSeen: serverTimestamp(), departmentIds: ['department-1'] };
     expect(await listWriters('devices/phone', heartbeat)).toEqual(['nurse']);
   });
 
   test.each([
     ['a client time', { lastSeen: new Date(2100, 0) }],
     ['a board of another department', { departmentIds: ['department-2'] }],
+    ['a notification permission', { notificationsGranted: false }],
     ['shared-post status', { sharedPost: true }],
     ['another owner', { staffId: 'colleague' }],
   ])('refuses %s', async (_name, changes) => {
