@@ -7,7 +7,8 @@ import { AppText } from './AppText';
 import { TONE_ICONS } from './Banner';
 import { useConfirmationStore } from './confirmation';
 import { IconCircle } from './IconCircle';
-import { useToastStore } from './toast';
+import { PressableSurface } from './PressableSurface';
+import { dismissToast, useToastStore } from './toast';
 
 function ToastCard({ text1, props, isVisible }: ToastConfigParams<{ tone: Tone }>) {
   const { colors } = useAppTheme();
@@ -15,12 +16,12 @@ function ToastCard({ text1, props, isVisible }: ToastConfigParams<{ tone: Tone }
   // The library parks a hidden toast off screen, where screen readers would still find it.
   if (!isVisible) return null;
   return (
-    <View role="alert" style={styles.toast}>
+    <PressableSurface role="alert" tabIndex={-1} onPress={dismissToast} style={styles.toast}>
       <IconCircle icon={TONE_ICONS[props.tone]} tone={props.tone} size="xs" />
       <AppText variant="label" color={colors.neutral.onFill} style={styles.message}>
         {text1}
       </AppText>
-    </View>
+    </PressableSurface>
   );
 }
 
@@ -61,18 +62,17 @@ export function ToastHost({ position = 'bottom' }: ToastHostProps) {
           topOffset={insets.top + spacing.md}
           bottomOffset={insets.bottom + BOTTOM_OFFSET}
           avoidKeyboard={false}
+          swipeable={false}
         />
       </View>
     </KeyboardAvoidingView>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows }) => ({
-  // A toast must never take the tap that was meant for an Accept button beneath it.
-  overlay: { pointerEvents: 'none' },
-  fill: { flex: 1 },
+const useStyles = createThemedStyles(({ isDark, colors, spacing, radii, sizes, shadows }) => ({
+  overlay: { pointerEvents: 'box-none' },
+  fill: { flex: 1, pointerEvents: 'box-none' },
   toast: {
-    pointerEvents: 'none',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -80,9 +80,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows }
     maxWidth: sizes.contentWidth.narrow,
     padding: spacing.md,
     borderRadius: radii.md,
-    borderWidth: sizes.border,
-    borderColor: colors.border,
-    backgroundColor: colors.neutral.fill,
+    backgroundColor: isDark ? colors.border : colors.neutral.fill,
     boxShadow: shadows.raised,
   },
   message: { flex: 1 },

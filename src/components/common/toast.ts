@@ -21,3 +21,7 @@ export function showToast(message: string, tone: Tone = 'success'): void {
   const durationMs = tone === 'emergency' ? ERROR_TOAST_DURATION_MS : TOAST_DURATION_MS;
   useToastStore.setState({ request: { message, tone, expiresAtMs: Date.now() + durationMs } });
 }
+
+export function dismissToast(): void {
+  useToastStore.setState({ request: null });
+}
