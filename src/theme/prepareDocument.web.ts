@@ -12,6 +12,7 @@ const FONT_SUBSETS = [
 const GLOBAL_CSS = `
   :where(:focus-visible) { outline: 3px solid var(--focus-color); outline-offset: 2px; }
   select:focus-visible { outline: 3px solid var(--focus-color) !important; }
+  :where([dir='rtl']) :is(input, textarea) { text-align: right; }
   body { -webkit-font-smoothing: antialiased; }
   [role='button'] { touch-action: manipulation; }
 `;

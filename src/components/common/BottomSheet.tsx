@@ -1,11 +1,11 @@
 import X from 'lucide-react-native/icons/x';
-import { use, type ComponentType, type ReactNode } from 'react';
+import { use, useId, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenFocusContext } from '../../context/ScreenFocusContext';
 import { createThemedStyles, useAppTheme, useLayoutSize, useReducedMotion } from '../../theme';
-import { requestConfirmation } from './confirmation';
+import { requestConfirmation, useConfirmationStore } from './confirmation';
 import { ConfirmationHost } from './ConfirmationHost';
 import { IconButton } from './IconButton';
 import { ScreenHeader } from './ScreenHeader';
@@ -48,6 +48,10 @@ export function BottomSheet({
   const isPhone = useLayoutSize() === 'phone';
   const isMotionReduced = useReducedMotion();
   const isScreenFocused = use(ScreenFocusContext);
+  const hostId = useId();
+  const isCoveredByModal = useConfirmationStore(
+    ({ request, hostIds }) => request !== null || hostIds.at(-1) !== hostId,
+  );
 
   async function requestClose() {
     const canClose =
@@ -119,7 +123,7 @@ export function BottomSheet({
           </View>
         </View>
       </KeyboardAvoidingView>
-      <ConfirmationHost />
+      <ConfirmationHost id={hostId} />
       <ToastHost />
     </>
   );
@@ -133,6 +137,8 @@ export function BottomSheet({
       supportedOrientations={['portrait', 'landscape']}
       animationType={isMotionReduced ? 'none' : 'fade'}
       aria-label={title}
+      // react-native-web leaves a covered Modal readable, with aria-modal but without its role.
+      aria-hidden={Platform.OS === 'web' && isCoveredByModal}
       onRequestClose={handleClose}
     >
       {content}
@@ -148,12 +154,14 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows }
   sheet: {
     width: '100%',
     flexShrink: 1,
+    borderTopWidth: sizes.border,
+    borderColor: colors.border,
     borderTopStartRadius: radii.xl,
     borderTopEndRadius: radii.xl,
     backgroundColor: colors.background,
     boxShadow: shadows.raised,
   },
-  dialog: { borderRadius: radii.xl, borderWidth: sizes.border, borderColor: colors.border },
+  dialog: { borderRadius: radii.xl, borderWidth: sizes.border },
   header: { padding: spacing.xl, paddingBottom: spacing.sm },
   content: { gap: spacing.lg, padding: spacing.xl, paddingTop: spacing.xs },
   footer: { gap: spacing.md, padding: spacing.xl, paddingTop: spacing.sm },

@@ -9,10 +9,11 @@ import { CircleQuestionMark, TriangleAlert } from './coreIcons';
 import { IconCircle } from './IconCircle';
 
 /** Shows the dialog of `requestConfirmation`. Mounted at the root and inside every Modal. */
-export function ConfirmationHost() {
+export function ConfirmationHost({ id }: { id?: string }) {
   const { t } = useCoreTranslation();
   const styles = useStyles();
-  const hostId = useId();
+  const defaultId = useId();
+  const hostId = id ?? defaultId;
   const request = useConfirmationStore((state) =>
     state.hostIds.at(-1) === hostId ? state.request : null,
   );

@@ -62,6 +62,7 @@ export const useInputStyles = createThemedStyles(
     },
     focused: { borderColor: colors.primary.text, boxShadow: `0 0 0 1px ${colors.primary.text}` },
     invalid: { borderColor: colors.emergency.text },
+    focusedInvalid: { boxShadow: `0 0 0 1px ${colors.emergency.text}` },
     disabled: { opacity: opacities.disabled },
     input: {
       flex: 1,

@@ -8,9 +8,11 @@ import { formatTimeZone, searchTimeZones } from '../../../domain/accounts/timeZo
 import { createThemedStyles, useAppTheme } from '../../theme';
 import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
+import { Card } from './Card';
 import { EmptyState } from './EmptyState';
 import { FieldFrame, useInputStyles } from './FieldFrame';
 import { ListRow } from './ListRow';
+import { ListDivider } from './ListSection';
 import { PressableSurface } from './PressableSurface';
 import { SearchField } from './SearchField';
 import { useFormField, type FormControlProps } from './useFormField';
@@ -25,28 +27,34 @@ interface TimeZoneSheetProps {
 function TimeZoneSheet({ value, onSelect, onClose }: TimeZoneSheetProps) {
   const { t } = useTranslation();
   const { colors, sizes } = useAppTheme();
+  const styles = useStyles();
   const [searchText, setSearchText] = useState('');
   return (
     <BottomSheet title={t('timeZone.label')} scrollable={false} onClose={onClose}>
       <SearchField label={t('timeZone.search')} value={searchText} onChangeText={setSearchText} />
-      <RecyclingList
-        data={searchTimeZones(searchText)}
-        keyExtractor={({ name }) => name}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={<EmptyState icon={SearchX} title={t('timeZone.noMatch')} />}
-        renderItem={({ item }) => (
-          <ListRow
-            title={formatTimeZone(item.name)}
-            subtitle={item.description}
-            showChevron={false}
-            trailing={
-              item.name === value && <Check color={colors.primary.text} size={sizes.icon.md} />
-            }
-            onPress={() => onSelect(item.name)}
-          />
-        )}
-      />
+      <Card padded={false} style={styles.list}>
+        <RecyclingList
+          data={searchTimeZones(searchText)}
+          keyExtractor={({ name }) => name}
+          ItemSeparatorComponent={ListDivider}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListEmptyComponent={
+            <EmptyState icon={SearchX} tone="neutral" title={t('timeZone.noMatch')} />
+          }
+          renderItem={({ item }) => (
+            <ListRow
+              title={formatTimeZone(item.name)}
+              subtitle={item.description}
+              showChevron={false}
+              trailing={
+                item.name === value && <Check color={colors.primary.text} size={sizes.icon.md} />
+              }
+              onPress={() => onSelect(item.name)}
+            />
+          )}
+        />
+      </Card>
     </BottomSheet>
   );
 }
@@ -90,6 +98,7 @@ export function FormTimeZoneField<Values extends FieldValues, Output>(
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
+  list: { flex: 1, overflow: 'hidden' },
   box: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   value: { flex: 1 },
 }));

@@ -10,6 +10,10 @@ interface ListSectionProps {
   children: ReactNode;
 }
 
+export function ListDivider() {
+  return <View style={useStyles().divider} />;
+}
+
 /** Groups rows in one card, with a divider between each two. */
 export function ListSection({ title, footnote, children }: ListSectionProps) {
   const styles = useStyles();
@@ -24,7 +28,7 @@ export function ListSection({ title, footnote, children }: ListSectionProps) {
       <Card padded={false}>
         {rows.map((row, index) => (
           <Fragment key={row.key}>
-            {index > 0 && <View style={styles.divider} />}
+            {index > 0 && <ListDivider />}
             {row}
           </Fragment>
         ))}

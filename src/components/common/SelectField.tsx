@@ -3,6 +3,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, View, type TextStyle } from 'react-native';
+import { isRightToLeft } from '../../../domain/languages';
+import { useLanguage } from '../../i18n/useLanguage';
 import { createThemedStyles, useAppTheme } from '../../theme';
 import { AppText } from './AppText';
 import type { SelectOption } from './ChipGroup';
@@ -32,6 +34,8 @@ export function SelectField<Value extends string>({
   const styles = useStyles();
   const [isWheelVisible, setIsWheelVisible] = useState(false);
 
+  // The picker's <select> does not inherit react-native-web's direction, so start and end fail.
+  const chevronSide = isRightToLeft(useLanguage()) ? 'paddingLeft' : 'paddingRight';
   const selectedOption = options.find((option) => option.value === value);
   const placeholderText = placeholder ?? t('components.choose');
   const boxStyle = [inputStyles.box, frameProps.error !== undefined && inputStyles.invalid];
@@ -53,7 +57,11 @@ export function SelectField<Value extends string>({
       dropdownIconColor={colors.muted}
       itemStyle={styles.wheelItem}
       style={[
-        Platform.OS === 'web' && [inputStyles.input, styles.web],
+        Platform.OS === 'web' && [
+          inputStyles.input,
+          styles.web,
+          { [chevronSide]: sizes.touchTarget },
+        ],
         Platform.OS === 'android' && styles.android,
       ]}
     >
@@ -103,7 +111,6 @@ export function SelectField<Value extends string>({
 const useStyles = createThemedStyles(({ colors, spacing, sizes, radii }) => ({
   web: {
     appearance: 'none',
-    paddingEnd: sizes.touchTarget,
     borderWidth: 0,
     borderRadius: radii.sm,
     backgroundColor: colors.card,

@@ -46,6 +46,7 @@ export function TextField({
           inputStyles.box,
           isFocused && inputStyles.focused,
           error !== undefined && inputStyles.invalid,
+          error !== undefined && isFocused && inputStyles.focusedInvalid,
           inputProps.editable === false && inputStyles.disabled,
         ]}
       >
