@@ -72,6 +72,24 @@ test('My calls', async ({ hospital, openMember, t }) => {
   await captureScreen(page, 'calls-offline');
 });
 
+test('an urgent call beside the list', async ({ hospital, openMember, t }) => {
+  const nurse = await hospital.addStaff({ device: 'none' });
+  await addOwnCall(hospital, nurse);
+  const call = await hospital.addCall({
+    roomLabel: 'Room 211',
+    type: 'urgent_worse',
+    urgentPending: true,
+  });
+  const { page } = await openMember(nurse, { size: 'desktop' });
+  await page.getByText(call.roomLabel).click();
+  await expect(page.getByText(t('callDetail.urgentUnanswered'))).toBeVisible();
+  await captureScreen(page, 'calls-list-and-detail');
+
+  await page.goto(`/calls/${call.id}`);
+  await pressButton(page, t('call.action.cancelled'));
+  await captureScreen(page, 'calls-cancel');
+});
+
 test('My calls off shift', async ({ hospital, openMember, t }) => {
   const nurse = await hospital.addStaff({ device: 'none', onShift: false });
   const { page, network } = await openMember(nurse);
@@ -96,6 +114,7 @@ test('call detail', async ({ hospital, server, openMember, t }) => {
   const call = await addOwnCall(hospital, nurse);
   const { page } = await openMember(nurse, { path: `/calls/${call.id}` });
   await expect(page.getByText(t('callDetail.timeline'))).toBeVisible();
+  await expect(page.getByText('No alcanzo mi vaso.')).toBeHidden();
   await captureScreen(page, 'calls-detail');
 
   await pressButton(page, t('call.action.handOver'));

@@ -71,10 +71,12 @@ export function CallDetail({ callId, presentation, onClose }: CallDetailProps) {
       title={call.roomLabel}
       subtitle={call.departmentName}
       trailing={
-        <>
-          {isOpen && <ElapsedTimer start={call.createdAt} variant="headline" />}
-          {closeButton}
-        </>
+        (isOpen || isPanel) && (
+          <>
+            {isOpen && <ElapsedTimer start={call.createdAt} variant="headline" />}
+            {closeButton}
+          </>
+        )
       }
       footer={
         isOpen ? (

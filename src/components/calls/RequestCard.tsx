@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, type Tone } from '../../theme';
+import { createThemedStyles, useIsTextCramped, type Tone } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { GradientSurface } from '../common/GradientSurface';
@@ -40,16 +40,22 @@ export function RequestCard({
   testID,
 }: RequestCardProps) {
   const styles = useStyles();
+  const isTextCramped = useIsTextCramped();
   const isOnGradient = tone === 'onGradient';
   const content = (
     <>
       <OptionalPressable onPress={onPress} style={styles.summary}>
         <IconRow
           icon={<IconCircle icon={icon} tone={tone} shape="square" />}
+          style={styles.topAligned}
           contentStyle={styles.details}
         >
           <View style={styles.line}>
-            <AppText variant="heading" tone={isOnGradient ? tone : 'default'} style={styles.text}>
+            <AppText
+              variant="heading"
+              tone={isOnGradient ? tone : 'default'}
+              style={[styles.text, !isTextCramped && styles.titleBesideTimer]}
+            >
               {title}
             </AppText>
             <ElapsedTimer start={createdAt} tone={tone === 'primary' ? 'default' : tone} />
@@ -86,15 +92,19 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
     outlineColor: colors.primary.text,
   },
   summary: { padding: spacing.lg, borderRadius: radii.lg },
+  topAligned: { alignItems: 'flex-start' },
   details: { gap: spacing.xs },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
   text: { flexGrow: 1, flexShrink: 1 },
+  // A long room label wraps within itself, which leaves the timer in its corner.
+  titleBesideTimer: { maxWidth: '64%' },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

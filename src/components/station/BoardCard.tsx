@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   createThemedStyles,
@@ -118,7 +118,7 @@ export function BoardCard({
           </IconRow>
         )}
       </OptionalPressable>
-      <View style={styles.actions}>{children}</View>
+      {Children.toArray(children).length > 0 && <View style={styles.actions}>{children}</View>}
     </>
   );
   const cardStyle = [styles.card, isSelected && styles.selected];
@@ -152,7 +152,6 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows, 
     flexGrow: 1,
     gap: spacing.md,
     padding: spacing.xl,
-    paddingBottom: spacing.md,
     borderRadius: radii.lg,
   },
   topLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
@@ -166,5 +165,10 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows, 
   icon: { flexShrink: 0 },
   shrinking: { flexShrink: 1, minWidth: 0 },
   room: { flexGrow: 1, minHeight: typography.display.lineHeight },
-  actions: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+  actions: {
+    gap: spacing.sm,
+    marginTop: -spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingBottom: spacing.xl,
+  },
 }));

@@ -116,6 +116,6 @@ export function BoardClock() {
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  pill: { alignSelf: 'center' },
+  pill: { alignSelf: 'center', marginVertical: spacing.xs },
   clock: { marginHorizontal: spacing.md },
 }));

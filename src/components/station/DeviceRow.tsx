@@ -27,11 +27,8 @@ export function DeviceRow({ device, name }: NamedDevice) {
     .filter(({ id }) => device.sharedPost && device.departmentIds.includes(id))
     .map((department) => department.name);
   const lastSeen = formatDate(device.lastSeen, 'dateAndTime', language);
-  const facts = [
-    t(`devices.platform.${device.platform}`),
-    departmentNames.join(', '),
-    isOnline ? t('devices.online') : t('devices.lastSeen', { time: lastSeen }),
-  ];
+  const status = isOnline ? t('devices.online') : t('devices.lastSeen', { time: lastSeen });
+  const facts = [t(`devices.platform.${device.platform}`), ...departmentNames];
 
   async function confirmRevocation() {
     const isConfirmed = await requestConfirmation({
@@ -50,7 +47,8 @@ export function DeviceRow({ device, name }: NamedDevice) {
       icon={device.platform === 'web' ? Monitor : handheldIcon}
       tone={isOnline ? 'success' : 'neutral'}
       title={name}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      // The first word sets the writing direction, so it has to be a translated one.
+      subtitle={`${status}\n${facts.join(' · ')}`}
       trailing={
         <Button
           key={device.id}

@@ -11,6 +11,7 @@ import { createThemedStyles } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { IconCircle } from '../common/IconCircle';
+import { IconRow } from '../common/IconRow';
 
 const MAX_SHOWN_OFFLINE_MINUTES = 120;
 
@@ -33,7 +34,6 @@ function describeOutage(t: TFunction, lastSeen: Date | null, now: Date | null): 
 
 function RosterRow({ entry, confirmedAt }: { entry: RosterEntry; confirmedAt: Date | null }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { roles } = useMemberSession();
   const { staff, isOnline } = entry;
   const role = roles.find(({ id }) => id === staff.roleIds[0]);
@@ -44,14 +44,15 @@ function RosterRow({ entry, confirmedAt }: { entry: RosterEntry; confirmedAt: Da
     ...(isFree ? [t('handOver.free')] : workload),
   ];
 
+  const icon = isOnline ? (
+    <Avatar name={staff.displayName} tone={isFree ? 'success' : 'primary'} />
+  ) : (
+    <IconCircle icon={WifiOff} tone="warning" size="sm" />
+  );
+
   return (
-    <View role="listitem" accessible style={styles.row}>
-      {isOnline ? (
-        <Avatar name={staff.displayName} tone={isFree ? 'success' : 'primary'} />
-      ) : (
-        <IconCircle icon={WifiOff} tone="warning" size="sm" />
-      )}
-      <View style={styles.text}>
+    <View role="listitem" accessible>
+      <IconRow icon={icon}>
         <AppText variant="bodyStrong">{staff.displayName}</AppText>
         <AppText variant="secondary" tone="muted">
           {facts.join(' · ')}
@@ -61,7 +62,7 @@ function RosterRow({ entry, confirmedAt }: { entry: RosterEntry; confirmedAt: Da
             {describeOutage(t, entry.lastSeen, confirmedAt)}
           </AppText>
         )}
-      </View>
+      </IconRow>
     </View>
   );
 }
@@ -96,6 +97,4 @@ export function ShiftRosterList({ roster }: { roster: ShiftRoster }) {
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   list: { gap: spacing.lg },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
 }));

@@ -43,7 +43,7 @@ export function ShiftRosterSheet({
 const useStyles = createThemedStyles(({ spacing, sizes }) => ({
   panel: {
     alignSelf: 'flex-start',
-    width: sizes.sidebarWidth + spacing.xl,
+    width: sizes.sidebarWidth + sizes.circle.md,
     maxHeight: '96%',
     marginTop: spacing.sm,
   },

@@ -26,10 +26,12 @@ import { useIsBoardActive } from '../../hooks/station/useIsBoardActive';
 import { useShiftRoster } from '../../hooks/station/useShiftRoster';
 import { useMemberSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { createThemedStyles, useLayoutSize } from '../../theme';
+import { createThemedStyles, useIsStackedLayout, useLayoutSize } from '../../theme';
 
 /** Two columns of cards beside the roster, which a tablet in landscape has. */
 const MIN_WIDTH_FOR_ROSTER = 1000;
+/** In a narrower header, the clock would make the indicators wrap whenever the board rings. */
+const MIN_WIDTH_FOR_CLOCK = 900;
 /** In a lower window, such as a phone in landscape, pinned filters would leave no room for cards. */
 const MIN_HEIGHT_FOR_PINNED_CONTROLS = 600;
 const DETAIL_PANEL_WIDTH = 400;
@@ -41,6 +43,8 @@ export function StationScreen() {
   const session = useMemberSession();
   const { width, height } = useWindowDimensions();
   const isPhone = useLayoutSize() === 'phone';
+  // In very large text, whatever is pinned above the cards would fill a phone's screen.
+  const isStacked = useIsStackedLayout();
   const [selectedCallId, setSelectedCallId] = useState<string | null>(null);
   const [openSheet, setOpenSheet] = useState<'departments' | 'roster' | null>(null);
   const closeSheet = () => setOpenSheet(null);
@@ -70,11 +74,18 @@ export function StationScreen() {
 
   const indicators = (
     <>
-      <ConnectionPill board={board} />
+      {/* On a phone the pill would repeat the banner just above it, and cost a row. */}
+      {!(isPhone && board.connectionStatus === 'lost') && <ConnectionPill board={board} />}
       <SoundChip sound={sound} />
       {hasDepartments && !hasRosterPanel && (
         <RosterChip roster={roster} onPress={() => setOpenSheet('roster')} />
       )}
+    </>
+  );
+  const deliveryBanners = (
+    <>
+      <ConnectionBanner />
+      <SoundBlockedBanner />
     </>
   );
   const warnings = (
@@ -88,6 +99,7 @@ export function StationScreen() {
   const controlsStyle = [styles.controls, !hasPinnedControls && styles.scrollingControls];
   const controls = (
     <View style={controlsStyle}>
+      {isStacked && deliveryBanners}
       {!hasIndicatorsInHeader && <View style={styles.indicators}>{indicators}</View>}
       {!hasWarningsBelowCards && warnings}
       {hasDepartments && (
@@ -102,11 +114,11 @@ export function StationScreen() {
         testID="station-board"
         title={hasNamesInTitle ? names.join(', ') : t('station.title')}
         titleSize={isPhone && session.status === 'sharedPost' ? 'small' : 'large'}
-        subtitle={session.status === 'sharedPost' ? session.device.name : undefined}
+        subtitle={session.status === 'sharedPost' && !isStacked ? session.device.name : undefined}
         trailing={
           <>
             {hasIndicatorsInHeader && indicators}
-            {hasIndicatorsInHeader && <BoardClock />}
+            {hasIndicatorsInHeader && width >= MIN_WIDTH_FOR_CLOCK && <BoardClock />}
             {session.status === 'sharedPost' && (
               <SharedPostHelpButton
                 postName={session.device.name}
@@ -121,8 +133,7 @@ export function StationScreen() {
         hasTabBar={session.status === 'staff'}
         contentStyle={styles.content}
       >
-        <ConnectionBanner />
-        <SoundBlockedBanner />
+        {!isStacked && deliveryBanners}
         {hasPinnedControls && controls}
         <View style={styles.body}>
           <BoardGrid
@@ -158,7 +169,12 @@ const useStyles = createThemedStyles(({ colors, spacing, sizes }) => ({
   content: { gap: spacing.sm },
   controls: { gap: spacing.sm },
   scrollingControls: { paddingHorizontal: spacing.sm },
-  indicators: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  indicators: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
   body: { flex: 1, flexDirection: 'row', gap: spacing.xl },
   detailPanel: {
     width: DETAIL_PANEL_WIDTH,
