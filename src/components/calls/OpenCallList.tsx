@@ -5,7 +5,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { useConnectionStatus } from '../../hooks/useConnection';
+import { useAlertReadiness } from '../../hooks/useAlertReadiness';
 import { useOpenCalls } from '../../hooks/useOpenCalls';
 import { useStaffSession } from '../../hooks/useSession';
 import { createThemedStyles, useAppTheme, useLayoutSize } from '../../theme';
@@ -30,7 +30,7 @@ function NoCallsState() {
   const { t } = useTranslation();
   const { staff } = useStaffSession();
   const { status, reload } = useOpenCalls();
-  const isConnectionLost = useConnectionStatus() === 'lost';
+  const { status: readiness, isConnectionLost } = useAlertReadiness();
   if (isConnectionLost) {
     return (
       <EmptyState
@@ -57,7 +57,7 @@ function NoCallsState() {
       icon={CircleCheck}
       tone="success"
       title={t('myCalls.empty.title')}
-      message={t('myCalls.empty.onShift')}
+      message={readiness === 'problem' ? undefined : t('myCalls.empty.onShift')}
     />
   ) : (
     <EmptyState

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RequestError } from '../../../domain/errors';
 import { buildCall, buildHelpRequest } from '../../../test/support/documents';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
+import { useAudioStore } from '../../services/audio/audioStore';
 import { openCallsStore, type OpenCallsState } from '../../services/calls/openCallsStore';
 import { subscribeToQuery, updateDocument } from '../../services/firebase/database';
 import { sendRequest } from '../../services/firebase/requests';
@@ -19,6 +20,7 @@ function renderMyCalls(state: Partial<OpenCallsState>) {
 jest.useFakeTimers();
 beforeEach(() => {
   jest.clearAllMocks();
+  useAudioStore.setState({ isBlocked: false });
   jest.mocked(subscribeToQuery).mockReturnValue(jest.fn());
 });
 
@@ -34,6 +36,17 @@ test.each(['loading', 'restored', 'error'] as const)(
     expect(screen.queryByText('No open calls')).not.toBeOnTheScreen();
   },
 );
+
+test('an empty list says that the device will ring', () => {
+  renderMyCalls({});
+  expect(screen.getByText(/This device rings/)).toBeOnTheScreen();
+});
+
+test('an empty list does not say that the device will ring while its sound is blocked', () => {
+  useAudioStore.setState({ isBlocked: true });
+  renderMyCalls({});
+  expect(screen.queryByText(/This device rings/)).not.toBeOnTheScreen();
+});
 
 test('one tap accepts a call', async () => {
   renderMyCalls({ calls: [buildCall()] });

@@ -76,6 +76,6 @@ export function MyCallsScreen() {
 
 const useStyles = createThemedStyles(({ colors, spacing, sizes }) => ({
   columns: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
-  banners: { gap: spacing.sm, paddingBottom: spacing.xs },
+  banners: { gap: spacing.md, paddingBottom: spacing.xs },
   panel: { flex: 1, borderStartWidth: sizes.border, borderColor: colors.border },
 }));
