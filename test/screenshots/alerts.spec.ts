@@ -70,8 +70,9 @@ test('profile', async ({ hospital, openMember, t }) => {
   await page.getByRole('tab', { name: t('tabs.Profile') }).click();
   await captureScreen(page, 'profile');
 
-  await page.getByRole('radio', { name: t('profile.themes.system') }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'profile-preferences');
+  await captureScreen(page, 'profile-preferences', {
+    scrollTarget: page.getByRole('radio', { name: t('profile.themes.system') }),
+  });
 
   await page.getByRole('button', { name: t('common.signOut') }).click();
   await captureScreen(page, 'profile-sign-out');
@@ -86,11 +87,13 @@ test('notification permission missing', async ({ hospital, openMember, t }) => {
   );
   await page.goto('/');
   await expect(page.getByText(t('readiness.permission.problem'))).toBeVisible();
+  await expect(page.getByText(t('myCalls.empty.title'))).toBeVisible();
   await captureScreen(page, 'calls-permission-missing');
 
   await page.getByRole('tab', { name: t('tabs.Profile') }).click();
-  await page.getByRole('button', { name: t('profile.sendTest') }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'profile-permission-missing');
+  await captureScreen(page, 'profile-permission-missing', {
+    scrollTarget: page.getByRole('button', { name: t('readiness.allow') }),
+  });
 });
 
 test('sound blocked by the browser', async ({ hospital, server, openMember, t }) => {

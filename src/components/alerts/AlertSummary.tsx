@@ -10,9 +10,9 @@ import { AppText } from '../common/AppText';
 import { Pill } from '../common/Pill';
 import { useAnnouncement } from '../common/useAnnouncement';
 
-/** With a longer label or a narrower window, the display size can break a word in large text. */
-const MAX_DISPLAY_LABEL_LENGTH = 10;
-const MIN_DISPLAY_WINDOW_WIDTH = 360;
+/** With a longer label, the display size can break a word in large text. */
+const MAX_DISPLAY_LABEL_LENGTHS = { narrowWindow: 6, otherWindow: 10 };
+const NARROW_WINDOW_WIDTH = 360;
 
 function getReason(t: TFunction, { call, helpRequest }: RingingAlert): string | null {
   if (helpRequest) return t('alert.helpFrom', { name: helpRequest.fromStaffName });
@@ -27,7 +27,8 @@ export function AlertSummary({ alert }: { alert: RingingAlert }) {
   const location = getAlertLocation(alert);
   const { width } = useWindowDimensions();
   const fitsDisplaySize =
-    location.length <= MAX_DISPLAY_LABEL_LENGTH && width >= MIN_DISPLAY_WINDOW_WIDTH;
+    location.length <=
+    MAX_DISPLAY_LABEL_LENGTHS[width < NARROW_WINDOW_WIDTH ? 'narrowWindow' : 'otherWindow'];
   const reason = getReason(t, alert);
   const departmentName = (alert.call ?? alert.helpRequest)?.departmentName;
   const liveRegionProps = useAnnouncement(`${title}\n${location}`, 'alert');

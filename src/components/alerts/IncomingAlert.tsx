@@ -5,7 +5,7 @@ import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { RingingAlert } from '../../../domain/alerts/ringingAlerts';
 import { getAlertTitle } from '../../services/alerts/alertText';
-import { createThemedStyles, useAppTheme } from '../../theme';
+import { createThemedStyles, useAppTheme, useFontScale } from '../../theme';
 import { ConfirmationHost } from '../common/ConfirmationHost';
 import { GradientSurface } from '../common/GradientSurface';
 import { ToastHost } from '../common/ToastHost';
@@ -17,7 +17,7 @@ import { OtherAlerts } from './OtherAlerts';
 import { PulsingIcon } from './PulsingIcon';
 import { SoundBlockedBanner } from './SoundBlockedBanner';
 
-/** The pulsing icon's diameter, as a fraction of the window's height. */
+/** The pulsing icon's diameter, as a fraction of the window's height. Larger text shrinks it. */
 const ICON_HEIGHT_RATIO = { alone: 0.25, withOthers: 0.15 };
 const MAX_ICON_DIAMETER = 220;
 
@@ -35,6 +35,7 @@ export function IncomingAlert({ mostUrgentAlert, alerts, ...handlers }: Incoming
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [selection, setSelection] = useState<{ targetId: string; knownAlerts: RingingAlert[] }>();
 
   // The keyboard would cover the buttons. The field beneath keeps its text.
@@ -67,7 +68,7 @@ export function IncomingAlert({ mostUrgentAlert, alerts, ...handlers }: Incoming
           <PulsingIcon
             icon={getAlertIcon(alert)}
             color={colors[tone].fill}
-            diameter={Math.min(MAX_ICON_DIAMETER, height * iconHeightRatio)}
+            diameter={Math.min(MAX_ICON_DIAMETER, (height * iconHeightRatio) / fontScale)}
           />
           <AlertSummary alert={alert} />
           {hasOthers && (

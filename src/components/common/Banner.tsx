@@ -65,7 +65,14 @@ export function Banner({
           </AppText>
         </View>
       </View>
-      {action && <Button variant="outline" size={size} style={styles.action} {...action} />}
+      {action && (
+        <Button
+          variant={filled ? 'onGradient' : 'outline'}
+          size={size}
+          style={styles.action}
+          {...action}
+        />
+      )}
     </View>
   );
 }

@@ -111,6 +111,7 @@ export function SelectField<Value extends string>({
 const useStyles = createThemedStyles(({ colors, spacing, sizes, radii }) => ({
   web: {
     appearance: 'none',
+    textOverflow: 'ellipsis',
     borderWidth: 0,
     borderRadius: radii.sm,
     backgroundColor: colors.card,

@@ -24,7 +24,6 @@ export { default as MessageSquareText } from 'lucide-react-native/icons/message-
 export { default as Phone } from 'lucide-react-native/icons/phone';
 export { default as RotateCw } from 'lucide-react-native/icons/rotate-cw';
 export { default as SearchX } from 'lucide-react-native/icons/search-x';
-export { default as Send } from 'lucide-react-native/icons/send';
 export { default as Siren } from 'lucide-react-native/icons/siren';
 export { default as Toilet } from 'lucide-react-native/icons/toilet';
 export { default as TriangleAlert } from 'lucide-react-native/icons/triangle-alert';

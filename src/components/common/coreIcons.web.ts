@@ -24,7 +24,6 @@ export { default as MessageSquareText } from 'lucide-react/icons/message-square-
 export { default as Phone } from 'lucide-react/icons/phone';
 export { default as RotateCw } from 'lucide-react/icons/rotate-cw';
 export { default as SearchX } from 'lucide-react/icons/search-x';
-export { default as Send } from 'lucide-react/icons/send';
 export { default as Siren } from 'lucide-react/icons/siren';
 export { default as Toilet } from 'lucide-react/icons/toilet';
 export { default as TriangleAlert } from 'lucide-react/icons/triangle-alert';

@@ -21,9 +21,9 @@ export function StaffProfileScreen() {
 
   return (
     <ScreenLayout title={t('tabs.Profile')} maxWidth="wide" hasTabBar>
+      <ProfileCard />
       <View style={[styles.stack, isWide && styles.columns]}>
         <View style={columnStyle}>
-          <ProfileCard />
           <ShiftSection />
           <ReadinessSection />
           <SoundTestSection />

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test, type Locator, type Page } from '@playwright/test';
 import { ROOT_DIRECTORY } from '../../../scripts/lib/paths';
 import { findAccessibilityViolations, findBrokenWords, findOverflowingText } from './accessibility';
 import type { AppOptions } from './fixtures';
@@ -10,6 +10,11 @@ interface Variant {
   size: keyof typeof VIEWPORTS;
   colorScheme: 'light' | 'dark';
   fontScale?: number;
+}
+
+interface CaptureOptions {
+  /** Scrolled into view in every variant, since a resize moves it. */
+  scrollTarget?: Locator;
 }
 
 const ENGLISH_VARIANTS: Record<string, Variant> = {
@@ -39,7 +44,11 @@ function selectVariants(language: string): [string, Variant][] {
  * Saves the current state as screenshots/<language>/<variant>/<name>.png for every variant.
  * Accessibility violations, overflowing text and broken words fail the test without ending it.
  */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+export async function captureScreen(
+  page: Page,
+  name: string,
+  { scrollTarget }: CaptureOptions = {},
+): Promise<void> {
   const { language = 'en' } = test.info().project.use as Partial<AppOptions>;
   const originalViewport = page.viewportSize() ?? VIEWPORTS.phone;
 
@@ -49,6 +58,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     const restoreFontScale =
       fontScale === undefined ? null : await imitateFontScale(page, fontScale);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
+    await scrollTarget?.scrollIntoViewIfNeeded();
     await page.screenshot({
       path: path.join(ROOT_DIRECTORY, 'screenshots', language, variantName, `${name}.png`),
     });
