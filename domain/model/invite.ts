@@ -13,7 +13,7 @@ export interface Invite {
   createdAt: Date;
 }
 
-export type InviteStatus = 'open' | 'expired' | 'used_up';
+type InviteStatus = 'open' | 'expired' | 'used_up';
 
 export function getInviteStatus(
   invite: Pick<Invite, 'expiresAt' | 'usesLeft'>,

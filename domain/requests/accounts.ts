@@ -16,9 +16,9 @@ import {
 import { isAdminRole, type Role } from '../model/staff';
 
 export const RECOVERY_CODE_LENGTH = 20;
-export const MAX_ROLES_PER_MEMBER = 20;
-export const MAX_INVITE_USES = 500;
-export const MAX_INVITE_DAYS = 90;
+const MAX_ROLES_PER_MEMBER = 20;
+const MAX_INVITE_USES = 500;
+const MAX_INVITE_DAYS = 90;
 
 /** An idempotency key that must be unguessable and never stored: recovery codes derive from it. */
 const secretKeySchema = z.uuid();
@@ -36,7 +36,7 @@ export const newAccountSchema = z.strictObject({
   password: newPasswordSchema,
 });
 
-export const assignmentSchema = z.strictObject({
+const assignmentSchema = z.strictObject({
   roleIds: z
     .array(idSchema)
     .min(1, 'roleRequired')

@@ -13,7 +13,7 @@ import { WEEKDAYS } from '../model/shift';
 import { cleanLabel, hasUnreadableCharacters, MAX_IMPORT_ROW_COUNT } from '../rooms/labels';
 
 export const MAX_STEP_SECONDS = 3600;
-export const MIN_REPEAT_SECONDS = 10;
+const MIN_REPEAT_SECONDS = 10;
 export const MAX_STEP_COUNT = 10;
 export const MAX_SLOTS_PER_DAY = 12;
 const MAX_TARGETS_PER_STEP = 30;
@@ -23,13 +23,13 @@ function createIntegerSchema(minimum: number, maximum: number, message: string) 
   return z.int(message).min(minimum, message).max(maximum, message);
 }
 
-export const departmentNameSchema = z
+const departmentNameSchema = z
   .string('required')
   .overwrite(cleanLabel)
   .refine((name) => !hasUnreadableCharacters(name), 'unreadableCharacters')
   .pipe(nameSchema);
 
-export const roomLabelSchema = z
+const roomLabelSchema = z
   .string('required')
   .overwrite(cleanLabel)
   .min(1, 'required')
@@ -58,7 +58,7 @@ export const chainStepSchema = z.strictObject({
   ).nullable(),
 });
 
-export const chainStepsSchema = z
+const chainStepsSchema = z
   .array(chainStepSchema)
   .max(MAX_STEP_COUNT, 'tooLong')
   .refine((steps) => steps[0]?.afterSeconds === 0, 'firstStepAtOnce')

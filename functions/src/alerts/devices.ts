@@ -5,7 +5,6 @@ import { RequestError } from '../../../domain/errors';
 import { isDeviceOnline, type Device } from '../../../domain/model/device';
 import type { Staff } from '../../../domain/model/staff';
 import type { callSchemas } from '../../../domain/requests/calls';
-import { changeShift } from '../calls/changeShift';
 import { releaseHeldCalls } from '../calls/releaseHeldCalls';
 import { readPersonalDevices } from '../calls/staffDirectory';
 import { requireStaff, type StaffContext } from '../core/authorization';
@@ -13,6 +12,7 @@ import { readDocument, type HospitalCollections } from '../core/collections';
 import type { RequestContext } from '../core/operations';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { enforceRateLimit, type RateLimit } from '../core/rateLimit';
+import { changeShift } from '../shifts/changeShift';
 import { deliverAlert, enqueueAlert } from './outbox';
 
 /** Browsers that are closed without signing out would otherwise add up. */

@@ -1,7 +1,9 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
 import { getCollection, type HospitalCollections } from '../core/collections';
+import type { OptimisticTransaction } from '../core/optimisticTransaction';
 
 /** Records that a patient's request was processed, so that its retry changes nothing. */
-export interface CallRequest {
+interface CallRequest {
   id: string;
   /** Null if the patient withdrew the request before it arrived. */
   callId: string | null;
@@ -20,4 +22,12 @@ export function getCallRequestReference(
   idempotencyKey: string,
 ) {
   return getCallRequests(collections).doc(`${patientSessionId}_${idempotencyKey}`);
+}
+
+export function addCallRequest(
+  transaction: OptimisticTransaction,
+  reference: DocumentReference<CallRequest>,
+  fields: Omit<CallRequest, 'id'>,
+): void {
+  transaction.create(reference, { ...fields, id: reference.id });
 }

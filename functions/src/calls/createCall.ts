@@ -22,7 +22,7 @@ import {
   runOptimisticTransaction,
   type OptimisticTransaction,
 } from '../core/optimisticTransaction';
-import { getCallRequestReference } from './callRequests';
+import { addCallRequest, getCallRequestReference } from './callRequests';
 import { readCallChain } from './readCallChain';
 import {
   requireActiveDepartment,
@@ -90,12 +90,7 @@ async function writeCall(
     directory.listDepartmentStaffOnShift(),
   ]);
   const recordRequest = (callId: string, createdCall: boolean) =>
-    transaction.create(requestReference, {
-      id: requestReference.id,
-      callId,
-      createdCall,
-      createdAt: now,
-    });
+    addCallRequest(transaction, requestReference, { callId, createdCall, createdAt: now });
 
   if (openCall !== undefined && !isReplaceable(openCall)) {
     const isUpgrade = type === 'emergency' && openCall.type === 'regular';

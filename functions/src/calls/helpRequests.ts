@@ -42,6 +42,17 @@ function logHelpAction(
   });
 }
 
+function writeClosure(
+  transaction: OptimisticTransaction,
+  dependencies: ServerDependencies,
+  request: HelpRequest,
+  actor: Staff | null,
+): void {
+  const { helpRequests } = getHospitalCollections(dependencies.database, request.hospitalId);
+  transaction.update(helpRequests.doc(request.id), { status: 'closed', nextEscalationAt: null });
+  logHelpAction(transaction, dependencies, request, 'help_closed', actor);
+}
+
 /** Stores the request with its next repeat, and enqueues the alert that is due at `dueAt`. */
 async function writeHelpAlert(
   transaction: OptimisticTransaction,
@@ -183,8 +194,7 @@ export async function closeHelpRequest(
     if (request.status === 'open' && request.fromStaffId !== context.staff.id) {
       throw new RequestError('forbidden', `Only its sender can withdraw ${helpRequestId}`);
     }
-    transaction.update(reference, { status: 'closed', nextEscalationAt: null });
-    logHelpAction(transaction, context, request, 'help_closed', context.staff);
+    writeClosure(transaction, context, request, context.staff);
   });
 }
 
@@ -201,8 +211,7 @@ export async function processDueHelpRequest(
     if (request.status === 'open') {
       return (await writeHelpAlert(transaction, dependencies, request, dueAt)).pendingSend;
     }
-    transaction.update(reference, { status: 'closed', nextEscalationAt: null });
-    logHelpAction(transaction, dependencies, request, 'help_closed', null);
+    writeClosure(transaction, dependencies, request, null);
     return null;
   });
   await deliverAlert(dependencies, pendingSend);

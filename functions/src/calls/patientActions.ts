@@ -1,13 +1,11 @@
 import { applyFeelingWorse, applyPatientCancel } from '../../../domain/calls/patientActions';
 import { canTransition } from '../../../domain/calls/status';
-import { RequestError } from '../../../domain/errors';
-import type { Call } from '../../../domain/model/call';
-import { requirePatient } from '../core/authorization';
+import { requireOwnCall, requirePatient } from '../core/authorization';
 import { getHospitalCollections } from '../core/collections';
 import type { RequestContext } from '../core/operations';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { enforceRateLimit, type RateLimit } from '../core/rateLimit';
-import { getCallRequestReference } from './callRequests';
+import { addCallRequest, getCallRequestReference } from './callRequests';
 import { readCallChain } from './readCallChain';
 import { requireRoomCode } from './rooms';
 import { updateCall } from './updateCall';
@@ -17,12 +15,6 @@ const WITHDRAWAL_LIMIT: RateLimit = { name: 'withdrawal', maxCount: 30, windowSe
 interface CallKey {
   hospitalId: string;
   callId: string;
-}
-
-function requireOwnCall(call: Call, patientSessionId: string): void {
-  if (call.patientSessionId !== patientSessionId) {
-    throw new RequestError('forbidden', `Call ${call.id} belongs to another patient session`);
-  }
 }
 
 export async function reportFeelingWorse(
@@ -40,8 +32,7 @@ export async function reportFeelingWorse(
       readCallChain(collections, 'emergency'),
     ]);
     if (previousRequest !== undefined) return { call };
-    transaction.create(requestReference, {
-      id: requestReference.id,
+    addCallRequest(transaction, requestReference, {
       callId: call.id,
       createdCall: false,
       createdAt: now,
@@ -72,12 +63,7 @@ export async function withdrawCallRequest(
     if (previousRequest === undefined) {
       await enforceRateLimit(context, WITHDRAWAL_LIMIT, `${roomCode} ${context.caller.ipAddress}`);
       const createdAt = context.getCurrentTime();
-      transaction.create(reference, {
-        id: reference.id,
-        callId: null,
-        createdCall: false,
-        createdAt,
-      });
+      addCallRequest(transaction, reference, { callId: null, createdCall: false, createdAt });
     }
     return previousRequest;
   });

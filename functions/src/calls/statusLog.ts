@@ -16,6 +16,7 @@ import {
   runOptimisticTransaction,
   type OptimisticTransaction,
 } from '../core/optimisticTransaction';
+import { readActiveStaff } from '../core/staffLookup';
 
 /** A move back to `received` is logged with its cause, as one of the call's events. */
 export function isForwardChange(before: Call | null, after: Call): boolean {
@@ -37,15 +38,14 @@ async function readActor({ staff }: HospitalCollections, call: Call): Promise<Ca
 }
 
 async function readCancellationRecipients(
-  { staff }: HospitalCollections,
+  collections: HospitalCollections,
   call: Call,
 ): Promise<Staff[]> {
   if (call.status !== 'cancelled' || !isCallUrgent(call)) return [];
   const staffIds = uniq(compact([...call.alertedStaffIds, call.holderStaffId])).filter(
     (id) => id !== call.statusActorId,
   );
-  const members = await Promise.all(staffIds.map((id) => readDocument(staff.doc(id))));
-  return members.filter((member): member is Staff => member?.status === 'active');
+  return readActiveStaff(collections, staffIds);
 }
 
 /** Logs the call's current status, and tells the alerted staff of a cancelled emergency. */

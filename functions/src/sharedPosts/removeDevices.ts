@@ -1,13 +1,13 @@
 import { RequestError } from '../../../domain/errors';
 import { getSignInVersion, type Staff } from '../../../domain/model/staff';
 import { authenticateStaff } from '../accounts/authentication';
-import { changeShift } from '../calls/changeShift';
 import { addLogEntry, logAccountAction } from '../core/activityLog';
 import { requireAdmin, requireMember, type StaffContext } from '../core/authorization';
 import { readRequiredDocument } from '../core/collections';
 import type { RequestContext } from '../core/operations';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { revokeRefreshTokens } from '../core/refreshTokens';
+import { changeShift } from '../shifts/changeShift';
 
 type HospitalContext = Omit<StaffContext, 'staff' | 'sharedPost'>;
 

@@ -3,7 +3,6 @@ import type { Shift } from '../../../domain/model/shift';
 import type { Staff } from '../../../domain/model/staff';
 import { findRunningOccurrence, type Occurrence } from '../../../domain/shifts/occurrences';
 import { deliverAlert, enqueueAlert, type NewAlert } from '../alerts/outbox';
-import { changeShift } from '../calls/changeShift';
 import {
   getCollectionGroup,
   getHospitalCollections,
@@ -14,6 +13,7 @@ import {
 import type { ServerDependencies } from '../core/dependencies';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { advanceBoundaries, getShiftCollection } from './boundaries';
+import { changeShift } from './changeShift';
 
 const CONCURRENT_STAFF_COUNT = 20;
 

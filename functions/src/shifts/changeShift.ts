@@ -1,10 +1,10 @@
 import type { Staff } from '../../../domain/model/staff';
+import { releaseHeldCalls } from '../calls/releaseHeldCalls';
+import { readPersonalDevices } from '../calls/staffDirectory';
 import { addLogEntry } from '../core/activityLog';
 import { getHospitalCollections, type HospitalCollections } from '../core/collections';
 import type { ServerDependencies } from '../core/dependencies';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
-import { releaseHeldCalls } from './releaseHeldCalls';
-import { readPersonalDevices } from './staffDirectory';
 
 interface ShiftChange {
   hospitalId: string;
