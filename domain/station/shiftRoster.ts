@@ -65,7 +65,7 @@ export function findUnstaffedDepartmentIds(
   );
 }
 
-const JOB_STALE_SECONDS = 60;
+export const JOB_STALE_SECONDS = 60;
 
 /** A null `heartbeat` means that the job has never run. */
 export function isEscalationJobStale(heartbeat: JobHeartbeat | null, now: Date): boolean {
