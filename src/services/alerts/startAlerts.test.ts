@@ -174,3 +174,24 @@ describe('the disconnection warning', () => {
     expect(notifier.cancelDisconnected).toHaveBeenCalledTimes(1);
   });
 });
+
+describe('a sign-out', () => {
+  async function signOutDevice(wasRevoked: boolean) {
+    await startAlertDevice();
+    sessionStore.setState({ session: { status: 'signedOut', wasRevoked } });
+    await stopAlertDevice();
+  }
+
+  it('by the server shows a notification', async () => {
+    await signOutDevice(true);
+    expect(notifier.showNotice).toHaveBeenCalledWith(
+      'revoked',
+      expect.objectContaining({ title: 'This device no longer gets calls' }),
+    );
+  });
+
+  it('by the user shows none', async () => {
+    await signOutDevice(false);
+    expect(notifier.showNotice).not.toHaveBeenCalled();
+  });
+});

@@ -24,6 +24,16 @@ function scheduleWarning(): Promise<void> {
   );
 }
 
+/** The sign-in screen says the same, but nobody sees it on a phone in a pocket. */
+function showRevocationNotice(): Promise<void> {
+  return notifier.showNotice('revoked', {
+    title: i18n.t('signIn.revoked.title'),
+    body: i18n.t('signIn.revoked.message'),
+    sound: 'connection_lost',
+    target: HOME_TARGET,
+  });
+}
+
 function resetWarning(): void {
   const isSupervised = isOnShift(sessionStore.getState().session);
   void enqueueNotificationTask(isSupervised ? scheduleWarning : notifier.cancelDisconnected);
@@ -47,5 +57,9 @@ export function startSupervision(): Unsubscribe {
     stopWatchingShift();
     stopWatchingHeartbeat();
     void enqueueNotificationTask(notifier.cancelDisconnected);
+    const { session } = sessionStore.getState();
+    if (session.status === 'signedOut' && session.wasRevoked) {
+      void enqueueNotificationTask(showRevocationNotice);
+    }
   };
 }

@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import type { Device } from '../../../domain/model/device';
 import type { Department, Hospital } from '../../../domain/model/hospital';
-import type { Role, Staff } from '../../../domain/model/staff';
+import { isSignInRevoked, type Role, type Staff } from '../../../domain/model/staff';
 import { subscribeToDocument, subscribeToQuery } from '../firebase/database';
 import { getHospitalPath } from '../firebase/paths';
 import type { Observer, Unsubscribe } from '../firebase/types';
@@ -11,13 +11,14 @@ export interface MemberIdentity {
   uid: string;
   hospitalId: string;
   isSharedPost: boolean;
+  signInVersion: number;
 }
 
 type OwnDocument = { status: 'staff'; staff: Staff } | { status: 'sharedPost'; device: Device };
 
 /** Reports the session once all its documents have arrived, and null when access is revoked. */
 export function subscribeToMember(
-  { uid, hospitalId, isSharedPost }: MemberIdentity,
+  { uid, hospitalId, isSharedPost, signInVersion }: MemberIdentity,
   observer: Observer<MemberSession | null>,
 ): Unsubscribe {
   const parts: Partial<HospitalData & { own: OwnDocument }> = {};
@@ -51,7 +52,7 @@ export function subscribeToMember(
     return subscribeToDocument<Staff>(
       getHospitalPath(hospitalId, 'staff', uid),
       createObserver((staff) =>
-        staff?.status === 'active'
+        staff?.status === 'active' && !isSignInRevoked(staff, signInVersion)
           ? updateParts({ own: { status: 'staff', staff } })
           : observer.onData(null),
       ),

@@ -24,12 +24,12 @@ async function restartApp() {
   await startSession();
 }
 
-async function signIn() {
+async function signIn(session = staffSession) {
   await restartApp();
   jest.mocked(subscribeToUser).mock.lastCall?.[1](user);
   await waitFor(() => expect(subscribeToMember).toHaveBeenCalled());
   const observer = jest.mocked(subscribeToMember).mock.lastCall![1];
-  observer.onData(staffSession);
+  observer.onData(session);
   return observer;
 }
 
@@ -44,6 +44,14 @@ test('a restart without a network opens the stored session', async () => {
   await signIn();
   await restartApp();
   expect(getSession()).toEqual(staffSession);
+});
+
+test('a restart keeps the sign-in version of the stored session', async () => {
+  await signIn(buildStaffSession({ signInVersion: 2 }));
+  await restartApp();
+  jest.mocked(subscribeToUser).mock.lastCall?.[1](user);
+  await waitFor(() => expect(subscribeToMember).toHaveBeenCalledTimes(2));
+  expect(jest.mocked(subscribeToMember).mock.lastCall?.[0].signInVersion).toBe(2);
 });
 
 test('a deactivation signs the device out and records why', async () => {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Device } from '../../../domain/model/device';
 import type { Department, Hospital } from '../../../domain/model/hospital';
-import type { Role, Staff } from '../../../domain/model/staff';
+import { getSignInVersion, type Role, type Staff } from '../../../domain/model/staff';
 import { unregisterCurrentDevice } from '../device/deviceRegistration';
 import { signInWithToken, signOutIdentity, subscribeToUser } from '../firebase/auth';
 import { DEFAULT_TIMEOUT_MS } from '../firebase/requestErrors';
@@ -56,6 +56,7 @@ async function getMemberIdentity(user: SignedInUser): Promise<MemberIdentity> {
       uid: user.uid,
       hospitalId: session.hospital.id,
       isSharedPost: session.status === 'sharedPost',
+      signInVersion: session.status === 'staff' ? getSignInVersion(session.staff) : 0,
     };
   }
   setSession({ status: 'loading' });
@@ -65,6 +66,7 @@ async function getMemberIdentity(user: SignedInUser): Promise<MemberIdentity> {
     uid: user.uid,
     hospitalId: String(claims.hospitalId),
     isSharedPost: claims.sharedPost === true,
+    signInVersion: getSignInVersion(claims),
   };
 }
 
