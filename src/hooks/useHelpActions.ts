@@ -11,7 +11,7 @@ import { useOwnStaffId } from './useSession';
 /** A later tap is a new request, even if the outcome of the first was never learned. */
 const RETRY_WINDOW_MS = 60_000;
 
-export interface HelpTarget {
+interface HelpTarget {
   departmentId: string;
   callId: string | null;
   location: string | null;

@@ -1,6 +1,6 @@
 export { createThemedStyles } from './createThemedStyles';
-export { darkTheme, lightTheme, type AppTheme, type GradientName, type Tone } from './themes';
-export { breakpoints, type TextVariant } from './tokens';
+export { lightTheme, type AppTheme, type GradientName, type Tone } from './themes';
+export type { TextVariant } from './tokens';
 export { useAppTheme } from './useAppTheme';
 export { useFontScale } from './useFontScale';
 export {
@@ -10,4 +10,4 @@ export {
   type LayoutSize,
 } from './useLayoutSize';
 export { useReducedMotion } from './useReducedMotion';
-export { THEME_PREFERENCES, useThemePreference, type ThemePreference } from './useThemePreference';
+export { THEME_PREFERENCES, useThemePreference } from './useThemePreference';

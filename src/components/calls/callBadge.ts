@@ -3,7 +3,7 @@ import { isCallEscalated, isCallWaiting } from '../../../domain/calls/status';
 import type { Call } from '../../../domain/model/call';
 import type { Tone } from '../../theme';
 
-export interface CallBadge {
+interface CallBadge {
   label: string;
   tone: Tone;
 }

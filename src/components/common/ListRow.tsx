@@ -14,7 +14,7 @@ import { IconCircle } from './IconCircle';
 import { OptionalPressable } from './OptionalPressable';
 import { useMirroredStyle } from './useMirroredStyle';
 
-export interface ListRowProps {
+interface ListRowProps {
   title: string;
   subtitle?: string;
   icon?: LucideIcon;

@@ -1,7 +1,7 @@
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles } from '../../theme';
 
-export interface PressableSurfaceProps extends Omit<PressableProps, 'style'> {
+interface PressableSurfaceProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 

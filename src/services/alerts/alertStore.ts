@@ -4,7 +4,7 @@ import type { AlertKind } from '../../../domain/model/alert';
 import type { NotificationTarget } from '../notifications/notificationTarget';
 
 /** A one-shot alert, as text. */
-export interface AlertNotice {
+interface AlertNotice {
   kind: AlertKind;
   title: string;
   body: string;

@@ -19,7 +19,7 @@ interface FirestorePushSenderOptions {
   onListenerStatus: (status: 'listening' | 'failed') => void;
 }
 
-export function buildAlertQuery(hospitalId: string, token: string): QuerySpec<Alert> {
+function buildAlertQuery(hospitalId: string, token: string): QuerySpec<Alert> {
   return {
     path: getHospitalPath(hospitalId, 'devices', token, 'alerts'),
     orderBy: [['createdAt', 'desc']],

@@ -2,7 +2,7 @@ import { useAudioStore } from './audioStore';
 import { soundPlayer } from './soundPlayer';
 import { selectMostUrgentSound, type RingSound, type SoundName } from './sounds';
 
-export type RingSource = 'alerts' | 'board' | 'connection';
+type RingSource = 'alerts' | 'board' | 'connection';
 
 const requestedSounds = new Map<RingSource, RingSound | null>();
 let oneShotSound: SoundName | null = null;

@@ -8,7 +8,7 @@ import { SERVER_TIME } from '../firebase/types';
 import { getMemberSession } from '../session/sessionStore';
 import { sendRequestAsStaff } from '../session/staffRequests';
 
-export type StaffStatusChange = OperationInput<'handleCallRequest', 'changeCallStatus'>['status'];
+type StaffStatusChange = OperationInput<'handleCallRequest', 'changeCallStatus'>['status'];
 
 /** Accepts the call, or its urgent alert if somebody already holds the call. */
 export async function acceptCall(

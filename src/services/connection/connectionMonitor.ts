@@ -4,13 +4,13 @@ export const FOREGROUND_PROBE_INTERVAL_MS = 10_000;
 export const BACKGROUND_PROBE_INTERVAL_MS = 30_000;
 
 /** With the foreground interval, an outage is reported at most 18 s after it begins. */
-export const PROBE_TIMEOUT_MS = 8000;
+const PROBE_TIMEOUT_MS = 8000;
 export const MAX_PROBE_TIMEOUT_MS = 32_000;
 
 /** Leaves half of the 5 s recovery target for the reconnection itself. */
-export const REACHABILITY_INTERVAL_MS = 2500;
+const REACHABILITY_INTERVAL_MS = 2500;
 
-export interface ConnectionMonitorOptions {
+interface ConnectionMonitorOptions {
   /** Resolves when the server has answered through Firestore. It can stay pending indefinitely. */
   probe: () => Promise<unknown>;
   /** Replaces Firestore's streams. Unaided, the SDK keeps dead streams for minutes. */

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { ConnectionStatus } from './connectionMonitor';
 
-export interface ConnectionState {
+interface ConnectionState {
   status: ConnectionStatus;
   /** The server time of the last confirmed probe; null before the first one. */
   lastConfirmedAt: Date | null;
