@@ -126,8 +126,6 @@ test("a nurse's revoked device is signed out", async ({ hospital, server, openMe
   const boardQuery = hospital.collections.devices.where('departmentIds', '!=', []);
   await expect.poll(async () => (await boardQuery.get()).size).toBe(1);
   const [deviceId = ''] = (await hospital.readStaff(nurse.id)).pushTokens;
-  // Firebase Auth compares sign-in and revocation times in whole seconds.
-  await page.waitForTimeout(1000);
 
   await server.sendRequest(admin.caller, 'revokeDevice', { deviceId });
 
