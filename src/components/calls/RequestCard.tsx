@@ -50,7 +50,7 @@ export function RequestCard({
           style={styles.topAligned}
           contentStyle={styles.details}
         >
-          <View style={styles.line}>
+          <View style={[styles.line, styles.topAligned]}>
             <AppText
               variant="heading"
               tone={isOnGradient ? tone : 'default'}
@@ -88,6 +88,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
   card: { gap: 0, borderRadius: radii.lg },
   selected: {
     outlineWidth: sizes.borderStrong,
+    outlineOffset: sizes.borderStrong,
     outlineStyle: 'solid',
     outlineColor: colors.primary.text,
   },
