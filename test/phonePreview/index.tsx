@@ -1,0 +1,29 @@
+// The entry point of a page that shows one phone-only view, named by the URL's path.
+// The app's own web build never renders these views, so screenshots cannot reach them there.
+
+import { registerRootComponent } from 'expo';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { LanguageDirection } from '../../src/components/common/LanguageDirection';
+import { applyDeviceLanguage } from '../../src/i18n/deviceLanguage';
+import { initializeI18n, loadCatalog } from '../../src/i18n/language';
+import { prepareDocument } from '../../src/theme/prepareDocument';
+import { useSystemAppearance } from '../../src/theme/useSystemAppearance';
+import { PREVIEWS, type PreviewName } from './previews';
+
+function PhonePreview() {
+  useSystemAppearance();
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <LanguageDirection>{PREVIEWS[location.pathname.slice(1) as PreviewName]}</LanguageDirection>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+initializeI18n();
+prepareDocument();
+void Promise.all([loadCatalog('en'), applyDeviceLanguage()]).then(() =>
+  registerRootComponent(PhonePreview),
+);

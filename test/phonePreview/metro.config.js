@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('../../scripts/lib/createMetroConfig');
+
+module.exports = createMetroConfig(__dirname);
