@@ -3,17 +3,14 @@ import Lock from 'lucide-react-native/icons/lock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { isCallOpen } from '../../../domain/calls/status';
 import type { Call } from '../../../domain/model/call';
 import type { Chat, ChatParticipant } from '../../hooks/chat/useChat';
 import { Banner } from '../common/Banner';
+import { BannerScroller } from './BannerScroller';
 import { READER_SIZES } from './chatAppearance';
 import { buildMessageRows } from './messageRows';
-
-/** With large text the banner scrolls instead of pushing the composer off the screen. */
-const MAX_WINDOW_FRACTION = 0.22;
 
 interface ChatBannerProps {
   call: Call;
@@ -44,12 +41,11 @@ function selectBanner(
 /** At most one banner, so that the composer still fits above the keyboard. */
 export function ChatBanner(props: ChatBannerProps) {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
   const banner = selectBanner(t, props);
   if (banner === null) return null;
   return (
-    <ScrollView tabIndex={0} style={{ flexGrow: 0, maxHeight: height * MAX_WINDOW_FRACTION }}>
+    <BannerScroller>
       <Banner size={READER_SIZES[props.participant.kind].control} {...banner} />
-    </ScrollView>
+    </BannerScroller>
   );
 }

@@ -15,6 +15,7 @@ import {
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { CANCEL_DISTANCE, LOCK_DISTANCE } from '../../hooks/chat/useRecordGesture';
 import { deleteRecording } from '../../services/chat/recordingFiles';
+import { Button } from '../common/Button';
 import { Composer } from './Composer';
 
 jest.mock('../../services/chat/recordingFiles');
@@ -34,7 +35,7 @@ function ComposerWithText({ initialText }: { initialText: string }) {
       onChangeText={setText}
       onSendText={jest.fn()}
       onSendRecording={onSendRecording}
-      quickReplies={null}
+      quickReplies={<Button label="Yes" onPress={jest.fn()} />}
     />
   );
 }
@@ -80,6 +81,14 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 describe('recording', () => {
+  test('quick replies stay available during a hands-free recording', async () => {
+    renderComposer();
+
+    await tapRecordButton();
+
+    expect(screen.getByRole('button', { name: 'Yes' })).toBeVisible();
+  });
+
   test('releasing the held button sends the recording', async () => {
     renderComposer();
 

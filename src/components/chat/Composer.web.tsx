@@ -1,15 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { View, type TextInputKeyPressEvent, type TextStyle } from 'react-native';
+import { View, type TextInputKeyPressEvent } from 'react-native';
 
 import { createThemedStyles } from '../../theme';
 import type { ComposerProps } from './Composer.types';
 import { MessageInput } from './MessageInput';
 import { SendButton } from './SendButton';
-
-/** Makes the text area grow with its text, as a multiline input does on phones. */
-const GROWING_STYLE = { fieldSizing: 'content' } as TextStyle;
-/** A text area has two rows unless it is told otherwise. */
-const SINGLE_ROW_PROPS = { rows: 1 };
 
 export function Composer({ text, onChangeText, onSendText, quickReplies }: ComposerProps) {
   const { t } = useTranslation();
@@ -28,12 +23,10 @@ export function Composer({ text, onChangeText, onSendText, quickReplies }: Compo
       {quickReplies}
       <View style={styles.row}>
         <MessageInput
-          {...SINGLE_ROW_PROPS}
           value={text}
           onChangeText={onChangeText}
           onKeyPress={sendOnEnter}
           enterKeyHint="send"
-          style={GROWING_STYLE}
         />
         <SendButton
           accessibilityLabel={t('chat.send')}

@@ -54,5 +54,5 @@ const useStyles = createThemedStyles(({ spacing, radii, sizes }) => ({
   // Extends under the screen's gutter, so that a cut-off reply shows that the row scrolls.
   scroller: { flexGrow: 0, marginHorizontal: -spacing.xl, marginVertical: -spacing.xs },
   scrollerContent: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },
-  reply: { flexGrow: 1, minWidth: sizes.heroTouchTarget, borderRadius: radii.full },
+  reply: { flexGrow: 1, minWidth: sizes.patientTouchTarget, borderRadius: radii.full },
 }));

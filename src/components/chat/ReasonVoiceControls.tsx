@@ -1,6 +1,6 @@
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Mic from 'lucide-react-native/icons/mic';
 import Speech from 'lucide-react-native/icons/speech';
-import Square from 'lucide-react-native/icons/square';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -49,7 +49,7 @@ export function ReasonVoiceControls({
       <Button
         size="large"
         variant={isListening ? 'emergencyTint' : 'outline'}
-        icon={isListening ? Square : Speech}
+        icon={isListening ? CircleStop : Speech}
         label={t(isListening ? 'chat.voice.stopDictation' : 'chat.voice.dictate')}
         onPress={isListening ? stopDictation : startDictation}
       />
@@ -61,7 +61,7 @@ export function ReasonVoiceControls({
         footer={
           <Button
             size="large"
-            icon={Square}
+            icon={CircleStop}
             label={t('chat.voice.stop')}
             onPress={recorder.finishRecording}
           />

@@ -4,15 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { VoiceRecorder } from '../../hooks/chat/useVoiceRecorder';
-import { createThemedStyles, useAppTheme } from '../../theme';
+import { createThemedStyles, useAppTheme, useLayoutSize } from '../../theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { useMirroredStyle } from '../common/useMirroredStyle';
 import { formatVoiceTime } from './formatVoiceTime';
 import { Waveform } from './Waveform';
 
-/** While the finger is down, the cancel hint takes part of the meter's width. */
-const METER_BAR_COUNTS = { held: 6, locked: 20 };
+const METER_BAR_COUNTS = { phone: 24, tablet: 56, desktop: 56 };
+/** Keeps the time and the cancel hint side by side in a window of 320 dp. */
+const MAX_FONT_SCALE = 1.3;
 
 export function RecordingBar({ recorder }: { recorder: VoiceRecorder }) {
   const { t } = useTranslation();
@@ -20,7 +21,7 @@ export function RecordingBar({ recorder }: { recorder: VoiceRecorder }) {
   const styles = useStyles();
   const mirroredStyle = useMirroredStyle();
   const { mode, progress } = recorder;
-  const barCount = METER_BAR_COUNTS[mode ?? 'locked'];
+  const barCount = METER_BAR_COUNTS[useLayoutSize()];
   const meterLevels = Array.from(
     { length: barCount },
     (_, index) => progress.levels[progress.levels.length - barCount + index] ?? 0,
@@ -29,26 +30,38 @@ export function RecordingBar({ recorder }: { recorder: VoiceRecorder }) {
   return (
     <View style={styles.bar}>
       <View accessible role="img" aria-label={t('chat.voice.recording')} style={styles.dot} />
-      <AppText variant="bodyStrong" tabular>
+      <AppText
+        variant="bodyStrong"
+        tabular
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.time}
+      >
         {formatVoiceTime(progress.durationMs)}
       </AppText>
-      <Waveform levels={meterLevels} color={colors.emergency.text} />
       {mode === 'held' ? (
         <View style={styles.hint}>
           <View style={mirroredStyle}>
             <ChevronLeft color={colors.muted} size={sizes.icon.xs} />
           </View>
-          <AppText variant="secondaryStrong" tone="muted" style={styles.hintText}>
+          <AppText
+            variant="secondaryStrong"
+            tone="muted"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.hintText}
+          >
             {t('chat.voice.slideToCancel')}
           </AppText>
         </View>
       ) : (
-        <IconButton
-          icon={Trash}
-          variant="emergencyText"
-          accessibilityLabel={t('chat.voice.discard')}
-          onPress={recorder.cancelRecording}
-        />
+        <>
+          <Waveform levels={meterLevels} color={colors.emergency.text} />
+          <IconButton
+            icon={Trash}
+            variant="emergencyText"
+            accessibilityLabel={t('chat.voice.discard')}
+            onPress={recorder.cancelRecording}
+          />
+        </>
       )}
     </View>
   );
@@ -74,6 +87,13 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
     borderRadius: radii.full,
     backgroundColor: colors.emergency.fill,
   },
-  hint: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.md },
+  time: { flexShrink: 0 },
+  hint: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingEnd: spacing.md,
+  },
   hintText: { flexShrink: 1 },
 }));

@@ -19,9 +19,12 @@ export function RecordingPreview({ recording, senderKind, onDiscard }: Recording
   const styles = useStyles();
   return (
     <View style={styles.preview}>
-      <View style={styles.player}>
-        <VoicePlayer source={{ uri: recording.uri }} summary={recording} readerKind={senderKind} />
-      </View>
+      <VoicePlayer
+        source={{ uri: recording.uri }}
+        summary={recording}
+        readerKind={senderKind}
+        style={styles.player}
+      />
       <IconButton
         icon={Trash}
         variant="emergencyText"
@@ -43,5 +46,5 @@ const useStyles = createThemedStyles(({ colors, spacing, sizes }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  player: { flex: 1 },
+  player: { flex: 1, width: 'auto' },
 }));

@@ -1,11 +1,12 @@
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Speech from 'lucide-react-native/icons/speech';
-import Square from 'lucide-react-native/icons/square';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { VoiceInput } from '../../hooks/chat/useVoiceInput';
 import { createThemedStyles } from '../../theme';
 import { IconButton } from '../common/IconButton';
+import { BannerScroller } from './BannerScroller';
 import { READER_SIZES } from './chatAppearance';
 import type { ComposerProps } from './Composer.types';
 import { MessageInput } from './MessageInput';
@@ -33,11 +34,13 @@ export function VoiceComposer({
   const isRecording = recorder.mode !== null;
   return (
     <>
-      {issue && <VoiceIssueBanner issue={issue} size={READER_SIZES[senderKind].control} />}
+      {issue && (
+        <BannerScroller>
+          <VoiceIssueBanner issue={issue} size={READER_SIZES[senderKind].control} />
+        </BannerScroller>
+      )}
       {/* Hidden rather than removed, so that the list does not move under the lock hint. */}
-      <View aria-hidden={isRecording} style={isRecording && styles.hidden}>
-        {quickReplies}
-      </View>
+      <View style={recorder.mode === 'held' && styles.hidden}>{quickReplies}</View>
       <View style={styles.row}>
         {isRecording ? (
           <RecordingBar recorder={recorder} />
@@ -52,7 +55,7 @@ export function VoiceComposer({
             }}
             trailing={
               <IconButton
-                icon={isListening ? Square : Speech}
+                icon={isListening ? CircleStop : Speech}
                 variant={isListening ? 'emergencyTint' : 'text'}
                 accessibilityLabel={t(`chat.voice.${isListening ? 'stopDictation' : 'dictate'}`)}
                 onPress={isListening ? dictation.stopDictation : dictation.startDictation}

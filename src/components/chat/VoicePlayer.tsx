@@ -1,7 +1,7 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { SenderKind, VoiceSummary } from '../../../domain/model/message';
 import { useVoicePlayback } from '../../hooks/chat/useVoicePlayback';
@@ -18,6 +18,7 @@ interface VoicePlayerProps {
   summary: VoiceSummary;
   readerKind: SenderKind;
   variant?: BubbleVariant;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function VoicePlayer({
@@ -25,6 +26,7 @@ export function VoicePlayer({
   summary: { durationMs, levels },
   readerKind,
   variant = 'incoming',
+  style,
 }: VoicePlayerProps) {
   const { t } = useTranslation();
   const colors = getBubbleColors(useAppTheme(), variant);
@@ -36,7 +38,7 @@ export function VoicePlayer({
   const duration = formatVoiceTime(Math.max(durationMs, 1000));
 
   return (
-    <View style={styles.player}>
+    <View style={[styles.player, style]}>
       <View style={styles.row}>
         <IconButton
           icon={isActive ? Pause : Play}
