@@ -101,5 +101,5 @@ export function CallStatusView({
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  action: { flexGrow: 1, flexShrink: 1, minWidth: '47%' },
+  action: { flexGrow: 1, flexShrink: 1, minWidth: '33%' },
 }));
