@@ -5,7 +5,7 @@ import { useMemberSession } from '../../hooks/useSession';
 import { formatDate } from '../../i18n/dateFormats';
 import { describeLogChanges, describeLogEntry } from '../../i18n/logSentences';
 import { useLanguage } from '../../i18n/useLanguage';
-import { createThemedStyles, useLayoutSize } from '../../theme';
+import { createThemedStyles, useIsStackedLayout, useLayoutSize } from '../../theme';
 import { AppText } from '../common/AppText';
 import { IconCircle } from '../common/IconCircle';
 import { getLogIcon } from './logIcons';
@@ -22,6 +22,7 @@ export function LogEntryRow({ entry, isFirstOfDay, isLastOfDay }: LogEntryRowPro
   const language = useLanguage();
   const styles = useStyles();
   const isWide = useLayoutSize() === 'desktop';
+  const isStacked = useIsStackedLayout();
   const department = useMemberSession().departments.find(({ id }) => id === entry.departmentId);
   const time = formatDate(entry.at, 'timeWithSeconds', language);
 
@@ -36,7 +37,7 @@ export function LogEntryRow({ entry, isFirstOfDay, isLastOfDay }: LogEntryRowPro
         accessible
         style={[styles.row, isFirstOfDay ? styles.first : styles.next, isLastOfDay && styles.last]}
       >
-        <IconCircle {...getLogIcon(entry)} size="sm" />
+        {!isStacked && <IconCircle {...getLogIcon(entry)} size="sm" />}
         <View style={[styles.body, isWide && styles.wideBody]}>
           <View style={[styles.text, isWide && styles.wideText]}>
             <AppText variant="label">{describeLogEntry(t, entry)}</AppText>

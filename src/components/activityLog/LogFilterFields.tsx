@@ -61,7 +61,7 @@ export function LogFilterFields({ filter, onChange, horizontal = false }: LogFil
   return (
     <View style={[styles.fields, horizontal && styles.row]}>
       <FilterSelect
-        containerStyle={fieldStyle}
+        containerStyle={[fieldStyle, horizontal && styles.wideField]}
         label={t('activityLog.action')}
         options={LOG_CATEGORIES.map((value) => ({
           value,
@@ -106,4 +106,5 @@ const useStyles = createThemedStyles(({ spacing, sizes }) => ({
   fields: { gap: spacing.md },
   row: { flexDirection: 'row', flexWrap: 'wrap' },
   field: { flexGrow: 1, flexBasis: sizes.contentWidth.narrow / 3 },
+  wideField: { flexBasis: sizes.contentWidth.narrow / 2 },
 }));

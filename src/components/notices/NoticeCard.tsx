@@ -7,7 +7,7 @@ import { useStaffSession } from '../../hooks/useSession';
 import { formatDate } from '../../i18n/dateFormats';
 import { useLanguage } from '../../i18n/useLanguage';
 import { deleteNotice } from '../../services/notices/notices';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, useFontScale } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
@@ -16,10 +16,14 @@ import { IconButton } from '../common/IconButton';
 import { IconCircle } from '../common/IconCircle';
 import { runWithErrorToast } from '../common/runWithErrorToast';
 
+/** In dp at a font scale of 1. The controls wrap below a byline that would be narrower. */
+const MIN_BYLINE_WIDTH = 96;
+
 export function NoticeCard({ notice, isUnread }: { notice: Notice; isUnread: boolean }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const styles = useStyles();
+  const fontScale = useFontScale();
   const { staff } = useStaffSession();
 
   async function confirmDeletion() {
@@ -40,7 +44,7 @@ export function NoticeCard({ notice, isUnread }: { notice: Notice; isUnread: boo
         ) : (
           <Avatar name={notice.authorName} filled={isUnread} />
         )}
-        <View style={styles.byline}>
+        <View style={[styles.byline, { flexBasis: MIN_BYLINE_WIDTH * fontScale }]}>
           <AppText variant="secondaryStrong">
             {notice.authorName ?? t('notices.kinds.release')}
           </AppText>
@@ -77,8 +81,8 @@ export function NoticeCard({ notice, isUnread }: { notice: Notice; isUnread: boo
 
 const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
   unread: { backgroundColor: colors.primary.tint },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  byline: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+  byline: { flexGrow: 1, flexShrink: 1 },
   unreadMark: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   dot: {
     width: spacing.sm,

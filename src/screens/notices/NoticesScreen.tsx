@@ -17,12 +17,14 @@ import { useStaffSession } from '../../hooks/useSession';
 import { describeError } from '../../i18n/labels';
 import { useGoBack } from '../../navigation/useAppNavigation';
 import { markNoticesRead } from '../../services/notices/notices';
+import { useLayoutSize } from '../../theme';
 
 const KINDS = ['all', 'team', 'release'] as const;
 
 export function NoticesScreen() {
   const { t } = useTranslation();
   const goBack = useGoBack();
+  const isPhone = useLayoutSize() === 'phone';
   const { staff, hospital } = useStaffSession();
   const notices = useNotices();
   const [kind, setKind] = useState<(typeof KINDS)[number]>('all');
@@ -36,20 +38,21 @@ export function NoticesScreen() {
   }, [newestUnreadId, hospital.id, staff.id]);
 
   const visibleNotices = notices.data?.filter((notice) => kind === 'all' || notice.kind === kind);
+  const composeButton = canPostNotices(staff) && (
+    <Button
+      size={isPhone ? 'large' : 'medium'}
+      icon={SquarePen}
+      label={t('notices.compose')}
+      onPress={() => setIsComposing(true)}
+    />
+  );
+
   return (
     <ScreenLayout
       title={t('notices.title')}
       onBack={goBack}
-      footer={
-        canPostNotices(staff) && (
-          <Button
-            size="large"
-            icon={SquarePen}
-            label={t('notices.compose')}
-            onPress={() => setIsComposing(true)}
-          />
-        )
-      }
+      trailing={!isPhone && composeButton}
+      footer={isPhone && composeButton}
     >
       <ChipGroup
         accessibilityLabel={t('notices.show')}
