@@ -15,7 +15,7 @@ it('gives the same text as i18next for every core key', () => {
   for (const [key, text] of listEntries(coreCatalog)) {
     const names = text.match(/(?<=\{\{)\w+/g) ?? [];
     const params = Object.fromEntries(names.map((name) => [name, `<${name}> & $1`]));
-    expect(translateCoreText(undefined, key, params)).toBe(i18n.t(key, params));
+    expect(translateCoreText(undefined, key, params)).toBe(i18n.t(key, { replace: params }));
   }
 });
 

@@ -57,7 +57,7 @@ export function RootNavigator() {
         maxWidth="narrow"
         footer={<Button variant="outline" label={t('common.signOut')} onPress={signOut} />}
       >
-        <ErrorState title={t('errors.unreachable')} onRetry={retry} />
+        <ErrorState onRetry={retry} />
       </ScreenLayout>
     );
   }

@@ -26,7 +26,7 @@ test('a session that cannot load', async ({ hospital, openMember, t }) => {
   const { page } = await openMember(await hospital.addStaff({ device: 'none' }), { path: null });
   await page.route('**/firestoreClient-*.js', (route) => route.abort());
   await page.goto('/');
-  await captureWithText(page, t('errors.unreachable'), 'session-unavailable');
+  await captureWithText(page, t('components.loadFailed.title'), 'session-unavailable');
 });
 
 test('an app whose screens are still downloading', async ({ openClient, t }) => {

@@ -17,6 +17,8 @@ export function BoardFilterBar({ board, onOpenDepartments }: BoardFilterBarProps
   const { t } = useTranslation();
   const styles = useStyles();
   const { filters, saveFilters, countsByStatus } = board;
+  // Until the calls have loaded, a zero would claim that there are none.
+  const formatCount = (count: number) => (count === 0 && board.loadStatus !== 'live' ? '–' : count);
   return (
     <ScrollView
       horizontal
@@ -28,7 +30,7 @@ export function BoardFilterBar({ board, onOpenDepartments }: BoardFilterBarProps
         accessibilityLabel={t('station.statusFilter')}
         options={STATUS_FILTERS.map((value) => ({
           value,
-          label: t(`station.filter.${value}`, { total: countsByStatus[value] }),
+          label: t(`station.filter.${value}`, { total: formatCount(countsByStatus[value]) }),
         }))}
         value={filters.status}
         onChange={(status) => saveFilters({ ...filters, status })}

@@ -49,6 +49,11 @@ describe('cards', () => {
     expect(screen.queryByText('All quiet')).not.toBeOnTheScreen();
   });
 
+  test('a board whose calls failed to load does not count them as zero', async () => {
+    await renderBoard({ status: 'error' });
+    expect(screen.getByText('All open –')).toBeOnTheScreen();
+  });
+
   test('a held call names its holder', async () => {
     await renderBoard({ calls: [buildCall({ status: 'coming', holderName: 'Tom' })] });
     expect(screen.getByText('Tom is on the way')).toBeOnTheScreen();
