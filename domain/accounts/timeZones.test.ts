@@ -8,3 +8,8 @@ test.each([
 ])('"%s" finds %s', (searchText, name) => {
   expect(searchTimeZones(searchText).map((option) => option.name)).toContain(name);
 });
+
+test('a zone whose name matches precedes one that matches by another city', () => {
+  const names = searchTimeZones('lon').map((option) => option.name);
+  expect(names.indexOf('Europe/London')).toBeLessThan(names.indexOf('Africa/Blantyre'));
+});

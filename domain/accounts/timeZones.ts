@@ -1,4 +1,5 @@
 import { rawTimeZones } from '@vvo/tzdb';
+import { partition } from 'es-toolkit';
 import { matchesSearch } from '../search';
 
 interface TimeZoneOption {
@@ -8,9 +9,12 @@ interface TimeZoneOption {
   description: string;
 }
 
-/** Hermes has no `Intl.supportedValuesOf`, so the list comes from the tz database. */
+/**
+ * Zones whose own name matches come first. The list comes from the tz database and is in English,
+ * because Hermes has neither `Intl.supportedValuesOf` nor `Intl.DisplayNames`.
+ */
 export function searchTimeZones(searchText: string): TimeZoneOption[] {
-  return rawTimeZones
+  const options = rawTimeZones
     .filter(({ group, countryName, mainCities, alternativeName }) =>
       matchesSearch([...group, ...mainCities, countryName, alternativeName], searchText),
     )
@@ -19,6 +23,7 @@ export function searchTimeZones(searchText: string): TimeZoneOption[] {
       description: [countryName, mainCities.join(', ')].join(' · '),
     }))
     .sort((first, second) => first.name.localeCompare(second.name));
+  return partition(options, ({ name }) => matchesSearch([name], searchText)).flat();
 }
 
 export function formatTimeZone(name: string): string {

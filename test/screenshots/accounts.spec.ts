@@ -87,7 +87,7 @@ test('opening an invite without a connection', async ({ hospital, openClient, t 
   await page.goto(
     buildInviteUrl('', { hospitalCode: hospital.document.code, token: 'A'.repeat(24) }),
   );
-  await captureWithText(page, t('errors.unreachable'), 'account-invite-offline');
+  await captureWithText(page, t('components.loadFailed.title'), 'account-invite-offline');
 });
 
 test('recovering an administrator account', async ({ hospital, server, openClient, t }) => {

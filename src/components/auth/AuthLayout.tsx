@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, useLayoutSize } from '../../theme';
+import { BrandMark } from '../common/BrandMark';
 import { IconCircle } from '../common/IconCircle';
 import { ScreenHeader, type ScreenHeaderProps } from '../common/ScreenHeader';
 import { ScreenLayout } from '../common/ScreenLayout';
@@ -35,7 +36,12 @@ export function AuthLayout({
         contentStyle={[styles.content, layoutSize !== 'phone' && styles.centeredContent]}
       >
         {isComplete && <IconCircle icon={Check} tone="success" size="lg" />}
-        {title && <ScreenHeader title={title} subtitle={subtitle} />}
+        {!isComplete && title && layoutSize === 'tablet' && <BrandMark size="lg" />}
+        {title && (
+          <View style={styles.header}>
+            <ScreenHeader title={title} subtitle={subtitle} />
+          </View>
+        )}
         {children}
       </ScreenLayout>
     </View>
@@ -45,6 +51,7 @@ export function AuthLayout({
 const useStyles = createThemedStyles(({ colors, spacing, sizes }) => ({
   screen: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
   panel: { width: '45%', margin: spacing.lg },
+  header: { marginBottom: spacing.xs },
   content: { gap: spacing.lg },
   centeredContent: { justifyContent: 'center', paddingBottom: sizes.circle.xl },
 }));

@@ -17,6 +17,8 @@ const FEATURES = [
 ] as const satisfies { key: string; icon: LucideIcon }[];
 
 const RING_OPACITY = 0.5;
+/** Wraps the tagline into two lines of similar length. */
+const MAX_TEXT_WIDTH = 360;
 
 interface BrandPanelProps {
   showsFeatures?: boolean;
@@ -88,7 +90,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows }
       borderRadius: radii.full,
       boxShadow: shadows.raised,
     },
-    text: { gap: spacing.xs, width: '100%', maxWidth: sizes.contentWidth.narrow },
+    text: { gap: spacing.xs, width: '100%', maxWidth: MAX_TEXT_WIDTH },
     tagline: { paddingHorizontal: spacing.xxl },
     features: { gap: spacing.lg, marginTop: spacing.xxl, paddingHorizontal: spacing.xxl },
     feature: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },

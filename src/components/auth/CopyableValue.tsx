@@ -10,11 +10,19 @@ import { copyWithToast } from './copyWithToast';
 interface CopyableValueProps {
   label: string;
   value: string;
+  /** Shown in place of `value`, which is still what is copied. */
+  displayText?: string;
   hint?: string;
   testID?: string;
 }
 
-export function CopyableValue({ label, value, hint, testID }: CopyableValueProps) {
+export function CopyableValue({
+  label,
+  value,
+  displayText = value,
+  hint,
+  testID,
+}: CopyableValueProps) {
   const { t } = useTranslation();
   const styles = useStyles();
 
@@ -26,7 +34,7 @@ export function CopyableValue({ label, value, hint, testID }: CopyableValueProps
             {label}
           </AppText>
           <AppText selectable variant="heading" tabular testID={testID}>
-            {value}
+            {displayText}
           </AppText>
         </View>
         <IconButton

@@ -4,7 +4,7 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { hasErrorCode } from '../../../domain/errors';
 import { useJoinDecision } from '../../hooks/useJoinDecision';
 import { describeError } from '../../i18n/labels';
@@ -31,17 +31,16 @@ export function JoinDecisionStep({ details, onBack }: JoinDecisionStepProps) {
 
   return (
     <AuthLayout onBack={onBack}>
-      <View {...liveRegionProps}>
+      <View style={isRejected && styles.fill} {...liveRegionProps}>
         <EmptyState
           icon={isRejected ? UserX : Hourglass}
           tone={isRejected ? 'emergency' : 'warning'}
           title={title}
           message={t(isRejected ? 'join.rejectedMessage' : 'join.pendingMessage')}
+          action={isRejected ? { label: t('common.done'), onPress: onBack } : undefined}
         />
       </View>
-      {isRejected ? (
-        <Button size="large" label={t('common.done')} onPress={onBack} />
-      ) : (
+      {!isRejected && (
         <>
           <ListSection>
             <ListRow icon={Check} tone="success" title={t('join.steps.sent')} />
@@ -69,3 +68,5 @@ export function JoinDecisionStep({ details, onBack }: JoinDecisionStepProps) {
     </AuthLayout>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flexGrow: 1 } });

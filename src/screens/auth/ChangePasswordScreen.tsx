@@ -1,8 +1,11 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
 import { accountSchemas } from '../../../domain/requests/accounts';
 import { NEXT_INPUT_PROPS } from '../../components/auth/inputProps';
 import { SubmitSection } from '../../components/auth/SubmitSection';
+import { Card } from '../../components/common/Card';
 import { FormTextField } from '../../components/common/FormTextField';
+import { IconCircle } from '../../components/common/IconCircle';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { showToast } from '../../components/common/toast';
 import { useRequestForm } from '../../hooks/useRequestForm';
@@ -32,24 +35,27 @@ export function ChangePasswordScreen() {
       contentStyle={styles.content}
       onBack={goBack}
     >
-      <FormTextField
-        control={form.control}
-        name="currentPassword"
-        label={t('changePassword.current')}
-        secureTextEntry
-        autoComplete="current-password"
-        {...NEXT_INPUT_PROPS}
-        onSubmitEditing={() => form.setFocus('newPassword')}
-      />
-      <FormTextField
-        control={form.control}
-        name="newPassword"
-        label={t('account.newPassword')}
-        hint={t('account.passwordHint')}
-        secureTextEntry
-        autoComplete="new-password"
-        onSubmitEditing={form.submit}
-      />
+      <Card style={styles.fields}>
+        <IconCircle icon={KeyRound} />
+        <FormTextField
+          control={form.control}
+          name="currentPassword"
+          label={t('changePassword.current')}
+          secureTextEntry
+          autoComplete="current-password"
+          {...NEXT_INPUT_PROPS}
+          onSubmitEditing={() => form.setFocus('newPassword')}
+        />
+        <FormTextField
+          control={form.control}
+          name="newPassword"
+          label={t('account.newPassword')}
+          hint={t('account.passwordHint')}
+          secureTextEntry
+          autoComplete="new-password"
+          onSubmitEditing={form.submit}
+        />
+      </Card>
       <SubmitSection label={t('changePassword.title')} form={form} />
     </ScreenLayout>
   );
@@ -57,4 +63,5 @@ export function ChangePasswordScreen() {
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   content: { gap: spacing.lg, paddingTop: spacing.md },
+  fields: { gap: spacing.lg },
 }));

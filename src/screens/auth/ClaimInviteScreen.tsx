@@ -93,7 +93,7 @@ function InviteDetails({ role, departmentNames }: InviteSummary) {
         <ListRow
           icon={Building}
           title={departmentNames.join(', ')}
-          subtitle={t('common.departments')}
+          subtitle={t(departmentNames.length === 1 ? 'common.department' : 'common.departments')}
         />
       )}
     </ListSection>
@@ -102,12 +102,21 @@ function InviteDetails({ role, departmentNames }: InviteSummary) {
 
 function InviteError({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const title = describeError(t, error);
+
+  if (hasErrorCode(error, 'unreachable')) return <ErrorState onRetry={onRetry} />;
   if (!hasErrorCode(error, 'invite_invalid', 'invite_expired', 'invite_used_up')) {
     return <ErrorState title={title} onRetry={onRetry} />;
   }
   return (
-    <EmptyState icon={TicketX} tone="warning" title={title} message={t('claimInvite.askAgain')} />
+    <EmptyState
+      icon={TicketX}
+      tone="warning"
+      title={title}
+      message={t('claimInvite.askAgain')}
+      action={{ label: t('common.back'), onPress: goBack }}
+    />
   );
 }
 
