@@ -101,6 +101,7 @@ test('an inactive department', async ({ hospital, openMember, t }) => {
   await page.getByRole('searchbox').fill('xyz');
   await captureWithText(page, t('rooms.noMatch'), 'admin-rooms-no-match');
   await pressButton(page, t('departments.edit'));
+  await expect(page.getByRole('dialog')).toBeVisible();
   await pressButton(page, t('common.delete'));
   await captureWithText(page, t('departments.deleteMessage'), 'admin-department-delete');
 });

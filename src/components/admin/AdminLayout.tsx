@@ -27,7 +27,9 @@ export function AdminLayout({
 }: AdminLayoutProps) {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const isPhone = useLayoutSize() === 'phone';
+  const layoutSize = useLayoutSize();
+  const isPhone = layoutSize === 'phone';
+  const hasBackButton = isPhone || isSubpage;
   const headerButton = action && !isPhone ? <Button {...action} /> : null;
   const footerButton = action && isPhone ? <Button size="large" {...action} /> : null;
 
@@ -36,10 +38,10 @@ export function AdminLayout({
       {!isPhone && <AdminSidebar section={section} />}
       <ScreenLayout
         title={t(`admin.sections.${section}.title`)}
-        subtitle={isPhone || isSubpage ? undefined : t(`admin.sections.${section}.description`)}
-        titleSize={isPhone ? 'small' : 'large'}
+        subtitle={hasBackButton ? undefined : t(`admin.sections.${section}.description`)}
+        titleSize={hasBackButton && layoutSize !== 'desktop' ? 'small' : 'large'}
         maxWidth="wide"
-        onBack={isPhone || isSubpage ? goBack : undefined}
+        onBack={hasBackButton ? goBack : undefined}
         trailing={
           (trailing || headerButton) && (
             <>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DEFAULT_REPEAT_SECONDS, type StepSettings } from '../../../domain/model/chain';
 import { useStaffSession } from '../../hooks/useSession';
-import { createThemedStyles, useLayoutSize } from '../../theme';
+import { createThemedStyles, useIsStackedLayout, useLayoutSize } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
@@ -24,8 +24,21 @@ export function ChainStepCard({ step, number, isLast, onEdit }: ChainStepCardPro
   const styles = useStyles();
   const { roles } = useStaffSession();
   const isSingleRow = useLayoutSize() === 'desktop';
+  const isStacked = useIsStackedLayout();
   const repeatSeconds = step.repeatEverySeconds ?? (isLast ? DEFAULT_REPEAT_SECONDS : null);
 
+  const startTime = (
+    <View>
+      <AppText variant="secondary" tone="muted">
+        {t('chains.starts')}
+      </AppText>
+      <AppText variant="heading">
+        {step.afterSeconds === 0
+          ? t('chains.atOnce')
+          : t('chains.after', { duration: formatStepDuration(t, step.afterSeconds) })}
+      </AppText>
+    </View>
+  );
   const targets = step.targets.map((target) => (
     <Pill
       key={target}
@@ -55,16 +68,7 @@ export function ChainStepCard({ step, number, isLast, onEdit }: ChainStepCardPro
             {number}
           </AppText>
         </View>
-        <View style={isSingleRow ? styles.timeColumn : styles.fill}>
-          <AppText variant="secondary" tone="muted">
-            {t('chains.starts')}
-          </AppText>
-          <AppText variant="heading">
-            {step.afterSeconds === 0
-              ? t('chains.atOnce')
-              : t('chains.after', { duration: formatStepDuration(t, step.afterSeconds) })}
-          </AppText>
-        </View>
+        <View style={isSingleRow ? styles.timeColumn : styles.fill}>{!isStacked && startTime}</View>
         {isSingleRow && <View style={[styles.pills, styles.fill]}>{targets}</View>}
         {isSingleRow && <View style={styles.pills}>{options}</View>}
         <IconButton
@@ -73,6 +77,7 @@ export function ChainStepCard({ step, number, isLast, onEdit }: ChainStepCardPro
           onPress={onEdit}
         />
       </View>
+      {isStacked && startTime}
       {!isSingleRow && (
         <View style={styles.pills}>
           {targets}
@@ -94,6 +99,6 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
     borderRadius: radii.full,
     backgroundColor: colors.primary.tint,
   },
-  timeColumn: { minWidth: sizes.sidebarWidth / 2 },
+  timeColumn: { minWidth: sizes.contentWidth.narrow / 3 },
   pills: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
 }));

@@ -5,7 +5,7 @@ import { hospitalSchemas } from '../../../domain/requests/hospital';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { useStaffSession } from '../../hooks/useSession';
 import { sendAdminRequest } from '../../services/admin/adminRequests';
-import { getRoomUrl } from '../../services/admin/roomLinks';
+import { formatRoomCode, getRoomUrl } from '../../services/admin/roomLinks';
 import { SubmitSection } from '../auth/SubmitSection';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
@@ -72,7 +72,7 @@ export function RoomEditor({ room, onClose, onPrint }: RoomEditorProps) {
   return (
     <BottomSheet
       title={label}
-      subtitle={room.roomCode}
+      subtitle={formatRoomCode(room)}
       onClose={onClose}
       hasUnsavedChanges={form.isDirty}
       footer={

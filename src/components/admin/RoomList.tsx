@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Room } from '../../../domain/model/hospital';
 import { matchesSearch } from '../../../domain/search';
+import { formatRoomCode } from '../../services/admin/roomLinks';
 import { createThemedStyles, useLayoutSize } from '../../theme';
 import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
@@ -53,12 +54,12 @@ export function RoomList({ rooms, header, onSelect }: RoomListProps) {
       ListEmptyComponent={<EmptyState icon={SearchX} tone="neutral" title={t('rooms.noMatch')} />}
       renderItem={({ item: room }) => (
         <View style={styles.cell}>
-          <Card padded={false}>
+          <Card padded={false} style={styles.card}>
             <ListRow
               icon={QrCode}
               tone={room.active ? 'primary' : 'neutral'}
               title={room.label}
-              subtitle={room.roomCode}
+              subtitle={formatRoomCode(room)}
               trailing={room.active ? null : <Pill label={t('admin.inactive')} />}
               onPress={() => onSelect(room)}
             />
@@ -74,5 +75,6 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   phoneContent: { paddingHorizontal: spacing.xl - spacing.xs, paddingBottom: spacing.lg },
   wideContent: { paddingHorizontal: spacing.xxxl - spacing.xs, paddingBottom: spacing.lg },
   header: { gap: spacing.md, paddingHorizontal: spacing.xs, paddingBottom: spacing.md },
-  cell: { padding: spacing.xs },
+  cell: { flexGrow: 1, padding: spacing.xs },
+  card: { flexGrow: 1, justifyContent: 'center' },
 }));

@@ -3,11 +3,16 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { SHEET_STEPS, type RoomSheet } from '../../services/printing/roomSheet';
 import { createThemedStyles, lightTheme, useAppTheme } from '../../theme';
-import { AppText } from '../common/AppText';
+import { AppText, type AppTextProps } from '../common/AppText';
 import { RoomQrCode } from './RoomQrCode';
 
 /** Paper is white in both themes. */
 const { ink, muted, primary, border } = lightTheme.colors;
+
+/** The preview is a picture of the page, so it does not follow the device's text size. */
+function PaperText(props: AppTextProps) {
+  return <AppText allowFontScaling={false} align="center" color={ink} {...props} />;
+}
 
 /** The printed page at screen size. `t` translates into the hospital's language. */
 export function SheetPreview({ sheet, t }: { sheet: RoomSheet; t: TFunction }) {
@@ -15,16 +20,14 @@ export function SheetPreview({ sheet, t }: { sheet: RoomSheet; t: TFunction }) {
   const styles = useStyles();
   return (
     <View style={styles.page}>
-      <AppText variant="secondary" color={muted} align="center">
+      <PaperText variant="secondary" color={muted}>
         {sheet.hospitalName} · {sheet.departmentName}
-      </AppText>
-      <AppText variant="title" color={primary.text} align="center">
+      </PaperText>
+      <PaperText variant="title" color={primary.text}>
         {t('qrSheets.heading')}
-      </AppText>
+      </PaperText>
       <RoomQrCode url={sheet.url} roomLabel={sheet.roomLabel} />
-      <AppText variant="headline" color={ink} align="center">
-        {sheet.roomLabel}
-      </AppText>
+      <PaperText variant="headline">{sheet.roomLabel}</PaperText>
       <View style={styles.steps}>
         {SHEET_STEPS.map(({ name, path }) => (
           <View key={name} style={styles.step}>
@@ -38,19 +41,17 @@ export function SheetPreview({ sheet, t }: { sheet: RoomSheet; t: TFunction }) {
                 strokeLinejoin="round"
               />
             </Svg>
-            <AppText variant="caption" color={ink} align="center">
-              {t(`qrSheets.${name}`)}
-            </AppText>
+            <PaperText variant="caption">{t(`qrSheets.${name}`)}</PaperText>
           </View>
         ))}
       </View>
       <View style={styles.footer}>
-        <AppText variant="secondary" color={muted} align="center">
+        <PaperText variant="secondary" color={muted}>
           {t('qrSheets.roomCode')}
-        </AppText>
-        <AppText variant="heading" color={ink} align="center" selectable>
+        </PaperText>
+        <PaperText variant="heading" selectable>
           {sheet.roomCode}
-        </AppText>
+        </PaperText>
       </View>
     </View>
   );
@@ -58,11 +59,9 @@ export function SheetPreview({ sheet, t }: { sheet: RoomSheet; t: TFunction }) {
 
 const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows }) => ({
   page: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.contentWidth.narrow,
     gap: spacing.sm,
-    padding: spacing.xl,
+    paddingVertical: spacing.xl,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.sm,
     backgroundColor: colors.paper,
     boxShadow: shadows.card,

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { BUILT_IN_TARGETS, getTargetRoleId, type ChainTarget } from '../../../domain/model/chain';
 import type { BuiltInRole, Role } from '../../../domain/model/staff';
+import { sortRoles } from '../../hooks/useAssignmentOptions';
 import { getRoleName } from '../../i18n/labels';
 import type { SelectOption } from '../common/ChipGroup';
 
@@ -30,7 +31,7 @@ export function getTargetOptions(
   roles: Role[],
   selectedTargets: ChainTarget[],
 ): SelectOption<ChainTarget>[] {
-  const roleTargets = roles
+  const roleTargets = sortRoles(roles)
     .filter((role) => !ROLES_WITH_BUILT_IN_TARGET.includes(role.builtIn))
     .map((role): ChainTarget => `role:${role.id}`);
   const targets = new Set([...BUILT_IN_TARGETS, ...roleTargets, ...selectedTargets]);

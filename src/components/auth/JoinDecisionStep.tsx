@@ -12,6 +12,7 @@ import type { SignInDetails } from '../../services/accounts/accounts';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
+import { IconCircle } from '../common/IconCircle';
 import { ListRow } from '../common/ListRow';
 import { ListSection } from '../common/ListSection';
 import { useAnnouncement } from '../common/useAnnouncement';
@@ -43,11 +44,16 @@ export function JoinDecisionStep({ details, onBack }: JoinDecisionStepProps) {
       {!isRejected && (
         <>
           <ListSection>
-            <ListRow icon={Check} tone="success" title={t('join.steps.sent')} />
-            <ListRow icon={Hourglass} tone="warning" title={t('join.steps.review')} />
             <ListRow
-              icon={LogIn}
-              tone="neutral"
+              leading={<IconCircle icon={Check} tone="success" size="sm" />}
+              title={t('join.steps.sent')}
+            />
+            <ListRow
+              leading={<IconCircle icon={Hourglass} tone="warning" size="sm" />}
+              title={t('join.steps.review')}
+            />
+            <ListRow
+              leading={<IconCircle icon={LogIn} tone="neutral" size="sm" />}
               title={t('join.steps.signIn')}
               subtitle={t('join.steps.signInDetails', {
                 hospitalCode: details.hospitalCode,

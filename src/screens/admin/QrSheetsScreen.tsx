@@ -7,6 +7,7 @@ import { Columns } from '../../components/admin/Columns';
 import { getDepartmentOptions } from '../../components/admin/departmentOptions';
 import { PendingState } from '../../components/admin/PendingState';
 import { SheetPreview } from '../../components/admin/SheetPreview';
+import { useSectionNavigation } from '../../components/admin/useSectionNavigation';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
@@ -21,6 +22,7 @@ const ALL_DEPARTMENTS = '*';
 
 export function QrSheetsScreen() {
   const { t } = useTranslation();
+  const { switchSection } = useSectionNavigation();
   const params = useRouteParams<'AdminQrSheets'>();
   const { departments } = useStaffSession();
   const [departmentId, setDepartmentId] = useState(params?.departmentId ?? ALL_DEPARTMENTS);
@@ -75,7 +77,15 @@ export function QrSheetsScreen() {
           {firstSheet ? (
             <SheetPreview sheet={firstSheet} t={ready.translateSheet} />
           ) : (
-            <EmptyState icon={Printer} tone="neutral" title={t('qrSheets.emptyTitle')} />
+            <EmptyState
+              icon={Printer}
+              tone="neutral"
+              title={t('qrSheets.emptyTitle')}
+              action={{
+                label: t('admin.sections.AdminDepartments.title'),
+                onPress: () => switchSection('AdminDepartments'),
+              }}
+            />
           )}
         </Columns>
       )}

@@ -14,6 +14,7 @@ import { NewRoomEditor } from '../../components/admin/NewRoomEditor';
 import { PendingState } from '../../components/admin/PendingState';
 import { RoomEditor } from '../../components/admin/RoomEditor';
 import { RoomList } from '../../components/admin/RoomList';
+import { useSectionNavigation } from '../../components/admin/useSectionNavigation';
 import { Banner } from '../../components/common/Banner';
 import { EmptyState } from '../../components/common/EmptyState';
 import { IconButton } from '../../components/common/IconButton';
@@ -41,6 +42,7 @@ function DepartmentRooms({ department }: { department: Department }) {
   const printButton = {
     icon: Printer,
     label: t('qrSheets.printAll'),
+    disabled: !department.active,
     onPress: () => navigation.navigate('AdminQrSheets', { departmentId }),
   };
   const inactiveNotice = !department.active && (
@@ -119,12 +121,21 @@ function DepartmentRooms({ department }: { department: Department }) {
 
 export function RoomsScreen() {
   const { t } = useTranslation();
+  const { switchSection } = useSectionNavigation();
   const { departmentId } = useRouteParams<'AdminRooms'>();
   const department = useStaffSession().departments.find(({ id }) => id === departmentId);
   if (department) return <DepartmentRooms department={department} />;
   return (
     <AdminLayout section="AdminDepartments" isSubpage>
-      <EmptyState icon={DoorOpen} tone="neutral" title={t('errors.not_found')} />
+      <EmptyState
+        icon={DoorOpen}
+        tone="neutral"
+        title={t('errors.not_found')}
+        action={{
+          label: t('qrSheets.allDepartments'),
+          onPress: () => switchSection('AdminDepartments'),
+        }}
+      />
     </AdminLayout>
   );
 }

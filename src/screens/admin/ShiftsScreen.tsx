@@ -1,5 +1,6 @@
 import { getISODay } from 'date-fns/getISODay';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +18,7 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { SelectField } from '../../components/common/SelectField';
 import { useActiveStaff, useShifts } from '../../hooks/admin/useAdminData';
 import { useStaffSession } from '../../hooks/useSession';
+import { createThemedStyles, useLayoutSize } from '../../theme';
 
 function DepartmentSchedule({ departmentId }: { departmentId: string }) {
   const { t } = useTranslation();
@@ -39,6 +41,7 @@ function DepartmentSchedule({ departmentId }: { departmentId: string }) {
         title={t('schedule.noStaffTitle')}
         message={t('schedule.noStaff')}
         action={{
+          icon: Users,
           label: t('admin.sections.AdminStaff.title'),
           onPress: () => switchSection('AdminStaff'),
         }}
@@ -65,6 +68,8 @@ export function ShiftsScreen() {
   const { t } = useTranslation();
   const { hospital, departments } = useStaffSession();
   const { switchSection } = useSectionNavigation();
+  const styles = useStyles();
+  const isDesktop = useLayoutSize() === 'desktop';
   const [departmentId, setDepartmentId] = useState<string | null>(null);
   const department = departments.find(({ id }) => id === departmentId) ?? departments[0];
 
@@ -78,6 +83,7 @@ export function ShiftsScreen() {
             options={getDepartmentOptions(departments)}
             value={department.id}
             onChange={setDepartmentId}
+            containerStyle={isDesktop && styles.firstColumn}
           />
           <DepartmentSchedule departmentId={department.id} />
         </>
@@ -85,9 +91,17 @@ export function ShiftsScreen() {
         <EmptyState
           icon={CalendarDays}
           title={t('departments.emptyTitle')}
-          action={{ label: t('departments.add'), onPress: () => switchSection('AdminDepartments') }}
+          action={{
+            icon: Plus,
+            label: t('departments.add'),
+            onPress: () => switchSection('AdminDepartments'),
+          }}
         />
       )}
     </AdminLayout>
   );
 }
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  firstColumn: { width: '50%', paddingEnd: spacing.md },
+}));

@@ -1,24 +1,22 @@
 import type { Department, Hospital, Room } from '../../../domain/model/hospital';
-import { getRoomUrl } from '../admin/roomLinks';
+import { formatRoomCode, getRoomUrl } from '../admin/roomLinks';
 
 /** What one printed page says about its room. */
 export interface RoomSheet {
   hospitalName: string;
   departmentName: string;
   roomLabel: string;
-  /** In two groups, for reading aloud and typing. */
   roomCode: string;
   url: string;
   stationPhone: string | null;
 }
 
 export function createRoomSheet(hospital: Hospital, department: Department, room: Room): RoomSheet {
-  const half = room.roomCode.length / 2;
   return {
     hospitalName: hospital.name,
     departmentName: department.name,
     roomLabel: room.label,
-    roomCode: `${room.roomCode.slice(0, half)} ${room.roomCode.slice(half)}`,
+    roomCode: formatRoomCode(room),
     url: getRoomUrl(room),
     stationPhone: department.stationPhone ?? hospital.stationPhone,
   };

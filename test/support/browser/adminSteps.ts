@@ -3,8 +3,6 @@ import type { TFunction } from 'i18next';
 import { fillField, pressButton } from './controls';
 import { decodePrintedQrCodes } from './printing';
 
-export { getButton } from './controls';
-
 /** Starts on Departments & rooms, and ends on the new department's screen. */
 export async function addDepartment(page: Page, t: TFunction, name: string): Promise<void> {
   await pressButton(page, t('departments.add'));
