@@ -1,4 +1,6 @@
+import type { Page } from '@playwright/test';
 import { buildRoomUrl } from '../../domain/codes';
+import { MAX_NAME_LENGTH, MAX_ROOM_LABEL_LENGTH } from '../../domain/limits';
 import { readQuery } from '../../functions/src/core/collections';
 import { addDepartment, addRoom, printRoomSheet } from '../support/browser/adminSteps';
 import { fillField, pressButton } from '../support/browser/controls';
@@ -6,6 +8,12 @@ import { expect, test } from '../support/browser/fixtures';
 import { decodePrintedQrCodes, openPrintedDocument } from '../support/browser/printing';
 import { SITE_ORIGIN } from '../support/browser/site';
 import { createPatientCaller } from '../support/callers';
+
+async function countPrintedPages(page: Page, format: 'A4' | 'Letter'): Promise<number> {
+  const printedPage = await openPrintedDocument(page);
+  const pdf = await printedPage.pdf({ format });
+  return pdf.toString('latin1').match(/\/Type \/Page\b/g)?.length ?? 0;
+}
 
 test('acceptance 11: after emergency step 2 is changed to 30 s, the next emergency escalates at 30 s and the log shows the edit', async ({
   hospital,
@@ -87,11 +95,29 @@ test('rooms imported from a file print on one page each', async ({ hospital, ope
   expect((await decodePrintedQrCodes(page)).sort()).toEqual(
     rooms.map(({ roomCode }) => buildRoomUrl(SITE_ORIGIN, roomCode)).sort(),
   );
-  const printedPage = await openPrintedDocument(page);
-  for (const format of ['A4', 'Letter']) {
-    const pdf = await printedPage.pdf({ format });
-    expect(pdf.toString('latin1').match(/\/Type \/Page\b/g), format).toHaveLength(3);
-  }
+  expect(await countPrintedPages(page, 'A4')).toBe(3);
+  expect(await countPrintedPages(page, 'Letter')).toBe(3);
+});
+
+test('a German sheet with the longest names fits one Letter page', async ({
+  hospital,
+  server,
+  openMember,
+  t,
+}) => {
+  const name = 'Klinikum '.repeat(10).slice(0, MAX_NAME_LENGTH);
+  const label = 'Zimmer '.repeat(10).slice(0, MAX_ROOM_LABEL_LENGTH);
+  await server.database.doc(`hospitals/${hospital.id}`).update({ name, defaultLang: 'de' });
+  await hospital.collections.departments.doc(hospital.department.id).update({ name });
+  await hospital.collections.rooms.doc(hospital.room.id).update({ label });
+  const { page } = await openMember(await hospital.addAdmin(), { path: '/admin/sheets' });
+
+  await pressButton(page, t('qrSheets.print', { count: 1 }));
+
+  expect(await countPrintedPages(page, 'Letter')).toBe(1);
+  expect(await decodePrintedQrCodes(page)).toEqual([
+    buildRoomUrl(SITE_ORIGIN, hospital.room.roomCode),
+  ]);
 });
 
 test('the sidebar asks before it discards unsaved settings', async ({

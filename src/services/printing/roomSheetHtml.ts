@@ -7,23 +7,25 @@ import { SHEET_STEPS, type RoomSheet } from './roomSheet';
 
 const { colors } = lightTheme;
 
-// A sheet is at most 245 mm high, which fits both A4 and US Letter inside the margins.
+// A sheet is at most 245 mm high, which fits both A4 and US Letter inside the margins:
+// long names and translations shrink the QR code.
 // The last rule spares a browser from laying out thousands of sheets before it prints them.
 const STYLES = `
 @page { margin: 12mm; }
 * { box-sizing: border-box; margin: 0; }
 body { font: 13pt/1.3 Inter, system-ui, sans-serif; color: ${colors.ink}; background: ${colors.paper}; text-align: center; }
-section { max-width: 180mm; margin: auto; padding-top: 4mm; break-inside: avoid; overflow-wrap: anywhere; }
+section { display: flex; flex-direction: column; max-width: 180mm; max-height: 245mm; margin: auto; padding-top: 4mm; break-inside: avoid; overflow-wrap: anywhere; }
 section + section { break-before: page; }
-h1 { font-size: 36pt; color: ${colors.primary.text}; }
+h1 { font-size: 36pt; line-height: 1.15; color: ${colors.primary.text}; }
 h2 { font-size: 26pt; }
 .muted { color: ${colors.muted}; }
-.qr { width: 92mm; height: 92mm; margin: 4mm auto; border: 1mm solid ${colors.primary.text}; border-radius: 6mm; overflow: hidden; }
-.qr svg { display: block; }
+.qr { position: relative; height: 92mm; min-height: 0; aspect-ratio: 1; margin: 4mm auto; border: 1mm solid ${colors.primary.text}; border-radius: 6mm; overflow: hidden; }
+.qr svg { position: absolute; top: 0; left: 0; width: 100%; height: 100%; }
 ol { display: flex; gap: 6mm; margin: 7mm 0; padding: 0; list-style: none; font-weight: 600; }
 li { flex: 1; }
 li svg { display: block; width: 20mm; height: 20mm; margin: 0 auto 2mm; fill: none; stroke: ${colors.primary.text}; stroke-width: 1.4; stroke-linecap: round; stroke-linejoin: round; }
 footer { padding-top: 5mm; border-top: 0.3mm solid ${colors.border}; line-height: 1.5; }
+footer bdi { display: inline-block; }
 .code { font: 700 18pt ui-monospace, monospace; }
 @media screen { section { content-visibility: auto; contain-intrinsic-size: auto 245mm; } }
 `;
