@@ -16,7 +16,12 @@ test('people', async ({ hospital, openMember, t }) => {
     departmentIds: [hospital.department.id, surgery.id],
     onShift: false,
   });
-  await hospital.addStaff({ displayName: 'Li Wei', status: 'disabled', onShift: false });
+  await hospital.addStaff({
+    displayName: 'Li Wei',
+    login: 'wei',
+    status: 'disabled',
+    onShift: false,
+  });
   const locked = await hospital.addStaff({
     displayName: 'James Okafor',
     login: 'james',
@@ -35,6 +40,7 @@ test('people', async ({ hospital, openMember, t }) => {
 
   await page.reload();
   await page.getByRole('button', { name: locked.displayName }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
   await pressButton(page, t('staffAdmin.deactivate'));
   await captureWithText(page, t('staffAdmin.deactivateMessage'), 'staff-deactivate');
 

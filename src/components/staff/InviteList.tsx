@@ -10,6 +10,7 @@ import { formatDate } from '../../i18n/dateFormats';
 import { useLanguage } from '../../i18n/useLanguage';
 import { buildInviteQuery } from '../../services/accounts/staffAdministration';
 import { sendAdminRequest } from '../../services/admin/adminRequests';
+import { PendingState } from '../admin/PendingState';
 import { Banner } from '../common/Banner';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
@@ -19,7 +20,7 @@ import { EmptyState } from '../common/EmptyState';
 import { ListRow } from '../common/ListRow';
 import { Pill } from '../common/Pill';
 import { runWithErrorToast } from '../common/runWithErrorToast';
-import { CardList, PendingCardList } from './CardList';
+import { CardList, ListPlaceholder } from './CardList';
 import { InviteLinkCard } from './InviteLinkCard';
 
 function useInviteDescription(invite: Invite) {
@@ -27,18 +28,17 @@ function useInviteDescription(invite: Invite) {
   const language = useLanguage();
   const { getRoleNames, getDepartmentNames } = useAssignmentOptions();
   const status = useServerTime((now) => getInviteStatus(invite, now));
-  const names = [getRoleNames([invite.roleId]), getDepartmentNames(invite.departmentIds)];
+  const summary = t('invites.summary', {
+    usedCount: invite.maxUses - invite.usesLeft,
+    maxUses: invite.maxUses,
+    date: formatDate(invite.expiresAt, 'dateAndTime', language),
+  });
   return {
     status,
-    title: names
-      .map((list) => list.join(', '))
+    title: getRoleNames([invite.roleId]).join(),
+    subtitle: [getDepartmentNames(invite.departmentIds).join(', '), summary]
       .filter(Boolean)
-      .join(' · '),
-    subtitle: t('invites.summary', {
-      usedCount: invite.maxUses - invite.usesLeft,
-      maxUses: invite.maxUses,
-      date: formatDate(invite.expiresAt, 'dateAndTime', language),
-    }),
+      .join('\n'),
   };
 }
 
@@ -100,7 +100,13 @@ export function InviteList() {
   const invites = useLiveQuery(buildInviteQuery(hospital.id));
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
-  if (invites.status !== 'ready') return <PendingCardList sources={[invites]} />;
+  if (invites.status !== 'ready') {
+    return (
+      <ListPlaceholder>
+        <PendingState sources={[invites]} />
+      </ListPlaceholder>
+    );
+  }
   const selected = invites.data.find(({ id }) => id === selectedId);
   return (
     <>

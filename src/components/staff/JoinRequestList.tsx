@@ -15,6 +15,7 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { requestConfirmation } from '../common/confirmation';
 import { EmptyState } from '../common/EmptyState';
+import { IconRow } from '../common/IconRow';
 import { runWithErrorToast } from '../common/runWithErrorToast';
 import { ApproveSheet } from './ApproveSheet';
 import { CardList } from './CardList';
@@ -39,18 +40,15 @@ function JoinRequestCard({ applicant, onApprove }: { applicant: Staff; onApprove
 
   return (
     <Card style={styles.card}>
-      <View style={styles.person}>
-        <Avatar name={name} tone="warning" />
-        <View style={styles.text}>
-          <AppText variant="bodyStrong">{name}</AppText>
-          <AppText variant="secondary" tone="muted">
-            {details.filter(Boolean).join(' · ')}
-          </AppText>
-          <AppText variant="secondary" tone="muted">
-            {formatDate(applicant.createdAt, 'dateAndTime', language)}
-          </AppText>
-        </View>
-      </View>
+      <IconRow icon={<Avatar name={name} tone="warning" />} style={styles.person}>
+        <AppText variant="bodyStrong">{name}</AppText>
+        <AppText variant="secondary" tone="muted">
+          {details.filter(Boolean).join(' · ')}
+        </AppText>
+        <AppText variant="secondary" tone="muted">
+          {formatDate(applicant.createdAt, 'dateAndTime', language)}
+        </AppText>
+      </IconRow>
       <View style={styles.actions}>
         <Button
           variant="outline"
@@ -101,15 +99,7 @@ export function JoinRequestList({ applicants }: { applicants: Staff[] }) {
 const useStyles = createThemedStyles(({ spacing, sizes }) => ({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   // The buttons share the row when they fit and otherwise wrap to a full-width row of their own.
-  person: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    flexGrow: 1000,
-    flexShrink: 1,
-    flexBasis: sizes.contentWidth.narrow / 2,
-  },
-  text: { flex: 1 },
+  person: { flexGrow: 1000, flexShrink: 1, flexBasis: sizes.contentWidth.narrow / 2 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, flexGrow: 1, flexShrink: 1 },
   action: { flexGrow: 1, minWidth: sizes.circle.xl },
 }));

@@ -32,7 +32,7 @@ function RecoveryCodeSheet({ onClose }: { onClose: () => void }) {
   if (recoveryCode === null) {
     return (
       <BottomSheet
-        title={t('recovery.code')}
+        title={t('recovery.title')}
         onClose={onClose}
         footer={<Button size="large" label={t('recovery.replace')} onPress={replaceCode} />}
       >
@@ -42,7 +42,7 @@ function RecoveryCodeSheet({ onClose }: { onClose: () => void }) {
   }
   return (
     <BottomSheet
-      title={t('recovery.code')}
+      title={t('recovery.title')}
       onClose={() => void confirmClose()}
       footer={<Button size="large" label={t('recovery.saved')} onPress={onClose} />}
     >

@@ -70,7 +70,14 @@ export function RoleSheet({
       onClose={onClose}
       footer={<SubmitSection label={t(role ? 'common.save' : 'roles.create')} form={form} />}
     >
-      {isCustom && <FormTextField control={form.control} name="name" label={t('roles.name')} />}
+      {isCustom && (
+        <FormTextField
+          control={form.control}
+          name="name"
+          label={t('roles.name')}
+          autoFocus={!role}
+        />
+      )}
       <FormSwitchRow
         control={form.control}
         name="receivesEmergency"

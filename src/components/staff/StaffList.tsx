@@ -7,6 +7,7 @@ import { matchesSearch } from '../../../domain/search';
 import { useAssignmentOptions } from '../../hooks/useAssignmentOptions';
 import { useRequestResult } from '../../hooks/useRequestResult';
 import { sendAdminRequest } from '../../services/admin/adminRequests';
+import { useLayoutSize } from '../../theme';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
@@ -34,6 +35,7 @@ function StaffPill({ staff, isLocked }: { staff: Staff; isLocked: boolean }) {
 export function StaffList({ staff }: { staff: Staff[] }) {
   const { t } = useTranslation();
   const { getRoleNames, getDepartmentNames } = useAssignmentOptions();
+  const isPhone = useLayoutSize() === 'phone';
   const [searchText, setSearchText] = useState('');
   const [selectedId, setSelectedId] = useState<string | null>(null);
   // Lockouts are not readable by clients, so they are requested again whenever a sheet opens or closes.
@@ -52,15 +54,23 @@ export function StaffList({ staff }: { staff: Staff[] }) {
 
   return (
     <>
-      <SearchField label={t('staffAdmin.search')} value={searchText} onChangeText={setSearchText} />
       <CardList
         items={matches}
-        emptyState={<EmptyState icon={SearchX} title={t('staffAdmin.noMatch')} />}
+        header={
+          <SearchField
+            label={t('staffAdmin.search')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        }
+        emptyState={<EmptyState icon={SearchX} tone="neutral" title={t('staffAdmin.noMatch')} />}
         renderCard={(member) => (
           <Card padded={false}>
             <ListRow
               title={member.displayName}
-              subtitle={getDetails(member).filter(Boolean).join(' · ')}
+              subtitle={getDetails(member)
+                .filter(Boolean)
+                .join(isPhone ? '\n' : ' · ')}
               leading={
                 <Avatar
                   name={member.displayName}

@@ -13,6 +13,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BuiltInRole, Role } from '../../../domain/model/staff';
 import { AdminLayout } from '../../components/admin/AdminLayout';
+import { Columns } from '../../components/admin/Columns';
 import { PendingState } from '../../components/admin/PendingState';
 import { ListRow } from '../../components/common/ListRow';
 import { ListSection } from '../../components/common/ListSection';
@@ -69,18 +70,20 @@ export function AdminRolesScreen() {
       section="AdminRoles"
       action={{ label: t('roles.new'), icon: Plus, onPress: () => setIsCreating(true) }}
     >
-      <ListSection title={t('roles.builtIn')}>{builtInRoles.map(renderRole)}</ListSection>
-      <ListSection title={t('roles.custom')}>
-        {customRoles.map(renderRole)}
-        {customRoles.length === 0 && (
-          <ListRow
-            icon={Tag}
-            tone="neutral"
-            title={t('roles.emptyTitle')}
-            subtitle={t('roles.emptyMessage')}
-          />
-        )}
-      </ListSection>
+      <Columns>
+        <ListSection title={t('roles.builtIn')}>{builtInRoles.map(renderRole)}</ListSection>
+        <ListSection title={t('roles.custom')}>
+          {customRoles.map(renderRole)}
+          {customRoles.length === 0 && (
+            <ListRow
+              icon={Tag}
+              tone="neutral"
+              title={t('roles.emptyTitle')}
+              subtitle={t('roles.emptyMessage')}
+            />
+          )}
+        </ListSection>
+      </Columns>
       {isCreating && <RoleSheet onClose={() => setIsCreating(false)} />}
       {selected && (
         <RoleSheet

@@ -5,8 +5,6 @@ import { fillField, pressButton } from './controls';
 
 const PASSWORD = 'correct horse battery';
 
-export { pressButton as pressLastButton };
-
 async function fillFields(page: Page, values: Record<string, string>): Promise<void> {
   for (const [name, value] of Object.entries(values)) {
     await fillField(page, name, value);
