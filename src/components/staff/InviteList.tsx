@@ -36,7 +36,8 @@ function useInviteDescription(invite: Invite) {
   return {
     status,
     title: getRoleNames([invite.roleId]).join(),
-    subtitle: [getDepartmentNames(invite.departmentIds).join(', '), summary]
+    // The translated text comes first, because it sets the writing direction.
+    subtitle: [summary, getDepartmentNames(invite.departmentIds).join(', ')]
       .filter(Boolean)
       .join('\n'),
   };
