@@ -8,7 +8,7 @@ import { SHEET_STEPS, type RoomSheet } from './roomSheet';
 const { colors } = lightTheme;
 
 // A sheet is at most 245 mm high, which fits both A4 and US Letter inside the margins:
-// long names and translations shrink the QR code.
+// long names and translations shrink the QR code, whose min-width covers a missing aspect-ratio.
 // The last rule spares a browser from laying out thousands of sheets before it prints them.
 const STYLES = `
 @page { margin: 12mm; }
@@ -19,7 +19,7 @@ section + section { break-before: page; }
 h1 { font-size: 36pt; line-height: 1.15; color: ${colors.primary.text}; }
 h2 { font-size: 26pt; }
 .muted { color: ${colors.muted}; }
-.qr { position: relative; height: 92mm; min-height: 0; aspect-ratio: 1; margin: 4mm auto; border: 1mm solid ${colors.primary.text}; border-radius: 6mm; overflow: hidden; }
+.qr { position: relative; height: 92mm; min-width: 60mm; min-height: 0; aspect-ratio: 1; margin: 4mm auto; border: 1mm solid ${colors.primary.text}; border-radius: 6mm; overflow: hidden; }
 .qr svg { position: absolute; top: 0; left: 0; width: 100%; height: 100%; }
 ol { display: flex; gap: 6mm; margin: 7mm 0; padding: 0; list-style: none; font-weight: 600; }
 li { flex: 1; }
