@@ -47,7 +47,7 @@ export const LAUNCH_STYLES = `
 
   #launch button {
     flex: 1 0 auto; display: flex; flex-direction: column; align-items: center;
-    justify-content: center; margin-top: ${spacing.md}px; padding: ${spacing.lg}px ${spacing.xs}px;
+    justify-content: center; margin-top: ${spacing.md}px; padding: ${spacing.lg}px ${spacing.md}px;
     border: 0; border-radius: ${radii.xl}px; color: ${colors.onGradient}; font: inherit;
     cursor: pointer; touch-action: manipulation
   }
