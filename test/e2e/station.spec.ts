@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createPatientCall, expectRingingSound } from '../support/browser/alerts';
+import { pressButton } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 
 const PIN = '4821';
@@ -64,21 +65,20 @@ test('a nurse sets a PIN, shares the device, accepts with the PIN and leaves aga
 }) => {
   const nurse = await hospital.addStaff({ device: 'none', password: PASSWORD });
   const { page } = await openMember(nurse, { path: '/shared-post', size: 'desktop' });
-  const clickButton = (name: string) => page.getByRole('button', { name }).last().click();
 
-  await clickButton(t('sharedPost.setup.setPin'));
+  await pressButton(page, t('sharedPost.setup.setPin'));
   await expect(page.getByText(t('pin.choose'))).toBeVisible();
   await page.keyboard.type(PIN + PIN);
   await expect(page.getByText(t('pin.saved'))).toBeVisible();
   await page.getByLabel(t('sharedPost.setup.name')).fill('Front desk');
-  await clickButton(t('sharedPost.setup.submit'));
-  await clickButton(t('sharedPost.setup.confirm'));
+  await pressButton(page, t('sharedPost.setup.submit'));
+  await pressButton(page, t('sharedPost.setup.confirm'));
   await expect(page.getByTestId('station-board')).toContainText('Front desk');
 
   await page.reload();
   const { callId } = await createPatientCall(server, hospital.room);
-  await clickButton(t('call.action.accept'));
-  await clickButton(nurse.displayName);
+  await pressButton(page, new RegExp(`^${t('call.action.accept')}`));
+  await pressButton(page, new RegExp(nurse.displayName));
   await page.keyboard.type('0000');
   await expect(page.getByText(t('errors.wrong_pin'))).toBeVisible();
   await page.keyboard.type(PIN);
@@ -89,8 +89,8 @@ test('a nurse sets a PIN, shares the device, accepts with the PIN and leaves aga
       expect.objectContaining({ action: 'call_accepted', targetId: callId, actorId: nurse.id }),
     );
 
-  await clickButton(t('station.menu'));
-  await clickButton(t('sharedPost.leave.action'));
+  await pressButton(page, t('station.menu'));
+  await pressButton(page, t('sharedPost.leave.action'));
   await page.getByLabel(t('sharedPost.leave.login')).fill(nurse.login);
   await page.getByLabel(t('sharedPost.leave.password'), { exact: true }).fill(PASSWORD);
   await page.keyboard.press('Enter');

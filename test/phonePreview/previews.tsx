@@ -1,4 +1,3 @@
-import { noop } from 'es-toolkit';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_VOICE_DURATION_MS } from '../../domain/chat/limits';
@@ -17,6 +16,8 @@ import { SAMPLE_LEVELS } from '../support/chat/messages';
 
 const ROOM_LABEL = 'Room 204 · Bed B';
 const RECORDING: VoiceRecording = { uri: 'sample.m4a', durationMs: 6000, levels: SAMPLE_LEVELS };
+
+const noop = () => undefined;
 
 interface VoiceState {
   mode?: RecordingMode;

@@ -1,10 +1,12 @@
 import { buildInviteUrl } from '../../domain/model/invite';
 import { getStaffId } from '../../functions/src/accounts/initialDocuments';
+import { DEFAULT_TIMEOUT_MS } from '../../src/services/firebase/requestErrors';
 import { fillNewAccount, submitSignIn, TEST_ACCOUNT } from '../support/browser/accounts';
 import { captureScreen } from '../support/browser/captureScreen';
 import { captureWithText } from '../support/browser/captureWithText';
 import { fillField, pressButton } from '../support/browser/controls';
 import { test } from '../support/browser/fixtures';
+import { disableLongTimers } from '../support/browser/timers';
 
 test('welcome and sign-in', async ({ hospital, openClient, t }) => {
   const { page, network } = await openClient();
@@ -71,6 +73,8 @@ test('claiming an invite', async ({ hospital, server, openClient, openMember, t 
   const path = buildInviteUrl('', { hospitalCode: hospital.document.code, token });
   const signedIn = await openMember(admin, { path });
   await captureWithText(signedIn.page, t('common.signOut'), 'account-invite-signed-in');
+  const sharedPost = await openMember(await hospital.addSharedPost(), { path });
+  await captureWithText(sharedPost.page, t('claimInvite.sharedPost'), 'account-invite-shared-post');
 
   const { page } = await openClient({ path });
   await captureWithText(page, t('claimInvite.subtitle'), 'account-invite');
@@ -88,6 +92,11 @@ test('opening an invite without a connection', async ({ hospital, openClient, t 
     buildInviteUrl('', { hospitalCode: hospital.document.code, token: 'A'.repeat(24) }),
   );
   await captureWithText(page, t('components.loadFailed.title'), 'account-invite-offline');
+
+  await disableLongTimers(page, DEFAULT_TIMEOUT_MS);
+  network.blackhole();
+  await pressButton(page, t('common.retry'));
+  await captureWithText(page, t('common.loading'), 'account-invite-loading');
 });
 
 test('recovering an administrator account', async ({ hospital, server, openClient, t }) => {

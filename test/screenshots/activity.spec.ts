@@ -7,6 +7,7 @@ import { publishReleaseNews } from '../../functions/src/notices/releaseNews';
 import { DEFAULT_TIMEOUT_MS } from '../../src/services/firebase/requestErrors';
 import { addLogEntries, LOG_PATH } from '../support/browser/activityLog';
 import { captureScreen } from '../support/browser/captureScreen';
+import { pressButton } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import { disableLongTimers } from '../support/browser/timers';
 
@@ -35,7 +36,6 @@ const ENTRIES: Partial<LogEntry>[] = [
 
 test('activity log', async ({ hospital, openMember, t }) => {
   const { page, network } = await openMember(await hospital.addAdmin(), { path: LOG_PATH });
-  const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
   await expect(page.getByText(t('activityLog.emptyTitle'))).toBeVisible();
   await captureScreen(page, 'log-empty');
 
@@ -44,15 +44,15 @@ test('activity log', async ({ hospital, openMember, t }) => {
     ...ENTRIES.map((entry, index) => ({ ...entry, at: subMinutes(now, index ** 4) })),
     ...range(60).map(() => ({})),
   ]);
-  await pressButton(t('activityLog.refresh'));
+  await pressButton(page, t('activityLog.refresh'));
   await expect(page.getByText('Maria Santos').first()).toBeVisible();
   await captureScreen(page, 'log-entries');
 
-  await pressButton(t('activityLog.filters'));
+  await pressButton(page, t('activityLog.filters'));
   await page.getByLabel(t('activityLog.action'), { exact: true }).selectOption('failedAlerts');
   await page.getByLabel(t('activityLog.from'), { exact: true }).fill('2026-03-02');
   await captureScreen(page, 'log-filters');
-  await pressButton(t('common.done'));
+  await pressButton(page, t('common.done'));
   await expect(page.getByText(t('activityLog.noMatchTitle'))).toBeVisible();
   await captureScreen(page, 'log-no-match');
 
@@ -62,11 +62,11 @@ test('activity log', async ({ hospital, openMember, t }) => {
     .click();
   await expect(page.getByText('Maria Santos').first()).toBeVisible();
   network.blackhole();
-  await pressButton(t('activityLog.export'));
+  await pressButton(page, t('activityLog.export'));
   await captureScreen(page, 'log-exporting');
 
-  await pressButton(t('common.cancel'));
-  await pressButton(t('activityLog.refresh'));
+  await pressButton(page, t('common.cancel'));
+  await pressButton(page, t('activityLog.refresh'));
   await captureScreen(page, 'log-loading');
   await expect(page.getByText(t('errors.unreachable'))).toBeVisible({ timeout: 30_000 });
   await captureScreen(page, 'log-error');

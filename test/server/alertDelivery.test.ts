@@ -46,7 +46,11 @@ describe('outbox', () => {
     scenario.server.pushSender.failNextSends(3);
     await scenario.createCall();
     await pollAtSeconds([...range(10), 90]);
-    expect(await scenario.listLogActions()).toEqual(['call_sent', 'alert_send_failed', 'call_escalated']);
+    expect(await scenario.listLogActions()).toEqual([
+      'call_sent',
+      'alert_send_failed',
+      'call_escalated',
+    ]);
     expect(scenario.takeAlerts()).toEqual(['90 s nurse: regular loud']);
   });
 

@@ -1,7 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import type { Staff } from '../../../domain/model/staff';
 import {
-  advanceTime,
   getRequestInputs,
   setAppState,
   startAlertDevice,
@@ -9,6 +8,7 @@ import {
   WORKING_SETTINGS,
 } from '../../../test/support/alertDevice';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
+import { pressButton } from '../../../test/support/screenActions';
 import { useAudioStore } from '../../services/audio/audioStore';
 import { prepareSounds } from '../../services/audio/ringer';
 import { connectionStore } from '../../services/connection/connectionStore';
@@ -33,11 +33,6 @@ async function renderStatus(settings: Partial<NotificationSettings>, staff: Part
     </>,
     { session },
   );
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await act(() => advanceTime());
 }
 
 afterEach(() => act(stopAlertDevice));

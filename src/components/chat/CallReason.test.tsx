@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { RequestError } from '../../../domain/errors';
 import type { Call } from '../../../domain/model/call';
@@ -6,6 +6,7 @@ import { SAMPLE_LEVELS } from '../../../test/support/chat/messages';
 import { advanceTime } from '../../../test/support/chat/voiceMocks';
 import { buildCall } from '../../../test/support/documents';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
+import { pressButton } from '../../../test/support/screenActions';
 import { translationRequestStore } from '../../services/chat/translationRequests';
 import { createVoicePlayer } from '../../services/chat/voicePlayer';
 import { fetchDocument } from '../../services/firebase/database';
@@ -23,9 +24,6 @@ async function renderReason(overrides: Partial<Call>) {
   renderWithProviders(<CallReason call={buildCall(overrides)} />);
   await advanceTime(100);
 }
-
-const pressButton = (name: string | RegExp) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 afterEach(() => jest.useRealTimers());
 

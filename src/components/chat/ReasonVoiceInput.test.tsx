@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import type { VoiceRecording } from '../../../domain/model/message';
 import { advanceTime, mockRecorder, RECORDING_URI } from '../../../test/support/chat/voiceMocks';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
+import { pressButton } from '../../../test/support/screenActions';
 import { deleteRecording } from '../../services/chat/recordingFiles';
 import { ReasonVoiceInput } from './ReasonVoiceInput';
 
@@ -19,11 +20,6 @@ function ReasonForm() {
       onChangeRecording={setRecording}
     />
   );
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(0);
 }
 
 async function recordReason(durationMs: number) {

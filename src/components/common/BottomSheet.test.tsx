@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
+import { pressButton } from '../../../test/support/screenActions';
 import { BottomSheet } from './BottomSheet';
 import { useConfirmationStore } from './confirmation';
 import { showToast } from './toast';
@@ -16,31 +17,29 @@ function renderSheet(hasUnsavedChanges: boolean) {
   return { ...view, onClose };
 }
 
-const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
-
 beforeEach(() => {
   jest.useFakeTimers();
   useConfirmationStore.setState({ request: null });
 });
 
-it('closes at once without unsaved changes', () => {
+it('closes at once without unsaved changes', async () => {
   const { onClose } = renderSheet(false);
-  pressButton('Close');
+  await pressButton('Close');
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
 it('closes with unsaved changes only after a confirmation', async () => {
   const { onClose } = renderSheet(true);
-  pressButton('Close');
+  await pressButton('Close');
   expect(onClose).not.toHaveBeenCalled();
-  pressButton('Discard');
+  await pressButton('Discard');
   await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
 });
 
-it('shows a confirmation inside its own Modal, the only place where iOS can show it', () => {
+it('shows a confirmation inside its own Modal, the only place where iOS can show it', async () => {
   renderSheet(true);
   const sheet = screen.UNSAFE_getByType(Modal);
-  pressButton('Close');
+  await pressButton('Close');
   expect(within(sheet).getByText('Discard your changes?')).toBeOnTheScreen();
 });
 

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
+import { pressButton } from '../../../test/support/screenActions';
 import { Button } from './Button';
 import { FormChipField } from './FormChipField';
 import { FormSelectField } from './FormSelectField';
@@ -45,10 +46,9 @@ function ExampleForm({ onSubmit }: { onSubmit: (values: z.infer<typeof schema>) 
 }
 
 const onSubmit = jest.fn();
-const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
 
 async function expectSubmitted(values: object): Promise<void> {
-  pressButton('Save');
+  await pressButton('Save');
   await waitFor(() => expect(onSubmit).toHaveBeenCalledWith(expect.objectContaining(values)));
 }
 
@@ -59,19 +59,19 @@ beforeEach(() => {
 
 it('translates a validation key and keeps the typed text', async () => {
   fireEvent.changeText(screen.getByLabelText('Password'), 'short');
-  pressButton('Save');
+  await pressButton('Save');
   expect(await screen.findByText('Use 8 characters or more')).toBeOnTheScreen();
   expect(screen.getByLabelText('Password')).toHaveDisplayValue('short');
 });
 
 it('shows a general message for an error without a key', async () => {
   fireEvent.changeText(screen.getByLabelText('Days'), '');
-  pressButton('Save');
+  await pressButton('Save');
   expect(await screen.findByText('Check this field.')).toBeOnTheScreen();
 });
 
-it('reveals a password on request', () => {
-  pressButton('Show what I typed');
+it('reveals a password on request', async () => {
+  await pressButton('Show what I typed');
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
 });
 
@@ -81,7 +81,7 @@ it('submits a numeric field as a number', async () => {
 });
 
 it('submits the picked option', async () => {
-  if (Platform.OS === 'ios') pressButton('Role');
+  if (Platform.OS === 'ios') await pressButton('Role');
   fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', 'doctor');
   await expectSubmitted({ roleId: 'doctor' });
 });

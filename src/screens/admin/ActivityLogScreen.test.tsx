@@ -4,6 +4,7 @@ import { RequestError } from '../../../domain/errors';
 import type { LogEntry } from '../../../domain/model/logEntry';
 import { buildLogEntry } from '../../../test/support/documents';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
+import { pressButton } from '../../../test/support/screenActions';
 import { buildAdminSession } from '../../../test/support/sessions';
 import { EXPORT_PAGE_SIZE } from '../../services/activityLog/exportLog';
 import { LOG_PAGE_SIZE } from '../../services/activityLog/logQueries';
@@ -20,7 +21,6 @@ const UNREACHABLE = new RequestError('unreachable', 'Timeout');
 const fetchPage = jest.mocked(fetchQuery<LogEntry>);
 const buildEntries = (count: number) =>
   range(count).map((n) => buildLogEntry({ id: `entry-${n}` }));
-const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
 
 async function renderLog(entryCount = 1) {
   fetchPage.mockResolvedValueOnce(buildEntries(entryCount));
@@ -34,7 +34,7 @@ async function startLongExport() {
   fetchPage
     .mockResolvedValueOnce(buildEntries(EXPORT_PAGE_SIZE))
     .mockReturnValueOnce(new Promise((resolve) => (resolveLastPage = resolve)));
-  pressButton('Export CSV');
+  await pressButton('Export CSV');
   await screen.findByText(/Entries so far: 1,000/);
   return () => act(async () => resolveLastPage(buildEntries(1)));
 }
@@ -50,7 +50,7 @@ test('a failed load offers a retry and does not look like an empty log', async (
   renderWithProviders(<ActivityLogScreen />, { session: buildAdminSession() });
   await screen.findByText('Can’t reach the server, try again');
   expect(screen.queryByText('Nothing has happened yet')).toBeNull();
-  pressButton('Try again');
+  await pressButton('Try again');
   expect(await screen.findByText(SENTENCE)).toBeOnTheScreen();
 });
 
@@ -62,7 +62,7 @@ test('the next page starts after the last entry', async () => {
 
 test('a day chosen in the native picker filters from its midnight', async () => {
   await renderLog();
-  pressButton('Filters');
+  await pressButton('Filters');
   await act(async () => pressButton('From'));
   const picker = screen.UNSAFE_getByProps({ mode: 'date' });
   await act(async () => fireEvent(picker, 'valueChange', {}, new Date(2026, 6, 10, 15)));
@@ -80,7 +80,7 @@ test('an export shows its progress and saves every page', async () => {
 test('a cancelled export saves nothing', async () => {
   await renderLog();
   const finishExport = await startLongExport();
-  pressButton('Cancel');
+  await pressButton('Cancel');
   await finishExport();
   expect(saveCsvFile).not.toHaveBeenCalled();
 });
@@ -90,7 +90,7 @@ test('an export that fails halfway says so and saves nothing', async () => {
   fetchPage
     .mockResolvedValueOnce(buildEntries(EXPORT_PAGE_SIZE))
     .mockRejectedValueOnce(UNREACHABLE);
-  pressButton('Export CSV');
+  await pressButton('Export CSV');
   await screen.findByText('Can’t reach the server, try again');
   expect(saveCsvFile).not.toHaveBeenCalled();
 });

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Call } from '../../../domain/model/call';
 import { buildCall, buildStaff } from '../../../test/support/documents';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
+import { pressButton } from '../../../test/support/screenActions';
 import { openCallsStore } from '../../services/calls/openCallsStore';
 import {
   subscribeToDocument,
@@ -23,10 +24,6 @@ function renderOwnCall(overrides: Partial<Call>) {
   const call = buildCall({ holderStaffId: 'staff-1', holderName: 'Maria Santos', ...overrides });
   openCallsStore.setState({ status: 'live', calls: [call] });
   renderWithProviders(<CallDetailScreen />, { params: { callId: call.id } });
-}
-
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1)!);
 }
 
 function expectOperation(operation: string, input: object) {
@@ -51,7 +48,7 @@ beforeEach(() => {
 
 test('the holder writes their arrival to the call', async () => {
   renderOwnCall({ status: 'coming' });
-  pressButton('I’m with the patient');
+  await pressButton('I’m with the patient');
   await waitFor(() =>
     expect(updateDocument).toHaveBeenCalledWith(
       'hospitals/hospital-1/calls/call-1',
@@ -62,44 +59,44 @@ test('the holder writes their arrival to the call', async () => {
 
 test('resolving with an unanswered urgent alert goes through the server after a confirmation', async () => {
   renderOwnCall({ status: 'with_patient', urgentPending: true });
-  pressButton('Resolve');
+  await pressButton('Resolve');
   await screen.findByText('Resolve the call from 204 B?');
   expect(sendRequest).not.toHaveBeenCalled();
-  pressButton('Resolve');
+  await pressButton('Resolve');
   await expectOperation('changeCallStatus', { status: 'resolved' });
 });
 
 test('declining the confirmation keeps the call', async () => {
   renderOwnCall({ status: 'accepted' });
-  pressButton('Cancel call');
+  await pressButton('Cancel call');
   fireEvent.press(await screen.findByRole('button', { name: 'Keep the call' }));
   await waitFor(() => expect(screen.queryByText('Keep the call')).not.toBeOnTheScreen());
   expect(sendRequest).not.toHaveBeenCalled();
 });
 
-test('hand-over offers only colleagues on shift', () => {
+test('hand-over offers only colleagues on shift', async () => {
   renderOwnCall({ status: 'accepted' });
-  pressButton('Can’t go — hand over');
+  await pressButton('Can’t go — hand over');
   expect(screen.getByText('Tom')).toBeOnTheScreen();
   expect(screen.queryByText('Amina')).not.toBeOnTheScreen();
 });
 
-test('hand-over marks a colleague without an online device', () => {
+test('hand-over marks a colleague without an online device', async () => {
   renderOwnCall({ status: 'accepted' });
-  pressButton('Can’t go — hand over');
+  await pressButton('Can’t go — hand over');
   expect(screen.getByText('Nurse · Phone offline')).toBeOnTheScreen();
 });
 
 test('choosing a colleague hands the call to them', async () => {
   renderOwnCall({ status: 'accepted' });
-  pressButton('Can’t go — hand over');
-  pressButton(/Tom/);
+  await pressButton('Can’t go — hand over');
+  await pressButton(/Tom/);
   await expectOperation('handOverCall', { colleagueId: 'staff-2' });
 });
 
 test('a request for help is linked to the call', async () => {
   renderOwnCall({ status: 'with_patient' });
-  pressButton('Call for help');
-  pressButton(/Doctor urgently/);
+  await pressButton('Call for help');
+  await pressButton(/Doctor urgently/);
   await expectOperation('requestHelp', { level: 'doctor_urgent', callId: 'call-1' });
 });

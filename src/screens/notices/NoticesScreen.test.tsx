@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RequestError } from '../../../domain/errors';
 import type { Notice } from '../../../domain/model/notice';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
+import { pressButton } from '../../../test/support/screenActions';
 import { buildAdminSession, buildStaffSession } from '../../../test/support/sessions';
 import { NoticeBell } from '../../components/notices/NoticeBell';
 import { subscribeToQuery, updateDocument } from '../../services/firebase/database';
@@ -32,8 +33,6 @@ const RELEASE_NOTICE: Notice = {
   authorName: null,
   createdAt: new Date('2026-03-01'),
 };
-
-const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -75,10 +74,10 @@ test('a nurse can neither post nor delete', () => {
 test('a failed post says so and keeps the text', async () => {
   jest.mocked(sendRequest).mockRejectedValueOnce(new RequestError('unreachable', 'Timeout'));
   renderWithProviders(<NoticesScreen />, { session: buildAdminSession() });
-  pressButton('New message');
+  await pressButton('New message');
   fireEvent.changeText(screen.getByLabelText('Subject'), 'Bed 207');
   fireEvent.changeText(screen.getByLabelText('Message'), 'Out of use');
-  pressButton('Post message');
+  await pressButton('Post message');
   await screen.findByText('Can’t reach the server, try again');
   expect(screen.getByDisplayValue('Out of use')).toBeOnTheScreen();
 });

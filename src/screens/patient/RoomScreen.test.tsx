@@ -7,6 +7,7 @@ import type { Call, CallEvent } from '../../../domain/model/call';
 import { buildCall } from '../../../test/support/documents';
 import { FakePatientGateway } from '../../../test/support/FakePatientGateway';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
+import { pressButton } from '../../../test/support/screenActions';
 import { buildSharedPostSession } from '../../../test/support/sessions';
 import { getCurrentLanguage, languageStore } from '../../i18n/languageStore';
 import { patientOutbox } from '../../services/chat/patientOutbox';
@@ -35,11 +36,6 @@ async function openRoom(roomCode = createRoomCode()): Promise<void> {
     session: { status: 'signedOut', wasRevoked: false },
     params: { roomCode },
   });
-  await advanceTime(0);
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
   await advanceTime(0);
 }
 

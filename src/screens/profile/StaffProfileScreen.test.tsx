@@ -12,6 +12,7 @@ import {
 } from '../../../test/support/alertDevice';
 import { buildCall } from '../../../test/support/documents';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
+import { pressButton } from '../../../test/support/screenActions';
 import { playSoundOnce } from '../../services/audio/ringer';
 import { updateDocument } from '../../services/firebase/database';
 import { notifier } from '../../services/notifications/notifier';
@@ -25,11 +26,6 @@ jest.mock('../../services/firebase/requests');
 jest.mock('../../services/session/session');
 
 const TEST_MISSING = 'The test alert didn’t arrive. Check the connection and try again.';
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await act(() => advanceTime());
-}
 
 async function switchOff(name: string) {
   fireEvent(screen.getByLabelText(name), 'valueChange', false);

@@ -14,6 +14,7 @@ import {
   buildHelpRequest,
   buildStaff,
 } from '../../../test/support/documents';
+import { pressButton } from '../../../test/support/screenActions';
 import * as labels from '../../i18n/labels';
 import { fetchDocument } from '../../services/firebase/database';
 import { sendRequest } from '../../services/firebase/requests';
@@ -30,8 +31,6 @@ const emergency = buildCall({
   roomLabel: '211',
   status: 'received',
 });
-
-const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
 
 beforeEach(async () => {
   jest.clearAllMocks();
@@ -68,7 +67,7 @@ describe('cards', () => {
     await renderBoard({ calls: [waitingCall] });
     jest.mocked(sendRequest).mockRejectedValueOnce(new RequestError('unreachable', 'Timeout'));
 
-    pressButton('Accept: 204 B');
+    await pressButton('Accept: 204 B');
 
     expect(await screen.findByText('Can’t reach the server, try again')).toBeOnTheScreen();
     expect(screen.getByText('Waiting 1')).toBeOnTheScreen();
@@ -122,7 +121,7 @@ describe('sound', () => {
   test('a snooze silences a regular call for one minute', async () => {
     await renderBoard({ calls: [waitingCall] });
 
-    pressButton('Snooze 1 min');
+    await pressButton('Snooze 1 min');
     await advanceTime(59_000);
     expect(getRingingSound()).toBeNull();
 
@@ -137,7 +136,7 @@ describe('sound', () => {
     ['another regular call', [waitingCall, { ...waitingCall, id: 'call-3' }], 'regular'],
   ])('%s sounds during a snooze', async (_title, calls, sound) => {
     await renderBoard({ calls: [waitingCall] });
-    pressButton('Snooze 1 min');
+    await pressButton('Snooze 1 min');
 
     setOpenCalls({ calls });
 
@@ -152,7 +151,7 @@ describe('sound', () => {
   test('a new emergency sounds while an outage is snoozed', async () => {
     await renderBoard();
     setConnectionStatus('lost');
-    pressButton('Snooze 5 min');
+    await pressButton('Snooze 5 min');
 
     setOpenCalls({ calls: [emergency] });
 
@@ -162,7 +161,7 @@ describe('sound', () => {
   test('an emergency that was snoozed during an outage sounds on reconnection', async () => {
     await renderBoard({ calls: [emergency] });
     setConnectionStatus('lost');
-    pressButton('Snooze 5 min');
+    await pressButton('Snooze 5 min');
     expect(getRingingSound()).toBeNull();
 
     setConnectionStatus('connected');
@@ -229,7 +228,7 @@ describe('warnings', () => {
   test('the roster tells how long a phone has been offline', async () => {
     await renderBoard({ devices: [buildDevice({ lastSeen: new Date(Date.now() - 180_000) })] });
 
-    pressButton('On shift 1 · 1 offline');
+    await pressButton('On shift 1 · 1 offline');
 
     expect(screen.getByText('Phone offline 3 min')).toBeOnTheScreen();
   });

@@ -35,13 +35,13 @@ test('a call that two queries return is listed once', () => {
 });
 
 test('the lists are not live until every query has answered', () => {
-  getObservers()[0].onData([]);
+  getObservers()[0]?.onData([]);
   expect(openCallsStore.getState().status).toBe('loading');
 });
 
 test('a failed listener keeps the last calls and reports the error', () => {
   reportCalls([buildCall()]);
-  getObservers()[0].onError(new RequestError('forbidden', 'Refused'));
+  getObservers()[0]?.onError(new RequestError('forbidden', 'Refused'));
   expect(openCallsStore.getState()).toMatchObject({ status: 'error', calls: [{ id: 'call-1' }] });
 });
 
