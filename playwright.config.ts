@@ -36,7 +36,15 @@ export default defineConfig<AppOptions>({
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
-    { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 900_000 },
+    // The load runs first, because the emulator stays slower after it has held many documents.
+    { name: 'bench-load', testDir: 'bench', testMatch: 'load.bench.ts', timeout: 900_000 },
+    {
+      name: 'bench',
+      testDir: 'bench',
+      testMatch: '*.bench.ts',
+      testIgnore: 'load.bench.ts',
+      timeout: 900_000,
+    },
     ...SCREENSHOT_LANGUAGES.map((language) => ({
       name: `screenshots-${language}`,
       testDir: 'test/screenshots',

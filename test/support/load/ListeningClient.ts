@@ -6,7 +6,6 @@ import {
   disableNetwork,
   enableNetwork,
   getFirestore,
-  limit,
   onSnapshot,
   orderBy,
   query,
@@ -19,9 +18,6 @@ import { getEmulatorPorts, LOOPBACK_HOST } from '../../../scripts/lib/emulatorSe
 import { buildOpenCallQueries } from '../../../src/services/calls/openCallQueries';
 import { signInCaller } from '../browser/signIn';
 import type { TestStaff } from '../TestHospital';
-
-/** Fewer than the app loads, because the emulator evaluates the rules for each on every change. */
-const LOADED_ALERT_COUNT = 12;
 
 /** A staff phone without its screen: the client SDK, listening for calls and alerts. */
 export class ListeningClient {
@@ -95,15 +91,12 @@ export class ListeningClient {
   private listenToAlerts(): Promise<void> {
     const { hospitalId, token } = this.staff;
     const alerts = collection(this.firestore, `hospitals/${hospitalId}/devices/${token}/alerts`);
-    return this.listen(
-      query(alerts, orderBy('createdAt', 'desc'), limit(LOADED_ALERT_COUNT)),
-      (snapshot) => {
-        for (const { type, doc } of snapshot.docChanges()) {
-          if (type !== 'added' || doc.get('kind') !== 'call') continue;
-          const callId = String(doc.get('callId'));
-          this.receivedAlerts.push({ alertId: doc.id, callId, receivedAtMs: performance.now() });
-        }
-      },
-    );
+    return this.listen(query(alerts, orderBy('createdAt', 'desc')), (snapshot) => {
+      for (const { type, doc } of snapshot.docChanges()) {
+        if (type !== 'added' || doc.get('kind') !== 'call') continue;
+        const callId = String(doc.get('callId'));
+        this.receivedAlerts.push({ alertId: doc.id, callId, receivedAtMs: performance.now() });
+      }
+    });
   }
 }
