@@ -30,26 +30,15 @@ export class ListeningClient {
     readonly staff: TestStaff,
     readonly idToken: string,
     private readonly app: FirebaseApp,
-    enforcesRules: boolean,
   ) {
     this.firestore = getFirestore(app);
-    const options = enforcesRules ? {} : { mockUserToken: 'owner' };
-    connectFirestoreEmulator(
-      this.firestore,
-      LOOPBACK_HOST,
-      getEmulatorPorts('browser').firestore,
-      options,
-    );
+    connectFirestoreEmulator(this.firestore, LOOPBACK_HOST, getEmulatorPorts('browser').firestore);
   }
 
   /** Resolves once the client listens for its alerts. */
-  static async start(
-    adminAuth: Auth,
-    staff: TestStaff,
-    enforcesRules: boolean,
-  ): Promise<ListeningClient> {
+  static async start(adminAuth: Auth, staff: TestStaff): Promise<ListeningClient> {
     const { app, user } = await signInCaller(adminAuth, staff.caller);
-    const client = new ListeningClient(staff, await user.getIdToken(), app, enforcesRules);
+    const client = new ListeningClient(staff, await user.getIdToken(), app);
     await client.listenToAlerts();
     return client;
   }

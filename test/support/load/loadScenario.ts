@@ -20,21 +20,17 @@ interface LoadSize {
   wardCount: number;
   callsPerSecond: number;
   durationSeconds: number;
-  /** The emulator evaluates each listener's rules on every commit, which caps the rate at 2.7 calls/s. */
-  enforcesListenerRules: boolean;
 }
 
 export const FULL_LOAD: LoadSize = {
   wardCount: 10,
   callsPerSecond: 3,
   durationSeconds: 120,
-  enforcesListenerRules: false,
 };
 export const QUICK_LOAD: LoadSize = {
   wardCount: 2,
   callsPerSecond: 2,
   durationSeconds: 15,
-  enforcesListenerRules: true,
 };
 
 export const LOAD_SEED = Number(process.env.PROPERTY_SEED ?? 1);
@@ -47,7 +43,7 @@ const MAX_OPEN_CALL_COUNT = 16;
 
 /**
  * Every client listens to its alerts, and this many also to their ward's open calls. The emulator
- * has no indexes: each such list scans all calls on every commit, and ten cap the rate at 2 calls/s.
+ * has no indexes: each such list scans all calls on every commit, which lowers the rate.
  */
 const CALL_LIST_COUNT = 2;
 
@@ -72,7 +68,7 @@ export async function prepareLoad(adminAuth: Auth, hospital: TestHospital, size:
   const clients: ListeningClient[] = [];
   for (const [wardIndex, { nursesOnShift }] of wards.entries()) {
     for (const [index, staff] of nursesOnShift.entries()) {
-      const client = await ListeningClient.start(adminAuth, staff, size.enforcesListenerRules);
+      const client = await ListeningClient.start(adminAuth, staff);
       if (wardIndex < CALL_LIST_COUNT && index === 0) await client.listenToCalls();
       clients.push(client);
     }
