@@ -69,7 +69,7 @@ test('under load, each affected screen names its fault and recovers', async ({
   const acceptButton = nurse.page.getByRole('button', { name: t('call.action.accept') });
   await expect(acceptButton).toBeVisible();
   await expect(patient.page.getByText('Day room')).toBeVisible();
-  const journeys = load.run(postToServerProcess);
+  const loadRun = load.run(postToServerProcess);
 
   await test.step('the escalation job crashes', async () => {
     const warning = board.page.getByText(t('station.escalationStopped'));
@@ -112,10 +112,9 @@ test('under load, each affected screen names its fault and recovers', async ({
     for (const banner of banners) await expect(banner).toBeHidden();
   });
 
-  await expect
-    .poll(async () => findViolations(hospital, await journeys), {
-      timeout: SIZE.durationSeconds * 3000 + 90_000,
-    })
-    .toEqual([]);
+  // The pages' listeners would slow the emulator for the rest of the load.
+  for (const { page } of [board, nurse, patient]) await page.goto('about:blank');
+  const journeys = await loadRun;
+  await expect.poll(() => findViolations(hospital, journeys)).toEqual([]);
   await load.close();
 });

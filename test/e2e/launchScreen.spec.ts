@@ -100,7 +100,8 @@ for (const size of ['phone', 'desktop'] as const) {
     openClient,
   }) => {
     const { page } = await openClient({ path: null, size });
-    await page.route('**/appClient-*.js', (route) => route.abort());
+    // Keeps the app in its first state, before the room is found or reported unreachable.
+    await page.route('**/appClient-*.js', () => {});
     const releaseApp = await openLaunchScreen(page, hospital.room.roomCode);
     const emergencyBox = await getLaunchButton(page, 'emergency').boundingBox();
     const regularBox = await getLaunchButton(page, 'regular').boundingBox();
