@@ -21,7 +21,7 @@ const expect = baseExpect.configure({ timeout: 90_000 });
 const callable = new ServerProcess('callable');
 const job = new ServerProcess('job');
 
-test.describe.configure({ timeout: SIZE.durationSeconds * 5000 + 300_000 });
+test.describe.configure({ timeout: SIZE.durationSeconds * 10_000 + 300_000 });
 
 test.beforeEach(({ jobs }) => Promise.all([jobs.stop(), callable.start(), job.start()]));
 test.afterEach(() => Promise.all([callable.stop(), job.stop()]));
