@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import type { AlertKind } from '../../domain/model/alert';
-import { showToast } from '../components/common/toast';
+import { showToast } from '../services/feedback/toast';
 import { navigationRef } from '../navigation/navigationRef';
 import { openTarget } from '../navigation/notificationTargets';
 import { alertStore } from '../services/alerts/alertStore';

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { runWithErrorToast } from '../components/common/runWithErrorToast';
+import { runWithErrorToast } from '../services/feedback/runWithErrorToast';
 import { alertStore } from '../services/alerts/alertStore';
 import {
   notificationSettingsStore,

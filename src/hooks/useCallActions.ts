@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { getProgressActions, type ProgressAction } from '../../domain/calls/availableActions';
 import { isCallWaiting } from '../../domain/calls/status';
 import type { Call } from '../../domain/model/call';
-import { requestConfirmation } from '../components/common/confirmation';
-import { playHaptic } from '../components/common/haptics';
-import { runWithErrorToast } from '../components/common/runWithErrorToast';
+import { requestConfirmation } from '../services/feedback/confirmation';
+import { playHaptic } from '../services/feedback/haptics';
+import { runWithErrorToast } from '../services/feedback/runWithErrorToast';
 import { acceptCall, changeCallStatus, handOverCall } from '../services/calls/callActions';
 import { useOwnStaffId } from './useSession';
 

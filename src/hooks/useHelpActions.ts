@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { HelpLevel, HelpRequest } from '../../domain/model/helpRequest';
-import { requestConfirmation } from '../components/common/confirmation';
-import { runWithErrorToast } from '../components/common/runWithErrorToast';
-import { showToast } from '../components/common/toast';
+import { requestConfirmation } from '../services/feedback/confirmation';
+import { runWithErrorToast } from '../services/feedback/runWithErrorToast';
+import { showToast } from '../services/feedback/toast';
 import { answerHelpRequest, closeHelpRequest, requestHelp } from '../services/calls/helpActions';
 import { createIdempotencyKeyCache } from '../services/idempotencyKeys';
 import { useOwnStaffId } from './useSession';

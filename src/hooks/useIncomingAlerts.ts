@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 import type { RingingAlert } from '../../domain/alerts/ringingAlerts';
-import { runWithErrorToast } from '../components/common/runWithErrorToast';
+import { runWithErrorToast } from '../services/feedback/runWithErrorToast';
 import { openTarget } from '../navigation/notificationTargets';
 import { acceptAlert, dismissAlert } from '../services/alerts/alertActions';
 import { ringingStore } from '../services/alerts/alertStore';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { requestConfirmation } from '../components/common/confirmation';
-import { runWithErrorToast } from '../components/common/runWithErrorToast';
+import { requestConfirmation } from '../services/feedback/confirmation';
+import { runWithErrorToast } from '../services/feedback/runWithErrorToast';
 import { openCallsStore } from '../services/calls/openCallsStore';
 import { endOwnShift, startOwnShift } from '../services/staff/ownProfile';
 import { useStaffSession } from './useSession';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../domain/errors';
-import { requestConfirmation } from '../components/common/confirmation';
-import { runWithErrorToast } from '../components/common/runWithErrorToast';
-import { showToast } from '../components/common/toast';
+import { requestConfirmation } from '../services/feedback/confirmation';
+import { runWithErrorToast } from '../services/feedback/runWithErrorToast';
+import { showToast } from '../services/feedback/toast';
 import { sendTestAlert } from '../services/alerts/alertActions';
 import { playSoundOnce } from '../services/audio/ringer';
 import { endSession, signOut } from '../services/session/session';

@@ -1,6 +1,6 @@
 import { RequestError } from '../../domain/errors';
-import { useConfirmationStore } from '../../src/components/common/confirmation';
-import { useToastStore } from '../../src/components/common/toast';
+import { useConfirmationStore } from '../../src/services/feedback/confirmation';
+import { useToastStore } from '../../src/services/feedback/toast';
 import { subscribeToQuery } from '../../src/services/firebase/database';
 import { sendRequest } from '../../src/services/firebase/requests';
 

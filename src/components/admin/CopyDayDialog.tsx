@@ -6,7 +6,7 @@ import { AppText } from '../common/AppText';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { MultiChipGroup } from '../common/ChipGroup';
-import { runWithErrorToast } from '../common/runWithErrorToast';
+import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 import { formatWeekday } from './scheduleLabels';
 
 interface CopyDayDialogProps {

@@ -22,7 +22,7 @@ import { Banner } from '../common/Banner';
 import { ListRow } from '../common/ListRow';
 import { ListSection } from '../common/ListSection';
 import { Pill } from '../common/Pill';
-import { showToast } from '../common/toast';
+import { showToast } from '../../services/feedback/toast';
 import { ButtonRow } from './ButtonRow';
 import { CopyDayDialog } from './CopyDayDialog';
 import { formatTimeRange, formatWeekday } from './scheduleLabels';

@@ -6,11 +6,11 @@ import { sendAdminRequest } from '../../services/admin/adminRequests';
 import { SubmitSection } from '../auth/SubmitSection';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
-import { requestConfirmation } from '../common/confirmation';
+import { requestConfirmation } from '../../services/feedback/confirmation';
 import { FormSwitchRow } from '../common/FormSwitchRow';
 import { FormTextField } from '../common/FormTextField';
-import { runWithErrorToast } from '../common/runWithErrorToast';
-import { showToast } from '../common/toast';
+import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
+import { showToast } from '../../services/feedback/toast';
 
 const formSchema = hospitalSchemas.updateDepartment.omit({ departmentId: true });
 

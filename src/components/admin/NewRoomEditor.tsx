@@ -6,7 +6,7 @@ import { sendAdminRequest } from '../../services/admin/adminRequests';
 import { SubmitSection } from '../auth/SubmitSection';
 import { BottomSheet } from '../common/BottomSheet';
 import { FormTextField } from '../common/FormTextField';
-import { showToast } from '../common/toast';
+import { showToast } from '../../services/feedback/toast';
 
 export function NewRoomEditor({
   department,

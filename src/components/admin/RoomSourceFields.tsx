@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { RoomSourceState } from '../../hooks/admin/useRoomSource';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { runWithErrorToast } from '../common/runWithErrorToast';
+import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 import { TextField } from '../common/TextField';
 
 const MAX_PASTE_FIELD_HEIGHT = 240;

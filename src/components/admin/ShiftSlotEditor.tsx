@@ -10,9 +10,9 @@ import { createThemedStyles } from '../../theme';
 import { SubmitSection } from '../auth/SubmitSection';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
-import { requestConfirmation } from '../common/confirmation';
+import { requestConfirmation } from '../../services/feedback/confirmation';
 import { FormChipField } from '../common/FormChipField';
-import { runWithErrorToast } from '../common/runWithErrorToast';
+import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 import { FormTimeField } from './FormTimeField';
 
 interface ShiftSlotEditorProps {

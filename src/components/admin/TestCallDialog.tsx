@@ -7,7 +7,7 @@ import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
-import { runWithErrorToast } from '../common/runWithErrorToast';
+import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 import { RoomQrCode } from './RoomQrCode';
 
 export function TestCallDialog({ room, onClose }: { room: Room; onClose: () => void }) {

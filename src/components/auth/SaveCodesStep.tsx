@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useLeaveConfirmation } from '../../navigation/useLeaveConfirmation';
 import { signIn, type SignInDetails } from '../../services/accounts/accounts';
 import { Button } from '../common/Button';
-import { runWithErrorToast } from '../common/runWithErrorToast';
+import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 import { AuthLayout } from './AuthLayout';
 import { CopyableValue } from './CopyableValue';
 import { RecoveryCodeCard } from './RecoveryCodeCard';

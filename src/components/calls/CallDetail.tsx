@@ -13,7 +13,7 @@ import { ErrorState } from '../common/ErrorState';
 import { IconButton } from '../common/IconButton';
 import { LoadingState } from '../common/LoadingState';
 import { ScreenLayout } from '../common/ScreenLayout';
-import { showToast } from '../common/toast';
+import { showToast } from '../../services/feedback/toast';
 import { HelpRequestCard } from '../help/HelpRequestCard';
 import { ConnectionBanner } from '../station/ConnectionBanner';
 import { CallProgressButtons, CallSecondaryButtons } from './CallDetailActions';

@@ -15,7 +15,7 @@ import { ErrorState } from '../common/ErrorState';
 import { ListRow } from '../common/ListRow';
 import { ListSection } from '../common/ListSection';
 import { LoadingState } from '../common/LoadingState';
-import { showToast } from '../common/toast';
+import { showToast } from '../../services/feedback/toast';
 import { usePressProgress } from '../common/usePressProgress';
 
 interface ColleagueRowProps extends HandOverCandidate {

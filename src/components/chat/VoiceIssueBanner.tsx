@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 
 import type { VoiceIssue } from '../../hooks/chat/voiceIssue';
 import { Banner } from '../common/Banner';
-import { runWithErrorToast } from '../common/runWithErrorToast';
+import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 
 export function VoiceIssueBanner({ issue, size }: { issue: VoiceIssue; size: 'medium' | 'large' }) {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Message, SenderKind } from '../../../domain/model/message';
 import type { Chat } from '../../hooks/chat/useChat';
 import { useLanguage } from '../../i18n/useLanguage';
-import { announceMessage } from '../common/announce';
+import { announceMessage } from '../../services/feedback/announce';
 
 /** Has a screen reader speak a message that arrives while the chat is open, and its translation. */
 export function useIncomingAnnouncement(chat: Chat, readerKind: SenderKind): void {

@@ -3,8 +3,8 @@ import { Modal } from 'react-native';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { pressButton } from '../../../test/support/screenActions';
 import { BottomSheet } from './BottomSheet';
-import { useConfirmationStore } from './confirmation';
-import { showToast } from './toast';
+import { useConfirmationStore } from '../../services/feedback/confirmation';
+import { showToast } from '../../services/feedback/toast';
 
 function renderSheet(hasUnsavedChanges: boolean) {
   const onClose = jest.fn();

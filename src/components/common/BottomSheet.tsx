@@ -5,7 +5,7 @@ import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } f
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenFocusContext } from '../../context/ScreenFocusContext';
 import { createThemedStyles, useAppTheme, useLayoutSize, useReducedMotion } from '../../theme';
-import { requestConfirmation, useConfirmationStore } from './confirmation';
+import { requestConfirmation, useConfirmationStore } from '../../services/feedback/confirmation';
 import { ConfirmationHost } from './ConfirmationHost';
 import { IconButton } from './IconButton';
 import { ScreenHeader } from './ScreenHeader';

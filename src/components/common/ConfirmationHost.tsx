@@ -4,7 +4,10 @@ import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 import { createThemedStyles } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { registerConfirmationHost, useConfirmationStore } from './confirmation';
+import {
+  registerConfirmationHost,
+  useConfirmationStore,
+} from '../../services/feedback/confirmation';
 import { CircleQuestionMark, TriangleAlert } from './coreIcons';
 import { IconCircle } from './IconCircle';
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
-import { showToast } from './toast';
+import { showToast } from '../../services/feedback/toast';
 
 jest.useFakeTimers();
 

@@ -5,10 +5,10 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { createThemedStyles, useAppTheme, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { TONE_ICONS } from './Banner';
-import { useConfirmationStore } from './confirmation';
+import { useConfirmationStore } from '../../services/feedback/confirmation';
 import { IconCircle } from './IconCircle';
 import { PressableSurface } from './PressableSurface';
-import { dismissToast, useToastStore } from './toast';
+import { dismissToast, useToastStore } from '../../services/feedback/toast';
 
 function ToastCard({ text1, props, isVisible }: ToastConfigParams<{ tone: Tone }>) {
   const { colors } = useAppTheme();

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
-import { announceMessage } from './announce';
+import { announceMessage } from '../../services/feedback/announce';
 
 /**
  * Makes a screen reader speak a status when it appears or changes. Spread the result on the view

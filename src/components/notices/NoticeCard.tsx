@@ -11,10 +11,10 @@ import { createThemedStyles, useFontScale } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
-import { requestConfirmation } from '../common/confirmation';
+import { requestConfirmation } from '../../services/feedback/confirmation';
 import { IconButton } from '../common/IconButton';
 import { IconCircle } from '../common/IconCircle';
-import { runWithErrorToast } from '../common/runWithErrorToast';
+import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 
 /** In dp at a font scale of 1. The controls wrap below a byline that would be narrower. */
 const MIN_BYLINE_WIDTH = 96;

@@ -8,8 +8,8 @@ import { postNotice } from '../../services/notices/notices';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { FormTextField } from '../common/FormTextField';
-import { runWithErrorToast } from '../common/runWithErrorToast';
-import { showToast } from '../common/toast';
+import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
+import { showToast } from '../../services/feedback/toast';
 
 export function NoticeComposer({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useServerTime } from '../../hooks/useServerTime';
 import { useCoreTranslation } from '../../i18n/useCoreTranslation';
-import { announceMessage } from '../common/announce';
+import { announceMessage } from '../../services/feedback/announce';
 import { Button } from '../common/Button';
 import { Hourglass, TriangleAlert } from '../common/coreIcons';
 

@@ -7,7 +7,7 @@ import { sendAdminRequest } from '../../services/admin/adminRequests';
 import { SubmitSection } from '../auth/SubmitSection';
 import { Banner } from '../common/Banner';
 import { BottomSheet } from '../common/BottomSheet';
-import { showToast } from '../common/toast';
+import { showToast } from '../../services/feedback/toast';
 import { DepartmentsField, RolesField } from './AssignmentFields';
 
 export function ApproveSheet({ applicant, onClose }: { applicant: Staff; onClose: () => void }) {

@@ -10,7 +10,7 @@ import { copyWithToast } from '../auth/copyWithToast';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { runWithErrorToast } from '../common/runWithErrorToast';
+import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 
 export function InviteLinkCard({ token }: { token: string }) {
   const { t } = useTranslation();

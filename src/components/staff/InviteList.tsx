@@ -15,11 +15,11 @@ import { Banner } from '../common/Banner';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { requestConfirmation } from '../common/confirmation';
+import { requestConfirmation } from '../../services/feedback/confirmation';
 import { EmptyState } from '../common/EmptyState';
 import { ListRow } from '../common/ListRow';
 import { Pill } from '../common/Pill';
-import { runWithErrorToast } from '../common/runWithErrorToast';
+import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 import { CardList, ListPlaceholder } from './CardList';
 import { InviteLinkCard } from './InviteLinkCard';
 

@@ -13,10 +13,10 @@ import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { requestConfirmation } from '../common/confirmation';
+import { requestConfirmation } from '../../services/feedback/confirmation';
 import { EmptyState } from '../common/EmptyState';
 import { IconRow } from '../common/IconRow';
-import { runWithErrorToast } from '../common/runWithErrorToast';
+import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 import { ApproveSheet } from './ApproveSheet';
 import { CardList } from './CardList';
 

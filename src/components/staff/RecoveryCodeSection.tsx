@@ -6,10 +6,10 @@ import { RecoveryCodeCard } from '../auth/RecoveryCodeCard';
 import { AppText } from '../common/AppText';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
-import { requestConfirmation } from '../common/confirmation';
+import { requestConfirmation } from '../../services/feedback/confirmation';
 import { ListRow } from '../common/ListRow';
 import { ListSection } from '../common/ListSection';
-import { runWithErrorToast } from '../common/runWithErrorToast';
+import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 
 function RecoveryCodeSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { sendAdminRequest } from '../../services/admin/adminRequests';
 import { SubmitSection } from '../auth/SubmitSection';
 import { Banner } from '../common/Banner';
 import { FormTextField } from '../common/FormTextField';
-import { showToast } from '../common/toast';
+import { showToast } from '../../services/feedback/toast';
 
 export function ResetPasswordForm({ staffId, onReset }: { staffId: string; onReset: () => void }) {
   const { t } = useTranslation();

@@ -11,10 +11,10 @@ import { SubmitSection } from '../auth/SubmitSection';
 import { Banner } from '../common/Banner';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
-import { requestConfirmation } from '../common/confirmation';
+import { requestConfirmation } from '../../services/feedback/confirmation';
 import { FormSwitchRow } from '../common/FormSwitchRow';
 import { FormTextField } from '../common/FormTextField';
-import { runWithErrorToast } from '../common/runWithErrorToast';
+import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 import { RoleUsageSection } from './RoleUsageSection';
 
 interface ExistingRole {

@@ -13,10 +13,10 @@ import { sendAdminRequest } from '../../services/admin/adminRequests';
 import { SubmitSection } from '../auth/SubmitSection';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
-import { requestConfirmation } from '../common/confirmation';
+import { requestConfirmation } from '../../services/feedback/confirmation';
 import { FormTextField } from '../common/FormTextField';
-import { runWithErrorToast } from '../common/runWithErrorToast';
-import { showToast } from '../common/toast';
+import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
+import { showToast } from '../../services/feedback/toast';
 import { DepartmentsField, RolesField } from './AssignmentFields';
 import { ResetPasswordForm } from './ResetPasswordForm';
 

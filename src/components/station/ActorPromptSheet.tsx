@@ -13,7 +13,7 @@ import { Avatar } from '../common/Avatar';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { ErrorState } from '../common/ErrorState';
-import { playHaptic } from '../common/haptics';
+import { playHaptic } from '../../services/feedback/haptics';
 import { LoadingState } from '../common/LoadingState';
 import { PinPad } from './PinPad';
 import { StaffPicker } from './StaffPicker';

@@ -11,10 +11,10 @@ import { useLanguage } from '../../i18n/useLanguage';
 import { getServerTime } from '../../services/serverClock';
 import { revokeDevice } from '../../services/sharedPost/sharedPosts';
 import { Button } from '../common/Button';
-import { requestConfirmation } from '../common/confirmation';
+import { requestConfirmation } from '../../services/feedback/confirmation';
 import { ListRow } from '../common/ListRow';
-import { runWithErrorToast } from '../common/runWithErrorToast';
-import { showToast } from '../common/toast';
+import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
+import { showToast } from '../../services/feedback/toast';
 
 export function DeviceRow({ device, name }: NamedDevice) {
   const { t } = useTranslation();

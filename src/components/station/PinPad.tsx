@@ -4,7 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { PIN_LENGTH } from '../../../domain/fields';
 import { createThemedStyles, useAppTheme } from '../../theme';
 import { AppText } from '../common/AppText';
-import { playHaptic } from '../common/haptics';
+import { playHaptic } from '../../services/feedback/haptics';
 import { PressableSurface } from '../common/PressableSurface';
 import { useAnnouncement } from '../common/useAnnouncement';
 import { useDigitKeys } from './useDigitKeys';

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { MAX_VOICE_DURATION_MS } from '../../../domain/chat/limits';
 import type { VoiceRecording } from '../../../domain/model/message';
-import { playHaptic } from '../../components/common/haptics';
+import { playHaptic } from '../../services/feedback/haptics';
 import { deleteRecording } from '../../services/chat/recordingFiles';
 import {
   RECORDING_OPTIONS,

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { requestConfirmation } from '../../components/common/confirmation';
+import { requestConfirmation } from '../../services/feedback/confirmation';
 import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 
 /** Returns a handler that asks before `onCancel`. The question closes when its view unmounts. */

@@ -12,7 +12,7 @@ import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
-import { runWithErrorToast } from '../../components/common/runWithErrorToast';
+import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 import { SelectField } from '../../components/common/SelectField';
 import { useRoomSheets } from '../../hooks/admin/useRoomSheets';
 import { useStaffSession } from '../../hooks/useSession';

@@ -7,7 +7,7 @@ import { Card } from '../../components/common/Card';
 import { FormTextField } from '../../components/common/FormTextField';
 import { IconCircle } from '../../components/common/IconCircle';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
-import { showToast } from '../../components/common/toast';
+import { showToast } from '../../services/feedback/toast';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { useGoBack } from '../../navigation/useAppNavigation';
 import { changePassword } from '../../services/accounts/accounts';

@@ -18,7 +18,7 @@ import { ErrorState } from '../../components/common/ErrorState';
 import { ListRow } from '../../components/common/ListRow';
 import { ListSection } from '../../components/common/ListSection';
 import { LoadingState } from '../../components/common/LoadingState';
-import { runWithErrorToast } from '../../components/common/runWithErrorToast';
+import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 import { LanguageSheetButton } from '../../components/patient/LanguageSheetButton';
 import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { useRequestForm } from '../../hooks/useRequestForm';

@@ -8,7 +8,7 @@ import { ChipGroup } from '../../components/common/ChipGroup';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ErrorState } from '../../components/common/ErrorState';
 import { LoadingState } from '../../components/common/LoadingState';
-import { runWithErrorToast } from '../../components/common/runWithErrorToast';
+import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { NoticeCard } from '../../components/notices/NoticeCard';
 import { NoticeComposer } from '../../components/notices/NoticeComposer';

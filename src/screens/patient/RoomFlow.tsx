@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { ReasonKey } from '../../../domain/model/call';
 import type { VoiceRecording } from '../../../domain/model/message';
-import { playHaptic } from '../../components/common/haptics';
+import { playHaptic } from '../../services/feedback/haptics';
 import { useLaunchTap } from '../../hooks/patient/useLaunchTap';
 import { useRoomSession } from '../../hooks/patient/useRoomSession';
 import { useSystemBack } from '../../hooks/patient/useSystemBack';

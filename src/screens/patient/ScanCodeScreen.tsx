@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { AppState, StyleSheet } from 'react-native';
 import { parseInviteUrl } from '../../../domain/model/invite';
 import { parseRoomCode } from '../../../domain/roomLinks';
-import { playHaptic } from '../../components/common/haptics';
+import { playHaptic } from '../../services/feedback/haptics';
 import { useAppNavigation, useGoBack } from '../../navigation/useAppNavigation';
 import { ScanCodeView, type ScanProblem } from './ScanCodeView';
 

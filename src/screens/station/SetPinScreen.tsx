@@ -6,7 +6,7 @@ import { PIN_LENGTH } from '../../../domain/fields';
 import { AppText } from '../../components/common/AppText';
 import { IconCircle } from '../../components/common/IconCircle';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
-import { showToast } from '../../components/common/toast';
+import { showToast } from '../../services/feedback/toast';
 import { useAnnouncement } from '../../components/common/useAnnouncement';
 import { PinPad } from '../../components/station/PinPad';
 import { describeError } from '../../i18n/labels';
