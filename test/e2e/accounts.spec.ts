@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
+import { TEST_ACCOUNT } from '../../dev/testLogins';
 import { getRootCollections, readQuery } from '../../functions/src/core/collections';
 import {
   fillNewAccount,
   submitJoinRequest,
   submitNewHospital,
   submitSignIn,
-  TEST_ACCOUNT,
 } from '../support/browser/accounts';
 import { pressButton } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';

@@ -1,4 +1,5 @@
-import { submitSignIn, TEST_ACCOUNT } from '../support/browser/accounts';
+import { TEST_ACCOUNT } from '../../dev/testLogins';
+import { submitSignIn } from '../support/browser/accounts';
 import { waitUntilAlertsWork } from '../support/browser/alerts';
 import { expect, test } from '../support/browser/fixtures';
 

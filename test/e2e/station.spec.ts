@@ -1,10 +1,8 @@
 import type { Page } from '@playwright/test';
+import { TEST_PASSWORD, TEST_PIN } from '../../dev/testLogins';
 import { createPatientCall, expectRingingSound } from '../support/browser/alerts';
 import { pressButton } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
-
-const PIN = '4821';
-const PASSWORD = 'correct horse';
 
 const getCards = (page: Page) => page.getByTestId('board-call');
 
@@ -63,12 +61,12 @@ test('a nurse sets a PIN, shares the device, accepts with the PIN and leaves aga
   openMember,
   t,
 }) => {
-  const nurse = await hospital.addStaff({ device: 'none', password: PASSWORD });
+  const nurse = await hospital.addStaff({ device: 'none', password: TEST_PASSWORD });
   const { page } = await openMember(nurse, { path: '/shared-post', size: 'desktop' });
 
   await pressButton(page, t('sharedPost.setup.setPin'));
   await expect(page.getByText(t('pin.choose'))).toBeVisible();
-  await page.keyboard.type(PIN + PIN);
+  await page.keyboard.type(TEST_PIN + TEST_PIN);
   await expect(page.getByText(t('pin.saved'))).toBeVisible();
   await page.getByLabel(t('sharedPost.setup.name')).fill('Front desk');
   await pressButton(page, t('sharedPost.setup.submit'));
@@ -81,7 +79,7 @@ test('a nurse sets a PIN, shares the device, accepts with the PIN and leaves aga
   await pressButton(page, new RegExp(nurse.displayName));
   await page.keyboard.type('0000');
   await expect(page.getByText(t('errors.wrong_pin'))).toBeVisible();
-  await page.keyboard.type(PIN);
+  await page.keyboard.type(TEST_PIN);
   await expect(getCards(page)).toContainText(`${nurse.displayName} accepted`);
   await expect
     .poll(() => hospital.readLogEntries())
@@ -92,7 +90,7 @@ test('a nurse sets a PIN, shares the device, accepts with the PIN and leaves aga
   await pressButton(page, t('station.menu'));
   await pressButton(page, t('sharedPost.leave.action'));
   await page.getByLabel(t('sharedPost.leave.login')).fill(nurse.login);
-  await page.getByLabel(t('sharedPost.leave.password'), { exact: true }).fill(PASSWORD);
+  await page.getByLabel(t('sharedPost.leave.password'), { exact: true }).fill(TEST_PASSWORD);
   await page.keyboard.press('Enter');
   await expect(page.getByTestId('station-board')).toBeHidden();
 });

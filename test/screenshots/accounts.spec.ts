@@ -1,7 +1,8 @@
+import { OTHER_TEST_PASSWORD, TEST_ACCOUNT } from '../../dev/testLogins';
 import { buildInviteUrl } from '../../domain/model/invite';
 import { getStaffId } from '../../functions/src/accounts/initialDocuments';
 import { DEFAULT_TIMEOUT_MS } from '../../src/services/firebase/requestErrors';
-import { fillNewAccount, submitSignIn, TEST_ACCOUNT } from '../support/browser/accounts';
+import { fillNewAccount, submitSignIn } from '../support/browser/accounts';
 import { captureScreen } from '../support/browser/captureScreen';
 import { captureWithText } from '../support/browser/captureWithText';
 import { fillField, pressButton } from '../support/browser/controls';
@@ -106,7 +107,7 @@ test('recovering an administrator account', async ({ hospital, server, openClien
   await fillField(page, t('account.hospitalCode'), hospital.document.code);
   await fillField(page, t('recovery.code'), recoveryCode);
   await fillField(page, t('recovery.login'), TEST_ACCOUNT.login);
-  await fillField(page, t('account.newPassword'), 'another horse');
+  await fillField(page, t('account.newPassword'), OTHER_TEST_PASSWORD);
   await pressButton(page, t('recovery.submit'));
   await captureWithText(page, t('recovery.recoveredTitle'), 'account-recovered');
 });

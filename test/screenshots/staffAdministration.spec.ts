@@ -1,4 +1,5 @@
 import { addMinutes } from 'date-fns/addMinutes';
+import { TEST_PASSWORD } from '../../dev/testLogins';
 import { getCredentialReference } from '../../functions/src/core/credentials';
 import { getInviteCollection } from '../../functions/src/staff/invites';
 import { fillNewAccount } from '../support/browser/accounts';
@@ -25,7 +26,7 @@ test('people', async ({ hospital, openMember, t }) => {
   const locked = await hospital.addStaff({
     displayName: 'James Okafor',
     login: 'james',
-    password: 'correct horse',
+    password: TEST_PASSWORD,
   });
   await getCredentialReference(hospital.collections, 'password', locked.id).update({
     lockedUntil: addMinutes(new Date(), 15),

@@ -1,4 +1,5 @@
 import { subSeconds } from 'date-fns/subSeconds';
+import { TEST_PIN } from '../../dev/testLogins';
 import type { Call } from '../../domain/model/call';
 import type { Staff } from '../../domain/model/staff';
 import { captureScreen } from '../support/browser/captureScreen';
@@ -6,8 +7,6 @@ import { pressButton } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import { VIEWPORTS } from '../support/browser/site';
 import type { TestHospital } from '../support/TestHospital';
-
-const PIN = '4821';
 
 const getPastTime = (ageSeconds: number) => subSeconds(new Date(), ageSeconds);
 const getHolderFields = (staff: Staff) => ({
@@ -20,9 +19,9 @@ function addCall(hospital: TestHospital, ageSeconds: number, fields: Partial<Cal
 }
 
 async function addBusyWard(hospital: TestHospital) {
-  const maria = await hospital.addStaff({ displayName: 'Maria', pin: PIN });
-  const tom = await hospital.addStaff({ displayName: 'Tom', pin: PIN });
-  await hospital.addStaff({ displayName: 'Amina', roleIds: ['head_nurse'], pin: PIN });
+  const maria = await hospital.addStaff({ displayName: 'Maria', pin: TEST_PIN });
+  const tom = await hospital.addStaff({ displayName: 'Tom', pin: TEST_PIN });
+  await hospital.addStaff({ displayName: 'Amina', roleIds: ['head_nurse'], pin: TEST_PIN });
   await hospital.addStaff({ displayName: 'Lucas', onShift: false, device: 'offline' });
   const doctor = await hospital.addStaff({ displayName: 'Dr. Chen', roleIds: ['doctor'] });
   await hospital.collections.devices.doc(doctor.token).update({ lastSeen: getPastTime(190) });

@@ -1,4 +1,5 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
+import { OTHER_TEST_PASSWORD, TEST_PASSWORD } from '../../dev/testLogins';
 import { DEFAULT_ALERT_SETTINGS } from '../../domain/model/hospital';
 import type { Endpoints } from '../../domain/requests/endpoints';
 import type { Caller } from '../../functions/src/core/operations';
@@ -26,7 +27,7 @@ const OWN_HOSPITAL_OPERATIONS: AdminOperationName[] = [
 async function createTargets(server: TestServer, hospital: TestHospital) {
   const admin = await hospital.addAdmin();
   const [nurse, applicant, formerNurse, role, invite] = await Promise.all([
-    hospital.addStaff({ password: 'correct horse' }),
+    hospital.addStaff({ password: TEST_PASSWORD }),
     hospital.addStaff({ status: 'pending', onShift: false, device: 'none' }),
     hospital.addStaff({ status: 'disabled', onShift: false, device: 'none' }),
     hospital.addRole(),
@@ -83,7 +84,7 @@ const INPUT_BUILDERS: {
   createStaff: ({ departmentId }) => ({
     displayName: 'New Nurse',
     login: 'new.nurse',
-    password: 'correct horse',
+    password: TEST_PASSWORD,
     roleIds: ['nurse'],
     departmentIds: [departmentId],
   }),
@@ -101,7 +102,7 @@ const INPUT_BUILDERS: {
   rejectJoinRequest: ({ applicantId }) => ({ staffId: applicantId }),
   deactivateStaff: ({ staffId }) => ({ staffId }),
   reactivateStaff: ({ formerStaffId }) => ({ staffId: formerStaffId }),
-  resetPassword: ({ staffId }) => ({ staffId, password: 'battery staple' }),
+  resetPassword: ({ staffId }) => ({ staffId, password: OTHER_TEST_PASSWORD }),
   unlockStaff: ({ staffId }) => ({ staffId }),
   getLockedStaff: () => ({}),
   replaceRecoveryCode: () => ({}),

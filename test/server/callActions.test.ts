@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+import { TEST_PIN } from '../../dev/testLogins';
 import type { Call } from '../../domain/model/call';
 import { CallScenario } from '../support/CallScenario';
 import type { TestStaff } from '../support/TestHospital';
@@ -113,14 +114,14 @@ describe('shared post', () => {
   async function acceptAtPost(callId: string, pin?: string) {
     const post = await scenario.hospital.addSharedPost();
     const departmentIds = [scenario.hospital.department.id, 'surgery'];
-    const actor = await scenario.addStaff('actor', { pin: '2468', departmentIds });
+    const actor = await scenario.addStaff('actor', { pin: TEST_PIN, departmentIds });
     const sharedPostActor = pin === undefined ? undefined : { staffId: actor.id, pin };
     await scenario.server.sendRequest(post.caller, 'acceptCall', { callId }, sharedPostActor);
   }
 
   test('the person who enters their PIN becomes the holder', async () => {
     const callId = await scenario.createCall();
-    await acceptAtPost(callId, '2468');
+    await acceptAtPost(callId, TEST_PIN);
     expect(await scenario.hospital.readCall(callId)).toMatchObject({
       holderStaffId: 'actor',
       statusActorId: 'actor',
@@ -136,7 +137,7 @@ describe('shared post', () => {
 
   test("a post cannot act outside its departments, even in the person's own", async () => {
     const { id } = await scenario.hospital.addCall({ departmentId: 'surgery' });
-    await expect(acceptAtPost(id, '2468')).rejects.toMatchObject({ code: 'forbidden' });
+    await expect(acceptAtPost(id, TEST_PIN)).rejects.toMatchObject({ code: 'forbidden' });
   });
 
   test('a board acknowledges a call without a PIN', async () => {

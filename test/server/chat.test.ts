@@ -1,3 +1,4 @@
+import { TEST_PIN } from '../../dev/testLogins';
 import {
   MAX_MESSAGE_LENGTH,
   MAX_MESSAGES_PER_MINUTE,
@@ -285,12 +286,12 @@ describe('refusals', () => {
 });
 
 test('a shared post sends as the person who entered their PIN', async () => {
-  const { id: staffId } = await hospital.addStaff({ pin: '4821' });
+  const { id: staffId } = await hospital.addStaff({ pin: TEST_PIN });
   const post = await hospital.addSharedPost();
 
   await server.sendRequest(post.caller, 'sendMessage', buildMessageInput(call, 'Coming'), {
     staffId,
-    pin: '4821',
+    pin: TEST_PIN,
   });
 
   expect(await readMessages()).toMatchObject([{ staffId }]);

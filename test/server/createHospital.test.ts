@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
+import { OTHER_TEST_PASSWORD, TEST_PASSWORD } from '../../dev/testLogins';
 import { getStaffId } from '../../functions/src/accounts/initialDocuments';
 import {
   getHospitalCollections,
@@ -12,7 +13,7 @@ import { createStaffCaller, SIGNED_OUT_CALLER } from '../support/callers';
 import { countOutcomes, getOutcome } from '../support/outcomes';
 import { createTestServer, type TestServer } from '../support/testServer';
 
-const ACCOUNT = { login: 'helen', password: 'correct horse' };
+const ACCOUNT = { login: 'helen', password: TEST_PASSWORD };
 let server: TestServer;
 
 beforeEach(() => {
@@ -100,7 +101,7 @@ describe('createHospital', () => {
 });
 
 describe('recoverAdmin', () => {
-  const password = 'battery staple';
+  const password = OTHER_TEST_PASSWORD;
   let created: Awaited<ReturnType<typeof createHospital>>;
 
   beforeEach(async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
+import { TEST_PASSWORD } from '../../dev/testLogins';
 import { getStaffId } from '../../functions/src/accounts/initialDocuments';
 import { MAX_PENDING_REQUESTS } from '../../functions/src/accounts/joinRequests';
 import { readQuery } from '../../functions/src/core/collections';
@@ -23,7 +24,7 @@ beforeEach(async () => {
 const buildSignInDetails = () => ({
   hospitalCode: hospital.document.code,
   login: 'tom',
-  password: 'correct horse',
+  password: TEST_PASSWORD,
 });
 
 const buildRegistration = () => ({

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
+import { TEST_PASSWORD } from '../../dev/testLogins';
 import { RequestError } from '../../domain/errors';
 import { getAddressKey } from '../../functions/src/accounts/hospitalLookup';
 import * as limits from '../../functions/src/accounts/rateLimits';
@@ -79,7 +80,7 @@ describe('runWithFailureLimit', () => {
 });
 
 describe('operations without sign-in', () => {
-  const account = { login: 'maria', password: 'correct horse' };
+  const account = { login: 'maria', password: TEST_PASSWORD };
   const { ipAddress } = SIGNED_OUT_CALLER;
   let hospital: TestHospital;
   let hospitalCode: string;

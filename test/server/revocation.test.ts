@@ -1,3 +1,4 @@
+import { OTHER_TEST_PASSWORD, TEST_PASSWORD } from '../../dev/testLogins';
 import { getSignInVersion } from '../../domain/model/staff';
 import type { Caller } from '../../functions/src/core/operations';
 import { SIGNED_OUT_CALLER } from '../support/callers';
@@ -5,8 +6,6 @@ import { decodeCustomToken } from '../support/customTokens';
 import { getOutcome } from '../support/outcomes';
 import type { TestHospital, TestStaff } from '../support/TestHospital';
 import { createTestServer } from '../support/testServer';
-
-const PASSWORD = 'correct horse';
 
 const server = createTestServer();
 let hospital: TestHospital;
@@ -16,11 +15,15 @@ let nurse: TestStaff;
 beforeEach(async () => {
   hospital = await server.createHospital();
   admin = await hospital.addAdmin();
-  nurse = await hospital.addStaff({ password: PASSWORD });
+  nurse = await hospital.addStaff({ password: TEST_PASSWORD });
 });
 
 async function signIn(): Promise<Caller> {
-  const input = { hospitalCode: hospital.document.code, login: nurse.login, password: PASSWORD };
+  const input = {
+    hospitalCode: hospital.document.code,
+    login: nurse.login,
+    password: TEST_PASSWORD,
+  };
   const { customToken } = await server.sendRequest(SIGNED_OUT_CALLER, 'signIn', input);
   const { claims } = decodeCustomToken(customToken);
   return { ...nurse.caller, signInVersion: getSignInVersion(claims) };
@@ -66,7 +69,7 @@ describe.each([
 
 test('a password reset keeps devices signed in', async () => {
   const caller = await signIn();
-  const input = { staffId: nurse.id, password: 'battery staple' };
+  const input = { staffId: nurse.id, password: OTHER_TEST_PASSWORD };
   await server.sendRequest(admin.caller, 'resetPassword', input);
   expect(await registerDevice(caller)).toBe('ok');
 });

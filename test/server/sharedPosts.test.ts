@@ -1,12 +1,10 @@
+import { OTHER_TEST_PIN, TEST_PASSWORD, TEST_PIN } from '../../dev/testLogins';
 import { LOCKOUT_SECONDS, MAX_FAILED_ATTEMPTS } from '../../domain/limits';
 import { readDocument, readQuery } from '../../functions/src/core/collections';
 import { getCredentialReference } from '../../functions/src/core/credentials';
 import { decodeCustomToken } from '../support/customTokens';
 import type { TestHospital } from '../support/TestHospital';
 import { createTestServer } from '../support/testServer';
-
-const PIN = '4821';
-const PASSWORD = 'correct horse';
 
 const server = createTestServer();
 let hospital: TestHospital;
@@ -81,13 +79,13 @@ describe('createSharedPost', () => {
   });
 
   test("is refused to a shared post, even with an administrator's PIN", async () => {
-    const admin = await hospital.addAdmin({ pin: PIN });
+    const admin = await hospital.addAdmin({ pin: TEST_PIN });
     const post = await hospital.addSharedPost();
 
     await expect(
       server.sendRequest(post.caller, 'createSharedPost', buildInput(post.departmentIds), {
         staffId: admin.id,
-        pin: PIN,
+        pin: TEST_PIN,
       }),
     ).rejects.toMatchObject({ code: 'forbidden' });
   });
@@ -95,7 +93,7 @@ describe('createSharedPost', () => {
 
 describe('an action at a shared post', () => {
   async function setUpPost() {
-    const nurse = await hospital.addStaff({ pin: PIN });
+    const nurse = await hospital.addStaff({ pin: TEST_PIN });
     const post = await hospital.addSharedPost();
     const call = await hospital.addCall();
     const acceptCall = (pin: string, { staffId = nurse.id, callId = call.id } = {}) =>
@@ -110,7 +108,7 @@ describe('an action at a shared post', () => {
   test('is recorded for the person who entered the PIN', async () => {
     const { nurse, call, acceptCall } = await setUpPost();
 
-    await acceptCall(PIN);
+    await acceptCall(TEST_PIN);
 
     expect(await hospital.readCall(call.id)).toMatchObject({
       holderStaffId: nurse.id,
@@ -137,7 +135,7 @@ describe('an action at a shared post', () => {
     const { acceptCall } = await setUpPost();
     await lockPin(acceptCall);
 
-    await expect(acceptCall(PIN)).rejects.toMatchObject({ code: 'pin_locked' });
+    await expect(acceptCall(TEST_PIN)).rejects.toMatchObject({ code: 'pin_locked' });
   });
 
   test('works again when the lockout has ended', async () => {
@@ -146,35 +144,35 @@ describe('an action at a shared post', () => {
 
     server.clock.advanceSeconds(LOCKOUT_SECONDS);
 
-    await expect(acceptCall(PIN)).resolves.toBeNull();
+    await expect(acceptCall(TEST_PIN)).resolves.toBeNull();
   });
 
   test('works at once with a new PIN that was set during a lockout', async () => {
     const { nurse, acceptCall } = await setUpPost();
     await lockPin(acceptCall);
 
-    await server.sendRequest(nurse.caller, 'setPin', { pin: '7395' });
+    await server.sendRequest(nurse.caller, 'setPin', { pin: OTHER_TEST_PIN });
 
-    await expect(acceptCall('7395')).resolves.toBeNull();
+    await expect(acceptCall(OTHER_TEST_PIN)).resolves.toBeNull();
   });
 
   test("is refused outside the post's departments, even for staff who work there", async () => {
     const { acceptCall } = await setUpPost();
     const surgery = await hospital.addDepartment();
     const departmentIds = [hospital.department.id, surgery.id];
-    const floater = await hospital.addStaff({ pin: PIN, departmentIds });
+    const floater = await hospital.addStaff({ pin: TEST_PIN, departmentIds });
     const surgeryCall = await hospital.addCall({ departmentId: surgery.id });
 
     await expect(
-      acceptCall(PIN, { staffId: floater.id, callId: surgeryCall.id }),
+      acceptCall(TEST_PIN, { staffId: floater.id, callId: surgeryCall.id }),
     ).rejects.toMatchObject({ code: 'forbidden' });
   });
 
   test('is refused for a deactivated person', async () => {
     const { acceptCall } = await setUpPost();
-    const formerNurse = await hospital.addStaff({ pin: PIN, status: 'disabled' });
+    const formerNurse = await hospital.addStaff({ pin: TEST_PIN, status: 'disabled' });
 
-    await expect(acceptCall(PIN, { staffId: formerNurse.id })).rejects.toMatchObject({
+    await expect(acceptCall(TEST_PIN, { staffId: formerNurse.id })).rejects.toMatchObject({
       code: 'forbidden',
     });
   });
@@ -185,7 +183,7 @@ describe('an action at a shared post', () => {
 
     await server.sendRequest(admin.caller, 'revokeDevice', { deviceId: post.id });
 
-    await expect(acceptCall(PIN)).rejects.toMatchObject({ code: 'forbidden' });
+    await expect(acceptCall(TEST_PIN)).rejects.toMatchObject({ code: 'forbidden' });
   });
 });
 
@@ -193,10 +191,10 @@ describe('setPin', () => {
   test('stores a hash and marks the person as having a PIN', async () => {
     const nurse = await hospital.addStaff();
 
-    await server.sendRequest(nurse.caller, 'setPin', { pin: PIN });
+    await server.sendRequest(nurse.caller, 'setPin', { pin: TEST_PIN });
 
     const reference = getCredentialReference(hospital.collections, 'pin', nurse.id);
-    expect(Object.values((await readDocument(reference)) ?? { PIN })).not.toContain(PIN);
+    expect(Object.values((await readDocument(reference)) ?? { TEST_PIN })).not.toContain(TEST_PIN);
     expect((await hospital.readStaff(nurse.id)).hasPin).toBe(true);
   });
 
@@ -209,21 +207,26 @@ describe('setPin', () => {
   });
 
   test('is refused at a shared post', async () => {
-    const nurse = await hospital.addStaff({ pin: PIN });
+    const nurse = await hospital.addStaff({ pin: TEST_PIN });
     const post = await hospital.addSharedPost();
 
     await expect(
-      server.sendRequest(post.caller, 'setPin', { pin: '7395' }, { staffId: nurse.id, pin: PIN }),
+      server.sendRequest(
+        post.caller,
+        'setPin',
+        { pin: OTHER_TEST_PIN },
+        { staffId: nurse.id, pin: TEST_PIN },
+      ),
     ).rejects.toMatchObject({ code: 'forbidden' });
   });
 });
 
 describe('leaveSharedPost', () => {
   test('removes the post and logs whose credentials were used', async () => {
-    const { id, login } = await hospital.addStaff({ password: PASSWORD });
+    const { id, login } = await hospital.addStaff({ password: TEST_PASSWORD });
     const post = await hospital.addSharedPost();
 
-    await server.sendRequest(post.caller, 'leaveSharedPost', { login, password: PASSWORD });
+    await server.sendRequest(post.caller, 'leaveSharedPost', { login, password: TEST_PASSWORD });
 
     expect(await readDevice(post.id)).toBeUndefined();
     expect(await hospital.readLogEntries()).toMatchObject([
@@ -232,7 +235,7 @@ describe('leaveSharedPost', () => {
   });
 
   test('keeps the post after a wrong password', async () => {
-    const { login } = await hospital.addStaff({ password: PASSWORD });
+    const { login } = await hospital.addStaff({ password: TEST_PASSWORD });
     const post = await hospital.addSharedPost();
 
     await expect(
@@ -242,11 +245,11 @@ describe('leaveSharedPost', () => {
   });
 
   test('is refused to staff of another department', async () => {
-    const { login } = await hospital.addStaff({ password: PASSWORD, departmentIds: [] });
+    const { login } = await hospital.addStaff({ password: TEST_PASSWORD, departmentIds: [] });
     const post = await hospital.addSharedPost();
 
     await expect(
-      server.sendRequest(post.caller, 'leaveSharedPost', { login, password: PASSWORD }),
+      server.sendRequest(post.caller, 'leaveSharedPost', { login, password: TEST_PASSWORD }),
     ).rejects.toMatchObject({ code: 'not_post_staff' });
   });
 });

@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+import { OTHER_TEST_PASSWORD, TEST_PASSWORD } from '../../dev/testLogins';
 import { LOCKOUT_SECONDS, MAX_FAILED_ATTEMPTS } from '../../domain/limits';
 import { SIGNED_OUT_CALLER } from '../support/callers';
 import { decodeCustomToken } from '../support/customTokens';
@@ -6,21 +7,20 @@ import { countOutcomes, getOutcome } from '../support/outcomes';
 import type { TestHospital, TestStaff } from '../support/TestHospital';
 import { createTestServer } from '../support/testServer';
 
-const PASSWORD = 'correct horse';
 const server = createTestServer();
 let hospital: TestHospital;
 let nurse: TestStaff;
 
 beforeEach(async () => {
   hospital = await server.createHospital();
-  nurse = await hospital.addStaff({ login: 'maria', password: PASSWORD });
+  nurse = await hospital.addStaff({ login: 'maria', password: TEST_PASSWORD });
 });
 
 function signIn(overrides: { hospitalCode?: string; login?: string; password?: string } = {}) {
   return server.sendRequest(SIGNED_OUT_CALLER, 'signIn', {
     hospitalCode: hospital.document.code,
     login: 'maria',
-    password: PASSWORD,
+    password: TEST_PASSWORD,
     ...overrides,
   });
 }
@@ -42,12 +42,13 @@ describe('signIn', () => {
     expect(await getOutcome(signIn({ hospitalCode, login: ' MARIA ' }))).toBe('ok');
   });
 
-  test.each([{ hospitalCode: 'ZZZZZZ' }, { login: 'nobody' }, { password: 'Correct horse' }])(
-    'a wrong %j gives the same refusal',
-    async (overrides) => {
-      expect(await getOutcome(signIn(overrides))).toBe('wrong_details');
-    },
-  );
+  test.each([
+    { hospitalCode: 'ZZZZZZ' },
+    { login: 'nobody' },
+    { password: TEST_PASSWORD.toUpperCase() },
+  ])('a wrong %j gives the same refusal', async (overrides) => {
+    expect(await getOutcome(signIn(overrides))).toBe('wrong_details');
+  });
 
   test('an account does not sign in to another hospital', async () => {
     const { document } = await server.createHospital();
@@ -59,7 +60,7 @@ describe('signIn', () => {
     ['rejected', 'request_rejected'],
     ['disabled', 'account_disabled'],
   ] as const)('status %s is revealed only to the right password', async (status, code) => {
-    await hospital.addStaff({ login: 'tom', password: PASSWORD, status });
+    await hospital.addStaff({ login: 'tom', password: TEST_PASSWORD, status });
     expect(await getOutcome(signIn({ login: 'tom', password: 'wrong' }))).toBe('wrong_details');
     expect(await getOutcome(signIn({ login: 'tom' }))).toBe(code);
   });
@@ -97,7 +98,7 @@ describe('lockout', () => {
   });
 
   test('an administrator sees who is locked', async () => {
-    const admin = await hospital.addAdmin({ password: PASSWORD });
+    const admin = await hospital.addAdmin({ password: TEST_PASSWORD });
     await guessPasswords(MAX_FAILED_ATTEMPTS);
     expect(await server.sendRequest(admin.caller, 'getLockedStaff', {})).toEqual({
       staffIds: [nurse.id],
@@ -113,11 +114,11 @@ describe('lockout', () => {
 });
 
 describe('passwords', () => {
-  const newPassword = 'battery staple';
+  const newPassword = OTHER_TEST_PASSWORD;
 
   test('a change replaces the old password', async () => {
     await server.sendRequest(nurse.caller, 'changePassword', {
-      currentPassword: PASSWORD,
+      currentPassword: TEST_PASSWORD,
       newPassword,
     });
     expect(await getOutcome(signIn())).toBe('wrong_details');
@@ -132,7 +133,7 @@ describe('passwords', () => {
   });
 
   test('a password of 7 characters is refused', async () => {
-    const input = { currentPassword: PASSWORD, newPassword: '1234567' };
+    const input = { currentPassword: TEST_PASSWORD, newPassword: '1234567' };
     expect(await getOutcome(server.sendRequest(nurse.caller, 'changePassword', input))).toBe(
       'invalid_request',
     );

@@ -1,3 +1,4 @@
+import { TEST_PASSWORD } from '../../dev/testLogins';
 import { DEFAULT_CHAINS } from '../../domain/model/chain';
 import { readDocument, readQuery } from '../../functions/src/core/collections';
 import { SIGNED_OUT_CALLER } from '../support/callers';
@@ -42,7 +43,7 @@ async function addAcceptedCall(): Promise<string> {
 }
 
 describe('accounts', () => {
-  const details = { login: 'tom', password: 'correct horse' };
+  const details = { login: 'tom', password: TEST_PASSWORD };
 
   function createStaff(
     overrides: { login?: string; roleIds?: string[]; departmentIds?: string[] } = {},

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Operations } from '../../dev/operations';
+import { OTHER_TEST_PASSWORD, OTHER_TEST_PIN, TEST_PASSWORD } from '../../dev/testLogins';
 import { DEFAULT_CHAINS } from '../../domain/model/chain';
 import { DEFAULT_ALERT_SETTINGS } from '../../domain/model/hospital';
 import { createPatientCaller } from './callers';
@@ -12,14 +13,12 @@ type SampleRequests = {
   [Name in keyof Operations]: [audience: Audience, input: Operations[Name]['input']];
 };
 
-const PASSWORD = 'correct horse';
-
 /** Creates a hospital with one of everything, and a well-formed request for every operation. */
 export async function createSampleHospital(server: TestServer) {
   const hospital = await server.createHospital();
   const [admin, nurse, applicant, sharedPost, role] = await Promise.all([
-    hospital.addAdmin({ password: PASSWORD }),
-    hospital.addStaff({ password: PASSWORD }),
+    hospital.addAdmin({ password: TEST_PASSWORD }),
+    hospital.addStaff({ password: TEST_PASSWORD }),
     hospital.addStaff({ status: 'pending', device: 'none' }),
     hospital.addSharedPost(),
     hospital.addRole(),
@@ -39,7 +38,7 @@ export async function createSampleHospital(server: TestServer) {
   const inviteLink = { hospitalCode, token: invite.token };
 
   const idempotencyKey = randomUUID();
-  const account = { displayName: 'Nina Berg', login: 'nina', password: PASSWORD };
+  const account = { displayName: 'Nina Berg', login: 'nina', password: TEST_PASSWORD };
   const registration = { ...account, idempotencyKey, lang: 'en' } as const;
   const assignment = { roleIds: [role.id], departmentIds };
   const settings = {
@@ -55,13 +54,13 @@ export async function createSampleHospital(server: TestServer) {
     getRoom: ['public', { roomCode }],
     createPatientToken: ['public', { roomCode }],
     getServerTime: ['public', {}],
-    signIn: ['public', { hospitalCode, login, password: PASSWORD }],
+    signIn: ['public', { hospitalCode, login, password: TEST_PASSWORD }],
     createHospital: ['public', { ...registration, ...settings, hospitalName: 'Hillside' }],
     getJoinOptions: ['public', { hospitalCode }],
     requestToJoin: ['public', { ...registration, hospitalCode, departmentIds }],
     getInvite: ['public', inviteLink],
     claimInvite: ['public', { ...registration, ...inviteLink }],
-    recoverAdmin: ['public', { idempotencyKey, hospitalCode, recoveryCode, login: admin.login, password: PASSWORD }],
+    recoverAdmin: ['public', { idempotencyKey, hospitalCode, recoveryCode, login: admin.login, password: TEST_PASSWORD }],
 
     createCall: ['patient', { roomCode, idempotencyKey, type: 'regular', reasonKey: 'other', text: 'Cold', lang: 'en' }],
     withdrawCallRequest: ['patient', { roomCode, idempotencyKey }],
@@ -83,10 +82,10 @@ export async function createSampleHospital(server: TestServer) {
     acknowledgeAlert: ['staff', { token, alertId: `${callId}_1` }],
     sendTestAlert: ['staff', { token }],
     setShift: ['staff', { onShift: false }],
-    changePassword: ['staff', { currentPassword: PASSWORD, newPassword: 'battery staple' }],
-    setPin: ['staff', { pin: '4829' }],
+    changePassword: ['staff', { currentPassword: TEST_PASSWORD, newPassword: OTHER_TEST_PASSWORD }],
+    setPin: ['staff', { pin: OTHER_TEST_PIN }],
     createSharedPost: ['staff', { name: 'Desk', departmentIds, platform: 'web' }],
-    leaveSharedPost: ['sharedPost', { login, password: PASSWORD }],
+    leaveSharedPost: ['sharedPost', { login, password: TEST_PASSWORD }],
 
     postNotice: ['admin', { idempotencyKey, title: 'Drill', body: 'Fire drill at ten' }],
     deleteNotice: ['admin', { noticeId: 'notice-1' }],
@@ -97,7 +96,7 @@ export async function createSampleHospital(server: TestServer) {
     rejectJoinRequest: ['admin', { staffId: applicant.id }],
     deactivateStaff: ['admin', { staffId }],
     reactivateStaff: ['admin', { staffId }],
-    resetPassword: ['admin', { staffId, password: PASSWORD }],
+    resetPassword: ['admin', { staffId, password: TEST_PASSWORD }],
     unlockStaff: ['admin', { staffId }],
     getLockedStaff: ['admin', {}],
     replaceRecoveryCode: ['admin', {}],

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
+import { OTHER_TEST_PASSWORD, TEST_PASSWORD } from '../../../dev/testLogins';
 import { createChainSteps } from '../../../domain/model/chain';
 import type { Invite } from '../../../domain/model/invite';
 import { createBuiltInRoles } from '../../../domain/model/staff';
@@ -74,7 +75,7 @@ describe('People', () => {
   test('a new account is a nurse of the only department by default', async () => {
     await renderAsAdmin(<AdminStaffScreen />);
     await pressButton('New account');
-    fillFields({ Name: 'Priya Nair', Login: 'priya', Password: 'correct horse' });
+    fillFields({ Name: 'Priya Nair', Login: 'priya', Password: TEST_PASSWORD });
     await pressButton('Create account');
     expect(getRequestInputs('createStaff')).toMatchObject([
       { roleIds: ['nurse'], departmentIds: ['department-1'] },
@@ -93,10 +94,10 @@ describe('People', () => {
     await renderAsAdmin(<AdminStaffScreen />);
     await pressButton(/José Ruiz/);
     await pressButton('Reset password');
-    fillFields({ 'New password': 'battery staple' });
+    fillFields({ 'New password': OTHER_TEST_PASSWORD });
     await pressButton('Set new password');
     expect(getRequestInputs('resetPassword')).toEqual([
-      { staffId: 'jose', password: 'battery staple' },
+      { staffId: 'jose', password: OTHER_TEST_PASSWORD },
     ]);
   });
 

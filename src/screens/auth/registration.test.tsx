@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { OTHER_TEST_PASSWORD, TEST_PASSWORD } from '../../../dev/testLogins';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import {
   fillFields,
@@ -21,7 +22,7 @@ jest.mock('../../services/accounts/deviceTimeZone', () => ({
 jest.useFakeTimers();
 
 const session = { status: 'signedOut', wasRevoked: false } as const;
-const ACCOUNT = { Name: 'Tom Weber', Login: 'tom', Password: 'correct horse' };
+const ACCOUNT = { Name: 'Tom Weber', Login: 'tom', Password: TEST_PASSWORD };
 const recoveryCode = 'AAAAABBBBBCCCCCDDDDD';
 const signIn = { customToken: 'token' };
 
@@ -79,7 +80,7 @@ describe('Create a hospital', () => {
   test('a changed password gets a new idempotency key', async () => {
     mockResponses({ createHospital: 'unreachable' });
     await submitHospital();
-    fillFields({ Password: 'battery staple' });
+    fillFields({ Password: OTHER_TEST_PASSWORD });
     await pressButton('Create hospital');
     const inputs = getRequestInputs('createHospital') as { idempotencyKey: string }[];
     expect(new Set(inputs.map(({ idempotencyKey }) => idempotencyKey)).size).toBe(2);
@@ -165,7 +166,7 @@ test('a recovery shows the next recovery code', async () => {
     'Hospital code': 'ABC234',
     'Recovery code': 'eeeee fffff ggggg hhhhh',
     'Administrator’s login': 'helen',
-    'New password': 'battery staple',
+    'New password': OTHER_TEST_PASSWORD,
   });
   await pressButton('Set new password');
   expect(screen.getByText('AAAAA BBBBB CCCCC DDDDD')).toBeOnTheScreen();

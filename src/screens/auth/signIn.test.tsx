@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { OTHER_TEST_PASSWORD, TEST_PASSWORD } from '../../../dev/testLogins';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import {
   fillFields,
@@ -18,7 +19,7 @@ jest.mock('../../services/session/session');
 jest.useFakeTimers();
 
 const session = { status: 'signedOut', wasRevoked: false } as const;
-const DETAILS = { 'Hospital code': ' abc234 ', Login: 'Maria', Password: 'correct horse' };
+const DETAILS = { 'Hospital code': ' abc234 ', Login: 'Maria', Password: TEST_PASSWORD };
 
 beforeEach(async () => {
   jest.clearAllMocks();
@@ -132,7 +133,7 @@ describe('Pending approval', () => {
 test('a wrong current password is shown at its field', async () => {
   mockResponses({ changePassword: 'wrong_password' });
   renderWithProviders(<ChangePasswordScreen />);
-  fillFields({ 'Current password': 'wrong', 'New password': 'battery staple' });
+  fillFields({ 'Current password': 'wrong', 'New password': OTHER_TEST_PASSWORD });
   await pressButton('Change password');
   expect(screen.getByHintText('Wrong password')).toHaveDisplayValue('wrong');
 });

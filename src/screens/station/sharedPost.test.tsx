@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { OTHER_TEST_PIN, TEST_PIN } from '../../../dev/testLogins';
 import { RequestError } from '../../../domain/errors';
 import {
   advanceTime,
@@ -63,18 +64,18 @@ describe('"Who are you?"', () => {
   }
 
   test('sends the action with the chosen person and their PIN', async () => {
-    await acceptWithPin('4821');
+    await acceptWithPin(TEST_PIN);
 
     expect(sendRequest).toHaveBeenCalledWith(
       'handleCallRequest',
       'acceptCall',
       { callId: 'call-1' },
-      { sharedPostActor: { staffId: 'staff-1', pin: '4821' } },
+      { sharedPostActor: { staffId: 'staff-1', pin: TEST_PIN } },
     );
   });
 
   test('asks again for the next action', async () => {
-    await acceptWithPin('4821');
+    await acceptWithPin(TEST_PIN);
 
     await pressButton('Accept: 204 B');
 
@@ -95,7 +96,7 @@ describe('"Who are you?"', () => {
     const refusal = new RequestError('already_accepted', 'Held', { name: 'Tom' });
     jest.mocked(sendRequest).mockRejectedValueOnce(refusal);
 
-    await acceptWithPin('4821');
+    await acceptWithPin(TEST_PIN);
 
     expect(screen.getByText('Already accepted by Tom')).toBeOnTheScreen();
     expect(screen.queryByText('Who are you?')).not.toBeOnTheScreen();
@@ -166,15 +167,15 @@ describe('SetPinScreen', () => {
   test('saves a PIN that was entered twice', async () => {
     renderWithProviders(<SetPinScreen />);
 
-    await enterPin('48214821');
+    await enterPin(TEST_PIN + TEST_PIN);
 
-    expect(sendRequest).toHaveBeenCalledWith('handleAccountRequest', 'setPin', { pin: '4821' });
+    expect(sendRequest).toHaveBeenCalledWith('handleAccountRequest', 'setPin', { pin: TEST_PIN });
   });
 
   test('starts again when the second entry differs', async () => {
     renderWithProviders(<SetPinScreen />);
 
-    await enterPin('48214822');
+    await enterPin(TEST_PIN + OTHER_TEST_PIN);
 
     expect(screen.getByText('The PINs didn’t match. Start again.')).toBeOnTheScreen();
     expect(sendRequest).not.toHaveBeenCalled();

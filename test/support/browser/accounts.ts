@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
+import { TEST_ACCOUNT } from '../../../dev/testLogins';
 import { fillField, pressButton } from './controls';
-
-export const TEST_ACCOUNT = { displayName: 'Tom Weber', login: 'tom', password: 'correct horse' };
 
 export async function fillNewAccount(page: Page, t: TFunction): Promise<void> {
   await fillField(page, t('account.name'), TEST_ACCOUNT.displayName);

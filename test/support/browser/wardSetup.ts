@@ -1,9 +1,8 @@
 import { expect, type Page } from '@playwright/test';
+import { TEST_PASSWORD } from '../../../dev/testLogins';
 import { fillField, pressButton } from './controls';
 
 // Sets a ward up through the screens, as the administrator of an empty install does.
-
-const PASSWORD = 'correct horse battery';
 
 async function fillFields(page: Page, values: Record<string, string>): Promise<void> {
   for (const [name, value] of Object.entries(values)) {
@@ -16,7 +15,7 @@ export async function createHospital(page: Page, name: string): Promise<string> 
   await pressButton(page, /^Create a hospital/);
   await fillFields(page, { 'Hospital name': name, 'Station phone (optional)': '+1 555 010 0142' });
   await pressButton(page, 'Continue');
-  await fillFields(page, { Name: 'Helen Carter', Login: 'helen', Password: PASSWORD });
+  await fillFields(page, { Name: 'Helen Carter', Login: 'helen', Password: TEST_PASSWORD });
   await pressButton(page, 'Create hospital');
   const hospitalCode = await page.getByTestId('hospital-code').innerText();
   await pressButton(page, 'I’ve saved it');
@@ -26,7 +25,7 @@ export async function createHospital(page: Page, name: string): Promise<string> 
 
 export async function createNurse(page: Page, name: string): Promise<void> {
   await pressButton(page, 'New account');
-  await fillFields(page, { Name: name, Login: name, Password: PASSWORD });
+  await fillFields(page, { Name: name, Login: name, Password: TEST_PASSWORD });
   await pressButton(page, 'Create account');
   await pressButton(page, 'Done');
 }
@@ -37,7 +36,7 @@ export async function signInAndStartShift(
   login: string,
 ): Promise<void> {
   await pressButton(page, 'Staff sign-in');
-  await fillFields(page, { 'Hospital code': hospitalCode, Login: login, Password: PASSWORD });
+  await fillFields(page, { 'Hospital code': hospitalCode, Login: login, Password: TEST_PASSWORD });
   await pressButton(page, 'Sign in');
   await pressButton(page, 'Go on shift');
   await expect(page.getByText('On shift · alerts working')).toBeVisible();
