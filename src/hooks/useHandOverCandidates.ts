@@ -3,7 +3,7 @@ import type { Call } from '../../domain/model/call';
 import type { Staff } from '../../domain/model/staff';
 import { buildShiftRoster } from '../../domain/station/shiftRoster';
 import { getServerTime } from '../services/serverClock';
-import { buildColleagueQuery } from '../services/staff/colleagueQueries';
+import { buildColleagueQuery } from '../services/staff/staff';
 import { useLiveQuery } from './useLiveData';
 import { useOpenCalls } from './useOpenCalls';
 import { useStaffDevices } from './useStaffDevices';

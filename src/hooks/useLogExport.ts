@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../i18n/useLanguage';
 import { exportLog } from '../services/activityLog/exportLog';
-import type { LogFilter } from '../services/activityLog/logQueries';
+import type { LogFilter } from '../services/activityLog/logEntries';
 import { useMemberSession } from './useSession';
 
 export function useLogExport(filter: LogFilter) {

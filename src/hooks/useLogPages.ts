@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { LogEntry } from '../../domain/model/logEntry';
-import { fetchLogPage, LOG_PAGE_SIZE, type LogFilter } from '../services/activityLog/logQueries';
+import { fetchLogPage, LOG_PAGE_SIZE, type LogFilter } from '../services/activityLog/logEntries';
 
 interface PageRequest {
   filter: LogFilter;

@@ -1,6 +1,7 @@
 import { findRoleUsage } from '../../domain/accounts/roleUsage';
-import { buildAllStaffQuery, buildInviteQuery } from '../services/accounts/staffAdministration';
 import { getServerTime } from '../services/serverClock';
+import { buildInviteQuery } from '../services/staff/invites';
+import { buildListedStaffQuery } from '../services/staff/staff';
 import { useChainSteps } from './admin/useAdminData';
 import { useLiveQuery } from './useLiveData';
 import { useStaffSession } from './useSession';
@@ -8,7 +9,7 @@ import { useStaffSession } from './useSession';
 /** `getUsage` is null until staff, invites and chains have all arrived. */
 export function useRoleUsage() {
   const { hospital } = useStaffSession();
-  const staff = useLiveQuery(buildAllStaffQuery(hospital.id));
+  const staff = useLiveQuery(buildListedStaffQuery(hospital.id));
   const invites = useLiveQuery(buildInviteQuery(hospital.id));
   const chainSteps = useChainSteps();
   const documents =

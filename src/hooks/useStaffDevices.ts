@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { Device } from '../../domain/model/device';
-import { subscribeToStaffDevices } from '../services/station/deviceQueries';
+import { subscribeToStaffDevices } from '../services/device/devices';
 
 /** Returns the ids with the devices, since the result lags behind a change of `staffIds`. */
 export function useStaffDevices(hospitalId: string, staffIds: string[]) {

@@ -3,7 +3,7 @@ import {
   buildOpenCallQueries,
   buildOpenHelpRequestQueries,
 } from '../../src/services/calls/openCallQueries';
-import { buildColleagueQuery } from '../../src/services/staff/colleagueQueries';
+import { buildColleagueQuery } from '../../src/services/staff/staff';
 import { HOSPITAL_PATH, setUpRules } from './rulesEnvironment';
 
 const { listAllowedUsers } = setUpRules('demo-rules-queries');

@@ -7,7 +7,7 @@ import {
   countActiveFilters,
   EMPTY_LOG_FILTER,
   type LogFilter,
-} from '../../services/activityLog/logQueries';
+} from '../../services/activityLog/logEntries';
 import { createThemedStyles, useLayoutSize } from '../../theme';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';

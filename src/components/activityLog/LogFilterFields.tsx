@@ -5,8 +5,8 @@ import { LOG_CATEGORIES } from '../../../domain/model/logEntry';
 import { useLiveQuery } from '../../hooks/useLiveData';
 import { useMemberSession } from '../../hooks/useSession';
 import { describeError } from '../../i18n/labels';
-import { buildAllStaffQuery } from '../../services/accounts/staffAdministration';
-import type { LogFilter } from '../../services/activityLog/logQueries';
+import type { LogFilter } from '../../services/activityLog/logEntries';
+import { buildListedStaffQuery } from '../../services/staff/staff';
 import { createThemedStyles } from '../../theme';
 import type { SelectOption } from '../common/ChipGroup';
 import type { FieldFrameProps } from '../common/FieldFrame';
@@ -49,7 +49,7 @@ export function LogFilterFields({ filter, onChange, horizontal = false }: LogFil
   const { t, i18n } = useTranslation();
   const styles = useStyles();
   const { hospital, departments } = useMemberSession();
-  const staff = useLiveQuery(buildAllStaffQuery(hospital.id));
+  const staff = useLiveQuery(buildListedStaffQuery(hospital.id));
 
   const fieldStyle = horizontal && styles.field;
   const { firstDay, lastDay } = filter;

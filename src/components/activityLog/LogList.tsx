@@ -6,7 +6,7 @@ import { ScrollView, View } from 'react-native';
 import type { LogEntry } from '../../../domain/model/logEntry';
 import type { LogPages } from '../../hooks/useLogPages';
 import { describeError } from '../../i18n/labels';
-import { countActiveFilters, EMPTY_LOG_FILTER } from '../../services/activityLog/logQueries';
+import { countActiveFilters, EMPTY_LOG_FILTER } from '../../services/activityLog/logEntries';
 import { createThemedStyles } from '../../theme';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';

@@ -15,7 +15,7 @@ import {
   getSlots,
 } from '../../../domain/shifts/schedule';
 import { useLanguage } from '../../i18n/useLanguage';
-import { sendAdminRequest } from '../../services/admin/adminRequests';
+import { saveSchedule } from '../../services/admin/shifts';
 import { createThemedStyles } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
@@ -64,7 +64,7 @@ export function DaySchedule({ departmentId, weekday, shifts, members }: DaySched
     members.filter(({ id }) => staffIds.includes(id)).map(({ displayName }) => displayName);
 
   async function saveSlots(newSlots: ShiftSlot[], weekdays = [weekday]) {
-    await sendAdminRequest('saveSchedule', { departmentId, weekdays, slots: newSlots });
+    await saveSchedule({ departmentId, weekdays, slots: newSlots });
     showToast(t('common.saved'));
     closeDialog();
   }

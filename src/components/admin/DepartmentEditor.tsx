@@ -2,7 +2,11 @@ import { useTranslation } from 'react-i18next';
 import type { Department } from '../../../domain/model/hospital';
 import { hospitalSchemas } from '../../../domain/requests/hospital';
 import { useRequestForm } from '../../hooks/useRequestForm';
-import { sendAdminRequest } from '../../services/admin/adminRequests';
+import {
+  createDepartment,
+  deleteDepartment,
+  updateDepartment,
+} from '../../services/admin/departments';
 import { SubmitSection } from '../auth/SubmitSection';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
@@ -39,21 +43,17 @@ export function DepartmentEditor({
     errorFields: { department_name_taken: 'name' },
     onSubmit: async ({ active, ...fields }) => {
       if (department) {
-        await sendAdminRequest('updateDepartment', {
-          ...fields,
-          active,
-          departmentId: department.id,
-        });
+        await updateDepartment({ ...fields, active, departmentId: department.id });
         showToast(t('common.saved'));
       } else {
-        const { departmentId } = await sendAdminRequest('createDepartment', fields);
+        const { departmentId } = await createDepartment(fields);
         onCreated?.(departmentId);
       }
       onClose();
     },
   });
 
-  async function deleteDepartment({ id: departmentId, name }: Department) {
+  async function confirmDeletion({ id: departmentId, name }: Department) {
     const isConfirmed = await requestConfirmation({
       title: t('departments.deleteTitle', { name }),
       message: t('departments.deleteMessage'),
@@ -62,7 +62,7 @@ export function DepartmentEditor({
     });
     if (!isConfirmed) return;
     await runWithErrorToast(async () => {
-      await sendAdminRequest('deleteDepartment', { departmentId });
+      await deleteDepartment({ departmentId });
       showToast(t('departments.deleted', { name }));
       onDeleted?.();
     });
@@ -99,7 +99,7 @@ export function DepartmentEditor({
           <Button
             variant="emergencyTint"
             label={t('common.delete')}
-            onPress={() => deleteDepartment(department)}
+            onPress={() => confirmDeletion(department)}
           />
         </>
       )}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Department } from '../../../domain/model/hospital';
 import { hospitalSchemas } from '../../../domain/requests/hospital';
 import { useRequestForm } from '../../hooks/useRequestForm';
-import { sendAdminRequest } from '../../services/admin/adminRequests';
+import { createRoom } from '../../services/admin/rooms';
 import { SubmitSection } from '../auth/SubmitSection';
 import { BottomSheet } from '../common/BottomSheet';
 import { FormTextField } from '../common/FormTextField';
@@ -21,7 +21,7 @@ export function NewRoomEditor({
     defaultValues: { departmentId: department.id, label: '' },
     errorFields: { room_label_taken: 'label' },
     onSubmit: async (values) => {
-      await sendAdminRequest('createRoom', values);
+      await createRoom(values);
       showToast(t('rooms.added', { name: values.label }));
       onClose();
     },

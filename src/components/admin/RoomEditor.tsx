@@ -4,8 +4,13 @@ import type { Room } from '../../../domain/model/hospital';
 import { hospitalSchemas } from '../../../domain/requests/hospital';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { useStaffSession } from '../../hooks/useSession';
-import { sendAdminRequest } from '../../services/admin/adminRequests';
-import { formatRoomCode, getRoomUrl } from '../../services/admin/roomLinks';
+import {
+  deleteRoom,
+  formatRoomCode,
+  getRoomUrl,
+  replaceRoomCode,
+  updateRoom,
+} from '../../services/admin/rooms';
 import { SubmitSection } from '../auth/SubmitSection';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
@@ -34,7 +39,7 @@ export function RoomEditor({ room, onClose, onPrint }: RoomEditorProps) {
     defaultValues: { roomId, label, departmentId, active },
     errorFields: { room_label_taken: 'label' },
     onSubmit: async (values) => {
-      await sendAdminRequest('updateRoom', values);
+      await updateRoom(values);
       showToast(t('common.saved'));
       onClose();
     },
@@ -49,12 +54,12 @@ export function RoomEditor({ room, onClose, onPrint }: RoomEditorProps) {
     });
     if (!isConfirmed) return;
     await runWithErrorToast(async () => {
-      await sendAdminRequest('replaceRoomCode', { roomId });
+      await replaceRoomCode({ roomId });
       showToast(t('rooms.codeReplaced'));
     });
   }
 
-  async function deleteRoom() {
+  async function confirmDeletion() {
     const isConfirmed = await requestConfirmation({
       title: t('departments.deleteTitle', { name: label }),
       message: t('rooms.deleteMessage'),
@@ -63,7 +68,7 @@ export function RoomEditor({ room, onClose, onPrint }: RoomEditorProps) {
     });
     if (!isConfirmed) return;
     await runWithErrorToast(async () => {
-      await sendAdminRequest('deleteRoom', { roomId });
+      await deleteRoom({ roomId });
       showToast(t('departments.deleted', { name: label }));
       onClose();
     });
@@ -114,7 +119,7 @@ export function RoomEditor({ room, onClose, onPrint }: RoomEditorProps) {
         fill
         buttons={[
           { label: t('rooms.replaceCode'), onPress: replaceCode },
-          { label: t('common.delete'), variant: 'emergencyTint', onPress: deleteRoom },
+          { label: t('common.delete'), variant: 'emergencyTint', onPress: confirmDeletion },
         ]}
       />
     </BottomSheet>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Room } from '../../../domain/model/hospital';
 import { matchesSearch } from '../../../domain/search';
-import { formatRoomCode } from '../../services/admin/roomLinks';
+import { formatRoomCode } from '../../services/admin/rooms';
 import { createThemedStyles, useLayoutSize } from '../../theme';
 import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';

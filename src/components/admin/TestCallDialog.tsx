@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import type { Room } from '../../../domain/model/hospital';
 import { useStaffSession } from '../../hooks/useSession';
-import { getRoomUrl } from '../../services/admin/roomLinks';
+import { getRoomUrl } from '../../services/admin/rooms';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { BottomSheet } from '../common/BottomSheet';

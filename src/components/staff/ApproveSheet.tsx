@@ -3,7 +3,7 @@ import type { Staff } from '../../../domain/model/staff';
 import { staffAdminSchemas } from '../../../domain/requests/accounts';
 import { useAssignmentOptions } from '../../hooks/useAssignmentOptions';
 import { useRequestForm } from '../../hooks/useRequestForm';
-import { sendAdminRequest } from '../../services/admin/adminRequests';
+import { approveJoinRequest } from '../../services/staff/staff';
 import { SubmitSection } from '../auth/SubmitSection';
 import { Banner } from '../common/Banner';
 import { BottomSheet } from '../common/BottomSheet';
@@ -18,7 +18,7 @@ export function ApproveSheet({ applicant, onClose }: { applicant: Staff; onClose
     schema: staffAdminSchemas.approveJoinRequest,
     defaultValues: { staffId: applicant.id, roleIds: ['nurse'], departmentIds },
     onSubmit: async (input) => {
-      await sendAdminRequest('approveJoinRequest', input);
+      await approveJoinRequest(input);
       onClose();
       showToast(t('staffAdmin.reactivated', { name: applicant.displayName }));
     },

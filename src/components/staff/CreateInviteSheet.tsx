@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { staffAdminSchemas } from '../../../domain/requests/accounts';
 import { useAssignmentOptions } from '../../hooks/useAssignmentOptions';
 import { useRequestForm } from '../../hooks/useRequestForm';
-import { sendAdminRequest } from '../../services/admin/adminRequests';
+import { createInvite } from '../../services/staff/invites';
 import { SubmitSection } from '../auth/SubmitSection';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
@@ -27,7 +27,7 @@ export function CreateInviteSheet({ onClose }: { onClose: () => void }) {
       validDays: DEFAULT_VALID_DAYS,
       maxUses: DEFAULT_MAX_USES,
     },
-    onSubmit: async (input) => setToken((await sendAdminRequest('createInvite', input)).token),
+    onSubmit: async (input) => setToken((await createInvite(input)).token),
   });
   const { control } = form;
 

@@ -5,7 +5,7 @@ import { staffAdminSchemas } from '../../../domain/requests/accounts';
 import { useAssignmentOptions } from '../../hooks/useAssignmentOptions';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { useStaffSession } from '../../hooks/useSession';
-import { sendAdminRequest } from '../../services/admin/adminRequests';
+import { createStaff } from '../../services/staff/staff';
 import { CopyableValue } from '../auth/CopyableValue';
 import { EMPTY_ACCOUNT, NewAccountFields } from '../auth/NewAccountFields';
 import { SubmitSection } from '../auth/SubmitSection';
@@ -25,7 +25,7 @@ export function CreateStaffSheet({ onClose }: { onClose: () => void }) {
     defaultValues: { ...EMPTY_ACCOUNT, roleIds: ['nurse'], departmentIds: defaultDepartmentIds },
     errorFields: { login_taken: 'login' },
     onSubmit: async (input) => {
-      await sendAdminRequest('createStaff', input);
+      await createStaff(input);
       setCreated(input);
     },
   });

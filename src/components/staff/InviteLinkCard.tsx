@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, Share, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { useStaffSession } from '../../hooks/useSession';
-import { getInviteUrl } from '../../services/accounts/staffAdministration';
+import { getInviteUrl } from '../../services/staff/invites';
 import { createThemedStyles, useAppTheme } from '../../theme';
 import { copyWithToast } from '../auth/copyWithToast';
 import { AppText } from '../common/AppText';

@@ -8,8 +8,7 @@ import { useServerTime } from '../../hooks/useServerTime';
 import { useStaffSession } from '../../hooks/useSession';
 import { formatDate } from '../../i18n/dateFormats';
 import { useLanguage } from '../../i18n/useLanguage';
-import { buildInviteQuery } from '../../services/accounts/staffAdministration';
-import { sendAdminRequest } from '../../services/admin/adminRequests';
+import { buildInviteQuery, revokeInvite } from '../../services/staff/invites';
 import { PendingState } from '../admin/PendingState';
 import { Banner } from '../common/Banner';
 import { BottomSheet } from '../common/BottomSheet';
@@ -66,7 +65,7 @@ function InviteSheet({ invite, onClose }: { invite: Invite; onClose: () => void 
   const { status, title, subtitle } = useInviteDescription(invite);
   const label = t(status === 'open' ? 'invites.revoke' : 'common.delete');
 
-  async function revokeInvite() {
+  async function confirmRevocation() {
     const isConfirmed =
       status !== 'open' ||
       (await requestConfirmation({
@@ -76,7 +75,7 @@ function InviteSheet({ invite, onClose }: { invite: Invite; onClose: () => void 
         destructive: true,
       }));
     if (!isConfirmed) return;
-    await runWithErrorToast(() => sendAdminRequest('revokeInvite', { inviteId: invite.id }));
+    await runWithErrorToast(() => revokeInvite({ inviteId: invite.id }));
   }
 
   return (
@@ -84,7 +83,7 @@ function InviteSheet({ invite, onClose }: { invite: Invite; onClose: () => void 
       title={title}
       subtitle={subtitle}
       onClose={onClose}
-      footer={<Button variant="emergencyTint" label={label} onPress={revokeInvite} />}
+      footer={<Button variant="emergencyTint" label={label} onPress={confirmRevocation} />}
     >
       {status === 'open' ? (
         <InviteLinkCard token={invite.token} />

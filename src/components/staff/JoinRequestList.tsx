@@ -7,7 +7,7 @@ import { useAssignmentOptions } from '../../hooks/useAssignmentOptions';
 import { useStaffSession } from '../../hooks/useSession';
 import { formatDate } from '../../i18n/dateFormats';
 import { useLanguage } from '../../i18n/useLanguage';
-import { sendAdminRequest } from '../../services/admin/adminRequests';
+import { rejectJoinRequest } from '../../services/staff/staff';
 import { createThemedStyles } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
@@ -35,7 +35,7 @@ function JoinRequestCard({ applicant, onApprove }: { applicant: Staff; onApprove
       destructive: true,
     });
     if (!isConfirmed) return;
-    await runWithErrorToast(() => sendAdminRequest('rejectJoinRequest', { staffId }));
+    await runWithErrorToast(() => rejectJoinRequest({ staffId }));
   }
 
   return (

@@ -1,7 +1,7 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { sendAdminRequest } from '../../services/admin/adminRequests';
+import { replaceRecoveryCode } from '../../services/admin/hospital';
 import { RecoveryCodeCard } from '../auth/RecoveryCodeCard';
 import { AppText } from '../common/AppText';
 import { BottomSheet } from '../common/BottomSheet';
@@ -17,7 +17,7 @@ function RecoveryCodeSheet({ onClose }: { onClose: () => void }) {
 
   const replaceCode = () =>
     runWithErrorToast(async () => {
-      setRecoveryCode((await sendAdminRequest('replaceRecoveryCode', {})).recoveryCode);
+      setRecoveryCode((await replaceRecoveryCode({})).recoveryCode);
     });
 
   async function confirmClose() {

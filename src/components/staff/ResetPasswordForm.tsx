@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { staffAdminSchemas } from '../../../domain/requests/accounts';
 import { useRequestForm } from '../../hooks/useRequestForm';
-import { sendAdminRequest } from '../../services/admin/adminRequests';
+import { resetPassword } from '../../services/staff/staff';
 import { SubmitSection } from '../auth/SubmitSection';
 import { Banner } from '../common/Banner';
 import { FormTextField } from '../common/FormTextField';
@@ -13,7 +13,7 @@ export function ResetPasswordForm({ staffId, onReset }: { staffId: string; onRes
     schema: staffAdminSchemas.resetPassword,
     defaultValues: { staffId, password: '' },
     onSubmit: async (input) => {
-      await sendAdminRequest('resetPassword', input);
+      await resetPassword(input);
       onReset();
       showToast(t('changePassword.changed'));
     },

@@ -6,7 +6,7 @@ import type { Role } from '../../../domain/model/staff';
 import { staffAdminSchemas } from '../../../domain/requests/accounts';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { getRoleName } from '../../i18n/labels';
-import { sendAdminRequest } from '../../services/admin/adminRequests';
+import { createRole, deleteRole, updateRole } from '../../services/staff/roles';
 import { SubmitSection } from '../auth/SubmitSection';
 import { Banner } from '../common/Banner';
 import { BottomSheet } from '../common/BottomSheet';
@@ -26,7 +26,7 @@ function DeleteRoleButton({ role, usage }: ExistingRole) {
   const { t } = useTranslation();
   const [isRefused, setIsRefused] = useState(false);
 
-  async function deleteRole() {
+  async function confirmDeletion() {
     if (isRoleInUse(usage)) return setIsRefused(true);
     const isConfirmed = await requestConfirmation({
       title: t('roles.deleteTitle', { name: role.name }),
@@ -34,12 +34,17 @@ function DeleteRoleButton({ role, usage }: ExistingRole) {
       destructive: true,
     });
     if (!isConfirmed) return;
-    await runWithErrorToast(() => sendAdminRequest('deleteRole', { roleId: role.id }));
+    await runWithErrorToast(() => deleteRole({ roleId: role.id }));
   }
 
   if (isRefused && isRoleInUse(usage)) return <Banner tone="warning" message={t('roles.inUse')} />;
   return (
-    <Button variant="emergencyTint" icon={Trash} label={t('roles.delete')} onPress={deleteRole} />
+    <Button
+      variant="emergencyTint"
+      icon={Trash}
+      label={t('roles.delete')}
+      onPress={confirmDeletion}
+    />
   );
 }
 
@@ -56,8 +61,8 @@ export function RoleSheet({
     defaultValues: { name: role?.name ?? '', receivesEmergency: role?.receivesEmergency ?? false },
     errorFields: { role_name_taken: 'name' },
     onSubmit: async (settings) => {
-      if (role) await sendAdminRequest('updateRole', { ...settings, roleId: role.id });
-      else await sendAdminRequest('createRole', settings);
+      if (role) await updateRole({ ...settings, roleId: role.id });
+      else await createRole(settings);
       onClose();
     },
   });

@@ -6,7 +6,7 @@ import type { Staff } from '../../../domain/model/staff';
 import { matchesSearch } from '../../../domain/search';
 import { useAssignmentOptions } from '../../hooks/useAssignmentOptions';
 import { useRequestResult } from '../../hooks/useRequestResult';
-import { sendAdminRequest } from '../../services/admin/adminRequests';
+import { getLockedStaff } from '../../services/staff/staff';
 import { useLayoutSize } from '../../theme';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
@@ -39,7 +39,7 @@ export function StaffList({ staff }: { staff: Staff[] }) {
   const [searchText, setSearchText] = useState('');
   const [selectedId, setSelectedId] = useState<string | null>(null);
   // Lockouts are not readable by clients, so they are requested again whenever a sheet opens or closes.
-  const lockouts = useRequestResult(selectedId ?? '', () => sendAdminRequest('getLockedStaff', {}));
+  const lockouts = useRequestResult(selectedId ?? '', () => getLockedStaff({}));
   const isLocked = ({ id }: Staff) => lockouts.latestData?.staffIds.includes(id) ?? false;
   const getDetails = (member: Staff) => [
     getRoleNames(member.roleIds).join(', '),

@@ -9,7 +9,12 @@ import { staffAdminSchemas } from '../../../domain/requests/accounts';
 import { useAssignmentOptions } from '../../hooks/useAssignmentOptions';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { useOwnStaffId } from '../../hooks/useSession';
-import { sendAdminRequest } from '../../services/admin/adminRequests';
+import {
+  deactivateStaff,
+  reactivateStaff,
+  unlockStaff,
+  updateStaff,
+} from '../../services/staff/staff';
 import { SubmitSection } from '../auth/SubmitSection';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
@@ -38,26 +43,26 @@ export function StaffSheet({ staff, canUnlock, onUnlocked, onClose }: StaffSheet
     schema: staffAdminSchemas.updateStaff,
     defaultValues: { staffId, displayName: name, ...getExistingIds(staff) },
     onSubmit: async (input) => {
-      await sendAdminRequest('updateStaff', input);
+      await updateStaff(input);
       onClose();
       showToast(t('common.saved'));
     },
   });
 
-  const unlockStaff = () =>
+  const submitUnlock = () =>
     runWithErrorToast(async () => {
-      await sendAdminRequest('unlockStaff', { staffId });
+      await unlockStaff({ staffId });
       showToast(t('staffAdmin.unlocked', { name }));
       onUnlocked();
     });
 
-  const reactivateStaff = () =>
+  const submitReactivation = () =>
     runWithErrorToast(async () => {
-      await sendAdminRequest('reactivateStaff', { staffId });
+      await reactivateStaff({ staffId });
       showToast(t('staffAdmin.reactivated', { name }));
     });
 
-  async function deactivateStaff() {
+  async function confirmDeactivation() {
     const isConfirmed = await requestConfirmation({
       title: t('staffAdmin.deactivateTitle', { name }),
       message: t('staffAdmin.deactivateMessage'),
@@ -65,7 +70,7 @@ export function StaffSheet({ staff, canUnlock, onUnlocked, onClose }: StaffSheet
       destructive: true,
     });
     if (!isConfirmed) return;
-    if (await runWithErrorToast(() => sendAdminRequest('deactivateStaff', { staffId }))) {
+    if (await runWithErrorToast(() => deactivateStaff({ staffId }))) {
       onClose();
     }
   }
@@ -91,7 +96,7 @@ export function StaffSheet({ staff, canUnlock, onUnlocked, onClose }: StaffSheet
           variant="warningTint"
           icon={LockOpen}
           label={t('staffAdmin.unlock')}
-          onPress={unlockStaff}
+          onPress={submitUnlock}
         />
       )}
       {!isActive && (
@@ -99,7 +104,7 @@ export function StaffSheet({ staff, canUnlock, onUnlocked, onClose }: StaffSheet
           variant="successTint"
           icon={UserCheck}
           label={t('staffAdmin.reactivate')}
-          onPress={reactivateStaff}
+          onPress={submitReactivation}
         />
       )}
       <FormTextField
@@ -124,7 +129,7 @@ export function StaffSheet({ staff, canUnlock, onUnlocked, onClose }: StaffSheet
           variant="emergencyTint"
           icon={UserX}
           label={t('staffAdmin.deactivate')}
-          onPress={deactivateStaff}
+          onPress={confirmDeactivation}
         />
       )}
     </BottomSheet>

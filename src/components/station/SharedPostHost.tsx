@@ -4,7 +4,7 @@ import { useLiveQuery } from '../../hooks/useLiveData';
 import { useMemberSession } from '../../hooks/useSession';
 import { getMember } from '../../services/session/sessionStore';
 import { actorPromptStore } from '../../services/sharedPost/actorPrompt';
-import { buildColleagueQuery } from '../../services/staff/colleagueQueries';
+import { buildColleagueQuery } from '../../services/staff/staff';
 import { ActorPromptSheet } from './ActorPromptSheet';
 
 /** Shows "Who are you?". It listens to the staff list all the time, so the sheet opens filled. */

@@ -4,13 +4,10 @@ import type { Room } from '../../../domain/model/hospital';
 import type { Shift } from '../../../domain/model/shift';
 import type { Staff } from '../../../domain/model/staff';
 import { sortByLabel } from '../../../domain/rooms/labels';
-import {
-  buildActiveStaffQuery,
-  buildApplicantQuery,
-  buildChainStepQuery,
-  buildRoomQuery,
-  buildShiftQuery,
-} from '../../services/admin/adminQueries';
+import { buildChainStepQuery } from '../../services/admin/chains';
+import { buildRoomQuery } from '../../services/admin/rooms';
+import { buildShiftQuery } from '../../services/admin/shifts';
+import { buildActiveStaffQuery, buildApplicantQuery } from '../../services/staff/staff';
 import { useLiveQuery, type LiveData } from '../useLiveData';
 import { useStaffSession } from '../useSession';
 

@@ -7,7 +7,7 @@ import {
   type ChainType,
   type StepSettings,
 } from '../../../domain/model/chain';
-import { sendAdminRequest } from '../../services/admin/adminRequests';
+import { saveChain } from '../../services/admin/chains';
 
 interface Draft {
   steps: StepSettings[];
@@ -38,7 +38,7 @@ export function useChainDrafts(savedSteps: ChainStep[]) {
   async function save() {
     for (const callType of changedTypes) {
       const steps = getSteps(callType);
-      await sendAdminRequest('saveChain', { callType, steps });
+      await saveChain({ callType, steps });
       // An edit made during the request stays a draft.
       setDrafts((current) =>
         current[callType]?.steps === steps

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Hospital } from '../../../domain/model/hospital';
 import { hospitalSchemas, waitSecondsSchema } from '../../../domain/requests/hospital';
-import { sendAdminRequest } from '../../services/admin/adminRequests';
+import { updateAlertSettings, updateHospital } from '../../services/admin/hospital';
 import { useRequestForm } from '../useRequestForm';
 import { useStaffSession } from '../useSession';
 
@@ -54,8 +54,8 @@ export function useHospitalSettingsForm({
     onSubmit: async ({ details, alerts }): Promise<void> => {
       const isShorter = alerts.retentionDays < hospital.alertSettings.retentionDays;
       if (isShorter && !(await confirmShorterRetention(alerts.retentionDays))) return;
-      await sendAdminRequest('updateHospital', details);
-      await sendAdminRequest('updateAlertSettings', {
+      await updateHospital(details);
+      await updateAlertSettings({
         longWaitSeconds: alerts.longWaitMinutes * SECONDS_PER_MINUTE,
         emergencyArrivalSeconds: alerts.emergencyArrivalMinutes * SECONDS_PER_MINUTE,
         regularArrivalSeconds: alerts.regularArrivalMinutes * SECONDS_PER_MINUTE,

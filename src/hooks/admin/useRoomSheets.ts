@@ -1,4 +1,4 @@
-import { sendAdminRequest } from '../../services/admin/adminRequests';
+import { recordSheetsPrinted } from '../../services/admin/hospital';
 import { printer } from '../../services/printing/printer';
 import { createRoomSheet } from '../../services/printing/roomSheet';
 import { buildRoomSheetHtml } from '../../services/printing/roomSheetHtml';
@@ -34,7 +34,7 @@ export function useRoomSheets({ departmentId, roomId }: SheetSelection) {
   const buildHtml = () => buildRoomSheetHtml(sheets, hospital.defaultLang, translateSheet);
 
   async function recordFirstPrint() {
-    if (hospital.sheetsPrintedAt === null) await sendAdminRequest('recordSheetsPrinted', {});
+    if (hospital.sheetsPrintedAt === null) await recordSheetsPrinted({});
   }
 
   async function print() {

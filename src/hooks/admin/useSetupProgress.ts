@@ -1,5 +1,8 @@
 import type { Room } from '../../../domain/model/hospital';
-import { buildSetupQueries } from '../../services/admin/adminQueries';
+import { buildFirstAcceptanceQuery } from '../../services/activityLog/logEntries';
+import { buildFirstActiveRoomQuery } from '../../services/admin/rooms';
+import { buildInviteQuery } from '../../services/staff/invites';
+import { buildActiveStaffQuery } from '../../services/staff/staff';
 import { useLiveQuery } from '../useLiveData';
 import { useStaffSession } from '../useSession';
 
@@ -21,11 +24,11 @@ type SetupProgress =
 /** Progress derives from the hospital's data, so it is the same for every administrator. */
 export function useSetupProgress(): SetupProgress {
   const { hospital, departments } = useStaffSession();
-  const queries = buildSetupQueries(hospital.id);
-  const rooms = useLiveQuery(queries.room);
-  const staff = useLiveQuery(queries.staff);
-  const invites = useLiveQuery(queries.invite);
-  const acceptedCalls = useLiveQuery(queries.acceptedCall);
+  // Each query reads only enough documents to tell whether its step is done.
+  const rooms = useLiveQuery(buildFirstActiveRoomQuery(hospital.id));
+  const staff = useLiveQuery(buildActiveStaffQuery(hospital.id, 2));
+  const invites = useLiveQuery(buildInviteQuery(hospital.id, 1));
+  const acceptedCalls = useLiveQuery(buildFirstAcceptanceQuery(hospital.id));
 
   const failures = [rooms, staff, invites, acceptedCalls].filter(
     ({ status }) => status === 'error',

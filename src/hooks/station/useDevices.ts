@@ -1,6 +1,7 @@
 import { partition } from 'es-toolkit';
 import type { Device } from '../../../domain/model/device';
-import { buildDeviceOwnerQuery, buildDeviceQuery } from '../../services/station/deviceQueries';
+import { buildDeviceQuery } from '../../services/device/devices';
+import { buildStaffQuery } from '../../services/staff/staff';
 import { useLiveQuery } from '../useLiveData';
 import { useMemberSession } from '../useSession';
 
@@ -14,7 +15,7 @@ export interface NamedDevice {
 export function useDevices() {
   const { hospital } = useMemberSession();
   const devices = useLiveQuery(buildDeviceQuery(hospital.id));
-  const owners = useLiveQuery(buildDeviceOwnerQuery(hospital.id));
+  const owners = useLiveQuery(buildStaffQuery(hospital.id));
   const namesByStaffId = new Map(owners.data?.map((staff) => [staff.id, staff.displayName]));
 
   const namedDevices = (devices.data ?? [])

@@ -4,8 +4,8 @@ import {
   findUnstaffedDepartmentIds,
   isEscalationJobStale,
 } from '../../../domain/station/shiftRoster';
-import { buildColleagueQuery } from '../../services/staff/colleagueQueries';
-import { ESCALATION_JOB_PATH } from '../../services/station/deviceQueries';
+import { buildColleagueQuery } from '../../services/staff/staff';
+import { ESCALATION_JOB_PATH } from '../../services/station/escalationJob';
 import { useLastConfirmedTime } from '../useConnection';
 import { useLiveDocument, useLiveQuery } from '../useLiveData';
 import { useMemberSession } from '../useSession';

@@ -7,7 +7,7 @@ import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { pressButton } from '../../../test/support/screenActions';
 import { buildAdminSession } from '../../../test/support/sessions';
 import { EXPORT_PAGE_SIZE } from '../../services/activityLog/exportLog';
-import { LOG_PAGE_SIZE } from '../../services/activityLog/logQueries';
+import { LOG_PAGE_SIZE } from '../../services/activityLog/logEntries';
 import { saveCsvFile } from '../../services/activityLog/saveCsvFile';
 import { fetchQuery, subscribeToQuery } from '../../services/firebase/database';
 import { ActivityLogScreen } from './ActivityLogScreen';

@@ -12,7 +12,7 @@ import { useLogExport } from '../../hooks/useLogExport';
 import { useLogPages } from '../../hooks/useLogPages';
 import { useMemberSession } from '../../hooks/useSession';
 import { useLanguage } from '../../i18n/useLanguage';
-import { EMPTY_LOG_FILTER } from '../../services/activityLog/logQueries';
+import { EMPTY_LOG_FILTER } from '../../services/activityLog/logEntries';
 
 export function ActivityLogScreen() {
   const { t } = useTranslation();

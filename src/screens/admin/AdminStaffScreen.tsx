@@ -14,7 +14,7 @@ import { STAFF_TABS, StaffTabBar, type StaffTab } from '../../components/staff/S
 import { useLiveQuery } from '../../hooks/useLiveData';
 import { useStaffSession } from '../../hooks/useSession';
 import { useRouteParams } from '../../navigation/useAppNavigation';
-import { buildAllStaffQuery } from '../../services/accounts/staffAdministration';
+import { buildListedStaffQuery } from '../../services/staff/staff';
 
 export type { StaffTab };
 
@@ -24,7 +24,7 @@ export function AdminStaffScreen() {
   const params = useRouteParams<'AdminStaff'>();
   const [tab, setTab] = useState(STAFF_TABS.find((name) => name === params?.tab) ?? 'staff');
   const [openSheet, setOpenSheet] = useState<'account' | 'invite' | null>(null);
-  const allStaff = useLiveQuery(buildAllStaffQuery(hospital.id));
+  const allStaff = useLiveQuery(buildListedStaffQuery(hospital.id));
   const applicants = allStaff.data?.filter(({ status }) => status === 'pending') ?? [];
   const closeSheet = () => setOpenSheet(null);
 

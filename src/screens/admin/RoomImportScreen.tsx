@@ -12,6 +12,7 @@ import { Banner } from '../../components/common/Banner';
 import { Card } from '../../components/common/Card';
 import { ChipGroup } from '../../components/common/ChipGroup';
 import { EmptyState } from '../../components/common/EmptyState';
+import { importRooms } from '../../services/admin/rooms';
 import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 import { SelectField } from '../../components/common/SelectField';
 import { showToast } from '../../services/feedback/toast';
@@ -20,7 +21,6 @@ import { SOURCE_KINDS, useRoomSource } from '../../hooks/admin/useRoomSource';
 import { useStaffSession } from '../../hooks/useSession';
 import { useAppNavigation, useRouteParams } from '../../navigation/useAppNavigation';
 import { useLeaveConfirmation } from '../../navigation/useLeaveConfirmation';
-import { sendAdminRequest } from '../../services/admin/adminRequests';
 
 export function RoomImportScreen() {
   const { t } = useTranslation();
@@ -58,9 +58,9 @@ export function RoomImportScreen() {
     if (isImported) showRooms();
   }, [isImported]);
 
-  async function importRooms() {
+  async function submitImport() {
     const rows = newRows.map(({ departmentName, label }) => ({ departmentName, label }));
-    const { createdRoomCount } = await sendAdminRequest('importRooms', { rows });
+    const { createdRoomCount } = await importRooms({ rows });
     showToast(t('roomImport.added', { count: createdRoomCount }));
     // Rows with errors stay on screen until the administrator has dealt with them.
     if (preview?.errorRows.length === 0) setIsImported(true);
@@ -103,7 +103,7 @@ export function RoomImportScreen() {
         label:
           newRows.length > 0 ? t('roomImport.submit', { count: newRows.length }) : t('common.add'),
         disabled: newRows.length === 0,
-        onPress: () => runWithErrorToast(importRooms),
+        onPress: () => runWithErrorToast(submitImport),
       }}
     >
       <ChipGroup

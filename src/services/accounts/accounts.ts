@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { InviteLink } from '../../../domain/model/invite';
 import type { OperationInput, OperationName } from '../../../domain/requests/endpoints';
+import { ACCOUNT_TIMEOUT_MS } from '../firebase/operations';
 import { sendRequest } from '../firebase/requests';
 import { signInAsMember } from '../session/session';
 import { createStoredValue } from '../storage/storedValue';
@@ -10,13 +11,10 @@ type Input<Name extends AccountOperation> = OperationInput<'handleAccountRequest
 
 export type SignInDetails = Input<'signIn'>;
 
-/** Covers a cold start and the password hashing. */
-const REQUEST_TIMEOUT_MS = 25_000;
-
 const lastHospitalCode = createStoredValue('wardlight.lastHospitalCode.v1', z.string());
 
 function sendAccountRequest<Name extends AccountOperation>(operation: Name, input: Input<Name>) {
-  return sendRequest('handleAccountRequest', operation, input, { timeoutMs: REQUEST_TIMEOUT_MS });
+  return sendRequest('handleAccountRequest', operation, input, { timeoutMs: ACCOUNT_TIMEOUT_MS });
 }
 
 export async function readLastHospitalCode(): Promise<string> {

@@ -1,6 +1,6 @@
 import type { LogEntry } from '../../../domain/model/logEntry';
 import { formatLogCsvHeader, formatLogCsvRows, type LogCsvContext } from './logCsv';
-import { fetchLogPage, type LogFilter } from './logQueries';
+import { fetchLogPage, type LogFilter } from './logEntries';
 import { saveCsvFile } from './saveCsvFile';
 
 export const EXPORT_PAGE_SIZE = 1000;

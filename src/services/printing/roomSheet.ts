@@ -1,5 +1,5 @@
 import type { Department, Hospital, Room } from '../../../domain/model/hospital';
-import { formatRoomCode, getRoomUrl } from '../admin/roomLinks';
+import { formatRoomCode, getRoomUrl } from '../admin/rooms';
 
 /** What one printed page says about its room. */
 export interface RoomSheet {

@@ -34,7 +34,3 @@ export async function leaveSharedMode(
   await sendRequest('handleAccountRequest', 'leaveSharedPost', credentials);
   await endSession();
 }
-
-export async function revokeDevice(deviceId: string): Promise<void> {
-  await sendRequest('handleAccountRequest', 'revokeDevice', { deviceId });
-}

@@ -66,3 +66,8 @@ export function fetchLogPage(
 ): Promise<LogEntry[]> {
   return fetchQuery(buildLogQuery(hospitalId, filter, range), { timeoutMs });
 }
+
+export function buildFirstAcceptanceQuery(hospitalId: string): QuerySpec<LogEntry> {
+  const path = getHospitalPath(hospitalId, 'logEntries');
+  return { path, where: [['action', '==', 'call_accepted']], limit: 1 };
+}

@@ -1,20 +1,14 @@
 import { chunk } from 'es-toolkit';
 import type { Device } from '../../../domain/model/device';
-import type { Staff } from '../../../domain/model/staff';
 import { getHospitalPath } from '../firebase/paths';
 import { subscribeToQueryUnion } from '../firebase/queryUnion';
+import { sendRequest } from '../firebase/requests';
 import type { Observer, QuerySpec, Unsubscribe } from '../firebase/types';
 
 const MAX_IN_FILTER_VALUES = 30;
 
-export const ESCALATION_JOB_PATH = 'system/escalationJob';
-
 export function buildDeviceQuery(hospitalId: string): QuerySpec<Device> {
   return { path: getHospitalPath(hospitalId, 'devices') };
-}
-
-export function buildDeviceOwnerQuery(hospitalId: string): QuerySpec<Staff> {
-  return { path: getHospitalPath(hospitalId, 'staff') };
 }
 
 /** Every heartbeat that a listener receives is a billed read, so this names the people. */
@@ -28,4 +22,8 @@ export function subscribeToStaffDevices(
     where: [['staffId', 'in', ids]],
   }));
   return subscribeToQueryUnion(queries, observer);
+}
+
+export async function revokeDevice(deviceId: string): Promise<void> {
+  await sendRequest('handleAccountRequest', 'revokeDevice', { deviceId });
 }

@@ -1,0 +1,12 @@
+import type { Department } from '../../../domain/model/hospital';
+import { BULK_TIMEOUT_MS, defineAdminOperation } from '../firebase/operations';
+import { getHospitalPath } from '../firebase/paths';
+import type { QuerySpec } from '../firebase/types';
+
+export const createDepartment = defineAdminOperation('createDepartment');
+export const updateDepartment = defineAdminOperation('updateDepartment');
+export const deleteDepartment = defineAdminOperation('deleteDepartment', BULK_TIMEOUT_MS);
+
+export function buildDepartmentQuery(hospitalId: string): QuerySpec<Department> {
+  return { path: getHospitalPath(hospitalId, 'departments') };
+}

@@ -1,0 +1,30 @@
+import { buildRoomUrl } from '../../../domain/codes';
+import type { Room } from '../../../domain/model/hospital';
+import { getAppServices } from '../appServices';
+import { BULK_TIMEOUT_MS, defineAdminOperation } from '../firebase/operations';
+import { getHospitalPath } from '../firebase/paths';
+import type { QuerySpec } from '../firebase/types';
+
+export const createRoom = defineAdminOperation('createRoom');
+export const updateRoom = defineAdminOperation('updateRoom');
+export const deleteRoom = defineAdminOperation('deleteRoom');
+export const replaceRoomCode = defineAdminOperation('replaceRoomCode');
+export const importRooms = defineAdminOperation('importRooms', BULK_TIMEOUT_MS);
+
+export function buildRoomQuery(hospitalId: string): QuerySpec<Room> {
+  return { path: getHospitalPath(hospitalId, 'rooms') };
+}
+
+export function buildFirstActiveRoomQuery(hospitalId: string): QuerySpec<Room> {
+  return { ...buildRoomQuery(hospitalId), where: [['active', '==', true]], limit: 1 };
+}
+
+export function getRoomUrl({ roomCode }: Pick<Room, 'roomCode'>): string {
+  return buildRoomUrl(getAppServices().settings.webOrigin, roomCode);
+}
+
+/** In two groups, for reading aloud and typing. */
+export function formatRoomCode({ roomCode }: Pick<Room, 'roomCode'>): string {
+  const half = roomCode.length / 2;
+  return `${roomCode.slice(0, half)} ${roomCode.slice(half)}`;
+}

@@ -1,0 +1,1 @@
+export const ESCALATION_JOB_PATH = 'system/escalationJob';
