@@ -15,27 +15,39 @@ function getCallsTab(page: Page, t: TFunction) {
   return page.getByRole('tab', { name: t('tabs.Calls') });
 }
 
+test('acceptance 10: a join request waits for approval in the administrator’s list', async ({
+  hospital,
+  openClient,
+  openMember,
+  t,
+}) => {
+  const admin = await openMember(await hospital.addAdmin(), { path: '/admin/staff' });
+  const applicant = await openClient({ path: '/sign-in' });
+
+  await pressButton(applicant.page, t('join.title'));
+  await submitJoinRequest(applicant.page, t, hospital.document.code);
+
+  await expect(applicant.page.getByRole('heading', { name: 'Pending approval' })).toBeVisible();
+  await admin.page.getByRole('radio', { name: 'Requests (1)' }).click();
+  await expect(admin.page.getByText(TEST_ACCOUNT.displayName)).toBeVisible();
+});
+
 test('acceptance 10: a rejected join request shows at sign-in', async ({
   hospital,
   openClient,
   openMember,
   t,
 }) => {
-  const hospitalCode = hospital.document.code;
-  const admin = await openMember(await hospital.addAdmin(), { path: '/admin/staff' });
-  const applicant = await openClient({ path: '/sign-in' });
+  const admin = await openMember(await hospital.addAdmin(), { path: '/admin/staff?tab=requests' });
+  const applicant = await openClient({ path: '/join' });
+  await submitJoinRequest(applicant.page, t, hospital.document.code);
 
-  await pressButton(applicant.page, t('join.title'));
-  await submitJoinRequest(applicant.page, t, hospitalCode);
-  await expect(applicant.page.getByRole('heading', { name: 'Pending approval' })).toBeVisible();
-
-  await admin.page.getByRole('radio', { name: 'Requests (1)' }).click();
   await pressButton(admin.page, t('joinRequests.rejectNamed', { name: TEST_ACCOUNT.displayName }));
   await pressButton(admin.page, t('joinRequests.reject'));
   await expect(admin.page.getByText(t('joinRequests.emptyTitle'))).toBeVisible();
 
   await applicant.page.goto('/sign-in');
-  await submitSignIn(applicant.page, t, hospitalCode);
+  await submitSignIn(applicant.page, t, hospital.document.code);
   await expect(applicant.page.getByText('Request rejected')).toBeVisible();
 });
 

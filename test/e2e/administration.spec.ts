@@ -1,13 +1,16 @@
 import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
 import { buildRoomUrl } from '../../domain/codes';
 import { MAX_NAME_LENGTH, MAX_ROOM_LABEL_LENGTH } from '../../domain/limits';
 import { readQuery } from '../../functions/src/core/collections';
 import { addDepartment, addRoom, printRoomSheet } from '../support/browser/adminSteps';
+import { createPatientCall } from '../support/browser/alerts';
 import { fillField, pressButton } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import { decodePrintedQrCodes, openPrintedDocument } from '../support/browser/printing';
 import { SITE_ORIGIN } from '../support/browser/site';
-import { createPatientCaller } from '../support/callers';
+
+const CHAINS_OPTIONS = { path: '/admin/chains', size: 'desktop' } as const;
 
 async function countPrintedPages(page: Page, format: 'A4' | 'Letter'): Promise<number> {
   const printedPage = await openPrintedDocument(page);
@@ -15,7 +18,15 @@ async function countPrintedPages(page: Page, format: 'A4' | 'Letter'): Promise<n
   return pdf.toString('latin1').match(/\/Type \/Page\b/g)?.length ?? 0;
 }
 
-test('acceptance 11: after emergency step 2 is changed to 30 s, the next emergency escalates at 30 s and the log shows the edit', async ({
+async function setSecondStepDelay(page: Page, t: TFunction, seconds: number): Promise<void> {
+  await pressButton(page, t('chains.editStep', { number: 2 }));
+  await fillField(page, t('chains.afterSeconds'), String(seconds));
+  await pressButton(page, t('common.done'));
+  await pressButton(page, t('common.save'));
+  await expect(page.getByText(t('common.saved'))).toBeVisible();
+}
+
+test('acceptance 11: after emergency step 2 is changed to 30 s, the next emergency escalates at 30 s', async ({
   hospital,
   server,
   openMember,
@@ -24,38 +35,33 @@ test('acceptance 11: after emergency step 2 is changed to 30 s, the next emergen
   const otherDepartment = await hospital.addDepartment({ name: 'Oncology' });
   await hospital.addStaff();
   const colleague = await hospital.addStaff({ departmentIds: [otherDepartment.id] });
-  const { page } = await openMember(await hospital.addAdmin(), {
-    path: '/admin/chains',
-    size: 'desktop',
-  });
+  const { page } = await openMember(await hospital.addAdmin(), CHAINS_OPTIONS);
+  await setSecondStepDelay(page, t, 30);
 
-  await pressButton(page, t('chains.editStep', { number: 2 }));
-  await fillField(page, t('chains.afterSeconds'), '30');
-  await pressButton(page, t('common.done'));
-  await pressButton(page, t('common.save'));
-  await expect(page.getByText(t('common.saved'))).toBeVisible();
+  const { callId } = await createPatientCall(server, hospital.room, { type: 'emergency' });
 
-  const { callId } = await server.sendRequest(createPatientCaller(), 'createCall', {
-    roomCode: hospital.room.roomCode,
-    idempotencyKey: 'acceptance-11',
-    type: 'emergency',
-    reasonKey: null,
-    text: null,
-    lang: 'en',
-  });
   const newCall = await hospital.readCall(callId);
   expect(newCall.alertedStaffIds).not.toContain(colleague.id);
   expect(Number(newCall.nextEscalationAt) - Number(newCall.createdAt)).toBe(30_000);
-
-  await pressButton(page, t('admin.sections.ActivityLog.title'));
-  await expect(page.getByText(/60 s.*30 s/)).toBeVisible();
-
   await expect
     .poll(async () => (await hospital.readCall(callId)).alertedStaffIds, { timeout: 50_000 })
     .toContain(colleague.id);
   const { events, createdAt } = await hospital.readCall(callId);
   const escalatedAt = events.find((event) => event.kind === 'escalated')?.at;
   expect(Number(escalatedAt) - Number(createdAt)).toBeGreaterThanOrEqual(30_000);
+});
+
+test('acceptance 11: the log shows a step’s old and new delay', async ({
+  hospital,
+  openMember,
+  t,
+}) => {
+  const { page } = await openMember(await hospital.addAdmin(), CHAINS_OPTIONS);
+  await setSecondStepDelay(page, t, 30);
+
+  await pressButton(page, t('admin.sections.ActivityLog.title'));
+
+  await expect(page.getByText(/60 s.*30 s/)).toBeVisible();
 });
 
 test('the sheet of a room added on a phone holds the QR code of that room', async ({
@@ -120,21 +126,31 @@ test('a German sheet with the longest names fits one Letter page', async ({
   ]);
 });
 
-test('the sidebar asks before it discards unsaved settings', async ({
-  hospital,
-  openMember,
-  t,
-}) => {
-  const { page } = await openMember(await hospital.addAdmin(), {
-    path: '/admin/hospital',
-    size: 'desktop',
+test.describe('leaving unsaved settings through the sidebar', () => {
+  const SETTINGS_OPTIONS = { path: '/admin/hospital', size: 'desktop' } as const;
+
+  test('keeps the typed text when the question is cancelled', async ({
+    hospital,
+    openMember,
+    t,
+  }) => {
+    const { page } = await openMember(await hospital.addAdmin(), SETTINGS_OPTIONS);
+    await fillField(page, t('hospitalSettings.name'), 'Hillside');
+
+    await pressButton(page, t('admin.home'));
+    await pressButton(page, t('components.discard.cancel'));
+
+    const nameField = page.getByRole('textbox', { name: t('hospitalSettings.name'), exact: true });
+    await expect(nameField).toHaveValue('Hillside');
   });
 
-  await fillField(page, t('hospitalSettings.name'), 'Hillside');
-  await pressButton(page, t('admin.home'));
-  await pressButton(page, t('components.discard.cancel'));
-  await pressButton(page, t('admin.sections.AdminShifts.title'));
-  await pressButton(page, t('components.discard.confirm'));
+  test('opens the section when the question is confirmed', async ({ hospital, openMember, t }) => {
+    const { page } = await openMember(await hospital.addAdmin(), SETTINGS_OPTIONS);
+    await fillField(page, t('hospitalSettings.name'), 'Hillside');
 
-  await expect(page).toHaveURL(/\/admin\/shifts$/);
+    await pressButton(page, t('admin.sections.AdminShifts.title'));
+    await pressButton(page, t('components.discard.confirm'));
+
+    await expect(page).toHaveURL(/\/admin\/shifts$/);
+  });
 });

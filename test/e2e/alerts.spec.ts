@@ -5,7 +5,7 @@ import {
 } from '../support/browser/alerts';
 import { expect, test } from '../support/browser/fixtures';
 
-test('scenario 4: accepting on one phone stops the other from ringing', async ({
+test('accepting on one phone stops the other from ringing', async ({
   hospital,
   server,
   openMember,
@@ -25,7 +25,7 @@ test('scenario 4: accepting on one phone stops the other from ringing', async ({
   await expect(second.page.getByTestId('incoming-alert')).toBeHidden();
 });
 
-test('scenario 7: after an outage only the call that is still open rings', async ({
+test('after an outage only the call that is still open rings', async ({
   hospital,
   server,
   openMember,
@@ -77,14 +77,20 @@ test('an alert covers an open sheet and keeps the text typed in it', async ({
   await expectRingingSound(page, null);
 });
 
-test('a nurse goes on shift and receives a test alert through the server', async ({
+test('going on shift makes a device ready for alerts', async ({ hospital, openMember, t }) => {
+  const { page } = await openMember(await hospital.addStaff({ device: 'none', onShift: false }));
+
+  await page.getByRole('button', { name: t('shiftStatus.goOnShift') }).click();
+
+  await expect(page.getByText(t('shiftStatus.working'))).toBeVisible();
+});
+
+test('a test alert arrives through the server and sounds once', async ({
   hospital,
   openMember,
   t,
 }) => {
-  const nurse = await hospital.addStaff({ device: 'none', onShift: false });
-  const { page, playedSounds } = await openMember(nurse);
-  await page.getByRole('button', { name: t('shiftStatus.goOnShift') }).click();
+  const { page, playedSounds } = await openMember(await hospital.addStaff({ device: 'none' }));
   await waitUntilAlertsWork(page, t);
 
   await page.getByRole('tab', { name: t('tabs.Profile') }).click();
@@ -94,7 +100,7 @@ test('a nurse goes on shift and receives a test alert through the server', async
   await expect.poll(() => playedSounds).toEqual(['regular']);
 });
 
-test('without notification permission a banner shows and the shift does not start', async ({
+test('without notification permission the shift does not start, and the screen says why', async ({
   hospital,
   openMember,
   t,

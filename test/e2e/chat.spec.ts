@@ -1,5 +1,7 @@
+import type { Page } from '@playwright/test';
 import { range } from 'es-toolkit';
 import { readQuery } from '../../functions/src/core/collections';
+import { getBoardCards } from '../support/browser/board';
 import { createTranslateFunction } from '../support/browser/catalogs';
 import { expect, test } from '../support/browser/fixtures';
 import { createPatientCaller } from '../support/callers';
@@ -15,7 +17,7 @@ import {
 } from '../support/chat/chatPages';
 import { buildMessage, buildMessageInput, buildVoiceContent } from '../support/chat/messages';
 
-test('acceptance 8: a Spanish patient and an English nurse each read their own language', async ({
+test('acceptance 8: an English nurse reads a Spanish message in English, with its original', async ({
   hospital,
   openMember,
   openPatient,
@@ -29,11 +31,26 @@ test('acceptance 8: a Spanish patient and an English nurse each read their own l
   const staffMessages = getMessageList(staff.page, t);
 
   await sendText(patient.page, spanish, 'No alcanzo mi vaso.');
+
   await expect(staffMessages.getByText("I can't reach my glass.")).toBeVisible();
   await staffMessages.getByRole('button', { name: 'Show original' }).click();
   await expect(staffMessages.getByText('No alcanzo mi vaso.')).toBeVisible();
+});
+
+test('acceptance 8: a Spanish patient reads an English reply in Spanish', async ({
+  hospital,
+  openMember,
+  openPatient,
+  t,
+}) => {
+  const spanish = await createTranslateFunction('es');
+  const patient = await openPatient(hospital.room, { language: 'es' });
+  const call = await callAndOpenChat(patient.page, spanish, hospital);
+  const nurse = await hospital.addStaff({ device: 'none' });
+  const staff = await openMember(nurse, { path: getChatPagePath(call) });
 
   await sendText(staff.page, t, 'I will bring you water.');
+
   await expect(getMessageList(patient.page, spanish).getByText('Le traeré agua.')).toBeVisible();
 });
 
@@ -119,27 +136,34 @@ test('the staff board plays a spoken reason', async ({ hospital, openMember, ser
   await server.sendRequest(patient, 'sendMessage', buildMessageInput(call, content));
   const { page } = await openMember(await hospital.addSharedPost(), { size: 'desktop' });
 
-  await page.getByTestId('board-call').getByText(call.roomLabel).click();
+  await getBoardCards(page).getByText(call.roomLabel).click();
   await page.getByRole('button', { name: 'Play voice message, 0:06' }).click();
 
   const player = page.getByRole('button', { name: 'Pause voice message' }).locator('..');
   await expect(player).toContainText(/0:0[1-5]/);
 });
 
-test('a long chat opens at its latest message and follows new ones', async ({
-  hospital,
-  openMember,
-  t,
-}) => {
-  const call = await hospital.addCall();
-  const messages = range(120).map((index) => buildMessage({ text: `Message ${index + 1}` }));
-  await addMessages(hospital, call, messages);
-  const nurse = await hospital.addStaff({ device: 'none' });
-  const { page } = await openMember(nurse, { path: getChatPagePath(call) });
-  await expect(page.getByText('Message 120')).toBeInViewport();
+test.describe('a chat of 120 messages', () => {
+  let page: Page;
 
-  await getMessageInput(page, t).fill('On my way');
-  await page.keyboard.press('Enter');
+  test.beforeEach(async ({ hospital, openMember }) => {
+    const call = await hospital.addCall();
+    const messages = range(120).map((index) => buildMessage({ text: `Message ${index + 1}` }));
+    await addMessages(hospital, call, messages);
+    const nurse = await hospital.addStaff({ device: 'none' });
+    ({ page } = await openMember(nurse, { path: getChatPagePath(call) }));
+  });
 
-  await expect(page.getByRole('img', { name: t('chat.delivery.sent') })).toBeInViewport();
+  test('opens at its latest message', async () => {
+    await expect(page.getByText('Message 120')).toBeInViewport();
+  });
+
+  test('scrolls to a new message', async ({ t }) => {
+    await page.getByText('Message 120').waitFor();
+
+    await getMessageInput(page, t).fill('On my way');
+    await page.keyboard.press('Enter');
+
+    await expect(page.getByRole('img', { name: t('chat.delivery.sent') })).toBeInViewport();
+  });
 });

@@ -67,9 +67,17 @@ test('acceptance 2: a call for water shows "Alert sent" and rings the nurse with
   await expectCompletedStep(ward.patientPage, 'Alert received');
 });
 
-test('acceptance 3: the patient sees who accepted, and a second nurse sees "Already accepted"', async ({
-  ward,
-}) => {
+test('acceptance 3: the patient sees who accepted', async ({ ward }) => {
+  const maria = await ward.addNurse('Maria');
+  await callForWater(ward.patientPage);
+
+  await acceptIncomingAlert(maria.page);
+
+  await expectCompletedStep(ward.patientPage, 'A nurse accepted the call');
+  await expect(ward.patientPage.getByText('Maria will come to you').first()).toBeVisible();
+});
+
+test('acceptance 3: a second nurse who accepts sees "Already accepted"', async ({ ward }) => {
   const maria = await ward.addNurse('Maria');
   const tom = await ward.addNurse('Tom');
   await callForWater(ward.patientPage);
@@ -84,7 +92,6 @@ test('acceptance 3: the patient sees who accepted, and a second nurse sees "Alre
   await acceptIncomingAlert(maria.page);
 
   await mariaAccepted;
-  await expect(ward.patientPage.getByText('Maria will come to you').first()).toBeVisible();
   await expect(tom.page.getByText('Already accepted by Maria')).toBeVisible();
 });
 

@@ -135,7 +135,7 @@ test('the status screen reports a silent outage and catches up afterwards', asyn
   await expect(page.getByText(t('patient.lost.title'))).toBeHidden();
 });
 
-test('a room at its limit refuses a regular call but sends an emergency', async ({
+test('a room at its limit refuses a regular call and offers the station’s number', async ({
   hospital,
   server,
   openPatient,
@@ -145,8 +145,22 @@ test('a room at its limit refuses a regular call but sends an emergency', async 
   const { page } = await openPatient(hospital.room);
 
   await tapRegularCall(page, t);
+
   await expect(page.getByText(t('patient.outcome.limited.message'))).toBeVisible();
   await expect(page.getByRole('button', { name: /7946 0100/ })).toBeVisible();
+});
+
+test('a call refused at the room’s limit can be sent as an emergency', async ({
+  hospital,
+  server,
+  openPatient,
+  t,
+}) => {
+  await reachRoomLimit(server, hospital);
+  const { page } = await openPatient(hospital.room);
+  await tapRegularCall(page, t);
+  await page.getByText(t('patient.outcome.limited.message')).waitFor();
+
   await page.getByRole('button', { name: t('patient.thisIsEmergency') }).click();
 
   await expect(getCompletedStep(page, t, 'sent')).toBeVisible();

@@ -12,7 +12,7 @@ test.use({
   },
 });
 
-test('scenario 10: a board that loads unattended says that sound is off until it plays', async ({
+test('a board that loads unattended says that sound is off until it plays', async ({
   hospital,
   server,
   openMember,

@@ -40,7 +40,7 @@ const setShift = (onShift: boolean) => server.sendRequest(nurse.caller, 'setShif
 const readShifts = () => readQuery(getShiftCollection(hospital.collections));
 
 describe('the shift job', () => {
-  test('scenario 1: a weekly 08:00 shift starts at 08:00 local time after the clocks change', async () => {
+  test('a weekly 08:00 shift starts at 08:00 local time after the clocks change', async () => {
     await scheduleNurse([TUESDAY], DAY_SHIFT);
     await runJobAt('03-24T17:00');
 
