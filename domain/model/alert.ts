@@ -1,41 +1,49 @@
-import type { Language } from '../languages';
-import type { CallType } from './call';
-import type { HelpLevel } from './helpRequest';
+import * as v from 'valibot';
+import { LANGUAGES } from '../languages';
+import { CALL_TYPES } from './call';
+import { HELP_LEVELS } from './helpRequest';
+import { dateSchema } from './document';
 
-export type AlertKind =
-  | 'call'
-  | 'hand_over'
-  | 'arrival_reminder'
-  | 'help'
-  | 'emergency_cancelled'
-  | 'message'
-  | 'shift_start'
-  | 'test';
+const ALERT_KINDS = [
+  'call',
+  'hand_over',
+  'arrival_reminder',
+  'help',
+  'emergency_cancelled',
+  'message',
+  'shift_start',
+  'test',
+] as const;
+export type AlertKind = (typeof ALERT_KINDS)[number];
 
-export interface AlertPayload {
+export const alertPayloadSchema = v.object({
   /** Deterministic, so that sending twice delivers once. */
-  alertId: string;
-  kind: AlertKind;
-  callId: string | null;
-  helpRequestId: string | null;
+  alertId: v.string(),
+  kind: v.picklist(ALERT_KINDS),
+  callId: v.nullable(v.string()),
+  helpRequestId: v.nullable(v.string()),
   /** With `loud`, selects the sound. Kinds without a call or help request use `regular`. */
-  type: CallType | HelpLevel;
-  loud: boolean;
+  type: v.picklist([...CALL_TYPES, ...HELP_LEVELS]),
+  loud: v.boolean(),
   /** The recipient's interface language. */
-  lang: Language;
-  roomLabel: string | null;
-}
+  lang: v.picklist(LANGUAGES),
+  roomLabel: v.nullable(v.string()),
+});
+export type AlertPayload = v.InferOutput<typeof alertPayloadSchema>;
 
 /** One payload delivered to one device. Its id is the `alertId`. */
-export interface Alert extends AlertPayload {
-  id: string;
-  hospitalId: string;
-  createdAt: Date;
-  acknowledgedAt: Date | null;
-}
+export const alertSchema = v.object({
+  ...alertPayloadSchema.entries,
+  id: v.string(),
+  hospitalId: v.string(),
+  createdAt: dateSchema,
+  acknowledgedAt: v.nullable(dateSchema),
+});
+export type Alert = v.InferOutput<typeof alertSchema>;
 
 /** The escalation job's heartbeat. */
-export interface JobHeartbeat {
-  id: string;
-  lastRunAt: Date;
-}
+export const jobHeartbeatSchema = v.object({
+  id: v.string(),
+  lastRunAt: dateSchema,
+});
+export type JobHeartbeat = v.InferOutput<typeof jobHeartbeatSchema>;

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 export const CHAIN_TYPES = ['emergency', 'regular'] as const;
 export type ChainType = (typeof CHAIN_TYPES)[number];
 
@@ -8,23 +10,32 @@ export const BUILT_IN_TARGETS = [
   'whole_hospital',
 ] as const;
 export const ROLE_TARGET_PREFIX = 'role:';
-export type ChainTarget = (typeof BUILT_IN_TARGETS)[number] | `role:${string}`;
+const chainTargetSchema = v.union([
+  v.picklist(BUILT_IN_TARGETS),
+  v.custom<`role:${string}`>(
+    (value) => typeof value === 'string' && value.startsWith(ROLE_TARGET_PREFIX),
+  ),
+]);
+export type ChainTarget = v.InferOutput<typeof chainTargetSchema>;
 
-export interface StepSettings {
-  afterSeconds: number;
-  targets: ChainTarget[];
-  loud: boolean;
+export const stepSettingsSchema = v.object({
+  afterSeconds: v.number(),
+  targets: v.array(chainTargetSchema),
+  loud: v.boolean(),
   /** The last step always repeats; null there means DEFAULT_REPEAT_SECONDS. */
-  repeatEverySeconds: number | null;
-}
+  repeatEverySeconds: v.nullable(v.number()),
+});
+export type StepSettings = v.InferOutput<typeof stepSettingsSchema>;
 
-export interface ChainStep extends StepSettings {
-  id: string;
-  hospitalId: string;
-  callType: ChainType;
+export const chainStepSchema = v.object({
+  ...stepSettingsSchema.entries,
+  id: v.string(),
+  hospitalId: v.string(),
+  callType: v.picklist(CHAIN_TYPES),
   /** Zero-based position in the chain. */
-  order: number;
-}
+  order: v.number(),
+});
+export type ChainStep = v.InferOutput<typeof chainStepSchema>;
 
 export const DEFAULT_REPEAT_SECONDS = 60;
 

@@ -1,24 +1,28 @@
+import * as v from 'valibot';
+import { dateSchema } from './document';
+
 export const HELP_LEVELS = ['need_help', 'doctor_urgent', 'critical_all'] as const;
 export type HelpLevel = (typeof HELP_LEVELS)[number];
 
-export interface HelpRequest {
-  id: string;
-  hospitalId: string;
-  callId: string | null;
-  departmentId: string;
-  departmentName: string;
+export const helpRequestSchema = v.object({
+  id: v.string(),
+  hospitalId: v.string(),
+  callId: v.nullable(v.string()),
+  departmentId: v.string(),
+  departmentName: v.string(),
   /** The call's room, or the location that the sender typed. */
-  roomLabel: string | null;
-  fromStaffId: string;
-  fromStaffName: string;
-  level: HelpLevel;
+  roomLabel: v.nullable(v.string()),
+  fromStaffId: v.string(),
+  fromStaffName: v.string(),
+  level: v.picklist(HELP_LEVELS),
   /** `open` alerts repeatedly, `answered` shows who is coming, `closed` is withdrawn or finished. */
-  status: 'open' | 'answered' | 'closed';
-  answeredBy: string | null;
-  answeredByName: string | null;
-  answeredAt: Date | null;
+  status: v.picklist(['open', 'answered', 'closed']),
+  answeredBy: v.nullable(v.string()),
+  answeredByName: v.nullable(v.string()),
+  answeredAt: v.nullable(dateSchema),
   /** Includes the sender, so that one query finds requests outside a member's departments. */
-  alertedStaffIds: string[];
-  nextEscalationAt: Date | null;
-  createdAt: Date;
-}
+  alertedStaffIds: v.array(v.string()),
+  nextEscalationAt: v.nullable(dateSchema),
+  createdAt: dateSchema,
+});
+export type HelpRequest = v.InferOutput<typeof helpRequestSchema>;

@@ -1,13 +1,16 @@
-import type { Language } from '../languages';
+import * as v from 'valibot';
+import { LANGUAGES } from '../languages';
+import { dateSchema } from './document';
 
 export const DATA_FORMAT_VERSION = 1;
 
-export interface AlertSettings {
-  longWaitSeconds: number;
-  emergencyArrivalSeconds: number;
-  regularArrivalSeconds: number;
-  retentionDays: number;
-}
+const alertSettingsSchema = v.object({
+  longWaitSeconds: v.number(),
+  emergencyArrivalSeconds: v.number(),
+  regularArrivalSeconds: v.number(),
+  retentionDays: v.number(),
+});
+export type AlertSettings = v.InferOutput<typeof alertSettingsSchema>;
 
 export const DEFAULT_ALERT_SETTINGS: AlertSettings = {
   longWaitSeconds: 300,
@@ -16,49 +19,54 @@ export const DEFAULT_ALERT_SETTINGS: AlertSettings = {
   retentionDays: 30,
 };
 
-export interface Hospital {
-  id: string;
-  name: string;
-  code: string;
-  defaultLang: Language;
+export const hospitalSchema = v.object({
+  id: v.string(),
+  name: v.string(),
+  code: v.string(),
+  defaultLang: v.picklist(LANGUAGES),
   /** IANA name, such as Europe/London. */
-  timeZone: string;
-  stationPhone: string | null;
-  alertSettings: AlertSettings;
+  timeZone: v.string(),
+  stationPhone: v.nullable(v.string()),
+  alertSettings: alertSettingsSchema,
   /** When QR sheets were first printed, which completes a step of the set-up guide. */
-  sheetsPrintedAt: Date | null;
-  dataFormatVersion: number;
-  createdAt: Date;
-}
+  sheetsPrintedAt: v.nullable(dateSchema),
+  dataFormatVersion: v.number(),
+  createdAt: dateSchema,
+});
+export type Hospital = v.InferOutput<typeof hospitalSchema>;
 
-export interface Department {
-  id: string;
-  hospitalId: string;
-  name: string;
+export const departmentSchema = v.object({
+  id: v.string(),
+  hospitalId: v.string(),
+  name: v.string(),
   /** Overrides the hospital's number. */
-  stationPhone: string | null;
+  stationPhone: v.nullable(v.string()),
   /** The rooms of an inactive department take no calls. */
-  active: boolean;
-}
+  active: v.boolean(),
+});
+export type Department = v.InferOutput<typeof departmentSchema>;
 
 /** One call point: a bed or a bathroom. */
-export interface Room {
-  id: string;
-  departmentId: string;
-  label: string;
-  roomCode: string;
-  active: boolean;
-}
+export const roomSchema = v.object({
+  id: v.string(),
+  departmentId: v.string(),
+  label: v.string(),
+  roomCode: v.string(),
+  active: v.boolean(),
+});
+export type Room = v.InferOutput<typeof roomSchema>;
 
 /** Stored under the hospital code. */
-export interface HospitalCodeEntry {
-  id: string;
-  hospitalId: string;
-}
+export const hospitalCodeEntrySchema = v.object({
+  id: v.string(),
+  hospitalId: v.string(),
+});
+export type HospitalCodeEntry = v.InferOutput<typeof hospitalCodeEntrySchema>;
 
 /** Stored under the room code. */
-export interface RoomCodeEntry {
-  id: string;
-  hospitalId: string;
-  roomId: string;
-}
+export const roomCodeEntrySchema = v.object({
+  id: v.string(),
+  hospitalId: v.string(),
+  roomId: v.string(),
+});
+export type RoomCodeEntry = v.InferOutput<typeof roomCodeEntrySchema>;

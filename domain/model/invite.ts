@@ -1,17 +1,21 @@
+import * as v from 'valibot';
+import { dateSchema } from './document';
+
 export const INVITE_TOKEN_LENGTH = 20;
 
-export interface Invite {
-  id: string;
-  hospitalId: string;
+export const inviteSchema = v.object({
+  id: v.string(),
+  hospitalId: v.string(),
   /** The secret in the link. */
-  token: string;
-  roleId: string;
-  departmentIds: string[];
-  expiresAt: Date;
-  maxUses: number;
-  usesLeft: number;
-  createdAt: Date;
-}
+  token: v.string(),
+  roleId: v.string(),
+  departmentIds: v.array(v.string()),
+  expiresAt: dateSchema,
+  maxUses: v.number(),
+  usesLeft: v.number(),
+  createdAt: dateSchema,
+});
+export type Invite = v.InferOutput<typeof inviteSchema>;
 
 type InviteStatus = 'open' | 'expired' | 'used_up';
 

@@ -1,3 +1,6 @@
+import * as v from 'valibot';
+import { dateSchema } from './document';
+
 /** Every action, by the category that the log is filtered by. */
 export const LOG_ACTIONS = {
   newCalls: ['call_sent'],
@@ -67,29 +70,38 @@ export function getLogCategory(action: LogAction): LogCategory {
 }
 
 /** Lists hold display names, except roles and chain targets, which hold ids if they are built in. */
-export type LogValue = string | number | boolean | string[] | null;
+const logValueSchema = v.union([
+  v.string(),
+  v.number(),
+  v.boolean(),
+  v.array(v.string()),
+  v.null(),
+]);
+export type LogValue = v.InferOutput<typeof logValueSchema>;
 
-export interface LogChange {
+const logChangeSchema = v.object({
   /** The document's field name, such as `stationPhone` or `afterSeconds`. */
-  field: string;
+  field: v.string(),
   /** Which part of the target changed: a one-based chain step or an ISO weekday. */
-  position: number | null;
-  before: LogValue;
-  after: LogValue;
-}
+  position: v.nullable(v.number()),
+  before: logValueSchema,
+  after: logValueSchema,
+});
+export type LogChange = v.InferOutput<typeof logChangeSchema>;
 
 /** Holds ids, names and settings, never message or reason text. */
-export interface LogEntry {
-  id: string;
-  hospitalId: string;
-  action: LogAction;
+export const logEntrySchema = v.object({
+  id: v.string(),
+  hospitalId: v.string(),
+  action: v.picklist(Object.values(LOG_ACTIONS).flat()),
   /** Null for a patient or the system. */
-  actorId: string | null;
-  actorName: string | null;
-  targetId: string;
+  actorId: v.nullable(v.string()),
+  actorName: v.nullable(v.string()),
+  targetId: v.string(),
   /** The target's name at the time: a room label, a person, a department. */
-  targetLabel: string | null;
-  departmentId: string | null;
-  changes: LogChange[];
-  at: Date;
-}
+  targetLabel: v.nullable(v.string()),
+  departmentId: v.nullable(v.string()),
+  changes: v.array(logChangeSchema),
+  at: dateSchema,
+});
+export type LogEntry = v.InferOutput<typeof logEntrySchema>;

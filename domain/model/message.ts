@@ -1,17 +1,19 @@
-import type { QuickReplyKey } from '../chat/quickReplies';
-import type { Language } from '../languages';
-
-export type SenderKind = 'patient' | 'staff';
+import * as v from 'valibot';
+import { QUICK_REPLY_KEYS } from '../chat/quickReplies';
+import { LANGUAGES } from '../languages';
+import { dateSchema } from './document';
 
 /** Machine translations of one text, added when a reader of that language first sees it. */
-export type Translations = Partial<Record<Language, string>>;
+const translationsSchema = v.record(v.picklist(LANGUAGES), v.string());
+export type Translations = v.InferOutput<typeof translationsSchema>;
 
 /** What a player shows before it loads the audio. */
-export interface VoiceSummary {
-  durationMs: number;
+export const voiceSummarySchema = v.object({
+  durationMs: v.number(),
   /** Waveform bars from 0 to 100. */
-  levels: number[];
-}
+  levels: v.array(v.number()),
+});
+export type VoiceSummary = v.InferOutput<typeof voiceSummarySchema>;
 
 /** A recording on the sender's phone that has yet to be uploaded. */
 export interface VoiceRecording extends VoiceSummary {
@@ -19,42 +21,48 @@ export interface VoiceRecording extends VoiceSummary {
 }
 
 /** Exactly one of `text`, `quickReplyKey` and `voiceFileId` is set. */
-export interface Message {
+export const messageSchema = v.object({
   /** The sender's idempotency key. */
-  id: string;
-  callId: string;
-  senderKind: SenderKind;
-  staffId: string | null;
+  id: v.string(),
+  callId: v.string(),
+  senderKind: v.picklist(['patient', 'staff']),
+  staffId: v.nullable(v.string()),
   /** A copy, because a patient cannot read staff documents. */
-  staffName: string | null;
-  lang: Language;
-  text: string | null;
-  translations: Translations;
-  quickReplyKey: QuickReplyKey | null;
-  voiceFileId: string | null;
-  voiceSummary: VoiceSummary | null;
-  createdAt: Date;
-}
+  staffName: v.nullable(v.string()),
+  lang: v.picklist(LANGUAGES),
+  text: v.nullable(v.string()),
+  translations: translationsSchema,
+  quickReplyKey: v.nullable(v.picklist(Object.values(QUICK_REPLY_KEYS).flat())),
+  voiceFileId: v.nullable(v.string()),
+  voiceSummary: v.nullable(voiceSummarySchema),
+  createdAt: dateSchema,
+});
+export type Message = v.InferOutput<typeof messageSchema>;
+export type SenderKind = Message['senderKind'];
 
 /** Apart from its message, so that listing a chat downloads no audio. */
-export interface VoiceFile<Bytes> {
-  id: string;
-  /** Mono AAC in an MP4 container, in the Firestore SDK's type for bytes. */
-  audio: Bytes;
+export function createVoiceFileSchema<Bytes>(bytesSchema: v.GenericSchema<unknown, Bytes>) {
+  return v.object({
+    id: v.string(),
+    /** Mono AAC in an MP4 container, in the Firestore SDK's type for bytes. */
+    audio: bytesSchema,
+  });
 }
+export type VoiceFile<Bytes> = v.InferOutput<ReturnType<typeof createVoiceFileSchema<Bytes>>>;
 
 /** The part of a call that chat maintains. */
-export interface CallChatFields {
+export const callChatFieldsSchema = v.object({
   /** The language of the written reason. Null until its first translation request detects it. */
-  textLang: Language | null;
-  textTranslations: Translations;
+  textLang: v.nullable(v.picklist(LANGUAGES)),
+  textTranslations: translationsSchema,
   /** The spoken reason, which is also a message. */
-  voiceFileId: string | null;
-  voiceSummary: VoiceSummary | null;
+  voiceFileId: v.nullable(v.string()),
+  voiceSummary: v.nullable(voiceSummarySchema),
   /** Counters, so that an unread badge needs no listener on the messages. */
-  patientMessageCount: number;
-  staffMessageCount: number;
-}
+  patientMessageCount: v.number(),
+  staffMessageCount: v.number(),
+});
+export type CallChatFields = v.InferOutput<typeof callChatFieldsSchema>;
 
 export const INITIAL_CHAT_FIELDS: CallChatFields = {
   textLang: null,

@@ -1,20 +1,23 @@
+import * as v from 'valibot';
 import type { Staff } from './staff';
+import { dateSchema } from './document';
 
 export const MAX_NOTICE_TITLE_LENGTH = 100;
 export const MAX_NOTICE_BODY_LENGTH = 2000;
 
 /** A team message of one hospital, or release news for all of them. */
-export interface Notice {
-  id: string;
+export const noticeSchema = v.object({
+  id: v.string(),
   /** Null for release news, as is the author. */
-  hospitalId: string | null;
-  kind: 'team' | 'release';
-  title: string;
-  body: string;
-  authorId: string | null;
-  authorName: string | null;
-  createdAt: Date;
-}
+  hospitalId: v.nullable(v.string()),
+  kind: v.picklist(['team', 'release']),
+  title: v.string(),
+  body: v.string(),
+  authorId: v.nullable(v.string()),
+  authorName: v.nullable(v.string()),
+  createdAt: dateSchema,
+});
+export type Notice = v.InferOutput<typeof noticeSchema>;
 
 export function canPostNotices(staff: Pick<Staff, 'isAdmin' | 'roleIds'>): boolean {
   return staff.isAdmin || staff.roleIds.includes('head_nurse');

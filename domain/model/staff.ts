@@ -1,30 +1,32 @@
-import type { Language } from '../languages';
+import * as v from 'valibot';
+import { LANGUAGES } from '../languages';
+import { dateSchema } from './document';
 
-export type StaffStatus = 'pending' | 'active' | 'rejected' | 'disabled';
-
-export interface Staff {
+export const staffSchema = v.object({
   /** Also the Firebase Auth uid. */
-  id: string;
-  hospitalId: string;
-  login: string;
-  displayName: string;
-  roleIds: string[];
+  id: v.string(),
+  hospitalId: v.string(),
+  login: v.string(),
+  displayName: v.string(),
+  roleIds: v.array(v.string()),
   /** Derived from `roleIds` by the server, so that rules need one read. */
-  isAdmin: boolean;
+  isAdmin: v.boolean(),
   /** For an applicant, the requested departments. */
-  departmentIds: string[];
-  lang: Language;
-  onShift: boolean;
-  alertWhenOffShift: boolean;
-  status: StaffStatus;
+  departmentIds: v.array(v.string()),
+  lang: v.picklist(LANGUAGES),
+  onShift: v.boolean(),
+  alertWhenOffShift: v.boolean(),
+  status: v.picklist(['pending', 'active', 'rejected', 'disabled']),
   /** Ids of this person's device documents. */
-  pushTokens: string[];
-  hasPin: boolean;
-  /** Incremented to revoke every sign-in so far. Absent until the first revocation. */
-  signInVersion?: number;
-  noticesReadAt: Date | null;
-  createdAt: Date;
-}
+  pushTokens: v.array(v.string()),
+  hasPin: v.boolean(),
+  /** Incremented to revoke every sign-in so far. Older documents lack it. */
+  signInVersion: v.optional(v.number(), 0),
+  noticesReadAt: v.nullable(dateSchema),
+  createdAt: dateSchema,
+});
+export type Staff = v.InferOutput<typeof staffSchema>;
+export type StaffStatus = Staff['status'];
 
 /** A token carries the version at which it was issued as its `signInVersion` claim. */
 export function getSignInVersion({ signInVersion }: { signInVersion?: unknown }): number {
@@ -33,7 +35,7 @@ export function getSignInVersion({ signInVersion }: { signInVersion?: unknown })
 
 /** firestore.rules mirrors this in `hasValidSignIn`. */
 export function isSignInRevoked(staff: Staff, tokenSignInVersion: number): boolean {
-  return tokenSignInVersion < getSignInVersion(staff);
+  return tokenSignInVersion < staff.signInVersion;
 }
 
 export const BUILT_IN_ROLES = [
@@ -46,16 +48,17 @@ export const BUILT_IN_ROLES = [
 ] as const;
 export type BuiltInRole = (typeof BUILT_IN_ROLES)[number];
 
-export interface Role {
+export const roleSchema = v.object({
   /** A built-in role's id equals `builtIn`. */
-  id: string;
-  hospitalId: string;
+  id: v.string(),
+  hospitalId: v.string(),
   /** Shown for custom roles. Built-in roles are named by the catalogs. */
-  name: string;
-  builtIn: BuiltInRole | null;
-  isAdmin: boolean;
-  receivesEmergency: boolean;
-}
+  name: v.string(),
+  builtIn: v.nullable(v.picklist(BUILT_IN_ROLES)),
+  isAdmin: v.boolean(),
+  receivesEmergency: v.boolean(),
+});
+export type Role = v.InferOutput<typeof roleSchema>;
 
 export function createBuiltInRoles(hospitalId: string): Role[] {
   return BUILT_IN_ROLES.map((builtIn) => ({

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { getSignInVersion, type Staff } from '../../domain/model/staff';
 import type { Caller } from '../../functions/src/core/operations';
 
 export const SIGNED_OUT_CALLER: Caller = {
@@ -14,11 +13,13 @@ export function createPatientCaller(uid = `patient-${randomUUID()}`): Caller & {
   return { ...SIGNED_OUT_CALLER, uid };
 }
 
-export function createStaffCaller(
-  staff: Pick<Staff, 'id' | 'hospitalId' | 'signInVersion'>,
-): Caller {
-  const { id, hospitalId } = staff;
-  return { ...SIGNED_OUT_CALLER, uid: id, hospitalId, signInVersion: getSignInVersion(staff) };
+export function createStaffCaller(staff: {
+  id: string;
+  hospitalId: string;
+  signInVersion?: number;
+}): Caller {
+  const { id, hospitalId, signInVersion = 0 } = staff;
+  return { ...SIGNED_OUT_CALLER, uid: id, hospitalId, signInVersion };
 }
 
 export function createSharedPostCaller(device: { id: string; hospitalId: string }): Caller {

@@ -81,6 +81,7 @@ export function buildStaff(overrides: Partial<Staff> = {}): Staff {
     status: 'active',
     pushTokens: [],
     hasPin: false,
+    signInVersion: 0,
     noticesReadAt: null,
     createdAt: TEST_START_TIME,
     ...overrides,

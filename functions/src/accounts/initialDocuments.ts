@@ -70,6 +70,7 @@ export function buildStaff(fields: NewStaff): Staff {
     alertWhenOffShift: true,
     pushTokens: [],
     hasPin: false,
+    signInVersion: 0,
     noticesReadAt: null,
   };
 }
