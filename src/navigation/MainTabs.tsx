@@ -2,10 +2,11 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { TabRoutes } from '../hooks/navigation/routes';
 import { useMemberSession } from '../hooks/useSession';
 import { useLayoutSize } from '../theme';
 import { ScreenFocusProvider } from './ScreenFocusProvider';
-import { filterBySession, TAB_SCREENS, type TabRoutes } from './screens';
+import { filterBySession, TAB_SCREENS } from './screens';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();

@@ -11,7 +11,7 @@ import { AppText } from '../components/common/AppText';
 import { BrandMark } from '../components/common/BrandMark';
 import { PressableSurface } from '../components/common/PressableSurface';
 import { createThemedStyles, useAppTheme } from '../theme';
-import type { TabName } from './screens';
+import type { TabName } from '../hooks/navigation/routes';
 
 const TAB_ICONS: Record<TabName, LucideIcon> = {
   Calls: BellRing,

@@ -1,42 +1,123 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { ComponentType } from 'react';
+import { TAB_NAMES, type RootRoutes, type TabName } from '../hooks/navigation/routes';
+import { ActivityLogScreen } from '../screens/admin/ActivityLogScreen';
+import { AdminHomeScreen } from '../screens/admin/AdminHomeScreen';
+import { AdminRolesScreen } from '../screens/admin/AdminRolesScreen';
+import { AdminStaffScreen } from '../screens/admin/AdminStaffScreen';
+import { ChainsScreen } from '../screens/admin/ChainsScreen';
+import { DepartmentsScreen } from '../screens/admin/DepartmentsScreen';
+import { HospitalSettingsScreen } from '../screens/admin/HospitalSettingsScreen';
+import { QrSheetsScreen } from '../screens/admin/QrSheetsScreen';
+import { RoomImportScreen } from '../screens/admin/RoomImportScreen';
+import { RoomsScreen } from '../screens/admin/RoomsScreen';
+import { ShiftsScreen } from '../screens/admin/ShiftsScreen';
+import { ChangePasswordScreen } from '../screens/auth/ChangePasswordScreen';
+import { ClaimInviteScreen } from '../screens/auth/ClaimInviteScreen';
+import { CreateHospitalScreen } from '../screens/auth/CreateHospitalScreen';
+import { JoinHospitalScreen } from '../screens/auth/JoinHospitalScreen';
+import { RecoverAdminScreen } from '../screens/auth/RecoverAdminScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+import { CallDetailScreen } from '../screens/calls/CallDetailScreen';
+import { MyCallsScreen } from '../screens/calls/MyCallsScreen';
+import { CallChatScreen } from '../screens/chat/CallChatScreen';
+import { HelpScreen } from '../screens/help/HelpScreen';
+import { NoticesScreen } from '../screens/notices/NoticesScreen';
+import { EnterRoomCodeScreen } from '../screens/patient/EnterRoomCodeScreen';
+import { RoomScreen } from '../screens/patient/RoomScreen';
+import { ScanCodeScreen } from '../screens/patient/ScanCodeScreen';
+import { StaffProfileScreen } from '../screens/profile/StaffProfileScreen';
+import { AdminDevicesScreen } from '../screens/station/AdminDevicesScreen';
+import { SetPinScreen } from '../screens/station/SetPinScreen';
+import { SharedPostSetupScreen } from '../screens/station/SharedPostSetupScreen';
+import { StationScreen } from '../screens/station/StationScreen';
 import type { Session } from '../services/session/sessionStore';
-import { accountScreens, type AccountRoutes } from './routes/accountRoutes';
-import { activityScreens, type ActivityRoutes } from './routes/activityRoutes';
-import { adminScreens, type AdminRoutes } from './routes/adminRoutes';
-import { callScreens, type CallRoutes } from './routes/callRoutes';
-import { chatScreens, type ChatRoutes } from './routes/chatRoutes';
-import { patientScreens, type PatientRoutes } from './routes/patientRoutes';
-import { profileScreens, type ProfileRoutes } from './routes/profileRoutes';
-import { stationScreens, type StationRoutes } from './routes/stationRoutes';
-import type { Audience, ScreenEntry, ScreenTable } from './screenTable';
 
-const TAB_NAMES = ['Calls', 'Station', 'Help', 'Profile', 'AdminHome'] as const;
-export type TabName = (typeof TAB_NAMES)[number];
-export type TabRoutes = Record<TabName, undefined>;
+/** A screen exists only for these users. `admin` is a staff member with the administrator role. */
+type Audience = 'signedOut' | 'staff' | 'admin' | 'sharedPost';
 
-type AreaRoutes = AccountRoutes &
-  ActivityRoutes &
-  AdminRoutes &
-  CallRoutes &
-  ChatRoutes &
-  PatientRoutes &
-  ProfileRoutes &
-  StationRoutes;
+const ALL_AUDIENCES: Audience[] = ['signedOut', 'staff', 'sharedPost'];
 
-export type RootRoutes = Omit<AreaRoutes, TabName> & {
-  Main: NavigatorScreenParams<TabRoutes> | undefined;
-};
+interface ScreenEntry {
+  /** Reads its parameters with `useRouteParams`. */
+  component: ComponentType;
+  /** The link path, such as `calls/:callId`. */
+  path: string;
+  audiences: Audience[];
+}
 
-/** Account screens come first, because the first screen for a signed-out user is the initial one. */
-const SCREENS: ScreenTable<AreaRoutes> = {
-  ...accountScreens,
-  ...activityScreens,
-  ...adminScreens,
-  ...callScreens,
-  ...chatScreens,
-  ...patientScreens,
-  ...profileScreens,
-  ...stationScreens,
+/** `Welcome` comes first, because the first screen for a signed-out user is the initial one. */
+const SCREENS: Record<Exclude<keyof RootRoutes, 'Main'> | TabName, ScreenEntry> = {
+  Welcome: { component: WelcomeScreen, path: '', audiences: ['signedOut'] },
+  SignIn: { component: SignInScreen, path: 'sign-in', audiences: ['signedOut'] },
+  CreateHospital: {
+    component: CreateHospitalScreen,
+    path: 'create-hospital',
+    audiences: ['signedOut'],
+  },
+  JoinHospital: { component: JoinHospitalScreen, path: 'join', audiences: ['signedOut'] },
+  RecoverAdmin: { component: RecoverAdminScreen, path: 'recover', audiences: ['signedOut'] },
+  ClaimInvite: {
+    component: ClaimInviteScreen,
+    path: 'invite/:hospitalCode/:token',
+    audiences: ALL_AUDIENCES,
+  },
+  ChangePassword: {
+    component: ChangePasswordScreen,
+    path: 'change-password',
+    audiences: ['staff'],
+  },
+  AdminStaff: { component: AdminStaffScreen, path: 'admin/staff', audiences: ['admin'] },
+  AdminRoles: { component: AdminRolesScreen, path: 'admin/roles', audiences: ['admin'] },
+
+  Notices: { component: NoticesScreen, path: 'notices', audiences: ['staff'] },
+  ActivityLog: { component: ActivityLogScreen, path: 'admin/log', audiences: ['admin'] },
+
+  AdminHome: { component: AdminHomeScreen, path: 'admin', audiences: ['admin'] },
+  AdminHospital: {
+    component: HospitalSettingsScreen,
+    path: 'admin/hospital',
+    audiences: ['admin'],
+  },
+  AdminShifts: { component: ShiftsScreen, path: 'admin/shifts', audiences: ['admin'] },
+  AdminChains: { component: ChainsScreen, path: 'admin/chains', audiences: ['admin'] },
+  AdminDepartments: {
+    component: DepartmentsScreen,
+    path: 'admin/departments',
+    audiences: ['admin'],
+  },
+  AdminRooms: {
+    component: RoomsScreen,
+    path: 'admin/departments/:departmentId',
+    audiences: ['admin'],
+  },
+  AdminRoomImport: { component: RoomImportScreen, path: 'admin/import', audiences: ['admin'] },
+  AdminQrSheets: { component: QrSheetsScreen, path: 'admin/sheets', audiences: ['admin'] },
+
+  Calls: { component: MyCallsScreen, path: 'calls', audiences: ['staff'] },
+  Help: { component: HelpScreen, path: 'help', audiences: ['staff'] },
+  CallDetail: {
+    component: CallDetailScreen,
+    path: 'calls/:callId',
+    audiences: ['staff', 'sharedPost'],
+  },
+
+  CallChat: {
+    component: CallChatScreen,
+    path: 'calls/:callId/chat',
+    audiences: ['staff', 'sharedPost'],
+  },
+
+  Room: { component: RoomScreen, path: 'r/:roomCode', audiences: ALL_AUDIENCES },
+  EnterRoomCode: { component: EnterRoomCodeScreen, path: 'room', audiences: ALL_AUDIENCES },
+  ScanCode: { component: ScanCodeScreen, path: 'scan', audiences: ALL_AUDIENCES },
+
+  Profile: { component: StaffProfileScreen, path: 'profile', audiences: ['staff'] },
+
+  Station: { component: StationScreen, path: 'station', audiences: ['staff', 'sharedPost'] },
+  SetPin: { component: SetPinScreen, path: 'pin', audiences: ['staff'] },
+  SharedPostSetup: { component: SharedPostSetupScreen, path: 'shared-post', audiences: ['staff'] },
+  AdminDevices: { component: AdminDevicesScreen, path: 'admin/devices', audiences: ['admin'] },
 };
 
 const NAMED_SCREENS = Object.entries(SCREENS).map(([name, entry]) => ({ name, ...entry }));

@@ -2,8 +2,9 @@ import type { LinkingOptions } from '@react-navigation/native';
 import { createURL, getInitialURL } from 'expo-linking';
 import { useEffect, useRef } from 'react';
 import { Linking } from 'react-native';
+import type { RootRoutes } from '../hooks/navigation/routes';
 import { getAppServices } from '../services/appServices';
-import { STACK_SCREENS, TAB_SCREENS, type RootRoutes } from './screens';
+import { STACK_SCREENS, TAB_SCREENS } from './screens';
 
 function buildPathTable(screens: { name: string; path: string }[]): Record<string, string> {
   return Object.fromEntries(screens.map(({ name, path }) => [name, path]));

@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useGoBack } from '../../navigation/useAppNavigation';
+import { useGoBack } from '../../hooks/navigation/useAppNavigation';
 import { useLayoutSize } from '../../theme';
 import { Button, type ButtonProps } from '../common/Button';
 import { ScreenLayout } from '../common/ScreenLayout';

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Room } from '../../../domain/model/hospital';
 import { SETUP_STEPS, type SetupStep } from '../../hooks/admin/useSetupProgress';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { createThemedStyles } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';

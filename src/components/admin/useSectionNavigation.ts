@@ -1,5 +1,5 @@
 import { CommonActions } from '@react-navigation/native';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import type { AdminSectionName } from './adminSections';
 
 export function useSectionNavigation() {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useLeaveConfirmation } from '../../navigation/useLeaveConfirmation';
+import { useLeaveConfirmation } from '../../hooks/navigation/useLeaveConfirmation';
 import { signIn, type SignInDetails } from '../../services/accounts/accounts';
 import { Button } from '../common/Button';
 import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';

@@ -20,7 +20,7 @@ import type { Call } from '../../../domain/model/call';
 import { useUnreadMessageCount } from '../../hooks/chat/useUnreadMessageCount';
 import { useCallActions } from '../../hooks/useCallActions';
 import { useOwnStaffId } from '../../hooks/useSession';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { createThemedStyles } from '../../theme';
 import { Button } from '../common/Button';
 import type { ButtonVariant } from '../common/buttonColors';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isNoticeUnread } from '../../../domain/model/notice';
 import { useNotices } from '../../hooks/useNotices';
 import { useStaffSession } from '../../hooks/useSession';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { IconButton } from '../common/IconButton';
 
 export function NoticeBell() {

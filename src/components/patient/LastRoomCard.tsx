@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLastRoomCode } from '../../hooks/patient/useLastRoomCode';
 import { useRoomSession } from '../../hooks/patient/useRoomSession';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { findUnsentCall, type RoomState } from '../../services/patient/roomState';
 import { createThemedStyles, useAppTheme } from '../../theme';
 import { AppText } from '../common/AppText';

@@ -6,7 +6,7 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { useStaffSession } from '../../hooks/useSession';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { ListRow } from '../common/ListRow';
 import { ListSection } from '../common/ListSection';
 

@@ -5,7 +5,7 @@ import { ChipGroup, type SelectOption } from '../common/ChipGroup';
 import { SelectField } from '../common/SelectField';
 
 export const STAFF_TABS = ['staff', 'requests', 'invites'] as const;
-export type StaffTab = (typeof STAFF_TABS)[number];
+type StaffTab = (typeof STAFF_TABS)[number];
 
 interface StaffTabBarProps {
   value: StaffTab;

@@ -6,7 +6,7 @@ import Tablet from 'lucide-react-native/icons/tablet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMemberSession } from '../../hooks/useSession';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { useAppTheme, useThemePreference } from '../../theme';
 import { BottomSheet } from '../common/BottomSheet';
 import { IconButton } from '../common/IconButton';

@@ -13,7 +13,7 @@ import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { useApplicants } from '../../hooks/admin/useAdminData';
 import { useSetupProgress } from '../../hooks/admin/useSetupProgress';
 import { useStaffSession } from '../../hooks/useSession';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 
 export function AdminHomeScreen() {
   const { t } = useTranslation();

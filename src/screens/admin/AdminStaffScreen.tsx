@@ -10,13 +10,11 @@ import { CreateStaffSheet } from '../../components/staff/CreateStaffSheet';
 import { InviteList } from '../../components/staff/InviteList';
 import { JoinRequestList } from '../../components/staff/JoinRequestList';
 import { StaffList } from '../../components/staff/StaffList';
-import { STAFF_TABS, StaffTabBar, type StaffTab } from '../../components/staff/StaffTabBar';
+import { STAFF_TABS, StaffTabBar } from '../../components/staff/StaffTabBar';
 import { useLiveQuery } from '../../hooks/useLiveData';
 import { useStaffSession } from '../../hooks/useSession';
-import { useRouteParams } from '../../navigation/useAppNavigation';
+import { useRouteParams } from '../../hooks/navigation/useAppNavigation';
 import { buildListedStaffQuery } from '../../services/staff/staff';
-
-export type { StaffTab };
 
 export function AdminStaffScreen() {
   const { t } = useTranslation();

@@ -23,7 +23,7 @@ import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 import { showToast } from '../../services/feedback/toast';
 import { useActiveStaff, useChainSteps } from '../../hooks/admin/useAdminData';
 import { useChainDrafts } from '../../hooks/admin/useChainDrafts';
-import { useLeaveConfirmation } from '../../navigation/useLeaveConfirmation';
+import { useLeaveConfirmation } from '../../hooks/navigation/useLeaveConfirmation';
 
 function ChainEditor({ savedSteps, staff }: { savedSteps: ChainStep[]; staff: Staff[] }) {
   const { t } = useTranslation();

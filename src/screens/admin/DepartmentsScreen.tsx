@@ -15,7 +15,7 @@ import { ListSection } from '../../components/common/ListSection';
 import { Pill } from '../../components/common/Pill';
 import { useRooms } from '../../hooks/admin/useAdminData';
 import { useStaffSession } from '../../hooks/useSession';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 
 function DepartmentList() {
   const { t } = useTranslation();

@@ -16,7 +16,7 @@ import { RecoveryCodeSection } from '../../components/staff/RecoveryCodeSection'
 import { useHospitalSettingsForm } from '../../hooks/admin/useHospitalSettingsForm';
 import { useStaffSession } from '../../hooks/useSession';
 import { describeError } from '../../i18n/labels';
-import { useLeaveConfirmation } from '../../navigation/useLeaveConfirmation';
+import { useLeaveConfirmation } from '../../hooks/navigation/useLeaveConfirmation';
 import { createThemedStyles } from '../../theme';
 
 export function HospitalSettingsScreen() {

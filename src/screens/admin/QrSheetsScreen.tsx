@@ -16,7 +16,7 @@ import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 import { SelectField } from '../../components/common/SelectField';
 import { useRoomSheets } from '../../hooks/admin/useRoomSheets';
 import { useStaffSession } from '../../hooks/useSession';
-import { useRouteParams } from '../../navigation/useAppNavigation';
+import { useRouteParams } from '../../hooks/navigation/useAppNavigation';
 
 const ALL_DEPARTMENTS = '*';
 

@@ -19,8 +19,8 @@ import { showToast } from '../../services/feedback/toast';
 import { useRooms } from '../../hooks/admin/useAdminData';
 import { SOURCE_KINDS, useRoomSource } from '../../hooks/admin/useRoomSource';
 import { useStaffSession } from '../../hooks/useSession';
-import { useAppNavigation, useRouteParams } from '../../navigation/useAppNavigation';
-import { useLeaveConfirmation } from '../../navigation/useLeaveConfirmation';
+import { useAppNavigation, useRouteParams } from '../../hooks/navigation/useAppNavigation';
+import { useLeaveConfirmation } from '../../hooks/navigation/useLeaveConfirmation';
 
 export function RoomImportScreen() {
   const { t } = useTranslation();

@@ -20,7 +20,11 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { IconButton } from '../../components/common/IconButton';
 import { useRooms } from '../../hooks/admin/useAdminData';
 import { useStaffSession } from '../../hooks/useSession';
-import { useAppNavigation, useGoBack, useRouteParams } from '../../navigation/useAppNavigation';
+import {
+  useAppNavigation,
+  useGoBack,
+  useRouteParams,
+} from '../../hooks/navigation/useAppNavigation';
 
 function DepartmentRooms({ department }: { department: Department }) {
   const { t } = useTranslation();

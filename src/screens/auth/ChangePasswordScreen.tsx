@@ -9,7 +9,7 @@ import { IconCircle } from '../../components/common/IconCircle';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { showToast } from '../../services/feedback/toast';
 import { useRequestForm } from '../../hooks/useRequestForm';
-import { useGoBack } from '../../navigation/useAppNavigation';
+import { useGoBack } from '../../hooks/navigation/useAppNavigation';
 import { changePassword } from '../../services/accounts/accounts';
 import { createThemedStyles } from '../../theme';
 

@@ -26,8 +26,8 @@ import { useRequestResult } from '../../hooks/useRequestResult';
 import { useSession } from '../../hooks/useSession';
 import { describeError, getRoleName } from '../../i18n/labels';
 import { useLanguage } from '../../i18n/useLanguage';
-import { useGoBack, useRouteParams } from '../../navigation/useAppNavigation';
-import { useLeaveConfirmation } from '../../navigation/useLeaveConfirmation';
+import { useGoBack, useRouteParams } from '../../hooks/navigation/useAppNavigation';
+import { useLeaveConfirmation } from '../../hooks/navigation/useLeaveConfirmation';
 import {
   claimInvite,
   getInvite,

@@ -15,8 +15,8 @@ import { SegmentedProgress } from '../../components/common/SegmentedProgress';
 import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { useLanguage } from '../../i18n/useLanguage';
-import { useGoBack } from '../../navigation/useAppNavigation';
-import { useLeaveConfirmation } from '../../navigation/useLeaveConfirmation';
+import { useGoBack } from '../../hooks/navigation/useAppNavigation';
+import { useLeaveConfirmation } from '../../hooks/navigation/useLeaveConfirmation';
 import { createHospital } from '../../services/accounts/accounts';
 import { getDeviceTimeZone } from '../../services/accounts/deviceTimeZone';
 

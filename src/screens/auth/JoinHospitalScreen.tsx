@@ -11,8 +11,8 @@ import { FormChipField } from '../../components/common/FormChipField';
 import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { useLanguage } from '../../i18n/useLanguage';
-import { useGoBack } from '../../navigation/useAppNavigation';
-import { useLeaveConfirmation } from '../../navigation/useLeaveConfirmation';
+import { useGoBack } from '../../hooks/navigation/useAppNavigation';
+import { useLeaveConfirmation } from '../../hooks/navigation/useLeaveConfirmation';
 import {
   getJoinOptions,
   requestToJoin,

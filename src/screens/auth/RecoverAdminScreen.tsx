@@ -9,8 +9,8 @@ import { SubmitSection } from '../../components/auth/SubmitSection';
 import { FormTextField } from '../../components/common/FormTextField';
 import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { useRequestForm } from '../../hooks/useRequestForm';
-import { useGoBack } from '../../navigation/useAppNavigation';
-import { useLeaveConfirmation } from '../../navigation/useLeaveConfirmation';
+import { useGoBack } from '../../hooks/navigation/useAppNavigation';
+import { useLeaveConfirmation } from '../../hooks/navigation/useLeaveConfirmation';
 import { recoverAdmin } from '../../services/accounts/accounts';
 
 const recoverySchema = accountSchemas.recoverAdmin.omit({ idempotencyKey: true });

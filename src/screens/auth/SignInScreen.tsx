@@ -12,7 +12,7 @@ import { SignInErrorBanner } from '../../components/auth/SignInErrorBanner';
 import { Button } from '../../components/common/Button';
 import { FormTextField } from '../../components/common/FormTextField';
 import { useRequestForm } from '../../hooks/useRequestForm';
-import { useAppNavigation, useGoBack } from '../../navigation/useAppNavigation';
+import { useAppNavigation, useGoBack } from '../../hooks/navigation/useAppNavigation';
 import { signIn, type SignInDetails } from '../../services/accounts/accounts';
 
 export function SignInScreen() {

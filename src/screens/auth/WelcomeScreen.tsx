@@ -12,7 +12,7 @@ import { ListRow } from '../../components/common/ListRow';
 import { ListSection } from '../../components/common/ListSection';
 import { LanguageSheetButton } from '../../components/patient/LanguageSheetButton';
 import { LastRoomCard } from '../../components/patient/LastRoomCard';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { useLayoutSize } from '../../theme';
 
 export function WelcomeScreen() {

@@ -1,5 +1,5 @@
 import { CallDetail } from '../../components/calls/CallDetail';
-import { useGoBack, useRouteParams } from '../../navigation/useAppNavigation';
+import { useGoBack, useRouteParams } from '../../hooks/navigation/useAppNavigation';
 
 export function CallDetailScreen() {
   const { callId } = useRouteParams<'CallDetail'>();

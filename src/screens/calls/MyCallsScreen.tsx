@@ -11,7 +11,7 @@ import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { NoticeBell } from '../../components/notices/NoticeBell';
 import { ConnectionBanner } from '../../components/station/ConnectionBanner';
 import { useOpenCalls } from '../../hooks/useOpenCalls';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { createThemedStyles, useLayoutSize } from '../../theme';
 
 export function MyCallsScreen() {

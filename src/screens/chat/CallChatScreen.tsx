@@ -10,7 +10,7 @@ import { useConnectionStatus } from '../../hooks/useConnection';
 import { useMemberSession } from '../../hooks/useSession';
 import { describeError } from '../../i18n/labels';
 import { useLanguage } from '../../i18n/useLanguage';
-import { useGoBack, useRouteParams } from '../../navigation/useAppNavigation';
+import { useGoBack, useRouteParams } from '../../hooks/navigation/useAppNavigation';
 import { staffOutbox } from '../../services/chat/staffOutbox';
 import { getMember } from '../../services/session/sessionStore';
 

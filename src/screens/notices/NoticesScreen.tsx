@@ -15,7 +15,7 @@ import { NoticeComposer } from '../../components/notices/NoticeComposer';
 import { useNotices } from '../../hooks/useNotices';
 import { useStaffSession } from '../../hooks/useSession';
 import { describeError } from '../../i18n/labels';
-import { useGoBack } from '../../navigation/useAppNavigation';
+import { useGoBack } from '../../hooks/navigation/useAppNavigation';
 import { markNoticesRead } from '../../services/notices/notices';
 import { useLayoutSize } from '../../theme';
 

@@ -14,7 +14,7 @@ import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { TextField } from '../../components/common/TextField';
 import { LanguageSheetButton } from '../../components/patient/LanguageSheetButton';
 import { LastRoomCard } from '../../components/patient/LastRoomCard';
-import { useAppNavigation, useGoBack } from '../../navigation/useAppNavigation';
+import { useAppNavigation, useGoBack } from '../../hooks/navigation/useAppNavigation';
 import { createThemedStyles } from '../../theme';
 
 export function EnterRoomCodeScreen() {

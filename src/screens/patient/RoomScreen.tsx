@@ -2,7 +2,11 @@ import { useEffect } from 'react';
 import { normalizeCode } from '../../../domain/codes';
 import { useSession } from '../../hooks/useSession';
 import { tryChangeLanguage } from '../../i18n/deviceLanguage';
-import { useAppNavigation, useGoBack, useRouteParams } from '../../navigation/useAppNavigation';
+import {
+  useAppNavigation,
+  useGoBack,
+  useRouteParams,
+} from '../../hooks/navigation/useAppNavigation';
 import { getSessionLanguage } from '../../services/session/sessionStore';
 import { RoomFlow } from './RoomFlow';
 

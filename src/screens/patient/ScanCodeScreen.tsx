@@ -4,7 +4,7 @@ import { AppState, StyleSheet } from 'react-native';
 import { parseInviteUrl } from '../../../domain/model/invite';
 import { parseRoomCode } from '../../../domain/roomLinks';
 import { playHaptic } from '../../services/feedback/haptics';
-import { useAppNavigation, useGoBack } from '../../navigation/useAppNavigation';
+import { useAppNavigation, useGoBack } from '../../hooks/navigation/useAppNavigation';
 import { ScanCodeView, type ScanProblem } from './ScanCodeView';
 
 export function ScanCodeScreen() {

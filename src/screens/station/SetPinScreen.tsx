@@ -10,7 +10,7 @@ import { showToast } from '../../services/feedback/toast';
 import { useAnnouncement } from '../../components/common/useAnnouncement';
 import { PinPad } from '../../components/station/PinPad';
 import { describeError } from '../../i18n/labels';
-import { useGoBack } from '../../navigation/useAppNavigation';
+import { useGoBack } from '../../hooks/navigation/useAppNavigation';
 import { savePin } from '../../services/sharedPost/sharedPosts';
 import { createThemedStyles } from '../../theme';
 

@@ -19,7 +19,7 @@ import { IconRow } from '../../components/common/IconRow';
 import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { useStaffSession } from '../../hooks/useSession';
-import { useAppNavigation, useGoBack } from '../../navigation/useAppNavigation';
+import { useAppNavigation, useGoBack } from '../../hooks/navigation/useAppNavigation';
 import { enterSharedMode } from '../../services/sharedPost/sharedPosts';
 import { createThemedStyles } from '../../theme';
 

@@ -25,7 +25,7 @@ import { useCancelledEmergencies } from '../../hooks/station/useCancelledEmergen
 import { useIsBoardActive } from '../../hooks/station/useIsBoardActive';
 import { useShiftRoster } from '../../hooks/station/useShiftRoster';
 import { useMemberSession } from '../../hooks/useSession';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { createThemedStyles, useIsStackedLayout, useLayoutSize } from '../../theme';
 
 /** Two columns of cards beside the roster, which a tablet in landscape has. */

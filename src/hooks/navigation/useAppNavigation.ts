@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import type { StackNavigationProp } from '@react-navigation/stack';
-import type { RootRoutes } from './screens';
+import type { RootRoutes } from './routes';
 
 export function useAppNavigation() {
   return useNavigation<StackNavigationProp<RootRoutes>>();

@@ -1,6 +1,9 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { requestConfirmation, type ConfirmationOptions } from '../services/feedback/confirmation';
+import {
+  requestConfirmation,
+  type ConfirmationOptions,
+} from '../../services/feedback/confirmation';
 import { useAppNavigation } from './useAppNavigation';
 
 /** Asks before the screen is left by any means. The default question is about unsaved changes. */

@@ -1,0 +1,37 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { InviteLink } from '../../../domain/model/invite';
+
+export const TAB_NAMES = ['Calls', 'Station', 'Help', 'Profile', 'AdminHome'] as const;
+export type TabName = (typeof TAB_NAMES)[number];
+export type TabRoutes = Record<TabName, undefined>;
+
+/** The parameters of each stack route. src/navigation/screens.ts gives each route its screen. */
+export type RootRoutes = {
+  Main: NavigatorScreenParams<TabRoutes> | undefined;
+  Welcome: undefined;
+  SignIn: undefined;
+  CreateHospital: undefined;
+  JoinHospital: undefined;
+  RecoverAdmin: undefined;
+  ClaimInvite: InviteLink;
+  ChangePassword: undefined;
+  AdminStaff: { tab: string } | undefined;
+  AdminRoles: undefined;
+  Notices: undefined;
+  ActivityLog: undefined;
+  AdminHospital: undefined;
+  AdminShifts: undefined;
+  AdminChains: undefined;
+  AdminDepartments: undefined;
+  AdminRooms: { departmentId: string };
+  AdminRoomImport: { departmentId?: string; source?: 'file' } | undefined;
+  AdminQrSheets: { departmentId?: string; roomId?: string } | undefined;
+  CallDetail: { callId: string };
+  CallChat: { callId: string };
+  Room: { roomCode: string };
+  EnterRoomCode: undefined;
+  ScanCode: undefined;
+  SetPin: undefined;
+  SharedPostSetup: undefined;
+  AdminDevices: undefined;
+};
