@@ -174,7 +174,7 @@ service cloud.firestore {
       }
 
       match /calls/{callId} {
-        // The statuses mirror the `patient` and `holder` rows in domain/calls/status.ts.
+        // The statuses mirror the `holder` row in domain/calls/status.ts.
         function isStatusChange(previousStatuses, status, timeField) {
           return resource.data.status in previousStatuses
             && request.resource.data.status == status
@@ -193,9 +193,7 @@ service cloud.firestore {
 
         allow read: if canReadCall(resource.data);
 
-        // Closing a call with an unanswered urgent alert goes through the server.
-        allow update: if isPatientOf(resource.data) && !resource.data.urgentPending
-          && isStatusChange(['sent', 'received', 'accepted', 'coming'], 'cancelled', 'cancelledAt');
+        // Resolving a call with an unanswered urgent alert goes through the server.
         allow update: if isStaff() && resource.data.holderStaffId == request.auth.uid
           && (isStatusChange(['accepted'], 'coming', 'comingAt')
             || isStatusChange(['accepted', 'coming'], 'with_patient', 'arrivedAt')

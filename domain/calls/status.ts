@@ -8,7 +8,7 @@ export const OPEN_STATUSES: CallStatus[] = [
   'with_patient',
 ];
 
-/** `patient` and `holder` write the call themselves; firestore.rules mirrors their rows. */
+/** `holder` writes the call directly, and firestore.rules mirrors that row. */
 type StatusWriter = 'patient' | 'holder' | 'server';
 
 const TRANSITIONS: Record<StatusWriter, Partial<Record<CallStatus, CallStatus[]>>> = {

@@ -35,7 +35,6 @@ export const callSchemas = {
     idempotencyKey: idempotencyKeySchema,
   }),
   reportFeelingWorse: patientCallSchema.extend({ idempotencyKey: idempotencyKeySchema }),
-  /** Needed while `urgentPending` is set, when the rules refuse the patient's own write. */
   cancelOwnCall: patientCallSchema,
 
   // Staff, on their own device or with a PIN at a shared post.

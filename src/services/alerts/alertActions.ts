@@ -3,7 +3,7 @@ import type { RingingAlert } from '../../../domain/alerts/ringingAlerts';
 import { hasErrorCode, RequestError } from '../../../domain/errors';
 import { describeError } from '../../i18n/labels';
 import { i18n } from '../../i18n/language';
-import { acceptCall } from '../calls/callActions';
+import { acceptCall, writeHolderStatus } from '../calls/callActions';
 import { answerHelpRequest } from '../calls/helpActions';
 import { deviceStore } from '../device/deviceRegistration';
 import { sendRequest } from '../firebase/requests';
@@ -14,6 +14,13 @@ import { alertStore, ringingStore } from './alertStore';
 import { enqueueNotificationTask } from './notificationQueue';
 
 const TEST_ALERT_TIMEOUT_MS = 15_000;
+const SETTLED_ERROR_CODES = [
+  'already_accepted',
+  'already_answered',
+  'call_closed',
+  'call_changed',
+  'not_found',
+] as const;
 
 /** Silences this device until the target's next alert. */
 export function dismissAlert({ targetId, alertedAt }: RingingAlert): void {
@@ -28,15 +35,10 @@ async function sendAcceptance({
   call,
 }: Pick<RingingAlert, 'kind' | 'targetId' | 'call'>): Promise<void> {
   if (kind === 'help') return answerHelpRequest(targetId);
-  if (kind === 'arrival_reminder') {
-    const input = { callId: targetId, status: 'with_patient' } as const;
-    await sendRequest('handleCallRequest', 'changeCallStatus', input);
-  } else if (call) {
-    await acceptCall(call);
-  } else {
-    // This operation also accepts a waiting call, so it is right whatever the call's state.
-    await sendRequest('handleCallRequest', 'acceptUrgentAlert', { callId: targetId });
-  }
+  if (kind === 'arrival_reminder') return writeHolderStatus(targetId, 'with_patient');
+  if (call) return acceptCall(call);
+  // This operation also accepts a waiting call, so it is right whatever the call's state.
+  await sendRequest('handleCallRequest', 'acceptUrgentAlert', { callId: targetId });
 }
 
 /** Rejects if the server refuses or is unreachable. The alert then rings on unless it is settled. */
@@ -45,9 +47,7 @@ export async function acceptAlert(alert: RingingAlert): Promise<void> {
     await sendAcceptance(alert);
     dismissAlert(alert);
   } catch (error) {
-    if (hasErrorCode(error, 'already_accepted', 'already_answered', 'call_closed', 'not_found')) {
-      dismissAlert(alert);
-    }
+    if (hasErrorCode(error, ...SETTLED_ERROR_CODES)) dismissAlert(alert);
     throw error;
   }
 }

@@ -5,7 +5,7 @@ import type { OperationInput } from '../../../domain/requests/endpoints';
 import { updateDocument } from '../firebase/database';
 import { getHospitalPath } from '../firebase/paths';
 import { SERVER_TIME } from '../firebase/types';
-import { getMemberSession } from '../session/sessionStore';
+import { getMemberSession, getStaffSession } from '../session/sessionStore';
 import { sendRequestAsStaff } from '../session/staffRequests';
 
 type StaffStatusChange = OperationInput<'handleCallRequest', 'changeCallStatus'>['status'];
@@ -18,17 +18,19 @@ export async function acceptCall(
   await sendRequestAsStaff('handleCallRequest', operation, { callId: call.id });
 }
 
-async function writeStatusAsHolder(call: Call, status: StaffStatusChange): Promise<void> {
+/** The signed-in holder's own write, which the rules check against the stored call. */
+export async function writeHolderStatus(callId: string, status: StaffStatusChange): Promise<void> {
+  const { hospital, staff } = getStaffSession();
   try {
-    await updateDocument<Call>(getHospitalPath(call.hospitalId, 'calls', call.id), {
+    await updateDocument<Call>(getHospitalPath(hospital.id, 'calls', callId), {
       status,
-      statusActorId: call.holderStaffId,
+      statusActorId: staff.id,
       statusChangedAt: SERVER_TIME,
       [STATUS_TIME_FIELDS[status]]: SERVER_TIME,
     });
   } catch (error) {
     if (!hasErrorCode(error, 'forbidden')) throw error;
-    throw new RequestError('call_changed', `Call ${call.id} can no longer move to ${status}`);
+    throw new RequestError('call_changed', `Call ${callId} can no longer move to ${status}`);
   }
 }
 
@@ -37,7 +39,7 @@ export async function changeCallStatus(call: Call, status: StaffStatusChange): P
   const isHolder = session.status === 'staff' && session.staff.id === call.holderStaffId;
   const closesUrgentAlert = call.urgentPending && status === 'resolved';
   if (isHolder && canTransition('holder', call.status, status) && !closesUrgentAlert) {
-    await writeStatusAsHolder(call, status);
+    await writeHolderStatus(call.id, status);
   } else {
     await sendRequestAsStaff('handleCallRequest', 'changeCallStatus', { callId: call.id, status });
   }
