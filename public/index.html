@@ -2,7 +2,11 @@
 <html lang="%LANG_ISO_CODE%">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <!-- Without interactive-widget, Chrome on Android lays its keyboard over pinned buttons. -->
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
     <!-- A room's URL contains its code, which must stay out of search results and other sites' logs. -->
     <meta name="robots" content="noindex" />
     <meta name="referrer" content="strict-origin" />

@@ -1,11 +1,10 @@
 import type { ResourceKey } from 'i18next';
 import type { Language } from '../../domain/languages';
 
-export type Catalogs = Partial<Record<Language, ResourceKey>>;
+type CatalogLoader = () => Promise<{ default: ResourceKey }>;
 
 /** On the web each catalog is its own download. */
-export const CATALOG_LOADERS: Record<Language, () => Promise<{ default: ResourceKey }>> = {
-  en: () => import('./locales/en.json'),
+export const CATALOG_LOADERS: Record<Exclude<Language, 'en'>, CatalogLoader> = {
   es: () => import('./locales/es.json'),
   fr: () => import('./locales/fr.json'),
   de: () => import('./locales/de.json'),

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { applyDeviceLanguage, applyHospitalLanguage, chooseDeviceLanguage } from './deviceLanguage';
-import { changeLanguage } from './languageStore';
+import { changeLanguage } from './language';
 
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
-jest.mock('./languageStore', () => ({ changeLanguage: jest.fn(async () => {}) }));
+jest.mock('./language', () => ({ changeLanguage: jest.fn(async () => {}) }));
 
 function setSystemLanguages(...languageCodes: string[]): void {
   const locales = languageCodes.map((languageCode) => ({ languageCode }));

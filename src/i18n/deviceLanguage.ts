@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { isLanguage, type Language } from '../../domain/languages';
 import { LANGUAGE_KEY } from '../services/storage/storageKeys';
-import { changeLanguage } from './languageStore';
+import { changeLanguage } from './language';
 import { getSystemLanguages } from './systemLanguages';
 
 function logStorageFailure(error: unknown): null {
@@ -24,8 +24,7 @@ export async function tryChangeLanguage(language: Language): Promise<void> {
 
 export async function applyDeviceLanguage(): Promise<void> {
   const language = await readDeviceLanguage();
-  // The site starts in English with the patient's texts, and a call must not wait for the others.
-  if (language && language !== 'en') await tryChangeLanguage(language);
+  if (language) await tryChangeLanguage(language);
 }
 
 /** Has an effect only on a device with no chosen language and no supported system language. */

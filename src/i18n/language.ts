@@ -1,31 +1,46 @@
 import './pluralRules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { languageStore, type LanguageState } from './languageStore';
-
-export { changeLanguage, loadCatalog } from './languageStore';
+import { isLanguage, type Language } from '../../domain/languages';
+import { CATALOG_LOADERS } from './catalogs';
+import englishCatalog from './locales/en.json';
 
 export const i18n = createInstance();
 
-function applyLanguageState({ language, catalogs }: LanguageState): void {
-  for (const [code, catalog] of Object.entries(catalogs)) {
-    if (!i18n.hasResourceBundle(code, 'translation')) {
-      i18n.addResourceBundle(code, 'translation', catalog);
-    }
-  }
-  if (i18n.language !== language) void i18n.changeLanguage(language);
-}
-
-/** Synchronous. From then on i18next follows `languageStore`. */
+/** Synchronous, with English built in, so that neither a call nor an alert waits for a catalog. */
 export function initializeI18n(): void {
   void i18n.use(initReactI18next).init({
     lng: 'en',
     fallbackLng: 'en',
-    resources: {},
+    resources: { en: { translation: englishCatalog } },
     initAsync: false,
     // React renders strings as text. Code that builds HTML escapes them itself.
     interpolation: { escapeValue: false },
   });
-  applyLanguageState(languageStore.getState());
-  languageStore.subscribe(applyLanguageState);
+}
+
+export async function loadCatalog(language: Language): Promise<void> {
+  if (language === 'en' || i18n.hasResourceBundle(language, 'translation')) return;
+  const { default: catalog } = await CATALOG_LOADERS[language]();
+  i18n.addResourceBundle(language, 'translation', catalog);
+}
+
+let requestedLanguage: Language = 'en';
+
+/** Rejects, leaving the language unchanged, if the catalog cannot be downloaded. */
+export async function changeLanguage(language: Language): Promise<void> {
+  requestedLanguage = language;
+  await loadCatalog(language);
+  if (requestedLanguage === language && i18n.language !== language) {
+    await i18n.changeLanguage(language);
+  }
+}
+
+/** Repeats the last change of language, whose download may have failed. */
+export function loadRequestedLanguage(): Promise<void> {
+  return changeLanguage(requestedLanguage);
+}
+
+export function getCurrentLanguage(): Language {
+  return isLanguage(i18n.language) ? i18n.language : 'en';
 }

@@ -2,7 +2,7 @@ import { fontFamily } from '../theme/fontFamily.web';
 import { darkTheme, lightTheme, type AppTheme } from '../theme/themes';
 import {
   breakpoints,
-  MIN_UNCRAMPED_WIDTH,
+  COMPACT_LAYOUT_WIDTH,
   SHORT_WINDOW_HEIGHT,
   type TextVariant,
 } from '../theme/tokens';
@@ -25,8 +25,11 @@ function formatColorRules(theme: AppTheme): string {
     }`;
 }
 
+/** Like ScreenLayout, the launch screen applies the larger side inset to both sides. */
+const SIDE_INSET = 'max(env(safe-area-inset-left), env(safe-area-inset-right))';
+
 function formatGutter(gutter: number): string {
-  return `padding-inline: calc(max(0px, 50% - ${sizes.contentWidth.narrow / 2}px) + ${gutter}px)`;
+  return `padding-inline: calc(max(0px, 50% - ${SIDE_INSET} - ${sizes.contentWidth.narrow / 2}px) + ${gutter}px)`;
 }
 
 const TAPPED_BUTTON = `#launch :is(
@@ -36,6 +39,8 @@ const TAPPED_BUTTON = `#launch :is(
 export const LAUNCH_STYLES = `
   #launch {
     position: fixed; inset: 0; overflow: auto; display: flex; flex-direction: column;
+    border: solid transparent;
+    border-width: env(safe-area-inset-top) ${SIDE_INSET} env(safe-area-inset-bottom);
     padding-block: ${spacing.lg}px; ${formatGutter(spacing.xl)}; ${formatFont('body')}
   }
   ${formatColorRules(lightTheme)}
@@ -58,7 +63,11 @@ export const LAUNCH_STYLES = `
     display: grid; place-items: center; width: ${sizes.circle.xl}px; aspect-ratio: 1;
     border-radius: 50%; background: ${colors.gradientHighlight}
   }
-  #launch .icon > * { width: 54%; height: 54% }
+  #launch svg {
+    width: ${sizes.icon.md}px; fill: none; stroke: currentColor; stroke-width: 2;
+    stroke-linecap: round; stroke-linejoin: round
+  }
+  #launch .icon > svg { width: 54%; height: 54% }
 
   #launch footer {
     display: flex; align-items: center; gap: ${spacing.md}px; margin-top: ${spacing.md}px;
@@ -82,7 +91,7 @@ export const LAUNCH_STYLES = `
 
   @media (prefers-reduced-motion: reduce) { #launch .icon::after { animation: none !important } }
   @media (max-height: ${SHORT_WINDOW_HEIGHT - 1}px) { #launch .icon { width: ${sizes.circle.md}px } }
-  @media (max-width: ${MIN_UNCRAMPED_WIDTH - 1}px) {
+  @media (max-width: ${COMPACT_LAYOUT_WIDTH - 1}px) {
     #launch :is(h1, strong) { ${formatFont('heading')} }
   }
   @media (min-width: ${breakpoints.tablet}px) {

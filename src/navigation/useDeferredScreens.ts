@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
-import { loadRequestedLanguage } from '../i18n/languageStore';
+import { loadRequestedLanguage } from '../i18n/language';
 import type * as DeferredScreens from './deferredScreens';
 
 interface DeferredScreensState {

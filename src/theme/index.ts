@@ -3,6 +3,6 @@ export { lightTheme, type AppTheme, type GradientName, type Tone } from './theme
 export type { TextVariant } from './tokens';
 export { useAppTheme } from './useAppTheme';
 export { useFontScale } from './useFontScale';
-export { useIsStackedLayout, useIsTextCramped, useLayoutSize } from './useLayoutSize';
+export { useIsStackedLayout, useIsCompactLayout, useLayoutSize } from './useLayoutSize';
 export { useReducedMotion } from './useReducedMotion';
 export { THEME_PREFERENCES, useThemePreference } from './useThemePreference';

@@ -39,13 +39,5 @@ export function prepareDocument(): void {
   style.textContent = GLOBAL_CSS;
   document.head.append(style);
 
-  // Without interactive-widget, Chrome on Android lays its keyboard over pinned buttons.
-  document
-    .querySelector('meta[name="viewport"]')
-    ?.setAttribute(
-      'content',
-      'width=device-width, initial-scale=1, interactive-widget=resizes-content',
-    );
-
   document.addEventListener('keydown', activateOnSpace);
 }

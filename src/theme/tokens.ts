@@ -21,9 +21,9 @@ export const sizes = {
 /** Minimum window widths in dp. */
 export const breakpoints = { tablet: 768, desktop: 1100 } as const;
 
-/** Window widths in dp, divided by the font scale. */
-export const MIN_UNCRAMPED_WIDTH = 340;
-export const MIN_UNSTACKED_WIDTH = 230;
+/** Each layout applies below this window width, in dp divided by the font scale. */
+export const COMPACT_LAYOUT_WIDTH = 340;
+export const STACKED_LAYOUT_WIDTH = 230;
 
 /** In dp. Below it, the call buttons and reason pictures are drawn smaller. */
 export const SHORT_WINDOW_HEIGHT = 720;

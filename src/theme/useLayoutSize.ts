@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { breakpoints, MIN_UNCRAMPED_WIDTH, MIN_UNSTACKED_WIDTH } from './tokens';
+import { breakpoints, COMPACT_LAYOUT_WIDTH, STACKED_LAYOUT_WIDTH } from './tokens';
 import { useFontScale } from './useFontScale';
 
 export type LayoutSize = 'phone' | 'tablet' | 'desktop';
@@ -10,12 +10,12 @@ export function useLayoutSize(): LayoutSize {
   return width >= breakpoints.tablet ? 'tablet' : 'phone';
 }
 
-/** True on a small phone or with large text, where long words need the room that decoration takes. */
-export function useIsTextCramped(): boolean {
-  return useWindowDimensions().width / useFontScale() < MIN_UNCRAMPED_WIDTH;
+/** True on a small phone or with large text, where decoration leaves too little width for text. */
+export function useIsCompactLayout(): boolean {
+  return useWindowDimensions().width / useFontScale() < COMPACT_LAYOUT_WIDTH;
 }
 
 /** True when one long word fills the window's width, so that nothing fits beside a text. */
 export function useIsStackedLayout(): boolean {
-  return useWindowDimensions().width / useFontScale() < MIN_UNSTACKED_WIDTH;
+  return useWindowDimensions().width / useFontScale() < STACKED_LAYOUT_WIDTH;
 }

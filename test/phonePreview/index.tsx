@@ -6,7 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { LanguageDirection } from '../../src/components/common/LanguageDirection';
 import { applyDeviceLanguage } from '../../src/i18n/deviceLanguage';
-import { initializeI18n, loadCatalog } from '../../src/i18n/language';
+import { initializeI18n } from '../../src/i18n/language';
 import { prepareDocument } from '../../src/theme/prepareDocument';
 import { useSystemAppearance } from '../../src/theme/useSystemAppearance';
 import { PREVIEWS, type PreviewName } from './previews';
@@ -24,6 +24,4 @@ function PhonePreview() {
 
 initializeI18n();
 prepareDocument();
-void Promise.all([loadCatalog('en'), applyDeviceLanguage()]).then(() =>
-  registerRootComponent(PhonePreview),
-);
+void applyDeviceLanguage().then(() => registerRootComponent(PhonePreview));

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, useIsTextCramped, type Tone } from '../../theme';
+import { createThemedStyles, useIsCompactLayout, type Tone } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { GradientSurface } from '../common/GradientSurface';
@@ -40,7 +40,7 @@ export function RequestCard({
   testID,
 }: RequestCardProps) {
   const styles = useStyles();
-  const isTextCramped = useIsTextCramped();
+  const isCompactLayout = useIsCompactLayout();
   const isOnGradient = tone === 'onGradient';
   const content = (
     <>
@@ -54,7 +54,7 @@ export function RequestCard({
             <AppText
               variant="heading"
               tone={isOnGradient ? tone : 'default'}
-              style={[styles.text, !isTextCramped && styles.titleBesideTimer]}
+              style={[styles.text, !isCompactLayout && styles.titleBesideTimer]}
             >
               {title}
             </AppText>

@@ -1,15 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Accessibility from 'lucide-react-native/icons/accessibility';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Frown from 'lucide-react-native/icons/frown';
+import GlassWater from 'lucide-react-native/icons/glass-water';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Siren from 'lucide-react-native/icons/siren';
+import Toilet from 'lucide-react-native/icons/toilet';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { Call, ReasonKey } from '../../../domain/model/call';
-import {
-  Accessibility,
-  Ellipsis,
-  Frown,
-  GlassWater,
-  MessageSquareText,
-  Siren,
-  Toilet,
-  TriangleAlert,
-} from '../common/coreIcons';
 
 export const REASON_ICONS = {
   water: GlassWater,

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { useCoreTranslation } from '../../i18n/useCoreTranslation';
+import { useTranslation } from 'react-i18next';
 import { ErrorState } from './ErrorState';
 import { ScreenLayout } from './ScreenLayout';
 
 function CrashScreen({ resetErrorBoundary }: FallbackProps) {
-  const { t } = useCoreTranslation();
+  const { t } = useTranslation();
   return (
     <ScreenLayout maxWidth="narrow">
       <ErrorState

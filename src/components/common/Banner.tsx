@@ -1,9 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles, useAppTheme, useIsStackedLayout, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { CircleAlert, CircleCheck, Info, TriangleAlert } from './coreIcons';
 import { useAnnouncement } from './useAnnouncement';
 
 export const TONE_ICONS: Record<Tone, LucideIcon> = {

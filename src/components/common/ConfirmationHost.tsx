@@ -1,6 +1,8 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useId } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 import { createThemedStyles } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -8,12 +10,11 @@ import {
   registerConfirmationHost,
   useConfirmationStore,
 } from '../../services/feedback/confirmation';
-import { CircleQuestionMark, TriangleAlert } from './coreIcons';
 import { IconCircle } from './IconCircle';
 
 /** Shows the dialog of `requestConfirmation`. Mounted at the root and inside every Modal. */
 export function ConfirmationHost({ id }: { id?: string }) {
-  const { t } = useCoreTranslation();
+  const { t } = useTranslation();
   const styles = useStyles();
   const defaultId = useId();
   const hostId = id ?? defaultId;

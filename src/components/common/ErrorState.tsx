@@ -1,6 +1,7 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useCoreTranslation } from '../../i18n/useCoreTranslation';
-import { CloudAlert, RotateCw } from './coreIcons';
 import { EmptyState } from './EmptyState';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -13,7 +14,7 @@ interface ErrorStateProps {
 }
 
 export function ErrorState({ title, message, onRetry, size }: ErrorStateProps) {
-  const { t } = useCoreTranslation();
+  const { t } = useTranslation();
   const titleText = title ?? t('components.loadFailed.title');
   const liveRegionProps = useAnnouncement(titleText, 'alert');
   return (

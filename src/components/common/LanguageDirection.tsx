@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isRightToLeft } from '../../../domain/languages';
-import { useCoreTranslation } from '../../i18n/useCoreTranslation';
+import { useLanguage } from '../../i18n/useLanguage';
 
 /** Lays out `children` in the language's direction. I18nManager.forceRTL would need a restart. */
 export function LanguageDirection({ children }: { children: ReactNode }) {
-  const { language } = useCoreTranslation();
+  const language = useLanguage();
   const direction = isRightToLeft(language) ? 'rtl' : 'ltr';
   return <View style={[styles.root, { direction }]}>{children}</View>;
 }

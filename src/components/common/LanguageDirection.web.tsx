@@ -1,11 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isRightToLeft } from '../../../domain/languages';
-import { useCoreTranslation } from '../../i18n/useCoreTranslation';
+import { useLanguage } from '../../i18n/useLanguage';
 
 /** Lays out `children` in the language's direction. */
 export function LanguageDirection({ children }: { children: ReactNode }) {
-  const { language } = useCoreTranslation();
+  const language = useLanguage();
   const dir = isRightToLeft(language) ? 'rtl' : 'ltr';
 
   // Modals are rendered outside this view's element.

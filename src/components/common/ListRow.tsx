@@ -6,7 +6,7 @@ import {
   createThemedStyles,
   useAppTheme,
   useIsStackedLayout,
-  useIsTextCramped,
+  useIsCompactLayout,
   type Tone,
 } from '../../theme';
 import { AppText } from './AppText';
@@ -48,7 +48,7 @@ export function ListRow({
 }: ListRowProps) {
   const { colors, sizes } = useAppTheme();
   const styles = useStyles();
-  const isTextCramped = useIsTextCramped();
+  const isCompactLayout = useIsCompactLayout();
   const isStacked = useIsStackedLayout();
   const mirroredStyle = useMirroredStyle();
   return (
@@ -59,7 +59,7 @@ export function ListRow({
       style={styles.row}
       testID={testID}
     >
-      {leading ?? (icon && !isTextCramped && <IconCircle icon={icon} tone={tone} size="sm" />)}
+      {leading ?? (icon && !isCompactLayout && <IconCircle icon={icon} tone={tone} size="sm" />)}
       <View style={[styles.body, isStacked && styles.fullWidth]}>
         <View style={[styles.text, isStacked && styles.fullWidth]}>
           <AppText variant="bodyStrong">{title}</AppText>

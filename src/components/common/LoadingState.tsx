@@ -1,10 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 import { createThemedStyles, useAppTheme } from '../../theme';
 import { AppText } from './AppText';
 
 export function LoadingState({ message }: { message?: string }) {
-  const { t } = useCoreTranslation();
+  const { t } = useTranslation();
   const { colors } = useAppTheme();
   const styles = useStyles();
   return (

@@ -1,14 +1,14 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 import {
   createThemedStyles,
   useFontScale,
   useIsStackedLayout,
-  useIsTextCramped,
+  useIsCompactLayout,
 } from '../../theme';
 import { AppText } from './AppText';
-import { ChevronLeft } from './coreIcons';
 import { IconButton } from './IconButton';
 
 /** In dp at a font scale of 1. `trailing` wraps below a title that would be narrower. */
@@ -36,10 +36,10 @@ export function ScreenHeader({
   titleSize = onBack ? 'small' : 'large',
   audience = 'staff',
 }: ScreenHeaderProps) {
-  const { t } = useCoreTranslation();
+  const { t } = useTranslation();
   const styles = useStyles();
-  const isTextCramped = useIsTextCramped();
-  const isTitleLarge = titleSize === 'large' && !isTextCramped;
+  const isCompactLayout = useIsCompactLayout();
+  const isTitleLarge = titleSize === 'large' && !isCompactLayout;
   const isPatient = audience === 'patient';
   const isStacked = useIsStackedLayout();
   const hasTitleRow = isStacked && Boolean(onBack && trailing);

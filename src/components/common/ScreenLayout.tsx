@@ -7,6 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   createThemedStyles,
   useAppTheme,
@@ -15,7 +16,6 @@ import {
   type AppTheme,
 } from '../../theme';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
-import { useScreenInsets } from './useScreenInsets';
 
 /** In dp at a font scale of 1. Below it, a pinned header and footer would hide the content. */
 const MIN_HEIGHT_FOR_PINNING = 480;
@@ -48,7 +48,7 @@ export function ScreenLayout({
 }: ScreenLayoutProps) {
   const { sizes, spacing } = useAppTheme();
   const styles = useStyles();
-  const insets = useScreenInsets();
+  const insets = useSafeAreaInsets();
   const layoutSize = useLayoutSize();
   const isPhone = layoutSize === 'phone';
   // At desktop width, which a tablet reaches in landscape, the tab bar is a rail at the side.
@@ -64,7 +64,7 @@ export function ScreenLayout({
   const safeArea = {
     paddingTop: insets.top,
     paddingBottom: isAboveTabBar ? 0 : insets.bottom,
-    paddingHorizontal: Math.max(insets.left ?? 0, insets.right ?? 0),
+    paddingHorizontal: Math.max(insets.left, insets.right),
   };
 
   const headerView = hasHeader && (

@@ -4,7 +4,7 @@ import {
   createThemedStyles,
   useAppTheme,
   useIsStackedLayout,
-  useIsTextCramped,
+  useIsCompactLayout,
   type Tone,
 } from '../../theme';
 import { AppText } from './AppText';
@@ -34,13 +34,13 @@ export function SwitchRow({
 }: SwitchRowProps) {
   const { colors } = useAppTheme();
   const styles = useStyles();
-  const isTextCramped = useIsTextCramped();
+  const isCompactLayout = useIsCompactLayout();
   const isStacked = useIsStackedLayout();
   // react-native-web colors the thumb of an enabled switch through a property of its own.
   const webProps = Platform.select({ web: { activeThumbColor: colors.paper, style: styles.web } });
   return (
     <View style={[isStacked ? styles.stack : styles.row, inset && styles.inset]}>
-      {icon && !isTextCramped && <IconCircle icon={icon} tone={tone} size="sm" />}
+      {icon && !isCompactLayout && <IconCircle icon={icon} tone={tone} size="sm" />}
       <View style={isStacked ? styles.stackedText : styles.text}>
         <AppText variant="bodyStrong">{title}</AppText>
         {subtitle && (

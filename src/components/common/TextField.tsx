@@ -1,8 +1,9 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 import { createThemedStyles, useAppTheme } from '../../theme';
-import { Eye, EyeOff } from './coreIcons';
 import { FieldFrame, useInputStyles, type FieldFrameProps } from './FieldFrame';
 import { IconButton } from './IconButton';
 
@@ -26,7 +27,7 @@ export function TextField({
   style,
   ...inputProps
 }: TextFieldProps) {
-  const { t } = useCoreTranslation();
+  const { t } = useTranslation();
   const { colors } = useAppTheme();
   const inputStyles = useInputStyles();
   const styles = useStyles();

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 import { useIsShortWindow } from '../../hooks/patient/useIsShortWindow';
-import { createThemedStyles, useIsTextCramped } from '../../theme';
+import { createThemedStyles, useIsCompactLayout } from '../../theme';
 import { AppText } from '../common/AppText';
 import { GradientSurface } from '../common/GradientSurface';
 import { IconCircle } from '../common/IconCircle';
@@ -18,13 +18,13 @@ interface CallButtonProps {
 export function CallButton({ gradient, icon, title, description, onPress }: CallButtonProps) {
   const styles = useStyles();
   const isShortWindow = useIsShortWindow();
-  const isTextCramped = useIsTextCramped();
+  const isCompactLayout = useIsCompactLayout();
   return (
     <PressableSurface onPress={onPress} style={styles.button} testID={`call-button-${gradient}`}>
       <GradientSurface gradient={gradient} style={styles.surface}>
         <IconCircle icon={icon} tone="onGradient" size={isShortWindow ? 'md' : 'xl'} />
         <View style={styles.text}>
-          <AppText variant={isTextCramped ? 'headline' : 'hero'} tone="onGradient" align="center">
+          <AppText variant={isCompactLayout ? 'headline' : 'hero'} tone="onGradient" align="center">
             {title}
           </AppText>
           <AppText tone="onGradient" align="center">

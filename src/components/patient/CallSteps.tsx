@@ -1,11 +1,11 @@
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { CallStatus } from '../../../domain/model/call';
-import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 import { createThemedStyles, useAppTheme } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { Check } from '../common/coreIcons';
 
 const STEPS = ['sent', 'received', 'accepted', 'with_patient'] as const;
 
@@ -27,7 +27,7 @@ interface CallStepsProps {
 }
 
 export function CallSteps({ status, sendingTimer }: CallStepsProps) {
-  const { t } = useCoreTranslation();
+  const { t } = useTranslation();
   const { colors, sizes } = useAppTheme();
   const styles = useStyles();
   const completedCount = status ? COMPLETED_STEP_COUNTS[status] : 0;

@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { languageStore } from '../../i18n/languageStore';
+import { i18n, initializeI18n } from '../../i18n/language';
 import turkishCatalog from '../../i18n/locales/tr.json';
 import type { ActiveCall } from '../../services/patient/roomState';
 import { CallSummaryCard } from './CallSummaryCard';
@@ -17,9 +17,11 @@ const CALL: ActiveCall = {
   urgentAvailableAtMs: 0,
 };
 
-it('puts the elapsed time where the language has it', () => {
+it('puts the elapsed time where the language has it', async () => {
   jest.useFakeTimers({ now: CALL.createdAtMs + 84_000 });
-  languageStore.setState({ language: 'tr', catalogs: { tr: turkishCatalog } });
+  initializeI18n();
+  i18n.addResourceBundle('tr', 'translation', turkishCatalog);
+  await i18n.changeLanguage('tr');
   render(<CallSummaryCard call={CALL} />);
   expect(screen.getByRole('timer')).toHaveTextContent('Çağrınızdan beri 01:24');
 });

@@ -1,15 +1,17 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Clock from 'lucide-react-native/icons/clock';
+import Siren from 'lucide-react-native/icons/siren';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isCallUrgent } from '../../../domain/calls/status';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatElapsedTime } from '../../i18n/dateFormats';
-import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 import type { ActiveCall } from '../../services/patient/roomState';
 import { createThemedStyles, useAppTheme } from '../../theme';
 import { getCallIcon } from '../calls/reasonIcons';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
-import { BellRing, Clock, Siren } from '../common/coreIcons';
 import { IconCircle } from '../common/IconCircle';
 import { Pill } from '../common/Pill';
 import { useAnnouncement } from '../common/useAnnouncement';
@@ -20,7 +22,7 @@ function getHeadlineKey({ status, isReassigning }: ActiveCall) {
 }
 
 function CallTimer({ createdAtMs }: { createdAtMs: number }) {
-  const { t } = useCoreTranslation();
+  const { t } = useTranslation();
   const { colors, sizes } = useAppTheme();
   const styles = useStyles();
   const elapsedTime = useServerTime((now) => formatElapsedTime(new Date(createdAtMs), now));
@@ -41,7 +43,7 @@ function CallTimer({ createdAtMs }: { createdAtMs: number }) {
 }
 
 export function CallSummaryCard({ call }: { call: ActiveCall }) {
-  const { t } = useCoreTranslation();
+  const { t } = useTranslation();
   const styles = useStyles();
   const headline = t(`patient.status.${getHeadlineKey(call)}`, { name: call.nurseName });
   const liveRegionProps = useAnnouncement(headline);

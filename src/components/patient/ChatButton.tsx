@@ -1,9 +1,9 @@
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { Call } from '../../../domain/model/call';
 import { useUnreadMessageCount } from '../../hooks/chat/useUnreadMessageCount';
-import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 import { Button } from '../common/Button';
-import { MessageSquareText } from '../common/coreIcons';
 
 interface ChatButtonProps {
   /** Null until the call's first snapshot. */
@@ -13,7 +13,7 @@ interface ChatButtonProps {
 }
 
 export function ChatButton({ call, onPress, style }: ChatButtonProps) {
-  const { t } = useCoreTranslation();
+  const { t } = useTranslation();
   const unreadCount = useUnreadMessageCount(call, 'patient');
   return (
     <Button

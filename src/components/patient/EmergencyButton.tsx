@@ -1,6 +1,6 @@
-import { useCoreTranslation } from '../../i18n/useCoreTranslation';
+import Siren from 'lucide-react-native/icons/siren';
+import { useTranslation } from 'react-i18next';
 import { Button } from '../common/Button';
-import { Siren } from '../common/coreIcons';
 
 interface EmergencyButtonProps {
   onPress: () => void;
@@ -9,7 +9,7 @@ interface EmergencyButtonProps {
 
 /** Keeps an emergency one tap away on the screens after the landing. */
 export function EmergencyButton({ onPress, variant = 'emergencyTint' }: EmergencyButtonProps) {
-  const { t } = useCoreTranslation();
+  const { t } = useTranslation();
   return (
     <Button
       size="large"

@@ -1,8 +1,9 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
 import { useServerTime } from '../../hooks/useServerTime';
-import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 import { announceMessage } from '../../services/feedback/announce';
 import { Button } from '../common/Button';
-import { Hourglass, TriangleAlert } from '../common/coreIcons';
 
 interface FeelWorseButtonProps {
   /** Server time at which the next urgent alert is allowed. */
@@ -12,7 +13,7 @@ interface FeelWorseButtonProps {
 }
 
 export function FeelWorseButton({ availableAtMs, isSending, onPress }: FeelWorseButtonProps) {
-  const { t } = useCoreTranslation();
+  const { t } = useTranslation();
   const seconds = useServerTime((now) =>
     Math.max(0, Math.ceil((availableAtMs - now.getTime()) / 1000)),
   );

@@ -1,9 +1,9 @@
-import { useCoreTranslation } from '../../i18n/useCoreTranslation';
-import { Languages } from '../common/coreIcons';
+import Languages from 'lucide-react-native/icons/languages';
+import { useTranslation } from 'react-i18next';
 import { IconButton } from '../common/IconButton';
 
 export function LanguageButton({ onPress }: { onPress: () => void }) {
-  const { t } = useCoreTranslation();
+  const { t } = useTranslation();
   return (
     <IconButton
       size="large"

@@ -1,19 +1,21 @@
+import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '../../../domain/languages';
 import { chooseDeviceLanguage } from '../../i18n/deviceLanguage';
-import { useCoreTranslation } from '../../i18n/useCoreTranslation';
-import { createThemedStyles, useAppTheme, useIsTextCramped } from '../../theme';
+import { useLanguage } from '../../i18n/useLanguage';
+import { createThemedStyles, useAppTheme, useIsCompactLayout } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Card } from '../common/Card';
-import { Check } from '../common/coreIcons';
 
 export function LanguageGrid({ onChosen }: { onChosen: () => void }) {
-  const { t, language: currentLanguage } = useCoreTranslation();
+  const { t } = useTranslation();
+  const currentLanguage = useLanguage();
   const { colors, sizes } = useAppTheme();
   const styles = useStyles();
-  const isTextCramped = useIsTextCramped();
+  const isCompactLayout = useIsCompactLayout();
   const [hasFailed, setHasFailed] = useState(false);
 
   function chooseLanguage(language: Language) {
@@ -37,7 +39,7 @@ export function LanguageGrid({ onChosen }: { onChosen: () => void }) {
               onPress={() => chooseLanguage(language)}
               style={[
                 styles.option,
-                isTextCramped && styles.fullWidth,
+                isCompactLayout && styles.fullWidth,
                 isSelected && styles.selected,
               ]}
             >

@@ -1,10 +1,11 @@
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import Phone from 'lucide-react-native/icons/phone';
+import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 import { createThemedStyles } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { Megaphone, Phone } from '../common/coreIcons';
 import { IconCircle } from '../common/IconCircle';
 import { IconRow } from '../common/IconRow';
 
@@ -22,7 +23,7 @@ function formatPhone(phone: string): string {
 
 /** Keeps its height without `phone`, so that nothing moves when the number loads. */
 export function StationPhoneCard({ phone }: { phone: string | null }) {
-  const { t } = useCoreTranslation();
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Card style={styles.card} onPress={phone ? () => dialPhone(phone) : undefined}>
@@ -37,7 +38,7 @@ export function StationPhoneCard({ phone }: { phone: string | null }) {
 }
 
 export function StationPhoneButton({ phone }: { phone: string | null }) {
-  const { t } = useCoreTranslation();
+  const { t } = useTranslation();
   if (!phone) return null;
   return (
     <Button

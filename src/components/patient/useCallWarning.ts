@@ -1,11 +1,12 @@
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
 import { useServerTime } from '../../hooks/useServerTime';
-import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 import { hasRequest, type ActiveCall, type RoomState } from '../../services/patient/roomState';
-import { Megaphone, WifiOff } from '../common/coreIcons';
 
 /** The most important problem that the call's steps do not show, or null. */
 export function useCallWarning(state: RoomState, call: ActiveCall, hasStationPhone: boolean) {
-  const { t } = useCoreTranslation();
+  const { t } = useTranslation();
   const { room, liveCall } = state;
   const longWaitSeconds = liveCall?.longWaitSeconds ?? room?.longWaitSeconds ?? Infinity;
   const isLongWait = useServerTime(

@@ -1,10 +1,10 @@
 import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { requestConfirmation } from '../../services/feedback/confirmation';
-import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 
 /** Returns a handler that asks before `onCancel`. The question closes when its view unmounts. */
 export function useCancelConfirmation(onCancel: () => void): () => void {
-  const { t } = useCoreTranslation();
+  const { t } = useTranslation();
   const openQuestion = useRef<AbortController>(null);
 
   useEffect(() => () => openQuestion.current?.abort(), []);

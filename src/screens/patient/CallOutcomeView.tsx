@@ -1,14 +1,13 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Call } from '../../../domain/model/call';
 import type { RoomSummary } from '../../../domain/requests/calls';
 import { Button } from '../../components/common/Button';
-import {
-  BellOff,
-  BellRing,
-  CircleCheck,
-  Hourglass,
-  Megaphone,
-} from '../../components/common/coreIcons';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { useAnnouncement } from '../../components/common/useAnnouncement';
@@ -16,7 +15,6 @@ import { ChatButton } from '../../components/patient/ChatButton';
 import { EmergencyButton } from '../../components/patient/EmergencyButton';
 import { StationPhoneButton } from '../../components/patient/StationPhone';
 import { WarningCard } from '../../components/patient/WarningCard';
-import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 import type { CallOutcome } from '../../services/patient/roomState';
 import { createThemedStyles } from '../../theme';
 
@@ -28,7 +26,7 @@ const CLOSED_APPEARANCES = {
 } as const;
 
 function ClosedCallSummary({ outcome }: { outcome: keyof typeof CLOSED_APPEARANCES }) {
-  const { t } = useCoreTranslation();
+  const { t } = useTranslation();
   const styles = useStyles();
   const title = t(`patient.outcome.${outcome}.title`);
   const liveRegionProps = useAnnouncement(title);
@@ -61,7 +59,7 @@ export function CallOutcomeView({
   onDismiss,
   onEmergency,
 }: CallOutcomeViewProps) {
-  const { t } = useCoreTranslation();
+  const { t } = useTranslation();
   const isRefused = outcome === 'limited' || outcome === 'failed';
   const hasMessages =
     closedCall !== null && closedCall.staffMessageCount + closedCall.patientMessageCount > 0;

@@ -1,7 +1,9 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Siren from 'lucide-react-native/icons/siren';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
-import { BellRing, Siren } from '../../components/common/coreIcons';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { CallSteps } from '../../components/patient/CallSteps';
 import { CallSummaryCard } from '../../components/patient/CallSummaryCard';
@@ -12,7 +14,6 @@ import { LanguageButton } from '../../components/patient/LanguageButton';
 import { StationPhoneButton, StationPhoneCard } from '../../components/patient/StationPhone';
 import { useCallWarning } from '../../components/patient/useCallWarning';
 import { useCancelConfirmation } from '../../hooks/patient/useCancelConfirmation';
-import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 import { hasRequest, type ActiveCall, type RoomState } from '../../services/patient/roomState';
 import { createThemedStyles } from '../../theme';
 
@@ -39,7 +40,7 @@ export function CallStatusView({
   onChooseLanguage,
   onExit,
 }: CallStatusViewProps) {
-  const { t } = useCoreTranslation();
+  const { t } = useTranslation();
   const styles = useStyles();
   const confirmCancel = useCancelConfirmation(onCancel);
   const { room, liveCall } = state;

@@ -1,7 +1,7 @@
+import { useTranslation } from 'react-i18next';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { EmergencyButton } from '../../components/patient/EmergencyButton';
 import { LanguageGrid } from '../../components/patient/LanguageGrid';
-import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 
 interface LanguagePickerViewProps {
   /** Omitted where no call can be sent. */
@@ -10,7 +10,7 @@ interface LanguagePickerViewProps {
 }
 
 export function LanguagePickerView({ onEmergency, onBack }: LanguagePickerViewProps) {
-  const { t } = useCoreTranslation();
+  const { t } = useTranslation();
   return (
     <ScreenLayout
       audience="patient"

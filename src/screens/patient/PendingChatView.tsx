@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { LoadingState } from '../../components/common/LoadingState';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
-import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 
 interface PendingChatViewProps {
   onBack: () => void;
@@ -11,7 +11,7 @@ interface PendingChatViewProps {
 
 /** Stands in for the chat until its code and its call have loaded. */
 export function PendingChatView({ onBack, children = <LoadingState /> }: PendingChatViewProps) {
-  const { t } = useCoreTranslation();
+  const { t } = useTranslation();
   return (
     <ScreenLayout
       audience="patient"

@@ -1,16 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { REASON_KEYS, type ReasonKey } from '../../../domain/model/call';
 import { REASON_ICONS } from '../../components/calls/reasonIcons';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
-import { MessageSquareText } from '../../components/common/coreIcons';
 import { IconCircle } from '../../components/common/IconCircle';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { EmergencyButton } from '../../components/patient/EmergencyButton';
 import { useIsShortWindow } from '../../hooks/patient/useIsShortWindow';
-import { useCoreTranslation } from '../../i18n/useCoreTranslation';
-import { createThemedStyles, useIsTextCramped } from '../../theme';
+import { createThemedStyles, useIsCompactLayout } from '../../theme';
 
 interface ReasonTileProps {
   icon: LucideIcon;
@@ -21,7 +21,7 @@ interface ReasonTileProps {
 function ReasonTile({ icon, label, onPress }: ReasonTileProps) {
   const styles = useStyles();
   const isShortWindow = useIsShortWindow();
-  if (useIsTextCramped()) {
+  if (useIsCompactLayout()) {
     return (
       <Card onPress={onPress} style={styles.row}>
         <IconCircle icon={icon} />
@@ -56,7 +56,7 @@ export function ReasonPickerView({
   onEmergency,
   onBack,
 }: ReasonPickerViewProps) {
-  const { t } = useCoreTranslation();
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <ScreenLayout

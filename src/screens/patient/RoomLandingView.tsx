@@ -1,11 +1,13 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Siren from 'lucide-react-native/icons/siren';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
 import type { RoomSummary } from '../../../domain/requests/calls';
-import { BellRing, Siren, WifiOff } from '../../components/common/coreIcons';
 import { Pill } from '../../components/common/Pill';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { CallButton } from '../../components/patient/CallButton';
 import { LanguageButton } from '../../components/patient/LanguageButton';
 import { StationPhoneCard } from '../../components/patient/StationPhone';
-import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 
 interface RoomLandingViewProps {
   /** Null while it loads. The buttons work without it. */
@@ -25,7 +27,7 @@ export function RoomLandingView({
   onChooseLanguage,
   onExit,
 }: RoomLandingViewProps) {
-  const { t } = useCoreTranslation();
+  const { t } = useTranslation();
 
   function renderSubtitle() {
     if (isUnreachable) {

@@ -1,9 +1,10 @@
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
-import { Keyboard, SearchX } from '../../components/common/coreIcons';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { LanguageButton } from '../../components/patient/LanguageButton';
 import { WarningCard } from '../../components/patient/WarningCard';
-import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 
 interface RoomNotFoundViewProps {
   onEnterCode: () => void;
@@ -12,7 +13,7 @@ interface RoomNotFoundViewProps {
 }
 
 export function RoomNotFoundView({ onEnterCode, onChooseLanguage, onExit }: RoomNotFoundViewProps) {
-  const { t } = useCoreTranslation();
+  const { t } = useTranslation();
   return (
     <ScreenLayout
       audience="patient"

@@ -9,7 +9,7 @@ import { FakePatientGateway } from '../../../test/support/FakePatientGateway';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { pressButton } from '../../../test/support/screenActions';
 import { buildSharedPostSession } from '../../../test/support/sessions';
-import { getCurrentLanguage, languageStore } from '../../i18n/languageStore';
+import { getCurrentLanguage, i18n } from '../../i18n/language';
 import { patientOutbox } from '../../services/chat/patientOutbox';
 import { sendRequest } from '../../services/firebase/requests';
 import { createPatientGateway } from '../../services/patient/patientGateway';
@@ -114,7 +114,7 @@ it('restores a shared post’s language when the room closes', async () => {
     params: { roomCode: createRoomCode() },
   });
   await advanceTime(0);
-  act(() => languageStore.setState({ language: 'es' }));
+  await act(() => i18n.changeLanguage('es'));
   unmount();
   await advanceTime(0);
   expect(getCurrentLanguage()).toBe('en');

@@ -1,9 +1,12 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import type { RoomSummary } from '../../../domain/requests/calls';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
-import { BellRing, ClockAlert, WifiOff } from '../../components/common/coreIcons';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { useAnnouncement } from '../../components/common/useAnnouncement';
 import { CallSteps } from '../../components/patient/CallSteps';
@@ -13,7 +16,6 @@ import { WarningCard } from '../../components/patient/WarningCard';
 import { useCancelConfirmation } from '../../hooks/patient/useCancelConfirmation';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatElapsedTime } from '../../i18n/dateFormats';
-import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 import type { CreateRequest, RoomState } from '../../services/patient/roomState';
 import { createThemedStyles, useAppTheme } from '../../theme';
 
@@ -28,7 +30,7 @@ function SendingTimer({ queuedAtMs }: { queuedAtMs: number }) {
 }
 
 function SendingCard({ type }: { type: 'emergency' | 'regular' }) {
-  const { t } = useCoreTranslation();
+  const { t } = useTranslation();
   const { colors } = useAppTheme();
   const styles = useStyles();
   const title = t(`patient.unsent.${type}`);
@@ -68,7 +70,7 @@ export function UnsentCallView({
   onCancel,
   onExit,
 }: UnsentCallViewProps) {
-  const { t } = useCoreTranslation();
+  const { t } = useTranslation();
   const confirmCancel = useCancelConfirmation(onCancel);
   const phone = room?.stationPhone ?? null;
   const isExpired = delivery === 'expired';

@@ -1,12 +1,12 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { useTranslation } from 'react-i18next';
 import { MAX_REASON_LENGTH } from '../../../domain/limits';
 import type { VoiceRecording } from '../../../domain/model/message';
 import { ReasonVoiceInput } from '../../components/chat/ReasonVoiceInput';
 import { Button } from '../../components/common/Button';
-import { BellRing } from '../../components/common/coreIcons';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { TextField } from '../../components/common/TextField';
 import { EmergencyButton } from '../../components/patient/EmergencyButton';
-import { useCoreTranslation } from '../../i18n/useCoreTranslation';
 
 interface WrittenReasonViewProps {
   roomLabel?: string;
@@ -30,7 +30,7 @@ export function WrittenReasonView({
   onEmergency,
   onBack,
 }: WrittenReasonViewProps) {
-  const { t } = useCoreTranslation();
+  const { t } = useTranslation();
   return (
     <ScreenLayout
       audience="patient"

@@ -1,6 +1,6 @@
 import type { Call } from '../../../domain/model/call';
 import type { VoiceRecording } from '../../../domain/model/message';
-import { getCurrentLanguage } from '../../i18n/languageStore';
+import { getCurrentLanguage } from '../../i18n/language';
 import { sendRequest } from '../firebase/requests';
 import { Outbox } from './Outbox';
 
