@@ -2,9 +2,10 @@ import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import { setGlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
-import type { Call } from '../../domain/model/call';
-import { convertTimestamps } from '../../domain/timestamps';
+import { callSchema, type Call } from '../../domain/model/call';
+import { parseDocument } from '../../domain/model/document';
 import { handleCallWritten } from './calls/statusLog';
+import { reportInvalidDocument } from './core/collections';
 import type { ServerDependencies } from './core/dependencies';
 import { createCallable } from './createCallable';
 import { runEscalationJob } from './escalation/escalationJob';
@@ -25,8 +26,15 @@ function createEscalationSchedule(dependencies: ServerDependencies, schedule: st
   );
 }
 
+/** An invalid call is logged, because the trigger would retry a thrown error in vain. */
 function parseCall(snapshot: DocumentSnapshot | undefined): Call | undefined {
-  return convertTimestamps(snapshot?.data()) as Call | undefined;
+  try {
+    return snapshot?.exists
+      ? parseDocument(callSchema, snapshot.data(), snapshot.ref.path)
+      : undefined;
+  } catch (error) {
+    return reportInvalidDocument(error);
+  }
 }
 
 export function createFunctions(dependencies: ServerDependencies) {

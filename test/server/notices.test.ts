@@ -1,4 +1,4 @@
-import type { Notice } from '../../domain/model/notice';
+import { noticeSchema } from '../../domain/model/notice';
 import { getCollection, readQuery } from '../../functions/src/core/collections';
 import { getTeamNotices } from '../../functions/src/notices/teamNotices';
 import { publishReleaseNews } from '../../functions/src/notices/releaseNews';
@@ -59,7 +59,7 @@ test('publishing a release again corrects its text and keeps its date', async ()
   await publishReleaseNews(server.dependencies, '1.1.0', TEXT);
   server.clock.advanceSeconds(60);
   await publishReleaseNews(server.dependencies, '1.1.0', { ...TEXT, title: 'Corrected' });
-  expect(await readQuery(getCollection<Notice>(server.database, 'releaseNotices'))).toMatchObject([
-    { kind: 'release', title: 'Corrected', createdAt: TEST_START_TIME },
-  ]);
+  expect(
+    await readQuery(getCollection(server.database, 'releaseNotices', noticeSchema)),
+  ).toMatchObject([{ kind: 'release', title: 'Corrected', createdAt: TEST_START_TIME }]);
 });

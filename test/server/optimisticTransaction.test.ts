@@ -1,10 +1,13 @@
+import * as v from 'valibot';
 import { getCollection, readDocument } from '../../functions/src/core/collections';
 import { runOptimisticTransaction } from '../../functions/src/core/optimisticTransaction';
 import { createTestServer } from '../support/testServer';
 
+const counterSchema = v.object({ id: v.string(), count: v.number() });
+
 function createCounters() {
   const { database } = createTestServer();
-  return { database, counters: getCollection<{ id: string; count: number }>(database, 'counters') };
+  return { database, counters: getCollection(database, 'counters', counterSchema) };
 }
 
 test('concurrent increments of a new document are all counted', async () => {

@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import type { Invite } from '../../domain/model/invite';
+import { inviteSchema } from '../../domain/model/invite';
 import {
   getCollection,
   getRootCollections,
@@ -202,9 +202,9 @@ describe('departments', () => {
     const remaining = { departmentIds: [otherId] };
     expect(await hospital.readStaff(nurse.id)).toMatchObject(remaining);
     expect(await readQuery(collections.devices)).toMatchObject([remaining]);
-    expect(await readQuery(getCollection<Invite>(collections.hospital, 'invites'))).toMatchObject([
-      remaining,
-    ]);
+    expect(
+      await readQuery(getCollection(collections.hospital, 'invites', inviteSchema)),
+    ).toMatchObject([remaining]);
     expect(await readQuery(getShiftCollection(collections))).toEqual([]);
   });
 

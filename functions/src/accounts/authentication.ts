@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { RequestError, type ErrorCode } from '../../../domain/errors';
-import { getSignInVersion, type Staff, type StaffStatus } from '../../../domain/model/staff';
+import type { Staff, StaffStatus } from '../../../domain/model/staff';
 import type { accountSchemas } from '../../../domain/requests/accounts';
 import { logAccountAction } from '../core/activityLog';
 import { requireStaff } from '../core/authorization';
@@ -54,7 +54,7 @@ export async function signIn(
     hospitalId: hospital.id,
     staffId: staff.id,
     isAdmin: staff.isAdmin,
-    signInVersion: getSignInVersion(staff),
+    signInVersion: staff.signInVersion,
   });
   return { customToken };
 }

@@ -1,5 +1,5 @@
 import { GrpcStatus, type Firestore } from 'firebase-admin/firestore';
-import type { Alert } from '../../../domain/model/alert';
+import { alertSchema, type Alert } from '../../../domain/model/alert';
 import type { ServerPushSender } from '../../../domain/pushSender';
 import {
   getCollection,
@@ -8,7 +8,7 @@ import {
 } from '../core/collections';
 
 export function getDeviceAlerts({ devices }: HospitalCollections, token: string) {
-  return getCollection<Alert>(devices.doc(token), 'alerts');
+  return getCollection(devices.doc(token), 'alerts', alertSchema);
 }
 
 /** Delivers an alert by writing it under the device's document, where the device listens. */

@@ -2,8 +2,10 @@ import { addSeconds } from 'date-fns/addSeconds';
 import { chunk, groupBy, withTimeout } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
-import type { Language } from '../../../domain/languages';
-import type { AlertPayload } from '../../../domain/model/alert';
+import * as v from 'valibot';
+import { dateSchema } from '../../../domain/model/document';
+import { LANGUAGES, type Language } from '../../../domain/languages';
+import { alertPayloadSchema, type AlertPayload } from '../../../domain/model/alert';
 import type { Staff } from '../../../domain/model/staff';
 import { addLogEntry, listChanges } from '../core/activityLog';
 import { getCollection, getHospitalCollections } from '../core/collections';
@@ -20,21 +22,20 @@ const SEND_TIMEOUT_MS = 3_000;
 const RETRY_DELAYS_SECONDS = [0, 2];
 const MAX_TOKENS_PER_SEND = 250;
 
-interface Destination {
-  token: string;
-  lang: Language;
-}
+const destinationSchema = v.object({ token: v.string(), lang: v.picklist(LANGUAGES) });
+type Destination = v.InferOutput<typeof destinationSchema>;
 
 /** An alert that is committed but has not reached all of its destinations. */
-export interface PendingSend {
-  id: string;
-  hospitalId: string;
-  departmentId: string | null;
-  payload: Omit<AlertPayload, 'lang'>;
-  destinations: Destination[];
-  failedAttemptCount: number;
-  nextAttemptAt: Date;
-}
+const pendingSendSchema = v.object({
+  id: v.string(),
+  hospitalId: v.string(),
+  departmentId: v.nullable(v.string()),
+  payload: v.omit(alertPayloadSchema, ['lang']),
+  destinations: v.array(destinationSchema),
+  failedAttemptCount: v.number(),
+  nextAttemptAt: dateSchema,
+});
+export type PendingSend = v.InferOutput<typeof pendingSendSchema>;
 
 export interface NewAlert {
   hospitalId: string;
@@ -45,7 +46,7 @@ export interface NewAlert {
 }
 
 export function getOutbox(database: Firestore) {
-  return getCollection<PendingSend>(database, 'outbox');
+  return getCollection(database, 'outbox', pendingSendSchema);
 }
 
 /** Commits the alert with its cause. Pass the result to `deliverAlert` after the commit. */

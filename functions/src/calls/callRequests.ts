@@ -1,19 +1,22 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
+import * as v from 'valibot';
+import { dateSchema } from '../../../domain/model/document';
 import { getCollection, type HospitalCollections } from '../core/collections';
 import type { OptimisticTransaction } from '../core/optimisticTransaction';
 
 /** Records that a patient's request was processed, so that its retry changes nothing. */
-interface CallRequest {
-  id: string;
+const callRequestSchema = v.object({
+  id: v.string(),
   /** Null if the patient withdrew the request before it arrived. */
-  callId: string | null;
+  callId: v.nullable(v.string()),
   /** False if the request joined or changed a call that was already open. */
-  createdCall: boolean;
-  createdAt: Date;
-}
+  createdCall: v.boolean(),
+  createdAt: dateSchema,
+});
+type CallRequest = v.InferOutput<typeof callRequestSchema>;
 
 export function getCallRequests({ hospital }: HospitalCollections) {
-  return getCollection<CallRequest>(hospital, 'callRequests');
+  return getCollection(hospital, 'callRequests', callRequestSchema);
 }
 
 export function getCallRequestReference(

@@ -1,12 +1,15 @@
 import type { z } from 'zod';
+import * as v from 'valibot';
+import { dateSchema } from '../../../domain/model/document';
 import { setStatus } from '../../../domain/calls/callUpdate';
 import { startChain } from '../../../domain/calls/chainAlerts';
 import { buildNewCall } from '../../../domain/calls/newCall';
 import { applyUpgrade } from '../../../domain/calls/patientActions';
-import { admitCall, type RecentCall } from '../../../domain/calls/roomLimit';
+import { admitCall } from '../../../domain/calls/roomLimit';
 import { OPEN_STATUSES } from '../../../domain/calls/status';
 import { RequestError } from '../../../domain/errors';
 import type { Call } from '../../../domain/model/call';
+import { CHAIN_TYPES } from '../../../domain/model/chain';
 import type { RoomCodeEntry } from '../../../domain/model/hospital';
 import type { CallResults, callSchemas } from '../../../domain/requests/calls';
 import { deliverAlert, type PendingSend } from '../alerts/outbox';
@@ -36,14 +39,14 @@ import { writeCallUpdate } from './updateCall';
 type CreateCallInput = z.output<typeof callSchemas.createCall> & { patientSessionId: string };
 
 /** Every new call writes its room's document, which serializes concurrent calls from the room. */
-interface RoomActivity {
-  id: string;
-  recentCalls: RecentCall[];
-  lastCallAt: Date;
-}
+const roomActivitySchema = v.object({
+  id: v.string(),
+  recentCalls: v.array(v.object({ type: v.picklist(CHAIN_TYPES), at: dateSchema })),
+  lastCallAt: dateSchema,
+});
 
 export function getRoomActivities({ hospital }: HospitalCollections) {
-  return getCollection<RoomActivity>(hospital, 'roomActivities');
+  return getCollection(hospital, 'roomActivities', roomActivitySchema);
 }
 
 /** A nurse who is with the patient may forget to resolve, so a new call replaces that one. */

@@ -1,15 +1,23 @@
 import { buildCallChain } from '../../../domain/calls/chainProgress';
 import type { ChainType, StepSettings } from '../../../domain/model/chain';
-import { readQuery, type HospitalCollections } from '../core/collections';
+import {
+  readQuery,
+  readValidDocuments,
+  reportInvalidDocument,
+  type HospitalCollections,
+} from '../core/collections';
 
 export async function readCallChain(
   { chainSteps, roles }: HospitalCollections,
   callType: ChainType,
 ): Promise<StepSettings[]> {
   const [steps, emergencyRoles] = await Promise.all([
-    readQuery(chainSteps.where('callType', '==', callType)),
-    callType === 'emergency' ? readQuery(roles.where('receivesEmergency', '==', true)) : [],
+    // One invalid step selects the default chain, because a partial chain could omit the nurses.
+    readQuery(chainSteps.where('callType', '==', callType)).catch(reportInvalidDocument),
+    callType === 'emergency'
+      ? readValidDocuments(roles.where('receivesEmergency', '==', true))
+      : [],
   ]);
   const emergencyRoleIds = emergencyRoles.map((role) => role.id);
-  return buildCallChain(callType, steps, emergencyRoleIds);
+  return buildCallChain(callType, steps ?? [], emergencyRoleIds);
 }

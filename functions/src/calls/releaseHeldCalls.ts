@@ -1,6 +1,6 @@
 import { returnToPool } from '../../../domain/calls/handOver';
 import type { CallStatus } from '../../../domain/model/call';
-import { getHospitalCollections, readQuery } from '../core/collections';
+import { getHospitalCollections, readValidDocuments } from '../core/collections';
 import type { ServerDependencies } from '../core/dependencies';
 import { updateCall } from './updateCall';
 
@@ -20,7 +20,7 @@ export async function releaseHeldCalls(
   }: { hospitalId: string; staffId: string; departmentIds?: string[] },
 ): Promise<void> {
   const { calls } = getHospitalCollections(dependencies.database, hospitalId);
-  const heldCalls = await readQuery(
+  const heldCalls = await readValidDocuments(
     calls.where('holderStaffId', '==', staffId).where('status', 'in', RELEASED_STATUSES),
   );
   const releases = heldCalls

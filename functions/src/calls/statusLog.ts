@@ -8,6 +8,7 @@ import { addLogEntry, listChanges } from '../core/activityLog';
 import {
   getHospitalCollections,
   readDocument,
+  reportInvalidDocument,
   type HospitalCollections,
 } from '../core/collections';
 import type { ServerDependencies } from '../core/dependencies';
@@ -34,7 +35,7 @@ async function readActor({ staff }: HospitalCollections, call: Call): Promise<Ca
   const { statusActorId: id, holderStaffId, holderName } = call;
   if (id === null || id === call.patientSessionId) return null;
   if (id === holderStaffId && holderName !== null) return { id, displayName: holderName };
-  return (await readDocument(staff.doc(id))) ?? null;
+  return (await readDocument(staff.doc(id)).catch(reportInvalidDocument)) ?? null;
 }
 
 async function readCancellationRecipients(

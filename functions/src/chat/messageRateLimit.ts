@@ -5,12 +5,7 @@ import { getCollection } from '../core/collections';
 import type { ServerDependencies } from '../core/dependencies';
 import { deriveId } from '../core/derivedIds';
 import type { OptimisticTransaction } from '../core/optimisticTransaction';
-
-interface MessageCounter {
-  count: number;
-  /** The end of the window that the sender's first message opened. */
-  expiresAt: Date;
-}
+import { counterSchema } from '../core/rateLimit';
 
 /**
  * Reads the sender's counter and returns a function that counts one message or throws. The count
@@ -21,7 +16,7 @@ export async function readRateLimit(
   { database, getCurrentTime }: ServerDependencies,
   senderId: string,
 ): Promise<() => void> {
-  const counters = getCollection<MessageCounter>(database, 'rateLimits');
+  const counters = getCollection(database, 'rateLimits', counterSchema);
   const reference = counters.doc(deriveId('message', senderId));
   const storedCounter = await transaction.get(reference);
   const now = getCurrentTime();

@@ -1,10 +1,9 @@
+import * as v from 'valibot';
 import type { StaffContext } from './authorization';
 import { getCollection } from './collections';
 import { runOptimisticTransaction, type OptimisticTransaction } from './optimisticTransaction';
 
-interface Revision {
-  revision: number;
-}
+const revisionSchema = v.object({ revision: v.number() });
 
 /**
  * Runs a hospital's configuration edits one at a time. Their checks, such as "no room has this
@@ -15,7 +14,9 @@ export function runConfigurationTransaction<Result>(
   { database, collections }: StaffContext,
   body: (transaction: OptimisticTransaction) => Promise<Result>,
 ): Promise<Result> {
-  const reference = getCollection<Revision>(collections.hospital, 'revisions').doc('configuration');
+  const reference = getCollection(collections.hospital, 'revisions', revisionSchema).doc(
+    'configuration',
+  );
   return runOptimisticTransaction(database, async (transaction) => {
     const current = await transaction.get(reference);
     transaction.set(reference, { revision: (current?.revision ?? 0) + 1 });

@@ -2,34 +2,38 @@ import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
 import { addSeconds } from 'date-fns/addSeconds';
 import type { DocumentReference } from 'firebase-admin/firestore';
+import * as v from 'valibot';
+import { dateSchema } from '../../../domain/model/document';
 import { LOCKOUT_SECONDS, MAX_FAILED_ATTEMPTS } from '../../../domain/limits';
 import { getCollection, type HospitalCollections } from './collections';
 import type { ServerDependencies } from './dependencies';
 import { runOptimisticTransaction } from './optimisticTransaction';
 
-interface ScryptParameters {
-  cost: number;
-  blockSize: number;
-  parallelization: number;
-}
+const scryptParametersSchema = v.object({
+  cost: v.number(),
+  blockSize: v.number(),
+  parallelization: v.number(),
+});
+type ScryptParameters = v.InferOutput<typeof scryptParametersSchema>;
 
 /** 16 MiB per hash. Each credential stores its parameters, so they can be raised later. */
 const SCRYPT_PARAMETERS: ScryptParameters = { cost: 2 ** 14, blockSize: 8, parallelization: 5 };
 const SALT_BYTE_COUNT = 16;
 const HASH_BYTE_COUNT = 32;
 
-export interface Credential {
-  salt: string;
-  hash: string;
-  parameters: ScryptParameters;
-  failedAttemptCount: number;
-  lockedUntil: Date | null;
-}
+const credentialSchema = v.object({
+  salt: v.string(),
+  hash: v.string(),
+  parameters: scryptParametersSchema,
+  failedAttemptCount: v.number(),
+  lockedUntil: v.nullable(dateSchema),
+});
+export type Credential = v.InferOutput<typeof credentialSchema>;
 
 export const UNLOCKED = { failedAttemptCount: 0, lockedUntil: null };
 
 export function getCredentialCollection(collections: HospitalCollections) {
-  return getCollection<Credential>(collections.hospital, 'credentials');
+  return getCollection(collections.hospital, 'credentials', credentialSchema);
 }
 
 /** `ownerId` is a staff id, or the hospital id for the recovery code. */

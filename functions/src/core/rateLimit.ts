@@ -1,4 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
+import * as v from 'valibot';
+import { dateSchema } from '../../../domain/model/document';
 import { hasErrorCode, RequestError, type ErrorCode } from '../../../domain/errors';
 import { getCollection, readDocument } from './collections';
 import type { ServerDependencies } from './dependencies';
@@ -12,11 +14,11 @@ export interface RateLimit {
   windowSeconds: number;
 }
 
-interface CounterDocument {
-  count: number;
+export const counterSchema = v.object({
+  count: v.number(),
   /** The end of the window. A Firestore TTL policy on this field deletes the document. */
-  expiresAt: Date;
-}
+  expiresAt: dateSchema,
+});
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'getCurrentTime'>;
 
@@ -24,7 +26,7 @@ function getCounter({ database, getCurrentTime }: Dependencies, limit: RateLimit
   const nowMs = getCurrentTime().getTime();
   const windowMs = limit.windowSeconds * 1000;
   const windowEndMs = (Math.floor(nowMs / windowMs) + 1) * windowMs;
-  const reference = getCollection<CounterDocument>(database, 'rateLimits').doc(
+  const reference = getCollection(database, 'rateLimits', counterSchema).doc(
     deriveId(limit.name, key, String(windowEndMs)),
   );
   return {

@@ -3,13 +3,13 @@ import { delay } from 'es-toolkit';
 import type { Query } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { processTimers } from '../../../domain/calls/dueCall';
-import type { JobHeartbeat } from '../../../domain/model/alert';
-import type { Call } from '../../../domain/model/call';
-import type { HelpRequest } from '../../../domain/model/helpRequest';
+import { jobHeartbeatSchema } from '../../../domain/model/alert';
+import { callSchema, type Call } from '../../../domain/model/call';
+import { helpRequestSchema } from '../../../domain/model/helpRequest';
 import { deliverAlert, getOutbox, SEND_LEASE_SECONDS, type PendingSend } from '../alerts/outbox';
 import { processDueHelpRequest } from '../calls/helpRequests';
 import { updateCall } from '../calls/updateCall';
-import { getCollection, getCollectionGroup, readQuery } from '../core/collections';
+import { getCollection, getCollectionGroup, readValidDocuments } from '../core/collections';
 import type { ServerDependencies } from '../core/dependencies';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
 
@@ -44,7 +44,7 @@ async function processDueItems<Item extends { id: string }>(
   dueTimeField: keyof Item & string,
   processItem: (dependencies: ServerDependencies, item: Item) => Promise<void>,
 ): Promise<void> {
-  const dueItems = await readQuery(
+  const dueItems = await readValidDocuments(
     items
       .where(dueTimeField, '<=', dependencies.getCurrentTime())
       .orderBy(dueTimeField)
@@ -62,8 +62,8 @@ async function processDueItems<Item extends { id: string }>(
 /** One poll: sends the steps, reminders, help repeats and retries that are due in any hospital. */
 export async function processDueWork(dependencies: ServerDependencies): Promise<void> {
   const { database } = dependencies;
-  const calls = getCollectionGroup<Call>(database, 'calls');
-  const helpRequests = getCollectionGroup<HelpRequest>(database, 'helpRequests');
+  const calls = getCollectionGroup(database, 'calls', callSchema);
+  const helpRequests = getCollectionGroup(database, 'helpRequests', helpRequestSchema);
   await Promise.all([
     processDueItems(dependencies, calls, 'nextEscalationAt', processDueCall),
     processDueItems(dependencies, helpRequests, 'nextEscalationAt', processDueHelpRequest),
@@ -73,7 +73,7 @@ export async function processDueWork(dependencies: ServerDependencies): Promise<
 
 async function writeHeartbeat({ database, getCurrentTime }: ServerDependencies): Promise<void> {
   const id = 'escalationJob';
-  await getCollection<JobHeartbeat>(database, 'system')
+  await getCollection(database, 'system', jobHeartbeatSchema)
     .doc(id)
     .set({ id, lastRunAt: getCurrentTime() });
 }

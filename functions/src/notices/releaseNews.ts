@@ -1,4 +1,4 @@
-import type { Notice } from '../../../domain/model/notice';
+import { noticeSchema } from '../../../domain/model/notice';
 import type { NoticeText } from '../../../domain/requests/notices';
 import { getCollection } from '../core/collections';
 import type { ServerDependencies } from '../core/dependencies';
@@ -11,7 +11,7 @@ export function publishReleaseNews(
   version: string,
   text: NoticeText,
 ): Promise<void> {
-  const reference = getCollection<Notice>(database, 'releaseNotices').doc(deriveId(version));
+  const reference = getCollection(database, 'releaseNotices', noticeSchema).doc(deriveId(version));
   return runOptimisticTransaction(database, async (transaction) => {
     const existingNotice = await transaction.get(reference);
     transaction.set(reference, {

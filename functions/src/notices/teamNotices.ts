@@ -1,5 +1,5 @@
 import { RequestError } from '../../../domain/errors';
-import { canDeleteNotice, canPostNotices, type Notice } from '../../../domain/model/notice';
+import { noticeSchema, canDeleteNotice, canPostNotices } from '../../../domain/model/notice';
 import type { NoticeText } from '../../../domain/requests/notices';
 import { logAction } from '../core/activityLog';
 import { requireStaff } from '../core/authorization';
@@ -9,7 +9,7 @@ import type { RequestContext } from '../core/operations';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
 
 export function getTeamNotices({ hospital }: HospitalCollections) {
-  return getCollection<Notice>(hospital, 'notices');
+  return getCollection(hospital, 'notices', noticeSchema);
 }
 
 export async function postNotice(

@@ -1,7 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 import type { Firestore, Query } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
-import type { Alert } from '../../../domain/model/alert';
+import { alertSchema, type Alert } from '../../../domain/model/alert';
 import type { Hospital } from '../../../domain/model/hospital';
 import { deletePersonalDevice } from '../alerts/devices';
 import { getCallRequests } from '../calls/callRequests';
@@ -10,7 +10,7 @@ import {
   getCollectionGroup,
   getHospitalCollections,
   getRootCollections,
-  readQuery,
+  readValidDocuments,
   type HospitalCollections,
 } from '../core/collections';
 import type { ServerDependencies } from '../core/dependencies';
@@ -33,7 +33,7 @@ async function deleteMatches<Model>(query: Query<Model>): Promise<void> {
 }
 
 function getHospitalAlerts(database: Firestore, hospitalId: string): Query<Alert> {
-  return getCollectionGroup<Alert>(database, 'alerts').where('hospitalId', '==', hospitalId);
+  return getCollectionGroup(database, 'alerts', alertSchema).where('hospitalId', '==', hospitalId);
 }
 
 /** A call is deleted after all that belongs to it, so an interrupted run finds it again. */
@@ -46,7 +46,7 @@ async function purgeClosedCalls(collections: HospitalCollections, cutoff: Date):
     .limit(CALLS_PER_PAGE);
 
   for (;;) {
-    const callIds = (await readQuery(expiredCalls)).map((call) => call.id);
+    const callIds = (await expiredCalls.select().get()).docs.map((call) => call.id);
     if (callIds.length === 0) return;
     const subcollections = await Promise.all(callIds.map((id) => calls.doc(id).listCollections()));
     await Promise.all([
@@ -59,7 +59,7 @@ async function purgeClosedCalls(collections: HospitalCollections, cutoff: Date):
 }
 
 async function purgeStaleDevices(collections: HospitalCollections, now: Date): Promise<void> {
-  const staleDevices = await readQuery(
+  const staleDevices = await readValidDocuments(
     collections.devices.where('lastSeen', '<', subDays(now, STALE_DEVICE_DAYS)),
   );
   for (const { id, staffId } of staleDevices) {
@@ -88,7 +88,7 @@ async function purgeHospital(database: Firestore, hospital: Hospital, now: Date)
 
 /** Deletes what has outlived each hospital's retention. It keeps no state between runs. */
 export async function runPurgeJob({ database, getCurrentTime }: ServerDependencies): Promise<void> {
-  for (const hospital of await readQuery(getRootCollections(database).hospitals)) {
+  for (const hospital of await readValidDocuments(getRootCollections(database).hospitals)) {
     try {
       await purgeHospital(database, hospital, getCurrentTime());
     } catch (error) {

@@ -1,5 +1,5 @@
 import { RequestError } from '../../../domain/errors';
-import { getSignInVersion, type Staff } from '../../../domain/model/staff';
+import type { Staff } from '../../../domain/model/staff';
 import { authenticateStaff } from '../accounts/authentication';
 import { addLogEntry, logAccountAction } from '../core/activityLog';
 import { requireAdmin, requireMember, type StaffContext } from '../core/authorization';
@@ -40,7 +40,7 @@ async function revokePersonalDevices(context: StaffContext, staffId: string): Pr
     for (const { ref } of devices.docs) transaction.delete(ref);
     transaction.update(ownerReference, {
       pushTokens: [],
-      signInVersion: getSignInVersion(owner) + 1,
+      signInVersion: owner.signInVersion + 1,
     });
     logAccountAction(transaction, context, 'device_revoked', owner);
   });

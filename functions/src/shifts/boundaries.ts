@@ -1,5 +1,5 @@
 import type { CollectionReference } from 'firebase-admin/firestore';
-import type { Shift } from '../../../domain/model/shift';
+import { shiftSchema, type Shift } from '../../../domain/model/shift';
 import { findRunningOccurrence, getNextBoundary } from '../../../domain/shifts/occurrences';
 import type { StaffContext } from '../core/authorization';
 import { getCollection, readRequiredDocument, type HospitalCollections } from '../core/collections';
@@ -9,7 +9,7 @@ import {
 } from '../core/optimisticTransaction';
 
 export function getShiftCollection({ hospital }: HospitalCollections): CollectionReference<Shift> {
-  return getCollection<Shift>(hospital, 'shifts');
+  return getCollection(hospital, 'shifts', shiftSchema);
 }
 
 /** For a new or moved shift. One that is already running is due at once, so that the job starts it. */

@@ -1,5 +1,5 @@
 import { chunk, partition, uniqBy } from 'es-toolkit';
-import type { Shift } from '../../../domain/model/shift';
+import { shiftSchema, type Shift } from '../../../domain/model/shift';
 import type { Staff } from '../../../domain/model/staff';
 import { findRunningOccurrence, type Occurrence } from '../../../domain/shifts/occurrences';
 import { deliverAlert, enqueueAlert, type NewAlert } from '../alerts/outbox';
@@ -7,7 +7,7 @@ import {
   getCollectionGroup,
   getHospitalCollections,
   readDocument,
-  readQuery,
+  readValidDocuments,
   readRequiredDocument,
 } from '../core/collections';
 import type { ServerDependencies } from '../core/dependencies';
@@ -86,8 +86,8 @@ async function applyDueBoundaries(
 
 /** Applies every shift start and end that is due. One person's failure does not stop the others. */
 export async function runShiftJob(dependencies: ServerDependencies): Promise<void> {
-  const dueShifts = await readQuery(
-    getCollectionGroup<Shift>(dependencies.database, 'shifts').where(
+  const dueShifts = await readValidDocuments(
+    getCollectionGroup(dependencies.database, 'shifts', shiftSchema).where(
       'nextBoundaryAt',
       '<=',
       dependencies.getCurrentTime(),

@@ -1,6 +1,6 @@
 import { addHours } from 'date-fns/addHours';
 import type { z } from 'zod';
-import { INVITE_TOKEN_LENGTH, type Invite } from '../../../domain/model/invite';
+import { inviteSchema, INVITE_TOKEN_LENGTH, type Invite } from '../../../domain/model/invite';
 import type { staffAdminSchemas } from '../../../domain/requests/accounts';
 import { listChanges, logAction } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
@@ -10,7 +10,7 @@ import { generateCode } from '../core/randomCodes';
 import { describeAssignment, readAssignment, readRequiredAssignment } from './assignments';
 
 export function getInviteCollection({ hospital }: HospitalCollections) {
-  return getCollection<Invite>(hospital, 'invites');
+  return getCollection(hospital, 'invites', inviteSchema);
 }
 
 export async function createInvite(

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { RequestError } from '../../../domain/errors';
-import { getSignInVersion, isAdminRole, type Staff } from '../../../domain/model/staff';
+import { isAdminRole, type Staff } from '../../../domain/model/staff';
 import type { staffAdminSchemas } from '../../../domain/requests/accounts';
 import { releaseHeldCalls } from '../calls/releaseHeldCalls';
 import { listChanges, logAccountAction } from '../core/activityLog';
@@ -69,7 +69,7 @@ export async function deactivateStaff(
     if (staff.isAdmin) await requireAnotherAdmin(transaction, collections, staffId);
     const update = { status: 'disabled', onShift: false } as const;
     // Otherwise a reactivation would restore the sign-in of a lost phone.
-    const signInVersion = getSignInVersion(staff) + 1;
+    const signInVersion = staff.signInVersion + 1;
     transaction.update(reference, { ...update, pushTokens: [], signInVersion });
     for (const token of staff.pushTokens) transaction.delete(collections.devices.doc(token));
     logAccountAction(transaction, context, 'staff_deactivated', staff, listChanges(staff, update));

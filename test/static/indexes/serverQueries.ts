@@ -23,7 +23,7 @@ function getMethodName(node: ts.Node): string | null {
 class ServerQueryFinder {
   private readonly checker: ts.TypeChecker;
   private readonly calls: ts.CallExpression[];
-  private readonly collectionsByModel = new Map<string, string>();
+  private readonly collectionsByType = new Map<ts.Type, string>();
 
   constructor(sourcePaths: string[]) {
     const program = ts.createProgram(sourcePaths, { strict: true, module: ts.ModuleKind.Preserve });
@@ -33,15 +33,9 @@ class ServerQueryFinder {
       .filter(({ fileName }) => sourcePaths.includes(fileName))
       .flatMap((file) => findNodes(file, ts.isCallExpression));
     for (const call of this.calls) {
-      const [model] = call.typeArguments ?? [];
       const name = call.arguments[1];
-      if (
-        call.expression.getText() === 'getCollection' &&
-        model &&
-        name &&
-        ts.isStringLiteral(name)
-      ) {
-        this.collectionsByModel.set(model.getText(), name.text);
+      if (call.expression.getText() === 'getCollection' && name && ts.isStringLiteral(name)) {
+        this.collectionsByType.set(this.checker.getTypeAtLocation(call), name.text);
       }
     }
   }
@@ -109,10 +103,9 @@ class ServerQueryFinder {
   }
 
   private evaluateQuery(node: ts.Expression, bindings: Bindings): QueryShape[] {
-    const type = this.checker.typeToString(this.checker.getTypeAtLocation(node));
-    const model = /^CollectionReference<(\w+)/.exec(type)?.[1];
-    if (model !== undefined) {
-      const collection = this.collectionsByModel.get(model) ?? null;
+    const type = this.checker.getTypeAtLocation(node);
+    if (type.getSymbol()?.name === 'CollectionReference') {
+      const collection = this.collectionsByType.get(type) ?? null;
       return [{ collection, scope: 'COLLECTION', filters: [], orders: [] }];
     }
 
@@ -123,7 +116,7 @@ class ServerQueryFinder {
     }
     if (ts.isCallExpression(node) && node.expression.getText() === 'getCollectionGroup') {
       return node.arguments
-        .slice(1)
+        .slice(1, 2)
         .flatMap((name) => this.evaluateStrings(name, bindings))
         .map((name) => ({ collection: name, scope: 'COLLECTION_GROUP', filters: [], orders: [] }));
     }

@@ -1,7 +1,7 @@
 import { countBy, groupBy, isEqual } from 'es-toolkit';
 import type { Call } from '../../../domain/model/call';
 import type { LogEntry } from '../../../domain/model/logEntry';
-import { getCollectionGroup, readQuery } from '../../../functions/src/core/collections';
+import { readQuery } from '../../../functions/src/core/collections';
 import type { TestHospital } from '../TestHospital';
 import type { JourneyResult } from './callJourney';
 
@@ -48,7 +48,7 @@ export async function findViolations(
   const { calls, hospital: hospitalDocument } = hospital.collections;
   const callsByPatient = groupBy(await readQuery(calls), (call) => call.patientSessionId);
   const entriesByCall = groupBy(await hospital.readLogEntries(), (entry) => entry.targetId);
-  const messages = await getCollectionGroup(hospitalDocument.firestore, 'messages').get();
+  const messages = await hospitalDocument.firestore.collectionGroup('messages').get();
   const messageCounts = countBy(messages.docs, ({ ref }) => ref.parent.parent?.id ?? '');
 
   function checkJourney(journey: JourneyResult): string[] {
