@@ -2,6 +2,8 @@ import { parseRoomCode } from '../../domain/roomLinks';
 import { ErrorState } from '../components/common/ErrorState';
 import { LoadingState } from '../components/common/LoadingState';
 import { ScreenLayout } from '../components/common/ScreenLayout';
+import type { PatientChatScreenProps } from '../screens/chat/PatientChatScreen';
+import { PendingChatView } from '../screens/patient/PendingChatView';
 import { RoomFlow } from '../screens/patient/RoomFlow';
 import { loadDeferredScreens, useDeferredScreens } from './useDeferredScreens';
 
@@ -18,8 +20,29 @@ function DeferredNavigator() {
   );
 }
 
+function DeferredChatScreen(props: PatientChatScreenProps) {
+  const { screens, hasFailed } = useDeferredScreens();
+  if (screens) return <screens.PatientChatScreen {...props} />;
+  return (
+    <PendingChatView onBack={props.onBack}>
+      {hasFailed ? <ErrorState size="large" onRetry={loadDeferredScreens} /> : undefined}
+    </PendingChatView>
+  );
+}
+
+async function loadAndResumeChat(): Promise<void> {
+  await (await loadDeferredScreens())?.patientOutbox.resume();
+}
+
 /** A room link shows the call buttons from the first download, without the navigator. */
 export function RootScreen() {
   if (linkedRoomCode === null) return <DeferredNavigator />;
-  return <RoomFlow roomCode={linkedRoomCode} onEnterCode={() => window.location.assign('/room')} />;
+  return (
+    <RoomFlow
+      roomCode={linkedRoomCode}
+      ChatScreen={DeferredChatScreen}
+      resumeChat={loadAndResumeChat}
+      onEnterCode={() => window.location.assign('/room')}
+    />
+  );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ComponentType } from 'react';
 import type { ReasonKey } from '../../../domain/model/call';
 import type { VoiceRecording } from '../../../domain/model/message';
 import { playHaptic } from '../../services/feedback/haptics';
@@ -8,12 +8,12 @@ import { useSystemBack } from '../../hooks/patient/useSystemBack';
 import { applyHospitalLanguage } from '../../i18n/deviceLanguage';
 import type { LaunchTap } from '../../launch/launchTap.web';
 import { findUnsentCall, hasRequest, type CallDraft } from '../../services/patient/roomState';
+import type { PatientChatScreenProps } from '../chat/PatientChatScreen';
 import { CallOutcomeView } from './CallOutcomeView';
 import { CallStatusView } from './CallStatusView';
 import { LanguagePickerView } from './LanguagePickerView';
 import { PendingChatView } from './PendingChatView';
 import { ReasonPickerView } from './ReasonPickerView';
-import { prepareRoomChat, RoomChat } from './RoomChat';
 import { RoomLandingView } from './RoomLandingView';
 import { RoomNotFoundView } from './RoomNotFoundView';
 import { PARENT_PAGES, selectRoomView, type RoomPage } from './roomViews';
@@ -22,13 +22,17 @@ import { WrittenReasonView } from './WrittenReasonView';
 
 interface RoomFlowProps {
   roomCode: string;
+  /** The chat is a prop, because a page opened from a room link downloads it after the call. */
+  ChatScreen: ComponentType<PatientChatScreenProps>;
+  /** Sends the messages that a restart left unsent. Its identity must be stable. */
+  resumeChat: () => Promise<void>;
   onEnterCode: () => void;
   /** Omitted on a page that was opened from a room link, which has nothing to go back to. */
   onExit?: () => void;
 }
 
 /** Everything a patient does in one room. It uses no navigator, so that it loads quickly. */
-export function RoomFlow({ roomCode, onEnterCode, onExit }: RoomFlowProps) {
+export function RoomFlow({ roomCode, ChatScreen, resumeChat, onEnterCode, onExit }: RoomFlowProps) {
   const { session, state } = useRoomSession(roomCode);
   const [page, setPage] = useState<RoomPage>('home');
   const [text, setText] = useState('');
@@ -51,8 +55,8 @@ export function RoomFlow({ roomCode, onEnterCode, onExit }: RoomFlowProps) {
   // Waits for the call's first snapshot, so that the download delays no part of the call.
   const hasLiveCall = liveCall !== null;
   useEffect(() => {
-    if (hasLiveCall) void prepareRoomChat();
-  }, [hasLiveCall]);
+    if (hasLiveCall) void resumeChat();
+  }, [hasLiveCall, resumeChat]);
 
   function sendCall(type: CallDraft['type'], reasonKey: ReasonKey | null) {
     playHaptic('impact');
@@ -128,7 +132,7 @@ export function RoomFlow({ roomCode, onEnterCode, onExit }: RoomFlowProps) {
     const call = liveCall ?? closedCall;
     if (!call) return <PendingChatView onBack={goBack} />;
     return (
-      <RoomChat
+      <ChatScreen
         call={call}
         isOffline={state.isConnectionLost}
         onUrgentReply={session.reportFeelingWorse}

@@ -7,8 +7,12 @@ import {
   useGoBack,
   useRouteParams,
 } from '../../hooks/navigation/useAppNavigation';
+import { patientOutbox } from '../../services/chat/patientOutbox';
 import { getSessionLanguage } from '../../services/session/sessionStore';
+import { PatientChatScreen } from '../chat/PatientChatScreen';
 import { RoomFlow } from './RoomFlow';
+
+const resumeChat = () => patientOutbox.resume();
 
 export function RoomScreen() {
   const navigation = useAppNavigation();
@@ -28,6 +32,8 @@ export function RoomScreen() {
     <RoomFlow
       key={roomCode}
       roomCode={roomCode}
+      ChatScreen={PatientChatScreen}
+      resumeChat={resumeChat}
       onEnterCode={() => navigation.popTo('EnterRoomCode')}
       onExit={goBack}
     />
