@@ -10,16 +10,16 @@ test('the export holds every entry of the filtered log, and no other', async ({
   const admin = await hospital.addAdmin();
   const maria = await hospital.addStaff({ displayName: 'Maria Santos' });
   // More than one page of the export, all in the same millisecond.
-  const matching = { actorId: maria.id, at: new Date('2026-07-10T22:59:59Z') };
+  const matchingEntry = { actorId: maria.id, at: new Date('2026-07-10T22:59:59Z') };
   const roomLabels = range(1010).map((index) => `Room ${index}`);
   await addLogEntries(hospital, [
-    ...roomLabels.map((targetLabel) => ({ ...matching, targetLabel })),
-    { ...matching, action: 'call_handed_over' },
-    { ...matching, actorId: admin.id },
-    { ...matching, departmentId: 'surgery' },
+    ...roomLabels.map((targetLabel) => ({ ...matchingEntry, targetLabel })),
+    { ...matchingEntry, action: 'call_handed_over' },
+    { ...matchingEntry, actorId: admin.id },
+    { ...matchingEntry, departmentId: 'surgery' },
     // The browser is in London, where these fall on 9 and 11 July.
-    { ...matching, at: new Date('2026-07-09T22:59:59Z') },
-    { ...matching, at: new Date('2026-07-10T23:00:00Z') },
+    { ...matchingEntry, at: new Date('2026-07-09T22:59:59Z') },
+    { ...matchingEntry, at: new Date('2026-07-10T23:00:00Z') },
   ]);
   const { page } = await openMember(admin, { path: LOG_PATH, size: 'desktop' });
 

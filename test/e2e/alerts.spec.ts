@@ -11,18 +11,18 @@ test('accepting on one phone stops the other from ringing', async ({
   openMember,
   t,
 }) => {
-  const first = await openMember(await hospital.addStaff({ device: 'none' }));
-  const second = await openMember(await hospital.addStaff({ device: 'none' }));
-  await waitUntilAlertsWork(first.page, t);
-  await waitUntilAlertsWork(second.page, t);
+  const firstNurse = await openMember(await hospital.addStaff({ device: 'none' }));
+  const secondNurse = await openMember(await hospital.addStaff({ device: 'none' }));
+  await waitUntilAlertsWork(firstNurse.page, t);
+  await waitUntilAlertsWork(secondNurse.page, t);
   await createPatientCall(server, hospital.room);
-  await expectRingingSound(second.page, 'regular');
+  await expectRingingSound(secondNurse.page, 'regular');
 
-  const incomingAlert = first.page.getByTestId('incoming-alert');
+  const incomingAlert = firstNurse.page.getByTestId('incoming-alert');
   await incomingAlert.getByRole('button', { name: t('call.action.accept') }).click();
 
-  await expectRingingSound(second.page, null);
-  await expect(second.page.getByTestId('incoming-alert')).toBeHidden();
+  await expectRingingSound(secondNurse.page, null);
+  await expect(secondNurse.page.getByTestId('incoming-alert')).toBeHidden();
 });
 
 test('after an outage only the call that is still open rings', async ({

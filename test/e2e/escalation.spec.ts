@@ -15,16 +15,16 @@ test('the running job makes an unaccepted call louder, then rings the head nurse
   const steps = DEFAULT_CHAINS.regular.map((step, index) => ({ ...step, afterSeconds: index * 4 }));
   await hospital.setChain('regular', steps);
   const nurse = await openMember(await hospital.addStaff({ device: 'none' }));
-  const head = await openMember(
+  const headNurse = await openMember(
     await hospital.addStaff({ roleIds: ['head_nurse'], device: 'none' }),
   );
   await waitUntilAlertsWork(nurse.page, t);
-  await waitUntilAlertsWork(head.page, t);
+  await waitUntilAlertsWork(headNurse.page, t);
 
   await createPatientCall(server, hospital.room);
 
-  await expectRingingSound(head.page, 'regular_loud');
-  await expect(head.page.getByTestId('incoming-alert')).toContainText(hospital.room.label);
+  await expectRingingSound(headNurse.page, 'regular_loud');
+  await expect(headNurse.page.getByTestId('incoming-alert')).toContainText(hospital.room.label);
   expect([...new Set(nurse.playedSounds)]).toEqual(['regular', 'regular_loud']);
-  expect(head.playedSounds).not.toContain('regular');
+  expect(headNurse.playedSounds).not.toContain('regular');
 });

@@ -5,7 +5,7 @@ import { buildDevice, buildStaff } from '../support/documents';
 
 export const HOSPITAL_PATH = 'hospitals/hospital-1';
 
-const staffClaims = (hospitalId = 'hospital-1', isAdmin = false) => ({ hospitalId, isAdmin });
+const buildStaffClaims = (hospitalId = 'hospital-1', isAdmin = false) => ({ hospitalId, isAdmin });
 const postClaims = { hospitalId: 'hospital-1', sharedPost: true };
 
 /**
@@ -16,16 +16,16 @@ const CLAIMS = {
   signedOut: null,
   patient: {},
   otherPatient: {},
-  nurse: staffClaims(),
-  colleague: { ...staffClaims(), signInVersion: 1 },
-  otherDepartmentNurse: staffClaims(),
-  admin: staffClaims('hospital-1', true),
-  demotedAdmin: staffClaims('hospital-1', true),
-  deactivated: staffClaims('hospital-1', true),
-  revokedAdmin: { ...staffClaims('hospital-1', true), signInVersion: 1 },
-  revokedNurse: staffClaims(),
-  applicant: staffClaims(),
-  otherHospitalAdmin: staffClaims('hospital-2', true),
+  nurse: buildStaffClaims(),
+  colleague: { ...buildStaffClaims(), signInVersion: 1 },
+  otherDepartmentNurse: buildStaffClaims(),
+  admin: buildStaffClaims('hospital-1', true),
+  demotedAdmin: buildStaffClaims('hospital-1', true),
+  deactivated: buildStaffClaims('hospital-1', true),
+  revokedAdmin: { ...buildStaffClaims('hospital-1', true), signInVersion: 1 },
+  revokedNurse: buildStaffClaims(),
+  applicant: buildStaffClaims(),
+  otherHospitalAdmin: buildStaffClaims('hospital-2', true),
   post: postClaims,
   otherDepartmentPost: postClaims,
   revokedPost: postClaims,

@@ -72,8 +72,8 @@ test('claiming an invite', async ({ hospital, server, openClient, openMember, t 
     maxUses: 1,
   });
   const path = buildInviteUrl('', { hospitalCode: hospital.document.code, token });
-  const signedIn = await openMember(admin, { path });
-  await captureWithText(signedIn.page, t('common.signOut'), 'account-invite-signed-in');
+  const signedInClient = await openMember(admin, { path });
+  await captureWithText(signedInClient.page, t('common.signOut'), 'account-invite-signed-in');
   const sharedPost = await openMember(await hospital.addSharedPost(), { path });
   await captureWithText(sharedPost.page, t('claimInvite.sharedPost'), 'account-invite-shared-post');
 

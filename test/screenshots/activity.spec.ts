@@ -11,14 +11,14 @@ import { pressButton } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import { disableLongTimers } from '../support/browser/timers';
 
-const SYSTEM = { actorId: null, actorName: null };
+const SYSTEM_ACTOR = { actorId: null, actorName: null };
 const ADMIN = { actorName: 'Helen Carter', departmentId: null };
 
 const ENTRIES: Partial<LogEntry>[] = [
   { action: 'call_with_patient' },
   { action: 'call_accepted' },
-  { ...SYSTEM, action: 'call_escalated', changes: listChanges({}, { step: 2 }) },
-  { ...SYSTEM, action: 'call_sent', changes: listChanges({}, { type: 'emergency' }) },
+  { ...SYSTEM_ACTOR, action: 'call_escalated', changes: listChanges({}, { step: 2 }) },
+  { ...SYSTEM_ACTOR, action: 'call_sent', changes: listChanges({}, { type: 'emergency' }) },
   {
     ...ADMIN,
     action: 'chain_updated',

@@ -23,24 +23,24 @@ test('people', async ({ hospital, openMember, t }) => {
     status: 'disabled',
     onShift: false,
   });
-  const locked = await hospital.addStaff({
+  const lockedStaff = await hospital.addStaff({
     displayName: 'James Okafor',
     login: 'james',
     password: TEST_PASSWORD,
   });
-  await getCredentialReference(hospital.collections, 'password', locked.id).update({
+  await getCredentialReference(hospital.collections, 'password', lockedStaff.id).update({
     lockedUntil: addMinutes(new Date(), 15),
   });
   const { page } = await openMember(await hospital.addAdmin(), { path: '/admin/staff' });
   await captureWithText(page, t('staffAdmin.locked'), 'staff-list');
 
-  await page.getByRole('button', { name: locked.displayName }).click();
+  await page.getByRole('button', { name: lockedStaff.displayName }).click();
   await captureWithText(page, t('staffAdmin.unlock'), 'staff-edit');
   await pressButton(page, t('staffAdmin.resetPassword'));
   await captureWithText(page, t('staffAdmin.resetHint'), 'staff-reset-password');
 
   await page.reload();
-  await page.getByRole('button', { name: locked.displayName }).click();
+  await page.getByRole('button', { name: lockedStaff.displayName }).click();
   await expect(page.getByRole('dialog')).toBeVisible();
   await pressButton(page, t('staffAdmin.deactivate'));
   await captureWithText(page, t('staffAdmin.deactivateMessage'), 'staff-deactivate');

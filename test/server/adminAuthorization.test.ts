@@ -24,7 +24,7 @@ const OWN_HOSPITAL_OPERATIONS: AdminOperationName[] = [
   'createRole',
 ];
 
-async function createTargets(server: TestServer, hospital: TestHospital) {
+async function createResources(server: TestServer, hospital: TestHospital) {
   const admin = await hospital.addAdmin();
   const [nurse, applicant, formerNurse, role, invite] = await Promise.all([
     hospital.addStaff({ password: TEST_PASSWORD }),
@@ -50,11 +50,11 @@ async function createTargets(server: TestServer, hospital: TestHospital) {
   return { admin, nurse, ids };
 }
 
-type TargetIds = Awaited<ReturnType<typeof createTargets>>['ids'];
+type ResourceIds = Awaited<ReturnType<typeof createResources>>['ids'];
 
 /** The type requires an entry for every operation, so a new one cannot go untested. */
 const INPUT_BUILDERS: {
-  [Name in AdminOperationName]: (ids: TargetIds) => AdminOperations[Name]['input'];
+  [Name in AdminOperationName]: (ids: ResourceIds) => AdminOperations[Name]['input'];
 } = {
   updateHospital: () => ({ name: 'Renamed', defaultLang: 'es', timeZone: 'UTC', stationPhone: '' }),
   updateAlertSettings: () => ({ ...DEFAULT_ALERT_SETTINGS, retentionDays: 7 }),
@@ -127,16 +127,16 @@ async function readAllData(hospital: DocumentReference) {
 describe.each(Object.keys(INPUT_BUILDERS) as AdminOperationName[])('%s', (operation) => {
   let server: TestServer;
   let hospital: TestHospital;
-  let targets: Awaited<ReturnType<typeof createTargets>>;
+  let resources: Awaited<ReturnType<typeof createResources>>;
 
   beforeAll(async () => {
     server = createTestServer();
     hospital = await server.createHospital();
-    targets = await createTargets(server, hospital);
+    resources = await createResources(server, hospital);
   });
 
-  function sendAs(caller: Caller): Promise<string> {
-    const body = { operation, input: INPUT_BUILDERS[operation](targets.ids) };
+  function sendRequestAs(caller: Caller): Promise<string> {
+    const body = { operation, input: INPUT_BUILDERS[operation](resources.ids) };
     return getOutcome(executeRequest(server.dependencies, 'handleAdminRequest', caller, body));
   }
 
@@ -146,12 +146,12 @@ describe.each(Object.keys(INPUT_BUILDERS) as AdminOperationName[])('%s', (operat
     const sharedPost = await hospital.addSharedPost();
 
     expect({
-      signedOut: await sendAs(SIGNED_OUT_CALLER),
-      patient: await sendAs(createPatientCaller()),
-      nurse: await sendAs(targets.nurse.caller),
-      headNurse: await sendAs(headNurse.caller),
-      sharedPost: await sendAs(sharedPost.caller),
-      deactivatedAdmin: await sendAs(deactivatedAdmin.caller),
+      signedOut: await sendRequestAs(SIGNED_OUT_CALLER),
+      patient: await sendRequestAs(createPatientCaller()),
+      nurse: await sendRequestAs(resources.nurse.caller),
+      headNurse: await sendRequestAs(headNurse.caller),
+      sharedPost: await sendRequestAs(sharedPost.caller),
+      deactivatedAdmin: await sendRequestAs(deactivatedAdmin.caller),
     }).toEqual({
       signedOut: 'unauthenticated',
       patient: 'forbidden',
@@ -167,13 +167,13 @@ describe.each(Object.keys(INPUT_BUILDERS) as AdminOperationName[])('%s', (operat
     const reference = hospital.collections.hospital.withConverter(null);
     const dataBefore = await readAllData(reference);
 
-    const outcome = await sendAs(otherAdmin.caller);
+    const outcome = await sendRequestAs(otherAdmin.caller);
 
     expect(outcome).toBe(OWN_HOSPITAL_OPERATIONS.includes(operation) ? 'ok' : 'not_found');
     expect(await readAllData(reference)).toEqual(dataBefore);
   });
 
   test("succeeds with the same input for the hospital's own administrator", async () => {
-    expect(await sendAs(targets.admin.caller)).toBe('ok');
+    expect(await sendRequestAs(resources.admin.caller)).toBe('ok');
   });
 });

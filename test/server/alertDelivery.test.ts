@@ -57,9 +57,11 @@ describe('outbox', () => {
   test('a device that always fails does not block the others', async () => {
     const { token } = await scenario.addStaff('broken');
     const { pushSender } = scenario.server;
-    const send = pushSender.send.bind(pushSender);
+    const sendAlert = pushSender.send.bind(pushSender);
     pushSender.send = (tokens, payload) =>
-      tokens.includes(token) ? Promise.reject(new Error('Broken device')) : send(tokens, payload);
+      tokens.includes(token)
+        ? Promise.reject(new Error('Broken device'))
+        : sendAlert(tokens, payload);
     await scenario.createCall();
     await pollAtSeconds([0]);
     expect(scenario.takeAlerts()).toEqual(['0 s nurse: regular']);
@@ -90,55 +92,57 @@ describe('outbox', () => {
 });
 
 describe('Firestore sender', () => {
-  const send = (tokens: string[], callId: string | null = null) =>
+  const sendAlert = (tokens: string[], callId: string | null = null) =>
     createFirestorePushSender(scenario.server.database, scenario.hospital.id).send(tokens, {
       ...PAYLOAD,
       callId,
     });
   const readAlerts = (token: string) =>
     readQuery(getDeviceAlerts(scenario.hospital.collections, token));
-  const acknowledge = (staff: TestStaff, token: string) =>
+  const acknowledgeAlert = (staff: TestStaff, token: string) =>
     scenario.server.sendRequest(staff.caller, 'acknowledgeAlert', {
       token,
       alertId: PAYLOAD.alertId,
     });
 
   test('sending again reaches the missing device and keeps an acknowledgement', async () => {
-    await send([nurse.token]);
-    await acknowledge(nurse, nurse.token);
-    await send([nurse.token, 'second-device']);
+    await sendAlert([nurse.token]);
+    await acknowledgeAlert(nurse, nurse.token);
+    await sendAlert([nurse.token, 'second-device']);
     expect(await readAlerts(nurse.token)).toMatchObject([{ acknowledgedAt: expect.any(Date) }]);
     expect(await readAlerts('second-device')).toMatchObject([{ acknowledgedAt: null }]);
   });
 
   test('the first acknowledgement moves the call to received', async () => {
     const callId = await scenario.createCall();
-    await send([nurse.token], callId);
-    await acknowledge(nurse, nurse.token);
+    await sendAlert([nurse.token], callId);
+    await acknowledgeAlert(nurse, nurse.token);
     expect((await scenario.hospital.readCall(callId)).status).toBe('received');
   });
 
   test("nobody can acknowledge a colleague's alert", async () => {
-    await send([nurse.token]);
-    await expect(acknowledge(await scenario.addStaff('other'), nurse.token)).rejects.toMatchObject({
+    await sendAlert([nurse.token]);
+    await expect(
+      acknowledgeAlert(await scenario.addStaff('other'), nurse.token),
+    ).rejects.toMatchObject({
       code: 'not_found',
     });
   });
 });
 
 describe('devices', () => {
-  async function register(staff: TestStaff, previousToken: string | null, isGranted = true) {
+  async function registerDevice(staff: TestStaff, previousToken: string | null, isGranted = true) {
     const input = { previousToken, platform: 'ios' as const, notificationsGranted: isGranted };
     return (await scenario.server.sendRequest(staff.caller, 'registerDevice', input)).token;
   }
 
   test('a device keeps its token across registrations', async () => {
-    expect(await register(nurse, nurse.token)).toBe(nurse.token);
+    expect(await registerDevice(nurse, nurse.token)).toBe(nurse.token);
   });
 
   test("registering with a colleague's token gets a new one and leaves the colleague alone", async () => {
     const successor = await scenario.addStaff('successor', { device: 'none' });
-    expect(await register(successor, nurse.token)).not.toBe(nurse.token);
+    expect(await registerDevice(successor, nurse.token)).not.toBe(nurse.token);
     expect(await scenario.hospital.readStaff(nurse.id)).toMatchObject({
       pushTokens: [nurse.token],
       onShift: true,
@@ -147,34 +151,35 @@ describe('devices', () => {
 
   test("registering with a shared post's id leaves the post alone", async () => {
     const post = await scenario.hospital.addSharedPost();
-    await register(nurse, post.id);
+    await registerDevice(nurse, post.id);
     const device = await readDocument(scenario.hospital.collections.devices.doc(post.id));
     expect(device).toMatchObject({ sharedPost: true });
   });
 
   test('a person keeps only their most recently seen devices', async () => {
-    for (let index = 0; index <= MAX_DEVICES_PER_MEMBER; index += 1) await register(nurse, null);
+    for (let index = 0; index <= MAX_DEVICES_PER_MEMBER; index += 1)
+      await registerDevice(nurse, null);
     const { pushTokens } = await scenario.hospital.readStaff(nurse.id);
     expect(pushTokens).toHaveLength(MAX_DEVICES_PER_MEMBER);
     expect(pushTokens).toContain(nurse.token);
   });
 
   test('signing out of one of two online devices keeps the shift', async () => {
-    const token = await register(nurse, null);
+    const token = await registerDevice(nurse, null);
     await scenario.server.sendRequest(nurse.caller, 'unregisterDevice', { token });
     expect((await scenario.hospital.readStaff(nurse.id)).onShift).toBe(true);
   });
 
   test('going on shift needs a device with notification permission', async () => {
     const staff = await scenario.addStaff('denied', { device: 'none', onShift: false });
-    await register(staff, null, false);
+    await registerDevice(staff, null, false);
     await expect(
       scenario.server.sendRequest(staff.caller, 'setShift', { onShift: true }),
     ).rejects.toMatchObject({ code: 'notifications_required' });
   });
 
   test('a test alert reaches only the device that asked for it', async () => {
-    await register(nurse, null);
+    await registerDevice(nurse, null);
     await scenario.server.sendRequest(nurse.caller, 'sendTestAlert', { token: nurse.token });
     expect(scenario.takeAlerts()).toEqual(['0 s nurse: test']);
   });

@@ -51,20 +51,20 @@ describe('accept', () => {
   });
 
   test('staff of another department can accept only after being alerted', async () => {
-    const outsider = await scenario.addStaff('surgery', { departmentIds: ['surgery'] });
+    const surgeryNurse = await scenario.addStaff('surgery', { departmentIds: ['surgery'] });
     const callId = await scenario.createCall('emergency');
-    await expect(scenario.acceptCall(outsider, callId)).rejects.toMatchObject({
+    await expect(scenario.acceptCall(surgeryNurse, callId)).rejects.toMatchObject({
       code: 'forbidden',
     });
     await scenario.runJobUntilSecond(60);
-    await scenario.acceptCall(outsider, callId);
+    await scenario.acceptCall(surgeryNurse, callId);
     expect((await scenario.hospital.readCall(callId)).holderStaffId).toBe('surgery');
   });
 
   test("another hospital's staff cannot find the call", async () => {
-    const stranger = await (await scenario.server.createHospital()).addStaff();
+    const otherHospitalNurse = await (await scenario.server.createHospital()).addStaff();
     const callId = await scenario.createCall();
-    await expect(scenario.acceptCall(stranger, callId)).rejects.toMatchObject({
+    await expect(scenario.acceptCall(otherHospitalNurse, callId)).rejects.toMatchObject({
       code: 'not_found',
     });
   });

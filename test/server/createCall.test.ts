@@ -102,7 +102,7 @@ describe('idempotency', () => {
 });
 
 describe('withdrawing a request', () => {
-  const withdraw = ({ roomCode, idempotencyKey }: Parameters<typeof sendCall>[0]) =>
+  const withdrawRequest = ({ roomCode, idempotencyKey }: Parameters<typeof sendCall>[0]) =>
     scenario.server.sendRequest(scenario.patient, 'withdrawCallRequest', {
       roomCode,
       idempotencyKey,
@@ -111,20 +111,20 @@ describe('withdrawing a request', () => {
   test('cancels the call that it created', async () => {
     const input = scenario.buildCallInput();
     await sendCall(input);
-    await withdraw(input);
+    await withdrawRequest(input);
     expect(await readCalls()).toMatchObject([{ status: 'cancelled' }]);
   });
 
   test('blocks the request if it arrives later', async () => {
     const input = scenario.buildCallInput();
-    await withdraw(input);
+    await withdrawRequest(input);
     await expect(sendCall(input)).rejects.toMatchObject({ code: 'call_closed' });
     expect(await readCalls()).toEqual([]);
   });
 
   test('of unknown keys is limited', async () => {
-    for (let index = 0; index < 30; index += 1) await withdraw(scenario.buildCallInput());
-    await expect(withdraw(scenario.buildCallInput())).rejects.toMatchObject({
+    for (let index = 0; index < 30; index += 1) await withdrawRequest(scenario.buildCallInput());
+    await expect(withdrawRequest(scenario.buildCallInput())).rejects.toMatchObject({
       code: 'rate_limited',
     });
   });
@@ -133,7 +133,7 @@ describe('withdrawing a request', () => {
     await scenario.createCall();
     const input = scenario.buildCallInput();
     await sendCall(input);
-    await withdraw(input);
+    await withdrawRequest(input);
     expect(await readCalls()).toMatchObject([{ status: 'sent' }]);
   });
 });

@@ -102,10 +102,10 @@ describe('createHospital', () => {
 
 describe('recoverAdmin', () => {
   const password = OTHER_TEST_PASSWORD;
-  let created: Awaited<ReturnType<typeof createHospital>>;
+  let createdHospital: Awaited<ReturnType<typeof createHospital>>;
 
   beforeEach(async () => {
-    created = await createHospital();
+    createdHospital = await createHospital();
   });
 
   function recoverAdmin(
@@ -113,8 +113,8 @@ describe('recoverAdmin', () => {
   ) {
     return server.sendRequest(SIGNED_OUT_CALLER, 'recoverAdmin', {
       idempotencyKey: randomUUID(),
-      hospitalCode: created.hospitalCode,
-      recoveryCode: created.recoveryCode,
+      hospitalCode: createdHospital.hospitalCode,
+      recoveryCode: createdHospital.recoveryCode,
       login: ACCOUNT.login,
       password,
       ...overrides,
@@ -123,7 +123,7 @@ describe('recoverAdmin', () => {
 
   test('the code sets a new password', async () => {
     await recoverAdmin();
-    expect(await getOutcome(signIn(created.hospitalCode, password))).toBe('ok');
+    expect(await getOutcome(signIn(createdHospital.hospitalCode, password))).toBe('ok');
   });
 
   test('a code works once, even for concurrent requests', async () => {
@@ -157,7 +157,7 @@ describe('recoverAdmin', () => {
   });
 
   test('replacing the code invalidates the old one', async () => {
-    const { hospitalId } = created;
+    const { hospitalId } = createdHospital;
     const caller = createStaffCaller({ hospitalId, id: getStaffId(hospitalId, ACCOUNT.login) });
     const { recoveryCode } = await server.sendRequest(caller, 'replaceRecoveryCode', {});
     expect(await getOutcome(recoverAdmin())).toBe('wrong_recovery_code');

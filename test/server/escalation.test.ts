@@ -13,13 +13,13 @@ beforeEach(async () => {
 
 async function addFullStaff() {
   const otherDepartment = await scenario.hospital.addDepartment({ name: 'Surgery' });
-  const elsewhere = { departmentIds: [otherDepartment.id] };
+  const otherDepartmentOptions = { departmentIds: [otherDepartment.id] };
   const [nurse] = await Promise.all([
     scenario.addStaff('nurse'),
     scenario.addStaff('head', { roleIds: ['head_nurse'] }),
-    scenario.addStaff('oncall', { roleIds: ['on_call_doctor'], ...elsewhere }),
+    scenario.addStaff('oncall', { roleIds: ['on_call_doctor'], ...otherDepartmentOptions }),
     scenario.addStaff('offshift', { onShift: false }),
-    scenario.addStaff('surgery', elsewhere),
+    scenario.addStaff('surgery', otherDepartmentOptions),
     scenario.addStaff('disabled', { status: 'disabled' }),
     scenario.addStaff('applicant', { status: 'pending' }),
   ]);

@@ -103,10 +103,10 @@ test('every open call without a nurse in the room has an alert due, and no alert
         await runStep(scenario, staff, step).catch(ignoreRefusal);
         await expectEveryUnattendedCallDue(scenario);
         // One step rings a device at most once for each call and kind, whatever the alert ids.
-        const rings = pushSender
+        const deliveryKeys = pushSender
           .takeDeliveries()
           .map((sent) => [sent.token, sent.callId, sent.kind]);
-        expect(new Set(rings.map(String)).size).toBe(rings.length);
+        expect(new Set(deliveryKeys.map(String)).size).toBe(deliveryKeys.length);
       }
       const sentTokenCount = pushSender.attempts.flatMap(({ tokens }) => tokens).length;
       expect(sentTokenCount).toBe(pushSender.deliveries.length);

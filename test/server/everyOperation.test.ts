@@ -122,34 +122,36 @@ describe('callers without the right', () => {
 
 describe('requests with the ids of another hospital', () => {
   async function sendForeignRequests() {
-    const target = await createSampleServer();
-    const { server } = target;
+    const foreignSample = await createSampleServer();
+    const { server } = foreignSample;
     const sender = await createSampleHospital(server);
     const documentsBefore = await readRawDocuments(server.projectId);
-    for (const [operation, [audience, input]] of Object.entries(target.requests)) {
+    for (const [operation, [audience, input]] of Object.entries(foreignSample.requests)) {
       // A room code or hospital code is itself the permission to use it.
       if ('roomCode' in input || 'hospitalCode' in input) continue;
       await runRequest(server, sender.callers[audience], operation, input);
     }
     const documentsAfter = await readRawDocuments(server.projectId);
-    return { target, sender, documentsBefore, documentsAfter };
+    return { foreignSample, sender, documentsBefore, documentsAfter };
   }
 
   test('change nothing in that hospital', async () => {
-    const { target, documentsBefore, documentsAfter } = await sendForeignRequests();
-    const belongsToTarget = (document: object) =>
-      JSON.stringify(document).includes(target.hospital.id);
-    expect(documentsAfter.filter(belongsToTarget)).toEqual(documentsBefore.filter(belongsToTarget));
+    const { foreignSample, documentsBefore, documentsAfter } = await sendForeignRequests();
+    const belongsToForeignHospital = (document: object) =>
+      JSON.stringify(document).includes(foreignSample.hospital.id);
+    expect(documentsAfter.filter(belongsToForeignHospital)).toEqual(
+      documentsBefore.filter(belongsToForeignHospital),
+    );
   });
 
   test("store none of those ids in the caller's hospital", async () => {
-    const { target, sender, documentsAfter } = await sendForeignRequests();
+    const { foreignSample, sender, documentsAfter } = await sendForeignRequests();
     const listIds = (hospitalId: string) =>
       documentsAfter
         .filter(({ path }) => path.startsWith(`hospitals/${hospitalId}/`))
         .map(({ path }) => path.slice(path.lastIndexOf('/') + 1));
     const senderIds = listIds(sender.hospital.id);
-    const foreignIds = listIds(target.hospital.id).filter((id) => !senderIds.includes(id));
+    const foreignIds = listIds(foreignSample.hospital.id).filter((id) => !senderIds.includes(id));
     const senderData = JSON.stringify(
       documentsAfter.filter(({ path }) => path.includes(sender.hospital.id)),
     );

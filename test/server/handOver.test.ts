@@ -85,9 +85,9 @@ describe('hand-over', () => {
   });
 
   test('anyone may accept while the chosen colleague has not', async () => {
-    const third = await scenario.addStaff('third');
+    const thirdNurse = await scenario.addStaff('third');
     await handOver(holder, colleague.id);
-    await scenario.acceptCall(third, callId);
+    await scenario.acceptCall(thirdNurse, callId);
     expect(await readCall()).toMatchObject({ status: 'accepted', holderStaffId: 'third' });
   });
 

@@ -76,20 +76,20 @@ describe('an open request', () => {
     request = await requestHelp('need_help', { idempotencyKey: 'first-request' });
   });
 
-  const answer = (staff: TestStaff) =>
+  const answerRequest = (staff: TestStaff) =>
     scenario.server.sendRequest(staff.caller, 'answerHelpRequest', request);
-  const close = (staff: TestStaff) =>
+  const closeRequest = (staff: TestStaff) =>
     scenario.server.sendRequest(staff.caller, 'closeHelpRequest', request);
 
   test('repeats every 60 s until it is answered', async () => {
     await scenario.runJobUntilSecond(130);
-    await answer(nurse);
+    await answerRequest(nurse);
     await scenario.runJobUntilSecond(240);
     expect(scenario.takeAlerts()).toEqual([0, 60, 120].map((second) => `${second} s nurse: help`));
   });
 
   test('stops repeating when its sender withdraws it', async () => {
-    await close(sender);
+    await closeRequest(sender);
     await scenario.runJobUntilSecond(60);
     expect(scenario.takeAlerts()).toEqual(['0 s nurse: help']);
   });
@@ -101,12 +101,12 @@ describe('an open request', () => {
   });
 
   test('cannot be withdrawn by anyone else', async () => {
-    await expect(close(nurse)).rejects.toMatchObject({ code: 'forbidden' });
+    await expect(closeRequest(nurse)).rejects.toMatchObject({ code: 'forbidden' });
   });
 
   test('tells a second helper who is coming', async () => {
-    await answer(nurse);
-    await expect(answer(await scenario.addStaff('second'))).rejects.toMatchObject({
+    await answerRequest(nurse);
+    await expect(answerRequest(await scenario.addStaff('second'))).rejects.toMatchObject({
       code: 'already_answered',
       params: { name: 'nurse' },
     });
@@ -114,7 +114,7 @@ describe('an open request', () => {
 
   test('closes by itself 15 minutes after its answer, and each stage is logged', async () => {
     scenario.skipToSecond(10);
-    await answer(nurse);
+    await answerRequest(nurse);
     scenario.skipToSecond(909);
     await scenario.runJobUntilSecond(910);
     expect(await readHelpRequests()).toMatchObject([{ status: 'closed' }]);

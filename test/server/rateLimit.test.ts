@@ -65,17 +65,17 @@ describe('runWithFailureLimit', () => {
   };
   const runAction = (action: () => Promise<unknown>) =>
     getOutcome(runWithFailureLimit(server.dependencies, limit, 'a', action));
-  const succeed = () => Promise.resolve();
+  const runSuccessfulAction = () => Promise.resolve();
 
   test('successes and other refusals are not counted', async () => {
-    await runAction(succeed);
+    await runAction(runSuccessfulAction);
     await runAction(() => Promise.reject(new RequestError('request_pending', 'Pending')));
-    expect(await runAction(succeed)).toBe('ok');
+    expect(await runAction(runSuccessfulAction)).toBe('ok');
   });
 
   test('the action does not run once the failures reach the limit', async () => {
     await runAction(() => Promise.reject(new RequestError('wrong_details', 'Wrong')));
-    expect(await runAction(succeed)).toBe('rate_limited');
+    expect(await runAction(runSuccessfulAction)).toBe('rate_limited');
   });
 });
 

@@ -160,11 +160,11 @@ describe('an action at a shared post', () => {
     const { acceptCall } = await setUpPost();
     const surgery = await hospital.addDepartment();
     const departmentIds = [hospital.department.id, surgery.id];
-    const floater = await hospital.addStaff({ pin: TEST_PIN, departmentIds });
+    const multiDepartmentNurse = await hospital.addStaff({ pin: TEST_PIN, departmentIds });
     const surgeryCall = await hospital.addCall({ departmentId: surgery.id });
 
     await expect(
-      acceptCall(TEST_PIN, { staffId: floater.id, callId: surgeryCall.id }),
+      acceptCall(TEST_PIN, { staffId: multiDepartmentNurse.id, callId: surgeryCall.id }),
     ).rejects.toMatchObject({ code: 'forbidden' });
   });
 

@@ -18,11 +18,11 @@ beforeEach(async () => {
 });
 
 function updateStaff(
-  target: TestStaff,
+  staff: TestStaff,
   changes: { roleIds?: string[]; departmentIds?: string[] },
   actor = admin,
 ) {
-  const { id: staffId, displayName, roleIds, departmentIds } = target;
+  const { id: staffId, displayName, roleIds, departmentIds } = staff;
   return server.sendRequest(actor.caller, 'updateStaff', {
     staffId,
     displayName,
@@ -32,8 +32,8 @@ function updateStaff(
   });
 }
 
-function deactivateStaff(target: TestStaff, actor = admin) {
-  return server.sendRequest(actor.caller, 'deactivateStaff', { staffId: target.id });
+function deactivateStaff(staff: TestStaff, actor = admin) {
+  return server.sendRequest(actor.caller, 'deactivateStaff', { staffId: staff.id });
 }
 
 async function addAcceptedCall(): Promise<string> {
@@ -176,8 +176,8 @@ describe('administrators', () => {
   });
 
   test('one remains when two remove each other at once', async () => {
-    const second = await hospital.addAdmin();
-    await countOutcomes([deactivateStaff(second, admin), deactivateStaff(admin, second)]);
+    const secondAdmin = await hospital.addAdmin();
+    await countOutcomes([deactivateStaff(secondAdmin, admin), deactivateStaff(admin, secondAdmin)]);
     expect(await readActiveAdmins()).toHaveLength(1);
   });
 

@@ -10,7 +10,7 @@ import type { TestHospital, TestStaff } from '../support/TestHospital';
 import { createTestServer } from '../support/testServer';
 
 const translator = new FakeTranslator();
-const translate = jest.spyOn(translator, 'translate');
+const translateSpy = jest.spyOn(translator, 'translate');
 const server = createTestServer({ translator });
 let hospital: TestHospital;
 let nurse: TestStaff;
@@ -38,13 +38,13 @@ beforeEach(async () => {
   nurse = await hospital.addStaff();
   patient = createPatientCaller();
   call = await hospital.addCall({ patientSessionId: patient.uid, patientLang: 'es' });
-  translate.mockClear();
+  translateSpy.mockClear();
 });
 
 test('sending a message does not wait for the translator', async () => {
   await sendSpanishText('Necesito una manta.');
 
-  expect(translate).not.toHaveBeenCalled();
+  expect(translateSpy).not.toHaveBeenCalled();
 });
 
 test('readers of two languages each add their own translation', async () => {
@@ -67,7 +67,7 @@ test('a stored translation is not computed again', async () => {
   await requestTranslation(nurse.caller, messageId, 'en');
   await requestTranslation(nurse.caller, messageId, 'en');
 
-  expect(translate).toHaveBeenCalledTimes(1);
+  expect(translateSpy).toHaveBeenCalledTimes(1);
 });
 
 test('a failed translation is reported and leaves the original', async () => {

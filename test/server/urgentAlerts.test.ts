@@ -3,12 +3,12 @@ import type { TestStaff } from '../support/TestHospital';
 
 let scenario: CallScenario;
 let nurse: TestStaff;
-let head: TestStaff;
+let headNurse: TestStaff;
 let callId: string;
 
 beforeEach(async () => {
   scenario = await CallScenario.create();
-  [nurse, head] = await Promise.all([
+  [nurse, headNurse] = await Promise.all([
     scenario.addStaff('nurse'),
     scenario.addStaff('head', { roleIds: ['head_nurse'] }),
     scenario.addStaff('surgery', { departmentIds: ['surgery'] }),
@@ -64,7 +64,7 @@ describe('I feel worse', () => {
   test("a colleague's acceptance stops the chain and leaves the holder", async () => {
     await scenario.acceptCall(nurse, callId);
     await scenario.reportFeelingWorse(callId);
-    await acceptUrgentAlert(head);
+    await acceptUrgentAlert(headNurse);
     scenario.takeAlerts();
     await scenario.runJobUntilSecond(119);
     expect(scenario.takeAlerts()).toEqual([]);
@@ -86,7 +86,7 @@ describe('I feel worse', () => {
   test('a second acceptance names the first', async () => {
     await scenario.acceptCall(nurse, callId);
     await scenario.reportFeelingWorse(callId);
-    await acceptUrgentAlert(head);
+    await acceptUrgentAlert(headNurse);
     await expect(acceptUrgentAlert(nurse)).rejects.toMatchObject({
       code: 'already_accepted',
       params: { name: 'head' },
@@ -95,7 +95,7 @@ describe('I feel worse', () => {
 
   test('accepting the urgent alert of an unheld call accepts the call', async () => {
     await scenario.reportFeelingWorse(callId);
-    await acceptUrgentAlert(head);
+    await acceptUrgentAlert(headNurse);
     expect(await scenario.hospital.readCall(callId)).toMatchObject({
       status: 'accepted',
       holderStaffId: 'head',

@@ -10,8 +10,8 @@ export function getLaunchButton(page: Page, tap: LaunchTap): Locator {
 /** Opens a room link with the app's download held back. Returns the function that releases it. */
 export async function openLaunchScreen(page: Page, roomCode: string): Promise<() => void> {
   let releaseApp = () => {};
-  const release = new Promise<void>((resolve) => (releaseApp = resolve));
-  await page.route(APP_SCRIPT_PATTERN, (route) => release.then(() => route.continue()));
+  const appReleased = new Promise<void>((resolve) => (releaseApp = resolve));
+  await page.route(APP_SCRIPT_PATTERN, (route) => appReleased.then(() => route.continue()));
   await page.goto(`/r/${roomCode}`, { waitUntil: 'commit' });
   await getLaunchButton(page, 'emergency').waitFor();
   return releaseApp;
