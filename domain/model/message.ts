@@ -16,9 +16,8 @@ export const voiceSummarySchema = v.object({
 export type VoiceSummary = v.InferOutput<typeof voiceSummarySchema>;
 
 /** A recording on the sender's phone that has yet to be uploaded. */
-export interface VoiceRecording extends VoiceSummary {
-  uri: string;
-}
+export const voiceRecordingSchema = v.object({ ...voiceSummarySchema.entries, uri: v.string() });
+export type VoiceRecording = v.InferOutput<typeof voiceRecordingSchema>;
 
 /** Exactly one of `text`, `quickReplyKey` and `voiceFileId` is set. */
 export const messageSchema = v.object({

@@ -7,6 +7,7 @@ import { advanceTime } from '../../../test/support/chat/voiceMocks';
 import { buildCall } from '../../../test/support/documents';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { pressButton } from '../../../test/support/screenActions';
+import { resetStore } from '../../../test/support/stores';
 import { translationRequestStore } from '../../services/chat/translationRequests';
 import { createVoicePlayer } from '../../services/chat/voicePlayer';
 import { fetchDocument } from '../../services/firebase/database';
@@ -29,7 +30,7 @@ afterEach(() => jest.useRealTimers());
 
 beforeEach(() => {
   jest.useFakeTimers();
-  translationRequestStore.setState({}, true);
+  resetStore(translationRequestStore);
   jest.mocked(sendRequest).mockReset().mockResolvedValue(null);
 });
 

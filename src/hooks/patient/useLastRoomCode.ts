@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { readLastRoomCode } from '../../services/patient/roomStorage';
+import { storedLastRoomCode } from '../../services/patient/roomStorage';
 
 export function useLastRoomCode(): string | null {
   const [roomCode, setRoomCode] = useState<string | null>(null);
-  useFocusEffect(useCallback(() => void readLastRoomCode().then(setRoomCode), []));
+  useFocusEffect(useCallback(() => void storedLastRoomCode.read().then(setRoomCode), []));
   return roomCode;
 }

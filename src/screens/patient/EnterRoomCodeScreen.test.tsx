@@ -3,7 +3,7 @@ import { FakePatientGateway } from '../../../test/support/FakePatientGateway';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { createPatientGateway } from '../../services/patient/patientGateway';
 import { EMERGENCY_DRAFT, enqueueCall, INITIAL_ROOM_STATE } from '../../services/patient/roomState';
-import { writeLastRoomCode, writeRoomState } from '../../services/patient/roomStorage';
+import { createStoredRoom, storedLastRoomCode } from '../../services/patient/roomStorage';
 import { EnterRoomCodeScreen } from './EnterRoomCodeScreen';
 
 jest.mock('../../services/patient/patientGateway');
@@ -33,8 +33,10 @@ it('shows an error at the field for a short code', async () => {
 it('resumes the last room’s unsent call and links to it', async () => {
   const gateway = new FakePatientGateway();
   jest.mocked(createPatientGateway).mockReturnValue(gateway);
-  writeLastRoomCode('ABCDEFGH23');
-  writeRoomState('ABCDEFGH23', enqueueCall(INITIAL_ROOM_STATE, EMERGENCY_DRAFT, 'key-1', 0));
+  storedLastRoomCode.write('ABCDEFGH23');
+  createStoredRoom('ABCDEFGH23').write(
+    enqueueCall(INITIAL_ROOM_STATE, EMERGENCY_DRAFT, 'key-1', 0),
+  );
 
   const { onNavigate } = renderWithProviders(<EnterRoomCodeScreen />);
   fireEvent.press(await screen.findByRole('button', { name: /See your open call/ }));

@@ -1,4 +1,5 @@
-import { z } from 'zod';
+import superjson from 'superjson';
+import * as v from 'valibot';
 import type { InviteLink } from '../../../domain/model/invite';
 import type { OperationInput, OperationName } from '../../../domain/requests/endpoints';
 import { ACCOUNT_TIMEOUT_MS } from '../firebase/operations';
@@ -11,7 +12,7 @@ type Input<Name extends AccountOperation> = OperationInput<'handleAccountRequest
 
 export type SignInDetails = Input<'signIn'>;
 
-const lastHospitalCode = createStoredValue('wardlight.lastHospitalCode.v1', z.string());
+const lastHospitalCode = createStoredValue('wardlight.lastHospitalCode.v1', v.string(), superjson);
 
 function sendAccountRequest<Name extends AccountOperation>(operation: Name, input: Input<Name>) {
   return sendRequest('handleAccountRequest', operation, input, { timeoutMs: ACCOUNT_TIMEOUT_MS });

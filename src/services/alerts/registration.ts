@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 import type { AppPushSender } from '../../../domain/pushSender';
-import { deviceStore } from '../device/deviceRegistration';
+import { clearDeviceToken, deviceStore, resetDeviceState } from '../device/deviceRegistration';
 import type { Unsubscribe } from '../firebase/types';
 import { getStaffSession } from '../session/sessionStore';
 import { alertStore } from './alertStore';
@@ -56,7 +56,7 @@ export async function synchronizeRegistration(): Promise<void> {
 export function startRegistration(sender: AppPushSender): Unsubscribe {
   const registration: Registration = { sender, reportedPermission: null, pendingCheck: null };
   activeRegistration = registration;
-  deviceStore.setState(deviceStore.getInitialState());
+  resetDeviceState();
 
   function checkRegistration(): void {
     if (registration.pendingCheck) return;
@@ -72,6 +72,6 @@ export function startRegistration(sender: AppPushSender): Unsubscribe {
     activeRegistration = null;
     clearInterval(timer);
     appStateSubscription.remove();
-    deviceStore.setState({ token: null });
+    clearDeviceToken();
   };
 }

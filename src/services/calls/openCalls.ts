@@ -1,8 +1,9 @@
 import { isEqual, throttle } from 'es-toolkit';
-import { z } from 'zod';
+import superjson from 'superjson';
+import * as v from 'valibot';
 import { compareCalls } from '../../../domain/calls/status';
-import type { Call } from '../../../domain/model/call';
-import type { HelpRequest } from '../../../domain/model/helpRequest';
+import { callSchema } from '../../../domain/model/call';
+import { helpRequestSchema } from '../../../domain/model/helpRequest';
 import { subscribeToQueryUnion } from '../firebase/queryUnion';
 import type { Observer, Unsubscribe } from '../firebase/types';
 import { getServerTime } from '../serverClock';
@@ -13,7 +14,6 @@ import {
   sessionStore,
   type MemberSession,
 } from '../session/sessionStore';
-import { createDocumentSchema } from '../storage/documentSchema';
 import { createStoredValue } from '../storage/storedValue';
 import {
   buildOpenCallQueries,
@@ -28,12 +28,13 @@ type Lists = Pick<OpenCallsState, 'calls' | 'helpRequests'>;
 
 const storedLists = createStoredValue(
   'wardlight.openCalls.v1',
-  z.object({
-    memberId: z.string(),
-    calls: z.array(createDocumentSchema<Call>()),
-    helpRequests: z.array(createDocumentSchema<HelpRequest>()),
-    updatedAt: z.date().nullable(),
+  v.object({
+    memberId: v.string(),
+    calls: v.array(callSchema),
+    helpRequests: v.array(helpRequestSchema),
+    updatedAt: v.nullable(v.date()),
   }),
+  superjson,
 );
 
 function getScope(session: MemberSession): CallScope {

@@ -7,14 +7,14 @@ import { hasErrorCode, RequestError } from '../../../domain/errors';
 import type { Language } from '../../../domain/languages';
 import type { Call } from '../../../domain/model/call';
 import type { SendMessageInput } from '../../../domain/requests/chat';
+import { createListSchema, createStoredValue } from '../storage/storedValue';
 import {
   buildSendInput,
-  isPendingMessage,
+  pendingMessageSchema,
   type MessageDraft,
   type PendingMessage,
 } from './pendingMessage';
 import { deleteRecording } from './recordingFiles';
-import { readStoredList, writeStoredList } from './storedList';
 
 export const RETRY_DELAY_MS = 3_000;
 const TEXT_TIMEOUT_MS = 10_000;
@@ -34,8 +34,8 @@ export interface OutboxOptions {
   canRetryUnattended: () => boolean;
 }
 
-/** Messages of one lane are sent in order. An urgent reply never waits behind an upload. */
-function getLane({ callId, draft }: PendingMessage): string {
+/** Messages with the same queue key are sent in order. An urgent reply never waits behind an upload. */
+function getQueueKey({ callId, draft }: PendingMessage): string {
   const isUrgent = draft.kind === 'quick_reply' && draft.key === URGENT_QUICK_REPLY_KEY;
   return isUrgent ? `${callId}/urgent` : callId;
 }
@@ -44,14 +44,15 @@ function isUnsent({ status }: PendingMessage): boolean {
   return status === 'sending' || status === 'waiting';
 }
 
-function releaseDraft({ draft }: PendingMessage): void {
+function deleteDraftFile({ draft }: PendingMessage): void {
   if (draft.kind === 'voice') deleteRecording(draft.recording.uri);
 }
 
 /** Holds messages, across restarts, until the server has them. A retry reuses the message's id. */
 export class Outbox {
-  readonly store = createStore<{ messages: PendingMessage[] }>(() => ({ messages: [] }));
-  private readonly activeLanes = new Set<string>();
+  private readonly messageStore = createStore(() => ({ messages: [] as PendingMessage[] }));
+  readonly store = this.messageStore;
+  private readonly activeQueueKeys = new Set<string>();
   private restorePromise: Promise<void> | undefined;
 
   constructor(private readonly options: OutboxOptions) {}
@@ -59,7 +60,7 @@ export class Outbox {
   /** Loads the stored messages once, and sends whatever is unsent. */
   async resume(): Promise<void> {
     await (this.restorePromise ??= this.restoreMessages());
-    for (const lane of this.getMessages().map(getLane)) void this.sendLane(lane);
+    for (const queueKey of this.getMessages().map(getQueueKey)) void this.flushQueue(queueKey);
   }
 
   /** Returns the message's id. */
@@ -77,7 +78,7 @@ export class Outbox {
       status: 'sending',
       errorCode: null,
     };
-    this.store.setState({ messages: [...this.getMessages(), message] });
+    this.messageStore.setState({ messages: [...this.getMessages(), message] });
     void this.resume();
     return message.id;
   }
@@ -89,33 +90,31 @@ export class Outbox {
 
   remove(messageId: string): void {
     const messages = this.getMessages();
-    messages.filter(({ id }) => id === messageId).forEach(releaseDraft);
-    this.store.setState({ messages: messages.filter(({ id }) => id !== messageId) });
+    messages.filter(({ id }) => id === messageId).forEach(deleteDraftFile);
+    this.messageStore.setState({ messages: messages.filter(({ id }) => id !== messageId) });
   }
 
   private getMessages(): PendingMessage[] {
-    return this.store.getState().messages;
+    return this.messageStore.getState().messages;
   }
 
   private updateMessages(
     isMatch: (message: PendingMessage) => boolean,
     changes: Partial<PendingMessage>,
   ): void {
-    this.store.setState({
+    this.messageStore.setState({
       messages: this.getMessages().map((item) => (isMatch(item) ? { ...item, ...changes } : item)),
     });
   }
 
   private async restoreMessages(): Promise<void> {
     const { storageKey, canRetryUnattended } = this.options;
-    const storedMessages = await readStoredList(storageKey, isPendingMessage);
-    this.store.subscribe(({ messages }) =>
-      writeStoredList(
-        storageKey,
-        messages.filter(({ status }) => status !== 'sent'),
-      ),
+    const storedList = createStoredValue(storageKey, createListSchema(pendingMessageSchema));
+    const storedMessages = (await storedList.read()) ?? [];
+    this.messageStore.subscribe(({ messages }) =>
+      storedList.write(messages.filter(({ status }) => status !== 'sent')),
     );
-    this.store.setState({ messages: [...storedMessages, ...this.getMessages()] });
+    this.messageStore.setState({ messages: [...storedMessages, ...this.getMessages()] });
 
     for (const message of storedMessages) {
       if (Date.now() - message.queuedAtMs > MAX_STORED_AGE_MS) this.remove(message.id);
@@ -125,23 +124,23 @@ export class Outbox {
     }
   }
 
-  private async sendLane(lane: string): Promise<void> {
-    if (this.activeLanes.has(lane)) return;
-    this.activeLanes.add(lane);
+  private async flushQueue(queueKey: string): Promise<void> {
+    if (this.activeQueueKeys.has(queueKey)) return;
+    this.activeQueueKeys.add(queueKey);
     const isQueued = (message: PendingMessage) =>
       isUnsent(message) &&
-      getLane(message) === lane &&
+      getQueueKey(message) === queueKey &&
       message.senderId === this.options.getSenderId();
 
-    let next = this.getMessages().find(isQueued);
-    while (next) {
-      if ((await this.attemptSend(next)) === 'retry') {
+    let nextMessage = this.getMessages().find(isQueued);
+    while (nextMessage) {
+      if ((await this.attemptSend(nextMessage)) === 'retry') {
         this.updateMessages(isQueued, { status: 'waiting' });
         await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS));
       }
-      next = this.getMessages().find(isQueued);
+      nextMessage = this.getMessages().find(isQueued);
     }
-    this.activeLanes.delete(lane);
+    this.activeQueueKeys.delete(queueKey);
   }
 
   private async attemptSend(message: PendingMessage): Promise<'settled' | 'retry'> {

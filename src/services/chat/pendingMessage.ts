@@ -1,42 +1,42 @@
-import type { QuickReplyKey } from '../../../domain/chat/quickReplies';
+import * as v from 'valibot';
+
+import { QUICK_REPLY_KEYS } from '../../../domain/chat/quickReplies';
 import type { ErrorCode } from '../../../domain/errors';
-import type { Language } from '../../../domain/languages';
-import type { VoiceRecording } from '../../../domain/model/message';
+import { LANGUAGES } from '../../../domain/languages';
+import { voiceRecordingSchema } from '../../../domain/model/message';
 import type { MessageContent, SendMessageInput } from '../../../domain/requests/chat';
 import { readRecordingAsBase64 } from './recordingFiles';
 
-export type MessageDraft =
-  | { kind: 'text'; text: string }
-  | { kind: 'quick_reply'; key: QuickReplyKey }
-  | { kind: 'voice'; recording: VoiceRecording; isCallReason: boolean };
+const messageDraftSchema = v.variant('kind', [
+  v.object({ kind: v.literal('text'), text: v.string() }),
+  v.object({
+    kind: v.literal('quick_reply'),
+    key: v.picklist(Object.values(QUICK_REPLY_KEYS).flat()),
+  }),
+  v.object({
+    kind: v.literal('voice'),
+    recording: voiceRecordingSchema,
+    isCallReason: v.boolean(),
+  }),
+]);
+export type MessageDraft = v.InferOutput<typeof messageDraftSchema>;
 
-/**
- * `waiting` is retried automatically and `failed` only on request. `sent` lasts from the server's
- * acknowledgement until the chat's listener delivers the message.
- */
-export type DeliveryStatus = 'sending' | 'waiting' | 'failed' | 'sent';
-
-export interface PendingMessage {
-  id: string;
-  hospitalId: string;
-  callId: string;
-  senderId: string;
-  lang: Language;
-  draft: MessageDraft;
-  queuedAtMs: number;
-  status: DeliveryStatus;
-  errorCode: ErrorCode | null;
-}
-
-/** Checks what the outbox and the list rely on. The server validates the content. */
-export function isPendingMessage(value: unknown): value is PendingMessage {
-  const message = value as Partial<PendingMessage> | null;
-  return (
-    typeof message?.id === 'string' &&
-    typeof message.queuedAtMs === 'number' &&
-    ['text', 'quick_reply', 'voice'].includes(message.draft?.kind ?? '')
-  );
-}
+export const pendingMessageSchema = v.object({
+  id: v.string(),
+  hospitalId: v.string(),
+  callId: v.string(),
+  senderId: v.string(),
+  lang: v.picklist(LANGUAGES),
+  draft: messageDraftSchema,
+  queuedAtMs: v.number(),
+  /**
+   * `waiting` is retried automatically and `failed` only on request. `sent` lasts from the server's
+   * acknowledgement until the chat's listener delivers the message.
+   */
+  status: v.picklist(['sending', 'waiting', 'failed', 'sent']),
+  errorCode: v.nullable(v.custom<ErrorCode>((code) => typeof code === 'string')),
+});
+export type PendingMessage = v.InferOutput<typeof pendingMessageSchema>;
 
 async function buildContent(draft: MessageDraft): Promise<MessageContent> {
   if (draft.kind !== 'voice') return draft;

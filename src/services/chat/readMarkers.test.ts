@@ -1,7 +1,7 @@
 import { buildCall } from '../../../test/support/documents';
 import { buildStaffSession } from '../../../test/support/sessions';
 import { sessionStore } from '../session/sessionStore';
-import { countUnread, markChatRead, readMarkerStore } from './readMarkers';
+import { countUnreadMessages, markChatRead, readMarkerStore } from './readMarkers';
 
 const call = buildCall({ patientMessageCount: 2 });
 
@@ -14,11 +14,11 @@ beforeEach(async () => {
 });
 
 test('only messages after the last reading are unread', () => {
-  expect(countUnread(getMarkers(), { ...call, patientMessageCount: 3 }, 'staff')).toBe(1);
+  expect(countUnreadMessages(getMarkers(), { ...call, patientMessageCount: 3 }, 'staff')).toBe(1);
 });
 
 test('a colleague who signs in on the same phone has their own count', () => {
   signInAs('second-nurse');
 
-  expect(countUnread(getMarkers(), call, 'staff')).toBe(2);
+  expect(countUnreadMessages(getMarkers(), call, 'staff')).toBe(2);
 });

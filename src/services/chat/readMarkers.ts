@@ -1,28 +1,33 @@
+import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 
 import type { Call } from '../../../domain/model/call';
 import type { SenderKind } from '../../../domain/model/message';
 import { getMember, isMemberSession, sessionStore } from '../session/sessionStore';
-import { readStoredList, writeStoredList } from './storedList';
+import type { ReadonlyStore } from '../storage/readonlyStore';
+import { createListSchema, createStoredValue } from '../storage/storedValue';
 
-const STORAGE_KEY = 'wardlight.chatReadMarkers';
 const MAX_MARKER_COUNT = 100;
 
 /** How many of the other side's messages this device has shown to one reader of one call. */
-interface ReadMarker {
-  callId: string;
-  readerId: string;
-  readCount: number;
-}
+const readMarkerSchema = v.object({
+  callId: v.string(),
+  readerId: v.string(),
+  readCount: v.number(),
+});
+type ReadMarker = v.InferOutput<typeof readMarkerSchema>;
 
-/** Newest first. Null until storage has been read. */
-export const readMarkerStore = createStore<{ markers: ReadMarker[] | null }>(() => ({
+const storedMarkers = createStoredValue(
+  'wardlight.chatReadMarkers',
+  createListSchema(readMarkerSchema),
+);
+
+const store = createStore<{ markers: ReadMarker[] | null }>(() => ({
   markers: null,
 }));
 
-function isReadMarker(value: unknown): value is ReadMarker {
-  return typeof (value as Partial<ReadMarker> | null)?.readCount === 'number';
-}
+/** Newest first. Null until storage has been read. */
+export const readMarkerStore: ReadonlyStore<{ markers: ReadMarker[] | null }> = store;
 
 /** Staff take turns on one phone, and each has their own unread count. */
 function getReaderId(readerKind: SenderKind): string {
@@ -38,7 +43,11 @@ function getIncomingCount(call: Call, readerKind: SenderKind): number {
   return readerKind === 'patient' ? call.staffMessageCount : call.patientMessageCount;
 }
 
-export function countUnread(markers: ReadMarker[], call: Call, readerKind: SenderKind): number {
+export function countUnreadMessages(
+  markers: ReadMarker[],
+  call: Call,
+  readerKind: SenderKind,
+): number {
   const readCount = markers.find((marker) => isMarkerOf(marker, call, readerKind))?.readCount ?? 0;
   return Math.max(0, getIncomingCount(call, readerKind) - readCount);
 }
@@ -46,15 +55,15 @@ export function countUnread(markers: ReadMarker[], call: Call, readerKind: Sende
 let restorePromise: Promise<void> | undefined;
 
 export function restoreReadMarkers(): Promise<void> {
-  return (restorePromise ??= readStoredList(STORAGE_KEY, isReadMarker).then((markers) =>
-    readMarkerStore.setState({ markers }),
-  ));
+  return (restorePromise ??= storedMarkers
+    .read()
+    .then((markers) => store.setState({ markers: markers ?? [] })));
 }
 
 export async function markChatRead(call: Call, readerKind: SenderKind): Promise<void> {
   await restoreReadMarkers();
-  const previousMarkers = readMarkerStore.getState().markers ?? [];
-  if (countUnread(previousMarkers, call, readerKind) === 0) return;
+  const previousMarkers = store.getState().markers ?? [];
+  if (countUnreadMessages(previousMarkers, call, readerKind) === 0) return;
 
   const markers = [
     {
@@ -64,6 +73,6 @@ export async function markChatRead(call: Call, readerKind: SenderKind): Promise<
     },
     ...previousMarkers.filter((marker) => !isMarkerOf(marker, call, readerKind)),
   ].slice(0, MAX_MARKER_COUNT);
-  readMarkerStore.setState({ markers });
-  writeStoredList(STORAGE_KEY, markers);
+  store.setState({ markers });
+  storedMarkers.write(markers);
 }

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Language } from '../../../domain/languages';
 import { sendRequest } from '../firebase/requests';
+import type { ReadonlyStore } from '../storage/readonlyStore';
 import type { ChatTarget } from './chatTarget';
 
 /** Allows for the translation function's cold start. The original is on screen meanwhile. */
@@ -14,10 +15,12 @@ interface TranslationRequest {
   lang: Language;
 }
 
+type RequestStatuses = Partial<Record<string, 'requested' | 'failed'>>;
+
+const store = createStore<RequestStatuses>(() => ({}));
+
 /** `requested` outlasts the response, because the translation itself arrives through a listener. */
-export const translationRequestStore = createStore<Partial<Record<string, 'requested' | 'failed'>>>(
-  () => ({}),
-);
+export const translationRequestStore: ReadonlyStore<RequestStatuses> = store;
 
 export function getTranslationKey({ target, messageId, lang }: TranslationRequest): string {
   return [target.identity, target.callId, messageId ?? 'reason', lang].join('/');
@@ -26,8 +29,8 @@ export function getTranslationKey({ target, messageId, lang }: TranslationReques
 /** Does nothing while the same request is outstanding or has succeeded. */
 export function requestTranslation(request: TranslationRequest): void {
   const key = getTranslationKey(request);
-  if (translationRequestStore.getState()[key] === 'requested') return;
-  translationRequestStore.setState({ [key]: 'requested' });
+  if (store.getState()[key] === 'requested') return;
+  store.setState({ [key]: 'requested' });
 
   const { target, messageId, lang } = request;
   sendRequest(
@@ -35,5 +38,5 @@ export function requestTranslation(request: TranslationRequest): void {
     'translateText',
     { hospitalId: target.hospitalId, callId: target.callId, messageId, lang },
     { identity: target.identity, timeoutMs: TRANSLATION_TIMEOUT_MS },
-  ).catch(() => translationRequestStore.setState({ [key]: 'failed' }));
+  ).catch(() => store.setState({ [key]: 'failed' }));
 }

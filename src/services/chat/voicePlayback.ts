@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { RequestError } from '../../../domain/errors';
 import type { VoiceFile } from '../../../domain/model/message';
 import { fetchDocument } from '../firebase/database';
+import type { ReadonlyStore } from '../storage/readonlyStore';
 import { getChatPath, type ChatTarget } from './chatTarget';
 import { readRecordingAsBase64 } from './recordingFiles';
 import { createVoicePlayer } from './voicePlayer';
@@ -20,8 +21,10 @@ interface Playback {
   positionMs: number;
 }
 
+const store = createStore<{ playback: Playback | null }>(() => ({ playback: null }));
+
 /** One voice message plays at a time. */
-export const playbackStore = createStore<{ playback: Playback | null }>(() => ({ playback: null }));
+export const playbackStore: ReadonlyStore<{ playback: Playback | null }> = store;
 
 let activePlayer: VoicePlayer | null = null;
 let activeLoad: AbortController | null = null;
@@ -38,7 +41,7 @@ async function loadAudioAsBase64(source: VoiceSource): Promise<string> {
 }
 
 function updatePlayback(changes: Partial<Playback>): void {
-  playbackStore.setState(({ playback }) => ({ playback: playback && { ...playback, ...changes } }));
+  store.setState(({ playback }) => ({ playback: playback && { ...playback, ...changes } }));
 }
 
 function reportFailure(error: unknown): void {
@@ -50,14 +53,14 @@ export function stopPlayback(): void {
   activeLoad?.abort();
   activePlayer?.release();
   activePlayer = null;
-  playbackStore.setState({ playback: null });
+  store.setState({ playback: null });
 }
 
 export async function startPlayback(ownerId: string, source: VoiceSource): Promise<void> {
   stopPlayback();
   activeLoad = new AbortController();
   const { signal } = activeLoad;
-  playbackStore.setState({ playback: { ownerId, status: 'loading', positionMs: 0 } });
+  store.setState({ playback: { ownerId, status: 'loading', positionMs: 0 } });
   try {
     const audioBase64 = await loadAudioAsBase64(source);
     if (signal.aborted) return;

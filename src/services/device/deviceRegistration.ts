@@ -1,14 +1,16 @@
 import { Platform } from 'react-native';
-import { z } from 'zod';
+import superjson from 'superjson';
+import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 import type { DevicePlatform } from '../../../domain/model/device';
 import { sendRequest } from '../firebase/requests';
+import type { ReadonlyStore } from '../storage/readonlyStore';
 import { createStoredValue } from '../storage/storedValue';
 
 export const DEVICE_PLATFORM = Platform.OS as DevicePlatform;
 
 /** Lets a restarted app keep its token. The server issues a new one to anyone but its owner. */
-const storedToken = createStoredValue('wardlight.deviceToken.v1', z.string());
+const storedToken = createStoredValue('wardlight.deviceToken.v1', v.string(), superjson);
 
 interface DeviceState {
   /** The signed-in staff member's push token, which is the id of this device's document. */
@@ -17,10 +19,16 @@ interface DeviceState {
   isUnregistering: boolean;
 }
 
-export const deviceStore = createStore<DeviceState>(() => ({
+const store = createStore<DeviceState>(() => ({
   token: null,
   isUnregistering: false,
 }));
+
+export const deviceStore: ReadonlyStore<DeviceState> = store;
+
+export const clearDeviceToken = () => store.setState({ token: null });
+export const allowDeviceRegistration = () => store.setState({ isUnregistering: false });
+export const resetDeviceState = () => store.setState(store.getInitialState());
 
 export async function registerCurrentDevice(notificationsGranted: boolean): Promise<string> {
   const { token } = await sendRequest('handleCallRequest', 'registerDevice', {
@@ -29,20 +37,20 @@ export async function registerCurrentDevice(notificationsGranted: boolean): Prom
     notificationsGranted,
   });
   storedToken.write(token);
-  deviceStore.setState({ token });
+  store.setState({ token });
   return token;
 }
 
 export async function unregisterCurrentDevice(): Promise<void> {
   const token = await storedToken.read();
   if (token === null) return;
-  deviceStore.setState({ isUnregistering: true });
+  store.setState({ isUnregistering: true });
   try {
     await sendRequest('handleCallRequest', 'unregisterDevice', { token });
   } catch (error) {
-    deviceStore.setState({ isUnregistering: false });
+    allowDeviceRegistration();
     throw error;
   }
   storedToken.clear();
-  deviceStore.setState({ token: null });
+  clearDeviceToken();
 }

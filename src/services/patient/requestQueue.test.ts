@@ -30,6 +30,7 @@ function startClient(gateway = new FakePatientGateway(), storedState?: StoredRoo
   const onCallCreated = jest.fn();
   const { flush } = createRequestQueue({
     store,
+    applyUpdate: store.setState,
     gateway,
     createIdempotencyKey,
     getServerNowMs: Date.now,

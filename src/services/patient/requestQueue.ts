@@ -1,6 +1,6 @@
-import type { StoreApi } from 'zustand';
 import { hasErrorCode } from '../../../domain/errors';
 import { URGENT_COOLDOWN_SECONDS } from '../../../domain/limits';
+import type { ReadonlyStore } from '../storage/readonlyStore';
 import type { PatientGateway } from './patientGateway.types';
 import {
   applyCallCreated,
@@ -24,7 +24,8 @@ const FIRST_RETRY_DELAY_MS = 500;
 export const MAX_RETRY_DELAY_MS = 3000;
 
 interface RequestQueueDependencies {
-  store: StoreApi<RoomState>;
+  store: ReadonlyStore<RoomState>;
+  applyUpdate: (update: StateUpdate) => void;
   gateway: PatientGateway;
   createIdempotencyKey: () => string;
   getServerNowMs: () => number;
@@ -54,6 +55,7 @@ function isExpired(request: PatientRequest): boolean {
  */
 export function createRequestQueue({
   store,
+  applyUpdate,
   gateway,
   createIdempotencyKey,
   getServerNowMs,
@@ -143,7 +145,7 @@ export function createRequestQueue({
 
   function completeRequest(request: PatientRequest, update: StateUpdate): void {
     failureCount = 0;
-    store.setState((state) =>
+    applyUpdate((state) =>
       update({
         ...state,
         requests: state.requests.filter((queued) => queued !== request),
@@ -153,8 +155,8 @@ export function createRequestQueue({
     flush();
   }
 
-  function markDelayed(): void {
-    store.setState({ delivery: 'delayed' });
+  function setDelivery(delivery: RoomState['delivery']): void {
+    applyUpdate((state) => ({ ...state, delivery }));
   }
 
   async function attemptRequest(request: PatientRequest): Promise<void> {
@@ -166,7 +168,7 @@ export function createRequestQueue({
       const update = getRefusalUpdate(request, error);
       if (update) return completeRequest(request, update);
       if (!hasErrorCode(error, 'unreachable')) console.warn(`Retrying "${request.kind}"`, error);
-      markDelayed();
+      setDelivery('delayed');
       clearTimeout(retryTimer);
       retryTimer = setTimeout(flush, getRetryDelayMs(failureCount++));
     }
@@ -177,9 +179,9 @@ export function createRequestQueue({
     clearTimeout(retryTimer);
     clearTimeout(slowRequestTimer);
     const [request] = store.getState().requests;
-    if (!request) return store.setState({ delivery: 'normal' });
-    if (isExpired(request)) return store.setState({ delivery: 'expired' });
-    slowRequestTimer = setTimeout(markDelayed, SLOW_REQUEST_MS);
+    if (!request) return setDelivery('normal');
+    if (isExpired(request)) return setDelivery('expired');
+    slowRequestTimer = setTimeout(() => setDelivery('delayed'), SLOW_REQUEST_MS);
     void attemptRequest(request);
   }
 

@@ -4,6 +4,7 @@ import { isValidCode, ROOM_CODE_LENGTH } from '../../../domain/codes';
 import { hasErrorCode } from '../../../domain/errors';
 import type { Unsubscribe } from '../firebase/types';
 import { getServerTime } from '../serverClock';
+import type { ReadonlyStore } from '../storage/readonlyStore';
 import { createPatientGateway } from './patientGateway';
 import { ensurePatientSignIn } from './patientSignIn';
 import { createRequestQueue, getRetryDelayMs } from './requestQueue';
@@ -18,7 +19,7 @@ import {
   type CallReference,
   type RoomState,
 } from './roomState';
-import { readRoomState, writeLastRoomCode, writeRoomState } from './roomStorage';
+import { createStoredRoom, storedLastRoomCode } from './roomStorage';
 import { uploadVoiceReason } from './voiceReason';
 import { watchCall } from './watchCall';
 
@@ -28,9 +29,11 @@ const getServerNowMs = () => getServerTime().getTime();
 
 function createRoomSession(roomCode: string) {
   const store = createStore<RoomState>(() => INITIAL_ROOM_STATE);
+  const storedRoom = createStoredRoom(roomCode);
   const gateway = createPatientGateway(roomCode);
   const queue = createRequestQueue({
     store,
+    applyUpdate: store.setState,
     gateway,
     createIdempotencyKey,
     getServerNowMs,
@@ -39,23 +42,23 @@ function createRoomSession(roomCode: string) {
   let stopWatchingCall: Unsubscribe | undefined;
   let lookupRetryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  async function lookUpRoom(failureCount = 0): Promise<void> {
+  async function loadRoom(failureCount = 0): Promise<void> {
     clearTimeout(lookupRetryTimer);
     try {
       store.setState({ room: await gateway.getRoom(), roomLookup: 'found' });
-      writeLastRoomCode(roomCode);
+      storedLastRoomCode.write(roomCode);
     } catch (error) {
       if (hasErrorCode(error, 'room_not_found')) return store.setState({ roomLookup: 'not_found' });
       store.setState({ roomLookup: 'unreachable' });
       clearTimeout(lookupRetryTimer);
       lookupRetryTimer = setTimeout(
-        () => lookUpRoom(failureCount + 1),
+        () => loadRoom(failureCount + 1),
         getRetryDelayMs(failureCount),
       );
     }
   }
 
-  function followCall(call: CallReference | null): void {
+  function subscribeToCall(call: CallReference | null): void {
     stopWatchingCall?.();
     stopWatchingCall = undefined;
     store.setState({ isConnectionLost: false });
@@ -78,22 +81,22 @@ function createRoomSession(roomCode: string) {
       requests !== previous.requests ||
       activeCall !== previous.activeCall
     ) {
-      writeRoomState(roomCode, state);
+      storedRoom.write({ room, requests, activeCall });
     }
-    if (activeCall?.callId !== previous.activeCall?.callId) followCall(activeCall);
+    if (activeCall?.callId !== previous.activeCall?.callId) subscribeToCall(activeCall);
   }
 
   async function restoreState(): Promise<void> {
-    const storedState = await readRoomState(roomCode);
+    const storedState = await storedRoom.read();
     store.setState({ ...storedState, isRestored: true });
     store.subscribe(handleStateChange);
-    followCall(store.getState().activeCall);
+    subscribeToCall(store.getState().activeCall);
     queue.flush();
   }
 
   const restoration = restoreState();
 
-  function enqueue(update: (state: RoomState) => RoomState): void {
+  function enqueueRequest(update: (state: RoomState) => RoomState): void {
     const state = store.getState();
     const nextState = update(state);
     if (nextState === state) return;
@@ -102,11 +105,11 @@ function createRoomSession(roomCode: string) {
   }
 
   function sendCall(draft: CallDraft): void {
-    enqueue((state) => enqueueCall(state, draft, createIdempotencyKey(), Date.now()));
+    enqueueRequest((state) => enqueueCall(state, draft, createIdempotencyKey(), Date.now()));
   }
 
   return {
-    store,
+    store: store as ReadonlyStore<RoomState>,
     sendCall,
     /** Loads the room's current details, and signs in ahead of the first tap. */
     async refresh(): Promise<void> {
@@ -118,7 +121,7 @@ function createRoomSession(roomCode: string) {
       ensurePatientSignIn(roomCode).catch((error: unknown) =>
         console.warn('The early patient sign-in failed', error),
       );
-      await lookUpRoom();
+      await loadRoom();
     },
     /** Sends a regular call whose `delivery` is `expired`. */
     confirmExpiredCall(): void {
@@ -127,8 +130,8 @@ function createRoomSession(roomCode: string) {
     },
     /** An urgent chat reply passes its message id, the key under which the server also alerts. */
     reportFeelingWorse: (idempotencyKey = createIdempotencyKey()) =>
-      enqueue((state) => enqueueUrgentAlert(state, idempotencyKey, getServerNowMs())),
-    cancelCall: () => enqueue(enqueueCancellation),
+      enqueueRequest((state) => enqueueUrgentAlert(state, idempotencyKey, getServerNowMs())),
+    cancelCall: () => enqueueRequest(enqueueCancellation),
     dismissOutcome: () => store.setState({ outcome: null, closedCall: null }),
   };
 }

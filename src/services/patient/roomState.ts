@@ -1,15 +1,14 @@
 import { isCallOpen } from '../../../domain/calls/status';
 import { URGENT_COOLDOWN_SECONDS } from '../../../domain/limits';
-import type { Call, CallStatus, CallType, ReasonKey } from '../../../domain/model/call';
-import type { VoiceRecording } from '../../../domain/model/message';
-import type { RoomSummary } from '../../../domain/requests/calls';
+import type { Call } from '../../../domain/model/call';
+import type { StoredRoomState } from './roomStorage';
 
-export interface CallDraft {
-  type: 'emergency' | 'regular';
-  reasonKey: ReasonKey | null;
-  text: string | null;
-  recording: VoiceRecording | null;
-}
+export type { StoredRoomState };
+export type ActiveCall = NonNullable<StoredRoomState['activeCall']>;
+export type CallReference = Pick<ActiveCall, 'hospitalId' | 'callId'>;
+export type PatientRequest = StoredRoomState['requests'][number];
+export type CreateRequest = Extract<PatientRequest, { kind: 'create' }>;
+export type CallDraft = CreateRequest['draft'];
 
 export const EMERGENCY_DRAFT: CallDraft = {
   type: 'emergency',
@@ -18,52 +17,7 @@ export const EMERGENCY_DRAFT: CallDraft = {
   recording: null,
 };
 
-export interface CallReference {
-  hospitalId: string;
-  callId: string;
-}
-
-/** The last server-confirmed state of an open call. Its times are server time. */
-export interface ActiveCall extends CallReference {
-  type: CallType;
-  reasonKey: ReasonKey | null;
-  status: CallStatus;
-  /** Null until a nurse accepts; a colleague who was only offered the call is not named. */
-  nurseName: string | null;
-  /** True when the call was accepted earlier and is waiting again. */
-  isReassigning: boolean;
-  isUrgentPending: boolean;
-  createdAtMs: number;
-  urgentAvailableAtMs: number;
-}
-
-export interface CreateRequest {
-  kind: 'create';
-  idempotencyKey: string;
-  draft: CallDraft;
-  /** Device time, used only to measure how long the request has waited. */
-  queuedAtMs: number;
-  /** Keys of unacknowledged requests that this one replaced. Any of them may have committed. */
-  supersededKeys: string[];
-  /** The `with_patient` call that this one replaces. It stays open if the server refuses this one. */
-  replacedCall?: ActiveCall;
-}
-
-export type PatientRequest =
-  | CreateRequest
-  | { kind: 'withdraw'; idempotencyKey: string }
-  | { kind: 'urgent'; idempotencyKey: string; call: CallReference }
-  | { kind: 'cancel'; call: ActiveCall };
-
 export type CallOutcome = 'resolved' | 'cancelled' | 'cancelled_by_staff' | 'limited' | 'failed';
-
-/** The part of RoomState that survives a reload. */
-export interface StoredRoomState {
-  room: RoomSummary | null;
-  /** Unacknowledged requests, sent in order. */
-  requests: PatientRequest[];
-  activeCall: ActiveCall | null;
-}
 
 export interface RoomState extends StoredRoomState {
   isRestored: boolean;

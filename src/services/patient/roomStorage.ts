@@ -1,50 +1,74 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as v from 'valibot';
+import { LANGUAGES } from '../../../domain/languages';
+import { CALL_STATUSES, CALL_TYPES, REASON_KEYS } from '../../../domain/model/call';
+import { voiceRecordingSchema } from '../../../domain/model/message';
 import { getRoomKey } from '../storage/storageKeys';
-import type { StoredRoomState } from './roomState';
+import { createStoredValue, PLAIN_TEXT } from '../storage/storedValue';
 
-const LAST_ROOM_KEY = 'wardlight.lastRoomCode';
+const roomSummarySchema = v.object({
+  hospitalId: v.string(),
+  hospitalName: v.string(),
+  departmentName: v.string(),
+  roomLabel: v.string(),
+  stationPhone: v.nullable(v.string()),
+  defaultLang: v.picklist(LANGUAGES),
+  longWaitSeconds: v.number(),
+});
 
-/** Storage can be full or blocked, as in a private tab. Calls are then sent from memory. */
-function logFailure(error: unknown): null {
-  console.warn('AsyncStorage failed for the patient’s room', error);
-  return null;
+const callReferenceSchema = v.object({ hospitalId: v.string(), callId: v.string() });
+
+/** The last server-confirmed state of an open call. Its times are server time. */
+const activeCallSchema = v.object({
+  ...callReferenceSchema.entries,
+  type: v.picklist(CALL_TYPES),
+  reasonKey: v.nullable(v.picklist(REASON_KEYS)),
+  status: v.picklist(CALL_STATUSES),
+  /** Null until a nurse accepts; a colleague who was only offered the call is not named. */
+  nurseName: v.nullable(v.string()),
+  /** True when the call was accepted earlier and is waiting again. */
+  isReassigning: v.boolean(),
+  isUrgentPending: v.boolean(),
+  createdAtMs: v.number(),
+  urgentAvailableAtMs: v.number(),
+});
+
+const requestSchema = v.variant('kind', [
+  v.object({
+    kind: v.literal('create'),
+    idempotencyKey: v.string(),
+    draft: v.object({
+      type: v.picklist(['emergency', 'regular']),
+      reasonKey: v.nullable(v.picklist(REASON_KEYS)),
+      text: v.nullable(v.string()),
+      recording: v.nullable(voiceRecordingSchema),
+    }),
+    /** Device time, used only to measure how long the request has waited. */
+    queuedAtMs: v.number(),
+    /** Keys of unacknowledged requests that this one replaced. Any of them may have committed. */
+    supersededKeys: v.array(v.string()),
+    /** The `with_patient` call that this one replaces. It stays open if the server refuses this one. */
+    replacedCall: v.optional(activeCallSchema),
+  }),
+  v.object({ kind: v.literal('withdraw'), idempotencyKey: v.string() }),
+  v.object({ kind: v.literal('urgent'), idempotencyKey: v.string(), call: callReferenceSchema }),
+  v.object({ kind: v.literal('cancel'), call: activeCallSchema }),
+]);
+
+/** The part of RoomState that survives a reload. */
+const storedRoomSchema = v.object({
+  room: v.nullable(roomSummarySchema),
+  /** Unacknowledged requests, sent in order. */
+  requests: v.array(requestSchema),
+  activeCall: v.nullable(activeCallSchema),
+});
+export type StoredRoomState = v.InferOutput<typeof storedRoomSchema>;
+
+export function createStoredRoom(roomCode: string) {
+  return createStoredValue(getRoomKey(roomCode), storedRoomSchema);
 }
 
-// Checked by hand, because zod would double the patient's first download.
-function isStoredRoomState(value: unknown): value is StoredRoomState {
-  const { room, requests, activeCall } = (value ?? {}) as Partial<StoredRoomState>;
-  return (
-    (room === null || typeof room?.roomLabel === 'string') &&
-    (activeCall === null || typeof activeCall?.callId === 'string') &&
-    Array.isArray(requests) &&
-    requests.every((request) =>
-      request.kind === 'cancel'
-        ? typeof request.call.callId === 'string'
-        : typeof request.idempotencyKey === 'string',
-    )
-  );
-}
-
-/** Resolves to null for absent or unreadable data. */
-export function readRoomState(roomCode: string): Promise<StoredRoomState | null> {
-  return AsyncStorage.getItem(getRoomKey(roomCode))
-    .then((json) => {
-      const value: unknown = json === null ? null : JSON.parse(json);
-      return isStoredRoomState(value) ? value : null;
-    })
-    .catch(logFailure);
-}
-
-export function writeRoomState(roomCode: string, state: StoredRoomState): void {
-  const { room, requests, activeCall } = state;
-  const json = JSON.stringify({ room, requests, activeCall });
-  void AsyncStorage.setItem(getRoomKey(roomCode), json).catch(logFailure);
-}
-
-export function readLastRoomCode(): Promise<string | null> {
-  return AsyncStorage.getItem(LAST_ROOM_KEY).catch(logFailure);
-}
-
-export function writeLastRoomCode(roomCode: string): void {
-  void AsyncStorage.setItem(LAST_ROOM_KEY, roomCode).catch(logFailure);
-}
+export const storedLastRoomCode = createStoredValue(
+  'wardlight.lastRoomCode',
+  v.string(),
+  PLAIN_TEXT,
+);

@@ -1,12 +1,12 @@
-import { z } from 'zod';
-import type { Device } from '../../../domain/model/device';
-import type { Department, Hospital } from '../../../domain/model/hospital';
-import { getSignInVersion, type Role, type Staff } from '../../../domain/model/staff';
+import superjson from 'superjson';
+import * as v from 'valibot';
+import { deviceSchema } from '../../../domain/model/device';
+import { departmentSchema, hospitalSchema } from '../../../domain/model/hospital';
+import { getSignInVersion, roleSchema, staffSchema } from '../../../domain/model/staff';
 import { unregisterCurrentDevice } from '../device/deviceRegistration';
 import { signInWithToken, signOutIdentity, subscribeToUser } from '../firebase/auth';
 import { DEFAULT_TIMEOUT_MS } from '../firebase/requestErrors';
 import type { SignedInUser, Unsubscribe } from '../firebase/types';
-import { createDocumentSchema } from '../storage/documentSchema';
 import { createStoredValue } from '../storage/storedValue';
 import { subscribeToMember, type MemberIdentity } from './memberSubscription';
 import {
@@ -17,22 +17,20 @@ import {
   type Session,
 } from './sessionStore';
 
-const hospitalDataSchema = z.object({
-  hospital: createDocumentSchema<Hospital>(),
-  departments: z.array(createDocumentSchema<Department>()),
-  roles: z.array(createDocumentSchema<Role>()),
-});
+const hospitalDataEntries = {
+  hospital: hospitalSchema,
+  departments: v.array(departmentSchema),
+  roles: v.array(roleSchema),
+};
 
 /** Lets the app open on its last state when it restarts without a network. */
 const storedSession = createStoredValue<MemberSession>(
   'wardlight.session.v1',
-  z.union([
-    hospitalDataSchema.extend({ status: z.literal('staff'), staff: createDocumentSchema<Staff>() }),
-    hospitalDataSchema.extend({
-      status: z.literal('sharedPost'),
-      device: createDocumentSchema<Device>(),
-    }),
+  v.variant('status', [
+    v.object({ ...hospitalDataEntries, status: v.literal('staff'), staff: staffSchema }),
+    v.object({ ...hospitalDataEntries, status: v.literal('sharedPost'), device: deviceSchema }),
   ]),
+  superjson,
 );
 
 let currentUser: SignedInUser | null = null;

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { hasErrorCode, RequestError } from '../../../domain/errors';
 import type { SharedPostActor } from '../../../domain/requests/envelope';
+import type { ReadonlyStore } from '../storage/readonlyStore';
 
 export interface ActorPrompt {
   id: number;
@@ -9,10 +10,12 @@ export interface ActorPrompt {
   dismiss(): void;
 }
 
-/** The open "Who are you?" prompt. A PIN serves one request and is never kept. */
-export const actorPromptStore = createStore<{ prompt: ActorPrompt | null }>(() => ({
+const store = createStore<{ prompt: ActorPrompt | null }>(() => ({
   prompt: null,
 }));
+
+/** The open "Who are you?" prompt. A PIN serves one request and is never kept. */
+export const actorPromptStore: ReadonlyStore<{ prompt: ActorPrompt | null }> = store;
 
 let promptCount = 0;
 
@@ -20,15 +23,14 @@ let promptCount = 0;
 export function runWithSharedPostActor<Result>(
   request: (actor: SharedPostActor) => Promise<Result>,
 ): Promise<Result> {
-  actorPromptStore.getState().prompt?.dismiss();
+  store.getState().prompt?.dismiss();
 
   return new Promise((resolve, reject) => {
     const prompt: ActorPrompt = { id: (promptCount += 1), submit, dismiss };
     let pendingResult: Promise<Result> | null = null;
 
     function close(): void {
-      if (actorPromptStore.getState().prompt === prompt)
-        actorPromptStore.setState({ prompt: null });
+      if (store.getState().prompt === prompt) store.setState({ prompt: null });
     }
 
     async function submit(actor: SharedPostActor): Promise<void> {
@@ -49,6 +51,6 @@ export function runWithSharedPostActor<Result>(
       else reject(new RequestError('pin_required', 'The actor prompt was dismissed'));
     }
 
-    actorPromptStore.setState({ prompt });
+    store.setState({ prompt });
   });
 }

@@ -1,8 +1,8 @@
 import type { OperationInput } from '../../../domain/requests/endpoints';
 import type { SharedPostSettings } from '../../../domain/requests/sharedPosts';
 import {
+  allowDeviceRegistration,
   DEVICE_PLATFORM,
-  deviceStore,
   unregisterCurrentDevice,
 } from '../device/deviceRegistration';
 import { sendRequest } from '../firebase/requests';
@@ -23,7 +23,7 @@ export async function enterSharedMode(settings: SharedPostSettings): Promise<voi
     await signInAsMember(customToken);
   } catch (error) {
     // The staff session continues, so its device must register again to receive alerts.
-    deviceStore.setState({ isUnregistering: false });
+    allowDeviceRegistration();
     throw error;
   }
 }

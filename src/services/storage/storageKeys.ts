@@ -2,7 +2,6 @@
 
 export const LANGUAGE_KEY = 'wardlight.language';
 
-/** The version changes with every incompatible change to StoredRoomState. */
 export function getRoomKey(roomCode: string): string {
   return `wardlight.room.v1.${roomCode}`;
 }
