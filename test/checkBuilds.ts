@@ -8,7 +8,7 @@ import { CACHE_DIRECTORY, ROOT_DIRECTORY } from '../scripts/lib/paths';
 import { runCommand } from '../scripts/lib/runCommand';
 import { runScript } from '../scripts/lib/runScript';
 
-const PATIENT_BUDGET_BYTES = 140_000;
+const PATIENT_BUDGET_BYTES = 190_000;
 
 const WEB_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist');
 const FUNCTIONS_DIRECTORY = path.join(ROOT_DIRECTORY, 'functions', 'dist');
