@@ -17,7 +17,7 @@ import { formatWeekday } from './scheduleLabels';
 const MAX_LABEL_SCALE = 1.2;
 const AXIS_MINUTES = [0, 360, 720, 1080, MINUTES_PER_DAY];
 
-function getShareOfDay(minuteCount: number): DimensionValue {
+function getPercentageOfDay(minuteCount: number): DimensionValue {
   return `${(minuteCount / MINUTES_PER_DAY) * 100}%`;
 }
 
@@ -78,8 +78,8 @@ export function WeekStrip({ shifts, selectedWeekday, onSelect }: WeekStripProps)
                     style={[
                       styles.gap,
                       {
-                        top: getShareOfDay(startMinute),
-                        height: getShareOfDay(endMinute - startMinute),
+                        top: getPercentageOfDay(startMinute),
+                        height: getPercentageOfDay(endMinute - startMinute),
                       },
                     ]}
                   />

@@ -11,8 +11,8 @@ import { saveChain } from '../../services/admin/chains';
 
 interface Draft {
   steps: StepSettings[];
-  /** After a save: the snapshot that the draft stands in for until a newer one arrives. */
-  savedOver: ChainStep[] | null;
+  /** Set by a save. `steps` override this snapshot until the listener delivers a newer one. */
+  staleSnapshot: ChainStep[] | null;
 }
 
 /** Unsaved edits of both chains. A chain without a draft follows the server. */
@@ -21,32 +21,32 @@ export function useChainDrafts(savedSteps: ChainStep[]) {
 
   function getSteps(callType: ChainType): StepSettings[] {
     const draft = drafts[callType];
-    const isCurrent = draft && (draft.savedOver === null || draft.savedOver === savedSteps);
+    const isCurrent = draft && (draft.staleSnapshot === null || draft.staleSnapshot === savedSteps);
     return isCurrent ? draft.steps : getChain(savedSteps, callType);
   }
 
   function setSteps(callType: ChainType, steps: StepSettings[]) {
-    setDrafts((current) => ({ ...current, [callType]: { steps, savedOver: null } }));
+    setDrafts((current) => ({ ...current, [callType]: { steps, staleSnapshot: null } }));
   }
 
   const changedTypes = CHAIN_TYPES.filter(
     (callType) =>
-      drafts[callType]?.savedOver === null &&
+      drafts[callType]?.staleSnapshot === null &&
       !isEqual(getSteps(callType), getChain(savedSteps, callType)),
   );
 
-  async function save() {
+  async function saveDrafts() {
     for (const callType of changedTypes) {
       const steps = getSteps(callType);
       await saveChain({ callType, steps });
       // An edit made during the request stays a draft.
       setDrafts((current) =>
         current[callType]?.steps === steps
-          ? { ...current, [callType]: { steps, savedOver: savedSteps } }
+          ? { ...current, [callType]: { steps, staleSnapshot: savedSteps } }
           : current,
       );
     }
   }
 
-  return { getSteps, setSteps, hasChanges: changedTypes.length > 0, save };
+  return { getSteps, setSteps, hasChanges: changedTypes.length > 0, saveDrafts };
 }

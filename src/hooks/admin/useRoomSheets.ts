@@ -37,7 +37,7 @@ export function useRoomSheets({ departmentId, roomId }: SheetSelection) {
     if (hospital.sheetsPrintedAt === null) await recordSheetsPrinted({});
   }
 
-  async function print() {
+  async function printSheets() {
     if (await printer.printHtml(await buildHtml())) await recordFirstPrint();
   }
 
@@ -49,5 +49,5 @@ export function useRoomSheets({ departmentId, roomId }: SheetSelection) {
       await recordFirstPrint();
     });
 
-  return { sources, ready: { sheets, translateSheet, print, sharePdf } };
+  return { sources, ready: { sheets, translateSheet, printSheets, sharePdf } };
 }

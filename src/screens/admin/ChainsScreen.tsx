@@ -27,14 +27,14 @@ import { useLeaveConfirmation } from '../../hooks/navigation/useLeaveConfirmatio
 
 function ChainEditor({ savedSteps, staff }: { savedSteps: ChainStep[]; staff: Staff[] }) {
   const { t } = useTranslation();
-  const { getSteps, setSteps, hasChanges, save } = useChainDrafts(savedSteps);
+  const { getSteps, setSteps, hasChanges, saveDrafts } = useChainDrafts(savedSteps);
   const [callType, setCallType] = useState<ChainType>('emergency');
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
   const steps = getSteps(callType);
   useLeaveConfirmation(hasChanges);
 
   async function saveChains() {
-    if (await runWithErrorToast(save)) showToast(t('common.saved'));
+    if (await runWithErrorToast(saveDrafts)) showToast(t('common.saved'));
   }
 
   return (

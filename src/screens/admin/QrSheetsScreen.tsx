@@ -42,7 +42,7 @@ export function QrSheetsScreen() {
         firstSheet && {
           icon: Printer,
           label: t('qrSheets.print', { count: ready.sheets.length }),
-          onPress: () => runWithErrorToast(ready.print),
+          onPress: () => runWithErrorToast(ready.printSheets),
         }
       }
     >

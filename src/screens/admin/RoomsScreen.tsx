@@ -49,7 +49,7 @@ function DepartmentRooms({ department }: { department: Department }) {
     disabled: !department.active,
     onPress: () => navigation.navigate('AdminQrSheets', { departmentId }),
   };
-  const inactiveNotice = !department.active && (
+  const inactiveBanner = !department.active && (
     <Banner tone="warning" message={t('departments.inactiveNotice')} />
   );
 
@@ -80,7 +80,7 @@ function DepartmentRooms({ department }: { department: Department }) {
         {rooms === undefined && <PendingState sources={[allRooms]} />}
         {rooms?.length === 0 && (
           <>
-            {inactiveNotice}
+            {inactiveBanner}
             <EmptyState
               icon={BedSingle}
               title={t('rooms.emptyTitle')}
@@ -95,7 +95,7 @@ function DepartmentRooms({ department }: { department: Department }) {
             onSelect={(room) => setSelectedRoomId(room.id)}
             header={
               <>
-                {inactiveNotice}
+                {inactiveBanner}
                 <ButtonRow buttons={[importButton, printButton]} />
               </>
             }
