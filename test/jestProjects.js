@@ -41,6 +41,7 @@ function createNodeProject(displayName, testMatch) {
     transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
     transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
     setupFiles: ['<rootDir>/test/support/setUpPropertyTests.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/expectLog.ts'],
   };
 }
 
@@ -67,7 +68,10 @@ function createAppProject(platform) {
       ...preset.transformIgnorePatterns.slice(1),
     ],
     setupFiles: ['<rootDir>/test/support/setUpPropertyTests.ts'],
-    setupFilesAfterEnv: isNative ? ['<rootDir>/test/support/mockNativeModules.ts'] : [],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/expectLog.ts',
+      ...(isNative ? ['<rootDir>/test/support/mockNativeModules.ts'] : []),
+    ],
   };
 }
 

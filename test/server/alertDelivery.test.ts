@@ -10,6 +10,7 @@ import { runOptimisticTransaction } from '../../functions/src/core/optimisticTra
 import { processDueWork, runEscalationJob } from '../../functions/src/escalation/escalationJob';
 import { CallScenario } from '../support/CallScenario';
 import { buildAlert } from '../support/documents';
+import { expectLog } from '../support/expectLog';
 import type { TestStaff } from '../support/TestHospital';
 
 const { id, hospitalId, createdAt, acknowledgedAt, ...PAYLOAD } = buildAlert();
@@ -36,6 +37,7 @@ describe('outbox', () => {
   });
 
   test('a send that fails twice is delivered by the second retry', async () => {
+    expectLog(/Injected failure/);
     scenario.server.pushSender.failNextSends(2);
     await scenario.createCall();
     await pollAtSeconds(range(10));
@@ -43,6 +45,7 @@ describe('outbox', () => {
   });
 
   test('a third failure is logged, and the call keeps escalating', async () => {
+    expectLog(/Injected failure/);
     scenario.server.pushSender.failNextSends(3);
     await scenario.createCall();
     await pollAtSeconds([...range(10), 90]);
@@ -55,6 +58,7 @@ describe('outbox', () => {
   });
 
   test('a device that always fails does not block the others', async () => {
+    expectLog(/Broken device/);
     const { token } = await scenario.addStaff('broken');
     const { pushSender } = scenario.server;
     const sendAlert = pushSender.send.bind(pushSender);
@@ -68,6 +72,7 @@ describe('outbox', () => {
   });
 
   test('a send that never settles is retried', async () => {
+    expectLog(/Send .* failed.*timed out/);
     jest.spyOn(scenario.server.pushSender, 'send').mockReturnValueOnce(new Promise(jest.fn()));
     await scenario.createCall();
     await pollAtSeconds([0]);

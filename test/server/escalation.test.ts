@@ -1,9 +1,7 @@
 import { DEFAULT_CHAINS } from '../../domain/model/chain';
 import { processDueWork } from '../../functions/src/escalation/escalationJob';
 import { CallScenario } from '../support/CallScenario';
-
-// Injected faults are logged.
-jest.mock('firebase-functions/logger');
+import { expectLog } from '../support/expectLog';
 
 let scenario: CallScenario;
 
@@ -198,6 +196,7 @@ describe('job faults', () => {
   });
 
   test('a damaged call does not block the others', async () => {
+    expectLog(/The escalation job failed on document/);
     await scenario.addStaff('nurse');
     const dueAt = scenario.server.clock.getCurrentTime();
     const { id } = await scenario.hospital.addCall({ chainDueAt: dueAt, nextEscalationAt: dueAt });

@@ -5,10 +5,8 @@ import { createFirestorePushSender } from '../../functions/src/alerts/firestoreP
 import { readQuery } from '../../functions/src/core/collections';
 import { runPurgeJob } from '../../functions/src/retention/purgeJob';
 import { CallScenario } from '../support/CallScenario';
+import { expectLog } from '../support/expectLog';
 import type { TestStaff } from '../support/TestHospital';
-
-// Injected faults are logged.
-jest.mock('firebase-functions/logger');
 
 const SECONDS_PER_DAY = 86_400;
 const CALL_DATA_COLLECTIONS = ['calls', 'messages', 'voiceFiles', 'alerts', 'callRequests'];
@@ -79,6 +77,7 @@ test('each hospital has its own retention, over more calls than one page holds',
 });
 
 test('the next run finishes what an interrupted run left', async () => {
+  expectLog(/The purge failed.*Injected interruption/);
   await cancelCall(await createCallWithChat());
   jest.spyOn(scenario.server.database, 'batch').mockImplementationOnce(() => {
     throw new Error('Injected interruption');

@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import { TEST_PASSWORD } from '../../dev/testLogins';
 import { DEFAULT_CHAINS } from '../../domain/model/chain';
 import { readDocument, readQuery } from '../../functions/src/core/collections';
@@ -128,9 +129,12 @@ describe('deactivation', () => {
   test('it revokes refresh tokens', async () => {
     const { auth } = server.dependencies;
     await auth.createUser({ uid: nurse.id });
-    const revokeRefreshTokens = jest.spyOn(auth, 'revokeRefreshTokens');
+    const readRevocationTime = async () => (await auth.getUser(nurse.id)).tokensValidAfterTime;
+    const earlierTime = await readRevocationTime();
+    // Firebase Auth stores this time in whole seconds.
+    await delay(1000);
     await deactivateStaff(nurse);
-    expect(revokeRefreshTokens).toHaveBeenCalledWith(nurse.id);
+    expect(await readRevocationTime()).not.toBe(earlierTime);
   });
 
   test('reactivation keeps the roles and departments', async () => {

@@ -6,6 +6,7 @@ import { readRequiredDocument } from '../../functions/src/core/collections';
 import type { Caller } from '../../functions/src/core/operations';
 import { createPatientCaller } from '../support/callers';
 import { buildMessageInput } from '../support/chat/messages';
+import { expectLog } from '../support/expectLog';
 import type { TestHospital, TestStaff } from '../support/TestHospital';
 import { createTestServer } from '../support/testServer';
 
@@ -71,6 +72,7 @@ test('a stored translation is not computed again', async () => {
 });
 
 test('a failed translation is reported and leaves the original', async () => {
+  expectLog(/Translation from es to en failed/);
   const messageId = await sendSpanishText('La ventana está abierta.');
 
   await expect(requestTranslation(nurse.caller, messageId, 'en')).rejects.toMatchObject({

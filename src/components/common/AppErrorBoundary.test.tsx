@@ -1,10 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { expectLog } from '../../../test/support/expectLog';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { AppErrorBoundary } from './AppErrorBoundary';
 import { AppText } from './AppText';
 
 it('renders its content again on request after a crash', () => {
-  jest.spyOn(console, 'error').mockImplementation(() => {});
+  expectLog(/Render failed/);
   let isBroken = true;
   function Content() {
     if (isBroken) throw new Error('Render failed');

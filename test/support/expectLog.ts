@@ -1,0 +1,28 @@
+// This is a Jest set-up file, because the logger of firebase-functions keeps the console methods
+// that it finds on import.
+import { format } from 'node:util';
+
+let expectations: { pattern: RegExp; isMatched: boolean }[] = [];
+
+/**
+ * The current test must log a warning or error that matches `pattern`. Matching messages are left
+ * out of the output; every other message is printed.
+ */
+export function expectLog(pattern: RegExp): void {
+  expectations.push({ pattern, isMatched: false });
+}
+
+for (const level of ['warn', 'error'] as const) {
+  const printMessage = console[level];
+  console[level] = (...values: unknown[]) => {
+    const matches = expectations.filter(({ pattern }) => pattern.test(format(...values)));
+    for (const expectation of matches) expectation.isMatched = true;
+    if (matches.length === 0) printMessage(...values);
+  };
+}
+
+afterEach(() => {
+  const patterns = expectations.filter(({ isMatched }) => !isMatched).map(({ pattern }) => pattern);
+  expectations = [];
+  if (patterns.length > 0) throw new Error(`No warning or error matched ${patterns.join(', ')}`);
+});
