@@ -82,7 +82,7 @@ export type LogValue = v.InferOutput<typeof logValueSchema>;
 const logChangeSchema = v.object({
   /** The document's field name, such as `stationPhone` or `afterSeconds`. */
   field: v.string(),
-  /** Which part of the target changed: a one-based chain step or an ISO weekday. */
+  /** Which part of the subject changed: a one-based chain step or an ISO weekday. */
   position: v.nullable(v.number()),
   before: logValueSchema,
   after: logValueSchema,
@@ -98,7 +98,7 @@ export const logEntrySchema = v.object({
   actorId: v.nullable(v.string()),
   actorName: v.nullable(v.string()),
   targetId: v.string(),
-  /** The target's name at the time: a room label, a person, a department. */
+  /** The subject's name at the time: a room label, a person, a department. */
   targetLabel: v.nullable(v.string()),
   departmentId: v.nullable(v.string()),
   changes: v.array(logChangeSchema),

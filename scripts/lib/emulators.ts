@@ -118,8 +118,8 @@ export async function startEmulators(options: EmulatorOptions): Promise<RunningE
     },
   );
   const exited = once(cli, 'exit');
-  const interrupt = () => cli.killed || cli.kill('SIGINT');
-  process.once('exit', interrupt);
+  const interruptCli = () => cli.killed || cli.kill('SIGINT');
+  process.once('exit', interruptCli);
 
   const logPath = path.join(getProjectDirectory(profile), 'emulators.log');
   const logStream = createWriteStream(logPath);
@@ -138,7 +138,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<RunningE
   cli.stderr.pipe(logStream, { end: false });
 
   async function stop() {
-    interrupt();
+    interruptCli();
     await exited;
   }
 

@@ -10,10 +10,11 @@ interface Option {
 
 /** Built-in roles in their fixed order, then custom roles by name. */
 export function sortRoles(roles: Role[]): Role[] {
-  const getRank = ({ builtIn }: Role) =>
+  const getSortIndex = ({ builtIn }: Role) =>
     builtIn === null ? BUILT_IN_ROLES.length : BUILT_IN_ROLES.indexOf(builtIn);
   return [...roles].sort(
-    (first, second) => getRank(first) - getRank(second) || first.name.localeCompare(second.name),
+    (first, second) =>
+      getSortIndex(first) - getSortIndex(second) || first.name.localeCompare(second.name),
   );
 }
 

@@ -14,7 +14,7 @@ export interface CallAction {
   /** Names the room, for a button in a list. */
   accessibilityLabel: string;
   /** Shows its own confirmation and error, and resolves to whether the server made the change. */
-  run: () => Promise<boolean>;
+  runAction: () => Promise<boolean>;
 }
 
 export function useCallActions(call: Call, onResolved?: () => void) {
@@ -68,7 +68,7 @@ export function useCallActions(call: Call, onResolved?: () => void) {
       kind,
       label,
       accessibilityLabel: t('myCalls.actionInRoom', { action: label, room }),
-      run: () => runProgressAction(kind),
+      runAction: () => runProgressAction(kind),
     };
   });
 

@@ -11,20 +11,20 @@ import { useOwnStaffId } from './useSession';
 /** A later tap is a new request, even if the outcome of the first was never learned. */
 const RETRY_WINDOW_MS = 60_000;
 
-interface HelpTarget {
+interface HelpOrigin {
   departmentId: string;
   callId: string | null;
   location: string | null;
 }
 
 /** The returned function resolves to whether the server accepted the request. */
-export function useSendHelpRequest(): (level: HelpLevel, target: HelpTarget) => Promise<boolean> {
+export function useSendHelpRequest(): (level: HelpLevel, origin: HelpOrigin) => Promise<boolean> {
   const { t } = useTranslation();
   // Repeating a request whose outcome is unknown reuses its key, so it cannot be created twice.
   const [keyCache] = useState(() => createIdempotencyKeyCache(RETRY_WINDOW_MS));
 
-  return async (level, target) => {
-    const input = { ...target, level };
+  return async (level, origin) => {
+    const input = { ...origin, level };
     const isSent = await runWithErrorToast(() => requestHelp(keyCache.addKey(input)));
     if (isSent) {
       keyCache.deleteKey(input);

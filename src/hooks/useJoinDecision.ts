@@ -12,8 +12,8 @@ export const JOIN_POLL_INTERVAL_MS = 10_000;
 export function useJoinDecision(details: SignInDetails) {
   const [error, setError] = useState<unknown>(null);
   const checkDecision = useSingleFlight(() =>
-    signIn(details).catch((refusal: unknown) =>
-      setError(hasErrorCode(refusal, 'request_pending') ? null : refusal),
+    signIn(details).catch((requestError: unknown) =>
+      setError(hasErrorCode(requestError, 'request_pending') ? null : requestError),
     ),
   );
   const pollDecision = useEffectEvent(checkDecision);

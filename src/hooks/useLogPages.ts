@@ -44,7 +44,7 @@ export function useLogPages(hospitalId: string, initialFilter: LogFilter) {
     error: outcome && 'error' in outcome ? outcome.error : null,
     hasMore: page.length === LOG_PAGE_SIZE,
     setFilter,
-    refresh: () => setFilter(request.filter),
+    refreshEntries: () => setFilter(request.filter),
     /** Also retries a page that failed. */
     loadMore: () => setRequest({ filter: request.filter, previousEntries: entries }),
   };

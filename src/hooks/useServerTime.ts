@@ -19,7 +19,7 @@ function subscribeToTicks(listener: () => void): () => void {
 
 /** Derives a primitive from server time each second, and renders again only when it changes. */
 export function useServerTime<Value extends string | number | boolean>(
-  select: (now: Date) => Value,
+  selectValue: (now: Date) => Value,
 ): Value {
-  return useSyncExternalStore(subscribeToTicks, () => select(getServerTime()));
+  return useSyncExternalStore(subscribeToTicks, () => selectValue(getServerTime()));
 }

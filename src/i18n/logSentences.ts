@@ -50,7 +50,7 @@ function getFieldName(t: TFunction, language: Language, { field, position }: Log
   return position === null ? name : t('activityLog.stepField', { number: position, field: name });
 }
 
-function getEntryTarget(t: TFunction, { action, targetId, targetLabel }: LogEntry): string {
+function getEntrySubject(t: TFunction, { action, targetId, targetLabel }: LogEntry): string {
   if (action === 'chain_updated') return formatText(t, 'type', targetId);
   if (action.startsWith('role_') && isOneOf(BUILT_IN_ROLES, targetId)) return t(`role.${targetId}`);
   return targetLabel ?? '';
@@ -67,7 +67,7 @@ export function describeLogEntry(t: TFunction, entry: LogEntry): string {
   return t(entry.actorName === null ? [`${key}_noActor`, key] : key, {
     defaultValue: entry.action,
     actor: entry.actorName,
-    target: getEntryTarget(t, entry),
+    target: getEntrySubject(t, entry),
     value: lastChange ? formatValue(t, lastChange.field, lastChange.after) : '',
   });
 }

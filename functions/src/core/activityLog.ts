@@ -43,18 +43,18 @@ export function logAction(
   addLogEntry(transaction, collections, { ...entry, actor: staff, at: getCurrentTime() });
 }
 
-/** Records what the calling staff member does to the account of `target`. */
+/** Records what the calling staff member does to `account`. */
 export function logAccountAction(
   transaction: OptimisticTransaction,
   context: StaffContext,
   action: LogAction,
-  target: Pick<Staff, 'id' | 'displayName'>,
+  account: Pick<Staff, 'id' | 'displayName'>,
   changes: LogChange[] = [],
 ): void {
   logAction(transaction, context, {
     action,
-    targetId: target.id,
-    targetLabel: target.displayName,
+    targetId: account.id,
+    targetLabel: account.displayName,
     changes,
   });
 }

@@ -124,19 +124,19 @@ export async function requireAdmin(context: RequestContext): Promise<StaffContex
  */
 export function requireAccess(
   context: StaffContext | MemberContext,
-  target: { id: string; departmentId: string; alertedStaffIds: string[] },
+  request: { id: string; departmentId: string; alertedStaffIds: string[] },
 ): void {
   const { staff, sharedPost } = context;
   const isAllowedForPost =
-    sharedPost === null || sharedPost.departmentIds.includes(target.departmentId);
+    sharedPost === null || sharedPost.departmentIds.includes(request.departmentId);
   const isAllowedForStaff =
     staff === null ||
-    staff.departmentIds.includes(target.departmentId) ||
-    target.alertedStaffIds.includes(staff.id);
+    staff.departmentIds.includes(request.departmentId) ||
+    request.alertedStaffIds.includes(staff.id);
   if (!isAllowedForPost || !isAllowedForStaff) {
     throw new RequestError(
       'forbidden',
-      `Document ${target.id} is outside the caller's departments`,
+      `Document ${request.id} is outside the caller's departments`,
     );
   }
 }

@@ -62,7 +62,7 @@ async function requireUnusedLabel(
   }
 }
 
-function getLogTarget({ id, label, departmentId }: Pick<Room, 'id' | 'label' | 'departmentId'>) {
+function getLogSubject({ id, label, departmentId }: Pick<Room, 'id' | 'label' | 'departmentId'>) {
   return { targetId: id, targetLabel: label, departmentId };
 }
 
@@ -78,7 +78,7 @@ export function createRoom(
     const roomId = addRoom(transaction, context, fields);
     logAction(transaction, context, {
       action: 'room_created',
-      ...getLogTarget({ ...fields, id: roomId }),
+      ...getLogSubject({ ...fields, id: roomId }),
       changes: listChanges({}, { label: fields.label, department: department.name }),
     });
     return { roomId };
@@ -104,7 +104,7 @@ export async function updateRoom(
     transaction.update(rooms.doc(roomId), fields);
     logAction(transaction, context, {
       action: 'room_updated',
-      ...getLogTarget({ ...fields, id: roomId }),
+      ...getLogSubject({ ...fields, id: roomId }),
       changes,
     });
   });
@@ -119,7 +119,7 @@ export async function deleteRoom(
     await requireNoOpenCalls(context.collections, 'roomId', roomId);
 
     removeRoom(transaction, context, room);
-    logAction(transaction, context, { action: 'room_deleted', ...getLogTarget(room) });
+    logAction(transaction, context, { action: 'room_deleted', ...getLogSubject(room) });
   });
 }
 
@@ -134,6 +134,6 @@ export async function replaceRoomCode(
 
     transaction.delete(getRootCollections(context.database).roomCodes.doc(room.roomCode));
     transaction.update(reference, { roomCode: addRoomCode(transaction, context, roomId) });
-    logAction(transaction, context, { action: 'room_code_replaced', ...getLogTarget(room) });
+    logAction(transaction, context, { action: 'room_code_replaced', ...getLogSubject(room) });
   });
 }

@@ -11,7 +11,7 @@ import { getInviteCollection } from './invites';
 
 const MAX_ROLE_COUNT = 100;
 
-function getLogTarget({ id, name }: Role) {
+function getLogSubject({ id, name }: Role) {
   return { targetId: id, targetLabel: name };
 }
 
@@ -36,7 +36,7 @@ export async function createRole(
     requireUniqueName(roles, role);
     transaction.create(reference, role);
     const changes = listChanges({}, settings);
-    logAction(transaction, context, { action: 'role_created', ...getLogTarget(role), changes });
+    logAction(transaction, context, { action: 'role_created', ...getLogSubject(role), changes });
   });
   return { roleId: role.id };
 }
@@ -54,7 +54,7 @@ export function updateRole(
     if (changes.length === 0) return;
     requireUniqueName(await readQuery(collections.roles), { ...role, ...settings });
     transaction.update(reference, settings);
-    logAction(transaction, context, { action: 'role_updated', ...getLogTarget(role), changes });
+    logAction(transaction, context, { action: 'role_updated', ...getLogSubject(role), changes });
   });
 }
 
@@ -84,6 +84,6 @@ export function deleteRole(
     }
     for (const closedInvite of invites) transaction.delete(inviteCollection.doc(closedInvite.id));
     transaction.delete(reference);
-    logAction(transaction, context, { action: 'role_deleted', ...getLogTarget(role) });
+    logAction(transaction, context, { action: 'role_deleted', ...getLogSubject(role) });
   });
 }

@@ -19,7 +19,8 @@ import { RecyclingList } from '../common/RecyclingList';
 function FirstPageState({ log }: { log: LogPages }) {
   const { t } = useTranslation();
   if (log.isLoading) return <LoadingState />;
-  if (log.error) return <ErrorState message={describeError(t, log.error)} onRetry={log.refresh} />;
+  if (log.error)
+    return <ErrorState message={describeError(t, log.error)} onRetry={log.refreshEntries} />;
   if (countActiveFilters(log.filter) === 0) {
     return (
       <EmptyState

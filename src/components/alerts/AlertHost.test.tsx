@@ -75,8 +75,8 @@ it('ignores a tap in the instant that it appears', async () => {
 });
 
 it('names the colleague who accepted first, and closes', async () => {
-  const refusal = new RequestError('already_accepted', 'Held', { name: 'James Okafor' });
-  setRequestError('acceptCall', refusal);
+  const requestError = new RequestError('already_accepted', 'Held', { name: 'James Okafor' });
+  setRequestError('acceptCall', requestError);
   await renderWithCalls(buildCall());
 
   await pressButton('Accept');

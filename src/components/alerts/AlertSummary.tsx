@@ -14,7 +14,7 @@ import { useAnnouncement } from '../common/useAnnouncement';
 const MAX_DISPLAY_LABEL_LENGTHS = { narrowWindow: 6, otherWindow: 10 };
 const NARROW_WINDOW_WIDTH = 360;
 
-function getReason(t: TFunction, { call, helpRequest }: RingingAlert): string | null {
+function getReasonText(t: TFunction, { call, helpRequest }: RingingAlert): string | null {
   if (helpRequest) return t('alert.helpFrom', { name: helpRequest.fromStaffName });
   if (call?.type !== 'regular' || call.reasonKey === null) return null;
   return t(`call.reason.${call.reasonKey}`);
@@ -29,7 +29,7 @@ export function AlertSummary({ alert }: { alert: RingingAlert }) {
   const fitsDisplaySize =
     location.length <=
     MAX_DISPLAY_LABEL_LENGTHS[width < NARROW_WINDOW_WIDTH ? 'narrowWindow' : 'otherWindow'];
-  const reason = getReason(t, alert);
+  const reason = getReasonText(t, alert);
   const departmentName = (alert.call ?? alert.helpRequest)?.departmentName;
   const liveRegionProps = useAnnouncement(`${title}\n${location}`, 'alert');
 

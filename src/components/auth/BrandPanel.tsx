@@ -63,8 +63,8 @@ export function BrandPanel({ showsFeatures = false, style }: BrandPanelProps) {
 }
 
 const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows }) => {
-  const discSize = sizes.circle.lg;
-  const innerSize = discSize + spacing.lg * 2;
+  const circleDiameter = sizes.circle.lg;
+  const innerSize = circleDiameter + spacing.lg * 2;
   const outerSize = innerSize + spacing.xl * 2;
   return {
     panel: {
@@ -83,8 +83,8 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows }
     outerRing: { width: outerSize, height: outerSize, opacity: RING_OPACITY },
     innerRing: { width: innerSize, height: innerSize },
     disc: {
-      width: discSize,
-      height: discSize,
+      width: circleDiameter,
+      height: circleDiameter,
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: radii.full,

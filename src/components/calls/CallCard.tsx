@@ -73,7 +73,7 @@ export const CallCard = memo(function CallCard({ call, isSelected, onOpen }: Cal
           label={action.label}
           accessibilityLabel={action.accessibilityLabel}
           variant={getButtonVariant(action, isOnGradient)}
-          onPress={action.run}
+          onPress={action.runAction}
           style={styles.action}
         />
       ))}

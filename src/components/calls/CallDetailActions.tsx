@@ -48,14 +48,14 @@ function getFilledVariant(call: Call, kind: ProgressAction): ButtonVariant {
 export function CallProgressButtons({ call, onResolved }: CallButtonsProps) {
   const { progressActions } = useCallActions(call, onResolved);
   return progressActions
-    .map(({ kind, label, run }, index) => (
+    .map(({ kind, label, runAction }, index) => (
       <Button
         key={kind}
         size={index === 0 ? 'large' : 'medium'}
         variant={index === 0 ? getFilledVariant(call, kind) : 'successTint'}
         icon={ACTION_ICONS[kind]}
         label={label}
-        onPress={run}
+        onPress={runAction}
       />
     ))
     .reverse();

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { getReasonText } from '../../../domain/chat/translatedText';
 import type { Call } from '../../../domain/model/call';
-import type { ChatTarget } from '../../services/chat/chatTarget';
+import type { ChatRef } from '../../services/chat/chatRef';
 import { createThemedStyles } from '../../theme';
 import { TranslatedText } from './TranslatedText';
 import { VoicePlayer } from './VoicePlayer';
@@ -14,20 +14,20 @@ export function CallReason({ call }: { call: Call }) {
   const source = getReasonText(call);
   if (source === null && voiceFileId === null) return null;
 
-  const target: ChatTarget = { hospitalId: call.hospitalId, callId: call.id, identity: 'member' };
+  const chatRef: ChatRef = { hospitalId: call.hospitalId, callId: call.id, identity: 'member' };
   return (
     <View style={styles.panel}>
       {source && (
         <TranslatedText
           key={call.id}
           source={source}
-          target={target}
+          chatRef={chatRef}
           messageId={null}
           readerKind="staff"
         />
       )}
       {voiceFileId !== null && voiceSummary !== null && (
-        <VoicePlayer source={{ target, voiceFileId }} summary={voiceSummary} readerKind="staff" />
+        <VoicePlayer source={{ chatRef, voiceFileId }} summary={voiceSummary} readerKind="staff" />
       )}
     </View>
   );

@@ -6,7 +6,7 @@ import { URGENT_QUICK_REPLY_KEY } from '../../../domain/chat/quickReplies';
 import type { SenderKind } from '../../../domain/model/message';
 import { formatDate } from '../../i18n/dateFormats';
 import { useLanguage } from '../../i18n/useLanguage';
-import type { ChatTarget } from '../../services/chat/chatTarget';
+import type { ChatRef } from '../../services/chat/chatRef';
 import { useAppTheme } from '../../theme';
 import { Bubble } from './Bubble';
 import { getBubbleColors, type BubbleVariant } from './chatAppearance';
@@ -18,11 +18,11 @@ import { VoicePlayer } from './VoicePlayer';
 interface MessageBubbleProps {
   message: DeliveredMessage;
   variant: BubbleVariant;
-  target: ChatTarget;
+  chatRef: ChatRef;
   readerKind: SenderKind;
 }
 
-function MessageBody({ message, variant, target, readerKind }: MessageBubbleProps) {
+function MessageBody({ message, variant, chatRef, readerKind }: MessageBubbleProps) {
   const { t } = useTranslation();
   const theme = useAppTheme();
   const { text: color } = getBubbleColors(theme, variant);
@@ -43,7 +43,7 @@ function MessageBody({ message, variant, target, readerKind }: MessageBubbleProp
   if (voiceFileId !== null && voiceSummary !== null) {
     return (
       <VoicePlayer
-        source={{ target, voiceFileId }}
+        source={{ chatRef, voiceFileId }}
         summary={voiceSummary}
         readerKind={readerKind}
         variant={variant}
@@ -61,7 +61,7 @@ function MessageBody({ message, variant, target, readerKind }: MessageBubbleProp
       // The list recycles rows, and "Show original" must not carry over to another message.
       key={id}
       source={{ text, lang, translations, isLangDetected: message.isLangDetected ?? true }}
-      target={target}
+      chatRef={chatRef}
       messageId={id === REASON_ROW_ID ? null : id}
       readerKind={readerKind}
     />

@@ -68,7 +68,7 @@ export function MessageList({ rows, chat, participant }: MessageListProps) {
               <MessageBubble
                 message={row.message}
                 variant={row.variant}
-                target={chat.target}
+                chatRef={chat.chatRef}
                 readerKind={participant.kind}
               />
             )}

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { containsDigit, type TranslatableText } from '../../../domain/chat/translatedText';
 import type { SenderKind } from '../../../domain/model/message';
 import { useTranslatedText } from '../../hooks/chat/useTranslatedText';
-import type { ChatTarget } from '../../services/chat/chatTarget';
+import type { ChatRef } from '../../services/chat/chatRef';
 import { createThemedStyles, useAppTheme } from '../../theme';
 import { AppText } from '../common/AppText';
 import { PressableSurface } from '../common/PressableSurface';
@@ -41,17 +41,17 @@ function TranslationMark({ label, tone, readerKind, onPress }: TranslationMarkPr
 
 interface TranslatedTextProps {
   source: TranslatableText;
-  target: ChatTarget;
+  chatRef: ChatRef;
   /** Null for the written call reason. */
   messageId: string | null;
   readerKind: SenderKind;
 }
 
 /** Someone else's text in the reader's language. The original shows until that is available. */
-export function TranslatedText({ source, target, messageId, readerKind }: TranslatedTextProps) {
+export function TranslatedText({ source, chatRef, messageId, readerKind }: TranslatedTextProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const state = useTranslatedText(source, target, messageId);
+  const state = useTranslatedText(source, chatRef, messageId);
   const [showsOriginal, setShowsOriginal] = useState(false);
 
   if (state.status === 'translated' && containsDigit(source.text)) {

@@ -24,7 +24,7 @@ export function Avatar({ name, tone = 'success', size = 'sm', filled = false }: 
   const diameter = theme.sizes.circle[size];
   const { fill, onFill, tint, text } = theme.colors[tone];
   // Array.from splits by code point, which keeps a surrogate pair whole.
-  const initial = Array.from(name.trim())[0]?.toUpperCase();
+  const initialLetter = Array.from(name.trim())[0]?.toUpperCase();
   return (
     <View
       aria-hidden
@@ -38,7 +38,7 @@ export function Avatar({ name, tone = 'success', size = 'sm', filled = false }: 
         color={filled ? onFill : text}
         allowFontScaling={false}
       >
-        {initial}
+        {initialLetter}
       </AppText>
     </View>
   );

@@ -29,7 +29,7 @@ export function ConfirmationHost({ id }: { id?: string }) {
 
   if (!request) return null;
 
-  const decline = () => request.settle(false);
+  const declineRequest = () => request.settleRequest(false);
   const dialog = (
     <ScrollView style={styles.backdrop} contentContainerStyle={styles.centered}>
       <View style={styles.dialog}>
@@ -51,13 +51,13 @@ export function ConfirmationHost({ id }: { id?: string }) {
           size="large"
           variant={request.destructive ? 'emergency' : 'primary'}
           label={request.confirmLabel}
-          onPress={() => request.settle(true)}
+          onPress={() => request.settleRequest(true)}
         />
         <Button
           size="large"
           variant="outline"
           label={request.cancelLabel ?? t('common.cancel')}
-          onPress={decline}
+          onPress={declineRequest}
         />
       </View>
     </ScrollView>
@@ -69,7 +69,7 @@ export function ConfirmationHost({ id }: { id?: string }) {
     return (
       <View
         accessibilityViewIsModal
-        onAccessibilityEscape={decline}
+        onAccessibilityEscape={declineRequest}
         style={StyleSheet.absoluteFill}
       >
         {dialog}
@@ -82,7 +82,7 @@ export function ConfirmationHost({ id }: { id?: string }) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={request.title}
-      onRequestClose={decline}
+      onRequestClose={declineRequest}
     >
       {dialog}
     </Modal>

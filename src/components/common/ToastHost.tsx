@@ -25,7 +25,7 @@ function ToastCard({ text1, props, isVisible }: ToastConfigParams<{ tone: Tone }
   );
 }
 
-const TOAST_CONFIG: ToastConfig = { notice: (params) => <ToastCard {...params} /> };
+const TOAST_CONFIG: ToastConfig = { card: (params) => <ToastCard {...params} /> };
 
 /** In dp. Clears a tab bar, or a footer with one button. */
 const BOTTOM_OFFSET = 88;
@@ -48,7 +48,7 @@ export function ToastHost({ position = 'bottom' }: ToastHostProps) {
     const visibilityTime = request ? request.expiresAtMs - Date.now() : 0;
     if (!request || visibilityTime <= 0) return;
     const props = { tone: request.tone };
-    Toast.show({ type: 'notice', text1: request.message, props, visibilityTime });
+    Toast.show({ type: 'card', text1: request.message, props, visibilityTime });
     return () => Toast.hide();
   }, [request, hostCount]);
 

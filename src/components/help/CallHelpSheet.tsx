@@ -10,8 +10,8 @@ export function CallHelpSheet({ call, onClose }: { call: Call; onClose: () => vo
   const sendHelpRequest = useSendHelpRequest();
 
   async function sendForCall(level: HelpLevel) {
-    const target = { departmentId: call.departmentId, callId: call.id, location: null };
-    if (await sendHelpRequest(level, target)) onClose();
+    const origin = { departmentId: call.departmentId, callId: call.id, location: null };
+    if (await sendHelpRequest(level, origin)) onClose();
   }
 
   return (

@@ -20,14 +20,14 @@ export function FeelWorseButton({ availableAtMs, isSending, onPress }: FeelWorse
 
   // Not disabled, since a dimmed label would be hard to read.
   if (seconds > 0) {
-    const waitNotice = t('patient.worse.wait', { seconds });
+    const waitMessage = t('patient.worse.wait', { seconds });
     return (
       <Button
         size="large"
         variant="emergencyTint"
         icon={Hourglass}
-        label={waitNotice}
-        onPress={() => announceMessage(waitNotice)}
+        label={waitMessage}
+        onPress={() => announceMessage(waitMessage)}
       />
     );
   }

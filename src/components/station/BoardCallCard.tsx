@@ -68,7 +68,7 @@ export const BoardCallCard = memo(function BoardCallCard({
           label={label}
           accessibilityLabel={t('myCalls.actionInRoom', { action: label, room: call.roomLabel })}
           variant={action.kind === 'accept' ? ANSWER_BUTTON_VARIANTS[surface] : 'outline'}
-          onPress={action.run}
+          onPress={action.runAction}
         />
       )}
     </BoardCard>

@@ -22,13 +22,13 @@ export function DeviceRow({ device, name }: NamedDevice) {
   const { departments } = useMemberSession();
   const isOnline = isDeviceOnline(device, useLastConfirmedTime() ?? getServerTime());
   const kind = device.sharedPost ? 'sharedPost' : 'personal';
-  const handheldIcon = device.sharedPost ? Tablet : Smartphone;
+  const mobileIcon = device.sharedPost ? Tablet : Smartphone;
   const departmentNames = departments
     .filter(({ id }) => device.sharedPost && device.departmentIds.includes(id))
     .map((department) => department.name);
   const lastSeen = formatDate(device.lastSeen, 'dateAndTime', language);
   const status = isOnline ? t('devices.online') : t('devices.lastSeen', { time: lastSeen });
-  const facts = [t(`devices.platform.${device.platform}`), ...departmentNames];
+  const subtitleParts = [t(`devices.platform.${device.platform}`), ...departmentNames];
 
   async function confirmRevocation() {
     const isConfirmed = await requestConfirmation({
@@ -44,11 +44,11 @@ export function DeviceRow({ device, name }: NamedDevice) {
 
   return (
     <ListRow
-      icon={device.platform === 'web' ? Monitor : handheldIcon}
+      icon={device.platform === 'web' ? Monitor : mobileIcon}
       tone={isOnline ? 'success' : 'neutral'}
       title={name}
       // The first word sets the writing direction, so it has to be a translated one.
-      subtitle={`${status}\n${facts.join(' · ')}`}
+      subtitle={`${status}\n${subtitleParts.join(' · ')}`}
       trailing={
         <Button
           key={device.id}

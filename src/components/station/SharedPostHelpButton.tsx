@@ -26,8 +26,8 @@ export function SharedPostHelpButton({ postName, departments }: SharedPostHelpBu
 
   const sendFromPost = async (level: HelpLevel) => {
     const location = postName?.slice(0, MAX_ROOM_LABEL_LENGTH) ?? null;
-    const target = { departmentId: department.id, callId: null, location };
-    if (await sendHelpRequest(level, target)) setIsOpen(false);
+    const origin = { departmentId: department.id, callId: null, location };
+    if (await sendHelpRequest(level, origin)) setIsOpen(false);
   };
 
   return (

@@ -38,14 +38,14 @@ function RosterRow({ entry, confirmedAt }: { entry: RosterEntry; confirmedAt: Da
   const { staff, isOnline } = entry;
   const role = roles.find(({ id }) => id === staff.roleIds[0]);
   const workload = describeWorkload(t, entry);
-  const isFree = isOnline && workload.length === 0;
-  const facts = [
+  const isAvailable = isOnline && workload.length === 0;
+  const subtitleParts = [
     ...(role ? [getRoleName(t, role)] : []),
-    ...(isFree ? [t('handOver.free')] : workload),
+    ...(isAvailable ? [t('handOver.free')] : workload),
   ];
 
   const icon = isOnline ? (
-    <Avatar name={staff.displayName} tone={isFree ? 'success' : 'primary'} />
+    <Avatar name={staff.displayName} tone={isAvailable ? 'success' : 'primary'} />
   ) : (
     <IconCircle icon={WifiOff} tone="warning" size="sm" />
   );
@@ -55,7 +55,7 @@ function RosterRow({ entry, confirmedAt }: { entry: RosterEntry; confirmedAt: Da
       <IconRow icon={icon}>
         <AppText variant="bodyStrong">{staff.displayName}</AppText>
         <AppText variant="secondary" tone="muted">
-          {facts.join(' · ')}
+          {subtitleParts.join(' · ')}
         </AppText>
         {!isOnline && (
           <AppText variant="secondaryStrong" tone="warning">

@@ -9,8 +9,8 @@ export function useDigitKeys(onDigit: (digit: string) => void, onDelete: () => v
   });
 
   useEffect(() => {
-    const listener = (event: KeyboardEvent) => handleKeyDown(event);
-    document.addEventListener('keydown', listener);
-    return () => document.removeEventListener('keydown', listener);
+    const keyListener = (event: KeyboardEvent) => handleKeyDown(event);
+    document.addEventListener('keydown', keyListener);
+    return () => document.removeEventListener('keydown', keyListener);
   }, []);
 }

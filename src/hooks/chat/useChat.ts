@@ -5,7 +5,7 @@ import { URGENT_QUICK_REPLY_KEY } from '../../../domain/chat/quickReplies';
 import type { Call } from '../../../domain/model/call';
 import type { Message, SenderKind } from '../../../domain/model/message';
 import { useLanguage } from '../../i18n/useLanguage';
-import { buildMessageQuery, type ChatTarget } from '../../services/chat/chatTarget';
+import { buildMessageQuery, type ChatRef } from '../../services/chat/chatRef';
 import type { Outbox } from '../../services/chat/Outbox';
 import type { MessageDraft } from '../../services/chat/pendingMessage';
 import { markChatRead } from '../../services/chat/readMarkers';
@@ -23,9 +23,9 @@ export interface ChatParticipant {
 }
 
 /** The latest messages, oldest first. They stay on screen while a longer page loads. */
-function useMessagePages(target: ChatTarget) {
+function useMessagePages(chatRef: ChatRef) {
   const [limit, setLimit] = useState(MESSAGE_PAGE_SIZE);
-  const query = useLiveQuery(buildMessageQuery(target, limit), target.identity);
+  const query = useLiveQuery(buildMessageQuery(chatRef, limit), chatRef.identity);
   const [loadedPage, setLoadedPage] = useState<{ data: Message[]; limit: number } | null>(null);
   if (query.status === 'ready' && query.data !== loadedPage?.data) {
     setLoadedPage({ data: query.data, limit });
@@ -42,7 +42,7 @@ function useMessagePages(target: ChatTarget) {
 export function useChat(call: Call, participant: ChatParticipant, isVisible: boolean) {
   const { kind, id: participantId, outbox, onUrgentReply } = participant;
   const language = useLanguage();
-  const target = useMemo<ChatTarget>(
+  const chatRef = useMemo<ChatRef>(
     () => ({
       hospitalId: call.hospitalId,
       callId: call.id,
@@ -50,7 +50,7 @@ export function useChat(call: Call, participant: ChatParticipant, isVisible: boo
     }),
     [call.hospitalId, call.id, kind],
   );
-  const pages = useMessagePages(target);
+  const pages = useMessagePages(chatRef);
   const { messages, status } = pages;
 
   const outboxMessages = useStore(outbox.store, (state) => state.messages);
@@ -85,7 +85,7 @@ export function useChat(call: Call, participant: ChatParticipant, isVisible: boo
       onUrgentReply?.(messageId);
   }
 
-  return { ...pages, target, pendingMessages, sendMessage };
+  return { ...pages, chatRef, pendingMessages, sendMessage };
 }
 
 export type Chat = ReturnType<typeof useChat>;

@@ -6,7 +6,7 @@ import {
   type TranslatableText,
 } from '../../../domain/chat/translatedText';
 import { useLanguage } from '../../i18n/useLanguage';
-import type { ChatTarget } from '../../services/chat/chatTarget';
+import type { ChatRef } from '../../services/chat/chatRef';
 import {
   getTranslationKey,
   requestTranslation,
@@ -21,11 +21,11 @@ type TranslationState =
 /** Requests the reader's language for `source` if the server has not stored it yet. */
 export function useTranslatedText(
   source: TranslatableText,
-  target: ChatTarget,
+  chatRef: ChatRef,
   messageId: string | null,
 ): TranslationState {
   const lang = useLanguage();
-  const request = { target, messageId, lang };
+  const request = { chatRef, messageId, lang };
   const key = getTranslationKey(request);
   const hasFailed = useStore(translationRequestStore, (statuses) => statuses[key] === 'failed');
 

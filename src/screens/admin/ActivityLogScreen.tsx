@@ -35,7 +35,7 @@ export function ActivityLogScreen() {
         <IconButton
           icon={RotateCw}
           accessibilityLabel={t('activityLog.refresh')}
-          onPress={log.refresh}
+          onPress={log.refreshEntries}
         />
       }
       action={{

@@ -40,8 +40,8 @@ export function HelpScreen() {
   }
 
   const sendFromLocation = async (level: HelpLevel) => {
-    const target = { departmentId: department.id, callId: null, location: location.trim() || null };
-    if (await sendHelpRequest(level, target)) setLocation('');
+    const origin = { departmentId: department.id, callId: null, location: location.trim() || null };
+    if (await sendHelpRequest(level, origin)) setLocation('');
   };
 
   return (

@@ -30,7 +30,7 @@ export function NoticesScreen() {
   const [kind, setKind] = useState<(typeof KINDS)[number]>('all');
   const [isComposing, setIsComposing] = useState(false);
   // Opening the screen marks everything read, but the tint stays until the person leaves.
-  const [readerAtOpening] = useState(staff);
+  const [staffAtMount] = useState(staff);
 
   const newestUnreadId = notices.data?.find((notice) => isNoticeUnread(notice, staff))?.id;
   useEffect(() => {
@@ -75,7 +75,7 @@ export function NoticesScreen() {
         <NoticeCard
           key={notice.id}
           notice={notice}
-          isUnread={isNoticeUnread(notice, readerAtOpening)}
+          isUnread={isNoticeUnread(notice, staffAtMount)}
         />
       ))}
       {isComposing && <NoticeComposer onClose={() => setIsComposing(false)} />}

@@ -31,7 +31,7 @@ function Viewfinder({ problem, renderCamera }: ViewfinderProps) {
     <>
       <View style={styles.preview}>
         {renderCamera(isTorchOn)}
-        <View style={styles.target} />
+        <View style={styles.viewfinder} />
         <IconButton
           size="large"
           variant={isTorchOn ? 'primary' : 'outline'}
@@ -114,7 +114,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
     borderRadius: radii.xl,
     backgroundColor: colors.ink,
   },
-  target: {
+  viewfinder: {
     width: '64%',
     aspectRatio: 1,
     borderRadius: radii.xl,

@@ -27,7 +27,7 @@ jest.mock('../../services/session/session');
 
 const TEST_MISSING = 'The test alert didn’t arrive. Check the connection and try again.';
 
-async function switchOff(name: string) {
+async function disableSwitch(name: string) {
   fireEvent(screen.getByLabelText(name), 'valueChange', false);
   await act(() => advanceTime());
 }
@@ -50,7 +50,7 @@ it('shows the name, role and departments', () => {
 });
 
 it('goes off shift at once when no call is held', async () => {
-  await switchOff('On shift');
+  await disableSwitch('On shift');
 
   expect(getRequestInputs('setShift')).toEqual([{ onShift: false }]);
 });
@@ -58,7 +58,7 @@ it('goes off shift at once when no call is held', async () => {
 it('asks before going off shift releases a held call', async () => {
   await setOpenCalls([buildCall({ status: 'accepted', holderStaffId: 'staff-1' })]);
 
-  await switchOff('On shift');
+  await disableSwitch('On shift');
   expect(getRequestInputs('setShift')).toEqual([]);
   await pressButton('Go off shift');
 
@@ -68,7 +68,7 @@ it('asks before going off shift releases a held call', async () => {
 it('stays on shift and says why when the server is unreachable', async () => {
   setRequestError('setShift', new RequestError('unreachable', 'Timed out'));
 
-  await switchOff('On shift');
+  await disableSwitch('On shift');
 
   expect(screen.getByText('Can’t reach the server, try again')).toBeOnTheScreen();
   // The host component's prop is `on` on Android and `value` on iOS.
@@ -77,7 +77,7 @@ it('stays on shift and says why when the server is unreachable', async () => {
 });
 
 it('saves "Alert me when off shift" on the staff document', async () => {
-  await switchOff('Alert me when off shift');
+  await disableSwitch('Alert me when off shift');
 
   expect(updateDocument).toHaveBeenCalledWith('hospitals/hospital-1/staff/staff-1', {
     alertWhenOffShift: false,

@@ -93,8 +93,8 @@ describe('"Who are you?"', () => {
   });
 
   test("closes and shows the action's own refusal", async () => {
-    const refusal = new RequestError('already_accepted', 'Held', { name: 'Tom' });
-    jest.mocked(sendRequest).mockRejectedValueOnce(refusal);
+    const requestError = new RequestError('already_accepted', 'Held', { name: 'Tom' });
+    jest.mocked(sendRequest).mockRejectedValueOnce(requestError);
 
     await acceptWithPin(TEST_PIN);
 

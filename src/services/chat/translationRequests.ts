@@ -3,13 +3,13 @@ import { createStore } from 'zustand/vanilla';
 import type { Language } from '../../../domain/languages';
 import { sendRequest } from '../firebase/requests';
 import type { ReadonlyStore } from '../storage/readonlyStore';
-import type { ChatTarget } from './chatTarget';
+import type { ChatRef } from './chatRef';
 
 /** Allows for the translation function's cold start. The original is on screen meanwhile. */
 const TRANSLATION_TIMEOUT_MS = 30_000;
 
 interface TranslationRequest {
-  target: ChatTarget;
+  chatRef: ChatRef;
   /** Null for the written call reason. */
   messageId: string | null;
   lang: Language;
@@ -22,8 +22,8 @@ const store = createStore<RequestStatuses>(() => ({}));
 /** `requested` outlasts the response, because the translation itself arrives through a listener. */
 export const translationRequestStore: ReadonlyStore<RequestStatuses> = store;
 
-export function getTranslationKey({ target, messageId, lang }: TranslationRequest): string {
-  return [target.identity, target.callId, messageId ?? 'reason', lang].join('/');
+export function getTranslationKey({ chatRef, messageId, lang }: TranslationRequest): string {
+  return [chatRef.identity, chatRef.callId, messageId ?? 'reason', lang].join('/');
 }
 
 /** Does nothing while the same request is outstanding or has succeeded. */
@@ -32,11 +32,11 @@ export function requestTranslation(request: TranslationRequest): void {
   if (store.getState()[key] === 'requested') return;
   store.setState({ [key]: 'requested' });
 
-  const { target, messageId, lang } = request;
+  const { chatRef, messageId, lang } = request;
   sendRequest(
     'handleTranslationRequest',
     'translateText',
-    { hospitalId: target.hospitalId, callId: target.callId, messageId, lang },
-    { identity: target.identity, timeoutMs: TRANSLATION_TIMEOUT_MS },
+    { hospitalId: chatRef.hospitalId, callId: chatRef.callId, messageId, lang },
+    { identity: chatRef.identity, timeoutMs: TRANSLATION_TIMEOUT_MS },
   ).catch(() => store.setState({ [key]: 'failed' }));
 }

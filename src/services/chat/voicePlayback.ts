@@ -4,7 +4,7 @@ import { RequestError } from '../../../domain/errors';
 import type { VoiceFile } from '../../../domain/model/message';
 import { fetchDocument } from '../firebase/database';
 import type { ReadonlyStore } from '../storage/readonlyStore';
-import { getChatPath, type ChatTarget } from './chatTarget';
+import { getChatPath, type ChatRef } from './chatRef';
 import { readRecordingAsBase64 } from './recordingFiles';
 import { createVoicePlayer } from './voicePlayer';
 import type { VoicePlayer } from './voicePlayer.types';
@@ -12,7 +12,7 @@ import type { VoicePlayer } from './voicePlayer.types';
 const DOWNLOAD_TIMEOUT_MS = 45_000;
 
 /** A voice file on the server, or a recording on this phone. */
-export type VoiceSource = { target: ChatTarget; voiceFileId: string } | { uri: string };
+export type VoiceSource = { chatRef: ChatRef; voiceFileId: string } | { uri: string };
 
 interface Playback {
   /** The control that started this playback. */
@@ -31,9 +31,9 @@ let activeLoad: AbortController | null = null;
 
 async function loadAudioAsBase64(source: VoiceSource): Promise<string> {
   if ('uri' in source) return readRecordingAsBase64(source.uri);
-  const path = getChatPath(source.target, 'voiceFiles', source.voiceFileId);
+  const path = getChatPath(source.chatRef, 'voiceFiles', source.voiceFileId);
   const voiceFile = await fetchDocument<VoiceFile<{ toBase64(): string }>>(path, {
-    identity: source.target.identity,
+    identity: source.chatRef.identity,
     timeoutMs: DOWNLOAD_TIMEOUT_MS,
   });
   if (voiceFile === null) throw new RequestError('not_found', `Document ${path} does not exist`);

@@ -12,7 +12,7 @@ export interface ConfirmationOptions {
 }
 
 interface ConfirmationRequest extends ConfirmationOptions {
-  settle: (isConfirmed: boolean) => void;
+  settleRequest: (isConfirmed: boolean) => void;
 }
 
 interface ConfirmationState {
@@ -28,16 +28,16 @@ export const useConfirmationStore = create<ConfirmationState>(() => ({
 
 /** Resolves to true when the user confirms. A newer request declines the one that is showing. */
 export function requestConfirmation(options: ConfirmationOptions): Promise<boolean> {
-  useConfirmationStore.getState().request?.settle(false);
+  useConfirmationStore.getState().request?.settleRequest(false);
   return new Promise((resolve) => {
-    const decline = () => settle(false);
-    function settle(isConfirmed: boolean) {
-      options.signal?.removeEventListener('abort', decline);
+    const declineRequest = () => settleRequest(false);
+    function settleRequest(isConfirmed: boolean) {
+      options.signal?.removeEventListener('abort', declineRequest);
       useConfirmationStore.setState({ request: null });
       resolve(isConfirmed);
     }
-    options.signal?.addEventListener('abort', decline);
-    useConfirmationStore.setState({ request: { ...options, settle } });
+    options.signal?.addEventListener('abort', declineRequest);
+    useConfirmationStore.setState({ request: { ...options, settleRequest } });
   });
 }
 
