@@ -5,11 +5,13 @@ import {
   MAX_VOICE_BYTES,
   MAX_VOICE_DURATION_MS,
 } from '../../domain/chat/limits';
+import { URGENT_COOLDOWN_SECONDS } from '../../domain/limits';
 import type { Call } from '../../domain/model/call';
 import type { MessageContent, SendMessageInput } from '../../domain/requests/chat';
 import { getChatCollections } from '../../functions/src/chat/chatCollections';
 import { readQuery } from '../../functions/src/core/collections';
 import type { Caller } from '../../functions/src/core/operations';
+import { runBeforeNextCommit } from '../support/beforeNextCommit';
 import { createPatientCaller, SIGNED_OUT_CALLER } from '../support/callers';
 import { buildMessageInput, buildVoiceContent } from '../support/chat/messages';
 import type { TestHospital, TestStaff } from '../support/TestHospital';
@@ -136,6 +138,15 @@ describe('sending', () => {
     await expect(sendMessage(patient, 'Hi')).rejects.toMatchObject({ code: 'rate_limited' });
   });
 
+  test('a retry of a stored message succeeds at the rate limit', async () => {
+    const input = buildMessageInput(call, 'Hi');
+    await server.sendRequest(patient, 'sendMessage', input);
+    for (let index = 1; index < MAX_MESSAGES_PER_MINUTE; index += 1)
+      await sendMessage(patient, 'Hi');
+
+    await expect(server.sendRequest(patient, 'sendMessage', input)).resolves.toBeNull();
+  });
+
   test('accepts messages again a minute later', async () => {
     await exhaustRateLimit();
     server.clock.advanceSeconds(60);
@@ -195,6 +206,19 @@ describe('"I can’t breathe"', () => {
     await sendMessage(patient, CANNOT_BREATHE);
 
     expect(await readMessages()).toHaveLength(2);
+    expect(takeUrgentAlerts()).toEqual([]);
+  });
+
+  test('raises no second alert when the cooldown ends during its commit', async () => {
+    await sendMessage(patient, CANNOT_BREATHE);
+    takeUrgentAlerts();
+    runBeforeNextCommit(() => {
+      server.clock.advanceSeconds(URGENT_COOLDOWN_SECONDS);
+      return sendMessage(patient, 'Hurry');
+    });
+
+    await sendMessage(patient, CANNOT_BREATHE);
+
     expect(takeUrgentAlerts()).toEqual([]);
   });
 

@@ -3,11 +3,10 @@ import { range } from 'es-toolkit';
 import { TEST_PASSWORD } from '../../dev/testLogins';
 import { RequestError } from '../../domain/errors';
 import { getAddressKey } from '../../functions/src/accounts/hospitalLookup';
-import * as limits from '../../functions/src/accounts/rateLimits';
 import {
   enforceRateLimit,
+  RATE_LIMITS,
   runWithFailureLimit,
-  type FailureLimit,
   type RateLimit,
 } from '../../functions/src/core/rateLimit';
 import { SIGNED_OUT_CALLER } from '../support/callers';
@@ -57,14 +56,9 @@ describe('enforceRateLimit', () => {
 });
 
 describe('runWithFailureLimit', () => {
-  const limit: FailureLimit = {
-    name: 'test',
-    maxCount: 1,
-    windowSeconds: 60,
-    errorCodes: ['wrong_details'],
-  };
+  const limit: RateLimit = { name: 'test', maxCount: 1, windowSeconds: 60 };
   const runAction = (action: () => Promise<unknown>) =>
-    getOutcome(runWithFailureLimit(server.dependencies, limit, 'a', action));
+    getOutcome(runWithFailureLimit(server.dependencies, limit, 'a', 'wrong_details', action));
   const runSuccessfulAction = () => Promise.resolve();
 
   test('successes and other refusals are not counted', async () => {
@@ -108,14 +102,14 @@ describe('operations without sign-in', () => {
 
   test('failed sign-ins block their own address only', async () => {
     await hospital.addStaff(account);
-    await exhaustLimit(limits.SIGN_IN_FAILURE_LIMIT, getHospitalKey());
+    await exhaustLimit(RATE_LIMITS.signInFailure, getHospitalKey());
     expect(await signIn()).toBe('rate_limited');
     expect(await signIn({ ...SIGNED_OUT_CALLER, ipAddress: '192.0.2.2' })).toBe('ok');
   });
 
   test('unknown hospital codes are limited without blocking a known one', async () => {
     await hospital.addStaff(account);
-    await exhaustLimit(limits.UNKNOWN_CODE_LIMIT, ipAddress);
+    await exhaustLimit(RATE_LIMITS.unknownAccountCode, ipAddress);
     const lookup = server.sendRequest(SIGNED_OUT_CALLER, 'getJoinOptions', {
       hospitalCode: 'ZZZZZZ',
     });
@@ -124,7 +118,7 @@ describe('operations without sign-in', () => {
   });
 
   test('lookups are limited', async () => {
-    await exhaustLimit(limits.LOOKUP_LIMIT, ipAddress);
+    await exhaustLimit(RATE_LIMITS.accountLookup, ipAddress);
     const lookups = [
       server.sendRequest(SIGNED_OUT_CALLER, 'getJoinOptions', { hospitalCode }),
       server.sendRequest(SIGNED_OUT_CALLER, 'getInvite', { hospitalCode, token: 'X' }),
@@ -139,7 +133,7 @@ describe('operations without sign-in', () => {
       validDays: 1,
       maxUses: 1,
     });
-    await exhaustLimit(limits.REGISTRATION_LIMIT, getHospitalKey());
+    await exhaustLimit(RATE_LIMITS.registration, getHospitalKey());
     const registration = { ...buildRegistration(), hospitalCode };
     const requests = [
       server.sendRequest(SIGNED_OUT_CALLER, 'requestToJoin', {
@@ -152,7 +146,7 @@ describe('operations without sign-in', () => {
   });
 
   test('hospital creation is limited', async () => {
-    await exhaustLimit(limits.HOSPITAL_CREATION_LIMIT, ipAddress);
+    await exhaustLimit(RATE_LIMITS.hospitalCreation, ipAddress);
     const request = server.sendRequest(SIGNED_OUT_CALLER, 'createHospital', {
       ...buildRegistration(),
       hospitalName: 'Riverside General',
@@ -164,7 +158,7 @@ describe('operations without sign-in', () => {
   });
 
   test('recovery is limited', async () => {
-    await exhaustLimit(limits.RECOVERY_LIMIT, getHospitalKey());
+    await exhaustLimit(RATE_LIMITS.recovery, getHospitalKey());
     const request = server.sendRequest(SIGNED_OUT_CALLER, 'recoverAdmin', {
       ...account,
       hospitalCode,

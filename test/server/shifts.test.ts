@@ -2,6 +2,7 @@ import type { TimeRange, Weekday } from '../../domain/model/shift';
 import { readQuery } from '../../functions/src/core/collections';
 import { getShiftCollection } from '../../functions/src/shifts/boundaries';
 import { runShiftJob } from '../../functions/src/shifts/shiftJob';
+import { runBeforeNextCommit } from '../support/beforeNextCommit';
 import type { TestHospital, TestStaff } from '../support/TestHospital';
 import { createTestServer, type TestServer } from '../support/testServer';
 
@@ -118,6 +119,13 @@ describe('the shift job', () => {
     await setShift(true);
 
     expect(await runJobAt('03-03T18:00')).toBe(true);
+  });
+
+  test('does not undo a manual switch made during its run', async () => {
+    await scheduleNurse([TUESDAY], DAY_SHIFT);
+    runBeforeNextCommit(() => setShift(false));
+
+    expect(await runJobAt('03-03T08:00')).toBe(false);
   });
 
   test('does not start a shift without a device that may notify', async () => {

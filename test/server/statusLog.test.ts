@@ -60,7 +60,7 @@ describe("the server's own change", () => {
   });
 });
 
-describe("a client's direct write", () => {
+describe("a holder's direct write", () => {
   const triggerChange = (call: Call, status: CallStatus, actorId: string) =>
     runTriggerTwice(call, setStatus(call, status, actorId, scenario.server.clock.getCurrentTime()));
 
@@ -70,15 +70,19 @@ describe("a client's direct write", () => {
     await triggerChange(await scenario.hospital.readCall(id), 'coming', nurse.id);
     expect(await readEntries('call_coming')).toMatchObject([{ actorName: 'nurse', targetId: id }]);
   });
+});
 
-  test('tells the alerted staff once of a cancelled emergency', async () => {
-    const call = await createCall('emergency');
-    await triggerChange(call, 'cancelled', call.patientSessionId);
-    expect(scenario.takeAlerts().sort()).toEqual([
-      '0 s colleague: emergency_cancelled',
-      '0 s nurse: emergency_cancelled',
-    ]);
+test("a patient's cancellation of an emergency tells the alerted staff once", async () => {
+  const call = await createCall('emergency');
+  await scenario.server.sendRequest(scenario.patient, 'cancelOwnCall', {
+    hospitalId: call.hospitalId,
+    callId: call.id,
   });
+  await runTriggerTwice(call, await scenario.hospital.readCall(call.id));
+  expect(scenario.takeAlerts().sort()).toEqual([
+    '0 s colleague: emergency_cancelled',
+    '0 s nurse: emergency_cancelled',
+  ]);
 });
 
 test("a new call's entry does not contain the patient's text", async () => {

@@ -8,10 +8,9 @@ import { getHospitalCollections, readRequiredDocument } from '../core/collection
 import { createCredential, getCredentialReference, verifyCredential } from '../core/credentials';
 import type { RequestContext } from '../core/operations';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
-import { enforceRateLimit, runWithFailureLimit } from '../core/rateLimit';
+import { enforceRateLimit, RATE_LIMITS, runWithFailureLimit } from '../core/rateLimit';
 import { findHospitalByCode, getAddressKey } from './hospitalLookup';
 import { getStaffId } from './initialDocuments';
-import { SIGN_IN_FAILURE_LIMIT, SIGN_IN_LIMIT } from './rateLimits';
 
 const STATUS_ERROR_CODES: Record<Exclude<StaffStatus, 'active'>, ErrorCode> = {
   pending: 'request_pending',
@@ -28,10 +27,10 @@ export function authenticateStaff(
 ): Promise<Staff> {
   const collections = getHospitalCollections(context.database, hospitalId);
   const staffId = getStaffId(hospitalId, login);
-  const failureKey = getAddressKey(context, hospitalId);
+  const key = getAddressKey(context, hospitalId);
 
-  return runWithFailureLimit(context, SIGN_IN_FAILURE_LIMIT, failureKey, async () => {
-    await enforceRateLimit(context, SIGN_IN_LIMIT, getAddressKey(context, staffId));
+  return runWithFailureLimit(context, RATE_LIMITS.signInFailure, key, 'wrong_details', async () => {
+    await enforceRateLimit(context, RATE_LIMITS.signIn, getAddressKey(context, staffId));
     const credential = getCredentialReference(collections, 'password', staffId);
     const outcome = await verifyCredential(context, credential, password);
     if (outcome === 'locked') throw new RequestError('account_locked', 'The password is locked');

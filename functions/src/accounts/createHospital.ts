@@ -8,9 +8,8 @@ import { deriveId } from '../core/derivedIds';
 import type { RequestContext } from '../core/operations';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { generateCode } from '../core/randomCodes';
-import { enforceRateLimit } from '../core/rateLimit';
+import { enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
 import { addHospital, addStaff, buildHospital, buildStaff } from './initialDocuments';
-import { HOSPITAL_CREATION_LIMIT } from './rateLimits';
 import { deriveRecoveryCode } from './recovery';
 
 /** The hospital id is derived from `idempotencyKey`, so a retry finds the first attempt's result. */
@@ -18,7 +17,7 @@ export async function createHospital(
   context: RequestContext,
   input: z.output<typeof accountSchemas.createHospital>,
 ) {
-  await enforceRateLimit(context, HOSPITAL_CREATION_LIMIT, context.caller.ipAddress);
+  await enforceRateLimit(context, RATE_LIMITS.hospitalCreation, context.caller.ipAddress);
   const { login, password, displayName, lang } = input;
   const hospitalId = deriveId('hospital', input.idempotencyKey);
   const collections = getHospitalCollections(context.database, hospitalId);

@@ -7,8 +7,7 @@ import {
   type HospitalCollections,
 } from '../core/collections';
 import type { RequestContext } from '../core/operations';
-import { enforceRateLimit } from '../core/rateLimit';
-import { UNKNOWN_CODE_LIMIT } from './rateLimits';
+import { enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
 
 /** Rejects with `errorCode` if no hospital has `hospitalCode`. */
 export async function findHospitalByCode(
@@ -21,7 +20,7 @@ export async function findHospitalByCode(
     : undefined;
   if (entry !== undefined) return getHospitalCollections(context.database, entry.hospitalId);
 
-  await enforceRateLimit(context, UNKNOWN_CODE_LIMIT, context.caller.ipAddress);
+  await enforceRateLimit(context, RATE_LIMITS.unknownAccountCode, context.caller.ipAddress);
   throw new RequestError(errorCode, 'No hospital has this hospitalCode');
 }
 

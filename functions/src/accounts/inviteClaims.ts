@@ -8,7 +8,7 @@ import { createCredential } from '../core/credentials';
 import { deriveId } from '../core/derivedIds';
 import type { RequestContext } from '../core/operations';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
-import { enforceRateLimit } from '../core/rateLimit';
+import { enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
 import {
   describeAssignment,
   getAssignmentIds,
@@ -18,14 +18,13 @@ import {
 import { getInviteCollection } from '../staff/invites';
 import { findHospitalByCode, getAddressKey } from './hospitalLookup';
 import { addStaff, buildStaff, isRepeatedRegistration } from './initialDocuments';
-import { LOOKUP_LIMIT, REGISTRATION_LIMIT, UNKNOWN_CODE_LIMIT } from './rateLimits';
 
 async function findInvite(context: RequestContext, { hospitalCode, token }: InviteLink) {
   const collections = await findHospitalByCode(context, hospitalCode, 'invite_invalid');
   const [invite] = await readQuery(getInviteCollection(collections).where('token', '==', token));
   if (invite !== undefined) return { collections, invite };
 
-  await enforceRateLimit(context, UNKNOWN_CODE_LIMIT, context.caller.ipAddress);
+  await enforceRateLimit(context, RATE_LIMITS.unknownAccountCode, context.caller.ipAddress);
   throw new RequestError('invite_invalid', 'No invite has this token');
 }
 
@@ -37,7 +36,7 @@ function requireOpenInvite(invite: Invite | undefined, now: Date): Invite {
 }
 
 export async function getInvite(context: RequestContext, link: InviteLink): Promise<InviteSummary> {
-  await enforceRateLimit(context, LOOKUP_LIMIT, context.caller.ipAddress);
+  await enforceRateLimit(context, RATE_LIMITS.accountLookup, context.caller.ipAddress);
   const { collections, invite } = await findInvite(context, link);
   const { roleId, departmentIds } = requireOpenInvite(invite, context.getCurrentTime());
   const [hospital, { name, builtIn }, departments] = await Promise.all([
@@ -59,7 +58,7 @@ export async function claimInvite(
   const { login, password, displayName, lang } = input;
   const { collections, invite } = await findInvite(context, input);
   const { hospitalId } = invite;
-  await enforceRateLimit(context, REGISTRATION_LIMIT, getAddressKey(context, hospitalId));
+  await enforceRateLimit(context, RATE_LIMITS.registration, getAddressKey(context, hospitalId));
   const reference = getInviteCollection(collections).doc(invite.id);
   const assignment = await readAssignment(collections, { ...invite, roleIds: [invite.roleId] });
   const credential = await createCredential(password);

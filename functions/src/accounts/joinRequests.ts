@@ -7,11 +7,10 @@ import { createCredential } from '../core/credentials';
 import { deriveId } from '../core/derivedIds';
 import type { RequestContext } from '../core/operations';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
-import { enforceRateLimit } from '../core/rateLimit';
+import { enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
 import { readDepartments } from '../staff/assignments';
 import { findHospitalByCode, getAddressKey } from './hospitalLookup';
 import { addStaff, buildStaff, isRepeatedRegistration } from './initialDocuments';
-import { LOOKUP_LIMIT, REGISTRATION_LIMIT } from './rateLimits';
 
 export const MAX_PENDING_REQUESTS = 500;
 
@@ -19,7 +18,7 @@ export async function getJoinOptions(
   context: RequestContext,
   { hospitalCode }: z.output<typeof accountSchemas.getJoinOptions>,
 ): Promise<JoinOptions> {
-  await enforceRateLimit(context, LOOKUP_LIMIT, context.caller.ipAddress);
+  await enforceRateLimit(context, RATE_LIMITS.accountLookup, context.caller.ipAddress);
   const collections = await findHospitalByCode(context, hospitalCode, 'hospital_not_found');
   const [hospital, departments] = await Promise.all([
     readRequiredDocument(collections.hospital),
@@ -38,7 +37,7 @@ export async function requestToJoin(
   const { login, displayName, lang } = input;
   const collections = await findHospitalByCode(context, input.hospitalCode, 'hospital_not_found');
   const hospitalId = collections.hospital.id;
-  await enforceRateLimit(context, REGISTRATION_LIMIT, getAddressKey(context, hospitalId));
+  await enforceRateLimit(context, RATE_LIMITS.registration, getAddressKey(context, hospitalId));
 
   const pending = await collections.staff.where('status', '==', 'pending').count().get();
   if (pending.data().count >= MAX_PENDING_REQUESTS) {

@@ -7,10 +7,9 @@ import { createCredential, getCredentialReference, matchesCredential } from '../
 import { hashParts } from '../core/derivedIds';
 import type { RequestContext } from '../core/operations';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
-import { enforceRateLimit } from '../core/rateLimit';
+import { enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
 import { queryActiveAdmins } from '../staff/administrators';
 import { findHospitalByCode, getAddressKey } from './hospitalLookup';
-import { RECOVERY_LIMIT } from './rateLimits';
 
 /** Only a hash of the code is stored, so a retry can return the same code only by deriving it. */
 export function deriveRecoveryCode(idempotencyKey: string): string {
@@ -25,7 +24,7 @@ export async function recoverAdmin(
 ) {
   const collections = await findHospitalByCode(context, input.hospitalCode, 'wrong_recovery_code');
   const hospitalId = collections.hospital.id;
-  await enforceRateLimit(context, RECOVERY_LIMIT, getAddressKey(context, hospitalId));
+  await enforceRateLimit(context, RATE_LIMITS.recovery, getAddressKey(context, hospitalId));
   const reference = getCredentialReference(collections, 'recovery', hospitalId);
   const nextCode = deriveRecoveryCode(input.idempotencyKey);
 

@@ -11,13 +11,12 @@ import { requireStaff, type StaffContext } from '../core/authorization';
 import { readDocument, type HospitalCollections } from '../core/collections';
 import type { RequestContext } from '../core/operations';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
-import { enforceRateLimit, type RateLimit } from '../core/rateLimit';
+import { enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
 import { changeShift } from '../shifts/changeShift';
 import { deliverAlert, enqueueAlert } from './outbox';
 
 /** Browsers that are closed without signing out would otherwise add up. */
 export const MAX_DEVICES_PER_MEMBER = 10;
-const TEST_ALERT_LIMIT: RateLimit = { name: 'testAlert', maxCount: 10, windowSeconds: 60 };
 
 export function requireOwnToken(staff: Staff, token: string): void {
   if (!staff.pushTokens.includes(token)) {
@@ -114,7 +113,7 @@ export async function sendTestAlert(
   const context = await requireStaff(requestContext);
   const { hospitalId, staff } = context;
   requireOwnToken(staff, token);
-  await enforceRateLimit(context, TEST_ALERT_LIMIT, staff.id);
+  await enforceRateLimit(context, RATE_LIMITS.testAlert, staff.id);
   const pendingSend = await runOptimisticTransaction(context.database, (transaction) =>
     enqueueAlert(transaction, context, {
       hospitalId,

@@ -27,12 +27,7 @@ import {
 } from '../core/optimisticTransaction';
 import { addCallRequest, getCallRequestReference } from './callRequests';
 import { readCallChain } from './readCallChain';
-import {
-  requireActiveDepartment,
-  requireActiveRoom,
-  requireRoomCode,
-  summarizeRoom,
-} from './rooms';
+import { readActiveDocument, runWithRoomCode, summarizeRoom } from './rooms';
 import { createStaffDirectory } from './staffDirectory';
 import { writeCallUpdate } from './updateCall';
 
@@ -66,7 +61,7 @@ async function writeCall(
   const [previousRequest, activity, room, hospital, chain] = await Promise.all([
     transaction.get(requestReference),
     transaction.get(activityReference),
-    requireActiveRoom(context, collections, roomId),
+    readActiveDocument(collections.rooms.doc(roomId)),
     readRequiredDocument(collections.hospital),
     readCallChain(collections, type),
   ]);
@@ -88,7 +83,7 @@ async function writeCall(
         .where('roomId', '==', roomId)
         .where('status', 'in', OPEN_STATUSES),
     ),
-    requireActiveDepartment(context, collections, room.departmentId),
+    readActiveDocument(collections.departments.doc(room.departmentId)),
     // Every alert needs this list, and the directory keeps it.
     directory.listDepartmentStaffOnShift(),
   ]);
@@ -126,9 +121,10 @@ export async function createCall(
   input: z.output<typeof callSchemas.createCall>,
 ): Promise<CallResults['createCall']> {
   const patientSessionId = requirePatient(context);
-  const roomCodeEntry = await requireRoomCode(context, input.roomCode);
-  const { call, pendingSend } = await runOptimisticTransaction(context.database, (transaction) =>
-    writeCall(transaction, context, roomCodeEntry, { ...input, patientSessionId }),
+  const { call, pendingSend } = await runWithRoomCode(context, input.roomCode, (roomCodeEntry) =>
+    runOptimisticTransaction(context.database, (transaction) =>
+      writeCall(transaction, context, roomCodeEntry, { ...input, patientSessionId }),
+    ),
   );
   await deliverAlert(context, pendingSend);
   return { hospitalId: call.hospitalId, callId: call.id, createdAtMs: call.createdAt.getTime() };

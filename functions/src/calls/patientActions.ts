@@ -1,16 +1,14 @@
 import { applyFeelingWorse, applyPatientCancel } from '../../../domain/calls/patientActions';
 import { canTransition } from '../../../domain/calls/status';
 import { requireOwnCall, requirePatient } from '../core/authorization';
-import { getHospitalCollections } from '../core/collections';
+import { getHospitalCollections, readDocument } from '../core/collections';
 import type { RequestContext } from '../core/operations';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
-import { enforceRateLimit, type RateLimit } from '../core/rateLimit';
+import { enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
 import { addCallRequest, getCallRequestReference } from './callRequests';
 import { readCallChain } from './readCallChain';
-import { requireRoomCode } from './rooms';
+import { runWithRoomCode } from './rooms';
 import { updateCall } from './updateCall';
-
-const WITHDRAWAL_LIMIT: RateLimit = { name: 'withdrawal', maxCount: 30, windowSeconds: 300 };
 
 interface CallKey {
   hospitalId: string;
@@ -54,14 +52,20 @@ export async function withdrawCallRequest(
   { roomCode, idempotencyKey }: { roomCode: string; idempotencyKey: string },
 ): Promise<void> {
   const patientSessionId = requirePatient(context);
-  const { hospitalId } = await requireRoomCode(context, roomCode);
+  const hospitalId = await runWithRoomCode(context, roomCode, (entry) => entry.hospitalId);
   const collections = getHospitalCollections(context.database, hospitalId);
   const reference = getCallRequestReference(collections, patientSessionId, idempotencyKey);
 
+  if ((await readDocument(reference)) === undefined) {
+    await enforceRateLimit(
+      context,
+      RATE_LIMITS.withdrawal,
+      `${roomCode} ${context.caller.ipAddress}`,
+    );
+  }
   const request = await runOptimisticTransaction(context.database, async (transaction) => {
     const previousRequest = await transaction.get(reference);
     if (previousRequest === undefined) {
-      await enforceRateLimit(context, WITHDRAWAL_LIMIT, `${roomCode} ${context.caller.ipAddress}`);
       const createdAt = context.getCurrentTime();
       addCallRequest(transaction, reference, { callId: null, createdCall: false, createdAt });
     }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import type { DocumentReference } from 'firebase-admin/firestore';
 import { isValidCode, ROOM_CODE_LENGTH } from '../../../domain/codes';
-import { RequestError } from '../../../domain/errors';
+import { hasErrorCode, RequestError } from '../../../domain/errors';
 import type { Department, Hospital, Room, RoomCodeEntry } from '../../../domain/model/hospital';
 import type { RoomSummary } from '../../../domain/requests/calls';
 import {
@@ -8,46 +9,41 @@ import {
   getRootCollections,
   readDocument,
   readRequiredDocument,
-  type HospitalCollections,
 } from '../core/collections';
 import type { RequestContext } from '../core/operations';
-import { enforceRateLimit, type RateLimit } from '../core/rateLimit';
+import { enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
 
-/** Counts wrong codes only: a ward shares one address, and a valid room must always get through. */
-const WRONG_CODE_LIMIT: RateLimit = { name: 'wrongRoomCode', maxCount: 60, windowSeconds: 600 };
-const PATIENT_TOKEN_LIMIT: RateLimit = { name: 'patientToken', maxCount: 30, windowSeconds: 300 };
-
-async function rejectRoomCode(context: RequestContext): Promise<never> {
-  await enforceRateLimit(context, WRONG_CODE_LIMIT, context.caller.ipAddress);
-  throw new RequestError('room_not_found', 'No active room has this roomCode');
+function createRoomNotFoundError(): RequestError {
+  return new RequestError('room_not_found', 'No active room has this roomCode');
 }
 
-export async function requireRoomCode(
+/** Counts only a `room_not_found`: a ward shares one address, and a valid room is never refused. */
+export async function runWithRoomCode<Result>(
   context: RequestContext,
   roomCode: string,
-): Promise<RoomCodeEntry> {
-  const entry = isValidCode(roomCode, ROOM_CODE_LENGTH)
-    ? await readDocument(getRootCollections(context.database).roomCodes.doc(roomCode))
-    : undefined;
-  return entry ?? rejectRoomCode(context);
+  action: (entry: RoomCodeEntry) => Result | Promise<Result>,
+): Promise<Result> {
+  try {
+    const entry = isValidCode(roomCode, ROOM_CODE_LENGTH)
+      ? await readDocument(getRootCollections(context.database).roomCodes.doc(roomCode))
+      : undefined;
+    if (entry === undefined) throw createRoomNotFoundError();
+    return await action(entry);
+  } catch (error) {
+    if (hasErrorCode(error, 'room_not_found')) {
+      await enforceRateLimit(context, RATE_LIMITS.wrongRoomCode, context.caller.ipAddress);
+    }
+    throw error;
+  }
 }
 
-export async function requireActiveRoom(
-  context: RequestContext,
-  { rooms }: HospitalCollections,
-  roomId: string,
-): Promise<Room> {
-  const room = await readDocument(rooms.doc(roomId));
-  return room?.active ? room : rejectRoomCode(context);
-}
-
-export async function requireActiveDepartment(
-  context: RequestContext,
-  { departments }: HospitalCollections,
-  departmentId: string,
-): Promise<Department> {
-  const department = await readDocument(departments.doc(departmentId));
-  return department?.active ? department : rejectRoomCode(context);
+/** Reads a room or its department, and rejects with `room_not_found` unless it is active. */
+export async function readActiveDocument<Model extends Room | Department>(
+  reference: DocumentReference<Model>,
+): Promise<Model> {
+  const model = await readDocument(reference);
+  if (!model?.active) throw createRoomNotFoundError();
+  return model;
 }
 
 export function summarizeRoom(hospital: Hospital, department: Department, room: Room): RoomSummary {
@@ -62,18 +58,19 @@ export function summarizeRoom(hospital: Hospital, department: Department, room: 
   };
 }
 
-export async function getRoom(
+export function getRoom(
   context: RequestContext,
   { roomCode }: { roomCode: string },
 ): Promise<RoomSummary> {
-  const { hospitalId, roomId } = await requireRoomCode(context, roomCode);
-  const collections = getHospitalCollections(context.database, hospitalId);
-  const [hospital, room] = await Promise.all([
-    readRequiredDocument(collections.hospital),
-    requireActiveRoom(context, collections, roomId),
-  ]);
-  const department = await requireActiveDepartment(context, collections, room.departmentId);
-  return summarizeRoom(hospital, department, room);
+  return runWithRoomCode(context, roomCode, async ({ hospitalId, roomId }) => {
+    const collections = getHospitalCollections(context.database, hospitalId);
+    const [hospital, room] = await Promise.all([
+      readRequiredDocument(collections.hospital),
+      readActiveDocument(collections.rooms.doc(roomId)),
+    ]);
+    const department = await readActiveDocument(collections.departments.doc(room.departmentId));
+    return summarizeRoom(hospital, department, room);
+  });
 }
 
 /** For a network whose address has exhausted Firebase's quota of anonymous sign-ups. */
@@ -83,6 +80,10 @@ export async function createPatientToken(
 ): Promise<{ customToken: string }> {
   await getRoom(context, { roomCode });
   // With the address in the key, someone elsewhere who photographed the code cannot block the bed.
-  await enforceRateLimit(context, PATIENT_TOKEN_LIMIT, `${roomCode} ${context.caller.ipAddress}`);
+  await enforceRateLimit(
+    context,
+    RATE_LIMITS.patientToken,
+    `${roomCode} ${context.caller.ipAddress}`,
+  );
   return { customToken: await context.auth.createCustomToken(`patient-${randomUUID()}`) };
 }

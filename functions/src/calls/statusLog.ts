@@ -3,7 +3,7 @@ import type { CallActor } from '../../../domain/calls/callUpdate';
 import { isCallUrgent } from '../../../domain/calls/status';
 import type { Call } from '../../../domain/model/call';
 import type { Staff } from '../../../domain/model/staff';
-import { deliverAlert, enqueueAlert, type PendingSend } from '../alerts/outbox';
+import { enqueueAlert, type PendingSend } from '../alerts/outbox';
 import { addLogEntry, listChanges } from '../core/activityLog';
 import {
   getHospitalCollections,
@@ -88,7 +88,7 @@ export async function recordStatusChange(
 }
 
 /**
- * Records the status changes that holders and patients write directly. The server's own changes
+ * Records the status changes that holders write directly. The server's own changes
  * commit with their entry, and triggers run at least once, so an existing entry ends the run.
  */
 export async function handleCallWritten(
@@ -98,9 +98,8 @@ export async function handleCallWritten(
 ): Promise<void> {
   if (after === undefined || !isForwardChange(before ?? null, after)) return;
   const { logEntries } = getHospitalCollections(dependencies.database, after.hospitalId);
-  const pendingSend = await runOptimisticTransaction(dependencies.database, async (transaction) => {
+  await runOptimisticTransaction(dependencies.database, async (transaction) => {
     const existingEntry = await transaction.get(logEntries.doc(getEntryId(after)));
-    return existingEntry ? null : recordStatusChange(transaction, dependencies, after);
+    if (existingEntry === undefined) await recordStatusChange(transaction, dependencies, after);
   });
-  await deliverAlert(dependencies, pendingSend);
 }

@@ -9,16 +9,16 @@ import type { SendMessageInput } from '../../../domain/requests/chat';
 import { deliverAlert, enqueueAlert, type NewAlert } from '../alerts/outbox';
 import { reportFeelingWorse } from '../calls/patientActions';
 import { requireActingStaff } from '../core/authorization';
-import { getHospitalCollections } from '../core/collections';
+import { getHospitalCollections, readDocument } from '../core/collections';
 import { deriveId } from '../core/derivedIds';
 import type { RequestContext } from '../core/operations';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
+import { enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
 import { readActiveStaff } from '../core/staffLookup';
 import { requireChatAccess } from './chatAccess';
 import { getChatCollections } from './chatCollections';
 import { buildContentFields, requireValidContent } from './messageContent';
 import { updateMessageCount } from './messageCounts';
-import { readRateLimit } from './messageRateLimit';
 
 /** The holder, or everyone alerted so far while nobody has accepted the call. */
 function readRecipients({ database }: RequestContext, call: Call): Promise<Staff[]> {
@@ -68,20 +68,20 @@ export async function sendMessage(context: RequestContext, input: SendMessageInp
 
   const { messages, voiceFiles } = getChatCollections(callReference);
   const messageReference = messages.doc(messageId);
-  const pendingSend = await runOptimisticTransaction(context.database, async (transaction) => {
-    const [storedMessage, consumeRateLimit, recipients] = await Promise.all([
-      transaction.get(messageReference),
-      readRateLimit(transaction, context, access.participantId),
-      senderKind === 'patient' ? readRecipients(context, call) : [],
-    ]);
-    if (storedMessage !== undefined) return null;
+  if ((await readDocument(messageReference)) === undefined) {
     requireOpenCall(call);
-
-    // The alert is idempotent and commits by itself, so the rate limit never blocks it.
+    // The urgent alert is idempotent and comes first, so the rate limit never blocks it.
     if (content.kind === 'quick_reply' && content.key === URGENT_QUICK_REPLY_KEY) {
       await raiseUrgentAlert(context, input);
     }
-    consumeRateLimit();
+    await enforceRateLimit(context, RATE_LIMITS.message, access.participantId);
+  }
+  const pendingSend = await runOptimisticTransaction(context.database, async (transaction) => {
+    const [storedMessage, recipients] = await Promise.all([
+      transaction.get(messageReference),
+      senderKind === 'patient' ? readRecipients(context, call) : [],
+    ]);
+    if (storedMessage !== undefined) return null;
 
     const message: Message = {
       id: messageId,

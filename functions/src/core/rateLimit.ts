@@ -1,6 +1,8 @@
+import { mapValues } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import * as v from 'valibot';
 import { dateSchema } from '../../../domain/model/document';
+import { MAX_MESSAGES_PER_MINUTE } from '../../../domain/chat/limits';
 import { hasErrorCode, RequestError, type ErrorCode } from '../../../domain/errors';
 import { getCollection, readDocument } from './collections';
 import type { ServerDependencies } from './dependencies';
@@ -13,6 +15,26 @@ export interface RateLimit {
   maxCount: number;
   windowSeconds: number;
 }
+
+// A whole hospital can share one IP address, so limits on an address count failures where they can
+// and allow for several hundred people who register in the same hour. docs/security.md lists the keys.
+const LIMIT_SETTINGS = {
+  signInFailure: { maxCount: 500, windowSeconds: 900 },
+  // Bounds the hashing that a known password can cause.
+  signIn: { maxCount: 300, windowSeconds: 900 },
+  unknownAccountCode: { maxCount: 200, windowSeconds: 900 },
+  accountLookup: { maxCount: 3000, windowSeconds: 3600 },
+  registration: { maxCount: 1000, windowSeconds: 3600 },
+  recovery: { maxCount: 20, windowSeconds: 900 },
+  hospitalCreation: { maxCount: 30, windowSeconds: 3600 },
+  wrongRoomCode: { maxCount: 60, windowSeconds: 600 },
+  patientToken: { maxCount: 30, windowSeconds: 300 },
+  withdrawal: { maxCount: 30, windowSeconds: 300 },
+  message: { maxCount: MAX_MESSAGES_PER_MINUTE, windowSeconds: 60 },
+  translation: { maxCount: 120, windowSeconds: 60 },
+  testAlert: { maxCount: 10, windowSeconds: 60 },
+};
+export const RATE_LIMITS = mapValues(LIMIT_SETTINGS, (limit, name) => ({ ...limit, name }));
 
 export const counterSchema = v.object({
   count: v.number(),
@@ -48,7 +70,8 @@ function getCounter({ database, getCurrentTime }: Dependencies, limit: RateLimit
 
 /**
  * Counts one event for `key` and throws `rate_limited` above the limit. The count precedes the
- * check, so concurrent requests cannot exceed the limit.
+ * check, so concurrent requests cannot exceed the limit. It commits by itself: call it outside a
+ * transaction body, which can run several times.
  */
 export async function enforceRateLimit(
   dependencies: Dependencies,
@@ -60,18 +83,15 @@ export async function enforceRateLimit(
   if ((await counter.readCount()) > limit.maxCount) throw counter.createError();
 }
 
-export interface FailureLimit extends RateLimit {
-  errorCodes: ErrorCode[];
-}
-
 /**
- * Runs `action` unless `key` has reached its limit of failures. Only a rejection with one of
- * `limit.errorCodes` counts, so a successful request costs one read and no write.
+ * Runs `action` unless `key` has reached its limit of failures. Only a rejection with
+ * `errorCode` counts, so a successful request costs one read and no write.
  */
 export async function runWithFailureLimit<Result>(
   dependencies: Dependencies,
-  limit: FailureLimit,
+  limit: RateLimit,
   key: string,
+  errorCode: ErrorCode,
   action: () => Promise<Result>,
 ): Promise<Result> {
   const counter = getCounter(dependencies, limit, key);
@@ -79,7 +99,7 @@ export async function runWithFailureLimit<Result>(
   try {
     return await action();
   } catch (error) {
-    if (hasErrorCode(error, ...limit.errorCodes)) await counter.incrementCount();
+    if (hasErrorCode(error, errorCode)) await counter.incrementCount();
     throw error;
   }
 }

@@ -4,7 +4,10 @@ import { readPersonalDevices } from '../calls/staffDirectory';
 import { addLogEntry } from '../core/activityLog';
 import { getHospitalCollections, type HospitalCollections } from '../core/collections';
 import type { ServerDependencies } from '../core/dependencies';
-import { runOptimisticTransaction } from '../core/optimisticTransaction';
+import {
+  runOptimisticTransaction,
+  type OptimisticTransaction,
+} from '../core/optimisticTransaction';
 
 interface ShiftChange {
   hospitalId: string;
@@ -21,31 +24,36 @@ async function canReceiveAlerts(collections: HospitalCollections, staff: Staff):
   return devices.some((device) => device.notificationsGranted);
 }
 
-/** A start needs a device with notification permission. An end releases the person's calls. */
+/** A start needs a device with notification permission. Read `staff` in `transaction`. */
+export async function writeShiftChange(
+  transaction: OptimisticTransaction,
+  { database, getCurrentTime }: ServerDependencies,
+  staff: Staff,
+  { onShift, actor }: Pick<ShiftChange, 'onShift' | 'actor'>,
+): Promise<ShiftOutcome> {
+  const collections = getHospitalCollections(database, staff.hospitalId);
+  if (staff.onShift === onShift || (onShift && staff.status !== 'active')) return 'unchanged';
+  if (onShift && !(await canReceiveAlerts(collections, staff))) return 'notifications_required';
+  transaction.update(collections.staff.doc(staff.id), { onShift });
+  addLogEntry(transaction, collections, {
+    action: onShift ? 'shift_started' : 'shift_ended',
+    actor,
+    targetId: staff.id,
+    targetLabel: staff.displayName,
+    at: getCurrentTime(),
+  });
+  return 'changed';
+}
+
+/** An end releases the person's calls. */
 export async function changeShift(
   dependencies: ServerDependencies,
-  { hospitalId, staffId, onShift, actor }: ShiftChange,
+  { hospitalId, staffId, ...change }: ShiftChange,
 ): Promise<ShiftOutcome> {
-  const collections = getHospitalCollections(dependencies.database, hospitalId);
-  const reference = collections.staff.doc(staffId);
-
-  const outcome = await runOptimisticTransaction<ShiftOutcome>(
-    dependencies.database,
-    async (transaction) => {
-      const staff = await transaction.getRequired(reference);
-      if (staff.onShift === onShift || (onShift && staff.status !== 'active')) return 'unchanged';
-      if (onShift && !(await canReceiveAlerts(collections, staff))) return 'notifications_required';
-      transaction.update(reference, { onShift });
-      addLogEntry(transaction, collections, {
-        action: onShift ? 'shift_started' : 'shift_ended',
-        actor,
-        targetId: staffId,
-        targetLabel: staff.displayName,
-        at: dependencies.getCurrentTime(),
-      });
-      return 'changed';
-    },
+  const reference = getHospitalCollections(dependencies.database, hospitalId).staff.doc(staffId);
+  const outcome = await runOptimisticTransaction(dependencies.database, async (transaction) =>
+    writeShiftChange(transaction, dependencies, await transaction.getRequired(reference), change),
   );
-  if (!onShift) await releaseHeldCalls(dependencies, { hospitalId, staffId });
+  if (!change.onShift) await releaseHeldCalls(dependencies, { hospitalId, staffId });
   return outcome;
 }

@@ -3,21 +3,21 @@ import { shiftSchema, type Shift } from '../../../domain/model/shift';
 import type { Staff } from '../../../domain/model/staff';
 import { findRunningOccurrence, type Occurrence } from '../../../domain/shifts/occurrences';
 import { deliverAlert, enqueueAlert, type NewAlert } from '../alerts/outbox';
+import { releaseHeldCalls } from '../calls/releaseHeldCalls';
 import {
   getCollectionGroup,
   getHospitalCollections,
-  readDocument,
   readValidDocuments,
   readRequiredDocument,
 } from '../core/collections';
 import type { ServerDependencies } from '../core/dependencies';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { advanceBoundaries, getShiftCollection } from './boundaries';
-import { changeShift } from './changeShift';
+import { writeShiftChange } from './changeShift';
 
 const CONCURRENT_STAFF_COUNT = 20;
 
-function createReminder(staff: Staff, { startsAt }: Occurrence): NewAlert {
+function buildReminder(staff: Staff, { startsAt }: Occurrence): NewAlert {
   return {
     hospitalId: staff.hospitalId,
     departmentId: null,
@@ -45,14 +45,14 @@ async function applyDueBoundaries(
   const collections = getHospitalCollections(dependencies.database, hospitalId);
   const shiftCollection = getShiftCollection(collections);
 
-  const reminder = await runOptimisticTransaction(dependencies.database, async (transaction) => {
+  const result = await runOptimisticTransaction(dependencies.database, async (transaction) => {
     const [{ timeZone }, staff, allShifts] = await Promise.all([
       readRequiredDocument(collections.hospital),
-      readDocument(collections.staff.doc(staffId)),
+      transaction.get(collections.staff.doc(staffId)),
       transaction.query(shiftCollection.where('staffId', '==', staffId)),
     ]);
     const now = dependencies.getCurrentTime();
-    const findRunning = (shift: Shift) => findRunningOccurrence(shift, timeZone, now);
+    const getOccurrence = (shift: Shift) => findRunningOccurrence(shift, timeZone, now);
 
     const [shifts, formerDepartmentShifts] = partition(
       allShifts,
@@ -63,25 +63,25 @@ async function applyDueBoundaries(
     const dueShifts = shifts.filter((shift) => shift.nextBoundaryAt <= now);
     const advanceDueShifts = () =>
       advanceBoundaries(transaction, collections, dueShifts, timeZone, now);
-    if (dueShifts.length === 0 || staff?.status !== 'active') {
+    const startedOccurrence = dueShifts.map(getOccurrence).find(Boolean);
+    const hasEnded = dueShifts.length > 0 && !shifts.some(getOccurrence);
+    if (staff?.status !== 'active' || !(startedOccurrence || hasEnded)) {
       advanceDueShifts();
       return null;
     }
 
-    // changeShift is idempotent and commits first, so a crash here repeats it instead of losing it.
-    const change = { hospitalId, staffId, actor: null };
-    const startedOccurrence = dueShifts.map(findRunning).find(Boolean);
-    if (startedOccurrence !== undefined) {
-      const outcome = await changeShift(dependencies, { ...change, onShift: true });
-      // The start stays due, so that someone who signs in late still goes on shift.
-      if (outcome !== 'notifications_required') advanceDueShifts();
-      return enqueueAlert(transaction, dependencies, createReminder(staff, startedOccurrence));
-    }
-    advanceDueShifts();
-    if (!shifts.some(findRunning)) await changeShift(dependencies, { ...change, onShift: false });
-    return null;
+    // One commit with the boundaries, so it conflicts with a concurrent manual switch.
+    const change = { onShift: !hasEnded, actor: null };
+    const outcome = await writeShiftChange(transaction, dependencies, staff, change);
+    // The start stays due, so that someone who signs in late still goes on shift.
+    if (outcome !== 'notifications_required') advanceDueShifts();
+    const reminder =
+      startedOccurrence &&
+      enqueueAlert(transaction, dependencies, buildReminder(staff, startedOccurrence));
+    return { hasEnded, reminder };
   });
-  await deliverAlert(dependencies, reminder);
+  if (result?.hasEnded) await releaseHeldCalls(dependencies, { hospitalId, staffId });
+  await deliverAlert(dependencies, result?.reminder ?? null);
 }
 
 /** Applies every shift start and end that is due. One person's failure does not stop the others. */

@@ -7,10 +7,8 @@ import { getChatCollections } from '../chat/chatCollections';
 import { requireMember } from '../core/authorization';
 import { readRequiredDocument } from '../core/collections';
 import type { RequestContext } from '../core/operations';
-import { enforceRateLimit, type RateLimit } from '../core/rateLimit';
+import { enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
 import { detectLanguage } from './detectLanguage';
-
-const TRANSLATION_LIMIT: RateLimit = { name: 'translation', maxCount: 120, windowSeconds: 60 };
 
 async function requireTranslation(
   { translator }: RequestContext,
@@ -61,7 +59,7 @@ async function translateReason(
  */
 export async function translateText(context: RequestContext, input: TranslateTextInput) {
   const access = await requireChatAccess(context, input, requireMember);
-  await enforceRateLimit(context, TRANSLATION_LIMIT, access.participantId);
+  await enforceRateLimit(context, RATE_LIMITS.translation, access.participantId);
   if (input.messageId === null) await translateReason(context, access, input.lang);
   else await translateMessage(context, access, input.messageId, input.lang);
 }
