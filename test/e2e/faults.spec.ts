@@ -12,6 +12,7 @@ import {
 } from '../support/load/faults';
 import { findViolations } from '../support/load/invariants';
 import { FULL_LOAD, prepareLoad, QUICK_LOAD } from '../support/load/loadScenario';
+import { countHolderEntries, redeliverHolderWrites } from '../support/load/triggerEvents';
 
 const SIZE = process.env.FULL_LOAD ? FULL_LOAD : QUICK_LOAD;
 
@@ -48,6 +49,7 @@ test('crashes, lost responses, failed sends, replays and outages lose and duplic
 
   expect(await outageCounts).not.toContain(0);
   expect(await stopReplaying()).toBeGreaterThan(0);
+  await redeliverHolderWrites(server.dependencies, journeys);
   await expect.poll(() => findViolations(hospital, journeys)).toEqual([]);
   await load.close();
 });
@@ -115,6 +117,9 @@ test('under load, each affected screen names its fault and recovers', async ({
   // The pages' listeners would slow the emulator for the rest of the load.
   for (const { page } of [board, nurse, patient]) await page.goto('about:blank');
   const journeys = await loadRun;
+  // No replay has run in this test, so an entry shows that the deployed trigger works.
+  await expect.poll(() => countHolderEntries(hospital)).toBeGreaterThan(0);
+  await redeliverHolderWrites(server.dependencies, journeys);
   await expect.poll(() => findViolations(hospital, journeys)).toEqual([]);
   await load.close();
 });

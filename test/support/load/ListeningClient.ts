@@ -1,30 +1,37 @@
+import { Mutex } from 'es-toolkit';
 import type { Auth } from 'firebase-admin/auth';
 import { deleteApp, type FirebaseApp } from 'firebase/app';
 import {
   collection,
   connectFirestoreEmulator,
   disableNetwork,
+  doc as getReference,
   enableNetwork,
   getFirestore,
   onSnapshot,
   orderBy,
   query,
+  runTransaction,
+  serverTimestamp,
   where,
   type Firestore,
   type Query,
   type QuerySnapshot,
 } from 'firebase/firestore';
+import { STATUS_TIME_FIELDS } from '../../../domain/calls/status';
+import type { CallStatus } from '../../../domain/model/call';
 import { getEmulatorPorts, LOOPBACK_HOST } from '../../../scripts/lib/emulatorSettings';
 import { buildOpenCallQueries } from '../../../src/services/calls/openCallQueries';
 import { signInCaller } from '../browser/signIn';
 import type { TestStaff } from '../TestHospital';
 
-/** A staff phone without its screen: the client SDK, listening for calls and alerts. */
+/** A staff phone without its screen: the client SDK, under the rules. */
 export class ListeningClient {
   /** Each arrival, with its `performance.now()` time. A duplicate appears twice. */
   readonly receivedAlerts: { alertId: string; callId: string; receivedAtMs: number }[] = [];
   private readonly openCallCounts = new Map<Query, number>();
   private readonly firestore: Firestore;
+  private readonly connection = new Mutex();
 
   private constructor(
     readonly staff: TestStaff,
@@ -55,12 +62,29 @@ export class ListeningClient {
     return [...this.openCallCounts.values()].some((count) => count > 0);
   }
 
-  disconnect(): Promise<void> {
-    return disableNetwork(this.firestore);
+  /** The holder's own write, as in callActions.ts. A disconnected client waits for its connection. */
+  async writeHolderStatus(callId: string, status: CallStatus): Promise<void> {
+    await this.connection.acquire();
+    this.connection.release();
+    const path = `hospitals/${this.staff.hospitalId}/calls/${callId}`;
+    await runTransaction(this.firestore, async (transaction) => {
+      transaction.update(getReference(this.firestore, path), {
+        status,
+        statusActorId: this.staff.id,
+        statusChangedAt: serverTimestamp(),
+        [STATUS_TIME_FIELDS[status]]: serverTimestamp(),
+      });
+    });
   }
 
-  reconnect(): Promise<void> {
-    return enableNetwork(this.firestore);
+  async disconnect(): Promise<void> {
+    await this.connection.acquire();
+    await disableNetwork(this.firestore);
+  }
+
+  async reconnect(): Promise<void> {
+    await enableNetwork(this.firestore);
+    this.connection.release();
   }
 
   close(): Promise<void> {

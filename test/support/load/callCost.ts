@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { SendRequest } from '../../../dev/operations';
+import { STATUS_TIME_FIELDS } from '../../../domain/calls/status';
 import type { Call } from '../../../domain/model/call';
 import { handleCallWritten } from '../../../functions/src/calls/statusLog';
 import type { ServerDependencies } from '../../../functions/src/core/dependencies';
@@ -50,9 +51,17 @@ export async function measureCallUsage(
         }
       },
       () => server.sendRequest(holder.caller, 'acceptCall', { callId }),
-      ...(['with_patient', 'resolved'] as const).map(
-        (status) => () => server.sendRequest(holder.caller, 'changeCallStatus', { callId, status }),
-      ),
+      ...(['with_patient', 'resolved'] as const).map((status) => () => {
+        // The holder's own write, made here without the rules and their reads.
+        const now = server.dependencies.getCurrentTime();
+        const changes = {
+          status,
+          statusActorId: holder.id,
+          statusChangedAt: now,
+          [STATUS_TIME_FIELDS[status]]: now,
+        };
+        return hospital.collections.calls.doc(callId).update(changes);
+      }),
     ];
     let previousCall: Call | undefined;
     for (const step of steps) {

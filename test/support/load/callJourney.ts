@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { delay, retry } from 'es-toolkit';
 import type { ErrorCode } from '../../../domain/errors';
+import type { Call, CallStatus } from '../../../domain/model/call';
 import type { ChainType } from '../../../domain/model/chain';
 import type { Room } from '../../../domain/model/hospital';
 import type { Operations } from '../../../dev/operations';
+import type { TestHospital } from '../TestHospital';
 import type { ListeningClient } from './ListeningClient';
 import { ESCALATION_SECONDS } from './loadHospital';
 
@@ -15,6 +17,8 @@ export interface JourneyPlan {
   isLeftToEscalate: boolean;
   isHandedOver: boolean;
   hasChat: boolean;
+  /** Otherwise the holder resolves without marking coming and arrival. */
+  isVisited: boolean;
 }
 
 export interface Participants {
@@ -28,6 +32,8 @@ export interface JourneyResult extends JourneyPlan, Participants {
   startedAtMs: number;
   /** For each contest between concurrent accepts, the staff who were told that they won. */
   winnerIds: string[][];
+  /** The trigger's event for each of the holder's own writes. */
+  holderWrites: { before: Call; after: Call }[];
 }
 
 interface CallableResponse<Result> {
@@ -56,6 +62,7 @@ function sendUntilAnswered<Name extends keyof Operations>(
 
 /** Runs one call from the patient's tap to Resolve. Any unexpected refusal rejects. */
 export async function runCallJourney(
+  hospital: TestHospital,
   transport: Transport,
   plan: JourneyPlan,
   participants: Participants,
@@ -108,6 +115,14 @@ export async function runCallJourney(
       content: { kind: 'text', text: 'Please bring a blanket too' },
     });
   }
-  await send(holder, 'changeCallStatus', { callId, status: 'resolved' });
-  return { ...plan, ...participants, callId, startedAtMs, winnerIds };
+  const statuses: CallStatus[] = plan.isVisited
+    ? ['coming', 'with_patient', 'resolved']
+    : ['resolved'];
+  const holderWrites: JourneyResult['holderWrites'] = [];
+  for (const status of statuses) {
+    const before = holderWrites.at(-1)?.after ?? (await hospital.readCall(callId));
+    await holder.writeHolderStatus(callId, status);
+    holderWrites.push({ before, after: await hospital.readCall(callId) });
+  }
+  return { ...plan, ...participants, callId, startedAtMs, winnerIds, holderWrites };
 }

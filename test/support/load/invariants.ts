@@ -20,6 +20,7 @@ function checkLog(journey: JourneyResult, call: Call, entries: LogEntry[]): stri
     call_sent: 1,
     call_accepted: journey.isHandedOver ? 2 : 1,
     call_resolved: 1,
+    ...(journey.isVisited && { call_coming: 1, call_with_patient: 1 }),
     ...(journey.isHandedOver && { call_returned_to_pool: 1 }),
     ...(call.escalationStep > 0 && { call_escalated: 1 }),
   };

@@ -53,6 +53,7 @@ const planArbitrary = fc.record<JourneyPlan>({
   isLeftToEscalate: oneInFour,
   isHandedOver: oneInFour,
   hasChat: oneInFour,
+  isVisited: oneInFour,
 });
 
 async function signInPatient(adminAuth: Auth): Promise<Participants['patient']> {
@@ -96,7 +97,9 @@ export async function prepareLoad(adminAuth: Auth, hospital: TestHospital, size:
         journeys.map(async ({ plan, participants }, index) => {
           await delay((index * 1000) / size.callsPerSecond);
           await openCalls.acquire();
-          return runCallJourney(transport, plan, participants).finally(() => openCalls.release());
+          return runCallJourney(hospital, transport, plan, participants).finally(() =>
+            openCalls.release(),
+          );
         }),
       ),
     close: () => Promise.all(clients.map((client) => client.close())),
