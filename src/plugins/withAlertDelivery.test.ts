@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
-import type { AndroidManifest, InfoPlist } from 'expo/config-plugins';
+import { constantCase } from 'es-toolkit';
+import { AndroidConfig, type AndroidManifest, type InfoPlist } from 'expo/config-plugins';
 
 interface IntrospectedConfig {
   _internal: {
@@ -11,9 +12,11 @@ interface IntrospectedConfig {
   };
 }
 
+const ROOT_DIRECTORY = path.join(__dirname, '../..');
+
 function runTool<Output>(...commandArguments: string[]): Output {
   const output = execFileSync('npx', ['--no-install', ...commandArguments, '--json'], {
-    cwd: path.join(__dirname, '../..'),
+    cwd: ROOT_DIRECTORY,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     encoding: 'utf8',
   });
@@ -32,22 +35,45 @@ beforeAll(() => {
   nativeFiles = config._internal.modResults;
 });
 
-it('acceptance 7: the Android manifest declares a special-use foreground service', () => {
-  expect(nativeFiles.android.manifest.manifest.application?.[0]?.service).toContainEqual({
-    $: {
-      'android:name': 'com.asterinet.react.bgactions.RNBackgroundActionsTask',
-      'android:exported': 'false',
-      'android:foregroundServiceType': 'specialUse',
-    },
-    property: [
-      {
-        $: {
-          'android:name': 'android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE',
-          'android:value': expect.stringContaining('patient calls'),
+/** The class that react-native-background-actions starts, from that library's own manifest. */
+async function readLibraryServiceName(): Promise<string> {
+  const sourceDirectory = 'node_modules/react-native-background-actions/android/src/main';
+  const { manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(
+    path.join(ROOT_DIRECTORY, sourceDirectory, 'AndroidManifest.xml'),
+  );
+  return `${manifest.$.package}${manifest.application?.[0]?.service?.[0]?.$['android:name']}`;
+}
+
+// Android 14 throws when a service starts with a type that its manifest entry lacks.
+it('acceptance 7: the Android manifest makes the library’s service a special-use foreground service', async () => {
+  const serviceName = await readLibraryServiceName();
+  const services = nativeFiles.android.manifest.manifest.application?.[0]?.service ?? [];
+
+  expect(services.filter(({ $ }) => $['android:name'] === serviceName)).toMatchObject([
+    {
+      $: { 'android:exported': 'false', 'android:foregroundServiceType': 'specialUse' },
+      property: [
+        {
+          $: {
+            'android:name': 'android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE',
+            'android:value': expect.stringContaining('patient calls'),
+          },
         },
-      },
-    ],
-  });
+      ],
+    },
+  ]);
+});
+
+it('the Android manifest has the permission for each foreground service type that it declares', () => {
+  const { manifest } = nativeFiles.android;
+  const services = manifest.manifest.application?.[0]?.service ?? [];
+  const requiredPermissions = services
+    .flatMap(({ $ }) => $['android:foregroundServiceType']?.split('|') ?? [])
+    .map((type) => `android.permission.FOREGROUND_SERVICE_${constantCase(type)}`);
+
+  expect(AndroidConfig.Permissions.getPermissions(manifest)).toEqual(
+    expect.arrayContaining(requiredPermissions),
+  );
 });
 
 it('acceptance 7: the Android manifest has the permissions to ring a locked phone', () => {
