@@ -13,7 +13,7 @@ export class FakePushSender implements PushSender {
   readonly deliveries: Delivery[] = [];
 
   private readonly handlers = new Set<(alert: Alert) => void>();
-  private takenCount = 0;
+  private drainedCount = 0;
   private registrationCount = 0;
   private pendingFailureCount = 0;
 
@@ -50,9 +50,9 @@ export class FakePushSender implements PushSender {
   }
 
   /** Returns the deliveries since the previous call, so that a test can assert on all of them. */
-  takeDeliveries(): Delivery[] {
-    const deliveries = this.deliveries.slice(this.takenCount);
-    this.takenCount = this.deliveries.length;
+  drainDeliveries(): Delivery[] {
+    const deliveries = this.deliveries.slice(this.drainedCount);
+    this.drainedCount = this.deliveries.length;
     return deliveries;
   }
 }

@@ -30,7 +30,7 @@ export function canHandOver(call: CallState, staffId: string | null): boolean {
 }
 
 /** A holder can close a call without a visit, for example after answering it in chat. */
-export function canResolveWithoutVisit(call: CallState, staffId: string | null): boolean {
+export function canResolveWithoutArrival(call: CallState, staffId: string | null): boolean {
   return mayBeHolder(call, staffId) && call.status !== 'with_patient';
 }
 

@@ -24,14 +24,14 @@ export function mergeStaff(...lists: Staff[][]): Staff[] {
 
 /** The same directory without one person, such as the holder who gives up a call. */
 export function excludeStaff(directory: StaffDirectory, staffId: string | null): StaffDirectory {
-  const exclude = (list: () => Promise<Staff[]>) => async () =>
+  const excludeFromList = (list: () => Promise<Staff[]>) => async () =>
     (await list()).filter((member) => member.id !== staffId);
   return {
     ...directory,
-    listDepartmentStaffOnShift: exclude(directory.listDepartmentStaffOnShift),
-    listOnCallDoctorsOnShift: exclude(directory.listOnCallDoctorsOnShift),
-    listDepartmentStaff: exclude(directory.listDepartmentStaff),
-    listHospitalStaff: exclude(directory.listHospitalStaff),
+    listDepartmentStaffOnShift: excludeFromList(directory.listDepartmentStaffOnShift),
+    listOnCallDoctorsOnShift: excludeFromList(directory.listOnCallDoctorsOnShift),
+    listDepartmentStaff: excludeFromList(directory.listDepartmentStaff),
+    listHospitalStaff: excludeFromList(directory.listHospitalStaff),
   };
 }
 

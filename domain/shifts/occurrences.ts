@@ -10,7 +10,11 @@ export interface Occurrence {
 }
 
 /** The occurrences in the previous, current and next ISO week, which always surround `now`. */
-function listNearbyOccurrences(shift: WeeklyTimeRange, timeZone: string, now: Date): Occurrence[] {
+function listAdjacentWeekOccurrences(
+  shift: WeeklyTimeRange,
+  timeZone: string,
+  now: Date,
+): Occurrence[] {
   const today = new TZDate(now, timeZone);
   const getInstant = (dayOffset: number, time: string) => {
     const minuteOfDay = parseTimeOfDay(time);
@@ -38,14 +42,14 @@ export function findRunningOccurrence(
   timeZone: string,
   now: Date,
 ): Occurrence | undefined {
-  return listNearbyOccurrences(shift, timeZone, now).find(
+  return listAdjacentWeekOccurrences(shift, timeZone, now).find(
     ({ startsAt, endsAt }) => startsAt <= now && now < endsAt,
   );
 }
 
 /** The first start or end of `shift` after `now`. */
 export function getNextBoundary(shift: WeeklyTimeRange, timeZone: string, now: Date): Date {
-  const futureTimes = listNearbyOccurrences(shift, timeZone, now)
+  const futureTimes = listAdjacentWeekOccurrences(shift, timeZone, now)
     .flatMap(({ startsAt, endsAt }) => [startsAt.getTime(), endsAt.getTime()])
     .filter((time) => time > now.getTime());
   return new Date(Math.min(...futureTimes));

@@ -5,7 +5,7 @@ import {
   getEmergencyButton,
   getRegularCallButton,
   placeRegularCall,
-  reachRoomLimit,
+  exhaustRoomLimit,
   readCalls,
   tapRegularCall,
 } from '../support/browser/patientPage';
@@ -141,7 +141,7 @@ test('a room at its limit refuses a regular call and offers the station’s numb
   openPatient,
   t,
 }) => {
-  await reachRoomLimit(server, hospital);
+  await exhaustRoomLimit(server, hospital);
   const { page } = await openPatient(hospital.room);
 
   await tapRegularCall(page, t);
@@ -156,7 +156,7 @@ test('a call refused at the room’s limit can be sent as an emergency', async (
   openPatient,
   t,
 }) => {
-  await reachRoomLimit(server, hospital);
+  await exhaustRoomLimit(server, hospital);
   const { page } = await openPatient(hospital.room);
   await tapRegularCall(page, t);
   await page.getByText(t('patient.outcome.limited.message')).waitFor();

@@ -8,7 +8,7 @@ import {
   getEmergencyButton,
   getRegularCallButton,
   placeRegularCall,
-  reachRoomLimit,
+  exhaustRoomLimit,
   tapRegularCall,
 } from '../support/browser/patientPage';
 import { disableLongTimers } from '../support/browser/timers';
@@ -138,7 +138,7 @@ test('a call that is being sent', async ({ hospital, openPatient, t }) => {
 });
 
 test('a refused call', async ({ hospital, server, openPatient, t }) => {
-  await reachRoomLimit(server, hospital);
+  await exhaustRoomLimit(server, hospital);
   const { page } = await openPatient(hospital.room);
   await tapRegularCall(page, t);
   await expect(page.getByText(t('patient.outcome.limited.message'))).toBeVisible();

@@ -30,9 +30,11 @@ describe('accept', () => {
       nurses.map((member) => scenario.acceptCall(member, callId)),
     );
     const { holderName } = await scenario.hospital.readCall(callId);
-    const refusal = { reason: { code: 'already_accepted', params: { name: holderName } } };
+    const expectedRejection = {
+      reason: { code: 'already_accepted', params: { name: holderName } },
+    };
     expect(outcomes.filter(({ status }) => status === 'rejected')).toMatchObject(
-      range(19).map(() => refusal),
+      range(19).map(() => expectedRejection),
     );
   });
 

@@ -42,7 +42,7 @@ function sendMessage(caller: Caller, content: MessageContent | string) {
 }
 
 function takeAlertedTokens(): string[] {
-  return server.pushSender.takeDeliveries().map(({ token }) => token);
+  return server.pushSender.drainDeliveries().map(({ token }) => token);
 }
 
 async function exhaustRateLimit() {
@@ -58,7 +58,7 @@ beforeEach(async () => {
     patientSessionId: patient.uid,
     alertedStaffIds: [nurse.id, colleague.id],
   });
-  server.pushSender.takeDeliveries();
+  server.pushSender.drainDeliveries();
 });
 
 describe('sending', () => {
@@ -167,7 +167,7 @@ describe('notifications', () => {
 
     await sendMessage(patient, 'Hi');
 
-    expect(server.pushSender.takeDeliveries()).toMatchObject([
+    expect(server.pushSender.drainDeliveries()).toMatchObject([
       { token: nurse.token, kind: 'message', callId: call.id, loud: false },
     ]);
   });
@@ -189,7 +189,7 @@ describe('notifications', () => {
 
 describe('"I can’t breathe"', () => {
   const takeUrgentAlerts = () =>
-    server.pushSender.takeDeliveries().filter(({ type }) => type === 'urgent_worse');
+    server.pushSender.drainDeliveries().filter(({ type }) => type === 'urgent_worse');
 
   test('raises the urgent alert', async () => {
     await sendMessage(patient, CANNOT_BREATHE);

@@ -71,16 +71,16 @@ async function runStep(scenario: CallScenario, staff: TestStaff[], step: Step) {
   }
 }
 
-function ignoreRefusal(error: unknown): void {
-  const isRefusal = hasErrorCode(
+function ignoreRequestError(error: unknown): void {
+  const isExpectedError = hasErrorCode(
     error,
     ...(['already_accepted', 'call_changed', 'call_limit_reached'] as const),
     ...(['colleague_unavailable', 'urgent_cooldown'] as const),
   );
-  if (!isRefusal) throw error;
+  if (!isExpectedError) throw error;
 }
 
-async function expectEveryUnattendedCallDue({ hospital, server }: CallScenario) {
+async function expectEveryWaitingCallDue({ hospital, server }: CallScenario) {
   const latestDueMs = server.clock.getCurrentTime().getTime() + 300_000;
   const openCalls = (await readQuery(hospital.collections.calls)).filter(isCallOpen);
   for (const call of openCalls.filter(
@@ -100,11 +100,11 @@ test('every open call without a nurse in the room has an alert due, and no alert
         STAFF_ROLES.map((role, index) => scenario.addStaff(`staff${index}`, { roleIds: [role] })),
       );
       for (const step of steps) {
-        await runStep(scenario, staff, step).catch(ignoreRefusal);
-        await expectEveryUnattendedCallDue(scenario);
+        await runStep(scenario, staff, step).catch(ignoreRequestError);
+        await expectEveryWaitingCallDue(scenario);
         // One step rings a device at most once for each call and kind, whatever the alert ids.
         const deliveryKeys = pushSender
-          .takeDeliveries()
+          .drainDeliveries()
           .map((sent) => [sent.token, sent.callId, sent.kind]);
         expect(new Set(deliveryKeys.map(String)).size).toBe(deliveryKeys.length);
       }

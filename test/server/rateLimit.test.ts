@@ -24,14 +24,14 @@ describe('enforceRateLimit', () => {
   const limit: RateLimit = { name: 'test', maxCount: 2, windowSeconds: 60 };
   const countEvent = (key = 'a') => enforceRateLimit(server.dependencies, limit, key);
 
-  async function reachLimit() {
+  async function exhaustLimit() {
     await countEvent();
     await countEvent();
   }
 
   test('the event above the limit is refused, with the time left', async () => {
     server.clock.advanceSeconds(20);
-    await reachLimit();
+    await exhaustLimit();
     await expect(countEvent()).rejects.toMatchObject({
       code: 'rate_limited',
       params: { seconds: 40 },
@@ -39,12 +39,12 @@ describe('enforceRateLimit', () => {
   });
 
   test('each key has its own count', async () => {
-    await reachLimit();
+    await exhaustLimit();
     expect(await getOutcome(countEvent('b'))).toBe('ok');
   });
 
   test('the next window starts a new count', async () => {
-    await reachLimit();
+    await exhaustLimit();
     server.clock.advanceSeconds(limit.windowSeconds);
     expect(await getOutcome(countEvent())).toBe('ok');
   });

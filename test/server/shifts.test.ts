@@ -62,7 +62,7 @@ describe('the shift job', () => {
     await Promise.all([runJobAt('03-03T08:00'), runJobAt('03-03T08:00')]);
     await runJobAt('03-03T08:01');
 
-    expect(server.pushSender.takeDeliveries()).toMatchObject([
+    expect(server.pushSender.drainDeliveries()).toMatchObject([
       { kind: 'shift_start', token: nurse.token },
     ]);
     const entries = await hospital.readLogEntries();
@@ -110,7 +110,7 @@ describe('the shift job', () => {
     await scheduleNurse([TUESDAY], DAY_SHIFT);
 
     expect(await runJobAt('03-03T18:00')).toBe(false);
-    expect(server.pushSender.takeDeliveries()).toEqual([]);
+    expect(server.pushSender.drainDeliveries()).toEqual([]);
   });
 
   test('does not undo a manual switch made during downtime', async () => {
@@ -151,7 +151,7 @@ describe('the shift job', () => {
     await hospital.collections.staff.doc(nurse.id).update({ status: 'disabled' });
 
     expect(await runJobAt('03-03T08:00')).toBe(false);
-    expect(server.pushSender.takeDeliveries()).toEqual([]);
+    expect(server.pushSender.drainDeliveries()).toEqual([]);
   });
 
   test('drops the shifts of someone who has left the department', async () => {

@@ -94,7 +94,7 @@ describe('lockout', () => {
   test('a signed-in device keeps its alerts', async () => {
     await guessPasswords(MAX_FAILED_ATTEMPTS);
     await server.sendRequest(nurse.caller, 'sendTestAlert', { token: nurse.token });
-    expect(server.pushSender.takeDeliveries()).toMatchObject([{ token: nurse.token }]);
+    expect(server.pushSender.drainDeliveries()).toMatchObject([{ token: nurse.token }]);
   });
 
   test('an administrator sees who is locked', async () => {

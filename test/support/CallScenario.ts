@@ -85,7 +85,7 @@ export class CallScenario {
   }
 
   private recordAlerts(): void {
-    const alerts = this.server.pushSender.takeDeliveries().map(({ token, kind, type, loud }) => {
+    const alerts = this.server.pushSender.drainDeliveries().map(({ token, kind, type, loud }) => {
       const description = [kind === 'call' ? type : kind, ...(loud ? ['loud'] : [])].join(' ');
       return `${this.getCurrentSecond()} s ${token.replace(/-device$/, '')}: ${description}`;
     });

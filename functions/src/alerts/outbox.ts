@@ -83,8 +83,8 @@ async function sendToDestinations(
     chunk(group, batchSize).map(async (batch) => {
       try {
         const tokens = batch.map(({ token }) => token);
-        const send = () => pushSender.send(tokens, { ...payload, lang: lang as Language });
-        await withTimeout(send, SEND_TIMEOUT_MS);
+        const sendPush = () => pushSender.send(tokens, { ...payload, lang: lang as Language });
+        await withTimeout(sendPush, SEND_TIMEOUT_MS);
         return [];
       } catch (error) {
         logger.warn(`Send ${id} failed for ${batch.length} devices`, error);

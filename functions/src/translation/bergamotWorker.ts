@@ -49,18 +49,18 @@ function readAligned(engine: BergamotModule, filePath: string, alignment: number
 }
 
 function loadModel(engine: BergamotModule, directory: string): TranslationModel {
-  const read = (fileName: string, alignment: number) =>
+  const readModelFile = (fileName: string, alignment: number) =>
     readAligned(engine, path.join(directory, fileName), alignment);
 
   const vocabularies = new engine.AlignedMemoryList();
-  vocabularies.push_back(read(MODEL_FILE_NAMES.sourceVocabulary, TABLE_ALIGNMENT_BYTES));
+  vocabularies.push_back(readModelFile(MODEL_FILE_NAMES.sourceVocabulary, TABLE_ALIGNMENT_BYTES));
   if (existsSync(path.join(directory, MODEL_FILE_NAMES.targetVocabulary))) {
-    vocabularies.push_back(read(MODEL_FILE_NAMES.targetVocabulary, TABLE_ALIGNMENT_BYTES));
+    vocabularies.push_back(readModelFile(MODEL_FILE_NAMES.targetVocabulary, TABLE_ALIGNMENT_BYTES));
   }
   return new engine.TranslationModel(
     MODEL_CONFIG_YAML,
-    read(MODEL_FILE_NAMES.weights, WEIGHTS_ALIGNMENT_BYTES),
-    read(MODEL_FILE_NAMES.shortlist, TABLE_ALIGNMENT_BYTES),
+    readModelFile(MODEL_FILE_NAMES.weights, WEIGHTS_ALIGNMENT_BYTES),
+    readModelFile(MODEL_FILE_NAMES.shortlist, TABLE_ALIGNMENT_BYTES),
     vocabularies,
     null,
   );

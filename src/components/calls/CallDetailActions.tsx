@@ -12,7 +12,7 @@ import { View } from 'react-native';
 import {
   canCancel,
   canHandOver,
-  canResolveWithoutVisit,
+  canResolveWithoutArrival,
   type ProgressAction,
 } from '../../../domain/calls/availableActions';
 import { isCallOpen, isCallUrgent } from '../../../domain/calls/status';
@@ -74,7 +74,7 @@ export function CallSecondaryButtons({ call, onResolved }: CallButtonsProps) {
   return (
     <View style={styles.container}>
       <View style={styles.row}>
-        {canResolveWithoutVisit(call, ownStaffId) && (
+        {canResolveWithoutArrival(call, ownStaffId) && (
           <Button
             variant="text"
             label={t('call.action.resolved')}

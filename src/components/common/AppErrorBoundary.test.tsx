@@ -6,9 +6,9 @@ import { AppText } from './AppText';
 
 it('renders its content again on request after a crash', () => {
   expectLog(/Render failed/);
-  let isBroken = true;
+  let shouldThrow = true;
   function Content() {
-    if (isBroken) throw new Error('Render failed');
+    if (shouldThrow) throw new Error('Render failed');
     return <AppText>Recovered</AppText>;
   }
   renderWithProviders(
@@ -17,7 +17,7 @@ it('renders its content again on request after a crash', () => {
     </AppErrorBoundary>,
   );
 
-  isBroken = false;
+  shouldThrow = false;
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
 
   expect(screen.getByText('Recovered')).toBeOnTheScreen();

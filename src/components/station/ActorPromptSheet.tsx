@@ -35,7 +35,7 @@ export function ActorPromptSheet({ prompt, staff }: ActorPromptSheetProps) {
   const [errorMessage, setErrorMessage] = useState<string>();
 
   useEffect(() => {
-    const timer = setTimeout(prompt.dismiss, PROMPT_IDLE_TIMEOUT_MS);
+    const timer = setTimeout(prompt.dismissPrompt, PROMPT_IDLE_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [prompt, searchText, actor, pin]);
 
@@ -49,7 +49,7 @@ export function ActorPromptSheet({ prompt, staff }: ActorPromptSheetProps) {
     setPin(nextPin);
     setErrorMessage(undefined);
     if (nextPin.length < PIN_LENGTH) return;
-    prompt.submit({ staffId, pin: nextPin }).catch((error: unknown) => {
+    prompt.submitActor({ staffId, pin: nextPin }).catch((error: unknown) => {
       playHaptic('error');
       setPin('');
       setErrorMessage(describeError(t, error));
@@ -61,7 +61,7 @@ export function ActorPromptSheet({ prompt, staff }: ActorPromptSheetProps) {
     <BottomSheet
       title={t('sharedPost.whoAreYou')}
       subtitle={actor ? t('sharedPost.enterPin') : t('sharedPost.chooseName')}
-      onClose={prompt.dismiss}
+      onClose={prompt.dismissPrompt}
       // Hand-over and help ask from inside their own sheet, above which iOS shows no second Modal.
       Overlay={Platform.OS === 'ios' ? AlertOverlay : undefined}
     >

@@ -35,7 +35,7 @@ interface BoardCardProps {
   title: string;
   startedAt: Date;
   roomLabel: string;
-  /** Secondary facts, such as the department. */
+  /** Secondary details, such as the department. */
   details: string[];
   holder: { name: string; description: string; hasArrived: boolean } | null;
   isSelected?: boolean;

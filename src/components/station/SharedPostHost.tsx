@@ -15,7 +15,7 @@ export function SharedPostHost() {
     buildColleagueQuery(session.hospital.id, getMember(session).departmentIds),
   );
 
-  useEffect(() => () => actorPromptStore.getState().prompt?.dismiss(), []);
+  useEffect(() => () => actorPromptStore.getState().prompt?.dismissPrompt(), []);
 
   return prompt && <ActorPromptSheet key={prompt.id} prompt={prompt} staff={staff} />;
 }

@@ -124,7 +124,7 @@ export function useVoiceRecorder({ onRecorded, onIssueChange }: VoiceRecorderOpt
   useEffect(
     () => () => {
       sessionPromiseRef.current
-        ?.then((session) => session?.abandon())
+        ?.then((session) => session?.releaseMicrophone())
         .catch((error: unknown) => console.warn('Releasing the microphone failed', error));
     },
     [],

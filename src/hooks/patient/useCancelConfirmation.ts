@@ -5,19 +5,19 @@ import { requestConfirmation } from '../../services/feedback/confirmation';
 /** Returns a handler that asks before `onCancel`. The question closes when its view unmounts. */
 export function useCancelConfirmation(onCancel: () => void): () => void {
   const { t } = useTranslation();
-  const openQuestion = useRef<AbortController>(null);
+  const confirmationController = useRef<AbortController>(null);
 
-  useEffect(() => () => openQuestion.current?.abort(), []);
+  useEffect(() => () => confirmationController.current?.abort(), []);
 
   async function confirmCancel() {
-    openQuestion.current = new AbortController();
+    confirmationController.current = new AbortController();
     const isConfirmed = await requestConfirmation({
       title: t('patient.cancel.title'),
       message: t('patient.cancel.message'),
       confirmLabel: t('patient.cancel.confirm'),
       cancelLabel: t('patient.cancel.keep'),
       destructive: true,
-      signal: openQuestion.current.signal,
+      signal: confirmationController.current.signal,
     });
     if (isConfirmed) onCancel();
   }

@@ -4,6 +4,6 @@ import { getRoomSession } from '../../services/patient/roomSession';
 
 export function useRoomSession(roomCode: string) {
   const session = getRoomSession(roomCode);
-  useEffect(() => void session.refresh(), [session]);
+  useEffect(() => void session.refreshRoom(), [session]);
   return { session, state: useStore(session.store) };
 }

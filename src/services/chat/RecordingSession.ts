@@ -73,7 +73,7 @@ export class RecordingSession {
   }
 
   /** For a recorder that was already released, which stops it and makes its methods throw. */
-  async abandon(): Promise<void> {
+  async releaseMicrophone(): Promise<void> {
     await endMicrophoneUse();
     deleteRecording(this.uri);
   }

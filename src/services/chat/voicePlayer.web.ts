@@ -3,15 +3,15 @@ import type { CreateVoicePlayer } from './voicePlayer.types';
 export const createVoicePlayer: CreateVoicePlayer = (audioBase64, events) => {
   const audio = new Audio(`data:audio/mp4;base64,${audioBase64}`);
   const listeners = new AbortController();
-  const listen = (eventName: keyof HTMLMediaElementEventMap, listener: () => void) =>
+  const addListener = (eventName: keyof HTMLMediaElementEventMap, listener: () => void) =>
     audio.addEventListener(eventName, listener, { signal: listeners.signal });
 
-  listen('timeupdate', () => {
+  addListener('timeupdate', () => {
     if (!audio.paused) events.onProgress(audio.currentTime * 1000);
   });
-  listen('pause', events.onPause);
-  listen('ended', events.onEnd);
-  listen('error', () => events.onError(new Error(audio.error?.message)));
+  addListener('pause', events.onPause);
+  addListener('ended', events.onEnd);
+  addListener('error', () => events.onError(new Error(audio.error?.message)));
 
   return {
     play: () => audio.play(),

@@ -28,7 +28,7 @@ const advanceTime = (durationMs: number) => jest.advanceTimersByTimeAsync(durati
 function startClient(gateway = new FakePatientGateway(), storedState?: StoredRoomState) {
   const store = createStore<RoomState>(() => ({ ...INITIAL_ROOM_STATE, ...storedState }));
   const onCallCreated = jest.fn();
-  const { flush } = createRequestQueue({
+  const { flushRequests } = createRequestQueue({
     store,
     applyUpdate: store.setState,
     gateway,
@@ -36,11 +36,11 @@ function startClient(gateway = new FakePatientGateway(), storedState?: StoredRoo
     getServerNowMs: Date.now,
     onCallCreated,
   });
-  flush();
+  flushRequests();
 
-  async function enqueue(update: (state: RoomState) => RoomState) {
+  async function enqueueUpdate(update: (state: RoomState) => RoomState) {
     store.setState(update);
-    flush();
+    flushRequests();
     await advanceTime(0);
   }
 
@@ -49,10 +49,10 @@ function startClient(gateway = new FakePatientGateway(), storedState?: StoredRoo
     onCallCreated,
     getState: store.getState,
     sendCall: (draft: CallDraft) =>
-      enqueue((state) => enqueueCall(state, draft, createIdempotencyKey(), Date.now())),
+      enqueueUpdate((state) => enqueueCall(state, draft, createIdempotencyKey(), Date.now())),
     reportFeelingWorse: () =>
-      enqueue((state) => enqueueUrgentAlert(state, createIdempotencyKey(), Date.now())),
-    cancelCall: () => enqueue(enqueueCancellation),
+      enqueueUpdate((state) => enqueueUrgentAlert(state, createIdempotencyKey(), Date.now())),
+    cancelCall: () => enqueueUpdate(enqueueCancellation),
   };
 }
 

@@ -152,7 +152,7 @@ export function createRequestQueue({
         delivery: 'normal',
       }),
     );
-    flush();
+    flushRequests();
   }
 
   function setDelivery(delivery: RoomState['delivery']): void {
@@ -170,12 +170,12 @@ export function createRequestQueue({
       if (!hasErrorCode(error, 'unreachable')) console.warn(`Retrying "${request.kind}"`, error);
       setDelivery('delayed');
       clearTimeout(retryTimer);
-      retryTimer = setTimeout(flush, getRetryDelayMs(failureCount++));
+      retryTimer = setTimeout(flushRequests, getRetryDelayMs(failureCount++));
     }
   }
 
   /** Sends the first request now, without waiting for an earlier attempt that may never return. */
-  function flush(): void {
+  function flushRequests(): void {
     clearTimeout(retryTimer);
     clearTimeout(slowRequestTimer);
     const [request] = store.getState().requests;
@@ -185,5 +185,5 @@ export function createRequestQueue({
     void attemptRequest(request);
   }
 
-  return { flush };
+  return { flushRequests };
 }

@@ -91,7 +91,7 @@ function createRoomSession(roomCode: string) {
     store.setState({ ...storedState, isRestored: true });
     store.subscribe(handleStateChange);
     subscribeToCall(store.getState().activeCall);
-    queue.flush();
+    queue.flushRequests();
   }
 
   const restoration = restoreState();
@@ -101,7 +101,7 @@ function createRoomSession(roomCode: string) {
     const nextState = update(state);
     if (nextState === state) return;
     store.setState(nextState);
-    queue.flush();
+    queue.flushRequests();
   }
 
   function sendCall(draft: CallDraft): void {
@@ -112,7 +112,7 @@ function createRoomSession(roomCode: string) {
     store: store as ReadonlyStore<RoomState>,
     sendCall,
     /** Loads the room's current details, and signs in ahead of the first tap. */
-    async refresh(): Promise<void> {
+    async refreshRoom(): Promise<void> {
       await restoration;
       if (!isValidCode(roomCode, ROOM_CODE_LENGTH)) {
         return store.setState({ roomLookup: 'not_found' });

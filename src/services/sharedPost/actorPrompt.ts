@@ -6,8 +6,8 @@ import type { ReadonlyStore } from '../storage/readonlyStore';
 export interface ActorPrompt {
   id: number;
   /** Rejects, and leaves the prompt open, if the PIN is refused. */
-  submit(actor: SharedPostActor): Promise<void>;
-  dismiss(): void;
+  submitActor(actor: SharedPostActor): Promise<void>;
+  dismissPrompt(): void;
 }
 
 const store = createStore<{ prompt: ActorPrompt | null }>(() => ({
@@ -23,30 +23,30 @@ let promptCount = 0;
 export function runWithSharedPostActor<Result>(
   request: (actor: SharedPostActor) => Promise<Result>,
 ): Promise<Result> {
-  store.getState().prompt?.dismiss();
+  store.getState().prompt?.dismissPrompt();
 
   return new Promise((resolve, reject) => {
-    const prompt: ActorPrompt = { id: (promptCount += 1), submit, dismiss };
+    const prompt: ActorPrompt = { id: (promptCount += 1), submitActor, dismissPrompt };
     let pendingResult: Promise<Result> | null = null;
 
-    function close(): void {
+    function closePrompt(): void {
       if (store.getState().prompt === prompt) store.setState({ prompt: null });
     }
 
-    async function submit(actor: SharedPostActor): Promise<void> {
+    async function submitActor(actor: SharedPostActor): Promise<void> {
       const result = request(actor);
       pendingResult = result;
       await result.catch((error: unknown) => {
         pendingResult = null;
         if (hasErrorCode(error, 'wrong_pin', 'pin_locked')) throw error;
       });
-      close();
+      closePrompt();
       resolve(result);
     }
 
     /** A request that is already under way still reports its outcome. */
-    function dismiss(): void {
-      close();
+    function dismissPrompt(): void {
+      closePrompt();
       if (pendingResult) resolve(pendingResult);
       else reject(new RequestError('pin_required', 'The actor prompt was dismissed'));
     }

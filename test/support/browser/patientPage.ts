@@ -47,7 +47,10 @@ export async function placeRegularCall(page: Page, t: TFunction, hospital: TestH
 }
 
 /** Uses up the default room's limit of regular calls, each from a session of its own. */
-export async function reachRoomLimit(server: BrowserServer, hospital: TestHospital): Promise<void> {
+export async function exhaustRoomLimit(
+  server: BrowserServer,
+  hospital: TestHospital,
+): Promise<void> {
   for (let index = 0; index < MAX_CALLS_PER_ROOM; index++) {
     await server.sendRequest(createPatientCaller(), 'createCall', {
       roomCode: hospital.room.roomCode,

@@ -31,7 +31,7 @@ export interface JourneyResult extends JourneyPlan, Participants {
   callId: string;
   startedAtMs: number;
   /** For each contest between concurrent accepts, the staff who were told that they won. */
-  winnerIds: string[][];
+  acceptorIds: string[][];
   /** The trigger's event for each of the holder's own writes. */
   holderWrites: { before: Call; after: Call }[];
 }
@@ -42,7 +42,7 @@ interface CallableResponse<Result> {
 }
 
 /** Repeats the same request until the server answers, as the app does after a lost response. */
-function sendUntilAnswered<Name extends keyof Operations>(
+function sendUntilResponse<Name extends keyof Operations>(
   transport: Transport,
   sender: { idToken: string },
   operation: Name,
@@ -52,9 +52,9 @@ function sendUntilAnswered<Name extends keyof Operations>(
     async () => {
       const response = await transport({ operation, input }, sender.idToken);
       const body = (await response.json()) as CallableResponse<Operations[Name]['result']>;
-      const refusal = body.error?.details?.code;
-      if (!response.ok && !refusal) throw new Error(`${operation} returned ${response.status}`);
-      return { result: body.result?.result, refusal };
+      const errorCode = body.error?.details?.code;
+      if (!response.ok && !errorCode) throw new Error(`${operation} returned ${response.status}`);
+      return { result: body.result?.result, errorCode };
     },
     { retries: 240, delay: 250 },
   );
@@ -74,8 +74,8 @@ export async function runCallJourney(
     operation: Name,
     input: Operations[Name]['input'],
   ) {
-    const { result, refusal } = await sendUntilAnswered(transport, sender, operation, input);
-    if (refusal !== undefined) throw new Error(`${operation} was refused with ${refusal}`);
+    const { result, errorCode } = await sendUntilResponse(transport, sender, operation, input);
+    if (errorCode !== undefined) throw new Error(`${operation} was refused with ${errorCode}`);
     return result as Operations[Name]['result'];
   }
 
@@ -89,15 +89,17 @@ export async function runCallJourney(
     lang: 'en',
   });
 
-  const winnerIds: string[][] = [];
-  async function acceptConcurrently(contestants: ListeningClient[]): Promise<ListeningClient> {
-    const answers = await Promise.all(
-      contestants.map((nurse) => sendUntilAnswered(transport, nurse, 'acceptCall', { callId })),
+  const acceptorIds: string[][] = [];
+  async function acceptConcurrently(candidates: ListeningClient[]): Promise<ListeningClient> {
+    const responses = await Promise.all(
+      candidates.map((nurse) => sendUntilResponse(transport, nurse, 'acceptCall', { callId })),
     );
-    const winners = contestants.filter((_nurse, index) => answers[index]?.refusal === undefined);
-    winnerIds.push(winners.map(({ staff }) => staff.id));
-    if (winners[0] === undefined) throw new Error(`Nobody could accept call ${callId}`);
-    return winners[0];
+    const acceptors = candidates.filter(
+      (_nurse, index) => responses[index]?.errorCode === undefined,
+    );
+    acceptorIds.push(acceptors.map(({ staff }) => staff.id));
+    if (acceptors[0] === undefined) throw new Error(`Nobody could accept call ${callId}`);
+    return acceptors[0];
   }
 
   await delay(plan.isLeftToEscalate ? (ESCALATION_SECONDS + 2) * 1000 : 500);
@@ -124,5 +126,5 @@ export async function runCallJourney(
     await holder.writeHolderStatus(callId, status);
     holderWrites.push({ before, after: await hospital.readCall(callId) });
   }
-  return { ...plan, ...participants, callId, startedAtMs, winnerIds, holderWrites };
+  return { ...plan, ...participants, callId, startedAtMs, acceptorIds, holderWrites };
 }

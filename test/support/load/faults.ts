@@ -48,14 +48,14 @@ export const postToServerProcess: Transport = (data, idToken) =>
 
 /** Loses one response in five after the commit. */
 export function createLossyTransport(): Transport {
-  const losses = fc.sample(fc.constantFrom(true, false, false, false, false), {
+  const dropFlags = fc.sample(fc.constantFrom(true, false, false, false, false), {
     seed: LOAD_SEED,
     numRuns: 20_000,
     unbiased: true,
   });
   return async (data, idToken) => {
     const response = await postToServerProcess(data, idToken);
-    if (!losses.pop()) return response;
+    if (!dropFlags.pop()) return response;
     await response.body?.cancel();
     throw new Error('Injected loss of a response');
   };

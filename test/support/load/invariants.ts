@@ -10,9 +10,10 @@ function countEvents(call: Call, kind: Call['events'][number]['kind']): number {
 }
 
 function checkHolder(journey: JourneyResult, call: Call): string[] {
-  const winnerIds = journey.winnerIds.flat();
-  if (winnerIds.length !== journey.winnerIds.length) return [`has winners ${winnerIds.join()}`];
-  return call.holderStaffId === winnerIds.at(-1) ? [] : [`is held by ${call.holderStaffId}`];
+  const acceptorIds = journey.acceptorIds.flat();
+  if (acceptorIds.length !== journey.acceptorIds.length)
+    return [`has acceptors ${acceptorIds.join()}`];
+  return call.holderStaffId === acceptorIds.at(-1) ? [] : [`is held by ${call.holderStaffId}`];
 }
 
 function checkLog(journey: JourneyResult, call: Call, entries: LogEntry[]): string[] {
@@ -32,11 +33,11 @@ function checkLog(journey: JourneyResult, call: Call, entries: LogEntry[]): stri
 /** A nurse gets one alert for the call, one for its escalation and one for its return to the pool. */
 function checkAlerts(journey: JourneyResult, call: Call): string[] {
   const expectedCount = 1 + countEvents(call, 'escalated') + countEvents(call, 'returned_to_pool');
-  const returnerId = journey.isHandedOver ? journey.winnerIds[0]?.[0] : null;
+  const previousHolderId = journey.isHandedOver ? journey.acceptorIds[0]?.[0] : null;
   return journey.nurses.flatMap(({ staff, receivedAlerts }) => {
     const count = receivedAlerts.filter(({ callId }) => callId === call.id).length;
     const isExpected =
-      count === expectedCount || (staff.id === returnerId && count === expectedCount - 1);
+      count === expectedCount || (staff.id === previousHolderId && count === expectedCount - 1);
     return isExpected ? [] : [`alerted ${staff.displayName} ${count} of ${expectedCount} times`];
   });
 }
