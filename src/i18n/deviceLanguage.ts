@@ -1,18 +1,15 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { isLanguage, type Language } from '../../domain/languages';
+import * as v from 'valibot';
+import { isLanguage, LANGUAGES, type Language } from '../../domain/languages';
 import { LANGUAGE_KEY } from '../services/storage/storageKeys';
+import { createStoredValue, PLAIN_TEXT } from '../services/storage/storedValue';
 import { changeLanguage } from './language';
 import { getSystemLanguages } from './systemLanguages';
 
-function logStorageFailure(error: unknown): null {
-  console.warn(`AsyncStorage failed for key "${LANGUAGE_KEY}"`, error);
-  return null;
-}
+const storedLanguage = createStoredValue(LANGUAGE_KEY, v.picklist(LANGUAGES), PLAIN_TEXT);
 
 /** The language chosen on this device, or else the first supported one of the system's. */
 async function readDeviceLanguage(): Promise<Language | undefined> {
-  const chosenLanguage = await AsyncStorage.getItem(LANGUAGE_KEY).catch(logStorageFailure);
-  return [chosenLanguage, ...getSystemLanguages()].find(isLanguage);
+  return [await storedLanguage.read(), ...getSystemLanguages()].find(isLanguage);
 }
 
 /** Keeps the current language if the catalog cannot be downloaded. */
@@ -35,5 +32,5 @@ export async function applyHospitalLanguage(defaultLanguage: Language): Promise<
 /** Rejects, saving nothing, if the catalog cannot be downloaded. */
 export async function chooseDeviceLanguage(language: Language): Promise<void> {
   await changeLanguage(language);
-  await AsyncStorage.setItem(LANGUAGE_KEY, language).catch(logStorageFailure);
+  storedLanguage.write(language);
 }

@@ -9,6 +9,7 @@ import { advanceTime } from '../../../test/support/chat/voiceMocks';
 import { buildMessage } from '../../../test/support/chat/messages';
 import { buildCall } from '../../../test/support/documents';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
+import { resetStore } from '../../../test/support/stores';
 import { MESSAGE_PAGE_SIZE } from '../../hooks/chat/useChat';
 import { useUnreadMessageCount } from '../../hooks/chat/useUnreadMessageCount';
 import { patientOutbox } from '../../services/chat/patientOutbox';
@@ -63,7 +64,7 @@ beforeEach(() => {
   jest.mocked(subscribeToQuery).mockReturnValue(jest.fn());
   jest.mocked(subscribeToDocument).mockReturnValue(jest.fn());
   jest.mocked(sendRequest).mockResolvedValue(null);
-  patientOutbox.store.setState({ messages: [] });
+  resetStore(patientOutbox.store);
 });
 
 afterEach(() => jest.useRealTimers());

@@ -9,6 +9,7 @@ import { FakePatientGateway } from '../../../test/support/FakePatientGateway';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { pressButton } from '../../../test/support/screenActions';
 import { buildSharedPostSession } from '../../../test/support/sessions';
+import { resetStore } from '../../../test/support/stores';
 import { getCurrentLanguage, i18n } from '../../i18n/language';
 import { patientOutbox } from '../../services/chat/patientOutbox';
 import { sendRequest } from '../../services/firebase/requests';
@@ -51,7 +52,7 @@ function receiveCall(overrides: Partial<Call>): void {
 
 beforeEach(() => {
   jest.useFakeTimers();
-  patientOutbox.store.setState({ messages: [] });
+  resetStore(patientOutbox.store);
   gateway = new FakePatientGateway();
   jest.mocked(createPatientGateway).mockReturnValue(gateway);
 });

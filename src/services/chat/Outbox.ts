@@ -7,6 +7,7 @@ import { hasErrorCode, RequestError } from '../../../domain/errors';
 import type { Language } from '../../../domain/languages';
 import type { Call } from '../../../domain/model/call';
 import type { SendMessageInput } from '../../../domain/requests/chat';
+import type { ReadonlyStore } from '../storage/readonlyStore';
 import { createListSchema, createStoredValue } from '../storage/storedValue';
 import {
   buildSendInput,
@@ -51,7 +52,7 @@ function deleteDraftFile({ draft }: PendingMessage): void {
 /** Holds messages, across restarts, until the server has them. A retry reuses the message's id. */
 export class Outbox {
   private readonly messageStore = createStore(() => ({ messages: [] as PendingMessage[] }));
-  readonly store = this.messageStore;
+  readonly store: ReadonlyStore<{ messages: PendingMessage[] }> = this.messageStore;
   private readonly activeQueueKeys = new Set<string>();
   private restorePromise: Promise<void> | undefined;
 
