@@ -5,7 +5,7 @@ export type ProgressAction = 'accept' | 'coming' | 'with_patient' | 'resolved';
 
 type CallState = Pick<Call, 'status' | 'urgentPending' | 'holderStaffId'>;
 
-/** At a shared post, where `staffId` is null, the holder may be the next person to walk up. */
+/** At a shared post, where `staffId` is null, the holder may be whoever enters the next PIN. */
 function mayBeHolder(call: CallState, staffId: string | null): boolean {
   return (
     !isCallWaiting(call) && isCallOpen(call) && (staffId === null || call.holderStaffId === staffId)

@@ -10,11 +10,11 @@ export async function processTimers(
   directory: StaffDirectory,
   now: Date,
 ): Promise<CallUpdate> {
-  // The rules let patient and holder change the status, but not the timers that this makes obsolete.
+  // The rules let the holder change the status, but not the timers that this makes obsolete.
   const call = reconcileTimers(storedCall);
   const { chainDueAt, arrivalTimer } = call;
   const isChainDue = chainDueAt !== null && chainDueAt <= now;
-  // A return to the pool also sends the steps that are due. A mere reminder waits for the chain.
+  // A return to the pool also sends the steps that are due. A reminder waits for the chain.
   if (
     arrivalTimer !== null &&
     arrivalTimer.dueAt <= now &&

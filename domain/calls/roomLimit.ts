@@ -9,7 +9,11 @@ export interface RecentCall {
 }
 
 /** Returns the room's calls within the window, including the new one, or refuses the new one. */
-export function admitCall(recentCalls: RecentCall[], type: ChainType, now: Date): RecentCall[] {
+export function enforceRoomLimit(
+  recentCalls: RecentCall[],
+  type: ChainType,
+  now: Date,
+): RecentCall[] {
   const windowStart = subSeconds(now, ROOM_CALL_WINDOW_SECONDS);
   const callsInWindow = recentCalls.filter((call) => call.at > windowStart);
   if (callsInWindow.filter((call) => call.type === type).length >= MAX_CALLS_PER_ROOM) {

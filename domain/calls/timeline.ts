@@ -18,21 +18,21 @@ export interface TimelineEntry {
   colleagueName: string | null;
 }
 
-const NOBODY = { staffId: null, staffName: null, colleagueName: null };
+const NO_STAFF_FIELDS = { staffId: null, staffName: null, colleagueName: null };
 
 /** Merges a call's status times with its events, oldest first. */
 export function buildTimeline(call: Call): TimelineEntry[] {
-  const holder = { ...NOBODY, staffId: call.holderStaffId, staffName: call.holderName };
+  const holder = { ...NO_STAFF_FIELDS, staffId: call.holderStaffId, staffName: call.holderName };
   const cancellationKind =
     call.statusActorId === call.patientSessionId ? 'cancelled_by_patient' : 'cancelled';
   const candidates: (Omit<TimelineEntry, 'at'> & { at: Date | null })[] = [
-    { ...NOBODY, kind: 'called', at: call.createdAt },
-    { ...NOBODY, kind: 'received', at: call.receivedAt },
+    { ...NO_STAFF_FIELDS, kind: 'called', at: call.createdAt },
+    { ...NO_STAFF_FIELDS, kind: 'received', at: call.receivedAt },
     ...call.events,
     { ...holder, kind: 'coming', at: call.comingAt },
     { ...holder, kind: 'arrived', at: call.arrivedAt },
-    { ...NOBODY, kind: 'resolved', at: call.resolvedAt },
-    { ...NOBODY, kind: cancellationKind, at: call.cancelledAt },
+    { ...NO_STAFF_FIELDS, kind: 'resolved', at: call.resolvedAt },
+    { ...NO_STAFF_FIELDS, kind: cancellationKind, at: call.cancelledAt },
   ];
   return candidates
     .filter((entry): entry is TimelineEntry => entry.at !== null)

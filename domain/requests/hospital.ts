@@ -10,7 +10,7 @@ import {
 import { MAX_ROOM_LABEL_LENGTH } from '../limits';
 import { BUILT_IN_TARGETS, CHAIN_TYPES } from '../model/chain';
 import { WEEKDAYS } from '../model/shift';
-import { cleanLabel, hasUnreadableCharacters, MAX_IMPORT_ROW_COUNT } from '../rooms/labels';
+import { normalizeLabel, hasInvalidCharacters, MAX_IMPORT_ROW_COUNT } from '../rooms/labels';
 
 export const MAX_STEP_SECONDS = 3600;
 const MIN_REPEAT_SECONDS = 10;
@@ -25,16 +25,16 @@ function createIntegerSchema(minimum: number, maximum: number, message: string) 
 
 const departmentNameSchema = z
   .string('required')
-  .overwrite(cleanLabel)
-  .refine((name) => !hasUnreadableCharacters(name), 'unreadableCharacters')
+  .overwrite(normalizeLabel)
+  .refine((name) => !hasInvalidCharacters(name), 'unreadableCharacters')
   .pipe(nameSchema);
 
 const roomLabelSchema = z
   .string('required')
-  .overwrite(cleanLabel)
+  .overwrite(normalizeLabel)
   .min(1, 'required')
   .max(MAX_ROOM_LABEL_LENGTH, 'tooLong')
-  .refine((label) => !hasUnreadableCharacters(label), 'unreadableCharacters');
+  .refine((label) => !hasInvalidCharacters(label), 'unreadableCharacters');
 
 export const waitSecondsSchema = createIntegerSchema(60, 3600, 'waitMinutesRange');
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { hospitalSchemas } from '../requests/hospital';
 import { createImportPreview, selectNewRows } from './importPreview';
-import { cleanLabel, sortByLabel } from './labels';
+import { normalizeLabel, sortByLabel } from './labels';
 import type { RoomRow } from './roomTable';
 
 const EXISTING = {
@@ -59,7 +59,7 @@ test.each([
 });
 
 test('the server accepts, unchanged, every row that the preview calls new', () => {
-  const cellArbitrary = fc.string({ unit: 'binary', maxLength: 30 }).map(cleanLabel);
+  const cellArbitrary = fc.string({ unit: 'binary', maxLength: 30 }).map(normalizeLabel);
   const rowArbitrary = fc.record({ departmentName: cellArbitrary, label: cellArbitrary });
   fc.assert(
     fc.property(fc.array(rowArbitrary), (sourceRows) => {

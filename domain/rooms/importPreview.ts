@@ -1,7 +1,7 @@
 import { uniqBy } from 'es-toolkit';
 import { MAX_NAME_LENGTH, MAX_ROOM_LABEL_LENGTH } from '../limits';
 import type { Department, Room } from '../model/hospital';
-import { getLabelKey, hasUnreadableCharacters } from './labels';
+import { getLabelKey, hasInvalidCharacters } from './labels';
 import type { RoomRow } from './roomTable';
 
 export type RowError =
@@ -66,7 +66,7 @@ export function listNewDepartmentNames(
 function findRowError({ departmentName, label }: ImportRow): RowError | null {
   if (departmentName === '') return 'missingDepartment';
   if (label === '') return 'missingRoom';
-  if (hasUnreadableCharacters(departmentName + label)) return 'unreadable';
+  if (hasInvalidCharacters(departmentName + label)) return 'unreadable';
   if (departmentName.length > MAX_NAME_LENGTH) return 'departmentTooLong';
   if (label.length > MAX_ROOM_LABEL_LENGTH) return 'roomTooLong';
   return null;

@@ -1,7 +1,7 @@
 export const MAX_IMPORT_ROW_COUNT = 5000;
 
-/** Removes the differences that nobody can see: spacing, zero-width marks and Unicode composition. */
-export function cleanLabel(label: string): string {
+/** Removes invisible differences: spacing, zero-width marks and Unicode composition. */
+export function normalizeLabel(label: string): string {
   return label
     .replace(/[\u200B\uFEFF]/g, '')
     .replace(/\s+/g, ' ')
@@ -11,11 +11,11 @@ export function cleanLabel(label: string): string {
 
 /** Two room labels or department names are the same if their keys are equal. */
 export function getLabelKey(label: string): string {
-  return cleanLabel(label).toLowerCase();
+  return normalizeLabel(label).toLowerCase();
 }
 
-/** Control characters and U+FFFD are what a wrong encoding leaves behind. */
-export function hasUnreadableCharacters(label: string): boolean {
+/** Control characters and U+FFFD result from decoding with the wrong encoding. */
+export function hasInvalidCharacters(label: string): boolean {
   return /[\p{Cc}\uFFFD]/u.test(label);
 }
 

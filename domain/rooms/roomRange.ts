@@ -1,4 +1,4 @@
-import { cleanLabel, MAX_IMPORT_ROW_COUNT } from './labels';
+import { normalizeLabel, MAX_IMPORT_ROW_COUNT } from './labels';
 import type { RoomSource } from './roomTable';
 
 const LIST_SEPARATOR = /[,;&،，、]| and /i;
@@ -27,7 +27,7 @@ function convertToAsciiDigits(text: string): string {
 }
 
 function splitList(text: string): string[] {
-  return cleanLabel(text).split(LIST_SEPARATOR).map(cleanLabel).filter(Boolean);
+  return normalizeLabel(text).split(LIST_SEPARATOR).map(normalizeLabel).filter(Boolean);
 }
 
 /** Stops one past the row limit, so that a mistyped bound cannot exhaust memory. */
@@ -72,7 +72,7 @@ export function parseRoomRange(roomsText: string, bedsText: string): RoomSource 
   if (rooms.length * beds.length > MAX_IMPORT_ROW_COUNT) return { error: { code: 'tooManyRows' } };
 
   const rows = rooms
-    .flatMap((room) => beds.map((bed) => cleanLabel(`${room} ${bed}`)))
+    .flatMap((room) => beds.map((bed) => normalizeLabel(`${room} ${bed}`)))
     .map((label, index) => ({
       rowNumber: index + 1,
       departmentName: null,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import { cleanLabel } from './labels';
+import { normalizeLabel } from './labels';
 import { parsePastedRooms, parseRoomFile, type RoomSource } from './roomTable';
 
 const HEADINGS = { department: 'Abteilung', room: 'Zimmer', bed: 'Bett' };
@@ -26,7 +26,7 @@ function getCells(source: RoomSource) {
 describe('parseRoomFile', () => {
   const nameArbitrary = fc
     .string({ unit: fc.constantFrom(...'0079 ,;"\'éß病房ع-'), minLength: 1, maxLength: 12 })
-    .map(cleanLabel)
+    .map(normalizeLabel)
     .filter(Boolean);
 
   test('reads the same rooms however a spreadsheet saves them', () => {

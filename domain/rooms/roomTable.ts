@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { cleanLabel, getLabelKey, MAX_IMPORT_ROW_COUNT } from './labels';
+import { normalizeLabel, getLabelKey, MAX_IMPORT_ROW_COUNT } from './labels';
 
 const COLUMNS = ['department', 'room', 'bed'] as const;
 type Column = (typeof COLUMNS)[number];
@@ -13,7 +13,7 @@ const ENGLISH_HEADINGS: Record<Column, string[]> = {
   bed: ['bed', 'bed number', 'bed no'],
 };
 
-/** How far down the header can be, below titles and empty rows. */
+/** The number of lines searched for the header, which can follow titles and empty rows. */
 const MAX_HEADER_LINE_COUNT = 50;
 
 export interface RoomRow {
@@ -52,7 +52,7 @@ function findColumn(heading: string, localHeadings: ColumnHeadings): Column | nu
 function findHeaderLayout(text: string, localHeadings: ColumnHeadings): TableLayout | null {
   for (const line of text.split('\n', MAX_HEADER_LINE_COUNT)) {
     const { data, meta } = Papa.parse<string[]>(line);
-    const headings = (data[0] ?? []).map(cleanLabel);
+    const headings = (data[0] ?? []).map(normalizeLabel);
     const columns = headings
       .map((heading) => findColumn(heading, localHeadings))
       .map((column, index, all) => (all.indexOf(column) === index ? column : null));
@@ -71,8 +71,8 @@ function readRow(cells: string[], rowNumber: number, { columns, headings }: Tabl
   return {
     rowNumber,
     departmentName: columns.includes('department') ? getCell('department') : null,
-    label: isRoomMissing ? '' : cleanLabel(`${getCell('room')} ${getCell('bed')}`),
-    // An unquoted comma spills past the last column and would otherwise cut the label short.
+    label: isRoomMissing ? '' : normalizeLabel(`${getCell('room')} ${getCell('bed')}`),
+    // An unquoted comma adds a cell after the last column and would otherwise truncate the label.
     hasExtraCells: cells.slice(lastColumnIndex + 1).some((cell) => cell !== ''),
   };
 }
@@ -85,7 +85,7 @@ function readTable(text: string, layout: TableLayout): RoomSource {
   }
 
   const records = data.map((cells, index) => ({
-    cells: cells.map(cleanLabel),
+    cells: cells.map(normalizeLabel),
     rowNumber: index + 1,
   }));
   const headerText = layout.headings.join('');

@@ -27,20 +27,26 @@ export function authenticateStaff(
 ): Promise<Staff> {
   const collections = getHospitalCollections(context.database, hospitalId);
   const staffId = getStaffId(hospitalId, login);
-  const key = getAddressKey(context, hospitalId);
+  const addressKey = getAddressKey(context, hospitalId);
 
-  return runWithFailureLimit(context, RATE_LIMITS.signInFailure, key, 'wrong_details', async () => {
-    await enforceRateLimit(context, RATE_LIMITS.signIn, getAddressKey(context, staffId));
-    const credential = getCredentialReference(collections, 'password', staffId);
-    const outcome = await verifyCredential(context, credential, password);
-    if (outcome === 'locked') throw new RequestError('account_locked', 'The password is locked');
-    if (outcome === 'invalid') {
-      throw new RequestError('wrong_details', 'The login or the password does not match');
-    }
-    const staff = await readRequiredDocument(collections.staff.doc(staffId));
-    if (staff.status === 'active') return staff;
-    throw new RequestError(STATUS_ERROR_CODES[staff.status], `Account status is ${staff.status}`);
-  });
+  return runWithFailureLimit(
+    context,
+    RATE_LIMITS.signInFailure,
+    addressKey,
+    'wrong_details',
+    async () => {
+      await enforceRateLimit(context, RATE_LIMITS.signIn, getAddressKey(context, staffId));
+      const credential = getCredentialReference(collections, 'password', staffId);
+      const outcome = await verifyCredential(context, credential, password);
+      if (outcome === 'locked') throw new RequestError('account_locked', 'The password is locked');
+      if (outcome === 'invalid') {
+        throw new RequestError('wrong_details', 'The login or the password does not match');
+      }
+      const staff = await readRequiredDocument(collections.staff.doc(staffId));
+      if (staff.status === 'active') return staff;
+      throw new RequestError(STATUS_ERROR_CODES[staff.status], `Account status is ${staff.status}`);
+    },
+  );
 }
 
 export async function signIn(

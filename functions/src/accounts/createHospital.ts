@@ -36,8 +36,8 @@ export async function createHospital(
 
   // A hospital code that is in use fails the commit, and the next attempt generates another.
   const hospitalCode = await runOptimisticTransaction(context.database, async (transaction) => {
-    const existing = await transaction.get(collections.hospital);
-    if (existing !== undefined) return existing.code;
+    const existingHospital = await transaction.get(collections.hospital);
+    if (existingHospital !== undefined) return existingHospital.code;
     const code = generateCode(HOSPITAL_CODE_LENGTH);
     const hospital = buildHospital({ ...settings, id: hospitalId, code, createdAt });
     const admin = buildStaff({

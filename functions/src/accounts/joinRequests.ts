@@ -39,8 +39,8 @@ export async function requestToJoin(
   const hospitalId = collections.hospital.id;
   await enforceRateLimit(context, RATE_LIMITS.registration, getAddressKey(context, hospitalId));
 
-  const pending = await collections.staff.where('status', '==', 'pending').count().get();
-  if (pending.data().count >= MAX_PENDING_REQUESTS) {
+  const pendingSnapshot = await collections.staff.where('status', '==', 'pending').count().get();
+  if (pendingSnapshot.data().count >= MAX_PENDING_REQUESTS) {
     throw new RequestError(
       'too_many_requests_pending',
       `Hospital ${hospitalId} has ${MAX_PENDING_REQUESTS} pending requests`,

@@ -17,7 +17,7 @@ export function deriveRecoveryCode(idempotencyKey: string): string {
   return Array.from(bytes, (byte) => CODE_ALPHABET.charAt(byte % CODE_ALPHABET.length)).join('');
 }
 
-/** The code is too long to guess, so it has no lockout that a stranger could use to block it. */
+/** The code is too long to guess, so it has no lockout that an unauthenticated caller could use to block it. */
 export async function recoverAdmin(
   context: RequestContext,
   input: z.output<typeof accountSchemas.recoverAdmin>,
@@ -29,10 +29,10 @@ export async function recoverAdmin(
   const nextCode = deriveRecoveryCode(input.idempotencyKey);
 
   await runOptimisticTransaction(context.database, async (transaction) => {
-    const stored = await transaction.get(reference);
-    const isFirstAttempt = await matchesCredential(stored, input.recoveryCode);
+    const storedCredential = await transaction.get(reference);
+    const isFirstAttempt = await matchesCredential(storedCredential, input.recoveryCode);
     // After a lost response, the stored code is already the one that this request derives.
-    if (!isFirstAttempt && !(await matchesCredential(stored, nextCode))) {
+    if (!isFirstAttempt && !(await matchesCredential(storedCredential, nextCode))) {
       throw new RequestError('wrong_recovery_code', 'recoveryCode does not match');
     }
     const admins = await queryActiveAdmins(transaction, collections);
@@ -42,12 +42,12 @@ export async function recoverAdmin(
         logins: admins.map(({ login }) => login).join(', '),
       });
     }
-    const [password, recovery] = await Promise.all([
+    const [passwordCredential, recoveryCredential] = await Promise.all([
       createCredential(input.password),
       createCredential(nextCode),
     ]);
-    transaction.set(getCredentialReference(collections, 'password', staff.id), password);
-    transaction.set(reference, recovery);
+    transaction.set(getCredentialReference(collections, 'password', staff.id), passwordCredential);
+    transaction.set(reference, recoveryCredential);
     addLogEntry(transaction, collections, {
       action: 'admin_recovered',
       actor: staff,

@@ -15,7 +15,7 @@ import { enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
 import { changeShift } from '../shifts/changeShift';
 import { deliverAlert, enqueueAlert } from './outbox';
 
-/** Browsers that are closed without signing out would otherwise add up. */
+/** Browsers that are closed without signing out would otherwise accumulate. */
 export const MAX_DEVICES_PER_MEMBER = 10;
 
 export function requireOwnToken(staff: Staff, token: string): void {
@@ -93,7 +93,10 @@ export async function unregisterDevice(
   const { collections, hospitalId, staff } = context;
   const device = await readDocument(collections.devices.doc(token));
   if (device !== undefined && device.staffId !== staff.id) {
-    throw new RequestError('forbidden', `Device ${token} belongs to someone else`);
+    throw new RequestError(
+      'forbidden',
+      `Device ${token} does not belong to staff member ${staff.id}`,
+    );
   }
   await deletePersonalDevice(collections, staff.id, token);
   const remainingDevices = await readPersonalDevices(collections, [staff]);

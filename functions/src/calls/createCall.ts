@@ -5,7 +5,7 @@ import { setStatus } from '../../../domain/calls/callUpdate';
 import { startChain } from '../../../domain/calls/chainAlerts';
 import { buildNewCall } from '../../../domain/calls/newCall';
 import { applyUpgrade } from '../../../domain/calls/patientActions';
-import { admitCall } from '../../../domain/calls/roomLimit';
+import { enforceRoomLimit } from '../../../domain/calls/roomLimit';
 import { OPEN_STATUSES } from '../../../domain/calls/status';
 import { RequestError } from '../../../domain/errors';
 import type { Call } from '../../../domain/model/call';
@@ -45,7 +45,7 @@ export function getRoomActivities({ hospital }: HospitalCollections) {
 }
 
 /** A nurse who is with the patient may forget to resolve, so a new call replaces that one. */
-function isReplaceable(call: Call): boolean {
+function isCallReplaceable(call: Call): boolean {
   return call.status === 'with_patient' && !call.urgentPending;
 }
 
@@ -90,7 +90,7 @@ async function writeCall(
   const recordRequest = (callId: string, createdCall: boolean) =>
     addCallRequest(transaction, requestReference, { callId, createdCall, createdAt: now });
 
-  if (openCall !== undefined && !isReplaceable(openCall)) {
+  if (openCall !== undefined && !isCallReplaceable(openCall)) {
     const isUpgrade = type === 'emergency' && openCall.type === 'regular';
     const update = isUpgrade ? await applyUpgrade(openCall, chain, directory, now) : null;
     recordRequest(openCall.id, false);
@@ -98,7 +98,7 @@ async function writeCall(
     return { call: openCall, pendingSend };
   }
 
-  const recentCalls = admitCall(activity?.recentCalls ?? [], type, now);
+  const recentCalls = enforceRoomLimit(activity?.recentCalls ?? [], type, now);
   transaction.set(activityReference, { id: roomId, recentCalls, lastCallAt: now });
   if (openCall !== undefined) {
     const resolvedCall = setStatus(openCall, 'resolved', patientSessionId, now);

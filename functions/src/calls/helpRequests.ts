@@ -42,7 +42,7 @@ function logHelpAction(
   });
 }
 
-function writeClosure(
+function writeHelpClosure(
   transaction: OptimisticTransaction,
   dependencies: ServerDependencies,
   request: HelpRequest,
@@ -194,11 +194,11 @@ export async function closeHelpRequest(
     if (request.status === 'open' && request.fromStaffId !== context.staff.id) {
       throw new RequestError('forbidden', `Only its sender can withdraw ${helpRequestId}`);
     }
-    writeClosure(transaction, context, request, context.staff);
+    writeHelpClosure(transaction, context, request, context.staff);
   });
 }
 
-/** Repeats an open request, or closes an answered one that has outlived its use. */
+/** Repeats an open request, or closes an answered one after ANSWERED_LIFETIME_SECONDS. */
 export async function processDueHelpRequest(
   dependencies: ServerDependencies,
   { hospitalId, id }: Pick<HelpRequest, 'hospitalId' | 'id'>,
@@ -211,7 +211,7 @@ export async function processDueHelpRequest(
     if (request.status === 'open') {
       return (await writeHelpAlert(transaction, dependencies, request, dueAt)).pendingSend;
     }
-    writeClosure(transaction, dependencies, request, null);
+    writeHelpClosure(transaction, dependencies, request, null);
     return null;
   });
   await deliverAlert(dependencies, pendingSend);

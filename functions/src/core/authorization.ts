@@ -120,7 +120,7 @@ export async function requireAdmin(context: RequestContext): Promise<StaffContex
 
 /**
  * For a call or help request: staff reach those of their departments and those that alerted them.
- * A shared post never reaches outside its own departments, whoever stands at it.
+ * A shared post never reaches outside its own departments, whoever enters the PIN.
  */
 export function requireAccess(
   context: StaffContext | MemberContext,

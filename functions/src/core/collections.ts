@@ -83,7 +83,7 @@ export async function readDocument<Model>(
   return (await reference.get()).data();
 }
 
-export function requireFound<Model>(
+export function requireDocument<Model>(
   model: Model | undefined,
   reference: DocumentReference<Model>,
 ): Model {
@@ -95,7 +95,7 @@ export function requireFound<Model>(
 export async function readRequiredDocument<Model>(
   reference: DocumentReference<Model>,
 ): Promise<Model> {
-  return requireFound(await readDocument(reference), reference);
+  return requireDocument(await readDocument(reference), reference);
 }
 
 /** Rejects if any match is invalid, so that a check such as "no call is open" cannot pass wrongly. */

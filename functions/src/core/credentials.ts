@@ -30,7 +30,7 @@ const credentialSchema = v.object({
 });
 export type Credential = v.InferOutput<typeof credentialSchema>;
 
-export const UNLOCKED = { failedAttemptCount: 0, lockedUntil: null };
+export const UNLOCKED_FIELDS = { failedAttemptCount: 0, lockedUntil: null };
 
 export function getCredentialCollection(collections: HospitalCollections) {
   return getCollection(collections.hospital, 'credentials', credentialSchema);
@@ -58,7 +58,7 @@ function deriveHash(secret: string, salt: string, parameters: ScryptParameters):
 export async function createCredential(secret: string): Promise<Credential> {
   const salt = randomBytes(SALT_BYTE_COUNT).toString('base64');
   const hash = await deriveHash(secret, salt, SCRYPT_PARAMETERS);
-  return { salt, hash: hash.toString('base64'), parameters: SCRYPT_PARAMETERS, ...UNLOCKED };
+  return { salt, hash: hash.toString('base64'), parameters: SCRYPT_PARAMETERS, ...UNLOCKED_FIELDS };
 }
 
 /** Compares without a lockout. A secret that a person chose needs `verifyCredential`. */
@@ -103,6 +103,6 @@ export async function verifyCredential(
   const credential = await recordAttempt(dependencies, reference);
   if (credential === 'locked') return 'locked';
   if (!(await matchesCredential(credential, secret))) return 'invalid';
-  await reference.update(UNLOCKED);
+  await reference.update(UNLOCKED_FIELDS);
   return 'valid';
 }

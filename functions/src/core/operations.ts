@@ -38,9 +38,9 @@ export function parseInput<Schema extends z.ZodType>(
   schema: Schema,
   input: unknown,
 ): z.output<Schema> {
-  const parsed = schema.safeParse(input);
-  if (parsed.success) return parsed.data;
-  const issue = parsed.error.issues[0];
+  const parseResult = schema.safeParse(input);
+  if (parseResult.success) return parseResult.data;
+  const issue = parseResult.error.issues[0];
   throw new RequestError(
     'invalid_request',
     `Invalid input at "${issue?.path.join('.').slice(0, 100)}": ${issue?.code}`,

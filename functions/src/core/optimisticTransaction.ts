@@ -11,7 +11,7 @@ import {
   type WriteBatch,
 } from 'firebase-admin/firestore';
 import { RequestError } from '../../../domain/errors';
-import { requireFound } from './collections';
+import { requireDocument } from './collections';
 
 const MAX_ATTEMPT_COUNT = 12;
 const BACKOFF_STEP_MS = 10;
@@ -46,7 +46,7 @@ export class OptimisticTransaction {
   }
 
   async getRequired<Model>(reference: DocumentReference<Model>): Promise<Model> {
-    return requireFound(await this.get(reference), reference);
+    return requireDocument(await this.get(reference), reference);
   }
 
   /** A document that starts to match after this read is not detected. */

@@ -37,7 +37,7 @@ async function retryPendingSend(dependencies: ServerDependencies, { id }: Pendin
   await deliverAlert(dependencies, leasedSend);
 }
 
-/** An item that fails is logged and stays due, and does not hold up the others. */
+/** An item that fails is logged and stays due, and does not block the others. */
 async function processDueItems<Item extends { id: string }>(
   dependencies: ServerDependencies,
   items: Query<Item>,

@@ -16,7 +16,7 @@ interface DepartmentMember {
   departmentIds: string[];
 }
 
-async function requireIdleDepartment({ collections }: StaffContext, departmentId: string) {
+async function requireNoOpenRequests({ collections }: StaffContext, departmentId: string) {
   await requireNoOpenCalls(collections, 'departmentId', departmentId);
   const [helpRequest] = await readQuery(
     collections.helpRequests
@@ -40,7 +40,7 @@ async function removeFromMembers(
   }
 }
 
-/** A shared post with no other department is removed, since its board would stay empty for good. */
+/** A shared post with no other department is removed, since its board would stay empty permanently. */
 async function removeFromDevices(
   transaction: OptimisticTransaction,
   context: StaffContext,
@@ -64,7 +64,7 @@ async function removeFromDevices(
   }
 }
 
-/** The department itself goes last, so an interrupted deletion can be repeated. */
+/** The department is deleted last, so an interrupted deletion can be repeated. */
 export async function deleteDepartment(
   context: StaffContext,
   { departmentId }: HospitalInput<'deleteDepartment'>,
@@ -81,7 +81,7 @@ export async function deleteDepartment(
   const chunkCount = Math.ceil(roomCount / ROOMS_PER_TRANSACTION);
   for (let chunkIndex = 0; chunkIndex < chunkCount - 1; chunkIndex += 1) {
     await runConfigurationTransaction(context, async (transaction) => {
-      await requireIdleDepartment(context, departmentId);
+      await requireNoOpenRequests(context, departmentId);
       const rooms = await transaction.query(roomQuery.limit(ROOMS_PER_TRANSACTION));
       for (const room of rooms) removeRoom(transaction, context, room);
     });
@@ -89,7 +89,7 @@ export async function deleteDepartment(
 
   await runConfigurationTransaction(context, async (transaction) => {
     await transaction.getRequired(reference);
-    await requireIdleDepartment(context, departmentId);
+    await requireNoOpenRequests(context, departmentId);
 
     for (const room of await transaction.query(roomQuery)) removeRoom(transaction, context, room);
     const shifts = await readQuery(shiftCollection.where('departmentId', '==', departmentId));

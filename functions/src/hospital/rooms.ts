@@ -16,7 +16,7 @@ export const ROOMS_PER_TRANSACTION = 1000;
 
 type RoomFields = Pick<Room, 'departmentId' | 'label'>;
 
-/** A code that is in use fails the commit, and the next attempt draws another. */
+/** A code that is in use fails the commit, and the next attempt generates another. */
 function addRoomCode(
   transaction: OptimisticTransaction,
   { database, hospitalId }: StaffContext,

@@ -4,7 +4,7 @@ import type { Role } from '../../../domain/model/staff';
 import type { HospitalInput } from '../../../domain/requests/hospital';
 import { listChanges, logAction } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
-import { requireFound } from '../core/collections';
+import { requireDocument } from '../core/collections';
 import { runConfigurationTransaction } from '../core/configurationTransaction';
 
 function describeStep(step: StepSettings | undefined, roles: Role[]) {
@@ -35,7 +35,7 @@ export async function saveChain(
     for (const roleId of targetRoleIds) {
       if (roleId === null) continue;
       const reference = roleCollection.doc(roleId);
-      requireFound(
+      requireDocument(
         roles.find((role) => role.id === roleId),
         reference,
       );

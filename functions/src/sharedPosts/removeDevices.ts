@@ -11,7 +11,7 @@ import { changeShift } from '../shifts/changeShift';
 
 type HospitalContext = Omit<StaffContext, 'staff' | 'sharedPost'>;
 
-/** Rules and operations read the device document, so its token grants nothing once that is gone. */
+/** Rules and operations read the device document, so its token grants nothing after the deletion. */
 function deleteSharedPost(context: HospitalContext, deviceId: string, actor: Staff): Promise<void> {
   const { collections } = context;
   const reference = collections.devices.doc(deviceId);
@@ -28,7 +28,7 @@ function deleteSharedPost(context: HospitalContext, deviceId: string, actor: Sta
   });
 }
 
-/** Firebase Auth revokes a person's sign-ins only all together, so every device of theirs goes. */
+/** Firebase Auth revokes a person's sign-ins only all together, so all their devices are deleted. */
 async function revokePersonalDevices(context: StaffContext, staffId: string): Promise<void> {
   const { collections, hospitalId, staff: actor } = context;
   const ownerReference = collections.staff.doc(staffId);

@@ -5,7 +5,7 @@ import type { Staff } from '../../../domain/model/staff';
 import type { HospitalInput } from '../../../domain/requests/hospital';
 import { listChanges, logAction } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
-import { readQuery, requireFound } from '../core/collections';
+import { readQuery, requireDocument } from '../core/collections';
 import { runConfigurationTransaction } from '../core/configurationTransaction';
 import { getFirstBoundary, getShiftCollection } from './boundaries';
 
@@ -58,7 +58,7 @@ export async function saveSchedule(
 
     for (const shift of differenceBy(newShifts, oldShifts, ({ id }) => id)) {
       const { staffId } = shift;
-      const staff = requireFound(staffById.get(staffId), collections.staff.doc(staffId));
+      const staff = requireDocument(staffById.get(staffId), collections.staff.doc(staffId));
       if (staff.status !== 'active' || !staff.departmentIds.includes(departmentId)) {
         throw new RequestError(
           'staff_not_in_department',

@@ -55,7 +55,7 @@ export async function updateStaff(
   const assignment = await readRequiredAssignment(collections, fields);
   const isAdmin = fields.roleIds.some(isAdminRole);
 
-  const leftDepartmentIds = await runOptimisticTransaction(
+  const removedDepartmentIds = await runOptimisticTransaction(
     context.database,
     async (transaction) => {
       const staff = await transaction.getRequired(reference);
@@ -75,5 +75,5 @@ export async function updateStaff(
       return difference(staff.departmentIds, fields.departmentIds);
     },
   );
-  await releaseHeldCalls(context, { hospitalId, staffId, departmentIds: leftDepartmentIds });
+  await releaseHeldCalls(context, { hospitalId, staffId, departmentIds: removedDepartmentIds });
 }

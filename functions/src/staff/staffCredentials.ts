@@ -9,7 +9,7 @@ import {
   getCredentialCollection,
   getCredentialOwnerId,
   getCredentialReference,
-  UNLOCKED,
+  UNLOCKED_FIELDS,
 } from '../core/credentials';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { generateCode } from '../core/randomCodes';
@@ -37,7 +37,8 @@ export async function unlockStaff(
   await runOptimisticTransaction(context.database, async (transaction) => {
     for (const kind of ['password', 'pin'] as const) {
       const reference = getCredentialReference(collections, kind, staffId);
-      if ((await transaction.get(reference)) !== undefined) transaction.update(reference, UNLOCKED);
+      if ((await transaction.get(reference)) !== undefined)
+        transaction.update(reference, UNLOCKED_FIELDS);
     }
     logAccountAction(transaction, context, 'staff_unlocked', staff);
   });

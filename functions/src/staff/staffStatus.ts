@@ -14,7 +14,7 @@ interface StaffIdInput {
   staffId: string;
 }
 
-function requirePending({ id, status }: Staff): void {
+function requirePendingStatus({ id, status }: Staff): void {
   if (status === 'pending') return;
   throw new RequestError('request_already_decided', `Staff member ${id} has status ${status}`);
 }
@@ -29,7 +29,7 @@ export async function approveJoinRequest(
 
   await runOptimisticTransaction(context.database, async (transaction) => {
     const staff = await transaction.getRequired(reference);
-    requirePending(staff);
+    requirePendingStatus(staff);
     const requestedAssignment = await readAssignment(collections, staff);
     const changes = listChanges(
       { status: staff.status, ...describeAssignment(requestedAssignment) },
@@ -46,7 +46,7 @@ export function rejectJoinRequest(context: StaffContext, { staffId }: StaffIdInp
   return runOptimisticTransaction(context.database, async (transaction) => {
     const staff = await transaction.getRequired(reference);
     if (staff.status === 'rejected') return;
-    requirePending(staff);
+    requirePendingStatus(staff);
     const update = { status: 'rejected' } as const;
     transaction.update(reference, update);
     logAccountAction(transaction, context, 'join_rejected', staff, listChanges(staff, update));

@@ -41,7 +41,11 @@ const TABLE_ALIGNMENT_BYTES = 64;
 
 const modelsByDirectory = new Map<string, TranslationModel>();
 
-function readAligned(engine: BergamotModule, filePath: string, alignment: number): AlignedMemory {
+function readAlignedMemory(
+  engine: BergamotModule,
+  filePath: string,
+  alignment: number,
+): AlignedMemory {
   const bytes = readFileSync(filePath);
   const memory = new engine.AlignedMemory(bytes.byteLength, alignment);
   memory.getByteArrayView().set(bytes);
@@ -50,7 +54,7 @@ function readAligned(engine: BergamotModule, filePath: string, alignment: number
 
 function loadModel(engine: BergamotModule, directory: string): TranslationModel {
   const readModelFile = (fileName: string, alignment: number) =>
-    readAligned(engine, path.join(directory, fileName), alignment);
+    readAlignedMemory(engine, path.join(directory, fileName), alignment);
 
   const vocabularies = new engine.AlignedMemoryList();
   vocabularies.push_back(readModelFile(MODEL_FILE_NAMES.sourceVocabulary, TABLE_ALIGNMENT_BYTES));
@@ -73,17 +77,19 @@ function getModel(engine: BergamotModule, directory: string): TranslationModel {
 }
 
 function translateText(engine: BergamotModule, service: BlockingService, request: WorkerRequest) {
-  const [first, second] = request.modelDirectories.map((directory) => getModel(engine, directory));
-  if (!first) throw new Error('modelDirectories must not be empty');
+  const [firstModel, secondModel] = request.modelDirectories.map((directory) =>
+    getModel(engine, directory),
+  );
+  if (!firstModel) throw new Error('modelDirectories must not be empty');
 
   const texts = new engine.VectorString();
   texts.push_back(request.text);
   const options = new engine.VectorResponseOptions();
   options.push_back({ alignment: false, html: false, qualityScores: false });
 
-  const responses = second
-    ? service.translateViaPivoting(first, second, texts, options)
-    : service.translate(first, texts, options);
+  const responses = secondModel
+    ? service.translateViaPivoting(firstModel, secondModel, texts, options)
+    : service.translate(firstModel, texts, options);
   const response = responses.get(0);
   const translatedText = response.getTranslatedText();
   for (const nativeObject of [response, responses, options, texts]) nativeObject.delete();
