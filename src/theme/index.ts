@@ -5,4 +5,4 @@ export { useAppTheme } from './useAppTheme';
 export { useFontScale } from './useFontScale';
 export { useIsStackedLayout, useIsCompactLayout, useLayoutSize } from './useLayoutSize';
 export { useReducedMotion } from './useReducedMotion';
-export { THEME_PREFERENCES, useThemePreference } from './useThemePreference';
+export { setThemePreference, THEME_PREFERENCES, useThemePreference } from './useThemePreference';

@@ -8,7 +8,7 @@ const useSystemColorScheme = create(() => ({ colorScheme: Appearance.getColorSch
 Appearance.addChangeListener(({ colorScheme }) => useSystemColorScheme.setState({ colorScheme }));
 
 export function useAppTheme(): AppTheme {
-  const preference = useThemePreference((state) => state.preference);
+  const preference = useThemePreference();
   const systemColorScheme = useSystemColorScheme((state) => state.colorScheme);
   const colorScheme = preference === 'system' ? systemColorScheme : preference;
   return colorScheme === 'dark' ? darkTheme : lightTheme;

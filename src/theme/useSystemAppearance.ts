@@ -7,7 +7,7 @@ import { useThemePreference } from './useThemePreference';
 /** Applies the theme to what the system draws: status bar, pickers, keyboard, root background. */
 export function useSystemAppearance(): void {
   const { isDark, colors } = useAppTheme();
-  const preference = useThemePreference((state) => state.preference);
+  const preference = useThemePreference();
 
   useEffect(() => {
     Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference);

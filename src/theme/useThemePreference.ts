@@ -1,32 +1,26 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as v from 'valibot';
 import { create } from 'zustand';
-
-const STORAGE_KEY = 'wardlight.theme';
+import { createStoredValue, PLAIN_TEXT } from '../services/storage/storedValue';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
-export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+type ThemePreference = (typeof THEME_PREFERENCES)[number];
 
-interface ThemePreferenceState {
-  preference: ThemePreference;
-  setPreference: (preference: ThemePreference) => void;
+const storedPreference = createStoredValue(
+  'wardlight.theme',
+  v.picklist(THEME_PREFERENCES),
+  PLAIN_TEXT,
+);
+const usePreferenceStore = create<ThemePreference>(() => 'system');
+
+export const useThemePreference = () => usePreferenceStore();
+
+export function setThemePreference(preference: ThemePreference): void {
+  usePreferenceStore.setState(preference);
+  storedPreference.write(preference);
 }
-
-function logStorageFailure(error: unknown): null {
-  console.warn(`AsyncStorage failed for key "${STORAGE_KEY}"`, error);
-  return null;
-}
-
-export const useThemePreference = create<ThemePreferenceState>((set) => ({
-  preference: 'system',
-  setPreference: (preference) => {
-    set({ preference });
-    void AsyncStorage.setItem(STORAGE_KEY, preference).catch(logStorageFailure);
-  },
-}));
 
 /** Called once at startup. */
 export async function restoreThemePreference(): Promise<void> {
-  const storedValue = await AsyncStorage.getItem(STORAGE_KEY).catch(logStorageFailure);
-  const preference = THEME_PREFERENCES.find((candidate) => candidate === storedValue);
-  if (preference) useThemePreference.setState({ preference });
+  const preference = await storedPreference.read();
+  if (preference) usePreferenceStore.setState(preference);
 }

@@ -101,7 +101,7 @@ function ScannerPreview(props: Partial<ComponentProps<typeof ScanCodeView>>) {
   return (
     <ScanCodeView
       permission={{ granted: true, canAskAgain: true }}
-      problem={null}
+      scanError={null}
       renderCamera={() => null}
       onRequestPermission={noop}
       onEnterCode={noop}
@@ -131,7 +131,7 @@ export const PREVIEWS = {
   'reason-recording': <ReasonPreview mode="locked" />,
   'reason-recorded': <ReasonPreview recording={RECORDING} />,
   scanner: <ScannerPreview />,
-  'scanner-unknown-code': <ScannerPreview problem="unknownCode" />,
+  'scanner-unknown-code': <ScannerPreview scanError="unknownCode" />,
   'scanner-denied': <ScannerPreview permission={{ granted: false, canAskAgain: false }} />,
 };
 

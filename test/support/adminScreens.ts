@@ -1,8 +1,9 @@
 import { RequestError } from '../../domain/errors';
-import { useConfirmationStore } from '../../src/services/feedback/confirmation';
-import { useToastStore } from '../../src/services/feedback/toast';
+import { confirmationStore } from '../../src/services/feedback/confirmation';
+import { toastStore } from '../../src/services/feedback/toast';
 import { subscribeToQuery } from '../../src/services/firebase/database';
 import { sendRequest } from '../../src/services/firebase/requests';
+import { setStoreState } from './stores';
 
 // For test files that mock src/services/firebase/database and src/services/firebase/requests.
 
@@ -24,6 +25,6 @@ export function getSentRequests(): unknown[][] {
 /** A dialog or toast lives in a store, so it would otherwise reappear in the next test. */
 export function resetScreenState(): void {
   jest.mocked(sendRequest).mockReset();
-  useConfirmationStore.setState({ request: null });
-  useToastStore.setState({ request: null });
+  setStoreState(confirmationStore, { request: null });
+  setStoreState(toastStore, { request: null });
 }

@@ -29,12 +29,13 @@ function MessageBody({ message, variant, chatRef, readerKind }: MessageBubblePro
   const { id, text, lang, translations, quickReplyKey, voiceFileId, voiceSummary } = message;
 
   if (quickReplyKey !== null) {
-    const isAlarming = quickReplyKey === URGENT_QUICK_REPLY_KEY && variant === 'incoming';
+    const isIncomingUrgentReply =
+      quickReplyKey === URGENT_QUICK_REPLY_KEY && variant === 'incoming';
     return (
       <MessageText
         readerKind={readerKind}
-        isEmphasized={isAlarming}
-        color={isAlarming ? theme.colors.emergency.text : color}
+        isEmphasized={isIncomingUrgentReply}
+        color={isIncomingUrgentReply ? theme.colors.emergency.text : color}
       >
         {t(`chat.quickReplies.${quickReplyKey}`)}
       </MessageText>

@@ -52,7 +52,7 @@ export function TranslatedText({ source, chatRef, messageId, readerKind }: Trans
   const { t } = useTranslation();
   const styles = useStyles();
   const state = useTranslatedText(source, chatRef, messageId);
-  const [showsOriginal, setShowsOriginal] = useState(false);
+  const [isOriginalShown, setIsOriginalShown] = useState(false);
 
   if (state.status === 'translated' && containsDigit(source.text)) {
     return (
@@ -71,14 +71,14 @@ export function TranslatedText({ source, chatRef, messageId, readerKind }: Trans
   return (
     <View style={styles.container}>
       <MessageText readerKind={readerKind}>
-        {state.status === 'translated' && !showsOriginal ? state.translation : source.text}
+        {state.status === 'translated' && !isOriginalShown ? state.translation : source.text}
       </MessageText>
       {state.status === 'translated' && (
         <TranslationMark
-          label={t(`chat.translation.${showsOriginal ? 'showTranslation' : 'showOriginal'}`)}
+          label={t(`chat.translation.${isOriginalShown ? 'showTranslation' : 'showOriginal'}`)}
           tone="primary"
           readerKind={readerKind}
-          onPress={() => setShowsOriginal(!showsOriginal)}
+          onPress={() => setIsOriginalShown(!isOriginalShown)}
         />
       )}
       {state.status === 'translating' && (

@@ -16,15 +16,17 @@ export function useIncomingAnnouncement(chat: Chat, readerKind: SenderKind): voi
     return translations[language] ?? text ?? t('chat.voice.message');
   }
 
-  const latest = chat.messages.filter(({ senderKind }) => senderKind !== readerKind).at(-1);
-  const latestId = latest?.id ?? null;
-  const announcement = latest ? t('chat.newMessage', { text: describeMessage(latest) }) : null;
+  const latestMessage = chat.messages.filter(({ senderKind }) => senderKind !== readerKind).at(-1);
+  const latestId = latestMessage?.id ?? null;
+  const announcement = latestMessage
+    ? t('chat.newMessage', { text: describeMessage(latestMessage) })
+    : null;
   const isReady = chat.status === 'ready';
-  const knownIdRef = useRef<string | null | undefined>(undefined);
+  const previousIdRef = useRef<string | null | undefined>(undefined);
 
   useEffect(() => {
     if (!isReady) return;
-    if (knownIdRef.current === undefined) knownIdRef.current = latestId;
-    if (announcement !== null && latestId !== knownIdRef.current) announceMessage(announcement);
+    if (previousIdRef.current === undefined) previousIdRef.current = latestId;
+    if (announcement !== null && latestId !== previousIdRef.current) announceMessage(announcement);
   }, [announcement, isReady, latestId]);
 }

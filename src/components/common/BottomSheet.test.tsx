@@ -2,8 +2,9 @@ import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { pressButton } from '../../../test/support/screenActions';
+import { setStoreState } from '../../../test/support/stores';
 import { BottomSheet } from './BottomSheet';
-import { useConfirmationStore } from '../../services/feedback/confirmation';
+import { confirmationStore } from '../../services/feedback/confirmation';
 import { showToast } from '../../services/feedback/toast';
 
 function renderSheet(hasUnsavedChanges: boolean) {
@@ -19,7 +20,7 @@ function renderSheet(hasUnsavedChanges: boolean) {
 
 beforeEach(() => {
   jest.useFakeTimers();
-  useConfirmationStore.setState({ request: null });
+  setStoreState(confirmationStore, { request: null });
 });
 
 it('closes at once without unsaved changes', async () => {

@@ -3,9 +3,10 @@ import { use, useId, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { ScreenFocusContext } from '../../context/ScreenFocusContext';
 import { createThemedStyles, useAppTheme, useLayoutSize, useReducedMotion } from '../../theme';
-import { requestConfirmation, useConfirmationStore } from '../../services/feedback/confirmation';
+import { confirmationStore, requestConfirmation } from '../../services/feedback/confirmation';
 import { ConfirmationHost } from './ConfirmationHost';
 import { IconButton } from './IconButton';
 import { ScreenHeader } from './ScreenHeader';
@@ -49,7 +50,8 @@ export function BottomSheet({
   const isMotionReduced = useReducedMotion();
   const isScreenFocused = use(ScreenFocusContext);
   const hostId = useId();
-  const isCoveredByModal = useConfirmationStore(
+  const isCoveredByModal = useStore(
+    confirmationStore,
     ({ request, hostIds }) => request !== null || hostIds.at(-1) !== hostId,
   );
 

@@ -3,13 +3,11 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { createThemedStyles } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import {
-  registerConfirmationHost,
-  useConfirmationStore,
-} from '../../services/feedback/confirmation';
+import { confirmationStore, registerConfirmationHost } from '../../services/feedback/confirmation';
 import { IconCircle } from './IconCircle';
 
 /** Shows the dialog of `requestConfirmation`. Mounted at the root and inside every Modal. */
@@ -18,7 +16,7 @@ export function ConfirmationHost({ id }: { id?: string }) {
   const styles = useStyles();
   const defaultId = useId();
   const hostId = id ?? defaultId;
-  const request = useConfirmationStore((state) =>
+  const request = useStore(confirmationStore, (state) =>
     state.hostIds.at(-1) === hostId ? state.request : null,
   );
 

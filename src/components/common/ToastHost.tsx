@@ -2,13 +2,14 @@ import { useEffect } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { useStore } from 'zustand';
 import { createThemedStyles, useAppTheme, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { TONE_ICONS } from './Banner';
-import { useConfirmationStore } from '../../services/feedback/confirmation';
+import { confirmationStore } from '../../services/feedback/confirmation';
 import { IconCircle } from './IconCircle';
 import { PressableSurface } from './PressableSurface';
-import { dismissToast, useToastStore } from '../../services/feedback/toast';
+import { dismissToast, toastStore } from '../../services/feedback/toast';
 
 function ToastCard({ text1, props, isVisible }: ToastConfigParams<{ tone: Tone }>) {
   const { colors } = useAppTheme();
@@ -40,8 +41,8 @@ export function ToastHost({ position = 'bottom' }: ToastHostProps) {
   const { spacing } = useAppTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const request = useToastStore((state) => state.request);
-  const hostCount = useConfirmationStore((state) => state.hostIds.length);
+  const request = useStore(toastStore, (state) => state.request);
+  const hostCount = useStore(confirmationStore, (state) => state.hostIds.length);
 
   // Toast.show draws in the topmost host, so it is repeated when a Modal opens or closes.
   useEffect(() => {

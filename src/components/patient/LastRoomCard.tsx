@@ -21,7 +21,7 @@ const APPEARANCES = {
   unsent: { icon: WifiOff, tone: 'warning' },
 } as const;
 
-function getActivity(state: RoomState): keyof typeof APPEARANCES {
+function getCallActivity(state: RoomState): keyof typeof APPEARANCES {
   if (findUnsentCall(state)) return 'unsent';
   return state.activeCall ? 'open' : 'idle';
 }
@@ -33,13 +33,13 @@ function RoomCard({ roomCode }: { roomCode: string }) {
   const mirroredStyle = useMirroredStyle();
   const navigation = useAppNavigation();
   const { state } = useRoomSession(roomCode);
-  const activity = getActivity(state);
-  if (!state.room || (state.roomLookup === 'not_found' && activity === 'idle')) return null;
+  const callActivity = getCallActivity(state);
+  if (!state.room || (state.roomLookup === 'not_found' && callActivity === 'idle')) return null;
   return (
     <Card style={styles.card} onPress={() => navigation.navigate('Room', { roomCode })}>
-      <IconRow icon={<IconCircle {...APPEARANCES[activity]} filled />} style={styles.content}>
+      <IconRow icon={<IconCircle {...APPEARANCES[callActivity]} filled />} style={styles.content}>
         <AppText variant="bodyStrong">{state.room.roomLabel}</AppText>
-        <AppText tone="muted">{t(`patient.lastRoom.${activity}`)}</AppText>
+        <AppText tone="muted">{t(`patient.lastRoom.${callActivity}`)}</AppText>
       </IconRow>
       <View style={mirroredStyle}>
         <ChevronRight color={colors.muted} size={sizes.icon.md} />

@@ -2,7 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useProfileActions } from '../../hooks/useProfileActions';
 import { useStaffSession } from '../../hooks/useSession';
-import { createThemedStyles, THEME_PREFERENCES, useThemePreference } from '../../theme';
+import {
+  createThemedStyles,
+  setThemePreference,
+  THEME_PREFERENCES,
+  useThemePreference,
+} from '../../theme';
 import { ChipGroup } from '../common/ChipGroup';
 import { FieldFrame } from '../common/FieldFrame';
 import { LANGUAGE_OPTIONS } from '../common/languageOptions';
@@ -14,7 +19,7 @@ export function PreferencesSection() {
   const styles = useStyles();
   const { staff } = useStaffSession();
   const { savePreferences } = useProfileActions();
-  const { preference, setPreference } = useThemePreference();
+  const preference = useThemePreference();
   const themeOptions = THEME_PREFERENCES.map((value) => ({
     value,
     label: t(`profile.themes.${value}`),
@@ -34,7 +39,7 @@ export function PreferencesSection() {
             accessibilityLabel={t('profile.theme')}
             options={themeOptions}
             value={preference}
-            onChange={setPreference}
+            onChange={setThemePreference}
           />
         </FieldFrame>
       </View>

@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMemberSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
-import { useAppTheme, useThemePreference } from '../../theme';
+import { setThemePreference, useAppTheme } from '../../theme';
 import { BottomSheet } from '../common/BottomSheet';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
@@ -20,7 +20,6 @@ export function BoardMenu() {
   const navigation = useAppNavigation();
   const isSharedPost = useMemberSession().status === 'sharedPost';
   const { isDark } = useAppTheme();
-  const { setPreference } = useThemePreference();
   const [openSheet, setOpenSheet] = useState<'menu' | 'leave' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
@@ -42,7 +41,7 @@ export function BoardMenu() {
             icon={Moon}
             title={t('station.darkTheme')}
             value={isDark}
-            onValueChange={(value) => setPreference(value ? 'dark' : 'light')}
+            onValueChange={(value) => setThemePreference(value ? 'dark' : 'light')}
           />
           {!isSharedPost && (
             <ListRow

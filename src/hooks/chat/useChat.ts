@@ -72,14 +72,14 @@ export function useChat(call: Call, participant: ChatParticipant, isVisible: boo
   }, [call, isVisible, kind, status]);
 
   function sendMessage(draft: MessageDraft) {
-    const isSecondTap = pendingMessages.some(
+    const isDuplicateReply = pendingMessages.some(
       (pending) =>
         pending.status !== 'failed' &&
         pending.draft.kind === 'quick_reply' &&
         draft.kind === 'quick_reply' &&
         pending.draft.key === draft.key,
     );
-    if (isSecondTap) return;
+    if (isDuplicateReply) return;
     const messageId = outbox.enqueue(call, draft, language);
     if (draft.kind === 'quick_reply' && draft.key === URGENT_QUICK_REPLY_KEY)
       onUrgentReply?.(messageId);

@@ -13,7 +13,7 @@ export function useRecordGesture(recorder: VoiceRecorder, onTap: () => void) {
   // The button sits at the end of the row, so the text box is to its right in Arabic.
   const cancelDirection = i18n.dir() === 'rtl' ? 1 : -1;
 
-  const hold = Gesture.Pan()
+  const holdGesture = Gesture.Pan()
     .withTestId('record-hold')
     .runOnJS(true)
     .activateAfterLongPress(HOLD_DELAY_MS)
@@ -30,6 +30,6 @@ export function useRecordGesture(recorder: VoiceRecorder, onTap: () => void) {
       else recorder.cancelRecording();
     });
 
-  const tap = Gesture.Tap().withTestId('record-tap').runOnJS(true).onStart(onTap);
-  return Gesture.Race(hold, tap);
+  const tapGesture = Gesture.Tap().withTestId('record-tap').runOnJS(true).onStart(onTap);
+  return Gesture.Race(holdGesture, tapGesture);
 }

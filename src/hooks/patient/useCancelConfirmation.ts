@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requestConfirmation } from '../../services/feedback/confirmation';
 
-/** Returns a handler that asks before `onCancel`. The question closes when its view unmounts. */
+/** Returns a handler that asks before `onCancel`. The dialog closes when its view unmounts. */
 export function useCancelConfirmation(onCancel: () => void): () => void {
   const { t } = useTranslation();
   const confirmationController = useRef<AbortController>(null);

@@ -60,7 +60,7 @@ export function RoomFlow({ roomCode, ChatScreen, resumeChat, onEnterCode, onExit
 
   function sendCall(type: CallDraft['type'], reasonKey: ReasonKey | null) {
     playHaptic('impact');
-    // Whatever was written or recorded goes along, also when the patient taps Emergency instead.
+    // The call includes `text` and `recording`, also when the patient taps Emergency instead.
     session.sendCall({ type, reasonKey, text: text.trim() || null, recording });
     setText('');
     setRecording(null);

@@ -40,7 +40,7 @@ async function openRoom(roomCode = createRoomCode()): Promise<void> {
   await advanceTime(0);
 }
 
-async function callForWater(): Promise<void> {
+async function sendWaterCall(): Promise<void> {
   await openRoom();
   await pressButton(/^Regular call/);
   await pressButton('Water');
@@ -133,7 +133,7 @@ describe('before the acknowledgement', () => {
 
   it('sends an expired regular call once the patient agrees', async () => {
     gateway.network = 'offline';
-    await callForWater();
+    await sendWaterCall();
     jest.setSystemTime(Date.now() + REGULAR_CALL_EXPIRY_MS);
     gateway.network = 'online';
     await advanceTime(1000);
@@ -144,14 +144,14 @@ describe('before the acknowledgement', () => {
 
   it('offers the phone when the room limit refuses the call', async () => {
     gateway.refusals.createCall = new RequestError('call_limit_reached', '');
-    await callForWater();
+    await sendWaterCall();
     expect(screen.getByText(/Please call out loud/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /7946 0100/ })).toBeOnTheScreen();
   });
 });
 
 describe('status', () => {
-  beforeEach(callForWater);
+  beforeEach(sendWaterCall);
 
   it('names the nurse who is on the way', () => {
     receiveCall({ status: 'coming', holderName: 'Maria' });

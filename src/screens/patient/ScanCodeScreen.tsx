@@ -5,7 +5,7 @@ import { parseInviteUrl } from '../../../domain/model/invite';
 import { parseRoomCode } from '../../../domain/roomLinks';
 import { playHaptic } from '../../services/feedback/haptics';
 import { useAppNavigation, useGoBack } from '../../hooks/navigation/useAppNavigation';
-import { ScanCodeView, type ScanProblem } from './ScanCodeView';
+import { ScanCodeView, type ScanError } from './ScanCodeView';
 
 export function ScanCodeScreen() {
   const navigation = useAppNavigation();
@@ -13,7 +13,7 @@ export function ScanCodeScreen() {
   const [permission, requestPermission, refreshPermission] = useCameraPermissions({
     request: true,
   });
-  const [problem, setProblem] = useState<ScanProblem | null>(null);
+  const [scanError, setScanError] = useState<ScanError | null>(null);
   // The camera reports the same code on every frame until it unmounts.
   const hasNavigated = useRef(false);
 
@@ -31,7 +31,7 @@ export function ScanCodeScreen() {
     const inviteLink = parseInviteUrl(data);
     if (roomCode) navigation.replace('Room', { roomCode });
     else if (inviteLink) navigation.replace('ClaimInvite', inviteLink);
-    else return setProblem('unknownCode');
+    else return setScanError('unknownCode');
     hasNavigated.current = true;
     playHaptic('success');
   }
@@ -39,7 +39,7 @@ export function ScanCodeScreen() {
   return (
     <ScanCodeView
       permission={permission}
-      problem={problem}
+      scanError={scanError}
       renderCamera={(isTorchOn) => (
         <CameraView
           testID="camera"
@@ -47,7 +47,7 @@ export function ScanCodeScreen() {
           enableTorch={isTorchOn}
           barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
           onBarcodeScanned={handleScan}
-          onMountError={() => setProblem('cameraFailed')}
+          onMountError={() => setScanError('cameraFailed')}
         />
       )}
       onRequestPermission={requestPermission}

@@ -16,14 +16,14 @@ import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { createThemedStyles } from '../../theme';
 
 /** Each is a key under `patient.scan`. */
-export type ScanProblem = 'unknownCode' | 'cameraFailed';
+export type ScanError = 'unknownCode' | 'cameraFailed';
 
 interface ViewfinderProps {
-  problem: ScanProblem | null;
+  scanError: ScanError | null;
   renderCamera: (isTorchOn: boolean) => ReactNode;
 }
 
-function Viewfinder({ problem, renderCamera }: ViewfinderProps) {
+function Viewfinder({ scanError, renderCamera }: ViewfinderProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -41,8 +41,8 @@ function Viewfinder({ problem, renderCamera }: ViewfinderProps) {
           style={styles.torch}
         />
       </View>
-      {problem ? (
-        <Banner size="large" tone="warning" message={t(`patient.scan.${problem}`)} />
+      {scanError ? (
+        <Banner size="large" tone="warning" message={t(`patient.scan.${scanError}`)} />
       ) : (
         <AppText tone="muted" align="center">
           {t('patient.scan.hint')}

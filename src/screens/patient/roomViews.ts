@@ -1,6 +1,6 @@
 import { findUnsentCall, type RoomState } from '../../services/patient/roomState';
 
-/** Where the patient has navigated. `home` is whatever the call's state calls for. */
+/** Where the patient has navigated. `home` resolves to a view by the call's state. */
 export type RoomPage = 'home' | 'landing' | 'reason' | 'write' | 'language' | 'chat';
 
 type RoomView = Exclude<RoomPage, 'home'> | 'not_found' | 'unsent' | 'status' | 'outcome';

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
 import { RequestError } from '../../../domain/errors';
 import {
   advanceTime,
@@ -118,7 +118,7 @@ it('switches to the dark theme', async () => {
   fireEvent.press(screen.getByRole('radio', { name: 'Dark' }));
   await act(() => advanceTime());
 
-  expect(useThemePreference.getState().preference).toBe('dark');
+  expect(renderHook(useThemePreference).result.current).toBe('dark');
 });
 
 it('signs out after a confirmation', async () => {

@@ -1,4 +1,5 @@
-import { create } from 'zustand';
+import { createStore } from 'zustand/vanilla';
+import type { ReadonlyStore } from '../storage/readonlyStore';
 
 export interface ConfirmationOptions {
   title: string;
@@ -21,31 +22,33 @@ interface ConfirmationState {
   hostIds: string[];
 }
 
-export const useConfirmationStore = create<ConfirmationState>(() => ({
+const store = createStore<ConfirmationState>(() => ({
   request: null,
   hostIds: [],
 }));
 
+export const confirmationStore: ReadonlyStore<ConfirmationState> = store;
+
 /** Resolves to true when the user confirms. A newer request declines the one that is showing. */
 export function requestConfirmation(options: ConfirmationOptions): Promise<boolean> {
-  useConfirmationStore.getState().request?.settleRequest(false);
+  store.getState().request?.settleRequest(false);
   return new Promise((resolve) => {
     const declineRequest = () => settleRequest(false);
     function settleRequest(isConfirmed: boolean) {
       options.signal?.removeEventListener('abort', declineRequest);
-      useConfirmationStore.setState({ request: null });
+      store.setState({ request: null });
       resolve(isConfirmed);
     }
     options.signal?.addEventListener('abort', declineRequest);
-    useConfirmationStore.setState({ request: { ...options, settleRequest } });
+    store.setState({ request: { ...options, settleRequest } });
   });
 }
 
 /** Returns a function that unregisters the host. */
 export function registerConfirmationHost(hostId: string): () => void {
-  useConfirmationStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+  store.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
   return () =>
-    useConfirmationStore.setState(({ hostIds }) => ({
+    store.setState(({ hostIds }) => ({
       hostIds: hostIds.filter((id) => id !== hostId),
     }));
 }

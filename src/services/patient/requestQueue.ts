@@ -35,7 +35,7 @@ interface RequestQueueDependencies {
 
 type StateUpdate = (state: RoomState) => RoomState;
 
-const keepState: StateUpdate = (state) => state;
+const returnSameState: StateUpdate = (state) => state;
 
 export function getRetryDelayMs(failureCount: number): number {
   return Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
@@ -81,10 +81,10 @@ export function createRequestQueue({
         return startCooldown(URGENT_COOLDOWN_SECONDS);
       case 'withdraw':
         await gateway.withdrawCallRequest(request.idempotencyKey);
-        return keepState;
+        return returnSameState;
       case 'cancel':
         await gateway.cancelCall(request.call);
-        return keepState;
+        return returnSameState;
     }
   }
 
@@ -130,12 +130,12 @@ export function createRequestQueue({
       case 'cancel':
         // A server fault in a cancellation must not hold back the call that is queued behind it.
         if (hasErrorCode(error, 'unreachable')) return null;
-        if (findUnsentCall(store.getState())) return keepState;
+        if (findUnsentCall(store.getState())) return returnSameState;
         if (hasErrorCode(error, 'internal', 'conflict', 'unauthenticated')) return null;
         // Refused, as when the nurse has arrived: the call's listener shows its actual state.
         return request.kind === 'cancel'
           ? (state) => ({ ...state, activeCall: request.call, outcome: null })
-          : keepState;
+          : returnSameState;
     }
   }
 

@@ -94,7 +94,7 @@ function createRoomSession(roomCode: string) {
     queue.flushRequests();
   }
 
-  const restoration = restoreState();
+  const restorePromise = restoreState();
 
   function enqueueRequest(update: (state: RoomState) => RoomState): void {
     const state = store.getState();
@@ -113,7 +113,7 @@ function createRoomSession(roomCode: string) {
     sendCall,
     /** Loads the room's current details, and signs in ahead of the first tap. */
     async refreshRoom(): Promise<void> {
-      await restoration;
+      await restorePromise;
       if (!isValidCode(roomCode, ROOM_CODE_LENGTH)) {
         return store.setState({ roomLookup: 'not_found' });
       }

@@ -71,11 +71,11 @@ export function enqueueCall(
 
   // Calling again from `with_patient` starts a new call; otherwise the open call is upgraded.
   const replacedCall = state.activeCall?.status === 'with_patient' ? state.activeCall : undefined;
-  const keepsReason = unsentCall && draft.type === 'emergency';
+  const isUpgrade = unsentCall && draft.type === 'emergency';
   const request: CreateRequest = {
     kind: 'create',
     idempotencyKey,
-    draft: keepsReason ? { ...unsentCall.draft, type: 'emergency' } : draft,
+    draft: isUpgrade ? { ...unsentCall.draft, type: 'emergency' } : draft,
     queuedAtMs: nowMs,
     supersededKeys: unsentCall ? [...unsentCall.supersededKeys, unsentCall.idempotencyKey] : [],
     replacedCall: replacedCall ?? unsentCall?.replacedCall,
