@@ -6,7 +6,7 @@ import { TEST_START_TIME } from '../support/TestClock';
 import type { TestHospital, TestStaff } from '../support/TestHospital';
 import { createTestServer, type TestServer } from '../support/testServer';
 
-const TEXT = { title: 'Fire drill', body: 'Thursday at 14:00.' };
+const NOTICE_CONTENT = { title: 'Fire drill', body: 'Thursday at 14:00.' };
 
 let server: TestServer;
 let hospital: TestHospital;
@@ -19,7 +19,10 @@ beforeEach(async () => {
 const readNotices = () => readQuery(getTeamNotices(hospital.collections));
 const addHeadNurse = () => hospital.addStaff({ roleIds: ['head_nurse'] });
 const postNotice = (staff: TestStaff) =>
-  server.sendRequest(staff.caller, 'postNotice', { ...TEXT, idempotencyKey: 'first-notice' });
+  server.sendRequest(staff.caller, 'postNotice', {
+    ...NOTICE_CONTENT,
+    idempotencyKey: 'first-notice',
+  });
 
 async function deleteOnlyNotice(staff: TestStaff) {
   const [notice] = await readNotices();
@@ -29,7 +32,9 @@ async function deleteOnlyNotice(staff: TestStaff) {
 test.each(['admin', 'head_nurse'])('the role %s can post a team message', async (role) => {
   const author = await hospital.addStaff({ roleIds: [role] });
   await postNotice(author);
-  expect(await readNotices()).toMatchObject([{ ...TEXT, kind: 'team', authorId: author.id }]);
+  expect(await readNotices()).toMatchObject([
+    { ...NOTICE_CONTENT, kind: 'team', authorId: author.id },
+  ]);
 });
 
 test('a nurse cannot post', async () => {
@@ -56,9 +61,9 @@ test("a head nurse cannot delete someone else's message", async () => {
 });
 
 test('publishing a release again corrects its text and keeps its date', async () => {
-  await publishReleaseNews(server.dependencies, '1.1.0', TEXT);
+  await publishReleaseNews(server.dependencies, '1.1.0', NOTICE_CONTENT);
   server.clock.advanceSeconds(60);
-  await publishReleaseNews(server.dependencies, '1.1.0', { ...TEXT, title: 'Corrected' });
+  await publishReleaseNews(server.dependencies, '1.1.0', { ...NOTICE_CONTENT, title: 'Corrected' });
   expect(
     await readQuery(getCollection(server.database, 'releaseNotices', noticeSchema)),
   ).toMatchObject([{ kind: 'release', title: 'Corrected', createdAt: TEST_START_TIME }]);

@@ -199,12 +199,12 @@ describe('departments', () => {
     await deleteDepartment();
 
     const { collections } = hospital;
-    const remaining = { departmentIds: [otherId] };
-    expect(await hospital.readStaff(nurse.id)).toMatchObject(remaining);
-    expect(await readQuery(collections.devices)).toMatchObject([remaining]);
+    const expectedFields = { departmentIds: [otherId] };
+    expect(await hospital.readStaff(nurse.id)).toMatchObject(expectedFields);
+    expect(await readQuery(collections.devices)).toMatchObject([expectedFields]);
     expect(
       await readQuery(getCollection(collections.hospital, 'invites', inviteSchema)),
-    ).toMatchObject([remaining]);
+    ).toMatchObject([expectedFields]);
     expect(await readQuery(getShiftCollection(collections))).toEqual([]);
   });
 

@@ -5,6 +5,7 @@ import type { Call } from '../../../domain/model/call';
 import { SAMPLE_LEVELS } from '../../../test/support/chat/messages';
 import { advanceTime } from '../../../test/support/chat/voiceMocks';
 import { buildCall } from '../../../test/support/documents';
+import { expectLog } from '../../../test/support/expectLog';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { pressButton } from '../../../test/support/screenActions';
 import { resetStore } from '../../../test/support/stores';
@@ -135,7 +136,7 @@ describe('a spoken reason', () => {
   });
 
   test('reports a failed download', async () => {
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    expectLog(/Voice playback failed/);
     jest.mocked(fetchDocument).mockRejectedValue(new RequestError('unreachable', 'Injected'));
 
     await pressButton(/^Play/);
