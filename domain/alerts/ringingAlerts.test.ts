@@ -4,7 +4,7 @@ import { buildAlert, buildCall, buildHelpRequest } from '../../test/support/docu
 import { TEST_START_TIME } from '../../test/support/TestClock';
 import type { Alert } from '../model/alert';
 import { CALL_STATUSES, type CallEvent } from '../model/call';
-import { deriveRingingAlerts, type ReceivedAlert, type RingingInput } from './ringingAlerts';
+import { deriveRingingAlerts, type ReceivedAlert, type AlertInput } from './ringingAlerts';
 
 function getTimeAt(seconds: number): Date {
   return addSeconds(TEST_START_TIME, seconds);
@@ -20,7 +20,7 @@ function buildAcceptance(seconds: number): CallEvent {
   return { kind: 'accepted', at: getTimeAt(seconds), ...actor };
 }
 
-function deriveAlerts(overrides: Partial<RingingInput>) {
+function deriveAlerts(overrides: Partial<AlertInput>) {
   return deriveRingingAlerts({
     staffId: 'staff-1',
     alerts: [receiveAlert()],

@@ -2,10 +2,7 @@ import { isAwaitingArrival, isCallWaiting, needsAcceptance } from '../calls/stat
 import type { Alert, AlertKind } from '../model/alert';
 import type { Call } from '../model/call';
 import type { HelpRequest } from '../model/helpRequest';
-
-/** Most urgent first. */
-const ALERT_SOUNDS = ['emergency', 'regular_loud', 'regular'] as const;
-export type AlertSound = (typeof ALERT_SOUNDS)[number];
+import { getAlertSound, RING_SOUNDS, type RingSound } from './sounds';
 
 const RINGING_KINDS = ['call', 'hand_over', 'arrival_reminder', 'help'] as const;
 export type RingingKind = (typeof RINGING_KINDS)[number];
@@ -23,7 +20,7 @@ export interface RingingAlert {
   targetId: string;
   kind: RingingKind;
   type: Alert['type'];
-  sound: AlertSound;
+  sound: RingSound;
   roomLabel: string | null;
   /** When the call or help request was made. */
   startedAt: Date;
@@ -33,8 +30,9 @@ export interface RingingAlert {
   helpRequest: HelpRequest | null;
 }
 
-export interface RingingInput {
-  staffId: string;
+export interface AlertInput {
+  /** Null at a shared post. */
+  staffId: string | null;
   alerts: readonly ReceivedAlert[];
   openCalls: readonly Call[];
   helpRequests: readonly HelpRequest[];
@@ -49,11 +47,6 @@ export function isRingingKind(kind: AlertKind): kind is RingingKind {
   return RINGING_KINDS.some((ringingKind) => ringingKind === kind);
 }
 
-export function getAlertSound(type: Alert['type'], isLoud: boolean): AlertSound {
-  if (type !== 'regular' && type !== 'need_help') return 'emergency';
-  return isLoud ? 'regular_loud' : 'regular';
-}
-
 /** Keeps an old alert silent when an accepted call is later handed to someone else. */
 function precedesAcceptance(alert: Alert, call: Call): boolean {
   return call.events.some(
@@ -61,7 +54,7 @@ function precedesAcceptance(alert: Alert, call: Call): boolean {
   );
 }
 
-function isCallAlertPending(alert: Alert, call: Call, staffId: string): boolean {
+function isCallAlertPending(alert: Alert, call: Call, staffId: string | null): boolean {
   if (precedesAcceptance(alert, call)) return false;
   if (alert.kind !== 'arrival_reminder') return needsAcceptance(call);
   return call.holderStaffId === staffId && isAwaitingArrival(call);
@@ -74,12 +67,12 @@ function shouldRingUnverified(alert: ReceivedAlert, now: Date): boolean {
   );
 }
 
-function getCallAlertKind(call: Call, staffId: string): RingingKind {
+function getCallAlertKind(call: Call, staffId: string | null): RingingKind {
   if (!needsAcceptance(call)) return 'arrival_reminder';
   return isCallWaiting(call) && call.holderStaffId === staffId ? 'hand_over' : 'call';
 }
 
-function toRingingAlert(alert: ReceivedAlert, input: RingingInput): RingingAlert | null {
+function toRingingAlert(alert: ReceivedAlert, input: AlertInput): RingingAlert | null {
   const targetId = alert.kind === 'help' ? alert.helpRequestId : alert.callId;
   if (!isRingingKind(alert.kind) || targetId === null) return null;
   const dismissedAt = input.dismissals[targetId];
@@ -121,13 +114,13 @@ function toRingingAlert(alert: ReceivedAlert, input: RingingInput): RingingAlert
 
 function compareByUrgency(first: RingingAlert, second: RingingAlert): number {
   return (
-    ALERT_SOUNDS.indexOf(first.sound) - ALERT_SOUNDS.indexOf(second.sound) ||
+    RING_SOUNDS.indexOf(first.sound) - RING_SOUNDS.indexOf(second.sound) ||
     first.startedAt.getTime() - second.startedAt.getTime()
   );
 }
 
 /** What rings on a device: one entry for each unanswered target, most urgent and oldest first. */
-export function deriveRingingAlerts(input: RingingInput): RingingAlert[] {
+export function deriveRingingAlerts(input: AlertInput): RingingAlert[] {
   const pendingAlerts = input.alerts
     .flatMap((alert) => toRingingAlert(alert, input) ?? [])
     .sort(compareByUrgency);

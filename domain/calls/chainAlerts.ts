@@ -2,7 +2,13 @@ import type { Call } from '../model/call';
 import type { StepSettings } from '../model/chain';
 import type { Staff } from '../model/staff';
 import { addEvent, type CallUpdate } from './callUpdate';
-import { advanceToDueStep, getChainDueTime, hasRepeatElapsed, isLastStep } from './chainProgress';
+import {
+  advanceToDueStep,
+  getChainDueTime,
+  hasLoudStep,
+  hasRepeatElapsed,
+  isLastStep,
+} from './chainProgress';
 import {
   listFallbackRecipients,
   listTargetRecipients,
@@ -72,7 +78,7 @@ async function alertSteps(
     },
     alert: {
       kind: 'call',
-      loud: getStepsFrom(call, firstStepIndex).some((step) => step.loud),
+      loud: hasLoudStep(call, firstStepIndex),
       recipients: await listAlertRecipients(call, directory, firstStepIndex),
     },
   };

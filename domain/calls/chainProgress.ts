@@ -36,6 +36,11 @@ export function isLastStep({ chain, escalationStep }: ChainProgress): boolean {
   return escalationStep >= chain.length - 1;
 }
 
+/** The loudness rule of phones and boards: loud if a step from `firstStepIndex` to the current one is. */
+export function hasLoudStep({ chain, escalationStep }: ChainProgress, firstStepIndex = 0): boolean {
+  return chain.slice(firstStepIndex, escalationStep + 1).some((step) => step.loud);
+}
+
 function getNextStepTime({ chain, escalationStep, stepStartedAt }: ChainProgress): Date | null {
   const [step, nextStep] = chain.slice(escalationStep);
   if (step === undefined || nextStep === undefined) return null;

@@ -13,6 +13,7 @@ export interface BoardFilters {
 export const DEFAULT_BOARD_FILTERS: BoardFilters = { status: 'all', hiddenDepartmentIds: [] };
 
 interface BoardCalls<BoardCall> {
+  selectedDepartmentIds: string[];
   /** The calls of all the board's departments. */
   boardCalls: BoardCall[];
   /** The calls of the selected departments, and every emergency. */
@@ -65,6 +66,7 @@ export function filterBoardCalls<BoardCall extends FilterableCall>(
     monitoredCalls.filter((call) => matchesStatus(call, filter)).length;
 
   return {
+    selectedDepartmentIds: selectedIds,
     boardCalls,
     monitoredCalls,
     visibleCalls,

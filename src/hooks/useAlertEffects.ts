@@ -4,7 +4,7 @@ import type { AlertKind } from '../../domain/model/alert';
 import { showToast } from '../services/feedback/toast';
 import { navigationRef } from '../navigation/navigationRef';
 import { openTarget } from '../navigation/notificationTargets';
-import { alertStore } from '../services/alerts/alertStore';
+import { alertStore, setPendingTarget, setVisibleChat } from '../services/alerts/alertStore';
 import type { Tone } from '../theme';
 
 const NOTICE_TONES: Partial<Record<AlertKind, Tone>> = {
@@ -24,13 +24,22 @@ export function useNoticeToasts(): void {
   );
 }
 
+/** While `isVisible`, the messages of the call cause no alert. */
+export function useVisibleChat(callId: string, isVisible: boolean): void {
+  useEffect(() => {
+    if (!isVisible) return;
+    setVisibleChat(callId);
+    return () => setVisibleChat(null);
+  }, [callId, isVisible]);
+}
+
 /** Opens the target of a tapped notification. After a cold start, that waits for the navigator. */
 export function usePendingTargetNavigation(): void {
   const pendingTarget = useStore(alertStore, (state) => state.pendingTarget);
   useEffect(() => {
     if (pendingTarget === null) return;
     const openPendingTarget = () => {
-      alertStore.setState({ pendingTarget: null });
+      setPendingTarget(null);
       openTarget(pendingTarget);
     };
     if (!navigationRef.isReady()) return navigationRef.addListener('ready', openPendingTarget);

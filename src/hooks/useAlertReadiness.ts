@@ -8,7 +8,7 @@ import {
   requestNotificationPermission,
 } from '../services/alerts/notificationSettings';
 import { synchronizeRegistration } from '../services/alerts/registration';
-import { useAudioStore } from '../services/audio/audioStore';
+import { audioStore } from '../services/audio/audioStore';
 import { prepareSounds } from '../services/audio/ringer';
 import { connectionStore } from '../services/connection/connectionStore';
 import { notifier } from '../services/notifications/notifier';
@@ -89,7 +89,7 @@ export function useAlertReadiness() {
   const settings = useStore(notificationSettingsStore, (state) => state.settings);
   const listenerStatus = useStore(alertStore, (state) => state.listenerStatus);
   const connectionStatus = useStore(connectionStore, (state) => state.status);
-  const isSoundBlocked = useAudioStore((state) => state.isBlocked);
+  const isSoundBlocked = useStore(audioStore, (state) => state.isBlocked);
   const isConnectionLost = connectionStatus === 'lost';
   const isConnected = listenerStatus === 'listening' && connectionStatus === 'connected';
 

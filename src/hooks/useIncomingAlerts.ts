@@ -2,9 +2,10 @@ import { useStore } from 'zustand';
 import type { RingingAlert } from '../../domain/alerts/ringingAlerts';
 import { runWithErrorToast } from '../services/feedback/runWithErrorToast';
 import { openTarget } from '../navigation/notificationTargets';
-import { acceptAlert, dismissAlert } from '../services/alerts/alertActions';
-import { ringingStore } from '../services/alerts/alertStore';
+import { acceptAlert } from '../services/alerts/alertActions';
+import { dismissAlert } from '../services/alerts/alertStore';
 import { getAlertTarget } from '../services/alerts/alertText';
+import { ringingStore } from '../services/alerts/ringing';
 
 async function acceptAndOpenAlert(alert: RingingAlert): Promise<void> {
   await runWithErrorToast(async () => {

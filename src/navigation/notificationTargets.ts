@@ -5,7 +5,7 @@ import { navigationRef } from './navigationRef';
 
 const CALL_ROUTE_NAMES = { call: 'CallDetail', chat: 'CallChat' } as const;
 
-export function isTargetOpen({ screen, id }: NotificationTarget): boolean {
+function isTargetOpen({ screen, id }: NotificationTarget): boolean {
   if (!navigationRef.isReady() || (screen !== 'call' && screen !== 'chat')) return false;
   const route = navigationRef.getCurrentRoute();
   return route?.name === CALL_ROUTE_NAMES[screen] && isEqual(route.params, { callId: id });

@@ -5,6 +5,7 @@ import type { Alert } from '../../domain/model/alert';
 import type { Call } from '../../domain/model/call';
 import type { Staff } from '../../domain/model/staff';
 import { initializeI18n } from '../../src/i18n/language';
+import { startRinging } from '../../src/services/alerts/ringing';
 import { startAlerts } from '../../src/services/alerts/startAlerts';
 import { setRingSound } from '../../src/services/audio/ringer';
 import { openCallsStore } from '../../src/services/calls/openCallsStore';
@@ -17,6 +18,7 @@ import type {
   NotificationSettings,
 } from '../../src/services/notifications/notifier.types';
 import { sessionStore } from '../../src/services/session/sessionStore';
+import { startBoard } from '../../src/services/station/startBoard';
 import { buildAlert } from './documents';
 import { buildStaffSession } from './sessions';
 import { TEST_START_TIME } from './TestClock';
@@ -29,7 +31,7 @@ export const WORKING_SETTINGS: NotificationSettings = {
   isBatteryOptimized: false,
 };
 
-let stopAlerts: (() => void) | undefined;
+let stopFunctions: (() => void)[] = [];
 let deliveredAlerts: Alert[] = [];
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
 const requestErrors = new Map<string, Error>();
@@ -85,14 +87,13 @@ export async function startAlertDevice(
   const session = buildStaffSession({ pushTokens: [DEVICE_TOKEN], ...staff });
   sessionStore.setState({ session });
   openCallsStore.setState({ status: 'live', calls: [], helpRequests: [] });
-  stopAlerts = startAlerts();
+  stopFunctions = [startRinging(session.staff.id), startBoard(session.staff.id), startAlerts()];
   await advanceTime();
   return session;
 }
 
 export async function stopAlertDevice(): Promise<void> {
-  stopAlerts?.();
-  stopAlerts = undefined;
+  stopFunctions.splice(0).forEach((stop) => stop());
   deliveredAlerts = [];
   requestErrors.clear();
   await advanceTime();
@@ -129,7 +130,7 @@ export async function respondToNotification(response: NotificationResponse): Pro
 }
 
 export function getRingingSound() {
-  return jest.mocked(setRingSound).mock.lastCall?.[1];
+  return jest.mocked(setRingSound).mock.lastCall?.[0];
 }
 
 /** The input of each request for `operation` so far. */

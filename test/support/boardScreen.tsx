@@ -5,20 +5,38 @@ import type { Device } from '../../domain/model/device';
 import type { Staff } from '../../domain/model/staff';
 import { SharedPostHost } from '../../src/components/station/SharedPostHost';
 import { StationScreen } from '../../src/screens/station/StationScreen';
-import { useAudioStore } from '../../src/services/audio/audioStore';
+import { ringingStore, startRinging } from '../../src/services/alerts/ringing';
 import { openCallsStore, type OpenCallsState } from '../../src/services/calls/openCallsStore';
 import type { ConnectionStatus } from '../../src/services/connection/connectionMonitor';
-import { connectionStore } from '../../src/services/connection/connectionStore';
+import { recordConnectionStatus } from '../../src/services/connection/connectionStore';
 import { subscribeToDocument, subscribeToQuery } from '../../src/services/firebase/database';
-import type { MemberSession } from '../../src/services/session/sessionStore';
+import { getMember, type MemberSession } from '../../src/services/session/sessionStore';
+import { startBoard } from '../../src/services/station/startBoard';
 import { buildDevice, buildStaff } from './documents';
 import { renderWithProviders } from './renderWithProviders';
+import { buildStaffSession } from './sessions';
 
 interface BoardOptions extends Partial<OpenCallsState> {
   session?: MemberSession;
   staff?: Staff[];
   devices?: Device[];
   jobAgeSeconds?: number;
+}
+
+let stopFunctions: (() => void)[] = [];
+
+function stopBoardServices(): void {
+  act(() => stopFunctions.splice(0).forEach((stop) => stop()));
+}
+
+afterEach(stopBoardServices);
+
+/** Runs the services of `session`, which must be the current one, as a sign-in does. */
+export function startBoardServices(session: MemberSession): void {
+  const { id } = getMember(session);
+  act(() => {
+    stopFunctions = [startRinging(session.status === 'staff' ? id : null), startBoard(id)];
+  });
 }
 
 export function provideStaffAndDevices(staff: Staff[], devices: Device[]): void {
@@ -30,27 +48,29 @@ export function provideStaffAndDevices(staff: Staff[], devices: Device[]): void 
 
 /** By default a connected board with one reachable nurse on shift and no calls. */
 export async function renderBoard({
-  session,
+  session = buildStaffSession(),
   staff = [buildStaff()],
   devices = [buildDevice({ lastSeen: new Date() })],
   jobAgeSeconds = 0,
   ...openCalls
 }: BoardOptions = {}) {
+  stopBoardServices();
   provideStaffAndDevices(staff, devices);
   jest.mocked(subscribeToDocument).mockImplementation((_path, observer) => {
     observer.onData({ id: 'escalationJob', lastRunAt: subSeconds(new Date(), jobAgeSeconds) });
     return () => undefined;
   });
-  connectionStore.setState({ status: 'connected', lastConfirmedAt: new Date() });
+  recordConnectionStatus('connected');
   openCallsStore.setState({ ...openCallsStore.getInitialState(), status: 'live', ...openCalls });
 
   const result = renderWithProviders(
     <>
       <StationScreen />
-      {session?.status === 'sharedPost' && <SharedPostHost />}
+      {session.status === 'sharedPost' && <SharedPostHost />}
     </>,
     { session },
   );
+  startBoardServices(session);
   await advanceTime(100);
   return result;
 }
@@ -64,9 +84,9 @@ export function setOpenCalls(state: Partial<OpenCallsState>): void {
 }
 
 export function setConnectionStatus(status: ConnectionStatus): void {
-  act(() => connectionStore.setState({ status }));
+  act(() => recordConnectionStatus(status));
 }
 
 export function getRingingSound() {
-  return useAudioStore.getState().ringingSound;
+  return ringingStore.getState().sound;
 }

@@ -9,9 +9,9 @@ import {
 } from '../../../test/support/alertDevice';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { pressButton } from '../../../test/support/screenActions';
-import { useAudioStore } from '../../services/audio/audioStore';
+import { setAudioBlocked } from '../../services/audio/audioStore';
 import { prepareSounds } from '../../services/audio/ringer';
-import { connectionStore } from '../../services/connection/connectionStore';
+import { recordConnectionStatus } from '../../services/connection/connectionStore';
 import { notifier } from '../../services/notifications/notifier';
 import type { NotificationSettings } from '../../services/notifications/notifier.types';
 import { ReadinessBanner } from './ReadinessBanner';
@@ -23,8 +23,8 @@ jest.mock('../../services/firebase/requests');
 
 async function renderStatus(settings: Partial<NotificationSettings>, staff: Partial<Staff> = {}) {
   const session = await startAlertDevice(staff, settings);
-  connectionStore.setState({ status: 'connected' });
-  useAudioStore.setState({ isBlocked: false });
+  recordConnectionStatus('connected');
+  setAudioBlocked(false);
   renderWithProviders(
     <>
       <ShiftStatusPill />
@@ -47,12 +47,12 @@ it('says that alerts work, with no banner, when every check passes', async () =>
 it('stops saying that alerts work when the connection is lost', async () => {
   await renderStatus({});
 
-  act(() => connectionStore.setState({ status: 'lost' }));
+  act(() => recordConnectionStatus('lost'));
 
   expect(screen.getByText('On shift · check alerts')).toBeOnTheScreen();
 });
 
-it('scenario 9: names a blocked emergency channel and opens its setting', async () => {
+it('names a blocked emergency channel and opens its setting', async () => {
   const openSettings = jest.fn();
   notifier.openSettings = openSettings;
   await renderStatus({ blockedSound: 'emergency' });
@@ -75,7 +75,7 @@ it('keeps the banner until permission is granted in the system settings', async 
 
 it('retries playback from the blocked-sound banner', async () => {
   await renderStatus({});
-  act(() => useAudioStore.setState({ isBlocked: true }));
+  act(() => setAudioBlocked(true));
   jest.mocked(prepareSounds).mockClear();
 
   await pressButton('Sound is off, tap to turn on');

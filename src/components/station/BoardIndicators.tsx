@@ -7,7 +7,7 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import type { Board } from '../../hooks/station/useBoard';
-import type { BoardSound } from '../../hooks/station/useBoardSound';
+import { useBoardSound } from '../../hooks/station/useBoardSound';
 import type { ShiftRoster } from '../../hooks/station/useShiftRoster';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatDate, formatDuration } from '../../i18n/dateFormats';
@@ -55,16 +55,17 @@ function SnoozedChip({ endsAt, onPress }: { endsAt: Date; onPress: () => void })
 }
 
 /** Offers the one thing that can be done with the sound now: unblock, snooze, resume or test. */
-export function SoundChip({ sound }: { sound: BoardSound }) {
+export function SoundChip() {
   const { t } = useTranslation();
+  const { availableSnooze, ...sound } = useBoardSound();
   if (sound.isBlocked)
     return <Chip icon={VolumeX} label={t('station.sound.off')} onPress={sound.playTestSound} />;
-  if (sound.canSnooze) {
+  if (availableSnooze) {
     return (
       <Chip
         icon={AlarmClockOff}
-        label={t('station.sound.snooze', { minutes: sound.snoozeMinutes })}
-        onPress={sound.startSnooze}
+        label={t('station.sound.snooze', { minutes: availableSnooze.minutes })}
+        onPress={() => sound.startSnooze(availableSnooze)}
       />
     );
   }

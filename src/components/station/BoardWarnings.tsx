@@ -3,7 +3,6 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
-import type { Call } from '../../../domain/model/call';
 import { DEFAULT_BOARD_FILTERS } from '../../../domain/station/boardFilters';
 import type { Board } from '../../hooks/station/useBoard';
 import type { ShiftRoster } from '../../hooks/station/useShiftRoster';
@@ -14,16 +13,9 @@ import { Banner } from '../common/Banner';
 interface BoardWarningsProps {
   board: Board;
   roster: ShiftRoster;
-  cancelledCalls: Call[];
-  onDismissCancelledCall: (callId: string) => void;
 }
 
-export function BoardWarnings({
-  board,
-  roster,
-  cancelledCalls,
-  onDismissCancelledCall,
-}: BoardWarningsProps) {
+export function BoardWarnings({ board, roster }: BoardWarningsProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const hasCards = board.visibleCalls.length + board.helpRequests.length > 0;
@@ -55,7 +47,7 @@ export function BoardWarnings({
           message={t('station.nobodyOnShiftMessage')}
         />
       )}
-      {cancelledCalls.map(({ id, roomLabel, statusChangedAt }) => (
+      {board.cancelledCalls.map(({ id, roomLabel, statusChangedAt }) => (
         <Banner
           key={id}
           tone="warning"
@@ -64,7 +56,7 @@ export function BoardWarnings({
           message={t('station.emergencyCancelledMessage', {
             time: formatDate(statusChangedAt, 'time', language),
           })}
-          action={{ label: t('station.dismiss'), onPress: () => onDismissCancelledCall(id) }}
+          action={{ label: t('station.dismiss'), onPress: () => board.dismissCancelledCall(id) }}
         />
       ))}
       {board.hiddenWaitingCount > 0 && (

@@ -1,48 +1,50 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useStore } from 'zustand';
 import { isCallUrgent, needsAcceptance } from '../../../domain/calls/status';
-import { filterBoardCalls, getSelectedDepartmentIds } from '../../../domain/station/boardFilters';
+import type { BoardFilters } from '../../../domain/station/boardFilters';
 import { getMember } from '../../services/session/sessionStore';
+import {
+  boardStore,
+  dismissCancelledCall,
+  saveBoardFilters,
+  setBoardFocused,
+} from '../../services/station/boardStore';
+import { selectBoardContent } from '../../services/station/openBoard';
 import { useConnectionStatus } from '../useConnection';
 import { useOpenCalls } from '../useOpenCalls';
 import { useMemberSession } from '../useSession';
-import { useBoardFilters } from './useBoardFilters';
+
+function reportFocus() {
+  setBoardFocused(true);
+  return () => setBoardFocused(false);
+}
 
 /** What the board shows: the member's departments, the filters and the calls that pass them. */
 export function useBoard() {
+  useFocusEffect(reportFocus);
   const session = useMemberSession();
-  const { id: memberId, departmentIds } = getMember(session);
-  const { filters, saveFilters } = useBoardFilters(memberId);
+  const { filters, cancelledCalls } = useStore(boardStore);
   const { status, calls, helpRequests, reload } = useOpenCalls();
   const connectionStatus = useConnectionStatus();
-  const selectedIds = getSelectedDepartmentIds(departmentIds, filters.hiddenDepartmentIds);
-  const departments = session.departments.filter(({ id }) => departmentIds.includes(id));
-  const { boardCalls, monitoredCalls, ...filteredCalls } = filterBoardCalls(
-    calls,
-    departmentIds,
-    filters,
-  );
-  const boardHelpRequests = helpRequests.filter(({ departmentId }) =>
-    departmentIds.includes(departmentId),
-  );
+  const content = selectBoardContent(session, { calls, helpRequests }, filters);
   const newestAlarm =
-    filteredCalls.visibleCalls.filter(isCallUrgent).filter(needsAcceptance).at(-1) ??
-    boardHelpRequests.filter((request) => request.status === 'open').at(-1);
+    content.visibleCalls.filter(isCallUrgent).filter(needsAcceptance).at(-1) ??
+    content.helpRequests.filter((request) => request.status === 'open').at(-1);
 
   return {
-    ...filteredCalls,
-    /**
-     * What the board rings for and acknowledges, which must match what the server counts it for:
-     * all departments of a shared post, and the selected ones of a personal device.
-     */
-    monitoredCalls: session.status === 'sharedPost' ? boardCalls : monitoredCalls,
+    ...content,
     /** The newest unanswered emergency or help request. */
     alarmId: newestAlarm?.id ?? null,
     /** Unfiltered, since a person is busy wherever their call is. */
     openCalls: calls,
-    helpRequests: boardHelpRequests,
-    departments,
-    selectedDepartments: departments.filter(({ id }) => selectedIds.includes(id)),
+    selectedDepartments: content.departments.filter(({ id }) =>
+      content.selectedDepartmentIds.includes(id),
+    ),
     filters,
-    saveFilters,
+    saveFilters: (nextFilters: BoardFilters) =>
+      saveBoardFilters(getMember(session).id, nextFilters),
+    cancelledCalls,
+    dismissCancelledCall,
     loadStatus: status,
     reload,
     connectionStatus,

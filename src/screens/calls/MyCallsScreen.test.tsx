@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RequestError } from '../../../domain/errors';
 import { buildCall, buildHelpRequest } from '../../../test/support/documents';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
-import { useAudioStore } from '../../services/audio/audioStore';
+import { setAudioBlocked } from '../../services/audio/audioStore';
 import { openCallsStore, type OpenCallsState } from '../../services/calls/openCallsStore';
 import { subscribeToQuery, updateDocument } from '../../services/firebase/database';
 import { sendRequest } from '../../services/firebase/requests';
@@ -20,7 +20,7 @@ function renderMyCalls(state: Partial<OpenCallsState>) {
 jest.useFakeTimers();
 beforeEach(() => {
   jest.clearAllMocks();
-  useAudioStore.setState({ isBlocked: false });
+  setAudioBlocked(false);
   jest.mocked(subscribeToQuery).mockReturnValue(jest.fn());
 });
 
@@ -43,7 +43,7 @@ test('an empty list says that the device will ring', () => {
 });
 
 test('an empty list does not say that the device will ring while its sound is blocked', () => {
-  useAudioStore.setState({ isBlocked: true });
+  setAudioBlocked(true);
   renderMyCalls({});
   expect(screen.queryByText(/This device rings/)).not.toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { ChatView } from '../../components/chat/ChatView';
 import { ErrorState } from '../../components/common/ErrorState';
 import { LoadingState } from '../../components/common/LoadingState';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
+import { useVisibleChat } from '../../hooks/useAlertEffects';
 import { useCall } from '../../hooks/useCall';
 import { useConnectionStatus } from '../../hooks/useConnection';
 import { useMemberSession } from '../../hooks/useSession';
@@ -24,6 +25,7 @@ export function CallChatScreen() {
   const isOffline = useConnectionStatus() === 'lost';
   const liveCall = useCall(callId);
   const call = liveCall.data;
+  useVisibleChat(callId, isFocused);
 
   if (!call) {
     return (

@@ -14,6 +14,7 @@ import {
   buildHelpRequest,
   buildStaff,
 } from '../../../test/support/documents';
+import { expectLog } from '../../../test/support/expectLog';
 import { pressButton } from '../../../test/support/screenActions';
 import * as labels from '../../i18n/labels';
 import { fetchDocument } from '../../services/firebase/database';
@@ -181,7 +182,7 @@ describe('delivery', () => {
 
   test('a failed acknowledgement is repeated', async () => {
     jest.mocked(sendRequest).mockRejectedValueOnce(new RequestError('unreachable', 'Timeout'));
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    expectLog(/acknowledgeCalls failed/);
     await renderBoard({ calls: [buildCall()] });
 
     await advanceTime(2000);

@@ -19,10 +19,6 @@ import { DepartmentFilterSheet } from '../../components/station/DepartmentFilter
 import { SharedPostHelpButton } from '../../components/station/SharedPostHelpButton';
 import { ShiftRosterPanel, ShiftRosterSheet } from '../../components/station/ShiftRosterPanel';
 import { useBoard } from '../../hooks/station/useBoard';
-import { useBoardPresence } from '../../hooks/station/useBoardPresence';
-import { useBoardSound } from '../../hooks/station/useBoardSound';
-import { useCancelledEmergencies } from '../../hooks/station/useCancelledEmergencies';
-import { useIsBoardActive } from '../../hooks/station/useIsBoardActive';
 import { useShiftRoster } from '../../hooks/station/useShiftRoster';
 import { useMemberSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
@@ -50,11 +46,7 @@ export function StationScreen() {
   const closeSheet = () => setOpenSheet(null);
 
   const board = useBoard();
-  const isActive = useIsBoardActive();
-  const sound = useBoardSound(board, isActive);
   const roster = useShiftRoster(board);
-  const { cancelledCalls, dismissNotice } = useCancelledEmergencies(isActive);
-  useBoardPresence(board, isActive);
 
   const openCall = useCallback(
     (callId: string) =>
@@ -76,7 +68,7 @@ export function StationScreen() {
     <>
       {/* On a phone the pill would repeat the banner just above it, and cost a row. */}
       {!(isPhone && board.connectionStatus === 'lost') && <ConnectionPill board={board} />}
-      <SoundChip sound={sound} />
+      <SoundChip />
       {hasDepartments && !hasRosterPanel && (
         <RosterChip roster={roster} onPress={() => setOpenSheet('roster')} />
       )}
@@ -88,14 +80,7 @@ export function StationScreen() {
       <SoundBlockedBanner />
     </>
   );
-  const warnings = (
-    <BoardWarnings
-      board={board}
-      roster={roster}
-      cancelledCalls={cancelledCalls}
-      onDismissCancelledCall={dismissNotice}
-    />
-  );
+  const warnings = <BoardWarnings board={board} roster={roster} />;
   const controlsStyle = [styles.controls, !hasPinnedControls && styles.scrollingControls];
   const controls = (
     <View style={controlsStyle}>

@@ -10,8 +10,9 @@ import { sendRequest } from '../firebase/requests';
 import type { NotificationTarget } from '../notifications/notificationTarget';
 import { notifier } from '../notifications/notifier';
 import type { NotificationResponse } from '../notifications/notifier.types';
-import { alertStore, ringingStore } from './alertStore';
+import { alertStore, dismissAlert, setPendingTarget } from './alertStore';
 import { enqueueNotificationTask } from './notificationQueue';
+import { ringingStore } from './ringing';
 
 const TEST_ALERT_TIMEOUT_MS = 15_000;
 const SETTLED_ERROR_CODES = [
@@ -21,13 +22,6 @@ const SETTLED_ERROR_CODES = [
   'call_changed',
   'not_found',
 ] as const;
-
-/** Silences this device until the target's next alert. */
-export function dismissAlert({ targetId, alertedAt }: RingingAlert): void {
-  alertStore.setState(({ dismissals }) => ({
-    dismissals: { ...dismissals, [targetId]: alertedAt },
-  }));
-}
 
 async function sendAcceptance({
   kind,
@@ -75,7 +69,7 @@ export async function handleNotificationResponse({
   target,
 }: NotificationResponse): Promise<void> {
   if (action === 'accept') return acceptFromNotification(target);
-  if (action === 'open') return alertStore.setState({ pendingTarget: target });
+  if (action === 'open') return setPendingTarget(target);
   const alert = findRingingAlert(target);
   if (alert) dismissAlert(alert);
 }

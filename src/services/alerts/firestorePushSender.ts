@@ -7,9 +7,7 @@ import { subscribeToQuery } from '../firebase/database';
 import { getHospitalPath } from '../firebase/paths';
 import { sendRequest } from '../firebase/requests';
 import type { QuerySpec, Unsubscribe } from '../firebase/types';
-
-/** Open calls repeat their alerts, so the newest ones are enough to restore what rings. */
-export const MAX_LOADED_ALERTS = 200;
+import { MAX_LOADED_ALERTS } from './alertStore';
 
 const MAX_ACKNOWLEDGEMENT_DELAY_MS = 30_000;
 

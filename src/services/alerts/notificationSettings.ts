@@ -2,21 +2,21 @@ import { isEqual } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { notifier } from '../notifications/notifier';
 import type { NotificationSettings } from '../notifications/notifier.types';
+import type { ReadonlyStore } from '../storage/readonlyStore';
 
 /** The system's settings for this app; null until they have been read. */
-export const notificationSettingsStore = createStore<{ settings: NotificationSettings | null }>(
-  () => ({ settings: null }),
-);
+type SettingsState = { settings: NotificationSettings | null };
+
+const store = createStore<SettingsState>(() => ({ settings: null }));
+export const notificationSettingsStore: ReadonlyStore<SettingsState> = store;
 
 export function isPermissionGranted(): boolean {
-  return notificationSettingsStore.getState().settings?.permission === 'granted';
+  return store.getState().settings?.permission === 'granted';
 }
 
 export async function refreshNotificationSettings(): Promise<NotificationSettings> {
   const settings = await notifier.readSettings();
-  if (!isEqual(settings, notificationSettingsStore.getState().settings)) {
-    notificationSettingsStore.setState({ settings });
-  }
+  if (!isEqual(settings, store.getState().settings)) store.setState({ settings });
   return settings;
 }
 

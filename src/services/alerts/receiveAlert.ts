@@ -2,13 +2,11 @@ import { AppState } from 'react-native';
 import { isRingingKind } from '../../../domain/alerts/ringingAlerts';
 import type { Alert } from '../../../domain/model/alert';
 import { i18n } from '../../i18n/language';
-import { isTargetOpen } from '../../navigation/notificationTargets';
 import { playSoundOnce } from '../audio/ringer';
 import { notifier } from '../notifications/notifier';
 import { getServerTime } from '../serverClock';
-import { alertStore } from './alertStore';
+import { addReceivedAlert, alertStore, setLastNotice } from './alertStore';
 import { buildNoticeContent } from './alertText';
-import { MAX_LOADED_ALERTS } from './firestorePushSender';
 import { enqueueNotificationTask } from './notificationQueue';
 
 /** A device that was switched off does not replay the notices of a whole shift. */
@@ -20,12 +18,11 @@ function presentNotice(alert: Alert): void {
   if (!content || alert.acknowledgedAt || ageMs > MAX_NOTICE_AGE_MS) return;
 
   const isVisible = AppState.currentState === 'active';
-  if (isVisible && alert.kind === 'message' && isTargetOpen(content.target)) return;
+  const isChatVisible = isVisible && alert.callId === alertStore.getState().visibleChatCallId;
+  if (alert.kind === 'message' && isChatVisible) return;
 
   playSoundOnce(content.sound);
-  alertStore.setState({
-    lastNotice: { kind: alert.kind, title: content.title, body: content.body },
-  });
+  setLastNotice({ kind: alert.kind, title: content.title, body: content.body });
   // A visible app shows a toast instead, but a test has to exercise the notification too.
   if (!isVisible || alert.kind === 'test') {
     void enqueueNotificationTask(() => notifier.showNotice(alert.kind, content));
@@ -34,8 +31,5 @@ function presentNotice(alert: Alert): void {
 
 export function receiveAlert(alert: Alert): void {
   if (!isRingingKind(alert.kind)) return presentNotice(alert);
-  const receivedAlert = { ...alert, receivedAt: getServerTime() };
-  alertStore.setState(({ receivedAlerts }) => ({
-    receivedAlerts: [...receivedAlerts, receivedAlert].slice(-MAX_LOADED_ALERTS),
-  }));
+  addReceivedAlert({ ...alert, receivedAt: getServerTime() });
 }

@@ -3,7 +3,7 @@ import type { AppPushSender } from '../../../domain/pushSender';
 import { clearDeviceToken, deviceStore, resetDeviceState } from '../device/deviceRegistration';
 import type { Unsubscribe } from '../firebase/types';
 import { getStaffSession } from '../session/sessionStore';
-import { alertStore } from './alertStore';
+import { setListenerStatus } from './alertStore';
 import { isPermissionGranted, refreshNotificationSettings } from './notificationSettings';
 
 /** A browser reports no event when its notification permission changes, so this polls. */
@@ -33,7 +33,7 @@ async function registerIfOutdated(registration: Registration): Promise<void> {
     registration.reportedPermission = isGranted;
   } catch (error) {
     if (!isRegistered && registration === activeRegistration) {
-      alertStore.setState({ listenerStatus: 'failed' });
+      setListenerStatus('failed');
     }
     throw error;
   }

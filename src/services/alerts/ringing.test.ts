@@ -18,8 +18,11 @@ import { playSoundOnce } from '../audio/ringer';
 import { openCallsStore } from '../calls/openCallsStore';
 import { updateDocument } from '../firebase/database';
 import { notifier } from '../notifications/notifier';
-import { alertStore } from './alertStore';
+import { setBoardFocused } from '../station/boardStore';
+import { setVisibleChat } from './alertStore';
+import { ringingStore } from './ringing';
 
+jest.mock('expo-keep-awake');
 jest.mock('../audio/ringer');
 jest.mock('../firebase/database');
 jest.mock('../firebase/requests');
@@ -70,7 +73,7 @@ describe('on a locked phone', () => {
     expect(jest.mocked(notifier.showRinging).mock.lastCall?.[0].title).toBe('Emergencia');
   });
 
-  it('scenario 4: stops ringing when a colleague accepts', async () => {
+  it('stops ringing when a colleague accepts', async () => {
     await deliverCall(buildCall());
     jest.mocked(notifier.clearRinging).mockClear();
 
@@ -160,7 +163,7 @@ describe('on a locked phone', () => {
 });
 
 describe('on resume', () => {
-  it('scenario 7: rings for a call that arrived during sleep', async () => {
+  it('rings for a call that arrived during sleep', async () => {
     await advanceTime(300_000);
     const call = buildCall();
 
@@ -188,13 +191,23 @@ it('rings from the alert alone when the open calls fail to load', async () => {
 });
 
 it('leaves a call to the station board only while the app is visible', async () => {
-  alertStore.setState({ suppressedTargetIds: ['call-1'] });
+  setBoardFocused(true);
   await deliverCall(buildCall());
-  expect(getRingingSound()).toBeNull();
+  expect(ringingStore.getState().alerts).toEqual([]);
+  expect(notifier.showRinging).not.toHaveBeenCalled();
 
   await setAppState('background');
 
+  expect(ringingStore.getState().alerts).toMatchObject([{ targetId: 'call-1' }]);
   expect(getRingingSound()).toBe('regular');
+});
+
+it('is silent for a message of the chat that is on screen', async () => {
+  setVisibleChat('call-1');
+
+  await deliverAlert({ kind: 'message' });
+
+  expect(playSoundOnce).not.toHaveBeenCalled();
 });
 
 it('stops ringing on sign-out', async () => {

@@ -1,35 +1,47 @@
 import { isEqual } from 'es-toolkit';
 import { AppState } from 'react-native';
-import { deriveRingingAlerts, type RingingAlert } from '../../../domain/alerts/ringingAlerts';
+import { createStore } from 'zustand/vanilla';
+import { deriveRinging, type Ringing } from '../../../domain/alerts/ringing';
+import type { RingingAlert } from '../../../domain/alerts/ringingAlerts';
 import { i18n } from '../../i18n/language';
-import { setRingSound } from '../audio/ringer';
+import { prepareSounds, setRingSound } from '../audio/ringer';
 import { openCallsStore } from '../calls/openCallsStore';
 import type { Unsubscribe } from '../firebase/types';
 import { notifier } from '../notifications/notifier';
 import { getServerTime } from '../serverClock';
-import { alertStore, ringingStore } from './alertStore';
+import { getOpenBoard, subscribeToBoard } from '../station/openBoard';
+import type { ReadonlyStore } from '../storage/readonlyStore';
+import { alertStore } from './alertStore';
 import { buildRingingContent, getActionLabels } from './alertText';
 import { enqueueNotificationTask } from './notificationQueue';
 
 /** While the open calls are unavailable, what rings also depends on the time. */
 const UNVERIFIED_REFRESH_INTERVAL_MS = 1_000;
 
-function selectRingingAlerts(staffId: string): RingingAlert[] {
-  const { receivedAlerts, dismissals, suppressedTargetIds } = alertStore.getState();
+const store = createStore<Ringing>(() => ({
+  sound: null,
+  alerts: [],
+  availableSnooze: null,
+  isSnoozed: false,
+}));
+export const ringingStore: ReadonlyStore<Ringing> = store;
+
+function getRinging(staffId: string | null): Ringing {
+  const { receivedAlerts, dismissals } = alertStore.getState();
   const { status, calls, helpRequests } = openCallsStore.getState();
   // Lists that are restored from storage or no longer updated may show a closed call as waiting.
   const isLive = status === 'live';
-  const alerts = deriveRingingAlerts({
+  return deriveRinging({
     staffId,
     alerts: receivedAlerts,
     openCalls: isLive ? calls : [],
     helpRequests: isLive ? helpRequests : [],
     areListsLoaded: isLive,
     dismissals,
+    board: getOpenBoard(),
+    isInBackground: AppState.currentState === 'background',
     now: getServerTime(),
   });
-  if (AppState.currentState === 'background') return alerts;
-  return alerts.filter(({ targetId }) => !suppressedTargetIds.includes(targetId));
 }
 
 function describeNotification([firstAlert, ...otherAlerts]: RingingAlert[]) {
@@ -43,16 +55,16 @@ function describeNotification([firstAlert, ...otherAlerts]: RingingAlert[]) {
   };
 }
 
-/** Keeps the ringing store, the sound and the notification in step with what is unanswered. */
-export function startRinging(staffId: string): Unsubscribe {
+/** Plays and posts what `deriveRinging` decides. `staffId` is null at a shared post. */
+export function startRinging(staffId: string | null): Unsubscribe {
   // Undefined at first, which also clears a notification left by a process that was killed.
   let postedNotification: ReturnType<typeof describeNotification> | undefined;
 
-  function presentAlerts(alerts: RingingAlert[]): void {
-    if (!isEqual(alerts, ringingStore.getState().alerts)) ringingStore.setState({ alerts });
-    setRingSound('alerts', alerts[0]?.sound ?? null);
+  function presentRinging(ringing: Ringing): void {
+    if (!isEqual(ringing, store.getState())) store.setState(ringing);
+    setRingSound(ringing.sound);
 
-    const notification = describeNotification(alerts);
+    const notification = describeNotification(ringing.alerts);
     if (isEqual(notification, postedNotification)) return;
     postedNotification = notification;
     void enqueueNotificationTask(() =>
@@ -62,23 +74,20 @@ export function startRinging(staffId: string): Unsubscribe {
     );
   }
 
-  function refreshAlerts(): void {
-    presentAlerts(selectRingingAlerts(staffId));
-  }
+  const refreshRinging = () => presentRinging(getRinging(staffId));
 
-  refreshAlerts();
-  const stopWatchingAlerts = alertStore.subscribe(refreshAlerts);
-  const stopWatchingCalls = openCallsStore.subscribe(refreshAlerts);
-  const appStateSubscription = AppState.addEventListener('change', refreshAlerts);
+  prepareSounds();
+  refreshRinging();
+  const stopWatchingAlerts = alertStore.subscribe(refreshRinging);
+  const stopWatchingBoard = subscribeToBoard(refreshRinging);
   const timer = setInterval(() => {
-    if (openCallsStore.getState().status !== 'live') refreshAlerts();
+    if (openCallsStore.getState().status !== 'live') refreshRinging();
   }, UNVERIFIED_REFRESH_INTERVAL_MS);
 
   return () => {
     stopWatchingAlerts();
-    stopWatchingCalls();
-    appStateSubscription.remove();
+    stopWatchingBoard();
     clearInterval(timer);
-    presentAlerts([]);
+    presentRinging(store.getInitialState());
   };
 }

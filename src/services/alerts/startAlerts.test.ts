@@ -11,11 +11,12 @@ import {
   WORKING_SETTINGS,
 } from '../../../test/support/alertDevice';
 import { buildStaffSession } from '../../../test/support/sessions';
-import { connectionStore } from '../connection/connectionStore';
+import { expectLog } from '../../../test/support/expectLog';
+import { recordConnectionStatus } from '../connection/connectionStore';
 import { unregisterCurrentDevice } from '../device/deviceRegistration';
 import { notifier } from '../notifications/notifier';
 import { sessionStore } from '../session/sessionStore';
-import { alertStore } from './alertStore';
+import { alertStore, setListenerStatus } from './alertStore';
 import { REGISTRATION_CHECK_INTERVAL_MS } from './registration';
 
 jest.mock('../audio/ringer');
@@ -29,7 +30,7 @@ function removeDeviceOnServer() {
 }
 
 async function confirmHeartbeat() {
-  connectionStore.setState({ status: 'connected', lastConfirmedAt: new Date() });
+  recordConnectionStatus('connected');
   await advanceTime();
 }
 
@@ -45,7 +46,7 @@ describe('registration', () => {
   });
 
   it('is retried after a failure', async () => {
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    expectLog(/Device registration failed/);
     setRequestError('registerDevice', UNREACHABLE);
     await startAlertDevice();
     expect(alertStore.getState().listenerStatus).toBe('failed');
@@ -150,7 +151,7 @@ describe('the disconnection warning', () => {
 
   it('is not postponed while the alert listener has failed', async () => {
     await startAlertDevice();
-    alertStore.setState({ listenerStatus: 'failed' });
+    setListenerStatus('failed');
 
     await confirmHeartbeat();
 

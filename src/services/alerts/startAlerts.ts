@@ -1,19 +1,17 @@
 import { AppState } from 'react-native';
 import type { AppPushSender } from '../../../domain/pushSender';
 import { i18n } from '../../i18n/language';
-import { prepareSounds } from '../audio/ringer';
 import { backgroundSession } from '../background/backgroundSession';
 import type { Unsubscribe } from '../firebase/types';
 import { notifier } from '../notifications/notifier';
 import { getStaffSession } from '../session/sessionStore';
 import { handleNotificationResponse } from './alertActions';
-import { alertStore } from './alertStore';
+import { resetAlerts, setListenerStatus } from './alertStore';
 import { createFirestorePushSender } from './firestorePushSender';
 import { enqueueNotificationTask } from './notificationQueue';
 import { isPermissionGranted } from './notificationSettings';
 import { receiveAlert } from './receiveAlert';
 import { startRegistration } from './registration';
-import { startRinging } from './ringing';
 import { startSupervision } from './supervision';
 
 function configureSystem(): void {
@@ -44,16 +42,14 @@ function createSender(): AppPushSender {
   return createFirestorePushSender({
     hospitalId: getStaffSession().hospital.id,
     isPermissionGranted,
-    onListenerStatus: (listenerStatus) => alertStore.setState({ listenerStatus }),
+    onListenerStatus: setListenerStatus,
   });
 }
 
 /** Delivers the signed-in staff member's alerts on this device until the result is called. */
 export function startAlerts(sender: AppPushSender = createSender()): Unsubscribe {
-  prepareSounds();
   const stopFunctions = [
     startSystemIntegration(),
-    startRinging(getStaffSession().staff.id),
     startRegistration(sender),
     startSupervision(),
     sender.onReceive(receiveAlert),
@@ -61,6 +57,6 @@ export function startAlerts(sender: AppPushSender = createSender()): Unsubscribe
   ];
   return () => {
     stopFunctions.forEach((stop) => stop());
-    alertStore.setState(alertStore.getInitialState());
+    resetAlerts();
   };
 }

@@ -1,12 +1,11 @@
-import { create } from 'zustand';
+import { createStore } from 'zustand/vanilla';
+import type { ReadonlyStore } from '../storage/readonlyStore';
 
-import type { RingSound } from './sounds';
+const store = createStore(() => ({ isBlocked: false }));
 
-type AudioState = {
-  /** The sound that loops now, or would loop if playback were not blocked. */
-  ringingSound: RingSound | null;
-  /** True from a refused playback (autoplay policy, phone call) until one succeeds. */
-  isBlocked: boolean;
-};
+/** `isBlocked` is true from a refused playback (autoplay policy, phone call) until one succeeds. */
+export const audioStore: ReadonlyStore<{ isBlocked: boolean }> = store;
 
-export const useAudioStore = create<AudioState>(() => ({ ringingSound: null, isBlocked: false }));
+export function setAudioBlocked(isBlocked: boolean): void {
+  store.setState({ isBlocked });
+}

@@ -1,10 +1,7 @@
-import { useAudioStore } from './audioStore';
+import type { RingSound, SoundName } from '../../../domain/alerts/sounds';
 import { soundPlayer } from './soundPlayer';
-import { selectMostUrgentSound, type RingSound, type SoundName } from './sounds';
 
-type RingSource = 'alerts' | 'board' | 'connection';
-
-const requestedSounds = new Map<RingSource, RingSound | null>();
+let loopingSound: RingSound | null = null;
 let oneShotSound: SoundName | null = null;
 
 function stopOneShotSound(): void {
@@ -12,22 +9,18 @@ function stopOneShotSound(): void {
   oneShotSound = null;
 }
 
-/** Sets the sound that `source` needs, or none. The most urgent sound of all sources loops. */
-export function setRingSound(source: RingSource, sound: RingSound | null): void {
-  requestedSounds.set(source, sound);
-  const previousSound = useAudioStore.getState().ringingSound;
-  const nextSound = selectMostUrgentSound([...requestedSounds.values()]);
-  if (nextSound === previousSound) return;
-
+/** Loops `sound` in place of the current one. Null stops the loop. */
+export function setRingSound(sound: RingSound | null): void {
+  if (sound === loopingSound) return;
   stopOneShotSound();
-  if (previousSound) soundPlayer.stop(previousSound);
-  if (nextSound) soundPlayer.play(nextSound, { isLooping: true });
-  useAudioStore.setState({ ringingSound: nextSound });
+  if (loopingSound) soundPlayer.stop(loopingSound);
+  loopingSound = sound;
+  if (sound) soundPlayer.play(sound, { isLooping: true });
 }
 
 /** Plays `sound` once. Does nothing while a sound loops, so that an alert is never masked. */
 export function playSoundOnce(sound: SoundName): void {
-  if (useAudioStore.getState().ringingSound) return;
+  if (loopingSound) return;
   stopOneShotSound();
   oneShotSound = sound;
   soundPlayer.play(sound, { isLooping: false });

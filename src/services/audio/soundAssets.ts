@@ -1,4 +1,4 @@
-import type { SoundName } from './sounds';
+import type { SoundName } from '../../../domain/alerts/sounds';
 
 export const SOUND_ASSETS: Record<SoundName, number> = {
   emergency: require('../../../assets/sounds/emergency.wav') as number,

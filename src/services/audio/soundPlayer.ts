@@ -1,10 +1,10 @@
 import { createAudioPlayer, type AudioPlayer } from 'expo-audio';
 
 import { applyAudioMode, AUDIO_PLAYER_OPTIONS } from './audioMode';
-import { useAudioStore } from './audioStore';
+import { audioStore, setAudioBlocked } from './audioStore';
 import { SOUND_ASSETS } from './soundAssets';
 import type { SoundPlayer } from './soundPlayer.types';
-import type { SoundName } from './sounds';
+import type { SoundName } from '../../../domain/alerts/sounds';
 
 const RESUME_INTERVAL_MS = 1_000;
 
@@ -26,11 +26,11 @@ async function startPlayback(sound: SoundName, isLooping: boolean): Promise<void
     if (player.currentTime > 0) await player.seekTo(0);
     if (!activeSounds.has(sound)) return;
     player.play();
-    useAudioStore.setState({ isBlocked: false });
+    setAudioBlocked(false);
   } catch (error) {
     // iOS refuses to activate the audio session during a phone call.
-    if (!useAudioStore.getState().isBlocked) console.warn(`Playback of ${sound} failed`, error);
-    useAudioStore.setState({ isBlocked: true });
+    if (!audioStore.getState().isBlocked) console.warn(`Playback of ${sound} failed`, error);
+    setAudioBlocked(true);
   }
 }
 

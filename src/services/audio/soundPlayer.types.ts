@@ -1,4 +1,4 @@
-import type { SoundName } from './sounds';
+import type { SoundName } from '../../../domain/alerts/sounds';
 
 export type SoundPlayer = {
   /** Loads the sounds, so that they play without a network, and detects blocked playback. */

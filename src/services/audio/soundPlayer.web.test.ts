@@ -1,4 +1,4 @@
-import { useAudioStore } from './audioStore';
+import { audioStore, setAudioBlocked } from './audioStore';
 import { soundPlayer } from './soundPlayer';
 
 jest.mock('expo-asset', () => ({ Asset: { fromModule: () => ({ uri: '/sound.wav' }) } }));
@@ -21,7 +21,7 @@ function flushPromises() {
 
 beforeEach(() => {
   isAutoplayAllowed = false;
-  useAudioStore.setState({ isBlocked: false });
+  setAudioBlocked(false);
   jest.spyOn(HTMLMediaElement.prototype, 'play').mockImplementation(playElement);
   jest.spyOn(HTMLMediaElement.prototype, 'pause').mockImplementation(pauseElement);
 });
@@ -32,7 +32,7 @@ it('detects blocked autoplay before anything rings', async () => {
   soundPlayer.prepare();
   await flushPromises();
 
-  expect(useAudioStore.getState().isBlocked).toBe(true);
+  expect(audioStore.getState().isBlocked).toBe(true);
 });
 
 it('stays blocked after a click if playback is still refused', async () => {
@@ -42,7 +42,7 @@ it('stays blocked after a click if playback is still refused', async () => {
   document.body.click();
   await flushPromises();
 
-  expect(useAudioStore.getState().isBlocked).toBe(true);
+  expect(audioStore.getState().isBlocked).toBe(true);
 });
 
 it('starts a blocked loop, and no other audible sound, on the next click', async () => {
@@ -54,5 +54,5 @@ it('starts a blocked loop, and no other audible sound, on the next click', async
   await flushPromises();
 
   expect([...playingSounds]).toEqual(['emergency', 'silence']);
-  expect(useAudioStore.getState().isBlocked).toBe(false);
+  expect(audioStore.getState().isBlocked).toBe(false);
 });

@@ -1,9 +1,9 @@
 import { Asset } from 'expo-asset';
 
-import { useAudioStore } from './audioStore';
+import { setAudioBlocked } from './audioStore';
 import { SOUND_ASSETS } from './soundAssets';
 import type { SoundPlayer } from './soundPlayer.types';
-import { RING_SOUNDS, type SoundName } from './sounds';
+import { RING_SOUNDS, type SoundName } from '../../../domain/alerts/sounds';
 
 // expo-audio hides the rejection of a blocked autoplay, so this uses audio elements directly.
 
@@ -33,11 +33,11 @@ async function startPlayback(sound: SoundName): Promise<void> {
   if (element.error) element.load();
   try {
     await element.play();
-    useAudioStore.setState({ isBlocked: false });
+    setAudioBlocked(false);
   } catch (error) {
     const isPausedByApp = error instanceof DOMException && error.name === 'AbortError';
     if (isPausedByApp) return;
-    useAudioStore.setState({ isBlocked: true });
+    setAudioBlocked(true);
     unlockOnNextGesture();
   }
 }

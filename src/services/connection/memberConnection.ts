@@ -1,32 +1,22 @@
-import { createStore } from 'zustand/vanilla';
+import { isEqual } from 'es-toolkit';
 import { deviceStore } from '../device/deviceRegistration';
 import { reloadUser } from '../firebase/auth';
 import { getHospitalPath } from '../firebase/paths';
 import type { Unsubscribe } from '../firebase/types';
-import { getServerTime, recordServerTime } from '../serverClock';
-import { getMemberSession, type MemberSession } from '../session/sessionStore';
-import type { ConnectionStatus } from './connectionMonitor';
-import { connectionStore } from './connectionStore';
+import { recordServerTime } from '../serverClock';
+import { getMemberSession } from '../session/sessionStore';
+import { getOpenBoard, subscribeToBoard } from '../station/openBoard';
+import { connectionStore, recordConnectionStatus, resetConnection } from './connectionStore';
 import { startDeviceHeartbeat, type DeviceHeartbeat } from './deviceHeartbeat';
 import { fetchProbeDocument, monitorConnection } from './monitorConnection';
 
 /** A slower heartbeat would put the clock behind by more than a timer's resolution. */
 const MAX_CLOCK_SAMPLE_MS = 2000;
 
-const openBoardStore = createStore<{ departmentIds: string[] }>(() => ({ departmentIds: [] }));
-
-/** Tells the server which departments have a board on this device; empty when it is closed. */
-export function reportOpenBoard(departmentIds: string[]): void {
-  openBoardStore.setState({ departmentIds });
-}
-
-function getHeartbeatChanges(session: MemberSession) {
-  if (session.status === 'sharedPost') return {};
-  // The rules refuse a department that the person has just left.
-  const departmentIds = openBoardStore
-    .getState()
-    .departmentIds.filter((id) => session.staff.departmentIds.includes(id));
-  return { departmentIds };
+/** A personal device reports the departments of its open board. The server sets a shared post's. */
+function getHeartbeatChanges() {
+  if (getMemberSession().status === 'sharedPost') return {};
+  return { departmentIds: getOpenBoard()?.selectedDepartmentIds ?? [] };
 }
 
 /** A device document is also deleted for other reasons, after which the device registers again. */
@@ -34,14 +24,8 @@ function signOutIfRevoked(): void {
   reloadUser('member').catch((error: unknown) => console.warn('Reloading the user failed', error));
 }
 
-function recordStatus(status: ConnectionStatus): void {
-  connectionStore.setState(
-    status === 'connected' ? { status, lastConfirmedAt: getServerTime() } : { status },
-  );
-}
-
 /** Sends the signed-in member's heartbeat and keeps `connectionStore` current. */
-export function startConnectionMonitor(): Unsubscribe {
+export function startMemberConnection(): Unsubscribe {
   let heartbeat: DeviceHeartbeat | undefined;
 
   async function probe(): Promise<void> {
@@ -59,7 +43,7 @@ export function startConnectionMonitor(): Unsubscribe {
       heartbeat = startDeviceHeartbeat(path, signOutIfRevoked);
     }
     const sentAtMs = Date.now();
-    const committedAt = await heartbeat.send(getHeartbeatChanges(session));
+    const committedAt = await heartbeat.send(getHeartbeatChanges());
     if (committedAt === null) {
       await fetchProbeDocument('member');
       return;
@@ -71,8 +55,13 @@ export function startConnectionMonitor(): Unsubscribe {
     }
   }
 
-  const monitor = monitorConnection('member', recordStatus, probe);
-  const stopWatchingBoard = openBoardStore.subscribe(monitor.probeNow);
+  const monitor = monitorConnection('member', recordConnectionStatus, probe);
+  let reportedChanges = getHeartbeatChanges();
+  const stopWatchingBoard = subscribeToBoard(() => {
+    if (isEqual(getHeartbeatChanges(), reportedChanges)) return;
+    reportedChanges = getHeartbeatChanges();
+    monitor.probeNow();
+  });
   const stopWatchingToken = deviceStore.subscribe(({ token }) => {
     if (token !== null) monitor.probeNow();
   });
@@ -82,6 +71,6 @@ export function startConnectionMonitor(): Unsubscribe {
     stopWatchingToken();
     monitor.stop();
     heartbeat?.stop();
-    connectionStore.setState(connectionStore.getInitialState());
+    resetConnection();
   };
 }

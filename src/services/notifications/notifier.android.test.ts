@@ -117,7 +117,7 @@ it.each([
   ['turned off', { importance: Notifications.AndroidImportance.NONE }],
   ['set to silent', { importance: Notifications.AndroidImportance.LOW }],
   ['left without a sound', { sound: null }],
-])('scenario 9: an emergency channel that was %s counts as blocked', async (_, overrides) => {
+])('an emergency channel that was %s counts as blocked', async (_, overrides) => {
   setEmergencyChannel(overrides);
 
   expect(await notifier.readSettings()).toMatchObject({
@@ -132,7 +132,7 @@ it('reports no blocked sound while every channel is audible', async () => {
   expect(await notifier.readSettings()).toMatchObject({ blockedSound: null });
 });
 
-it('scenario 9: opens the settings of the blocked channel', async () => {
+it('opens the settings of the blocked channel', async () => {
   await notifier.openSettings?.('emergency');
 
   expect(notifyKit.openNotificationSettings).toHaveBeenCalledWith('emergency_v1');

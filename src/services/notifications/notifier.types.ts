@@ -1,4 +1,4 @@
-import type { SoundName } from '../audio/sounds';
+import type { SoundName } from '../../../domain/alerts/sounds';
 import type { NotificationTarget } from './notificationTarget';
 
 /** Each sound has its own Android channel. */

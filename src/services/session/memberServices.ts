@@ -1,10 +1,12 @@
 import { once } from 'es-toolkit';
 import { changeLanguage } from '../../i18n/language';
+import { startRinging } from '../alerts/ringing';
 import { startAlerts } from '../alerts/startAlerts';
 import { startOpenCalls } from '../calls/openCalls';
 import { staffOutbox } from '../chat/staffOutbox';
-import { startConnectionMonitor } from '../connection/memberConnection';
+import { startMemberConnection } from '../connection/memberConnection';
 import type { Unsubscribe } from '../firebase/types';
+import { startBoard } from '../station/startBoard';
 import { startSession } from './session';
 import {
   getMember,
@@ -21,7 +23,13 @@ function getMemberId(session: Session): string | null {
 
 function startServicesFor(session: MemberSession): Unsubscribe[] {
   void staffOutbox.resume();
-  const stopFunctions = [startOpenCalls(), startConnectionMonitor()];
+  // They stop in this order, so that none reacts to the reset of a later one's store.
+  const stopFunctions = [
+    startRinging(session.status === 'staff' ? session.staff.id : null),
+    startMemberConnection(),
+    startBoard(getMember(session).id),
+    startOpenCalls(),
+  ];
   return session.status === 'staff' ? [...stopFunctions, startAlerts()] : stopFunctions;
 }
 

@@ -1,23 +1,30 @@
 import { isCallUrgent } from '../../../domain/calls/status';
 import type { Call } from '../../../domain/model/call';
+import { playSoundOnce } from '../audio/ringer';
 import { openCallsStore } from '../calls/openCallsStore';
 import { fetchDocument } from '../firebase/database';
 import { getHospitalPath } from '../firebase/paths';
 import type { Unsubscribe } from '../firebase/types';
+import { addCancelledCall } from './boardStore';
+import { getOpenBoard } from './openBoard';
 
 /** The open list does not say why a call left it, so each emergency that leaves is read once. */
-export function subscribeToCancelledEmergencies(listener: (call: Call) => void): Unsubscribe {
+export function reportCancelledEmergencies(memberId: string): Unsubscribe {
   let isActive = true;
 
   async function reportIfCancelled({ hospitalId, id }: Call): Promise<void> {
     const call = await fetchDocument<Call>(getHospitalPath(hospitalId, 'calls', id));
-    if (isActive && call?.status === 'cancelled') listener(call);
+    if (!isActive || call?.status !== 'cancelled' || call.statusActorId === memberId) return;
+    playSoundOnce('notice');
+    addCancelledCall(call);
   }
 
   const unsubscribe = openCallsStore.subscribe(({ calls, status }, previous) => {
-    if (status === 'loading') return;
+    const board = getOpenBoard();
+    if (!board || status === 'loading') return;
     for (const call of previous.calls.filter(isCallUrgent)) {
-      if (calls.some(({ id }) => id === call.id)) continue;
+      const isOnBoard = board.departments.some(({ id }) => id === call.departmentId);
+      if (!isOnBoard || calls.some(({ id }) => id === call.id)) continue;
       reportIfCancelled(call).catch((error: unknown) =>
         console.warn(`Reading the closed call ${call.id} failed`, error),
       );

@@ -22,7 +22,7 @@ import { getRoomSession } from '../patient/roomSession';
 import { createStoredRoom, storedLastRoomCode } from '../patient/roomStorage';
 import { startSession } from '../session/session';
 import { sessionStore } from '../session/sessionStore';
-import { storedBoardFilters } from '../station/boardFilterStorage';
+import { boardStore, restoreBoardFilters } from '../station/boardStore';
 
 jest.mock('../../i18n/language', () => ({ changeLanguage: jest.fn(async () => {}) }));
 jest.mock('../chat/recordingFiles');
@@ -146,9 +146,10 @@ describe('a shared post', () => {
   });
 
   it('keeps its board filters', async () => {
-    expect(await storedBoardFilters.read()).toEqual({
-      memberId: 'device-1',
-      filters: { status: 'waiting', hiddenDepartmentIds: ['department-2'] },
+    await restoreBoardFilters('device-1');
+    expect(boardStore.getState().filters).toEqual({
+      status: 'waiting',
+      hiddenDepartmentIds: ['department-2'],
     });
   });
 });

@@ -1,0 +1,92 @@
+import { hasLoudStep } from '../calls/chainProgress';
+import { needsAcceptance } from '../calls/status';
+import type { Call } from '../model/call';
+import type { HelpRequest } from '../model/helpRequest';
+import { deriveRingingAlerts, type AlertInput, type RingingAlert } from './ringingAlerts';
+import { getAlertSound, RING_SOUNDS, type RingSound } from './sounds';
+
+const CALL_SNOOZE_MINUTES = 1;
+const OUTAGE_SNOOZE_MINUTES = 5;
+
+export interface Snooze {
+  /** The `snoozeKey` of everything that was unanswered at its start. Anything newer sounds at once. */
+  keys: string[];
+  /** Nothing can be accepted during an outage, so its snooze also covers emergencies. */
+  isForOutage: boolean;
+  minutes: number;
+}
+
+export interface BoardInput {
+  monitoredCalls: Call[];
+  visibleCalls: Call[];
+  helpRequests: HelpRequest[];
+  isConnectionLost: boolean;
+  snooze: Snooze | null;
+}
+
+export interface RingingInput extends AlertInput {
+  /** Null unless the device's board is open. */
+  board: BoardInput | null;
+  isInBackground: boolean;
+}
+
+/** The board's unanswered calls and help requests. A person's own request is not among them. */
+function listBoardEntries(board: BoardInput, staffId: string | null) {
+  const callEntries = board.monitoredCalls.filter(needsAcceptance).map((call) => ({
+    id: call.id,
+    snoozeKey: `${call.id}:${call.type}:${call.escalationStep}`,
+    sound: getAlertSound(call.type, hasLoudStep(call)),
+    // A hand-over to this person and a call that a filter hides still get the incoming alert.
+    replacesAlert:
+      call.holderStaffId !== staffId && board.visibleCalls.some(({ id }) => id === call.id),
+  }));
+  const helpEntries = board.helpRequests
+    .filter(({ status, fromStaffId }) => status === 'open' && fromStaffId !== staffId)
+    .map(({ id, level }) => ({
+      id,
+      snoozeKey: id,
+      sound: getAlertSound(level, false),
+      replacesAlert: true,
+    }));
+  return [...callEntries, ...helpEntries];
+}
+
+export interface Ringing {
+  /** The one sound that loops. */
+  sound: RingSound | null;
+  /** What the incoming alert and the notification show, most urgent first. */
+  alerts: RingingAlert[];
+  /** The snooze that the board offers now. */
+  availableSnooze: Snooze | null;
+  /** True while a snooze is all that keeps the board silent. */
+  isSnoozed: boolean;
+}
+
+/** Decides all that rings on a phone, a staff member's board or a shared post. */
+export function deriveRinging(input: RingingInput): Ringing {
+  const { board, staffId, isInBackground } = input;
+  const entries = board ? listBoardEntries(board, staffId) : [];
+  const isForOutage = board?.isConnectionLost ?? false;
+  const snooze = board?.snooze;
+
+  const boardSounds = entries
+    .filter(({ snoozeKey }) => !snooze?.keys.includes(snoozeKey))
+    .map(({ sound }) => sound);
+  if (isForOutage && !snooze?.isForOutage) boardSounds.push('connection_lost');
+
+  const replacedIds = entries.filter((entry) => entry.replacesAlert).map(({ id }) => id);
+  const alerts = deriveRingingAlerts(input).filter(
+    ({ targetId }) => isInBackground || !replacedIds.includes(targetId),
+  );
+
+  const sounds = [...boardSounds, ...alerts.map(({ sound }) => sound)];
+  const canSnooze = boardSounds.length > 0 && (isForOutage || !boardSounds.includes('emergency'));
+  const keys = entries.map(({ snoozeKey }) => snoozeKey);
+  const minutes = isForOutage ? OUTAGE_SNOOZE_MINUTES : CALL_SNOOZE_MINUTES;
+  return {
+    sound: RING_SOUNDS.find((sound) => sounds.includes(sound)) ?? null,
+    alerts,
+    availableSnooze: canSnooze ? { keys, isForOutage, minutes } : null,
+    isSnoozed: boardSounds.length === 0 && (isForOutage || entries.length > 0),
+  };
+}

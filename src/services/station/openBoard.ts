@@ -1,0 +1,64 @@
+import { AppState, Platform } from 'react-native';
+import { filterBoardCalls, type BoardFilters } from '../../../domain/station/boardFilters';
+import { openCallsStore, type OpenCallsState } from '../calls/openCallsStore';
+import { connectionStore } from '../connection/connectionStore';
+import type { Unsubscribe } from '../firebase/types';
+import {
+  getMember,
+  isMemberSession,
+  sessionStore,
+  type MemberSession,
+} from '../session/sessionStore';
+import { boardStore } from './boardStore';
+
+export function selectBoardContent(
+  session: MemberSession,
+  { calls, helpRequests }: Pick<OpenCallsState, 'calls' | 'helpRequests'>,
+  filters: BoardFilters,
+) {
+  const { departmentIds } = getMember(session);
+  const { boardCalls, monitoredCalls, ...content } = filterBoardCalls(
+    calls,
+    departmentIds,
+    filters,
+  );
+  return {
+    ...content,
+    /**
+     * What the board rings for and acknowledges, which must match what the server counts it for:
+     * all departments of a shared post, and the selected ones of a personal device.
+     */
+    monitoredCalls: session.status === 'sharedPost' ? boardCalls : monitoredCalls,
+    helpRequests: helpRequests.filter(({ departmentId }) => departmentIds.includes(departmentId)),
+    departments: session.departments.filter(({ id }) => departmentIds.includes(id)),
+  };
+}
+
+/**
+ * Null while the board is closed. A shared post has no other alert, so its board is always open. A
+ * staff member's is open while it is the focused tab, but not on a phone in the background.
+ */
+export function getOpenBoard() {
+  const { session } = sessionStore.getState();
+  const { isFocused, filters, snooze } = boardStore.getState();
+  const isPhoneInBackground = Platform.OS !== 'web' && AppState.currentState === 'background';
+  if (!isMemberSession(session)) return null;
+  if (session.status === 'staff' && (!isFocused || isPhoneInBackground)) return null;
+
+  const openCalls = openCallsStore.getState();
+  // A call restored from storage may have been answered long ago.
+  const lists = openCalls.status === 'restored' ? openCallsStore.getInitialState() : openCalls;
+  const isConnectionLost = connectionStore.getState().status === 'lost';
+  return { ...selectBoardContent(session, lists, filters), isConnectionLost, snooze };
+}
+
+/** Calls `listener` when an input of `getOpenBoard` changes, the open calls and app state included. */
+export function subscribeToBoard(listener: () => void): Unsubscribe {
+  const stores = [sessionStore, openCallsStore, connectionStore, boardStore];
+  const stopFunctions = stores.map((store) => store.subscribe(listener));
+  const appStateSubscription = AppState.addEventListener('change', listener);
+  return () => {
+    stopFunctions.forEach((stop) => stop());
+    appStateSubscription.remove();
+  };
+}
