@@ -1,3 +1,4 @@
+import './src/services/firebase/preloadAppClient';
 import { startApp } from './App';
 import { readSettings } from './src/services/settings';
 

@@ -30,7 +30,7 @@ function showTap(screen: HTMLElement, tap: LaunchTap): void {
   setTimeout(() => screen.classList.add('offline'), SLOW_REQUEST_MS);
 }
 
-function keepTaps(screen: HTMLElement): void {
+function recordTaps(screen: HTMLElement): void {
   for (const button of screen.querySelectorAll('button')) {
     button.addEventListener('click', () => {
       if (screen.dataset.tap === 'emergency') return;
@@ -51,25 +51,41 @@ function reloadWhenOnline(): void {
   }, SLOW_REQUEST_MS);
 }
 
-function reportScriptFailure(screen: HTMLElement): void {
-  const handleError = ({ target }: Event) => {
-    if (!(target instanceof HTMLScriptElement && target.defer)) return;
+function hasAppRendered(): boolean {
+  return Boolean(document.getElementById('root')?.textContent);
+}
+
+/** Shows that a call is not sent, and retries the start. */
+function reportStartFailure(screen: HTMLElement): void {
+  if (!screen.isConnected) document.body.append(screen);
+  screen.classList.add('offline');
+  reloadWhenOnline();
+}
+
+/** Ignores scripts that a browser injects, whose errors do not stop the app. */
+function reportScriptErrors(screen: HTMLElement): void {
+  const handleError = (event: Event) => {
+    const hasDownloadFailed = event.target instanceof HTMLScriptElement && event.target.defer;
+    const hasAppThrown = event instanceof ErrorEvent && event.filename.includes('/_expo/');
+    if (hasAppRendered() || !(hasDownloadFailed || hasAppThrown)) return;
     window.removeEventListener('error', handleError, true);
-    screen.classList.add('offline');
-    reloadWhenOnline();
+    reportStartFailure(screen);
   };
   window.addEventListener('error', handleError, true);
 }
 
 /** Waits for the end of a press, because a button that disappears under a finger gets no click. */
-function removeWhenAppShows(screen: HTMLElement): void {
+function removeWhenAppRenders(screen: HTMLElement): void {
   let pressTimer: ReturnType<typeof setTimeout> | undefined;
   let hasCatalogTimedOut = false;
   const observer = new MutationObserver(removeIfReady);
 
   function removeIfReady(): void {
-    if (pressTimer !== undefined || !document.getElementById('root')?.textContent) return;
-    if (document.documentElement.lang === screen.lang || hasCatalogTimedOut) {
+    if (pressTimer !== undefined || !hasAppRendered()) return;
+    if (document.querySelector('[data-testid="crash-screen"]')) {
+      observer.disconnect();
+      reportStartFailure(screen);
+    } else if (document.documentElement.lang === screen.lang || hasCatalogTimedOut) {
       observer.disconnect();
       screen.remove();
     } else {
@@ -103,15 +119,19 @@ function showLaunchScreen(): void {
   const roomCode = parseRoomCode(location.href);
   if (roomCode === null) return;
   const { chosenLanguage, hasCall } = readStorage(roomCode);
-  if (hasCall) return;
   const language = [chosenLanguage, ...getSystemLanguages()].find(isLanguage) ?? 'en';
   const template = document.querySelector<HTMLTemplateElement>(`template[lang="${language}"]`);
   const screen = template?.content.firstElementChild;
   if (!(screen instanceof HTMLElement)) throw new Error(`No launch template for "${language}"`);
+  reportScriptErrors(screen);
+  if (hasCall) {
+    // The screen then appears only to report a failure, and must not offer a second call.
+    screen.querySelectorAll('header, button').forEach((element) => element.remove());
+    return;
+  }
   document.body.append(screen);
-  keepTaps(screen);
-  reportScriptFailure(screen);
-  removeWhenAppShows(screen);
+  recordTaps(screen);
+  removeWhenAppRenders(screen);
 }
 
 showLaunchScreen();

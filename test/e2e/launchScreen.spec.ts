@@ -11,6 +11,7 @@ import {
   placeRegularCall,
   readCalls,
 } from '../support/browser/patientPage';
+import { emulatePhoneInsets } from '../support/browser/safeArea';
 
 test('an emergency tapped before the app loads is sent once', async ({
   hospital,
@@ -80,6 +81,54 @@ test('a failed download of the app shows the warning, and the tap is sent afterw
   expect(await readCalls(hospital)).toMatchObject([{ type: 'emergency' }]);
 });
 
+test('a script error in the app shows the warning before any tap', async ({
+  hospital,
+  openClient,
+  t,
+}) => {
+  const { page } = await openClient({ path: null });
+  await page.addInitScript(() =>
+    window.addEventListener('error', (event) => event.preventDefault()),
+  );
+  await page.route(APP_SCRIPT_PATTERN, (route) =>
+    route.fulfill({ contentType: 'text/javascript', body: 'null.start()' }),
+  );
+
+  await page.goto(`/r/${hospital.room.roomCode}`);
+
+  await expect(page.getByText(t('patient.unsent.warning'))).toBeVisible();
+});
+
+test('a crash in the first render shows the warning', async ({ hospital, openClient, t }) => {
+  const { page } = await openClient({ path: null });
+  // Only the room's session reads this key of its Map, and it does so during the render.
+  await page.addInitScript((roomCode) => {
+    const { get } = Map.prototype;
+    Map.prototype.get = function (key) {
+      if (key === roomCode) throw new Error('Injected render failure');
+      return get.call(this, key);
+    };
+  }, hospital.room.roomCode);
+
+  await page.goto(`/r/${hospital.room.roomCode}`);
+
+  await expect(page.getByText(t('patient.unsent.warning'))).toBeVisible();
+});
+
+test('a patient with an open call sees the warning when the app fails to load', async ({
+  hospital,
+  openPatient,
+  t,
+}) => {
+  const { page } = await openPatient(hospital.room);
+  await placeRegularCall(page, t, hospital);
+
+  await page.route(APP_SCRIPT_PATTERN, (route) => route.abort());
+  await page.reload();
+
+  await expect(page.getByText(t('patient.unsent.warning'))).toBeVisible();
+});
+
 test('a patient with an open call is not shown the call buttons first', async ({
   hospital,
   openPatient,
@@ -100,6 +149,7 @@ for (const size of ['phone', 'desktop'] as const) {
     openClient,
   }) => {
     const { page } = await openClient({ path: null, size });
+    if (size === 'phone') await emulatePhoneInsets(page);
     // Keeps the app in its first state, before the room is found or reported unreachable.
     await page.route('**/appClient-*.js', () => {});
     const releaseApp = await openLaunchScreen(page, hospital.room.roomCode);

@@ -7,7 +7,8 @@ import { ScreenLayout } from './ScreenLayout';
 function CrashScreen({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();
   return (
-    <ScreenLayout maxWidth="narrow">
+    // The launch screen detects a failed start by this id.
+    <ScreenLayout maxWidth="narrow" testID="crash-screen">
       <ErrorState
         title={t('components.crash.title')}
         message={t('components.crash.message')}

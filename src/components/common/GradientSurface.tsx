@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ViewProps } from 'react-native';
 import { useAppTheme, type GradientName } from '../../theme';
 
-export interface GradientSurfaceProps extends ViewProps {
+interface GradientSurfaceProps extends ViewProps {
   gradient: GradientName;
 }
 

@@ -1,6 +1,6 @@
 import * as Haptics from 'expo-haptics';
 
-export type HapticKind = 'selection' | 'impact' | 'success' | 'warning' | 'error';
+type HapticKind = 'selection' | 'impact' | 'success' | 'warning' | 'error';
 
 const HAPTIC_EFFECTS: Record<HapticKind, () => Promise<void>> = {
   selection: () => Haptics.selectionAsync(),

@@ -4,6 +4,7 @@ import { ROOT_DIRECTORY } from '../../../scripts/lib/paths';
 import { findAccessibilityViolations, findBrokenWords, findOverflowingText } from './accessibility';
 import type { AppOptions } from './fixtures';
 import { imitateFontScale } from './fontScale';
+import { emulatePhoneInsets, findContentUnderInsets, PHONE_CUTOUT_STYLE } from './safeArea';
 import { VIEWPORTS } from './site';
 
 interface Variant {
@@ -34,15 +35,20 @@ const LAYOUT_DELAY_MS = 250;
 
 function selectVariants(language: string): [string, Variant][] {
   const pattern = new RegExp(process.env.SCREENSHOT_VARIANTS ?? '');
-  return Object.entries(ENGLISH_VARIANTS).filter(
+  const variants = Object.entries(ENGLISH_VARIANTS).filter(
     ([name]) =>
       pattern.test(name) && (language === 'en' || TRANSLATED_VARIANT_NAMES.includes(name)),
   );
+  if (variants.length === 0) {
+    throw new Error(`SCREENSHOT_VARIANTS=${pattern.source} matches no variant of "${language}"`);
+  }
+  return variants;
 }
 
 /**
  * Saves the current state as screenshots/<language>/<variant>/<name>.png for every variant.
- * Accessibility violations, overflowing text and broken words fail the test without ending it.
+ * Accessibility violations, overflowing text, broken words and content under a phone's notch or
+ * home indicator fail the test without ending it.
  */
 export async function captureScreen(
   page: Page,
@@ -57,18 +63,25 @@ export async function captureScreen(
     await page.emulateMedia({ colorScheme });
     const restoreFontScale =
       fontScale === undefined ? null : await imitateFontScale(page, fontScale);
+    const isPhone = size === 'phone' || size === 'smallPhone';
+    const resetInsets = isPhone ? await emulatePhoneInsets(page) : null;
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     await scrollTarget?.scrollIntoViewIfNeeded();
     await page.screenshot({
       path: path.join(ROOT_DIRECTORY, 'screenshots', language, variantName, `${name}.png`),
+      style: isPhone ? PHONE_CUTOUT_STYLE : undefined,
     });
 
     const label = `${name} (${variantName})`;
     expect.soft(await findOverflowingText(page), `Overflowing text in ${label}`).toEqual([]);
     expect.soft(await findBrokenWords(page), `Broken words in ${label}`).toEqual([]);
+    if (isPhone) {
+      expect.soft(await findContentUnderInsets(page), `Under an inset in ${label}`).toEqual([]);
+    }
     if (language === 'en' && (size === 'phone' || size === 'desktop')) {
       expect.soft(await findAccessibilityViolations(page), `Violations in ${label}`).toEqual([]);
     }
+    await resetInsets?.();
     await restoreFontScale?.();
   }
 
