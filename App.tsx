@@ -4,7 +4,6 @@ import { AppErrorBoundary } from './src/components/common/AppErrorBoundary';
 import { ConfirmationHost } from './src/components/common/ConfirmationHost';
 import { LanguageDirection } from './src/components/common/LanguageDirection';
 import { applyDeviceLanguage } from './src/i18n/deviceLanguage';
-import { initializeI18n } from './src/i18n/language';
 import { RootScreen } from './src/navigation/RootScreen';
 import { registerHeadlessLaunch } from './src/services/alerts/headlessLaunch';
 import { setAppServices, type AppServices } from './src/services/appServices';
@@ -30,7 +29,6 @@ function App() {
 /** Called once by an entry point. The first render waits for none of the asynchronous steps. */
 export function startApp(services: AppServices): void {
   setAppServices(services);
-  initializeI18n();
   registerHeadlessLaunch();
   prepareDocument();
   void applyDeviceLanguage();

@@ -3,21 +3,20 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { isLanguage, type Language } from '../../domain/languages';
 import { CATALOG_LOADERS } from './catalogs';
-import englishCatalog from './locales/en.json';
+import patientCatalog from './locales/en.patient.json';
 
 export const i18n = createInstance();
 
-/** Synchronous, with English built in, so that neither a call nor an alert waits for a catalog. */
-export function initializeI18n(): void {
-  void i18n.use(initReactI18next).init({
-    lng: 'en',
-    fallbackLng: 'en',
-    resources: { en: { translation: englishCatalog } },
-    initAsync: false,
-    // React renders strings as text. Code that builds HTML escapes them itself.
-    interpolation: { escapeValue: false },
-  });
-}
+// The `patient` namespace is built in, so that a patient can call when no catalog downloads.
+void i18n.use(initReactI18next).init({
+  lng: 'en',
+  fallbackLng: 'en',
+  fallbackNS: 'patient',
+  resources: { en: { patient: patientCatalog } },
+  initAsync: false,
+  // React renders strings as text. Code that builds HTML escapes them itself.
+  interpolation: { escapeValue: false },
+});
 
 export async function loadCatalog(language: Language): Promise<void> {
   if (language === 'en' || i18n.hasResourceBundle(language, 'translation')) return;

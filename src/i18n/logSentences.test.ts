@@ -1,9 +1,10 @@
 import { LOG_ACTIONS, type LogChange, type LogEntry } from '../../domain/model/logEntry';
 import { buildLogEntry } from '../../test/support/documents';
-import { i18n, initializeI18n } from './language';
+import { addEnglishCatalog } from './englishCatalog';
+import { i18n } from './language';
 import { describeLogChanges, describeLogEntry } from './logSentences';
 
-initializeI18n();
+addEnglishCatalog();
 
 const describeEntry = (entry: Partial<LogEntry>) => describeLogEntry(i18n.t, buildLogEntry(entry));
 

@@ -1,6 +1,6 @@
 import escapeHtml from 'escape-html';
 import { isRightToLeft, type Language } from '../../domain/languages';
-import type englishCatalog from '../i18n/locales/en.json';
+import type patientCatalog from '../i18n/locales/en.patient.json';
 
 /** The paths of the app's Lucide icons, whose components cannot render in Node. */
 const ICON_PATHS = {
@@ -21,7 +21,7 @@ function renderIcon(name: keyof typeof ICON_PATHS): string {
 /** RoomLandingView's first state as static HTML, which the site's build writes into its page. */
 export function buildLaunchTemplate(
   language: Language,
-  { landing, unsent, noAnswer, callOutLoud }: (typeof englishCatalog)['patient'],
+  { landing, unsent, noAnswer, callOutLoud }: (typeof patientCatalog)['patient'],
 ): string {
   return `<template lang="${language}">
     <main id="launch" lang="${language}" dir="${isRightToLeft(language) ? 'rtl' : 'ltr'}">

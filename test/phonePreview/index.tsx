@@ -6,7 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { LanguageDirection } from '../../src/components/common/LanguageDirection';
 import { applyDeviceLanguage } from '../../src/i18n/deviceLanguage';
-import { initializeI18n } from '../../src/i18n/language';
+import { addEnglishCatalog } from '../../src/i18n/englishCatalog';
 import { prepareDocument } from '../../src/theme/prepareDocument';
 import { useSystemAppearance } from '../../src/theme/useSystemAppearance';
 import { PREVIEWS, type PreviewName } from './previews';
@@ -22,6 +22,6 @@ function PhonePreview() {
   );
 }
 
-initializeI18n();
+addEnglishCatalog();
 prepareDocument();
 void applyDeviceLanguage().then(() => registerRootComponent(PhonePreview));

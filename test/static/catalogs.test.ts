@@ -1,9 +1,9 @@
-import { readFileSync } from 'node:fs';
 import { flattenObject } from 'es-toolkit';
 import { LANGUAGES, type Language } from '../../domain/languages';
+import { readCatalog } from '../../scripts/lib/catalogFiles';
 
 function readTexts(language: Language): Record<string, string> {
-  return flattenObject(JSON.parse(readFileSync(`src/i18n/locales/${language}.json`, 'utf8')));
+  return flattenObject(readCatalog(language));
 }
 
 /** Maps each key that `language` needs, in all its plural forms, to the English text. */

@@ -8,7 +8,7 @@ import { ConfirmationHost } from '../../src/components/common/ConfirmationHost';
 import { ToastHost } from '../../src/components/common/ToastHost';
 import { MemberSessionContext } from '../../src/context/MemberSessionContext';
 import { useSession } from '../../src/hooks/useSession';
-import { initializeI18n } from '../../src/i18n/language';
+import { addEnglishCatalog } from '../../src/i18n/englishCatalog';
 import { setAppServices } from '../../src/services/appServices';
 import {
   isMemberSession,
@@ -22,7 +22,7 @@ export const TEST_WEB_ORIGIN = 'https://wardlight.example';
 const Stack = createStackNavigator();
 const ElementContext = createContext<ReactNode>(null);
 
-initializeI18n();
+addEnglishCatalog();
 setAppServices({
   settings: {
     firebase: { apiKey: 'test-key', projectId: 'demo-wardlight', appId: 'test-app' },

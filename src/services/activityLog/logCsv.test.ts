@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { buildDepartment, buildLogEntry } from '../../../test/support/documents';
-import { i18n, initializeI18n } from '../../i18n/language';
+import { addEnglishCatalog } from '../../i18n/englishCatalog';
+import { i18n } from '../../i18n/language';
 import { formatLogCsvHeader, formatLogCsvRows } from './logCsv';
 
-initializeI18n();
+addEnglishCatalog();
 
 const context = { t: i18n.t, language: 'en' as const, departments: [buildDepartment()] };
 const PERSON_COLUMN = 4;

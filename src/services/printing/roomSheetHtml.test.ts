@@ -1,4 +1,5 @@
-import { i18n, initializeI18n } from '../../i18n/language';
+import { addEnglishCatalog } from '../../i18n/englishCatalog';
+import { i18n } from '../../i18n/language';
 import type { RoomSheet } from './roomSheet';
 import { buildRoomSheetHtml } from './roomSheetHtml';
 
@@ -11,7 +12,7 @@ const SHEET: RoomSheet = {
   stationPhone: '4455',
 };
 
-beforeAll(initializeI18n);
+beforeAll(addEnglishCatalog);
 
 test.each(['hospitalName', 'departmentName', 'roomLabel', 'stationPhone'])(
   'escapes %s',
