@@ -4,7 +4,7 @@ import { AppState, type AppStateStatus } from 'react-native';
 import type { Alert } from '../../domain/model/alert';
 import type { Call } from '../../domain/model/call';
 import type { Staff } from '../../domain/model/staff';
-import { initializeI18n } from '../../src/i18n/language';
+import { addEnglishCatalog } from '../../src/i18n/englishCatalog';
 import { startRinging } from '../../src/services/alerts/ringing';
 import { startAlerts } from '../../src/services/alerts/startAlerts';
 import { setRingSound } from '../../src/services/audio/ringer';
@@ -81,7 +81,7 @@ export async function startAlertDevice(
 ) {
   jest.useFakeTimers({ now: TEST_START_TIME });
   jest.clearAllMocks();
-  initializeI18n();
+  addEnglishCatalog();
   installFakes({ ...WORKING_SETTINGS, ...settings });
   AppState.currentState = 'active';
   const session = buildStaffSession({ pushTokens: [DEVICE_TOKEN], ...staff });
