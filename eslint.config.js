@@ -2,23 +2,42 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 const typescriptEslint = require('typescript-eslint');
+const importGraph = require('./scripts/lint/importGraphPlugin');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'bench/**'];
 const APP_FILES = ['src/**/*.{ts,tsx}', 'App*.tsx', 'index.ts'];
 
-/** Imports point one way: screens → hooks → services → domain, and functions → domain. */
+/** Within src, each directory imports only itself and the ones after it. */
+const APP_LAYERS = [
+  'navigation',
+  'screens',
+  'components',
+  'hooks',
+  'context',
+  'launch',
+  'services',
+  'i18n',
+  'theme',
+  'services/storage',
+];
+
 const IMPORT_BOUNDARIES = [
   {
     target: ['./src', './domain', './functions', './index.ts', './App*.tsx'],
     from: ['./dev', './test', './bench', './scripts'],
     message: 'Production code must not import development or test code.',
   },
+  { target: './scripts', from: ['./dev', './test', './bench'] },
+  { target: './dev', from: ['./test', './bench'] },
   { target: './domain', from: ['./src', './functions'] },
   { target: './functions', from: './src' },
   { target: './src', from: './functions' },
-  { target: './src/services', from: ['./src/hooks', './src/components', './src/screens'] },
-  { target: './src/hooks', from: './src/screens' },
-  { target: './src/components', from: './src/screens' },
+  ...APP_LAYERS.map((layer, index) => ({
+    target: `./src/${layer}`,
+    from: './src',
+    except: APP_LAYERS.slice(index),
+    message: `Imports point one way: ${APP_LAYERS.join(' → ')}.`,
+  })),
 ];
 
 const COLOR_LITERAL = {
@@ -86,9 +105,11 @@ module.exports = defineConfig([
     },
   },
   {
-    files: [...APP_FILES, 'domain/**/*.ts', 'functions/**/*.ts'],
+    files: [...APP_FILES, '{dev,domain,functions,scripts}/**/*.ts'],
     ignores: TEST_FILES,
+    plugins: { 'import-graph': importGraph },
     rules: {
+      'import-graph/no-cycle': 'error',
       'import/no-restricted-paths': [
         'error',
         {
@@ -97,6 +118,16 @@ module.exports = defineConfig([
             [target].flat().map((singleTarget) => ({ ...zone, target: singleTarget })),
           ),
         },
+      ],
+    },
+  },
+  {
+    // A patient's first download. These packages load later, through `import()`.
+    files: ['index.ts'],
+    rules: {
+      'import-graph/no-entry-chunk-package': [
+        'error',
+        '^(zod|@react-navigation/|react-native-(screens|gesture-handler)|firebase/(auth|firestore|functions))',
       ],
     },
   },
