@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import type { AlertKind } from '../../domain/model/alert';
 import { showToast } from '../services/feedback/toast';
-import { navigationRef } from '../navigation/navigationRef';
-import { openTarget } from '../navigation/notificationTargets';
+import { navigationRef } from './navigation/navigationRef';
+import { openTarget } from './navigation/openLink';
 import { alertStore, setPendingTarget, setVisibleChat } from '../services/alerts/alertStore';
 import type { Tone } from '../theme';
 

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import type { RingingAlert } from '../../domain/alerts/ringingAlerts';
 import { runWithErrorToast } from '../services/feedback/runWithErrorToast';
-import { openTarget } from '../navigation/notificationTargets';
+import { openTarget } from './navigation/openLink';
 import { acceptAlert } from '../services/alerts/alertActions';
 import { dismissAlert } from '../services/alerts/alertStore';
 import { getAlertTarget } from '../services/alerts/alertText';

@@ -11,9 +11,9 @@ import { buildAdminSession, buildSharedPostSession } from '../../test/support/se
 import { openCallsStore } from '../services/calls/openCallsStore';
 import { fetchQuery, subscribeToDocument } from '../services/firebase/database';
 import { sessionStore, type Session } from '../services/session/sessionStore';
-import { navigationRef } from './navigationRef';
+import { navigationRef } from '../hooks/navigation/navigationRef';
 import { NavigatorRoot } from './NavigatorRoot';
-import { openTarget } from './notificationTargets';
+import { openTarget } from '../hooks/navigation/openLink';
 import { filterBySession, STACK_SCREENS, TAB_SCREENS } from './screens';
 
 jest.mock('../services/firebase/auth');

@@ -16,7 +16,7 @@ import { useSessionStart } from '../hooks/useSessionStart';
 import { useLanguage } from '../i18n/useLanguage';
 import { useAppTheme, useLayoutSize, useReducedMotion, type AppTheme } from '../theme';
 import { MainTabs } from './MainTabs';
-import { navigationRef } from './navigationRef';
+import { navigationRef } from '../hooks/navigation/navigationRef';
 import { ScreenFocusProvider } from './ScreenFocusProvider';
 import { filterBySession, STACK_SCREENS } from './screens';
 import { useLinkingOptions } from './useLinkingOptions';

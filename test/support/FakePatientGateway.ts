@@ -28,7 +28,7 @@ export class FakePatientGateway implements PatientGateway {
   network: NetworkMode = 'online';
   readonly calls: FakeCall[] = [];
   /** An operation listed here is refused with that error. */
-  readonly refusals: Partial<Record<keyof PatientGateway, RequestError>> = {};
+  readonly requestErrors: Partial<Record<keyof PatientGateway, RequestError>> = {};
   /** Null for a key that was withdrawn before its request arrived. */
   private readonly callsByKey = new Map<string, FakeCall | null>();
 
@@ -98,7 +98,7 @@ export class FakePatientGateway implements PatientGateway {
   ): Promise<Result> {
     if (this.network === 'blackhole') return new Promise<never>(() => {});
     if (this.network === 'offline') throw new RequestError('unreachable', 'No network');
-    if (this.refusals[name]) throw this.refusals[name];
+    if (this.requestErrors[name]) throw this.requestErrors[name];
     const result = commit();
     if (this.network === 'lost_response') throw new RequestError('unreachable', 'Response lost');
     return result;

@@ -14,15 +14,15 @@ import {
 } from '../../../test/support/alertDevice';
 import { buildCall, buildHelpRequest } from '../../../test/support/documents';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
-import { navigationRef } from '../../navigation/navigationRef';
-import { openTarget } from '../../navigation/notificationTargets';
+import { navigationRef } from '../../hooks/navigation/navigationRef';
+import { openTarget } from '../../hooks/navigation/openLink';
 import { openCallsStore } from '../../services/calls/openCallsStore';
 import { updateDocument } from '../../services/firebase/database';
 import { getStaffSession } from '../../services/session/sessionStore';
 import { TAP_GUARD_MS } from './AlertButtons';
 import { AlertHost } from './AlertHost';
 
-jest.mock('../../navigation/notificationTargets');
+jest.mock('../../hooks/navigation/openLink');
 jest.mock('../../services/audio/ringer');
 jest.mock('../../services/firebase/database');
 jest.mock('../../services/firebase/requests');

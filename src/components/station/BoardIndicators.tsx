@@ -84,21 +84,21 @@ export function SoundChip() {
 /** Stands in for the roster panel where there is no room for it. */
 export function RosterChip({ roster, onPress }: { roster: ShiftRoster; onPress: () => void }) {
   const { t } = useTranslation();
-  const total = roster.entries?.length;
-  const offline = roster.entries?.filter(({ isOnline }) => !isOnline).length ?? 0;
+  const totalCount = roster.entries?.length;
+  const offlineCount = roster.entries?.filter(({ isOnline }) => !isOnline).length ?? 0;
 
   function getDescription(): string {
-    if (total === undefined) return t('station.roster.title');
-    return offline > 0
-      ? t('station.roster.summaryWithOffline', { total, offline })
-      : t('station.roster.summary', { total });
+    if (totalCount === undefined) return t('station.roster.title');
+    return offlineCount > 0
+      ? t('station.roster.summaryWithOffline', { total: totalCount, offline: offlineCount })
+      : t('station.roster.summary', { total: totalCount });
   }
 
   return (
     <Chip
       icon={Users}
-      trailingIcon={offline > 0 ? WifiOff : undefined}
-      label={total === undefined ? t('station.roster.title') : String(total)}
+      trailingIcon={offlineCount > 0 ? WifiOff : undefined}
+      label={totalCount === undefined ? t('station.roster.title') : String(totalCount)}
       accessibilityLabel={getDescription()}
       onPress={onPress}
     />

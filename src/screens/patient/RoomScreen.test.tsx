@@ -143,7 +143,7 @@ describe('before the acknowledgement', () => {
   });
 
   it('offers the phone when the room limit refuses the call', async () => {
-    gateway.refusals.createCall = new RequestError('call_limit_reached', '');
+    gateway.requestErrors.createCall = new RequestError('call_limit_reached', '');
     await sendWaterCall();
     expect(screen.getByText(/Please call out loud/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /7946 0100/ })).toBeOnTheScreen();
@@ -228,7 +228,7 @@ describe('status', () => {
     'returns to the open call after "Call again" is refused with %s',
     async (errorCode) => {
       receiveCall({ status: 'with_patient', holderName: 'Maria' });
-      gateway.refusals.createCall = new RequestError(errorCode, '');
+      gateway.requestErrors.createCall = new RequestError(errorCode, '');
       await pressButton('Call again');
       await pressButton(/^Regular call/);
       await pressButton('Water');

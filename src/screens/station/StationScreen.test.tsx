@@ -237,12 +237,12 @@ describe('warnings', () => {
   test.each([
     ['cancelled', 1],
     ['resolved', 0],
-  ] as const)('a %s emergency leaves %i notices', async (status, noticeCount) => {
+  ] as const)('a %s emergency leaves %i banners', async (status, bannerCount) => {
     await renderBoard({ calls: [emergency] });
     jest.mocked(fetchDocument).mockResolvedValueOnce({ ...emergency, status });
 
     await act(async () => setOpenCalls({ calls: [] }));
 
-    expect(screen.queryAllByText('Emergency in 211 was cancelled')).toHaveLength(noticeCount);
+    expect(screen.queryAllByText('Emergency in 211 was cancelled')).toHaveLength(bannerCount);
   });
 });

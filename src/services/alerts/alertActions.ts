@@ -7,7 +7,7 @@ import { acceptCall, writeHolderStatus } from '../calls/callActions';
 import { answerHelpRequest } from '../calls/helpActions';
 import { deviceStore } from '../device/deviceRegistration';
 import { sendRequest } from '../firebase/requests';
-import type { NotificationTarget } from '../notifications/notificationTarget';
+import type { NotificationTarget } from '../notifications/notificationLink';
 import { notifier } from '../notifications/notifier';
 import type { NotificationResponse } from '../notifications/notifier.types';
 import { alertStore, dismissAlert, setPendingTarget } from './alertStore';

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { ReceivedAlert, RingingAlert } from '../../../domain/alerts/ringingAlerts';
 import type { AlertKind } from '../../../domain/model/alert';
-import type { NotificationTarget } from '../notifications/notificationTarget';
+import type { NotificationTarget } from '../notifications/notificationLink';
 import type { ReadonlyStore } from '../storage/readonlyStore';
 
 /** Open calls repeat their alerts, so the newest ones are enough to restore what rings. */

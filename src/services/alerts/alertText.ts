@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { RingingAlert } from '../../../domain/alerts/ringingAlerts';
 import type { Alert } from '../../../domain/model/alert';
 import type { CallType } from '../../../domain/model/call';
-import { HOME_TARGET, type NotificationTarget } from '../notifications/notificationTarget';
+import { HOME_TARGET, type NotificationTarget } from '../notifications/notificationLink';
 import type { ActionLabels, NotificationContent } from '../notifications/notifier.types';
 
 export function isCallType(type: Alert['type']): type is CallType {

@@ -2,7 +2,7 @@ import { DEVICE_OFFLINE_SECONDS } from '../../../domain/limits';
 import { i18n } from '../../i18n/language';
 import { connectionStore } from '../connection/connectionStore';
 import type { Unsubscribe } from '../firebase/types';
-import { HOME_TARGET } from '../notifications/notificationTarget';
+import { HOME_TARGET } from '../notifications/notificationLink';
 import { notifier } from '../notifications/notifier';
 import { sessionStore, type Session } from '../session/sessionStore';
 import { alertStore } from './alertStore';

@@ -32,7 +32,7 @@ function startMonitorOnFakeNetwork({ probeLatencyMs = 50 } = {}) {
     probe,
     reconnect,
     statuses,
-    cutNetwork: () => Object.assign(network, { isUp: false, areStreamsAlive: false }),
+    disconnectNetwork: () => Object.assign(network, { isUp: false, areStreamsAlive: false }),
     restoreNetwork: () => Object.assign(network, { isUp: true }),
   };
 }
@@ -55,20 +55,20 @@ test('confirms a working connection every 10 s', async () => {
 });
 
 test.each([100, 5000, 10_000])('reports an outage that begins at %i ms within 20 s', async (ms) => {
-  const { statuses, cutNetwork } = startMonitorOnFakeNetwork();
+  const { statuses, disconnectNetwork } = startMonitorOnFakeNetwork();
   await jest.advanceTimersByTimeAsync(ms);
 
-  cutNetwork();
+  disconnectNetwork();
   await jest.advanceTimersByTimeAsync(20_000);
 
   expect(statuses.at(-1)).toBe('lost');
 });
 
 test('repeated probes do not postpone the report of an outage', async () => {
-  const { monitor, statuses, cutNetwork } = startMonitorOnFakeNetwork();
+  const { monitor, statuses, disconnectNetwork } = startMonitorOnFakeNetwork();
   await jest.advanceTimersByTimeAsync(100);
 
-  cutNetwork();
+  disconnectNetwork();
   for (let second = 0; second < 20; second += 1) {
     monitor.reconnectNow();
     await jest.advanceTimersByTimeAsync(1000);
@@ -78,8 +78,8 @@ test('repeated probes do not postpone the report of an outage', async () => {
 });
 
 test.each([120_000, 121_000, 122_000])('recovers within 5 s from a %i ms outage', async (ms) => {
-  const { statuses, cutNetwork, restoreNetwork } = startMonitorOnFakeNetwork();
-  cutNetwork();
+  const { statuses, disconnectNetwork, restoreNetwork } = startMonitorOnFakeNetwork();
+  disconnectNetwork();
   await jest.advanceTimersByTimeAsync(ms);
 
   restoreNetwork();
@@ -89,9 +89,9 @@ test.each([120_000, 121_000, 122_000])('recovers within 5 s from a %i ms outage'
 });
 
 test('keeps the streams while the server is unreachable', async () => {
-  const { reconnect, cutNetwork } = startMonitorOnFakeNetwork();
+  const { reconnect, disconnectNetwork } = startMonitorOnFakeNetwork();
 
-  cutNetwork();
+  disconnectNetwork();
   await jest.advanceTimersByTimeAsync(120_000);
 
   expect(reconnect).not.toHaveBeenCalled();

@@ -12,7 +12,7 @@ function startHeartbeat() {
   const observer = jest.mocked(subscribeToDocument).mock.lastCall?.[1];
   const deliverSnapshot = (device: object | null) => observer?.onData(device);
   deliverSnapshot({ lastSeen: new Date(1000) });
-  void heartbeat.send({}).then(onConfirmed);
+  void heartbeat.writeHeartbeat({}).then(onConfirmed);
   return { deliverSnapshot, onConfirmed, onMissing };
 }
 

@@ -7,7 +7,7 @@ import { MAX_PROBE_TIMEOUT_MS } from './connectionMonitor';
 export interface DeviceHeartbeat {
   path: string;
   /** Resolves to the commit time, or to null if the device document no longer exists. */
-  send(changes: Partial<Pick<Device, 'departmentIds'>>): Promise<Date | null>;
+  writeHeartbeat(changes: Partial<Pick<Device, 'departmentIds'>>): Promise<Date | null>;
   stop(): void;
 }
 
@@ -42,7 +42,9 @@ export function startDeviceHeartbeat(path: string, onMissing: () => void): Devic
     });
   }
 
-  async function send(changes: Partial<Pick<Device, 'departmentIds'>>): Promise<Date | null> {
+  async function writeHeartbeat(
+    changes: Partial<Pick<Device, 'departmentIds'>>,
+  ): Promise<Date | null> {
     const previous = await waitForChange(undefined);
     if (previous === null) return null;
     await updateDocument<Device>(
@@ -53,5 +55,5 @@ export function startDeviceHeartbeat(path: string, onMissing: () => void): Devic
     return waitForChange(previous);
   }
 
-  return { path, send, stop };
+  return { path, writeHeartbeat, stop };
 }

@@ -28,7 +28,7 @@ function signOutIfRevoked(): void {
 export function startMemberConnection(): Unsubscribe {
   let heartbeat: DeviceHeartbeat | undefined;
 
-  async function probe(): Promise<void> {
+  async function probeServer(): Promise<void> {
     const session = getMemberSession();
     const deviceId =
       session.status === 'sharedPost' ? session.device.id : deviceStore.getState().token;
@@ -43,7 +43,7 @@ export function startMemberConnection(): Unsubscribe {
       heartbeat = startDeviceHeartbeat(path, signOutIfRevoked);
     }
     const sentAtMs = Date.now();
-    const committedAt = await heartbeat.send(getHeartbeatChanges());
+    const committedAt = await heartbeat.writeHeartbeat(getHeartbeatChanges());
     if (committedAt === null) {
       await fetchProbeDocument('member');
       return;
@@ -55,7 +55,7 @@ export function startMemberConnection(): Unsubscribe {
     }
   }
 
-  const monitor = monitorConnection('member', recordConnectionStatus, probe);
+  const monitor = monitorConnection('member', recordConnectionStatus, probeServer);
   let reportedChanges = getHeartbeatChanges();
   const stopWatchingBoard = subscribeToBoard(() => {
     if (isEqual(getHeartbeatChanges(), reportedChanges)) return;

@@ -21,7 +21,7 @@ import {
   scheduleDisconnected,
   toPermission,
 } from './expoNotifications';
-import { parseNotificationTarget } from './notificationTarget';
+import { parseNotificationTarget } from './notificationLink';
 import type {
   NotificationContent,
   NotificationResponse,

@@ -9,7 +9,7 @@ import {
   toContentInput,
   toPermission,
 } from './expoNotifications';
-import { parseNotificationTarget } from './notificationTarget';
+import { parseNotificationTarget } from './notificationLink';
 import type { Notifier } from './notifier.types';
 
 const RINGING_CATEGORY_ID = 'ringing';

@@ -1,5 +1,5 @@
 import type { SoundName } from '../../../domain/alerts/sounds';
-import type { NotificationTarget } from './notificationTarget';
+import type { NotificationTarget } from './notificationLink';
 
 /** Each sound has its own Android channel. */
 export type NotificationSound = Exclude<SoundName, 'silence'>;

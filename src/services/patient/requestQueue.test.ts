@@ -139,7 +139,7 @@ describe('an unsent call', () => {
 
   it('is not retried after the room limit refuses it', async () => {
     const client = startClient();
-    client.gateway.refusals.createCall = new RequestError('call_limit_reached', '');
+    client.gateway.requestErrors.createCall = new RequestError('call_limit_reached', '');
     await client.sendCall(WATER_DRAFT);
     expect(client.getState()).toMatchObject({ requests: [], outcome: 'limited' });
   });
@@ -162,7 +162,7 @@ describe('an open call', () => {
 
   it('adopts the cooldown that the server reports', async () => {
     const client = await startClientWithCall();
-    client.gateway.refusals.reportFeelingWorse = new RequestError('urgent_cooldown', '', {
+    client.gateway.requestErrors.reportFeelingWorse = new RequestError('urgent_cooldown', '', {
       seconds: 25,
     });
     await client.reportFeelingWorse();
@@ -178,14 +178,14 @@ describe('an open call', () => {
 
   it('gets an urgent alert when its room code can no longer send an emergency', async () => {
     const client = await startClientWithCall();
-    client.gateway.refusals.createCall = new RequestError('room_not_found', '');
+    client.gateway.requestErrors.createCall = new RequestError('room_not_found', '');
     await client.sendCall(EMERGENCY_DRAFT);
     expect(client.gateway.calls).toMatchObject([{ urgentAlertCount: 1 }]);
   });
 
   it('is shown again when the server refuses to cancel it', async () => {
     const client = await startClientWithCall();
-    client.gateway.refusals.cancelCall = new RequestError('call_changed', '');
+    client.gateway.requestErrors.cancelCall = new RequestError('call_changed', '');
     await client.cancelCall();
     expect(client.getState()).toMatchObject({ activeCall: { callId: 'call-1' }, outcome: null });
   });
@@ -195,7 +195,7 @@ describe('an open call', () => {
     client.gateway.network = 'offline';
     await client.cancelCall();
     await client.sendCall(EMERGENCY_DRAFT);
-    client.gateway.refusals.cancelCall = new RequestError('internal', '');
+    client.gateway.requestErrors.cancelCall = new RequestError('internal', '');
     await restoreNetwork(client);
     expect(client.gateway.openCalls).toMatchObject([{ type: 'emergency' }]);
   });

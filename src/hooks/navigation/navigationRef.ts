@@ -1,5 +1,5 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
-import type { RootRoutes } from '../hooks/navigation/routes';
+import type { RootRoutes } from './routes';
 
 /** For navigation from outside a screen, such as a tap on a notification. */
 export const navigationRef = createNavigationContainerRef<RootRoutes>();

@@ -1,6 +1,6 @@
 import { StackActions } from '@react-navigation/native';
 import { isEqual } from 'es-toolkit';
-import type { NotificationTarget } from '../services/notifications/notificationTarget';
+import type { NotificationTarget } from '../../services/notifications/notificationLink';
 import { navigationRef } from './navigationRef';
 
 const CALL_ROUTE_NAMES = { call: 'CallDetail', chat: 'CallChat' } as const;
