@@ -1,5 +1,7 @@
 import type { ServerDependencies } from '../functions/src/core/dependencies';
 import { runEscalationJob } from '../functions/src/escalation/escalationJob';
+import { runMigrationJob } from '../functions/src/migrations/migrationJob';
+import { MIGRATIONS } from '../functions/src/migrations/migrations';
 import { runShiftJob } from '../functions/src/shifts/shiftJob';
 
 const SHIFT_JOB_INTERVAL_MS = 2_000;
@@ -8,12 +10,16 @@ export interface RunningJobs {
   stop(): Promise<void>;
 }
 
-function repeatShiftJob(dependencies: ServerDependencies): () => Promise<void> {
+function repeatShiftJob(
+  dependencies: ServerDependencies,
+  signal: AbortSignal,
+): () => Promise<void> {
   let currentRun = Promise.resolve();
   const timer = setInterval(() => {
     currentRun = currentRun
       .then(() => runShiftJob(dependencies))
-      .catch((error: unknown) => console.error('The shift job failed', error));
+      .finally(() => runMigrationJob(dependencies, MIGRATIONS, signal))
+      .catch((error: unknown) => console.error('The shift or migration job failed', error));
   }, SHIFT_JOB_INTERVAL_MS);
   return () => {
     clearInterval(timer);
@@ -25,7 +31,7 @@ function repeatShiftJob(dependencies: ServerDependencies): () => Promise<void> {
 export function startJobs(dependencies: ServerDependencies): RunningJobs {
   const controller = new AbortController();
   const escalationRun = runEscalationJob(dependencies, controller.signal);
-  const stopShiftJob = repeatShiftJob(dependencies);
+  const stopShiftJob = repeatShiftJob(dependencies, controller.signal);
   return {
     async stop() {
       controller.abort();

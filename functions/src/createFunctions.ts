@@ -9,6 +9,8 @@ import { reportInvalidDocument } from './core/collections';
 import type { ServerDependencies } from './core/dependencies';
 import { createCallable } from './createCallable';
 import { runEscalationJob } from './escalation/escalationJob';
+import { runMigrationJob } from './migrations/migrationJob';
+import { MIGRATIONS } from './migrations/migrations';
 import { runPurgeJob } from './retention/purgeJob';
 import { runShiftJob } from './shifts/shiftJob';
 
@@ -17,6 +19,8 @@ const REGION = process.env.EXPO_PUBLIC_FUNCTIONS_REGION ?? 'us-central1';
 
 /** Just under a schedule's two-minute period, because the scheduler skips a start during a run. */
 const ESCALATION_RUN_MS = 110_000;
+/** Half of the shift schedule's period and timeout. */
+const MIGRATION_RUN_MS = 30_000;
 
 /** Two schedules start on alternating minutes, so one run is alive whenever the other restarts. */
 function createEscalationSchedule(dependencies: ServerDependencies, schedule: string) {
@@ -61,7 +65,11 @@ export function createFunctions(dependencies: ServerDependencies) {
     ),
     escalateOnEvenMinutes: createEscalationSchedule(dependencies, '*/2 * * * *'),
     escalateOnOddMinutes: createEscalationSchedule(dependencies, '1-59/2 * * * *'),
-    applyShiftSchedules: onSchedule('* * * * *', () => runShiftJob(dependencies)),
+    applyShiftSchedules: onSchedule('* * * * *', () =>
+      runShiftJob(dependencies).finally(() =>
+        runMigrationJob(dependencies, MIGRATIONS, AbortSignal.timeout(MIGRATION_RUN_MS)),
+      ),
+    ),
     purgeExpiredData: onSchedule(
       { schedule: '17 */6 * * *', timeoutSeconds: 1800, memory: '512MiB' },
       () => runPurgeJob(dependencies),

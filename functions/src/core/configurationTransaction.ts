@@ -3,7 +3,7 @@ import type { StaffContext } from './authorization';
 import { getCollection } from './collections';
 import { runOptimisticTransaction, type OptimisticTransaction } from './optimisticTransaction';
 
-const revisionSchema = v.object({ revision: v.number() });
+export const revisionSchema = v.object({ revision: v.number() });
 
 /**
  * Runs a hospital's configuration edits one at a time. Their checks, such as "no room has this

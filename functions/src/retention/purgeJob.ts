@@ -2,7 +2,7 @@ import { subDays } from 'date-fns/subDays';
 import type { Firestore, Query } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { alertSchema, type Alert } from '../../../domain/model/alert';
-import type { Hospital } from '../../../domain/model/hospital';
+import { DATA_FORMAT_VERSION, type Hospital } from '../../../domain/model/hospital';
 import { deletePersonalDevice } from '../alerts/devices';
 import { getCallRequests } from '../calls/callRequests';
 import { getRoomActivities } from '../calls/createCall';
@@ -14,6 +14,7 @@ import {
   type HospitalCollections,
 } from '../core/collections';
 import type { ServerDependencies } from '../core/dependencies';
+import { requireSupportedFormat } from '../migrations/migrationJob';
 
 /** The most values that Firestore's `in` filter takes. */
 const CALLS_PER_PAGE = 30;
@@ -69,6 +70,7 @@ async function purgeStaleDevices(collections: HospitalCollections, now: Date): P
 }
 
 async function purgeHospital(database: Firestore, hospital: Hospital, now: Date): Promise<void> {
+  requireSupportedFormat(hospital, DATA_FORMAT_VERSION);
   const collections = getHospitalCollections(database, hospital.id);
   const cutoff = subDays(now, hospital.alertSettings.retentionDays);
   const alerts = getHospitalAlerts(database, hospital.id);

@@ -41,14 +41,18 @@ class ServerQueryFinder {
   }
 
   findQueries(): FoundQuery[] {
-    return this.calls
-      .filter((call) => QUERY_CLAUSES.includes(getMethodName(call) ?? ''))
-      .filter((call) => !QUERY_CLAUSES.includes(getMethodName(call.parent.parent) ?? ''))
-      .flatMap((call) =>
-        this.listBindings(call)
-          .flatMap((bindings) => this.evaluateQuery(call, bindings))
-          .map((shape) => ({ ...shape, location: getLocation(call) })),
-      );
+    return (
+      this.calls
+        .filter((call) => QUERY_CLAUSES.includes(getMethodName(call) ?? ''))
+        .filter((call) => !QUERY_CLAUSES.includes(getMethodName(call.parent.parent) ?? ''))
+        // Ordering by document id needs no index.
+        .filter((call) => call.arguments[0]?.getText() !== 'FieldPath.documentId()')
+        .flatMap((call) =>
+          this.listBindings(call)
+            .flatMap((bindings) => this.evaluateQuery(call, bindings))
+            .map((shape) => ({ ...shape, location: getLocation(call) })),
+        )
+    );
   }
 
   private listBindings(node: ts.Node): Bindings[] {
