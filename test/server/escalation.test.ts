@@ -195,12 +195,12 @@ describe('job faults', () => {
     expect(await scenario.listLogActions()).toEqual(['call_sent', 'call_escalated']);
   });
 
-  test('a damaged call does not block the others', async () => {
+  test('a call whose processing fails does not block the others', async () => {
     expectLog(/The escalation job failed on document/);
     await scenario.addStaff('nurse');
     const dueAt = scenario.server.clock.getCurrentTime();
     const { id } = await scenario.hospital.addCall({ chainDueAt: dueAt, nextEscalationAt: dueAt });
-    await scenario.hospital.collections.calls.doc(id).update('chain', null);
+    await scenario.hospital.collections.calls.doc(id).update('id', 'missing');
     await scenario.createCall();
     scenario.skipToSecond(89);
     await scenario.runJobUntilSecond(90);

@@ -1,5 +1,4 @@
 import { range, uniq } from 'es-toolkit';
-import * as logger from 'firebase-functions/logger';
 import { DEMO_HOSPITAL_ID } from '../../dev/seed/demoData';
 import { DATA_FORMAT_VERSION } from '../../domain/model/hospital';
 import {
@@ -9,10 +8,9 @@ import {
 import { MIGRATIONS, type Migration } from '../../functions/src/migrations/migrations';
 import { runPurgeJob } from '../../functions/src/retention/purgeJob';
 import { completeMigrations, createFixtureServer, runMigrations } from '../support/dataFixtures';
+import { expectLog } from '../support/expectLog';
 import { readRawDocuments } from '../support/rawDocuments';
 import { createTestServer, type TestServer } from '../support/testServer';
-
-jest.mock('firebase-functions/logger');
 
 const addSortKey: Migration = {
   targetVersion: 2,
@@ -28,7 +26,6 @@ const addInitial: Migration = {
 let server: TestServer;
 
 beforeEach(() => {
-  jest.clearAllMocks();
   server = createTestServer();
 });
 
@@ -126,24 +123,21 @@ test('overlapping runs reach the same result and leave no progress document', as
 test('a hospital that fails is logged and keeps its version, and the others migrate', async () => {
   const [failing, other] = [await addHospital('a'), await addHospital('b')];
   await failing.items.add({ label: null });
+  expectLog(/The migration failed for hospital a/);
   await completeMigrations(server, [addSortKey]);
   expect([await failing.readVersion(), await other.readVersion()]).toEqual([1, 2]);
-  expect(logger.error).toHaveBeenCalledWith(
-    'The migration failed for hospital a',
-    expect.any(Error),
-  );
 });
 
-test.each([
-  ['hospitals', 1],
-  ['messages', 1],
-])('a migration of %s reaches all %i in the format 1 fixture', async (collectionId, count) => {
-  server = await createFixtureServer(1);
-  const getChanges = () => ({ isMigrated: true });
-  await completeMigrations(server, [{ targetVersion: 2, collectionId, getChanges }]);
-  const documents = await readRawDocuments(server.projectId);
-  expect(documents.filter(({ fields }) => 'isMigrated' in fields)).toHaveLength(count);
-});
+test.each(['hospitals', 'messages'])(
+  'a migration reaches the one document in %s of the format 1 fixture',
+  async (collectionId) => {
+    server = await createFixtureServer(1);
+    const getChanges = () => ({ isMigrated: true });
+    await completeMigrations(server, [{ targetVersion: 2, collectionId, getChanges }]);
+    const documents = await readRawDocuments(server.projectId);
+    expect(documents.filter(({ fields }) => 'isMigrated' in fields)).toHaveLength(1);
+  },
+);
 
 test.each([
   ['migration', () => completeMigrations(server, MIGRATIONS)],
@@ -154,9 +148,7 @@ test.each([
   await server.database.doc(`hospitals/${DEMO_HOSPITAL_ID}`).update({ dataFormatVersion });
   const documents = await readRawDocuments(server.projectId);
   server.clock.advanceSeconds(31 * 24 * 3600);
+  expectLog(/has data format \d+, but this release supports up to \d+/);
   await runJob();
   expect(await readRawDocuments(server.projectId)).toEqual(documents);
-  expect(String(jest.mocked(logger.error).mock.lastCall?.[1])).toContain(
-    `has data format ${dataFormatVersion}, but this release supports up to ${DATA_FORMAT_VERSION}`,
-  );
 });
