@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import type { Call } from '../../domain/model/call';
+import { buildCallRef } from '../services/calls/openCallQueries';
 import { openCallsStore } from '../services/calls/openCallsStore';
-import { getHospitalPath } from '../services/firebase/paths';
 import { useLiveDocument, type LiveData } from './useLiveData';
 import { useMemberSession } from './useSession';
 
@@ -9,6 +9,6 @@ import { useMemberSession } from './useSession';
 export function useCall(callId: string): LiveData<Call | null> {
   const { hospital } = useMemberSession();
   const openCall = useStore(openCallsStore, ({ calls }) => calls.find(({ id }) => id === callId));
-  const liveCall = useLiveDocument<Call>(getHospitalPath(hospital.id, 'calls', callId));
+  const liveCall = useLiveDocument(buildCallRef(hospital.id, callId));
   return openCall ? { status: 'ready', data: openCall, retry: liveCall.retry } : liveCall;
 }

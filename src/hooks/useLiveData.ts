@@ -2,7 +2,13 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { RequestError } from '../../domain/errors';
 import { subscribeToDocument, subscribeToQuery } from '../services/firebase/database';
 import { DEFAULT_TIMEOUT_MS } from '../services/firebase/requestErrors';
-import type { Identity, Observer, QuerySpec, Unsubscribe } from '../services/firebase/types';
+import type {
+  DocumentRef,
+  Identity,
+  Observer,
+  QuerySpec,
+  Unsubscribe,
+} from '../services/firebase/types';
 
 type LiveState<Data> =
   | { status: 'loading'; data?: undefined }
@@ -51,7 +57,7 @@ export function useLiveQuery<Model>(
   spec: QuerySpec<Model> | null,
   identity: Identity = 'member',
 ): LiveData<Model[]> {
-  return useSubscription<Model[]>(JSON.stringify(spec), (observer) => {
+  return useSubscription<Model[]>(JSON.stringify({ ...spec, schema: null }), (observer) => {
     if (spec !== null) return subscribeToQuery(spec, observer, { identity });
     observer.onData([]);
     return () => undefined;
@@ -59,10 +65,10 @@ export function useLiveQuery<Model>(
 }
 
 export function useLiveDocument<Model>(
-  path: string,
+  ref: DocumentRef<Model>,
   identity: Identity = 'member',
 ): LiveData<Model | null> {
-  return useSubscription<Model | null>(path, (observer) =>
-    subscribeToDocument(path, observer, { identity }),
+  return useSubscription<Model | null>(ref.path, (observer) =>
+    subscribeToDocument(ref, observer, { identity }),
   );
 }

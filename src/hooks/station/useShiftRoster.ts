@@ -1,11 +1,10 @@
-import type { JobHeartbeat } from '../../../domain/model/alert';
 import {
   buildShiftRoster,
   findUnstaffedDepartmentIds,
   isEscalationJobStale,
 } from '../../../domain/station/shiftRoster';
 import { buildColleagueQuery } from '../../services/staff/staff';
-import { ESCALATION_JOB_PATH } from '../../services/station/escalationJob';
+import { ESCALATION_JOB_REF } from '../../services/station/escalationJob';
 import { useLastConfirmedTime } from '../useConnection';
 import { useLiveDocument, useLiveQuery } from '../useLiveData';
 import { useMemberSession } from '../useSession';
@@ -23,7 +22,7 @@ export function useShiftRoster({ selectedDepartments, openCalls, connectionStatu
   const colleagues = useLiveQuery(
     departmentIds.length > 0 ? buildColleagueQuery(hospital.id, departmentIds) : null,
   );
-  const jobHeartbeat = useLiveDocument<JobHeartbeat>(ESCALATION_JOB_PATH);
+  const jobHeartbeat = useLiveDocument(ESCALATION_JOB_REF);
 
   const onShiftStaff = colleagues.data?.filter(({ onShift }) => onShift) ?? [];
   const { staffIds, devices } = useStaffDevices(

@@ -1,6 +1,11 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
-import { LOG_ACTIONS, type LogCategory, type LogEntry } from '../../../domain/model/logEntry';
+import {
+  LOG_ACTIONS,
+  logEntrySchema,
+  type LogCategory,
+  type LogEntry,
+} from '../../../domain/model/logEntry';
 import { fetchQuery } from '../firebase/database';
 import { getHospitalPath } from '../firebase/paths';
 import type { QuerySpec } from '../firebase/types';
@@ -48,6 +53,7 @@ function buildLogQuery(
   if (lastDay !== null) where.push(['at', '<', startOfDay(addDays(lastDay, 1))]);
   return {
     path: getHospitalPath(hospitalId, 'logEntries'),
+    schema: logEntrySchema,
     where,
     orderBy: [
       ['at', 'desc'],
@@ -69,5 +75,5 @@ export function fetchLogPage(
 
 export function buildFirstAcceptanceQuery(hospitalId: string): QuerySpec<LogEntry> {
   const path = getHospitalPath(hospitalId, 'logEntries');
-  return { path, where: [['action', '==', 'call_accepted']], limit: 1 };
+  return { path, schema: logEntrySchema, where: [['action', '==', 'call_accepted']], limit: 1 };
 }

@@ -1,4 +1,4 @@
-import type { Department } from '../../../domain/model/hospital';
+import { departmentSchema, type Department } from '../../../domain/model/hospital';
 import { BULK_TIMEOUT_MS, defineAdminOperation } from '../firebase/operations';
 import { getHospitalPath } from '../firebase/paths';
 import type { QuerySpec } from '../firebase/types';
@@ -8,5 +8,5 @@ export const updateDepartment = defineAdminOperation('updateDepartment');
 export const deleteDepartment = defineAdminOperation('deleteDepartment', BULK_TIMEOUT_MS);
 
 export function buildDepartmentQuery(hospitalId: string): QuerySpec<Department> {
-  return { path: getHospitalPath(hospitalId, 'departments') };
+  return { path: getHospitalPath(hospitalId, 'departments'), schema: departmentSchema };
 }

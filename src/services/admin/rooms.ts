@@ -1,5 +1,5 @@
 import { buildRoomUrl } from '../../../domain/codes';
-import type { Room } from '../../../domain/model/hospital';
+import { roomSchema, type Room } from '../../../domain/model/hospital';
 import { getAppServices } from '../appServices';
 import { BULK_TIMEOUT_MS, defineAdminOperation } from '../firebase/operations';
 import { getHospitalPath } from '../firebase/paths';
@@ -12,7 +12,7 @@ export const replaceRoomCode = defineAdminOperation('replaceRoomCode');
 export const importRooms = defineAdminOperation('importRooms', BULK_TIMEOUT_MS);
 
 export function buildRoomQuery(hospitalId: string): QuerySpec<Room> {
-  return { path: getHospitalPath(hospitalId, 'rooms') };
+  return { path: getHospitalPath(hospitalId, 'rooms'), schema: roomSchema };
 }
 
 export function buildFirstActiveRoomQuery(hospitalId: string): QuerySpec<Room> {

@@ -1,4 +1,4 @@
-import type { Shift } from '../../../domain/model/shift';
+import { shiftSchema, type Shift } from '../../../domain/model/shift';
 import { defineAdminOperation } from '../firebase/operations';
 import { getHospitalPath } from '../firebase/paths';
 import type { QuerySpec } from '../firebase/types';
@@ -8,6 +8,7 @@ export const saveSchedule = defineAdminOperation('saveSchedule');
 export function buildShiftQuery(hospitalId: string, departmentId: string): QuerySpec<Shift> {
   return {
     path: getHospitalPath(hospitalId, 'shifts'),
+    schema: shiftSchema,
     where: [['departmentId', '==', departmentId]],
   };
 }

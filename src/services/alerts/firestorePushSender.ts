@@ -1,6 +1,6 @@
 import { retry } from 'es-toolkit';
 import { hasErrorCode } from '../../../domain/errors';
-import type { Alert } from '../../../domain/model/alert';
+import { alertSchema, type Alert } from '../../../domain/model/alert';
 import type { AppPushSender } from '../../../domain/pushSender';
 import { deviceStore, registerCurrentDevice } from '../device/deviceRegistration';
 import { subscribeToQuery } from '../firebase/database';
@@ -20,6 +20,7 @@ interface FirestorePushSenderOptions {
 function buildAlertQuery(hospitalId: string, token: string): QuerySpec<Alert> {
   return {
     path: getHospitalPath(hospitalId, 'devices', token, 'alerts'),
+    schema: alertSchema,
     orderBy: [['createdAt', 'desc']],
     limit: MAX_LOADED_ALERTS,
   };

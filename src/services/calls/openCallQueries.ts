@@ -1,8 +1,9 @@
 import { OPEN_STATUSES } from '../../../domain/calls/status';
-import type { Call } from '../../../domain/model/call';
-import type { HelpRequest } from '../../../domain/model/helpRequest';
+import { callSchema, type Call } from '../../../domain/model/call';
+import type { DocumentSchema } from '../../../domain/model/document';
+import { helpRequestSchema, type HelpRequest } from '../../../domain/model/helpRequest';
 import { getHospitalPath } from '../firebase/paths';
-import type { QuerySpec } from '../firebase/types';
+import type { DocumentRef, QuerySpec } from '../firebase/types';
 
 export interface CallScope {
   hospitalId: string;
@@ -11,15 +12,21 @@ export interface CallScope {
   staffId: string | null;
 }
 
+export function buildCallRef(hospitalId: string, callId: string): DocumentRef<Call> {
+  return { path: getHospitalPath(hospitalId, 'calls', callId), schema: callSchema };
+}
+
 /** One query a department: the rules accept a query only if they can prove every result readable. */
 function buildScopedQueries<Model extends Call | HelpRequest>(
   { hospitalId, departmentIds, staffId }: CallScope,
   collection: string,
+  schema: DocumentSchema<Model>,
   statuses: Model['status'][],
 ): QuerySpec<Model>[] {
   const path = getHospitalPath(hospitalId, collection);
   const queries = departmentIds.map((departmentId): QuerySpec<Model> => ({
     path,
+    schema,
     where: [
       ['departmentId', '==', departmentId],
       ['status', 'in', statuses],
@@ -28,6 +35,7 @@ function buildScopedQueries<Model extends Call | HelpRequest>(
   if (staffId !== null) {
     queries.push({
       path,
+      schema,
       where: [
         ['alertedStaffIds', 'array-contains', staffId],
         ['status', 'in', statuses],
@@ -38,9 +46,9 @@ function buildScopedQueries<Model extends Call | HelpRequest>(
 }
 
 export function buildOpenCallQueries(scope: CallScope): QuerySpec<Call>[] {
-  return buildScopedQueries<Call>(scope, 'calls', OPEN_STATUSES);
+  return buildScopedQueries(scope, 'calls', callSchema, OPEN_STATUSES);
 }
 
 export function buildOpenHelpRequestQueries(scope: CallScope): QuerySpec<HelpRequest>[] {
-  return buildScopedQueries<HelpRequest>(scope, 'helpRequests', ['open', 'answered']);
+  return buildScopedQueries(scope, 'helpRequests', helpRequestSchema, ['open', 'answered']);
 }

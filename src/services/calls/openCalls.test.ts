@@ -4,6 +4,7 @@ import { RequestError } from '../../../domain/errors';
 import { buildCall } from '../../../test/support/documents';
 import { buildStaffSession } from '../../../test/support/sessions';
 import { subscribeToQuery } from '../firebase/database';
+import { InvalidDataError } from '../firebase/requestErrors';
 import { sessionStore } from '../session/sessionStore';
 import { startOpenCalls } from './openCalls';
 import { openCallsStore } from './openCallsStore';
@@ -42,6 +43,14 @@ test('the lists are not live until every query has answered', () => {
 test('a failed listener keeps the last calls and reports the error', () => {
   reportCalls([buildCall()]);
   getObservers()[0]?.onError(new RequestError('forbidden', 'Refused'));
+  expect(openCallsStore.getState()).toMatchObject({ status: 'error', calls: [{ id: 'call-1' }] });
+});
+
+test("an invalid call keeps the error shown without hiding another query's new call", () => {
+  reportCalls([]);
+  const [departmentObserver, alertedObserver] = getObservers();
+  departmentObserver?.onError(new InvalidDataError('internal', 'Invalid call'));
+  alertedObserver?.onData([buildCall()]);
   expect(openCallsStore.getState()).toMatchObject({ status: 'error', calls: [{ id: 'call-1' }] });
 });
 

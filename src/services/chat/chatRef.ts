@@ -1,4 +1,4 @@
-import type { Message } from '../../../domain/model/message';
+import { messageSchema, type Message } from '../../../domain/model/message';
 import { getHospitalPath } from '../firebase/paths';
 import type { Identity, QuerySpec } from '../firebase/types';
 
@@ -15,5 +15,10 @@ export function getChatPath({ hospitalId, callId }: ChatRef, ...segments: string
 
 /** The latest `limit` messages, newest first. */
 export function buildMessageQuery(chatRef: ChatRef, limit: number): QuerySpec<Message> {
-  return { path: getChatPath(chatRef, 'messages'), orderBy: [['createdAt', 'desc']], limit };
+  return {
+    path: getChatPath(chatRef, 'messages'),
+    schema: messageSchema,
+    orderBy: [['createdAt', 'desc']],
+    limit,
+  };
 }

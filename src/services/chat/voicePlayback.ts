@@ -1,7 +1,9 @@
+import type { Bytes } from 'firebase/firestore';
+import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 
 import { RequestError } from '../../../domain/errors';
-import type { VoiceFile } from '../../../domain/model/message';
+import { createVoiceFileSchema } from '../../../domain/model/message';
 import { fetchDocument } from '../firebase/database';
 import type { ReadonlyStore } from '../storage/readonlyStore';
 import { getChatPath, type ChatRef } from './chatRef';
@@ -10,6 +12,11 @@ import { createVoicePlayer } from './voicePlayer';
 import type { VoicePlayer } from './voicePlayer.types';
 
 const DOWNLOAD_TIMEOUT_MS = 45_000;
+
+/** Checks the SDK's `Bytes` by shape, since only the lazy Firestore client imports the class. */
+const voiceFileSchema = createVoiceFileSchema(
+  v.custom<Bytes>((value) => v.is(v.object({ toBase64: v.function() }), value)),
+);
 
 /** A voice file on the server, or a recording on this phone. */
 export type VoiceSource = { chatRef: ChatRef; voiceFileId: string } | { uri: string };
@@ -32,7 +39,8 @@ let activeLoad: AbortController | null = null;
 async function loadAudioAsBase64(source: VoiceSource): Promise<string> {
   if ('uri' in source) return readRecordingAsBase64(source.uri);
   const path = getChatPath(source.chatRef, 'voiceFiles', source.voiceFileId);
-  const voiceFile = await fetchDocument<VoiceFile<{ toBase64(): string }>>(path, {
+  const ref = { path, schema: voiceFileSchema };
+  const voiceFile = await fetchDocument(ref, {
     identity: source.chatRef.identity,
     timeoutMs: DOWNLOAD_TIMEOUT_MS,
   });

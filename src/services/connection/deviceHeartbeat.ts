@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import type { Device } from '../../../domain/model/device';
+import { deviceSchema, type Device } from '../../../domain/model/device';
 import { subscribeToDocument, updateDocument } from '../firebase/database';
 import { SERVER_TIME } from '../firebase/types';
 import { MAX_PROBE_TIMEOUT_MS } from './connectionMonitor';
@@ -20,7 +20,8 @@ type LastSeen = Date | null | undefined;
  */
 export function startDeviceHeartbeat(path: string, onMissing: () => void): DeviceHeartbeat {
   const store = createStore<{ lastSeen: LastSeen }>(() => ({ lastSeen: undefined }));
-  const stop = subscribeToDocument<Device>(path, {
+  const ref = { path, schema: deviceSchema };
+  const stop = subscribeToDocument(ref, {
     onData: (device) => {
       store.setState({ lastSeen: device && device.lastSeen });
       if (device === null) onMissing();

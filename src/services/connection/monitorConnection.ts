@@ -1,4 +1,5 @@
 import { AppState } from 'react-native';
+import * as v from 'valibot';
 import { fetchDocument, reconnectFirestore } from '../firebase/database';
 import type { Identity } from '../firebase/types';
 import { checkReachability } from './checkReachability';
@@ -14,7 +15,8 @@ import { subscribeToNetworkChanges } from './networkChanges';
 
 /** Nothing listens to this document: the SDK would answer such a fetch from the listener's data. */
 export function fetchProbeDocument(identity: Identity): Promise<unknown> {
-  return fetchDocument('system/connectionProbe', { identity, timeoutMs: MAX_PROBE_TIMEOUT_MS });
+  const ref = { path: 'system/connectionProbe', schema: v.unknown() };
+  return fetchDocument(ref, { identity, timeoutMs: MAX_PROBE_TIMEOUT_MS });
 }
 
 /** Monitors the Firestore connection of `identity`, and renews it on resume and network change. */

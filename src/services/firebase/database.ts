@@ -4,6 +4,7 @@ import { runRequest, toRequestError } from './requestErrors';
 import {
   SERVER_TIME,
   type DocumentChanges,
+  type DocumentRef,
   type Identity,
   type Observer,
   type QuerySpec,
@@ -51,12 +52,12 @@ function keepListening<Data>(
 
 /** The data is null while the document does not exist. */
 export function subscribeToDocument<Model>(
-  path: string,
+  ref: DocumentRef<Model>,
   observer: Observer<Model | null>,
   { identity = 'member' }: DatabaseOptions = {},
 ): Unsubscribe {
   return keepListening(identity, observer, (client, onError) =>
-    client.listenToDocument(path, (model) => observer.onData(model as Model | null), onError),
+    client.listenToDocument(ref, observer, onError),
   );
 }
 
@@ -66,16 +67,16 @@ export function subscribeToQuery<Model>(
   { identity = 'member' }: DatabaseOptions = {},
 ): Unsubscribe {
   return keepListening(identity, observer, (client, onError) =>
-    client.listenToQuery(spec, (models) => observer.onData(models), onError),
+    client.listenToQuery(spec, observer, onError),
   );
 }
 
 export function fetchDocument<Model>(
-  path: string,
+  ref: DocumentRef<Model>,
   { identity = 'member', timeoutMs }: DatabaseOptions = {},
 ): Promise<Model | null> {
   return runRequest(
-    async () => (await (await loadFirestoreClient(identity)).fetchDocument(path)) as Model | null,
+    async () => (await loadFirestoreClient(identity)).fetchDocument(ref),
     timeoutMs,
   );
 }

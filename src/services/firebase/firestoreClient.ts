@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import type { FirebaseApp } from 'firebase/app';
 import {
   collection,
@@ -19,15 +20,26 @@ import {
   where,
   type DocumentSnapshot,
 } from 'firebase/firestore';
-import { convertTimestamps } from '../../../domain/timestamps';
+import { parseDocument } from '../../../domain/model/document';
 import type { AppServices } from '../appServices';
-import type { QuerySpec } from './types';
+import { InvalidDataError } from './requestErrors';
+import type { DocumentRef, Observer, QuerySpec } from './types';
 
 /** Reports the change from cached to confirmed data even when the documents stay the same. */
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
-function toModel(snapshot: DocumentSnapshot): unknown {
-  return convertTimestamps(snapshot.data()) ?? null;
+function parseSnapshot<Model>({ schema }: DocumentRef<Model>, snapshot: DocumentSnapshot) {
+  try {
+    return parseDocument(schema, snapshot.data(), snapshot.ref.path);
+  } catch (error) {
+    console.warn(error);
+    return new InvalidDataError('internal', String(error));
+  }
+}
+
+function requireValid<Model>(result: Model | InvalidDataError): Model {
+  if (result instanceof InvalidDataError) throw result;
+  return result;
 }
 
 /** Firestore for one identity. Load it through `loadFirestoreClient`. */
@@ -48,46 +60,57 @@ export function createFirestoreClient(app: FirebaseApp, services: AppServices) {
   }
 
   return {
-    listenToDocument: (
-      path: string,
-      onData: (model: unknown) => void,
-      onError: (error: unknown) => void,
+    listenToDocument: <Model>(
+      ref: DocumentRef<Model>,
+      observer: Observer<Model | null>,
+      onFailure: (error: unknown) => void,
     ) =>
       onSnapshot(
-        doc(firestore, path),
+        doc(firestore, ref.path),
         LISTEN_OPTIONS,
         (snapshot) => {
-          if (!snapshot.metadata.fromCache) onData(toModel(snapshot));
+          if (snapshot.metadata.fromCache) return;
+          const result = snapshot.exists() ? parseSnapshot(ref, snapshot) : null;
+          if (result instanceof InvalidDataError) observer.onError(result);
+          else observer.onData(result);
         },
-        onError,
+        onFailure,
       ),
 
     listenToQuery: <Model>(
       spec: QuerySpec<Model>,
-      onData: (models: Model[]) => void,
-      onError: (error: unknown) => void,
+      observer: Observer<Model[]>,
+      onFailure: (error: unknown) => void,
     ) => {
       // An unchanged document keeps its object, so memoized rows do not render again.
-      const models = new Map<string, unknown>();
+      const resultsById = new Map<string, Model | InvalidDataError>();
       return onSnapshot(
         buildQuery(spec),
         LISTEN_OPTIONS,
         (snapshot) => {
           for (const change of snapshot.docChanges()) {
-            if (change.type === 'removed') models.delete(change.doc.id);
-            else models.set(change.doc.id, toModel(change.doc));
+            if (change.type === 'removed') resultsById.delete(change.doc.id);
+            else resultsById.set(change.doc.id, parseSnapshot(spec, change.doc));
           }
-          if (!snapshot.metadata.fromCache)
-            onData(snapshot.docs.map(({ id }) => models.get(id) as Model));
+          if (snapshot.metadata.fromCache) return;
+          const results = snapshot.docs.flatMap(({ id }) => resultsById.get(id) ?? []);
+          const [[error], models] = partition(results, (item) => item instanceof InvalidDataError);
+          observer.onData(models);
+          if (error) observer.onError(error);
         },
-        onError,
+        onFailure,
       );
     },
 
-    fetchDocument: async (path: string) => toModel(await getDocFromServer(doc(firestore, path))),
+    fetchDocument: async <Model>(ref: DocumentRef<Model>) => {
+      const snapshot = await getDocFromServer(doc(firestore, ref.path));
+      return snapshot.exists() ? requireValid(parseSnapshot(ref, snapshot)) : null;
+    },
 
-    fetchQuery: async <Model>(spec: QuerySpec<Model>) =>
-      (await getDocsFromServer(buildQuery(spec))).docs.map(toModel) as Model[],
+    fetchQuery: async <Model>(spec: QuerySpec<Model>) => {
+      const { docs } = await getDocsFromServer(buildQuery(spec));
+      return docs.map((snapshot) => requireValid(parseSnapshot(spec, snapshot)));
+    },
 
     // Unlike updateDoc, a transaction neither shows unconfirmed data nor queues the write offline.
     updateDocument: (path: string, fields: Record<string, unknown>) =>

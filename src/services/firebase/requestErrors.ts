@@ -16,6 +16,9 @@ const SDK_ERROR_CODES: Partial<Record<string, ErrorCode>> = {
   'invalid-argument': 'internal',
 };
 
+/** A stored document does not match its schema. A listener that reports this keeps running. */
+export class InvalidDataError extends RequestError {}
+
 /** Anything but an explicit refusal is `unreachable`: the outcome is unknown and a retry may work. */
 export function toRequestError(error: unknown): RequestError {
   if (error instanceof RequestError) return error;

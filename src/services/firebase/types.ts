@@ -1,4 +1,5 @@
 import type { ErrorCode, ErrorParams, RequestError } from '../../../domain/errors';
+import type { DocumentSchema } from '../../../domain/model/document';
 
 /** Each has its own Firebase app and sign-in, so a room link never replaces a member's session. */
 export type Identity = 'patient' | 'member';
@@ -16,9 +17,14 @@ export interface ErrorDetails {
 type Field<Model> = keyof Model & string;
 type Operator = '==' | '<' | '<=' | '>' | '>=' | 'in' | 'array-contains' | 'array-contains-any';
 
-/** Queries are plain data, so the Firestore SDK can load after the first screen. */
-export interface QuerySpec<Model> {
+/** A document's path, and the schema that parses it when it is read. */
+export interface DocumentRef<Model> {
   path: string;
+  schema: DocumentSchema<Model>;
+}
+
+/** Queries are plain data, so the Firestore SDK can load after the first screen. */
+export interface QuerySpec<Model> extends DocumentRef<Model> {
   where?: [field: Field<Model>, operator: Operator, value: unknown][];
   orderBy?: [field: Field<Model>, direction: 'asc' | 'desc'][];
   /** One value for each `orderBy` field. */
@@ -26,7 +32,10 @@ export interface QuerySpec<Model> {
   limit?: number;
 }
 
-/** Receives only data that the server has confirmed, never the SDK's offline cache. */
+/**
+ * Receives only data that the server has confirmed, never the SDK's offline cache. A query reports
+ * its valid documents and then an InvalidDataError for any other, so one cannot hide the rest.
+ */
 export interface Observer<Data> {
   onData(data: Data): void;
   onError(error: RequestError): void;

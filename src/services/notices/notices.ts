@@ -1,4 +1,4 @@
-import type { Notice } from '../../../domain/model/notice';
+import { noticeSchema, type Notice } from '../../../domain/model/notice';
 import type { Staff } from '../../../domain/model/staff';
 import type { NoticeText } from '../../../domain/requests/notices';
 import { updateDocument } from '../firebase/database';
@@ -9,13 +9,19 @@ import { SERVER_TIME, type QuerySpec } from '../firebase/types';
 export function buildTeamNoticeQuery(hospitalId: string): QuerySpec<Notice> {
   return {
     path: getHospitalPath(hospitalId, 'notices'),
+    schema: noticeSchema,
     orderBy: [['createdAt', 'desc']],
     limit: 50,
   };
 }
 
 export function buildReleaseNoticeQuery(): QuerySpec<Notice> {
-  return { path: 'releaseNotices', orderBy: [['createdAt', 'desc']], limit: 10 };
+  return {
+    path: 'releaseNotices',
+    schema: noticeSchema,
+    orderBy: [['createdAt', 'desc']],
+    limit: 10,
+  };
 }
 
 export function markNoticesRead(hospitalId: string, staffId: string): Promise<void> {

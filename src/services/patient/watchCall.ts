@@ -1,8 +1,8 @@
 import { hasErrorCode } from '../../../domain/errors';
 import type { Call } from '../../../domain/model/call';
+import { buildCallRef } from '../calls/openCallQueries';
 import { monitorConnection } from '../connection/monitorConnection';
 import { subscribeToDocument } from '../firebase/database';
-import { getHospitalPath } from '../firebase/paths';
 import type { Unsubscribe } from '../firebase/types';
 import type { CallReference } from './roomState';
 
@@ -21,8 +21,8 @@ export function watchCall(
   let hasProbeFailed = false;
   const reportConnection = () => onConnectionLost(hasListenerFailed || hasProbeFailed);
 
-  const stopListener = subscribeToDocument<Call>(
-    getHospitalPath(hospitalId, 'calls', callId),
+  const stopListener = subscribeToDocument(
+    buildCallRef(hospitalId, callId),
     {
       onData: (call) => {
         hasListenerFailed = false;

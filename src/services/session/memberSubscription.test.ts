@@ -6,7 +6,7 @@ import { subscribeToMember } from './memberSubscription';
 jest.mock('../firebase/database');
 
 function isReportedAsRevoked(staff: Staff, signInVersion: number): boolean {
-  jest.mocked(subscribeToDocument).mockImplementation((path, observer) => {
+  jest.mocked(subscribeToDocument).mockImplementation(({ path }, observer) => {
     if (path.endsWith(`/staff/${staff.id}`)) observer.onData(staff);
     return jest.fn();
   });

@@ -1,10 +1,13 @@
 import { isEqual } from 'es-toolkit';
 import type { Device } from '../../../domain/model/device';
-import type { Department, Hospital } from '../../../domain/model/hospital';
-import { isSignInRevoked, type Role, type Staff } from '../../../domain/model/staff';
+import { isSignInRevoked, type Staff } from '../../../domain/model/staff';
+import { buildDepartmentQuery } from '../admin/departments';
+import { buildHospitalRef } from '../admin/hospital';
+import { buildDeviceRef } from '../device/devices';
 import { subscribeToDocument, subscribeToQuery } from '../firebase/database';
-import { getHospitalPath } from '../firebase/paths';
 import type { Observer, Unsubscribe } from '../firebase/types';
+import { buildRoleQuery } from '../staff/roles';
+import { buildStaffRef } from '../staff/staff';
 import type { HospitalData, MemberSession } from './sessionStore';
 
 export interface MemberIdentity {
@@ -44,13 +47,13 @@ export function subscribeToMember(
 
   function subscribeToOwnDocument(): Unsubscribe {
     if (isSharedPost) {
-      return subscribeToDocument<Device>(
-        getHospitalPath(hospitalId, 'devices', uid),
+      return subscribeToDocument(
+        buildDeviceRef(hospitalId, uid),
         createObserver((device) => (device ? updateDevice(device) : observer.onData(null))),
       );
     }
-    return subscribeToDocument<Staff>(
-      getHospitalPath(hospitalId, 'staff', uid),
+    return subscribeToDocument(
+      buildStaffRef(hospitalId, uid),
       createObserver((staff) =>
         staff?.status === 'active' && !isSignInRevoked(staff, signInVersion)
           ? updateParts({ own: { status: 'staff', staff } })
@@ -61,20 +64,20 @@ export function subscribeToMember(
 
   const subscriptions = [
     subscribeToOwnDocument(),
-    subscribeToDocument<Hospital>(
-      getHospitalPath(hospitalId),
+    subscribeToDocument(
+      buildHospitalRef(hospitalId),
       createObserver((hospital) => (hospital ? updateParts({ hospital }) : observer.onData(null))),
     ),
-    subscribeToQuery<Department>(
-      { path: getHospitalPath(hospitalId, 'departments') },
+    subscribeToQuery(
+      buildDepartmentQuery(hospitalId),
       createObserver((departments) =>
         updateParts({
           departments: departments.sort((first, second) => first.name.localeCompare(second.name)),
         }),
       ),
     ),
-    subscribeToQuery<Role>(
-      { path: getHospitalPath(hospitalId, 'roles') },
+    subscribeToQuery(
+      buildRoleQuery(hospitalId),
       createObserver((roles) => updateParts({ roles })),
     ),
   ];

@@ -1,4 +1,9 @@
-import { buildInviteUrl, type Invite, type InviteLink } from '../../../domain/model/invite';
+import {
+  buildInviteUrl,
+  inviteSchema,
+  type Invite,
+  type InviteLink,
+} from '../../../domain/model/invite';
 import { getAppServices } from '../appServices';
 import { ACCOUNT_TIMEOUT_MS, defineAdminOperation } from '../firebase/operations';
 import { getHospitalPath } from '../firebase/paths';
@@ -9,7 +14,12 @@ export const revokeInvite = defineAdminOperation('revokeInvite', ACCOUNT_TIMEOUT
 
 /** Newest first. */
 export function buildInviteQuery(hospitalId: string, limit?: number): QuerySpec<Invite> {
-  return { path: getHospitalPath(hospitalId, 'invites'), orderBy: [['createdAt', 'desc']], limit };
+  return {
+    path: getHospitalPath(hospitalId, 'invites'),
+    schema: inviteSchema,
+    orderBy: [['createdAt', 'desc']],
+    limit,
+  };
 }
 
 export function getInviteUrl(link: InviteLink): string {

@@ -1,4 +1,4 @@
-import type { Role } from '../../../domain/model/staff';
+import { roleSchema, type Role } from '../../../domain/model/staff';
 import { ACCOUNT_TIMEOUT_MS, defineAdminOperation } from '../firebase/operations';
 import { getHospitalPath } from '../firebase/paths';
 import type { QuerySpec } from '../firebase/types';
@@ -8,5 +8,5 @@ export const updateRole = defineAdminOperation('updateRole', ACCOUNT_TIMEOUT_MS)
 export const deleteRole = defineAdminOperation('deleteRole', ACCOUNT_TIMEOUT_MS);
 
 export function buildRoleQuery(hospitalId: string): QuerySpec<Role> {
-  return { path: getHospitalPath(hospitalId, 'roles') };
+  return { path: getHospitalPath(hospitalId, 'roles'), schema: roleSchema };
 }

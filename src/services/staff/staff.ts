@@ -1,7 +1,7 @@
-import type { Staff } from '../../../domain/model/staff';
+import { staffSchema, type Staff } from '../../../domain/model/staff';
 import { ACCOUNT_TIMEOUT_MS, defineAdminOperation } from '../firebase/operations';
 import { getHospitalPath } from '../firebase/paths';
-import type { QuerySpec } from '../firebase/types';
+import type { DocumentRef, QuerySpec } from '../firebase/types';
 
 export const createStaff = defineAdminOperation('createStaff', ACCOUNT_TIMEOUT_MS);
 export const updateStaff = defineAdminOperation('updateStaff', ACCOUNT_TIMEOUT_MS);
@@ -13,8 +13,12 @@ export const resetPassword = defineAdminOperation('resetPassword', ACCOUNT_TIMEO
 export const unlockStaff = defineAdminOperation('unlockStaff', ACCOUNT_TIMEOUT_MS);
 export const getLockedStaff = defineAdminOperation('getLockedStaff', ACCOUNT_TIMEOUT_MS);
 
+export function buildStaffRef(hospitalId: string, staffId: string): DocumentRef<Staff> {
+  return { path: getHospitalPath(hospitalId, 'staff', staffId), schema: staffSchema };
+}
+
 export function buildStaffQuery(hospitalId: string): QuerySpec<Staff> {
-  return { path: getHospitalPath(hospitalId, 'staff') };
+  return { path: getHospitalPath(hospitalId, 'staff'), schema: staffSchema };
 }
 
 /** Everyone but rejected applicants. */

@@ -1,9 +1,9 @@
 import { isCallUrgent } from '../../../domain/calls/status';
 import type { Call } from '../../../domain/model/call';
 import { playSoundOnce } from '../audio/ringer';
+import { buildCallRef } from '../calls/openCallQueries';
 import { openCallsStore } from '../calls/openCallsStore';
 import { fetchDocument } from '../firebase/database';
-import { getHospitalPath } from '../firebase/paths';
 import type { Unsubscribe } from '../firebase/types';
 import { addCancelledCall } from './boardStore';
 import { getOpenBoard } from './openBoard';
@@ -13,7 +13,7 @@ export function reportCancelledEmergencies(memberId: string): Unsubscribe {
   let isActive = true;
 
   async function reportIfCancelled({ hospitalId, id }: Call): Promise<void> {
-    const call = await fetchDocument<Call>(getHospitalPath(hospitalId, 'calls', id));
+    const call = await fetchDocument(buildCallRef(hospitalId, id));
     if (!isActive || call?.status !== 'cancelled' || call.statusActorId === memberId) return;
     playSoundOnce('notice');
     addCancelledCall(call);

@@ -1,1 +1,3 @@
-export const ESCALATION_JOB_PATH = 'system/escalationJob';
+import { jobHeartbeatSchema } from '../../../domain/model/alert';
+
+export const ESCALATION_JOB_REF = { path: 'system/escalationJob', schema: jobHeartbeatSchema };
