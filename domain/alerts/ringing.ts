@@ -76,7 +76,7 @@ export function deriveRinging(input: RingingInput): Ringing {
 
   const replacedIds = entries.filter((entry) => entry.replacesAlert).map(({ id }) => id);
   const alerts = deriveRingingAlerts(input).filter(
-    ({ targetId }) => isInBackground || !replacedIds.includes(targetId),
+    ({ requestId }) => isInBackground || !replacedIds.includes(requestId),
   );
 
   const sounds = [...boardSounds, ...alerts.map(({ sound }) => sound)];

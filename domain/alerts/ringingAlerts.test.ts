@@ -36,7 +36,7 @@ function deriveAlerts(overrides: Partial<AlertInput>) {
 describe('a call alert', () => {
   it('rings with the regular sound while the call waits', () => {
     expect(deriveAlerts({})).toMatchObject([
-      { targetId: 'call-1', kind: 'call', sound: 'regular' },
+      { requestId: 'call-1', kind: 'call', sound: 'regular' },
     ]);
   });
 
@@ -122,7 +122,7 @@ describe('a help alert', () => {
     const alerts = [receiveAlert({ ...helpAlert, type: level })];
 
     expect(deriveAlerts({ alerts, helpRequests: [buildHelpRequest({ level })] })).toMatchObject([
-      { targetId: 'help-request-1', kind: 'help', sound },
+      { requestId: 'help-request-1', kind: 'help', sound },
     ]);
   });
 
@@ -165,7 +165,7 @@ describe('an alert whose call has not loaded', () => {
   });
 });
 
-it('does not ring for a one-shot notice about a waiting call', () => {
+it('does not ring for a one-shot alert about a waiting call', () => {
   expect(deriveAlerts({ alerts: [receiveAlert({ kind: 'message' })] })).toEqual([]);
 });
 
@@ -177,9 +177,9 @@ it('puts emergencies first, then the longest wait', () => {
   ];
   const alerts = openCalls.map(({ id }) => receiveAlert({ callId: id }));
 
-  const targetIds = deriveAlerts({ alerts, openCalls }).map(({ targetId }) => targetId);
+  const requestIds = deriveAlerts({ alerts, openCalls }).map(({ requestId }) => requestId);
 
-  expect(targetIds).toEqual(['emergency', 'older', 'newer']);
+  expect(requestIds).toEqual(['emergency', 'older', 'newer']);
 });
 
 it('rings exactly once for each alerted call that is waiting', () => {
@@ -200,9 +200,9 @@ it('rings exactly once for each alerted call that is waiting', () => {
         .filter(({ alertSeconds }) => alertSeconds.length > 0)
         .map(({ id }) => id);
 
-      const targetIds = deriveAlerts({ alerts, openCalls }).map(({ targetId }) => targetId);
+      const requestIds = deriveAlerts({ alerts, openCalls }).map(({ requestId }) => requestId);
 
-      expect(targetIds.sort()).toEqual(expectedIds.sort());
+      expect(requestIds.sort()).toEqual(expectedIds.sort());
     }),
   );
 });

@@ -17,7 +17,7 @@ export type ReceivedAlert = Alert & { receivedAt: Date };
 /** A call or help request that rings on this device. */
 export interface RingingAlert {
   /** The id of the call or help request. */
-  targetId: string;
+  requestId: string;
   kind: RingingKind;
   type: Alert['type'];
   sound: RingSound;
@@ -38,7 +38,7 @@ export interface AlertInput {
   helpRequests: readonly HelpRequest[];
   /** False while the two lists are loading or failed to load, when an absent entry may be open. */
   areListsLoaded: boolean;
-  /** For each target id, the `alertedAt` of the alert that the user last answered or declined. */
+  /** For each request id, the `alertedAt` of the alert that the user last answered or declined. */
   dismissals: Readonly<Record<string, Date>>;
   now: Date;
 }
@@ -73,13 +73,13 @@ function getCallAlertKind(call: Call, staffId: string | null): RingingKind {
 }
 
 function toRingingAlert(alert: ReceivedAlert, input: AlertInput): RingingAlert | null {
-  const targetId = alert.kind === 'help' ? alert.helpRequestId : alert.callId;
-  if (!isRingingKind(alert.kind) || targetId === null) return null;
-  const dismissedAt = input.dismissals[targetId];
+  const requestId = alert.kind === 'help' ? alert.helpRequestId : alert.callId;
+  if (!isRingingKind(alert.kind) || requestId === null) return null;
+  const dismissedAt = input.dismissals[requestId];
   if (dismissedAt && alert.createdAt <= dismissedAt) return null;
 
   const fromPayload: RingingAlert = {
-    targetId,
+    requestId,
     kind: alert.kind,
     type: alert.type,
     sound: getAlertSound(alert.type, alert.loud),
@@ -90,13 +90,13 @@ function toRingingAlert(alert: ReceivedAlert, input: AlertInput): RingingAlert |
     helpRequest: null,
   };
 
-  const helpRequest = input.helpRequests.find(({ id }) => id === targetId);
+  const helpRequest = input.helpRequests.find(({ id }) => id === requestId);
   if (helpRequest) {
     if (helpRequest.status !== 'open') return null;
     return { ...fromPayload, helpRequest, startedAt: helpRequest.createdAt };
   }
 
-  const call = input.openCalls.find(({ id }) => id === targetId);
+  const call = input.openCalls.find(({ id }) => id === requestId);
   if (call) {
     if (!isCallAlertPending(alert, call, input.staffId)) return null;
     return {
@@ -119,18 +119,18 @@ function compareByUrgency(first: RingingAlert, second: RingingAlert): number {
   );
 }
 
-/** What rings on a device: one entry for each unanswered target, most urgent and oldest first. */
+/** What rings on a device: one entry for each unanswered request, most urgent and oldest first. */
 export function deriveRingingAlerts(input: AlertInput): RingingAlert[] {
   const pendingAlerts = input.alerts
     .flatMap((alert) => toRingingAlert(alert, input) ?? [])
     .sort(compareByUrgency);
 
-  // A target keeps its most urgent entry, and the time of its newest one.
-  const alertsByTarget = new Map<string, RingingAlert>();
+  // A request keeps its most urgent entry, and the time of its newest one.
+  const alertsByRequestId = new Map<string, RingingAlert>();
   for (const alert of pendingAlerts) {
-    const keptAlert = alertsByTarget.get(alert.targetId) ?? alert;
+    const keptAlert = alertsByRequestId.get(alert.requestId) ?? alert;
     const alertedAt = alert.alertedAt > keptAlert.alertedAt ? alert.alertedAt : keptAlert.alertedAt;
-    alertsByTarget.set(alert.targetId, { ...keptAlert, alertedAt });
+    alertsByRequestId.set(alert.requestId, { ...keptAlert, alertedAt });
   }
-  return [...alertsByTarget.values()];
+  return [...alertsByRequestId.values()];
 }

@@ -3,22 +3,22 @@ import { useStore } from 'zustand';
 import type { AlertKind } from '../../domain/model/alert';
 import { showToast } from '../services/feedback/toast';
 import { navigationRef } from './navigation/navigationRef';
-import { openTarget } from './navigation/openLink';
-import { alertStore, setPendingTarget, setVisibleChat } from '../services/alerts/alertStore';
+import { openLink } from './navigation/openLink';
+import { alertStore, setPendingLink, setVisibleChat } from '../services/alerts/alertStore';
 import type { Tone } from '../theme';
 
-const NOTICE_TONES: Partial<Record<AlertKind, Tone>> = {
+const ALERT_TONES: Partial<Record<AlertKind, Tone>> = {
   emergency_cancelled: 'warning',
   test: 'success',
 };
 
-export function useNoticeToasts(): void {
+export function useAlertToasts(): void {
   useEffect(
     () =>
-      alertStore.subscribe(({ lastNotice }, previous) => {
-        if (lastNotice === null || lastNotice === previous.lastNotice) return;
-        const { kind, title, body } = lastNotice;
-        showToast(`${title}\n${body}`, NOTICE_TONES[kind] ?? 'primary');
+      alertStore.subscribe(({ lastOneShotAlert }, previous) => {
+        if (lastOneShotAlert === null || lastOneShotAlert === previous.lastOneShotAlert) return;
+        const { kind, title, body } = lastOneShotAlert;
+        showToast(`${title}\n${body}`, ALERT_TONES[kind] ?? 'primary');
       }),
     [],
   );
@@ -33,16 +33,16 @@ export function useVisibleChat(callId: string, isVisible: boolean): void {
   }, [callId, isVisible]);
 }
 
-/** Opens the target of a tapped notification. After a cold start, that waits for the navigator. */
-export function usePendingTargetNavigation(): void {
-  const pendingTarget = useStore(alertStore, (state) => state.pendingTarget);
+/** Opens the link of a tapped notification. After a cold start, that waits for the navigator. */
+export function usePendingLinkNavigation(): void {
+  const pendingLink = useStore(alertStore, (state) => state.pendingLink);
   useEffect(() => {
-    if (pendingTarget === null) return;
-    const openPendingTarget = () => {
-      setPendingTarget(null);
-      openTarget(pendingTarget);
+    if (pendingLink === null) return;
+    const openPendingLink = () => {
+      setPendingLink(null);
+      openLink(pendingLink);
     };
-    if (!navigationRef.isReady()) return navigationRef.addListener('ready', openPendingTarget);
-    openPendingTarget();
-  }, [pendingTarget]);
+    if (!navigationRef.isReady()) return navigationRef.addListener('ready', openPendingLink);
+    openPendingLink();
+  }, [pendingLink]);
 }

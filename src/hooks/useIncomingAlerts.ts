@@ -1,16 +1,16 @@
 import { useStore } from 'zustand';
 import type { RingingAlert } from '../../domain/alerts/ringingAlerts';
 import { runWithErrorToast } from '../services/feedback/runWithErrorToast';
-import { openTarget } from './navigation/openLink';
+import { openLink } from './navigation/openLink';
 import { acceptAlert } from '../services/alerts/alertActions';
 import { dismissAlert } from '../services/alerts/alertStore';
-import { getAlertTarget } from '../services/alerts/alertText';
+import { getAlertLink } from '../services/alerts/alertText';
 import { ringingStore } from '../services/alerts/ringing';
 
 async function acceptAndOpenAlert(alert: RingingAlert): Promise<void> {
   await runWithErrorToast(async () => {
     await acceptAlert(alert);
-    openTarget(getAlertTarget(alert));
+    openLink(getAlertLink(alert));
   });
 }
 

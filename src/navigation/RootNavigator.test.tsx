@@ -13,7 +13,7 @@ import { fetchQuery, subscribeToDocument } from '../services/firebase/database';
 import { sessionStore, type Session } from '../services/session/sessionStore';
 import { navigationRef } from '../hooks/navigation/navigationRef';
 import { NavigatorRoot } from './NavigatorRoot';
-import { openTarget } from '../hooks/navigation/openLink';
+import { openLink } from '../hooks/navigation/openLink';
 import { filterBySession, STACK_SCREENS, TAB_SCREENS } from './screens';
 
 jest.mock('../services/firebase/auth');
@@ -155,10 +155,10 @@ test.each([
   ['a stack screen', `calls/${call.id}`, 'Call for help', { screen: 'call', id: 'call-2' }],
 ] as const)(
   'a sheet of %s is hidden when an alert opens another screen',
-  async (_description, path, buttonName, target) => {
+  async (_description, path, buttonName, link) => {
     await launchApp(ADMIN, `${TEST_WEB_ORIGIN}/${path}`);
     await pressButton(buttonName);
-    await act(async () => openTarget(target));
+    await act(async () => openLink(link));
     expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
   },
 );
@@ -166,7 +166,7 @@ test.each([
 test('a hidden sheet returns with its screen', async () => {
   await launchApp(ADMIN, `${TEST_WEB_ORIGIN}/station`);
   await pressButton('Board options');
-  await act(async () => openTarget({ screen: 'call', id: call.id }));
+  await act(async () => openLink({ screen: 'call', id: call.id }));
   await act(async () => navigationRef.goBack());
   expect(screen.getByRole('heading', { name: 'Board options' })).toBeOnTheScreen();
 });

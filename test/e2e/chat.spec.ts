@@ -96,7 +96,7 @@ test('a message written offline survives a reload and is stored once', async ({
 }) => {
   const { page, network } = await openPatient(hospital.room);
   const call = await callAndOpenChat(page, t, hospital);
-  network.refuseRequests('sendMessage');
+  network.rejectRequests('sendMessage');
   await sendText(page, t, 'I am cold');
   await expect(page.getByText(t('chat.delivery.waiting'))).toBeVisible();
 

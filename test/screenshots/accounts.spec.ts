@@ -16,7 +16,7 @@ test('welcome and sign-in', async ({ hospital, openClient, t }) => {
   await captureWithText(page, t('signIn.subtitle'), 'account-sign-in');
   await submitSignIn(page, t, hospital.document.code);
   await captureWithText(page, t('errors.wrong_details'), 'account-sign-in-refused');
-  network.refuseRequests('signIn');
+  network.rejectRequests('signIn');
   await pressButton(page, t('signIn.submit'));
   await captureWithText(page, t('errors.unreachable'), 'account-sign-in-offline');
   await pressButton(page, t('signIn.forgot.title'));
@@ -88,7 +88,7 @@ test('claiming an invite', async ({ hospital, server, openClient, openMember, t 
 
 test('opening an invite without a connection', async ({ hospital, openClient, t }) => {
   const { page, network } = await openClient({ path: null });
-  network.refuseRequests('getInvite');
+  network.rejectRequests('getInvite');
   await page.goto(
     buildInviteUrl('', { hospitalCode: hospital.document.code, token: 'A'.repeat(24) }),
   );

@@ -151,7 +151,7 @@ test('hospital settings, shifts and chains', async ({ hospital, server, openMemb
   const { page, network } = await openMember(admin, { path: '/admin/hospital' });
 
   await captureWithText(page, t('hospitalSettings.codeHint'), 'admin-hospital');
-  network.refuseRequests('updateHospital');
+  network.rejectRequests('updateHospital');
   await fillField(page, t('hospitalSettings.name'), 'Hillside');
   await pressButton(page, t('common.save'));
   await captureWithText(page, t('errors.unreachable'), 'admin-hospital-save-failed');

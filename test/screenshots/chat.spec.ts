@@ -57,7 +57,7 @@ test('staff chat', async ({ hospital, openMember, t }) => {
   await waitForTranslations(page, t);
   await captureScreen(page, 'chat-staff-conversation');
 
-  network.refuseRequests('sendMessage');
+  network.rejectRequests('sendMessage');
   await sendText(page, t, 'I will close the window and bring a second blanket.');
   await page.getByText(t('chat.delivery.waiting')).waitFor();
   await captureScreen(page, 'chat-staff-offline');
@@ -86,7 +86,7 @@ test('patient chat', async ({ hospital, openPatient, t }) => {
   await page.getByText(t('chat.urgentSent')).waitFor();
   await captureScreen(page, 'chat-patient-urgent');
 
-  network.refuseRequests('sendMessage');
+  network.rejectRequests('sendMessage');
   await page.getByRole('button', { name: t('chat.quickReplies.yes'), exact: true }).click();
   await page.getByText(t('chat.delivery.waiting')).waitFor();
   await captureScreen(page, 'chat-patient-offline');

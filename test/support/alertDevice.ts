@@ -66,7 +66,7 @@ function installFakes(settings: NotificationSettings): void {
     'requestPermission',
     'showRinging',
     'clearRinging',
-    'showNotice',
+    'showOneShot',
     'scheduleDisconnected',
     'cancelDisconnected',
   ] as const) {

@@ -16,7 +16,7 @@ interface AlertButtonsProps {
   onDecline: (alert: RingingAlert) => void;
 }
 
-/** Give it the target's id as `key`, so that the tap guard restarts for each target. */
+/** Give it the request's id as `key`, so that the tap guard restarts for each request. */
 export function AlertButtons({ alert, onAccept, onDecline }: AlertButtonsProps) {
   const { t } = useTranslation();
   const styles = useStyles();

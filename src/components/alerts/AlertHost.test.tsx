@@ -15,7 +15,7 @@ import {
 import { buildCall, buildHelpRequest } from '../../../test/support/documents';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { navigationRef } from '../../hooks/navigation/navigationRef';
-import { openTarget } from '../../hooks/navigation/openLink';
+import { openLink } from '../../hooks/navigation/openLink';
 import { openCallsStore } from '../../services/calls/openCallsStore';
 import { updateDocument } from '../../services/firebase/database';
 import { getStaffSession } from '../../services/session/sessionStore';
@@ -27,7 +27,7 @@ jest.mock('../../services/audio/ringer');
 jest.mock('../../services/firebase/database');
 jest.mock('../../services/firebase/requests');
 
-const CALL_TARGET = { screen: 'call', id: 'call-1' } as const;
+const CALL_LINK = { screen: 'call', id: 'call-1' } as const;
 const EMERGENCY = buildCall({ id: 'call-2', type: 'emergency', roomLabel: '211' });
 
 function renderHost() {
@@ -63,7 +63,7 @@ it('accepts the call and opens it', async () => {
   await pressButton('Accept');
 
   expect(getRequestInputs('acceptCall')).toEqual([{ callId: 'call-1' }]);
-  expect(openTarget).toHaveBeenCalledWith(CALL_TARGET);
+  expect(openLink).toHaveBeenCalledWith(CALL_LINK);
 });
 
 it('ignores a tap in the instant that it appears', async () => {
@@ -164,10 +164,10 @@ it('shows a cancelled emergency as a toast', async () => {
 });
 
 it('opens the call of a notification that was tapped before the screens existed', async () => {
-  await respondToNotification({ action: 'open', target: CALL_TARGET });
+  await respondToNotification({ action: 'open', link: CALL_LINK });
   jest.spyOn(navigationRef, 'isReady').mockReturnValueOnce(true);
 
   renderHost();
 
-  expect(openTarget).toHaveBeenCalledWith(CALL_TARGET);
+  expect(openLink).toHaveBeenCalledWith(CALL_LINK);
 });

@@ -1,11 +1,11 @@
-import { useNoticeToasts, usePendingTargetNavigation } from '../../hooks/useAlertEffects';
+import { useAlertToasts, usePendingLinkNavigation } from '../../hooks/useAlertEffects';
 import { useIncomingAlerts } from '../../hooks/useIncomingAlerts';
 import { IncomingAlert } from './IncomingAlert';
 
 /** Shows alerts above the navigator, which stays mounted beneath them. */
 export function AlertHost() {
-  useNoticeToasts();
-  usePendingTargetNavigation();
+  useAlertToasts();
+  usePendingLinkNavigation();
   const { alerts, accept, decline } = useIncomingAlerts();
   const [mostUrgentAlert] = alerts;
   if (!mostUrgentAlert) return null;

@@ -36,18 +36,18 @@ export function IncomingAlert({ mostUrgentAlert, alerts, ...handlers }: Incoming
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const fontScale = useFontScale();
-  const [selection, setSelection] = useState<{ targetId: string; knownAlerts: RingingAlert[] }>();
+  const [selection, setSelection] = useState<{ requestId: string; knownAlerts: RingingAlert[] }>();
 
   // The keyboard would cover the buttons. The field beneath keeps its text.
   useEffect(() => Keyboard.dismiss(), []);
 
   // A selection lapses when the most urgent alert is new or has become more urgent since.
   const isSelectionCurrent = selection?.knownAlerts.some(
-    ({ targetId, sound }) =>
-      targetId === mostUrgentAlert.targetId && sound === mostUrgentAlert.sound,
+    ({ requestId, sound }) =>
+      requestId === mostUrgentAlert.requestId && sound === mostUrgentAlert.sound,
   );
-  const selectedId = isSelectionCurrent ? selection?.targetId : null;
-  const alert = alerts.find(({ targetId }) => targetId === selectedId) ?? mostUrgentAlert;
+  const selectedId = isSelectionCurrent ? selection?.requestId : null;
+  const alert = alerts.find(({ requestId }) => requestId === selectedId) ?? mostUrgentAlert;
   const otherAlerts = alerts.filter((candidate) => candidate !== alert);
   const hasOthers = otherAlerts.length > 0;
   const iconHeightRatio = ICON_HEIGHT_RATIO[hasOthers ? 'withOthers' : 'alone'];
@@ -74,13 +74,13 @@ export function IncomingAlert({ mostUrgentAlert, alerts, ...handlers }: Incoming
           {hasOthers && (
             <OtherAlerts
               alerts={otherAlerts}
-              onSelect={({ targetId }) => setSelection({ targetId, knownAlerts: alerts })}
+              onSelect={({ requestId }) => setSelection({ requestId, knownAlerts: alerts })}
             />
           )}
         </ScrollView>
         <View style={styles.footer}>
           <SoundBlockedBanner variant="onGradientSecondary" />
-          <AlertButtons key={alert.targetId} alert={alert} {...handlers} />
+          <AlertButtons key={alert.requestId} alert={alert} {...handlers} />
         </View>
       </GradientSurface>
       <ConfirmationHost />

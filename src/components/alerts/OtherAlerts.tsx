@@ -27,7 +27,7 @@ export function OtherAlerts({ alerts, onSelect }: OtherAlertsProps) {
         {t('alert.moreWaiting', { count: alerts.length })}
       </AppText>
       {alerts.slice(0, MAX_LISTED_ALERTS).map((alert) => (
-        <PressableSurface key={alert.targetId} style={styles.row} onPress={() => onSelect(alert)}>
+        <PressableSurface key={alert.requestId} style={styles.row} onPress={() => onSelect(alert)}>
           <IconRow icon={<IconCircle icon={getAlertIcon(alert)} tone="onGradient" size="sm" />}>
             <AppText variant="bodyStrong" tone="onGradient">
               {getAlertLocation(alert)}

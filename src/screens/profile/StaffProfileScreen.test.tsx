@@ -102,7 +102,7 @@ it('shows a test alert that came back from the server as a notification', async 
   await act(() => advanceTime(15_000));
 
   expect(getRequestInputs('sendTestAlert')).toEqual([{ token: DEVICE_TOKEN }]);
-  expect(notifier.showNotice).toHaveBeenCalledWith('test', expect.anything());
+  expect(notifier.showOneShot).toHaveBeenCalledWith('test', expect.anything());
   expect(screen.queryByText(TEST_MISSING)).toBeNull();
 });
 

@@ -7,10 +7,10 @@ import { acceptCall, writeHolderStatus } from '../calls/callActions';
 import { answerHelpRequest } from '../calls/helpActions';
 import { deviceStore } from '../device/deviceRegistration';
 import { sendRequest } from '../firebase/requests';
-import type { NotificationTarget } from '../notifications/notificationLink';
+import type { NotificationLink } from '../notifications/notificationLink';
 import { notifier } from '../notifications/notifier';
 import type { NotificationResponse } from '../notifications/notifier.types';
-import { alertStore, dismissAlert, setPendingTarget } from './alertStore';
+import { alertStore, dismissAlert, setPendingLink } from './alertStore';
 import { enqueueNotificationTask } from './notificationQueue';
 import { ringingStore } from './ringing';
 
@@ -25,14 +25,14 @@ const SETTLED_ERROR_CODES = [
 
 async function sendAcceptance({
   kind,
-  targetId,
+  requestId,
   call,
-}: Pick<RingingAlert, 'kind' | 'targetId' | 'call'>): Promise<void> {
-  if (kind === 'help') return answerHelpRequest(targetId);
-  if (kind === 'arrival_reminder') return writeHolderStatus(targetId, 'with_patient');
+}: Pick<RingingAlert, 'kind' | 'requestId' | 'call'>): Promise<void> {
+  if (kind === 'help') return answerHelpRequest(requestId);
+  if (kind === 'arrival_reminder') return writeHolderStatus(requestId, 'with_patient');
   if (call) return acceptCall(call);
   // This operation also accepts a waiting call, so it is right whatever the call's state.
-  await sendRequest('handleCallRequest', 'acceptUrgentAlert', { callId: targetId });
+  await sendRequest('handleCallRequest', 'acceptUrgentAlert', { callId: requestId });
 }
 
 /** Rejects if the server refuses or is unreachable. The alert then rings on unless it is settled. */
@@ -46,31 +46,31 @@ export async function acceptAlert(alert: RingingAlert): Promise<void> {
   }
 }
 
-function findRingingAlert(target: NotificationTarget): RingingAlert | undefined {
-  return ringingStore.getState().alerts.find(({ targetId }) => targetId === target.id);
+function findRingingAlert(link: NotificationLink): RingingAlert | undefined {
+  return ringingStore.getState().alerts.find(({ requestId }) => requestId === link.id);
 }
 
-async function acceptFromNotification(target: NotificationTarget): Promise<void> {
-  const alert = findRingingAlert(target);
-  const kind = target.screen === 'help' ? 'help' : (target.kind ?? 'call');
+async function acceptFromNotification(link: NotificationLink): Promise<void> {
+  const alert = findRingingAlert(link);
+  const kind = link.screen === 'help' ? 'help' : (link.kind ?? 'call');
   try {
     // Nothing rings yet when the button has launched the app.
-    await (alert ? acceptAlert(alert) : sendAcceptance({ kind, targetId: target.id, call: null }));
+    await (alert ? acceptAlert(alert) : sendAcceptance({ kind, requestId: link.id, call: null }));
   } catch (error) {
-    const content = { title: describeError(i18n.t, error), body: alert?.roomLabel ?? '', target };
+    const content = { title: describeError(i18n.t, error), body: alert?.roomLabel ?? '', link };
     await enqueueNotificationTask(() =>
-      notifier.showNotice('accept_failed', { ...content, sound: 'notice' }),
+      notifier.showOneShot('accept_failed', { ...content, sound: 'notice' }),
     );
   }
 }
 
 export async function handleNotificationResponse({
   action,
-  target,
+  link,
 }: NotificationResponse): Promise<void> {
-  if (action === 'accept') return acceptFromNotification(target);
-  if (action === 'open') return setPendingTarget(target);
-  const alert = findRingingAlert(target);
+  if (action === 'accept') return acceptFromNotification(link);
+  if (action === 'open') return setPendingLink(link);
+  const alert = findRingingAlert(link);
   if (alert) dismissAlert(alert);
 }
 
@@ -81,8 +81,9 @@ export async function sendTestAlert(): Promise<boolean> {
 
   let stopWatching: (() => void) | undefined;
   const arrival = new Promise<boolean>((resolve) => {
-    stopWatching = alertStore.subscribe(({ lastNotice }, previous) => {
-      if (lastNotice !== previous.lastNotice && lastNotice?.kind === 'test') resolve(true);
+    stopWatching = alertStore.subscribe(({ lastOneShotAlert }, previous) => {
+      if (lastOneShotAlert !== previous.lastOneShotAlert && lastOneShotAlert?.kind === 'test')
+        resolve(true);
     });
   });
   try {

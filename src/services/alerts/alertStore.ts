@@ -1,14 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 import type { ReceivedAlert, RingingAlert } from '../../../domain/alerts/ringingAlerts';
 import type { AlertKind } from '../../../domain/model/alert';
-import type { NotificationTarget } from '../notifications/notificationLink';
+import type { NotificationLink } from '../notifications/notificationLink';
 import type { ReadonlyStore } from '../storage/readonlyStore';
 
 /** Open calls repeat their alerts, so the newest ones are enough to restore what rings. */
 export const MAX_LOADED_ALERTS = 200;
 
 /** A one-shot alert, as text. */
-interface AlertNotice {
+interface OneShotAlert {
   kind: AlertKind;
   title: string;
   body: string;
@@ -21,9 +21,9 @@ interface AlertState {
   dismissals: Record<string, Date>;
   /** The call whose chat is on screen. Its messages cause no alert. */
   visibleChatCallId: string | null;
-  lastNotice: AlertNotice | null;
-  /** The target of a tapped notification, until the navigator is ready to open it. */
-  pendingTarget: NotificationTarget | null;
+  lastOneShotAlert: OneShotAlert | null;
+  /** The link of a tapped notification, until the navigator is ready to open it. */
+  pendingLink: NotificationLink | null;
 }
 
 const store = createStore<AlertState>(() => ({
@@ -31,8 +31,8 @@ const store = createStore<AlertState>(() => ({
   receivedAlerts: [],
   dismissals: {},
   visibleChatCallId: null,
-  lastNotice: null,
-  pendingTarget: null,
+  lastOneShotAlert: null,
+  pendingLink: null,
 }));
 
 export const alertStore: ReadonlyStore<AlertState> = store;
@@ -44,15 +44,16 @@ export function addReceivedAlert(alert: ReceivedAlert): void {
 }
 
 /** Silences this device until the next alert for the same call or help request. */
-export function dismissAlert({ targetId, alertedAt }: RingingAlert): void {
-  store.setState(({ dismissals }) => ({ dismissals: { ...dismissals, [targetId]: alertedAt } }));
+export function dismissAlert({ requestId, alertedAt }: RingingAlert): void {
+  store.setState(({ dismissals }) => ({ dismissals: { ...dismissals, [requestId]: alertedAt } }));
 }
 
 export const setListenerStatus = (listenerStatus: AlertState['listenerStatus']) =>
   store.setState({ listenerStatus });
 export const setVisibleChat = (callId: string | null) =>
   store.setState({ visibleChatCallId: callId });
-export const setLastNotice = (lastNotice: AlertNotice) => store.setState({ lastNotice });
-export const setPendingTarget = (pendingTarget: NotificationTarget | null) =>
-  store.setState({ pendingTarget });
+export const setLastOneShotAlert = (lastOneShotAlert: OneShotAlert) =>
+  store.setState({ lastOneShotAlert });
+export const setPendingLink = (pendingLink: NotificationLink | null) =>
+  store.setState({ pendingLink });
 export const resetAlerts = () => store.setState(store.getInitialState());

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { RingingAlert } from '../../../domain/alerts/ringingAlerts';
 import type { Alert } from '../../../domain/model/alert';
 import type { CallType } from '../../../domain/model/call';
-import { HOME_TARGET, type NotificationTarget } from '../notifications/notificationLink';
+import { HOME_LINK, type NotificationLink } from '../notifications/notificationLink';
 import type { ActionLabels, NotificationContent } from '../notifications/notifier.types';
 
 export function isCallType(type: Alert['type']): type is CallType {
@@ -31,9 +31,9 @@ export function getActionLabels(t: TFunction, { kind }: RingingAlert): ActionLab
   return { accept, decline: t('call.action.cannotGo') };
 }
 
-export function getAlertTarget({ kind, targetId }: RingingAlert): NotificationTarget {
-  if (kind === 'arrival_reminder') return { screen: 'call', id: targetId, kind };
-  return { screen: kind === 'help' ? 'help' : 'call', id: targetId };
+export function getAlertLink({ kind, requestId }: RingingAlert): NotificationLink {
+  if (kind === 'arrival_reminder') return { screen: 'call', id: requestId, kind };
+  return { screen: kind === 'help' ? 'help' : 'call', id: requestId };
 }
 
 /** Anyone can read a lock screen, so this names the room and the type, never the reason. */
@@ -48,26 +48,31 @@ export function buildRingingContent(
     title: getAlertTitle(t, alert),
     body: otherCount > 0 ? `${location}\n${remainder}` : location,
     sound: alert.sound,
-    target: getAlertTarget(alert),
+    link: getAlertLink(alert),
   };
 }
 
 /** Null for the kinds that ring until they are answered. */
-export function buildNoticeContent(t: TFunction, alert: Alert): NotificationContent | null {
-  const homeNotice = { body: alert.roomLabel ?? '', sound: 'notice', target: HOME_TARGET } as const;
+export function buildOneShotContent(t: TFunction, alert: Alert): NotificationContent | null {
+  const baseContent = { body: alert.roomLabel ?? '', sound: 'notice', link: HOME_LINK } as const;
   switch (alert.kind) {
     case 'emergency_cancelled':
-      return { ...homeNotice, title: t('alert.emergencyCancelled') };
+      return { ...baseContent, title: t('alert.emergencyCancelled') };
     case 'message':
       return {
-        ...homeNotice,
+        ...baseContent,
         title: t('alert.newMessage'),
-        target: alert.callId === null ? HOME_TARGET : { screen: 'chat', id: alert.callId },
+        link: alert.callId === null ? HOME_LINK : { screen: 'chat', id: alert.callId },
       };
     case 'shift_start':
-      return { ...homeNotice, title: t('alert.shiftStart'), body: t('alert.shiftStartHint') };
+      return { ...baseContent, title: t('alert.shiftStart'), body: t('alert.shiftStartHint') };
     case 'test':
-      return { ...homeNotice, title: t('alert.test'), body: t('alert.testHint'), sound: 'regular' };
+      return {
+        ...baseContent,
+        title: t('alert.test'),
+        body: t('alert.testHint'),
+        sound: 'regular',
+      };
     default:
       return null;
   }

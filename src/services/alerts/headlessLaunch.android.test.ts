@@ -7,7 +7,7 @@ jest.mock('../session/memberServices', () => ({ startMemberServices: jest.fn() }
 
 it('starts the session before handling Accept pressed after the process was killed', async () => {
   const handler = jest.fn();
-  const target = { screen: 'call', id: 'call-1' };
+  const link = { screen: 'call', id: 'call-1' };
   jest.mocked(notifyKit.getInitialNotification).mockResolvedValue(null);
   jest
     .mocked(startMemberServices)
@@ -16,8 +16,8 @@ it('starts the session before handling Accept pressed after the process was kill
 
   await jest.mocked(notifyKit.onBackgroundEvent).mock.lastCall?.[0]({
     type: EventType.ACTION_PRESS,
-    detail: { pressAction: { id: 'accept' }, notification: { data: target } },
+    detail: { pressAction: { id: 'accept' }, notification: { data: link } },
   });
 
-  expect(handler).toHaveBeenCalledWith({ action: 'accept', target });
+  expect(handler).toHaveBeenCalledWith({ action: 'accept', link });
 });

@@ -5,31 +5,31 @@ import { i18n } from '../../i18n/language';
 import { playSoundOnce } from '../audio/ringer';
 import { notifier } from '../notifications/notifier';
 import { getServerTime } from '../serverClock';
-import { addReceivedAlert, alertStore, setLastNotice } from './alertStore';
-import { buildNoticeContent } from './alertText';
+import { addReceivedAlert, alertStore, setLastOneShotAlert } from './alertStore';
+import { buildOneShotContent } from './alertText';
 import { enqueueNotificationTask } from './notificationQueue';
 
-/** A device that was switched off does not replay the notices of a whole shift. */
-const MAX_NOTICE_AGE_MS = 10 * 60_000;
+/** A device that was switched off does not replay the one-shot alerts of a whole shift. */
+const MAX_ONE_SHOT_AGE_MS = 10 * 60_000;
 
-function presentNotice(alert: Alert): void {
+function presentOneShotAlert(alert: Alert): void {
   const ageMs = getServerTime().getTime() - alert.createdAt.getTime();
-  const content = buildNoticeContent(i18n.t, alert);
-  if (!content || alert.acknowledgedAt || ageMs > MAX_NOTICE_AGE_MS) return;
+  const content = buildOneShotContent(i18n.t, alert);
+  if (!content || alert.acknowledgedAt || ageMs > MAX_ONE_SHOT_AGE_MS) return;
 
   const isVisible = AppState.currentState === 'active';
   const isChatVisible = isVisible && alert.callId === alertStore.getState().visibleChatCallId;
   if (alert.kind === 'message' && isChatVisible) return;
 
   playSoundOnce(content.sound);
-  setLastNotice({ kind: alert.kind, title: content.title, body: content.body });
+  setLastOneShotAlert({ kind: alert.kind, title: content.title, body: content.body });
   // A visible app shows a toast instead, but a test has to exercise the notification too.
   if (!isVisible || alert.kind === 'test') {
-    void enqueueNotificationTask(() => notifier.showNotice(alert.kind, content));
+    void enqueueNotificationTask(() => notifier.showOneShot(alert.kind, content));
   }
 }
 
 export function receiveAlert(alert: Alert): void {
-  if (!isRingingKind(alert.kind)) return presentNotice(alert);
+  if (!isRingingKind(alert.kind)) return presentOneShotAlert(alert);
   addReceivedAlert({ ...alert, receivedAt: getServerTime() });
 }

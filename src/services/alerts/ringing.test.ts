@@ -27,7 +27,7 @@ jest.mock('../audio/ringer');
 jest.mock('../firebase/database');
 jest.mock('../firebase/requests');
 
-const CALL_TARGET = { screen: 'call', id: 'call-1' } as const;
+const CALL_LINK = { screen: 'call', id: 'call-1' } as const;
 
 beforeEach(() => startAlertDevice());
 afterEach(stopAlertDevice);
@@ -40,7 +40,7 @@ describe('on a locked phone', () => {
 
     expect(getRingingSound()).toBe('emergency');
     expect(notifier.showRinging).toHaveBeenLastCalledWith(
-      { title: 'Emergency', body: '211', sound: 'emergency', target: CALL_TARGET },
+      { title: 'Emergency', body: '211', sound: 'emergency', link: CALL_LINK },
       { accept: 'Accept', decline: 'Can’t go' },
     );
   });
@@ -86,14 +86,14 @@ describe('on a locked phone', () => {
   it('accepts from the notification', async () => {
     await deliverCall(buildCall());
 
-    await respondToNotification({ action: 'accept', target: CALL_TARGET });
+    await respondToNotification({ action: 'accept', link: CALL_LINK });
 
     expect(getRequestInputs('acceptCall')).toEqual([{ callId: 'call-1' }]);
     expect(getRingingSound()).toBeNull();
   });
 
   it('accepts from a notification before the call has loaded', async () => {
-    await respondToNotification({ action: 'accept', target: CALL_TARGET });
+    await respondToNotification({ action: 'accept', link: CALL_LINK });
 
     expect(getRequestInputs('acceptUrgentAlert')).toEqual([{ callId: 'call-1' }]);
   });
@@ -101,7 +101,7 @@ describe('on a locked phone', () => {
   it('marks the arrival from a reminder that launched the app', async () => {
     await respondToNotification({
       action: 'accept',
-      target: { ...CALL_TARGET, kind: 'arrival_reminder' },
+      link: { ...CALL_LINK, kind: 'arrival_reminder' },
     });
 
     expect(updateDocument).toHaveBeenCalledWith(
@@ -115,7 +115,7 @@ describe('on a locked phone', () => {
     await deliverAlert({ kind: 'arrival_reminder' });
     jest.mocked(updateDocument).mockRejectedValueOnce(new RequestError('forbidden', 'Denied'));
 
-    await respondToNotification({ action: 'accept', target: CALL_TARGET });
+    await respondToNotification({ action: 'accept', link: CALL_LINK });
 
     expect(getRingingSound()).toBeNull();
   });
@@ -124,17 +124,17 @@ describe('on a locked phone', () => {
     await deliverCall(buildCall());
     setRequestError('acceptCall', new RequestError('unreachable', 'Timed out'));
 
-    await respondToNotification({ action: 'accept', target: CALL_TARGET });
+    await respondToNotification({ action: 'accept', link: CALL_LINK });
 
     expect(getRingingSound()).toBe('regular');
-    expect(jest.mocked(notifier.showNotice).mock.lastCall?.[1].title).toBe(
+    expect(jest.mocked(notifier.showOneShot).mock.lastCall?.[1].title).toBe(
       'Can’t reach the server, try again',
     );
   });
 
   it('is silent after "Can’t go" until the next alert', async () => {
     await deliverCall(buildCall());
-    await respondToNotification({ action: 'decline', target: CALL_TARGET });
+    await respondToNotification({ action: 'decline', link: CALL_LINK });
     await advanceTime(90_000);
     expect(getRingingSound()).toBeNull();
 
@@ -147,18 +147,18 @@ describe('on a locked phone', () => {
     ['message', 'New message', { screen: 'chat', id: 'call-1' }],
     ['emergency_cancelled', 'Emergency cancelled', { screen: 'home', id: '' }],
     ['shift_start', 'Your shift is starting', { screen: 'home', id: '' }],
-  ] as const)('shows a %s alert once, without ringing', async (kind, title, target) => {
+  ] as const)('shows a %s alert once, without ringing', async (kind, title, link) => {
     await deliverAlert({ kind });
 
-    expect(jest.mocked(notifier.showNotice).mock.calls).toMatchObject([[kind, { title, target }]]);
+    expect(jest.mocked(notifier.showOneShot).mock.calls).toMatchObject([[kind, { title, link }]]);
     expect(playSoundOnce).toHaveBeenCalledWith('notice');
     expect(getRingingSound()).toBeNull();
   });
 
-  it('does not repeat a notice that was acknowledged before a restart', async () => {
+  it('does not repeat a one-shot alert that was acknowledged before a restart', async () => {
     await deliverAlert({ kind: 'message', acknowledgedAt: new Date() });
 
-    expect(notifier.showNotice).not.toHaveBeenCalled();
+    expect(notifier.showOneShot).not.toHaveBeenCalled();
   });
 });
 
@@ -198,7 +198,7 @@ it('leaves a call to the station board only while the app is visible', async () 
 
   await setAppState('background');
 
-  expect(ringingStore.getState().alerts).toMatchObject([{ targetId: 'call-1' }]);
+  expect(ringingStore.getState().alerts).toMatchObject([{ requestId: 'call-1' }]);
   expect(getRingingSound()).toBe('regular');
 });
 

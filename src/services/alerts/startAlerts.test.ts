@@ -185,7 +185,7 @@ describe('a sign-out', () => {
 
   it('by the server shows a notification', async () => {
     await signOutDevice(true);
-    expect(notifier.showNotice).toHaveBeenCalledWith(
+    expect(notifier.showOneShot).toHaveBeenCalledWith(
       'revoked',
       expect.objectContaining({ title: 'This device no longer gets calls' }),
     );
@@ -193,6 +193,6 @@ describe('a sign-out', () => {
 
   it('by the user shows none', async () => {
     await signOutDevice(false);
-    expect(notifier.showNotice).not.toHaveBeenCalled();
+    expect(notifier.showOneShot).not.toHaveBeenCalled();
   });
 });

@@ -2,7 +2,7 @@ import { DEVICE_OFFLINE_SECONDS } from '../../../domain/limits';
 import { i18n } from '../../i18n/language';
 import { connectionStore } from '../connection/connectionStore';
 import type { Unsubscribe } from '../firebase/types';
-import { HOME_TARGET } from '../notifications/notificationLink';
+import { HOME_LINK } from '../notifications/notificationLink';
 import { notifier } from '../notifications/notifier';
 import { sessionStore, type Session } from '../session/sessionStore';
 import { alertStore } from './alertStore';
@@ -18,19 +18,19 @@ function scheduleWarning(): Promise<void> {
       title: i18n.t('alert.disconnected'),
       body: i18n.t('alert.disconnectedHint'),
       sound: 'connection_lost',
-      target: HOME_TARGET,
+      link: HOME_LINK,
     },
     DEVICE_OFFLINE_SECONDS,
   );
 }
 
 /** The sign-in screen says the same, but nobody sees it on a phone in a pocket. */
-function showRevocationNotice(): Promise<void> {
-  return notifier.showNotice('revoked', {
+function showRevocationNotification(): Promise<void> {
+  return notifier.showOneShot('revoked', {
     title: i18n.t('signIn.revoked.title'),
     body: i18n.t('signIn.revoked.message'),
     sound: 'connection_lost',
-    target: HOME_TARGET,
+    link: HOME_LINK,
   });
 }
 
@@ -59,7 +59,7 @@ export function startSupervision(): Unsubscribe {
     void enqueueNotificationTask(notifier.cancelDisconnected);
     const { session } = sessionStore.getState();
     if (session.status === 'signedOut' && session.wasRevoked) {
-      void enqueueNotificationTask(showRevocationNotice);
+      void enqueueNotificationTask(showRevocationNotification);
     }
   };
 }

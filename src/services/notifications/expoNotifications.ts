@@ -24,7 +24,7 @@ export function toContentInput(
   return {
     title: content.title,
     body: content.body,
-    data: content.target,
+    data: content.link,
     sound: getSoundFileName(content.sound),
     interruptionLevel: content.sound === 'notice' ? 'active' : 'timeSensitive',
   };

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** What a notification refers to. It is stored in the notification, so it outlives the process. */
-const notificationTargetSchema = z.object({
+const notificationLinkSchema = z.object({
   screen: z.enum(['call', 'chat', 'help', 'home']),
   /** The call's id for `call` and `chat`, the help request's id for `help`, otherwise empty. */
   id: z.string(),
@@ -9,11 +9,11 @@ const notificationTargetSchema = z.object({
   kind: z.literal('arrival_reminder').optional(),
 });
 
-export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
+export type NotificationLink = z.infer<typeof notificationLinkSchema>;
 
-export const HOME_TARGET: NotificationTarget = { screen: 'home', id: '' };
+export const HOME_LINK: NotificationLink = { screen: 'home', id: '' };
 
 /** A notification posted by an earlier version of the app may hold other data. */
-export function parseNotificationTarget(data: unknown): NotificationTarget {
-  return notificationTargetSchema.catch(HOME_TARGET).parse(data);
+export function parseNotificationLink(data: unknown): NotificationLink {
+  return notificationLinkSchema.catch(HOME_LINK).parse(data);
 }

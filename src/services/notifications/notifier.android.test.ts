@@ -15,7 +15,7 @@ const EMERGENCY: NotificationContent = {
   title: 'Emergency',
   body: '211',
   sound: 'emergency',
-  target: { screen: 'call', id: 'call-1' },
+  link: { screen: 'call', id: 'call-1' },
 };
 
 function setEmergencyChannel(overrides: Partial<Notifications.NotificationChannel>) {
@@ -94,23 +94,23 @@ it('reports Accept pressed while the app is in the background', async () => {
 
   await handleEvent?.({
     type: EventType.ACTION_PRESS,
-    detail: { pressAction: { id: 'accept' }, notification: { data: EMERGENCY.target } },
+    detail: { pressAction: { id: 'accept' }, notification: { data: EMERGENCY.link } },
   });
 
-  expect(handler).toHaveBeenCalledWith({ action: 'accept', target: EMERGENCY.target });
+  expect(handler).toHaveBeenCalledWith({ action: 'accept', link: EMERGENCY.link });
 });
 
 it('reports the tap that launched the app', async () => {
   jest.mocked(notifyKit.getInitialNotification).mockResolvedValue({
     pressAction: { id: 'open' },
-    notification: { data: EMERGENCY.target },
+    notification: { data: EMERGENCY.link },
   });
 
   const response = await new Promise((resolve) => {
     notifier.onResponse(async (launchResponse) => resolve(launchResponse));
   });
 
-  expect(response).toEqual({ action: 'open', target: EMERGENCY.target });
+  expect(response).toEqual({ action: 'open', link: EMERGENCY.link });
 });
 
 it.each([

@@ -21,7 +21,7 @@ import {
   scheduleDisconnected,
   toPermission,
 } from './expoNotifications';
-import { parseNotificationTarget } from './notificationLink';
+import { parseNotificationLink } from './notificationLink';
 import type {
   NotificationContent,
   NotificationResponse,
@@ -69,7 +69,7 @@ function buildNotification(id: string, content: NotificationContent): Notificati
     id,
     title: content.title,
     body: content.body,
-    data: content.target,
+    data: content.link,
     android: {
       channelId: CHANNEL_IDS[content.sound],
       category: isAlarm ? AndroidCategory.ALARM : AndroidCategory.MESSAGE,
@@ -87,7 +87,7 @@ export async function handleNotificationEvent({ type, detail }: Event): Promise<
   if (type !== EventType.PRESS && type !== EventType.ACTION_PRESS) return;
   await responseHandler?.({
     action: parseNotificationAction(detail.pressAction?.id),
-    target: parseNotificationTarget(detail.notification?.data),
+    link: parseNotificationLink(detail.notification?.data),
   });
 }
 
@@ -146,7 +146,7 @@ export const notifier: Notifier = {
     return notifyKit.cancelNotification(RINGING_NOTIFICATION_ID);
   },
 
-  async showNotice(id, content) {
+  async showOneShot(id, content) {
     await notifyKit.displayNotification(buildNotification(id, content));
   },
 

@@ -7,7 +7,7 @@ const EMERGENCY: NotificationContent = {
   title: 'Emergency',
   body: '211',
   sound: 'emergency',
-  target: { screen: 'call', id: 'call-1' },
+  link: { screen: 'call', id: 'call-1' },
 };
 
 function buildResponse(actionIdentifier: string, data: unknown) {
@@ -52,19 +52,19 @@ it('reports Accept pressed on the notification', () => {
   notifier.onResponse(handler);
   const { lastCall } = jest.mocked(Notifications.addNotificationResponseReceivedListener).mock;
 
-  lastCall?.[0](buildResponse('accept', EMERGENCY.target));
+  lastCall?.[0](buildResponse('accept', EMERGENCY.link));
 
-  expect(handler).toHaveBeenCalledWith({ action: 'accept', target: EMERGENCY.target });
+  expect(handler).toHaveBeenCalledWith({ action: 'accept', link: EMERGENCY.link });
 });
 
 it('reports the tap that launched the app', () => {
-  const tap = buildResponse('expo.modules.notifications.actions.DEFAULT', EMERGENCY.target);
+  const tap = buildResponse('expo.modules.notifications.actions.DEFAULT', EMERGENCY.link);
   jest.mocked(Notifications.getLastNotificationResponse).mockReturnValueOnce(tap);
   const handler = jest.fn();
 
   notifier.onResponse(handler);
 
-  expect(handler).toHaveBeenCalledWith({ action: 'open', target: EMERGENCY.target });
+  expect(handler).toHaveBeenCalledWith({ action: 'open', link: EMERGENCY.link });
 });
 
 it('opens the home screen for a notification with unknown data', () => {
@@ -74,7 +74,7 @@ it('opens the home screen for a notification with unknown data', () => {
 
   notifier.onResponse(handler);
 
-  expect(handler).toHaveBeenCalledWith({ action: 'open', target: { screen: 'home', id: '' } });
+  expect(handler).toHaveBeenCalledWith({ action: 'open', link: { screen: 'home', id: '' } });
 });
 
 it('counts notifications without sound as a blocked emergency sound', async () => {

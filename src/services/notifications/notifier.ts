@@ -9,7 +9,7 @@ import {
   toContentInput,
   toPermission,
 } from './expoNotifications';
-import { parseNotificationTarget } from './notificationLink';
+import { parseNotificationLink } from './notificationLink';
 import type { Notifier } from './notifier.types';
 
 const RINGING_CATEGORY_ID = 'ringing';
@@ -58,7 +58,7 @@ export const notifier: Notifier = {
 
   clearRinging: () => Notifications.dismissNotificationAsync(RINGING_NOTIFICATION_ID),
 
-  async showNotice(id, content) {
+  async showOneShot(id, content) {
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: toContentInput(content),
@@ -76,7 +76,7 @@ export const notifier: Notifier = {
       Notifications.clearLastNotificationResponse();
       void handler({
         action: parseNotificationAction(response.actionIdentifier),
-        target: parseNotificationTarget(response.notification.request.content.data),
+        link: parseNotificationLink(response.notification.request.content.data),
       });
     }
 

@@ -1,5 +1,5 @@
 import type { SoundName } from '../../../domain/alerts/sounds';
-import type { NotificationTarget } from './notificationLink';
+import type { NotificationLink } from './notificationLink';
 
 /** Each sound has its own Android channel. */
 export type NotificationSound = Exclude<SoundName, 'silence'>;
@@ -8,14 +8,14 @@ export type NotificationContent = {
   title: string;
   body: string;
   sound: NotificationSound;
-  target: NotificationTarget;
+  link: NotificationLink;
 };
 
 export type ActionLabels = { accept: string; decline: string };
 
 export type NotificationAction = 'open' | 'accept' | 'decline';
 
-export type NotificationResponse = { action: NotificationAction; target: NotificationTarget };
+export type NotificationResponse = { action: NotificationAction; link: NotificationLink };
 
 /** `prompt`: the system would show its dialog. `denied`: only the system settings can grant it. */
 export type NotificationPermission = 'granted' | 'prompt' | 'denied' | 'unsupported';
@@ -40,7 +40,7 @@ export type Notifier = {
   showRinging(content: NotificationContent, labels: ActionLabels): Promise<void>;
   clearRinging(): Promise<void>;
   /** Shows a notification that sounds once, replacing an earlier one with the same `id`. */
-  showNotice(id: string, content: NotificationContent): Promise<void>;
+  showOneShot(id: string, content: NotificationContent): Promise<void>;
   /** Replaces the pending disconnection warning. The system shows it even if the app was killed. */
   scheduleDisconnected(content: NotificationContent, delaySeconds: number): Promise<void>;
   cancelDisconnected(): Promise<void>;

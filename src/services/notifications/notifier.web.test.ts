@@ -6,7 +6,7 @@ const EMERGENCY: NotificationContent = {
   title: 'Emergency',
   body: '211',
   sound: 'emergency',
-  target: { screen: 'call', id: 'call-1' },
+  link: { screen: 'call', id: 'call-1' },
 };
 
 const openNotifications = new Set<FakeNotification>();
@@ -63,7 +63,7 @@ it('opens the call when its notification is clicked', async () => {
 
   openNotifications.forEach((notification) => notification.dispatchEvent(new Event('click')));
 
-  expect(handler).toHaveBeenCalledWith({ action: 'open', target: EMERGENCY.target });
+  expect(handler).toHaveBeenCalledWith({ action: 'open', link: EMERGENCY.link });
 });
 
 it('reports notifications as unsupported on an insecure origin', async () => {

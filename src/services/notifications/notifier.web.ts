@@ -21,7 +21,7 @@ function closeNotification(id: string): void {
 }
 
 /** Notifications are silent because the ringer plays the sound. A focused page shows its own UI. */
-function showNotification(id: string, { title, body, sound, target }: NotificationContent): void {
+function showNotification(id: string, { title, body, sound, link }: NotificationContent): void {
   closeNotification(id);
   if (getPermission() !== 'granted' || document.hasFocus()) return;
 
@@ -30,7 +30,7 @@ function showNotification(id: string, { title, body, sound, target }: Notificati
   notification.addEventListener('click', () => {
     window.focus();
     closeNotification(id);
-    void responseHandler?.({ action: 'open', target });
+    void responseHandler?.({ action: 'open', link });
   });
   shownNotifications.set(id, notification);
 }
@@ -59,7 +59,7 @@ export const notifier: Notifier = {
     closeNotification(RINGING_NOTIFICATION_ID);
   },
 
-  async showNotice(id, content) {
+  async showOneShot(id, content) {
     showNotification(id, content);
   },
 

@@ -65,7 +65,7 @@ export class ClientNetwork {
   }
 
   /** The next `count` requests for `operation` fail without reaching the server. */
-  refuseRequests(operation: string, count = Infinity): void {
+  rejectRequests(operation: string, count = Infinity): void {
     this.faults.set(operation, { fault: 'refuse', remainingCount: count });
   }
 

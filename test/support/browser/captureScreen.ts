@@ -3,7 +3,7 @@ import { expect, test, type Locator, type Page } from '@playwright/test';
 import { ROOT_DIRECTORY } from '../../../scripts/lib/paths';
 import { findAccessibilityViolations, findBrokenWords, findOverflowingText } from './accessibility';
 import type { AppOptions } from './fixtures';
-import { imitateFontScale } from './fontScale';
+import { emulateFontScale } from './fontScale';
 import { emulatePhoneInsets, findContentUnderInsets, PHONE_CUTOUT_STYLE } from './safeArea';
 import { VIEWPORTS } from './site';
 
@@ -62,7 +62,7 @@ export async function captureScreen(
     await page.setViewportSize(VIEWPORTS[size]);
     await page.emulateMedia({ colorScheme });
     const restoreFontScale =
-      fontScale === undefined ? null : await imitateFontScale(page, fontScale);
+      fontScale === undefined ? null : await emulateFontScale(page, fontScale);
     const isPhone = size === 'phone' || size === 'smallPhone';
     const resetInsets = isPhone ? await emulatePhoneInsets(page) : null;
     await page.waitForTimeout(LAYOUT_DELAY_MS);

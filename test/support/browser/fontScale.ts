@@ -16,7 +16,7 @@ interface Fiber {
  * line heights are multiplied by it, within `allowFontScaling` and `maxFontSizeMultiplier`.
  * Returns a function that restores the page.
  */
-export async function imitateFontScale(
+export async function emulateFontScale(
   page: Page,
   fontScale: number,
 ): Promise<() => Promise<void>> {
