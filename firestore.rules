@@ -84,8 +84,15 @@ service cloud.firestore {
         return belongsTo(hospitalId) && request.auth.uid == uid;
       }
 
+      // The default mirrors `deviceSchema` in domain/model/device.ts. A post can write neither field.
+      function getGrantedDepartmentIds(post) {
+        return post.get('grantedDepartmentIds', post.departmentIds);
+      }
+
       function getDepartmentIds() {
-        return getCallerDocument(hospitalId, hasSharedPostClaim() ? 'devices' : 'staff').departmentIds;
+        return hasSharedPostClaim()
+          ? getGrantedDepartmentIds(getCallerDocument(hospitalId, 'devices'))
+          : getCallerDocument(hospitalId, 'staff').departmentIds;
       }
 
       // `target` is a call or a help request.

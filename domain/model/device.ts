@@ -5,7 +5,7 @@ import { dateSchema } from './document';
 export const DEVICE_PLATFORMS = ['android', 'ios', 'web'] as const;
 export type DevicePlatform = (typeof DEVICE_PLATFORMS)[number];
 
-export const deviceSchema = v.object({
+const storedDeviceSchema = v.object({
   /** A personal device's push token, or a shared post's Firebase Auth uid. */
   id: v.string(),
   hospitalId: v.string(),
@@ -16,14 +16,26 @@ export const deviceSchema = v.object({
   name: v.nullable(v.string()),
   platform: v.picklist(DEVICE_PLATFORMS),
   /**
-   * The departments whose board this device shows. The server grants them to a shared post; a
-   * personal device reports them in its heartbeat while its board is open.
+   * The departments whose board is open on this device, which grants nothing. A personal device
+   * reports them in its heartbeat; a shared post's board is always open.
    */
   departmentIds: v.array(v.string()),
+  /** The departments that a shared post may read, set by the server. Empty on a personal device. */
+  grantedDepartmentIds: v.optional(v.array(v.string())),
   notificationsGranted: v.boolean(),
   lastSeen: dateSchema,
   createdAt: dateSchema,
 });
+
+/** In data format 1, a shared post's `departmentIds` were also its grant. The rules mirror this. */
+export const deviceSchema = v.pipe(
+  storedDeviceSchema,
+  v.transform((device) => ({
+    ...device,
+    grantedDepartmentIds:
+      device.grantedDepartmentIds ?? (device.sharedPost ? device.departmentIds : []),
+  })),
+);
 export type Device = v.InferOutput<typeof deviceSchema>;
 
 export function isDeviceOnline(device: Pick<Device, 'lastSeen'>, now: Date): boolean {

@@ -64,6 +64,7 @@ describe('a personal device', () => {
   test.each([
     ['a client time', { lastSeen: new Date(2100, 0) }],
     ['a board of another department', { departmentIds: ['department-2'] }],
+    ['a grant of departments', { grantedDepartmentIds: ['department-1'] }],
     ['a notification permission', { notificationsGranted: false }],
     ['shared-post status', { sharedPost: true }],
     ['another owner', { staffId: 'colleague' }],
@@ -79,11 +80,8 @@ describe('a shared post', () => {
     expect(await listWriters('devices/post', { lastSeen: serverTimestamp() })).toEqual(['post']);
   });
 
-  test('cannot widen its departments', async () => {
-    const changes = {
-      lastSeen: serverTimestamp(),
-      departmentIds: ['department-1', 'department-2'],
-    };
+  test.each(['departmentIds', 'grantedDepartmentIds'])('cannot widen its %s', async (field) => {
+    const changes = { lastSeen: serverTimestamp(), [field]: ['department-1', 'department-2'] };
     expect(await listWriters('devices/post', changes)).toEqual([]);
   });
 });

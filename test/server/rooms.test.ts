@@ -1,3 +1,4 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import { range } from 'es-toolkit';
 import { inviteSchema } from '../../domain/model/invite';
 import {
@@ -177,6 +178,17 @@ describe('departments', () => {
 
     await expect(deleteDepartment()).rejects.toMatchObject({ code: 'has_open_calls' });
     expect(await readRooms()).toHaveLength(1);
+  });
+
+  test('a shared post of data format 1 keeps the grant of its other department', async () => {
+    const { id: otherId } = await hospital.addDepartment({ name: 'Oncology' });
+    const post = await hospital.addSharedPost({ departmentIds: [departmentId, otherId] });
+    const { devices } = hospital.collections;
+    await devices.doc(post.id).update({ grantedDepartmentIds: FieldValue.delete() });
+
+    await deleteDepartment();
+
+    expect(await readQuery(devices)).toMatchObject([{ grantedDepartmentIds: [otherId] }]);
   });
 
   test('deletion leaves no reference in staff, shifts, invites or devices', async () => {

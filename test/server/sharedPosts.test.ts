@@ -63,7 +63,10 @@ describe('createSharedPost', () => {
       buildInput([surgery.id]),
     );
 
-    expect((await readDevice(deviceId))?.departmentIds).toEqual([surgery.id]);
+    expect(await readDevice(deviceId)).toMatchObject({
+      departmentIds: [surgery.id],
+      grantedDepartmentIds: [surgery.id],
+    });
   });
 
   test.each([

@@ -97,6 +97,7 @@ export function buildDevice(overrides: Partial<Device> = {}): Device {
     name: null,
     platform: 'android',
     departmentIds: [],
+    grantedDepartmentIds: overrides.sharedPost ? (overrides.departmentIds ?? []) : [],
     notificationsGranted: true,
     lastSeen: TEST_START_TIME,
     createdAt: TEST_START_TIME,

@@ -78,6 +78,7 @@ export async function registerDevice(
     sharedPost: false,
     name: null,
     departmentIds: [],
+    grantedDepartmentIds: [],
     lastSeen: now,
     createdAt: now,
   });

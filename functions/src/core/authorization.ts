@@ -70,7 +70,12 @@ export async function requireMember(context: RequestContext): Promise<MemberCont
   const sharedPost = await readDocument(collections.devices.doc(uid));
   if (!sharedPost?.sharedPost)
     throw new RequestError('forbidden', `Shared post ${uid} was revoked`);
-  return { ...hospitalContext, staff: null, sharedPost, departmentIds: sharedPost.departmentIds };
+  return {
+    ...hospitalContext,
+    staff: null,
+    sharedPost,
+    departmentIds: sharedPost.grantedDepartmentIds,
+  };
 }
 
 /** A staff member on their own sign-in. */
@@ -128,7 +133,7 @@ export function requireAccess(
 ): void {
   const { staff, sharedPost } = context;
   const isAllowedForPost =
-    sharedPost === null || sharedPost.departmentIds.includes(request.departmentId);
+    sharedPost === null || sharedPost.grantedDepartmentIds.includes(request.departmentId);
   const isAllowedForStaff =
     staff === null ||
     staff.departmentIds.includes(request.departmentId) ||

@@ -50,7 +50,9 @@ async function removeFromDevices(
   const query = devices.where('departmentIds', 'array-contains', departmentId);
   for (const device of await readQuery(query)) {
     const reference = devices.doc(device.id);
-    if (device.sharedPost && device.departmentIds.length === 1) {
+    // `arrayRemove` would store an empty grant on a post that relies on the field's default.
+    const grantedDepartmentIds = device.grantedDepartmentIds.filter((id) => id !== departmentId);
+    if (device.sharedPost && grantedDepartmentIds.length === 0) {
       transaction.delete(reference);
       logAction(transaction, context, {
         action: 'shared_post_removed',
@@ -59,7 +61,10 @@ async function removeFromDevices(
         departmentId,
       });
     } else {
-      transaction.update(reference, { departmentIds: FieldValue.arrayRemove(departmentId) });
+      transaction.update(reference, {
+        departmentIds: FieldValue.arrayRemove(departmentId),
+        grantedDepartmentIds,
+      });
     }
   }
 }

@@ -36,6 +36,7 @@ export async function createSharedPost(
       name,
       platform,
       departmentIds,
+      grantedDepartmentIds: departmentIds,
       notificationsGranted: false,
       lastSeen: now,
       createdAt: now,

@@ -66,7 +66,10 @@ export async function leaveSharedPost(
   if (sharedPost === null) throw new RequestError('forbidden', 'The caller is not a shared post');
 
   const staff = await authenticateStaff(context, hospitalId, login, password);
-  if (!staff.isAdmin && !staff.departmentIds.some((id) => sharedPost.departmentIds.includes(id))) {
+  if (
+    !staff.isAdmin &&
+    !staff.departmentIds.some((id) => sharedPost.grantedDepartmentIds.includes(id))
+  ) {
     throw new RequestError('not_post_staff', `${staff.id} is outside the post's departments`);
   }
   await deleteSharedPost(context, sharedPost.id, staff);

@@ -24,7 +24,7 @@ export function DeviceRow({ device, name }: NamedDevice) {
   const kind = device.sharedPost ? 'sharedPost' : 'personal';
   const mobileIcon = device.sharedPost ? Tablet : Smartphone;
   const departmentNames = departments
-    .filter(({ id }) => device.sharedPost && device.departmentIds.includes(id))
+    .filter(({ id }) => device.grantedDepartmentIds.includes(id))
     .map((department) => department.name);
   const lastSeen = formatDate(device.lastSeen, 'dateAndTime', language);
   const status = isOnline ? t('devices.online') : t('devices.lastSeen', { time: lastSeen });

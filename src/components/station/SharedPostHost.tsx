@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useLiveQuery } from '../../hooks/useLiveData';
 import { useMemberSession } from '../../hooks/useSession';
-import { getMember } from '../../services/session/sessionStore';
+import { getMemberDepartmentIds } from '../../services/session/sessionStore';
 import { actorPromptStore } from '../../services/sharedPost/actorPrompt';
 import { buildColleagueQuery } from '../../services/staff/staff';
 import { ActorPromptSheet } from './ActorPromptSheet';
@@ -12,7 +12,7 @@ export function SharedPostHost() {
   const session = useMemberSession();
   const prompt = useStore(actorPromptStore, (state) => state.prompt);
   const staff = useLiveQuery(
-    buildColleagueQuery(session.hospital.id, getMember(session).departmentIds),
+    buildColleagueQuery(session.hospital.id, getMemberDepartmentIds(session)),
   );
 
   useEffect(() => () => actorPromptStore.getState().prompt?.dismissPrompt(), []);

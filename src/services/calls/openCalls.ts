@@ -9,6 +9,7 @@ import type { Observer, Unsubscribe } from '../firebase/types';
 import { getServerTime } from '../serverClock';
 import {
   getMember,
+  getMemberDepartmentIds,
   getMemberSession,
   isMemberSession,
   sessionStore,
@@ -40,7 +41,7 @@ const storedLists = createStoredValue(
 function getScope(session: MemberSession): CallScope {
   return {
     hospitalId: session.hospital.id,
-    departmentIds: getMember(session).departmentIds,
+    departmentIds: getMemberDepartmentIds(session),
     staffId: session.status === 'staff' ? session.staff.id : null,
   };
 }

@@ -46,6 +46,13 @@ export function getMember(session: MemberSession): Staff | Device {
   return session.status === 'staff' ? session.staff : session.device;
 }
 
+/** The departments whose calls the member may read. */
+export function getMemberDepartmentIds(session: MemberSession): string[] {
+  return session.status === 'staff'
+    ? session.staff.departmentIds
+    : session.device.grantedDepartmentIds;
+}
+
 export function getSessionLanguage(session: Session): Language | null {
   if (session.status === 'staff') return session.staff.lang;
   return session.status === 'sharedPost' ? session.hospital.defaultLang : null;

@@ -4,7 +4,7 @@ import { openCallsStore, type OpenCallsState } from '../calls/openCallsStore';
 import { connectionStore } from '../connection/connectionStore';
 import type { Unsubscribe } from '../firebase/types';
 import {
-  getMember,
+  getMemberDepartmentIds,
   isMemberSession,
   sessionStore,
   type MemberSession,
@@ -16,7 +16,7 @@ export function selectBoardContent(
   { calls, helpRequests }: Pick<OpenCallsState, 'calls' | 'helpRequests'>,
   filters: BoardFilters,
 ) {
-  const { departmentIds } = getMember(session);
+  const departmentIds = getMemberDepartmentIds(session);
   const { boardCalls, monitoredCalls, ...content } = filterBoardCalls(
     calls,
     departmentIds,
