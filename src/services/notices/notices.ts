@@ -5,6 +5,7 @@ import { updateDocument } from '../firebase/database';
 import { getHospitalPath } from '../firebase/paths';
 import { sendRequest } from '../firebase/requests';
 import { SERVER_TIME, type QuerySpec } from '../firebase/types';
+import { buildStaffRef } from '../staff/staff';
 
 export function buildTeamNoticeQuery(hospitalId: string): QuerySpec<Notice> {
   return {
@@ -25,7 +26,7 @@ export function buildReleaseNoticeQuery(): QuerySpec<Notice> {
 }
 
 export function markNoticesRead(hospitalId: string, staffId: string): Promise<void> {
-  const path = getHospitalPath(hospitalId, 'staff', staffId);
+  const { path } = buildStaffRef(hospitalId, staffId);
   return updateDocument<Staff>(path, { noticesReadAt: SERVER_TIME });
 }
 

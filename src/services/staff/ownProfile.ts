@@ -3,15 +3,15 @@ import type { Staff } from '../../../domain/model/staff';
 import { requestNotificationPermission } from '../alerts/notificationSettings';
 import { synchronizeRegistration } from '../alerts/registration';
 import { updateDocument } from '../firebase/database';
-import { getHospitalPath } from '../firebase/paths';
 import { sendRequest } from '../firebase/requests';
 import { getStaffSession } from '../session/sessionStore';
+import { buildStaffRef } from './staff';
 
 export function updateOwnPreferences(
   changes: Partial<Pick<Staff, 'lang' | 'alertWhenOffShift'>>,
 ): Promise<void> {
   const { hospital, staff } = getStaffSession();
-  return updateDocument<Staff>(getHospitalPath(hospital.id, 'staff', staff.id), changes);
+  return updateDocument<Staff>(buildStaffRef(hospital.id, staff.id).path, changes);
 }
 
 /** Asks for notification permission if it is undecided, and rejects without it. */
