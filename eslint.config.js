@@ -45,6 +45,14 @@ const COLOR_LITERAL = {
   message: 'Use a color token from src/theme.',
 };
 
+const DATA_ACCESS = {
+  selector: [
+    "ImportDeclaration[importKind='value'][source.value=/services.(firebase.|session.staffRequests)/]",
+    'CallExpression[callee.name=/^useLive(Query|Document)$/] ObjectExpression > Property[key.name=/^(path|where|orderBy)$/]',
+  ].join(', '),
+  message: "Operations, queries and paths belong in the resource's module under src/services.",
+};
+
 const APP_SYNTAX_RESTRICTIONS = [
   {
     selector: 'JSXText[value=/[A-Za-z]/]',
@@ -170,6 +178,13 @@ module.exports = defineConfig([
     files: APP_FILES,
     ignores: TEST_FILES,
     rules: { 'no-restricted-syntax': ['error', COLOR_LITERAL, ...APP_SYNTAX_RESTRICTIONS] },
+  },
+  {
+    files: ['src/{navigation,screens,components,hooks}/**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, 'src/hooks/useLiveData.ts'],
+    rules: {
+      'no-restricted-syntax': ['error', COLOR_LITERAL, DATA_ACCESS, ...APP_SYNTAX_RESTRICTIONS],
+    },
   },
   {
     files: ['src/theme/**/*.{ts,tsx}'],
