@@ -7,7 +7,7 @@ export const revisionSchema = v.object({ revision: v.number() });
 
 /**
  * Runs a hospital's configuration edits one at a time. Their checks, such as "no room has this
- * label", rest on queries, and a transaction does not detect a document that starts to match a
+ * label", depend on queries, and a transaction does not detect a document that starts to match a
  * query. Each edit therefore increments one revision document, on which concurrent edits conflict.
  */
 export function runConfigurationTransaction<Result>(
@@ -18,8 +18,8 @@ export function runConfigurationTransaction<Result>(
     'configuration',
   );
   return runOptimisticTransaction(database, async (transaction) => {
-    const current = await transaction.get(reference);
-    transaction.set(reference, { revision: (current?.revision ?? 0) + 1 });
+    const storedRevision = await transaction.get(reference);
+    transaction.set(reference, { revision: (storedRevision?.revision ?? 0) + 1 });
     return body(transaction);
   });
 }

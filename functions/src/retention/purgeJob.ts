@@ -22,7 +22,7 @@ const DOCUMENTS_PER_BATCH = 400;
 /** Longer than any retention period, because a phone that is off shift sends no heartbeat. */
 const STALE_DEVICE_DAYS = 120;
 
-async function deleteMatches<Model>(query: Query<Model>): Promise<void> {
+async function deleteQueryResults<Model>(query: Query<Model>): Promise<void> {
   for (;;) {
     // Selecting no field keeps voice recordings out of memory.
     const { docs } = await query.select().limit(DOCUMENTS_PER_BATCH).get();
@@ -51,9 +51,9 @@ async function purgeClosedCalls(collections: HospitalCollections, cutoff: Date):
     if (callIds.length === 0) return;
     const subcollections = await Promise.all(callIds.map((id) => calls.doc(id).listCollections()));
     await Promise.all([
-      ...subcollections.flat().map(deleteMatches),
-      deleteMatches(alerts.where('callId', 'in', callIds).orderBy('createdAt')),
-      deleteMatches(getCallRequests(collections).where('callId', 'in', callIds)),
+      ...subcollections.flat().map(deleteQueryResults),
+      deleteQueryResults(alerts.where('callId', 'in', callIds).orderBy('createdAt')),
+      deleteQueryResults(getCallRequests(collections).where('callId', 'in', callIds)),
     ]);
     await Promise.all(callIds.map((id) => calls.doc(id).delete()));
   }
@@ -78,17 +78,17 @@ async function purgeHospital(database: Firestore, hospital: Hospital, now: Date)
 
   await purgeClosedCalls(collections, cutoff);
   await Promise.all([
-    deleteMatches(alerts.where('callId', '==', null).where('createdAt', '<', cutoff)),
-    deleteMatches(callRequests.where('callId', '==', null).where('createdAt', '<', cutoff)),
-    deleteMatches(getRoomActivities(collections).where('lastCallAt', '<', cutoff)),
-    deleteMatches(
+    deleteQueryResults(alerts.where('callId', '==', null).where('createdAt', '<', cutoff)),
+    deleteQueryResults(callRequests.where('callId', '==', null).where('createdAt', '<', cutoff)),
+    deleteQueryResults(getRoomActivities(collections).where('lastCallAt', '<', cutoff)),
+    deleteQueryResults(
       collections.helpRequests.where('status', '==', 'closed').where('createdAt', '<', cutoff),
     ),
     purgeStaleDevices(collections, now),
   ]);
 }
 
-/** Deletes what has outlived each hospital's retention. It keeps no state between runs. */
+/** Deletes the documents older than each hospital's `retentionDays`. It keeps no state between runs. */
 export async function runPurgeJob({ database, getCurrentTime }: ServerDependencies): Promise<void> {
   for (const hospital of await readValidDocuments(getRootCollections(database).hospitals)) {
     try {
