@@ -68,6 +68,11 @@ const APP_SYNTAX_RESTRICTIONS = [
       'ObjectExpression > Property[key.name=/^(left|right|(margin|padding)(Left|Right)|border(Top|Bottom)?(Left|Right)(Color|Radius|Width))$/]',
     message: 'Use start and end, which follow the writing direction.',
   },
+  {
+    selector:
+      'ExportNamedDeclaration > VariableDeclaration > VariableDeclarator > CallExpression[callee.name=/^create(Store)?$/]',
+    message: 'Keep the store private, and export it as a ReadonlyStore beside named actions.',
+  },
 ];
 
 module.exports = defineConfig([

@@ -8,9 +8,10 @@ import { buildCall, buildLogEntry, buildRoom } from '../../test/support/document
 import { TEST_WEB_ORIGIN } from '../../test/support/renderWithProviders';
 import { fillFields, mockResponses, pressButton } from '../../test/support/screenActions';
 import { buildAdminSession, buildSharedPostSession } from '../../test/support/sessions';
+import { setStoreState } from '../../test/support/stores';
 import { openCallsStore } from '../services/calls/openCallsStore';
 import { fetchQuery, subscribeToDocument } from '../services/firebase/database';
-import { sessionStore, type Session } from '../services/session/sessionStore';
+import { setSession, type Session } from '../services/session/sessionStore';
 import { navigationRef } from '../hooks/navigation/navigationRef';
 import { NavigatorRoot } from './NavigatorRoot';
 import { openLink } from '../hooks/navigation/openLink';
@@ -54,7 +55,7 @@ beforeEach(() => {
     getInvite: { hospitalName: 'Riverside', role: ADMIN.roles[0], departmentNames: [] },
     getLockedStaff: { staffIds: [] },
   });
-  openCallsStore.setState({ status: 'live', calls: [call] });
+  setStoreState(openCallsStore, { status: 'live', calls: [call] });
 });
 
 function rethrowError({ error }: { error: unknown }): never {
@@ -62,7 +63,7 @@ function rethrowError({ error }: { error: unknown }): never {
 }
 
 async function launchApp(session: Session, launchUrl: string | null = null): Promise<void> {
-  sessionStore.setState({ session });
+  setSession(session);
   jest.mocked(getInitialURL).mockResolvedValue(launchUrl);
   render(
     <ErrorBoundary fallbackRender={rethrowError}>
@@ -129,24 +130,24 @@ test('a second React root in the same process opens its own launch URL', async (
 
 test('a sign-in does not reopen the launch URL', async () => {
   await launchApp(SIGNED_OUT, INVITE_URL);
-  await act(async () => sessionStore.setState({ session: { status: 'loading' } }));
-  await act(async () => sessionStore.setState({ session: ADMIN }));
+  await act(async () => setSession({ status: 'loading' }));
+  await act(async () => setSession(ADMIN));
   expect(getRouteName()).toBe('Calls');
 });
 
 test('a link that arrives while the session is loading opens once it has loaded', async () => {
   await launchApp({ status: 'loading' });
   await receiveUrl(ROOM_URL);
-  await act(async () => sessionStore.setState({ session: ADMIN }));
+  await act(async () => setSession(ADMIN));
   expect(getRouteName()).toBe('Room');
 });
 
 test('a sign-in does not reopen a link that arrived while the session was loading', async () => {
   await launchApp({ status: 'loading' });
   await receiveUrl(INVITE_URL);
-  await act(async () => sessionStore.setState({ session: SIGNED_OUT }));
-  await act(async () => sessionStore.setState({ session: { status: 'loading' } }));
-  await act(async () => sessionStore.setState({ session: ADMIN }));
+  await act(async () => setSession(SIGNED_OUT));
+  await act(async () => setSession({ status: 'loading' }));
+  await act(async () => setSession(ADMIN));
   expect(getRouteName()).toBe('Calls');
 });
 

@@ -17,10 +17,11 @@ import type {
   NotificationResponse,
   NotificationSettings,
 } from '../../src/services/notifications/notifier.types';
-import { sessionStore } from '../../src/services/session/sessionStore';
+import { setSession } from '../../src/services/session/sessionStore';
 import { startBoard } from '../../src/services/station/startBoard';
 import { buildAlert } from './documents';
 import { buildStaffSession } from './sessions';
+import { setStoreState } from './stores';
 import { TEST_START_TIME } from './TestClock';
 
 export const DEVICE_TOKEN = 'device-1';
@@ -85,8 +86,8 @@ export async function startAlertDevice(
   installFakes({ ...WORKING_SETTINGS, ...settings });
   AppState.currentState = 'active';
   const session = buildStaffSession({ pushTokens: [DEVICE_TOKEN], ...staff });
-  sessionStore.setState({ session });
-  openCallsStore.setState({ status: 'live', calls: [], helpRequests: [] });
+  setSession(session);
+  setStoreState(openCallsStore, { status: 'live', calls: [], helpRequests: [] });
   stopFunctions = [startRinging(session.staff.id), startBoard(session.staff.id), startAlerts()];
   await advanceTime();
   return session;
@@ -100,7 +101,7 @@ export async function stopAlertDevice(): Promise<void> {
 }
 
 export async function setOpenCalls(calls: Call[]): Promise<void> {
-  openCallsStore.setState({ status: 'live', calls });
+  setStoreState(openCallsStore, { status: 'live', calls });
   await advanceTime();
 }
 

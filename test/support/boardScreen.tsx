@@ -15,6 +15,7 @@ import { startBoard } from '../../src/services/station/startBoard';
 import { buildDevice, buildStaff } from './documents';
 import { renderWithProviders } from './renderWithProviders';
 import { buildStaffSession } from './sessions';
+import { setStoreState } from './stores';
 
 interface BoardOptions extends Partial<OpenCallsState> {
   session?: MemberSession;
@@ -61,7 +62,11 @@ export async function renderBoard({
     return () => undefined;
   });
   recordConnectionStatus('connected');
-  openCallsStore.setState({ ...openCallsStore.getInitialState(), status: 'live', ...openCalls });
+  setStoreState(openCallsStore, {
+    ...openCallsStore.getInitialState(),
+    status: 'live',
+    ...openCalls,
+  });
 
   const result = renderWithProviders(
     <>
@@ -80,7 +85,7 @@ export function advanceTime(durationMs: number): Promise<void> {
 }
 
 export function setOpenCalls(state: Partial<OpenCallsState>): void {
-  act(() => openCallsStore.setState(state));
+  act(() => setStoreState(openCallsStore, state));
 }
 
 export function setConnectionStatus(status: ConnectionStatus): void {

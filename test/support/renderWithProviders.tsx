@@ -13,6 +13,7 @@ import { setAppServices } from '../../src/services/appServices';
 import {
   isMemberSession,
   sessionStore,
+  setSession,
   type Session,
 } from '../../src/services/session/sessionStore';
 import { buildStaffSession } from './sessions';
@@ -51,7 +52,7 @@ export function renderWithProviders(
   element: ReactElement,
   { session = buildStaffSession(), params }: RenderOptions = {},
 ) {
-  sessionStore.setState({ session });
+  setSession(session);
   const onNavigate = jest.fn();
 
   function Providers({ children }: { children: ReactNode }) {

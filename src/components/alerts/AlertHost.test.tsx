@@ -14,6 +14,7 @@ import {
 } from '../../../test/support/alertDevice';
 import { buildCall, buildHelpRequest } from '../../../test/support/documents';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
+import { setStoreState } from '../../../test/support/stores';
 import { navigationRef } from '../../hooks/navigation/navigationRef';
 import { openLink } from '../../hooks/navigation/openLink';
 import { openCallsStore } from '../../services/calls/openCallsStore';
@@ -133,7 +134,7 @@ it('keeps a selected call when a more urgent one is answered elsewhere', async (
 });
 
 it('answers a help request', async () => {
-  openCallsStore.setState({ helpRequests: [buildHelpRequest()] });
+  setStoreState(openCallsStore, { helpRequests: [buildHelpRequest()] });
   await deliverAlert({ kind: 'help', type: 'need_help', helpRequestId: 'help-request-1' });
   renderHost();
 

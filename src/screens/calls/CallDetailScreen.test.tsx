@@ -3,6 +3,7 @@ import type { Call } from '../../../domain/model/call';
 import { buildCall, buildStaff } from '../../../test/support/documents';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { pressButton } from '../../../test/support/screenActions';
+import { setStoreState } from '../../../test/support/stores';
 import { openCallsStore } from '../../services/calls/openCallsStore';
 import {
   subscribeToDocument,
@@ -22,7 +23,7 @@ const colleagues = [
 
 function renderOwnCall(overrides: Partial<Call>) {
   const call = buildCall({ holderStaffId: 'staff-1', holderName: 'Maria Santos', ...overrides });
-  openCallsStore.setState({ status: 'live', calls: [call] });
+  setStoreState(openCallsStore, { status: 'live', calls: [call] });
   renderWithProviders(<CallDetailScreen />, { params: { callId: call.id } });
 }
 

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RequestError } from '../../../domain/errors';
 import { buildCall, buildHelpRequest } from '../../../test/support/documents';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
+import { setStoreState } from '../../../test/support/stores';
 import { setAudioBlocked } from '../../services/audio/audioStore';
 import { openCallsStore, type OpenCallsState } from '../../services/calls/openCallsStore';
 import { subscribeToQuery, updateDocument } from '../../services/firebase/database';
@@ -12,7 +13,7 @@ jest.mock('../../services/firebase/database');
 jest.mock('../../services/firebase/requests');
 
 function renderMyCalls(state: Partial<OpenCallsState>) {
-  openCallsStore.setState({ ...openCallsStore.getInitialState(), status: 'live', ...state });
+  setStoreState(openCallsStore, { ...openCallsStore.getInitialState(), status: 'live', ...state });
   return renderWithProviders(<MyCallsScreen />);
 }
 

@@ -8,7 +8,7 @@ import { NoticeBell } from '../../components/notices/NoticeBell';
 import { subscribeToQuery, updateDocument } from '../../services/firebase/database';
 import { sendRequest } from '../../services/firebase/requests';
 import { SERVER_TIME } from '../../services/firebase/types';
-import { sessionStore } from '../../services/session/sessionStore';
+import { setSession } from '../../services/session/sessionStore';
 import { NoticesScreen } from './NoticesScreen';
 
 jest.mock('../../services/firebase/database');
@@ -62,7 +62,7 @@ test('opening the screen moves the read marker', () => {
 
 test('new notices stay marked while the screen is open', () => {
   renderWithProviders(<NoticesScreen />);
-  act(() => sessionStore.setState({ session: buildStaffSession({ noticesReadAt: new Date() }) }));
+  act(() => setSession(buildStaffSession({ noticesReadAt: new Date() })));
   expect(screen.getAllByText('New')).toHaveLength(2);
 });
 

@@ -13,6 +13,7 @@ import {
   stopAlertDevice,
 } from '../../../test/support/alertDevice';
 import { buildCall } from '../../../test/support/documents';
+import { setStoreState } from '../../../test/support/stores';
 import { i18n } from '../../i18n/language';
 import { playSoundOnce } from '../audio/ringer';
 import { openCallsStore } from '../calls/openCallsStore';
@@ -182,7 +183,7 @@ describe('on resume', () => {
 });
 
 it('rings from the alert alone when the open calls fail to load', async () => {
-  openCallsStore.setState({ status: 'error' });
+  setStoreState(openCallsStore, { status: 'error' });
 
   await deliverAlert({ type: 'emergency' });
   await advanceTime(3_000);

@@ -15,7 +15,7 @@ import { expectLog } from '../../../test/support/expectLog';
 import { recordConnectionStatus } from '../connection/connectionStore';
 import { unregisterCurrentDevice } from '../device/deviceRegistration';
 import { notifier } from '../notifications/notifier';
-import { sessionStore } from '../session/sessionStore';
+import { setSession } from '../session/sessionStore';
 import { alertStore, setListenerStatus } from './alertStore';
 import { REGISTRATION_CHECK_INTERVAL_MS } from './registration';
 
@@ -26,7 +26,7 @@ jest.mock('../firebase/requests');
 const UNREACHABLE = new RequestError('unreachable', 'Timed out');
 
 function removeDeviceOnServer() {
-  sessionStore.setState({ session: buildStaffSession({ pushTokens: [] }) });
+  setSession(buildStaffSession({ pushTokens: [] }));
 }
 
 async function confirmHeartbeat() {
@@ -161,7 +161,7 @@ describe('the disconnection warning', () => {
   it('is cancelled when the shift ends', async () => {
     await startAlertDevice();
 
-    sessionStore.setState({ session: buildStaffSession({ onShift: false }) });
+    setSession(buildStaffSession({ onShift: false }));
     await advanceTime();
 
     expect(notifier.cancelDisconnected).toHaveBeenCalledTimes(1);
@@ -179,7 +179,7 @@ describe('the disconnection warning', () => {
 describe('a sign-out', () => {
   async function signOutDevice(wasRevoked: boolean) {
     await startAlertDevice();
-    sessionStore.setState({ session: { status: 'signedOut', wasRevoked } });
+    setSession({ status: 'signedOut', wasRevoked });
     await stopAlertDevice();
   }
 

@@ -5,7 +5,7 @@ import { buildCall } from '../../../test/support/documents';
 import { buildStaffSession } from '../../../test/support/sessions';
 import { subscribeToQuery } from '../firebase/database';
 import { InvalidDataError } from '../firebase/requestErrors';
-import { sessionStore } from '../session/sessionStore';
+import { setSession } from '../session/sessionStore';
 import { startOpenCalls } from './openCalls';
 import { openCallsStore } from './openCallsStore';
 
@@ -25,7 +25,7 @@ function reportCalls(calls: object[]) {
 beforeEach(async () => {
   await AsyncStorage.clear();
   jest.mocked(subscribeToQuery).mockReset().mockReturnValue(jest.fn());
-  sessionStore.setState({ session: buildStaffSession() });
+  setSession(buildStaffSession());
   stopOpenCalls = startOpenCalls();
 });
 afterEach(() => stopOpenCalls());
@@ -55,7 +55,7 @@ test("an invalid call keeps the error shown without hiding another query's new c
 });
 
 test('a new department is listened to at once', () => {
-  sessionStore.setState({ session: buildStaffSession({ departmentIds: ['department-2'] }) });
+  setSession(buildStaffSession({ departmentIds: ['department-2'] }));
   const filters = jest.mocked(subscribeToQuery).mock.calls.flatMap(([spec]) => spec.where);
   expect(filters).toContainEqual(['departmentId', '==', 'department-2']);
 });

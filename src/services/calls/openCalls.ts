@@ -1,4 +1,4 @@
-import { isEqual, throttle } from 'es-toolkit';
+import { isEqual, omit, throttle } from 'es-toolkit';
 import superjson from 'superjson';
 import * as v from 'valibot';
 import { compareCalls } from '../../../domain/calls/status';
@@ -6,7 +6,6 @@ import { callSchema } from '../../../domain/model/call';
 import { helpRequestSchema } from '../../../domain/model/helpRequest';
 import { subscribeToQueryUnion } from '../firebase/queryUnion';
 import type { Observer, Unsubscribe } from '../firebase/types';
-import { getServerTime } from '../serverClock';
 import {
   getMember,
   getMemberDepartmentIds,
@@ -21,11 +20,17 @@ import {
   buildOpenHelpRequestQueries,
   type CallScope,
 } from './openCallQueries';
-import { openCallsStore, type OpenCallsState } from './openCallsStore';
+import {
+  markOpenCallsFailed,
+  openCallsStore,
+  receiveOpenLists,
+  resetOpenCalls,
+  restoreOpenLists,
+  type OpenCallsState,
+  type OpenLists,
+} from './openCallsStore';
 
 const STORE_INTERVAL_MS = 2_000;
-
-type Lists = Pick<OpenCallsState, 'calls' | 'helpRequests'>;
 
 const storedLists = createStoredValue(
   'wardlight.openCalls.v1',
@@ -47,24 +52,20 @@ function getScope(session: MemberSession): CallScope {
 }
 
 function subscribeToScope(scope: CallScope): Unsubscribe {
-  const liveListNames = new Set<keyof Lists>();
+  const liveListNames = new Set<keyof OpenLists>();
 
-  function createObserver<Name extends keyof Lists>(
+  function createObserver<Name extends keyof OpenLists>(
     name: Name,
-    sort: (list: Lists[Name]) => Lists[Name],
-  ): Observer<Lists[Name]> {
+    sortList: (list: OpenLists[Name]) => OpenLists[Name],
+  ): Observer<OpenLists[Name]> {
     return {
       onData: (list) => {
         liveListNames.add(name);
-        openCallsStore.setState(({ status }) => ({
-          [name]: sort(list),
-          status: liveListNames.size === 2 ? 'live' : status,
-          updatedAt: getServerTime(),
-        }));
+        receiveOpenLists({ [name]: sortList(list) }, liveListNames.size === 2);
       },
       onError: () => {
         liveListNames.delete(name);
-        openCallsStore.setState({ status: 'error' });
+        markOpenCallsFailed();
       },
     };
   }
@@ -89,10 +90,8 @@ function subscribeToScope(scope: CallScope): Unsubscribe {
 function startPersistence(memberId: string): Unsubscribe {
   let isActive = true;
   void storedLists.read().then((stored) => {
-    if (!isActive || stored?.memberId !== memberId || openCallsStore.getState().updatedAt !== null)
-      return;
-    const { calls, helpRequests, updatedAt } = stored;
-    openCallsStore.setState({ status: 'restored', calls, helpRequests, updatedAt });
+    if (!isActive || stored?.memberId !== memberId) return;
+    restoreOpenLists(omit(stored, ['memberId']));
   });
 
   const storeLists = throttle(({ status, ...lists }: OpenCallsState) => {
@@ -128,6 +127,6 @@ export function startOpenCalls(): Unsubscribe {
     stopWatchingScope();
     stopListeners?.();
     stopPersistence();
-    openCallsStore.setState(openCallsStore.getInitialState());
+    resetOpenCalls();
   };
 }

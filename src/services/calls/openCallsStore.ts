@@ -1,6 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import type { Call } from '../../../domain/model/call';
 import type { HelpRequest } from '../../../domain/model/helpRequest';
+import { getServerTime } from '../serverClock';
+import type { ReadonlyStore } from '../storage/readonlyStore';
 
 export interface OpenCallsState {
   /**
@@ -16,10 +18,27 @@ export interface OpenCallsState {
   updatedAt: Date | null;
 }
 
-/** The open calls and help requests that the signed-in member can see. */
-export const openCallsStore = createStore<OpenCallsState>(() => ({
+const store = createStore<OpenCallsState>(() => ({
   status: 'loading',
   calls: [],
   helpRequests: [],
   updatedAt: null,
 }));
+
+/** The open calls and help requests that the signed-in member can see. */
+export const openCallsStore: ReadonlyStore<OpenCallsState> = store;
+
+export type OpenLists = Pick<OpenCallsState, 'calls' | 'helpRequests'>;
+
+/** `isLive` is true while the listeners of both lists deliver data. */
+export function receiveOpenLists(lists: Partial<OpenLists>, isLive: boolean): void {
+  store.setState({ ...lists, ...(isLive && { status: 'live' }), updatedAt: getServerTime() });
+}
+
+/** Has no effect once a listener has delivered data. */
+export function restoreOpenLists(lists: Omit<OpenCallsState, 'status'>): void {
+  if (store.getState().updatedAt === null) store.setState({ ...lists, status: 'restored' });
+}
+
+export const markOpenCallsFailed = () => store.setState({ status: 'error' });
+export const resetOpenCalls = () => store.setState(store.getInitialState());

@@ -1,11 +1,11 @@
 import { buildCall } from '../../../test/support/documents';
 import { buildStaffSession } from '../../../test/support/sessions';
-import { sessionStore } from '../session/sessionStore';
+import { setSession } from '../session/sessionStore';
 import { countUnreadMessages, markChatRead, readMarkerStore } from './readMarkers';
 
 const call = buildCall({ patientMessageCount: 2 });
 
-const signInAs = (id: string) => sessionStore.setState({ session: buildStaffSession({ id }) });
+const signInAs = (id: string) => setSession(buildStaffSession({ id }));
 const getMarkers = () => readMarkerStore.getState().markers ?? [];
 
 beforeEach(async () => {

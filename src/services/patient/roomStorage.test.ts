@@ -15,7 +15,6 @@ it('restores a queued call with its idempotency key', async () => {
 it.each(['{', 'null', '[]', '{"room":null,"activeCall":null,"requests":[{"kind":"cancel"}]}'])(
   'treats the stored text %s as absent',
   async (json) => {
-    expectLog(/AsyncStorage failed/);
     expectLog(/AsyncStorage failed for key/);
     await AsyncStorage.setItem(`wardlight.room.v1.${ROOM_CODE}`, json);
     expect(await storedRoom.read()).toBeNull();

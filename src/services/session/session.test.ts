@@ -6,7 +6,7 @@ import { unregisterCurrentDevice } from '../device/deviceRegistration';
 import { signOutIdentity, subscribeToUser } from '../firebase/auth';
 import { subscribeToMember } from './memberSubscription';
 import { signOut, startSession } from './session';
-import { sessionStore } from './sessionStore';
+import { sessionStore, setSession } from './sessionStore';
 
 jest.mock('../device/deviceRegistration');
 jest.mock('../firebase/auth');
@@ -20,7 +20,7 @@ const user = {
 const getSession = () => sessionStore.getState().session;
 
 async function restartApp() {
-  sessionStore.setState(sessionStore.getInitialState());
+  setSession({ status: 'loading' });
   await startSession();
 }
 

@@ -13,6 +13,7 @@ import {
   getMember,
   isMemberSession,
   sessionStore,
+  setSession,
   type MemberSession,
   type Session,
 } from './sessionStore';
@@ -36,14 +37,14 @@ const storedSession = createStoredValue<MemberSession>(
 let currentUser: SignedInUser | null = null;
 let stopMemberSubscription: Unsubscribe | undefined;
 
-function setSession(session: Session): void {
+function saveSession(session: Session): void {
   if (isMemberSession(session)) storedSession.write(session);
   else storedSession.clear();
-  sessionStore.setState({ session });
+  setSession(session);
 }
 
 function markUnavailableIfLoading(): void {
-  if (sessionStore.getState().session.status === 'loading') setSession({ status: 'unavailable' });
+  if (sessionStore.getState().session.status === 'loading') saveSession({ status: 'unavailable' });
 }
 
 /** Reading the claims can need a token refresh, so a restored session answers without them. */
@@ -57,7 +58,7 @@ async function getMemberIdentity(user: SignedInUser): Promise<MemberIdentity> {
       signInVersion: session.status === 'staff' ? getSignInVersion(session.staff) : 0,
     };
   }
-  setSession({ status: 'loading' });
+  saveSession({ status: 'loading' });
   setTimeout(markUnavailableIfLoading, DEFAULT_TIMEOUT_MS);
   const claims = await user.getClaims();
   return {
@@ -74,14 +75,14 @@ async function loadSession(user: SignedInUser | null): Promise<void> {
   if (user === null) {
     const { session } = sessionStore.getState();
     if (session.status !== 'signedOut')
-      setSession({ status: 'signedOut', wasRevoked: isMemberSession(session) });
+      saveSession({ status: 'signedOut', wasRevoked: isMemberSession(session) });
     return;
   }
   const identity = await getMemberIdentity(user);
   if (currentUser !== user) return;
   stopMemberSubscription?.();
   stopMemberSubscription = subscribeToMember(identity, {
-    onData: (session) => (session ? setSession(session) : void endSession({ wasRevoked: true })),
+    onData: (session) => (session ? saveSession(session) : void endSession({ wasRevoked: true })),
     onError: markUnavailableIfLoading,
   });
 }
@@ -93,7 +94,7 @@ export function reloadSession(): void {
 /** Restores the stored session, then follows the Firebase sign-in. Call it once. */
 export async function startSession(): Promise<void> {
   const session = await storedSession.read();
-  if (session) sessionStore.setState({ session });
+  if (session) setSession(session);
   await subscribeToUser('member', (user) => void loadSession(user).catch(markUnavailableIfLoading));
 }
 
@@ -105,7 +106,7 @@ export async function signInAsMember(customToken: string): Promise<void> {
 /** Signs this device out without telling the server, which sees it go offline. */
 export async function endSession({ wasRevoked = false } = {}): Promise<void> {
   stopMemberSubscription?.();
-  setSession({ status: 'signedOut', wasRevoked });
+  saveSession({ status: 'signedOut', wasRevoked });
   await signOutIdentity('member');
 }
 

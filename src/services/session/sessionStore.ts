@@ -3,6 +3,7 @@ import type { Language } from '../../../domain/languages';
 import type { Device } from '../../../domain/model/device';
 import type { Department, Hospital } from '../../../domain/model/hospital';
 import type { Role, Staff } from '../../../domain/model/staff';
+import type { ReadonlyStore } from '../storage/readonlyStore';
 
 export interface HospitalData {
   hospital: Hospital;
@@ -32,10 +33,16 @@ export type Session =
   | { status: 'signedOut'; wasRevoked: boolean }
   | MemberSession;
 
-/** A store, not React state: on Android alerts keep working after the activity is destroyed. */
-export const sessionStore = createStore<{ session: Session }>(() => ({
+const store = createStore<{ session: Session }>(() => ({
   session: { status: 'loading' },
 }));
+
+/** A store, not React state: on Android alerts keep working after the activity is destroyed. */
+export const sessionStore: ReadonlyStore<{ session: Session }> = store;
+
+export function setSession(session: Session): void {
+  store.setState({ session });
+}
 
 export function isMemberSession(session: Session): session is MemberSession {
   return session.status === 'staff' || session.status === 'sharedPost';
@@ -59,7 +66,7 @@ export function getSessionLanguage(session: Session): Language | null {
 }
 
 export function getMemberSession(): MemberSession {
-  const { session } = sessionStore.getState();
+  const { session } = store.getState();
   if (!isMemberSession(session))
     throw new Error(`Expected a member session, got "${session.status}"`);
   return session;
