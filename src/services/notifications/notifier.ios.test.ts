@@ -21,40 +21,61 @@ function setPermissionStatus(status: object) {
 
 beforeEach(() => jest.clearAllMocks());
 
-it('acceptance 7: an emergency is an immediate time-sensitive notification', async () => {
+/** What a locked iPhone in a Focus shows at once, by the documented rules of its notifications. */
+function listLockScreenNotifications() {
+  const categories = new Map(
+    jest
+      .mocked(Notifications.setNotificationCategoryAsync)
+      .mock.calls.map(([id, actions]) => [id, actions]),
+  );
+  const requests = jest
+    .mocked(Notifications.scheduleNotificationAsync)
+    .mock.calls.map(([request]) => request);
+  const latestRequests = new Map(
+    requests.map((request) => [request.identifier ?? request, request]),
+  );
+  return [...latestRequests.values()]
+    .filter(
+      ({ trigger, content }) => trigger === null && content.interruptionLevel === 'timeSensitive',
+    )
+    .map(({ content }) => ({
+      ...content,
+      // A button that opens the app needs the phone to be unlocked.
+      buttons: categories
+        .get(content.categoryIdentifier ?? '')
+        ?.filter(({ options }) => options?.opensAppToForeground === false),
+    }));
+}
+
+it('acceptance 7: an emergency shows and sounds on a locked phone in a Focus', async () => {
   await notifier.showRinging(EMERGENCY, LABELS);
 
-  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
-    identifier: 'ringing',
-    content: {
-      title: 'Emergency',
-      body: '211',
-      data: { screen: 'call', id: 'call-1' },
-      sound: 'emergency.wav',
-      interruptionLevel: 'timeSensitive',
-      categoryIdentifier: 'ringing',
-    },
-    trigger: null,
-  });
-});
-
-it('offers buttons that work without opening the app', async () => {
-  await notifier.showRinging(EMERGENCY, LABELS);
-
-  expect(Notifications.setNotificationCategoryAsync).toHaveBeenCalledWith('ringing', [
-    { identifier: 'accept', buttonTitle: 'Accept', options: { opensAppToForeground: false } },
-    { identifier: 'decline', buttonTitle: 'Can’t go', options: { opensAppToForeground: false } },
+  expect(listLockScreenNotifications()).toMatchObject([
+    { title: 'Emergency', body: '211', sound: 'emergency.wav' },
   ]);
 });
 
-it('reports Accept pressed on the notification', () => {
+it('a later alert replaces the notification', async () => {
+  await notifier.showRinging(EMERGENCY, LABELS);
+  await notifier.showRinging({ ...EMERGENCY, body: '305' }, LABELS);
+
+  expect(listLockScreenNotifications()).toMatchObject([{ body: '305' }]);
+});
+
+it.each([
+  ['Accept', 'accept'],
+  ['Can’t go', 'decline'],
+])('%s works without unlocking the phone', async (title, action) => {
   const handler = jest.fn();
   notifier.onResponse(handler);
+  await notifier.showRinging(EMERGENCY, LABELS);
+  const [notification] = listLockScreenNotifications();
+  const button = notification?.buttons?.find(({ buttonTitle }) => buttonTitle === title);
+
   const { lastCall } = jest.mocked(Notifications.addNotificationResponseReceivedListener).mock;
+  lastCall?.[0](buildResponse(button?.identifier ?? '', notification?.data));
 
-  lastCall?.[0](buildResponse('accept', EMERGENCY.link));
-
-  expect(handler).toHaveBeenCalledWith({ action: 'accept', link: EMERGENCY.link });
+  expect(handler).toHaveBeenCalledWith({ action, link: EMERGENCY.link });
 });
 
 it('reports the tap that launched the app', () => {
