@@ -3,6 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { createThemedStyles } from '../../theme';
 import { AppText } from './AppText';
@@ -14,6 +15,7 @@ import { IconCircle } from './IconCircle';
 export function ConfirmationHost({ id }: { id?: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const defaultId = useId();
   const hostId = id ?? defaultId;
   const request = useStore(confirmationStore, (state) =>
@@ -29,36 +31,38 @@ export function ConfirmationHost({ id }: { id?: string }) {
 
   const declineRequest = () => request.settleRequest(false);
   const dialog = (
-    <ScrollView style={styles.backdrop} contentContainerStyle={styles.centered}>
-      <View style={styles.dialog}>
-        <View style={styles.summary}>
-          <IconCircle
-            icon={request.destructive ? TriangleAlert : CircleQuestionMark}
-            tone={request.destructive ? 'emergency' : 'primary'}
-          />
-          <AppText role="heading" variant="heading" align="center">
-            {request.title}
-          </AppText>
-          {request.message && (
-            <AppText tone="muted" align="center">
-              {request.message}
+    <View style={[styles.backdrop, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <ScrollView contentContainerStyle={styles.centered}>
+        <View style={styles.dialog}>
+          <View style={styles.summary}>
+            <IconCircle
+              icon={request.destructive ? TriangleAlert : CircleQuestionMark}
+              tone={request.destructive ? 'emergency' : 'primary'}
+            />
+            <AppText role="heading" variant="heading" align="center">
+              {request.title}
             </AppText>
-          )}
+            {request.message && (
+              <AppText tone="muted" align="center">
+                {request.message}
+              </AppText>
+            )}
+          </View>
+          <Button
+            size="large"
+            variant={request.destructive ? 'emergency' : 'primary'}
+            label={request.confirmLabel}
+            onPress={() => request.settleRequest(true)}
+          />
+          <Button
+            size="large"
+            variant="outline"
+            label={request.cancelLabel ?? t('common.cancel')}
+            onPress={declineRequest}
+          />
         </View>
-        <Button
-          size="large"
-          variant={request.destructive ? 'emergency' : 'primary'}
-          label={request.confirmLabel}
-          onPress={() => request.settleRequest(true)}
-        />
-        <Button
-          size="large"
-          variant="outline"
-          label={request.cancelLabel ?? t('common.cancel')}
-          onPress={declineRequest}
-        />
-      </View>
-    </ScrollView>
+      </ScrollView>
+    </View>
   );
 
   // iOS drops a Modal that is presented while another one is opening or closing, and it has no
@@ -93,8 +97,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows }
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xl,
-    paddingVertical: sizes.patientTouchTarget,
+    padding: spacing.xl,
   },
   dialog: {
     width: '100%',
