@@ -103,11 +103,13 @@ test('a crash in the first render shows the warning', async ({ hospital, openCli
   const { page } = await openClient({ path: null });
   // Only the room's session reads this key of its Map, and it does so during the render.
   await page.addInitScript((roomCode) => {
-    const { get } = Map.prototype;
-    Map.prototype.get = function (key) {
-      if (key === roomCode) throw new Error('Injected render failure');
-      return get.call(this, key);
-    };
+    class FailingMap extends Map {
+      override get(key: unknown) {
+        if (key === roomCode) throw new Error('Injected render failure');
+        return super.get(key);
+      }
+    }
+    Object.assign(window, { Map: FailingMap });
   }, hospital.room.roomCode);
 
   await page.goto(`/r/${hospital.room.roomCode}`);
