@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { Worker } from 'node:worker_threads';
+import { Worker, type WorkerOptions } from 'node:worker_threads';
 
 const WORKER_SOURCE_PATH = path.join(
   __dirname,
@@ -7,6 +7,6 @@ const WORKER_SOURCE_PATH = path.join(
 );
 
 /** Starts the translation worker from its TypeScript source, without a functions build. */
-export function startSourceWorker(): Worker {
-  return new Worker(WORKER_SOURCE_PATH, { execArgv: ['--require', 'tsx/cjs'] });
+export function startSourceWorker(options?: WorkerOptions): Worker {
+  return new Worker(WORKER_SOURCE_PATH, { ...options, execArgv: ['--require', 'tsx/cjs'] });
 }

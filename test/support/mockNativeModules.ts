@@ -1,5 +1,9 @@
 // Native modules that jest-expo does not mock. A test file overrides any of them with jest.mock.
 import 'react-native-gesture-handler/jestSetup';
+import { Platform } from 'react-native';
+
+// Animations end at once. Otherwise a toast's spring keeps scheduling frames after its test.
+Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -20,6 +20,9 @@ import { buildStaffSession } from './sessions';
 
 export const TEST_WEB_ORIGIN = 'https://wardlight.example';
 
+// With real timers, clocks and toasts would update a screen outside `act` whenever a test is slow.
+jest.useFakeTimers();
+
 const Stack = createStackNavigator();
 const ElementContext = createContext<ReactNode>(null);
 

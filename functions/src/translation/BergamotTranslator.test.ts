@@ -37,7 +37,7 @@ beforeAll(() => {
 afterAll(() => rmSync(modelsDirectory, { recursive: true }));
 
 beforeEach(() => {
-  startWorker = jest.fn(startSourceWorker);
+  startWorker = jest.fn(() => startSourceWorker());
   translator = new BergamotTranslator({ modelsDirectory, startWorker, timeoutMs: 50_000 });
 });
 
@@ -84,6 +84,8 @@ test('rejects an empty output', async () => {
 });
 
 test('recovers after a corrupt model aborts the engine', async () => {
+  // Keeps the engine's abort message out of the output.
+  startWorker.mockImplementationOnce(() => startSourceWorker({ stderr: true }));
   await expect(translator.translate('water', 'en', 'pt')).rejects.toThrow('en-pt failed');
 
   await expect(translator.translate('water', 'en', 'de')).resolves.toBe('Wasser');

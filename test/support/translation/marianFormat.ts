@@ -69,9 +69,22 @@ export function encodeShortlist(vocabularySize: number): Buffer {
   );
 }
 
-/** A length-delimited protobuf field. `payload` must be shorter than 128 bytes. */
+function encodeVarint(value: number): number[] {
+  return value < 128 ? [value] : [(value & 127) | 128, ...encodeVarint(value >> 7)];
+}
+
+/** A length-delimited protobuf field. */
 function encodeField(fieldNumber: number, payload: Buffer): Buffer {
-  return Buffer.concat([Buffer.from([(fieldNumber << 3) | 2, payload.length]), payload]);
+  const header = Buffer.from([(fieldNumber << 3) | 2, ...encodeVarint(payload.length)]);
+  return Buffer.concat([header, payload]);
+}
+
+/** A character map whose trie is empty. Without any map, SentencePiece logs a line at each load. */
+function encodeNormalizer(): Buffer {
+  const trieByteCount = 1024;
+  const characterMap = Buffer.alloc(4 + trieByteCount + 1);
+  characterMap.writeUInt32LE(trieByteCount);
+  return encodeField(3, encodeField(2, characterMap));
 }
 
 function encodePiece(text: string, type: number): Buffer {
@@ -85,5 +98,6 @@ export function encodeVocabulary(words: string[]): Buffer {
     encodePiece('</s>', PIECE_TYPES.control),
     encodePiece('<unk>', PIECE_TYPES.unknown),
     ...words.map((word) => encodePiece(`▁${word}`, PIECE_TYPES.normal)),
+    encodeNormalizer(),
   ]);
 }
