@@ -10,12 +10,7 @@ import { MemberSessionContext } from '../../src/context/MemberSessionContext';
 import { useSession } from '../../src/hooks/useSession';
 import { addEnglishCatalog } from '../../src/i18n/englishCatalog';
 import { setAppServices } from '../../src/services/appServices';
-import {
-  isMemberSession,
-  sessionStore,
-  setSession,
-  type Session,
-} from '../../src/services/session/sessionStore';
+import { isMemberSession, setSession, type Session } from '../../src/services/session/sessionStore';
 import { buildStaffSession } from './sessions';
 
 export const TEST_WEB_ORIGIN = 'https://wardlight.example';
