@@ -1,4 +1,3 @@
-import { partition } from 'es-toolkit';
 import type { FirebaseApp } from 'firebase/app';
 import {
   collection,
@@ -94,8 +93,10 @@ export function createFirestoreClient(app: FirebaseApp, services: AppServices) {
           }
           if (snapshot.metadata.fromCache) return;
           const results = snapshot.docs.flatMap(({ id }) => resultsById.get(id) ?? []);
-          const [[error], models] = partition(results, (item) => item instanceof InvalidDataError);
-          observer.onData(models);
+          observer.onData(
+            results.flatMap((item) => (item instanceof InvalidDataError ? [] : item)),
+          );
+          const error = results.find((item) => item instanceof InvalidDataError);
           if (error) observer.onError(error);
         },
         onFailure,
