@@ -32,7 +32,7 @@ describe('a staff document', () => {
     { status: 'disabled' },
     { departmentIds: ['department-2'] },
     { pushTokens: ['phone'] },
-    { signInVersion: 0 },
+    { signInVersion: 1 },
     { onShift: false },
     { displayName: 'Someone else' },
     { lang: 'xx' },
