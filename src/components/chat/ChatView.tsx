@@ -107,7 +107,6 @@ export function ChatView({
     <ScreenLayout
       {...headerProps}
       audience={participant.kind}
-      maxWidth={participant.kind === 'patient' ? 'narrow' : 'medium'}
       scrollable={false}
       padded={false}
       contentStyle={styles.content}

@@ -40,7 +40,8 @@ export function ScreenLayout({
   footer,
   scrollable = true,
   padded = true,
-  maxWidth = 'medium',
+  audience,
+  maxWidth = audience === 'patient' ? 'narrow' : 'medium',
   hasTabBar = false,
   contentStyle,
   testID,
@@ -69,7 +70,7 @@ export function ScreenLayout({
 
   const headerView = hasHeader && (
     <View style={[column, gutter, styles.header, !isPhone && styles.wideHeader]}>
-      <ScreenHeader {...headerProps} />
+      <ScreenHeader {...headerProps} audience={audience} />
     </View>
   );
   const footerView = footer && <View style={[column, gutter, styles.footer]}>{footer}</View>;

@@ -5,8 +5,6 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Call } from '../../../domain/model/call';
-import type { RoomSummary } from '../../../domain/requests/calls';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
@@ -15,8 +13,9 @@ import { ChatButton } from '../../components/patient/ChatButton';
 import { EmergencyButton } from '../../components/patient/EmergencyButton';
 import { StationPhoneButton } from '../../components/patient/StationPhone';
 import { WarningCard } from '../../components/patient/WarningCard';
-import type { CallOutcome } from '../../services/patient/roomState';
+import { hasRequest, type CallOutcome } from '../../services/patient/roomState';
 import { createThemedStyles } from '../../theme';
+import type { RoomViewProps } from './useRoomFlow';
 
 const CLOSED_APPEARANCES = {
   resolved: { icon: CircleCheck, tone: 'success' },
@@ -41,49 +40,38 @@ function ClosedCallSummary({ outcome }: { outcome: keyof typeof CLOSED_APPEARANC
   );
 }
 
-interface CallOutcomeViewProps {
-  room: RoomSummary | null;
-  /** `cancelling` lasts until the server confirms the cancellation. */
-  outcome: CallOutcome | 'cancelling';
-  closedCall: Call | null;
-  onOpenChat: () => void;
-  onDismiss: () => void;
-  onEmergency: () => void;
-}
-
-export function CallOutcomeView({
-  room,
-  outcome,
-  closedCall,
-  onOpenChat,
-  onDismiss,
-  onEmergency,
-}: CallOutcomeViewProps) {
+export function CallOutcomeView({ flow, outcome }: RoomViewProps & { outcome: CallOutcome }) {
   const { t } = useTranslation();
+  const { room, closedCall } = flow.state;
+  const isCancelling = outcome === 'cancelled' && hasRequest(flow.state, 'cancel', 'withdraw');
   const isRefused = outcome === 'limited' || outcome === 'failed';
   const hasMessages =
     closedCall !== null && closedCall.staffMessageCount + closedCall.patientMessageCount > 0;
   return (
     <ScreenLayout
       audience="patient"
-      maxWidth="narrow"
       titleSize="small"
       title={room?.roomLabel}
       subtitle={room?.departmentName}
       footer={
         <>
-          {hasMessages && <ChatButton call={closedCall} onPress={onOpenChat} />}
+          {hasMessages && <ChatButton call={closedCall} onPress={() => flow.openPage('chat')} />}
           {isRefused ? (
-            <Button size="large" variant="outline" label={t('common.back')} onPress={onDismiss} />
+            <Button
+              size="large"
+              variant="outline"
+              label={t('common.back')}
+              onPress={flow.dismissOutcome}
+            />
           ) : (
             <Button
               size="large"
               icon={BellRing}
               label={t('patient.callAgain')}
-              onPress={onDismiss}
+              onPress={flow.dismissOutcome}
             />
           )}
-          <EmergencyButton onPress={onEmergency} />
+          <EmergencyButton onPress={flow.sendEmergency} />
         </>
       }
     >
@@ -97,7 +85,7 @@ export function CallOutcomeView({
           <StationPhoneButton phone={room?.stationPhone ?? null} />
         </>
       ) : (
-        <ClosedCallSummary outcome={outcome} />
+        <ClosedCallSummary outcome={isCancelling ? 'cancelling' : outcome} />
       )}
     </ScreenLayout>
   );

@@ -14,35 +14,15 @@ import { LanguageButton } from '../../components/patient/LanguageButton';
 import { StationPhoneButton, StationPhoneCard } from '../../components/patient/StationPhone';
 import { useCallWarning } from '../../components/patient/useCallWarning';
 import { useCancelConfirmation } from '../../hooks/patient/useCancelConfirmation';
-import { hasRequest, type ActiveCall, type RoomState } from '../../services/patient/roomState';
+import { hasRequest, type ActiveCall } from '../../services/patient/roomState';
 import { createThemedStyles } from '../../theme';
+import type { RoomViewProps } from './useRoomFlow';
 
-interface CallStatusViewProps {
-  state: RoomState;
-  call: ActiveCall;
-  onFeelWorse: () => void;
-  onEmergency: () => void;
-  onCancel: () => void;
-  onCallAgain: () => void;
-  onOpenChat: () => void;
-  onChooseLanguage: () => void;
-  onExit?: () => void;
-}
-
-export function CallStatusView({
-  state,
-  call,
-  onFeelWorse,
-  onEmergency,
-  onCancel,
-  onCallAgain,
-  onOpenChat,
-  onChooseLanguage,
-  onExit,
-}: CallStatusViewProps) {
+export function CallStatusView({ flow, call }: RoomViewProps & { call: ActiveCall }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const confirmCancel = useCancelConfirmation(onCancel);
+  const confirmCancel = useCancelConfirmation(flow.session.cancelCall);
+  const { state } = flow;
   const { room, liveCall } = state;
   const phone = liveCall?.stationPhone ?? room?.stationPhone ?? null;
   const warning = useCallWarning(state, call, phone !== null);
@@ -54,16 +34,16 @@ export function CallStatusView({
       <FeelWorseButton
         availableAtMs={call.urgentAvailableAtMs}
         isSending={isSendingUrgent}
-        onPress={onFeelWorse}
+        onPress={flow.reportFeelingWorse}
       />
       <View style={styles.actions}>
-        <ChatButton call={liveCall} onPress={onOpenChat} style={styles.action} />
+        <ChatButton call={liveCall} onPress={() => flow.openPage('chat')} style={styles.action} />
         <Button
           size="large"
           variant="outline"
           icon={isNursePresent ? BellRing : undefined}
           label={t(isNursePresent ? 'patient.callAgain' : 'call.action.cancelled')}
-          onPress={isNursePresent ? onCallAgain : confirmCancel}
+          onPress={isNursePresent ? () => flow.openPage('landing') : confirmCancel}
           style={styles.action}
         />
       </View>
@@ -73,12 +53,11 @@ export function CallStatusView({
   return (
     <ScreenLayout
       audience="patient"
-      maxWidth="narrow"
       titleSize="small"
       title={liveCall?.roomLabel ?? room?.roomLabel ?? t('patient.landing.title')}
       subtitle={liveCall?.departmentName ?? room?.departmentName}
-      onBack={onExit}
-      trailing={<LanguageButton onPress={onChooseLanguage} />}
+      onBack={flow.goBack}
+      trailing={<LanguageButton onPress={() => flow.openPage('language')} />}
       footer={footer}
     >
       {warning && (
@@ -94,7 +73,7 @@ export function CallStatusView({
       <CallSteps status={call.status} />
       {phone && !warning && <StationPhoneCard phone={phone} />}
       {call.type === 'regular' && !isNursePresent && !isSendingUrgent && (
-        <EmergencyButton variant="emergencyText" onPress={onEmergency} />
+        <EmergencyButton variant="emergencyText" onPress={flow.sendEmergency} />
       )}
     </ScreenLayout>
   );

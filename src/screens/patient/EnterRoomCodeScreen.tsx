@@ -34,7 +34,6 @@ export function EnterRoomCodeScreen() {
   return (
     <ScreenLayout
       audience="patient"
-      maxWidth="narrow"
       title={t('patient.landing.title')}
       onBack={goBack}
       trailing={<LanguageSheetButton />}

@@ -2,24 +2,20 @@ import { useTranslation } from 'react-i18next';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { EmergencyButton } from '../../components/patient/EmergencyButton';
 import { LanguageGrid } from '../../components/patient/LanguageGrid';
+import type { RoomViewProps } from './useRoomFlow';
 
-interface LanguagePickerViewProps {
-  /** Omitted where no call can be sent. */
-  onEmergency?: () => void;
-  onBack: () => void;
-}
-
-export function LanguagePickerView({ onEmergency, onBack }: LanguagePickerViewProps) {
+export function LanguagePickerView({ flow }: RoomViewProps) {
   const { t } = useTranslation();
   return (
     <ScreenLayout
       audience="patient"
-      maxWidth="narrow"
       title={t('common.language')}
-      onBack={onBack}
-      footer={onEmergency && <EmergencyButton onPress={onEmergency} />}
+      onBack={flow.goBack}
+      footer={
+        flow.state.roomLookup !== 'not_found' && <EmergencyButton onPress={flow.sendEmergency} />
+      }
     >
-      <LanguageGrid onChosen={onBack} />
+      <LanguageGrid onChosen={() => flow.openPage('home')} />
     </ScreenLayout>
   );
 }

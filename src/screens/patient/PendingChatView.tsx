@@ -13,12 +13,7 @@ interface PendingChatViewProps {
 export function PendingChatView({ onBack, children = <LoadingState /> }: PendingChatViewProps) {
   const { t } = useTranslation();
   return (
-    <ScreenLayout
-      audience="patient"
-      maxWidth="narrow"
-      title={t('call.action.chat')}
-      onBack={onBack}
-    >
+    <ScreenLayout audience="patient" title={t('call.action.chat')} onBack={onBack}>
       {children}
     </ScreenLayout>
   );

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
-import { REASON_KEYS, type ReasonKey } from '../../../domain/model/call';
+import { REASON_KEYS } from '../../../domain/model/call';
 import { REASON_ICONS } from '../../components/calls/reasonIcons';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
@@ -11,6 +11,7 @@ import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { EmergencyButton } from '../../components/patient/EmergencyButton';
 import { useIsShortWindow } from '../../hooks/patient/useIsShortWindow';
 import { createThemedStyles, useIsCompactLayout } from '../../theme';
+import type { RoomViewProps } from './useRoomFlow';
 
 interface ReasonTileProps {
   icon: LucideIcon;
@@ -41,31 +42,16 @@ function ReasonTile({ icon, label, onPress }: ReasonTileProps) {
   );
 }
 
-interface ReasonPickerViewProps {
-  roomLabel?: string;
-  onPickReason: (reasonKey: ReasonKey) => void;
-  onWriteReason: () => void;
-  onEmergency: () => void;
-  onBack: () => void;
-}
-
-export function ReasonPickerView({
-  roomLabel,
-  onPickReason,
-  onWriteReason,
-  onEmergency,
-  onBack,
-}: ReasonPickerViewProps) {
+export function ReasonPickerView({ flow }: RoomViewProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <ScreenLayout
       audience="patient"
-      maxWidth="narrow"
       title={t('patient.reason.title')}
-      subtitle={roomLabel}
-      onBack={onBack}
-      footer={<EmergencyButton onPress={onEmergency} />}
+      subtitle={flow.state.room?.roomLabel}
+      onBack={flow.goBack}
+      footer={<EmergencyButton onPress={flow.sendEmergency} />}
     >
       <View style={styles.grid}>
         {REASON_KEYS.map((reasonKey) => (
@@ -73,13 +59,13 @@ export function ReasonPickerView({
             key={reasonKey}
             icon={REASON_ICONS[reasonKey]}
             label={t(`call.reason.${reasonKey}`)}
-            onPress={() => onPickReason(reasonKey)}
+            onPress={() => flow.sendCall('regular', reasonKey)}
           />
         ))}
         <ReasonTile
           icon={MessageSquareText}
           label={t(Platform.OS === 'web' ? 'patient.reason.write' : 'patient.reason.writeOrSay')}
-          onPress={onWriteReason}
+          onPress={() => flow.openPage('write')}
         />
       </View>
     </ScreenLayout>

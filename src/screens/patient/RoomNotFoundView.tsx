@@ -5,22 +5,19 @@ import { Button } from '../../components/common/Button';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { LanguageButton } from '../../components/patient/LanguageButton';
 import { WarningCard } from '../../components/patient/WarningCard';
+import type { RoomViewProps } from './useRoomFlow';
 
-interface RoomNotFoundViewProps {
-  onEnterCode: () => void;
-  onChooseLanguage: () => void;
-  onExit?: () => void;
-}
-
-export function RoomNotFoundView({ onEnterCode, onChooseLanguage, onExit }: RoomNotFoundViewProps) {
+export function RoomNotFoundView({
+  flow,
+  onEnterCode,
+}: RoomViewProps & { onEnterCode: () => void }) {
   const { t } = useTranslation();
   return (
     <ScreenLayout
       audience="patient"
-      maxWidth="narrow"
       title={t('patient.landing.title')}
-      onBack={onExit}
-      trailing={<LanguageButton onPress={onChooseLanguage} />}
+      onBack={flow.goBack}
+      trailing={<LanguageButton onPress={() => flow.openPage('language')} />}
       footer={
         <Button size="large" icon={Keyboard} label={t('patient.code.type')} onPress={onEnterCode} />
       }

@@ -71,7 +71,6 @@ export function ScanCodeView({
   return (
     <ScreenLayout
       audience="patient"
-      maxWidth="narrow"
       title={t('patient.scan.title')}
       onBack={onBack}
       footer={

@@ -3,7 +3,6 @@ import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import type { RoomSummary } from '../../../domain/requests/calls';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
@@ -16,8 +15,9 @@ import { WarningCard } from '../../components/patient/WarningCard';
 import { useCancelConfirmation } from '../../hooks/patient/useCancelConfirmation';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatElapsedTime } from '../../i18n/dateFormats';
-import type { CreateRequest, RoomState } from '../../services/patient/roomState';
+import type { CreateRequest } from '../../services/patient/roomState';
 import { createThemedStyles, useAppTheme } from '../../theme';
+import type { RoomViewProps } from './useRoomFlow';
 
 function SendingTimer({ queuedAtMs }: { queuedAtMs: number }) {
   // `queuedAtMs` is device time, so only the hook's tick is used and not its clock.
@@ -51,27 +51,11 @@ function SendingCard({ type }: { type: 'emergency' | 'regular' }) {
   );
 }
 
-interface UnsentCallViewProps {
-  room: RoomSummary | null;
-  request: CreateRequest;
-  delivery: RoomState['delivery'];
-  onConfirmExpired: () => void;
-  onEmergency: () => void;
-  onCancel: () => void;
-  onExit?: () => void;
-}
-
-export function UnsentCallView({
-  room,
-  request,
-  delivery,
-  onConfirmExpired,
-  onEmergency,
-  onCancel,
-  onExit,
-}: UnsentCallViewProps) {
+export function UnsentCallView({ flow, request }: RoomViewProps & { request: CreateRequest }) {
+  const { room, delivery } = flow.state;
+  const { cancelCall, confirmExpiredCall } = flow.session;
   const { t } = useTranslation();
-  const confirmCancel = useCancelConfirmation(onCancel);
+  const confirmCancel = useCancelConfirmation(cancelCall);
   const phone = room?.stationPhone ?? null;
   const isExpired = delivery === 'expired';
   const steps = (
@@ -81,19 +65,18 @@ export function UnsentCallView({
   return (
     <ScreenLayout
       audience="patient"
-      maxWidth="narrow"
       titleSize="small"
       title={room?.roomLabel ?? t('patient.landing.title')}
       subtitle={room?.departmentName}
-      onBack={onExit}
+      onBack={flow.goBack}
       footer={
         <>
-          {request.draft.type === 'regular' && <EmergencyButton onPress={onEmergency} />}
+          {request.draft.type === 'regular' && <EmergencyButton onPress={flow.sendEmergency} />}
           <Button
             size="large"
             variant="outline"
             label={t('call.action.cancelled')}
-            onPress={isExpired ? onCancel : confirmCancel}
+            onPress={isExpired ? cancelCall : confirmCancel}
           />
         </>
       }
@@ -127,7 +110,7 @@ export function UnsentCallView({
             size="large"
             icon={BellRing}
             label={t('patient.expired.confirm')}
-            onPress={onConfirmExpired}
+            onPress={confirmExpiredCall}
           />
           <StationPhoneCard phone={phone} />
         </>

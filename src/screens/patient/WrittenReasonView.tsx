@@ -1,47 +1,31 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useTranslation } from 'react-i18next';
 import { MAX_REASON_LENGTH } from '../../../domain/limits';
-import type { VoiceRecording } from '../../../domain/model/message';
 import { ReasonVoiceInput } from '../../components/chat/ReasonVoiceInput';
 import { Button } from '../../components/common/Button';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { TextField } from '../../components/common/TextField';
 import { EmergencyButton } from '../../components/patient/EmergencyButton';
+import type { RoomViewProps } from './useRoomFlow';
 
-interface WrittenReasonViewProps {
-  roomLabel?: string;
-  text: string;
-  onChangeText: (text: string) => void;
-  recording: VoiceRecording | null;
-  onChangeRecording: (recording: VoiceRecording | null) => void;
-  /** Also called with nothing written: a call without a reason is still a call. */
-  onSend: () => void;
-  onEmergency: () => void;
-  onBack: () => void;
-}
-
-export function WrittenReasonView({
-  roomLabel,
-  text,
-  onChangeText,
-  recording,
-  onChangeRecording,
-  onSend,
-  onEmergency,
-  onBack,
-}: WrittenReasonViewProps) {
+/** Send also works with nothing written: a call without a reason is still a call. */
+export function WrittenReasonView({ flow }: RoomViewProps) {
   const { t } = useTranslation();
   return (
     <ScreenLayout
       audience="patient"
-      maxWidth="narrow"
       title={t('patient.reason.title')}
-      subtitle={roomLabel}
-      onBack={onBack}
+      subtitle={flow.state.room?.roomLabel}
+      onBack={flow.goBack}
       footer={
         <>
-          <Button size="large" icon={BellRing} label={t('patient.reason.send')} onPress={onSend} />
-          <EmergencyButton onPress={onEmergency} />
+          <Button
+            size="large"
+            icon={BellRing}
+            label={t('patient.reason.send')}
+            onPress={() => flow.sendCall('regular', 'other')}
+          />
+          <EmergencyButton onPress={flow.sendEmergency} />
         </>
       }
     >
@@ -51,15 +35,10 @@ export function WrittenReasonView({
         label={t('patient.reason.message')}
         hint={t('patient.reason.messageHint')}
         maxLength={MAX_REASON_LENGTH}
-        value={text}
-        onChangeText={onChangeText}
+        value={flow.writtenReason.text}
+        onChangeText={flow.writtenReason.onChangeText}
       />
-      <ReasonVoiceInput
-        text={text}
-        onChangeText={onChangeText}
-        recording={recording}
-        onChangeRecording={onChangeRecording}
-      />
+      <ReasonVoiceInput {...flow.writtenReason} />
     </ScreenLayout>
   );
 }
