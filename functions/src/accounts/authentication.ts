@@ -18,6 +18,8 @@ const STATUS_ERROR_CODES: Record<Exclude<StaffStatus, 'active'>, ErrorCode> = {
   disabled: 'account_disabled',
 };
 
+const SIGN_IN_ERROR_CODES = { locked: 'account_locked', invalid: 'wrong_details' } as const;
+
 /** Resolves to the active staff member. Any other status is revealed only to the right password. */
 export function authenticateStaff(
   context: RequestContext,
@@ -37,11 +39,7 @@ export function authenticateStaff(
     async () => {
       await enforceRateLimit(context, RATE_LIMITS.signIn, getAddressKey(context, staffId));
       const credential = getCredentialReference(collections, 'password', staffId);
-      const outcome = await verifyCredential(context, credential, password);
-      if (outcome === 'locked') throw new RequestError('account_locked', 'The password is locked');
-      if (outcome === 'invalid') {
-        throw new RequestError('wrong_details', 'The login or the password does not match');
-      }
+      await verifyCredential(context, credential, password, SIGN_IN_ERROR_CODES);
       const staff = await readRequiredDocument(collections.staff.doc(staffId));
       if (staff.status === 'active') return staff;
       throw new RequestError(STATUS_ERROR_CODES[staff.status], `Account status is ${staff.status}`);
@@ -71,11 +69,10 @@ export async function changePassword(
   const context = await requireStaff(requestContext);
   const { collections, staff } = context;
   const reference = getCredentialReference(collections, 'password', staff.id);
-  const outcome = await verifyCredential(context, reference, currentPassword);
-  if (outcome === 'locked') throw new RequestError('account_locked', 'The password is locked');
-  if (outcome === 'invalid') {
-    throw new RequestError('wrong_password', 'currentPassword does not match');
-  }
+  await verifyCredential(context, reference, currentPassword, {
+    locked: 'account_locked',
+    invalid: 'wrong_password',
+  });
   const credential = await createCredential(newPassword);
   await runOptimisticTransaction(context.database, (transaction) => {
     transaction.set(reference, credential);

@@ -76,37 +76,34 @@ export function buildStaff(fields: NewStaff): Staff {
 }
 
 /** Reads the login's document, so that the commit fails if someone else takes it first. */
-export async function isLoginAvailable(
+export async function requireAvailableLogin(
   transaction: OptimisticTransaction,
-  collections: HospitalCollections,
+  { hospital, staff }: HospitalCollections,
   login: string,
-): Promise<boolean> {
-  const staffId = getStaffId(collections.hospital.id, login);
-  const existing = await transaction.get(collections.staff.doc(staffId));
+): Promise<void> {
+  const existing = await transaction.get(staff.doc(getStaffId(hospital.id, login)));
   // A rejected applicant never had a token, so their login can be used again.
-  return existing === undefined || existing.status === 'rejected';
+  if (existing === undefined || existing.status === 'rejected') return;
+  throw new RequestError('login_taken', `Login "${login}" is in use`);
 }
 
-export function createLoginTakenError(login: string): RequestError {
-  return new RequestError('login_taken', `Login "${login}" is in use`);
-}
-
-/**
- * Resolves to true if an earlier attempt created the account, which then also wrote `logEntryId`.
- * Rejects if `login` belongs to someone else.
- */
+/** Resolves to true if the login is taken by an earlier attempt, which also wrote `logEntryId`. */
 export async function isRepeatedRegistration(
   transaction: OptimisticTransaction,
   collections: HospitalCollections,
   login: string,
   logEntryId: string,
 ): Promise<boolean> {
-  if (await isLoginAvailable(transaction, collections, login)) return false;
-  if ((await readDocument(collections.logEntries.doc(logEntryId))) !== undefined) return true;
-  throw createLoginTakenError(login);
+  try {
+    await requireAvailableLogin(transaction, collections, login);
+    return false;
+  } catch (error) {
+    if ((await readDocument(collections.logEntries.doc(logEntryId))) === undefined) throw error;
+    return true;
+  }
 }
 
-/** In an existing hospital, call `isLoginAvailable` first. */
+/** In an existing hospital, call `requireAvailableLogin` first. */
 export function addStaff(
   transaction: OptimisticTransaction,
   collections: HospitalCollections,

@@ -9,12 +9,7 @@ import { deriveId } from '../core/derivedIds';
 import type { RequestContext } from '../core/operations';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
-import {
-  describeAssignment,
-  getAssignmentIds,
-  readAssignment,
-  readDepartments,
-} from '../staff/assignments';
+import { describeAssignment, readAssignment, readDepartments } from '../staff/assignments';
 import { getInviteCollection } from '../staff/invites';
 import { findHospitalByCode, getAddressKey } from './hospitalLookup';
 import { addStaff, buildStaff, isRepeatedRegistration } from './initialDocuments';
@@ -70,7 +65,8 @@ export async function claimInvite(
     const now = context.getCurrentTime();
     const { usesLeft } = requireOpenInvite(currentInvite, now);
     const staff = buildStaff({
-      ...getAssignmentIds(assignment),
+      roleIds: assignment.roles.map(({ id }) => id),
+      departmentIds: assignment.departments.map(({ id }) => id),
       hospitalId,
       login,
       displayName,

@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import { CODE_ALPHABET } from '../../../domain/codes';
 import { RequestError } from '../../../domain/errors';
 import { RECOVERY_CODE_LENGTH, type accountSchemas } from '../../../domain/requests/accounts';
-import { addLogEntry } from '../core/activityLog';
+import { logAccountAction } from '../core/activityLog';
 import { createCredential, getCredentialReference, matchesCredential } from '../core/credentials';
 import { hashParts } from '../core/derivedIds';
 import type { RequestContext } from '../core/operations';
@@ -48,13 +48,7 @@ export async function recoverAdmin(
     ]);
     transaction.set(getCredentialReference(collections, 'password', staff.id), passwordCredential);
     transaction.set(reference, recoveryCredential);
-    addLogEntry(transaction, collections, {
-      action: 'admin_recovered',
-      actor: staff,
-      targetId: staff.id,
-      targetLabel: staff.displayName,
-      at: context.getCurrentTime(),
-    });
+    logAccountAction(transaction, { ...context, collections, staff }, 'admin_recovered', staff);
   });
   return { recoveryCode: nextCode };
 }

@@ -5,6 +5,8 @@ import type { StaffContext } from './authorization';
 import type { HospitalCollections } from './collections';
 import type { OptimisticTransaction } from './optimisticTransaction';
 
+type ActorContext = Pick<StaffContext, 'collections' | 'staff' | 'getCurrentTime'>;
+
 interface NewLogEntry {
   /** Pass a deterministic id if the same event can be processed twice. */
   id?: string;
@@ -37,7 +39,7 @@ export function addLogEntry(
 /** Records what the calling staff member does now. */
 export function logAction(
   transaction: OptimisticTransaction,
-  { collections, staff, getCurrentTime }: StaffContext,
+  { collections, staff, getCurrentTime }: ActorContext,
   entry: Omit<NewLogEntry, 'actor' | 'at'>,
 ): void {
   addLogEntry(transaction, collections, { ...entry, actor: staff, at: getCurrentTime() });
@@ -46,7 +48,7 @@ export function logAction(
 /** Records what the calling staff member does to `account`. */
 export function logAccountAction(
   transaction: OptimisticTransaction,
-  context: StaffContext,
+  context: ActorContext,
   action: LogAction,
   account: Pick<Staff, 'id' | 'displayName'>,
   changes: LogChange[] = [],

@@ -101,14 +101,8 @@ export async function requireActingStaff(context: RequestContext): Promise<Staff
       `Staff member ${staffId} is outside the post's departments`,
     );
   }
-  const outcome = await verifyCredential(
-    context,
-    getCredentialReference(member.collections, 'pin', staffId),
-    pin,
-  );
-  if (outcome === 'locked') throw new RequestError('pin_locked', `The PIN of ${staffId} is locked`);
-  if (outcome === 'invalid')
-    throw new RequestError('wrong_pin', `The PIN of ${staffId} does not match`);
+  const credential = getCredentialReference(member.collections, 'pin', staffId);
+  await verifyCredential(context, credential, pin, { locked: 'pin_locked', invalid: 'wrong_pin' });
   return { ...member, staff };
 }
 

@@ -3,6 +3,7 @@ import { promisify } from 'node:util';
 import { addSeconds } from 'date-fns/addSeconds';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import * as v from 'valibot';
+import { RequestError, type ErrorCode } from '../../../domain/errors';
 import { dateSchema } from '../../../domain/model/document';
 import { LOCKOUT_SECONDS, MAX_FAILED_ATTEMPTS } from '../../../domain/limits';
 import { getCollection, type HospitalCollections } from './collections';
@@ -95,14 +96,18 @@ function recordAttempt(
   });
 }
 
+/** Rejects with `errorCodes.locked` during a lockout, and with `errorCodes.invalid` for a wrong secret. */
 export async function verifyCredential(
   dependencies: ServerDependencies,
   reference: DocumentReference<Credential>,
   secret: string,
-): Promise<'valid' | 'invalid' | 'locked'> {
+  errorCodes: { locked: ErrorCode; invalid: ErrorCode },
+): Promise<void> {
   const credential = await recordAttempt(dependencies, reference);
-  if (credential === 'locked') return 'locked';
-  if (!(await matchesCredential(credential, secret))) return 'invalid';
+  if (credential === 'locked')
+    throw new RequestError(errorCodes.locked, 'The credential is locked');
+  if (!(await matchesCredential(credential, secret))) {
+    throw new RequestError(errorCodes.invalid, 'The secret does not match');
+  }
   await reference.update(UNLOCKED_FIELDS);
-  return 'valid';
 }

@@ -1,7 +1,6 @@
 import { RequestError } from '../../../domain/errors';
-import type { Staff } from '../../../domain/model/staff';
 import { authenticateStaff } from '../accounts/authentication';
-import { addLogEntry, logAccountAction } from '../core/activityLog';
+import { logAccountAction, logAction } from '../core/activityLog';
 import { requireAdmin, requireMember, type StaffContext } from '../core/authorization';
 import { readRequiredDocument } from '../core/collections';
 import type { RequestContext } from '../core/operations';
@@ -9,22 +8,13 @@ import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { revokeRefreshTokens } from '../core/refreshTokens';
 import { changeShift } from '../shifts/changeShift';
 
-type HospitalContext = Omit<StaffContext, 'staff' | 'sharedPost'>;
-
 /** Rules and operations read the device document, so its token grants nothing after the deletion. */
-function deleteSharedPost(context: HospitalContext, deviceId: string, actor: Staff): Promise<void> {
-  const { collections } = context;
-  const reference = collections.devices.doc(deviceId);
+function deleteSharedPost(context: StaffContext, targetId: string): Promise<void> {
+  const reference = context.collections.devices.doc(targetId);
   return runOptimisticTransaction(context.database, async (transaction) => {
-    const device = await transaction.getRequired(reference);
+    const { name: targetLabel } = await transaction.getRequired(reference);
     transaction.delete(reference);
-    addLogEntry(transaction, collections, {
-      action: 'shared_post_removed',
-      actor,
-      targetId: deviceId,
-      targetLabel: device.name,
-      at: context.getCurrentTime(),
-    });
+    logAction(transaction, context, { action: 'shared_post_removed', targetId, targetLabel });
   });
 }
 
@@ -53,7 +43,7 @@ export async function revokeDevice(
 ): Promise<void> {
   const context = await requireAdmin(requestContext);
   const { staffId } = await readRequiredDocument(context.collections.devices.doc(deviceId));
-  if (staffId === null) await deleteSharedPost(context, deviceId, context.staff);
+  if (staffId === null) await deleteSharedPost(context, deviceId);
   else await revokePersonalDevices(context, staffId);
 }
 
@@ -72,5 +62,5 @@ export async function leaveSharedPost(
   ) {
     throw new RequestError('not_post_staff', `${staff.id} is outside the post's departments`);
   }
-  await deleteSharedPost(context, sharedPost.id, staff);
+  await deleteSharedPost({ ...context, staff }, sharedPost.id);
 }

@@ -46,13 +46,6 @@ export async function readRequiredAssignment(
   return assignment;
 }
 
-export function getAssignmentIds({ roles, departments }: Assignment): AssignmentIds {
-  return {
-    roleIds: roles.map(({ id }) => id),
-    departmentIds: departments.map(({ id }) => id),
-  };
-}
-
 /** The values for the log. They are sorted, so that a new order is not a change. */
 export function describeAssignment({ roles, departments }: Assignment) {
   return {

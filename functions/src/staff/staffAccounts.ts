@@ -3,12 +3,7 @@ import type { z } from 'zod';
 import { RequestError } from '../../../domain/errors';
 import { isAdminRole } from '../../../domain/model/staff';
 import type { staffAdminSchemas } from '../../../domain/requests/accounts';
-import {
-  addStaff,
-  buildStaff,
-  createLoginTakenError,
-  isLoginAvailable,
-} from '../accounts/initialDocuments';
+import { addStaff, buildStaff, requireAvailableLogin } from '../accounts/initialDocuments';
 import { releaseHeldCalls } from '../calls/releaseHeldCalls';
 import { listChanges, logAccountAction } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
@@ -36,9 +31,7 @@ export async function createStaff(
     createdAt: context.getCurrentTime(),
   });
   await runOptimisticTransaction(context.database, async (transaction) => {
-    if (!(await isLoginAvailable(transaction, collections, staff.login))) {
-      throw createLoginTakenError(staff.login);
-    }
+    await requireAvailableLogin(transaction, collections, staff.login);
     addStaff(transaction, collections, staff, credential);
     const changes = listChanges({}, { login: staff.login, ...describeAssignment(assignment) });
     logAccountAction(transaction, context, 'staff_created', staff, changes);

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { RequestError } from '../../../domain/errors';
-import { isAdminRole, type Staff } from '../../../domain/model/staff';
+import { isAdminRole, type Staff, type StaffStatus } from '../../../domain/model/staff';
 import type { staffAdminSchemas } from '../../../domain/requests/accounts';
 import { releaseHeldCalls } from '../calls/releaseHeldCalls';
 import { listChanges, logAccountAction } from '../core/activityLog';
@@ -14,9 +14,10 @@ interface StaffIdInput {
   staffId: string;
 }
 
-function requirePendingStatus({ id, status }: Staff): void {
-  if (status === 'pending') return;
-  throw new RequestError('request_already_decided', `Staff member ${id} has status ${status}`);
+function requireStatus({ id, status }: Staff, expectedStatus: StaffStatus): void {
+  if (status === expectedStatus) return;
+  const code = expectedStatus === 'pending' ? 'request_already_decided' : 'conflict';
+  throw new RequestError(code, `Staff member ${id} has status ${status}`);
 }
 
 export async function approveJoinRequest(
@@ -29,7 +30,7 @@ export async function approveJoinRequest(
 
   await runOptimisticTransaction(context.database, async (transaction) => {
     const staff = await transaction.getRequired(reference);
-    requirePendingStatus(staff);
+    requireStatus(staff, 'pending');
     const requestedAssignment = await readAssignment(collections, staff);
     const changes = listChanges(
       { status: staff.status, ...describeAssignment(requestedAssignment) },
@@ -46,7 +47,7 @@ export function rejectJoinRequest(context: StaffContext, { staffId }: StaffIdInp
   return runOptimisticTransaction(context.database, async (transaction) => {
     const staff = await transaction.getRequired(reference);
     if (staff.status === 'rejected') return;
-    requirePendingStatus(staff);
+    requireStatus(staff, 'pending');
     const update = { status: 'rejected' } as const;
     transaction.update(reference, update);
     logAccountAction(transaction, context, 'join_rejected', staff, listChanges(staff, update));
@@ -63,9 +64,7 @@ export async function deactivateStaff(
   await runOptimisticTransaction(context.database, async (transaction) => {
     const staff = await transaction.getRequired(reference);
     if (staff.status === 'disabled') return;
-    if (staff.status !== 'active') {
-      throw new RequestError('conflict', `Staff member ${staffId} has status ${staff.status}`);
-    }
+    requireStatus(staff, 'active');
     if (staff.isAdmin) await requireAnotherAdmin(transaction, collections, staffId);
     const update = { status: 'disabled', onShift: false } as const;
     // Otherwise a reactivation would restore the sign-in of a lost phone.
@@ -83,9 +82,7 @@ export function reactivateStaff(context: StaffContext, { staffId }: StaffIdInput
   return runOptimisticTransaction(context.database, async (transaction) => {
     const staff = await transaction.getRequired(reference);
     if (staff.status === 'active') return;
-    if (staff.status !== 'disabled') {
-      throw new RequestError('conflict', `Staff member ${staffId} has status ${staff.status}`);
-    }
+    requireStatus(staff, 'disabled');
     const update = { status: 'active' } as const;
     transaction.update(reference, update);
     logAccountAction(transaction, context, 'staff_reactivated', staff, listChanges(staff, update));

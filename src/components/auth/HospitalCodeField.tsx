@@ -1,6 +1,7 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useLastHospitalCode } from '../../hooks/useLastHospitalCode';
+import { readLastHospitalCode } from '../../services/accounts/accounts';
 import { FormTextField } from '../common/FormTextField';
 import type { FormControlProps } from '../common/useFormField';
 import { NEXT_INPUT_PROPS } from './inputProps';
@@ -18,7 +19,8 @@ export function HospitalCodeField<Values extends FieldValues, Output>({
 }: HospitalCodeFieldProps<Values, Output>) {
   const { t } = useTranslation();
   const { field } = useController({ control, name });
-  useLastHospitalCode((code) => field.value === '' && field.onChange(code));
+  const fillIfEmpty = useEffectEvent((code: string) => field.value === '' && field.onChange(code));
+  useEffect(() => void readLastHospitalCode().then((code) => code !== '' && fillIfEmpty(code)), []);
 
   return (
     <FormTextField

@@ -1,8 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { sharedPostSchemas } from '../../../domain/requests/sharedPosts';
+import { useRequestForm } from '../../hooks/useRequestForm';
 import { describeError } from '../../i18n/labels';
 import { leaveSharedMode } from '../../services/sharedPost/sharedPosts';
 import { AlertOverlay } from '../alerts/AlertOverlay';
@@ -14,17 +13,11 @@ import { FormTextField } from '../common/FormTextField';
 
 export function LeaveSharedModeSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const { control, handleSubmit, setError, setFocus, formState } = useForm({
-    resolver: zodResolver(sharedPostSchemas.leaveSharedPost),
+  const { control, setFocus, submit, submitError, isSubmitting } = useRequestForm({
+    schema: sharedPostSchemas.leaveSharedPost,
     defaultValues: { login: '', password: '' },
+    onSubmit: leaveSharedMode,
   });
-  const errorMessage = formState.errors.root?.message;
-
-  const submitForm = handleSubmit((credentials) =>
-    leaveSharedMode(credentials).catch((error: unknown) =>
-      setError('root', { message: describeError(t, error) }),
-    ),
-  );
 
   return (
     <BottomSheet
@@ -37,13 +30,13 @@ export function LeaveSharedModeSheet({ onClose }: { onClose: () => void }) {
           size="large"
           variant="emergency"
           label={t('sharedPost.leave.action')}
-          loading={formState.isSubmitting}
-          onPress={submitForm}
+          loading={isSubmitting}
+          onPress={submit}
         />
       }
     >
       <AppText tone="muted">{t('sharedPost.leave.message')}</AppText>
-      {errorMessage && <Banner tone="emergency" message={errorMessage} />}
+      {submitError !== null && <Banner tone="emergency" message={describeError(t, submitError)} />}
       {/* Autofill stays off: the device is shared, and must not offer to save the password. */}
       <FormTextField
         control={control}
@@ -62,7 +55,7 @@ export function LeaveSharedModeSheet({ onClose }: { onClose: () => void }) {
         secureTextEntry
         autoComplete="off"
         enterKeyHint="done"
-        onSubmitEditing={formState.isSubmitting ? undefined : submitForm}
+        onSubmitEditing={submit}
       />
     </BottomSheet>
   );

@@ -34,17 +34,9 @@ export async function createHospital(input: Input<'createHospital'>) {
   return result;
 }
 
-export function getJoinOptions(hospitalCode: string) {
-  return sendAccountRequest('getJoinOptions', { hospitalCode });
-}
-
 export async function requestToJoin(input: Input<'requestToJoin'>): Promise<void> {
   await sendAccountRequest('requestToJoin', input);
   lastHospitalCode.write(input.hospitalCode);
-}
-
-export function getInvite(link: InviteLink) {
-  return sendAccountRequest('getInvite', link);
 }
 
 export async function claimInvite(input: Input<'claimInvite'>): Promise<void> {
@@ -52,10 +44,10 @@ export async function claimInvite(input: Input<'claimInvite'>): Promise<void> {
   lastHospitalCode.write(input.hospitalCode);
 }
 
-export function recoverAdmin(input: Input<'recoverAdmin'>) {
-  return sendAccountRequest('recoverAdmin', input);
-}
-
-export async function changePassword(input: Input<'changePassword'>): Promise<void> {
-  await sendAccountRequest('changePassword', input);
-}
+export const getJoinOptions = (hospitalCode: string) =>
+  sendAccountRequest('getJoinOptions', { hospitalCode });
+export const getInvite = (link: InviteLink) => sendAccountRequest('getInvite', link);
+export const recoverAdmin = (input: Input<'recoverAdmin'>) =>
+  sendAccountRequest('recoverAdmin', input);
+export const changePassword = (input: Input<'changePassword'>) =>
+  sendAccountRequest('changePassword', input);
