@@ -43,7 +43,7 @@ const chainTargetSchema = z.union([
   z.templateLiteral(['role:', idSchema]),
 ]);
 
-export const chainStepSchema = z.strictObject({
+export const stepSettingsInputSchema = z.strictObject({
   afterSeconds: createIntegerSchema(0, MAX_STEP_SECONDS, 'stepSecondsRange'),
   targets: z
     .array(chainTargetSchema)
@@ -58,8 +58,8 @@ export const chainStepSchema = z.strictObject({
   ).nullable(),
 });
 
-const chainStepsSchema = z
-  .array(chainStepSchema)
+const chainInputSchema = z
+  .array(stepSettingsInputSchema)
   .max(MAX_STEP_COUNT, 'tooLong')
   .refine((steps) => steps[0]?.afterSeconds === 0, 'firstStepAtOnce')
   .refine(
@@ -124,7 +124,7 @@ export const hospitalSchemas = {
     weekdays: z.array(z.literal(WEEKDAYS)).min(1).max(WEEKDAYS.length),
     slots: z.array(shiftSlotSchema).max(MAX_SLOTS_PER_DAY),
   }),
-  saveChain: z.strictObject({ callType: z.enum(CHAIN_TYPES), steps: chainStepsSchema }),
+  saveChain: z.strictObject({ callType: z.enum(CHAIN_TYPES), steps: chainInputSchema }),
 };
 
 export type HospitalInput<Name extends keyof typeof hospitalSchemas> = z.output<

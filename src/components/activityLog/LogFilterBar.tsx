@@ -3,24 +3,15 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
-import {
-  countActiveFilters,
-  EMPTY_LOG_FILTER,
-  type LogFilter,
-} from '../../services/activityLog/logEntries';
+import { countActiveFilters, EMPTY_LOG_FILTER } from '../../services/activityLog/logEntries';
 import { createThemedStyles, useLayoutSize } from '../../theme';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
-import { LogFilterFields } from './LogFilterFields';
-
-interface LogFilterBarProps {
-  filter: LogFilter;
-  onChange: (filter: LogFilter) => void;
-}
+import { LogFilterFields, type LogFilterFieldsProps } from './LogFilterFields';
 
 /** A row of fields on a computer, and otherwise a sheet. */
-export function LogFilterBar({ filter, onChange }: LogFilterBarProps) {
+export function LogFilterBar({ filter, onChange }: Omit<LogFilterFieldsProps, 'horizontal'>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const layoutSize = useLayoutSize();

@@ -39,7 +39,7 @@ function FilterSelect<Value extends string>({
   );
 }
 
-interface LogFilterFieldsProps {
+export interface LogFilterFieldsProps {
   filter: LogFilter;
   onChange: (filter: LogFilter) => void;
   horizontal?: boolean;

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { removeStep, setStep } from '../../../domain/chains/chainEditing';
 import type { StepSettings } from '../../../domain/model/chain';
-import { chainStepSchema, MAX_STEP_SECONDS } from '../../../domain/requests/hospital';
+import { stepSettingsInputSchema, MAX_STEP_SECONDS } from '../../../domain/requests/hospital';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { useStaffSession } from '../../hooks/useSession';
-import { SubmitSection } from '../auth/SubmitSection';
-import { BottomSheet } from '../common/BottomSheet';
+import { FormSheet } from '../auth/FormSheet';
 import { Button } from '../common/Button';
 import { FormChipField } from '../common/FormChipField';
 import { FormSwitchRow } from '../common/FormSwitchRow';
@@ -41,7 +40,7 @@ export function ChainStepEditor({ steps, index, onChange, onClose }: ChainStepEd
   }
 
   const form = useRequestForm({
-    schema: chainStepSchema.refine(
+    schema: stepSettingsInputSchema.refine(
       ({ afterSeconds }) => otherSteps.every((other) => other.afterSeconds !== afterSeconds),
       { path: ['afterSeconds'], error: 'stepTimeTaken' },
     ),
@@ -50,11 +49,11 @@ export function ChainStepEditor({ steps, index, onChange, onClose }: ChainStepEd
   });
 
   return (
-    <BottomSheet
+    <FormSheet
       title={step ? t('chains.step', { number: index + 1 }) : t('chains.addStep')}
       onClose={onClose}
-      hasUnsavedChanges={form.isDirty}
-      footer={<SubmitSection label={t('common.done')} form={form} />}
+      form={form}
+      submitLabel={t('common.done')}
     >
       <FormTextField
         numeric
@@ -92,6 +91,6 @@ export function ChainStepEditor({ steps, index, onChange, onClose }: ChainStepEd
           onPress={() => applyChain(otherSteps)}
         />
       )}
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -7,13 +7,11 @@ import {
   deleteDepartment,
   updateDepartment,
 } from '../../services/admin/departments';
-import { SubmitSection } from '../auth/SubmitSection';
-import { BottomSheet } from '../common/BottomSheet';
+import { FormSheet } from '../auth/FormSheet';
 import { Button } from '../common/Button';
-import { requestConfirmation } from '../../services/feedback/confirmation';
 import { FormSwitchRow } from '../common/FormSwitchRow';
 import { FormTextField } from '../common/FormTextField';
-import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
+import { runDestructiveAction } from '../../services/feedback/runWithErrorToast';
 import { showToast } from '../../services/feedback/toast';
 
 const formSchema = hospitalSchemas.updateDepartment.omit({ departmentId: true });
@@ -54,26 +52,22 @@ export function DepartmentEditor({
   });
 
   async function confirmDeletion({ id: departmentId, name }: Department) {
-    const isConfirmed = await requestConfirmation({
+    const isDeleted = await runDestructiveAction(() => deleteDepartment({ departmentId }), {
       title: t('departments.deleteTitle', { name }),
       message: t('departments.deleteMessage'),
       confirmLabel: t('common.delete'),
-      destructive: true,
     });
-    if (!isConfirmed) return;
-    await runWithErrorToast(async () => {
-      await deleteDepartment({ departmentId });
-      showToast(t('departments.deleted', { name }));
-      onDeleted?.();
-    });
+    if (!isDeleted) return;
+    showToast(t('departments.deleted', { name }));
+    onDeleted?.();
   }
 
   return (
-    <BottomSheet
+    <FormSheet
       title={t(department ? 'departments.edit' : 'departments.add')}
       onClose={onClose}
-      hasUnsavedChanges={form.isDirty}
-      footer={<SubmitSection label={t(department ? 'common.save' : 'common.add')} form={form} />}
+      form={form}
+      submitLabel={t(department ? 'common.save' : 'common.add')}
     >
       <FormTextField
         control={form.control}
@@ -103,6 +97,6 @@ export function DepartmentEditor({
           />
         </>
       )}
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -3,8 +3,7 @@ import type { Department } from '../../../domain/model/hospital';
 import { hospitalSchemas } from '../../../domain/requests/hospital';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { createRoom } from '../../services/admin/rooms';
-import { SubmitSection } from '../auth/SubmitSection';
-import { BottomSheet } from '../common/BottomSheet';
+import { FormSheet } from '../auth/FormSheet';
 import { FormTextField } from '../common/FormTextField';
 import { showToast } from '../../services/feedback/toast';
 
@@ -28,12 +27,12 @@ export function NewRoomEditor({
   });
 
   return (
-    <BottomSheet
+    <FormSheet
       title={t('rooms.add')}
       subtitle={department.name}
       onClose={onClose}
-      hasUnsavedChanges={form.isDirty}
-      footer={<SubmitSection label={t('common.add')} form={form} />}
+      form={form}
+      submitLabel={t('common.add')}
     >
       <FormTextField
         control={form.control}
@@ -45,6 +44,6 @@ export function NewRoomEditor({
         enterKeyHint="done"
         onSubmitEditing={form.submit}
       />
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Room } from '../../../domain/model/hospital';
 import { hospitalSchemas } from '../../../domain/requests/hospital';
 import { useRequestForm } from '../../hooks/useRequestForm';
-import { useStaffSession } from '../../hooks/useSession';
+import { useAssignmentOptions } from '../../hooks/useAssignmentOptions';
 import {
   deleteRoom,
   formatRoomCode,
@@ -14,14 +14,12 @@ import {
 import { SubmitSection } from '../auth/SubmitSection';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
-import { requestConfirmation } from '../../services/feedback/confirmation';
 import { FormSelectField } from '../common/FormSelectField';
 import { FormSwitchRow } from '../common/FormSwitchRow';
 import { FormTextField } from '../common/FormTextField';
-import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
+import { runDestructiveAction } from '../../services/feedback/runWithErrorToast';
 import { showToast } from '../../services/feedback/toast';
 import { ButtonRow } from './ButtonRow';
-import { getDepartmentOptions } from './departmentOptions';
 import { RoomQrCode } from './RoomQrCode';
 
 interface RoomEditorProps {
@@ -32,7 +30,7 @@ interface RoomEditorProps {
 
 export function RoomEditor({ room, onClose, onPrint }: RoomEditorProps) {
   const { t } = useTranslation();
-  const { departments } = useStaffSession();
+  const { departmentOptions } = useAssignmentOptions();
   const { id: roomId, label, departmentId, active } = room;
   const form = useRequestForm({
     schema: hospitalSchemas.updateRoom,
@@ -46,32 +44,23 @@ export function RoomEditor({ room, onClose, onPrint }: RoomEditorProps) {
   });
 
   async function replaceCode() {
-    const isConfirmed = await requestConfirmation({
+    const isReplaced = await runDestructiveAction(() => replaceRoomCode({ roomId }), {
       title: t('rooms.replaceTitle', { name: label }),
       message: t('rooms.replaceMessage'),
       confirmLabel: t('rooms.replaceCode'),
-      destructive: true,
     });
-    if (!isConfirmed) return;
-    await runWithErrorToast(async () => {
-      await replaceRoomCode({ roomId });
-      showToast(t('rooms.codeReplaced'));
-    });
+    if (isReplaced) showToast(t('rooms.codeReplaced'));
   }
 
   async function confirmDeletion() {
-    const isConfirmed = await requestConfirmation({
+    const isDeleted = await runDestructiveAction(() => deleteRoom({ roomId }), {
       title: t('departments.deleteTitle', { name: label }),
       message: t('rooms.deleteMessage'),
       confirmLabel: t('common.delete'),
-      destructive: true,
     });
-    if (!isConfirmed) return;
-    await runWithErrorToast(async () => {
-      await deleteRoom({ roomId });
-      showToast(t('departments.deleted', { name: label }));
-      onClose();
-    });
+    if (!isDeleted) return;
+    showToast(t('departments.deleted', { name: label }));
+    onClose();
   }
 
   return (
@@ -101,12 +90,12 @@ export function RoomEditor({ room, onClose, onPrint }: RoomEditorProps) {
         label={t('rooms.label')}
         autoCorrect={false}
       />
-      {departments.length > 1 && (
+      {departmentOptions.length > 1 && (
         <FormSelectField
           control={form.control}
           name="departmentId"
           label={t('common.department')}
-          options={getDepartmentOptions(departments)}
+          options={departmentOptions}
         />
       )}
       <FormSwitchRow

@@ -7,12 +7,10 @@ import { shiftSlotSchema } from '../../../domain/requests/hospital';
 import { endsOnNextDay } from '../../../domain/shifts/schedule';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { createThemedStyles } from '../../theme';
-import { SubmitSection } from '../auth/SubmitSection';
-import { BottomSheet } from '../common/BottomSheet';
+import { FormSheet } from '../auth/FormSheet';
 import { Button } from '../common/Button';
-import { requestConfirmation } from '../../services/feedback/confirmation';
 import { FormChipField } from '../common/FormChipField';
-import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
+import { runDestructiveAction } from '../../services/feedback/runWithErrorToast';
 import { FormTimeField } from './FormTimeField';
 
 interface ShiftSlotEditorProps {
@@ -42,23 +40,20 @@ export function ShiftSlotEditor({
   });
   const [start, end] = useWatch({ control: form.control, name: ['start', 'end'] });
 
-  async function confirmDeletion(deleteSlot: () => Promise<void>) {
-    const isConfirmed = await requestConfirmation({
+  const confirmDeletion = (deleteSlot: () => Promise<void>) =>
+    runDestructiveAction(deleteSlot, {
       title: t('schedule.deleteTitle'),
       message: t('schedule.deleteMessage'),
       confirmLabel: t('common.delete'),
-      destructive: true,
     });
-    if (isConfirmed) await runWithErrorToast(deleteSlot);
-  }
 
   return (
-    <BottomSheet
+    <FormSheet
       title={t(onDelete ? 'schedule.edit' : 'schedule.add')}
       subtitle={dayName}
       onClose={onClose}
-      hasUnsavedChanges={form.isDirty}
-      footer={<SubmitSection label={t(onDelete ? 'common.save' : 'common.add')} form={form} />}
+      form={form}
+      submitLabel={t(onDelete ? 'common.save' : 'common.add')}
     >
       <View style={styles.times}>
         <FormTimeField
@@ -89,7 +84,7 @@ export function ShiftSlotEditor({
           onPress={() => confirmDeletion(onDelete)}
         />
       )}
-    </BottomSheet>
+    </FormSheet>
   );
 }
 

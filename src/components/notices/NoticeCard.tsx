@@ -11,10 +11,9 @@ import { createThemedStyles, useFontScale } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
-import { requestConfirmation } from '../../services/feedback/confirmation';
 import { IconButton } from '../common/IconButton';
 import { IconCircle } from '../common/IconCircle';
-import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
+import { runDestructiveAction } from '../../services/feedback/runWithErrorToast';
 
 /** In dp at a font scale of 1. The controls wrap below a byline that would be narrower. */
 const MIN_BYLINE_WIDTH = 96;
@@ -26,15 +25,12 @@ export function NoticeCard({ notice, isUnread }: { notice: Notice; isUnread: boo
   const fontScale = useFontScale();
   const { staff } = useStaffSession();
 
-  async function confirmDeletion() {
-    const isConfirmed = await requestConfirmation({
+  const confirmDeletion = () =>
+    runDestructiveAction(() => deleteNotice(notice.id), {
       title: t('notices.deleteTitle'),
       message: notice.title,
       confirmLabel: t('common.delete'),
-      destructive: true,
     });
-    if (isConfirmed) await runWithErrorToast(() => deleteNotice(notice.id));
-  }
 
   return (
     <Card style={isUnread && styles.unread}>

@@ -4,9 +4,8 @@ import { staffAdminSchemas } from '../../../domain/requests/accounts';
 import { useAssignmentOptions } from '../../hooks/useAssignmentOptions';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { approveJoinRequest } from '../../services/staff/staff';
-import { SubmitSection } from '../auth/SubmitSection';
+import { FormSheet } from '../auth/FormSheet';
 import { Banner } from '../common/Banner';
-import { BottomSheet } from '../common/BottomSheet';
 import { showToast } from '../../services/feedback/toast';
 import { DepartmentsField, RolesField } from './AssignmentFields';
 
@@ -25,16 +24,16 @@ export function ApproveSheet({ applicant, onClose }: { applicant: Staff; onClose
   });
 
   return (
-    <BottomSheet
+    <FormSheet
       title={applicant.displayName}
       subtitle={t('staffAdmin.login', { login: applicant.login })}
-      hasUnsavedChanges={form.isDirty}
       onClose={onClose}
-      footer={<SubmitSection label={t('joinRequests.approve')} form={form} />}
+      form={form}
+      submitLabel={t('joinRequests.approve')}
     >
       <RolesField control={form.control} />
       <DepartmentsField control={form.control} />
       <Banner tone="primary" message={t('joinRequests.verifyHint')} />
-    </BottomSheet>
+    </FormSheet>
   );
 }

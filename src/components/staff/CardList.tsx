@@ -1,12 +1,21 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { createThemedStyles } from '../../theme';
+import { PendingState } from '../admin/PendingState';
 import { RecyclingList } from '../common/RecyclingList';
 
 /** Scrolls like the list that it stands in for, so that large text cannot hide its end. */
-export function ListPlaceholder({ children }: { children: ReactElement }) {
+function ListPlaceholder({ children }: { children: ReactElement }) {
   const styles = useStyles();
   return <ScrollView contentContainerStyle={styles.placeholder}>{children}</ScrollView>;
+}
+
+export function PendingList(props: ComponentProps<typeof PendingState>) {
+  return (
+    <ListPlaceholder>
+      <PendingState {...props} />
+    </ListPlaceholder>
+  );
 }
 
 interface CardListProps<Item> {

@@ -4,7 +4,7 @@ import { staffAdminSchemas } from '../../../domain/requests/accounts';
 import { useAssignmentOptions } from '../../hooks/useAssignmentOptions';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { createInvite } from '../../services/staff/invites';
-import { SubmitSection } from '../auth/SubmitSection';
+import { FormSheet } from '../auth/FormSheet';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { FormChipField } from '../common/FormChipField';
@@ -44,11 +44,11 @@ export function CreateInviteSheet({ onClose }: { onClose: () => void }) {
     );
   }
   return (
-    <BottomSheet
+    <FormSheet
       title={t('invites.new')}
-      hasUnsavedChanges={form.isDirty}
       onClose={onClose}
-      footer={<SubmitSection label={t('invites.create')} form={form} />}
+      form={form}
+      submitLabel={t('invites.create')}
     >
       <FormChipField
         control={control}
@@ -59,6 +59,6 @@ export function CreateInviteSheet({ onClose }: { onClose: () => void }) {
       <DepartmentsField control={control} />
       <FormTextField numeric control={control} name="maxUses" label={t('invites.maxUses')} />
       <FormTextField numeric control={control} name="validDays" label={t('invites.validDays')} />
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -8,7 +8,7 @@ import { useStaffSession } from '../../hooks/useSession';
 import { createStaff } from '../../services/staff/staff';
 import { CopyableValue } from '../auth/CopyableValue';
 import { EMPTY_ACCOUNT, NewAccountFields } from '../auth/NewAccountFields';
-import { SubmitSection } from '../auth/SubmitSection';
+import { FormSheet } from '../auth/FormSheet';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { DepartmentsField, RolesField } from './AssignmentFields';
@@ -45,15 +45,15 @@ export function CreateStaffSheet({ onClose }: { onClose: () => void }) {
     );
   }
   return (
-    <BottomSheet
+    <FormSheet
       title={t('staffAdmin.newAccount')}
-      hasUnsavedChanges={form.isDirty}
       onClose={onClose}
-      footer={<SubmitSection label={t('account.create')} form={form} />}
+      form={form}
+      submitLabel={t('account.create')}
     >
       <NewAccountFields form={form} isOwnAccount={false} />
       <RolesField control={form.control} />
       <DepartmentsField control={form.control} />
-    </BottomSheet>
+    </FormSheet>
   );
 }

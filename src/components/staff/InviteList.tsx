@@ -9,17 +9,15 @@ import { useStaffSession } from '../../hooks/useSession';
 import { formatDate } from '../../i18n/dateFormats';
 import { useLanguage } from '../../i18n/useLanguage';
 import { buildInviteQuery, revokeInvite } from '../../services/staff/invites';
-import { PendingState } from '../admin/PendingState';
 import { Banner } from '../common/Banner';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { requestConfirmation } from '../../services/feedback/confirmation';
 import { EmptyState } from '../common/EmptyState';
 import { ListRow } from '../common/ListRow';
 import { Pill } from '../common/Pill';
-import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
-import { CardList, ListPlaceholder } from './CardList';
+import { runDestructiveAction, runWithErrorToast } from '../../services/feedback/runWithErrorToast';
+import { CardList, PendingList } from './CardList';
 import { InviteLinkCard } from './InviteLinkCard';
 
 function useInviteDescription(invite: Invite) {
@@ -65,17 +63,14 @@ function InviteSheet({ invite, onClose }: { invite: Invite; onClose: () => void 
   const { status, title, subtitle } = useInviteDescription(invite);
   const label = t(status === 'open' ? 'invites.revoke' : 'common.delete');
 
-  async function confirmRevocation() {
-    const isConfirmed =
-      status !== 'open' ||
-      (await requestConfirmation({
-        title: t('invites.revokeTitle'),
-        message: t('invites.revokeMessage'),
-        confirmLabel: label,
-        destructive: true,
-      }));
-    if (!isConfirmed) return;
-    await runWithErrorToast(() => revokeInvite({ inviteId: invite.id }));
+  function confirmRevocation() {
+    const submitRevocation = () => revokeInvite({ inviteId: invite.id });
+    if (status !== 'open') return runWithErrorToast(submitRevocation);
+    return runDestructiveAction(submitRevocation, {
+      title: t('invites.revokeTitle'),
+      message: t('invites.revokeMessage'),
+      confirmLabel: label,
+    });
   }
 
   return (
@@ -100,13 +95,7 @@ export function InviteList() {
   const invites = useLiveQuery(buildInviteQuery(hospital.id));
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
-  if (invites.status !== 'ready') {
-    return (
-      <ListPlaceholder>
-        <PendingState sources={[invites]} />
-      </ListPlaceholder>
-    );
-  }
+  if (invites.status !== 'ready') return <PendingList sources={[invites]} />;
   const selected = invites.data.find(({ id }) => id === selectedId);
   return (
     <>

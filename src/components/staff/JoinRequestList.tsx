@@ -13,10 +13,9 @@ import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { requestConfirmation } from '../../services/feedback/confirmation';
 import { EmptyState } from '../common/EmptyState';
 import { IconRow } from '../common/IconRow';
-import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
+import { runDestructiveAction } from '../../services/feedback/runWithErrorToast';
 import { ApproveSheet } from './ApproveSheet';
 import { CardList } from './CardList';
 
@@ -28,15 +27,11 @@ function JoinRequestCard({ applicant, onApprove }: { applicant: Staff; onApprove
   const { id: staffId, displayName: name } = applicant;
   const details = [applicant.login, getDepartmentNames(applicant.departmentIds).join(', ')];
 
-  async function rejectRequest() {
-    const isConfirmed = await requestConfirmation({
+  const rejectRequest = () =>
+    runDestructiveAction(() => rejectJoinRequest({ staffId }), {
       title: t('joinRequests.rejectTitle', { name }),
       confirmLabel: t('joinRequests.reject'),
-      destructive: true,
     });
-    if (!isConfirmed) return;
-    await runWithErrorToast(() => rejectJoinRequest({ staffId }));
-  }
 
   return (
     <Card style={styles.card}>

@@ -7,14 +7,12 @@ import { staffAdminSchemas } from '../../../domain/requests/accounts';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { getRoleName } from '../../i18n/labels';
 import { createRole, deleteRole, updateRole } from '../../services/staff/roles';
-import { SubmitSection } from '../auth/SubmitSection';
+import { FormSheet } from '../auth/FormSheet';
 import { Banner } from '../common/Banner';
-import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
-import { requestConfirmation } from '../../services/feedback/confirmation';
 import { FormSwitchRow } from '../common/FormSwitchRow';
 import { FormTextField } from '../common/FormTextField';
-import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
+import { runDestructiveAction } from '../../services/feedback/runWithErrorToast';
 import { RoleUsageSection } from './RoleUsageSection';
 
 interface ExistingRole {
@@ -28,13 +26,10 @@ function DeleteRoleButton({ role, usage }: ExistingRole) {
 
   async function confirmDeletion() {
     if (isRoleInUse(usage)) return setIsRefused(true);
-    const isConfirmed = await requestConfirmation({
+    await runDestructiveAction(() => deleteRole({ roleId: role.id }), {
       title: t('roles.deleteTitle', { name: role.name }),
       confirmLabel: t('common.delete'),
-      destructive: true,
     });
-    if (!isConfirmed) return;
-    await runWithErrorToast(() => deleteRole({ roleId: role.id }));
   }
 
   if (isRefused && isRoleInUse(usage)) return <Banner tone="warning" message={t('roles.inUse')} />;
@@ -68,12 +63,12 @@ export function RoleSheet({
   });
 
   return (
-    <BottomSheet
+    <FormSheet
       title={role ? getRoleName(t, role) : t('roles.new')}
       subtitle={role?.builtIn ? t(`roles.descriptions.${role.builtIn}`) : undefined}
-      hasUnsavedChanges={form.isDirty}
       onClose={onClose}
-      footer={<SubmitSection label={t(role ? 'common.save' : 'roles.create')} form={form} />}
+      form={form}
+      submitLabel={t(role ? 'common.save' : 'roles.create')}
     >
       {isCustom && (
         <FormTextField
@@ -91,6 +86,6 @@ export function RoleSheet({
       />
       {usage && isRoleInUse(usage) && <RoleUsageSection {...usage} />}
       {role && usage && isCustom && <DeleteRoleButton role={role} usage={usage} />}
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -15,12 +15,11 @@ import {
   unlockStaff,
   updateStaff,
 } from '../../services/staff/staff';
-import { SubmitSection } from '../auth/SubmitSection';
+import { FormSheet } from '../auth/FormSheet';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
-import { requestConfirmation } from '../../services/feedback/confirmation';
 import { FormTextField } from '../common/FormTextField';
-import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
+import { runDestructiveAction, runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 import { showToast } from '../../services/feedback/toast';
 import { DepartmentsField, RolesField } from './AssignmentFields';
 import { ResetPasswordForm } from './ResetPasswordForm';
@@ -63,16 +62,12 @@ export function StaffSheet({ staff, canUnlock, onUnlocked, onClose }: StaffSheet
     });
 
   async function confirmDeactivation() {
-    const isConfirmed = await requestConfirmation({
+    const isDeactivated = await runDestructiveAction(() => deactivateStaff({ staffId }), {
       title: t('staffAdmin.deactivateTitle', { name }),
       message: t('staffAdmin.deactivateMessage'),
       confirmLabel: t('staffAdmin.deactivate'),
-      destructive: true,
     });
-    if (!isConfirmed) return;
-    if (await runWithErrorToast(() => deactivateStaff({ staffId }))) {
-      onClose();
-    }
+    if (isDeactivated) onClose();
   }
 
   if (isResetVisible) {
@@ -84,12 +79,12 @@ export function StaffSheet({ staff, canUnlock, onUnlocked, onClose }: StaffSheet
     );
   }
   return (
-    <BottomSheet
+    <FormSheet
       title={name}
       subtitle={t('staffAdmin.login', { login: staff.login })}
-      hasUnsavedChanges={form.isDirty}
       onClose={onClose}
-      footer={<SubmitSection label={t('common.save')} form={form} />}
+      form={form}
+      submitLabel={t('common.save')}
     >
       {canUnlock && (
         <Button
@@ -132,6 +127,6 @@ export function StaffSheet({ staff, canUnlock, onUnlocked, onClose }: StaffSheet
           onPress={confirmDeactivation}
         />
       )}
-    </BottomSheet>
+    </FormSheet>
   );
 }

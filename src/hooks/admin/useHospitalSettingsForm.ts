@@ -1,7 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { Hospital } from '../../../domain/model/hospital';
 import { hospitalSchemas, waitSecondsSchema } from '../../../domain/requests/hospital';
 import { updateAlertSettings, updateHospital } from '../../services/admin/hospital';
+import { requestConfirmation } from '../../services/feedback/confirmation';
+import { showToast } from '../../services/feedback/toast';
 import { useRequestForm } from '../useRequestForm';
 import { useStaffSession } from '../useSession';
 
@@ -38,16 +41,16 @@ function getFormValues(hospital: Hospital): z.input<typeof formSchema> {
   };
 }
 
-interface HospitalSettingsFormOptions {
-  confirmShorterRetention: (retentionDays: number) => Promise<boolean>;
-  onSaved: () => void;
-}
-
-export function useHospitalSettingsForm({
-  confirmShorterRetention,
-  onSaved,
-}: HospitalSettingsFormOptions) {
+export function useHospitalSettingsForm() {
+  const { t } = useTranslation();
   const { hospital } = useStaffSession();
+  const confirmShorterRetention = (days: number) =>
+    requestConfirmation({
+      title: t('hospitalSettings.shortenTitle', { days }),
+      message: t('hospitalSettings.shortenMessage'),
+      confirmLabel: t('common.save'),
+      destructive: true,
+    });
   const form = useRequestForm({
     schema: formSchema,
     defaultValues: getFormValues(hospital),
@@ -62,7 +65,7 @@ export function useHospitalSettingsForm({
         retentionDays: alerts.retentionDays,
       });
       form.reset(form.getValues());
-      onSaved();
+      showToast(t('common.saved'));
     },
   });
   return form;

@@ -1,10 +1,11 @@
+import { i18n, loadCatalog } from '../../i18n/language';
 import { recordSheetsPrinted } from '../../services/admin/hospital';
 import { printer } from '../../services/printing/printer';
 import { createRoomSheet } from '../../services/printing/roomSheet';
 import { buildRoomSheetHtml } from '../../services/printing/roomSheetHtml';
+import { useRequestResult } from '../useRequestResult';
 import { useStaffSession } from '../useSession';
 import { useRooms } from './useAdminData';
-import { useSheetTranslator } from './useSheetTranslator';
 
 /** With neither id, selects the whole hospital. */
 interface SheetSelection {
@@ -16,8 +17,12 @@ interface SheetSelection {
 export function useRoomSheets({ departmentId, roomId }: SheetSelection) {
   const { hospital, departments } = useStaffSession();
   const rooms = useRooms();
-  const translator = useSheetTranslator(hospital.defaultLang);
-  const sources = [rooms, translator];
+  // Sheets use the hospital's language, whose catalog a browser may have yet to download.
+  const translator = useRequestResult(hospital.defaultLang, async () => {
+    await loadCatalog(hospital.defaultLang);
+    return i18n.getFixedT(hospital.defaultLang);
+  });
+  const sources = [rooms, { status: translator.status, retry: translator.reload }];
   const translateSheet = translator.data;
   if (rooms.status !== 'ready' || translateSheet === undefined) return { sources };
 

@@ -3,8 +3,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AdminLayout } from '../../components/admin/AdminLayout';
-import { PendingState } from '../../components/admin/PendingState';
-import { ListPlaceholder } from '../../components/staff/CardList';
+import { PendingList } from '../../components/staff/CardList';
 import { CreateInviteSheet } from '../../components/staff/CreateInviteSheet';
 import { CreateStaffSheet } from '../../components/staff/CreateStaffSheet';
 import { InviteList } from '../../components/staff/InviteList';
@@ -38,13 +37,7 @@ export function AdminStaffScreen() {
 
   function renderTab() {
     if (tab === 'invites') return <InviteList />;
-    if (allStaff.status !== 'ready') {
-      return (
-        <ListPlaceholder>
-          <PendingState sources={[allStaff]} />
-        </ListPlaceholder>
-      );
-    }
+    if (allStaff.status !== 'ready') return <PendingList sources={[allStaff]} />;
     if (tab === 'requests') return <JoinRequestList applicants={applicants} />;
     return <StaffList staff={allStaff.data.filter(({ status }) => status !== 'pending')} />;
   }

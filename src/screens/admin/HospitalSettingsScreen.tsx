@@ -6,12 +6,10 @@ import { CopyableValue } from '../../components/auth/CopyableValue';
 import { AppText } from '../../components/common/AppText';
 import { Banner } from '../../components/common/Banner';
 import { Card } from '../../components/common/Card';
-import { requestConfirmation } from '../../services/feedback/confirmation';
 import { FormSelectField } from '../../components/common/FormSelectField';
 import { FormTextField } from '../../components/common/FormTextField';
 import { FormTimeZoneField } from '../../components/common/FormTimeZoneField';
 import { LANGUAGE_OPTIONS } from '../../components/common/languageOptions';
-import { showToast } from '../../services/feedback/toast';
 import { RecoveryCodeSection } from '../../components/staff/RecoveryCodeSection';
 import { useHospitalSettingsForm } from '../../hooks/admin/useHospitalSettingsForm';
 import { useStaffSession } from '../../hooks/useSession';
@@ -23,16 +21,7 @@ export function HospitalSettingsScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { hospital } = useStaffSession();
-  const { control, submit, submitError, isDirty, isSubmitting } = useHospitalSettingsForm({
-    confirmShorterRetention: (days) =>
-      requestConfirmation({
-        title: t('hospitalSettings.shortenTitle', { days }),
-        message: t('hospitalSettings.shortenMessage'),
-        confirmLabel: t('common.save'),
-        destructive: true,
-      }),
-    onSaved: () => showToast(t('common.saved')),
-  });
+  const { control, submit, submitError, isDirty, isSubmitting } = useHospitalSettingsForm();
   useLeaveConfirmation(isDirty);
 
   return (

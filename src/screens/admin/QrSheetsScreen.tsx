@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AdminLayout } from '../../components/admin/AdminLayout';
 import { Columns } from '../../components/admin/Columns';
-import { getDepartmentOptions } from '../../components/admin/departmentOptions';
 import { PendingState } from '../../components/admin/PendingState';
 import { SheetPreview } from '../../components/admin/SheetPreview';
 import { useSectionNavigation } from '../../components/admin/useSectionNavigation';
@@ -15,7 +14,7 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 import { SelectField } from '../../components/common/SelectField';
 import { useRoomSheets } from '../../hooks/admin/useRoomSheets';
-import { useStaffSession } from '../../hooks/useSession';
+import { useAssignmentOptions } from '../../hooks/useAssignmentOptions';
 import { useRouteParams } from '../../hooks/navigation/useAppNavigation';
 
 const ALL_DEPARTMENTS = '*';
@@ -24,7 +23,7 @@ export function QrSheetsScreen() {
   const { t } = useTranslation();
   const { switchSection } = useSectionNavigation();
   const params = useRouteParams<'AdminQrSheets'>();
-  const { departments } = useStaffSession();
+  const { departmentOptions } = useAssignmentOptions();
   const [departmentId, setDepartmentId] = useState(params?.departmentId ?? ALL_DEPARTMENTS);
   const { sources, ready } = useRoomSheets({
     roomId: params?.roomId,
@@ -51,12 +50,12 @@ export function QrSheetsScreen() {
       ) : (
         <Columns>
           <Card>
-            {params?.roomId === undefined && departments.length > 1 && (
+            {params?.roomId === undefined && departmentOptions.length > 1 && (
               <SelectField
                 label={t('common.department')}
                 options={[
                   { value: ALL_DEPARTMENTS, label: t('qrSheets.allDepartments') },
-                  ...getDepartmentOptions(departments),
+                  ...departmentOptions,
                 ]}
                 value={departmentId}
                 onChange={setDepartmentId}

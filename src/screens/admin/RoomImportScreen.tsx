@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { createImportPreview } from '../../../domain/rooms/importPreview';
 import { AdminLayout } from '../../components/admin/AdminLayout';
 import { Columns } from '../../components/admin/Columns';
-import { getDepartmentOptions } from '../../components/admin/departmentOptions';
 import { ImportPreviewList } from '../../components/admin/ImportPreviewList';
 import { PendingState } from '../../components/admin/PendingState';
 import { RoomSourceFields } from '../../components/admin/RoomSourceFields';
@@ -18,6 +17,7 @@ import { SelectField } from '../../components/common/SelectField';
 import { showToast } from '../../services/feedback/toast';
 import { useRooms } from '../../hooks/admin/useAdminData';
 import { SOURCE_KINDS, useRoomSource } from '../../hooks/admin/useRoomSource';
+import { useAssignmentOptions } from '../../hooks/useAssignmentOptions';
 import { useStaffSession } from '../../hooks/useSession';
 import { useAppNavigation, useRouteParams } from '../../hooks/navigation/useAppNavigation';
 import { useLeaveConfirmation } from '../../hooks/navigation/useLeaveConfirmation';
@@ -27,6 +27,7 @@ export function RoomImportScreen() {
   const navigation = useAppNavigation();
   const params = useRouteParams<'AdminRoomImport'>();
   const { departments } = useStaffSession();
+  const { departmentOptions } = useAssignmentOptions();
   const rooms = useRooms();
   const [departmentId, setDepartmentId] = useState(params?.departmentId);
   const [isImported, setIsImported] = useState(false);
@@ -121,7 +122,7 @@ export function RoomImportScreen() {
           {department && needsDepartment && (
             <SelectField
               label={t('common.department')}
-              options={getDepartmentOptions(departments)}
+              options={departmentOptions}
               value={department.id}
               onChange={setDepartmentId}
             />

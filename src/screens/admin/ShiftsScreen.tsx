@@ -10,13 +10,13 @@ import { sortByLabel } from '../../../domain/rooms/labels';
 import { AdminLayout } from '../../components/admin/AdminLayout';
 import { Columns } from '../../components/admin/Columns';
 import { DaySchedule } from '../../components/admin/DaySchedule';
-import { getDepartmentOptions } from '../../components/admin/departmentOptions';
 import { PendingState } from '../../components/admin/PendingState';
 import { useSectionNavigation } from '../../components/admin/useSectionNavigation';
 import { WeekStrip } from '../../components/admin/WeekStrip';
 import { EmptyState } from '../../components/common/EmptyState';
 import { SelectField } from '../../components/common/SelectField';
 import { useActiveStaff, useShifts } from '../../hooks/admin/useAdminData';
+import { useAssignmentOptions } from '../../hooks/useAssignmentOptions';
 import { useStaffSession } from '../../hooks/useSession';
 import { createThemedStyles, useLayoutSize } from '../../theme';
 
@@ -67,6 +67,7 @@ function DepartmentSchedule({ departmentId }: { departmentId: string }) {
 export function ShiftsScreen() {
   const { t } = useTranslation();
   const { hospital, departments } = useStaffSession();
+  const { departmentOptions } = useAssignmentOptions();
   const { switchSection } = useSectionNavigation();
   const styles = useStyles();
   const isDesktop = useLayoutSize() === 'desktop';
@@ -80,7 +81,7 @@ export function ShiftsScreen() {
           <SelectField
             label={t('common.department')}
             hint={t('schedule.timeZone', { timeZone: formatTimeZone(hospital.timeZone) })}
-            options={getDepartmentOptions(departments)}
+            options={departmentOptions}
             value={department.id}
             onChange={setDepartmentId}
             containerStyle={isDesktop && styles.firstColumn}
