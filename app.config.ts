@@ -7,6 +7,7 @@ const LIGHT_BACKGROUND = '#F7F8FA';
 const DARK_BACKGROUND = '#121212';
 
 const LINK_PATH_PREFIXES = ['/r/', '/invite/'];
+const NOTIFICATION_SOUNDS = ['emergency', 'regular_loud', 'regular', 'connection_lost', 'notice'];
 const MICROPHONE_PERMISSION = 'Wardlight uses the microphone for voice messages and dictation.';
 
 const FONTS = Object.entries({ 400: 'Regular', 500: 'Medium', 600: 'SemiBold', 700: 'Bold' }).map(
@@ -34,11 +35,21 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     associatedDomains: getAppLinkHosts().map((host) => `applinks:${host}`),
+    infoPlist: { UIBackgroundModes: ['audio'] },
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
   android: {
     package: APPLICATION_ID,
     // A backup would copy a sign-in or a shared post's identity to another device.
     allowBackup: false,
+    permissions: [
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_SPECIAL_USE',
+      'POST_NOTIFICATIONS',
+      'SCHEDULE_EXACT_ALARM',
+      'VIBRATE',
+      'WAKE_LOCK',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon-foreground.png',
       monochromeImage: './assets/adaptive-icon-foreground.png',
@@ -86,9 +97,14 @@ const config: ExpoConfig = {
       },
     ],
     [
-      './src/plugins/withAlertDelivery.ts',
-      { icon: './assets/notification-icon.png', color: PRIMARY_COLOR },
+      'expo-notifications',
+      {
+        icon: './assets/notification-icon.png',
+        color: PRIMARY_COLOR,
+        sounds: NOTIFICATION_SOUNDS.map((name) => `./assets/sounds/${name}.wav`),
+      },
     ],
+    './src/plugins/withAlertDelivery.ts',
   ],
 };
 

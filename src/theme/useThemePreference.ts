@@ -10,17 +10,15 @@ const storedPreference = createStoredValue(
   v.picklist(THEME_PREFERENCES),
   PLAIN_TEXT,
 );
-const usePreferenceStore = create<ThemePreference>(() => 'system');
-
-export const useThemePreference = () => usePreferenceStore();
+export const useThemePreference = create<ThemePreference>(() => 'system');
 
 export function setThemePreference(preference: ThemePreference): void {
-  usePreferenceStore.setState(preference);
+  useThemePreference.setState(preference);
   storedPreference.write(preference);
 }
 
 /** Called once at startup. */
 export async function restoreThemePreference(): Promise<void> {
   const preference = await storedPreference.read();
-  if (preference) usePreferenceStore.setState(preference);
+  if (preference) useThemePreference.setState(preference);
 }

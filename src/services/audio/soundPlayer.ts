@@ -9,8 +9,8 @@ import type { SoundName } from '../../../domain/alerts/sounds';
 const RESUME_INTERVAL_MS = 1_000;
 
 const players = new Map<SoundName, AudioPlayer>();
-const activeSounds = new Set<SoundName>();
-const resumeTimers = new Map<SoundName, ReturnType<typeof setInterval>>();
+/** The sounds that should be playing. A looping one maps to the timer that resumes it. */
+const activeSounds = new Map<SoundName, ReturnType<typeof setInterval> | undefined>();
 
 function getPlayer(sound: SoundName): AudioPlayer {
   const player = players.get(sound) ?? createAudioPlayer(SOUND_ASSETS[sound], AUDIO_PLAYER_OPTIONS);
@@ -34,34 +34,24 @@ async function startPlayback(sound: SoundName, isLooping: boolean): Promise<void
   }
 }
 
-function stopResuming(sound: SoundName): void {
-  clearInterval(resumeTimers.get(sound));
-  resumeTimers.delete(sound);
-}
-
-/** A phone call or unplugged headphones pause every player, and the system may not resume them. */
-function startResuming(sound: SoundName): void {
-  const timer = setInterval(() => {
-    if (!players.get(sound)?.playing) void startPlayback(sound, true);
-  }, RESUME_INTERVAL_MS);
-  resumeTimers.set(sound, timer);
-}
-
 export const soundPlayer: SoundPlayer = {
   prepare() {
-    soundPlayer.play('silence', { isLooping: resumeTimers.has('silence') });
+    soundPlayer.play('silence', { isLooping: activeSounds.get('silence') !== undefined });
   },
 
   play(sound, { isLooping }) {
-    activeSounds.add(sound);
-    stopResuming(sound);
-    if (isLooping) startResuming(sound);
+    // A phone call or unplugged headphones pause every player, and the system may not resume them.
+    function resumeLoop(): void {
+      if (!players.get(sound)?.playing) void startPlayback(sound, true);
+    }
+    clearInterval(activeSounds.get(sound));
+    activeSounds.set(sound, isLooping ? setInterval(resumeLoop, RESUME_INTERVAL_MS) : undefined);
     void startPlayback(sound, isLooping);
   },
 
   stop(sound) {
+    clearInterval(activeSounds.get(sound));
     activeSounds.delete(sound);
-    stopResuming(sound);
     players.get(sound)?.pause();
   },
 };

@@ -1,8 +1,6 @@
-export type BackgroundSessionText = { title: string; body: string };
-
 /** Keeps JavaScript, and with it the alert listener, running while the app is not visible. */
 export type BackgroundSession = {
   /** Starts the session, or updates its text if it is running. */
-  start(text: BackgroundSessionText): Promise<void>;
+  start(text: { title: string; body: string }): Promise<void>;
   stop(): Promise<void>;
 };

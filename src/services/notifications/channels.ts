@@ -7,13 +7,9 @@ export const RINGING_NOTIFICATION_ID = 'ringing';
 export const DISCONNECTED_NOTIFICATION_ID = 'disconnected';
 
 /** Android fixes a channel's sound at creation, so a changed sound needs a new version suffix. */
-export const CHANNEL_IDS: Record<NotificationSound, string> = {
-  emergency: 'emergency_v1',
-  regular_loud: 'regular_loud_v1',
-  regular: 'regular_v1',
-  connection_lost: 'connection_lost_v1',
-  notice: 'notice_v1',
-};
+export function getChannelId(sound: NotificationSound): string {
+  return `${sound}_v1`;
+}
 
 export function getSoundFileName(sound: NotificationSound): string {
   return `${sound}.wav`;

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 
-import { CHANNEL_IDS, DISCONNECTED_NOTIFICATION_ID, getSoundFileName } from './channels';
-import type { NotificationContent, NotificationPermission } from './notifier.types';
+import { getChannelId, DISCONNECTED_NOTIFICATION_ID, getSoundFileName } from './channels';
+import type { NotificationContent, NotificationPermission, Notifier } from './notifier.types';
 
 // The calls to expo-notifications that Android and iOS share.
 
@@ -10,12 +10,6 @@ export function toPermission(
 ): NotificationPermission {
   if (status.granted) return 'granted';
   return status.canAskAgain ? 'prompt' : 'denied';
-}
-
-export async function requestPermission(): Promise<void> {
-  await Notifications.requestPermissionsAsync({
-    ios: { allowAlert: true, allowSound: true, allowBadge: false },
-  });
 }
 
 export function toContentInput(
@@ -30,24 +24,29 @@ export function toContentInput(
   };
 }
 
-export async function scheduleDisconnected(
-  content: NotificationContent,
-  delaySeconds: number,
-): Promise<void> {
-  // A request replaces the pending one with the same identifier, but not one already shown.
-  await Notifications.scheduleNotificationAsync({
-    identifier: DISCONNECTED_NOTIFICATION_ID,
-    content: toContentInput(content),
-    trigger: {
-      type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
-      seconds: delaySeconds,
-      channelId: CHANNEL_IDS[content.sound],
-    },
-  });
-  await Notifications.dismissNotificationAsync(DISCONNECTED_NOTIFICATION_ID);
-}
+export const sharedMethods = {
+  async requestPermission() {
+    await Notifications.requestPermissionsAsync({
+      ios: { allowAlert: true, allowSound: true, allowBadge: false },
+    });
+  },
 
-export async function cancelDisconnected(): Promise<void> {
-  await Notifications.cancelScheduledNotificationAsync(DISCONNECTED_NOTIFICATION_ID);
-  await Notifications.dismissNotificationAsync(DISCONNECTED_NOTIFICATION_ID);
-}
+  async scheduleDisconnected(content, delaySeconds) {
+    // A request replaces the pending one with the same identifier, but not one already shown.
+    await Notifications.scheduleNotificationAsync({
+      identifier: DISCONNECTED_NOTIFICATION_ID,
+      content: toContentInput(content),
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
+        seconds: delaySeconds,
+        channelId: getChannelId(content.sound),
+      },
+    });
+    await Notifications.dismissNotificationAsync(DISCONNECTED_NOTIFICATION_ID);
+  },
+
+  async cancelDisconnected() {
+    await Notifications.cancelScheduledNotificationAsync(DISCONNECTED_NOTIFICATION_ID);
+    await Notifications.dismissNotificationAsync(DISCONNECTED_NOTIFICATION_ID);
+  },
+} satisfies Partial<Notifier>;

@@ -10,17 +10,12 @@ import notifyKit, {
 
 import {
   ANDROID_NOTIFICATION_ICON,
-  CHANNEL_IDS,
+  getChannelId,
   getSoundFileName,
   parseNotificationAction,
   RINGING_NOTIFICATION_ID,
 } from './channels';
-import {
-  cancelDisconnected,
-  requestPermission,
-  scheduleDisconnected,
-  toPermission,
-} from './expoNotifications';
+import { sharedMethods, toPermission } from './expoNotifications';
 import { parseNotificationLink } from './notificationLink';
 import type {
   NotificationContent,
@@ -42,7 +37,7 @@ let responseHandler: ((response: NotificationResponse) => Promise<void>) | null 
 
 async function createChannel(sound: NotificationSound, name: string): Promise<void> {
   const { ALARM, NOTIFICATION } = Notifications.AndroidAudioUsage;
-  await Notifications.setNotificationChannelAsync(CHANNEL_IDS[sound], {
+  await Notifications.setNotificationChannelAsync(getChannelId(sound), {
     name,
     importance: Notifications.AndroidImportance.HIGH,
     sound: getSoundFileName(sound),
@@ -58,7 +53,7 @@ async function createChannel(sound: NotificationSound, name: string): Promise<vo
 
 /** Below the default importance, which the settings call "Silent", a channel makes no sound. */
 async function isChannelBlocked(sound: NotificationSound): Promise<boolean> {
-  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_IDS[sound]);
+  const channel = await Notifications.getNotificationChannelAsync(getChannelId(sound));
   if (!channel) return false;
   return channel.importance < Notifications.AndroidImportance.DEFAULT || channel.sound === null;
 }
@@ -71,7 +66,7 @@ function buildNotification(id: string, content: NotificationContent): Notificati
     body: content.body,
     data: content.link,
     android: {
-      channelId: CHANNEL_IDS[content.sound],
+      channelId: getChannelId(content.sound),
       category: isAlarm ? AndroidCategory.ALARM : AndroidCategory.MESSAGE,
       importance: AndroidImportance.HIGH,
       visibility: AndroidVisibility.PUBLIC,
@@ -97,6 +92,8 @@ async function reportLaunchResponse(): Promise<void> {
 }
 
 export const notifier: Notifier = {
+  ...sharedMethods,
+
   async configure(channelNames) {
     await Promise.all(CHANNEL_SOUNDS.map((sound) => createChannel(sound, channelNames[sound])));
   },
@@ -114,9 +111,8 @@ export const notifier: Notifier = {
     };
   },
 
-  requestPermission,
   openSettings: (sound) =>
-    notifyKit.openNotificationSettings(sound ? CHANNEL_IDS[sound] : undefined),
+    notifyKit.openNotificationSettings(sound ? getChannelId(sound) : undefined),
   openBatterySettings: () => notifyKit.openBatteryOptimizationSettings(),
 
   async showRinging(content, labels) {
@@ -149,9 +145,6 @@ export const notifier: Notifier = {
   async showOneShot(id, content) {
     await notifyKit.displayNotification(buildNotification(id, content));
   },
-
-  scheduleDisconnected,
-  cancelDisconnected,
 
   clearAll() {
     ringingSound = null;

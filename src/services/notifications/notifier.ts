@@ -2,13 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
 
 import { parseNotificationAction, RINGING_NOTIFICATION_ID } from './channels';
-import {
-  cancelDisconnected,
-  requestPermission,
-  scheduleDisconnected,
-  toContentInput,
-  toPermission,
-} from './expoNotifications';
+import { sharedMethods, toContentInput, toPermission } from './expoNotifications';
 import { parseNotificationLink } from './notificationLink';
 import type { Notifier } from './notifier.types';
 
@@ -16,6 +10,8 @@ const RINGING_CATEGORY_ID = 'ringing';
 
 /** iOS: time-sensitive local notifications. The looping sound comes from the ringer. */
 export const notifier: Notifier = {
+  ...sharedMethods,
+
   async configure() {
     // The handler runs only in the foreground, where the incoming alert replaces the banner. The
     // notification's sound follows the ringer volume, so it is heard even at zero media volume.
@@ -39,7 +35,6 @@ export const notifier: Notifier = {
     };
   },
 
-  requestPermission,
   openSettings: () => Linking.openSettings(),
   openBatterySettings: null,
 
@@ -66,8 +61,6 @@ export const notifier: Notifier = {
     });
   },
 
-  scheduleDisconnected,
-  cancelDisconnected,
   clearAll: () => Notifications.dismissAllNotificationsAsync(),
 
   onResponse(handler) {
