@@ -28,7 +28,6 @@ interface BannerProps {
   size?: 'medium' | 'large';
   action?: { label: string; onPress: () => unknown };
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 export function Banner({
@@ -40,7 +39,6 @@ export function Banner({
   size = 'medium',
   action,
   style,
-  testID,
 }: BannerProps) {
   const { colors, sizes } = useAppTheme();
   const styles = useStyles();
@@ -54,7 +52,7 @@ export function Banner({
   const color = filled ? colors[tone].onFill : colors[tone].text;
 
   return (
-    <View testID={testID} style={[styles.banner, { backgroundColor }, style]}>
+    <View style={[styles.banner, { backgroundColor }, style]}>
       <View style={isStacked ? styles.stackedContent : styles.content} {...liveRegionProps}>
         <Icon color={color} size={sizes.icon.md} style={styles.icon} />
         <View style={!isStacked && styles.text}>

@@ -23,7 +23,6 @@ interface BottomSheetProps {
   footer?: ReactNode;
   /** Pass false when the content is a list that scrolls by itself; the sheet then is full height. */
   scrollable?: boolean;
-  maxWidth?: 'narrow' | 'medium';
   /** Replaces the Modal, for a sheet that must open above another one on iOS. */
   Overlay?: ComponentType<{ accessibilityLabel: string; children: ReactNode }>;
   children: ReactNode;
@@ -38,12 +37,11 @@ export function BottomSheet({
   hasUnsavedChanges = false,
   footer,
   scrollable = true,
-  maxWidth = 'narrow',
   Overlay,
   children,
 }: BottomSheetProps) {
   const { t } = useTranslation();
-  const { sizes, spacing } = useAppTheme();
+  const { spacing } = useAppTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isPhone = useLayoutSize() === 'phone';
@@ -92,9 +90,7 @@ export function BottomSheet({
             style={[
               styles.sheet,
               !scrollable && styles.fill,
-              isPhone
-                ? { paddingBottom: insets.bottom }
-                : [styles.dialog, { maxWidth: sizes.contentWidth[maxWidth] }],
+              isPhone ? { paddingBottom: insets.bottom } : styles.dialog,
             ]}
           >
             <View style={styles.header}>
@@ -163,7 +159,11 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows }
     backgroundColor: colors.background,
     boxShadow: shadows.raised,
   },
-  dialog: { borderRadius: radii.xl, borderWidth: sizes.border },
+  dialog: {
+    maxWidth: sizes.contentWidth.narrow,
+    borderRadius: radii.xl,
+    borderWidth: sizes.border,
+  },
   header: { padding: spacing.xl, paddingBottom: spacing.sm },
   content: { gap: spacing.lg, padding: spacing.xl, paddingTop: spacing.xs },
   footer: { gap: spacing.md, padding: spacing.xl, paddingTop: spacing.sm },

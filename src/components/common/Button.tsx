@@ -20,7 +20,6 @@ export interface ButtonProps {
   /** Replaces `label` for screen readers, for example to name the room in a list. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 const TEXT_VARIANTS = { medium: 'label', large: 'bodyStrong', hero: 'heading' } as const;
@@ -36,7 +35,6 @@ export function Button({
   disabled = false,
   accessibilityLabel,
   style,
-  testID,
 }: ButtonProps) {
   const theme = useAppTheme();
   const styles = useStyles();
@@ -52,11 +50,10 @@ export function Button({
       aria-busy={isBusy}
       disabled={disabled}
       onPress={handlePress}
-      testID={testID}
       style={[
         styles.button,
         styles[size],
-        { backgroundColor: background, borderColor: border ?? theme.colors.transparent },
+        { backgroundColor: background, borderColor: border },
         style,
       ]}
     >

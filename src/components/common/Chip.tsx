@@ -11,7 +11,6 @@ interface ChipProps {
   role?: 'button' | 'radio' | 'checkbox';
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
-  disabled?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -22,7 +21,6 @@ export function Chip({
   role = 'button',
   icon: Icon,
   trailingIcon: TrailingIcon,
-  disabled,
   accessibilityLabel,
 }: ChipProps) {
   const { colors, sizes } = useAppTheme();
@@ -33,7 +31,6 @@ export function Chip({
       role={role}
       aria-label={accessibilityLabel ?? label}
       aria-checked={role === 'button' ? undefined : selected}
-      disabled={disabled}
       onPress={onPress}
       style={styles.touchTarget}
     >

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { createThemedStyles, type TextVariant } from '../../theme';
-import { AppText } from './AppText';
+import { createThemedStyles } from '../../theme';
+import { AppText, type AppTextProps } from './AppText';
 import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldFrameProps {
@@ -14,10 +14,10 @@ export interface FieldFrameProps {
   containerStyle?: StyleProp<ViewStyle>;
 }
 
-function FieldError({ message, variant }: { message: string; variant: TextVariant }) {
+export function FieldError({ message, ...textProps }: AppTextProps & { message: string }) {
   const liveRegionProps = useAnnouncement(message, 'alert');
   return (
-    <AppText variant={variant} tone="emergency" {...liveRegionProps}>
+    <AppText tone="emergency" {...textProps} {...liveRegionProps}>
       {message}
     </AppText>
   );

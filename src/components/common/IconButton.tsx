@@ -18,7 +18,6 @@ interface IconButtonProps {
   directional?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 export function IconButton({
@@ -31,7 +30,6 @@ export function IconButton({
   directional = false,
   disabled,
   style,
-  testID,
 }: IconButtonProps) {
   const theme = useAppTheme();
   const styles = useStyles();
@@ -45,11 +43,10 @@ export function IconButton({
       aria-busy={isPending}
       disabled={disabled}
       onPress={handlePress}
-      testID={testID}
       style={[
         styles.button,
         styles[size],
-        { backgroundColor: background, borderColor: border ?? theme.colors.transparent },
+        { backgroundColor: background, borderColor: border },
         style,
       ]}
     >

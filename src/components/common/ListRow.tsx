@@ -29,7 +29,6 @@ interface ListRowProps {
   showChevron?: boolean;
   disabled?: boolean;
   accessibilityLabel?: string;
-  testID?: string;
 }
 
 export function ListRow({
@@ -44,7 +43,6 @@ export function ListRow({
   showChevron = onPress !== undefined,
   disabled,
   accessibilityLabel,
-  testID,
 }: ListRowProps) {
   const { colors, sizes } = useAppTheme();
   const styles = useStyles();
@@ -57,7 +55,6 @@ export function ListRow({
       disabled={disabled}
       onPress={onPress}
       style={styles.row}
-      testID={testID}
     >
       {leading ?? (icon && !isCompactLayout && <IconCircle icon={icon} tone={tone} size="sm" />)}
       <View style={[styles.body, isStacked && styles.fullWidth]}>

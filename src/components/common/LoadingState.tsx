@@ -3,7 +3,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { createThemedStyles, useAppTheme } from '../../theme';
 import { AppText } from './AppText';
 
-export function LoadingState({ message }: { message?: string }) {
+export function LoadingState() {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const styles = useStyles();
@@ -11,7 +11,7 @@ export function LoadingState({ message }: { message?: string }) {
     <View role="status" style={styles.container}>
       <ActivityIndicator aria-hidden size="large" color={colors.primary.text} />
       <AppText tone="muted" align="center">
-        {message ?? t('common.loading')}
+        {t('common.loading')}
       </AppText>
     </View>
   );

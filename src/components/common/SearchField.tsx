@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
+import { TextInput, View } from 'react-native';
 import { createThemedStyles, useAppTheme } from '../../theme';
 import { useInputStyles } from './FieldFrame';
 import { IconButton } from './IconButton';
@@ -12,10 +12,9 @@ interface SearchFieldProps {
   onChangeText: (text: string) => void;
   /** Serves as both the placeholder and the accessibility label. */
   label?: string;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function SearchField({ value, onChangeText, label, style }: SearchFieldProps) {
+export function SearchField({ value, onChangeText, label }: SearchFieldProps) {
   const { t } = useTranslation();
   const { colors, sizes } = useAppTheme();
   const inputStyles = useInputStyles();
@@ -23,7 +22,7 @@ export function SearchField({ value, onChangeText, label, style }: SearchFieldPr
   const [isFocused, setIsFocused] = useState(false);
   const searchLabel = label ?? t('common.search');
   return (
-    <View style={[inputStyles.box, styles.box, isFocused && inputStyles.focused, style]}>
+    <View style={[inputStyles.box, styles.box, isFocused && inputStyles.focused]}>
       <Search color={colors.muted} size={sizes.icon.sm} />
       <TextInput
         role="searchbox"

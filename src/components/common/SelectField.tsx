@@ -15,17 +15,12 @@ export interface SelectFieldProps<Value extends string> extends FieldFrameProps 
   options: readonly SelectOption<Value>[];
   value: Value | null;
   onChange: (value: Value) => void;
-  /** Shown while `value` matches no option. */
-  placeholder?: string;
-  disabled?: boolean;
 }
 
 export function SelectField<Value extends string>({
   options,
   value,
   onChange,
-  placeholder,
-  disabled = false,
   ...frameProps
 }: SelectFieldProps<Value>) {
   const { t } = useTranslation();
@@ -37,7 +32,7 @@ export function SelectField<Value extends string>({
   // The picker's <select> does not inherit react-native-web's direction, so start and end fail.
   const chevronSide = isRightToLeft(useLanguage()) ? 'paddingLeft' : 'paddingRight';
   const selectedOption = options.find((option) => option.value === value);
-  const placeholderText = placeholder ?? t('components.choose');
+  const placeholderText = t('components.choose');
   const boxStyle = [inputStyles.box, frameProps.error !== undefined && inputStyles.invalid];
   const chevron = (
     <View style={styles.chevron}>
@@ -48,7 +43,6 @@ export function SelectField<Value extends string>({
     <Picker<string>
       accessibilityLabel={frameProps.label}
       prompt={frameProps.label}
-      enabled={!disabled}
       selectedValue={selectedOption?.value ?? ''}
       onValueChange={(pickedValue) => {
         const option = options.find((candidate) => candidate.value === pickedValue);
@@ -81,7 +75,6 @@ export function SelectField<Value extends string>({
           aria-label={frameProps.label}
           aria-valuetext={valueText}
           aria-expanded={isWheelVisible}
-          disabled={disabled}
           onPress={() => {
             Keyboard.dismiss();
             setIsWheelVisible(!isWheelVisible);
@@ -100,7 +93,7 @@ export function SelectField<Value extends string>({
 
   return (
     <FieldFrame {...frameProps}>
-      <View style={[boxStyle, disabled && inputStyles.disabled]}>
+      <View style={boxStyle}>
         {picker}
         {Platform.OS === 'web' && chevron}
       </View>

@@ -1,16 +1,15 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState, type ReactNode, type Ref } from 'react';
+import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { createThemedStyles, useAppTheme } from '../../theme';
 import { FieldFrame, useInputStyles, type FieldFrameProps } from './FieldFrame';
 import { IconButton } from './IconButton';
 
-export interface TextFieldProps extends FieldFrameProps, TextInputProps {
+export interface TextFieldProps
+  extends Omit<FieldFrameProps, 'containerStyle'>, Omit<TextInputProps, 'onFocus'> {
   ref?: Ref<TextInput>;
-  /** Shown inside the box, after the input. */
-  trailing?: ReactNode;
 }
 
 /** With `secureTextEntry`, the field has a button that reveals the text. */
@@ -19,10 +18,7 @@ export function TextField({
   hint,
   error,
   audience,
-  containerStyle,
-  trailing,
   secureTextEntry = false,
-  onFocus,
   onBlur,
   style,
   ...inputProps
@@ -35,13 +31,7 @@ export function TextField({
   const [isRevealed, setIsRevealed] = useState(false);
 
   return (
-    <FieldFrame
-      label={label}
-      hint={hint}
-      error={error}
-      audience={audience}
-      containerStyle={containerStyle}
-    >
+    <FieldFrame label={label} hint={hint} error={error} audience={audience}>
       <View
         style={[
           inputStyles.box,
@@ -59,10 +49,7 @@ export function TextField({
           secureTextEntry={secureTextEntry && !isRevealed}
           autoCapitalize={secureTextEntry ? 'none' : undefined}
           autoCorrect={secureTextEntry ? false : undefined}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
+          onFocus={() => setIsFocused(true)}
           onBlur={(event) => {
             setIsFocused(false);
             onBlur?.(event);
@@ -78,7 +65,6 @@ export function TextField({
             onPress={() => setIsRevealed(!isRevealed)}
           />
         )}
-        {trailing}
       </View>
     </FieldFrame>
   );

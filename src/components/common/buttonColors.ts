@@ -1,54 +1,26 @@
 import { lightTheme, type AppTheme } from '../../theme';
 
-export type ButtonVariant =
-  | 'primary'
-  | 'success'
-  | 'emergency'
-  | 'primaryTint'
-  | 'successTint'
-  | 'emergencyTint'
-  | 'warningTint'
-  | 'outline'
-  | 'text'
-  | 'emergencyText'
-  | 'onGradient'
-  | 'onPrimaryGradient'
-  | 'onGradientSecondary'
-  | 'onWarning';
-
-interface ButtonColors {
-  background: string;
-  content: string;
-  border?: string;
+function buildVariantColors({ colors }: AppTheme) {
+  return {
+    primary: { background: colors.primary.fill, content: colors.primary.onFill },
+    success: { background: colors.success.fill, content: colors.success.onFill },
+    emergency: { background: colors.emergency.fill, content: colors.emergency.onFill },
+    primaryTint: { background: colors.primary.tint, content: colors.primary.text },
+    successTint: { background: colors.success.tint, content: colors.success.text },
+    emergencyTint: { background: colors.emergency.tint, content: colors.emergency.text },
+    warningTint: { background: colors.warning.tint, content: colors.warning.text },
+    outline: { background: colors.card, content: colors.text, border: colors.border },
+    text: { background: colors.transparent, content: colors.primary.text },
+    emergencyText: { background: colors.transparent, content: colors.emergency.text },
+    onGradient: { background: colors.onGradient, content: lightTheme.colors.emergency.text },
+    onPrimaryGradient: { background: colors.onGradient, content: lightTheme.colors.primary.text },
+    onGradientSecondary: { background: colors.gradientShade, content: colors.onGradient },
+    onWarning: { background: colors.neutral.fill, content: colors.neutral.onFill },
+  };
 }
 
-export function getButtonColors({ colors }: AppTheme, variant: ButtonVariant): ButtonColors {
-  switch (variant) {
-    case 'primary':
-    case 'success':
-    case 'emergency':
-      return { background: colors[variant].fill, content: colors[variant].onFill };
-    case 'primaryTint':
-      return { background: colors.primary.tint, content: colors.primary.text };
-    case 'successTint':
-      return { background: colors.success.tint, content: colors.success.text };
-    case 'emergencyTint':
-      return { background: colors.emergency.tint, content: colors.emergency.text };
-    case 'warningTint':
-      return { background: colors.warning.tint, content: colors.warning.text };
-    case 'outline':
-      return { background: colors.card, content: colors.text, border: colors.border };
-    case 'text':
-      return { background: colors.transparent, content: colors.primary.text };
-    case 'emergencyText':
-      return { background: colors.transparent, content: colors.emergency.text };
-    case 'onGradient':
-      return { background: colors.onGradient, content: lightTheme.colors.emergency.text };
-    case 'onPrimaryGradient':
-      return { background: colors.onGradient, content: lightTheme.colors.primary.text };
-    case 'onGradientSecondary':
-      return { background: colors.gradientShade, content: colors.onGradient };
-    case 'onWarning':
-      return { background: colors.neutral.fill, content: colors.neutral.onFill };
-  }
+export type ButtonVariant = keyof ReturnType<typeof buildVariantColors>;
+
+export function getButtonColors(theme: AppTheme, variant: ButtonVariant) {
+  return { border: theme.colors.transparent, ...buildVariantColors(theme)[variant] };
 }

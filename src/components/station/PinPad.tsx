@@ -4,9 +4,9 @@ import { ActivityIndicator, View } from 'react-native';
 import { PIN_LENGTH } from '../../../domain/fields';
 import { createThemedStyles, useAppTheme } from '../../theme';
 import { AppText } from '../common/AppText';
+import { FieldError } from '../common/FieldFrame';
 import { playHaptic } from '../../services/feedback/haptics';
 import { PressableSurface } from '../common/PressableSurface';
-import { useAnnouncement } from '../common/useAnnouncement';
 import { useDigitKeys } from './useDigitKeys';
 
 interface PinPadProps {
@@ -64,7 +64,9 @@ export function PinPad({ value, onChange, error, isBusy = false }: PinPadProps) 
       </View>
       <View style={styles.message}>
         {isBusy && <ActivityIndicator aria-label={t('pin.checking')} color={colors.primary.text} />}
-        {!isBusy && error !== undefined && <PinError message={error} />}
+        {!isBusy && error !== undefined && (
+          <FieldError message={error} variant="secondaryStrong" align="center" />
+        )}
       </View>
       {DIGIT_ROWS.map((digits) => (
         <View key={digits[0]} style={styles.row}>
@@ -84,15 +86,6 @@ export function PinPad({ value, onChange, error, isBusy = false }: PinPadProps) 
         </PressableSurface>
       </View>
     </View>
-  );
-}
-
-function PinError({ message }: { message: string }) {
-  const liveRegionProps = useAnnouncement(message, 'alert');
-  return (
-    <AppText variant="secondaryStrong" tone="emergency" align="center" {...liveRegionProps}>
-      {message}
-    </AppText>
   );
 }
 

@@ -72,17 +72,11 @@ export function ShiftRosterList({ roster }: { roster: ShiftRoster }) {
   const styles = useStyles();
   const { entries, hasFailed, confirmedAt } = roster;
 
-  if (entries === null) {
+  if (!entries?.length) {
+    const pendingText = hasFailed ? t('station.roster.unavailable') : t('common.loading');
     return (
       <AppText variant="secondary" tone="muted">
-        {hasFailed ? t('station.roster.unavailable') : t('common.loading')}
-      </AppText>
-    );
-  }
-  if (entries.length === 0) {
-    return (
-      <AppText variant="secondary" tone="muted">
-        {t('station.roster.empty')}
+        {entries === null ? pendingText : t('station.roster.empty')}
       </AppText>
     );
   }
