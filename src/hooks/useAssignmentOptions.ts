@@ -3,11 +3,6 @@ import { BUILT_IN_ROLES, type Role } from '../../domain/model/staff';
 import { getRoleName } from '../i18n/labels';
 import { useStaffSession } from './useSession';
 
-interface Option {
-  value: string;
-  label: string;
-}
-
 /** Built-in roles in their fixed order, then custom roles by name. */
 export function sortRoles(roles: Role[]): Role[] {
   const getSortIndex = ({ builtIn }: Role) =>
@@ -18,7 +13,7 @@ export function sortRoles(roles: Role[]): Role[] {
   );
 }
 
-function selectOptions(options: Option[], ids: string[]): Option[] {
+function selectOptions(options: { value: string; label: string }[], ids: string[]) {
   return options.filter(({ value }) => ids.includes(value));
 }
 

@@ -1,4 +1,3 @@
-import { useEffect, useEffectEvent, useState } from 'react';
 import { RequestError } from '../../domain/errors';
 import { subscribeToDocument, subscribeToQuery } from '../services/firebase/database';
 import { DEFAULT_TIMEOUT_MS } from '../services/firebase/requestErrors';
@@ -9,47 +8,35 @@ import type {
   QuerySpec,
   Unsubscribe,
 } from '../services/firebase/types';
+import { useAsyncState, type AsyncState } from './useAsyncState';
 
-type LiveState<Data> =
-  | { status: 'loading'; data?: undefined }
-  | { status: 'error'; error: RequestError; data?: undefined }
-  | { status: 'ready'; data: Data };
-
-export type LiveData<Data> = LiveState<Data> & { retry: () => void };
+export type LiveData<Data> = AsyncState<Data> & { retry: () => void };
 
 /** Subscribes again whenever `sourceKey` changes. Data that arrives after an error replaces it. */
 function useSubscription<Data>(
   sourceKey: string,
   subscribe: (observer: Observer<Data>) => Unsubscribe,
 ): LiveData<Data> {
-  const [attempt, setAttempt] = useState(0);
-  const [latest, setLatest] = useState<{ key: string; state: LiveState<Data> } | null>(null);
-  const startSubscription = useEffectEvent(subscribe);
-  const key = `${attempt}:${sourceKey}`;
-
-  useEffect(() => {
+  return useAsyncState<Data>(sourceKey, (reportState) => {
     const timeout = setTimeout(() => {
       const error = new RequestError('unreachable', `No snapshot within ${DEFAULT_TIMEOUT_MS} ms`);
       reportState({ status: 'error', error });
     }, DEFAULT_TIMEOUT_MS);
 
-    function reportState(state: LiveState<Data>) {
+    function reportSnapshot(state: AsyncState<Data>) {
       clearTimeout(timeout);
-      setLatest({ key, state });
+      reportState(state);
     }
 
-    const unsubscribe = startSubscription({
-      onData: (data) => reportState({ status: 'ready', data }),
-      onError: (error) => reportState({ status: 'error', error }),
+    const unsubscribe = subscribe({
+      onData: (data) => reportSnapshot({ status: 'ready', data }),
+      onError: (error) => reportSnapshot({ status: 'error', error }),
     });
     return () => {
       clearTimeout(timeout);
       unsubscribe();
     };
-  }, [key]);
-
-  const state: LiveState<Data> = latest?.key === key ? latest.state : { status: 'loading' };
-  return { ...state, retry: () => setAttempt((count) => count + 1) };
+  });
 }
 
 /** A null `spec` gives an empty list. The spec is compared by value. */

@@ -1,3 +1,4 @@
+import { orderBy } from 'es-toolkit';
 import type { Notice } from '../../domain/model/notice';
 import { buildReleaseNoticeQuery, buildTeamNoticeQuery } from '../services/notices/notices';
 import { useLiveQuery, type LiveData } from './useLiveData';
@@ -16,8 +17,6 @@ export function useNotices(): LiveData<Notice[]> {
 
   if (teamNotices.status !== 'ready') return { ...teamNotices, retry };
   if (releaseNotices.status !== 'ready') return { ...releaseNotices, retry };
-  const data = [...teamNotices.data, ...releaseNotices.data].sort(
-    (first, second) => second.createdAt.getTime() - first.createdAt.getTime(),
-  );
+  const data = orderBy([...teamNotices.data, ...releaseNotices.data], ['createdAt'], ['desc']);
   return { status: 'ready', data, retry };
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Staff } from '../../../domain/model/staff';
 import { matchesSearch } from '../../../domain/search';
 import { useAssignmentOptions } from '../../hooks/useAssignmentOptions';
-import { useRequestResult } from '../../hooks/useRequestResult';
+import { useRequestResult } from '../../hooks/useAsyncState';
 import { getLockedStaff } from '../../services/staff/staff';
 import { useLayoutSize } from '../../theme';
 import { Avatar } from '../common/Avatar';
@@ -88,7 +88,7 @@ export function StaffList({ staff }: { staff: Staff[] }) {
           staff={selected}
           // If the lockouts could not be read, unlocking must still be possible.
           canUnlock={isLocked(selected) || lockouts.status === 'error'}
-          onUnlocked={lockouts.reload}
+          onUnlocked={lockouts.retry}
           onClose={() => setSelectedId(null)}
         />
       )}

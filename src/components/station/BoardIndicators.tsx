@@ -6,12 +6,16 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import type { Board } from '../../hooks/station/useBoard';
-import { useBoardSound } from '../../hooks/station/useBoardSound';
 import type { ShiftRoster } from '../../hooks/station/useShiftRoster';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatDate, formatDuration } from '../../i18n/dateFormats';
 import { useLanguage } from '../../i18n/useLanguage';
+import { ringingStore } from '../../services/alerts/ringing';
+import { audioStore } from '../../services/audio/audioStore';
+import { playSoundOnce, prepareSounds } from '../../services/audio/ringer';
+import { boardStore, endSnooze, startSnooze } from '../../services/station/boardStore';
 import { createThemedStyles } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Chip } from '../common/Chip';
@@ -39,7 +43,7 @@ export function ConnectionPill({ board }: { board: Board }) {
   );
 }
 
-function SnoozedChip({ endsAt, onPress }: { endsAt: Date; onPress: () => void }) {
+function SnoozedChip({ endsAt }: { endsAt: Date }) {
   const { t } = useTranslation();
   const time = useServerTime((now) =>
     formatDuration(Math.max(0, differenceInSeconds(endsAt, now))),
@@ -49,34 +53,40 @@ function SnoozedChip({ endsAt, onPress }: { endsAt: Date; onPress: () => void })
       icon={VolumeX}
       label={t('station.sound.snoozed', { time })}
       accessibilityLabel={t('station.sound.resume')}
-      onPress={onPress}
+      onPress={endSnooze}
     />
   );
+}
+
+function playTestSound(): void {
+  prepareSounds();
+  playSoundOnce('notice');
 }
 
 /** Offers the one thing that can be done with the sound now: unblock, snooze, resume or test. */
 export function SoundChip() {
   const { t } = useTranslation();
-  const { availableSnooze, ...sound } = useBoardSound();
-  if (sound.isBlocked)
-    return <Chip icon={VolumeX} label={t('station.sound.off')} onPress={sound.playTestSound} />;
+  const { isBlocked } = useStore(audioStore);
+  const { availableSnooze, isSnoozed } = useStore(ringingStore);
+  const { snooze } = useStore(boardStore);
+  if (isBlocked)
+    return <Chip icon={VolumeX} label={t('station.sound.off')} onPress={playTestSound} />;
   if (availableSnooze) {
     return (
       <Chip
         icon={AlarmClockOff}
         label={t('station.sound.snooze', { minutes: availableSnooze.minutes })}
-        onPress={() => sound.startSnooze(availableSnooze)}
+        onPress={() => startSnooze(availableSnooze)}
       />
     );
   }
-  if (sound.snoozeEndsAt)
-    return <SnoozedChip endsAt={sound.snoozeEndsAt} onPress={sound.endSnooze} />;
+  if (isSnoozed && snooze) return <SnoozedChip endsAt={snooze.endsAt} />;
   return (
     <Chip
       icon={Volume2}
       label={t('station.sound.on')}
       accessibilityLabel={t('station.sound.test')}
-      onPress={sound.playTestSound}
+      onPress={playTestSound}
     />
   );
 }

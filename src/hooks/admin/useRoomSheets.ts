@@ -3,7 +3,7 @@ import { recordSheetsPrinted } from '../../services/admin/hospital';
 import { printer } from '../../services/printing/printer';
 import { createRoomSheet } from '../../services/printing/roomSheet';
 import { buildRoomSheetHtml } from '../../services/printing/roomSheetHtml';
-import { useRequestResult } from '../useRequestResult';
+import { useRequestResult } from '../useAsyncState';
 import { useStaffSession } from '../useSession';
 import { useRooms } from './useAdminData';
 
@@ -22,7 +22,7 @@ export function useRoomSheets({ departmentId, roomId }: SheetSelection) {
     await loadCatalog(hospital.defaultLang);
     return i18n.getFixedT(hospital.defaultLang);
   });
-  const sources = [rooms, { status: translator.status, retry: translator.reload }];
+  const sources = [rooms, { status: translator.status, retry: translator.retry }];
   const translateSheet = translator.data;
   if (rooms.status !== 'ready' || translateSheet === undefined) return { sources };
 

@@ -22,7 +22,7 @@ import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 import { LanguageSheetButton } from '../../components/patient/LanguageSheetButton';
 import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { useRequestForm } from '../../hooks/useRequestForm';
-import { useRequestResult } from '../../hooks/useRequestResult';
+import { useRequestResult } from '../../hooks/useAsyncState';
 import { useSession } from '../../hooks/useSession';
 import { describeError, getRoleName } from '../../i18n/labels';
 import { useLanguage } from '../../i18n/useLanguage';
@@ -159,7 +159,7 @@ export function ClaimInviteScreen() {
         {invite.status === 'loading' ? (
           <LoadingState />
         ) : (
-          <InviteError error={invite.error} onRetry={invite.reload} />
+          <InviteError error={invite.error} onRetry={invite.retry} />
         )}
       </AuthLayout>
     );

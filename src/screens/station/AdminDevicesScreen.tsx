@@ -46,7 +46,7 @@ export function AdminDevicesScreen() {
 
   return (
     <AdminLayout section="AdminDevices" scrollable={false}>
-      {error && <ErrorState message={describeError(t, error)} onRetry={retry} />}
+      {error !== undefined && <ErrorState message={describeError(t, error)} onRetry={retry} />}
       {!error && isLoading && <LoadingState />}
       {!error && !isLoading && (
         <View style={styles.list}>

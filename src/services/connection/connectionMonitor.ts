@@ -22,13 +22,6 @@ interface ConnectionMonitorOptions {
   onStatus: (status: ConnectionStatus) => void;
 }
 
-export interface ConnectionMonitor {
-  probeNow(): void;
-  /** For a resume or a network change, after which the streams may be dead. */
-  reconnectNow(): void;
-  stop(): void;
-}
-
 /**
  * Reports an outage when a probe times out, because the SDK reports nothing on a network that
  * drops packets. During an outage it replaces the streams only once the server is reachable, and
@@ -40,7 +33,7 @@ export function startConnectionMonitor({
   checkReachability,
   getProbeIntervalMs,
   onStatus,
-}: ConnectionMonitorOptions): ConnectionMonitor {
+}: ConnectionMonitorOptions) {
   let status: ConnectionStatus = 'connecting';
   let confirmedAtMs = Date.now();
   let recoveryTimeoutMs = PROBE_TIMEOUT_MS;
@@ -114,6 +107,7 @@ export function startConnectionMonitor({
     watchProbe(probe());
   }
 
+  /** For a resume or a network change, after which the streams may be dead. */
   function reconnectNow(): void {
     if (isStopped) return;
     if (status === 'lost') {

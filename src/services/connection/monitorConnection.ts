@@ -1,14 +1,13 @@
 import { AppState } from 'react-native';
 import * as v from 'valibot';
+import { getAppServices } from '../appServices';
 import { fetchDocument, reconnectFirestore } from '../firebase/database';
 import type { Identity } from '../firebase/types';
-import { checkReachability } from './checkReachability';
 import {
   BACKGROUND_PROBE_INTERVAL_MS,
   FOREGROUND_PROBE_INTERVAL_MS,
   MAX_PROBE_TIMEOUT_MS,
   startConnectionMonitor,
-  type ConnectionMonitor,
   type ConnectionStatus,
 } from './connectionMonitor';
 import { subscribeToNetworkChanges } from './networkChanges';
@@ -19,12 +18,21 @@ export function fetchProbeDocument(identity: Identity): Promise<unknown> {
   return fetchDocument(ref, { identity, timeoutMs: MAX_PROBE_TIMEOUT_MS });
 }
 
+/** Any HTTP response counts. The request reads no document, so it is not billed. */
+function checkReachability(signal: AbortSignal): Promise<boolean> {
+  const { firestoreOrigin } = getAppServices().settings;
+  return fetch(`${firestoreOrigin}/`, { mode: 'no-cors', cache: 'no-store', signal }).then(
+    () => true,
+    () => false,
+  );
+}
+
 /** Monitors the Firestore connection of `identity`, and renews it on resume and network change. */
 export function monitorConnection(
   identity: Identity,
   onStatus: (status: ConnectionStatus) => void,
   probe = () => fetchProbeDocument(identity),
-): ConnectionMonitor {
+) {
   const monitor = startConnectionMonitor({
     probe,
     onStatus,

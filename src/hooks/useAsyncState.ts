@@ -1,0 +1,38 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+export type AsyncState<Data> =
+  | { status: 'loading'; data?: undefined }
+  | { status: 'error'; error: unknown; data?: undefined }
+  | { status: 'ready'; data: Data };
+
+/** Runs `start`, which returns its cleanup, on mount, whenever `sourceKey` changes and on `retry`. */
+export function useAsyncState<Data>(
+  sourceKey: string,
+  start: (reportState: (state: AsyncState<Data>) => void) => () => void,
+) {
+  const [attempt, setAttempt] = useState(0);
+  const [latest, setLatest] = useState<{ key: string; state: AsyncState<Data> } | null>(null);
+  const startSource = useEffectEvent(start);
+  const key = `${attempt}:${sourceKey}`;
+
+  useEffect(() => startSource((state) => setLatest({ key, state })), [key]);
+
+  const state: AsyncState<Data> = latest?.key === key ? latest.state : { status: 'loading' };
+  // `latestData` keeps the previous result while the next one is pending.
+  return {
+    ...state,
+    latestData: latest?.state.data,
+    retry: () => setAttempt((count) => count + 1),
+  };
+}
+
+export function useRequestResult<Data>(requestKey: string, request: () => Promise<Data>) {
+  return useAsyncState<Data>(requestKey, (reportState) => {
+    let isCurrent = true;
+    request().then(
+      (data) => isCurrent && reportState({ status: 'ready', data }),
+      (error: unknown) => isCurrent && reportState({ status: 'error', error }),
+    );
+    return () => (isCurrent = false);
+  });
+}
