@@ -36,9 +36,17 @@ service cloud.firestore {
         && hasValidSignIn(getCallerDocument(hospitalId, 'staff'));
     }
 
+    // A listener is billed again whenever a document that its rule read changes, so rules do not
+    // read a device, which holds the heartbeat. A post of data format 1 has no grant until it is migrated.
+    function getPostDepartmentIds(hospitalId) {
+      return exists(/databases/$(database)/documents/hospitals/$(hospitalId)/postGrants/$(request.auth.uid))
+        ? getCallerDocument(hospitalId, 'postGrants').grantedDepartmentIds
+        : getCallerDocument(hospitalId, 'devices').departmentIds;
+    }
+
     function isSharedPostOf(hospitalId) {
       return belongsTo(hospitalId) && hasSharedPostClaim()
-        && getCallerDocument(hospitalId, 'devices').sharedPost == true;
+        && getPostDepartmentIds(hospitalId) is list;
     }
 
     function changesOnly(fields) {
@@ -84,14 +92,9 @@ service cloud.firestore {
         return belongsTo(hospitalId) && request.auth.uid == uid;
       }
 
-      // The default mirrors `deviceSchema` in domain/model/device.ts. A post can write neither field.
-      function getGrantedDepartmentIds(post) {
-        return post.get('grantedDepartmentIds', post.departmentIds);
-      }
-
       function getDepartmentIds() {
         return hasSharedPostClaim()
-          ? getGrantedDepartmentIds(getCallerDocument(hospitalId, 'devices'))
+          ? getPostDepartmentIds(hospitalId)
           : getCallerDocument(hospitalId, 'staff').departmentIds;
       }
 
@@ -160,7 +163,11 @@ service cloud.firestore {
 
         // A revoked device sees its own document disappear.
         allow get: if belongsTo(hospitalId) && resource == null;
-        allow read: if isMember();
+        allow get: if (isCaller(deviceId) && hasSharedPostClaim()) || isOwnedByStaff(resource.data);
+        allow read: if isAdmin();
+        allow read: if isMember() && resource.data.ownerDepartmentIds.hasAny(getDepartmentIds());
+        allow read: if isStaff() && resource.data.sharedPost == true
+          && resource.data.departmentIds.hasAny(getDepartmentIds());
         allow update: if isCaller(deviceId) && isSharedPost()
           && changesOnly(['lastSeen']) && isServerTime('lastSeen');
         allow update: if isOwnedByStaff(resource.data)
@@ -171,8 +178,7 @@ service cloud.firestore {
           && request.resource.data.departmentIds.hasOnly(getDepartmentIds());
 
         match /alerts/{alertId} {
-          allow read: if isOwnedByStaff(
-            get(/databases/$(database)/documents/hospitals/$(hospitalId)/devices/$(deviceId)).data);
+          allow read: if isStaff() && deviceId in getCallerDocument(hospitalId, 'staff').pushTokens;
         }
       }
 

@@ -22,12 +22,16 @@ const storedDeviceSchema = v.object({
   departmentIds: v.array(v.string()),
   /** The departments that a shared post may read, set by the server. Empty on a personal device. */
   grantedDepartmentIds: v.optional(v.array(v.string())),
+  /** A copy of its owner's departments, whose members may read this document. Empty on a shared post. */
+  ownerDepartmentIds: v.optional(v.array(v.string()), []),
+  /** Who set a shared post up. Null on a personal device, and if unknown. */
+  createdByStaffId: v.optional(v.nullable(v.string()), null),
   notificationsGranted: v.boolean(),
   lastSeen: dateSchema,
   createdAt: dateSchema,
 });
 
-/** In data format 1, a shared post's `departmentIds` were also its grant. The rules mirror this. */
+/** In data format 1, a shared post's `departmentIds` were also its grant. */
 export const deviceSchema = v.pipe(
   storedDeviceSchema,
   v.transform((device) => ({

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { LANGUAGES } from '../languages';
 import { dateSchema } from './document';
 
-export const DATA_FORMAT_VERSION = 1;
+export const DATA_FORMAT_VERSION = 2;
 
 const alertSettingsSchema = v.object({
   longWaitSeconds: v.number(),

@@ -13,6 +13,8 @@ export const inviteSchema = v.object({
   expiresAt: dateSchema,
   maxUses: v.number(),
   usesLeft: v.number(),
+  /** Null if unknown. */
+  createdByStaffId: v.optional(v.nullable(v.string()), null),
   createdAt: dateSchema,
 });
 export type Invite = v.InferOutput<typeof inviteSchema>;

@@ -2,11 +2,13 @@ import { sortBy } from 'es-toolkit';
 import type { Call } from '../../domain/model/call';
 import type { Staff } from '../../domain/model/staff';
 import { buildShiftRoster } from '../../domain/station/shiftRoster';
+import { buildColleagueDeviceQuery } from '../services/device/devices';
 import { getServerTime } from '../services/serverClock';
+import { getMemberDepartmentIds } from '../services/session/sessionStore';
 import { buildColleagueQuery } from '../services/staff/staff';
 import { useLiveQuery } from './useLiveData';
 import { useOpenCalls } from './useOpenCalls';
-import { useStaffDevices } from './useStaffDevices';
+import { useMemberSession } from './useSession';
 
 export interface HandOverCandidate {
   staff: Staff;
@@ -21,15 +23,16 @@ export function useHandOverCandidates(call: Call) {
   const onShiftStaff = (colleagues.data ?? []).filter(
     ({ id, onShift }) => onShift && id !== call.holderStaffId,
   );
-  const { staffIds, devices } = useStaffDevices(
-    call.hospitalId,
-    onShiftStaff.map(({ id }) => id),
+  // A holder from another department cannot read these devices, and sees nobody as offline.
+  const isMember = getMemberDepartmentIds(useMemberSession()).includes(call.departmentId);
+  const devices = useLiveQuery(
+    buildColleagueDeviceQuery(call.hospitalId, isMember ? [call.departmentId] : []),
   );
-  const candidates = buildShiftRoster(onShiftStaff, devices, calls, getServerTime()).map(
+  const candidates = buildShiftRoster(onShiftStaff, devices.data ?? [], calls, getServerTime()).map(
     ({ staff, isOnline }): HandOverCandidate => ({
       staff,
       callCount: calls.filter(({ holderStaffId }) => holderStaffId === staff.id).length,
-      isOffline: staffIds.includes(staff.id) && !isOnline,
+      isOffline: isMember && devices.status === 'ready' && !isOnline,
     }),
   );
   return {

@@ -3,6 +3,7 @@ import {
   buildOpenCallQueries,
   buildOpenHelpRequestQueries,
 } from '../../src/services/calls/openCallQueries';
+import { buildColleagueDeviceQuery, buildDeviceQuery } from '../../src/services/device/devices';
 import { buildColleagueQuery } from '../../src/services/staff/staff';
 import { HOSPITAL_PATH, setUpRules } from './rulesEnvironment';
 
@@ -56,4 +57,13 @@ test('a shared post lists the staff of its own departments only', async () => {
 
 test('only an administrator lists staff of every status', async () => {
   expect(await listQueryReaders({ path: `${HOSPITAL_PATH}/staff` })).toEqual(['admin']);
+});
+
+test('the devices of a department are listed only by its members and administrators', async () => {
+  const spec = buildColleagueDeviceQuery('hospital-1', ['department-1']);
+  expect(spec && (await listQueryReaders(spec))).toEqual(['nurse', 'colleague', 'admin', 'post']);
+});
+
+test('only an administrator lists all devices', async () => {
+  expect(await listQueryReaders(buildDeviceQuery('hospital-1'))).toEqual(['admin']);
 });

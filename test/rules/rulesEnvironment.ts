@@ -35,7 +35,7 @@ export type User = keyof typeof CLAIMS;
 const USERS = Object.keys(CLAIMS) as User[];
 
 const STAFF = [
-  buildStaff({ id: 'nurse' }),
+  buildStaff({ id: 'nurse', pushTokens: ['phone'] }),
   buildStaff({ id: 'colleague', signInVersion: 1 }),
   buildStaff({ id: 'otherDepartmentNurse', departmentIds: ['department-2'] }),
   buildStaff({ id: 'admin', roleIds: ['admin'], departmentIds: [] }),
@@ -112,8 +112,12 @@ export function setUpRules(projectId: string) {
     await environment.clearFirestore();
     for (const staff of STAFF)
       await seedDocument(`hospitals/${staff.hospitalId}/staff/${staff.id}`, staff);
-    for (const device of DEVICES)
-      await seedDocument(`${HOSPITAL_PATH}/devices/${device.id}`, device);
+    for (const device of DEVICES) {
+      const { id, sharedPost, grantedDepartmentIds } = device;
+      await seedDocument(`${HOSPITAL_PATH}/devices/${id}`, device);
+      if (sharedPost)
+        await seedDocument(`${HOSPITAL_PATH}/postGrants/${id}`, { id, grantedDepartmentIds });
+    }
   });
   afterAll(() => environment.cleanup());
 

@@ -27,6 +27,7 @@ import { counterSchema } from '../../functions/src/core/rateLimit';
 import { processDueWork } from '../../functions/src/escalation/escalationJob';
 import { MIGRATIONS } from '../../functions/src/migrations/migrations';
 import { runPurgeJob } from '../../functions/src/retention/purgeJob';
+import { getPostGrants } from '../../functions/src/sharedPosts/postDocuments';
 import { getShiftCollection } from '../../functions/src/shifts/boundaries';
 import { runShiftJob } from '../../functions/src/shifts/shiftJob';
 import { getInviteCollection } from '../../functions/src/staff/invites';
@@ -52,6 +53,7 @@ function listParsingQueries({ database }: TestServer): Query<unknown>[] {
     getCallRequests(collections),
     getCredentialCollection(collections),
     getInviteCollection(collections),
+    getPostGrants(collections),
     getRoomActivities(collections),
     getShiftCollection(collections),
     getCollectionGroup(database, 'alerts', alertSchema),

@@ -69,10 +69,10 @@ test('an interrupted run resumes after its last page', async () => {
   const visitedIds: string[] = [];
   const migration: Migration = {
     ...addSortKey,
-    getChanges(item) {
+    getChanges(item, transaction) {
       controller.abort();
       visitedIds.push(item.id);
-      return addSortKey.getChanges(item);
+      return addSortKey.getChanges(item, transaction);
     },
   };
   await runMigrations(server, [migration], controller.signal);
@@ -89,9 +89,9 @@ test('a write between the read and the commit is not overwritten', async () => {
   const hospital = await addHospital('a');
   const migration: Migration = {
     ...addSortKey,
-    async getChanges(item) {
+    async getChanges(item, transaction) {
       if (item.get('label') === 'Bed') await item.ref.update({ label: 'Bathroom' });
-      return addSortKey.getChanges(item);
+      return addSortKey.getChanges(item, transaction);
     },
   };
   await runMigrations(server, [migration]);

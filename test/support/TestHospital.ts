@@ -28,6 +28,7 @@ import { createCredential, getCredentialReference } from '../../functions/src/co
 import type { ServerDependencies } from '../../functions/src/core/dependencies';
 import type { Caller } from '../../functions/src/core/operations';
 import { generateCode } from '../../functions/src/core/randomCodes';
+import { getPostGrants } from '../../functions/src/sharedPosts/postDocuments';
 import { createSharedPostCaller, createStaffCaller } from './callers';
 import * as documents from './documents';
 
@@ -156,7 +157,8 @@ export class TestHospital {
     });
     await Promise.all([
       this.collections.staff.doc(id).set(staff),
-      device !== 'none' && this.addDevice({ id: token, staffId: id }, device),
+      device !== 'none' &&
+        this.addDevice({ id: token, staffId: id, ownerDepartmentIds: staff.departmentIds }, device),
       password !== undefined && this.setCredential('password', id, password),
       pin !== undefined && this.setCredential('pin', id, pin),
     ]);
@@ -184,6 +186,8 @@ export class TestHospital {
       departmentIds: [this.department.id],
       ...overrides,
     });
+    const { id, grantedDepartmentIds } = device;
+    await getPostGrants(this.collections).doc(id).set({ id, grantedDepartmentIds });
     return { ...device, caller: createSharedPostCaller(device) };
   }
 
@@ -195,6 +199,7 @@ export class TestHospital {
     const device = documents.buildDevice({
       id: createId('device'),
       hospitalId: this.id,
+      ownerDepartmentIds: overrides.sharedPost ? [] : [this.department.id],
       lastSeen: connection === 'online' ? addYears(now, 1) : subDays(now, 1),
       createdAt: now,
       ...overrides,

@@ -98,6 +98,8 @@ export function buildDevice(overrides: Partial<Device> = {}): Device {
     platform: 'android',
     departmentIds: [],
     grantedDepartmentIds: overrides.sharedPost ? (overrides.departmentIds ?? []) : [],
+    ownerDepartmentIds: overrides.sharedPost ? [] : ['department-1'],
+    createdByStaffId: null,
     notificationsGranted: true,
     lastSeen: TEST_START_TIME,
     createdAt: TEST_START_TIME,

@@ -46,10 +46,13 @@ async function deleteExcessDevices({ collections, staff }: StaffContext): Promis
   await Promise.all(excessDevices.map(({ id }) => deletePersonalDevice(collections, staff.id, id)));
 }
 
-async function saveDevice({ collections, database, staff }: StaffContext, device: Device) {
+async function saveDevice(
+  { collections, database, staff }: StaffContext,
+  device: Omit<Device, 'ownerDepartmentIds'>,
+) {
   await database
     .batch()
-    .set(collections.devices.doc(device.id), device)
+    .set(collections.devices.doc(device.id), { ...device, ownerDepartmentIds: staff.departmentIds })
     .update(collections.staff.doc(staff.id), { pushTokens: FieldValue.arrayUnion(device.id) })
     .commit();
 }
@@ -79,6 +82,7 @@ export async function registerDevice(
     name: null,
     departmentIds: [],
     grantedDepartmentIds: [],
+    createdByStaffId: null,
     lastSeen: now,
     createdAt: now,
   });

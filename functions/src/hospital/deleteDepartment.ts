@@ -1,3 +1,4 @@
+import { without } from 'es-toolkit';
 import { FieldValue, type CollectionReference } from 'firebase-admin/firestore';
 import { RequestError } from '../../../domain/errors';
 import type { HospitalInput } from '../../../domain/requests/hospital';
@@ -6,6 +7,8 @@ import type { StaffContext } from '../core/authorization';
 import { readQuery, readRequiredDocument } from '../core/collections';
 import { runConfigurationTransaction } from '../core/configurationTransaction';
 import type { OptimisticTransaction } from '../core/optimisticTransaction';
+import { revokeRefreshTokens } from '../core/refreshTokens';
+import { removeSharedPost, writePostGrant } from '../sharedPosts/postDocuments';
 import { getShiftCollection } from '../shifts/boundaries';
 import { getInviteCollection } from '../staff/invites';
 import { requireNoOpenCalls } from './openCalls';
@@ -40,33 +43,34 @@ async function removeFromMembers(
   }
 }
 
-/** A shared post with no other department is removed, since its board would stay empty permanently. */
+/**
+ * A shared post with no other department is removed, since its board would stay empty permanently.
+ * Resolves to the ids of those posts.
+ */
 async function removeFromDevices(
   transaction: OptimisticTransaction,
   context: StaffContext,
   departmentId: string,
-): Promise<void> {
+): Promise<string[]> {
   const { devices } = context.collections;
   const query = devices.where('departmentIds', 'array-contains', departmentId);
+  const removedPostIds: string[] = [];
   for (const device of await readQuery(query)) {
-    const reference = devices.doc(device.id);
+    const { id, sharedPost } = device;
     // `arrayRemove` would store an empty grant on a post that relies on the field's default.
-    const grantedDepartmentIds = device.grantedDepartmentIds.filter((id) => id !== departmentId);
-    if (device.sharedPost && grantedDepartmentIds.length === 0) {
-      transaction.delete(reference);
-      logAction(transaction, context, {
-        action: 'shared_post_removed',
-        targetId: device.id,
-        targetLabel: device.name,
-        departmentId,
-      });
-    } else {
-      transaction.update(reference, {
-        departmentIds: FieldValue.arrayRemove(departmentId),
-        grantedDepartmentIds,
-      });
+    const grantedDepartmentIds = without(device.grantedDepartmentIds, departmentId);
+    if (sharedPost && grantedDepartmentIds.length === 0) {
+      removeSharedPost(transaction, context, device, departmentId);
+      removedPostIds.push(id);
+      continue;
     }
+    transaction.update(devices.doc(id), {
+      departmentIds: FieldValue.arrayRemove(departmentId),
+      grantedDepartmentIds,
+    });
+    if (sharedPost) writePostGrant(transaction, context.collections, { id, grantedDepartmentIds });
   }
+  return removedPostIds;
 }
 
 /** The department is deleted last, so an interrupted deletion can be repeated. */
@@ -92,7 +96,7 @@ export async function deleteDepartment(
     });
   }
 
-  await runConfigurationTransaction(context, async (transaction) => {
+  const removedPostIds = await runConfigurationTransaction(context, async (transaction) => {
     await transaction.getRequired(reference);
     await requireNoOpenRequests(context, departmentId);
 
@@ -101,7 +105,6 @@ export async function deleteDepartment(
     for (const shift of shifts) transaction.delete(shiftCollection.doc(shift.id));
     await removeFromMembers(transaction, collections.staff, departmentId);
     await removeFromMembers(transaction, getInviteCollection(collections), departmentId);
-    await removeFromDevices(transaction, context, departmentId);
 
     transaction.delete(reference);
     logAction(transaction, context, {
@@ -111,5 +114,7 @@ export async function deleteDepartment(
       departmentId,
       changes: listChanges({ roomCount }, { roomCount: null }),
     });
+    return removeFromDevices(transaction, context, departmentId);
   });
+  await Promise.all(removedPostIds.map((id) => revokeRefreshTokens(context, id)));
 }

@@ -84,7 +84,7 @@ async function migrateNextPage(
     lastPath === null ? documents.startAt(hospital.path) : documents.startAfter(lastPath),
   );
   for (const snapshot of page) {
-    const changes = await migration.getChanges(snapshot);
+    const changes = await migration.getChanges(snapshot, transaction);
     if (changes !== null) transaction.update(snapshot.ref, changes);
   }
   transaction.set(progress, {

@@ -1,4 +1,6 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import type { OptimisticTransaction } from '../core/optimisticTransaction';
+import { getDeviceChanges, getInviteChanges } from './accessChanges';
 
 type Changes = Record<string, unknown> | null;
 
@@ -9,10 +11,17 @@ export interface Migration {
   collectionId: string;
   /**
    * Returns the fields to update, or null unless the document has the old shape. It also receives
-   * documents that it or a later migration has changed. `snapshot` is not parsed.
+   * documents that it or a later migration has changed. `snapshot` is not parsed. Writes to other
+   * documents go in `transaction`.
    */
-  getChanges(snapshot: DocumentSnapshot): Changes | Promise<Changes>;
+  getChanges(
+    snapshot: DocumentSnapshot,
+    transaction: OptimisticTransaction,
+  ): Changes | Promise<Changes>;
 }
 
 /** In order of `targetVersion`, ending at `DATA_FORMAT_VERSION`. Never edit a released entry. */
-export const MIGRATIONS: Migration[] = [];
+export const MIGRATIONS: Migration[] = [
+  { targetVersion: 2, collectionId: 'devices', getChanges: getDeviceChanges },
+  { targetVersion: 2, collectionId: 'invites', getChanges: getInviteChanges },
+];

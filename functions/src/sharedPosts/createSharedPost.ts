@@ -5,6 +5,7 @@ import { listChanges, logAction } from '../core/activityLog';
 import { requireStaff } from '../core/authorization';
 import type { RequestContext } from '../core/operations';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
+import { writePostGrant } from './postDocuments';
 
 export async function createSharedPost(
   requestContext: RequestContext,
@@ -37,9 +38,15 @@ export async function createSharedPost(
       platform,
       departmentIds,
       grantedDepartmentIds: departmentIds,
+      ownerDepartmentIds: [],
+      createdByStaffId: staff.id,
       notificationsGranted: false,
       lastSeen: now,
       createdAt: now,
+    });
+    writePostGrant(transaction, collections, {
+      id: reference.id,
+      grantedDepartmentIds: departmentIds,
     });
     logAction(transaction, context, {
       action: 'shared_post_created',

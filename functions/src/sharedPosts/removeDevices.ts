@@ -1,21 +1,20 @@
 import { RequestError } from '../../../domain/errors';
 import { authenticateStaff } from '../accounts/authentication';
-import { logAccountAction, logAction } from '../core/activityLog';
+import { logAccountAction } from '../core/activityLog';
 import { requireAdmin, requireMember, type StaffContext } from '../core/authorization';
 import { readRequiredDocument } from '../core/collections';
 import type { RequestContext } from '../core/operations';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { revokeRefreshTokens } from '../core/refreshTokens';
 import { changeShift } from '../shifts/changeShift';
+import { removeSharedPost } from './postDocuments';
 
-/** Rules and operations read the device document, so its token grants nothing after the deletion. */
-function deleteSharedPost(context: StaffContext, targetId: string): Promise<void> {
-  const reference = context.collections.devices.doc(targetId);
-  return runOptimisticTransaction(context.database, async (transaction) => {
-    const { name: targetLabel } = await transaction.getRequired(reference);
-    transaction.delete(reference);
-    logAction(transaction, context, { action: 'shared_post_removed', targetId, targetLabel });
-  });
+async function deleteSharedPost(context: StaffContext, deviceId: string): Promise<void> {
+  const reference = context.collections.devices.doc(deviceId);
+  await runOptimisticTransaction(context.database, async (transaction) =>
+    removeSharedPost(transaction, context, await transaction.getRequired(reference)),
+  );
+  await revokeRefreshTokens(context, deviceId);
 }
 
 /** Firebase Auth revokes a person's sign-ins only all together, so all their devices are deleted. */

@@ -33,6 +33,7 @@ export async function createInvite(
     expiresAt: addHours(createdAt, validDays * 24),
     maxUses,
     usesLeft: maxUses,
+    createdByStaffId: context.staff.id,
     createdAt,
   };
   await runOptimisticTransaction(context.database, (transaction) => {

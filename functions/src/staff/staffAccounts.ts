@@ -5,6 +5,7 @@ import { isAdminRole } from '../../../domain/model/staff';
 import type { staffAdminSchemas } from '../../../domain/requests/accounts';
 import { addStaff, buildStaff, requireAvailableLogin } from '../accounts/initialDocuments';
 import { releaseHeldCalls } from '../calls/releaseHeldCalls';
+import { readPersonalDevices } from '../calls/staffDirectory';
 import { listChanges, logAccountAction } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
 import { readRequiredDocument } from '../core/collections';
@@ -63,6 +64,11 @@ export async function updateStaff(
         { displayName: fields.displayName, ...describeAssignment(assignment) },
       );
       transaction.update(reference, { ...fields, isAdmin });
+      for (const { id } of await readPersonalDevices(collections, [staff])) {
+        transaction.update(collections.devices.doc(id), {
+          ownerDepartmentIds: fields.departmentIds,
+        });
+      }
       if (changes.length > 0)
         logAccountAction(transaction, context, 'staff_updated', staff, changes);
       return difference(staff.departmentIds, fields.departmentIds);

@@ -3,12 +3,12 @@ import {
   findUnstaffedDepartmentIds,
   isEscalationJobStale,
 } from '../../../domain/station/shiftRoster';
+import { buildColleagueDeviceQuery } from '../../services/device/devices';
 import { buildColleagueQuery } from '../../services/staff/staff';
 import { ESCALATION_JOB_REF } from '../../services/station/escalationJob';
 import { useLastConfirmedTime } from '../useConnection';
 import { useLiveDocument, useLiveQuery } from '../useLiveData';
 import { useMemberSession } from '../useSession';
-import { useStaffDevices } from '../useStaffDevices';
 import type { Board } from './useBoard';
 
 /**
@@ -25,21 +25,16 @@ export function useShiftRoster({ selectedDepartments, openCalls, connectionStatu
   const jobHeartbeat = useLiveDocument(ESCALATION_JOB_REF);
 
   const onShiftStaff = colleagues.data?.filter(({ onShift }) => onShift) ?? [];
-  const { staffIds, devices } = useStaffDevices(
-    hospital.id,
-    onShiftStaff.map(({ id }) => id),
-  );
-  const knownStaff = onShiftStaff.filter(({ id }) => staffIds.includes(id));
+  const devices = useLiveQuery(buildColleagueDeviceQuery(hospital.id, departmentIds));
   const isReady =
-    colleagues.status === 'ready' &&
-    confirmedAt !== null &&
-    (knownStaff.length > 0 || onShiftStaff.length === 0);
+    colleagues.status === 'ready' && devices.status === 'ready' && confirmedAt !== null;
   const unstaffedIds = isReady ? findUnstaffedDepartmentIds(departmentIds, onShiftStaff) : [];
 
   return {
     /** Null until the staff and their devices have loaded. */
-    entries: isReady ? buildShiftRoster(knownStaff, devices, openCalls, confirmedAt) : null,
-    hasFailed: colleagues.status === 'error' || connectionStatus === 'lost',
+    entries: isReady ? buildShiftRoster(onShiftStaff, devices.data, openCalls, confirmedAt) : null,
+    hasFailed:
+      colleagues.status === 'error' || devices.status === 'error' || connectionStatus === 'lost',
     confirmedAt,
     unstaffedDepartments: selectedDepartments.filter(({ id }) => unstaffedIds.includes(id)),
     isEscalationStopped:

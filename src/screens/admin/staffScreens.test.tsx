@@ -38,6 +38,7 @@ const invite: Invite = {
   expiresAt: new Date('2100-01-01'),
   maxUses: 5,
   usesLeft: 3,
+  createdByStaffId: null,
   createdAt: new Date(0),
 };
 

@@ -43,7 +43,10 @@ export function startMemberConnection(): Unsubscribe {
       heartbeat = startDeviceHeartbeat(path, signOutIfRevoked);
     }
     const sentAtMs = Date.now();
-    const committedAt = await heartbeat.writeHeartbeat(getHeartbeatChanges());
+    const changes = getHeartbeatChanges();
+    const isWriteDue =
+      connectionStore.getState().status !== 'connected' || heartbeat.isWriteDue(changes);
+    const committedAt = isWriteDue ? await heartbeat.writeHeartbeat(changes) : null;
     if (committedAt === null) {
       await fetchProbeDocument('member');
       return;

@@ -1,11 +1,7 @@
-import { chunk } from 'es-toolkit';
 import { deviceSchema, type Device } from '../../../domain/model/device';
 import { getHospitalPath } from '../firebase/paths';
-import { subscribeToQueryUnion } from '../firebase/queryUnion';
 import { sendRequest } from '../firebase/requests';
-import type { DocumentRef, Observer, QuerySpec, Unsubscribe } from '../firebase/types';
-
-const MAX_IN_FILTER_VALUES = 30;
+import type { DocumentRef, QuerySpec } from '../firebase/types';
 
 export function buildDeviceRef(hospitalId: string, deviceId: string): DocumentRef<Device> {
   return { path: getHospitalPath(hospitalId, 'devices', deviceId), schema: deviceSchema };
@@ -15,17 +11,16 @@ export function buildDeviceQuery(hospitalId: string): QuerySpec<Device> {
   return { path: getHospitalPath(hospitalId, 'devices'), schema: deviceSchema };
 }
 
-/** Every heartbeat that a listener receives is a billed read, so this names the people. */
-export function subscribeToStaffDevices(
+/** The personal devices of the departments' staff. Null without a department. */
+export function buildColleagueDeviceQuery(
   hospitalId: string,
-  staffIds: string[],
-  observer: Observer<Device[]>,
-): Unsubscribe {
-  const queries = chunk(staffIds, MAX_IN_FILTER_VALUES).map((ids): QuerySpec<Device> => ({
+  departmentIds: string[],
+): QuerySpec<Device> | null {
+  if (departmentIds.length === 0) return null;
+  return {
     ...buildDeviceQuery(hospitalId),
-    where: [['staffId', 'in', ids]],
-  }));
-  return subscribeToQueryUnion(queries, observer);
+    where: [['ownerDepartmentIds', 'array-contains-any', departmentIds]],
+  };
 }
 
 export async function revokeDevice(deviceId: string): Promise<void> {
