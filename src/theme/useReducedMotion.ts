@@ -1,10 +1,18 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
-export const useReducedMotion = create(() => false);
+const useMotionSetting = create(() => ({ isReduced: false }));
+
+function setReducedMotion(isReduced: boolean) {
+  useMotionSetting.setState({ isReduced });
+}
 
 /** Starts following the system's reduce-motion setting. Called once at startup. */
 export async function watchReducedMotion(): Promise<void> {
-  AccessibilityInfo.addEventListener('reduceMotionChanged', useReducedMotion.setState);
-  useReducedMotion.setState(await AccessibilityInfo.isReduceMotionEnabled());
+  AccessibilityInfo.addEventListener('reduceMotionChanged', setReducedMotion);
+  setReducedMotion(await AccessibilityInfo.isReduceMotionEnabled());
+}
+
+export function useReducedMotion(): boolean {
+  return useMotionSetting((state) => state.isReduced);
 }

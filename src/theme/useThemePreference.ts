@@ -10,15 +10,17 @@ const storedPreference = createStoredValue(
   v.picklist(THEME_PREFERENCES),
   PLAIN_TEXT,
 );
-export const useThemePreference = create<ThemePreference>(() => 'system');
+const usePreferenceStore = create<ThemePreference>(() => 'system');
+
+export const useThemePreference = () => usePreferenceStore();
 
 export function setThemePreference(preference: ThemePreference): void {
-  useThemePreference.setState(preference);
+  usePreferenceStore.setState(preference);
   storedPreference.write(preference);
 }
 
 /** Called once at startup. */
 export async function restoreThemePreference(): Promise<void> {
   const preference = await storedPreference.read();
-  if (preference) useThemePreference.setState(preference);
+  if (preference) usePreferenceStore.setState(preference);
 }
