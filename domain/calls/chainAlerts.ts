@@ -16,15 +16,11 @@ import {
   type StaffDirectory,
 } from './staffDirectory';
 
-function listStepRecipients(directory: StaffDirectory, steps: StepSettings[]): Promise<Staff[]> {
-  return listTargetRecipients(
-    directory,
-    steps.flatMap((step) => step.targets),
-  );
-}
-
-function getStepsFrom(call: Call, firstStepIndex: number): StepSettings[] {
-  return call.chain.slice(firstStepIndex, call.escalationStep + 1);
+/** The recipients of the steps from `firstStepIndex` to the call's current step. */
+function listStepRecipients(call: Call, directory: StaffDirectory, firstStepIndex: number) {
+  const steps = call.chain.slice(firstStepIndex, call.escalationStep + 1);
+  const targets = steps.flatMap((step) => step.targets);
+  return listTargetRecipients(directory, targets);
 }
 
 /** Brings later steps forward until the alert can reach someone who is on shift and online. */
@@ -35,7 +31,7 @@ async function skipUnreachableSteps(
   now: Date,
 ): Promise<Call> {
   if (isLastStep(call)) return call;
-  const recipients = await listStepRecipients(directory, getStepsFrom(call, firstStepIndex));
+  const recipients = await listStepRecipients(call, directory, firstStepIndex);
   const recipientsOnShift = recipients.filter((member) => member.onShift);
   if (recipientsOnShift.length > 0 && (await directory.hasOnlineDevice(recipientsOnShift))) {
     return call;
@@ -49,11 +45,9 @@ async function listAlertRecipients(
   directory: StaffDirectory,
   firstStepIndex: number,
 ): Promise<Staff[]> {
-  let recipients = await listStepRecipients(directory, getStepsFrom(call, firstStepIndex));
+  let recipients = await listStepRecipients(call, directory, firstStepIndex);
   // A last step that reaches nobody has only its repeat to advance to.
-  if (recipients.length === 0) {
-    recipients = await listStepRecipients(directory, getStepsFrom(call, 0));
-  }
+  if (recipients.length === 0) recipients = await listStepRecipients(call, directory, 0);
   const isDepartmentStaffed = (await directory.listDepartmentStaffOnShift()).length > 0;
   if (recipients.length === 0 || !isDepartmentStaffed) {
     recipients = mergeStaff(recipients, await listFallbackRecipients(directory));
@@ -62,15 +56,16 @@ async function listAlertRecipients(
   return mergeStaff(recipients, holder ? [holder] : []);
 }
 
-/** One alert for the steps from `firstStepIndex` to the call's current step. */
+/** One alert for the steps from `firstStepIndex` to the last one that is due. */
 async function alertSteps(
-  dueCall: Call,
+  previousCall: Call,
   directory: StaffDirectory,
-  { firstStepIndex, previousStepIndex }: { firstStepIndex: number; previousStepIndex: number },
+  firstStepIndex: number,
   now: Date,
 ): Promise<CallUpdate> {
+  const dueCall = advanceToDueStep(previousCall, now);
   const call = await skipUnreachableSteps(dueCall, directory, firstStepIndex, now);
-  const hasEscalated = call.escalationStep > previousStepIndex;
+  const hasEscalated = call.escalationStep > previousCall.escalationStep;
   return {
     call: {
       ...(hasEscalated ? addEvent(call, 'escalated', null, now) : call),
@@ -85,13 +80,8 @@ async function alertSteps(
 }
 
 /** Alerts the recipients of every step so far. */
-export function alertAllSteps(
-  call: Call,
-  directory: StaffDirectory,
-  now: Date,
-): Promise<CallUpdate> {
-  const range = { firstStepIndex: 0, previousStepIndex: call.escalationStep };
-  return alertSteps(advanceToDueStep(call, now), directory, range, now);
+export function alertAllSteps(call: Call, directory: StaffDirectory, now: Date) {
+  return alertSteps(call, directory, 0, now);
 }
 
 export function startChain(
@@ -99,20 +89,14 @@ export function startChain(
   chain: StepSettings[],
   directory: StaffDirectory,
   now: Date,
-): Promise<CallUpdate> {
+) {
   return alertAllSteps({ ...call, chain, escalationStep: 0, stepStartedAt: now }, directory, now);
 }
 
 /** Merges all that is due into one alert, so that an outage ends with one alert per recipient. */
-export function continueChain(
-  call: Call,
-  directory: StaffDirectory,
-  now: Date,
-): Promise<CallUpdate> {
+export function continueChain(call: Call, directory: StaffDirectory, now: Date) {
   const dueCall = advanceToDueStep(call, now);
   const isRepeatDue =
     dueCall.escalationStep === call.escalationStep || hasRepeatElapsed(dueCall, now);
-  const firstStepIndex = isRepeatDue ? 0 : call.escalationStep + 1;
-  const range = { firstStepIndex, previousStepIndex: call.escalationStep };
-  return alertSteps(dueCall, directory, range, now);
+  return alertSteps(call, directory, isRepeatDue ? 0 : call.escalationStep + 1, now);
 }

@@ -1,4 +1,5 @@
 import { addSeconds } from 'date-fns/addSeconds';
+import { compact, minBy, sortBy } from 'es-toolkit';
 import type { Call } from '../model/call';
 import {
   DEFAULT_CHAINS,
@@ -17,10 +18,7 @@ export function buildCallChain(
   storedSteps: ChainStep[],
   emergencyRoleIds: string[],
 ): StepSettings[] {
-  const steps =
-    storedSteps.length > 0
-      ? [...storedSteps].sort((first, second) => first.order - second.order)
-      : DEFAULT_CHAINS[callType];
+  const steps = storedSteps.length > 0 ? sortBy(storedSteps, ['order']) : DEFAULT_CHAINS[callType];
   const roleTargets =
     callType === 'emergency' ? emergencyRoleIds.map((id): ChainTarget => `role:${id}`) : [];
 
@@ -59,8 +57,7 @@ function getNextRepeatTime(progress: ChainProgress, time: Date): Date | null {
 }
 
 export function getEarliestTime(times: (Date | null)[]): Date | null {
-  const timesMs = times.filter((time) => time !== null).map((time) => time.getTime());
-  return timesMs.length > 0 ? new Date(Math.min(...timesMs)) : null;
+  return minBy(compact(times), (time) => time.getTime()) ?? null;
 }
 
 /** When the next step or repeat is due. Never null, because the last step always repeats. */

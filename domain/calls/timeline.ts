@@ -1,21 +1,9 @@
-import type { Call, CallEventKind } from '../model/call';
+import type { Call, CallEvent } from '../model/call';
 
-export type TimelineKind =
-  | CallEventKind
-  | 'called'
-  | 'received'
-  | 'coming'
-  | 'arrived'
-  | 'resolved'
-  | 'cancelled'
-  | 'cancelled_by_patient';
+type StatusKind = 'called' | 'received' | 'coming' | 'arrived' | 'resolved' | 'cancelled';
 
-export interface TimelineEntry {
-  kind: TimelineKind;
-  at: Date;
-  staffId: string | null;
-  staffName: string | null;
-  colleagueName: string | null;
+export interface TimelineEntry extends Omit<CallEvent, 'kind'> {
+  kind: CallEvent['kind'] | StatusKind | 'cancelled_by_patient';
 }
 
 const NO_STAFF_FIELDS = { staffId: null, staffName: null, colleagueName: null };

@@ -8,12 +8,7 @@ import { enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
 import { addCallRequest, getCallRequestReference } from './callRequests';
 import { readCallChain } from './readCallChain';
 import { runWithRoomCode } from './rooms';
-import { updateCall } from './updateCall';
-
-interface CallKey {
-  hospitalId: string;
-  callId: string;
-}
+import { updateCall, type CallKey } from './updateCall';
 
 export async function reportFeelingWorse(
   context: RequestContext,

@@ -87,6 +87,8 @@ export async function writeCallUpdate(
   });
 }
 
+export type CallKey = Record<'hospitalId' | 'callId', string>;
+
 export interface DecisionInput {
   call: Call;
   directory: StaffDirectory;
@@ -97,7 +99,7 @@ export interface DecisionInput {
 /** Applies `decide` to the current call atomically, then delivers the resulting alert. */
 export async function updateCall(
   dependencies: ServerDependencies,
-  { hospitalId, callId }: { hospitalId: string; callId: string },
+  { hospitalId, callId }: CallKey,
   decide: (input: DecisionInput) => CallUpdate | Promise<CallUpdate>,
 ): Promise<void> {
   const collections = getHospitalCollections(dependencies.database, hospitalId);

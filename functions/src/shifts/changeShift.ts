@@ -2,7 +2,7 @@ import type { Staff } from '../../../domain/model/staff';
 import { releaseHeldCalls } from '../calls/releaseHeldCalls';
 import { readPersonalDevices } from '../calls/staffDirectory';
 import { addLogEntry } from '../core/activityLog';
-import { getHospitalCollections, type HospitalCollections } from '../core/collections';
+import { getHospitalCollections } from '../core/collections';
 import type { ServerDependencies } from '../core/dependencies';
 import {
   runOptimisticTransaction,
@@ -19,11 +19,6 @@ interface ShiftChange {
 
 type ShiftOutcome = 'changed' | 'unchanged' | 'notifications_required';
 
-async function canReceiveAlerts(collections: HospitalCollections, staff: Staff): Promise<boolean> {
-  const devices = await readPersonalDevices(collections, [staff]);
-  return devices.some((device) => device.notificationsGranted);
-}
-
 /** A start needs a device with notification permission. Read `staff` in `transaction`. */
 export async function writeShiftChange(
   transaction: OptimisticTransaction,
@@ -33,7 +28,10 @@ export async function writeShiftChange(
 ): Promise<ShiftOutcome> {
   const collections = getHospitalCollections(database, staff.hospitalId);
   if (staff.onShift === onShift || (onShift && staff.status !== 'active')) return 'unchanged';
-  if (onShift && !(await canReceiveAlerts(collections, staff))) return 'notifications_required';
+  if (onShift) {
+    const devices = await readPersonalDevices(collections, [staff]);
+    if (!devices.some((device) => device.notificationsGranted)) return 'notifications_required';
+  }
   transaction.update(collections.staff.doc(staff.id), { onShift });
   addLogEntry(transaction, collections, {
     action: onShift ? 'shift_started' : 'shift_ended',
