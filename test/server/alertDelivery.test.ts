@@ -90,7 +90,7 @@ describe('outbox', () => {
   });
 
   test('the job writes its heartbeat', async () => {
-    await runEscalationJob(scenario.server.dependencies, AbortSignal.timeout(1));
+    await runEscalationJob(scenario.server.dependencies, AbortSignal.timeout(2_000));
     const heartbeat = await scenario.server.database.doc('system/escalationJob').get();
     expect(heartbeat.get('lastRunAt').toDate()).toEqual(scenario.server.clock.getCurrentTime());
   });

@@ -1,31 +1,39 @@
 import { addSeconds } from 'date-fns/addSeconds';
 import { delay } from 'es-toolkit';
-import type { Query } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { processTimers } from '../../../domain/calls/dueCall';
-import { jobHeartbeatSchema } from '../../../domain/model/alert';
-import { callSchema, type Call } from '../../../domain/model/call';
-import { helpRequestSchema } from '../../../domain/model/helpRequest';
-import { deliverAlert, getOutbox, SEND_LEASE_SECONDS, type PendingSend } from '../alerts/outbox';
+import { isCallUrgent } from '../../../domain/calls/status';
+import { CALL_TYPES, callSchema } from '../../../domain/model/call';
+import { helpRequestSchema, type HelpLevel } from '../../../domain/model/helpRequest';
+import { deliverAlert, getOutbox, SEND_LEASE_SECONDS } from '../alerts/outbox';
 import { processDueHelpRequest } from '../calls/helpRequests';
 import { updateCall } from '../calls/updateCall';
-import { getCollection, getCollectionGroup, readValidDocuments } from '../core/collections';
+import { getCollectionGroup } from '../core/collections';
 import type { ServerDependencies } from '../core/dependencies';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
+import { enqueueDueItems } from './dueItems';
+import { runJobHeartbeat } from './jobHeartbeat';
+import { WorkQueue, type DueItem } from './WorkQueue';
 
 const POLL_INTERVAL_MS = 500;
-const HEARTBEAT_INTERVAL_MS = 10_000;
-/** For each kind of work. The rest waits for the next poll, longest overdue first. */
-const MAX_ITEMS_PER_POLL = 500;
+/** The next poll starts after this long, even if the queries of this one are still pending. */
+const MAX_POLL_WAIT_MS = 1_000;
+/** The job counts as polling for this long after a poll's queries have succeeded. */
+const POLL_VALIDITY_MS = 10_000;
+const ERROR_LOG_INTERVAL_MS = 60_000;
 
-function processDueCall(dependencies: ServerDependencies, { hospitalId, id }: Call): Promise<void> {
+const URGENT_CALL_TYPES = CALL_TYPES.filter((type) => isCallUrgent({ type }));
+const URGENT_HELP_LEVELS: HelpLevel[] = ['doctor_urgent', 'critical_all'];
+const URGENT_ALERT_TYPES = [...URGENT_CALL_TYPES, ...URGENT_HELP_LEVELS];
+
+function processDueCall(dependencies: ServerDependencies, { hospitalId, id }: DueItem) {
   return updateCall(dependencies, { hospitalId, callId: id }, ({ call, directory, now }) =>
     processTimers(call, directory, now),
   );
 }
 
 /** Takes a lease first, so that two job runs do not make the same attempt. */
-async function retryPendingSend(dependencies: ServerDependencies, { id }: PendingSend) {
+async function retryPendingSend(dependencies: ServerDependencies, { id }: DueItem) {
   const reference = getOutbox(dependencies.database).doc(id);
   const leasedSend = await runOptimisticTransaction(dependencies.database, async (transaction) => {
     const pendingSend = await transaction.get(reference);
@@ -37,45 +45,71 @@ async function retryPendingSend(dependencies: ServerDependencies, { id }: Pendin
   await deliverAlert(dependencies, leasedSend);
 }
 
-/** An item that fails is logged and stays due, and does not block the others. */
-async function processDueItems<Item extends { id: string }>(
-  dependencies: ServerDependencies,
-  items: Query<Item>,
-  dueTimeField: keyof Item & string,
-  processItem: (dependencies: ServerDependencies, item: Item) => Promise<void>,
-): Promise<void> {
-  const dueItems = await readValidDocuments(
-    items
-      .where(dueTimeField, '<=', dependencies.getCurrentTime())
-      .orderBy(dueTimeField)
-      .limit(MAX_ITEMS_PER_POLL),
-  );
-  await Promise.all(
-    dueItems.map((item) =>
-      processItem(dependencies, item).catch((error: unknown) =>
-        logger.error(`The escalation job failed on document ${item.id}`, error),
-      ),
-    ),
-  );
+/** Logs at most one error for each `source` in ERROR_LOG_INTERVAL_MS, since failures repeat. */
+function createErrorLogger({ getCurrentTime }: ServerDependencies) {
+  const loggedAtMs = new Map<string, number>();
+  return (source: string, message: string, error: unknown) => {
+    const nowMs = getCurrentTime().getTime();
+    if (nowMs - (loggedAtMs.get(source) ?? -Infinity) < ERROR_LOG_INTERVAL_MS) return;
+    loggedAtMs.set(source, nowMs);
+    logger.error(message, error);
+  };
+}
+
+/** Polls share its queues, so that a later poll skips the items that an earlier one has started. */
+export function createPoller(dependencies: ServerDependencies, signal?: AbortSignal) {
+  const { database, getCurrentTime } = dependencies;
+  const logError = createErrorLogger(dependencies);
+  const createQueue = (process: (server: ServerDependencies, item: DueItem) => Promise<void>) =>
+    new WorkQueue({
+      processItem: (item) => process(dependencies, item),
+      onFailure: ({ id, hospitalId }, error) =>
+        logError(hospitalId, `The escalation job failed on document ${id} of ${hospitalId}`, error),
+      getCurrentTime,
+      signal,
+    });
+  const callQueue = createQueue(processDueCall);
+  const helpQueue = createQueue(processDueHelpRequest);
+  const sendQueue = createQueue(retryPendingSend);
+  const calls = getCollectionGroup(database, 'calls', callSchema);
+  const helpRequests = getCollectionGroup(database, 'helpRequests', helpRequestSchema);
+  const outbox = getOutbox(database);
+
+  return {
+    /** Resolves when the due work is queued, without waiting for it. */
+    async enqueueDueWork(): Promise<void> {
+      const now = getCurrentTime();
+      await Promise.all([
+        enqueueDueItems(callQueue, calls, 'nextEscalationAt', 'type', URGENT_CALL_TYPES, now),
+        enqueueDueItems(
+          helpQueue,
+          helpRequests,
+          'nextEscalationAt',
+          'level',
+          URGENT_HELP_LEVELS,
+          now,
+        ),
+        enqueueDueItems(
+          sendQueue,
+          outbox,
+          'nextAttemptAt',
+          'payload.type',
+          URGENT_ALERT_TYPES,
+          now,
+        ),
+      ]);
+    },
+    async waitUntilIdle(): Promise<void> {
+      await Promise.all([callQueue, helpQueue, sendQueue].map((queue) => queue.waitUntilIdle()));
+    },
+  };
 }
 
 /** One poll: sends the steps, reminders, help repeats and retries that are due in any hospital. */
 export async function processDueWork(dependencies: ServerDependencies): Promise<void> {
-  const { database } = dependencies;
-  const calls = getCollectionGroup(database, 'calls', callSchema);
-  const helpRequests = getCollectionGroup(database, 'helpRequests', helpRequestSchema);
-  await Promise.all([
-    processDueItems(dependencies, calls, 'nextEscalationAt', processDueCall),
-    processDueItems(dependencies, helpRequests, 'nextEscalationAt', processDueHelpRequest),
-    processDueItems(dependencies, getOutbox(database), 'nextAttemptAt', retryPendingSend),
-  ]);
-}
-
-async function writeHeartbeat({ database, getCurrentTime }: ServerDependencies): Promise<void> {
-  const id = 'escalationJob';
-  await getCollection(database, 'system', jobHeartbeatSchema)
-    .doc(id)
-    .set({ id, lastRunAt: getCurrentTime() });
+  const poller = createPoller(dependencies);
+  await poller.enqueueDueWork();
+  await poller.waitUntilIdle();
 }
 
 /** Polls until `signal` aborts. Any number of runs may overlap. */
@@ -83,19 +117,21 @@ export async function runEscalationJob(
   dependencies: ServerDependencies,
   signal: AbortSignal,
 ): Promise<void> {
-  let lastHeartbeatMs = -Infinity;
-  while (!signal.aborted) {
-    const startMs = performance.now();
-    try {
-      await processDueWork(dependencies);
-      // Only a poll that succeeds counts, so a job that runs but cannot query looks stale.
-      if (startMs - lastHeartbeatMs >= HEARTBEAT_INTERVAL_MS) {
-        await writeHeartbeat(dependencies);
-        lastHeartbeatMs = startMs;
-      }
-    } catch (error) {
-      logger.error('The escalation job failed to poll', error);
+  const poller = createPoller(dependencies, signal);
+  const logError = createErrorLogger(dependencies);
+  let polledAtMs = -Infinity;
+
+  async function pollUntilAborted() {
+    while (!signal.aborted) {
+      const poll = poller.enqueueDueWork().then(
+        () => (polledAtMs = performance.now()),
+        (error: unknown) => logError('poll', 'The escalation job failed to poll', error),
+      );
+      await Promise.all([Promise.race([poll, delay(MAX_POLL_WAIT_MS)]), delay(POLL_INTERVAL_MS)]);
     }
-    await delay(Math.max(0, POLL_INTERVAL_MS - (performance.now() - startMs)));
+    await poller.waitUntilIdle();
   }
+
+  const isPolling = () => performance.now() - polledAtMs < POLL_VALIDITY_MS;
+  await Promise.all([pollUntilAborted(), runJobHeartbeat(dependencies, isPolling, signal)]);
 }
