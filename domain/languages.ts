@@ -18,6 +18,10 @@ export type Language = keyof typeof LANGUAGE_NAMES;
 
 export const LANGUAGES = Object.keys(LANGUAGE_NAMES) as Language[];
 
+/** The language of a written text. `unknown` is none of the twelve, or cannot be told. */
+export const TEXT_LANGUAGES = [...LANGUAGES, 'unknown'] as const;
+export type TextLanguage = (typeof TEXT_LANGUAGES)[number];
+
 export function isLanguage(value: unknown): value is Language {
   return LANGUAGES.some((language) => language === value);
 }

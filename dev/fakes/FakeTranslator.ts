@@ -11,6 +11,7 @@ const PHRASES: Phrase[] = [
     ar: 'لا أستطيع الوصول إلى كوبي.',
   },
   { en: 'My head hurts a lot.', es: 'Me duele mucho la cabeza.', de: 'Mein Kopf tut sehr weh.' },
+  { en: 'I am bleeding.', es: 'Estoy sangrando.', de: 'Ich blute.' },
   { en: 'I need a blanket.', es: 'Necesito una manta.', de: 'Ich brauche eine Decke.' },
   {
     en: 'I will bring you water.',

@@ -1,11 +1,11 @@
-import type { Language } from '../languages';
+import type { Language, TextLanguage } from '../languages';
 import type { Call } from '../model/call';
 import type { Translations } from '../model/message';
 
 /** A message's text or a call's written reason. */
 export interface TranslatableText {
   text: string;
-  lang: Language;
+  lang: TextLanguage;
   /** False while `lang` is only the writer's interface language. */
   isLangDetected: boolean;
   translations: Translations;

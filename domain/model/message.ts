@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { QUICK_REPLY_KEYS } from '../chat/quickReplies';
-import { LANGUAGES } from '../languages';
+import { LANGUAGES, TEXT_LANGUAGES } from '../languages';
 import { dateSchema } from './document';
 
 /** Machine translations of one text, added when a reader of that language first sees it. */
@@ -28,7 +28,7 @@ export const messageSchema = v.object({
   staffId: v.nullable(v.string()),
   /** A copy, because a patient cannot read staff documents. */
   staffName: v.nullable(v.string()),
-  lang: v.picklist(LANGUAGES),
+  lang: v.picklist(TEXT_LANGUAGES),
   text: v.nullable(v.string()),
   translations: translationsSchema,
   quickReplyKey: v.nullable(v.picklist(Object.values(QUICK_REPLY_KEYS).flat())),
@@ -52,7 +52,7 @@ export type VoiceFile<Bytes> = v.InferOutput<ReturnType<typeof createVoiceFileSc
 /** The part of a call that chat maintains. */
 export const callChatFieldsSchema = v.object({
   /** The language of the written reason. Null until its first translation request detects it. */
-  textLang: v.nullable(v.picklist(LANGUAGES)),
+  textLang: v.nullable(v.picklist(TEXT_LANGUAGES)),
   textTranslations: translationsSchema,
   /** The spoken reason, which is also a message. */
   voiceFileId: v.nullable(v.string()),

@@ -56,6 +56,8 @@ export const translationSchemas = {
   translateText: callReferenceSchema.extend({
     messageId: idSchema.nullable(),
     lang: languageSchema,
+    /** The text's language as the reader names it, which replaces the detected one. */
+    sourceLang: languageSchema.nullable().default(null),
   }),
 };
 export type TranslationResults = object;

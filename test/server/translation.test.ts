@@ -24,8 +24,13 @@ async function sendSpanishText(text: string): Promise<string> {
   return input.messageId;
 }
 
-function requestTranslation(caller: Caller, messageId: string | null, lang: Language) {
-  const input = { hospitalId: hospital.id, callId: call.id, messageId, lang };
+function requestTranslation(
+  caller: Caller,
+  messageId: string | null,
+  lang: Language,
+  sourceLang: Language | null = null,
+) {
+  const input = { hospitalId: hospital.id, callId: call.id, messageId, lang, sourceLang };
   return server.sendRequest(caller, 'translateText', input);
 }
 
@@ -109,6 +114,52 @@ test('a reason written in Spanish on an English page is translated from Spanish'
   expect(await hospital.readCall(call.id)).toMatchObject({
     textLang: 'es',
     textTranslations: { en: 'My head hurts a lot.' },
+  });
+});
+
+test('a text in a language outside the twelve is refused, not translated as another', async () => {
+  const messageId = await sendSpanishText('Potrzebuję pomocy, nie mogę wstać z łóżka');
+
+  await expect(requestTranslation(nurse.caller, messageId, 'en')).rejects.toMatchObject({
+    code: 'translation_failed',
+  });
+  expect(await readMessage(messageId)).toMatchObject({ lang: 'unknown', translations: {} });
+});
+
+test('a reader who names a reason’s language gets it translated from that language', async () => {
+  call = await hospital.addCall({ patientLang: 'en', text: 'Estoy sangrando' });
+
+  await requestTranslation(nurse.caller, null, 'en', 'es');
+
+  expect(await hospital.readCall(call.id)).toMatchObject({
+    textLang: 'es',
+    textTranslations: { en: 'I am bleeding.' },
+  });
+});
+
+test('naming the language discards the translations from the wrong one', async () => {
+  call = await hospital.addCall({
+    text: 'Estoy sangrando',
+    textLang: 'pt',
+    textTranslations: { en: 'wrong', de: 'falsch' },
+  });
+
+  await requestTranslation(nurse.caller, null, 'en', 'es');
+
+  expect((await hospital.readCall(call.id)).textTranslations).toEqual({ en: 'I am bleeding.' });
+});
+
+test('a named language that cannot be translated leaves the stored translations', async () => {
+  expectLog(/Translation from tr to en failed/);
+  const messageId = await sendSpanishText('Necesito una manta.');
+  await requestTranslation(nurse.caller, messageId, 'en');
+
+  await expect(requestTranslation(nurse.caller, messageId, 'en', 'tr')).rejects.toMatchObject({
+    code: 'translation_failed',
+  });
+  expect(await readMessage(messageId)).toMatchObject({
+    lang: 'es',
+    translations: { en: 'I need a blanket.' },
   });
 });
 

@@ -51,6 +51,20 @@ test('pivots through English between two other languages', async () => {
   await expect(translator.translate('dolor', 'es', 'de')).resolves.toBe('Schmerz');
 });
 
+test('translates each sentence of a lower-case text by itself', async () => {
+  await expect(translator.translate('agua. dolor. agua', 'es', 'en')).resolves.toBe(
+    'water pain water',
+  );
+});
+
+test('rejects a text when one of its sentences has no output', async () => {
+  const script = `const { parentPort } = require('node:worker_threads');
+    parentPort.on('message', () => parentPort.postMessage(['water', '']));`;
+  startWorker.mockImplementation(() => new Worker(script, { eval: true }));
+
+  await expect(translator.translate('agua. manta', 'es', 'en')).rejects.toThrow('Empty output');
+});
+
 test('returns each concurrent request its own translation', async () => {
   const translations = await Promise.all([
     translator.translate('agua', 'es', 'en'),

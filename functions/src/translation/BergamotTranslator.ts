@@ -8,6 +8,7 @@ import type { Language } from '../../../domain/languages';
 import type { Translator } from '../../../domain/translator';
 import type { WorkerRequest } from './bergamotWorker';
 import { getModelRoute, isModelInstalled, type ModelName } from './modelFiles';
+import { splitSentences } from './splitSentences';
 
 /** A fifth model exhausts the engine's 2 GiB address space, and unloading one frees nothing. */
 const MAX_LOADED_MODELS = 4;
@@ -45,9 +46,11 @@ export class BergamotTranslator implements Translator {
     await this.mutex.acquire();
     try {
       queueTimeout.throwIfAborted();
-      const translatedText = await this.translateInWorker(text, route);
-      if (translatedText.trim() === '') throw new Error(`Empty output for ${from}-${to}`);
-      return translatedText;
+      const translations = await this.translateInWorker(splitSentences(text, from), route);
+      if (translations.some((translation) => translation.trim() === '')) {
+        throw new Error(`Empty output for a sentence from ${from} to ${to}`);
+      }
+      return translations.join(' ');
     } finally {
       this.mutex.release();
     }
@@ -61,21 +64,21 @@ export class BergamotTranslator implements Translator {
     await worker?.terminate();
   }
 
-  private async translateInWorker(text: string, route: ModelName[]): Promise<string> {
+  private async translateInWorker(sentences: string[], route: ModelName[]): Promise<string[]> {
     if (new Set([...this.loadedModels, ...route]).size > MAX_LOADED_MODELS) await this.stopWorker();
     this.worker ??= this.options.startWorker();
     for (const name of route) this.loadedModels.add(name);
 
     const request: WorkerRequest = {
-      text,
+      sentences,
       modelDirectories: route.map((name) => path.join(this.options.modelsDirectory, name)),
     };
     try {
       this.worker.postMessage(request);
-      const [translatedText] = (await once(this.worker, 'message', {
+      const [translations] = (await once(this.worker, 'message', {
         signal: AbortSignal.timeout(this.timeoutMs),
-      })) as [string];
-      return translatedText;
+      })) as [string[]];
+      return translations;
     } catch (cause) {
       await this.stopWorker();
       throw new Error(`Translation with ${route.join(', ')} failed or timed out`, { cause });

@@ -13,9 +13,9 @@ import type {
 } from './bergamotModule';
 import { MODEL_FILE_NAMES } from './modelFiles';
 
-/** The worker replies with the translated text. */
+/** The worker replies with one translation for each sentence. */
 export interface WorkerRequest {
-  text: string;
+  sentences: string[];
   /** One model, or two for a pivot. */
   modelDirectories: string[];
 }
@@ -64,7 +64,8 @@ function loadModel(engine: BergamotModule, directory: string): TranslationModel 
   return new engine.TranslationModel(
     MODEL_CONFIG_YAML,
     readModelFile(MODEL_FILE_NAMES.weights, WEIGHTS_ALIGNMENT_BYTES),
-    readModelFile(MODEL_FILE_NAMES.shortlist, TABLE_ALIGNMENT_BYTES),
+    // No lexical shortlist: on short inputs it lacks the right words, and the model invents others.
+    new engine.AlignedMemory(0, TABLE_ALIGNMENT_BYTES),
     vocabularies,
     null,
   );
@@ -76,24 +77,31 @@ function getModel(engine: BergamotModule, directory: string): TranslationModel {
   return model;
 }
 
-function translateText(engine: BergamotModule, service: BlockingService, request: WorkerRequest) {
+function translateSentences(
+  engine: BergamotModule,
+  service: BlockingService,
+  request: WorkerRequest,
+) {
   const [firstModel, secondModel] = request.modelDirectories.map((directory) =>
     getModel(engine, directory),
   );
   if (!firstModel) throw new Error('modelDirectories must not be empty');
 
   const texts = new engine.VectorString();
-  texts.push_back(request.text);
   const options = new engine.VectorResponseOptions();
-  options.push_back({ alignment: false, html: false, qualityScores: false });
+  for (const sentence of request.sentences) {
+    texts.push_back(sentence);
+    options.push_back({ alignment: false, html: false, qualityScores: false });
+  }
 
   const responses = secondModel
     ? service.translateViaPivoting(firstModel, secondModel, texts, options)
     : service.translate(firstModel, texts, options);
-  const response = responses.get(0);
-  const translatedText = response.getTranslatedText();
-  for (const nativeObject of [response, responses, options, texts]) nativeObject.delete();
-  return translatedText;
+  const sentenceResponses = request.sentences.map((_, index) => responses.get(index));
+  const translations = sentenceResponses.map((response) => response.getTranslatedText());
+  for (const nativeObject of [...sentenceResponses, responses, options, texts])
+    nativeObject.delete();
+  return translations;
 }
 
 async function serveRequests() {
@@ -102,7 +110,7 @@ async function serveRequests() {
   const engine = await loadBergamotModule();
   const service = new engine.BlockingService({ cacheSize: 0 });
   port.on('message', (request: WorkerRequest) => {
-    port.postMessage(translateText(engine, service, request));
+    port.postMessage(translateSentences(engine, service, request));
   });
 }
 

@@ -4,11 +4,10 @@ import path from 'node:path';
 import type { Language } from '../../../domain/languages';
 
 /** Every model translates to or from this language. */
-export const PIVOT_LANGUAGE = 'en' satisfies Language;
+const PIVOT_LANGUAGE = 'en' satisfies Language;
 
 export const MODEL_FILE_NAMES = {
   weights: 'model.bin',
-  shortlist: 'shortlist.bin',
   sourceVocabulary: 'source.spm',
   /** Absent when both languages share `sourceVocabulary`. */
   targetVocabulary: 'target.spm',
@@ -21,6 +20,16 @@ export type ModelName = `${Language}-${Language}`;
 export function getModelRoute(from: Language, to: Language): ModelName[] {
   if (from === PIVOT_LANGUAGE || to === PIVOT_LANGUAGE) return [`${from}-${to}`];
   return [`${from}-${PIVOT_LANGUAGE}`, `${PIVOT_LANGUAGE}-${to}`];
+}
+
+/** Returns the models to and from the pivot language for each of `languages`. */
+export function listModelNames(languages: readonly Language[]): ModelName[] {
+  return languages
+    .filter((language) => language !== PIVOT_LANGUAGE)
+    .flatMap((language) => [
+      ...getModelRoute(language, PIVOT_LANGUAGE),
+      ...getModelRoute(PIVOT_LANGUAGE, language),
+    ]);
 }
 
 export function isModelInstalled(modelsDirectory: string, modelName: string): boolean {

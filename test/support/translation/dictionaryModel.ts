@@ -7,7 +7,6 @@ import {
   createTextItem,
   createVectorItem,
   encodeModel,
-  encodeShortlist,
   encodeVocabulary,
   type ModelItem,
 } from './marianFormat';
@@ -87,7 +86,6 @@ export function createDictionaryModel(dictionary: Record<string, string>) {
   ]);
   return {
     weights,
-    shortlist: encodeShortlist(VOCABULARY_SIZE),
     vocabulary: encodeVocabulary(words),
   };
 }
@@ -97,10 +95,9 @@ export function installDictionaryModel(
   modelName: ModelName,
   dictionary: Record<string, string>,
 ): void {
-  const { weights, shortlist, vocabulary } = createDictionaryModel(dictionary);
+  const { weights, vocabulary } = createDictionaryModel(dictionary);
   const directory = path.join(modelsDirectory, modelName);
   mkdirSync(directory, { recursive: true });
   writeFileSync(path.join(directory, MODEL_FILE_NAMES.weights), weights);
-  writeFileSync(path.join(directory, MODEL_FILE_NAMES.shortlist), shortlist);
   writeFileSync(path.join(directory, MODEL_FILE_NAMES.sourceVocabulary), vocabulary);
 }

@@ -1,8 +1,7 @@
-// Encoders for the three file formats that Bergamot reads. All numbers are little-endian.
+// Encoders for the two file formats that Bergamot reads. All numbers are little-endian.
 
 const ALIGNMENT_BYTES = 256;
 const ITEM_TYPES = { text: 0x101, float32: 0x404, quantizedInt8: 0x4101 };
-const SHORTLIST_MAGIC = 0xf11a48d5013417f5n;
 const PIECE_TYPES = { normal: 1, unknown: 2, control: 3 };
 
 export interface ModelItem {
@@ -12,7 +11,7 @@ export interface ModelItem {
   data: Buffer;
 }
 
-const encodeUint64 = (...values: (number | bigint)[]) =>
+const encodeUint64 = (...values: number[]) =>
   Buffer.from(BigUint64Array.from(values, BigInt).buffer);
 const encodeFloat32 = (values: number[]) => Buffer.from(Float32Array.from(values).buffer);
 const getPaddingLength = (byteLength: number) =>
@@ -57,16 +56,6 @@ export function encodeModel(items: ModelItem[]): Buffer {
     Buffer.alloc(paddingLength),
     ...items.map(({ data }) => padData(data)),
   ]);
-}
-
-/** A binary shortlist that allows every word: all count as frequent and none has a list. */
-export function encodeShortlist(vocabularySize: number): Buffer {
-  const offsets = new Array<number>(vocabularySize + 1).fill(0);
-  const [checksum, listLength, totalListLength] = [0, 0, 0];
-  return encodeUint64(
-    ...[SHORTLIST_MAGIC, checksum, vocabularySize, listLength, offsets.length, totalListLength],
-    ...offsets,
-  );
 }
 
 function encodeVarint(value: number): number[] {
