@@ -4,14 +4,18 @@ import path from 'node:path';
 import { DEMO_HOSPITAL_CODE, DEMO_PASSWORD } from '../dev/seed/demoData';
 import { SITE_SETTINGS } from './support/browser/site';
 import { listFiles } from '../scripts/lib/files';
-import { CACHE_DIRECTORY, ROOT_DIRECTORY } from '../scripts/lib/paths';
+import {
+  CACHE_DIRECTORY,
+  FUNCTIONS_BUILD_DIRECTORY,
+  ROOT_DIRECTORY,
+  TRANSLATION_BUILD_DIRECTORY,
+} from '../scripts/lib/paths';
 import { runCommand } from '../scripts/lib/runCommand';
 import { runScript } from '../scripts/lib/runScript';
 
 const PATIENT_BUDGET_BYTES = 190_000;
 
 const WEB_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist');
-const FUNCTIONS_DIRECTORY = path.join(ROOT_DIRECTORY, 'functions', 'dist');
 const APP_DIRECTORY = path.join(CACHE_DIRECTORY, 'production');
 
 const FORBIDDEN_TEXTS = [
@@ -28,7 +32,8 @@ const DEVELOPMENT_MODULE_PATTERN = /^\/?(bench|dev|scripts|test)\/|\.test\.tsx?$
 
 async function buildAll(): Promise<void> {
   const env = SITE_SETTINGS;
-  await runCommand('npm', ['run', 'build:functions']);
+  await runCommand('npm', ['run', 'build:functions'], { env });
+  await runCommand('npm', ['run', 'build:translation'], { env });
   await runCommand('npm', ['run', 'build:web'], { env });
   // The Hermes compiler has no build for Linux on Arm.
   const hasHermesCompiler = !(process.platform === 'linux' && process.arch === 'arm64');
@@ -83,7 +88,12 @@ async function measureInitialScripts(): Promise<number> {
 
 runScript(async () => {
   await buildAll();
-  const directories = [WEB_DIRECTORY, APP_DIRECTORY, FUNCTIONS_DIRECTORY];
+  const directories = [
+    WEB_DIRECTORY,
+    APP_DIRECTORY,
+    FUNCTIONS_BUILD_DIRECTORY,
+    TRANSLATION_BUILD_DIRECTORY,
+  ];
   const problems = (await Promise.all(directories.map(findDevelopmentContent))).flat();
 
   const byteCount = await measureInitialScripts();

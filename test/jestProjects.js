@@ -2,7 +2,9 @@ const os = require('node:os');
 const path = require('node:path');
 
 const rootDir = path.join(__dirname, '..');
-const modulePathIgnorePatterns = ['<rootDir>/(\\.cache|\\.data|dist|functions/dist)/'];
+const modulePathIgnorePatterns = [
+  '<rootDir>/(\\.cache|\\.data|dist|functions/(translation/)?dist)/',
+];
 
 /** Packages that ship only ES modules, which Jest has to transform. */
 const ES_MODULE_PACKAGES = [

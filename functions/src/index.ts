@@ -5,7 +5,6 @@ export const {
   handleCallRequest,
   handleAccountRequest,
   handleAdminRequest,
-  handleTranslationRequest,
   logCallStatus,
   escalateOnEvenMinutes,
   escalateOnOddMinutes,

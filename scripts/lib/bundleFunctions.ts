@@ -1,10 +1,10 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { build, context, type BuildOptions } from 'esbuild';
 import { DEFAULT_REGION } from './emulatorSettings';
 import { ROOT_DIRECTORY } from './paths';
+import { loadSettingsFile } from './settingsFile';
 
-export const PRODUCTION_FUNCTIONS_ENTRY = 'functions/src/index.ts';
 export const DEVELOPMENT_FUNCTIONS_ENTRY = 'dev/functions/index.ts';
 
 /** These load files of their own at run time, so Cloud Functions installs them. */
@@ -62,6 +62,17 @@ export async function bundleFunctions(
 ): Promise<void> {
   await build(getBuildOptions(entryPath, outputDirectory, region));
   await writeManifest(outputDirectory);
+}
+
+/** Builds one codebase of firebase.json for the region in .env, into an empty directory. */
+export async function buildCodebase(entryPath: string, outputDirectory: string): Promise<void> {
+  loadSettingsFile();
+  const region = process.env.EXPO_PUBLIC_FUNCTIONS_REGION;
+  if (!region)
+    throw new Error('The setting EXPO_PUBLIC_FUNCTIONS_REGION is missing. See .env.example.');
+  await rm(outputDirectory, { recursive: true, force: true });
+  await bundleFunctions(entryPath, outputDirectory, region);
+  console.log(`Built ${path.relative(ROOT_DIRECTORY, outputDirectory)}`);
 }
 
 /** Rebuilds the bundle when its source changes. Returns a function that stops watching. */

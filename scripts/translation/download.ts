@@ -1,10 +1,10 @@
+import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { LANGUAGES } from '../../domain/languages';
 import { MODELS_DIRECTORY } from '../lib/paths';
 import { runScript } from '../lib/runScript';
 import { downloadModels } from './modelDownloader';
-import { parseLanguages } from './parseLanguages';
+import { parseLanguages, readTranslationLanguages } from './parseLanguages';
 
 const MOZILLA_REGISTRY_URL =
   'https://storage.googleapis.com/moz-fx-translations-data--303e-prod-translations-data/db/models.json';
@@ -12,10 +12,8 @@ const MOZILLA_REGISTRY_URL =
 runScript(async () => {
   const { values } = parseArgs({
     options: {
-      languages: {
-        type: 'string',
-        default: process.env.WARDLIGHT_TRANSLATION_LANGUAGES ?? LANGUAGES.join(','),
-      },
+      languages: { type: 'string' },
+      update: { type: 'boolean', default: false },
       models: { type: 'string', default: MODELS_DIRECTORY },
       registry: { type: 'string', default: MOZILLA_REGISTRY_URL },
     },
@@ -23,7 +21,9 @@ runScript(async () => {
   await downloadModels({
     registryUrl: values.registry,
     modelsDirectory: values.models,
-    languages: parseLanguages(values.languages),
+    lockPath: `${path.resolve(values.models)}.lock.json`,
+    shouldUpdate: values.update,
+    languages: values.languages ? parseLanguages(values.languages) : readTranslationLanguages(),
     onProgress: (modelName, status) => console.log(`${modelName}: ${status}`),
   });
 });

@@ -19,7 +19,6 @@ const model = createDictionaryModel({ agua: 'water' });
 const modelHash = createHash('sha256').update(model.weights).digest('hex');
 const sharedVocabularyFiles = {
   model: { path: 'model.gz', uncompressedHash: modelHash },
-  lexicalShortlist: { path: 'lex.gz' },
   vocab: { path: 'vocab.gz' },
 };
 
@@ -35,11 +34,18 @@ function publishModel(files: object, releaseStatus = 'Release') {
   });
 }
 
-async function downloadSpanish(): Promise<Record<string, string>> {
+function publishNewerVocabulary() {
+  bodiesByPath['/newer.gz'] = gzipSync(createDictionaryModel({ agua: 'WATER' }).vocabulary);
+  publishModel({ ...sharedVocabularyFiles, vocab: { path: 'newer.gz' } });
+}
+
+async function downloadSpanish({ shouldUpdate = false } = {}): Promise<Record<string, string>> {
   const statuses: Record<string, string> = {};
   await downloadModels({
     registryUrl: `${baseUrl}/models.json`,
     modelsDirectory,
+    lockPath: path.join(modelsDirectory, 'lock.json'),
+    shouldUpdate,
     languages: ['en', 'es'],
     onProgress: (modelName, status) => (statuses[modelName] = status),
   });
@@ -70,7 +76,6 @@ beforeEach(() => {
   modelsDirectory = mkdtempSync(path.join(tmpdir(), 'wardlight-models-'));
   bodiesByPath = {
     '/model.gz': gzipSync(model.weights),
-    '/lex.gz': gzipSync(model.shortlist),
     '/vocab.gz': gzipSync(model.vocabulary),
   };
   publishModel(sharedVocabularyFiles);
@@ -110,10 +115,47 @@ test('does not download a current model again', async () => {
   await expect(downloadSpanish()).resolves.toMatchObject({ 'es-en': 'up to date' });
 });
 
+test('needs no server once the models are installed', async () => {
+  await downloadSpanish();
+  bodiesByPath = {};
+
+  await expect(downloadSpanish()).resolves.toEqual({
+    'es-en': 'up to date',
+    'en-es': 'not released',
+  });
+});
+
+test('restores the locked model although the registry has a newer one', async () => {
+  await downloadSpanish();
+  rmSync(path.join(modelsDirectory, 'es-en'), { recursive: true });
+  publishNewerVocabulary();
+
+  await downloadSpanish();
+
+  await expect(translateWithInstalledModel('agua')).resolves.toBe('water');
+});
+
+test('takes the registry’s newer model when asked to update', async () => {
+  await downloadSpanish();
+  publishNewerVocabulary();
+
+  await downloadSpanish({ shouldUpdate: true });
+
+  await expect(translateWithInstalledModel('agua')).resolves.toBe('WATER');
+});
+
+test('rejects a vocabulary that has changed since its first download', async () => {
+  await downloadSpanish();
+  rmSync(path.join(modelsDirectory, 'es-en'), { recursive: true });
+  bodiesByPath['/vocab.gz'] = gzipSync('another vocabulary');
+
+  await expect(downloadSpanish()).rejects.toThrow(`SHA-256 mismatch for ${baseUrl}/vocab.gz`);
+});
+
 test('rejects weights with a wrong hash and installs nothing', async () => {
   bodiesByPath['/model.gz'] = gzipSync('other weights');
 
-  await expect(downloadSpanish()).rejects.toThrow('SHA-256 mismatch for model.gz');
+  await expect(downloadSpanish()).rejects.toThrow(`SHA-256 mismatch for ${baseUrl}/model.gz`);
   expect(listInstalledModels(modelsDirectory)).toEqual([]);
 });
 
@@ -121,7 +163,7 @@ test('keeps the installed model when its update has a wrong hash', async () => {
   await downloadSpanish();
   publishModel({ ...sharedVocabularyFiles, model: { path: 'model.gz', uncompressedHash: '00' } });
 
-  await expect(downloadSpanish()).rejects.toThrow('SHA-256 mismatch');
+  await expect(downloadSpanish({ shouldUpdate: true })).rejects.toThrow('SHA-256 mismatch');
   const weights = readFileSync(path.join(modelsDirectory, 'es-en', MODEL_FILE_NAMES.weights));
   expect(weights.equals(model.weights)).toBe(true);
 });
@@ -139,7 +181,7 @@ test('rejects a truncated file', async () => {
 });
 
 test('names the URL of a file that the server lacks', async () => {
-  delete bodiesByPath['/lex.gz'];
+  delete bodiesByPath['/vocab.gz'];
 
-  await expect(downloadSpanish()).rejects.toThrow('/lex.gz returned HTTP 404');
+  await expect(downloadSpanish()).rejects.toThrow('/vocab.gz returned HTTP 404');
 });
