@@ -186,12 +186,18 @@ service cloud.firestore {
         allow read: if canMemberRead(resource.data);
       }
 
+      match /refusedCalls/{refusedCallId} {
+        allow read: if canMemberRead(resource.data);
+      }
+
       match /calls/{callId} {
         // The statuses mirror the `holder` row in domain/calls/status.ts.
         function isStatusChange(previousStatuses, status, timeField) {
           return resource.data.status in previousStatuses
             && request.resource.data.status == status
-            && changesOnly(['status', 'statusChangedAt', 'statusActorId', timeField])
+            && changesOnly(['status', 'statusChangedAt', 'statusActorId', 'requestCount', timeField])
+            // A Resolve writes the count that the holder saw, so that it fails after a newer request.
+            && request.resource.data.get('requestCount', 1) == resource.data.get('requestCount', 1)
             && request.resource.data.statusActorId == request.auth.uid
             && isServerTime('statusChangedAt') && isServerTime(timeField);
         }
@@ -206,12 +212,13 @@ service cloud.firestore {
 
         allow read: if canReadCall(resource.data);
 
-        // Resolving a call with an unanswered urgent alert goes through the server.
+        // Only the server changes a group of calls. `urgentPending` mirrors `callSchema`.
         allow update: if isStaff() && resource.data.holderStaffId == request.auth.uid
+          && resource.data.get('groupCallIds', [callId]).size() == 1
+          && !resource.data.get('urgentPending', false)
           && (isStatusChange(['accepted'], 'coming', 'comingAt')
             || isStatusChange(['accepted', 'coming'], 'with_patient', 'arrivedAt')
-            || (!resource.data.urgentPending
-              && isStatusChange(['accepted', 'coming', 'with_patient'], 'resolved', 'resolvedAt')));
+            || isStatusChange(['accepted', 'coming', 'with_patient'], 'resolved', 'resolvedAt'));
 
         match /messages/{messageId} {
           allow read: if canReadParentCall();

@@ -1,5 +1,5 @@
 import { hasLoudStep } from '../calls/chainProgress';
-import { needsAcceptance } from '../calls/status';
+import { isCallWaiting } from '../calls/status';
 import type { Call } from '../model/call';
 import type { HelpRequest } from '../model/helpRequest';
 import { deriveRingingAlerts, type AlertInput, type RingingAlert } from './ringingAlerts';
@@ -32,7 +32,7 @@ export interface RingingInput extends AlertInput {
 
 /** The board's unanswered calls and help requests. A person's own request is not among them. */
 function listBoardEntries(board: BoardInput, staffId: string | null) {
-  const callEntries = board.monitoredCalls.filter(needsAcceptance).map((call) => ({
+  const callEntries = board.monitoredCalls.filter(isCallWaiting).map((call) => ({
     id: call.id,
     snoozeKey: `${call.id}:${call.type}:${call.escalationStep}`,
     sound: getAlertSound(call.type, hasLoudStep(call)),

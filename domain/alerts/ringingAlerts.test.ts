@@ -3,7 +3,8 @@ import fc from 'fast-check';
 import { buildAlert, buildCall, buildHelpRequest } from '../../test/support/documents';
 import { TEST_START_TIME } from '../../test/support/TestClock';
 import type { Alert } from '../model/alert';
-import { CALL_STATUSES, type CallEvent } from '../model/call';
+import { CALL_STATUSES } from '../model/call';
+import type { CallEvent } from '../model/callEvent';
 import { deriveRingingAlerts, type ReceivedAlert, type AlertInput } from './ringingAlerts';
 
 function getTimeAt(seconds: number): Date {
@@ -64,9 +65,9 @@ describe('a call alert', () => {
     expect(deriveAlerts({ openCalls: [] })).toEqual([]);
   });
 
-  it('rings for a held call whose patient feels worse', () => {
+  it('rings again for an accepted call whose patient feels worse', () => {
     const events = [buildAcceptance(10)];
-    const call = buildCall({ type: 'urgent_worse', status: 'coming', urgentPending: true, events });
+    const call = buildCall({ type: 'urgent_worse', status: 'received', events });
     const alerts = [receiveAlert({ type: 'urgent_worse', createdAt: getTimeAt(30) })];
 
     expect(deriveAlerts({ alerts, openCalls: [call] })).toMatchObject([

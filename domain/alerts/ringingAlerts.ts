@@ -1,4 +1,4 @@
-import { isAwaitingArrival, isCallWaiting, needsAcceptance } from '../calls/status';
+import { isAwaitingArrival, isCallWaiting } from '../calls/status';
 import type { Alert, AlertKind } from '../model/alert';
 import type { Call } from '../model/call';
 import type { HelpRequest } from '../model/helpRequest';
@@ -49,14 +49,12 @@ export function isRingingKind(kind: AlertKind): kind is RingingKind {
 
 /** Keeps an old alert silent when an accepted call is later handed to someone else. */
 function precedesAcceptance(alert: Alert, call: Call): boolean {
-  return call.events.some(
-    ({ kind, at }) => (kind === 'accepted' || kind === 'urgent_accepted') && at > alert.createdAt,
-  );
+  return call.events.some(({ kind, at }) => kind === 'accepted' && at > alert.createdAt);
 }
 
 function isCallAlertPending(alert: Alert, call: Call, staffId: string | null): boolean {
   if (precedesAcceptance(alert, call)) return false;
-  if (alert.kind !== 'arrival_reminder') return needsAcceptance(call);
+  if (alert.kind !== 'arrival_reminder') return isCallWaiting(call);
   return call.holderStaffId === staffId && isAwaitingArrival(call);
 }
 
@@ -68,8 +66,8 @@ function shouldRingUnverified(alert: ReceivedAlert, now: Date): boolean {
 }
 
 function getCallAlertKind(call: Call, staffId: string | null): RingingKind {
-  if (!needsAcceptance(call)) return 'arrival_reminder';
-  return isCallWaiting(call) && call.holderStaffId === staffId ? 'hand_over' : 'call';
+  if (!isCallWaiting(call)) return 'arrival_reminder';
+  return call.holderStaffId === staffId ? 'hand_over' : 'call';
 }
 
 function toRingingAlert(alert: ReceivedAlert, input: AlertInput): RingingAlert | null {

@@ -1,7 +1,8 @@
 import { addSeconds } from 'date-fns/addSeconds';
 import type { ArrivalTimer, Call } from '../model/call';
+import { getHolder } from '../model/callEvent';
 import type { AlertSettings } from '../model/hospital';
-import { addEvent, type CallUpdate } from './callUpdate';
+import { addEvent, setStatus, type CallUpdate } from './callUpdate';
 import { returnToPool } from './handOver';
 import type { StaffDirectory } from './staffDirectory';
 import { isCallUrgent } from './status';
@@ -28,6 +29,13 @@ export async function expireArrivalTimer(
       ...addEvent(call, 'arrival_reminded', holder, now),
       arrivalTimer: { ...timer, dueAt: addSeconds(now, timer.durationSeconds), reminded: true },
     },
-    alert: { kind: 'arrival_reminder', loud: isCallUrgent(call), recipients: [holder] },
+    alerts: [{ kind: 'arrival_reminder', loud: isCallUrgent(call), recipients: [holder] }],
+  };
+}
+
+/** Closes a call whose holder marked an arrival and never resolved it. */
+export function closeVisit(call: Call, now: Date): CallUpdate {
+  return {
+    call: setStatus(addEvent(call, 'auto_closed', getHolder(call), now), 'resolved', null, now),
   };
 }

@@ -1,9 +1,9 @@
 import type { Call } from '../model/call';
-import { canTransition, isCallOpen, isCallWaiting, needsAcceptance } from './status';
+import { canTransition, isCallOpen, isCallWaiting } from './status';
 
 export type ProgressAction = 'accept' | 'coming' | 'with_patient' | 'resolved';
 
-type CallState = Pick<Call, 'status' | 'urgentPending' | 'holderStaffId'>;
+type CallState = Pick<Call, 'status' | 'holderStaffId'>;
 
 /** At a shared post, where `staffId` is null, the holder may be whoever enters the next PIN. */
 function mayBeHolder(call: CallState, staffId: string | null): boolean {
@@ -14,13 +14,11 @@ function mayBeHolder(call: CallState, staffId: string | null): boolean {
 
 /** The actions that move a call forward, the expected one first. */
 export function getProgressActions(call: CallState, staffId: string | null): ProgressAction[] {
-  const actions: ProgressAction[] = needsAcceptance(call) ? ['accept'] : [];
+  if (isCallWaiting(call)) return ['accept'];
   // Anyone may resolve a call whose nurse has arrived, so a forgotten one never blocks a bed.
-  if (call.status === 'with_patient') return [...actions, 'resolved'];
-  if (!mayBeHolder(call, staffId)) return actions;
-  return call.status === 'accepted'
-    ? [...actions, 'coming', 'with_patient']
-    : [...actions, 'with_patient'];
+  if (call.status === 'with_patient') return ['resolved'];
+  if (!mayBeHolder(call, staffId)) return [];
+  return call.status === 'accepted' ? ['coming', 'with_patient'] : ['with_patient'];
 }
 
 export function canHandOver(call: CallState, staffId: string | null): boolean {

@@ -1,22 +1,29 @@
+import { addSeconds } from 'date-fns/addSeconds';
+import { union } from 'es-toolkit';
 import type { AlertKind } from '../model/alert';
-import type { Call, CallEventKind, CallStatus } from '../model/call';
+import type { Call, CallStatus } from '../model/call';
+import { buildEvent, type CallActor, type CallEvent, type CallEventKind } from '../model/callEvent';
 import type { Staff } from '../model/staff';
 import { getEarliestTime } from './chainProgress';
-import { isAwaitingArrival, isCallOpen, needsAcceptance, STATUS_TIME_FIELDS } from './status';
+import type { StaffDirectory } from './staffDirectory';
+import { isAwaitingArrival, isCallWaiting, STATUS_TIME_FIELDS } from './status';
 
-export interface CallAlert {
+/** How long the status `with_patient` lasts without a Resolve. */
+export const MAX_VISIT_SECONDS = 60 * 60;
+
+interface CallAlert {
   kind: AlertKind;
   loud: boolean;
   recipients: Staff[];
 }
 
-/** The outcome of a decision: the call as it should be stored, and the alert to send with it. */
+/** The outcome of a decision: the group's workflow as it should be stored, and the alerts to send. */
 export interface CallUpdate {
   call: Call;
-  alert?: CallAlert;
+  alerts?: CallAlert[];
+  /** The requesting phone's call, if it is new, has a further reason or leaves the group. */
+  ownCall?: Call;
 }
-
-export type CallActor = Pick<Staff, 'id' | 'displayName'>;
 
 export function setStatus(call: Call, status: CallStatus, actorId: string | null, now: Date): Call {
   return {
@@ -25,7 +32,6 @@ export function setStatus(call: Call, status: CallStatus, actorId: string | null
     statusChangedAt: now,
     statusActorId: actorId,
     [STATUS_TIME_FIELDS[status]]: call[STATUS_TIME_FIELDS[status]] ?? now,
-    urgentPending: call.urgentPending && isCallOpen({ status }),
   };
 }
 
@@ -34,27 +40,42 @@ export function addEvent(
   kind: CallEventKind,
   staff: CallActor | null,
   now: Date,
-  colleagueName: string | null = null,
+  details: Partial<CallEvent> = {},
 ): Call {
-  const staffFields = { staffId: staff?.id ?? null, staffName: staff?.displayName ?? null };
-  return { ...call, events: [...call.events, { kind, at: now, ...staffFields, colleagueName }] };
+  return { ...call, events: [...call.events, { ...buildEvent(kind, staff, now), ...details }] };
+}
+
+/** Adds an alert that sounds once, unless `staffId` is null or that person is no longer active. */
+export async function addNotice(
+  update: CallUpdate,
+  kind: AlertKind,
+  staffId: string | null,
+  directory: StaffDirectory,
+): Promise<CallUpdate> {
+  const recipient = staffId === null ? undefined : await directory.findStaff(staffId);
+  if (recipient === undefined) return update;
+  const notice = { kind, loud: false, recipients: [recipient] };
+  return { ...update, alerts: [...(update.alerts ?? []), notice] };
+}
+
+export function getVisitEndTime({ status, statusChangedAt }: Call): Date | null {
+  return status === 'with_patient' ? addSeconds(statusChangedAt, MAX_VISIT_SECONDS) : null;
 }
 
 /** Stops the timers that the call's status has made obsolete, and derives `nextEscalationAt`. */
 export function reconcileTimers(call: Call): Call {
-  const chainDueAt = needsAcceptance(call) ? call.chainDueAt : null;
+  const chainDueAt = isCallWaiting(call) ? call.chainDueAt : null;
   const arrivalTimer = isAwaitingArrival(call) ? call.arrivalTimer : null;
-  const nextEscalationAt = getEarliestTime([chainDueAt, arrivalTimer?.dueAt ?? null]);
-  return { ...call, chainDueAt, arrivalTimer, nextEscalationAt };
+  const dueTimes = [chainDueAt, arrivalTimer?.dueAt ?? null, getVisitEndTime(call)];
+  return { ...call, chainDueAt, arrivalTimer, nextEscalationAt: getEarliestTime(dueTimes) };
 }
 
-/** Completes a decision: counts its alert, lets the recipients read the call, and sets the timers. */
-export function finalizeCall({ call, alert }: CallUpdate): Call {
-  if (alert === undefined) return reconcileTimers(call);
-  const recipientIds = alert.recipients.map((member) => member.id);
+/** Completes a decision: counts its alerts, lets the recipients read the call, and sets the timers. */
+export function finalizeCall({ call, alerts = [] }: CallUpdate): Call {
+  const recipientIds = alerts.flatMap(({ recipients }) => recipients.map(({ id }) => id));
   return reconcileTimers({
     ...call,
-    alertCount: call.alertCount + 1,
-    alertedStaffIds: [...new Set([...call.alertedStaffIds, ...recipientIds])],
+    alertCount: call.alertCount + alerts.length,
+    alertedStaffIds: union(call.alertedStaffIds, recipientIds),
   });
 }

@@ -1,3 +1,4 @@
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { Call } from '../model/call';
 import type { StepSettings } from '../model/chain';
 import type { Staff } from '../model/staff';
@@ -9,18 +10,32 @@ import {
   hasRepeatElapsed,
   isLastStep,
 } from './chainProgress';
+import { acceptsBroadcast } from './recipients';
+import { getRoundStartTime, listRoundDeclinerIds } from './rounds';
 import {
+  canReachStaffOnShift,
   listFallbackRecipients,
   listTargetRecipients,
   mergeStaff,
+  omitStaff,
   type StaffDirectory,
 } from './staffDirectory';
+
+/** After this long without an answer, repeats spare the people who are off shift. */
+const LONG_WAIT_SECONDS = 60 * 60;
+const LONG_WAIT_FULL_REPEAT_SECONDS = 15 * 60;
+/** Bounds the document's size when a step alerts the whole hospital. */
+const MAX_EVENT_RECIPIENT_IDS = 30;
 
 /** The recipients of the steps from `firstStepIndex` to the call's current step. */
 function listStepRecipients(call: Call, directory: StaffDirectory, firstStepIndex: number) {
   const steps = call.chain.slice(firstStepIndex, call.escalationStep + 1);
   const targets = steps.flatMap((step) => step.targets);
   return listTargetRecipients(directory, targets);
+}
+
+function startNextStep(call: Call, now: Date): Call {
+  return { ...call, escalationStep: call.escalationStep + 1, stepStartedAt: now };
 }
 
 /** Brings later steps forward until the alert can reach someone who is on shift and online. */
@@ -32,19 +47,19 @@ async function skipUnreachableSteps(
 ): Promise<Call> {
   if (isLastStep(call)) return call;
   const recipients = await listStepRecipients(call, directory, firstStepIndex);
-  const recipientsOnShift = recipients.filter((member) => member.onShift);
-  if (recipientsOnShift.length > 0 && (await directory.hasOnlineDevice(recipientsOnShift))) {
-    return call;
-  }
-  const advancedCall = { ...call, escalationStep: call.escalationStep + 1, stepStartedAt: now };
-  return skipUnreachableSteps(advancedCall, directory, firstStepIndex, now);
+  if (await canReachStaffOnShift(directory, recipients)) return call;
+  return skipUnreachableSteps(startNextStep(call, now), directory, firstStepIndex, now);
 }
 
 async function listAlertRecipients(
   call: Call,
-  directory: StaffDirectory,
+  fullDirectory: StaffDirectory,
   firstStepIndex: number,
 ): Promise<Staff[]> {
+  const hasOptedOut = (member: Staff) =>
+    !acceptsBroadcast(member) || (!member.onShift && call.declinedStaffIds.includes(member.id));
+  const directory = omitStaff(fullDirectory, hasOptedOut);
+
   let recipients = await listStepRecipients(call, directory, firstStepIndex);
   // A last step that reaches nobody has only its repeat to advance to.
   if (recipients.length === 0) recipients = await listStepRecipients(call, directory, 0);
@@ -52,8 +67,27 @@ async function listAlertRecipients(
   if (recipients.length === 0 || !isDepartmentStaffed) {
     recipients = mergeStaff(recipients, await listFallbackRecipients(directory));
   }
-  const holder = call.holderStaffId ? await directory.findStaff(call.holderStaffId) : undefined;
-  return mergeStaff(recipients, holder ? [holder] : []);
+  const holderId = call.holderStaffId ?? call.previousHolder?.id;
+  const holder = holderId ? await directory.findStaff(holderId) : undefined;
+  return mergeStaff(recipients, holder && !hasOptedOut(holder) ? [holder] : []);
+}
+
+function addRecipientEvent(call: Call, kind: 'alerted' | 'escalated', staff: Staff[], now: Date) {
+  if (kind === 'alerted' && staff.length === 0) return call;
+  const recipientIds = staff.slice(0, MAX_EVENT_RECIPIENT_IDS).map(({ id }) => id);
+  return addEvent(call, kind, null, now, { recipientIds, recipientCount: staff.length });
+}
+
+function buildAlert(
+  call: Call,
+  recipients: Staff[],
+  firstStepIndex: number,
+  now: Date,
+): CallUpdate {
+  return {
+    call: { ...call, chainDueAt: getChainDueTime(call, now) },
+    alerts: [{ kind: 'call', loud: hasLoudStep(call, firstStepIndex), recipients }],
+  };
 }
 
 /** One alert for the steps from `firstStepIndex` to the last one that is due. */
@@ -65,18 +99,10 @@ async function alertSteps(
 ): Promise<CallUpdate> {
   const dueCall = advanceToDueStep(previousCall, now);
   const call = await skipUnreachableSteps(dueCall, directory, firstStepIndex, now);
-  const hasEscalated = call.escalationStep > previousCall.escalationStep;
-  return {
-    call: {
-      ...(hasEscalated ? addEvent(call, 'escalated', null, now) : call),
-      chainDueAt: getChainDueTime(call, now),
-    },
-    alert: {
-      kind: 'call',
-      loud: hasLoudStep(call, firstStepIndex),
-      recipients: await listAlertRecipients(call, directory, firstStepIndex),
-    },
-  };
+  const recipients = await listAlertRecipients(call, directory, firstStepIndex);
+  const kind = call.escalationStep > previousCall.escalationStep ? 'escalated' : 'alerted';
+  const alertedCall = { ...addRecipientEvent(call, kind, recipients, now), lastFullAlertAt: now };
+  return buildAlert(alertedCall, recipients, firstStepIndex, now);
 }
 
 /** Alerts the recipients of every step so far. */
@@ -93,10 +119,61 @@ export function startChain(
   return alertAllSteps({ ...call, chain, escalationStep: 0, stepStartedAt: now }, directory, now);
 }
 
+async function isFullRepeatDue(call: Call, directory: StaffDirectory, staff: Staff[], now: Date) {
+  if (differenceInSeconds(now, getRoundStartTime(call)) <= LONG_WAIT_SECONDS) return true;
+  const silentSeconds = differenceInSeconds(now, call.lastFullAlertAt ?? call.createdAt);
+  return (
+    silentSeconds >= LONG_WAIT_FULL_REPEAT_SECONDS &&
+    !(await canReachStaffOnShift(directory, staff))
+  );
+}
+
+/** The timeline gains only those whom the call alerts for the first time. */
+async function repeatSteps(previousCall: Call, directory: StaffDirectory, now: Date) {
+  const staff = await listAlertRecipients(previousCall, directory, 0);
+  const isFullRepeat = await isFullRepeatDue(previousCall, directory, staff, now);
+  const recipients = staff.filter((member) => isFullRepeat || member.onShift);
+  const newRecipients = recipients.filter(({ id }) => !previousCall.alertedStaffIds.includes(id));
+  const call = addRecipientEvent(previousCall, 'alerted', newRecipients, now);
+  return buildAlert(isFullRepeat ? { ...call, lastFullAlertAt: now } : call, recipients, 0, now);
+}
+
 /** Merges all that is due into one alert, so that an outage ends with one alert per recipient. */
-export function continueChain(call: Call, directory: StaffDirectory, now: Date) {
+export async function continueChain(
+  call: Call,
+  directory: StaffDirectory,
+  now: Date,
+): Promise<CallUpdate> {
   const dueCall = advanceToDueStep(call, now);
-  const isRepeatDue =
-    dueCall.escalationStep === call.escalationStep || hasRepeatElapsed(dueCall, now);
-  return alertSteps(call, directory, isRepeatDue ? 0 : call.escalationStep + 1, now);
+  if (dueCall.escalationStep > call.escalationStep) {
+    const firstStepIndex = hasRepeatElapsed(dueCall, now) ? 0 : call.escalationStep + 1;
+    return alertSteps(call, directory, firstStepIndex, now);
+  }
+  const { escalationStep } = await skipUnreachableSteps(call, directory, 0, now);
+  return escalationStep === call.escalationStep
+    ? repeatSteps(call, directory, now)
+    : alertAllSteps(call, directory, now);
+}
+
+/** Once everyone alerted so far has declined, starts the next step that reaches someone else. */
+export async function skipDeclinedSteps(
+  declinedCall: Call,
+  directory: StaffDirectory,
+  now: Date,
+): Promise<CallUpdate> {
+  if (isLastStep(declinedCall)) return { call: declinedCall };
+  const declinerIds = listRoundDeclinerIds(declinedCall);
+  const hasDeclined = ({ id }: Staff) => declinerIds.includes(id);
+  const remainingDirectory = omitStaff(directory, hasDeclined);
+  const pendingStaff = (await listStepRecipients(declinedCall, remainingDirectory, 0)).filter(
+    ({ id }) => declinedCall.alertedStaffIds.includes(id),
+  );
+  if (await canReachStaffOnShift(directory, pendingStaff)) return { call: declinedCall };
+
+  const nextCall = startNextStep(declinedCall, now);
+  const call = await skipUnreachableSteps(nextCall, remainingDirectory, 0, now);
+  // Those who declined still staff the department, so their declines wake nobody who is off shift.
+  const staff = await listAlertRecipients(call, directory, 0);
+  const recipients = staff.filter((member) => !hasDeclined(member));
+  return buildAlert(addRecipientEvent(call, 'escalated', recipients, now), recipients, 0, now);
 }

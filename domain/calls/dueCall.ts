@@ -1,10 +1,10 @@
 import type { Call } from '../model/call';
-import { expireArrivalTimer } from './arrival';
+import { closeVisit, expireArrivalTimer } from './arrival';
 import { reconcileTimers, type CallUpdate } from './callUpdate';
 import { continueChain } from './chainAlerts';
 import type { StaffDirectory } from './staffDirectory';
 
-/** Sends at most one alert. If a second is due as well, the call stays due for the next poll. */
+/** Each open status has one timer: the chain's, the arrival's or the visit's. */
 export async function processTimers(
   storedCall: Call,
   directory: StaffDirectory,
@@ -12,15 +12,8 @@ export async function processTimers(
 ): Promise<CallUpdate> {
   // The rules let the holder change the status, but not the timers that this makes obsolete.
   const call = reconcileTimers(storedCall);
-  const { chainDueAt, arrivalTimer } = call;
-  const isChainDue = chainDueAt !== null && chainDueAt <= now;
-  // A return to the pool also sends the steps that are due. A reminder waits for the chain.
-  if (
-    arrivalTimer !== null &&
-    arrivalTimer.dueAt <= now &&
-    (arrivalTimer.reminded || !isChainDue)
-  ) {
-    return expireArrivalTimer(call, arrivalTimer, directory, now);
-  }
-  return isChainDue ? continueChain(call, directory, now) : { call };
+  if (call.nextEscalationAt === null || call.nextEscalationAt > now) return { call };
+  if (call.status === 'with_patient') return closeVisit(call, now);
+  if (call.arrivalTimer) return expireArrivalTimer(call, call.arrivalTimer, directory, now);
+  return continueChain(call, directory, now);
 }

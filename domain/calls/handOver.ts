@@ -1,31 +1,28 @@
 import { RequestError } from '../errors';
-import type { Call, CallEventKind } from '../model/call';
+import type { Call } from '../model/call';
+import { buildHolderRemoval, getHolder, type CallActor } from '../model/callEvent';
 import type { Staff } from '../model/staff';
-import { addEvent, setStatus, type CallActor, type CallUpdate } from './callUpdate';
+import { addEvent, addNotice, setStatus, type CallUpdate } from './callUpdate';
 import { alertAllSteps } from './chainAlerts';
 import { getChainDueTime } from './chainProgress';
 import { excludeStaff, type StaffDirectory } from './staffDirectory';
-import { isCallUrgent, isCallWaiting, needsAcceptance } from './status';
+import { isCallUrgent, isCallWaiting } from './status';
 
-type PoolReason = Extract<CallEventKind, 'returned_to_pool' | 'arrival_timed_out' | 'released'>;
+type PoolReason = 'returned_to_pool' | 'hand_over_declined' | 'arrival_timed_out' | 'released';
 
-function getHolder({ holderStaffId, holderName }: Call): CallActor | null {
-  return holderStaffId === null ? null : { id: holderStaffId, displayName: holderName ?? '' };
+/** Who handed the call over, while the chosen colleague has yet to accept. */
+export function findHandOverSender(call: Call): CallActor | null {
+  if (!isCallWaiting(call) || call.holderStaffId === null) return null;
+  const event = call.events.findLast(({ kind }) => kind === 'handed_over');
+  return event?.staffId ? { id: event.staffId, displayName: event.staffName ?? '' } : null;
 }
 
 /** Restarts the current step's timer, unless the chain is running and would be delayed by that. */
-function removeHolder(call: Call, actorId: string | null, now: Date): Call {
-  const waitingCall: Call = {
-    ...(isCallWaiting(call) ? call : setStatus(call, 'received', actorId, now)),
-    holderStaffId: null,
-    holderName: null,
-    acceptedAt: null,
-    comingAt: null,
-    arrivedAt: null,
-  };
-  if (needsAcceptance(call)) return waitingCall;
-  const restartedCall = { ...waitingCall, stepStartedAt: now };
-  return { ...restartedCall, chainDueAt: getChainDueTime(restartedCall, now) };
+export function removeHolder(call: Call, actorId: string | null, now: Date): Call {
+  const unheldCall = { ...call, ...buildHolderRemoval(call) };
+  if (isCallWaiting(call)) return unheldCall;
+  const waitingCall = { ...setStatus(unheldCall, 'received', actorId, now), stepStartedAt: now };
+  return { ...waitingCall, chainDueAt: getChainDueTime(waitingCall, now) };
 }
 
 /** Alerts the recipients of every step so far, except the holder who leaves the call. */
@@ -38,6 +35,11 @@ export function returnToPool(
   const actorId = reason === 'returned_to_pool' ? call.holderStaffId : null;
   const waitingCall = addEvent(removeHolder(call, actorId, now), reason, getHolder(call), now);
   return alertAllSteps(waitingCall, excludeStaff(directory, call.holderStaffId), now);
+}
+
+export async function declineHandOver(call: Call, directory: StaffDirectory, now: Date) {
+  const update = await returnToPool(call, 'hand_over_declined', directory, now);
+  return addNotice(update, 'hand_over_declined', findHandOverSender(call)?.id ?? null, directory);
 }
 
 /** The colleague is shown as holder, but the chain runs and anyone may accept until they do. */
@@ -53,12 +55,13 @@ export function handOverToColleague(
     );
   }
   const waitingCall = removeHolder(call, call.holderStaffId, now);
+  const details = { colleagueName: colleague.displayName };
   return {
     call: {
-      ...addEvent(waitingCall, 'handed_over', getHolder(call), now, colleague.displayName),
+      ...addEvent(waitingCall, 'handed_over', getHolder(call), now, details),
       holderStaffId: colleague.id,
       holderName: colleague.displayName,
     },
-    alert: { kind: 'hand_over', loud: isCallUrgent(call), recipients: [colleague] },
+    alerts: [{ kind: 'hand_over', loud: isCallUrgent(call), recipients: [colleague] }],
   };
 }

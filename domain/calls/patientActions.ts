@@ -1,26 +1,83 @@
+import { union } from 'es-toolkit';
 import { RequestError } from '../errors';
 import { URGENT_COOLDOWN_SECONDS } from '../limits';
-import type { Call } from '../model/call';
-import type { StepSettings } from '../model/chain';
-import { addEvent, setStatus, type CallUpdate } from './callUpdate';
+import type { AddedReason, Call } from '../model/call';
+import { getHolder } from '../model/callEvent';
+import type { ChainType, StepSettings } from '../model/chain';
+import { listReasons } from './callCards';
+import { addEvent, addNotice, reconcileTimers, setStatus, type CallUpdate } from './callUpdate';
 import { alertAllSteps, startChain } from './chainAlerts';
-import { requireOpenCall } from './staffActions';
+import { removeHolder } from './handOver';
+import { requireOpenCall, requireRequestsSeen } from './staffActions';
 import type { StaffDirectory } from './staffDirectory';
-import { canTransition, isCallUrgent, isCallWaiting, needsAcceptance } from './status';
+import { canTransition, isCallUrgent, isCallWaiting } from './status';
 
-/** Turns an open regular call into an emergency, keeping its holder and its elapsed time. */
-export function applyUpgrade(
+/** Bounds the document's size. The chat keeps every text. */
+const MAX_ADDED_REASONS = 20;
+
+function isEmergencyChainRunning(call: Call): boolean {
+  return isCallUrgent(call) && isCallWaiting(call);
+}
+
+export function needsUrgentAlert(call: Call, requestType: ChainType): boolean {
+  return requestType === 'emergency' && !isEmergencyChainRunning(call);
+}
+
+/** Runs the emergency chain. A held call waits again, because it needs a new arrival. */
+function raiseUrgentAlert(
   call: Call,
+  kind: 'upgraded' | 'felt_worse',
   emergencyChain: StepSettings[],
   directory: StaffDirectory,
   now: Date,
 ): Promise<CallUpdate> {
-  const upgradedCall: Call = {
-    ...addEvent(call, 'upgraded', null, now),
-    type: 'emergency',
-    urgentPending: !isCallWaiting(call),
+  const waitingCall = isCallWaiting(call)
+    ? call
+    : { ...removeHolder(call, null, now), previousHolder: getHolder(call) };
+  const urgentCall: Call = {
+    ...addEvent(waitingCall, kind, null, now),
+    type: kind === 'upgraded' ? 'emergency' : 'urgent_worse',
+    requestCount: call.requestCount + 1,
   };
-  return startChain(upgradedCall, emergencyChain, directory, now);
+  // Restarting a running emergency chain would postpone its wider steps.
+  return isEmergencyChainRunning(call)
+    ? alertAllSteps(urgentCall, directory, now)
+    : startChain(urgentCall, emergencyChain, directory, now);
+}
+
+/** False for a reason that this phone has already sent, and for a request without one. */
+export function isNewReason(ownCall: Call, { reasonKey, text }: AddedReason): boolean {
+  if (reasonKey === null && text === null) return false;
+  return !listReasons(ownCall).some((sent) => sent.reasonKey === reasonKey && sent.text === text);
+}
+
+export function addReason(ownCall: Call, reason: AddedReason): Call {
+  return {
+    ...ownCall,
+    addedReasons: [...ownCall.addedReasons, reason].slice(-MAX_ADDED_REASONS),
+    patientMessageCount: ownCall.patientMessageCount + (reason.messageId === null ? 0 : 1),
+  };
+}
+
+/** Adds a phone's request to the open group. `chain` is the one for the request's `type`. */
+export async function applyJoin(
+  groupCall: Call,
+  { ownCall, type, chain }: { ownCall: Call; type: ChainType; chain: StepSettings[] },
+  directory: StaffDirectory,
+  now: Date,
+): Promise<CallUpdate> {
+  const call = { ...groupCall, groupCallIds: union(groupCall.groupCallIds, [ownCall.id]) };
+  if (needsUrgentAlert(call, type)) {
+    return { ...(await raiseUrgentAlert(call, 'upgraded', chain, directory, now)), ownCall };
+  }
+  const joinedCall = {
+    ...addEvent(call, 'called_again', null, now),
+    requestCount: call.requestCount + 1,
+  };
+  const update = isCallWaiting(call)
+    ? await alertAllSteps(joinedCall, directory, now)
+    : await addNotice({ call: joinedCall }, 'called_again', call.holderStaffId, directory);
+  return { ...update, ownCall };
 }
 
 function requireCooldownElapsed({ id, lastUrgentAt }: Call, now: Date): void {
@@ -40,26 +97,27 @@ export async function applyFeelingWorse(
   directory: StaffDirectory,
   now: Date,
 ): Promise<CallUpdate> {
-  requireOpenCall(call);
   requireCooldownElapsed(call, now);
-  const urgentCall: Call = {
-    ...addEvent(call, 'felt_worse', null, now),
-    type: 'urgent_worse',
-    urgentPending: true,
-    lastUrgentAt: now,
-  };
-  // Restarting a running emergency chain would postpone its wider steps.
-  const isEmergencyChainRunning = isCallUrgent(call) && needsAcceptance(call);
-  return isEmergencyChainRunning
-    ? alertAllSteps(urgentCall, directory, now)
-    : startChain(urgentCall, emergencyChain, directory, now);
+  const urgentCall = { ...call, lastUrgentAt: now };
+  return raiseUrgentAlert(urgentCall, 'felt_worse', emergencyChain, directory, now);
 }
 
-export function applyPatientCancel(call: Call, now: Date): Call {
-  if (call.status === 'cancelled') return call;
-  requireOpenCall(call);
+/** Cancels one phone's call. The other `openCalls` of its group carry on at the same priority. */
+export function applyPatientCancel(
+  { call, ownCall, openCalls }: { call: Call; ownCall: Call; openCalls: Call[] },
+  seenRequestCount: number,
+  now: Date,
+): CallUpdate {
+  if (ownCall.status === 'cancelled') return { call };
+  requireOpenCall(ownCall);
+  requireRequestsSeen(call, seenRequestCount);
   if (!canTransition('patient', call.status, 'cancelled')) {
-    throw new RequestError('call_changed', `Call ${call.id} is ${call.status}`);
+    throw new RequestError('call_changed', `Call ${ownCall.id} is ${call.status}`);
   }
-  return setStatus(call, 'cancelled', call.patientSessionId, now);
+  const cancelledCall = setStatus(ownCall, 'cancelled', ownCall.patientSessionId, now);
+  if (openCalls.every(({ id }) => id === ownCall.id)) return { call: cancelledCall };
+  return {
+    call: addEvent(call, 'caller_cancelled', null, now),
+    ownCall: reconcileTimers(cancelledCall),
+  };
 }

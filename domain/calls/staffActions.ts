@@ -1,10 +1,13 @@
+import { union } from 'es-toolkit';
 import { RequestError } from '../errors';
 import type { Call, CallStatus } from '../model/call';
 import type { AlertSettings } from '../model/hospital';
 import type { Staff } from '../model/staff';
 import { createArrivalTimer } from './arrival';
-import { addEvent, setStatus, type CallUpdate } from './callUpdate';
-import { handOverToColleague, returnToPool } from './handOver';
+import { addEvent, addNotice, setStatus, type CallUpdate } from './callUpdate';
+import { skipDeclinedSteps } from './chainAlerts';
+import { declineHandOver, handOverToColleague, returnToPool } from './handOver';
+import { getRoundStartTime, listRoundDeclinerIds } from './rounds';
 import type { StaffDirectory } from './staffDirectory';
 import { canTransition, isCallOpen, isCallWaiting } from './status';
 
@@ -14,54 +17,59 @@ export function requireOpenCall(call: Call): void {
   if (!isCallOpen(call)) throw new RequestError('call_closed', `Call ${call.id} is ${call.status}`);
 }
 
-function createAlreadyAcceptedError(call: Call, name: string | null): RequestError {
-  return new RequestError('already_accepted', `Call ${call.id} is already accepted`, {
-    name: name ?? '',
-  });
+/** Closing a call must not discard a reason, phone or urgent alert that the caller has not seen. */
+export function requireRequestsSeen({ id, requestCount }: Call, seenRequestCount: number): void {
+  if (seenRequestCount >= requestCount) return;
+  throw new RequestError(
+    'request_unseen',
+    `Call ${id} has requestCount ${requestCount}, but seenRequestCount is ${seenRequestCount}`,
+  );
 }
 
-export function applyAccept(call: Call, staff: Staff, settings: AlertSettings, now: Date): Call {
+export async function applyAccept(
+  call: Call,
+  { staff, settings }: { staff: Staff; settings: AlertSettings },
+  directory: StaffDirectory,
+  now: Date,
+): Promise<CallUpdate> {
   requireOpenCall(call);
   if (!isCallWaiting(call)) {
-    if (call.holderStaffId === staff.id) return call;
-    throw createAlreadyAcceptedError(call, call.holderName);
+    if (call.holderStaffId === staff.id) return { call };
+    throw new RequestError('already_accepted', `Call ${call.id} is already accepted`, {
+      name: call.holderName ?? '',
+    });
   }
-  return {
+  const acceptedCall: Call = {
     ...addEvent(setStatus(call, 'accepted', staff.id, now), 'accepted', staff, now),
     receivedAt: call.receivedAt ?? now,
     holderStaffId: staff.id,
     holderName: staff.displayName,
-    urgentPending: false,
+    previousHolder: null,
     arrivalTimer: createArrivalTimer(call, settings, now),
   };
+  const previousHolderId = call.previousHolder?.id ?? null;
+  if (previousHolderId === staff.id) return { call: acceptedCall };
+  return addNotice({ call: acceptedCall }, 'taken_over', previousHolderId, directory);
 }
 
-/** A held call keeps its holder. A call without one is accepted along with its urgent alert. */
-export function applyUrgentAccept(
+/** `alertedAt` is the time of the declined alert, because a device may send this much later. */
+export async function applyDecline(
   call: Call,
-  staff: Staff,
-  settings: AlertSettings,
+  { staff, alertedAt }: { staff: Staff; alertedAt: Date },
+  directory: StaffDirectory,
   now: Date,
-): Call {
-  requireOpenCall(call);
-  if (isCallWaiting(call)) return applyAccept(call, staff, settings, now);
-  if (!call.urgentPending) {
-    const acceptance = call.events.findLast(
-      (event) => event.kind === 'urgent_accepted' || event.kind === 'accepted',
-    );
-    if (acceptance?.staffId === staff.id) return call;
-    throw createAlreadyAcceptedError(call, acceptance?.staffName ?? call.holderName);
-  }
-  const urgentTimer = createArrivalTimer(call, settings, now);
-  const keepsTimer = call.arrivalTimer !== null && call.arrivalTimer.dueAt < urgentTimer.dueAt;
-  return {
-    ...addEvent(call, 'urgent_accepted', staff, now),
-    urgentPending: false,
-    arrivalTimer:
-      call.arrivalTimer && keepsTimer
-        ? { ...call.arrivalTimer, durationSeconds: urgentTimer.durationSeconds }
-        : urgentTimer,
-  };
+): Promise<CallUpdate> {
+  if (!isCallWaiting(call) || alertedAt < getRoundStartTime(call)) return { call };
+  const declinedCall = { ...call, declinedStaffIds: union(call.declinedStaffIds, [staff.id]) };
+  if (call.holderStaffId === staff.id) return declineHandOver(declinedCall, directory, now);
+  if (listRoundDeclinerIds(call).includes(staff.id)) return { call: declinedCall };
+  return skipDeclinedSteps(addEvent(declinedCall, 'declined', staff, now), directory, now);
+}
+
+interface StatusChange {
+  staff: Staff;
+  status: CallStatus;
+  seenRequestCount: number;
 }
 
 function canChangeStatus(call: Call, staff: Staff, status: CallStatus): boolean {
@@ -70,9 +78,14 @@ function canChangeStatus(call: Call, staff: Staff, status: CallStatus): boolean 
   return call.status === 'with_patient' && staff.departmentIds.includes(call.departmentId);
 }
 
-export function applyStatusChange(call: Call, staff: Staff, status: CallStatus, now: Date): Call {
+export function applyStatusChange(
+  call: Call,
+  { staff, status, seenRequestCount }: StatusChange,
+  now: Date,
+): Call {
   if (call.status === status && call.statusActorId === staff.id) return call;
   requireOpenCall(call);
+  if (!isCallOpen({ status })) requireRequestsSeen(call, seenRequestCount);
   if (!canTransition('server', call.status, status) || !canChangeStatus(call, staff, status)) {
     throw new RequestError(
       'call_changed',
@@ -91,12 +104,16 @@ export async function applyHandOver(
 ): Promise<CallUpdate> {
   requireOpenCall(call);
   if (call.holderStaffId !== staff.id) {
-    const isRepeated =
-      isCallWaiting(call) && call.statusActorId === staff.id && call.holderStaffId === colleagueId;
+    const hasLeftCall = isCallWaiting(call) && listRoundDeclinerIds(call).includes(staff.id);
+    const isRepeated = hasLeftCall && call.holderStaffId === colleagueId;
     if (isRepeated) return { call };
     throw new RequestError('call_changed', `Staff member ${staff.id} does not hold ${call.id}`);
   }
-  if (colleagueId === null) return returnToPool(call, 'returned_to_pool', directory, now);
+  if (colleagueId === null) {
+    return isCallWaiting(call)
+      ? declineHandOver(call, directory, now)
+      : returnToPool(call, 'returned_to_pool', directory, now);
+  }
   const colleague = await directory.findStaff(colleagueId);
   const isReachable = colleague !== undefined && (await directory.hasOnlineDevice([colleague]));
   return handOverToColleague(call, isReachable ? colleague : undefined, now);

@@ -22,10 +22,13 @@ export function mergeStaff(...lists: Staff[][]): Staff[] {
   return uniqBy(lists.flat(), (member) => member.id);
 }
 
-/** The same directory without one person, such as the holder who gives up a call. */
-export function excludeStaff(directory: StaffDirectory, staffId: string | null): StaffDirectory {
+/** The same directory, whose lists omit the people for whom `isExcluded` is true. */
+export function omitStaff(
+  directory: StaffDirectory,
+  isExcluded: (member: Staff) => boolean,
+): StaffDirectory {
   const excludeFromList = (list: () => Promise<Staff[]>) => async () =>
-    (await list()).filter((member) => member.id !== staffId);
+    (await list()).filter((member) => !isExcluded(member));
   return {
     ...directory,
     listDepartmentStaffOnShift: excludeFromList(directory.listDepartmentStaffOnShift),
@@ -33,6 +36,19 @@ export function excludeStaff(directory: StaffDirectory, staffId: string | null):
     listDepartmentStaff: excludeFromList(directory.listDepartmentStaff),
     listHospitalStaff: excludeFromList(directory.listHospitalStaff),
   };
+}
+
+/** The same directory without one person, such as the holder who gives up a call. */
+export function excludeStaff(directory: StaffDirectory, staffId: string | null): StaffDirectory {
+  return omitStaff(directory, ({ id }) => id === staffId);
+}
+
+export async function canReachStaffOnShift(
+  directory: StaffDirectory,
+  staff: Staff[],
+): Promise<boolean> {
+  const staffOnShift = staff.filter((member) => member.onShift);
+  return staffOnShift.length > 0 && directory.hasOnlineDevice(staffOnShift);
 }
 
 export async function listTargetRecipients(

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { CALL_STATUSES } from '../model/call';
-import { canTransition, compareCalls, isCallUrgent, needsAcceptance } from './status';
+import { buildEvent } from '../model/callEvent';
+import { canTransition, compareCalls, isCallUrgent, isUrgentAlertPending } from './status';
 
 const statusArbitrary = fc.constantFrom(...CALL_STATUSES);
 const writerArbitrary = fc.constantFrom('patient', 'holder', 'server');
@@ -50,10 +51,11 @@ test('sorting puts urgent calls first, and the oldest first within each group', 
   );
 });
 
-test('a held call with an unanswered urgent alert needs an acceptance', () => {
-  expect(needsAcceptance({ status: 'coming', urgentPending: true })).toBe(true);
-});
-
-test('a closed call needs no acceptance, even with an unanswered urgent alert', () => {
-  expect(needsAcceptance({ status: 'cancelled', urgentPending: true })).toBe(false);
+test.each([
+  ['pending until an acceptance', 'received', ['accepted', 'felt_worse'], true],
+  ['not pending when the call is handed over later', 'received', ['upgraded', 'accepted'], false],
+  ['not pending on a closed call', 'cancelled', ['felt_worse'], false],
+] as const)('an urgent alert is %s', (_name, status, kinds, isPending) => {
+  const events = kinds.map((kind) => buildEvent(kind, null, new Date(0)));
+  expect(isUrgentAlertPending({ status, events })).toBe(isPending);
 });

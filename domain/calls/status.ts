@@ -23,7 +23,7 @@ const TRANSITIONS: Record<StatusWriter, Partial<Record<CallStatus, CallStatus[]>
     coming: ['with_patient', 'resolved'],
     with_patient: ['resolved'],
   },
-  // The moves back to `received` are hand-over, the arrival timeout and release.
+  // The moves back to `received` are hand-over, an urgent alert, the arrival timeout and release.
   server: {
     sent: ['received', 'accepted', 'cancelled'],
     received: ['accepted', 'cancelled'],
@@ -65,9 +65,11 @@ export function isCallUrgent(call: Pick<Call, 'type'>): boolean {
   return call.type !== 'regular';
 }
 
-/** True while the call or its urgent alert lacks an acceptance, which is when devices ring. */
-export function needsAcceptance(call: Pick<Call, 'status' | 'urgentPending'>): boolean {
-  return isCallWaiting(call) || (isCallOpen(call) && call.urgentPending);
+/** True from "I feel worse", or an emergency during the call, until the next acceptance. */
+export function isUrgentAlertPending(call: Pick<Call, 'status' | 'events'>): boolean {
+  const kinds = call.events.map(({ kind }) => kind);
+  const urgentIndex = Math.max(kinds.lastIndexOf('felt_worse'), kinds.lastIndexOf('upgraded'));
+  return isCallWaiting(call) && urgentIndex > kinds.lastIndexOf('accepted');
 }
 
 export function isCallEscalated(call: Pick<Call, 'status' | 'escalationStep'>): boolean {

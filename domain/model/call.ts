@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { LANGUAGES } from '../languages';
+import { buildHolderRemoval, callActorSchema, callEventSchema, getHolder } from './callEvent';
 import { stepSettingsSchema } from './chain';
 import { callChatFieldsSchema } from './message';
 import { dateSchema } from './document';
@@ -18,33 +19,18 @@ export const CALL_STATUSES = [
 ] as const;
 export type CallStatus = (typeof CALL_STATUSES)[number];
 
-export const REASON_KEYS = ['water', 'toilet', 'pain', 'help_moving', 'other'] as const;
+export const REASON_KEYS = ['water', 'toilet', 'pain', 'help_moving', 'drip', 'other'] as const;
 export type ReasonKey = (typeof REASON_KEYS)[number];
 
-const CALL_EVENT_KINDS = [
-  'escalated',
-  'accepted',
-  'handed_over',
-  'returned_to_pool',
-  'arrival_reminded',
-  'arrival_timed_out',
-  'released',
-  'upgraded',
-  'felt_worse',
-  'urgent_accepted',
-] as const;
-export type CallEventKind = (typeof CALL_EVENT_KINDS)[number];
-
-/** A timeline entry that the status timestamps cannot express, because it can recur. */
-const callEventSchema = v.object({
-  kind: v.picklist(CALL_EVENT_KINDS),
+/** A further reason from the phone that made the call. */
+const addedReasonSchema = v.object({
   at: dateSchema,
-  staffId: v.nullable(v.string()),
-  staffName: v.nullable(v.string()),
-  /** For `handed_over`: the chosen colleague. */
-  colleagueName: v.nullable(v.string()),
+  reasonKey: v.nullable(v.picklist(REASON_KEYS)),
+  text: v.nullable(v.string()),
+  /** The chat message that repeats `text` and holds its translations. */
+  messageId: v.nullable(v.string()),
 });
-export type CallEvent = v.InferOutput<typeof callEventSchema>;
+export type AddedReason = v.InferOutput<typeof addedReasonSchema>;
 
 const arrivalTimerSchema = v.object({
   durationSeconds: v.number(),
@@ -54,7 +40,7 @@ const arrivalTimerSchema = v.object({
 });
 export type ArrivalTimer = v.InferOutput<typeof arrivalTimerSchema>;
 
-export const callSchema = v.object({
+const storedCallSchema = v.object({
   ...callChatFieldsSchema.entries,
   id: v.string(),
   hospitalId: v.string(),
@@ -72,6 +58,12 @@ export const callSchema = v.object({
   type: v.picklist(CALL_TYPES),
   reasonKey: v.nullable(v.picklist(REASON_KEYS)),
   text: v.nullable(v.string()),
+  addedReasons: v.optional(v.array(addedReasonSchema), () => []),
+
+  /** The calls of all phones that joined at this call point, in order, closed ones included. */
+  groupCallIds: v.optional(v.array(v.string())),
+  /** Counts the first call and each further phone, added reason and urgent alert of the group. */
+  requestCount: v.optional(v.number(), 1),
 
   status: v.picklist(CALL_STATUSES),
   statusChangedAt: dateSchema,
@@ -81,8 +73,10 @@ export const callSchema = v.object({
   holderStaffId: v.nullable(v.string()),
   holderName: v.nullable(v.string()),
 
-  /** Set by "I feel worse" or by an upgrade of a held call, until a recipient accepts that alert. */
-  urgentPending: v.boolean(),
+  /** The holder whom an urgent alert displaced, until someone accepts it. */
+  previousHolder: v.optional(v.nullable(callActorSchema), null),
+  /** Only in data format 1, where a call with an unanswered urgent alert kept its holder. */
+  urgentPending: v.optional(v.boolean()),
   lastUrgentAt: v.nullable(dateSchema),
 
   /** The chain as it was when the call started on it. */
@@ -95,11 +89,15 @@ export const callSchema = v.object({
   chainDueAt: v.nullable(dateSchema),
   /** Runs from acceptance until the holder arrives. */
   arrivalTimer: v.nullable(arrivalTimerSchema),
-  /** The earlier of the two timers. The escalation job queries it. */
+  /** The earliest timer, which the escalation job queries. Only a group's first open call has it. */
   nextEscalationAt: v.nullable(dateSchema),
   /** Numbers the call's alerts, which makes their ids deterministic. */
   alertCount: v.number(),
   alertedStaffIds: v.array(v.string()),
+  /** These people are not alerted again while they are off shift. */
+  declinedStaffIds: v.optional(v.array(v.string()), () => []),
+  /** When the chain last alerted its recipients whether they were on shift or not. */
+  lastFullAlertAt: v.optional(v.nullable(dateSchema), null),
 
   events: v.array(callEventSchema),
   createdAt: dateSchema,
@@ -110,4 +108,17 @@ export const callSchema = v.object({
   resolvedAt: v.nullable(dateSchema),
   cancelledAt: v.nullable(dateSchema),
 });
-export type Call = v.InferOutput<typeof callSchema>;
+
+export type Call = Omit<v.InferOutput<typeof storedCallSchema>, 'urgentPending'> & {
+  groupCallIds: string[];
+};
+
+export const callSchema = v.pipe(
+  storedCallSchema,
+  v.transform(({ urgentPending, ...fields }): Call => {
+    const call = { ...fields, groupCallIds: fields.groupCallIds ?? [fields.id] };
+    if (!urgentPending || call.status === 'sent' || call.status === 'received') return call;
+    const previousHolder = getHolder(call);
+    return { ...call, ...buildHolderRemoval(call), status: 'received', previousHolder };
+  }),
+);

@@ -3,18 +3,26 @@ import { dateSchema } from './document';
 
 /** Every action, by the category that the log is filtered by. */
 export const LOG_ACTIONS = {
-  newCalls: ['call_sent'],
+  newCalls: ['call_sent', 'call_called_again', 'call_refused'],
   urgentCalls: ['call_upgraded', 'call_felt_worse', 'call_urgent_accepted'],
   callProgress: [
     'call_received',
+    'call_declined',
     'call_accepted',
     'call_coming',
     'call_with_patient',
     'call_resolved',
+    'call_auto_closed',
     'call_cancelled',
+    'call_caller_cancelled',
   ],
   escalations: ['call_escalated', 'call_arrival_reminded', 'call_arrival_timed_out'],
-  handOvers: ['call_handed_over', 'call_returned_to_pool', 'call_released'],
+  handOvers: [
+    'call_handed_over',
+    'call_hand_over_declined',
+    'call_returned_to_pool',
+    'call_released',
+  ],
   help: ['help_requested', 'help_answered', 'help_closed'],
   failedAlerts: ['alert_send_failed'],
   shifts: ['shift_started', 'shift_ended', 'schedule_updated'],

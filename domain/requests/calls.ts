@@ -11,6 +11,8 @@ import { HELP_LEVELS } from '../model/helpRequest';
 /** A malformed code passes here so that it gets `room_not_found`, like any other wrong code. */
 const roomCodeSchema = z.string().max(64).overwrite(normalizeCode);
 const patientCallSchema = z.strictObject({ hospitalId: idSchema, callId: idSchema });
+/** The call's `requestCount` that the caller saw. Without it, they saw only the first request. */
+const seenRequestCountSchema = z.int().min(1).default(1);
 const staffCallSchema = z.strictObject({ callId: idSchema });
 const helpRequestIdSchema = z.strictObject({ helpRequestId: idSchema });
 
@@ -35,14 +37,14 @@ export const callSchemas = {
     idempotencyKey: idempotencyKeySchema,
   }),
   reportFeelingWorse: patientCallSchema.extend({ idempotencyKey: idempotencyKeySchema }),
-  cancelOwnCall: patientCallSchema,
+  cancelOwnCall: patientCallSchema.extend({ seenRequestCount: seenRequestCountSchema }),
 
   // Staff, on their own device or with a PIN at a shared post.
   acceptCall: staffCallSchema,
-  acceptUrgentAlert: staffCallSchema,
   /** For the changes that the rules do not let the caller write. */
   changeCallStatus: staffCallSchema.extend({
     status: z.enum(['coming', 'with_patient', 'resolved', 'cancelled']),
+    seenRequestCount: seenRequestCountSchema,
   }),
   /** A null `colleagueId` returns the call to the pool. */
   handOverCall: staffCallSchema.extend({ colleagueId: idSchema.nullable() }),
@@ -57,16 +59,24 @@ export const callSchemas = {
   closeHelpRequest: helpRequestIdSchema,
 
   // A board, with no PIN.
+  dismissRefusedCall: z.strictObject({ refusedCallId: idSchema, refusedAtMs: z.int().min(0) }),
   acknowledgeCalls: z.strictObject({ callIds: z.array(idSchema).min(1).max(50) }),
 
   // Staff, on their own device.
+  /** "Can't go". `alertedAtMs` is the server time of the alert that was declined. */
+  declineCalls: z.strictObject({
+    declines: z
+      .array(staffCallSchema.extend({ alertedAtMs: z.int().min(0) }))
+      .min(1)
+      .max(50),
+  }),
   /** Keeps `previousToken` if it is the caller's, and otherwise issues a new token. */
   registerDevice: z.strictObject({
     previousToken: idSchema.nullable(),
     platform: z.enum(DEVICE_PLATFORMS),
     notificationsGranted: z.boolean(),
   }),
-  /** Sign-out. Releases the caller's calls, and ends their shift unless another device is online. */
+  /** Sign-out. Ends the caller's shift and releases their calls, unless another device is online. */
   unregisterDevice: z.strictObject({ token: idSchema }),
   acknowledgeAlert: z.strictObject({ token: idSchema, alertId: idSchema }),
   sendTestAlert: z.strictObject({ token: idSchema }),
@@ -86,8 +96,9 @@ export interface RoomSummary {
 export interface CallResults {
   getRoom: RoomSummary;
   createPatientToken: { customToken: string };
-  /** The new call, or the session's open call in that room, upgraded if the request is an emergency. */
-  createCall: { hospitalId: string; callId: string; createdAtMs: number };
+  /** The phone's new call, or its open call in that room, which the request has joined. */
+  createCall: { hospitalId: string; callId: string; createdAtMs: number; requestCount: number };
+  reportFeelingWorse: { requestCount: number };
   requestHelp: { helpRequestId: string };
   registerDevice: { token: string };
 }
@@ -103,6 +114,7 @@ export type CallErrorCode =
   | 'already_answered'
   | 'call_closed'
   | 'call_changed'
+  | 'request_unseen'
   | 'colleague_unavailable'
   | 'no_help_recipient'
   | 'notifications_required';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { getProgressActions, type ProgressAction } from '../../domain/calls/availableActions';
-import { isCallWaiting } from '../../domain/calls/status';
+import { isUrgentAlertPending } from '../../domain/calls/status';
 import type { Call } from '../../domain/model/call';
 import { requestConfirmation } from '../services/feedback/confirmation';
 import { playHaptic } from '../services/feedback/haptics';
@@ -23,17 +23,7 @@ export function useCallActions(call: Call, onResolved?: () => void) {
   const room = call.roomLabel;
 
   async function resolveCall(): Promise<boolean> {
-    const isConfirmed =
-      !call.urgentPending ||
-      (await requestConfirmation({
-        title: t('callDetail.resolveUrgent.title', { room }),
-        message: t('callDetail.urgentUnanswered'),
-        confirmLabel: t('call.action.resolved'),
-        cancelLabel: t('callDetail.keepCall'),
-        destructive: true,
-      }));
-    const isResolved =
-      isConfirmed && (await runWithErrorToast(() => changeCallStatus(call, 'resolved')));
+    const isResolved = await runWithErrorToast(() => changeCallStatus(call, 'resolved'));
     if (isResolved) onResolved?.();
     return isResolved;
   }
@@ -41,7 +31,9 @@ export function useCallActions(call: Call, onResolved?: () => void) {
   async function cancelCall(): Promise<boolean> {
     const isConfirmed = await requestConfirmation({
       title: t('callDetail.cancel.title', { room }),
-      message: t(call.urgentPending ? 'callDetail.urgentUnanswered' : 'callDetail.cancel.message'),
+      message: t(
+        isUrgentAlertPending(call) ? 'callDetail.urgentUnanswered' : 'callDetail.cancel.message',
+      ),
       confirmLabel: t('call.action.cancelled'),
       cancelLabel: t('callDetail.keepCall'),
       destructive: true,
@@ -59,11 +51,7 @@ export function useCallActions(call: Call, onResolved?: () => void) {
   }
 
   const progressActions = getProgressActions(call, staffId).map((kind): CallAction => {
-    const label = t(
-      kind === 'accept' && !isCallWaiting(call)
-        ? 'call.action.acceptUrgent'
-        : `call.action.${kind}`,
-    );
+    const label = t(`call.action.${kind}`);
     return {
       kind,
       label,

@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import { doc, serverTimestamp, updateDoc } from 'firebase/firestore';
 import { canTransition, STATUS_TIME_FIELDS } from '../../domain/calls/status';
 import { CALL_STATUSES, type Call, type CallStatus } from '../../domain/model/call';
@@ -51,23 +52,48 @@ test.each([
   ["another person's id", { statusActorId: 'colleague' }],
   ['a new holder', { holderStaffId: 'colleague' }],
   ['a changed escalation time', { nextEscalationAt: new Date() }],
+  ['a changed request count', { requestCount: 5 }],
+  ['a changed group', { groupCallIds: ['other-call'] }],
+  ['an added reason', { addedReasons: [{ reasonKey: 'pain' }] }],
+  ['a previous holder', { previousHolder: { id: 'colleague', displayName: 'Tom' } }],
+  ['a decline', { declinedStaffIds: ['colleague'] }],
+  ['a changed alert time', { lastFullAlertAt: new Date() }],
 ])('a status change with %s is refused', async (_name, changes) => {
   await seedCall({ status: 'accepted' });
   expect(await isAllowed(writeStatus('nurse', 'coming', changes))).toBe(false);
 });
 
-describe('while an urgent alert is unanswered', () => {
-  beforeEach(() => seedCall({ status: 'accepted', urgentPending: true }));
+test('the holder resolves a call whose every request they saw', async () => {
+  await seedCall({ status: 'with_patient', requestCount: 2 });
+  expect(await isAllowed(writeStatus('nurse', 'resolved', { requestCount: 2 }))).toBe(true);
+});
 
-  test('the patient cannot cancel directly', async () => {
-    expect(await isAllowed(writeStatus('patient', 'cancelled'))).toBe(false);
+test('the holder cannot resolve a call whose newest request they did not see', async () => {
+  await seedCall({ status: 'with_patient', requestCount: 2 });
+  expect(await isAllowed(writeStatus('nurse', 'resolved', { requestCount: 1 }))).toBe(false);
+});
+
+test("the holder cannot move one phone's call without the rest of its group", async () => {
+  await seedCall({ status: 'accepted', groupCallIds: ['call', 'second-call'] });
+  expect(await isAllowed(writeStatus('nurse', 'coming'))).toBe(false);
+});
+
+describe('a call of data format 1', () => {
+  function seedFormat1Call(urgentPending: boolean) {
+    const call = buildCall({ status: 'with_patient', holderStaffId: 'nurse' });
+    return seedDocument(CALL_PATH, {
+      ...omit(call, ['groupCallIds', 'requestCount']),
+      urgentPending,
+    });
+  }
+
+  test('can be resolved by its holder', async () => {
+    await seedFormat1Call(false);
+    expect(await isAllowed(writeStatus('nurse', 'resolved', { requestCount: 1 }))).toBe(true);
   });
 
-  test('the holder cannot resolve directly', async () => {
-    expect(await isAllowed(writeStatus('nurse', 'resolved'))).toBe(false);
-  });
-
-  test('the holder can still mark their arrival', async () => {
-    expect(await isAllowed(writeStatus('nurse', 'with_patient'))).toBe(true);
+  test('cannot be resolved while its urgent alert is unanswered', async () => {
+    await seedFormat1Call(true);
+    expect(await isAllowed(writeStatus('nurse', 'resolved', { requestCount: 1 }))).toBe(false);
   });
 });

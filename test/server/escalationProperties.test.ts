@@ -13,7 +13,7 @@ const PATIENTS = [createPatientCaller('patient-a'), createPatientCaller('patient
 const stepArbitrary = fc.record({
   kind: fc.constantFrom(
     ...(['call', 'emergency', 'accept', 'handOver', 'returnToPool', 'arrive', 'cancel'] as const),
-    ...(['feelWorse', 'acceptUrgent', 'toggleShift', 'runJob', 'runJob', 'outage'] as const),
+    ...(['feelWorse', 'toggleShift', 'runJob', 'runJob', 'outage'] as const),
   ),
   staffIndex: fc.nat(STAFF_ROLES.length - 1),
   patient: fc.constantFrom(...PATIENTS),
@@ -53,8 +53,6 @@ async function runStep(scenario: CallScenario, staff: TestStaff[], step: Step) {
   switch (step.kind) {
     case 'accept':
       return scenario.acceptCall(member, callId);
-    case 'acceptUrgent':
-      return sendRequest(member.caller, 'acceptUrgentAlert', { callId });
     case 'handOver':
       return sendRequest(holder.caller, 'handOverCall', { callId, colleagueId: member.id });
     case 'returnToPool':
@@ -83,9 +81,7 @@ function ignoreRequestError(error: unknown): void {
 async function expectEveryWaitingCallDue({ hospital, server }: CallScenario) {
   const latestDueMs = server.clock.getCurrentTime().getTime() + 300_000;
   const openCalls = (await readQuery(hospital.collections.calls)).filter(isCallOpen);
-  for (const call of openCalls.filter(
-    (open) => open.status !== 'with_patient' || open.urgentPending,
-  )) {
+  for (const call of openCalls.filter((open) => open.status !== 'with_patient')) {
     expect(call.nextEscalationAt?.getTime()).toBeLessThanOrEqual(latestDueMs);
   }
 }

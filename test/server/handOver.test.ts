@@ -1,4 +1,4 @@
-import { releaseHeldCalls } from '../../functions/src/calls/releaseHeldCalls';
+import { buildTimeline } from '../../domain/calls/timeline';
 import { CallScenario } from '../support/CallScenario';
 import type { TestStaff } from '../support/TestHospital';
 
@@ -51,6 +51,34 @@ describe('arrival timeout', () => {
     await scenario.runJobUntilSecond(600);
     expect(scenario.takeAlerts()).toEqual([]);
   });
+});
+
+describe('a forgotten Resolve', () => {
+  beforeEach(() => changeStatus('with_patient'));
+
+  test('is believed for 60 minutes, and then the call closes without an alert', async () => {
+    await scenario.runJobAtSecond(3599);
+    expect((await readCall()).status).toBe('with_patient');
+    await scenario.runJobAtSecond(3600);
+    expect(await readCall()).toMatchObject({ status: 'resolved', nextEscalationAt: null });
+    expect(scenario.takeAlerts()).toEqual([]);
+  });
+
+  test("is logged as an automatic close, and not as anyone's Resolve", async () => {
+    await scenario.runJobAtSecond(3600);
+    const actions = await scenario.listLogActions();
+    expect(actions.at(-1)).toBe('call_auto_closed');
+    expect(actions).not.toContain('call_resolved');
+  });
+});
+
+test('an arrival that the holder wrote directly also closes after 60 minutes', async () => {
+  const arrivedAt = scenario.server.clock.getCurrentTime();
+  const changes = { status: 'with_patient', statusChangedAt: arrivedAt, arrivedAt } as const;
+  await scenario.hospital.collections.calls.doc(callId).update(changes);
+  await scenario.runJobAtSecond(300);
+  await scenario.runJobAtSecond(3600);
+  expect((await readCall()).status).toBe('resolved');
 });
 
 describe('hand-over', () => {
@@ -119,6 +147,24 @@ describe('hand-over', () => {
     ]);
   });
 
+  test("the timeline keeps the first holder's progress", async () => {
+    for (const [index, status] of (['coming', 'with_patient'] as const).entries()) {
+      scenario.skipToSecond(index + 1);
+      await changeStatus(status);
+    }
+    scenario.skipToSecond(10);
+    await handOver(holder, colleague.id);
+    await scenario.acceptCall(colleague, callId);
+    const entries = buildTimeline(await readCall()).filter(({ staffName }) => staffName !== null);
+    expect(entries.map(({ staffName, kind }) => `${staffName} ${kind}`)).toEqual([
+      'holder accepted',
+      'holder coming',
+      'holder arrived',
+      'holder handed_over',
+      'colleague accepted',
+    ]);
+  });
+
   test('only the holder can hand over', async () => {
     await expect(handOver(colleague, null)).rejects.toMatchObject({ code: 'call_changed' });
   });
@@ -144,25 +190,41 @@ describe('release', () => {
     expect(await readCall()).toMatchObject({ status: 'received', holderStaffId: null });
   });
 
-  test('signing out of one of two devices returns the call to the pool', async () => {
+  test('a holder who signs out of one device keeps the call while another is online', async () => {
     const input = { previousToken: null, platform: 'web', notificationsGranted: true } as const;
     const { token } = await scenario.server.sendRequest(holder.caller, 'registerDevice', input);
     await scenario.server.sendRequest(holder.caller, 'unregisterDevice', { token });
-    expect(await readCall()).toMatchObject({ status: 'received', holderStaffId: null });
+    expect(await readCall()).toMatchObject({ status: 'accepted', holderStaffId: 'holder' });
   });
 
-  test('a holder who is with the patient keeps the call', async () => {
+  test('the end of the shift closes a call whose holder is with the patient', async () => {
     await changeStatus('with_patient');
     await scenario.server.sendRequest(holder.caller, 'setShift', { onShift: false });
-    expect(await readCall()).toMatchObject({ status: 'with_patient', holderStaffId: 'holder' });
+    expect(await readCall()).toMatchObject({ status: 'resolved', statusActorId: null });
+    expect(await scenario.listLogActions()).toContain('call_auto_closed');
   });
 
-  test('leaving another department keeps the call', async () => {
-    await releaseHeldCalls(scenario.server.dependencies, {
-      hospitalId: scenario.hospital.id,
+  test('the end of the shift and the release are one commit', async () => {
+    await scenario.server.sendRequest(holder.caller, 'setShift', { onShift: false });
+    const { staff, calls } = scenario.hospital.collections;
+    const snapshots = await Promise.all([staff.doc(holder.id).get(), calls.doc(callId).get()]);
+    expect(snapshots[1].updateTime).toEqual(snapshots[0].updateTime);
+  });
+
+  test.each([
+    ['another department keeps the call', 'accepted', true],
+    ["the call's department returns it to the pool", 'received', false],
+  ])('leaving %s', async (_name, expectedStatus, staysInDepartment) => {
+    const { hospital, server } = scenario;
+    const [admin, surgery] = await Promise.all([hospital.addAdmin(), hospital.addDepartment()]);
+    const departmentIds = [hospital.department.id, surgery.id];
+    await hospital.collections.staff.doc(holder.id).update({ departmentIds });
+    await server.sendRequest(admin.caller, 'updateStaff', {
       staffId: holder.id,
-      departmentIds: ['surgery'],
+      displayName: 'holder',
+      roleIds: ['nurse'],
+      departmentIds: [staysInDepartment ? hospital.department.id : surgery.id],
     });
-    expect(await readCall()).toMatchObject({ status: 'accepted', holderStaffId: 'holder' });
+    expect((await readCall()).status).toBe(expectedStatus);
   });
 });

@@ -17,8 +17,12 @@ beforeEach(async () => {
   scenario.takeAlerts();
 });
 
-const acceptUrgentAlert = (staff: TestStaff) =>
-  scenario.server.sendRequest(staff.caller, 'acceptUrgentAlert', { callId });
+const readCall = () => scenario.hospital.readCall(callId);
+
+async function attendCall(staff: TestStaff) {
+  await scenario.acceptCall(staff, callId);
+  await scenario.changeStatus(staff, callId, 'with_patient');
+}
 
 describe('I feel worse', () => {
   test('acceptance 12: two taps within 60 s send one urgent alert, and the second is told to wait', async () => {
@@ -42,15 +46,14 @@ describe('I feel worse', () => {
     expect(scenario.takeAlerts()).toEqual([]);
   });
 
-  test('a held call keeps its holder and runs the emergency chain', async () => {
+  test('a held call waits again and runs the emergency chain', async () => {
     await scenario.acceptCall(nurse, callId);
     await scenario.reportFeelingWorse(callId);
     await scenario.runJobUntilSecond(60);
     expect(scenario.takeAlerts()).toContain('60 s surgery: urgent_worse loud');
     expect(await scenario.hospital.readCall(callId)).toMatchObject({
-      status: 'accepted',
-      holderStaffId: 'nurse',
-      urgentPending: true,
+      status: 'received',
+      previousHolder: { id: 'nurse' },
     });
   });
 
@@ -61,23 +64,82 @@ describe('I feel worse', () => {
     expect(scenario.takeAlerts()).toContain('0 s porter: urgent_worse loud');
   });
 
-  test("a colleague's acceptance stops the chain and leaves the holder", async () => {
+  test('a colleague who accepts becomes the holder, and the previous holder is told', async () => {
     await scenario.acceptCall(nurse, callId);
     await scenario.reportFeelingWorse(callId);
-    await acceptUrgentAlert(headNurse);
     scenario.takeAlerts();
-    await scenario.runJobUntilSecond(119);
-    expect(scenario.takeAlerts()).toEqual([]);
-    expect(await scenario.hospital.readCall(callId)).toMatchObject({
-      holderStaffId: 'nurse',
-      urgentPending: false,
+    await scenario.acceptCall(headNurse, callId);
+    await scenario.runJobUntilSecond(120);
+    expect(scenario.takeAlerts()).toEqual([
+      '0 s nurse: taken_over',
+      '120 s head: arrival_reminder loud',
+    ]);
+  });
+
+  test('the colleague who took over can mark their arrival', async () => {
+    await scenario.acceptCall(nurse, callId);
+    await scenario.reportFeelingWorse(callId);
+    await attendCall(headNurse);
+    expect(await readCall()).toMatchObject({ status: 'with_patient', holderName: 'head' });
+  });
+
+  test('after a forgotten Resolve, a colleague who accepts and never arrives is followed up', async () => {
+    await attendCall(nurse);
+    await scenario.reportFeelingWorse(callId);
+    await scenario.acceptCall(headNurse, callId);
+    scenario.takeAlerts();
+    await scenario.runJobUntilSecond(240);
+    expect(scenario.takeAlerts()).toEqual([
+      '120 s head: arrival_reminder loud',
+      '240 s nurse: urgent_worse loud',
+    ]);
+  });
+
+  test('after a forgotten Resolve, the patient no longer reads that a nurse is with them', async () => {
+    await attendCall(nurse);
+    await scenario.reportFeelingWorse(callId);
+    expect(await readCall()).toMatchObject({
+      status: 'received',
+      holderName: null,
+      arrivedAt: null,
     });
+  });
+
+  test.each(['resolved', 'cancelled'] as const)(
+    'a change to %s that was made before the alert is refused, and the chain goes on',
+    async (status) => {
+      await attendCall(nurse);
+      await scenario.reportFeelingWorse(callId);
+      const change = scenario.changeStatus(nurse, callId, status, 1);
+      await expect(change).rejects.toMatchObject({ code: 'request_unseen' });
+      await scenario.runJobUntilSecond(60);
+      expect(scenario.takeAlerts()).toContain('60 s surgery: urgent_worse loud');
+    },
+  );
+
+  test('staff who have seen the alert can cancel the call', async () => {
+    await scenario.reportFeelingWorse(callId);
+    await scenario.changeStatus(nurse, callId, 'cancelled', 2);
+    expect((await readCall()).status).toBe('cancelled');
+  });
+
+  test("a Cancel that the patient's other tab queued before the alert is refused", async () => {
+    await scenario.reportFeelingWorse(callId);
+    await expect(scenario.cancelOwnCall(callId, 1)).rejects.toMatchObject({
+      code: 'request_unseen',
+    });
+  });
+
+  test('the patient can cancel with the count that the alert returned', async () => {
+    const { requestCount } = await scenario.reportFeelingWorse(callId);
+    await scenario.cancelOwnCall(callId, requestCount);
+    expect((await readCall()).status).toBe('cancelled');
   });
 
   test("an accepted urgent alert shortens the holder's arrival time to the emergency's", async () => {
     await scenario.acceptCall(nurse, callId);
     await scenario.reportFeelingWorse(callId);
-    await acceptUrgentAlert(nurse);
+    await scenario.acceptCall(nurse, callId);
     scenario.takeAlerts();
     await scenario.runJobUntilSecond(120);
     expect(scenario.takeAlerts()).toEqual(['120 s nurse: arrival_reminder loud']);
@@ -86,8 +148,8 @@ describe('I feel worse', () => {
   test('a second acceptance names the first', async () => {
     await scenario.acceptCall(nurse, callId);
     await scenario.reportFeelingWorse(callId);
-    await acceptUrgentAlert(headNurse);
-    await expect(acceptUrgentAlert(nurse)).rejects.toMatchObject({
+    await scenario.acceptCall(headNurse, callId);
+    await expect(scenario.acceptCall(nurse, callId)).rejects.toMatchObject({
       code: 'already_accepted',
       params: { name: 'head' },
     });
@@ -95,11 +157,10 @@ describe('I feel worse', () => {
 
   test('accepting the urgent alert of an unheld call accepts the call', async () => {
     await scenario.reportFeelingWorse(callId);
-    await acceptUrgentAlert(headNurse);
+    await scenario.acceptCall(headNurse, callId);
     expect(await scenario.hospital.readCall(callId)).toMatchObject({
       status: 'accepted',
       holderStaffId: 'head',
-      urgentPending: false,
     });
   });
 
@@ -131,8 +192,22 @@ describe('an emergency during a regular call', () => {
     await scenario.createCall('emergency');
     expect(await scenario.hospital.readCall(callId)).toMatchObject({
       type: 'emergency',
-      holderStaffId: 'nurse',
-      urgentPending: true,
+      status: 'received',
+      previousHolder: { id: 'nurse' },
     });
   });
+
+  test('needs a new arrival if a nurse is with the patient', async () => {
+    await attendCall(nurse);
+    expect(await scenario.createCall('emergency')).toBe(callId);
+    expect(await readCall()).toMatchObject({ type: 'emergency', status: 'received' });
+  });
+});
+
+test('an emergency during an accepted emergency rings again', async () => {
+  await scenario.createCall('emergency');
+  await scenario.acceptCall(nurse, callId);
+  scenario.takeAlerts();
+  await scenario.createCall('emergency');
+  expect(scenario.takeAlerts()).toEqual(['0 s head: emergency loud', '0 s nurse: emergency loud']);
 });

@@ -50,9 +50,34 @@ export class CallScenario {
     await this.server.sendRequest(staff.caller, 'acceptCall', { callId });
   }
 
-  async reportFeelingWorse(callId: string, idempotencyKey: string = randomUUID()): Promise<void> {
+  /** Declines the alert that was sent just now, unless `alertedAt` names an earlier one. */
+  async declineCall(
+    staff: TestStaff,
+    callId: string,
+    alertedAt = this.server.clock.getCurrentTime(),
+  ) {
+    const declines = [{ callId, alertedAtMs: alertedAt.getTime() }];
+    await this.server.sendRequest(staff.caller, 'declineCalls', { declines });
+  }
+
+  async changeStatus(
+    staff: TestStaff,
+    callId: string,
+    status: 'coming' | 'with_patient' | 'resolved' | 'cancelled',
+    seenRequestCount = 1,
+  ): Promise<void> {
+    const input = { callId, status, seenRequestCount };
+    await this.server.sendRequest(staff.caller, 'changeCallStatus', input);
+  }
+
+  async cancelOwnCall(callId: string, seenRequestCount = 1, patient = this.patient): Promise<void> {
+    const input = { hospitalId: this.hospital.id, callId, seenRequestCount };
+    await this.server.sendRequest(patient, 'cancelOwnCall', input);
+  }
+
+  reportFeelingWorse(callId: string, idempotencyKey: string = randomUUID()) {
     const input = { hospitalId: this.hospital.id, callId, idempotencyKey };
-    await this.server.sendRequest(this.patient, 'reportFeelingWorse', input);
+    return this.server.sendRequest(this.patient, 'reportFeelingWorse', input);
   }
 
   /** Moves the clock with the job stopped. */
@@ -61,12 +86,16 @@ export class CallScenario {
     this.server.clock.setTime(addSeconds(TEST_START_TIME, second));
   }
 
+  async runJobAtSecond(second: number): Promise<void> {
+    this.skipToSecond(second);
+    await processDueWork(this.server.dependencies);
+  }
+
   /** Polls one second before and at every multiple of 30 s, where the default timers fall. */
   async runJobUntilSecond(lastSecond: number): Promise<void> {
     for (let second = this.getCurrentSecond() + 1; second <= lastSecond; second += 1) {
       if (second % 30 !== 0 && second % 30 !== 29 && second !== lastSecond) continue;
-      this.skipToSecond(second);
-      await processDueWork(this.server.dependencies);
+      await this.runJobAtSecond(second);
     }
   }
 

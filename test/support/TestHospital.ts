@@ -15,8 +15,10 @@ import type { Device } from '../../domain/model/device';
 import type { HelpRequest } from '../../domain/model/helpRequest';
 import type { Department, Hospital, Room } from '../../domain/model/hospital';
 import type { LogEntry } from '../../domain/model/logEntry';
+import type { RefusedCall } from '../../domain/model/refusedCall';
 import { createBuiltInRoles, type Role, type Staff } from '../../domain/model/staff';
 import { getStaffId } from '../../functions/src/accounts/initialDocuments';
+import { getRefusedCalls } from '../../functions/src/calls/refusedCalls';
 import {
   getHospitalCollections,
   getRootCollections,
@@ -221,6 +223,16 @@ export class TestHospital {
     });
     await this.collections.calls.doc(call.id).set(call);
     return call;
+  }
+
+  async addRefusedCall(overrides: Partial<RefusedCall> = {}): Promise<RefusedCall> {
+    const refusedCall = documents.buildRefusedCall({
+      hospitalId: this.id,
+      departmentId: this.department.id,
+      ...overrides,
+    });
+    await getRefusedCalls(this.collections).doc(refusedCall.id).set(refusedCall);
+    return refusedCall;
   }
 
   async addHelpRequest(overrides: Partial<HelpRequest> = {}): Promise<HelpRequest> {

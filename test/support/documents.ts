@@ -13,6 +13,7 @@ import {
 } from '../../domain/model/hospital';
 import type { LogEntry } from '../../domain/model/logEntry';
 import { INITIAL_CHAT_FIELDS } from '../../domain/model/message';
+import type { RefusedCall } from '../../domain/model/refusedCall';
 import type { Role, Staff } from '../../domain/model/staff';
 import { TEST_START_TIME } from './TestClock';
 
@@ -108,11 +109,11 @@ export function buildDevice(overrides: Partial<Device> = {}): Device {
 }
 
 export function buildCall(overrides: Partial<Call> = {}): Call {
-  const { createdAt = TEST_START_TIME, type = 'regular' } = overrides;
+  const { id = 'call-1', createdAt = TEST_START_TIME, type = 'regular' } = overrides;
   const isRegular = type === 'regular';
   return {
     ...INITIAL_CHAT_FIELDS,
-    id: 'call-1',
+    id,
     hospitalId: 'hospital-1',
     roomId: 'room-1',
     departmentId: 'department-1',
@@ -130,7 +131,12 @@ export function buildCall(overrides: Partial<Call> = {}): Call {
     statusActorId: null,
     holderStaffId: null,
     holderName: null,
-    urgentPending: false,
+    previousHolder: null,
+    addedReasons: [],
+    groupCallIds: [id],
+    requestCount: 1,
+    declinedStaffIds: [],
+    lastFullAlertAt: null,
     lastUrgentAt: null,
     chain: DEFAULT_CHAINS[isRegular ? 'regular' : 'emergency'],
     escalationStep: 0,
@@ -148,6 +154,24 @@ export function buildCall(overrides: Partial<Call> = {}): Call {
     arrivedAt: null,
     resolvedAt: null,
     cancelledAt: null,
+    ...overrides,
+  };
+}
+
+export function buildRefusedCall(overrides: Partial<RefusedCall> = {}): RefusedCall {
+  return {
+    id: 'room-1_regular',
+    hospitalId: 'hospital-1',
+    departmentId: 'department-1',
+    roomId: 'room-1',
+    roomLabel: '204 B',
+    type: 'regular',
+    reasonKey: 'water',
+    refusedAt: TEST_START_TIME,
+    reportedAt: TEST_START_TIME,
+    alertId: null,
+    alertedStaffIds: [],
+    isDismissed: false,
     ...overrides,
   };
 }

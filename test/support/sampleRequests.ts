@@ -30,6 +30,7 @@ export async function createSampleHospital(server: TestServer) {
   const { id: staffId, login, token } = nurse;
   const { id: callId } = await hospital.addCall({ patientSessionId: patient.uid, text: 'Water' });
   const { id: helpRequestId } = await hospital.addHelpRequest({ fromStaffId: staffId });
+  const { id: refusedCallId, refusedAt } = await hospital.addRefusedCall();
   const colleagueRequest = await hospital.addHelpRequest({ fromStaffId: admin.id });
 
   const departmentIds = [departmentId];
@@ -70,12 +71,13 @@ export async function createSampleHospital(server: TestServer) {
     translateText: ['patient', { hospitalId, callId, messageId: null, lang: 'es' }],
 
     acceptCall: ['staff', { callId }],
-    acceptUrgentAlert: ['staff', { callId }],
+    declineCalls: ['staff', { declines: [{ callId, alertedAtMs: 0 }] }],
     changeCallStatus: ['staff', { callId, status: 'cancelled' }],
     handOverCall: ['staff', { callId, colleagueId: admin.id }],
     requestHelp: ['staff', { idempotencyKey, level: 'critical_all', departmentId, callId, location: 'Hall' }],
     answerHelpRequest: ['staff', { helpRequestId: colleagueRequest.id }],
     closeHelpRequest: ['staff', { helpRequestId }],
+    dismissRefusedCall: ['staff', { refusedCallId, refusedAtMs: refusedAt.getTime() }],
     acknowledgeCalls: ['staff', { callIds: [callId] }],
     registerDevice: ['staff', { previousToken: token, platform: 'ios', notificationsGranted: true }],
     unregisterDevice: ['staff', { token }],

@@ -5,7 +5,6 @@ import { RequestError } from '../../../domain/errors';
 import { isDeviceOnline, type Device } from '../../../domain/model/device';
 import type { Staff } from '../../../domain/model/staff';
 import type { callSchemas } from '../../../domain/requests/calls';
-import { releaseHeldCalls } from '../calls/releaseHeldCalls';
 import { readPersonalDevices } from '../calls/staffDirectory';
 import { requireStaff, type StaffContext } from '../core/authorization';
 import { readDocument, type HospitalCollections } from '../core/collections';
@@ -89,7 +88,7 @@ export async function registerDevice(
   return { token };
 }
 
-/** Releases the person's calls. Without another online device their shift ends too. */
+/** Without another online device, the person's shift ends and their calls are released. */
 export async function unregisterDevice(
   requestContext: RequestContext,
   { token }: { token: string },
@@ -106,11 +105,8 @@ export async function unregisterDevice(
   await deletePersonalDevice(collections, staff.id, token);
   const remainingDevices = await readPersonalDevices(collections, [staff]);
   const now = context.getCurrentTime();
-  if (remainingDevices.some((remainingDevice) => isDeviceOnline(remainingDevice, now))) {
-    await releaseHeldCalls(context, { hospitalId, staffId: staff.id });
-  } else {
-    await changeShift(context, { hospitalId, staffId: staff.id, onShift: false, actor: staff });
-  }
+  if (remainingDevices.some((remainingDevice) => isDeviceOnline(remainingDevice, now))) return;
+  await changeShift(context, { hospitalId, staffId: staff.id, onShift: false, actor: staff });
 }
 
 /** Takes the same path as a real alert. */

@@ -147,3 +147,10 @@ export async function deliverAlert(
     logger.error(`Send ${pendingSend.id} stays in the outbox`, error);
   }
 }
+
+export async function deliverAlerts(
+  dependencies: ServerDependencies,
+  pendingSends: (PendingSend | null)[],
+): Promise<void> {
+  await Promise.all(pendingSends.map((pendingSend) => deliverAlert(dependencies, pendingSend)));
+}

@@ -11,6 +11,8 @@ const callRequestSchema = v.object({
   callId: v.nullable(v.string()),
   /** False if the request joined or changed a call that was already open. */
   createdCall: v.boolean(),
+  /** The call's count with this request, which the phone thereby knows. */
+  requestCount: v.optional(v.number(), 1),
   createdAt: dateSchema,
 });
 type CallRequest = v.InferOutput<typeof callRequestSchema>;

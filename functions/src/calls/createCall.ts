@@ -4,15 +4,21 @@ import { dateSchema } from '../../../domain/model/document';
 import { setStatus } from '../../../domain/calls/callUpdate';
 import { startChain } from '../../../domain/calls/chainAlerts';
 import { buildNewCall } from '../../../domain/calls/newCall';
-import { applyUpgrade } from '../../../domain/calls/patientActions';
-import { enforceRoomLimit } from '../../../domain/calls/roomLimit';
-import { OPEN_STATUSES } from '../../../domain/calls/status';
+import {
+  addReason,
+  applyJoin,
+  isNewReason,
+  needsUrgentAlert,
+} from '../../../domain/calls/patientActions';
+import { addRecentCall } from '../../../domain/calls/roomLimit';
+import type { StaffDirectory } from '../../../domain/calls/staffDirectory';
 import { RequestError } from '../../../domain/errors';
+import { MAX_CALLS_PER_ROOM, ROOM_CALL_WINDOW_SECONDS } from '../../../domain/limits';
 import type { Call } from '../../../domain/model/call';
-import { CHAIN_TYPES } from '../../../domain/model/chain';
-import type { RoomCodeEntry } from '../../../domain/model/hospital';
-import type { CallResults, callSchemas } from '../../../domain/requests/calls';
-import { deliverAlert, type PendingSend } from '../alerts/outbox';
+import { CHAIN_TYPES, type StepSettings } from '../../../domain/model/chain';
+import type { Room, RoomCodeEntry } from '../../../domain/model/hospital';
+import type { CallResults, callSchemas, RoomSummary } from '../../../domain/requests/calls';
+import { deliverAlerts, type PendingSend } from '../alerts/outbox';
 import { requirePatient } from '../core/authorization';
 import {
   getCollection,
@@ -20,16 +26,19 @@ import {
   readRequiredDocument,
   type HospitalCollections,
 } from '../core/collections';
+import { deriveId } from '../core/derivedIds';
 import type { RequestContext } from '../core/operations';
 import {
   runOptimisticTransaction,
   type OptimisticTransaction,
 } from '../core/optimisticTransaction';
 import { addCallRequest, getCallRequestReference } from './callRequests';
+import { addReasonMessage, findOpenGroup } from './joinCall';
 import { readCallChain } from './readCallChain';
+import { recordRefusal } from './refusedCalls';
 import { readActiveDocument, runWithRoomCode, summarizeRoom } from './rooms';
 import { createStaffDirectory } from './staffDirectory';
-import { writeCallUpdate } from './updateCall';
+import { writeCallUpdate, type CallGroup } from './updateCall';
 
 type CreateCallInput = z.output<typeof callSchemas.createCall> & { patientSessionId: string };
 
@@ -39,81 +48,170 @@ const roomActivitySchema = v.object({
   recentCalls: v.array(v.object({ type: v.picklist(CHAIN_TYPES), at: dateSchema })),
   lastCallAt: dateSchema,
 });
+type RoomActivity = v.InferOutput<typeof roomActivitySchema>;
 
 export function getRoomActivities({ hospital }: HospitalCollections) {
   return getCollection(hospital, 'roomActivities', roomActivitySchema);
 }
 
-/** A nurse who is with the patient may forget to resolve, so a new call replaces that one. */
-function isCallReplaceable(call: Call): boolean {
-  return call.status === 'with_patient' && !call.urgentPending;
+/** A patient's request, with what its decision needs. */
+interface CallRequestState extends CreateCallInput {
+  transaction: OptimisticTransaction;
+  context: RequestContext;
+  collections: HospitalCollections;
+  room: Room;
+  summary: RoomSummary;
+  chain: StepSettings[];
+  directory: StaffDirectory;
+  now: Date;
+  recentCalls: RoomActivity['recentCalls'];
+}
+
+interface CallOutcome {
+  /** The phone's call. Null if the request is over the room's limit. */
+  call: Pick<Call, 'id' | 'createdAt' | 'requestCount'> | null;
+  pendingSends: PendingSend[];
+}
+
+/** Counts the request against its room's limit, or returns false if it is over the limit. */
+function countRequest({ transaction, collections, room, type, now, ...request }: CallRequestState) {
+  const recentCalls = addRecentCall(request.recentCalls, type, now);
+  if (recentCalls === null) return false;
+  const activity = { id: room.id, recentCalls, lastCallAt: now };
+  transaction.set(getRoomActivities(collections).doc(room.id), activity);
+  return true;
+}
+
+async function refuseRequest(request: CallRequestState): Promise<CallOutcome> {
+  const pendingSends = await recordRefusal(request.transaction, request.context, request);
+  return { call: null, pendingSends };
+}
+
+/** Starts a group, or adds a further phone to the room's open one. */
+async function addCall(request: CallRequestState, group: CallGroup | null): Promise<CallOutcome> {
+  const { transaction, context, patientSessionId, type, reasonKey, text, chain } = request;
+  const { directory, now } = request;
+  const ownCall = buildNewCall(
+    request.collections.calls.doc().id,
+    request.room,
+    request.summary,
+    { patientSessionId, patientLang: request.lang, type, reasonKey, text },
+    now,
+  );
+  const update = group
+    ? await applyJoin(group.call, { ownCall, type, chain }, directory, now)
+    : await startChain(ownCall, chain, directory, now);
+  const pendingSends = await writeCallUpdate(transaction, context, group, update);
+  return { call: { ...update.call, id: ownCall.id }, pendingSends };
+}
+
+/** A further request from a phone whose call is open. Its urgent alert is never over the limit. */
+async function extendCall(
+  request: CallRequestState,
+  group: CallGroup,
+  storedCall: Call,
+): Promise<CallOutcome> {
+  const { transaction, collections, type, reasonKey, text, lang, chain, directory, now } = request;
+  const messageId = deriveId('reason', request.idempotencyKey);
+  const reason = { at: now, reasonKey, text, messageId: text === null ? null : messageId };
+  const hasNewReason = isNewReason(storedCall, reason);
+  if (!needsUrgentAlert(group.call, type)) {
+    if (!hasNewReason) return { call: storedCall, pendingSends: [] };
+    if (!countRequest(request)) return refuseRequest(request);
+  }
+  if (hasNewReason && text !== null) {
+    await addReasonMessage(transaction, collections, storedCall, {
+      messageId,
+      text,
+      lang,
+      at: now,
+    });
+  }
+  const ownCall = hasNewReason ? addReason(storedCall, reason) : storedCall;
+  const update = await applyJoin(group.call, { ownCall, type, chain }, directory, now);
+  const pendingSends = await writeCallUpdate(transaction, request.context, group, update);
+  return { call: { ...update.call, id: ownCall.id }, pendingSends };
+}
+
+async function decideRequest(
+  request: CallRequestState,
+  group: CallGroup | null,
+): Promise<CallOutcome> {
+  const { transaction, context, patientSessionId, type, now } = request;
+  // A nurse who is with the patient may forget to resolve, so a regular call replaces that one.
+  const isReplacement = group?.call.status === 'with_patient' && type === 'regular';
+  const ownCall = group?.openCalls.find((call) => call.patientSessionId === patientSessionId);
+  if (group && ownCall && !isReplacement) return extendCall(request, group, ownCall);
+
+  if (!countRequest(request)) return refuseRequest(request);
+  if (!isReplacement) return addCall(request, group);
+  const resolvedCall = setStatus(group.call, 'resolved', null, now);
+  await writeCallUpdate(transaction, context, group, { call: resolvedCall });
+  return addCall(request, null);
 }
 
 async function writeCall(
   transaction: OptimisticTransaction,
   context: RequestContext,
   { hospitalId, roomId }: RoomCodeEntry,
-  { patientSessionId, idempotencyKey, type, reasonKey, text, lang }: CreateCallInput,
-): Promise<{ call: Call; pendingSend: PendingSend | null }> {
+  input: CreateCallInput,
+): Promise<CallOutcome> {
+  const { patientSessionId, idempotencyKey } = input;
   const collections = getHospitalCollections(context.database, hospitalId);
   const requestReference = getCallRequestReference(collections, patientSessionId, idempotencyKey);
-  const activityReference = getRoomActivities(collections).doc(roomId);
   const [previousRequest, activity, room, hospital, chain] = await Promise.all([
     transaction.get(requestReference),
-    transaction.get(activityReference),
+    transaction.get(getRoomActivities(collections).doc(roomId)),
     readActiveDocument(collections.rooms.doc(roomId)),
     readRequiredDocument(collections.hospital),
-    readCallChain(collections, type),
+    readCallChain(collections, input.type),
   ]);
   if (previousRequest !== undefined) {
-    if (previousRequest.callId === null) {
+    const { callId, requestCount } = previousRequest;
+    if (callId === null) {
       throw new RequestError('call_closed', `Request ${idempotencyKey} was withdrawn`);
     }
-    const call = await readRequiredDocument(collections.calls.doc(previousRequest.callId));
-    return { call, pendingSend: null };
+    const call = await readRequiredDocument(collections.calls.doc(callId));
+    return { call: { ...call, requestCount }, pendingSends: [] };
   }
 
   const now = context.getCurrentTime();
   const directory = createStaffDirectory(collections, room.departmentId, now);
   // This query must follow the read of the room's activity, or it could miss a concurrent call.
-  const [[openCall], department] = await Promise.all([
-    transaction.query(
-      collections.calls
-        .where('patientSessionId', '==', patientSessionId)
-        .where('roomId', '==', roomId)
-        .where('status', 'in', OPEN_STATUSES),
-    ),
+  const [group, department] = await Promise.all([
+    findOpenGroup(transaction, collections, room, patientSessionId),
     readActiveDocument(collections.departments.doc(room.departmentId)),
     // Every alert needs this list, and the directory keeps it.
     directory.listDepartmentStaffOnShift(),
   ]);
-  const recordRequest = (callId: string, createdCall: boolean) =>
-    addCallRequest(transaction, requestReference, { callId, createdCall, createdAt: now });
-
-  if (openCall !== undefined && !isCallReplaceable(openCall)) {
-    const isUpgrade = type === 'emergency' && openCall.type === 'regular';
-    const update = isUpgrade ? await applyUpgrade(openCall, chain, directory, now) : null;
-    recordRequest(openCall.id, false);
-    const pendingSend = update && (await writeCallUpdate(transaction, context, openCall, update));
-    return { call: openCall, pendingSend };
-  }
-
-  const recentCalls = enforceRoomLimit(activity?.recentCalls ?? [], type, now);
-  transaction.set(activityReference, { id: roomId, recentCalls, lastCallAt: now });
-  if (openCall !== undefined) {
-    const resolvedCall = setStatus(openCall, 'resolved', patientSessionId, now);
-    await writeCallUpdate(transaction, context, openCall, { call: resolvedCall });
-  }
-  const call = buildNewCall(
-    collections.calls.doc().id,
-    room,
-    summarizeRoom(hospital, department, room),
-    { patientSessionId, patientLang: lang, type, reasonKey, text },
-    now,
+  const summary = summarizeRoom(hospital, department, room);
+  const recentCalls = activity?.recentCalls ?? [];
+  const outcome = await decideRequest(
+    {
+      ...input,
+      transaction,
+      context,
+      collections,
+      room,
+      summary,
+      chain,
+      directory,
+      now,
+      recentCalls,
+    },
+    group,
   );
-  recordRequest(call.id, true);
-  const update = await startChain(call, chain, directory, now);
-  return { call, pendingSend: await writeCallUpdate(transaction, context, null, update) };
+  if (outcome.call !== null) {
+    const { id: callId, requestCount } = outcome.call;
+    const createdCall = !group?.call.groupCallIds.includes(callId);
+    addCallRequest(transaction, requestReference, {
+      callId,
+      createdCall,
+      requestCount,
+      createdAt: now,
+    });
+  }
+  return outcome;
 }
 
 export async function createCall(
@@ -121,11 +219,18 @@ export async function createCall(
   input: z.output<typeof callSchemas.createCall>,
 ): Promise<CallResults['createCall']> {
   const patientSessionId = requirePatient(context);
-  const { call, pendingSend } = await runWithRoomCode(context, input.roomCode, (roomCodeEntry) =>
-    runOptimisticTransaction(context.database, (transaction) =>
-      writeCall(transaction, context, roomCodeEntry, { ...input, patientSessionId }),
-    ),
-  );
-  await deliverAlert(context, pendingSend);
-  return { hospitalId: call.hospitalId, callId: call.id, createdAtMs: call.createdAt.getTime() };
+  return runWithRoomCode(context, input.roomCode, async (entry) => {
+    const { call, pendingSends } = await runOptimisticTransaction(context.database, (transaction) =>
+      writeCall(transaction, context, entry, { ...input, patientSessionId }),
+    );
+    await deliverAlerts(context, pendingSends);
+    if (call === null) {
+      throw new RequestError(
+        'call_limit_reached',
+        `The room made ${MAX_CALLS_PER_ROOM} ${input.type} calls in ${ROOM_CALL_WINDOW_SECONDS} s`,
+      );
+    }
+    const { id: callId, createdAt, requestCount } = call;
+    return { hospitalId: entry.hospitalId, callId, createdAtMs: createdAt.getTime(), requestCount };
+  });
 }

@@ -6,8 +6,9 @@ import { setShift } from '../shifts/setShift';
 import { createCall } from './createCall';
 import { answerHelpRequest, closeHelpRequest, requestHelp } from './helpRequests';
 import { cancelOwnCall, reportFeelingWorse, withdrawCallRequest } from './patientActions';
+import { dismissRefusedCall } from './refusedCalls';
 import { createPatientToken, getRoom } from './rooms';
-import { acceptCall, acceptUrgentAlert, changeCallStatus, handOverCall } from './staffActions';
+import { acceptCall, changeCallStatus, declineCalls, handOverCall } from './staffActions';
 
 export const callOperations = defineOperations<typeof callSchemas, CallResults>(callSchemas, {
   getRoom,
@@ -19,7 +20,8 @@ export const callOperations = defineOperations<typeof callSchemas, CallResults>(
   reportFeelingWorse,
   cancelOwnCall,
   acceptCall,
-  acceptUrgentAlert,
+  declineCalls,
+  dismissRefusedCall,
   changeCallStatus,
   handOverCall,
   requestHelp,

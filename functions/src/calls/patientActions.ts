@@ -1,7 +1,9 @@
 import { applyFeelingWorse, applyPatientCancel } from '../../../domain/calls/patientActions';
+import { requireOpenCall } from '../../../domain/calls/staffActions';
 import { canTransition } from '../../../domain/calls/status';
+import type { CallResults } from '../../../domain/requests/calls';
 import { requireOwnCall, requirePatient } from '../core/authorization';
-import { getHospitalCollections, readDocument } from '../core/collections';
+import { getHospitalCollections, readDocument, readRequiredDocument } from '../core/collections';
 import type { RequestContext } from '../core/operations';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
@@ -13,32 +15,40 @@ import { updateCall, type CallKey } from './updateCall';
 export async function reportFeelingWorse(
   context: RequestContext,
   { idempotencyKey, ...callKey }: CallKey & { idempotencyKey: string },
-): Promise<void> {
+): Promise<CallResults['reportFeelingWorse']> {
   const patientSessionId = requirePatient(context);
   const collections = getHospitalCollections(context.database, callKey.hospitalId);
   const requestReference = getCallRequestReference(collections, patientSessionId, idempotencyKey);
 
-  await updateCall(context, callKey, async ({ call, directory, now, transaction }) => {
-    requireOwnCall(call, patientSessionId);
+  await updateCall(context, callKey, async ({ call, ownCall, directory, now, transaction }) => {
+    requireOwnCall(ownCall, patientSessionId);
     const [previousRequest, emergencyChain] = await Promise.all([
       transaction.get(requestReference),
       readCallChain(collections, 'emergency'),
     ]);
     if (previousRequest !== undefined) return { call };
+    requireOpenCall(ownCall);
+    const update = await applyFeelingWorse(call, emergencyChain, directory, now);
     addCallRequest(transaction, requestReference, {
-      callId: call.id,
+      callId: ownCall.id,
       createdCall: false,
+      requestCount: update.call.requestCount,
       createdAt: now,
     });
-    return applyFeelingWorse(call, emergencyChain, directory, now);
+    return update;
   });
+  const { requestCount } = await readRequiredDocument(requestReference);
+  return { requestCount };
 }
 
-export async function cancelOwnCall(context: RequestContext, callKey: CallKey): Promise<void> {
+export async function cancelOwnCall(
+  context: RequestContext,
+  { seenRequestCount, ...callKey }: CallKey & { seenRequestCount: number },
+): Promise<void> {
   const patientSessionId = requirePatient(context);
-  await updateCall(context, callKey, ({ call, now }) => {
-    requireOwnCall(call, patientSessionId);
-    return { call: applyPatientCancel(call, now) };
+  await updateCall(context, callKey, ({ now, ...group }) => {
+    requireOwnCall(group.ownCall, patientSessionId);
+    return applyPatientCancel(group, seenRequestCount, now);
   });
 }
 
@@ -62,12 +72,20 @@ export async function withdrawCallRequest(
     const previousRequest = await transaction.get(reference);
     if (previousRequest === undefined) {
       const createdAt = context.getCurrentTime();
-      addCallRequest(transaction, reference, { callId: null, createdCall: false, createdAt });
+      addCallRequest(transaction, reference, {
+        callId: null,
+        createdCall: false,
+        requestCount: 0,
+        createdAt,
+      });
     }
     return previousRequest;
   });
   if (!request?.createdCall || request.callId === null) return;
-  await updateCall(context, { hospitalId, callId: request.callId }, ({ call, now }) => ({
-    call: canTransition('patient', call.status, 'cancelled') ? applyPatientCancel(call, now) : call,
-  }));
+  // The phone never saw this call, and its own later requests may have joined it.
+  await updateCall(context, { hospitalId, callId: request.callId }, ({ now, ...group }) =>
+    canTransition('patient', group.ownCall.status, 'cancelled')
+      ? applyPatientCancel(group, group.call.requestCount, now)
+      : { call: group.call },
+  );
 }

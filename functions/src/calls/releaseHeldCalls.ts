@@ -1,35 +1,42 @@
+import { closeVisit } from '../../../domain/calls/arrival';
+import { groupCalls } from '../../../domain/calls/callCards';
 import { returnToPool } from '../../../domain/calls/handOver';
-import type { CallStatus } from '../../../domain/model/call';
+import { isCallOpen, OPEN_STATUSES } from '../../../domain/calls/status';
+import type { Staff } from '../../../domain/model/staff';
+import type { PendingSend } from '../alerts/outbox';
 import { getHospitalCollections, readValidDocuments } from '../core/collections';
 import type { ServerDependencies } from '../core/dependencies';
-import { updateCall } from './updateCall';
-
-/** `received` covers a hand-over that the person has yet to accept. */
-const RELEASED_STATUSES: CallStatus[] = ['received', 'accepted', 'coming'];
+import type { OptimisticTransaction } from '../core/optimisticTransaction';
+import { writeDecision } from './updateCall';
 
 /**
- * Returns a person's calls to the pool: all of them, or those of `departmentIds`. Run it after the
- * change that makes the person unavailable. If it never runs, the arrival timeout returns the calls.
+ * Returns a person's calls to the pool, and closes those where they are with the patient: all of
+ * them, or those of `departmentIds`. `transaction` is the one that makes the person unavailable,
+ * so that no crash can separate the two. Pass the result to `deliverAlerts` after the commit.
  */
 export async function releaseHeldCalls(
+  transaction: OptimisticTransaction,
   dependencies: ServerDependencies,
-  {
-    hospitalId,
-    staffId,
-    departmentIds,
-  }: { hospitalId: string; staffId: string; departmentIds?: string[] },
-): Promise<void> {
+  { id: staffId, hospitalId }: Staff,
+  departmentIds?: string[],
+): Promise<PendingSend[]> {
   const { calls } = getHospitalCollections(dependencies.database, hospitalId);
   const heldCalls = await readValidDocuments(
-    calls.where('holderStaffId', '==', staffId).where('status', 'in', RELEASED_STATUSES),
+    calls.where('holderStaffId', '==', staffId).where('status', 'in', OPEN_STATUSES),
   );
-  const releases = heldCalls
-    .filter((call) => departmentIds?.includes(call.departmentId) ?? true)
+  const releases = groupCalls(heldCalls)
+    .filter((card) => departmentIds?.includes(card.departmentId) ?? true)
     .map(({ id: callId }) =>
-      updateCall(dependencies, { hospitalId, callId }, ({ call, directory, now }) => {
-        const isHeld = call.holderStaffId === staffId && RELEASED_STATUSES.includes(call.status);
-        return isHeld ? returnToPool(call, 'released', directory, now) : { call };
-      }),
+      writeDecision(
+        transaction,
+        dependencies,
+        { hospitalId, callId },
+        ({ call, directory, now }) => {
+          if (call.holderStaffId !== staffId || !isCallOpen(call)) return { call };
+          if (call.status === 'with_patient') return closeVisit(call, now);
+          return returnToPool(call, 'released', directory, now);
+        },
+      ),
     );
-  await Promise.all(releases);
+  return (await Promise.all(releases)).flat();
 }

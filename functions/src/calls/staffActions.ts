@@ -1,12 +1,19 @@
+import type { z } from 'zod';
 import type { CallUpdate } from '../../../domain/calls/callUpdate';
 import {
   applyAccept,
+  applyDecline,
   applyHandOver,
   applyStatusChange,
-  applyUrgentAccept,
 } from '../../../domain/calls/staffActions';
-import type { CallStatus } from '../../../domain/model/call';
-import { requireAccess, requireActingStaff, type StaffContext } from '../core/authorization';
+import { hasErrorCode } from '../../../domain/errors';
+import type { callSchemas } from '../../../domain/requests/calls';
+import {
+  requireAccess,
+  requireActingStaff,
+  requireStaff,
+  type StaffContext,
+} from '../core/authorization';
 import { readRequiredDocument } from '../core/collections';
 import type { RequestContext } from '../core/operations';
 import { updateCall, type DecisionInput } from './updateCall';
@@ -22,26 +29,45 @@ function updateAccessibleCall(
   });
 }
 
-function createAcceptHandler(apply: typeof applyAccept) {
-  return async (requestContext: RequestContext, { callId }: { callId: string }) => {
-    const context = await requireActingStaff(requestContext);
-    const { alertSettings } = await readRequiredDocument(context.collections.hospital);
-    await updateAccessibleCall(context, callId, ({ call, now }) => ({
-      call: apply(call, context.staff, alertSettings, now),
-    }));
-  };
+export async function acceptCall(
+  requestContext: RequestContext,
+  { callId }: { callId: string },
+): Promise<void> {
+  const context = await requireActingStaff(requestContext);
+  const { alertSettings: settings } = await readRequiredDocument(context.collections.hospital);
+  await updateAccessibleCall(context, callId, ({ call, directory, now }) =>
+    applyAccept(call, { staff: context.staff, settings }, directory, now),
+  );
 }
 
-export const acceptCall = createAcceptHandler(applyAccept);
-export const acceptUrgentAlert = createAcceptHandler(applyUrgentAccept);
+export async function declineCalls(
+  requestContext: RequestContext,
+  { declines }: z.output<typeof callSchemas.declineCalls>,
+): Promise<void> {
+  const context = await requireStaff(requestContext);
+  const updates = declines.map(({ callId, alertedAtMs }) =>
+    updateAccessibleCall(context, callId, ({ call, directory, now }) =>
+      applyDecline(
+        call,
+        { staff: context.staff, alertedAt: new Date(alertedAtMs) },
+        directory,
+        now,
+      ),
+    ).catch((error: unknown) => {
+      // A decline that was queued offline can outlive its call.
+      if (!hasErrorCode(error, 'not_found')) throw error;
+    }),
+  );
+  await Promise.all(updates);
+}
 
 export async function changeCallStatus(
   requestContext: RequestContext,
-  { callId, status }: { callId: string; status: CallStatus },
+  { callId, ...change }: z.output<typeof callSchemas.changeCallStatus>,
 ): Promise<void> {
   const context = await requireActingStaff(requestContext);
   await updateAccessibleCall(context, callId, ({ call, now }) => ({
-    call: applyStatusChange(call, context.staff, status, now),
+    call: applyStatusChange(call, { ...change, staff: context.staff }, now),
   }));
 }
 

@@ -1,7 +1,8 @@
 import { compact, uniq } from 'es-toolkit';
-import type { CallActor } from '../../../domain/calls/callUpdate';
 import { isCallUrgent } from '../../../domain/calls/status';
+import { isAutoClosed } from '../../../domain/calls/timeline';
 import type { Call } from '../../../domain/model/call';
+import type { CallActor } from '../../../domain/model/callEvent';
 import type { Staff } from '../../../domain/model/staff';
 import { enqueueAlert, type PendingSend } from '../alerts/outbox';
 import { addLogEntry, listChanges } from '../core/activityLog';
@@ -63,7 +64,7 @@ export async function recordStatusChange(
   ]);
   addLogEntry(transaction, collections, {
     id: getEntryId(call),
-    action: `call_${status}`,
+    action: isAutoClosed(call) ? 'call_auto_closed' : `call_${status}`,
     actor,
     targetId: call.id,
     targetLabel: call.roomLabel,
@@ -97,6 +98,8 @@ export async function handleCallWritten(
   after: Call | undefined,
 ): Promise<void> {
   if (after === undefined || !isForwardChange(before ?? null, after)) return;
+  // The rules allow no direct write to a group of calls, and the server logs it under one id.
+  if (after.groupCallIds.length > 1) return;
   const { logEntries } = getHospitalCollections(dependencies.database, after.hospitalId);
   await runOptimisticTransaction(dependencies.database, async (transaction) => {
     const existingEntry = await transaction.get(logEntries.doc(getEntryId(after)));

@@ -1,114 +1,142 @@
-import { isEqual, pickBy } from 'es-toolkit';
+import { compact, isEqual } from 'es-toolkit';
+import { FieldValue } from 'firebase-admin/firestore';
+import { sortByJoinOrder } from '../../../domain/calls/callCards';
+import { distributeWorkflow } from '../../../domain/calls/callGroup';
 import { finalizeCall, type CallUpdate } from '../../../domain/calls/callUpdate';
 import type { StaffDirectory } from '../../../domain/calls/staffDirectory';
-import type { Call, CallEvent } from '../../../domain/model/call';
-import type { LogChange } from '../../../domain/model/logEntry';
-import { deliverAlert, enqueueAlert, type PendingSend } from '../alerts/outbox';
-import { addLogEntry, listChanges } from '../core/activityLog';
+import { isCallOpen, OPEN_STATUSES } from '../../../domain/calls/status';
+import type { Call } from '../../../domain/model/call';
+import { deliverAlerts, enqueueAlert, type PendingSend } from '../alerts/outbox';
 import { getHospitalCollections, type HospitalCollections } from '../core/collections';
 import type { ServerDependencies } from '../core/dependencies';
 import {
   runOptimisticTransaction,
   type OptimisticTransaction,
 } from '../core/optimisticTransaction';
+import { logNewEvents } from './callLog';
 import { createStaffDirectory } from './staffDirectory';
 import { isForwardChange, recordStatusChange } from './statusLog';
 
-/** Bounds the document's size. The activity log keeps every event. */
-const MAX_EVENT_COUNT = 100;
+/** A call keeps this many of its first and of its last events, which bounds the document's size. */
+const KEPT_EVENT_COUNT = 100;
 
-function listEventChanges(event: CallEvent, before: Call | null, after: Call): LogChange[] {
-  if (event.kind === 'escalated') return listChanges({}, { step: after.escalationStep + 1 });
-  return listChanges(
-    { status: before?.status, holder: before?.holderName },
-    { status: after.status, holder: after.holderName },
-  );
+export interface CallGroup {
+  /** What a decision works on: the group's first open call, or `ownCall` if none is open. */
+  call: Call;
+  /** The call whose id was requested. */
+  ownCall: Call;
+  /** In the order in which they joined. */
+  openCalls: Call[];
 }
 
-function logNewEvents(
+export async function readCallGroup(
   transaction: OptimisticTransaction,
-  collections: HospitalCollections,
-  before: Call | null,
-  after: Call,
-): void {
-  for (const event of after.events.slice(before?.events.length ?? 0)) {
-    // An acceptance is a forward status change, which `recordStatusChange` logs.
-    if (event.kind === 'accepted') continue;
-    addLogEntry(transaction, collections, {
-      action: `call_${event.kind}`,
-      actor: event.staffId ? { id: event.staffId, displayName: event.staffName ?? '' } : null,
-      targetId: after.id,
-      targetLabel: after.roomLabel,
-      departmentId: after.departmentId,
-      changes: listEventChanges(event, before, after),
-      at: event.at,
-    });
-  }
+  { calls }: HospitalCollections,
+  callId: string,
+): Promise<CallGroup> {
+  const ownCall = await transaction.getRequired(calls.doc(callId));
+  const members = calls
+    .where('groupCallIds', 'array-contains', callId)
+    .where('status', 'in', OPEN_STATUSES);
+  const openCalls =
+    ownCall.groupCallIds.length === 1
+      ? [ownCall].filter(isCallOpen)
+      : sortByJoinOrder(await transaction.query(members));
+  return { call: openCalls[0] ?? ownCall, ownCall, openCalls };
 }
 
-/** Writes a decision: the call, its log entries and its alert. `before` is null for a new call. */
+function truncateEvents(call: Call): Call {
+  const { events } = call;
+  if (events.length <= 2 * KEPT_EVENT_COUNT) return call;
+  return {
+    ...call,
+    events: [...events.slice(0, KEPT_EVENT_COUNT), ...events.slice(-KEPT_EVENT_COUNT)],
+  };
+}
+
+/** Every field is written, because the parser may have converted a call of data format 1. */
+export function buildStoredCall(call: Call) {
+  return { ...truncateEvents(call), urgentPending: FieldValue.delete() };
+}
+
+/** Writes a decision: the group's calls, its log entries and its alerts. `group` is null if it is new. */
 export async function writeCallUpdate(
   transaction: OptimisticTransaction,
   dependencies: ServerDependencies,
-  before: Call | null,
+  group: CallGroup | null,
   update: CallUpdate,
-): Promise<PendingSend | null> {
+): Promise<PendingSend[]> {
   const call = finalizeCall(update);
-  const collections = getHospitalCollections(dependencies.database, call.hospitalId);
-  const reference = collections.calls.doc(call.id);
-  logNewEvents(transaction, collections, before, call);
-
-  if (before === null) {
-    transaction.create(reference, call);
-  } else {
-    const storedCall = { ...call, events: call.events.slice(-MAX_EVENT_COUNT) };
-    const changes = pickBy(storedCall, (value, field) => !isEqual(value, before[field]));
-    if (Object.keys(changes).length > 0) transaction.update(reference, changes);
+  const { hospitalId, departmentId } = call;
+  const collections = getHospitalCollections(dependencies.database, hospitalId);
+  const storedCalls = group === null ? [] : [...group.openCalls, group.call];
+  const newCalls = group?.openCalls.length
+    ? distributeWorkflow(call, group.openCalls, update.ownCall)
+    : [call];
+  for (const newCall of newCalls) {
+    const reference = collections.calls.doc(newCall.id);
+    const storedCall = storedCalls.find(({ id }) => id === newCall.id);
+    if (storedCall === undefined) transaction.create(reference, newCall);
+    else if (!isEqual(newCall, storedCall)) transaction.update(reference, buildStoredCall(newCall));
   }
 
+  const before = group?.call ?? null;
+  logNewEvents(transaction, collections, before, call);
   const cancellationSend = isForwardChange(before, call)
     ? await recordStatusChange(transaction, dependencies, call)
     : null;
-  if (update.alert === undefined) return cancellationSend;
-  const { kind, loud, recipients } = update.alert;
-  return enqueueAlert(transaction, dependencies, {
-    hospitalId: call.hospitalId,
-    departmentId: call.departmentId,
-    recipients,
-    payload: {
-      alertId: `${call.id}_${call.alertCount}`,
-      kind,
-      callId: call.id,
-      helpRequestId: null,
-      type: call.type,
-      loud,
-      roomLabel: call.roomLabel,
-    },
-  });
+  const alertSends = (update.alerts ?? []).map(({ kind, loud, recipients }, index) =>
+    enqueueAlert(transaction, dependencies, {
+      hospitalId,
+      departmentId,
+      recipients,
+      payload: {
+        alertId: `${call.id}_${update.call.alertCount + index + 1}`,
+        kind,
+        callId: call.id,
+        helpRequestId: null,
+        type: call.type,
+        loud,
+        roomLabel: call.roomLabel,
+      },
+    }),
+  );
+  return compact([cancellationSend, ...alertSends]);
 }
 
 export type CallKey = Record<'hospitalId' | 'callId', string>;
 
-export interface DecisionInput {
-  call: Call;
+export interface DecisionInput extends CallGroup {
   directory: StaffDirectory;
   now: Date;
   transaction: OptimisticTransaction;
 }
 
-/** Applies `decide` to the current call atomically, then delivers the resulting alert. */
-export async function updateCall(
+type Decide = (input: DecisionInput) => CallUpdate | Promise<CallUpdate>;
+
+/** Applies `decide` to the call's group as part of `transaction`. */
+export async function writeDecision(
+  transaction: OptimisticTransaction,
   dependencies: ServerDependencies,
   { hospitalId, callId }: CallKey,
-  decide: (input: DecisionInput) => CallUpdate | Promise<CallUpdate>,
-): Promise<void> {
+  decide: Decide,
+): Promise<PendingSend[]> {
   const collections = getHospitalCollections(dependencies.database, hospitalId);
-  const pendingSend = await runOptimisticTransaction(dependencies.database, async (transaction) => {
-    const call = await transaction.getRequired(collections.calls.doc(callId));
-    const now = dependencies.getCurrentTime();
-    const directory = createStaffDirectory(collections, call.departmentId, now);
-    const update = await decide({ call, directory, now, transaction });
-    return writeCallUpdate(transaction, dependencies, call, update);
-  });
-  await deliverAlert(dependencies, pendingSend);
+  const group = await readCallGroup(transaction, collections, callId);
+  const now = dependencies.getCurrentTime();
+  const directory = createStaffDirectory(collections, group.call.departmentId, now);
+  const update = await decide({ ...group, directory, now, transaction });
+  return writeCallUpdate(transaction, dependencies, group, update);
+}
+
+/** Applies `decide` to the call's group atomically, then delivers the resulting alerts. */
+export async function updateCall(
+  dependencies: ServerDependencies,
+  callKey: CallKey,
+  decide: Decide,
+): Promise<void> {
+  const pendingSends = await runOptimisticTransaction(dependencies.database, (transaction) =>
+    writeDecision(transaction, dependencies, callKey, decide),
+  );
+  await deliverAlerts(dependencies, pendingSends);
 }

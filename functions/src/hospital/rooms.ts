@@ -100,6 +100,10 @@ export async function updateRoom(
     );
     if (changes.length === 0) return;
     await requireUnusedLabel(context, fields, roomId);
+    // An open call would go on alerting the department that the room has left.
+    if (fields.departmentId !== room.departmentId) {
+      await requireNoOpenCalls(context.collections, 'roomId', roomId);
+    }
 
     transaction.update(rooms.doc(roomId), fields);
     logAction(transaction, context, {

@@ -1,4 +1,5 @@
 import type { Staff } from '../../../domain/model/staff';
+import { deliverAlerts } from '../alerts/outbox';
 import { releaseHeldCalls } from '../calls/releaseHeldCalls';
 import { readPersonalDevices } from '../calls/staffDirectory';
 import { addLogEntry } from '../core/activityLog';
@@ -49,9 +50,13 @@ export async function changeShift(
   { hospitalId, staffId, ...change }: ShiftChange,
 ): Promise<ShiftOutcome> {
   const reference = getHospitalCollections(dependencies.database, hospitalId).staff.doc(staffId);
-  const outcome = await runOptimisticTransaction(dependencies.database, async (transaction) =>
-    writeShiftChange(transaction, dependencies, await transaction.getRequired(reference), change),
-  );
-  if (!change.onShift) await releaseHeldCalls(dependencies, { hospitalId, staffId });
-  return outcome;
+  const result = await runOptimisticTransaction(dependencies.database, async (transaction) => {
+    const staff = await transaction.getRequired(reference);
+    return {
+      outcome: await writeShiftChange(transaction, dependencies, staff, change),
+      pendingSends: change.onShift ? [] : await releaseHeldCalls(transaction, dependencies, staff),
+    };
+  });
+  await deliverAlerts(dependencies, result.pendingSends);
+  return result.outcome;
 }

@@ -2,7 +2,7 @@ import { chunk, partition, uniqBy } from 'es-toolkit';
 import { shiftSchema, type Shift } from '../../../domain/model/shift';
 import type { Staff } from '../../../domain/model/staff';
 import { findRunningOccurrence, type Occurrence } from '../../../domain/shifts/occurrences';
-import { deliverAlert, enqueueAlert, type NewAlert } from '../alerts/outbox';
+import { deliverAlerts, enqueueAlert, type NewAlert } from '../alerts/outbox';
 import { releaseHeldCalls } from '../calls/releaseHeldCalls';
 import {
   getCollectionGroup,
@@ -45,43 +45,44 @@ async function applyDueBoundaries(
   const collections = getHospitalCollections(dependencies.database, hospitalId);
   const shiftCollection = getShiftCollection(collections);
 
-  const result = await runOptimisticTransaction(dependencies.database, async (transaction) => {
-    const [{ timeZone }, staff, allShifts] = await Promise.all([
-      readRequiredDocument(collections.hospital),
-      transaction.get(collections.staff.doc(staffId)),
-      transaction.query(shiftCollection.where('staffId', '==', staffId)),
-    ]);
-    const now = dependencies.getCurrentTime();
-    const getOccurrence = (shift: Shift) => findRunningOccurrence(shift, timeZone, now);
+  const pendingSends = await runOptimisticTransaction(
+    dependencies.database,
+    async (transaction) => {
+      const [{ timeZone }, staff, allShifts] = await Promise.all([
+        readRequiredDocument(collections.hospital),
+        transaction.get(collections.staff.doc(staffId)),
+        transaction.query(shiftCollection.where('staffId', '==', staffId)),
+      ]);
+      const now = dependencies.getCurrentTime();
+      const getOccurrence = (shift: Shift) => findRunningOccurrence(shift, timeZone, now);
 
-    const [shifts, formerDepartmentShifts] = partition(
-      allShifts,
-      (shift) => staff?.departmentIds.includes(shift.departmentId) ?? false,
-    );
-    for (const { id } of formerDepartmentShifts) transaction.delete(shiftCollection.doc(id));
+      const [shifts, formerDepartmentShifts] = partition(
+        allShifts,
+        (shift) => staff?.departmentIds.includes(shift.departmentId) ?? false,
+      );
+      for (const { id } of formerDepartmentShifts) transaction.delete(shiftCollection.doc(id));
 
-    const dueShifts = shifts.filter((shift) => shift.nextBoundaryAt <= now);
-    const advanceDueShifts = () =>
-      advanceBoundaries(transaction, collections, dueShifts, timeZone, now);
-    const startedOccurrence = dueShifts.map(getOccurrence).find(Boolean);
-    const hasEnded = dueShifts.length > 0 && !shifts.some(getOccurrence);
-    if (staff?.status !== 'active' || !(startedOccurrence || hasEnded)) {
-      advanceDueShifts();
-      return null;
-    }
+      const dueShifts = shifts.filter((shift) => shift.nextBoundaryAt <= now);
+      const advanceDueShifts = () =>
+        advanceBoundaries(transaction, collections, dueShifts, timeZone, now);
+      const startedOccurrence = dueShifts.map(getOccurrence).find(Boolean);
+      const hasEnded = dueShifts.length > 0 && !shifts.some(getOccurrence);
+      if (staff?.status !== 'active' || !(startedOccurrence || hasEnded)) {
+        advanceDueShifts();
+        return [];
+      }
 
-    // One commit with the boundaries, so it conflicts with a concurrent manual switch.
-    const change = { onShift: !hasEnded, actor: null };
-    const outcome = await writeShiftChange(transaction, dependencies, staff, change);
-    // The start stays due, so that someone who signs in late still goes on shift.
-    if (outcome !== 'notifications_required') advanceDueShifts();
-    const reminder =
-      startedOccurrence &&
-      enqueueAlert(transaction, dependencies, buildReminder(staff, startedOccurrence));
-    return { hasEnded, reminder };
-  });
-  if (result?.hasEnded) await releaseHeldCalls(dependencies, { hospitalId, staffId });
-  await deliverAlert(dependencies, result?.reminder ?? null);
+      // One commit with the boundaries, so it conflicts with a concurrent manual switch.
+      const change = { onShift: !hasEnded, actor: null };
+      const outcome = await writeShiftChange(transaction, dependencies, staff, change);
+      // The start stays due, so that someone who signs in late still goes on shift.
+      if (outcome !== 'notifications_required') advanceDueShifts();
+      return startedOccurrence
+        ? [enqueueAlert(transaction, dependencies, buildReminder(staff, startedOccurrence))]
+        : releaseHeldCalls(transaction, dependencies, staff);
+    },
+  );
+  await deliverAlerts(dependencies, pendingSends);
 }
 
 /** Applies every shift start and end that is due. One person's failure does not stop the others. */

@@ -4,6 +4,7 @@ import { RequestError } from '../../../domain/errors';
 import { isAdminRole } from '../../../domain/model/staff';
 import type { staffAdminSchemas } from '../../../domain/requests/accounts';
 import { addStaff, buildStaff, requireAvailableLogin } from '../accounts/initialDocuments';
+import { deliverAlerts } from '../alerts/outbox';
 import { releaseHeldCalls } from '../calls/releaseHeldCalls';
 import { readPersonalDevices } from '../calls/staffDirectory';
 import { listChanges, logAccountAction } from '../core/activityLog';
@@ -44,35 +45,32 @@ export async function updateStaff(
   context: StaffContext,
   { staffId, ...fields }: z.output<typeof staffAdminSchemas.updateStaff>,
 ): Promise<void> {
-  const { collections, hospitalId } = context;
+  const { collections } = context;
   const reference = collections.staff.doc(staffId);
   const assignment = await readRequiredAssignment(collections, fields);
   const isAdmin = fields.roleIds.some(isAdminRole);
 
-  const removedDepartmentIds = await runOptimisticTransaction(
-    context.database,
-    async (transaction) => {
-      const staff = await transaction.getRequired(reference);
-      if (staff.status === 'pending' || staff.status === 'rejected') {
-        throw new RequestError('conflict', `Staff member ${staffId} has status ${staff.status}`);
-      }
-      if (staff.isAdmin && !isAdmin) await requireAnotherAdmin(transaction, collections, staffId);
+  const pendingSends = await runOptimisticTransaction(context.database, async (transaction) => {
+    const staff = await transaction.getRequired(reference);
+    if (staff.status === 'pending' || staff.status === 'rejected') {
+      throw new RequestError('conflict', `Staff member ${staffId} has status ${staff.status}`);
+    }
+    if (staff.isAdmin && !isAdmin) await requireAnotherAdmin(transaction, collections, staffId);
 
-      const previousAssignment = await readAssignment(collections, staff);
-      const changes = listChanges(
-        { displayName: staff.displayName, ...describeAssignment(previousAssignment) },
-        { displayName: fields.displayName, ...describeAssignment(assignment) },
-      );
-      transaction.update(reference, { ...fields, isAdmin });
-      for (const { id } of await readPersonalDevices(collections, [staff])) {
-        transaction.update(collections.devices.doc(id), {
-          ownerDepartmentIds: fields.departmentIds,
-        });
-      }
-      if (changes.length > 0)
-        logAccountAction(transaction, context, 'staff_updated', staff, changes);
-      return difference(staff.departmentIds, fields.departmentIds);
-    },
-  );
-  await releaseHeldCalls(context, { hospitalId, staffId, departmentIds: removedDepartmentIds });
+    const previousAssignment = await readAssignment(collections, staff);
+    const changes = listChanges(
+      { displayName: staff.displayName, ...describeAssignment(previousAssignment) },
+      { displayName: fields.displayName, ...describeAssignment(assignment) },
+    );
+    transaction.update(reference, { ...fields, isAdmin });
+    for (const { id } of await readPersonalDevices(collections, [staff])) {
+      transaction.update(collections.devices.doc(id), {
+        ownerDepartmentIds: fields.departmentIds,
+      });
+    }
+    if (changes.length > 0) logAccountAction(transaction, context, 'staff_updated', staff, changes);
+    const removedDepartmentIds = difference(staff.departmentIds, fields.departmentIds);
+    return releaseHeldCalls(transaction, context, staff, removedDepartmentIds);
+  });
+  await deliverAlerts(context, pendingSends);
 }

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { RequestError } from '../../../domain/errors';
 import { isAdminRole, type Staff, type StaffStatus } from '../../../domain/model/staff';
 import type { staffAdminSchemas } from '../../../domain/requests/accounts';
+import { deliverAlerts } from '../alerts/outbox';
 import { releaseHeldCalls } from '../calls/releaseHeldCalls';
 import { listChanges, logAccountAction } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
@@ -58,12 +59,12 @@ export async function deactivateStaff(
   context: StaffContext,
   { staffId }: StaffIdInput,
 ): Promise<void> {
-  const { collections, hospitalId } = context;
+  const { collections } = context;
   const reference = collections.staff.doc(staffId);
 
-  await runOptimisticTransaction(context.database, async (transaction) => {
+  const pendingSends = await runOptimisticTransaction(context.database, async (transaction) => {
     const staff = await transaction.getRequired(reference);
-    if (staff.status === 'disabled') return;
+    if (staff.status === 'disabled') return [];
     requireStatus(staff, 'active');
     if (staff.isAdmin) await requireAnotherAdmin(transaction, collections, staffId);
     const update = { status: 'disabled', onShift: false } as const;
@@ -72,8 +73,9 @@ export async function deactivateStaff(
     transaction.update(reference, { ...update, pushTokens: [], signInVersion });
     for (const token of staff.pushTokens) transaction.delete(collections.devices.doc(token));
     logAccountAction(transaction, context, 'staff_deactivated', staff, listChanges(staff, update));
+    return releaseHeldCalls(transaction, context, staff);
   });
-  await releaseHeldCalls(context, { hospitalId, staffId });
+  await deliverAlerts(context, pendingSends);
   await revokeRefreshTokens(context, staffId);
 }
 

@@ -42,7 +42,9 @@ const CATEGORY_ICONS: Record<LogCategory, LogIcon> = {
 };
 
 export function getLogIcon({ action, changes }: LogEntry): LogIcon {
-  if (action === 'call_cancelled') return { icon: X, tone: 'neutral' };
+  if (action === 'call_cancelled' || action === 'call_caller_cancelled')
+    return { icon: X, tone: 'neutral' };
+  if (action === 'call_refused') return CATEGORY_ICONS.failedAlerts;
   if (action === 'call_sent' && changes[0]?.after === 'emergency')
     return CATEGORY_ICONS.urgentCalls;
   return CATEGORY_ICONS[getLogCategory(action)];

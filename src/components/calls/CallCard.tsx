@@ -2,7 +2,7 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { isCallEscalated, isCallUrgent, needsAcceptance } from '../../../domain/calls/status';
+import { isCallEscalated, isCallUrgent, isCallWaiting } from '../../../domain/calls/status';
 import type { Call } from '../../../domain/model/call';
 import { useUnreadMessageCount } from '../../hooks/chat/useUnreadMessageCount';
 import { useCallActions, type CallAction } from '../../hooks/useCallActions';
@@ -22,7 +22,7 @@ interface CallCardProps {
 }
 
 function getCardTone(call: Call) {
-  if (isCallUrgent(call)) return needsAcceptance(call) ? 'onGradient' : 'emergency';
+  if (isCallUrgent(call)) return isCallWaiting(call) ? 'onGradient' : 'emergency';
   return isCallEscalated(call) ? 'warning' : 'primary';
 }
 

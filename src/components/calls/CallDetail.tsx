@@ -1,7 +1,7 @@
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { isCallOpen } from '../../../domain/calls/status';
+import { isCallOpen, isUrgentAlertPending } from '../../../domain/calls/status';
 import { useCall } from '../../hooks/useCall';
 import { useOpenCalls } from '../../hooks/useOpenCalls';
 import { useMemberSession } from '../../hooks/useSession';
@@ -89,7 +89,7 @@ export function CallDetail({ callId, presentation, onClose }: CallDetailProps) {
       {!isPanel && <ConnectionBanner />}
       {call.status === 'resolved' && <Banner tone="success" message={t('callDetail.resolved')} />}
       {call.status === 'cancelled' && <Banner tone="neutral" message={t('callDetail.cancelled')} />}
-      {isOpen && call.urgentPending && (
+      {isUrgentAlertPending(call) && (
         <Banner tone="emergency" filled message={t('callDetail.urgentUnanswered')} />
       )}
       <CallSummary call={call} />

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Accessibility from 'lucide-react-native/icons/accessibility';
+import Droplet from 'lucide-react-native/icons/droplet';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Frown from 'lucide-react-native/icons/frown';
 import GlassWater from 'lucide-react-native/icons/glass-water';
@@ -14,6 +15,7 @@ export const REASON_ICONS = {
   toilet: Toilet,
   pain: Frown,
   help_moving: Accessibility,
+  drip: Droplet,
   other: Ellipsis,
 } satisfies Record<ReasonKey, LucideIcon>;
 

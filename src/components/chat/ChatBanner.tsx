@@ -4,7 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isCallOpen } from '../../../domain/calls/status';
+import { isCallOpen, isUrgentAlertPending } from '../../../domain/calls/status';
 import type { Call } from '../../../domain/model/call';
 import type { Chat, ChatParticipant } from '../../hooks/chat/useChat';
 import { Banner } from '../common/Banner';
@@ -32,7 +32,7 @@ function selectBanner(
     const action = { label: t('common.retry'), onPress: chat.reloadMessages };
     return { tone: 'emergency', message: t('chat.loadFailed'), action };
   }
-  if (participant.kind === 'patient' && call.urgentPending) {
+  if (participant.kind === 'patient' && isUrgentAlertPending(call)) {
     return { tone: 'emergency', message: t('chat.urgentSent') };
   }
   return null;

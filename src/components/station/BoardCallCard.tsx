@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isCallEscalated, isCallUrgent, needsAcceptance } from '../../../domain/calls/status';
+import { isCallEscalated, isCallUrgent, isCallWaiting } from '../../../domain/calls/status';
 import type { Call } from '../../../domain/model/call';
 import { useUnreadMessageCount } from '../../hooks/chat/useUnreadMessageCount';
 import { useCallActions } from '../../hooks/useCallActions';
@@ -18,7 +18,7 @@ interface BoardCallCardProps {
 }
 
 function getSurface(call: Call): BoardSurface {
-  if (isCallUrgent(call)) return needsAcceptance(call) ? 'emergency' : 'answeredEmergency';
+  if (isCallUrgent(call)) return isCallWaiting(call) ? 'emergency' : 'answeredEmergency';
   return isCallEscalated(call) ? 'escalated' : 'plain';
 }
 

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useStore } from 'zustand';
-import { isCallUrgent, needsAcceptance } from '../../../domain/calls/status';
+import { isCallUrgent, isCallWaiting } from '../../../domain/calls/status';
 import type { BoardFilters } from '../../../domain/station/boardFilters';
 import { getMember } from '../../services/session/sessionStore';
 import {
@@ -28,7 +28,7 @@ export function useBoard() {
   const connectionStatus = useConnectionStatus();
   const content = selectBoardContent(session, { calls, helpRequests }, filters);
   const newestAlarm =
-    content.visibleCalls.filter(isCallUrgent).filter(needsAcceptance).at(-1) ??
+    content.visibleCalls.filter(isCallUrgent).filter(isCallWaiting).at(-1) ??
     content.helpRequests.filter((request) => request.status === 'open').at(-1);
 
   return {

@@ -58,13 +58,10 @@ test('the holder writes their arrival to the call', async () => {
   );
 });
 
-test('resolving with an unanswered urgent alert goes through the server after a confirmation', async () => {
-  renderOwnCall({ status: 'with_patient', urgentPending: true });
+test('resolving a call of two phones goes through the server, with the count that was shown', async () => {
+  renderOwnCall({ status: 'with_patient', groupCallIds: ['call-1', 'call-2'], requestCount: 2 });
   await pressButton('Resolve');
-  await screen.findByText('Resolve the call from 204 B?');
-  expect(sendRequest).not.toHaveBeenCalled();
-  await pressButton('Resolve');
-  await expectOperation('changeCallStatus', { status: 'resolved' });
+  await expectOperation('changeCallStatus', { status: 'resolved', seenRequestCount: 2 });
 });
 
 test('declining the confirmation keeps the call', async () => {

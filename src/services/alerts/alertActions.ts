@@ -3,7 +3,7 @@ import type { RingingAlert } from '../../../domain/alerts/ringingAlerts';
 import { hasErrorCode, RequestError } from '../../../domain/errors';
 import { describeError } from '../../i18n/labels';
 import { i18n } from '../../i18n/language';
-import { acceptCall, writeHolderStatus } from '../calls/callActions';
+import { writeHolderStatus } from '../calls/callActions';
 import { answerHelpRequest } from '../calls/helpActions';
 import { deviceStore } from '../device/deviceRegistration';
 import { sendRequest } from '../firebase/requests';
@@ -26,13 +26,10 @@ const SETTLED_ERROR_CODES = [
 async function sendAcceptance({
   kind,
   requestId,
-  call,
-}: Pick<RingingAlert, 'kind' | 'requestId' | 'call'>): Promise<void> {
+}: Pick<RingingAlert, 'kind' | 'requestId'>): Promise<void> {
   if (kind === 'help') return answerHelpRequest(requestId);
   if (kind === 'arrival_reminder') return writeHolderStatus(requestId, 'with_patient');
-  if (call) return acceptCall(call);
-  // This operation also accepts a waiting call, so it is right whatever the call's state.
-  await sendRequest('handleCallRequest', 'acceptUrgentAlert', { callId: requestId });
+  await sendRequest('handleCallRequest', 'acceptCall', { callId: requestId });
 }
 
 /** Rejects if the server refuses or is unreachable. The alert then rings on unless it is settled. */
@@ -55,7 +52,7 @@ async function acceptFromNotification(link: NotificationLink): Promise<void> {
   const kind = link.screen === 'help' ? 'help' : (link.kind ?? 'call');
   try {
     // Nothing rings yet when the button has launched the app.
-    await (alert ? acceptAlert(alert) : sendAcceptance({ kind, requestId: link.id, call: null }));
+    await (alert ? acceptAlert(alert) : sendAcceptance({ kind, requestId: link.id }));
   } catch (error) {
     const content = { title: describeError(i18n.t, error), body: alert?.roomLabel ?? '', link };
     await enqueueNotificationTask(() =>

@@ -96,7 +96,7 @@ describe('on a locked phone', () => {
   it('accepts from a notification before the call has loaded', async () => {
     await respondToNotification({ action: 'accept', link: CALL_LINK });
 
-    expect(getRequestInputs('acceptUrgentAlert')).toEqual([{ callId: 'call-1' }]);
+    expect(getRequestInputs('acceptCall')).toEqual([{ callId: 'call-1' }]);
   });
 
   it('marks the arrival from a reminder that launched the app', async () => {

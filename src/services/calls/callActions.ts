@@ -1,5 +1,5 @@
-import { canTransition, isCallWaiting, STATUS_TIME_FIELDS } from '../../../domain/calls/status';
-import { hasErrorCode, RequestError } from '../../../domain/errors';
+import { canTransition, STATUS_TIME_FIELDS } from '../../../domain/calls/status';
+import { hasErrorCode } from '../../../domain/errors';
 import type { Call } from '../../../domain/model/call';
 import type { OperationInput } from '../../../domain/requests/endpoints';
 import { updateDocument } from '../firebase/database';
@@ -10,16 +10,28 @@ import { sendRequestAsStaff } from '../session/staffRequests';
 
 type StaffStatusChange = OperationInput<'handleCallRequest', 'changeCallStatus'>['status'];
 
-/** Accepts the call, or its urgent alert if somebody already holds the call. */
-export async function acceptCall(
-  call: Pick<Call, 'id' | 'status' | 'urgentPending'>,
-): Promise<void> {
-  const operation = call.urgentPending && !isCallWaiting(call) ? 'acceptUrgentAlert' : 'acceptCall';
-  await sendRequestAsStaff('handleCallRequest', operation, { callId: call.id });
+export async function acceptCall(call: Pick<Call, 'id'>): Promise<void> {
+  await sendRequestAsStaff('handleCallRequest', 'acceptCall', { callId: call.id });
 }
 
-/** The signed-in holder's own write, which the rules check against the stored call. */
-export async function writeHolderStatus(callId: string, status: StaffStatusChange): Promise<void> {
+async function requestStatusChange(
+  callId: string,
+  status: StaffStatusChange,
+  seenRequestCount: number,
+): Promise<void> {
+  const input = { callId, status, seenRequestCount };
+  await sendRequestAsStaff('handleCallRequest', 'changeCallStatus', input);
+}
+
+/**
+ * The signed-in holder's own write, which the rules check against the stored call. After a
+ * refusal the server decides, because it can change a group and can name what is wrong.
+ */
+export async function writeHolderStatus(
+  callId: string,
+  status: StaffStatusChange,
+  seenRequestCount = 1,
+): Promise<void> {
   const { hospital, staff } = getStaffSession();
   try {
     await updateDocument<Call>(getHospitalPath(hospital.id, 'calls', callId), {
@@ -27,22 +39,23 @@ export async function writeHolderStatus(callId: string, status: StaffStatusChang
       statusActorId: staff.id,
       statusChangedAt: SERVER_TIME,
       [STATUS_TIME_FIELDS[status]]: SERVER_TIME,
+      // The rules refuse a count that differs from the stored one.
+      ...(status === 'resolved' && { requestCount: seenRequestCount }),
     });
   } catch (error) {
     if (!hasErrorCode(error, 'forbidden')) throw error;
-    throw new RequestError('call_changed', `Call ${callId} can no longer move to ${status}`);
+    await requestStatusChange(callId, status, seenRequestCount);
   }
 }
 
-export async function changeCallStatus(call: Call, status: StaffStatusChange): Promise<void> {
+/** `call` is what the user saw. A Resolve or Cancel fails if the patient has sent more since. */
+export function changeCallStatus(call: Call, status: StaffStatusChange): Promise<void> {
   const session = getMemberSession();
   const isHolder = session.status === 'staff' && session.staff.id === call.holderStaffId;
-  const closesUrgentAlert = call.urgentPending && status === 'resolved';
-  if (isHolder && canTransition('holder', call.status, status) && !closesUrgentAlert) {
-    await writeHolderStatus(call.id, status);
-  } else {
-    await sendRequestAsStaff('handleCallRequest', 'changeCallStatus', { callId: call.id, status });
-  }
+  const canWriteDirectly =
+    isHolder && call.groupCallIds.length === 1 && canTransition('holder', call.status, status);
+  const changeStatus = canWriteDirectly ? writeHolderStatus : requestStatusChange;
+  return changeStatus(call.id, status, call.requestCount);
 }
 
 /** A null `colleagueId` returns the call to the pool. */

@@ -1,4 +1,4 @@
-import { isCallOpen } from '../../../domain/calls/status';
+import { isCallOpen, isUrgentAlertPending } from '../../../domain/calls/status';
 import { URGENT_COOLDOWN_SECONDS } from '../../../domain/limits';
 import type { Call } from '../../../domain/model/call';
 import type { StoredRoomState } from './roomStorage';
@@ -180,7 +180,7 @@ export function applyCallSnapshot(state: RoomState, call: Call, serverNowMs: num
       status: call.status,
       nurseName: isWaiting ? null : call.holderName,
       isReassigning: isWaiting && call.events.some(({ kind }) => kind === 'accepted'),
-      isUrgentPending: call.urgentPending,
+      isUrgentPending: isUrgentAlertPending(call),
       createdAtMs: call.createdAt.getTime(),
       urgentAvailableAtMs: Math.max(activeCall.urgentAvailableAtMs, cooldownEndMs),
     },

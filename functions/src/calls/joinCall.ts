@@ -1,0 +1,51 @@
+import { sortBy } from 'es-toolkit';
+import { OPEN_STATUSES } from '../../../domain/calls/status';
+import type { Call } from '../../../domain/model/call';
+import type { Language } from '../../../domain/languages';
+import type { Room } from '../../../domain/model/hospital';
+import { getChatCollections } from '../chat/chatCollections';
+import { buildContentFields } from '../chat/messageContent';
+import { readValidDocuments, type HospitalCollections } from '../core/collections';
+import type { OptimisticTransaction } from '../core/optimisticTransaction';
+import { readCallGroup, type CallGroup } from './updateCall';
+
+/**
+ * The group that a request from `room` joins. A room has one, except in data format 1, where each
+ * phone's call stands alone. Then the phone's own call comes first, and otherwise the oldest.
+ */
+export async function findOpenGroup(
+  transaction: OptimisticTransaction,
+  collections: HospitalCollections,
+  room: Room,
+  patientSessionId: string,
+): Promise<CallGroup | null> {
+  const openCalls = await readValidDocuments(
+    collections.calls.where('roomId', '==', room.id).where('status', 'in', OPEN_STATUSES),
+  );
+  const call =
+    openCalls.find((openCall) => openCall.patientSessionId === patientSessionId) ??
+    sortBy(openCalls, ['createdAt']).find(({ departmentId }) => departmentId === room.departmentId);
+  if (call === undefined) return null;
+  const group = await readCallGroup(transaction, collections, call.id);
+  return group.openCalls.length > 0 ? group : null;
+}
+
+/** A further text is also a chat message, which keeps it and lets each reader translate it. */
+export async function addReasonMessage(
+  transaction: OptimisticTransaction,
+  { calls }: HospitalCollections,
+  { id: callId, hospitalId }: Call,
+  { messageId, text, lang, at }: { messageId: string; text: string; lang: Language; at: Date },
+): Promise<void> {
+  const content = { kind: 'text', text } as const;
+  transaction.create(getChatCollections(calls.doc(callId)).messages.doc(messageId), {
+    ...(await buildContentFields({ hospitalId, callId, messageId, lang, content })),
+    id: messageId,
+    callId,
+    senderKind: 'patient',
+    staffId: null,
+    staffName: null,
+    translations: {},
+    createdAt: at,
+  });
+}
