@@ -1,6 +1,7 @@
 import type { AccountErrorCode } from './requests/accounts';
 import type { CallErrorCode } from './requests/calls';
 import type { ChatErrorCode } from './requests/chat';
+import type { HelpErrorCode } from './requests/help';
 import type { HospitalErrorCode } from './requests/hospital';
 import type { SharedPostErrorCode } from './requests/sharedPosts';
 
@@ -23,6 +24,7 @@ export type ErrorCode =
   | AccountErrorCode
   | CallErrorCode
   | ChatErrorCode
+  | HelpErrorCode
   | HospitalErrorCode
   | SharedPostErrorCode;
 

@@ -1,5 +1,6 @@
 import { hasLoudStep } from '../calls/chainProgress';
 import { isCallWaiting } from '../calls/status';
+import { isHelpRequestRinging } from '../help/helpState';
 import type { Call } from '../model/call';
 import type { HelpRequest } from '../model/helpRequest';
 import { deriveRingingAlerts, type AlertInput, type RingingAlert } from './ringingAlerts';
@@ -41,10 +42,10 @@ function listBoardEntries(board: BoardInput, staffId: string | null) {
       call.holderStaffId !== staffId && board.visibleCalls.some(({ id }) => id === call.id),
   }));
   const helpEntries = board.helpRequests
-    .filter(({ status, fromStaffId }) => status === 'open' && fromStaffId !== staffId)
+    .filter((request) => isHelpRequestRinging(request, staffId))
     .map(({ id, level }) => ({
       id,
-      snoozeKey: id,
+      snoozeKey: `${id}:${level}`,
       sound: getAlertSound(level, false),
       replacesAlert: true,
     }));

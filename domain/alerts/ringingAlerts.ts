@@ -1,4 +1,5 @@
 import { isAwaitingArrival, isCallWaiting } from '../calls/status';
+import { isHelpRequestRinging } from '../help/helpState';
 import type { Alert, AlertKind } from '../model/alert';
 import type { Call } from '../model/call';
 import type { HelpRequest } from '../model/helpRequest';
@@ -90,8 +91,11 @@ function toRingingAlert(alert: ReceivedAlert, input: AlertInput): RingingAlert |
 
   const helpRequest = input.helpRequests.find(({ id }) => id === requestId);
   if (helpRequest) {
-    if (helpRequest.status !== 'open') return null;
-    return { ...fromPayload, helpRequest, startedAt: helpRequest.createdAt };
+    if (!isHelpRequestRinging(helpRequest, input.staffId)) return null;
+    // The level can be raised, and the bed picked, after the alert was sent.
+    const { level: type, roomLabel, createdAt: startedAt } = helpRequest;
+    const sound = getAlertSound(type, alert.loud);
+    return { ...fromPayload, helpRequest, type, sound, roomLabel, startedAt };
   }
 
   const call = input.openCalls.find(({ id }) => id === requestId);

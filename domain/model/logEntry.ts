@@ -23,7 +23,15 @@ export const LOG_ACTIONS = {
     'call_returned_to_pool',
     'call_released',
   ],
-  help: ['help_requested', 'help_answered', 'help_closed'],
+  help: [
+    'help_requested',
+    'help_identified',
+    'help_located',
+    'help_answered',
+    'help_declined',
+    'help_enough',
+    'help_closed',
+  ],
   failedAlerts: ['alert_send_failed'],
   shifts: ['shift_started', 'shift_ended', 'schedule_updated'],
   joining: [

@@ -2,11 +2,10 @@ import { z } from 'zod';
 import { normalizeCode } from '../codes';
 import { emptyInputSchema, idempotencyKeySchema, idSchema, languageSchema } from '../fields';
 import type { Language } from '../languages';
-import { MAX_REASON_LENGTH, MAX_ROOM_LABEL_LENGTH } from '../limits';
+import { MAX_REASON_LENGTH } from '../limits';
 import { REASON_KEYS } from '../model/call';
 import { CHAIN_TYPES } from '../model/chain';
 import { DEVICE_PLATFORMS } from '../model/device';
-import { HELP_LEVELS } from '../model/helpRequest';
 
 /** A malformed code passes here so that it gets `room_not_found`, like any other wrong code. */
 const roomCodeSchema = z.string().max(64).overwrite(normalizeCode);
@@ -14,7 +13,6 @@ const patientCallSchema = z.strictObject({ hospitalId: idSchema, callId: idSchem
 /** The call's `requestCount` that the caller saw. Without it, they saw only the first request. */
 const seenRequestCountSchema = z.int().min(1).default(1);
 const staffCallSchema = z.strictObject({ callId: idSchema });
-const helpRequestIdSchema = z.strictObject({ helpRequestId: idSchema });
 
 export const callSchemas = {
   // Without sign-in.
@@ -48,15 +46,6 @@ export const callSchemas = {
   }),
   /** A null `colleagueId` returns the call to the pool. */
   handOverCall: staffCallSchema.extend({ colleagueId: idSchema.nullable() }),
-  requestHelp: z.strictObject({
-    idempotencyKey: idempotencyKeySchema,
-    level: z.enum(HELP_LEVELS),
-    departmentId: idSchema,
-    callId: idSchema.nullable(),
-    location: z.string().trim().max(MAX_ROOM_LABEL_LENGTH).nullable(),
-  }),
-  answerHelpRequest: helpRequestIdSchema,
-  closeHelpRequest: helpRequestIdSchema,
 
   // A board, with no PIN.
   dismissRefusedCall: z.strictObject({ refusedCallId: idSchema, refusedAtMs: z.int().min(0) }),
@@ -99,7 +88,6 @@ export interface CallResults {
   /** The phone's new call, or its open call in that room, which the request has joined. */
   createCall: { hospitalId: string; callId: string; createdAtMs: number; requestCount: number };
   reportFeelingWorse: { requestCount: number };
-  requestHelp: { helpRequestId: string };
   registerDevice: { token: string };
 }
 
@@ -110,11 +98,8 @@ export type CallErrorCode =
   | 'urgent_cooldown'
   /** With `name`. */
   | 'already_accepted'
-  /** With `name`. */
-  | 'already_answered'
   | 'call_closed'
   | 'call_changed'
   | 'request_unseen'
   | 'colleague_unavailable'
-  | 'no_help_recipient'
   | 'notifications_required';

@@ -7,6 +7,7 @@ import type {
 } from './accounts';
 import type { CallResults, callSchemas } from './calls';
 import type { ChatResults, chatSchemas, TranslationResults, translationSchemas } from './chat';
+import type { HelpResults, helpSchemas } from './help';
 import type { HospitalResults, hospitalSchemas } from './hospital';
 import type { NoticeResults, noticeSchemas } from './notices';
 import type { SharedPostResults, sharedPostSchemas } from './sharedPosts';
@@ -21,6 +22,7 @@ type Contracts<Schemas, Results> = {
 /** The callable functions and the operations that each dispatches. */
 export interface Endpoints {
   handleCallRequest: Contracts<typeof callSchemas, CallResults> &
+    Contracts<typeof helpSchemas, HelpResults> &
     Contracts<typeof chatSchemas, ChatResults>;
   handleAccountRequest: Contracts<typeof accountSchemas, AccountResults> &
     Contracts<typeof sharedPostSchemas, SharedPostResults> &

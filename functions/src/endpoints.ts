@@ -8,6 +8,7 @@ import { chatOperations } from './chat/operations';
 import { requireAdmin, type StaffContext } from './core/authorization';
 import type { ServerDependencies } from './core/dependencies';
 import { parseInput, type Caller, type Operation, type RequestContext } from './core/operations';
+import { helpOperations } from './help/operations';
 import { hospitalOperations } from './hospital/operations';
 import { noticeOperations } from './notices/operations';
 import { sharedPostOperations } from './sharedPosts/operations';
@@ -25,7 +26,7 @@ function restrictToAdmins(operations: Record<string, Operation<StaffContext>>): 
 
 /** Few functions with many operations each: every deployed function has its own cold start. */
 export const ENDPOINTS: Record<EndpointName, OperationTable> = {
-  handleCallRequest: { ...callOperations, ...chatOperations },
+  handleCallRequest: { ...callOperations, ...helpOperations, ...chatOperations },
   handleAccountRequest: { ...accountOperations, ...sharedPostOperations, ...noticeOperations },
   handleAdminRequest: restrictToAdmins({ ...hospitalOperations, ...staffAdminOperations }),
   handleTranslationRequest: translationOperations,

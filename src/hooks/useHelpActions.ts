@@ -1,62 +1,117 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { HelpLevel, HelpRequest } from '../../domain/model/helpRequest';
-import { requestConfirmation } from '../services/feedback/confirmation';
+import { useStore } from 'zustand';
+import { isHelpRequestRinging, isParticipant, isSender } from '../../domain/help/helpState';
+import type { HelpRequest } from '../../domain/model/helpRequest';
+import {
+  answerHelpRequest,
+  closeHelpRequest,
+  declineHelpRequest,
+  identifyHelpSender,
+  reportEnoughHelp,
+} from '../services/calls/helpActions';
+import { sendHelpDraft, type HelpDraft } from '../services/calls/helpSheet';
+import { buildHelpRequestRef } from '../services/calls/openCallQueries';
+import { openCallsStore } from '../services/calls/openCallsStore';
+import { requestConfirmation, type ConfirmationOptions } from '../services/feedback/confirmation';
 import { runWithErrorToast } from '../services/feedback/runWithErrorToast';
-import { showToast } from '../services/feedback/toast';
-import { answerHelpRequest, closeHelpRequest, requestHelp } from '../services/calls/helpActions';
-import { createIdempotencyKeyCache } from '../services/idempotencyKeys';
-import { useOwnStaffId } from './useSession';
+import { getMember, getMemberSession } from '../services/session/sessionStore';
+import { openLink } from './navigation/openLink';
+import { useLiveDocument, type LiveData } from './useLiveData';
+import { useMemberSession } from './useSession';
 
-/** A later tap is a new request, even if the outcome of the first was never learned. */
-const RETRY_WINDOW_MS = 60_000;
-
-interface HelpOrigin {
-  departmentId: string;
-  callId: string | null;
-  location: string | null;
+export function openHelpRequest(id: string): void {
+  openLink({ screen: 'help', id });
 }
 
-/** The returned function resolves to whether the server accepted the request. */
-export function useSendHelpRequest(): (level: HelpLevel, origin: HelpOrigin) => Promise<boolean> {
-  const { t } = useTranslation();
-  // Repeating a request whose outcome is unknown reuses its key, so it cannot be created twice.
-  const [keyCache] = useState(() => createIdempotencyKeyCache(RETRY_WINDOW_MS));
-
-  return async (level, origin) => {
-    const input = { ...origin, level };
-    const isSent = await runWithErrorToast(() => requestHelp(keyCache.addKey(input)));
-    if (isSent) {
-      keyCache.deleteKey(input);
-      showToast(t('help.sent'));
-    }
-    return isSent;
-  };
+/** At a shared post, "Who are you?" follows a Critical request that is already ringing. */
+export async function sendAndOpenHelpRequest(draft: HelpDraft): Promise<void> {
+  const helpRequestId = await sendHelpDraft(draft);
+  if (helpRequestId === null) return;
+  openHelpRequest(helpRequestId);
+  if (draft.level === 'critical_all' && getMemberSession().status === 'sharedPost') {
+    void runWithErrorToast(() => identifyHelpSender(helpRequestId));
+  }
 }
 
+/** An active request comes from the list, at once and also offline. Its own listener shows its end. */
+export function useHelpRequest(helpRequestId: string): LiveData<HelpRequest | null> {
+  const { hospital } = useMemberSession();
+  const listedRequest = useStore(openCallsStore, ({ helpRequests }) =>
+    helpRequests.find(({ id }) => id === helpRequestId),
+  );
+  const liveRequest = useLiveDocument(buildHelpRequestRef(hospital.id, helpRequestId));
+  return listedRequest
+    ? { status: 'ready', data: listedRequest, retry: liveRequest.retry }
+    : liveRequest;
+}
+
+async function runIfConfirmed(options: ConfirmationOptions, action: () => Promise<void>) {
+  if (await requestConfirmation({ ...options, destructive: true })) await runWithErrorToast(action);
+}
+
+/** Each action is a button's props, or null if this member cannot take it now. */
 export function useHelpRequestActions(request: HelpRequest) {
   const { t } = useTranslation();
-  const ownStaffId = useOwnStaffId();
-  const isSender = request.fromStaffId === ownStaffId;
+  const session = useMemberSession();
+  const { id, level, status, responders } = request;
+  const memberId = getMember(session).id;
+  // A shared post learns who is acting only from the PIN prompt, so it offers every action.
+  const isSharedPost = session.status === 'sharedPost';
+  const isInvolved = isParticipant(request, memberId);
+  const isCritical = level === 'critical_all';
+  const takesAnswers = status === 'open' || (status === 'answered' && isCritical);
 
-  async function closeRequest(): Promise<void> {
-    const isConfirmed =
-      request.status === 'answered' ||
-      (await requestConfirmation({
-        title: t('help.withdrawTitle'),
-        message: t('help.withdrawMessage'),
-        confirmLabel: t('help.withdraw'),
-        cancelLabel: t('help.keep'),
-        destructive: true,
-      }));
-    if (isConfirmed) await runWithErrorToast(() => closeHelpRequest(request.id));
+  async function answerRequest() {
+    const isAnswered = await runWithErrorToast(() => answerHelpRequest(id));
+    if (isAnswered && !isSharedPost) openHelpRequest(id);
+  }
+
+  function getEndAction() {
+    if (status === 'closed' || !(isInvolved || isSharedPost)) return null;
+    if (status === 'answered') {
+      return {
+        label: t('common.done'),
+        onPress: () => runWithErrorToast(() => closeHelpRequest(id)),
+      };
+    }
+    if (isCritical && responders.length > 0) {
+      const question = {
+        title: t('help.enoughTitle'),
+        message: t('help.enoughMessage'),
+        confirmLabel: t('help.enough'),
+        cancelLabel: t('help.keepRinging'),
+      };
+      return {
+        label: t('help.enough'),
+        onPress: () => runIfConfirmed(question, () => reportEnoughHelp(id)),
+      };
+    }
+    if (!isSharedPost && !isSender(request, memberId)) return null;
+    const question = {
+      title: t('help.withdrawTitle'),
+      message: t('help.withdrawMessage'),
+      confirmLabel: t('help.withdraw'),
+      cancelLabel: t('help.keep'),
+    };
+    return {
+      label: t('help.withdraw'),
+      onPress: () => runIfConfirmed(question, () => closeHelpRequest(id)),
+    };
   }
 
   return {
-    canAnswer: request.status === 'open' && !isSender,
-    // A shared post learns who is acting only from the PIN prompt.
-    canClose: ownStaffId === null || isSender || request.answeredBy === ownStaffId,
-    answerRequest: () => runWithErrorToast(() => answerHelpRequest(request.id)),
-    closeRequest,
+    answerAction:
+      takesAnswers && (isSharedPost || !isInvolved)
+        ? { label: t('call.action.answerHelp'), onPress: answerRequest }
+        : null,
+    declineAction:
+      !isSharedPost && isHelpRequestRinging(request, memberId)
+        ? {
+            label: t('call.action.cannotGo'),
+            onPress: () => runWithErrorToast(() => declineHelpRequest(id)),
+          }
+        : null,
+    endAction: getEndAction(),
+    canPickBed: isInvolved && status !== 'closed',
   };
 }

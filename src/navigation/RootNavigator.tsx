@@ -9,7 +9,10 @@ import { Button } from '../components/common/Button';
 import { ErrorState } from '../components/common/ErrorState';
 import { LoadingState } from '../components/common/LoadingState';
 import { ScreenLayout } from '../components/common/ScreenLayout';
+import { HelpButton } from '../components/help/HelpButton';
+import { HelpSheetHost } from '../components/help/HelpSheetHost';
 import { SharedPostHost } from '../components/station/SharedPostHost';
+import { HeaderActionContext } from '../context/HeaderActionContext';
 import { MemberSessionContext } from '../context/MemberSessionContext';
 import { useSession } from '../hooks/useSession';
 import { useSessionStart } from '../hooks/useSessionStart';
@@ -22,6 +25,7 @@ import { filterBySession, STACK_SCREENS } from './screens';
 import { useLinkingOptions } from './useLinkingOptions';
 
 const Stack = createStackNavigator();
+const HELP_BUTTON = <HelpButton />;
 
 function createNavigationTheme({ isDark, colors }: AppTheme): Theme {
   const { background, card, text, border } = colors;
@@ -73,21 +77,24 @@ export function RootNavigator() {
           direction={isRightToLeft(language) ? 'rtl' : 'ltr'}
           documentTitle={{ formatter: () => t('common.appName') }}
         >
-          <Stack.Navigator
-            screenOptions={{
-              headerShown: false,
-              cardStyle: styles.fill,
-              ...((isMotionReduced || !isPhone) && { animation: 'none' }),
-            }}
-            screenLayout={({ children }) => <ScreenFocusProvider>{children}</ScreenFocusProvider>}
-          >
-            {memberSession && <Stack.Screen name="Main" component={MainTabs} />}
-            {filterBySession(STACK_SCREENS, session).map(({ name, component }) => (
-              <Stack.Screen key={name} name={name} component={component} />
-            ))}
-          </Stack.Navigator>
-          {session.status === 'staff' && <AlertHost />}
-          {session.status === 'sharedPost' && <SharedPostHost />}
+          <HeaderActionContext value={memberSession && HELP_BUTTON}>
+            <Stack.Navigator
+              screenOptions={{
+                headerShown: false,
+                cardStyle: styles.fill,
+                ...((isMotionReduced || !isPhone) && { animation: 'none' }),
+              }}
+              screenLayout={({ children }) => <ScreenFocusProvider>{children}</ScreenFocusProvider>}
+            >
+              {memberSession && <Stack.Screen name="Main" component={MainTabs} />}
+              {filterBySession(STACK_SCREENS, session).map(({ name, component }) => (
+                <Stack.Screen key={name} name={name} component={component} />
+              ))}
+            </Stack.Navigator>
+            {session.status === 'staff' && <AlertHost />}
+            {session.status === 'sharedPost' && <SharedPostHost />}
+          </HeaderActionContext>
+          {memberSession && <HelpSheetHost />}
         </NavigationContainer>
       </MemberSessionContext>
     </GestureHandlerRootView>

@@ -21,6 +21,7 @@ import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { CallDetailScreen } from '../screens/calls/CallDetailScreen';
 import { MyCallsScreen } from '../screens/calls/MyCallsScreen';
 import { CallChatScreen } from '../screens/chat/CallChatScreen';
+import { HelpRequestScreen } from '../screens/help/HelpRequestScreen';
 import { HelpScreen } from '../screens/help/HelpScreen';
 import { NoticesScreen } from '../screens/notices/NoticesScreen';
 import { EnterRoomCodeScreen } from '../screens/patient/EnterRoomCodeScreen';
@@ -96,6 +97,11 @@ const SCREENS: Record<Exclude<keyof RootRoutes, 'Main'> | TabName, ScreenEntry> 
 
   Calls: { component: MyCallsScreen, path: 'calls', audiences: ['staff'] },
   Help: { component: HelpScreen, path: 'help', audiences: ['staff'] },
+  HelpRequest: {
+    component: HelpRequestScreen,
+    path: 'help/:helpRequestId',
+    audiences: ['staff', 'sharedPost'],
+  },
   CallDetail: {
     component: CallDetailScreen,
     path: 'calls/:callId',

@@ -89,12 +89,17 @@ describe('callers without the right', () => {
     expect(await listAcceptedOperations(['admin'], async (s) => s.callers.staff)).toEqual([]);
   });
 
-  test('a shared post without a PIN can only acknowledge calls and dismiss a refusal', async () => {
+  test('a shared post without a PIN can only send Critical, list beds, acknowledge calls and dismiss a refusal', async () => {
     const operations = await listAcceptedOperations(
       ['staff', 'admin'],
       async ({ callers }) => callers.sharedPost,
     );
-    expect(operations).toEqual(['dismissRefusedCall', 'acknowledgeCalls']);
+    expect(operations.sort()).toEqual([
+      'acknowledgeCalls',
+      'dismissRefusedCall',
+      'listBeds',
+      'requestHelp',
+    ]);
   });
 
   test.each(['disabled', 'pending', 'rejected'] as const)(

@@ -29,7 +29,10 @@ export async function createSampleHospital(server: TestServer) {
   const { id: hospitalId, code: hospitalCode } = hospital.document;
   const { id: staffId, login, token } = nurse;
   const { id: callId } = await hospital.addCall({ patientSessionId: patient.uid, text: 'Water' });
-  const { id: helpRequestId } = await hospital.addHelpRequest({ fromStaffId: staffId });
+  const { id: helpRequestId } = await hospital.addHelpRequest({
+    fromStaffId: staffId,
+    level: 'critical_all',
+  });
   const { id: refusedCallId, refusedAt } = await hospital.addRefusedCall();
   const colleagueRequest = await hospital.addHelpRequest({ fromStaffId: admin.id });
 
@@ -76,6 +79,11 @@ export async function createSampleHospital(server: TestServer) {
     handOverCall: ['staff', { callId, colleagueId: admin.id }],
     requestHelp: ['staff', { idempotencyKey, level: 'critical_all', departmentId, callId, location: 'Hall' }],
     answerHelpRequest: ['staff', { helpRequestId: colleagueRequest.id }],
+    declineHelpRequest: ['staff', { helpRequestId: colleagueRequest.id }],
+    reportEnoughHelp: ['staff', { helpRequestId }],
+    identifyHelpSender: ['staff', { helpRequestId }],
+    setHelpLocation: ['staff', { helpRequestId, departmentId, location: 'Hall' }],
+    listBeds: ['staff', { departmentId }],
     closeHelpRequest: ['staff', { helpRequestId }],
     dismissRefusedCall: ['staff', { refusedCallId, refusedAtMs: refusedAt.getTime() }],
     acknowledgeCalls: ['staff', { callIds: [callId] }],

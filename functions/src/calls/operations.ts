@@ -4,7 +4,6 @@ import { registerDevice, sendTestAlert, unregisterDevice } from '../alerts/devic
 import { defineOperations } from '../core/operations';
 import { setShift } from '../shifts/setShift';
 import { createCall } from './createCall';
-import { answerHelpRequest, closeHelpRequest, requestHelp } from './helpRequests';
 import { cancelOwnCall, reportFeelingWorse, withdrawCallRequest } from './patientActions';
 import { dismissRefusedCall } from './refusedCalls';
 import { createPatientToken, getRoom } from './rooms';
@@ -24,9 +23,6 @@ export const callOperations = defineOperations<typeof callSchemas, CallResults>(
   dismissRefusedCall,
   changeCallStatus,
   handOverCall,
-  requestHelp,
-  answerHelpRequest,
-  closeHelpRequest,
   acknowledgeCalls,
   registerDevice,
   unregisterDevice,

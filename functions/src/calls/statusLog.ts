@@ -19,6 +19,7 @@ import {
   type OptimisticTransaction,
 } from '../core/optimisticTransaction';
 import { readActiveStaff } from '../core/staffLookup';
+import { closeHelpRequestsOfCall } from '../help/updateHelpRequest';
 
 /** A move back to `received` is logged with its cause, as one of the call's events. */
 export function isForwardChange(before: Call | null, after: Call): boolean {
@@ -50,7 +51,7 @@ async function readCancellationRecipients(
   return readActiveStaff(collections, staffIds);
 }
 
-/** Logs the call's current status, and tells the alerted staff of a cancelled emergency. */
+/** Logs the call's status, ends its "Need help" requests, and announces a cancelled emergency. */
 export async function recordStatusChange(
   transaction: OptimisticTransaction,
   dependencies: ServerDependencies,
@@ -62,6 +63,7 @@ export async function recordStatusChange(
     readActor(collections, call),
     readCancellationRecipients(collections, call),
   ]);
+  await closeHelpRequestsOfCall(transaction, dependencies, call, actor);
   addLogEntry(transaction, collections, {
     id: getEntryId(call),
     action: isAutoClosed(call) ? 'call_auto_closed' : `call_${status}`,

@@ -123,14 +123,15 @@ export async function requireAdmin(context: RequestContext): Promise<StaffContex
  */
 export function requireAccess(
   context: StaffContext | MemberContext,
-  request: { id: string; departmentId: string; alertedStaffIds: string[] },
+  request: { id: string; departmentId: string | null; alertedStaffIds: string[] },
 ): void {
   const { staff, sharedPost } = context;
+  const isRequestDepartment = (id: string) => id === request.departmentId;
   const isAllowedForPost =
-    sharedPost === null || sharedPost.grantedDepartmentIds.includes(request.departmentId);
+    sharedPost === null || sharedPost.grantedDepartmentIds.some(isRequestDepartment);
   const isAllowedForStaff =
     staff === null ||
-    staff.departmentIds.includes(request.departmentId) ||
+    staff.departmentIds.some(isRequestDepartment) ||
     request.alertedStaffIds.includes(staff.id);
   if (!isAllowedForPost || !isAllowedForStaff) {
     throw new RequestError(

@@ -32,6 +32,10 @@ const LIMIT_SETTINGS = {
   withdrawal: { maxCount: 30, windowSeconds: 300 },
   message: { maxCount: MAX_MESSAGES_PER_MINUTE, windowSeconds: 60 },
   translation: { maxCount: 120, windowSeconds: 60 },
+  newCritical: { maxCount: 10, windowSeconds: 60 },
+  helpRequest: { maxCount: 10, windowSeconds: 60 },
+  helpLocation: { maxCount: 20, windowSeconds: 60 },
+  bedList: { maxCount: 30, windowSeconds: 60 },
   testAlert: { maxCount: 10, windowSeconds: 60 },
 };
 export const RATE_LIMITS = mapValues(LIMIT_SETTINGS, (limit, name) => ({ ...limit, name }));

@@ -6,7 +6,7 @@ import { isCallUrgent } from '../../../domain/calls/status';
 import { CALL_TYPES, callSchema } from '../../../domain/model/call';
 import { helpRequestSchema, type HelpLevel } from '../../../domain/model/helpRequest';
 import { deliverAlert, getOutbox, SEND_LEASE_SECONDS } from '../alerts/outbox';
-import { processDueHelpRequest } from '../calls/helpRequests';
+import { processDueHelpRequest } from '../help/updateHelpRequest';
 import { updateCall } from '../calls/updateCall';
 import { getCollectionGroup } from '../core/collections';
 import type { ServerDependencies } from '../core/dependencies';

@@ -21,10 +21,10 @@ import { useUnreadMessageCount } from '../../hooks/chat/useUnreadMessageCount';
 import { useCallActions } from '../../hooks/useCallActions';
 import { useOwnStaffId } from '../../hooks/useSession';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
+import { openHelpSheet } from '../../services/calls/helpSheet';
 import { createThemedStyles } from '../../theme';
 import { Button } from '../common/Button';
 import type { ButtonVariant } from '../common/buttonColors';
-import { CallHelpSheet } from '../help/CallHelpSheet';
 import { HandOverSheet } from './HandOverSheet';
 
 const ACTION_ICONS: Record<ProgressAction, LucideIcon> = {
@@ -68,8 +68,7 @@ export function CallSecondaryButtons({ call, onResolved }: CallButtonsProps) {
   const { resolveCall, cancelCall } = useCallActions(call, onResolved);
   const navigation = useAppNavigation();
   const unreadCount = useUnreadMessageCount(call, 'staff');
-  const [openSheet, setOpenSheet] = useState<'help' | 'handOver' | null>(null);
-  const closeSheet = () => setOpenSheet(null);
+  const [isHandingOver, setIsHandingOver] = useState(false);
 
   return (
     <View style={styles.container}>
@@ -105,7 +104,7 @@ export function CallSecondaryButtons({ call, onResolved }: CallButtonsProps) {
             variant="outline"
             icon={Megaphone}
             label={t('call.action.callForHelp')}
-            onPress={() => setOpenSheet('help')}
+            onPress={() => openHelpSheet(call)}
             style={styles.button}
           />
         )}
@@ -115,11 +114,10 @@ export function CallSecondaryButtons({ call, onResolved }: CallButtonsProps) {
           variant="outline"
           icon={Repeat2}
           label={t('call.action.handOver')}
-          onPress={() => setOpenSheet('handOver')}
+          onPress={() => setIsHandingOver(true)}
         />
       )}
-      {openSheet === 'help' && <CallHelpSheet call={call} onClose={closeSheet} />}
-      {openSheet === 'handOver' && <HandOverSheet call={call} onClose={closeSheet} />}
+      {isHandingOver && <HandOverSheet call={call} onClose={() => setIsHandingOver(false)} />}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { HeaderActionContext } from '../../context/HeaderActionContext';
 import { ScreenFocusContext } from '../../context/ScreenFocusContext';
 import { createThemedStyles, useAppTheme, useLayoutSize, useReducedMotion } from '../../theme';
 import { confirmationStore, requestConfirmation } from '../../services/feedback/confirmation';
@@ -47,6 +48,7 @@ export function BottomSheet({
   const isPhone = useLayoutSize() === 'phone';
   const isMotionReduced = useReducedMotion();
   const isScreenFocused = use(ScreenFocusContext);
+  const headerAction = use(HeaderActionContext);
   const hostId = useId();
   const isCoveredByModal = useStore(
     confirmationStore,
@@ -99,11 +101,14 @@ export function BottomSheet({
                 subtitle={subtitle}
                 titleSize="small"
                 trailing={
-                  <IconButton
-                    icon={X}
-                    accessibilityLabel={t('common.close')}
-                    onPress={handleClose}
-                  />
+                  <>
+                    {headerAction}
+                    <IconButton
+                      icon={X}
+                      accessibilityLabel={t('common.close')}
+                      onPress={handleClose}
+                    />
+                  </>
                 }
               />
             </View>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HeaderActionContext } from '../../context/HeaderActionContext';
 import {
   createThemedStyles,
   useAppTheme,
@@ -45,6 +46,7 @@ export function ScreenLayout({
   hasTabBar = false,
   contentStyle,
   testID,
+  trailing,
   ...headerProps
 }: ScreenLayoutProps) {
   const { sizes, spacing } = useAppTheme();
@@ -57,8 +59,17 @@ export function ScreenLayout({
   const { height } = useWindowDimensions();
   const fontScale = useFontScale();
 
+  const headerAction = use(HeaderActionContext);
+  const action = audience === 'patient' ? null : headerAction;
+  const controls = (trailing || action) && (
+    <>
+      {trailing}
+      {action}
+    </>
+  );
+
   const isPinned = !scrollable || height / fontScale >= MIN_HEIGHT_FOR_PINNING;
-  const hasHeader = Boolean(headerProps.title ?? headerProps.onBack ?? headerProps.trailing);
+  const hasHeader = Boolean(headerProps.title ?? headerProps.onBack ?? controls);
   const gutter = { paddingHorizontal: isPhone ? spacing.xl : spacing.xxxl };
   const column = [styles.column, { maxWidth: sizes.contentWidth[maxWidth] }];
   const content = [column, padded && gutter, styles.content, !hasHeader && styles.topPadding];
@@ -70,7 +81,7 @@ export function ScreenLayout({
 
   const headerView = hasHeader && (
     <View style={[column, gutter, styles.header, !isPhone && styles.wideHeader]}>
-      <ScreenHeader {...headerProps} audience={audience} />
+      <ScreenHeader {...headerProps} audience={audience} trailing={controls} />
     </View>
   );
   const footerView = footer && <View style={[column, gutter, styles.footer]}>{footer}</View>;

@@ -1,45 +1,41 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { isResponder } from '../../../domain/help/helpState';
 import type { HelpRequest } from '../../../domain/model/helpRequest';
-import { useHelpRequestActions } from '../../hooks/useHelpActions';
+import { openHelpRequest, useHelpRequestActions } from '../../hooks/useHelpActions';
 import { useOwnStaffId } from '../../hooks/useSession';
 import { RequestCard } from '../calls/RequestCard';
 import { Button } from '../common/Button';
 import { Pill } from '../common/Pill';
-import { HELP_LEVEL_STYLES } from './helpLevels';
+import { describeResponders, HELP_LEVEL_STYLES } from './helpLevels';
 
 export function HelpRequestCard({ request }: { request: HelpRequest }) {
   const { t } = useTranslation();
   const ownStaffId = useOwnStaffId();
-  const { canAnswer, canClose, answerRequest, closeRequest } = useHelpRequestActions(request);
+  const { answerAction, endAction } = useHelpRequestActions(request);
   const { icon, tone } = HELP_LEVEL_STYLES[request.level];
   const isOpen = request.status === 'open';
   const isOnGradient = isOpen && request.level !== 'need_help';
-  const isSender = request.fromStaffId === ownStaffId;
+  const isSender = ownStaffId !== null && request.fromStaffId === ownStaffId;
 
-  function getStatusLabel(): string {
-    if (isOpen) return t('help.waiting');
-    return request.answeredBy === ownStaffId
-      ? t('myCalls.badge.own.coming')
-      : t('help.coming', { name: request.answeredByName ?? '' });
-  }
+  const statusLabel = isResponder(request, ownStaffId)
+    ? t('myCalls.badge.own.coming')
+    : (describeResponders(t, request) ?? (isOpen ? t('help.waiting') : t('help.ringingEnded')));
 
-  const answerButton = canAnswer && (
+  const answerButton = answerAction && (
     <Button
       key={`${request.id}:answer`}
-      label={t('call.action.answerHelp')}
       variant={isOnGradient ? 'onGradient' : 'primary'}
-      onPress={answerRequest}
       style={styles.action}
+      {...answerAction}
     />
   );
-  const closeButton = canClose && (
+  const endButton = endAction && (
     <Button
-      key={`${request.id}:close`}
-      label={isOpen ? t('help.withdraw') : t('common.done')}
+      key={`${request.id}:end`}
       variant={isOnGradient ? 'onGradientSecondary' : 'outline'}
-      onPress={closeRequest}
       style={styles.action}
+      {...endAction}
     />
   );
   const sender = isSender ? t('help.fromYou') : request.fromStaffName;
@@ -54,11 +50,12 @@ export function HelpRequestCard({ request }: { request: HelpRequest }) {
       tone={isOnGradient ? 'onGradient' : tone}
       badges={
         <Pill
-          label={getStatusLabel()}
+          label={statusLabel}
           tone={isOnGradient ? 'onGradient' : isOpen ? 'warning' : 'success'}
         />
       }
-      actions={[answerButton, closeButton].filter(Boolean)}
+      actions={[answerButton, endButton].filter(Boolean)}
+      onPress={() => openHelpRequest(request.id)}
     />
   );
 }

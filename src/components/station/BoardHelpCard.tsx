@@ -1,9 +1,10 @@
+import { compact } from 'es-toolkit';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { HelpRequest } from '../../../domain/model/helpRequest';
-import { useHelpRequestActions } from '../../hooks/useHelpActions';
+import { openHelpRequest, useHelpRequestActions } from '../../hooks/useHelpActions';
 import { Button } from '../common/Button';
-import { HELP_LEVEL_STYLES } from '../help/helpLevels';
+import { describeMissingAnswer, describeResponders, HELP_LEVEL_STYLES } from '../help/helpLevels';
 import { ANSWER_BUTTON_VARIANTS, BoardCard, type BoardSurface } from './BoardCard';
 
 interface BoardHelpCardProps {
@@ -21,10 +22,10 @@ export const BoardHelpCard = memo(function BoardHelpCard({
   showsDepartment,
 }: BoardHelpCardProps) {
   const { t } = useTranslation();
-  const { canAnswer, canClose, answerRequest, closeRequest } = useHelpRequestActions(request);
-  const { roomLabel, departmentName, answeredByName: name } = request;
+  const { answerAction, endAction } = useHelpRequestActions(request);
+  const { roomLabel, departmentName, responders } = request;
   const surface = getSurface(request);
-  const isOpen = request.status === 'open';
+  const description = describeResponders(t, request);
 
   return (
     <BoardCard
@@ -34,30 +35,30 @@ export const BoardHelpCard = memo(function BoardHelpCard({
       title={t(`call.helpLevel.${request.level}`)}
       startedAt={request.createdAt}
       roomLabel={roomLabel || departmentName}
-      details={[
+      details={compact([
         t('station.askedBy', { name: request.fromStaffName }),
-        ...(showsDepartment && roomLabel ? [departmentName] : []),
-      ]}
+        showsDepartment && roomLabel && departmentName,
+        describeMissingAnswer(t, request),
+      ])}
       holder={
-        isOpen || name === null
+        description === null
           ? null
-          : { name, description: t('help.coming', { name }), hasArrived: false }
+          : { name: responders[0]?.name ?? '', description, hasArrived: false }
       }
+      onPress={() => openHelpRequest(request.id)}
     >
-      {canAnswer && (
+      {answerAction && (
         <Button
           key={`${request.id}:answer`}
-          label={t('call.action.answerHelp')}
           variant={ANSWER_BUTTON_VARIANTS[surface]}
-          onPress={answerRequest}
+          {...answerAction}
         />
       )}
-      {canClose && (
+      {endAction && (
         <Button
-          key={`${request.id}:close`}
-          label={isOpen ? t('help.withdraw') : t('common.done')}
+          key={`${request.id}:end`}
           variant={surface === 'emergency' ? 'onGradientSecondary' : 'outline'}
-          onPress={closeRequest}
+          {...endAction}
         />
       )}
     </BoardCard>

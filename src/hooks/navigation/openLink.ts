@@ -3,21 +3,14 @@ import { isEqual } from 'es-toolkit';
 import type { NotificationLink } from '../../services/notifications/notificationLink';
 import { navigationRef } from './navigationRef';
 
-const CALL_ROUTE_NAMES = { call: 'CallDetail', chat: 'CallChat' } as const;
-
-function isLinkOpen({ screen, id }: NotificationLink): boolean {
-  if (!navigationRef.isReady() || (screen !== 'call' && screen !== 'chat')) return false;
-  const route = navigationRef.getCurrentRoute();
-  return route?.name === CALL_ROUTE_NAMES[screen] && isEqual(route.params, { callId: id });
-}
+const ROUTE_NAMES = { call: 'CallDetail', chat: 'CallChat', help: 'HelpRequest' } as const;
 
 /** Pushes onto the stack, so that the screen beneath keeps its state and its typed text. */
-export function openLink(link: NotificationLink): void {
-  const { screen, id } = link;
-  if (screen === 'call' || screen === 'chat') {
-    if (isLinkOpen(link)) return;
-    navigationRef.dispatch(StackActions.push(CALL_ROUTE_NAMES[screen], { callId: id }));
-  } else {
-    navigationRef.navigate('Main', { screen: screen === 'help' ? 'Help' : 'Calls' });
-  }
+export function openLink({ screen, id }: NotificationLink): void {
+  if (screen === 'home') return navigationRef.navigate('Main', { screen: 'Calls' });
+  const name = ROUTE_NAMES[screen];
+  const params = screen === 'help' ? { helpRequestId: id } : { callId: id };
+  const currentRoute = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
+  if (currentRoute?.name === name && isEqual(currentRoute.params, params)) return;
+  navigationRef.dispatch(StackActions.push(name, params));
 }

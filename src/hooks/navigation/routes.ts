@@ -28,6 +28,7 @@ export type RootRoutes = {
   AdminQrSheets: { departmentId?: string; roomId?: string } | undefined;
   CallDetail: { callId: string };
   CallChat: { callId: string };
+  HelpRequest: { helpRequestId: string };
   Room: { roomCode: string };
   EnterRoomCode: undefined;
   ScanCode: undefined;

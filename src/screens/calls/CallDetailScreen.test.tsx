@@ -4,6 +4,7 @@ import { buildCall, buildStaff } from '../../../test/support/documents';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { pressButton } from '../../../test/support/screenActions';
 import { setStoreState } from '../../../test/support/stores';
+import { HelpSheetHost } from '../../components/help/HelpSheetHost';
 import { openCallsStore } from '../../services/calls/openCallsStore';
 import {
   subscribeToDocument,
@@ -13,6 +14,7 @@ import {
 import { sendRequest } from '../../services/firebase/requests';
 import { CallDetailScreen } from './CallDetailScreen';
 
+jest.mock('../../hooks/navigation/openLink');
 jest.mock('../../services/firebase/database');
 jest.mock('../../services/firebase/requests');
 
@@ -24,7 +26,13 @@ const colleagues = [
 function renderOwnCall(overrides: Partial<Call>) {
   const call = buildCall({ holderStaffId: 'staff-1', holderName: 'Maria Santos', ...overrides });
   setStoreState(openCallsStore, { status: 'live', calls: [call] });
-  renderWithProviders(<CallDetailScreen />, { params: { callId: call.id } });
+  renderWithProviders(
+    <>
+      <CallDetailScreen />
+      <HelpSheetHost />
+    </>,
+    { params: { callId: call.id } },
+  );
 }
 
 function expectOperation(operation: string, input: object) {

@@ -89,7 +89,10 @@ test("a colleague's call shows who holds it", () => {
 test('an answered help request shows who is coming', () => {
   renderMyCalls({
     helpRequests: [
-      buildHelpRequest({ status: 'answered', answeredBy: 'staff-3', answeredByName: 'Amina' }),
+      buildHelpRequest({
+        status: 'answered',
+        responders: [{ staffId: 'staff-3', name: 'Amina', roleIds: ['nurse'] }],
+      }),
     ],
   });
   expect(screen.getByText('Amina is coming')).toBeOnTheScreen();

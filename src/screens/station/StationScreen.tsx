@@ -16,7 +16,6 @@ import { BoardMenu } from '../../components/station/BoardMenu';
 import { BoardWarnings } from '../../components/station/BoardWarnings';
 import { ConnectionBanner } from '../../components/station/ConnectionBanner';
 import { DepartmentFilterSheet } from '../../components/station/DepartmentFilterSheet';
-import { SharedPostHelpButton } from '../../components/station/SharedPostHelpButton';
 import { ShiftRosterPanel, ShiftRosterSheet } from '../../components/station/ShiftRosterPanel';
 import { useBoard } from '../../hooks/station/useBoard';
 import { useShiftRoster } from '../../hooks/station/useShiftRoster';
@@ -104,12 +103,6 @@ export function StationScreen() {
           <>
             {hasIndicatorsInHeader && indicators}
             {hasIndicatorsInHeader && width >= MIN_WIDTH_FOR_CLOCK && <BoardClock />}
-            {session.status === 'sharedPost' && (
-              <SharedPostHelpButton
-                postName={session.device.name}
-                departments={board.departments}
-              />
-            )}
             <BoardMenu />
           </>
         }

@@ -16,6 +16,10 @@ export function buildCallRef(hospitalId: string, callId: string): DocumentRef<Ca
   return { path: getHospitalPath(hospitalId, 'calls', callId), schema: callSchema };
 }
 
+export function buildHelpRequestRef(hospitalId: string, id: string): DocumentRef<HelpRequest> {
+  return { path: getHospitalPath(hospitalId, 'helpRequests', id), schema: helpRequestSchema };
+}
+
 /** One query a department: the rules accept a query only if they can prove every result readable. */
 function buildScopedQueries<Model extends Call | HelpRequest>(
   { hospitalId, departmentIds, staffId }: CallScope,

@@ -29,7 +29,9 @@ export function selectBoardContent(
      * all departments of a shared post, and the selected ones of a personal device.
      */
     monitoredCalls: session.status === 'sharedPost' ? boardCalls : monitoredCalls,
-    helpRequests: helpRequests.filter(({ departmentId }) => departmentIds.includes(departmentId)),
+    helpRequests: helpRequests.filter(({ departmentId }) =>
+      departmentIds.some((id) => id === departmentId),
+    ),
     departments: session.departments.filter(({ id }) => departmentIds.includes(id)),
   };
 }

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Call } from '../../../domain/model/call';
+import type { HelpLevel } from '../../../domain/model/helpRequest';
+import { sendAndOpenHelpRequest } from '../../hooks/useHelpActions';
+import { useHelpLocation } from '../../hooks/useHelpLocation';
+import { createThemedStyles } from '../../theme';
+import { AppText } from '../common/AppText';
+import { ChipGroup } from '../common/ChipGroup';
+import { FieldFrame } from '../common/FieldFrame';
+import { HelpLevelButton } from './HelpLevelButton';
+
+/** The three levels. Critical comes first and waits for no choice. */
+export function HelpForm({ call = null }: { call?: Call | null }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { location, ...chipProps } = useHelpLocation(call);
+  const hasOptions = chipProps.options.length > 0;
+  const departmentId = location?.departmentId ?? null;
+
+  const renderButton = (level: HelpLevel) => (
+    <HelpLevelButton
+      level={level}
+      disabled={departmentId === null}
+      onPress={() =>
+        sendAndOpenHelpRequest({
+          level,
+          departmentId,
+          callId: location?.callId ?? null,
+          location: location?.roomLabel ?? null,
+        })
+      }
+    />
+  );
+
+  return (
+    <View style={styles.form}>
+      {renderButton('critical_all')}
+      {hasOptions && (
+        <FieldFrame label={t('help.where')}>
+          <ChipGroup accessibilityLabel={t('help.where')} {...chipProps} />
+        </FieldFrame>
+      )}
+      {departmentId === null && (
+        <AppText variant="secondary" tone="muted">
+          {hasOptions ? t('help.chooseDepartment') : t('help.noDepartment')}
+        </AppText>
+      )}
+      {renderButton('doctor_urgent')}
+      {renderButton('need_help')}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({ form: { gap: spacing.md } }));

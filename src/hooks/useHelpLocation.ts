@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { findLikelyLocation, getCallLocation } from '../../domain/help/origins';
+import type { Call } from '../../domain/model/call';
+import type { HelpLocation } from '../../domain/model/helpRequest';
+import { getMember, getMemberDepartmentIds } from '../services/session/sessionStore';
+import { useOpenCalls } from './useOpenCalls';
+import { useMemberSession } from './useSession';
+
+function getLocationKey({ departmentId, roomLabel }: HelpLocation): string {
+  return `${departmentId}:${roomLabel}`;
+}
+
+/** The location that a help request will name, and the others that the sender can choose. */
+export function useHelpLocation(call: Call | null) {
+  const session = useMemberSession();
+  const { calls, helpRequests } = useOpenCalls();
+  const [chosenKey, setChosenKey] = useState<string | null>(null);
+
+  const departmentIds = getMemberDepartmentIds(session);
+  const departments = session.departments
+    .filter(({ id }) => departmentIds.includes(id))
+    .map(({ id, name }) => ({
+      callId: null,
+      departmentId: id,
+      departmentName: name,
+      roomLabel: null,
+    }));
+  const likelyLocation = call
+    ? getCallLocation(call)
+    : findLikelyLocation(getMember(session).id, calls, helpRequests);
+  const locations: HelpLocation[] = likelyLocation?.roomLabel
+    ? [likelyLocation, ...departments]
+    : departments;
+  const location =
+    locations.find((candidate) => getLocationKey(candidate) === chosenKey) ??
+    likelyLocation ??
+    (locations.length === 1 ? locations[0] : undefined);
+
+  return {
+    /** Undefined for a member of several departments or none, until they choose. */
+    location,
+    options: locations.map((option) => ({
+      value: getLocationKey(option),
+      label: option.roomLabel ?? option.departmentName,
+    })),
+    value: location ? getLocationKey(location) : null,
+    onChange: setChosenKey,
+  };
+}
