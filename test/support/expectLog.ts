@@ -23,6 +23,9 @@ for (const level of ['warn', 'error'] as const) {
   };
 }
 
+// firebase-functions logs each callable request at this level.
+console.debug = () => undefined;
+
 afterEach(() => {
   const patterns = expectations
     .filter(({ messages }) => messages.length === 0)
