@@ -29,7 +29,7 @@ export function buildNewCall(
     requestCount: 1,
     status: 'sent',
     statusChangedAt: now,
-    statusActorId: patientFields.patientSessionId,
+    statusActorId: null,
     holderStaffId: null,
     holderName: null,
     previousHolder: null,

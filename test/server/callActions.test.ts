@@ -104,9 +104,9 @@ describe('status changes', () => {
   test('cancelling ends a pending urgent alert', async () => {
     const callId = await scenario.createCall();
     await scenario.reportFeelingWorse(callId);
-    await changeStatus(nurse, callId, 'cancelled');
+    await scenario.changeStatus(nurse, callId, 'cancelled', 2);
     expect(await scenario.hospital.readCall(callId)).toMatchObject({
-      urgentPending: false,
+      status: 'cancelled',
       nextEscalationAt: null,
     });
   });

@@ -14,6 +14,7 @@ import { noticeSchema } from '../../domain/model/notice';
 import { getStaffId } from '../../functions/src/accounts/initialDocuments';
 import { getCallRequests } from '../../functions/src/calls/callRequests';
 import { getRoomActivities } from '../../functions/src/calls/createCall';
+import { getRefusedCalls } from '../../functions/src/calls/refusedCalls';
 import {
   getCollectionGroup,
   getHospitalCollections,
@@ -54,6 +55,7 @@ function listParsingQueries({ database }: TestServer): Query<unknown>[] {
     getCredentialCollection(collections),
     getInviteCollection(collections),
     getPostGrants(collections),
+    getRefusedCalls(collections),
     getRoomActivities(collections),
     getShiftCollection(collections),
     getCollectionGroup(database, 'alerts', alertSchema),

@@ -22,11 +22,13 @@ export async function findOpenGroup(
   const openCalls = await readValidDocuments(
     collections.calls.where('roomId', '==', room.id).where('status', 'in', OPEN_STATUSES),
   );
-  const call =
+  const candidate =
     openCalls.find((openCall) => openCall.patientSessionId === patientSessionId) ??
     sortBy(openCalls, ['createdAt']).find(({ departmentId }) => departmentId === room.departmentId);
+  // Reading it again, through `transaction`, makes the commit depend on it.
+  const call = candidate && (await transaction.get(collections.calls.doc(candidate.id)));
   if (call === undefined) return null;
-  const group = await readCallGroup(transaction, collections, call.id);
+  const group = await readCallGroup(transaction, collections, call);
   return group.openCalls.length > 0 ? group : null;
 }
 

@@ -29,14 +29,14 @@ export interface CallGroup {
   openCalls: Call[];
 }
 
+/** Read `ownCall` in `transaction`. */
 export async function readCallGroup(
   transaction: OptimisticTransaction,
   { calls }: HospitalCollections,
-  callId: string,
+  ownCall: Call,
 ): Promise<CallGroup> {
-  const ownCall = await transaction.getRequired(calls.doc(callId));
   const members = calls
-    .where('groupCallIds', 'array-contains', callId)
+    .where('groupCallIds', 'array-contains', ownCall.id)
     .where('status', 'in', OPEN_STATUSES);
   const openCalls =
     ownCall.groupCallIds.length === 1
@@ -122,7 +122,8 @@ export async function writeDecision(
   decide: Decide,
 ): Promise<PendingSend[]> {
   const collections = getHospitalCollections(dependencies.database, hospitalId);
-  const group = await readCallGroup(transaction, collections, callId);
+  const ownCall = await transaction.getRequired(collections.calls.doc(callId));
+  const group = await readCallGroup(transaction, collections, ownCall);
   const now = dependencies.getCurrentTime();
   const directory = createStaffDirectory(collections, group.call.departmentId, now);
   const update = await decide({ ...group, directory, now, transaction });

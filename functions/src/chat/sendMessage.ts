@@ -98,7 +98,10 @@ export async function sendMessage(context: RequestContext, input: SendMessageInp
       const audio = Buffer.from(content.audioBase64, 'base64');
       transaction.create(voiceFiles.doc(messageId), { id: messageId, audio });
       const { voiceFileId, voiceSummary } = message;
-      if (content.isCallReason) transaction.update(callReference, { voiceFileId, voiceSummary });
+      // A further spoken reason stays in the chat and never replaces the first.
+      if (content.isCallReason && call.voiceFileId === null) {
+        transaction.update(callReference, { voiceFileId, voiceSummary });
+      }
     }
     return enqueueAlert(transaction, context, buildMessageAlert(call, messageId, recipients));
   });

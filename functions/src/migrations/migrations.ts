@@ -1,6 +1,7 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { OptimisticTransaction } from '../core/optimisticTransaction';
 import { getDeviceChanges, getInviteChanges } from './accessChanges';
+import { getCallChanges } from './callChanges';
 
 type Changes = Record<string, unknown> | null;
 
@@ -22,6 +23,7 @@ export interface Migration {
 
 /** In order of `targetVersion`, ending at `DATA_FORMAT_VERSION`. Never edit a released entry. */
 export const MIGRATIONS: Migration[] = [
+  { targetVersion: 2, collectionId: 'calls', getChanges: getCallChanges },
   { targetVersion: 2, collectionId: 'devices', getChanges: getDeviceChanges },
   { targetVersion: 2, collectionId: 'invites', getChanges: getInviteChanges },
 ];
