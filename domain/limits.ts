@@ -1,6 +1,9 @@
+import { MAX_MESSAGE_LENGTH } from './chat/limits';
+
 export const MAX_NAME_LENGTH = 80;
 export const MAX_ROOM_LABEL_LENGTH = 40;
-export const MAX_REASON_LENGTH = 500;
+/** As long as a chat message, because a patient can call with one that was not sent. */
+export const MAX_REASON_LENGTH = MAX_MESSAGE_LENGTH;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 128;
 

@@ -45,10 +45,13 @@ export const chatSchemas = {
       voiceContentSchema,
     ]),
   }),
+  /** For the call's patient, who has changed the interface language. */
+  setPatientLanguage: callReferenceSchema.extend({ lang: languageSchema }),
 };
 export type ChatResults = object;
 
 export type SendMessageInput = z.output<typeof chatSchemas.sendMessage>;
+export type SetPatientLanguageInput = z.output<typeof chatSchemas.setPatientLanguage>;
 export type MessageContent = SendMessageInput['content'];
 
 export const translationSchemas = {

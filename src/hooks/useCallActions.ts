@@ -6,6 +6,7 @@ import { requestConfirmation } from '../services/feedback/confirmation';
 import { playHaptic } from '../services/feedback/haptics';
 import { runWithErrorToast } from '../services/feedback/runWithErrorToast';
 import { acceptCall, changeCallStatus, handOverCall } from '../services/calls/callActions';
+import { useUnreadConfirmation } from './chat/useUnreadConfirmation';
 import { useOwnStaffId } from './useSession';
 
 export interface CallAction {
@@ -21,8 +22,10 @@ export function useCallActions(call: Call, onResolved?: () => void) {
   const { t } = useTranslation();
   const staffId = useOwnStaffId();
   const room = call.roomLabel;
+  const confirmUnreadMessages = useUnreadConfirmation(call);
 
   async function resolveCall(): Promise<boolean> {
+    if (!(await confirmUnreadMessages())) return false;
     const isResolved = await runWithErrorToast(() => changeCallStatus(call, 'resolved'));
     if (isResolved) onResolved?.();
     return isResolved;

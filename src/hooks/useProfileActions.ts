@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../domain/errors';
 import { requestConfirmation } from '../services/feedback/confirmation';
@@ -7,10 +8,12 @@ import { sendTestAlert } from '../services/alerts/alertActions';
 import { playSoundOnce } from '../services/audio/ringer';
 import { endSession, signOut } from '../services/session/session';
 import { updateOwnPreferences } from '../services/staff/ownProfile';
+import { useUnsentChatWarning } from './chat/useUnsentChatWarning';
 
 /** Each action reports its own failure. */
 export function useProfileActions() {
   const { t } = useTranslation();
+  const unsentChatWarning = useUnsentChatWarning();
 
   function confirmSignOut(title: string, message: string): Promise<boolean> {
     const confirmLabel = t('common.signOut');
@@ -18,7 +21,8 @@ export function useProfileActions() {
   }
 
   async function signOutWithConfirmation(): Promise<void> {
-    if (!(await confirmSignOut(t('profile.signOutTitle'), t('profile.signOutMessage')))) return;
+    const message = compact([t('profile.signOutMessage'), unsentChatWarning]).join('\n\n');
+    if (!(await confirmSignOut(t('profile.signOutTitle'), message))) return;
     try {
       await signOut();
     } catch (error) {

@@ -9,6 +9,12 @@ export function readLaunchTap(): LaunchTap | undefined {
   return (window.history.state as { launchTap?: LaunchTap } | null)?.launchTap;
 }
 
+/** Device time. A browser can restore the history entry days later. */
+export function readLaunchTapTimeMs(): number {
+  return (window.history.state as { launchTapAtMs?: number } | null)?.launchTapAtMs ?? 0;
+}
+
 export function writeLaunchTap(launchTap: LaunchTap | undefined): void {
-  window.history.replaceState({ ...(window.history.state as object | null), launchTap }, '');
+  const state = window.history.state as object | null;
+  window.history.replaceState({ ...state, launchTap, launchTapAtMs: Date.now() }, '');
 }

@@ -1,4 +1,5 @@
 import { parseRoomCode } from '../../domain/roomLinks';
+import type { PatientUnsentMessageProps } from '../components/chat/PatientUnsentMessage';
 import { ErrorState } from '../components/common/ErrorState';
 import { LoadingState } from '../components/common/LoadingState';
 import { ScreenLayout } from '../components/common/ScreenLayout';
@@ -30,8 +31,9 @@ function DeferredChatScreen(props: PatientChatScreenProps) {
   );
 }
 
-async function loadAndResumeChat(): Promise<void> {
-  await (await loadDeferredScreens())?.patientOutbox.resume();
+function DeferredUnsentMessage(props: PatientUnsentMessageProps) {
+  const { screens } = useDeferredScreens();
+  return screens && <screens.PatientUnsentMessage {...props} />;
 }
 
 /** A room link shows the call buttons from the first download, without the navigator. */
@@ -41,7 +43,7 @@ export function RootScreen() {
     <RoomFlow
       roomCode={linkedRoomCode}
       ChatScreen={DeferredChatScreen}
-      resumeChat={loadAndResumeChat}
+      UnsentMessage={DeferredUnsentMessage}
       onEnterCode={() => window.location.assign('/room')}
     />
   );

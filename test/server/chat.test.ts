@@ -320,3 +320,31 @@ test('a shared post sends as the person who entered their PIN', async () => {
 
   expect(await readMessages()).toMatchObject([{ staffId }]);
 });
+
+describe('the patient’s language', () => {
+  const setLanguage = (caller: Caller) =>
+    server.sendRequest(caller, 'setPatientLanguage', {
+      hospitalId: hospital.id,
+      callId: call.id,
+      lang: 'es',
+    });
+  const readLanguage = async () => (await hospital.readCall(call.id)).patientLang;
+
+  test('changes on the open call', async () => {
+    await setLanguage(patient);
+
+    expect(await readLanguage()).toBe('es');
+  });
+
+  test('cannot be changed by another phone', async () => {
+    await expect(setLanguage(createPatientCaller())).rejects.toMatchObject({ code: 'forbidden' });
+  });
+
+  test('stays as it was on a closed call', async () => {
+    await updateCall({ status: 'resolved' });
+
+    await setLanguage(patient);
+
+    expect(await readLanguage()).toBe('en');
+  });
+});

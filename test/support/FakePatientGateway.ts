@@ -1,7 +1,9 @@
 import { RequestError } from '../../domain/errors';
+import type { Language } from '../../domain/languages';
 import type { RoomSummary } from '../../domain/requests/calls';
 import type { PatientGateway } from '../../src/services/patient/patientGateway.types';
 import type { CallDraft, CallReference, CreateRequest } from '../../src/services/patient/roomState';
+import { recordServerTime } from '../../src/services/serverClock';
 
 const TEST_ROOM: RoomSummary = {
   hospitalId: 'hospital-1',
@@ -21,11 +23,16 @@ interface FakeCall extends Omit<CallDraft, 'recording'> {
   isOpen: boolean;
   createdAtMs: number;
   urgentAlertCount: number;
+  requestCount: number;
+  addedReasonKeys: CallDraft['reasonKey'][];
+  patientLang: Language;
 }
 
 /** The server's rules for one patient session: idempotency keys, and one open call at a time. */
 export class FakePatientGateway implements PatientGateway {
   network: NetworkMode = 'online';
+  /** How far the device's clock is ahead of the server's. */
+  deviceClockErrorMs = 0;
   readonly calls: FakeCall[] = [];
   /** An operation listed here is refused with that error. */
   readonly requestErrors: Partial<Record<keyof PatientGateway, RequestError>> = {};
@@ -40,16 +47,30 @@ export class FakePatientGateway implements PatientGateway {
     return this.runOperation('getRoom', () => TEST_ROOM);
   }
 
+  /** Never hangs: the real request has a short timeout. */
+  async syncClock() {
+    if (this.network === 'online') recordServerTime(Date.now() - this.deviceClockErrorMs);
+  }
+
+  setLanguage({ callId }: CallReference, lang: Language) {
+    return this.runOperation('setLanguage', () => {
+      for (const call of this.calls) if (call.id === callId) call.patientLang = lang;
+    });
+  }
+
   createCall({ idempotencyKey, draft }: CreateRequest) {
     return this.runOperation('createCall', () => {
       if (!this.callsByKey.has(idempotencyKey)) {
         const call = this.openCalls[0] ?? this.addCall(draft);
+        if (draft.reasonKey !== call.reasonKey) call.addedReasonKeys.push(draft.reasonKey);
+        call.requestCount += 1;
         if (draft.type === 'emergency') call.type = 'emergency';
         this.callsByKey.set(idempotencyKey, call);
       }
       const call = this.callsByKey.get(idempotencyKey);
       if (!call) throw new RequestError('call_closed', `Key ${idempotencyKey} was withdrawn`);
-      return { hospitalId: TEST_ROOM.hospitalId, callId: call.id, createdAtMs: call.createdAtMs };
+      const { id: callId, createdAtMs, requestCount } = call;
+      return { hospitalId: TEST_ROOM.hospitalId, callId, createdAtMs, requestCount };
     });
   }
 
@@ -63,11 +84,14 @@ export class FakePatientGateway implements PatientGateway {
 
   reportFeelingWorse({ callId }: CallReference, idempotencyKey: string) {
     return this.runOperation('reportFeelingWorse', () => {
-      if (this.callsByKey.has(idempotencyKey)) return;
+      const alertedCall = this.callsByKey.get(idempotencyKey);
+      if (alertedCall) return { requestCount: alertedCall.requestCount };
       const call = this.openCalls.find(({ id }) => id === callId);
       if (!call) throw new RequestError('call_closed', `Call ${callId} is closed`);
       call.urgentAlertCount += 1;
+      call.requestCount += 1;
       this.callsByKey.set(idempotencyKey, call);
+      return { requestCount: call.requestCount };
     });
   }
 
@@ -87,6 +111,9 @@ export class FakePatientGateway implements PatientGateway {
       isOpen: true,
       createdAtMs: Date.now(),
       urgentAlertCount: 0,
+      requestCount: 0,
+      addedReasonKeys: [],
+      patientLang: 'en' as const,
     };
     this.calls.push(call);
     return call;

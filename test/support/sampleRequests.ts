@@ -71,6 +71,7 @@ export async function createSampleHospital(server: TestServer) {
     reportFeelingWorse: ['patient', { hospitalId, callId, idempotencyKey }],
     cancelOwnCall: ['patient', { hospitalId, callId }],
     sendMessage: ['patient', { hospitalId, callId, messageId: randomUUID(), lang: 'en', content }],
+    setPatientLanguage: ['patient', { hospitalId, callId, lang: 'es' }],
     translateText: ['patient', { hospitalId, callId, messageId: null, lang: 'es' }],
 
     acceptCall: ['staff', { callId }],

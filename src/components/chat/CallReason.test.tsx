@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { RequestError } from '../../../domain/errors';
 import type { Call } from '../../../domain/model/call';
@@ -7,7 +7,7 @@ import { advanceTime } from '../../../test/support/chat/voiceMocks';
 import { buildCall } from '../../../test/support/documents';
 import { expectLog } from '../../../test/support/expectLog';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
-import { pressButton } from '../../../test/support/screenActions';
+import { getRequestInputs, pressButton } from '../../../test/support/screenActions';
 import { resetStore } from '../../../test/support/stores';
 import { translationRequestStore } from '../../services/chat/translationRequests';
 import { createVoicePlayer } from '../../services/chat/voicePlayer';
@@ -53,7 +53,7 @@ describe('a written reason', () => {
   test('switches to the original', async () => {
     await renderReason(TRANSLATED_REASON);
 
-    await pressButton('Translated · Show original');
+    await pressButton('Translated from Spanish · Show original');
 
     expect(screen.getByText('Tengo sed')).toBeOnTheScreen();
     expect(screen.queryByText('I am thirsty')).toBeNull();
@@ -92,6 +92,29 @@ describe('a written reason', () => {
     await renderReason({ text: 'I am thirsty' });
 
     expect(screen.queryByText(/translat/i)).toBeNull();
+  });
+
+  test.each([
+    ['was taken for the reader’s own', { text: 'Estoy sangrando', textLang: 'en' }],
+    ['was guessed wrongly', { ...TRANSLATED_REASON, textLang: 'it' }],
+  ] as const)(
+    'is translated from the language that the reader names if it %s',
+    async (_name, reason) => {
+      await renderReason(reason);
+
+      await pressButton('Translate from another language');
+      fireEvent.press(screen.getByRole('radio', { name: 'Spanish' }));
+      await advanceTime(0);
+
+      expect(getRequestInputs('translateText')).toMatchObject([{ lang: 'en', sourceLang: 'es' }]);
+    },
+  );
+
+  test('in an unsupported language is marked as not translated, without a request', async () => {
+    await renderReason({ text: 'Boli mnie głowa', textLang: 'unknown' });
+
+    expect(screen.getByText('Not translated · Choose the language')).toBeOnTheScreen();
+    expect(sendRequest).not.toHaveBeenCalled();
   });
 });
 

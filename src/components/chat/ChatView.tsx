@@ -1,11 +1,12 @@
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { useStore } from 'zustand';
 
 import { isCallOpen } from '../../../domain/calls/status';
 import type { Call } from '../../../domain/model/call';
 import { useChat, type Chat, type ChatParticipant } from '../../hooks/chat/useChat';
-import { useDraftText } from '../../hooks/chat/useDraftText';
 import { createThemedStyles } from '../../theme';
 import { EmptyState } from '../common/EmptyState';
 import { ErrorState } from '../common/ErrorState';
@@ -32,7 +33,8 @@ function ChatContent({ call, chat, participant }: ChatPartProps) {
   const isFirstLoad = chat.status === 'loading' && chat.messages.length === 0;
 
   if (isFirstLoad && chat.pendingMessages.length === 0) return <LoadingState />;
-  if (rows.length > 0) return <MessageList rows={rows} chat={chat} participant={participant} />;
+  if (rows.length > 0)
+    return <MessageList call={call} rows={rows} chat={chat} participant={participant} />;
   return (
     <ScrollView
       tabIndex={0}
@@ -53,7 +55,9 @@ function ChatContent({ call, chat, participant }: ChatPartProps) {
 }
 
 function ChatComposer({ call, chat, participant }: ChatPartProps) {
-  const [text, setText] = useDraftText(`${participant.id}/${call.id}`);
+  const { outbox } = participant;
+  const text = useStore(outbox.store, ({ draftTexts }) => draftTexts[call.id] ?? '');
+  const setText = (nextText: string) => outbox.setDraftText(call.id, nextText);
 
   function sendText() {
     if (text.trim() === '') return;
@@ -85,6 +89,7 @@ interface ChatViewProps {
   participant: ChatParticipant;
   title: string;
   subtitle: string;
+  trailing?: ReactNode;
   isOffline: boolean;
   /** Messages count as read only while this is true. */
   isVisible: boolean;

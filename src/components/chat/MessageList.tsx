@@ -1,9 +1,12 @@
 import type { FlashListRef } from '@shopify/flash-list';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 
+import type { Call } from '../../../domain/model/call';
 import type { Chat, ChatParticipant } from '../../hooks/chat/useChat';
+import { useUnreadMessageCount } from '../../hooks/chat/useUnreadMessageCount';
 import { createThemedStyles, useLayoutSize } from '../../theme';
 import { Button } from '../common/Button';
 import { RecyclingList } from '../common/RecyclingList';
@@ -20,17 +23,27 @@ const SCROLL_ANCHORING = {
 };
 
 interface MessageListProps {
+  call: Call;
   rows: MessageRow[];
   chat: Chat;
   participant: ChatParticipant;
 }
 
-export function MessageList({ rows, chat, participant }: MessageListProps) {
+export function MessageList({ call, rows, chat, participant }: MessageListProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isPhone = useLayoutSize() === 'phone';
   const listRef = useRef<FlashListRef<MessageRow>>(null);
   const scrollToLatest = () => listRef.current?.scrollToEnd({ animated: false });
+
+  const unreadCount = useUnreadMessageCount(call, participant.kind);
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    const hiddenHeight = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    const threshold = layoutMeasurement.height * SCROLL_ANCHORING.autoscrollToBottomThreshold;
+    chat.setIsScrolledUp(hiddenHeight > threshold);
+  }
 
   const lastPendingId = chat.pendingMessages.at(-1)?.id;
   useEffect(() => {
@@ -39,12 +52,13 @@ export function MessageList({ rows, chat, participant }: MessageListProps) {
 
   return (
     // The keyboard or a banner changes the list's height.
-    <View style={styles.list} onLayout={scrollToLatest}>
+    <View style={styles.list} onLayout={() => chat.isScrolledUp || scrollToLatest()}>
       <RecyclingList
         ref={listRef}
         data={rows}
         keyExtractor={({ message }) => message.id}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
+        onScroll={handleScroll}
         keyboardShouldPersistTaps="handled"
         role="region"
         aria-label={t('chat.messages')}
@@ -75,12 +89,29 @@ export function MessageList({ rows, chat, participant }: MessageListProps) {
           </View>
         )}
       />
+      {chat.isScrolledUp && unreadCount > 0 && (
+        <Button
+          size={READER_SIZES[participant.kind].control}
+          icon={ArrowDown}
+          label={t('chat.unreadMarker', { unreadCount })}
+          onPress={scrollToLatest}
+          style={styles.unreadMarker}
+        />
+      )}
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ spacing, radii, shadows }) => ({
   list: { flex: 1 },
+  unreadMarker: {
+    position: 'absolute',
+    bottom: spacing.sm,
+    alignSelf: 'center',
+    maxWidth: '100%',
+    borderRadius: radii.full,
+    boxShadow: shadows.card,
+  },
   row: { paddingHorizontal: spacing.xl, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   wideRow: { paddingHorizontal: spacing.xxxl },
 }));

@@ -14,6 +14,7 @@ import { Button } from '../common/Button';
 import { useAnnouncement } from '../common/useAnnouncement';
 import { Bubble } from './Bubble';
 import { getBubbleColors, READER_SIZES } from './chatAppearance';
+import { describeDraft } from './describeDraft';
 import { MessageText } from './MessageText';
 import { VoicePlayer } from './VoicePlayer';
 
@@ -79,7 +80,7 @@ export function PendingBubble({ message, participant }: PendingBubbleProps) {
           />
         ) : (
           <MessageText readerKind={participant.kind} color={colors.text}>
-            {draft.kind === 'text' ? draft.text : t(`chat.quickReplies.${draft.key}`)}
+            {describeDraft(t, draft)}
           </MessageText>
         )}
       </Bubble>

@@ -7,9 +7,12 @@ import { containsDigit, type TranslatableText } from '../../../domain/chat/trans
 import type { SenderKind } from '../../../domain/model/message';
 import { useTranslatedText } from '../../hooks/chat/useTranslatedText';
 import type { ChatRef } from '../../services/chat/chatRef';
-import { createThemedStyles, useAppTheme } from '../../theme';
+import { createThemedStyles } from '../../theme';
 import { AppText } from '../common/AppText';
+import { BottomSheet } from '../common/BottomSheet';
+import { IconButton } from '../common/IconButton';
 import { PressableSurface } from '../common/PressableSurface';
+import { LanguageOptions } from '../patient/LanguageOptions';
 import { READER_SIZES } from './chatAppearance';
 import { MessageText } from './MessageText';
 
@@ -21,19 +24,15 @@ interface TranslationMarkProps {
 }
 
 function TranslationMark({ label, tone, readerKind, onPress }: TranslationMarkProps) {
-  const { colors, sizes } = useAppTheme();
   const styles = useStyles();
   const content = (
-    <>
-      <Languages color={colors[tone].text} size={sizes.icon.xs} style={styles.icon} />
-      <AppText variant={READER_SIZES[readerKind].noteStrong} tone={tone} style={styles.label}>
-        {label}
-      </AppText>
-    </>
+    <AppText variant={READER_SIZES[readerKind].noteStrong} tone={tone}>
+      {label}
+    </AppText>
   );
-  if (!onPress) return <View style={styles.mark}>{content}</View>;
+  if (!onPress) return content;
   return (
-    <PressableSurface aria-label={label} onPress={onPress} style={[styles.mark, styles.button]}>
+    <PressableSurface aria-label={label} onPress={onPress} style={styles.markButton}>
       {content}
     </PressableSurface>
   );
@@ -53,48 +52,69 @@ export function TranslatedText({ source, chatRef, messageId, readerKind }: Trans
   const styles = useStyles();
   const state = useTranslatedText(source, chatRef, messageId);
   const [isOriginalShown, setIsOriginalShown] = useState(false);
+  const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
+  const chooseLanguage = () => setIsChoosingLanguage(true);
+  const isTranslated = state.status === 'translated';
+  const showsBothTexts = isTranslated && containsDigit(source.text);
 
-  if (state.status === 'translated' && containsDigit(source.text)) {
-    return (
-      <View style={styles.container}>
-        <MessageText readerKind={readerKind}>{state.translation}</MessageText>
-        <TranslationMark
-          label={t('chat.translation.withOriginal')}
-          tone="primary"
-          readerKind={readerKind}
-        />
-        <MessageText readerKind={readerKind}>{source.text}</MessageText>
-      </View>
-    );
+  function getMark(): Omit<TranslationMarkProps, 'readerKind'> | null {
+    switch (state.status) {
+      case 'same_language':
+        return null;
+      case 'unknown_language':
+        return { tone: 'warning', label: t('chat.translation.unknown'), onPress: chooseLanguage };
+      case 'translating':
+        return { tone: 'neutral', label: t('chat.translation.translating') };
+      case 'failed':
+        return { tone: 'warning', label: t('chat.translation.failed'), onPress: state.retry };
+      case 'translated': {
+        const language = t(`languages.${state.sourceLang}`);
+        if (showsBothTexts) {
+          return { tone: 'primary', label: t('chat.translation.withOriginal', { language }) };
+        }
+        const label = isOriginalShown
+          ? t('chat.translation.showTranslation')
+          : t('chat.translation.showOriginal', { language });
+        return { tone: 'primary', label, onPress: () => setIsOriginalShown(!isOriginalShown) };
+      }
+    }
   }
+  const mark = getMark();
 
   return (
     <View style={styles.container}>
-      <MessageText readerKind={readerKind}>
-        {state.status === 'translated' && !isOriginalShown ? state.translation : source.text}
-      </MessageText>
-      {state.status === 'translated' && (
-        <TranslationMark
-          label={t(`chat.translation.${isOriginalShown ? 'showTranslation' : 'showOriginal'}`)}
-          tone="primary"
-          readerKind={readerKind}
-          onPress={() => setIsOriginalShown(!isOriginalShown)}
+      <View style={styles.textRow}>
+        <View style={styles.text}>
+          <MessageText readerKind={readerKind}>
+            {isTranslated && (showsBothTexts || !isOriginalShown) ? state.translation : source.text}
+          </MessageText>
+        </View>
+        <IconButton
+          icon={Languages}
+          variant="text"
+          accessibilityLabel={t('chat.translation.chooseLanguage')}
+          onPress={chooseLanguage}
+          style={styles.languageButton}
         />
-      )}
-      {state.status === 'translating' && (
-        <TranslationMark
-          label={t('chat.translation.translating')}
-          tone="neutral"
-          readerKind={readerKind}
-        />
-      )}
-      {state.status === 'failed' && (
-        <TranslationMark
-          label={t('chat.translation.failed')}
-          tone="warning"
-          readerKind={readerKind}
-          onPress={state.retry}
-        />
+      </View>
+      {mark && <TranslationMark {...mark} readerKind={readerKind} />}
+      {showsBothTexts && <MessageText readerKind={readerKind}>{source.text}</MessageText>}
+      {isChoosingLanguage && (
+        <BottomSheet
+          title={t('chat.translation.languageQuestion')}
+          onClose={() => setIsChoosingLanguage(false)}
+        >
+          <AppText numberOfLines={3}>{source.text}</AppText>
+          <LanguageOptions
+            selected={source.lang}
+            getLabel={(language) => t(`languages.${language}`)}
+            onSelect={(language) => {
+              state.correctLanguage(language);
+              setIsOriginalShown(false);
+              setIsChoosingLanguage(false);
+            }}
+          />
+        </BottomSheet>
       )}
     </View>
   );
@@ -102,14 +122,15 @@ export function TranslatedText({ source, chatRef, messageId, readerKind }: Trans
 
 const useStyles = createThemedStyles(({ spacing, sizes, radii }) => ({
   container: { gap: spacing.xs },
-  mark: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  // A full-size touch target that takes up only one line in the bubble.
-  button: {
+  textRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
+  text: { flexGrow: 1, flexShrink: 1 },
+  // These two are full-size touch targets that take up only one line in the bubble.
+  languageButton: { marginVertical: -spacing.md, marginEnd: -spacing.md },
+  markButton: {
+    justifyContent: 'center',
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.md,
     marginVertical: -spacing.md,
     borderRadius: radii.sm,
   },
-  icon: { flexShrink: 0 },
-  label: { flexShrink: 1 },
 }));

@@ -89,7 +89,7 @@ export function CallSteps({ status, sendingTimer }: CallStepsProps) {
 }
 
 const useStyles = createThemedStyles(({ colors, spacing, sizes, radii }) => ({
-  card: { gap: 0, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
+  card: { gap: 0, paddingVertical: spacing.sm },
   step: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   rail: { alignSelf: 'stretch', alignItems: 'center' },
   connector: { flex: 1, width: sizes.borderStrong },
@@ -112,6 +112,6 @@ const useStyles = createThemedStyles(({ colors, spacing, sizes, radii }) => ({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.sm,
   },
 }));

@@ -8,16 +8,16 @@ import { useServerTime } from '../../hooks/useServerTime';
 import { formatElapsedTime } from '../../i18n/dateFormats';
 import type { ActiveCall } from '../../services/patient/roomState';
 import { createThemedStyles, useAppTheme } from '../../theme';
-import { getCallIcon } from '../calls/reasonIcons';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
 import { IconCircle } from '../common/IconCircle';
-import { Pill } from '../common/Pill';
+import { IconRow } from '../common/IconRow';
 import { useAnnouncement } from '../common/useAnnouncement';
 
-function getHeadlineKey({ status, isReassigning }: ActiveCall) {
-  if (isReassigning) return 'reassigning';
+function getHeadlineKey({ status, isReassigning, isUrgentPending }: ActiveCall) {
+  // The nurse who had the call may accept its urgent alert too.
+  if (isReassigning && !isUrgentPending) return 'reassigning';
   return status === 'resolved' || status === 'cancelled' ? 'received' : status;
 }
 
@@ -31,7 +31,7 @@ function CallTimer({ createdAtMs }: { createdAtMs: number }) {
   return (
     <View accessible role="timer" style={styles.timer}>
       <Clock color={colors.muted} size={sizes.icon.sm} style={styles.timerIcon} />
-      <AppText tone="muted" align="center" style={styles.timerText}>
+      <AppText tone="muted" style={styles.timerText}>
         {prefix}
         <AppText variant="bodyStrong" tone="muted" tabular>
           {elapsedTime}
@@ -48,39 +48,33 @@ export function CallSummaryCard({ call }: { call: ActiveCall }) {
   const headline = t(`patient.status.${getHeadlineKey(call)}`, { name: call.nurseName });
   const liveRegionProps = useAnnouncement(headline);
   const isUrgent = isCallUrgent(call);
-  const tone = isUrgent ? 'emergency' : 'primary';
+  const icon = call.nurseName ? (
+    <Avatar name={call.nurseName} filled />
+  ) : (
+    <IconCircle
+      icon={isUrgent ? Siren : BellRing}
+      tone={isUrgent ? 'emergency' : 'primary'}
+      filled
+    />
+  );
 
   return (
     <Card style={styles.card}>
-      {call.nurseName ? (
-        <Avatar name={call.nurseName} size="lg" filled />
-      ) : (
-        <IconCircle icon={isUrgent ? Siren : BellRing} tone={tone} size="lg" filled />
-      )}
-      <View style={styles.headline} {...liveRegionProps}>
-        <AppText role="heading" variant="headline" align="center">
-          {headline}
-        </AppText>
-      </View>
-      <CallTimer createdAtMs={call.createdAtMs} />
-      <Pill
-        size="large"
-        tone={tone}
-        icon={getCallIcon(call)}
-        label={t(
-          isUrgent || !call.reasonKey ? `call.type.${call.type}` : `call.reason.${call.reasonKey}`,
-        )}
-        style={styles.reason}
-      />
+      <IconRow icon={icon}>
+        <View {...liveRegionProps}>
+          <AppText role="heading" variant="heading">
+            {headline}
+          </AppText>
+        </View>
+        <CallTimer createdAtMs={call.createdAtMs} />
+      </IconRow>
     </Card>
   );
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  card: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.xl },
-  headline: { alignSelf: 'stretch' },
+  card: { paddingVertical: spacing.md },
   timer: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
   timerIcon: { flexShrink: 0 },
   timerText: { flexShrink: 1 },
-  reason: { alignSelf: 'center' },
 }));

@@ -2,18 +2,13 @@ import Siren from 'lucide-react-native/icons/siren';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../common/Button';
 
-interface EmergencyButtonProps {
-  onPress: () => void;
-  variant?: 'emergencyTint' | 'emergencyText';
-}
-
 /** Keeps an emergency one tap away on the screens after the landing. */
-export function EmergencyButton({ onPress, variant = 'emergencyTint' }: EmergencyButtonProps) {
+export function EmergencyButton({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
   return (
     <Button
       size="large"
-      variant={variant}
+      variant="emergencyTint"
       icon={Siren}
       label={t('patient.thisIsEmergency')}
       onPress={onPress}

@@ -2,7 +2,12 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { useServerTime } from '../../hooks/useServerTime';
-import { hasRequest, type ActiveCall, type RoomState } from '../../services/patient/roomState';
+import {
+  hasRequest,
+  hasUrgentRequest,
+  type ActiveCall,
+  type RoomState,
+} from '../../services/patient/roomState';
 
 /** The most important problem that the call's steps do not show, or null. */
 export function useCallWarning(state: RoomState, call: ActiveCall, hasStationPhone: boolean) {
@@ -16,7 +21,8 @@ export function useCallWarning(state: RoomState, call: ActiveCall, hasStationPho
 
   if (hasRequest(state, 'urgent', 'create') && state.delivery === 'delayed') {
     const message = t(hasStationPhone ? 'patient.unsent.adviceWithPhone' : 'patient.unsent.advice');
-    return { icon: WifiOff, title: t('patient.worse.unsent'), message };
+    const title = t(hasUrgentRequest(state) ? 'patient.worse.unsent' : 'patient.unsent.warning');
+    return { icon: WifiOff, title, message };
   }
   if (state.isConnectionLost) {
     return { icon: WifiOff, title: t('patient.lost.title'), message: t('patient.lost.message') };

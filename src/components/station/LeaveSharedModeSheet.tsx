@@ -5,6 +5,7 @@ import { useRequestForm } from '../../hooks/useRequestForm';
 import { describeError } from '../../i18n/labels';
 import { leaveSharedMode } from '../../services/sharedPost/sharedPosts';
 import { AlertOverlay } from '../alerts/AlertOverlay';
+import { UnsentChatWarning } from '../chat/UnsentChatWarning';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { BottomSheet } from '../common/BottomSheet';
@@ -36,6 +37,7 @@ export function LeaveSharedModeSheet({ onClose }: { onClose: () => void }) {
       }
     >
       <AppText tone="muted">{t('sharedPost.leave.message')}</AppText>
+      <UnsentChatWarning />
       {submitError !== null && <Banner tone="emergency" message={describeError(t, submitError)} />}
       {/* Autofill stays off: the device is shared, and must not offer to save the password. */}
       <FormTextField

@@ -11,6 +11,7 @@ import { AuthLayout } from '../../components/auth/AuthLayout';
 import { CopyableValue } from '../../components/auth/CopyableValue';
 import { EMPTY_ACCOUNT, NewAccountFields } from '../../components/auth/NewAccountFields';
 import { SubmitSection } from '../../components/auth/SubmitSection';
+import { UnsentChatWarning } from '../../components/chat/UnsentChatWarning';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
@@ -79,6 +80,7 @@ function ClaimSection(props: ClaimFormProps) {
         tone="warning"
         message={t('claimInvite.signedIn', { name: session.staff.displayName })}
       />
+      <UnsentChatWarning />
       <Button size="large" label={t('common.signOut')} onPress={() => runWithErrorToast(signOut)} />
     </>
   );

@@ -2,18 +2,16 @@ import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ChatView } from '../../components/chat/ChatView';
-import { ErrorState } from '../../components/common/ErrorState';
-import { LoadingState } from '../../components/common/LoadingState';
-import { ScreenLayout } from '../../components/common/ScreenLayout';
+import { useCachedChat } from '../../hooks/chat/useCachedChat';
 import { useVisibleChat } from '../../hooks/useAlertEffects';
 import { useCall } from '../../hooks/useCall';
 import { useConnectionStatus } from '../../hooks/useConnection';
 import { useMemberSession } from '../../hooks/useSession';
-import { describeError } from '../../i18n/labels';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useGoBack, useRouteParams } from '../../hooks/navigation/useAppNavigation';
-import { staffOutbox } from '../../services/chat/staffOutbox';
+import { staffChatCache, staffOutbox } from '../../services/chat/staffOutbox';
 import { getMember } from '../../services/session/sessionStore';
+import { UnloadedChatView } from './UnloadedChatView';
 
 export function CallChatScreen() {
   const { t } = useTranslation();
@@ -24,20 +22,11 @@ export function CallChatScreen() {
   const isFocused = useIsFocused();
   const isOffline = useConnectionStatus() === 'lost';
   const liveCall = useCall(callId);
-  const call = liveCall.data;
+  const cachedChat = useCachedChat(staffChatCache, callId, liveCall);
+  const call = liveCall.data ?? cachedChat?.call;
   useVisibleChat(callId, isFocused);
 
-  if (!call) {
-    return (
-      <ScreenLayout title={t('call.action.chat')} onBack={goBack}>
-        {liveCall.status === 'loading' && <LoadingState />}
-        {liveCall.status === 'ready' && <ErrorState message={t('errors.not_found')} />}
-        {liveCall.status === 'error' && (
-          <ErrorState message={describeError(t, liveCall.error)} onRetry={liveCall.retry} />
-        )}
-      </ScreenLayout>
-    );
-  }
+  if (!call) return <UnloadedChatView liveCall={liveCall} readerKind="staff" onBack={goBack} />;
 
   const languagePair = t('chat.languagePair', {
     patientLanguage: t(`languages.${call.patientLang}`),
@@ -47,7 +36,7 @@ export function CallChatScreen() {
     <ChatView
       key={call.id}
       call={call}
-      participant={{ kind: 'staff', id: memberId, outbox: staffOutbox }}
+      participant={{ kind: 'staff', id: memberId, outbox: staffOutbox, cache: staffChatCache }}
       title={call.roomLabel}
       subtitle={call.patientLang === language ? call.departmentName : languagePair}
       isOffline={isOffline}

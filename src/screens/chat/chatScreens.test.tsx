@@ -1,5 +1,5 @@
 import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 
 import { RequestError } from '../../../domain/errors';
 import type { Call } from '../../../domain/model/call';
@@ -12,7 +12,9 @@ import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { resetStore } from '../../../test/support/stores';
 import { MESSAGE_PAGE_SIZE } from '../../hooks/chat/useChat';
 import { useUnreadMessageCount } from '../../hooks/chat/useUnreadMessageCount';
-import { patientOutbox } from '../../services/chat/patientOutbox';
+import { patientChatCache, patientOutbox } from '../../services/chat/patientOutbox';
+import { countUnreadMessages, readMarkerStore } from '../../services/chat/readMarkers';
+import { staffChatCache } from '../../services/chat/staffOutbox';
 import { subscribeToDocument, subscribeToQuery } from '../../services/firebase/database';
 import { sendRequest } from '../../services/firebase/requests';
 import { CallChatScreen } from './CallChatScreen';
@@ -47,8 +49,20 @@ async function sendText(text: string) {
   await pressButton('Send');
 }
 
+function renderPatientChat(call = buildCall(), onUrgentReply = jest.fn()) {
+  const callReference = { hospitalId: call.hospitalId, callId: call.id };
+  renderWithProviders(
+    <PatientChatScreen
+      callReference={callReference}
+      knownCall={call}
+      onUrgentReply={onUrgentReply}
+      onBack={jest.fn()}
+    />,
+  );
+}
+
 async function openPatientChat(overrides: Partial<Call> = {}, messages: Message[] = []) {
-  renderWithProviders(<PatientChatScreen call={buildCall(overrides)} onBack={jest.fn()} />);
+  renderPatientChat(buildCall(overrides));
   await deliverMessages(messages);
 }
 
@@ -58,13 +72,15 @@ async function openStaffChat(call: Call | null, messages: Message[] = []) {
   await deliverMessages(messages);
 }
 
-beforeEach(() => {
+beforeEach(async () => {
   jest.useFakeTimers();
   jest.clearAllMocks();
+  AppState.currentState = 'active';
   jest.mocked(subscribeToQuery).mockReturnValue(jest.fn());
   jest.mocked(subscribeToDocument).mockReturnValue(jest.fn());
   jest.mocked(sendRequest).mockResolvedValue(null);
   resetStore(patientOutbox.store);
+  await Promise.all([patientChatCache.clearChats(), staffChatCache.clearChats()]);
 });
 
 afterEach(() => jest.useRealTimers());
@@ -77,7 +93,7 @@ describe('the patient’s chat', () => {
   });
 
   test('shows a failed load as an error, not as an empty chat', async () => {
-    renderWithProviders(<PatientChatScreen call={buildCall()} onBack={jest.fn()} />);
+    renderPatientChat();
 
     await act(async () => getMessageObserver()?.onError(new RequestError('internal', 'Injected')));
 
@@ -107,9 +123,7 @@ describe('the patient’s chat', () => {
 
   test('reports "I can’t breathe" with the id of its message', async () => {
     const onUrgentReply = jest.fn();
-    renderWithProviders(
-      <PatientChatScreen call={buildCall()} onUrgentReply={onUrgentReply} onBack={jest.fn()} />,
-    );
+    renderPatientChat(buildCall(), onUrgentReply);
 
     await pressButton('I can’t breathe');
 
@@ -201,9 +215,75 @@ describe('the staff chat', () => {
     expect(jest.mocked(subscribeToQuery).mock.lastCall?.[0].limit).toBe(2 * MESSAGE_PAGE_SIZE);
   });
 
+  test('shows what was just read when it is reopened offline', async () => {
+    await openStaffChat(buildCall(), [buildMessage({ text: 'I am cold' })]);
+    screen.unmount();
+
+    renderWithProviders(<CallChatScreen />, { params: { callId: 'call-1' } });
+    await advanceTime(100);
+
+    expect(screen.getByText('I am cold')).toBeOnTheScreen();
+  });
+
   test('says so when the call no longer exists', async () => {
     await openStaffChat(null);
 
     expect(screen.getByText('This no longer exists.')).toBeOnTheScreen();
+  });
+});
+
+describe('a message that arrives', () => {
+  let callCount = 0;
+  let call: Call;
+
+  function scrollList(offsetY: number) {
+    fireEvent.scroll(screen.getByLabelText('Messages'), {
+      nativeEvent: {
+        contentOffset: { x: 0, y: offsetY },
+        contentSize: { width: 400, height: 3000 },
+        layoutMeasurement: { width: 400, height: 600 },
+      },
+    });
+  }
+
+  async function receiveMessage() {
+    call = { ...call, patientMessageCount: 1 };
+    act(() => jest.mocked(subscribeToDocument).mock.lastCall?.[1].onData(call));
+    await deliverMessages([buildMessage(), buildMessage(NURSE_MESSAGE)]);
+  }
+
+  const getUnreadCount = () =>
+    countUnreadMessages(readMarkerStore.getState().markers ?? [], call, 'staff');
+
+  beforeEach(async () => {
+    call = buildCall({ id: `unread-call-${++callCount}` });
+    await openStaffChat(call, [buildMessage(NURSE_MESSAGE)]);
+  });
+
+  test('while the reader has scrolled up stays unread behind a marker', async () => {
+    scrollList(0);
+
+    await receiveMessage();
+
+    expect(screen.getByRole('button', { name: 'New messages: 1' })).toBeOnTheScreen();
+    expect(getUnreadCount()).toBe(1);
+  });
+
+  test('is read once the reader has scrolled down to it', async () => {
+    scrollList(0);
+    await receiveMessage();
+
+    scrollList(2400);
+    await advanceTime(100);
+
+    expect(getUnreadCount()).toBe(0);
+  });
+
+  test('while the phone is locked stays unread', async () => {
+    AppState.currentState = 'background';
+
+    await receiveMessage();
+
+    expect(getUnreadCount()).toBe(1);
   });
 });

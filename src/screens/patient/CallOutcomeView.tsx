@@ -5,15 +5,23 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { useAnnouncement } from '../../components/common/useAnnouncement';
 import { ChatButton } from '../../components/patient/ChatButton';
 import { EmergencyButton } from '../../components/patient/EmergencyButton';
+import { RequestList } from '../../components/patient/RequestList';
 import { StationPhoneButton } from '../../components/patient/StationPhone';
 import { WarningCard } from '../../components/patient/WarningCard';
-import { hasRequest, type CallOutcome } from '../../services/patient/roomState';
+import {
+  EMERGENCY_DRAFT,
+  hasRequest,
+  isRefusal,
+  type CallOutcome,
+} from '../../services/patient/roomState';
 import { createThemedStyles } from '../../theme';
 import type { RoomViewProps } from './useRoomFlow';
 
@@ -21,6 +29,7 @@ const CLOSED_APPEARANCES = {
   resolved: { icon: CircleCheck, tone: 'success' },
   cancelling: { icon: Hourglass, tone: 'warning' },
   cancelled: { icon: BellOff, tone: 'neutral' },
+  auto_closed: { icon: BellOff, tone: 'warning' },
   cancelled_by_staff: { icon: BellOff, tone: 'warning' },
 } as const;
 
@@ -40,13 +49,22 @@ function ClosedCallSummary({ outcome }: { outcome: keyof typeof CLOSED_APPEARANC
   );
 }
 
-export function CallOutcomeView({ flow, outcome }: RoomViewProps & { outcome: CallOutcome }) {
+export function CallOutcomeView({
+  flow,
+  chatNotice,
+  outcome,
+}: RoomViewProps & { outcome: CallOutcome }) {
   const { t } = useTranslation();
-  const { room, closedCall } = flow.state;
+  const { room, activeCall, lastCall, closedCall, refusedDrafts } = flow.state;
   const isCancelling = outcome === 'cancelled' && hasRequest(flow.state, 'cancel', 'withdraw');
-  const isRefused = outcome === 'limited' || outcome === 'failed';
-  const hasMessages =
-    closedCall !== null && closedCall.staffMessageCount + closedCall.patientMessageCount > 0;
+  const isRefused = isRefusal(outcome);
+
+  /** What was refused is on screen, so it goes with the emergency. */
+  function sendEmergency() {
+    const drafts = refusedDrafts.length > 0 ? refusedDrafts : [EMERGENCY_DRAFT];
+    for (const draft of drafts) flow.sendCall({ ...draft, type: 'emergency' });
+  }
+
   return (
     <ScreenLayout
       audience="patient"
@@ -55,7 +73,12 @@ export function CallOutcomeView({ flow, outcome }: RoomViewProps & { outcome: Ca
       subtitle={room?.departmentName}
       footer={
         <>
-          {hasMessages && <ChatButton call={closedCall} onPress={() => flow.openPage('chat')} />}
+          {!isRefused && lastCall?.hasMessages && (
+            <ChatButton
+              call={closedCall?.id === lastCall.callId ? closedCall : null}
+              onPress={() => flow.openPage('chat')}
+            />
+          )}
           {isRefused ? (
             <Button
               size="large"
@@ -71,10 +94,11 @@ export function CallOutcomeView({ flow, outcome }: RoomViewProps & { outcome: Ca
               onPress={flow.dismissOutcome}
             />
           )}
-          <EmergencyButton onPress={flow.sendEmergency} />
+          <EmergencyButton onPress={sendEmergency} />
         </>
       }
     >
+      {chatNotice}
       {isRefused ? (
         <>
           <WarningCard
@@ -83,6 +107,12 @@ export function CallOutcomeView({ flow, outcome }: RoomViewProps & { outcome: Ca
             message={t(`patient.outcome.${outcome}.message`)}
           />
           <StationPhoneButton phone={room?.stationPhone ?? null} />
+          <Card>
+            <RequestList status="refused" requests={refusedDrafts} />
+          </Card>
+          {activeCall && (
+            <Banner size="large" tone="primary" message={t('patient.outcome.stillOpen')} />
+          )}
         </>
       ) : (
         <ClosedCallSummary outcome={isCancelling ? 'cancelling' : outcome} />

@@ -1,9 +1,12 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import Plus from 'lucide-react-native/icons/plus';
 import Siren from 'lucide-react-native/icons/siren';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppText } from '../../components/common/AppText';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { CallSteps } from '../../components/patient/CallSteps';
 import { CallSummaryCard } from '../../components/patient/CallSummaryCard';
@@ -11,14 +14,19 @@ import { ChatButton } from '../../components/patient/ChatButton';
 import { EmergencyButton } from '../../components/patient/EmergencyButton';
 import { FeelWorseButton } from '../../components/patient/FeelWorseButton';
 import { LanguageButton } from '../../components/patient/LanguageButton';
+import { RequestList } from '../../components/patient/RequestList';
 import { StationPhoneButton, StationPhoneCard } from '../../components/patient/StationPhone';
 import { useCallWarning } from '../../components/patient/useCallWarning';
 import { useCancelConfirmation } from '../../hooks/patient/useCancelConfirmation';
-import { hasRequest, type ActiveCall } from '../../services/patient/roomState';
+import {
+  hasUrgentRequest,
+  listUnsentCalls,
+  type ActiveCall,
+} from '../../services/patient/roomState';
 import { createThemedStyles } from '../../theme';
 import type { RoomViewProps } from './useRoomFlow';
 
-export function CallStatusView({ flow, call }: RoomViewProps & { call: ActiveCall }) {
+export function CallStatusView({ flow, chatNotice, call }: RoomViewProps & { call: ActiveCall }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const confirmCancel = useCancelConfirmation(flow.session.cancelCall);
@@ -27,7 +35,8 @@ export function CallStatusView({ flow, call }: RoomViewProps & { call: ActiveCal
   const phone = liveCall?.stationPhone ?? room?.stationPhone ?? null;
   const warning = useCallWarning(state, call, phone !== null);
   const isNursePresent = call.status === 'with_patient';
-  const isSendingUrgent = hasRequest(state, 'urgent', 'create');
+  const isSendingUrgent = hasUrgentRequest(state);
+  const recording = liveCall?.voiceSummary ?? null;
 
   const footer = (
     <>
@@ -69,11 +78,26 @@ export function CallStatusView({ flow, call }: RoomViewProps & { call: ActiveCal
       {!warning && call.isUrgentPending && (
         <Banner size="large" tone="emergency" icon={Siren} message={t('patient.worse.pending')} />
       )}
+      {chatNotice}
       <CallSummaryCard call={call} />
       <CallSteps status={call.status} />
       {phone && !warning && <StationPhoneCard phone={phone} />}
+      <Card>
+        <RequestList status="sent" requests={[{ ...call, recording }, ...call.addedReasons]} />
+        <RequestList status="unsent" requests={listUnsentCalls(state).map(({ draft }) => draft)} />
+        {call.hasOtherCaller && <AppText tone="muted">{t('patient.status.joined')}</AppText>}
+        {!isNursePresent && (
+          <Button
+            size="large"
+            variant="outline"
+            icon={Plus}
+            label={t('patient.requests.add')}
+            onPress={() => flow.openPage('reason')}
+          />
+        )}
+      </Card>
       {call.type === 'regular' && !isNursePresent && !isSendingUrgent && (
-        <EmergencyButton variant="emergencyText" onPress={flow.sendEmergency} />
+        <EmergencyButton onPress={flow.sendEmergency} />
       )}
     </ScreenLayout>
   );

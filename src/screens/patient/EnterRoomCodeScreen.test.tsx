@@ -2,7 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FakePatientGateway } from '../../../test/support/FakePatientGateway';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { createPatientGateway } from '../../services/patient/patientGateway';
-import { EMERGENCY_DRAFT, enqueueCall, INITIAL_ROOM_STATE } from '../../services/patient/roomState';
+import { enqueueCall } from '../../services/patient/queueUpdates';
+import { EMERGENCY_DRAFT, INITIAL_ROOM_STATE } from '../../services/patient/roomState';
 import { createStoredRoom, storedLastRoomCode } from '../../services/patient/roomStorage';
 import { EnterRoomCodeScreen } from './EnterRoomCodeScreen';
 
@@ -34,9 +35,7 @@ it('resumes the last room’s unsent call and links to it', async () => {
   const gateway = new FakePatientGateway();
   jest.mocked(createPatientGateway).mockReturnValue(gateway);
   storedLastRoomCode.write('ABCDEFGH23');
-  createStoredRoom('ABCDEFGH23').write(
-    enqueueCall(INITIAL_ROOM_STATE, EMERGENCY_DRAFT, 'key-1', 0),
-  );
+  createStoredRoom('ABCDEFGH23').write(enqueueCall(INITIAL_ROOM_STATE, EMERGENCY_DRAFT));
 
   const { onNavigate } = renderWithProviders(<EnterRoomCodeScreen />);
   fireEvent.press(await screen.findByRole('button', { name: /See your open call/ }));

@@ -9,7 +9,7 @@ interface PendingChatViewProps {
   children?: ReactNode;
 }
 
-/** Placeholder for the chat until its code and its call have loaded. */
+/** Placeholder for the chat until its code has loaded. */
 export function PendingChatView({ onBack, children = <LoadingState /> }: PendingChatViewProps) {
   const { t } = useTranslation();
   return (

@@ -5,6 +5,7 @@ import { Platform, View } from 'react-native';
 import { REASON_KEYS } from '../../../domain/model/call';
 import { REASON_ICONS } from '../../components/calls/reasonIcons';
 import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { IconCircle } from '../../components/common/IconCircle';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
@@ -34,7 +35,7 @@ function ReasonTile({ icon, label, onPress }: ReasonTileProps) {
   }
   return (
     <Card onPress={onPress} style={styles.tile}>
-      <IconCircle icon={icon} size={isShortWindow ? 'lg' : 'xl'} />
+      <IconCircle icon={icon} size={isShortWindow ? 'md' : 'lg'} />
       <AppText variant="subheading" align="center" style={styles.label}>
         {label}
       </AppText>
@@ -59,15 +60,19 @@ export function ReasonPickerView({ flow }: RoomViewProps) {
             key={reasonKey}
             icon={REASON_ICONS[reasonKey]}
             label={t(`call.reason.${reasonKey}`)}
-            onPress={() => flow.sendCall('regular', reasonKey)}
+            onPress={() =>
+              flow.sendCall({ type: 'regular', reasonKey, text: null, recording: null })
+            }
           />
         ))}
-        <ReasonTile
-          icon={MessageSquareText}
-          label={t(Platform.OS === 'web' ? 'patient.reason.write' : 'patient.reason.writeOrSay')}
-          onPress={() => flow.openPage('write')}
-        />
       </View>
+      <Button
+        size="large"
+        variant="primaryTint"
+        icon={MessageSquareText}
+        label={t(Platform.OS === 'web' ? 'patient.reason.write' : 'patient.reason.writeOrSay')}
+        onPress={() => flow.openPage('write')}
+      />
     </ScreenLayout>
   );
 }
@@ -78,8 +83,9 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     flexGrow: 1,
     flexBasis: '40%',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
+    padding: spacing.md,
   },
   row: { flexBasis: '100%', flexDirection: 'row', alignItems: 'center', padding: spacing.md },
   rowLabel: { flex: 1 },

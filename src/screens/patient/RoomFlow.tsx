@@ -1,62 +1,80 @@
-import { useEffect, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { PatientUnsentMessageProps } from '../../components/chat/PatientUnsentMessage';
 import { findUnsentCall } from '../../services/patient/roomState';
 import type { PatientChatScreenProps } from '../chat/PatientChatScreen';
 import { CallOutcomeView } from './CallOutcomeView';
 import { CallStatusView } from './CallStatusView';
 import { LanguagePickerView } from './LanguagePickerView';
-import { PendingChatView } from './PendingChatView';
 import { ReasonPickerView } from './ReasonPickerView';
 import { RoomLandingView } from './RoomLandingView';
 import { RoomNotFoundView } from './RoomNotFoundView';
 import { UnsentCallView } from './UnsentCallView';
-import { useRoomFlow } from './useRoomFlow';
+import { useRoomFlow, type RoomViewProps } from './useRoomFlow';
 import { WrittenReasonView } from './WrittenReasonView';
 
-interface RoomFlowProps {
-  roomCode: string;
-  /** The chat is a prop, because a page opened from a room link downloads it after the call. */
+interface RoomPartProps {
+  /** The chat's parts are props, because a page opened from a room link downloads them later. */
   ChatScreen: ComponentType<PatientChatScreenProps>;
-  /** Sends the messages that a restart left unsent. Its identity must be stable. */
-  resumeChat: () => Promise<void>;
+  UnsentMessage: ComponentType<PatientUnsentMessageProps>;
   onEnterCode: () => void;
-  /** Omitted on a page that was opened from a room link, which has nothing to go back to. */
-  onExit?: () => void;
 }
 
-/** Everything a patient does in one room. It uses no navigator, so that it loads quickly. */
-export function RoomFlow({ roomCode, ChatScreen, resumeChat, onEnterCode, onExit }: RoomFlowProps) {
-  const flow = useRoomFlow(roomCode, onExit);
+function CurrentView({
+  flow,
+  ChatScreen,
+  UnsentMessage,
+  onEnterCode,
+}: RoomViewProps & RoomPartProps) {
   const { state, view } = flow;
-  const { activeCall, liveCall, closedCall, outcome } = state;
+  const { activeCall, liveCall, lastCall, closedCall, outcome } = state;
   const unsentCall = findUnsentCall(state);
-
-  // Waits for the call's first snapshot, so that the download delays no part of the call.
-  const hasLiveCall = liveCall !== null;
-  useEffect(() => {
-    if (hasLiveCall) void resumeChat();
-  }, [hasLiveCall, resumeChat]);
-
-  // Storage answers within a frame or two, and an earlier tap could duplicate a stored call.
-  if (!state.isRestored) return null;
+  const chatCall = activeCall ?? lastCall;
+  const callIds = [activeCall, lastCall].flatMap((call) => call?.callId ?? []);
+  // Waits for an open call's first snapshot, so that the download delays no part of the call.
+  const chatNotice = (activeCall ? liveCall : lastCall) && (
+    <UnsentMessage callIds={callIds} onCall={flow.sendCall} />
+  );
+  const homeProps = { flow, chatNotice };
 
   if (view === 'not_found') return <RoomNotFoundView flow={flow} onEnterCode={onEnterCode} />;
   if (view === 'language') return <LanguagePickerView flow={flow} />;
   if (view === 'reason') return <ReasonPickerView flow={flow} />;
   if (view === 'write') return <WrittenReasonView flow={flow} />;
   if (view === 'unsent' && unsentCall) return <UnsentCallView flow={flow} request={unsentCall} />;
-  if (view === 'status' && activeCall) return <CallStatusView flow={flow} call={activeCall} />;
-  if (view === 'outcome' && outcome) return <CallOutcomeView flow={flow} outcome={outcome} />;
-  if (view !== 'chat') return <RoomLandingView flow={flow} />;
+  if (view === 'status' && activeCall) return <CallStatusView {...homeProps} call={activeCall} />;
+  if (view === 'outcome' && outcome) return <CallOutcomeView {...homeProps} outcome={outcome} />;
+  if (view === 'chat' && chatCall) {
+    return (
+      <ChatScreen
+        key={chatCall.callId}
+        callReference={chatCall}
+        knownCall={[liveCall, closedCall].find((call) => call?.id === chatCall.callId) ?? null}
+        isOffline={state.isConnectionLost}
+        onUrgentReply={flow.session.reportFeelingWorse}
+        onBack={() => flow.openPage('home')}
+      />
+    );
+  }
+  return <RoomLandingView {...homeProps} />;
+}
 
-  const call = liveCall ?? closedCall;
-  const closeChat = () => flow.openPage('home');
-  if (!call) return <PendingChatView onBack={closeChat} />;
+interface RoomFlowProps extends RoomPartProps {
+  roomCode: string;
+  /** Omitted on a page that was opened from a room link, which has nothing to go back to. */
+  onExit?: () => void;
+}
+
+/** Everything a patient does in one room. It uses no navigator, so that it loads quickly. */
+export function RoomFlow({ roomCode, onExit, ...partProps }: RoomFlowProps) {
+  const flow = useRoomFlow(roomCode, onExit);
+  // Storage answers within a frame or two, and an earlier tap could duplicate a stored call.
+  if (!flow.state.isRestored) return null;
   return (
-    <ChatScreen
-      call={call}
-      isOffline={state.isConnectionLost}
-      onUrgentReply={flow.session.reportFeelingWorse}
-      onBack={closeChat}
-    />
+    <View style={[styles.fill, flow.isGuarded && styles.guarded]}>
+      <CurrentView flow={flow} {...partProps} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, guarded: { pointerEvents: 'none' } });

@@ -1,7 +1,9 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Siren from 'lucide-react-native/icons/siren';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/common/Button';
 import { Pill } from '../../components/common/Pill';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { CallButton } from '../../components/patient/CallButton';
@@ -10,8 +12,8 @@ import { StationPhoneCard } from '../../components/patient/StationPhone';
 import type { RoomViewProps } from './useRoomFlow';
 
 /** The buttons work before the room has loaded. */
-export function RoomLandingView({ flow }: RoomViewProps) {
-  const { room, roomLookup } = flow.state;
+export function RoomLandingView({ flow, chatNotice }: RoomViewProps) {
+  const { room, roomLookup, activeCall, lastCall } = flow.state;
   const { t } = useTranslation();
 
   function renderSubtitle() {
@@ -50,6 +52,16 @@ export function RoomLandingView({ flow }: RoomViewProps) {
         onPress={() => flow.openPage('reason')}
       />
       <StationPhoneCard phone={room?.stationPhone ?? null} />
+      {chatNotice}
+      {lastCall?.hasMessages && !activeCall && (
+        <Button
+          size="large"
+          variant="primaryTint"
+          icon={MessageSquareText}
+          label={t('patient.lastChat')}
+          onPress={() => flow.openPage('chat')}
+        />
+      )}
     </ScreenLayout>
   );
 }

@@ -1,55 +1,38 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { customAlphabet } from 'nanoid/non-secure';
 import { BackHandler, Linking } from 'react-native';
-import { CODE_ALPHABET, ROOM_CODE_LENGTH } from '../../../domain/codes';
 import { RequestError } from '../../../domain/errors';
-import type { Call } from '../../../domain/model/call';
 import type { CallEvent } from '../../../domain/model/callEvent';
-import { buildCall } from '../../../test/support/documents';
 import { FakePatientGateway } from '../../../test/support/FakePatientGateway';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
-import { pressButton } from '../../../test/support/screenActions';
+import {
+  advanceTime,
+  createRoomCode,
+  getCallObserver,
+  openRoom,
+  receiveCall,
+  sendWaterCall,
+  tapButton,
+} from '../../../test/support/roomScreen';
 import { buildSharedPostSession } from '../../../test/support/sessions';
 import { resetStore } from '../../../test/support/stores';
 import { getCurrentLanguage, i18n } from '../../i18n/language';
 import { patientOutbox } from '../../services/chat/patientOutbox';
 import { sendRequest } from '../../services/firebase/requests';
 import { createPatientGateway } from '../../services/patient/patientGateway';
-import { MAX_RETRY_DELAY_MS, REGULAR_CALL_EXPIRY_MS } from '../../services/patient/requestQueue';
-import { watchCall } from '../../services/patient/watchCall';
+import { MAX_RETRY_DELAY_MS } from '../../services/patient/requestQueue';
+import { STALE_REQUEST_MS } from '../../services/patient/requestStamp';
 import { RoomScreen } from './RoomScreen';
 
 jest.mock('../../services/patient/patientGateway');
 jest.mock('../../services/patient/patientSignIn', () => ({ ensurePatientSignIn: async () => {} }));
 jest.mock('../../services/patient/watchCall', () => ({ watchCall: jest.fn(() => () => {}) }));
 jest.mock('../../services/firebase/requests', () => ({ sendRequest: jest.fn(async () => {}) }));
-jest.mock('../../services/firebase/database', () => ({ subscribeToQuery: () => () => {} }));
-
-// A room's session lasts as long as the process, so each test gets a room of its own.
-const createRoomCode = customAlphabet(CODE_ALPHABET, ROOM_CODE_LENGTH);
+jest.mock('../../services/firebase/database', () => ({
+  subscribeToQuery: () => () => {},
+  subscribeToDocument: () => () => {},
+}));
 
 let gateway: FakePatientGateway;
-
-const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
-const getCallObserver = () => jest.mocked(watchCall).mock.lastCall?.[1];
-
-async function openRoom(roomCode = createRoomCode()): Promise<void> {
-  renderWithProviders(<RoomScreen />, {
-    session: { status: 'signedOut', wasRevoked: false },
-    params: { roomCode },
-  });
-  await advanceTime(0);
-}
-
-async function sendWaterCall(): Promise<void> {
-  await openRoom();
-  await pressButton(/^Regular call/);
-  await pressButton('Water');
-}
-
-function receiveCall(overrides: Partial<Call>): void {
-  act(() => getCallObserver()?.onCall(buildCall({ createdAt: new Date(), ...overrides })));
-}
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -69,7 +52,7 @@ describe('landing', () => {
   it('dials the station', async () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     await openRoom();
-    await pressButton(/Nurse station/);
+    await tapButton(/Nurse station/);
     expect(openUrl).toHaveBeenCalledWith('tel:+442079460100');
   });
 
@@ -81,30 +64,30 @@ describe('landing', () => {
 
   it('sends an emergency in one tap', async () => {
     await openRoom();
-    await pressButton(/^Emergency/);
+    await tapButton(/^Emergency/);
     expect(gateway.calls).toMatchObject([{ type: 'emergency' }]);
   });
 
   it('sends a written reason', async () => {
     await openRoom();
-    await pressButton(/^Regular call/);
-    await pressButton('Write or say');
+    await tapButton(/^Regular call/);
+    await tapButton('Write or say');
     fireEvent.changeText(screen.getByLabelText('Your message'), ' I am cold ');
-    await pressButton('Send the call');
+    await tapButton('Send the call');
     expect(gateway.calls).toMatchObject([{ type: 'regular', text: 'I am cold' }]);
   });
 
   it('returns from the reasons on the system back button', async () => {
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await openRoom();
-    await pressButton(/^Regular call/);
+    await tapButton(/^Regular call/);
     act(() => void addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
     expect(screen.getByText('I need help right now')).toBeOnTheScreen();
   });
 
   it('lists each language in its own script', async () => {
     await openRoom();
-    await pressButton('Language');
+    await tapButton('Language');
     expect(screen.getByRole('radio', { name: 'English' })).toBeChecked();
     expect(screen.getByRole('radio', { name: 'العربية' })).not.toBeChecked();
   });
@@ -126,7 +109,7 @@ describe('before the acknowledgement', () => {
   it('warns, offers the phone and does not say "Alert sent"', async () => {
     await openRoom();
     gateway.network = 'offline';
-    await pressButton(/^Emergency/);
+    await tapButton(/^Emergency/);
     expect(screen.getByText('Not connected — your call may not be sent')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /7946 0100/ })).toBeOnTheScreen();
     expect(screen.queryByText('Alert sent')).toBeNull();
@@ -135,11 +118,11 @@ describe('before the acknowledgement', () => {
   it('sends an expired regular call once the patient agrees', async () => {
     gateway.network = 'offline';
     await sendWaterCall();
-    jest.setSystemTime(Date.now() + REGULAR_CALL_EXPIRY_MS);
+    jest.setSystemTime(Date.now() + STALE_REQUEST_MS);
     gateway.network = 'online';
     await advanceTime(1000);
     expect(gateway.calls).toEqual([]);
-    await pressButton('Yes, send my call');
+    await tapButton('Yes, send my call');
     expect(gateway.calls).toMatchObject([{ reasonKey: 'water' }]);
   });
 
@@ -187,32 +170,32 @@ describe('status', () => {
   });
 
   it('counts down to the next urgent alert', async () => {
-    await pressButton('I feel worse — urgent');
-    await advanceTime(15_000);
+    await tapButton('I feel worse — urgent');
+    await advanceTime(15_500);
     expect(screen.getByText('Sent. Wait 45 s to send again')).toBeOnTheScreen();
   });
 
   it('warns when an urgent alert cannot be sent', async () => {
     gateway.network = 'offline';
-    await pressButton('I feel worse — urgent');
+    await tapButton('I feel worse — urgent');
     expect(screen.getByText(/your urgent alert may not be sent/)).toBeOnTheScreen();
   });
 
   it('upgrades the open call to an emergency', async () => {
-    await pressButton('This is an emergency');
+    await tapButton('This is an emergency');
     expect(gateway.calls).toMatchObject([{ id: 'call-1', type: 'emergency' }]);
   });
 
   it('keeps the call when the cancellation is declined', async () => {
-    await pressButton('Cancel call');
-    await pressButton('No, I still need help');
+    await tapButton('Cancel call');
+    await tapButton('No, I still need help');
     expect(gateway.openCalls).toHaveLength(1);
   });
 
   it('says "Call cancelled" only when the server has confirmed it', async () => {
     gateway.network = 'offline';
-    await pressButton('Cancel call');
-    await pressButton('Yes, cancel it');
+    await tapButton('Cancel call');
+    await tapButton('Yes, cancel it');
     expect(screen.getByText('Cancelling your call…')).toBeOnTheScreen();
     gateway.network = 'online';
     await advanceTime(1000);
@@ -221,7 +204,7 @@ describe('status', () => {
 
   it('offers the call buttons while the nurse is in the room', async () => {
     receiveCall({ status: 'with_patient', holderName: 'Maria' });
-    await pressButton('Call again');
+    await tapButton('Call again');
     expect(screen.getByText('I need help right now')).toBeOnTheScreen();
   });
 
@@ -230,25 +213,25 @@ describe('status', () => {
     async (errorCode) => {
       receiveCall({ status: 'with_patient', holderName: 'Maria' });
       gateway.requestErrors.createCall = new RequestError(errorCode, '');
-      await pressButton('Call again');
-      await pressButton(/^Regular call/);
-      await pressButton('Water');
-      await pressButton('Back');
+      await tapButton('Call again');
+      await tapButton(/^Regular call/);
+      await tapButton('Water');
+      await tapButton('Back');
       expect(screen.getByRole('button', { name: 'I feel worse — urgent' })).toBeOnTheScreen();
     },
   );
 
   it('opens the chat', async () => {
     receiveCall({});
-    await pressButton('Chat');
+    await tapButton('Chat');
     expect(screen.getByRole('button', { name: /can’t breathe/ })).toBeOnTheScreen();
   });
 
   it('sends an emergency when the call closes before "I can’t breathe" is delivered', async () => {
     receiveCall({});
-    await pressButton('Chat');
+    await tapButton('Chat');
     gateway.network = 'offline';
-    await pressButton(/can’t breathe/);
+    await tapButton(/can’t breathe/);
     gateway.calls.forEach((call) => (call.isOpen = false));
     gateway.network = 'online';
     await advanceTime(MAX_RETRY_DELAY_MS);
@@ -258,8 +241,8 @@ describe('status', () => {
   it('uses the message id of "I can’t breathe" as the alert’s idempotency key', async () => {
     const reportFeelingWorse = jest.spyOn(gateway, 'reportFeelingWorse');
     receiveCall({});
-    await pressButton('Chat');
-    await pressButton(/can’t breathe/);
+    await tapButton('Chat');
+    await tapButton(/can’t breathe/);
     const idempotencyKey = reportFeelingWorse.mock.lastCall?.[1];
     expect(jest.mocked(sendRequest).mock.lastCall?.[2]).toMatchObject({
       messageId: idempotencyKey,
@@ -268,7 +251,7 @@ describe('status', () => {
 
   it('keeps an open chat readable when the call closes', async () => {
     receiveCall({});
-    await pressButton('Chat');
+    await tapButton('Chat');
     receiveCall({ status: 'resolved' });
     expect(screen.getByText(/You can read the chat, but not write/)).toBeOnTheScreen();
   });
@@ -276,7 +259,7 @@ describe('status', () => {
   it('offers a closed call’s chat with its unread count', async () => {
     receiveCall({ status: 'resolved', staffMessageCount: 1 });
     await advanceTime(0);
-    await pressButton('Chat, new messages: 1');
+    await tapButton('Chat, new messages: 1');
     expect(screen.getByText(/You can read the chat, but not write/)).toBeOnTheScreen();
   });
 

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { normalizeCode } from '../../../domain/codes';
+import { PatientUnsentMessage } from '../../components/chat/PatientUnsentMessage';
 import { useSession } from '../../hooks/useSession';
 import { tryChangeLanguage } from '../../i18n/deviceLanguage';
 import {
@@ -7,12 +8,9 @@ import {
   useGoBack,
   useRouteParams,
 } from '../../hooks/navigation/useAppNavigation';
-import { patientOutbox } from '../../services/chat/patientOutbox';
 import { getSessionLanguage } from '../../services/session/sessionStore';
 import { PatientChatScreen } from '../chat/PatientChatScreen';
 import { RoomFlow } from './RoomFlow';
-
-const resumeChat = () => patientOutbox.resume();
 
 export function RoomScreen() {
   const navigation = useAppNavigation();
@@ -33,7 +31,7 @@ export function RoomScreen() {
       key={roomCode}
       roomCode={roomCode}
       ChatScreen={PatientChatScreen}
-      resumeChat={resumeChat}
+      UnsentMessage={PatientUnsentMessage}
       onEnterCode={() => navigation.popTo('EnterRoomCode')}
       onExit={goBack}
     />

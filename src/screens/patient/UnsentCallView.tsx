@@ -10,18 +10,21 @@ import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { useAnnouncement } from '../../components/common/useAnnouncement';
 import { CallSteps } from '../../components/patient/CallSteps';
 import { EmergencyButton } from '../../components/patient/EmergencyButton';
+import { RequestList } from '../../components/patient/RequestList';
 import { StationPhoneButton, StationPhoneCard } from '../../components/patient/StationPhone';
 import { WarningCard } from '../../components/patient/WarningCard';
 import { useCancelConfirmation } from '../../hooks/patient/useCancelConfirmation';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatElapsedTime } from '../../i18n/dateFormats';
-import type { CreateRequest } from '../../services/patient/roomState';
+import { getRequestAgeMs } from '../../services/patient/requestStamp';
+import { listUnsentCalls, type CreateRequest } from '../../services/patient/roomState';
 import { createThemedStyles, useAppTheme } from '../../theme';
 import type { RoomViewProps } from './useRoomFlow';
 
-function SendingTimer({ queuedAtMs }: { queuedAtMs: number }) {
-  // `queuedAtMs` is device time, so only the hook's tick is used and not its clock.
-  const elapsedTime = useServerTime(() => formatElapsedTime(new Date(queuedAtMs), new Date()));
+function SendingTimer({ request }: { request: CreateRequest }) {
+  const elapsedTime = useServerTime(() =>
+    formatElapsedTime(new Date(0), new Date(getRequestAgeMs(request))),
+  );
   return (
     <AppText tone="muted" tabular>
       {elapsedTime}
@@ -53,14 +56,12 @@ function SendingCard({ type }: { type: 'emergency' | 'regular' }) {
 
 export function UnsentCallView({ flow, request }: RoomViewProps & { request: CreateRequest }) {
   const { room, delivery } = flow.state;
-  const { cancelCall, confirmExpiredCall } = flow.session;
+  const { cancelCall, confirmExpiredCalls, discardExpiredCalls } = flow.session;
   const { t } = useTranslation();
   const confirmCancel = useCancelConfirmation(cancelCall);
   const phone = room?.stationPhone ?? null;
   const isExpired = delivery === 'expired';
-  const steps = (
-    <CallSteps status={null} sendingTimer={<SendingTimer queuedAtMs={request.queuedAtMs} />} />
-  );
+  const steps = <CallSteps status={null} sendingTimer={<SendingTimer request={request} />} />;
 
   return (
     <ScreenLayout
@@ -75,8 +76,8 @@ export function UnsentCallView({ flow, request }: RoomViewProps & { request: Cre
           <Button
             size="large"
             variant="outline"
-            label={t('call.action.cancelled')}
-            onPress={isExpired ? cancelCall : confirmCancel}
+            label={t(isExpired ? 'patient.expired.discard' : 'call.action.cancelled')}
+            onPress={isExpired ? discardExpiredCalls : confirmCancel}
           />
         </>
       }
@@ -110,11 +111,17 @@ export function UnsentCallView({ flow, request }: RoomViewProps & { request: Cre
             size="large"
             icon={BellRing}
             label={t('patient.expired.confirm')}
-            onPress={confirmExpiredCall}
+            onPress={confirmExpiredCalls}
           />
           <StationPhoneCard phone={phone} />
         </>
       )}
+      <Card>
+        <RequestList
+          status="unsent"
+          requests={listUnsentCalls(flow.state).map(({ draft }) => draft)}
+        />
+      </Card>
     </ScreenLayout>
   );
 }

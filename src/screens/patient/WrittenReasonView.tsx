@@ -23,9 +23,9 @@ export function WrittenReasonView({ flow }: RoomViewProps) {
             size="large"
             icon={BellRing}
             label={t('patient.reason.send')}
-            onPress={() => flow.sendCall('regular', 'other')}
+            onPress={() => flow.sendWrittenReason('regular')}
           />
-          <EmergencyButton onPress={flow.sendEmergency} />
+          <EmergencyButton onPress={() => flow.sendWrittenReason('emergency')} />
         </>
       }
     >

@@ -1,4 +1,4 @@
-import { findUnsentCall, type RoomState } from '../../services/patient/roomState';
+import { findUnsentCall, isRefusal, type RoomState } from '../../services/patient/roomState';
 
 /** Where the patient has navigated. `home` resolves to a view by the call's state. */
 export type RoomPage = 'home' | 'landing' | 'reason' | 'write' | 'language' | 'chat';
@@ -15,7 +15,8 @@ export const PARENT_PAGES: Record<RoomPage, RoomPage | null> = {
 };
 
 function getHomeView(state: RoomState): RoomView {
-  if (state.outcome === 'limited' || state.outcome === 'failed') return 'outcome';
+  if (isRefusal(state.outcome)) return 'outcome';
+  if (state.delivery === 'expired') return 'unsent';
   // A call outlasts the replacement of its room's code.
   if (state.activeCall) return 'status';
   if (findUnsentCall(state)) return 'unsent';
@@ -32,7 +33,7 @@ export function selectRoomView(state: RoomState, page: RoomPage): RoomView {
     case 'language':
       return page;
     case 'chat':
-      return homeView === 'status' || state.closedCall ? page : homeView;
+      return homeView === 'status' || (state.lastCall && homeView !== 'unsent') ? page : homeView;
     case 'landing':
     case 'reason':
     case 'write':

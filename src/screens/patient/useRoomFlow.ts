@@ -1,24 +1,32 @@
-import { useEffect, useState } from 'react';
-import type { ReasonKey } from '../../../domain/model/call';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import type { VoiceRecording } from '../../../domain/model/message';
+import { useDoubleTapGuard } from '../../hooks/patient/useDoubleTapGuard';
 import { useLaunchTap } from '../../hooks/patient/useLaunchTap';
 import { useRoomSession } from '../../hooks/patient/useRoomSession';
 import { useSystemBack } from '../../hooks/patient/useSystemBack';
 import { applyHospitalLanguage } from '../../i18n/deviceLanguage';
+import { useLanguage } from '../../i18n/useLanguage';
 import type { LaunchTap } from '../../launch/launchTap.web';
 import { playHaptic } from '../../services/feedback/haptics';
-import type { CallDraft } from '../../services/patient/roomState';
+import { EMERGENCY_DRAFT, type CallDraft } from '../../services/patient/roomState';
 import { PARENT_PAGES, selectRoomView, type RoomPage } from './roomViews';
 
 /** The state and actions that a room's views share. `goBack` is `onExit` on the home page. */
 export function useRoomFlow(roomCode: string, onExit?: () => void) {
   const { session, state } = useRoomSession(roomCode);
-  const [page, openPage] = useState<RoomPage>('home');
+  const [page, setPage] = useState<RoomPage>('home');
   const [text, onChangeText] = useState('');
   const [recording, onChangeRecording] = useState<VoiceRecording | null>(null);
   const view = selectRoomView(state, page);
   // Otherwise the next call would open on its chat instead of its status.
-  if (page === 'chat' && view !== 'chat') openPage('home');
+  if (page === 'chat' && view !== 'chat') setPage('home');
+
+  // The second tap would land on whichever button the next view has in that position.
+  const { isGuarded, startGuard } = useDoubleTapGuard();
+  function openPage(nextPage: RoomPage) {
+    startGuard();
+    setPage(nextPage);
+  }
 
   const parentPage = view === page ? PARENT_PAGES[page] : null;
   const openParentPage = parentPage && (() => openPage(parentPage));
@@ -29,18 +37,41 @@ export function useRoomFlow(roomCode: string, onExit?: () => void) {
     if (defaultLanguage) void applyHospitalLanguage(defaultLanguage);
   }, [defaultLanguage]);
 
-  function sendCall(type: CallDraft['type'], reasonKey: ReasonKey | null) {
+  // `liveCall` itself is no dependency: two tabs in different languages would take turns forever.
+  const language = useLanguage();
+  const liveCallId = state.liveCall?.id;
+  const reportLanguage = useEffectEvent(() =>
+    state.liveCall ? session.reportLanguage(state.liveCall, language) : undefined,
+  );
+  useEffect(() => reportLanguage(), [language, liveCallId]);
+
+  function sendCall(draft: CallDraft) {
     playHaptic('impact');
-    // The call includes `text` and `recording`, also when the patient taps Emergency instead.
-    session.sendCall({ type, reasonKey, text: text.trim() || null, recording });
-    onChangeText('');
-    onChangeRecording(null);
+    session.sendCall(draft);
     openPage('home');
   }
 
-  function handleLaunchTap(tap: LaunchTap) {
-    if (tap === 'emergency') sendCall('emergency', null);
-    else if (view === 'landing') openPage('reason');
+  /** Only this sends `text` and `recording`, so that they never go out while they are off screen. */
+  function sendWrittenReason(type: CallDraft['type']) {
+    const reasonKey = type === 'regular' ? 'other' : null;
+    sendCall({ type, reasonKey, text: text.trim() || null, recording });
+    onChangeText('');
+    onChangeRecording(null);
+  }
+
+  /** Returns to the words of a refused call, if it had any. */
+  function dismissOutcome() {
+    const writtenDrafts = state.refusedDrafts.filter((draft) => draft.text ?? draft.recording);
+    session.dismissOutcome();
+    if (writtenDrafts.length === 0) return openPage('home');
+    onChangeText(writtenDrafts.flatMap((draft) => draft.text ?? []).join('\n'));
+    onChangeRecording(writtenDrafts.find((draft) => draft.recording)?.recording ?? null);
+    openPage('write');
+  }
+
+  function handleLaunchTap(tap: LaunchTap, tappedAtMs: number) {
+    if (tap === 'emergency') session.sendLaunchEmergency(tappedAtMs);
+    openPage(tap === 'regular' && view === 'landing' ? 'reason' : 'home');
   }
   useLaunchTap(state.isRestored ? handleLaunchTap : null);
 
@@ -48,22 +79,23 @@ export function useRoomFlow(roomCode: string, onExit?: () => void) {
     session,
     state,
     view,
+    isGuarded,
     writtenReason: { text, onChangeText, recording, onChangeRecording },
     openPage,
     goBack: openParentPage ?? onExit,
     sendCall,
-    sendEmergency: () => sendCall('emergency', null),
+    sendWrittenReason,
+    sendEmergency: () => sendCall(EMERGENCY_DRAFT),
     reportFeelingWorse() {
       playHaptic('warning');
       session.reportFeelingWorse();
     },
-    dismissOutcome() {
-      session.dismissOutcome();
-      openPage('home');
-    },
+    dismissOutcome,
   };
 }
 
 export interface RoomViewProps {
   flow: ReturnType<typeof useRoomFlow>;
+  /** Reports a chat message that was not sent. */
+  chatNotice?: ReactNode;
 }

@@ -6,6 +6,7 @@ import MonitorCheck from 'lucide-react-native/icons/monitor-check';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { sharedPostSettingsSchema } from '../../../domain/requests/sharedPosts';
+import { UnsentChatWarning } from '../../components/chat/UnsentChatWarning';
 import { AppText } from '../../components/common/AppText';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
@@ -100,6 +101,7 @@ export function SharedPostSetupScreen() {
         options={options}
         multiple
       />
+      <UnsentChatWarning />
       {!staff.hasPin && staff.departmentIds.length > 0 && (
         <Banner
           tone="primary"

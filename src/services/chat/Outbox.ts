@@ -1,7 +1,6 @@
 import { customAlphabet } from 'nanoid/non-secure';
 import { createStore } from 'zustand/vanilla';
 
-import { URGENT_QUICK_REPLY_KEY } from '../../../domain/chat/quickReplies';
 import { CODE_ALPHABET } from '../../../domain/codes';
 import { hasErrorCode, RequestError } from '../../../domain/errors';
 import type { Language } from '../../../domain/languages';
@@ -11,6 +10,7 @@ import type { ReadonlyStore } from '../storage/readonlyStore';
 import { createListSchema, createStoredValue } from '../storage/storedValue';
 import {
   buildSendInput,
+  isUrgentReply,
   pendingMessageSchema,
   type MessageDraft,
   type PendingMessage,
@@ -37,8 +37,7 @@ export interface OutboxOptions {
 
 /** Messages with the same queue key are sent in order. An urgent reply never waits behind an upload. */
 function getQueueKey({ callId, draft }: PendingMessage): string {
-  const isUrgent = draft.kind === 'quick_reply' && draft.key === URGENT_QUICK_REPLY_KEY;
-  return isUrgent ? `${callId}/urgent` : callId;
+  return isUrgentReply(draft) ? `${callId}/urgent` : callId;
 }
 
 function isUnsent({ status }: PendingMessage): boolean {
@@ -49,10 +48,21 @@ function deleteDraftFile({ draft }: PendingMessage): void {
   if (draft.kind === 'voice') deleteRecording(draft.recording.uri);
 }
 
+interface OutboxState {
+  messages: PendingMessage[];
+  /** The text in each call's composer, by call id. It survives leaving the chat, not a restart. */
+  draftTexts: Partial<Record<string, string>>;
+}
+
+type CallSummary = Pick<Call, 'id' | 'hospitalId'> & Partial<Pick<Call, 'roomLabel'>>;
+
 /** Holds messages, across restarts, until the server has them. A retry reuses the message's id. */
 export class Outbox {
-  private readonly messageStore = createStore(() => ({ messages: [] as PendingMessage[] }));
-  readonly store: ReadonlyStore<{ messages: PendingMessage[] }> = this.messageStore;
+  private readonly messageStore = createStore<OutboxState>(() => ({
+    messages: [],
+    draftTexts: {},
+  }));
+  readonly store: ReadonlyStore<OutboxState> = this.messageStore;
   private readonly activeQueueKeys = new Set<string>();
   private restorePromise: Promise<void> | undefined;
 
@@ -65,13 +75,65 @@ export class Outbox {
   }
 
   /** Returns the message's id. */
-  enqueue(call: Pick<Call, 'id' | 'hospitalId'>, draft: MessageDraft, lang: Language): string {
+  enqueue(call: CallSummary, draft: MessageDraft, lang: Language): string {
+    const messageId = this.addMessage(call, draft, lang);
+    void this.resume();
+    return messageId;
+  }
+
+  setDraftText(callId: string, text: string): void {
+    this.messageStore.setState(({ draftTexts }) => ({
+      draftTexts: { ...draftTexts, [callId]: text },
+    }));
+  }
+
+  /** Turns the text that was being typed when `call` closed into a failed message. */
+  failDraftText(call: CallSummary, lang: Language): void {
+    const text = this.store.getState().draftTexts[call.id]?.trim();
+    if (!text) return;
+    this.setDraftText(call.id, '');
+    const messageId = this.addMessage(call, { kind: 'text', text }, lang);
+    this.updateMessages(({ id }) => id === messageId, {
+      status: 'failed',
+      errorCode: 'call_closed',
+    });
+  }
+
+  retry(messageId: string): void {
+    this.updateMessages(({ id }) => id === messageId, { status: 'sending', errorCode: null });
+    void this.resume();
+  }
+
+  /** Also deletes the message's recording. */
+  remove(messageId: string): void {
+    this.getMessages()
+      .filter(({ id }) => id === messageId)
+      .forEach(deleteDraftFile);
+    this.detach(messageId);
+  }
+
+  /** Removes a message whose recording the caller takes over. */
+  detach(messageId: string): void {
+    this.messageStore.setState({
+      messages: this.getMessages().filter(({ id }) => id !== messageId),
+    });
+  }
+
+  /** Deletes every message, recording and draft text. */
+  async clear(): Promise<void> {
+    await (this.restorePromise ??= this.restoreMessages());
+    this.getMessages().forEach(deleteDraftFile);
+    this.messageStore.setState({ messages: [], draftTexts: {} });
+  }
+
+  private addMessage(call: CallSummary, draft: MessageDraft, lang: Language): string {
     const senderId = this.options.getSenderId();
     if (senderId === null) throw new Error('A message needs a signed-in sender');
     const message: PendingMessage = {
       id: createMessageId(),
       hospitalId: call.hospitalId,
       callId: call.id,
+      roomLabel: call.roomLabel ?? null,
       senderId,
       lang,
       draft,
@@ -80,19 +142,7 @@ export class Outbox {
       errorCode: null,
     };
     this.messageStore.setState({ messages: [...this.getMessages(), message] });
-    void this.resume();
     return message.id;
-  }
-
-  retry(messageId: string): void {
-    this.updateMessages(({ id }) => id === messageId, { status: 'sending', errorCode: null });
-    void this.resume();
-  }
-
-  remove(messageId: string): void {
-    const messages = this.getMessages();
-    messages.filter(({ id }) => id === messageId).forEach(deleteDraftFile);
-    this.messageStore.setState({ messages: messages.filter(({ id }) => id !== messageId) });
   }
 
   private getMessages(): PendingMessage[] {
@@ -112,9 +162,10 @@ export class Outbox {
     const { storageKey, canRetryUnattended } = this.options;
     const storedList = createStoredValue(storageKey, createListSchema(pendingMessageSchema));
     const storedMessages = (await storedList.read()) ?? [];
-    this.messageStore.subscribe(({ messages }) =>
-      storedList.write(messages.filter(({ status }) => status !== 'sent')),
-    );
+    this.messageStore.subscribe(({ messages }, previous) => {
+      if (messages === previous.messages) return;
+      storedList.write(messages.filter(({ status }) => status !== 'sent'));
+    });
     this.messageStore.setState({ messages: [...storedMessages, ...this.getMessages()] });
 
     for (const message of storedMessages) {

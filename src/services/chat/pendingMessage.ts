@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { QUICK_REPLY_KEYS } from '../../../domain/chat/quickReplies';
+import { QUICK_REPLY_KEYS, URGENT_QUICK_REPLY_KEY } from '../../../domain/chat/quickReplies';
 import type { ErrorCode } from '../../../domain/errors';
 import { LANGUAGES } from '../../../domain/languages';
 import { voiceRecordingSchema } from '../../../domain/model/message';
@@ -25,6 +25,8 @@ export const pendingMessageSchema = v.object({
   id: v.string(),
   hospitalId: v.string(),
   callId: v.string(),
+  /** Names the call where a failed message shows outside its chat. */
+  roomLabel: v.nullish(v.string(), null),
   senderId: v.string(),
   lang: v.picklist(LANGUAGES),
   draft: messageDraftSchema,
@@ -37,6 +39,10 @@ export const pendingMessageSchema = v.object({
   errorCode: v.nullable(v.custom<ErrorCode>((code) => typeof code === 'string')),
 });
 export type PendingMessage = v.InferOutput<typeof pendingMessageSchema>;
+
+export function isUrgentReply(draft: MessageDraft): boolean {
+  return draft.kind === 'quick_reply' && draft.key === URGENT_QUICK_REPLY_KEY;
+}
 
 async function buildContent(draft: MessageDraft): Promise<MessageContent> {
   if (draft.kind !== 'voice') return draft;

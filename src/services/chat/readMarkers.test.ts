@@ -22,3 +22,10 @@ test('a colleague who signs in on the same phone has their own count', () => {
 
   expect(countUnreadMessages(getMarkers(), call, 'staff')).toBe(2);
 });
+
+test('a further written reason is not an unread message', () => {
+  const reason = { at: new Date(), reasonKey: null, text: 'And a blanket', messageId: 'message-1' };
+  const callWithReason = { ...call, patientMessageCount: 3, addedReasons: [reason] };
+
+  expect(countUnreadMessages(getMarkers(), callWithReason, 'staff')).toBe(0);
+});

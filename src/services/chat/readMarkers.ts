@@ -40,7 +40,10 @@ function isMarkerOf(marker: ReadMarker, call: Call, readerKind: SenderKind): boo
 }
 
 function getIncomingCount(call: Call, readerKind: SenderKind): number {
-  return readerKind === 'patient' ? call.staffMessageCount : call.patientMessageCount;
+  if (readerKind === 'patient') return call.staffMessageCount;
+  // A further written reason is also a message, but staff read it on the call itself.
+  const reasonCount = call.addedReasons.filter(({ messageId }) => messageId !== null).length;
+  return call.patientMessageCount - reasonCount;
 }
 
 export function countUnreadMessages(

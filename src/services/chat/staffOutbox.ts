@@ -1,5 +1,6 @@
 import { getMember, isMemberSession, sessionStore } from '../session/sessionStore';
 import { sendRequestAsStaff } from '../session/staffRequests';
+import { createChatCache } from './chatCache';
 import { Outbox } from './Outbox';
 
 export const staffOutbox = new Outbox({
@@ -12,3 +13,10 @@ export const staffOutbox = new Outbox({
   },
   canRetryUnattended: () => sessionStore.getState().session.status !== 'sharedPost',
 });
+
+export const staffChatCache = createChatCache('wardlight.staffChatCache');
+
+/** Leaves none of a member's chat on the device. */
+export async function clearStaffChat(): Promise<void> {
+  await Promise.all([staffOutbox.clear(), staffChatCache.clearChats()]);
+}

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Language } from '../../../domain/languages';
+import type { Language, TextLanguage } from '../../../domain/languages';
 import { sendRequest } from '../firebase/requests';
 import type { ReadonlyStore } from '../storage/readonlyStore';
 import type { ChatRef } from './chatRef';
@@ -8,35 +8,46 @@ import type { ChatRef } from './chatRef';
 /** Allows for the translation function's cold start. The original is on screen meanwhile. */
 const TRANSLATION_TIMEOUT_MS = 30_000;
 
-interface TranslationRequest {
+interface TranslationTarget {
   chatRef: ChatRef;
   /** Null for the written call reason. */
   messageId: string | null;
-  lang: Language;
+  /** The text's stored language. A correction discards its translations, and starts over. */
+  storedLang: TextLanguage;
+  readerLang: Language;
 }
 
-type RequestStatuses = Partial<Record<string, 'requested' | 'failed'>>;
+/** A request that succeeds has no entry, and its translation arrives through a listener. */
+type Requests = Partial<
+  Record<string, { status: 'pending' | 'failed'; sourceLang: Language | null }>
+>;
 
-const store = createStore<RequestStatuses>(() => ({}));
+const store = createStore<Requests>(() => ({}));
 
-/** `requested` outlasts the response, because the translation itself arrives through a listener. */
-export const translationRequestStore: ReadonlyStore<RequestStatuses> = store;
+export const translationRequestStore: ReadonlyStore<Requests> = store;
 
-export function getTranslationKey({ chatRef, messageId, lang }: TranslationRequest): string {
-  return [chatRef.identity, chatRef.callId, messageId ?? 'reason', lang].join('/');
+export function getTranslationKey(target: TranslationTarget): string {
+  const { chatRef, messageId, storedLang, readerLang } = target;
+  return [chatRef.identity, chatRef.callId, messageId ?? 'reason', storedLang, readerLang].join(
+    '/',
+  );
 }
 
-/** Does nothing while the same request is outstanding or has succeeded. */
-export function requestTranslation(request: TranslationRequest): void {
-  const key = getTranslationKey(request);
-  if (store.getState()[key] === 'requested') return;
-  store.setState({ [key]: 'requested' });
+/** `sourceLang` replaces the stored language. Does nothing while the same request is pending. */
+export function requestTranslation(target: TranslationTarget, sourceLang: Language | null): void {
+  const key = getTranslationKey(target);
+  const previousRequest = store.getState()[key];
+  if (previousRequest?.status === 'pending' && previousRequest.sourceLang === sourceLang) return;
+  store.setState({ [key]: { status: 'pending', sourceLang } });
 
-  const { chatRef, messageId, lang } = request;
+  const { chatRef, messageId, readerLang: lang } = target;
   sendRequest(
     'handleTranslationRequest',
     'translateText',
-    { hospitalId: chatRef.hospitalId, callId: chatRef.callId, messageId, lang },
+    { hospitalId: chatRef.hospitalId, callId: chatRef.callId, messageId, lang, sourceLang },
     { identity: chatRef.identity, timeoutMs: TRANSLATION_TIMEOUT_MS },
-  ).catch(() => store.setState({ [key]: 'failed' }));
+  ).then(
+    () => store.setState({ [key]: undefined }),
+    () => store.setState({ [key]: { status: 'failed', sourceLang } }),
+  );
 }

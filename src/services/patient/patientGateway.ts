@@ -5,6 +5,8 @@ import type { PatientGateway } from './patientGateway.types';
 import { ensurePatientSignIn } from './patientSignIn';
 
 const REQUEST_OPTIONS = { identity: 'patient', timeoutMs: 10_000 } as const;
+/** Short, because a stored emergency waits for the answer. */
+const CLOCK_TIMEOUT_MS = 2000;
 
 export function createPatientGateway(roomCode: string): PatientGateway {
   async function sendAsPatient<Name extends OperationName<'handleCallRequest'>>(
@@ -17,6 +19,13 @@ export function createPatientGateway(roomCode: string): PatientGateway {
 
   return {
     getRoom: () => sendRequest('handleCallRequest', 'getRoom', { roomCode }, REQUEST_OPTIONS),
+    syncClock: () =>
+      sendRequest(
+        'handleCallRequest',
+        'getServerTime',
+        {},
+        { ...REQUEST_OPTIONS, timeoutMs: CLOCK_TIMEOUT_MS },
+      ),
     createCall: ({ idempotencyKey, draft: { type, reasonKey, text } }) =>
       sendAsPatient('createCall', {
         roomCode,
@@ -30,6 +39,9 @@ export function createPatientGateway(roomCode: string): PatientGateway {
       sendAsPatient('withdrawCallRequest', { roomCode, idempotencyKey }),
     reportFeelingWorse: ({ hospitalId, callId }, idempotencyKey) =>
       sendAsPatient('reportFeelingWorse', { hospitalId, callId, idempotencyKey }),
-    cancelCall: ({ hospitalId, callId }) => sendAsPatient('cancelOwnCall', { hospitalId, callId }),
+    cancelCall: ({ hospitalId, callId, requestCount }) =>
+      sendAsPatient('cancelOwnCall', { hospitalId, callId, seenRequestCount: requestCount }),
+    setLanguage: ({ hospitalId, callId }, lang) =>
+      sendAsPatient('setPatientLanguage', { hospitalId, callId, lang }),
   };
 }

@@ -1,11 +1,18 @@
-import type { RoomSummary } from '../../../domain/requests/calls';
-import type { CallReference, CreateRequest } from './roomState';
+import type { Language } from '../../../domain/languages';
+import type { CallResults, RoomSummary } from '../../../domain/requests/calls';
+import type { ActiveCall, CallReference, CreateRequest } from './roomState';
 
 /** The server operations of one room. Each is idempotent, and rejects with a RequestError. */
 export interface PatientGateway {
   getRoom(): Promise<RoomSummary>;
-  createCall(request: CreateRequest): Promise<CallReference & { createdAtMs: number }>;
+  /** Updates the server clock, or fails within two seconds. */
+  syncClock(): Promise<unknown>;
+  createCall(request: CreateRequest): Promise<CallResults['createCall']>;
   withdrawCallRequest(idempotencyKey: string): Promise<unknown>;
-  reportFeelingWorse(call: CallReference, idempotencyKey: string): Promise<unknown>;
-  cancelCall(call: CallReference): Promise<unknown>;
+  reportFeelingWorse(
+    call: CallReference,
+    idempotencyKey: string,
+  ): Promise<CallResults['reportFeelingWorse']>;
+  cancelCall(call: CallReference & Pick<ActiveCall, 'requestCount'>): Promise<unknown>;
+  setLanguage(call: CallReference, lang: Language): Promise<unknown>;
 }

@@ -2,17 +2,12 @@ import fc from 'fast-check';
 import { createStore } from 'zustand';
 import { RequestError } from '../../../domain/errors';
 import { FakePatientGateway } from '../../../test/support/FakePatientGateway';
-import {
-  createRequestQueue,
-  MAX_RETRY_DELAY_MS,
-  REGULAR_CALL_EXPIRY_MS,
-  SLOW_REQUEST_MS,
-} from './requestQueue';
+import { recordServerTime } from '../serverClock';
+import { enqueueCall, enqueueCancellation, enqueueUrgentAlert } from './queueUpdates';
+import { createRequestQueue, MAX_RETRY_DELAY_MS, SLOW_REQUEST_MS } from './requestQueue';
+import { STALE_REQUEST_MS } from './requestStamp';
 import {
   EMERGENCY_DRAFT,
-  enqueueCall,
-  enqueueCancellation,
-  enqueueUrgentAlert,
   INITIAL_ROOM_STATE,
   type CallDraft,
   type RoomState,
@@ -21,22 +16,15 @@ import {
 
 const WATER_DRAFT: CallDraft = { type: 'regular', reasonKey: 'water', text: null, recording: null };
 
-let keyCount = 0;
-const createIdempotencyKey = () => `key-${++keyCount}`;
+const HOUR_MS = 3_600_000;
+
 const advanceTime = (durationMs: number) => jest.advanceTimersByTimeAsync(durationMs);
 
 function startClient(gateway = new FakePatientGateway(), storedState?: StoredRoomState) {
   const store = createStore<RoomState>(() => ({ ...INITIAL_ROOM_STATE, ...storedState }));
   const onCallCreated = jest.fn();
-  const { flushRequests } = createRequestQueue({
-    store,
-    applyUpdate: store.setState,
-    gateway,
-    createIdempotencyKey,
-    getServerNowMs: Date.now,
-    onCallCreated,
-  });
-  flushRequests();
+  const { flushRequests, resumeRequests } = createRequestQueue({ store, gateway, onCallCreated });
+  if (storedState) void resumeRequests();
 
   async function enqueueUpdate(update: (state: RoomState) => RoomState) {
     store.setState(update);
@@ -48,10 +36,8 @@ function startClient(gateway = new FakePatientGateway(), storedState?: StoredRoo
     gateway,
     onCallCreated,
     getState: store.getState,
-    sendCall: (draft: CallDraft) =>
-      enqueueUpdate((state) => enqueueCall(state, draft, createIdempotencyKey(), Date.now())),
-    reportFeelingWorse: () =>
-      enqueueUpdate((state) => enqueueUrgentAlert(state, createIdempotencyKey(), Date.now())),
+    sendCall: (draft: CallDraft) => enqueueUpdate((state) => enqueueCall(state, draft)),
+    reportFeelingWorse: () => enqueueUpdate((state) => enqueueUrgentAlert(state, Date.now())),
     cancelCall: () => enqueueUpdate(enqueueCancellation),
   };
 }
@@ -59,8 +45,10 @@ function startClient(gateway = new FakePatientGateway(), storedState?: StoredRoo
 type Client = ReturnType<typeof startClient>;
 
 /** Ends the client's timers and starts another from what it would have stored. */
-function reloadClient({ gateway, getState }: Client): Client {
+function reloadClient({ gateway, getState }: Client, clockChangeMs = 0): Client {
+  const reloadTimeMs = Date.now() + clockChangeMs;
   jest.clearAllTimers();
+  jest.setSystemTime(reloadTimeMs);
   const { room, requests, activeCall } = getState();
   return startClient(gateway, JSON.parse(JSON.stringify({ room, requests, activeCall })));
 }
@@ -70,7 +58,10 @@ async function restoreNetwork({ gateway }: Client): Promise<void> {
   await advanceTime(MAX_RETRY_DELAY_MS);
 }
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  recordServerTime(Date.now());
+});
 afterEach(() => jest.clearAllTimers());
 
 describe('an unsent call', () => {
@@ -122,7 +113,7 @@ describe('an unsent call', () => {
     const client = startClient();
     client.gateway.network = 'offline';
     await client.sendCall(WATER_DRAFT);
-    await advanceTime(REGULAR_CALL_EXPIRY_MS + MAX_RETRY_DELAY_MS);
+    await advanceTime(STALE_REQUEST_MS + MAX_RETRY_DELAY_MS);
     await restoreNetwork(client);
     expect(client.getState().delivery).toBe('expired');
     expect(client.gateway.calls).toEqual([]);
@@ -132,9 +123,33 @@ describe('an unsent call', () => {
     const client = startClient();
     client.gateway.network = 'offline';
     await client.sendCall(EMERGENCY_DRAFT);
-    await advanceTime(REGULAR_CALL_EXPIRY_MS + MAX_RETRY_DELAY_MS);
+    await advanceTime(STALE_REQUEST_MS + MAX_RETRY_DELAY_MS);
     await restoreNetwork(client);
     expect(client.gateway.openCalls).toHaveLength(1);
+  });
+
+  it('keeps trying past 10 minutes when it is an emergency that was fresh at the reload', async () => {
+    let client = startClient();
+    client.gateway.network = 'offline';
+    await client.sendCall(EMERGENCY_DRAFT);
+    client = reloadClient(client);
+    await advanceTime(STALE_REQUEST_MS + MAX_RETRY_DELAY_MS);
+    await restoreNetwork(client);
+    expect(client.gateway.openCalls).toHaveLength(1);
+  });
+
+  it.each([
+    ['is sent although the device’s clock jumped ahead', HOUR_MS, HOUR_MS, 1],
+    ['waits for consent although the device’s clock stood still', 0, -HOUR_MS, 0],
+  ])('%s before a reload', async (_title, clockChangeMs, clockErrorMs, expectedCallCount) => {
+    const client = startClient();
+    client.gateway.network = 'offline';
+    await client.sendCall(EMERGENCY_DRAFT);
+    client.gateway.deviceClockErrorMs = clockErrorMs;
+    client.gateway.network = 'online';
+    reloadClient(client, clockChangeMs);
+    await advanceTime(0);
+    expect(client.gateway.calls).toHaveLength(expectedCallCount);
   });
 
   it('is not retried after the room limit refuses it', async () => {

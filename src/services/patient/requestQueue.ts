@@ -1,14 +1,18 @@
+import type { StoreApi } from 'zustand';
 import { hasErrorCode } from '../../../domain/errors';
 import { URGENT_COOLDOWN_SECONDS } from '../../../domain/limits';
-import type { ReadonlyStore } from '../storage/readonlyStore';
+import { getServerTime } from '../serverClock';
 import type { PatientGateway } from './patientGateway.types';
+import { enqueueCall, enqueueUrgentAlert, holdStaleRequests } from './queueUpdates';
+import { isRequestStale } from './requestStamp';
 import {
   applyCallCreated,
+  applyCallRefused,
+  applyRequestJoined,
   applyUrgentCooldown,
   EMERGENCY_DRAFT,
-  enqueueCall,
-  enqueueUrgentAlert,
-  findUnsentCall,
+  hasRequest,
+  isRegularCall,
   restoreReplacedCall,
   type CallDraft,
   type CallReference,
@@ -19,21 +23,19 @@ import {
 
 /** A request that is unacknowledged for this long shows the warning, even if it has not failed. */
 export const SLOW_REQUEST_MS = 3000;
-export const REGULAR_CALL_EXPIRY_MS = 10 * 60_000;
 const FIRST_RETRY_DELAY_MS = 500;
 export const MAX_RETRY_DELAY_MS = 3000;
 
 interface RequestQueueDependencies {
-  store: ReadonlyStore<RoomState>;
-  applyUpdate: (update: StateUpdate) => void;
+  store: StoreApi<RoomState>;
   gateway: PatientGateway;
-  createIdempotencyKey: () => string;
-  getServerNowMs: () => number;
   /** Runs once for each acknowledged call, however many attempts it took. */
   onCallCreated: (call: CallReference, draft: CallDraft) => void;
 }
 
 type StateUpdate = (state: RoomState) => RoomState;
+
+const URGENT_REQUEST = { type: 'urgent_worse', reasonKey: null, text: null } as const;
 
 const returnSameState: StateUpdate = (state) => state;
 
@@ -41,32 +43,23 @@ export function getRetryDelayMs(failureCount: number): number {
   return Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
 }
 
+/** An emergency keeps trying for as long as its page stays open. */
 function isExpired(request: PatientRequest): boolean {
-  return (
-    request.kind === 'create' &&
-    request.draft.type === 'regular' &&
-    Date.now() - request.queuedAtMs > REGULAR_CALL_EXPIRY_MS
-  );
+  if (request.kind !== 'create') return false;
+  return request.needsConsent || (isRegularCall(request) && isRequestStale(request));
 }
 
 /**
  * Sends `store`'s requests in order, so that a cancellation cannot hit a later call, and retries
  * each until the server accepts or refuses it.
  */
-export function createRequestQueue({
-  store,
-  applyUpdate,
-  gateway,
-  createIdempotencyKey,
-  getServerNowMs,
-  onCallCreated,
-}: RequestQueueDependencies) {
+export function createRequestQueue({ store, gateway, onCallCreated }: RequestQueueDependencies) {
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let slowRequestTimer: ReturnType<typeof setTimeout> | undefined;
 
   function startCooldown(seconds: number): StateUpdate {
-    return (state) => applyUrgentCooldown(state, getServerNowMs() + seconds * 1000);
+    return (state) => applyUrgentCooldown(state, getServerTime().getTime() + seconds * 1000);
   }
 
   async function sendRequest(request: PatientRequest): Promise<StateUpdate> {
@@ -76,9 +69,14 @@ export function createRequestQueue({
         if (isQueued(request)) onCallCreated(created, request.draft);
         return (state) => applyCallCreated(state, request.draft, created);
       }
-      case 'urgent':
-        await gateway.reportFeelingWorse(request.call, request.idempotencyKey);
-        return startCooldown(URGENT_COOLDOWN_SECONDS);
+      case 'urgent': {
+        const { requestCount } = await gateway.reportFeelingWorse(
+          request.call,
+          request.idempotencyKey,
+        );
+        const updateCooldown = startCooldown(URGENT_COOLDOWN_SECONDS);
+        return (state) => updateCooldown(applyRequestJoined(state, URGENT_REQUEST, requestCount));
+      }
       case 'withdraw':
         await gateway.withdrawCallRequest(request.idempotencyKey);
         return returnSameState;
@@ -89,12 +87,15 @@ export function createRequestQueue({
   }
 
   /** An open call outlasts its room's code, and an urgent alert upgrades it without one. */
-  function applyRoomNotFound(state: RoomState, { draft }: CreateRequest): RoomState {
-    const nextState: RoomState = { ...state, roomLookup: 'not_found' };
-    if (!state.activeCall) return nextState;
-    return draft.type === 'emergency'
-      ? enqueueUrgentAlert(nextState, createIdempotencyKey(), getServerNowMs())
-      : { ...nextState, outcome: 'failed' };
+  function applyRoomNotFound(state: RoomState, request: CreateRequest): RoomState {
+    const nextState: RoomState = {
+      ...restoreReplacedCall(state, request),
+      roomLookup: 'not_found',
+    };
+    if (!nextState.activeCall) return nextState;
+    return request.draft.type === 'emergency'
+      ? enqueueUrgentAlert(nextState, getServerTime().getTime())
+      : applyCallRefused(nextState, request, 'failed');
   }
 
   /** Returns null for a failure that a retry can fix. */
@@ -102,13 +103,13 @@ export function createRequestQueue({
     switch (request.kind) {
       case 'create':
         if (hasErrorCode(error, 'call_limit_reached')) {
-          return (state) => ({ ...restoreReplacedCall(state, request), outcome: 'limited' });
+          return (state) => applyCallRefused(state, request, 'limited');
         }
         if (hasErrorCode(error, 'room_not_found')) {
-          return (state) => applyRoomNotFound(restoreReplacedCall(state, request), request);
+          return (state) => applyRoomNotFound(state, request);
         }
         if (hasErrorCode(error, 'invalid_request', 'forbidden', 'call_closed')) {
-          return (state) => ({ ...restoreReplacedCall(state, request), outcome: 'failed' });
+          return (state) => applyCallRefused(state, request, 'failed');
         }
         return null;
       case 'urgent':
@@ -118,21 +119,16 @@ export function createRequestQueue({
         // The call is gone, but the patient still feels worse.
         if (hasErrorCode(error, 'call_closed', 'not_found', 'forbidden')) {
           return (state) =>
-            enqueueCall(
-              { ...state, activeCall: null, liveCall: null },
-              EMERGENCY_DRAFT,
-              createIdempotencyKey(),
-              Date.now(),
-            );
+            enqueueCall({ ...state, activeCall: null, liveCall: null }, EMERGENCY_DRAFT);
         }
         return null;
       case 'withdraw':
       case 'cancel':
         // A server fault in a cancellation must not hold back the call that is queued behind it.
         if (hasErrorCode(error, 'unreachable')) return null;
-        if (findUnsentCall(store.getState())) return returnSameState;
+        if (hasRequest(store.getState(), 'create')) return returnSameState;
         if (hasErrorCode(error, 'internal', 'conflict', 'unauthenticated')) return null;
-        // Refused, as when the nurse has arrived: the call's listener shows its actual state.
+        // Refused, as after an arrival or another phone's request: the call's listener shows its actual state.
         return request.kind === 'cancel'
           ? (state) => ({ ...state, activeCall: request.call, outcome: null })
           : returnSameState;
@@ -145,7 +141,7 @@ export function createRequestQueue({
 
   function completeRequest(request: PatientRequest, update: StateUpdate): void {
     failureCount = 0;
-    applyUpdate((state) =>
+    store.setState((state) =>
       update({
         ...state,
         requests: state.requests.filter((queued) => queued !== request),
@@ -156,7 +152,7 @@ export function createRequestQueue({
   }
 
   function setDelivery(delivery: RoomState['delivery']): void {
-    applyUpdate((state) => ({ ...state, delivery }));
+    store.setState((state) => ({ ...state, delivery }));
   }
 
   async function attemptRequest(request: PatientRequest): Promise<void> {
@@ -185,5 +181,13 @@ export function createRequestQueue({
     void attemptRequest(request);
   }
 
-  return { flushRequests };
+  /** Sends what an earlier page left in the queue, and asks first about what has gone stale. */
+  async function resumeRequests(): Promise<void> {
+    // Without an answer, the device's clock decides.
+    if (hasRequest(store.getState(), 'create', 'urgent')) await gateway.syncClock().catch(() => {});
+    store.setState(holdStaleRequests);
+    flushRequests();
+  }
+
+  return { flushRequests, resumeRequests };
 }

@@ -1,45 +1,47 @@
-import { nanoid } from 'nanoid/non-secure';
 import { createStore } from 'zustand';
+import { CHAT_RETENTION_MS } from '../../../domain/chat/limits';
 import { isValidCode, ROOM_CODE_LENGTH } from '../../../domain/codes';
 import { hasErrorCode } from '../../../domain/errors';
+import type { Call } from '../../../domain/model/call';
 import type { Unsubscribe } from '../firebase/types';
 import { getServerTime } from '../serverClock';
 import type { ReadonlyStore } from '../storage/readonlyStore';
+import { createLanguageReporter } from './languageReporter';
 import { createPatientGateway } from './patientGateway';
 import { ensurePatientSignIn } from './patientSignIn';
-import { createRequestQueue, getRetryDelayMs } from './requestQueue';
 import {
-  applyCallSnapshot,
+  confirmUnsentCalls,
+  discardUnsentCalls,
   enqueueCall,
   enqueueCancellation,
   enqueueUrgentAlert,
-  findUnsentCall,
+  holdStaleRequests,
+} from './queueUpdates';
+import { createRequestQueue, getRetryDelayMs } from './requestQueue';
+import { createRequestStamp } from './requestStamp';
+import {
+  applyCallSnapshot,
+  EMERGENCY_DRAFT,
   INITIAL_ROOM_STATE,
   type CallDraft,
   type CallReference,
   type RoomState,
 } from './roomState';
-import { createStoredRoom, storedLastRoomCode } from './roomStorage';
+import { clearPatientChatCache, createStoredRoom, storedLastRoomCode } from './roomStorage';
 import { uploadVoiceReason } from './voiceReason';
 import { watchCall } from './watchCall';
 
-// Keys are scoped to the uid, so they need no secrecy, and crypto.randomUUID needs HTTPS.
-const createIdempotencyKey = () => nanoid();
+const STORED_FIELDS = ['room', 'requests', 'activeCall', 'lastCall'] as const;
+
 const getServerNowMs = () => getServerTime().getTime();
 
 function createRoomSession(roomCode: string) {
   const store = createStore<RoomState>(() => INITIAL_ROOM_STATE);
   const storedRoom = createStoredRoom(roomCode);
   const gateway = createPatientGateway(roomCode);
-  const queue = createRequestQueue({
-    store,
-    applyUpdate: store.setState,
-    gateway,
-    createIdempotencyKey,
-    getServerNowMs,
-    onCallCreated: uploadVoiceReason,
-  });
+  const queue = createRequestQueue({ store, gateway, onCallCreated: uploadVoiceReason });
   let stopWatchingCall: Unsubscribe | undefined;
+  let lastCallTimer: ReturnType<typeof setTimeout> | undefined;
   let lookupRetryTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function loadRoom(failureCount = 0): Promise<void> {
@@ -74,16 +76,35 @@ function createRoomSession(roomCode: string) {
     });
   }
 
-  function handleStateChange(state: RoomState, previous: RoomState): void {
-    const { room, requests, activeCall } = state;
-    if (
-      room !== previous.room ||
-      requests !== previous.requests ||
-      activeCall !== previous.activeCall
-    ) {
-      storedRoom.write({ room, requests, activeCall });
+  function scheduleLastCallExpiry(): void {
+    clearTimeout(lastCallTimer);
+    const { lastCall } = store.getState();
+    if (!lastCall) return;
+    const remainingMs = CHAT_RETENTION_MS - Math.abs(Date.now() - lastCall.endedAtMs);
+    if (remainingMs > 0) {
+      lastCallTimer = setTimeout(scheduleLastCallExpiry, remainingMs);
+    } else {
+      store.setState({ lastCall: null, closedCall: null });
+      clearPatientChatCache();
     }
-    if (activeCall?.callId !== previous.activeCall?.callId) subscribeToCall(activeCall);
+  }
+
+  function recordLastCall({ hospitalId, callId }: CallReference, call: Call | null): void {
+    const hasMessages = call !== null && call.staffMessageCount + call.patientMessageCount > 0;
+    store.setState({ lastCall: { hospitalId, callId, endedAtMs: Date.now(), hasMessages } });
+    scheduleLastCallExpiry();
+  }
+
+  function handleStateChange(state: RoomState, previous: RoomState): void {
+    const { room, requests, activeCall, lastCall, closedCall } = state;
+    if (STORED_FIELDS.some((field) => state[field] !== previous[field])) {
+      storedRoom.write({ room, requests, activeCall, lastCall });
+    }
+    if (activeCall?.callId === previous.activeCall?.callId) return;
+    subscribeToCall(activeCall);
+    if (!previous.activeCall) return;
+    const isClosed = closedCall?.id === previous.activeCall.callId;
+    recordLastCall(previous.activeCall, isClosed ? closedCall : previous.liveCall);
   }
 
   async function restoreState(): Promise<void> {
@@ -91,7 +112,8 @@ function createRoomSession(roomCode: string) {
     store.setState({ ...storedState, isRestored: true });
     store.subscribe(handleStateChange);
     subscribeToCall(store.getState().activeCall);
-    queue.flushRequests();
+    scheduleLastCallExpiry();
+    void queue.resumeRequests();
   }
 
   const restorePromise = restoreState();
@@ -104,13 +126,14 @@ function createRoomSession(roomCode: string) {
     queue.flushRequests();
   }
 
-  function sendCall(draft: CallDraft): void {
-    enqueueRequest((state) => enqueueCall(state, draft, createIdempotencyKey(), Date.now()));
-  }
-
   return {
     store: store as ReadonlyStore<RoomState>,
-    sendCall,
+    sendCall: (draft: CallDraft) => enqueueRequest((state) => enqueueCall(state, draft)),
+    /** For a tap on the launch screen, which a restored tab can bring back much later. */
+    sendLaunchEmergency(tappedAtMs: number): void {
+      const stamp = { ...createRequestStamp(), queuedAtMs: tappedAtMs, queuedAtServerMs: null };
+      enqueueRequest((state) => holdStaleRequests(enqueueCall(state, EMERGENCY_DRAFT, stamp)));
+    },
     /** Loads the room's current details, and signs in ahead of the first tap. */
     async refreshRoom(): Promise<void> {
       await restorePromise;
@@ -123,16 +146,16 @@ function createRoomSession(roomCode: string) {
       );
       await loadRoom();
     },
-    /** Sends a regular call whose `delivery` is `expired`. */
-    confirmExpiredCall(): void {
-      const unsentCall = findUnsentCall(store.getState());
-      if (unsentCall) sendCall(unsentCall.draft);
-    },
+    confirmExpiredCalls: () => enqueueRequest(confirmUnsentCalls),
+    discardExpiredCalls: () => enqueueRequest(discardUnsentCalls),
     /** An urgent chat reply passes its message id, the key under which the server also alerts. */
-    reportFeelingWorse: (idempotencyKey = createIdempotencyKey()) =>
-      enqueueRequest((state) => enqueueUrgentAlert(state, idempotencyKey, getServerNowMs())),
+    reportFeelingWorse: (idempotencyKey?: string) =>
+      enqueueRequest((state) =>
+        enqueueUrgentAlert(state, getServerNowMs(), createRequestStamp(idempotencyKey)),
+      ),
     cancelCall: () => enqueueRequest(enqueueCancellation),
-    dismissOutcome: () => store.setState({ outcome: null, closedCall: null }),
+    dismissOutcome: () => store.setState({ outcome: null, refusedDrafts: [] }),
+    reportLanguage: createLanguageReporter(gateway),
   };
 }
 

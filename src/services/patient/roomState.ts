@@ -10,6 +10,8 @@ export type PatientRequest = StoredRoomState['requests'][number];
 export type CreateRequest = Extract<PatientRequest, { kind: 'create' }>;
 export type CallDraft = CreateRequest['draft'];
 
+export type Reason = ActiveCall['addedReasons'][number];
+
 export const EMERGENCY_DRAFT: CallDraft = {
   type: 'emergency',
   reasonKey: null,
@@ -17,7 +19,8 @@ export const EMERGENCY_DRAFT: CallDraft = {
   recording: null,
 };
 
-export type CallOutcome = 'resolved' | 'cancelled' | 'cancelled_by_staff' | 'limited' | 'failed';
+export type CallOutcome =
+  'resolved' | 'cancelled' | 'cancelled_by_staff' | 'auto_closed' | 'limited' | 'failed';
 
 export interface RoomState extends StoredRoomState {
   isRestored: boolean;
@@ -26,16 +29,19 @@ export interface RoomState extends StoredRoomState {
   delivery: 'normal' | 'delayed' | 'expired';
   /** The live document of `activeCall`, once its listener has delivered it. */
   liveCall: Call | null;
-  /** The final document of the last call, kept so that its chat stays readable. */
+  /** The final document of `lastCall`, if this page received it. */
   closedCall: Call | null;
   isConnectionLost: boolean;
   outcome: CallOutcome | null;
+  /** What the server refused, while `outcome` is `limited` or `failed`. */
+  refusedDrafts: CallDraft[];
 }
 
 export const INITIAL_ROOM_STATE: RoomState = {
   room: null,
   requests: [],
   activeCall: null,
+  lastCall: null,
   isRestored: false,
   roomLookup: 'loading',
   delivery: 'normal',
@@ -43,114 +49,96 @@ export const INITIAL_ROOM_STATE: RoomState = {
   closedCall: null,
   isConnectionLost: false,
   outcome: null,
+  refusedDrafts: [],
 };
 
 /** A patient who returns later than this after a call closed gets the call buttons instead. */
 const OUTCOME_LIFETIME_MS = 5 * 60_000;
 
-export function findUnsentCall({ requests }: StoredRoomState): CreateRequest | undefined {
-  return requests.find((request) => request.kind === 'create');
+export function listUnsentCalls({ requests }: StoredRoomState): CreateRequest[] {
+  return requests.filter((request) => request.kind === 'create');
+}
+
+export function findUnsentCall(state: StoredRoomState): CreateRequest | undefined {
+  return listUnsentCalls(state)[0];
+}
+
+export function isRegularCall(request: PatientRequest): boolean {
+  return request.kind === 'create' && request.draft.type === 'regular';
+}
+
+export function isRefusal(outcome: CallOutcome | null): outcome is 'limited' | 'failed' {
+  return outcome === 'limited' || outcome === 'failed';
 }
 
 export function hasRequest({ requests }: StoredRoomState, ...kinds: PatientRequest['kind'][]) {
   return requests.some((request) => kinds.includes(request.kind));
 }
 
+export function hasUrgentRequest(state: StoredRoomState): boolean {
+  return hasRequest(state, 'urgent') || !listUnsentCalls(state).every(isRegularCall);
+}
+
 /**
- * Queues a call in place of any unsent one, so that an emergency never waits behind a regular
- * call. The server merges the two if both arrive, because a session has one open call per room.
+ * Shows an acknowledged request on the open call without waiting for the next snapshot, which may
+ * never come. It changes nothing if that snapshot came first.
  */
-export function enqueueCall(
+export function applyRequestJoined(
   state: RoomState,
-  draft: CallDraft,
-  idempotencyKey: string,
-  nowMs: number,
+  { type, reasonKey, text }: Reason & Pick<ActiveCall, 'type'>,
+  requestCount: number,
 ): RoomState {
-  const unsentCall = findUnsentCall(state);
-  if (unsentCall?.draft.type === 'emergency') return state;
-
-  // Calling again from `with_patient` starts a new call; otherwise the open call is upgraded.
-  const replacedCall = state.activeCall?.status === 'with_patient' ? state.activeCall : undefined;
-  const isUpgrade = unsentCall && draft.type === 'emergency';
-  const request: CreateRequest = {
-    kind: 'create',
-    idempotencyKey,
-    draft: isUpgrade ? { ...unsentCall.draft, type: 'emergency' } : draft,
-    queuedAtMs: nowMs,
-    supersededKeys: unsentCall ? [...unsentCall.supersededKeys, unsentCall.idempotencyKey] : [],
-    replacedCall: replacedCall ?? unsentCall?.replacedCall,
-  };
+  const call = state.activeCall;
+  if (!call || requestCount <= call.requestCount) return state;
+  const addedReasons = [...call.addedReasons, { reasonKey, text }];
+  // An urgent alert needs a new acceptance and a new arrival.
+  const urgentFields = { type, status: 'sent', nurseName: null, isUrgentPending: true } as const;
   return {
     ...state,
-    ...(replacedCall && { activeCall: null, liveCall: null }),
-    closedCall: null,
-    requests: [...state.requests.filter((queued) => queued !== unsentCall), request],
-    delivery: state.delivery === 'expired' ? 'normal' : state.delivery,
-    outcome: null,
-  };
-}
-
-export function enqueueUrgentAlert(
-  state: RoomState,
-  idempotencyKey: string,
-  serverNowMs: number,
-): RoomState {
-  const { activeCall } = state;
-  if (!activeCall || serverNowMs < activeCall.urgentAvailableAtMs || hasRequest(state, 'urgent')) {
-    return state;
-  }
-  const call = { hospitalId: activeCall.hospitalId, callId: activeCall.callId };
-  return { ...state, requests: [...state.requests, { kind: 'urgent', idempotencyKey, call }] };
-}
-
-/** Drops what is unsent, withdraws every key that may have committed, and cancels the open call. */
-export function enqueueCancellation(state: RoomState): RoomState {
-  const unsentCall = findUnsentCall(state);
-  if (!unsentCall && !state.activeCall) return state;
-
-  const unsentKeys = unsentCall ? [...unsentCall.supersededKeys, unsentCall.idempotencyKey] : [];
-  const requests: PatientRequest[] = [
-    ...state.requests.filter(({ kind }) => kind === 'withdraw' || kind === 'cancel'),
-    ...unsentKeys.map((idempotencyKey) => ({ kind: 'withdraw' as const, idempotencyKey })),
-    ...(state.activeCall ? [{ kind: 'cancel' as const, call: state.activeCall }] : []),
-  ];
-  return {
-    ...state,
-    requests,
-    activeCall: null,
-    liveCall: null,
-    delivery: state.delivery === 'expired' ? 'normal' : state.delivery,
-    outcome: 'cancelled',
+    activeCall: { ...call, addedReasons, requestCount, ...(type !== 'regular' && urgentFields) },
   };
 }
 
 export function applyCallCreated(
   state: RoomState,
   draft: CallDraft,
-  created: CallReference & { createdAtMs: number },
+  created: CallReference & Pick<ActiveCall, 'createdAtMs' | 'requestCount'>,
 ): RoomState {
   if (state.activeCall?.callId === created.callId) {
-    const type = state.activeCall.type === 'regular' ? draft.type : state.activeCall.type;
-    return { ...state, activeCall: { ...state.activeCall, type } };
+    return applyRequestJoined(state, draft, created.requestCount);
   }
   const activeCall: ActiveCall = {
     ...created,
     type: draft.type,
     reasonKey: draft.reasonKey,
+    text: draft.text,
+    addedReasons: [],
+    hasOtherCaller: false,
     status: 'sent',
     nurseName: null,
     isReassigning: false,
     isUrgentPending: false,
     urgentAvailableAtMs: 0,
   };
-  return { ...state, activeCall, liveCall: null, closedCall: null, outcome: null };
+  const outcome = isRefusal(state.outcome) ? state.outcome : null;
+  return { ...state, activeCall, liveCall: null, outcome };
 }
 
 export function restoreReplacedCall(state: RoomState, request: CreateRequest): RoomState {
-  return { ...state, activeCall: request.replacedCall ?? state.activeCall };
+  return { ...state, activeCall: state.activeCall ?? request.replacedCall ?? null };
+}
+
+export function applyCallRefused(
+  state: RoomState,
+  request: CreateRequest,
+  outcome: 'limited' | 'failed',
+): RoomState {
+  const refusedDrafts = [...state.refusedDrafts, request.draft];
+  return { ...restoreReplacedCall(state, request), outcome, refusedDrafts };
 }
 
 function getClosedOutcome(call: Call): CallOutcome {
+  if (call.events.some(({ kind }) => kind === 'auto_closed')) return 'auto_closed';
   if (call.status === 'resolved') return 'resolved';
   return call.statusActorId === call.patientSessionId ? 'cancelled' : 'cancelled_by_staff';
 }
@@ -177,6 +165,10 @@ export function applyCallSnapshot(state: RoomState, call: Call, serverNowMs: num
       ...activeCall,
       type: call.type,
       reasonKey: call.reasonKey,
+      text: call.text,
+      addedReasons: call.addedReasons.map(({ reasonKey, text }) => ({ reasonKey, text })),
+      requestCount: call.requestCount,
+      hasOtherCaller: call.groupCallIds.length > 1,
       status: call.status,
       nurseName: isWaiting ? null : call.holderName,
       isReassigning: isWaiting && call.events.some(({ kind }) => kind === 'accepted'),

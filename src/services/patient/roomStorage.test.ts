@@ -1,13 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { expectLog } from '../../../test/support/expectLog';
-import { EMERGENCY_DRAFT, enqueueCall, INITIAL_ROOM_STATE } from './roomState';
+import { enqueueCall } from './queueUpdates';
+import { EMERGENCY_DRAFT, INITIAL_ROOM_STATE } from './roomState';
 import { createStoredRoom } from './roomStorage';
 
 const ROOM_CODE = 'ABCDEFGH23';
 const storedRoom = createStoredRoom(ROOM_CODE);
 
 it('restores a queued call with its idempotency key', async () => {
-  const state = enqueueCall(INITIAL_ROOM_STATE, EMERGENCY_DRAFT, 'key-1', 0);
+  const state = enqueueCall(INITIAL_ROOM_STATE, EMERGENCY_DRAFT);
   storedRoom.write(state);
   expect((await storedRoom.read())?.requests).toEqual(state.requests);
 });

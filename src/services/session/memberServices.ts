@@ -3,7 +3,7 @@ import { changeLanguage } from '../../i18n/language';
 import { startRinging } from '../alerts/ringing';
 import { startAlerts } from '../alerts/startAlerts';
 import { startOpenCalls } from '../calls/openCalls';
-import { staffOutbox } from '../chat/staffOutbox';
+import { clearStaffChat, staffChatCache, staffOutbox } from '../chat/staffOutbox';
 import { startMemberConnection } from '../connection/memberConnection';
 import type { Unsubscribe } from '../firebase/types';
 import { startBoard } from '../station/startBoard';
@@ -23,6 +23,7 @@ function getMemberId(session: Session): string | null {
 
 function startServicesFor(session: MemberSession): Unsubscribe[] {
   void staffOutbox.resume();
+  void staffChatCache.restoreChats();
   // They stop in this order, so that none reacts to the reset of a later one's store.
   const stopFunctions = [
     startRinging(session.status === 'staff' ? session.staff.id : null),
@@ -38,7 +39,12 @@ const watchSession = once(() => {
   let stopFunctions: Unsubscribe[] = [];
 
   sessionStore.subscribe(({ session }, { session: previousSession }) => {
-    if (getMemberId(session) !== getMemberId(previousSession)) {
+    const hasMemberChanged = getMemberId(session) !== getMemberId(previousSession);
+    // A device can also start signed out, with the chat of a sign-in that ended meanwhile.
+    if (session.status === 'signedOut' || (hasMemberChanged && isMemberSession(previousSession))) {
+      void clearStaffChat();
+    }
+    if (hasMemberChanged) {
       stopFunctions.forEach((stop) => stop());
       stopFunctions = isMemberSession(session) ? startServicesFor(session) : [];
     }
