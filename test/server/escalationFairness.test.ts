@@ -6,7 +6,7 @@ import type { Call } from '../../domain/model/call';
 import { getOutbox } from '../../functions/src/alerts/outbox';
 import { PAGE_SIZE } from '../../functions/src/escalation/dueItems';
 import {
-  createPoller,
+  createPollers,
   processDueWork,
   runEscalationJob,
 } from '../../functions/src/escalation/escalationJob';
@@ -137,11 +137,10 @@ describe("one poll reaches past a hospital's own routine backlog to", () => {
 
 describe('faults', () => {
   async function pollTwice() {
-    const poller = createPoller(scenario.server.dependencies);
+    const pollers = createPollers(scenario.server.dependencies);
     for (const second of [0, 5]) {
       scenario.skipToSecond(second);
-      await poller.enqueueDueWork();
-      await poller.waitUntilIdle();
+      await processDueWork(scenario.server.dependencies, pollers);
     }
   }
 

@@ -14,7 +14,7 @@ export interface DueItem {
   isUrgent: boolean;
 }
 
-interface WorkQueueOptions {
+export interface WorkQueueOptions {
   processItem: (item: DueItem) => Promise<void>;
   onFailure: (item: DueItem, error: unknown) => void;
   getCurrentTime: () => Date;

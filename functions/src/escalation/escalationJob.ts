@@ -11,13 +11,13 @@ import { updateCall } from '../calls/updateCall';
 import { getCollectionGroup } from '../core/collections';
 import type { ServerDependencies } from '../core/dependencies';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
-import { enqueueDueItems } from './dueItems';
+import { createPoller, type Poller } from './dueItems';
 import { runJobHeartbeat } from './jobHeartbeat';
-import { WorkQueue, type DueItem } from './WorkQueue';
+import type { DueItem } from './WorkQueue';
 
 const POLL_INTERVAL_MS = 500;
-/** The next poll starts after this long, even if the queries of this one are still pending. */
-const MAX_POLL_WAIT_MS = 1_000;
+/** A slow query does not delay the next poll, and a slow database gets no growing queue of them. */
+const MAX_PENDING_POLL_COUNT = 2;
 /** The job counts as polling for this long after a poll's queries have succeeded. */
 const POLL_VALIDITY_MS = 10_000;
 const ERROR_LOG_INTERVAL_MS = 60_000;
@@ -56,60 +56,42 @@ function createErrorLogger({ getCurrentTime }: ServerDependencies) {
   };
 }
 
-/** Polls share its queues, so that a later poll skips the items that an earlier one has started. */
-export function createPoller(dependencies: ServerDependencies, signal?: AbortSignal) {
+/** One for each kind of work. A later poll skips the items that an earlier one has started. */
+export function createPollers(dependencies: ServerDependencies, signal?: AbortSignal): Poller[] {
   const { database, getCurrentTime } = dependencies;
   const logError = createErrorLogger(dependencies);
-  const createQueue = (process: (server: ServerDependencies, item: DueItem) => Promise<void>) =>
-    new WorkQueue({
-      processItem: (item) => process(dependencies, item),
-      onFailure: ({ id, hospitalId }, error) =>
-        logError(hospitalId, `The escalation job failed on document ${id} of ${hospitalId}`, error),
-      getCurrentTime,
-      signal,
-    });
-  const callQueue = createQueue(processDueCall);
-  const helpQueue = createQueue(processDueHelpRequest);
-  const sendQueue = createQueue(retryPendingSend);
+  const buildOptions = (
+    urgentTypes: readonly string[],
+    processItem: (dependencies: ServerDependencies, item: DueItem) => Promise<void>,
+  ) => ({
+    urgentTypes,
+    getCurrentTime,
+    signal,
+    processItem: (item: DueItem) => processItem(dependencies, item),
+    onFailure: ({ id, hospitalId }: DueItem, error: unknown) =>
+      logError(hospitalId, `The escalation job failed on document ${id} of ${hospitalId}`, error),
+    onScanFailure: (error: unknown) =>
+      logError('backlog', 'The escalation job failed to scan a backlog', error),
+  });
   const calls = getCollectionGroup(database, 'calls', callSchema);
   const helpRequests = getCollectionGroup(database, 'helpRequests', helpRequestSchema);
-  const outbox = getOutbox(database);
-
-  return {
-    /** Resolves when the due work is queued, without waiting for it. */
-    async enqueueDueWork(): Promise<void> {
-      const now = getCurrentTime();
-      await Promise.all([
-        enqueueDueItems(callQueue, calls, 'nextEscalationAt', 'type', URGENT_CALL_TYPES, now),
-        enqueueDueItems(
-          helpQueue,
-          helpRequests,
-          'nextEscalationAt',
-          'level',
-          URGENT_HELP_LEVELS,
-          now,
-        ),
-        enqueueDueItems(
-          sendQueue,
-          outbox,
-          'nextAttemptAt',
-          'payload.type',
-          URGENT_ALERT_TYPES,
-          now,
-        ),
-      ]);
-    },
-    async waitUntilIdle(): Promise<void> {
-      await Promise.all([callQueue, helpQueue, sendQueue].map((queue) => queue.waitUntilIdle()));
-    },
-  };
+  const callOptions = buildOptions(URGENT_CALL_TYPES, processDueCall);
+  const helpOptions = buildOptions(URGENT_HELP_LEVELS, processDueHelpRequest);
+  const sendOptions = buildOptions(URGENT_ALERT_TYPES, retryPendingSend);
+  return [
+    createPoller(calls, 'nextEscalationAt', 'type', callOptions),
+    createPoller(helpRequests, 'nextEscalationAt', 'level', helpOptions),
+    createPoller(getOutbox(database), 'nextAttemptAt', 'payload.type', sendOptions),
+  ];
 }
 
 /** One poll: sends the steps, reminders, help repeats and retries that are due in any hospital. */
-export async function processDueWork(dependencies: ServerDependencies): Promise<void> {
-  const poller = createPoller(dependencies);
-  await poller.enqueueDueWork();
-  await poller.waitUntilIdle();
+export async function processDueWork(
+  dependencies: ServerDependencies,
+  pollers = createPollers(dependencies),
+): Promise<void> {
+  await Promise.all(pollers.map((poller) => poller.enqueueDueItems()));
+  await Promise.all(pollers.map((poller) => poller.waitUntilIdle()));
 }
 
 /** Polls until `signal` aborts. Any number of runs may overlap. */
@@ -117,21 +99,36 @@ export async function runEscalationJob(
   dependencies: ServerDependencies,
   signal: AbortSignal,
 ): Promise<void> {
-  const poller = createPoller(dependencies, signal);
+  const pollers = createPollers(dependencies, signal);
   const logError = createErrorLogger(dependencies);
-  let polledAtMs = -Infinity;
+  const successTimesMs = new Map<Poller, number>();
 
-  async function pollUntilAborted() {
-    while (!signal.aborted) {
-      const poll = poller.enqueueDueWork().then(
-        () => (polledAtMs = performance.now()),
-        (error: unknown) => logError('poll', 'The escalation job failed to poll', error),
-      );
-      await Promise.all([Promise.race([poll, delay(MAX_POLL_WAIT_MS)]), delay(POLL_INTERVAL_MS)]);
+  async function runPoll(poller: Poller) {
+    try {
+      await poller.enqueueDueItems();
+      successTimesMs.set(poller, performance.now());
+    } catch (error) {
+      logError('poll', 'The escalation job failed to poll', error);
     }
+  }
+
+  async function pollUntilAborted(poller: Poller) {
+    const pendingPolls = new Set<Promise<unknown>>();
+    while (!signal.aborted) {
+      if (pendingPolls.size < MAX_PENDING_POLL_COUNT) {
+        const poll: Promise<unknown> = runPoll(poller).then(() => pendingPolls.delete(poll));
+        pendingPolls.add(poll);
+      }
+      await delay(POLL_INTERVAL_MS);
+    }
+    await Promise.all(pendingPolls);
     await poller.waitUntilIdle();
   }
 
-  const isPolling = () => performance.now() - polledAtMs < POLL_VALIDITY_MS;
-  await Promise.all([pollUntilAborted(), runJobHeartbeat(dependencies, isPolling, signal)]);
+  const hasPolled = (poller: Poller) =>
+    performance.now() - (successTimesMs.get(poller) ?? -Infinity) < POLL_VALIDITY_MS;
+  await Promise.all([
+    ...pollers.map(pollUntilAborted),
+    runJobHeartbeat(dependencies, () => pollers.every(hasPolled), signal),
+  ]);
 }
