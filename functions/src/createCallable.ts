@@ -22,6 +22,19 @@ const FUNCTIONS_ERROR_CODES: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   conflict: 'aborted',
 };
 
+/** Several times the depth of any operation's input. */
+const MAX_BODY_DEPTH = 20;
+
+/**
+ * firebase-functions decodes a body recursively before the handler runs. It answers 500 and logs an
+ * error if the stack overflows or a `@type` is unknown. No operation's input has a `@type`.
+ */
+function isDecodable(value: unknown, depth = 0): boolean {
+  if (typeof value !== 'object' || value === null) return true;
+  if (depth === MAX_BODY_DEPTH || '@type' in value) return false;
+  return Object.values(value).every((child) => isDecodable(child, depth + 1));
+}
+
 function getCaller({ auth, rawRequest }: CallableRequest): Caller {
   const hospitalId: unknown = auth?.token.hospitalId;
   // Google's front end appends the peer's address; earlier entries come from the client.
@@ -40,7 +53,7 @@ export function createCallable(
   endpointName: EndpointName,
   options: CallableOptions,
 ) {
-  return onCall<unknown>(options, async (request) => {
+  const callable = onCall<unknown>(options, async (request) => {
     try {
       return await executeRequest(dependencies, endpointName, getCaller(request), request.data);
     } catch (error) {
@@ -52,4 +65,11 @@ export function createCallable(
       });
     }
   });
+  const handleRequest = (...[request, response]: Parameters<typeof callable>) => {
+    // An empty request is refused as `invalid_request`, with the usual CORS headers.
+    if (!isDecodable(request.body)) request.body = { data: null };
+    return callable(request, response);
+  };
+  // The Firebase CLI reads the deployment's settings from the function's properties.
+  return Object.assign(handleRequest, callable);
 }

@@ -17,6 +17,10 @@ import { runShiftJob } from './shifts/shiftJob';
 /** The build inlines the app's setting, so that both sides name the same region. */
 const REGION = process.env.EXPO_PUBLIC_FUNCTIONS_REGION ?? 'us-central1';
 
+/** Bounds the cost of a flood of requests. An instance serves 80 at a time. */
+const MAX_INSTANCE_COUNT = 10;
+const MAX_CALL_INSTANCE_COUNT = 30;
+
 /** Just under a schedule's two-minute period, because the scheduler skips a start during a run. */
 const ESCALATION_RUN_MS = 110_000;
 /** Half of the shift schedule's period and timeout. */
@@ -42,11 +46,12 @@ function parseCall(snapshot: DocumentSnapshot | undefined): Call | undefined {
 }
 
 export function createFunctions(dependencies: ServerDependencies) {
-  setGlobalOptions({ region: REGION });
+  setGlobalOptions({ region: REGION, maxInstances: MAX_INSTANCE_COUNT });
   return {
     handleCallRequest: createCallable(dependencies, 'handleCallRequest', {
       memory: '512MiB',
       minInstances: 1,
+      maxInstances: MAX_CALL_INSTANCE_COUNT,
     }),
     handleAccountRequest: createCallable(dependencies, 'handleAccountRequest', {
       memory: '512MiB',

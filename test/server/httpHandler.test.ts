@@ -1,0 +1,64 @@
+import { once } from 'node:events';
+import type { Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import express from 'express';
+import { mapValues } from 'es-toolkit';
+import { createFunctions } from '../../functions/src/createFunctions';
+import { LOOPBACK_HOST } from '../../scripts/lib/emulatorSettings';
+import { createTestServer } from '../support/testServer';
+
+const DEPTH = 20_000;
+const ORIGIN = 'https://wardlight.example';
+
+let functions: ReturnType<typeof createFunctions>;
+let httpServer: Server;
+
+beforeEach(async () => {
+  functions = createFunctions(createTestServer().dependencies);
+  const { handleCallRequest } = functions;
+  httpServer = express()
+    .use(express.json({ limit: '1mb' }))
+    .use((request, response) =>
+      handleCallRequest(request as Parameters<typeof handleCallRequest>[0], response),
+    )
+    .listen(0, LOOPBACK_HOST);
+  await once(httpServer, 'listening');
+});
+
+afterEach(async () => {
+  httpServer.close().closeAllConnections();
+  await once(httpServer, 'close');
+});
+
+async function postInput(inputJson: string) {
+  const { port } = httpServer.address() as AddressInfo;
+  const response = await fetch(`http://${LOOPBACK_HOST}:${port}/`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', origin: ORIGIN },
+    body: `{"data":{"operation":"getServerTime","input":${inputJson}}}`,
+  });
+  const allowedOrigin = response.headers.get('access-control-allow-origin');
+  return { status: response.status, allowedOrigin, body: (await response.json()) as unknown };
+}
+
+test('a valid request is answered', async () => {
+  expect(await postInput('{}')).toMatchObject({ status: 200 });
+});
+
+test.each([
+  ['deeply nested arrays', `${'['.repeat(DEPTH)}${']'.repeat(DEPTH)}`],
+  ['deeply nested objects', `${'{"a":'.repeat(DEPTH)}1${'}'.repeat(DEPTH)}`],
+  ['an unknown @type', '{"@type":"unknown"}'],
+])('a request with %s is refused as invalid', async (_name, inputJson) => {
+  expect(await postInput(inputJson)).toMatchObject({
+    status: 400,
+    allowedOrigin: ORIGIN,
+    body: { error: { details: { code: 'invalid_request' } } },
+  });
+});
+
+test('every function is deployed with a maximum number of instances', () => {
+  expect(mapValues(functions, ({ __endpoint }) => __endpoint.maxInstances)).toEqual(
+    mapValues(functions, () => expect.any(Number)),
+  );
+});
