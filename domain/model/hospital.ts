@@ -4,11 +4,16 @@ import { dateSchema } from './document';
 
 export const DATA_FORMAT_VERSION = 2;
 
+export const MIN_LOG_RETENTION_DAYS = 90;
+export const MAX_LOG_RETENTION_DAYS = 2555;
+
 const alertSettingsSchema = v.object({
   longWaitSeconds: v.number(),
   emergencyArrivalSeconds: v.number(),
   regularArrivalSeconds: v.number(),
   retentionDays: v.number(),
+  /** Data format 1 kept the log forever, so its hospitals lose no entry until they choose to. */
+  logRetentionDays: v.optional(v.number(), MAX_LOG_RETENTION_DAYS),
 });
 export type AlertSettings = v.InferOutput<typeof alertSettingsSchema>;
 
@@ -17,6 +22,7 @@ export const DEFAULT_ALERT_SETTINGS: AlertSettings = {
   emergencyArrivalSeconds: 120,
   regularArrivalSeconds: 300,
   retentionDays: 30,
+  logRetentionDays: 365,
 };
 
 export const hospitalSchema = v.object({
@@ -30,6 +36,8 @@ export const hospitalSchema = v.object({
   alertSettings: alertSettingsSchema,
   /** When QR sheets were first printed, which completes a step of the set-up guide. */
   sheetsPrintedAt: v.nullable(dateSchema),
+  /** Set by the operator. A suspended hospital takes no call, sign-in or other operation. */
+  isSuspended: v.optional(v.boolean(), false),
   dataFormatVersion: v.number(),
   createdAt: dateSchema,
 });

@@ -9,6 +9,7 @@ import {
 } from '../fields';
 import { MAX_ROOM_LABEL_LENGTH } from '../limits';
 import { BUILT_IN_TARGETS, CHAIN_TYPES } from '../model/chain';
+import { MAX_LOG_RETENTION_DAYS, MIN_LOG_RETENTION_DAYS } from '../model/hospital';
 import { WEEKDAYS } from '../model/shift';
 import { normalizeLabel, hasInvalidCharacters, MAX_IMPORT_ROW_COUNT } from '../rooms/labels';
 
@@ -37,6 +38,12 @@ const roomLabelSchema = z
   .refine((label) => !hasInvalidCharacters(label), 'unreadableCharacters');
 
 export const waitSecondsSchema = createIntegerSchema(60, 3600, 'waitMinutesRange');
+
+export const logRetentionDaysSchema = createIntegerSchema(
+  MIN_LOG_RETENTION_DAYS,
+  MAX_LOG_RETENTION_DAYS,
+  'logRetentionDaysRange',
+);
 
 const chainTargetSchema = z.union([
   z.enum(BUILT_IN_TARGETS),
@@ -90,6 +97,8 @@ export const hospitalSchemas = {
     emergencyArrivalSeconds: waitSecondsSchema,
     regularArrivalSeconds: waitSecondsSchema,
     retentionDays: createIntegerSchema(7, 90, 'retentionDaysRange'),
+    // Installed apps of release 1.1 do not send it.
+    logRetentionDays: logRetentionDaysSchema.optional(),
   }),
   recordSheetsPrinted: emptyInputSchema,
 
@@ -141,5 +150,6 @@ export type HospitalErrorCode =
   | 'department_name_taken'
   | 'room_label_taken'
   | 'has_open_calls'
+  | 'hospital_suspended'
   /** With `name`. */
   | 'staff_not_in_department';

@@ -1,7 +1,7 @@
 import { getChain } from '../../domain/chains/chainEditing';
 import { DEFAULT_CHAINS, type StepSettings } from '../../domain/model/chain';
 import { DEFAULT_ALERT_SETTINGS } from '../../domain/model/hospital';
-import { readQuery } from '../../functions/src/core/collections';
+import { readQuery, readRequiredDocument } from '../../functions/src/core/collections';
 import type { TestHospital, TestStaff } from '../support/TestHospital';
 import { createTestServer, type TestServer } from '../support/testServer';
 
@@ -54,6 +54,20 @@ describe('settings', () => {
     await updateAlertSettings({});
 
     expect(await hospital.readLogEntries()).toEqual([]);
+  });
+
+  test.each([89, 2556, 90.5])('a log retention of %d days is refused', async (logRetentionDays) => {
+    await expect(updateAlertSettings({ logRetentionDays })).rejects.toMatchObject({
+      code: 'invalid_request',
+    });
+  });
+
+  test('an app that sends no log retention leaves it unchanged', async () => {
+    await updateAlertSettings({ logRetentionDays: 1000 });
+    await updateAlertSettings({ logRetentionDays: undefined, retentionDays: 7 });
+
+    const { alertSettings } = await readRequiredDocument(hospital.collections.hospital);
+    expect(alertSettings).toMatchObject({ logRetentionDays: 1000, retentionDays: 7 });
   });
 
   test.each([6, 91, 7.5])('a retention of %d days is refused', async (retentionDays) => {

@@ -28,6 +28,7 @@ export function buildHospital(overrides: Partial<Hospital> = {}): Hospital {
     alertSettings: DEFAULT_ALERT_SETTINGS,
     dataFormatVersion: DATA_FORMAT_VERSION,
     sheetsPrintedAt: null,
+    isSuspended: false,
     createdAt: TEST_START_TIME,
     ...overrides,
   };

@@ -12,13 +12,14 @@ import { deriveId } from '../core/derivedIds';
 import type { OptimisticTransaction } from '../core/optimisticTransaction';
 
 export function buildHospital(
-  fields: Omit<Hospital, 'alertSettings' | 'dataFormatVersion' | 'sheetsPrintedAt'>,
+  fields: Omit<Hospital, 'alertSettings' | 'dataFormatVersion' | 'sheetsPrintedAt' | 'isSuspended'>,
 ): Hospital {
   return {
     ...fields,
     alertSettings: DEFAULT_ALERT_SETTINGS,
     dataFormatVersion: DATA_FORMAT_VERSION,
     sheetsPrintedAt: null,
+    isSuspended: false,
   };
 }
 

@@ -38,10 +38,12 @@ export async function updateHospital(
 
 export async function updateAlertSettings(
   context: StaffContext,
-  alertSettings: HospitalInput<'updateAlertSettings'>,
+  input: HospitalInput<'updateAlertSettings'>,
 ): Promise<void> {
   await runConfigurationTransaction(context, async (transaction) => {
     const hospital = await transaction.getRequired(context.collections.hospital);
+    const logRetentionDays = input.logRetentionDays ?? hospital.alertSettings.logRetentionDays;
+    const alertSettings = { ...input, logRetentionDays };
     const changes = listChanges(hospital.alertSettings, alertSettings);
     if (changes.length === 0) return;
 

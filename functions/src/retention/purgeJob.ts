@@ -6,32 +6,25 @@ import { DATA_FORMAT_VERSION, type Hospital } from '../../../domain/model/hospit
 import { deletePersonalDevice } from '../alerts/devices';
 import { getCallRequests } from '../calls/callRequests';
 import { getRoomActivities } from '../calls/createCall';
+import { getRefusedCalls } from '../calls/refusedCalls';
+import { deleteQueryResults } from '../core/bulkWrites';
 import {
   getCollectionGroup,
   getHospitalCollections,
   getRootCollections,
+  readQuery,
   readValidDocuments,
   type HospitalCollections,
 } from '../core/collections';
+import { getCredentialReference } from '../core/credentials';
 import type { ServerDependencies } from '../core/dependencies';
+import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { requireSupportedFormat } from '../migrations/migrationJob';
 
 /** The most values that Firestore's `in` filter takes. */
 const CALLS_PER_PAGE = 30;
-const DOCUMENTS_PER_BATCH = 400;
-/** Longer than any retention period, because a phone that is off shift sends no heartbeat. */
+/** Longer than any call's retention, because a phone that is off shift sends no heartbeat. */
 const STALE_DEVICE_DAYS = 120;
-
-async function deleteQueryResults<Model>(query: Query<Model>): Promise<void> {
-  for (;;) {
-    // Selecting no field keeps voice recordings out of memory.
-    const { docs } = await query.select().limit(DOCUMENTS_PER_BATCH).get();
-    if (docs.length === 0) return;
-    const batch = query.firestore.batch();
-    for (const { ref } of docs) batch.delete(ref);
-    await batch.commit();
-  }
-}
 
 function getHospitalAlerts(database: Firestore, hospitalId: string): Query<Alert> {
   return getCollectionGroup(database, 'alerts', alertSchema).where('hospitalId', '==', hospitalId);
@@ -69,10 +62,27 @@ async function purgeStaleDevices(collections: HospitalCollections, now: Date): P
   }
 }
 
+/** Counts from the rejection, so that the applicant can still learn of it. */
+async function purgeRejectedApplicants(collections: HospitalCollections, cutoff: Date) {
+  const { staff, logEntries } = collections;
+  const rejections = logEntries.where('action', '==', 'join_rejected');
+  for (const { id } of await readValidDocuments(staff.where('status', '==', 'rejected'))) {
+    await runOptimisticTransaction(staff.firestore, async (transaction) => {
+      // The login can have been requested again meanwhile.
+      if ((await transaction.get(staff.doc(id)))?.status !== 'rejected') return;
+      const entries = await readQuery(rejections.where('targetId', '==', id));
+      if (entries.some(({ at }) => at >= cutoff)) return;
+      transaction.delete(staff.doc(id));
+      transaction.delete(getCredentialReference(collections, 'password', id));
+    });
+  }
+}
+
 async function purgeHospital(database: Firestore, hospital: Hospital, now: Date): Promise<void> {
   requireSupportedFormat(hospital, DATA_FORMAT_VERSION);
   const collections = getHospitalCollections(database, hospital.id);
   const cutoff = subDays(now, hospital.alertSettings.retentionDays);
+  const logCutoff = subDays(now, hospital.alertSettings.logRetentionDays);
   const alerts = getHospitalAlerts(database, hospital.id);
   const callRequests = getCallRequests(collections);
 
@@ -80,15 +90,18 @@ async function purgeHospital(database: Firestore, hospital: Hospital, now: Date)
   await Promise.all([
     deleteQueryResults(alerts.where('callId', '==', null).where('createdAt', '<', cutoff)),
     deleteQueryResults(callRequests.where('callId', '==', null).where('createdAt', '<', cutoff)),
+    deleteQueryResults(getRefusedCalls(collections).where('refusedAt', '<', cutoff)),
     deleteQueryResults(getRoomActivities(collections).where('lastCallAt', '<', cutoff)),
     deleteQueryResults(
       collections.helpRequests.where('status', '==', 'closed').where('createdAt', '<', cutoff),
     ),
+    deleteQueryResults(collections.logEntries.where('at', '<', logCutoff)),
     purgeStaleDevices(collections, now),
+    purgeRejectedApplicants(collections, cutoff),
   ]);
 }
 
-/** Deletes the documents older than each hospital's `retentionDays`. It keeps no state between runs. */
+/** Deletes the documents older than each hospital's retention periods. It keeps no state between runs. */
 export async function runPurgeJob({ database, getCurrentTime }: ServerDependencies): Promise<void> {
   for (const hospital of await readValidDocuments(getRootCollections(database).hospitals)) {
     try {

@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { Hospital } from '../../../domain/model/hospital';
-import { hospitalSchemas, waitSecondsSchema } from '../../../domain/requests/hospital';
+import {
+  hospitalSchemas,
+  logRetentionDaysSchema,
+  waitSecondsSchema,
+} from '../../../domain/requests/hospital';
 import { updateAlertSettings, updateHospital } from '../../services/admin/hospital';
 import { requestConfirmation } from '../../services/feedback/confirmation';
 import { showToast } from '../../services/feedback/toast';
@@ -25,8 +29,14 @@ const formSchema = z.object({
     emergencyArrivalMinutes: minutesSchema,
     regularArrivalMinutes: minutesSchema,
     retentionDays: hospitalSchemas.updateAlertSettings.shape.retentionDays,
+    logRetentionDays: logRetentionDaysSchema,
   }),
 });
+
+const SHORTENING_TEXTS = [
+  { field: 'retentionDays', title: 'shortenTitle', message: 'shortenMessage' },
+  { field: 'logRetentionDays', title: 'shortenLogTitle', message: 'shortenLogMessage' },
+] as const;
 
 function getFormValues(hospital: Hospital): z.input<typeof formSchema> {
   const { name, defaultLang, timeZone, stationPhone, alertSettings } = hospital;
@@ -37,6 +47,7 @@ function getFormValues(hospital: Hospital): z.input<typeof formSchema> {
       emergencyArrivalMinutes: alertSettings.emergencyArrivalSeconds / SECONDS_PER_MINUTE,
       regularArrivalMinutes: alertSettings.regularArrivalSeconds / SECONDS_PER_MINUTE,
       retentionDays: alertSettings.retentionDays,
+      logRetentionDays: alertSettings.logRetentionDays,
     },
   };
 }
@@ -44,25 +55,33 @@ function getFormValues(hospital: Hospital): z.input<typeof formSchema> {
 export function useHospitalSettingsForm() {
   const { t } = useTranslation();
   const { hospital } = useStaffSession();
-  const confirmShorterRetention = (days: number) =>
-    requestConfirmation({
-      title: t('hospitalSettings.shortenTitle', { days }),
-      message: t('hospitalSettings.shortenMessage'),
-      confirmLabel: t('common.save'),
-      destructive: true,
-    });
+
+  async function confirmShorterRetention(alerts: z.output<typeof formSchema>['alerts']) {
+    for (const { field, title, message } of SHORTENING_TEXTS) {
+      if (alerts[field] >= hospital.alertSettings[field]) continue;
+      const isConfirmed = await requestConfirmation({
+        title: t(`hospitalSettings.${title}`, { days: alerts[field] }),
+        message: t(`hospitalSettings.${message}`),
+        confirmLabel: t('common.save'),
+        destructive: true,
+      });
+      if (!isConfirmed) return false;
+    }
+    return true;
+  }
+
   const form = useRequestForm({
     schema: formSchema,
     defaultValues: getFormValues(hospital),
     onSubmit: async ({ details, alerts }): Promise<void> => {
-      const isShorter = alerts.retentionDays < hospital.alertSettings.retentionDays;
-      if (isShorter && !(await confirmShorterRetention(alerts.retentionDays))) return;
+      if (!(await confirmShorterRetention(alerts))) return;
       await updateHospital(details);
       await updateAlertSettings({
         longWaitSeconds: alerts.longWaitMinutes * SECONDS_PER_MINUTE,
         emergencyArrivalSeconds: alerts.emergencyArrivalMinutes * SECONDS_PER_MINUTE,
         regularArrivalSeconds: alerts.regularArrivalMinutes * SECONDS_PER_MINUTE,
         retentionDays: alerts.retentionDays,
+        logRetentionDays: alerts.logRetentionDays,
       });
       form.reset(form.getValues());
       showToast(t('common.saved'));

@@ -95,12 +95,24 @@ export function HospitalSettingsScreen() {
               label={t('hospitalSettings.regularArrival')}
               hint={t('hospitalSettings.arrivalHint')}
             />
+          </Card>
+          <Card style={styles.fields}>
+            <AppText role="heading" variant="subheading">
+              {t('hospitalSettings.retentionTitle')}
+            </AppText>
             <FormTextField
               numeric
               control={control}
               name="alerts.retentionDays"
               label={t('hospitalSettings.retention')}
               hint={t('hospitalSettings.retentionHint')}
+            />
+            <FormTextField
+              numeric
+              control={control}
+              name="alerts.logRetentionDays"
+              label={t('hospitalSettings.logRetention')}
+              hint={t('hospitalSettings.logRetentionHint')}
             />
           </Card>
           <RecoveryCodeSection />

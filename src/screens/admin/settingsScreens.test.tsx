@@ -60,6 +60,25 @@ describe('HospitalSettingsScreen', () => {
     expect(await screen.findByText('Delete calls older than 7 days?')).toBeOnTheScreen();
     expect(getSentRequests()).toEqual([]);
   });
+
+  test('asks before a shorter retention deletes log entries', async () => {
+    fireEvent.changeText(screen.getByLabelText('Days to keep the activity log'), '90');
+    await pressButton('Save changes');
+
+    expect(await screen.findByText('Delete log entries older than 90 days?')).toBeOnTheScreen();
+    expect(getSentRequests()).toEqual([]);
+  });
+
+  test('saves a longer log retention without asking', async () => {
+    fireEvent.changeText(screen.getByLabelText('Days to keep the activity log'), '2555');
+    await pressButton('Save changes');
+
+    await screen.findByText('Changes saved');
+    expect(getSentRequests()).toContainEqual([
+      'updateAlertSettings',
+      { ...DEFAULT_ALERT_SETTINGS, logRetentionDays: 2555 },
+    ]);
+  });
 });
 
 describe('ChainsScreen', () => {
