@@ -15,7 +15,7 @@ import type { RequestContext } from '../core/operations';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
 import { readActiveStaff } from '../core/staffLookup';
-import { requireChatAccess } from './chatAccess';
+import { requireChatAccess, type ChatAccess } from './chatAccess';
 import { getChatCollections } from './chatCollections';
 import { buildContentFields, requireValidContent } from './messageContent';
 import { updateMessageCount } from './messageCounts';
@@ -58,6 +58,12 @@ async function raiseUrgentAlert(
   }
 }
 
+/** A patient counts by room, because sessions are free. The sender's limit protects the hospital's. */
+async function enforceVoiceLimits(context: RequestContext, { call, staff }: ChatAccess) {
+  await enforceRateLimit(context, RATE_LIMITS.voiceMessage, staff?.id ?? call.roomId);
+  await enforceRateLimit(context, RATE_LIMITS.hospitalVoiceMessage, call.hospitalId);
+}
+
 /** Stores a message for the authenticated sender. A repeated `messageId` changes nothing. */
 export async function sendMessage(context: RequestContext, input: SendMessageInput): Promise<void> {
   const { content, messageId } = input;
@@ -75,6 +81,7 @@ export async function sendMessage(context: RequestContext, input: SendMessageInp
       await raiseUrgentAlert(context, input);
     }
     await enforceRateLimit(context, RATE_LIMITS.message, access.participantId);
+    if (content.kind === 'voice') await enforceVoiceLimits(context, access);
   }
   const pendingSend = await runOptimisticTransaction(context.database, async (transaction) => {
     const [storedMessage, recipients] = await Promise.all([

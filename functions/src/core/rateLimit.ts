@@ -31,6 +31,8 @@ const LIMIT_SETTINGS = {
   patientToken: { maxCount: 30, windowSeconds: 300 },
   withdrawal: { maxCount: 30, windowSeconds: 300 },
   message: { maxCount: MAX_MESSAGES_PER_MINUTE, windowSeconds: 60 },
+  voiceMessage: { maxCount: 30, windowSeconds: 3600 },
+  hospitalVoiceMessage: { maxCount: 1000, windowSeconds: 3600 },
   translation: { maxCount: 120, windowSeconds: 60 },
   newCritical: { maxCount: 10, windowSeconds: 60 },
   helpRequest: { maxCount: 10, windowSeconds: 60 },
