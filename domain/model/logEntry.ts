@@ -69,7 +69,14 @@ export const LOG_ACTIONS = {
     'room_deleted',
     'room_code_replaced',
   ],
-  settings: ['hospital_created', 'hospital_updated', 'alert_settings_updated', 'chain_updated'],
+  settings: [
+    'hospital_created',
+    'hospital_updated',
+    'hospital_suspended',
+    'hospital_resumed',
+    'alert_settings_updated',
+    'chain_updated',
+  ],
   devices: ['shared_post_created', 'shared_post_removed', 'device_revoked'],
   notices: ['notice_posted', 'notice_deleted'],
 } as const;

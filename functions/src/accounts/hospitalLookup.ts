@@ -8,6 +8,7 @@ import {
 } from '../core/collections';
 import type { RequestContext } from '../core/operations';
 import { enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
+import { checkSuspension } from '../core/suspension';
 
 /** Rejects with `errorCode` if no hospital has `hospitalCode`. */
 export async function findHospitalByCode(
@@ -18,7 +19,10 @@ export async function findHospitalByCode(
   const entry = isValidCode(hospitalCode, HOSPITAL_CODE_LENGTH)
     ? await readDocument(getRootCollections(context.database).hospitalCodes.doc(hospitalCode))
     : undefined;
-  if (entry !== undefined) return getHospitalCollections(context.database, entry.hospitalId);
+  if (entry !== undefined) {
+    await checkSuspension(context.database, entry.hospitalId);
+    return getHospitalCollections(context.database, entry.hospitalId);
+  }
 
   await enforceRateLimit(context, RATE_LIMITS.unknownAccountCode, context.caller.ipAddress);
   throw new RequestError(errorCode, 'No hospital has this hospitalCode');

@@ -32,6 +32,7 @@ import {
   runOptimisticTransaction,
   type OptimisticTransaction,
 } from '../core/optimisticTransaction';
+import { rejectIfSuspended } from '../core/suspension';
 import { addCallRequest, getCallRequestReference } from './callRequests';
 import { addReasonMessage, findOpenGroup } from './joinCall';
 import { readCallChain } from './readCallChain';
@@ -166,6 +167,7 @@ async function writeCall(
     readRequiredDocument(collections.hospital),
     readCallChain(collections, input.type),
   ]);
+  rejectIfSuspended(hospital);
   if (previousRequest !== undefined) {
     const { callId, requestCount } = previousRequest;
     if (callId === null) {

@@ -1,0 +1,131 @@
+// An import overwrites live documents and deletes none. These steps therefore edit the backup's copy
+// before it is imported: a document that they delete from the copy keeps its live state.
+import { getUnixTime } from 'date-fns/getUnixTime';
+import { keyBy } from 'es-toolkit';
+import type { CollectionReference, Firestore, Query } from 'firebase-admin/firestore';
+import type { Hospital } from '../../../domain/model/hospital';
+import { getNextBoundary } from '../../../domain/shifts/occurrences';
+import { deleteQueryResults } from '../core/bulkWrites';
+import {
+  getHospitalCollections,
+  getRootCollections,
+  parseValidDocuments,
+  readQuery,
+  readValidDocuments,
+  type HospitalCollections,
+} from '../core/collections';
+import { getCredentialCollection, getCredentialReference } from '../core/credentials';
+import { getShiftCollection } from '../shifts/boundaries';
+import { buildOpenRequestQueries, closeOpenRequests } from './openRequests';
+
+/** Sends, the job's heartbeat and rate counters, which apply only to the time of the backup. */
+const TRANSIENT_COLLECTION_IDS = ['outbox', 'system', 'rateLimits'];
+/** These grant access or ring, and a restored one may have been revoked or dismissed since. */
+const UNRESTORED_COLLECTION_IDS = ['devices', 'postGrants', 'invites', 'refusedCalls'];
+
+export interface RestoreReport {
+  code: string;
+  name: string;
+  closedRequestCount: number;
+  /** Active accounts that the live database lacks, so their later deactivation cannot be known. */
+  restoredLogins: string[];
+  isSuspended: boolean;
+}
+
+/** Deletes from the copy each result of `query` that has a valid document in `liveCollection`. */
+async function keepLiveDocuments<Model>(
+  query: Query<Model>,
+  liveCollection: CollectionReference<Model>,
+): Promise<void> {
+  for (const { ref } of (await query.select().get()).docs) {
+    const liveDocuments = parseValidDocuments([await liveCollection.doc(ref.id).get()]);
+    if (liveDocuments.length > 0) await ref.delete();
+  }
+}
+
+/** Resolves to the logins of the active accounts that return from the backup. */
+async function prepareAccounts(
+  copy: HospitalCollections,
+  live: HospitalCollections,
+  now: Date,
+): Promise<string[]> {
+  await keepLiveDocuments(copy.staff, live.staff);
+  await keepLiveDocuments(getCredentialCollection(copy), getCredentialCollection(live));
+  await getCredentialReference(copy, 'recovery', copy.hospital.id).delete();
+
+  const restoredStaff = await readQuery(copy.staff);
+  for (const { id } of restoredStaff) {
+    // Tokens issued after the backup carry unknown versions, and the time exceeds any such counter.
+    const signInVersion = getUnixTime(now);
+    await copy.staff.doc(id).update({ signInVersion, pushTokens: [], onShift: false });
+  }
+  return restoredStaff.filter(({ status }) => status === 'active').map(({ login }) => login);
+}
+
+/** A code that was replaced after the backup stays replaced, so the QR sheet on the wall works. */
+async function keepLiveRoomCodes(copy: HospitalCollections, live: HospitalCollections) {
+  const { firestore: database, id: hospitalId } = copy.hospital;
+  const { roomCodes } = getRootCollections(database);
+  const liveRooms = keyBy(await readValidDocuments(live.rooms), ({ id }) => id);
+  for (const room of await readQuery(copy.rooms)) {
+    const roomCode = liveRooms[room.id]?.roomCode ?? room.roomCode;
+    if (roomCode === room.roomCode) continue;
+    await database
+      .batch()
+      .update(copy.rooms.doc(room.id), { roomCode })
+      .delete(roomCodes.doc(room.roomCode))
+      .set(roomCodes.doc(roomCode), { id: roomCode, hospitalId, roomId: room.id })
+      .commit();
+  }
+}
+
+/** Otherwise the shift job would apply past starts and ends again, with their reminders. */
+async function skipPastBoundaries(copy: HospitalCollections, timeZone: string, now: Date) {
+  const shifts = getShiftCollection(copy);
+  for (const shift of await readQuery(shifts)) {
+    await shifts.doc(shift.id).update({ nextBoundaryAt: getNextBoundary(shift, timeZone, now) });
+  }
+}
+
+async function prepareHospital(
+  copyDatabase: Firestore,
+  liveDatabase: Firestore,
+  { id, code, name, timeZone }: Hospital,
+  now: Date,
+): Promise<RestoreReport> {
+  const copy = getHospitalCollections(copyDatabase, id);
+  const live = getHospitalCollections(liveDatabase, id);
+  // The operator may have deleted a missing hospital on purpose.
+  const [liveHospital] = parseValidDocuments([await live.hospital.get()]);
+  const isSuspended = liveHospital?.isSuspended ?? true;
+  await copy.hospital.update({ isSuspended });
+
+  const { openCalls, openHelpRequests } = buildOpenRequestQueries(copy);
+  await keepLiveDocuments(openCalls, live.calls);
+  await keepLiveDocuments(openHelpRequests, live.helpRequests);
+  const closedRequestCount = await closeOpenRequests(copy, now);
+
+  for (const collectionId of UNRESTORED_COLLECTION_IDS) {
+    await copyDatabase.recursiveDelete(copy.hospital.collection(collectionId));
+  }
+  await keepLiveRoomCodes(copy, live);
+  await skipPastBoundaries(copy, timeZone, now);
+  const restoredLogins = await prepareAccounts(copy, live, now);
+  return { code, name, closedRequestCount, restoredLogins, isSuspended };
+}
+
+/** Makes `copyDatabase` safe to import into `liveDatabase`, which it only reads. It can be repeated. */
+export async function prepareRestore(
+  copyDatabase: Firestore,
+  liveDatabase: Firestore,
+  now: Date,
+): Promise<RestoreReport[]> {
+  for (const collectionId of TRANSIENT_COLLECTION_IDS) {
+    await deleteQueryResults(copyDatabase.collection(collectionId));
+  }
+  const reports: RestoreReport[] = [];
+  for (const hospital of await readQuery(getRootCollections(copyDatabase).hospitals)) {
+    reports.push(await prepareHospital(copyDatabase, liveDatabase, hospital, now));
+  }
+  return reports;
+}
