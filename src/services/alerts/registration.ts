@@ -1,6 +1,11 @@
 import { AppState } from 'react-native';
 import type { AppPushSender } from '../../../domain/pushSender';
-import { clearDeviceToken, deviceStore, resetDeviceState } from '../device/deviceRegistration';
+import {
+  clearDeviceToken,
+  deviceStore,
+  resetDeviceState,
+  restoreDeviceToken,
+} from '../device/deviceRegistration';
 import type { Unsubscribe } from '../firebase/types';
 import { getStaffSession } from '../session/sessionStore';
 import { setListenerStatus } from './alertStore';
@@ -19,6 +24,8 @@ interface Registration {
 let activeRegistration: Registration | null = null;
 
 async function registerIfOutdated(registration: Registration): Promise<void> {
+  if (deviceStore.getState().token === null)
+    await restoreDeviceToken(getStaffSession().staff.pushTokens);
   await refreshNotificationSettings();
   const { token, isUnregistering } = deviceStore.getState();
   if (registration !== activeRegistration || isUnregistering) return;

@@ -1,3 +1,4 @@
+import { retry, withTimeout } from 'es-toolkit';
 import { Asset } from 'expo-asset';
 
 import { setAudioBlocked } from './audioStore';
@@ -8,16 +9,36 @@ import { RING_SOUNDS, type SoundName } from '../../../domain/alerts/sounds';
 // expo-audio hides the rejection of a blocked autoplay, so this uses audio elements directly.
 
 const AUDIBLE_SOUNDS: SoundName[] = [...RING_SOUNDS, 'notice'];
+const DOWNLOAD_TIMEOUT_MS = 30_000;
+const DOWNLOAD_RETRY_DELAY_MS = 5_000;
 
 const elements = new Map<SoundName, HTMLAudioElement>();
 const loopingSounds = new Set<SoundName>();
+const objectUrls = new Map<SoundName, string>();
+
+async function fetchSound(url: string): Promise<Blob> {
+  const response = await fetch(url);
+  const blob = await response.blob();
+  if (response.ok && blob.type.startsWith('audio/')) return blob;
+  throw new Error(`${url} returned status ${response.status} and type "${blob.type}"`);
+}
+
+/** A browser releases an idle element's data, and could not download it again during an outage. */
+async function keepInMemory(sound: SoundName, url: string): Promise<void> {
+  const blob = await retry(() => withTimeout(() => fetchSound(url), DOWNLOAD_TIMEOUT_MS), {
+    delay: DOWNLOAD_RETRY_DELAY_MS,
+  });
+  objectUrls.set(sound, URL.createObjectURL(blob));
+  // The playback of `silence` clears a block that only the failed download had caused.
+  if (loopingSounds.has(sound) || sound === 'silence') await startPlayback(sound);
+}
 
 function getElement(sound: SoundName): HTMLAudioElement {
   const existingElement = elements.get(sound);
   if (existingElement) return existingElement;
 
-  const element = new Audio(Asset.fromModule(SOUND_ASSETS[sound]).uri);
-  element.preload = 'auto';
+  const { uri } = Asset.fromModule(SOUND_ASSETS[sound]);
+  const element = Object.assign(new Audio(), { preload: 'none', src: uri });
   element.dataset.sound = sound;
   // Media keys and unplugged headphones pause an element.
   element.addEventListener('pause', () => {
@@ -25,12 +46,15 @@ function getElement(sound: SoundName): HTMLAudioElement {
   });
   document.body.append(element);
   elements.set(sound, element);
+  void keepInMemory(sound, uri);
   return element;
 }
 
 async function startPlayback(sound: SoundName): Promise<void> {
   const element = getElement(sound);
-  if (element.error) element.load();
+  const objectUrl = objectUrls.get(sound);
+  if (objectUrl && element.src !== objectUrl) element.src = objectUrl;
+  else if (element.error) element.load();
   try {
     await element.play();
     setAudioBlocked(false);

@@ -19,7 +19,7 @@ export function fetchProbeDocument(identity: Identity): Promise<unknown> {
 }
 
 /** Any HTTP response counts. The request reads no document, so it is not billed. */
-function checkReachability(signal: AbortSignal): Promise<boolean> {
+export function checkReachability(signal: AbortSignal): Promise<boolean> {
   const { firestoreOrigin } = getAppServices().settings;
   return fetch(`${firestoreOrigin}/`, { mode: 'no-cors', cache: 'no-store', signal }).then(
     () => true,

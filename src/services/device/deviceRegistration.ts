@@ -30,9 +30,20 @@ export const clearDeviceToken = () => store.setState({ token: null });
 export const allowDeviceRegistration = () => store.setState({ isUnregistering: false });
 export const resetDeviceState = () => store.setState(store.getInitialState());
 
+/** Storage can be blocked, and then only the running app has the token. */
+async function readToken(): Promise<string | null> {
+  return store.getState().token ?? storedToken.read();
+}
+
+/** Lets a restarted app receive alerts before, or without, an answer to its registration. */
+export async function restoreDeviceToken(registeredTokens: string[]): Promise<void> {
+  const token = await readToken();
+  if (token !== null && registeredTokens.includes(token)) store.setState({ token });
+}
+
 export async function registerCurrentDevice(notificationsGranted: boolean): Promise<string> {
   const { token } = await sendRequest('handleCallRequest', 'registerDevice', {
-    previousToken: await storedToken.read(),
+    previousToken: await readToken(),
     platform: DEVICE_PLATFORM,
     notificationsGranted,
   });
@@ -42,7 +53,7 @@ export async function registerCurrentDevice(notificationsGranted: boolean): Prom
 }
 
 export async function unregisterCurrentDevice(): Promise<void> {
-  const token = await storedToken.read();
+  const token = await readToken();
   if (token === null) return;
   store.setState({ isUnregistering: true });
   try {

@@ -1,6 +1,5 @@
-import type { FirebaseApp } from 'firebase/app';
+import { FirebaseError, type FirebaseApp } from 'firebase/app';
 import {
-  initializeAuth,
   onAuthStateChanged,
   signInAnonymously,
   signInWithCustomToken,
@@ -9,7 +8,7 @@ import {
 } from 'firebase/auth';
 import { getFunctions, httpsCallable } from 'firebase/functions';
 import type { AppServices } from '../appServices';
-import { authPersistence } from './authPersistence';
+import { initializeAuthOffline } from './initializeAuthOffline';
 import type { SignedInUser } from './types';
 
 function toSignedInUser(user: User): SignedInUser {
@@ -18,13 +17,34 @@ function toSignedInUser(user: User): SignedInUser {
 
 /** Auth and Functions for one identity. Load it through `loadAppClient`. */
 export function createAppClient(app: FirebaseApp, services: AppServices) {
-  const auth = initializeAuth(app, { persistence: authPersistence });
+  const auth = initializeAuthOffline(app);
   const functions = getFunctions(app, services.settings.functionsRegion);
   services.configureAuth?.(auth);
   services.configureFunctions?.(functions);
 
+  let firstReload: Promise<void> | undefined;
+
+  /** Asks the server about the restored user until that succeeds once, then only for new tokens. */
+  async function verifySignIn(): Promise<void> {
+    await auth.authStateReady();
+    try {
+      await (firstReload ??= auth.currentUser?.reload() ?? Promise.resolve());
+      await auth.currentUser?.getIdToken();
+    } catch (error) {
+      firstReload = undefined;
+      // The SDK itself signs out on the other refusals.
+      if (error instanceof FirebaseError && error.code === 'auth/invalid-refresh-token') {
+        await signOut(auth);
+      }
+      throw error;
+    }
+  }
+
+  verifySignIn().catch((error: unknown) => console.warn('Verifying the sign-in failed', error));
+
   return {
     app,
+    verifySignIn,
     getCurrentUid: async () => {
       await auth.authStateReady();
       return auth.currentUser?.uid ?? null;

@@ -30,3 +30,8 @@ export async function subscribeToUser(
 export function reloadUser(identity: Identity): Promise<void> {
   return runRequest(async () => (await loadAppClient(identity)).reloadUser());
 }
+
+/** Rejects while Auth cannot confirm a restored sign-in, or cannot refresh an expired ID token. */
+export function verifySignIn(identity: Identity, timeoutMs: number): Promise<void> {
+  return runRequest(async () => (await loadAppClient(identity)).verifySignIn(), timeoutMs);
+}

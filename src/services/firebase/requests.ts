@@ -1,3 +1,4 @@
+import { hasErrorCode } from '../../../domain/errors';
 import type {
   EndpointName,
   OperationInput,
@@ -8,6 +9,7 @@ import type { ResponseEnvelope, SharedPostActor } from '../../../domain/requests
 import { recordServerTime } from '../serverClock';
 import { loadAppClient } from './clients';
 import { DEFAULT_TIMEOUT_MS, runRequest } from './requestErrors';
+import { reportRequestFailure } from './requestFailures';
 import type { Identity } from './types';
 
 export interface RequestOptions {
@@ -31,5 +33,9 @@ export function sendRequest<Endpoint extends EndpointName, Name extends Operatio
     >;
     recordServerTime(response.serverTimeMs);
     return response.result;
-  }, timeoutMs);
+  }, timeoutMs).catch((error: unknown) => {
+    if (endpoint === 'handleCallRequest' && hasErrorCode(error, 'unreachable'))
+      reportRequestFailure();
+    throw error;
+  });
 }
