@@ -1,27 +1,47 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { build } from 'esbuild';
+import { build, type BuildOptions } from 'esbuild';
 import { LANGUAGES } from '../../domain/languages';
 import { buildLaunchTemplate } from '../../src/launch/launchMarkup';
 import { LAUNCH_STYLES } from '../../src/launch/launchStyles';
 import { readCatalog } from './catalogFiles';
+import { buildPolyfillSource, lowerStyles, SCRIPT_TARGETS } from './oldBrowsers';
 import { ROOT_DIRECTORY } from './paths';
 
 const ROOT_ELEMENT = '<div id="root"></div>';
 
+const LAUNCH_DIRECTORY = path.join(ROOT_DIRECTORY, 'src', 'launch');
+
 /** Returns the script's URL path. The Content-Security-Policy forbids an inline script. */
-async function bundleLaunchScript(siteDirectory: string): Promise<string> {
+async function bundleScript(siteDirectory: string, options: BuildOptions): Promise<string> {
   const { metafile } = await build({
-    absWorkingDir: siteDirectory,
-    entryPoints: [path.join(ROOT_DIRECTORY, 'src', 'launch', 'launchScript.web.ts')],
-    entryNames: 'launch-[hash]',
     outdir: '_expo/static/js/web',
+    ...options,
+    absWorkingDir: siteDirectory,
     bundle: true,
     minify: true,
     metafile: true,
-    target: 'es2020',
+    target: SCRIPT_TARGETS,
   });
   return `/${Object.keys(metafile.outputs).join()}`;
+}
+
+/** Also writes the two scripts that the launch script loads. */
+async function bundleLaunchScript(siteDirectory: string): Promise<string> {
+  await bundleScript(siteDirectory, {
+    entryPoints: { serviceWorker: path.join(LAUNCH_DIRECTORY, 'serviceWorker.web.ts') },
+    // A service worker controls only the paths below its own directory.
+    outdir: '.',
+  });
+  const polyfillPath = await bundleScript(siteDirectory, {
+    stdin: { contents: buildPolyfillSource(), resolveDir: ROOT_DIRECTORY },
+    entryNames: 'polyfills-[hash]',
+  });
+  return bundleScript(siteDirectory, {
+    entryPoints: [path.join(LAUNCH_DIRECTORY, 'launchScript.web.ts')],
+    entryNames: 'launch-[hash]',
+    define: { POLYFILL_PATH: JSON.stringify(polyfillPath) },
+  });
 }
 
 /** Adds the launch screen of a room link to an exported site, ahead of the app's scripts. */
@@ -31,7 +51,7 @@ export async function addLaunchScreen(siteDirectory: string): Promise<void> {
   if (!html.includes(ROOT_ELEMENT)) throw new Error(`${htmlPath} lacks ${ROOT_ELEMENT}`);
   const markup = [
     ROOT_ELEMENT,
-    `<style>${LAUNCH_STYLES}</style>`,
+    `<style>${lowerStyles(LAUNCH_STYLES)}</style>`,
     ...LANGUAGES.map((language) => buildLaunchTemplate(language, readCatalog(language).patient)),
     `<script src="${await bundleLaunchScript(siteDirectory)}"></script>`,
   ];

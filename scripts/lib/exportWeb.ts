@@ -4,6 +4,7 @@ import { brotliCompress, constants } from 'node:zlib';
 import { minify } from '@swc/core';
 import { addLaunchScreen } from './addLaunchScreen';
 import { listFiles } from './files';
+import { lowerScriptSyntax } from './oldBrowsers';
 import { runCommand } from './runCommand';
 
 const COMPRESSIBLE_FILE_PATTERN = /\.(css|html|js|json|svg|ttf)$/;
@@ -36,6 +37,8 @@ export async function exportWeb(
   await runCommand('expo', ['export', '--platform', 'web', '--output-dir', outputDirectory], {
     env: { ...settings, NODE_ENV: 'production' },
   });
+  const scriptPaths = (await listFiles(outputDirectory)).filter((path) => path.endsWith('.js'));
+  await Promise.all(scriptPaths.map(lowerScriptSyntax));
   await addLaunchScreen(outputDirectory);
   const filePaths = await listFiles(outputDirectory);
   await Promise.all(

@@ -7,11 +7,16 @@ import { SLOW_REQUEST_MS } from '../services/patient/requestQueue';
 import type { StoredRoomState } from '../services/patient/roomState';
 import { getRoomKey, LANGUAGE_KEY } from '../services/storage/storageKeys';
 import { LAUNCH_TAP_EVENT, readLaunchTap, writeLaunchTap, type LaunchTap } from './launchTap.web';
+import { fetchSitePage, prepareForSiteOutage, reloadAfterRedeploy } from './siteFailures.web';
+
+/** The build inlines the path of the script that adds newer built-ins. */
+declare const POLYFILL_PATH: string;
 
 /** How long an app that is still in English stays covered while its catalog downloads. */
 const CATALOG_TIMEOUT_MS = 1500;
 /** A press can end without any event, as when it opens a context menu. */
 const PRESS_TIMEOUT_MS = 3000;
+const STORAGE_POLL_INTERVAL_MS = 500;
 
 /** AsyncStorage keeps its values in localStorage, which a browser can block. */
 function readStorage(roomCode: string): { chosenLanguage: string | null; hasCall: boolean } {
@@ -47,7 +52,7 @@ function recordTaps(screen: HTMLElement): void {
 /** Reloading while offline would replace the warning with the browser's error page. */
 function reloadWhenOnline(): void {
   setTimeout(() => {
-    fetch(location.href, { cache: 'no-store' }).then(() => location.reload(), reloadWhenOnline);
+    void fetchSitePage().then((html) => (html ? location.reload() : reloadWhenOnline()));
   }, SLOW_REQUEST_MS);
 }
 
@@ -63,15 +68,44 @@ function reportStartFailure(screen: HTMLElement): void {
 }
 
 /** Ignores scripts that a browser injects, whose errors do not stop the app. */
-function reportScriptErrors(screen: HTMLElement): void {
+function hasAppThrown(event: Event): boolean {
+  if (event instanceof ErrorEvent) return event.filename.includes('/_expo/');
+  const { reason } = event as { reason?: Error };
+  return String(reason?.stack).includes('/_expo/');
+}
+
+/**
+ * The running app may have lost a tap. An automatic reload would hide that, so the warning stays
+ * until a call is stored or the patient taps again, which reloads and hands the tap to the app.
+ */
+function reportRunningFailure(screen: HTMLElement, roomCode: string): void {
+  if (screen.isConnected || readStorage(roomCode).hasCall) return;
+  delete screen.dataset.tap;
+  screen.classList.add('offline');
+  document.body.append(screen);
+  const reloadPage = () =>
+    setTimeout(() => screen.isConnected && location.reload(), SLOW_REQUEST_MS);
+  window.addEventListener(LAUNCH_TAP_EVENT, reloadPage, { once: true });
+  const timer = setInterval(() => {
+    if (!readStorage(roomCode).hasCall) return;
+    clearInterval(timer);
+    screen.remove();
+  }, STORAGE_POLL_INTERVAL_MS);
+}
+
+function reportScriptErrors(screen: HTMLElement, roomCode: string): void {
+  let hasStartFailed = false;
   const handleError = (event: Event) => {
     const hasDownloadFailed = event.target instanceof HTMLScriptElement && event.target.defer;
-    const hasAppThrown = event instanceof ErrorEvent && event.filename.includes('/_expo/');
-    if (hasAppRendered() || !(hasDownloadFailed || hasAppThrown)) return;
-    window.removeEventListener('error', handleError, true);
-    reportStartFailure(screen);
+    if (hasAppRendered()) {
+      if (hasAppThrown(event)) reportRunningFailure(screen, roomCode);
+    } else if (!hasStartFailed && (hasDownloadFailed || hasAppThrown(event))) {
+      hasStartFailed = true;
+      reportStartFailure(screen);
+    }
   };
   window.addEventListener('error', handleError, true);
+  window.addEventListener('unhandledrejection', handleError);
 }
 
 /** Waits for the end of a press, because a button that disappears under a finger gets no click. */
@@ -123,7 +157,7 @@ function showLaunchScreen(): void {
   const template = document.querySelector<HTMLTemplateElement>(`template[lang="${language}"]`);
   const screen = template?.content.firstElementChild;
   if (!(screen instanceof HTMLElement)) throw new Error(`No launch template for "${language}"`);
-  reportScriptErrors(screen);
+  reportScriptErrors(screen, roomCode);
   if (hasCall) {
     // The screen then appears only to report a failure, and must not offer a second call.
     screen.querySelectorAll('header, button').forEach((element) => element.remove());
@@ -134,4 +168,14 @@ function showLaunchScreen(): void {
   removeWhenAppRenders(screen);
 }
 
+/** Only a written script is sure to run before the app's deferred ones. */
+function loadPolyfills(): void {
+  // Every browser with these two has the rest of ES2024, which the code and its libraries may use.
+  if ('groupBy' in Object && 'withResolvers' in Promise) return;
+  document.write(`<script src="${POLYFILL_PATH}"></script>`);
+}
+
 showLaunchScreen();
+loadPolyfills();
+reloadAfterRedeploy();
+prepareForSiteOutage();

@@ -29,11 +29,20 @@ function formatColorRules(theme: AppTheme): string {
 const SIDE_INSET = 'max(env(safe-area-inset-left), env(safe-area-inset-right))';
 
 function formatGutter(gutter: number): string {
-  return `padding-inline: calc(max(0px, 50% - ${SIDE_INSET} - ${sizes.contentWidth.narrow / 2}px) + ${gutter}px)`;
+  const padding = `calc(max(0px, 50% - ${SIDE_INSET} - ${sizes.contentWidth.narrow / 2}px) + ${gutter}px)`;
+  return `padding-left: ${padding}; padding-right: ${padding}`;
 }
 
-const TAPPED_BUTTON = `#launch :is(
-  [data-tap='emergency'] > [value='emergency'], [data-tap='regular'] > [value='regular'])`;
+function formatSquare(side: string): string {
+  return `width: ${side}; height: ${side}`;
+}
+
+/** A list, because the build cannot rewrite `:is` around a combinator for Chrome 85. */
+function selectInTappedButton(selector: string): string {
+  return ['emergency', 'regular']
+    .map((tap) => `#launch[data-tap='${tap}'] > [value='${tap}'] ${selector}`)
+    .join();
+}
 
 /** The buttons must lie where the app then draws its own; a browser test compares the two. */
 export const LAUNCH_STYLES = `
@@ -60,7 +69,7 @@ export const LAUNCH_STYLES = `
   #launch [value='emergency'] { background: linear-gradient(135deg, ${gradients.emergency.join()}) }
   #launch [value='regular'] { background: linear-gradient(135deg, ${gradients.primary.join()}) }
   #launch .icon {
-    display: grid; place-items: center; width: ${sizes.circle.xl}px; aspect-ratio: 1;
+    display: grid; place-items: center; ${formatSquare(`${sizes.circle.xl}px`)};
     border-radius: 50%; background: ${colors.gradientHighlight}
   }
   #launch svg {
@@ -73,13 +82,13 @@ export const LAUNCH_STYLES = `
     display: flex; align-items: center; gap: ${spacing.md}px; margin-top: ${spacing.md}px;
     padding: ${spacing.md}px ${spacing.lg}px; border-radius: ${radii.lg}px
   }
-  #launch footer .icon { flex: none; width: ${sizes.circle.md}px }
+  #launch footer .icon { flex: none; ${formatSquare(`${sizes.circle.md}px`)} }
   #launch footer b { display: block; ${formatFont('bodyStrong')} }
 
-  #launch :is(.progress, .warning), ${TAPPED_BUTTON} :is(.hint, svg) { display: none }
-  ${TAPPED_BUTTON} .progress { display: block }
-  ${TAPPED_BUTTON} .icon::after {
-    content: ''; width: 40%; aspect-ratio: 1; border: ${spacing.xs}px solid; border-radius: 50%;
+  #launch :is(.progress, .warning), ${selectInTappedButton(':is(.hint, svg)')} { display: none }
+  ${selectInTappedButton('.progress')} { display: block }
+  ${selectInTappedButton('.icon::after')} {
+    content: ''; ${formatSquare('40%')}; border: ${spacing.xs}px solid; border-radius: 50%;
     border-top-color: transparent; animation: launch-spin 1s linear infinite
   }
   @keyframes launch-spin { to { transform: rotate(1turn) } }
@@ -90,7 +99,9 @@ export const LAUNCH_STYLES = `
   }
 
   @media (prefers-reduced-motion: reduce) { #launch .icon::after { animation: none !important } }
-  @media (max-height: ${SHORT_WINDOW_HEIGHT - 1}px) { #launch .icon { width: ${sizes.circle.md}px } }
+  @media (max-height: ${SHORT_WINDOW_HEIGHT - 1}px) {
+    #launch .icon { ${formatSquare(`${sizes.circle.md}px`)} }
+  }
   @media (max-width: ${COMPACT_LAYOUT_WIDTH - 1}px) {
     #launch :is(h1, strong) { ${formatFont('heading')} }
   }

@@ -4,8 +4,11 @@ import net, { type AddressInfo } from 'node:net';
 import type { Duplex } from 'node:stream';
 import { LOOPBACK_HOST } from '../../../scripts/lib/emulatorSettings';
 import { isGatewayHost, startGateway, type RequestFault } from './gateway';
+import { getService, type Failure, type Service } from './serviceOutage';
 
 interface Tunnel {
+  service: Service;
+  isHeld: boolean;
   client: Duplex;
   upstream: Duplex;
 }
@@ -15,16 +18,20 @@ export class ClientNetwork {
   private mode: 'connected' | 'reset' | 'blackhole' = 'connected';
   private readonly tunnels = new Set<Tunnel>();
   private readonly faults = new Map<string, { fault: RequestFault; remainingCount: number }>();
+  private readonly failures = new Map<Service, Failure>();
   private readonly proxy = http.createServer((_request, response) => response.writeHead(403).end());
 
   /** Returns the proxy's URL. */
   async start(): Promise<string> {
-    const gateway = await startGateway((operation) => this.takeFault(operation));
+    const gateway = await startGateway(
+      (operation) => this.takeFault(operation),
+      (host) => this.failures.get(getService(host)),
+    );
     this.proxy.on('close', gateway.close);
     this.proxy.on('connect', (request: http.IncomingMessage, client: Duplex) => {
       const host = request.url?.split(':')[0] ?? '';
       if (this.mode === 'reset' || !isGatewayHost(host)) client.destroy();
-      else this.openTunnel(client, gateway.port);
+      else this.openTunnel(client, gateway.port, getService(host));
     });
     await once(this.proxy.listen(0, LOOPBACK_HOST), 'listening');
     return `http://${LOOPBACK_HOST}:${(this.proxy.address() as AddressInfo).port}`;
@@ -44,19 +51,24 @@ export class ClientNetwork {
   /** Connections stay open but carry nothing, as on Wi-Fi without an uplink. */
   blackhole(): void {
     this.mode = 'blackhole';
-    for (const { client, upstream } of this.tunnels) {
-      client.unpipe();
-      upstream.unpipe();
+    this.tunnels.forEach((tunnel) => this.updateTunnel(tunnel));
+  }
+
+  /** Fails one service, its open streams included, and leaves the others working. */
+  failService(service: Service, failure: Failure): void {
+    this.failures.set(service, failure);
+    for (const tunnel of this.tunnels) {
+      if (tunnel.service === service && failure !== 'no_answer') tunnel.client.destroy();
+      else this.updateTunnel(tunnel);
     }
   }
 
-  /** Ends an outage. Bytes held by `blackhole` arrive late, as TCP retransmissions do. */
+  /** Ends an outage. Bytes that were held arrive late, as TCP retransmissions do. */
   restore(): void {
-    if (this.mode === 'blackhole') {
-      for (const { client, upstream } of this.tunnels) client.pipe(upstream).pipe(client);
-    }
     this.mode = 'connected';
     this.faults.clear();
+    this.failures.clear();
+    this.tunnels.forEach((tunnel) => this.updateTunnel(tunnel));
   }
 
   /** The server runs the next `count` requests for `operation`, but their responses are lost. */
@@ -76,9 +88,18 @@ export class ClientNetwork {
     return entry.fault;
   }
 
-  private openTunnel(client: Duplex, gatewayPort: number): void {
+  private updateTunnel(tunnel: Tunnel): void {
+    const { client, upstream, service } = tunnel;
+    const isHeld = this.mode === 'blackhole' || this.failures.get(service) === 'no_answer';
+    if (isHeld === tunnel.isHeld) return;
+    tunnel.isHeld = isHeld;
+    if (isHeld) [client, upstream].forEach((socket) => socket.unpipe());
+    else client.pipe(upstream).pipe(client);
+  }
+
+  private openTunnel(client: Duplex, gatewayPort: number, service: Service): void {
     const upstream = net.connect({ host: LOOPBACK_HOST, port: gatewayPort, noDelay: true });
-    const tunnel = { client, upstream };
+    const tunnel = { client, upstream, service, isHeld: true };
     const closeTunnel = () => {
       this.tunnels.delete(tunnel);
       client.destroy();
@@ -89,6 +110,6 @@ export class ClientNetwork {
     }
     this.tunnels.add(tunnel);
     client.write('HTTP/1.1 200 Connection Established\r\n\r\n');
-    if (this.mode === 'connected') client.pipe(upstream).pipe(client);
+    this.updateTunnel(tunnel);
   }
 }

@@ -14,6 +14,8 @@ export interface ClientOptions {
   /** The browser's language. */
   language?: Language;
   hasNotificationPermission?: boolean;
+  /** Off by default, because `page.route` does not see what a service worker requests. */
+  hasServiceWorker?: boolean;
   /** Starts signed in as this patient, staff member or shared post. */
   caller?: Caller;
 }
@@ -31,7 +33,13 @@ export interface Client {
 export async function createClient(
   browser: Browser,
   adminAuth: Auth,
-  { size = 'phone', language, hasNotificationPermission = true, caller }: ClientOptions,
+  {
+    size = 'phone',
+    language,
+    hasNotificationPermission = true,
+    hasServiceWorker,
+    caller,
+  }: ClientOptions,
 ): Promise<Client> {
   const network = new ClientNetwork();
   const context = await browser.newContext({
@@ -41,6 +49,7 @@ export async function createClient(
     locale: language,
     timezoneId: 'Europe/London',
     permissions: hasNotificationPermission ? ['notifications'] : [],
+    serviceWorkers: hasServiceWorker ? 'allow' : 'block',
     storageState: caller && (await createSignedInState(adminAuth, caller)),
   });
   context.on('close', () => network.close());

@@ -12,6 +12,7 @@ import {
   getEmulatorPorts,
   LOOPBACK_HOST,
 } from '../../../scripts/lib/emulatorSettings';
+import { sendFailure, type Failure } from './serviceOutage';
 import { SITE_DIRECTORY, SITE_HOST } from './site';
 
 const PORTS = getEmulatorPorts('browser');
@@ -48,7 +49,10 @@ export function isGatewayHost(host: string): boolean {
  * Plays the static host and Google's front end on loopback: it terminates TLS and HTTP/2 for the
  * production host names and forwards to the emulators, so the production bundle runs unchanged.
  */
-export async function startGateway(getFault: (operation: string) => RequestFault | null) {
+export async function startGateway(
+  getFault: (operation: string) => RequestFault | null,
+  getFailure: (host: string) => Failure | undefined,
+) {
   const serveSite = sirv(SITE_DIRECTORY, {
     single: true,
     brotli: true,
@@ -93,7 +97,10 @@ export async function startGateway(getFault: (operation: string) => RequestFault
   const server = http2.createSecureServer(
     { key: certificate.private, cert: certificate.cert },
     (request, response) => {
-      if (request.authority === SITE_HOST) {
+      const failure = getFailure(request.authority);
+      if (failure !== undefined && failure !== 'no_answer') {
+        sendFailure(request, response, failure);
+      } else if (request.authority === SITE_HOST) {
         // The HTTP/2 compatibility API mirrors HTTP/1, but has distinct types.
         serveSite(
           request as unknown as http.IncomingMessage,

@@ -1,29 +1,23 @@
 import type { BrowserContext, Page } from '@playwright/test';
 
-/** Turns a URL such as /assets/sounds/regular.<hash>.wav into `regular`. */
-function getSoundName(url: string): string {
-  return /([^/.]+)[^/]*$/.exec(url)?.[1] ?? url;
-}
+const AUDIBLE_SELECTOR = 'audio[data-sound]:not([data-sound=silence])';
 
-const isAudible = (soundName: string) => soundName !== 'silence';
-
-/** Returns a list that receives the name of each sound file whose playback really starts. */
+/** Returns a list that receives the name of each sound whose playback really starts. */
 export async function recordSounds(context: BrowserContext): Promise<string[]> {
   const playedSounds: string[] = [];
-  await context.exposeFunction('reportSound', (url: string) => {
-    playedSounds.push(...[getSoundName(url)].filter(isAudible));
-  });
+  await context.exposeFunction('reportSound', (name: string) => playedSounds.push(name));
   await context.addInitScript(`
     document.addEventListener('playing', ({ target }) => {
-      if (!target.paused) reportSound(target.currentSrc);
+      if (!target.paused && target.matches('${AUDIBLE_SELECTOR}')) reportSound(target.dataset.sound);
     }, true);
   `);
   return playedSounds;
 }
 
-export async function getPlayingSounds(page: Page): Promise<string[]> {
-  const urls = await page.evaluate(() =>
-    [...document.querySelectorAll('audio')].filter(({ paused }) => !paused).map(({ src }) => src),
-  );
-  return urls.map(getSoundName).filter(isAudible);
+export function getPlayingSounds(page: Page): Promise<string[]> {
+  return page
+    .locator(AUDIBLE_SELECTOR)
+    .evaluateAll((elements: HTMLAudioElement[]) =>
+      elements.filter(({ paused }) => !paused).map(({ dataset }) => String(dataset.sound)),
+    );
 }
