@@ -13,7 +13,7 @@ const ORIGIN = 'https://wardlight.example';
 let functions: ReturnType<typeof createFunctions>;
 let httpServer: Server;
 
-beforeEach(async () => {
+beforeAll(async () => {
   functions = createFunctions(createTestServer().dependencies);
   const { handleCallRequest } = functions;
   httpServer = express()
@@ -25,7 +25,7 @@ beforeEach(async () => {
   await once(httpServer, 'listening');
 });
 
-afterEach(async () => {
+afterAll(async () => {
   httpServer.close().closeAllConnections();
   await once(httpServer, 'close');
 });
