@@ -61,7 +61,7 @@ export function summarizeRoom(hospital: Hospital, department: Department, room: 
 export function getRoom(
   context: RequestContext,
   { roomCode }: { roomCode: string },
-): Promise<RoomSummary> {
+): Promise<RoomSummary & { isSuspended: boolean }> {
   return runWithRoomCode(context, roomCode, async ({ hospitalId, roomId }) => {
     const collections = getHospitalCollections(context.database, hospitalId);
     const [hospital, room] = await Promise.all([
@@ -69,7 +69,7 @@ export function getRoom(
       readActiveDocument(collections.rooms.doc(roomId)),
     ]);
     const department = await readActiveDocument(collections.departments.doc(room.departmentId));
-    return summarizeRoom(hospital, department, room);
+    return { ...summarizeRoom(hospital, department, room), isSuspended: hospital.isSuspended };
   });
 }
 
