@@ -1,4 +1,9 @@
-import { buildAlert, buildCall, buildHelpRequest } from '../../test/support/documents';
+import {
+  buildAlert,
+  buildCall,
+  buildHelpRequest,
+  buildRefusedCall,
+} from '../../test/support/documents';
 import { TEST_START_TIME } from '../../test/support/TestClock';
 import type { Call } from '../model/call';
 import { DEFAULT_CHAINS } from '../model/chain';
@@ -16,14 +21,17 @@ function deriveForBoard(
     alerts: [],
     openCalls: calls,
     helpRequests: [],
+    refusedCalls: [],
     areListsLoaded: true,
     dismissals: {},
+    minimizedPriorities: {},
     isInBackground: false,
     now: TEST_START_TIME,
     board: {
       monitoredCalls: calls,
       visibleCalls: calls,
       helpRequests: [],
+      refusedCalls: [],
       isConnectionLost: false,
       snooze: null,
       ...board,
@@ -53,6 +61,21 @@ it('a lost connection sounds over a regular call', () => {
 it("a person's own help request does not ring on their board", () => {
   const helpRequests = [buildHelpRequest({ fromStaffId: 'staff-1' })];
   expect(deriveForBoard([], { helpRequests }).sound).toBeNull();
+});
+
+it('a refused emergency rings on a board, and a refused regular call does not', () => {
+  const regularRefusal = buildRefusedCall({ type: 'regular', alertId: null });
+  expect(
+    deriveForBoard([], {
+      refusedCalls: [buildRefusedCall({ type: 'emergency', alertId: 'refusal-1' })],
+    }).sound,
+  ).toBe('emergency');
+  expect(deriveForBoard([], { refusedCalls: [regularRefusal] }).sound).toBeNull();
+});
+
+it('a snoozed call rings at once when the patient calls again', () => {
+  const snooze = deriveForBoard([buildCall()]).availableSnooze;
+  expect(deriveForBoard([buildCall({ requestCount: 2 })], { snooze }).sound).toBe('regular');
 });
 
 describe('the incoming alert', () => {

@@ -1,8 +1,11 @@
+import { getGroupId } from '../calls/callCards';
 import { hasLoudStep } from '../calls/chainProgress';
 import { isCallWaiting } from '../calls/status';
 import { isHelpRequestRinging } from '../help/helpState';
 import type { Call } from '../model/call';
 import type { HelpRequest } from '../model/helpRequest';
+import type { RefusedCall } from '../model/refusedCall';
+import { isAlertInterrupting, type PresentationInput } from './presentation';
 import { deriveRingingAlerts, type AlertInput, type RingingAlert } from './ringingAlerts';
 import { getAlertSound, RING_SOUNDS, type RingSound } from './sounds';
 
@@ -21,21 +24,22 @@ export interface BoardInput {
   monitoredCalls: Call[];
   visibleCalls: Call[];
   helpRequests: HelpRequest[];
+  refusedCalls: RefusedCall[];
   isConnectionLost: boolean;
   snooze: Snooze | null;
 }
 
-export interface RingingInput extends AlertInput {
+export interface RingingInput extends AlertInput, PresentationInput {
   /** Null unless the device's board is open. */
   board: BoardInput | null;
   isInBackground: boolean;
 }
 
-/** The board's unanswered calls and help requests. A person's own request is not among them. */
+/** The board's unanswered calls, help requests and refused emergencies. A person's own request is not among them. */
 function listBoardEntries(board: BoardInput, staffId: string | null) {
   const callEntries = board.monitoredCalls.filter(isCallWaiting).map((call) => ({
-    id: call.id,
-    snoozeKey: `${call.id}:${call.type}:${call.escalationStep}`,
+    id: getGroupId(call),
+    snoozeKey: `${getGroupId(call)}:${call.requestCount}:${call.type}:${call.escalationStep}`,
     sound: getAlertSound(call.type, hasLoudStep(call)),
     // A hand-over to this person and a call that a filter hides still get the incoming alert.
     replacesAlert:
@@ -49,7 +53,12 @@ function listBoardEntries(board: BoardInput, staffId: string | null) {
       sound: getAlertSound(level, false),
       replacesAlert: true,
     }));
-  return [...callEntries, ...helpEntries];
+  const refusalEntries = board.refusedCalls.flatMap(({ alertId, type }) =>
+    alertId === null
+      ? []
+      : { id: alertId, snoozeKey: alertId, sound: getAlertSound(type, true), replacesAlert: true },
+  );
+  return [...callEntries, ...helpEntries, ...refusalEntries];
 }
 
 export interface Ringing {
@@ -57,6 +66,8 @@ export interface Ringing {
   sound: RingSound | null;
   /** What the incoming alert and the notification show, most urgent first. */
   alerts: RingingAlert[];
+  /** The most urgent alert that takes the screen. While it is null, `alerts` are one banner. */
+  interruptingAlert: RingingAlert | null;
   /** The snooze that the board offers now. */
   availableSnooze: Snooze | null;
   /** True while a snooze is all that keeps the board silent. */
@@ -87,6 +98,7 @@ export function deriveRinging(input: RingingInput): Ringing {
   return {
     sound: RING_SOUNDS.find((sound) => sounds.includes(sound)) ?? null,
     alerts,
+    interruptingAlert: alerts.find((alert) => isAlertInterrupting(alert, input)) ?? null,
     availableSnooze: canSnooze ? { keys, isForOutage, minutes } : null,
     isSnoozed: boardSounds.length === 0 && (isForOutage || entries.length > 0),
   };

@@ -1,6 +1,11 @@
 import { addSeconds } from 'date-fns';
 import fc from 'fast-check';
-import { buildAlert, buildCall, buildHelpRequest } from '../../test/support/documents';
+import {
+  buildAlert,
+  buildCall,
+  buildHelpRequest,
+  buildRefusedCall,
+} from '../../test/support/documents';
 import { TEST_START_TIME } from '../../test/support/TestClock';
 import type { Alert } from '../model/alert';
 import { CALL_STATUSES } from '../model/call';
@@ -27,6 +32,7 @@ function deriveAlerts(overrides: Partial<AlertInput>) {
     alerts: [receiveAlert()],
     openCalls: [buildCall()],
     helpRequests: [],
+    refusedCalls: [],
     areListsLoaded: true,
     dismissals: {},
     now: TEST_START_TIME,
@@ -206,4 +212,38 @@ it('rings exactly once for each alerted call that is waiting', () => {
       expect(requestIds.sort()).toEqual(expectedIds.sort());
     }),
   );
+});
+
+describe('two phones at one bed', () => {
+  const groupCallIds = ['call-1', 'call-2'];
+  const calls = groupCallIds.map((id) => buildCall({ id, groupCallIds }));
+
+  it('ring as one alert', () => {
+    const alerts = groupCallIds.map((callId) => receiveAlert({ callId }));
+
+    expect(deriveAlerts({ alerts, openCalls: calls })).toMatchObject([{ call: { calls } }]);
+  });
+
+  it('keep ringing after the phone that was alerted for has cancelled', () => {
+    expect(deriveAlerts({ openCalls: calls.slice(1) })).toMatchObject([{ call: { id: 'call-2' } }]);
+  });
+});
+
+describe('a refused emergency', () => {
+  const alerts = [
+    receiveAlert({ id: 'refusal-1', kind: 'call_refused', type: 'emergency', callId: null }),
+  ];
+
+  it('rings with the emergency sound', () => {
+    expect(
+      deriveAlerts({
+        alerts,
+        refusedCalls: [buildRefusedCall({ type: 'emergency', alertId: 'refusal-1' })],
+      }),
+    ).toMatchObject([{ kind: 'call_refused', sound: 'emergency' }]);
+  });
+
+  it('stops when a colleague dismisses it', () => {
+    expect(deriveAlerts({ alerts, refusedCalls: [] })).toEqual([]);
+  });
 });

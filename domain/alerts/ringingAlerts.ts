@@ -1,11 +1,14 @@
+import { findCard, getGroupId, groupCalls, type CallCard } from '../calls/callCards';
 import { isAwaitingArrival, isCallWaiting } from '../calls/status';
 import { isHelpRequestRinging } from '../help/helpState';
 import type { Alert, AlertKind } from '../model/alert';
 import type { Call } from '../model/call';
 import type { HelpRequest } from '../model/helpRequest';
+import type { RefusedCall } from '../model/refusedCall';
+import { getAlertPriority } from './priority';
 import { getAlertSound, RING_SOUNDS, type RingSound } from './sounds';
 
-const RINGING_KINDS = ['call', 'hand_over', 'arrival_reminder', 'help'] as const;
+const RINGING_KINDS = ['call', 'hand_over', 'arrival_reminder', 'help', 'call_refused'] as const;
 export type RingingKind = (typeof RINGING_KINDS)[number];
 
 /** How long an alert waits for the list of open calls before it rings without it. */
@@ -17,7 +20,7 @@ export type ReceivedAlert = Alert & { receivedAt: Date };
 
 /** A call or help request that rings on this device. */
 export interface RingingAlert {
-  /** The id of the call or help request. */
+  /** The id of the help request, of the call's group, or of a refusal's alert. */
   requestId: string;
   kind: RingingKind;
   type: Alert['type'];
@@ -27,8 +30,11 @@ export interface RingingAlert {
   startedAt: Date;
   /** When its newest alert was sent. */
   alertedAt: Date;
-  call: Call | null;
+  /** When that alert reached this device. */
+  receivedAt: Date;
+  call: CallCard | null;
   helpRequest: HelpRequest | null;
+  refusedCall: RefusedCall | null;
 }
 
 export interface AlertInput {
@@ -37,7 +43,8 @@ export interface AlertInput {
   alerts: readonly ReceivedAlert[];
   openCalls: readonly Call[];
   helpRequests: readonly HelpRequest[];
-  /** False while the two lists are loading or failed to load, when an absent entry may be open. */
+  refusedCalls: readonly RefusedCall[];
+  /** False while the lists are loading or failed to load, when an absent entry may be open. */
   areListsLoaded: boolean;
   /** For each request id, the `alertedAt` of the alert that the user last answered or declined. */
   dismissals: Readonly<Record<string, Date>>;
@@ -71,8 +78,20 @@ function getCallAlertKind(call: Call, staffId: string | null): RingingKind {
   return call.holderStaffId === staffId ? 'hand_over' : 'call';
 }
 
-function toRingingAlert(alert: ReceivedAlert, input: AlertInput): RingingAlert | null {
-  const requestId = alert.kind === 'help' ? alert.helpRequestId : alert.callId;
+function getRequestId(alert: Alert, card: CallCard | undefined): string | null {
+  if (alert.kind === 'help') return alert.helpRequestId;
+  if (alert.kind === 'call_refused') return alert.id;
+  return card ? getGroupId(card) : alert.callId;
+}
+
+function toRingingAlert(
+  alert: ReceivedAlert,
+  cards: CallCard[],
+  input: AlertInput,
+): RingingAlert | null {
+  const call =
+    alert.kind === 'help' || alert.callId === null ? undefined : findCard(cards, alert.callId);
+  const requestId = getRequestId(alert, call);
   if (!isRingingKind(alert.kind) || requestId === null) return null;
   const dismissedAt = input.dismissals[requestId];
   if (dismissedAt && alert.createdAt <= dismissedAt) return null;
@@ -85,8 +104,10 @@ function toRingingAlert(alert: ReceivedAlert, input: AlertInput): RingingAlert |
     roomLabel: alert.roomLabel,
     startedAt: alert.createdAt,
     alertedAt: alert.createdAt,
+    receivedAt: alert.receivedAt,
     call: null,
     helpRequest: null,
+    refusedCall: null,
   };
 
   const helpRequest = input.helpRequests.find(({ id }) => id === requestId);
@@ -98,7 +119,9 @@ function toRingingAlert(alert: ReceivedAlert, input: AlertInput): RingingAlert |
     return { ...fromPayload, helpRequest, type, sound, roomLabel, startedAt };
   }
 
-  const call = input.openCalls.find(({ id }) => id === requestId);
+  const refusedCall = input.refusedCalls.find(({ alertId }) => alertId === requestId);
+  if (refusedCall) return { ...fromPayload, refusedCall };
+
   if (call) {
     if (!isCallAlertPending(alert, call, input.staffId)) return null;
     return {
@@ -116,6 +139,7 @@ function toRingingAlert(alert: ReceivedAlert, input: AlertInput): RingingAlert |
 
 function compareByUrgency(first: RingingAlert, second: RingingAlert): number {
   return (
+    getAlertPriority(second.type) - getAlertPriority(first.type) ||
     RING_SOUNDS.indexOf(first.sound) - RING_SOUNDS.indexOf(second.sound) ||
     first.startedAt.getTime() - second.startedAt.getTime()
   );
@@ -123,16 +147,17 @@ function compareByUrgency(first: RingingAlert, second: RingingAlert): number {
 
 /** What rings on a device: one entry for each unanswered request, most urgent and oldest first. */
 export function deriveRingingAlerts(input: AlertInput): RingingAlert[] {
+  const cards = groupCalls(input.openCalls);
   const pendingAlerts = input.alerts
-    .flatMap((alert) => toRingingAlert(alert, input) ?? [])
+    .flatMap((alert) => toRingingAlert(alert, cards, input) ?? [])
     .sort(compareByUrgency);
 
   // A request keeps its most urgent entry, and the time of its newest one.
   const alertsByRequestId = new Map<string, RingingAlert>();
   for (const alert of pendingAlerts) {
     const keptAlert = alertsByRequestId.get(alert.requestId) ?? alert;
-    const alertedAt = alert.alertedAt > keptAlert.alertedAt ? alert.alertedAt : keptAlert.alertedAt;
-    alertsByRequestId.set(alert.requestId, { ...keptAlert, alertedAt });
+    const { alertedAt, receivedAt } = alert.alertedAt > keptAlert.alertedAt ? alert : keptAlert;
+    alertsByRequestId.set(alert.requestId, { ...keptAlert, alertedAt, receivedAt });
   }
   return [...alertsByRequestId.values()];
 }

@@ -1,4 +1,5 @@
 import type { Alert } from '../model/alert';
+import { getAlertPriority, PRIORITIES } from './priority';
 
 /** The looping sounds, most urgent first. */
 export const RING_SOUNDS = ['emergency', 'regular_loud', 'connection_lost', 'regular'] as const;
@@ -8,6 +9,6 @@ export type RingSound = (typeof RING_SOUNDS)[number];
 export type SoundName = RingSound | 'notice' | 'silence';
 
 export function getAlertSound(type: Alert['type'], isLoud: boolean): RingSound {
-  if (type !== 'regular' && type !== 'need_help') return 'emergency';
+  if (getAlertPriority(type) > PRIORITIES.regular) return 'emergency';
   return isLoud ? 'regular_loud' : 'regular';
 }

@@ -20,6 +20,8 @@ const ALERT_KINDS = [
 ] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
 
+export const MAX_ALERTS_PER_ACKNOWLEDGEMENT = 200;
+
 export const alertPayloadSchema = v.object({
   /** Deterministic, so that sending twice delivers once. */
   alertId: v.string(),

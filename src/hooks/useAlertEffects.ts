@@ -9,6 +9,8 @@ import type { Tone } from '../theme';
 
 const ALERT_TONES: Partial<Record<AlertKind, Tone>> = {
   emergency_cancelled: 'warning',
+  called_again: 'warning',
+  hand_over_declined: 'warning',
   test: 'success',
 };
 

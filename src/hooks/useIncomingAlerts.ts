@@ -3,8 +3,9 @@ import type { RingingAlert } from '../../domain/alerts/ringingAlerts';
 import { runWithErrorToast } from '../services/feedback/runWithErrorToast';
 import { openLink } from './navigation/openLink';
 import { acceptAlert } from '../services/alerts/alertActions';
-import { dismissAlert } from '../services/alerts/alertStore';
+import { alertStore, dismissAlerts, setAlertsExpanded } from '../services/alerts/alertStore';
 import { getAlertLink } from '../services/alerts/alertText';
+import { declineAlert } from '../services/alerts/declines';
 import { ringingStore } from '../services/alerts/ringing';
 
 async function acceptAndOpenAlert(alert: RingingAlert): Promise<void> {
@@ -16,5 +17,16 @@ async function acceptAndOpenAlert(alert: RingingAlert): Promise<void> {
 
 export function useIncomingAlerts() {
   const alerts = useStore(ringingStore, (state) => state.alerts);
-  return { alerts, accept: acceptAndOpenAlert, decline: dismissAlert };
+  const interruptingAlert = useStore(ringingStore, (state) => state.interruptingAlert);
+  const isExpanded = useStore(alertStore, (state) => state.isExpanded);
+  return {
+    alerts,
+    /** Null while the alerts are a banner. */
+    fullScreenAlert: interruptingAlert ?? (isExpanded ? alerts[0] : null) ?? null,
+    canCollapse: interruptingAlert === null,
+    setExpanded: setAlertsExpanded,
+    accept: acceptAndOpenAlert,
+    decline: declineAlert,
+    silence: dismissAlerts,
+  };
 }

@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import { RequestError } from '../../domain/errors';
-import type { Call } from '../../domain/model/call';
 import type { Role } from '../../domain/model/staff';
 
 export function describeError(t: TFunction, error: unknown): string {
@@ -11,14 +10,4 @@ export function describeError(t: TFunction, error: unknown): string {
 
 export function getRoleName(t: TFunction, role: Pick<Role, 'builtIn' | 'name'>): string {
   return role.builtIn === null ? role.name : t(`role.${role.builtIn}`);
-}
-
-/** The reason of a regular call, otherwise the call's type. */
-export function getCallTitle(
-  t: TFunction,
-  { type, reasonKey }: Pick<Call, 'type' | 'reasonKey'>,
-): string {
-  return type === 'regular' && reasonKey !== null
-    ? t(`call.reason.${reasonKey}`)
-    : t(`call.type.${type}`);
 }

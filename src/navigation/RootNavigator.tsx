@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { isRightToLeft } from '../../domain/languages';
+import { AlertBanner } from '../components/alerts/AlertBanner';
 import { AlertHost } from '../components/alerts/AlertHost';
 import { Button } from '../components/common/Button';
 import { ErrorState } from '../components/common/ErrorState';
@@ -14,6 +15,7 @@ import { HelpSheetHost } from '../components/help/HelpSheetHost';
 import { SharedPostHost } from '../components/station/SharedPostHost';
 import { HeaderActionContext } from '../context/HeaderActionContext';
 import { MemberSessionContext } from '../context/MemberSessionContext';
+import { ScreenBannerContext } from '../context/ScreenBannerContext';
 import { useSession } from '../hooks/useSession';
 import { useSessionStart } from '../hooks/useSessionStart';
 import { useLanguage } from '../i18n/useLanguage';
@@ -25,6 +27,7 @@ import { filterBySession, STACK_SCREENS } from './screens';
 import { useLinkingOptions } from './useLinkingOptions';
 
 const Stack = createStackNavigator();
+const ALERT_BANNER = <AlertBanner />;
 const HELP_BUTTON = <HelpButton />;
 
 function createNavigationTheme({ isDark, colors }: AppTheme): Theme {
@@ -78,19 +81,23 @@ export function RootNavigator() {
           documentTitle={{ formatter: () => t('common.appName') }}
         >
           <HeaderActionContext value={memberSession && HELP_BUTTON}>
-            <Stack.Navigator
-              screenOptions={{
-                headerShown: false,
-                cardStyle: styles.fill,
-                ...((isMotionReduced || !isPhone) && { animation: 'none' }),
-              }}
-              screenLayout={({ children }) => <ScreenFocusProvider>{children}</ScreenFocusProvider>}
-            >
-              {memberSession && <Stack.Screen name="Main" component={MainTabs} />}
-              {filterBySession(STACK_SCREENS, session).map(({ name, component }) => (
-                <Stack.Screen key={name} name={name} component={component} />
-              ))}
-            </Stack.Navigator>
+            <ScreenBannerContext value={ALERT_BANNER}>
+              <Stack.Navigator
+                screenOptions={{
+                  headerShown: false,
+                  cardStyle: styles.fill,
+                  ...((isMotionReduced || !isPhone) && { animation: 'none' }),
+                }}
+                screenLayout={({ children }) => (
+                  <ScreenFocusProvider>{children}</ScreenFocusProvider>
+                )}
+              >
+                {memberSession && <Stack.Screen name="Main" component={MainTabs} />}
+                {filterBySession(STACK_SCREENS, session).map(({ name, component }) => (
+                  <Stack.Screen key={name} name={name} component={component} />
+                ))}
+              </Stack.Navigator>
+            </ScreenBannerContext>
             {session.status === 'staff' && <AlertHost />}
             {session.status === 'sharedPost' && <SharedPostHost />}
           </HeaderActionContext>

@@ -1,5 +1,6 @@
 // Runs the real alert services against fakes. A test file that uses it first mocks, with jest.mock,
 // firebase/database, firebase/requests and audio/ringer.
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState, type AppStateStatus } from 'react-native';
 import type { Alert } from '../../domain/model/alert';
 import type { Call } from '../../domain/model/call';
@@ -11,13 +12,13 @@ import { setRingSound } from '../../src/services/audio/ringer';
 import { openCallsStore } from '../../src/services/calls/openCallsStore';
 import { subscribeToQuery } from '../../src/services/firebase/database';
 import { sendRequest } from '../../src/services/firebase/requests';
-import type { Observer } from '../../src/services/firebase/types';
+import type { Observer, QuerySpec } from '../../src/services/firebase/types';
 import { notifier } from '../../src/services/notifications/notifier';
 import type {
   NotificationResponse,
   NotificationSettings,
 } from '../../src/services/notifications/notifier.types';
-import { setSession } from '../../src/services/session/sessionStore';
+import { getStaffSession, setSession } from '../../src/services/session/sessionStore';
 import { startBoard } from '../../src/services/station/startBoard';
 import { buildAlert } from './documents';
 import { buildStaffSession } from './sessions';
@@ -33,7 +34,9 @@ export const WORKING_SETTINGS: NotificationSettings = {
 };
 
 let stopFunctions: (() => void)[] = [];
+/** Newest first. */
 let deliveredAlerts: Alert[] = [];
+const alertListeners = new Map<QuerySpec<Alert>, Observer<Alert[]>>();
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
 const requestErrors = new Map<string, Error>();
 
@@ -47,16 +50,32 @@ export function setRequestError(operation: string, error: Error | null): void {
   else requestErrors.delete(operation);
 }
 
+function runAlertQuery({ where, limit }: QuerySpec<Alert>): Alert[] {
+  const since = (where?.[0]?.[2] ?? new Date(0)) as Date;
+  return deliveredAlerts.filter(({ createdAt }) => createdAt >= since).slice(0, limit);
+}
+
+/** The number of alerts that Firestore would send again after a reconnect. */
+export function countAlertsInQuery(): number {
+  return [...alertListeners.keys()].flatMap(runAlertQuery).length;
+}
+
+/** Like Firestore, reports the first result asynchronously. */
+function listenToAlerts(spec: QuerySpec<Alert>, observer: Observer<Alert[]>) {
+  alertListeners.set(spec, observer);
+  void Promise.resolve().then(() => alertListeners.get(spec)?.onData(runAlertQuery(spec)));
+  return () => void alertListeners.delete(spec);
+}
+
 function installFakes(settings: NotificationSettings): void {
   (sendRequest as jest.Mock).mockImplementation(async (_, operation: string) => {
     const error = requestErrors.get(operation);
     if (error) throw error;
     return operation === 'registerDevice' ? { token: DEVICE_TOKEN } : null;
   });
-  jest.mocked(subscribeToQuery).mockImplementation((_, observer) => {
-    observer.onData([]);
-    return jest.fn();
-  });
+  (subscribeToQuery as jest.Mock).mockImplementation((spec, observer) =>
+    spec.path.endsWith('/alerts') ? listenToAlerts(spec, observer) : jest.fn(),
+  );
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
@@ -75,6 +94,10 @@ function installFakes(settings: NotificationSettings): void {
   }
 }
 
+function startServices(staffId: string) {
+  return [startRinging(staffId), startBoard(staffId), startAlerts()];
+}
+
 /** Signs a nurse in, in the foreground, on fake timers. Resolves to the session. */
 export async function startAlertDevice(
   staff: Partial<Staff> = {},
@@ -87,8 +110,8 @@ export async function startAlertDevice(
   AppState.currentState = 'active';
   const session = buildStaffSession({ pushTokens: [DEVICE_TOKEN], ...staff });
   setSession(session);
-  setStoreState(openCallsStore, { status: 'live', calls: [], helpRequests: [] });
-  stopFunctions = [startRinging(session.staff.id), startBoard(session.staff.id), startAlerts()];
+  setStoreState(openCallsStore, { status: 'live', calls: [], helpRequests: [], refusedCalls: [] });
+  stopFunctions = startServices(session.staff.id);
   await advanceTime();
   return session;
 }
@@ -97,6 +120,14 @@ export async function stopAlertDevice(): Promise<void> {
   stopFunctions.splice(0).forEach((stop) => stop());
   deliveredAlerts = [];
   requestErrors.clear();
+  await AsyncStorage.clear();
+  await advanceTime();
+}
+
+/** Ends the process and starts it again. The server's alerts and the device's storage remain. */
+export async function restartAlertDevice(): Promise<void> {
+  stopFunctions.splice(0).forEach((stop) => stop());
+  stopFunctions = startServices(getStaffSession().staff.id);
   await advanceTime();
 }
 
@@ -108,8 +139,7 @@ export async function setOpenCalls(calls: Call[]): Promise<void> {
 export async function deliverAlert(overrides: Partial<Alert> = {}): Promise<void> {
   const id = `alert-${deliveredAlerts.length + 1}`;
   deliveredAlerts = [buildAlert({ id, createdAt: new Date(), ...overrides }), ...deliveredAlerts];
-  const observer = jest.mocked(subscribeToQuery).mock.lastCall?.[1] as Observer<Alert[]>;
-  observer.onData(deliveredAlerts);
+  for (const [spec, observer] of [...alertListeners]) observer.onData(runAlertQuery(spec));
   await advanceTime();
 }
 

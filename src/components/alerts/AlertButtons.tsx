@@ -1,14 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { RingingAlert } from '../../../domain/alerts/ringingAlerts';
 import { getActionLabels } from '../../services/alerts/alertText';
 import { createThemedStyles } from '../../theme';
 import { Button } from '../common/Button';
-
-/** An alert can appear under a finger that was aiming at something else. */
-export const TAP_GUARD_MS = 500;
+import { useTapGuard } from './useTapGuard';
 
 interface AlertButtonsProps {
   alert: RingingAlert;
@@ -16,20 +13,15 @@ interface AlertButtonsProps {
   onDecline: (alert: RingingAlert) => void;
 }
 
-/** Give it the request's id as `key`, so that the tap guard restarts for each request. */
+/** Give it the request's id as `key`, so that one request's progress does not show on another. */
 export function AlertButtons({ alert, onAccept, onDecline }: AlertButtonsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const labels = getActionLabels(t, alert);
-  const [isGuarded, setIsGuarded] = useState(true);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsGuarded(false), TAP_GUARD_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const guardStyle = useTapGuard(alert.requestId);
 
   return (
-    <View style={[styles.buttons, isGuarded && styles.guarded]}>
+    <View style={[styles.buttons, guardStyle]}>
       <Button
         size="hero"
         variant={alert.sound === 'emergency' ? 'onGradient' : 'onPrimaryGradient'}
@@ -49,5 +41,4 @@ export function AlertButtons({ alert, onAccept, onDecline }: AlertButtonsProps) 
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   buttons: { gap: spacing.md },
-  guarded: { pointerEvents: 'none' },
 }));

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RequestError } from '../../../domain/errors';
 import type { Call } from '../../../domain/model/call';
+import { buildEvent } from '../../../domain/model/callEvent';
 import {
   advanceTime,
   deliverAlert,
@@ -20,8 +21,8 @@ import { openLink } from '../../hooks/navigation/openLink';
 import { openCallsStore } from '../../services/calls/openCallsStore';
 import { updateDocument } from '../../services/firebase/database';
 import { getStaffSession } from '../../services/session/sessionStore';
-import { TAP_GUARD_MS } from './AlertButtons';
 import { AlertHost } from './AlertHost';
+import { TAP_GUARD_MS } from './useTapGuard';
 
 jest.mock('../../hooks/navigation/openLink');
 jest.mock('../../services/audio/ringer');
@@ -38,6 +39,7 @@ function renderHost() {
 async function renderWithCalls(...calls: Call[]) {
   for (const call of calls) await deliverCall(call);
   renderHost();
+  await act(() => advanceTime());
 }
 
 async function pressButton(name: string | RegExp) {
@@ -56,6 +58,35 @@ it('shows the room, reason, department and waiting time of a call', async () => 
   expect(screen.getByTestId('incoming-alert')).toHaveTextContent(
     /Regular call204 BWaterCardiology00:08/,
   );
+});
+
+describe('a written reason', () => {
+  const WRITTEN_REASON = { reasonKey: 'other', patientLang: 'es', textLang: 'es' } as const;
+
+  it('is shown translated, and marked so', async () => {
+    const textTranslations = { en: 'My drip has come out' };
+    await renderWithCalls(buildCall({ ...WRITTEN_REASON, text: 'Se salió', textTranslations }));
+
+    expect(screen.getByText('(translated) “My drip has come out”')).toBeOnTheScreen();
+    expect(screen.queryByText('Other')).toBeNull();
+  });
+
+  it('is shown as written, and marked so, when translation fails', async () => {
+    setRequestError('translateText', new RequestError('unreachable', 'Timed out'));
+    await renderWithCalls(buildCall({ ...WRITTEN_REASON, text: 'Se salió' }));
+
+    expect(screen.getByText('(not translated) “Se salió”')).toBeOnTheScreen();
+  });
+});
+
+it('says that an emergency is a hand-over, and from whom', async () => {
+  const sender = { id: 'staff-2', displayName: 'James Okafor' };
+  const events = [buildEvent('handed_over', sender, new Date())];
+
+  await renderWithCalls({ ...EMERGENCY, status: 'received', holderStaffId: 'staff-1', events });
+
+  expect(screen.getByText('Emergency · Handed over to you')).toBeOnTheScreen();
+  expect(screen.getByText('Handed over to you by James Okafor')).toBeOnTheScreen();
 });
 
 it('accepts the call and opens it', async () => {
@@ -103,6 +134,12 @@ it('shows the emergency first, and the next call after "Can’t go"', async () =
   await pressButton('Can’t go');
 
   expect(screen.getByRole('heading')).toHaveTextContent('204 B');
+});
+
+it('shows the reason of each other waiting call', async () => {
+  await renderWithCalls(buildCall({ reasonKey: 'toilet' }), EMERGENCY);
+
+  expect(screen.getByRole('button', { name: /204 B/ })).toHaveTextContent(/Toilet/);
 });
 
 it('accepts another waiting call after it is selected', async () => {

@@ -6,15 +6,6 @@ import { IncomingAlert } from './IncomingAlert';
 export function AlertHost() {
   useAlertToasts();
   usePendingLinkNavigation();
-  const { alerts, accept, decline } = useIncomingAlerts();
-  const [mostUrgentAlert] = alerts;
-  if (!mostUrgentAlert) return null;
-  return (
-    <IncomingAlert
-      mostUrgentAlert={mostUrgentAlert}
-      alerts={alerts}
-      onAccept={accept}
-      onDecline={decline}
-    />
-  );
+  const { fullScreenAlert } = useIncomingAlerts();
+  return fullScreenAlert && <IncomingAlert mostUrgentAlert={fullScreenAlert} />;
 }

@@ -2,9 +2,12 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { RingingAlert } from '../../../domain/alerts/ringingAlerts';
+import { findHandOverSender } from '../../../domain/calls/handOver';
 import { isCallEscalated } from '../../../domain/calls/status';
+import { listCallNotes, listReasonLabels } from '../../i18n/callLabels';
 import { getAlertLocation, getAlertTitle } from '../../services/alerts/alertText';
 import { createThemedStyles } from '../../theme';
+import { CallWords } from '../calls/CallWords';
 import { ElapsedTimer } from '../calls/ElapsedTimer';
 import { AppText } from '../common/AppText';
 import { Pill } from '../common/Pill';
@@ -14,10 +17,15 @@ import { useAnnouncement } from '../common/useAnnouncement';
 const MAX_DISPLAY_LABEL_LENGTHS = { narrowWindow: 6, otherWindow: 10 };
 const NARROW_WINDOW_WIDTH = 360;
 
-function getReasonText(t: TFunction, { call, helpRequest }: RingingAlert): string | null {
-  if (helpRequest) return t('alert.helpFrom', { name: helpRequest.fromStaffName });
-  if (call?.type !== 'regular' || call.reasonKey === null) return null;
-  return t(`call.reason.${call.reasonKey}`);
+function getReasonText(t: TFunction, { call }: RingingAlert): string | null {
+  return listReasonLabels(t, call?.calls ?? []).join(' · ') || null;
+}
+
+function listNotes(t: TFunction, { kind, call }: RingingAlert): string[] {
+  if (!call) return [];
+  const sender = kind === 'hand_over' ? findHandOverSender(call) : null;
+  const senderNotes = sender ? [t('alert.handedOverBy', { name: sender.displayName })] : [];
+  return [...senderNotes, ...listCallNotes(t, call)];
 }
 
 export function AlertSummary({ alert }: { alert: RingingAlert }) {
@@ -30,7 +38,7 @@ export function AlertSummary({ alert }: { alert: RingingAlert }) {
     location.length <=
     MAX_DISPLAY_LABEL_LENGTHS[width < NARROW_WINDOW_WIDTH ? 'narrowWindow' : 'otherWindow'];
   const reason = getReasonText(t, alert);
-  const departmentName = (alert.call ?? alert.helpRequest)?.departmentName;
+  const departmentName = alert.call?.departmentName;
   const liveRegionProps = useAnnouncement(`${title}\n${location}`, 'alert');
 
   return (
@@ -52,6 +60,15 @@ export function AlertSummary({ alert }: { alert: RingingAlert }) {
             {reason}
           </AppText>
         )}
+        {alert.call && (
+          <CallWords
+            card={alert.call}
+            variant="subheading"
+            tone="onGradient"
+            align="center"
+            numberOfLines={4}
+          />
+        )}
         {departmentName !== undefined && departmentName !== location && (
           <AppText tone="onGradient" align="center">
             {departmentName}
@@ -63,6 +80,9 @@ export function AlertSummary({ alert }: { alert: RingingAlert }) {
         {alert.call && isCallEscalated(alert.call) && (
           <Pill tone="onGradient" size="large" label={t('call.escalated')} />
         )}
+        {listNotes(t, alert).map((note) => (
+          <Pill key={note} tone="onGradient" size="large" label={note} />
+        ))}
       </View>
     </View>
   );

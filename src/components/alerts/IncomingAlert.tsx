@@ -1,14 +1,19 @@
 import { StatusBar } from 'expo-status-bar';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { RingingAlert } from '../../../domain/alerts/ringingAlerts';
+import { useIncomingAlerts } from '../../hooks/useIncomingAlerts';
 import { getAlertTitle } from '../../services/alerts/alertText';
 import { createThemedStyles, useAppTheme, useFontScale } from '../../theme';
 import { ConfirmationHost } from '../common/ConfirmationHost';
 import { GradientSurface } from '../common/GradientSurface';
+import { IconButton } from '../common/IconButton';
 import { ToastHost } from '../common/ToastHost';
+import { HelpButton } from '../help/HelpButton';
+import { HelpRequestSummary } from '../help/HelpRequestSummary';
 import { AlertButtons } from './AlertButtons';
 import { getAlertIcon } from './alertIcons';
 import { AlertOverlay } from './AlertOverlay';
@@ -21,25 +26,19 @@ import { SoundBlockedBanner } from './SoundBlockedBanner';
 const ICON_HEIGHT_RATIO = { alone: 0.25, withOthers: 0.15 };
 const MAX_ICON_DIAMETER = 220;
 
-interface IncomingAlertProps {
-  mostUrgentAlert: RingingAlert;
-  /** Everything that rings, most urgent first. */
-  alerts: RingingAlert[];
-  onAccept: (alert: RingingAlert) => Promise<void>;
-  onDecline: (alert: RingingAlert) => void;
-}
-
-export function IncomingAlert({ mostUrgentAlert, alerts, ...handlers }: IncomingAlertProps) {
+export function IncomingAlert({ mostUrgentAlert }: { mostUrgentAlert: RingingAlert }) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const fontScale = useFontScale();
+  const { alerts, canCollapse, setExpanded, accept, decline } = useIncomingAlerts();
   const [selection, setSelection] = useState<{ requestId: string; knownAlerts: RingingAlert[] }>();
 
   // The keyboard would cover the buttons. The field beneath keeps its text.
   useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => () => setExpanded(false), [setExpanded]);
 
   // A selection lapses when the most urgent alert is new or has become more urgent since.
   const isSelectionCurrent = selection?.knownAlerts.some(
@@ -48,7 +47,7 @@ export function IncomingAlert({ mostUrgentAlert, alerts, ...handlers }: Incoming
   );
   const selectedId = isSelectionCurrent ? selection?.requestId : null;
   const alert = alerts.find(({ requestId }) => requestId === selectedId) ?? mostUrgentAlert;
-  const otherAlerts = alerts.filter((candidate) => candidate !== alert);
+  const otherAlerts = alerts.filter(({ requestId }) => requestId !== alert.requestId);
   const hasOthers = otherAlerts.length > 0;
   const iconHeightRatio = ICON_HEIGHT_RATIO[hasOthers ? 'withOthers' : 'alone'];
   const tone = alert.sound === 'emergency' ? 'emergency' : 'primary';
@@ -64,13 +63,29 @@ export function IncomingAlert({ mostUrgentAlert, alerts, ...handlers }: Incoming
         style={[styles.screen, safeArea]}
         testID="incoming-alert"
       >
+        <View style={styles.topBar}>
+          {canCollapse && (
+            <IconButton
+              icon={ChevronDown}
+              variant="onGradientSecondary"
+              accessibilityLabel={t('common.back')}
+              onPress={() => setExpanded(false)}
+              style={styles.backButton}
+            />
+          )}
+          <HelpButton onGradient />
+        </View>
         <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
           <PulsingIcon
             icon={getAlertIcon(alert)}
             color={colors[tone].fill}
             diameter={Math.min(MAX_ICON_DIAMETER, (height * iconHeightRatio) / fontScale)}
           />
-          <AlertSummary alert={alert} />
+          {alert.helpRequest ? (
+            <HelpRequestSummary request={alert.helpRequest} />
+          ) : (
+            <AlertSummary alert={alert} />
+          )}
           {hasOthers && (
             <OtherAlerts
               alerts={otherAlerts}
@@ -80,7 +95,7 @@ export function IncomingAlert({ mostUrgentAlert, alerts, ...handlers }: Incoming
         </ScrollView>
         <View style={styles.footer}>
           <SoundBlockedBanner variant="onGradientSecondary" />
-          <AlertButtons key={alert.requestId} alert={alert} {...handlers} />
+          <AlertButtons key={alert.requestId} alert={alert} onAccept={accept} onDecline={decline} />
         </View>
       </GradientSurface>
       <ConfirmationHost />
@@ -98,9 +113,18 @@ const useStyles = createThemedStyles(({ spacing, sizes }) => {
   } as const;
   return {
     screen: { flex: 1 },
+    topBar: {
+      ...column,
+      flexDirection: 'row',
+      justifyContent: 'flex-end',
+      paddingTop: spacing.sm,
+      paddingBottom: 0,
+    },
+    backButton: { marginEnd: 'auto' },
     content: {
       ...column,
       flexGrow: 1,
+      paddingTop: 0,
       alignItems: 'center',
       justifyContent: 'center',
       gap: spacing.xxl,

@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { RingingAlert } from '../../../domain/alerts/ringingAlerts';
-import { getAlertLocation, getAlertTitle } from '../../services/alerts/alertText';
+import { getAlertLocation, getAlertSubject } from '../../services/alerts/alertText';
 import { createThemedStyles } from '../../theme';
+import { CallWords } from '../calls/CallWords';
 import { ElapsedTimer } from '../calls/ElapsedTimer';
 import { AppText } from '../common/AppText';
 import { IconCircle } from '../common/IconCircle';
 import { IconRow } from '../common/IconRow';
 import { PressableSurface } from '../common/PressableSurface';
 import { getAlertIcon } from './alertIcons';
+import { SilenceAllButton } from './SilenceAllButton';
 
 /** The heading counts all of them; the rest appear as these are answered. */
 const MAX_LISTED_ALERTS = 5;
@@ -23,9 +25,12 @@ export function OtherAlerts({ alerts, onSelect }: OtherAlertsProps) {
   const styles = useStyles();
   return (
     <View style={styles.list}>
-      <AppText variant="label" tone="onGradient">
-        {t('alert.moreWaiting', { count: alerts.length })}
-      </AppText>
+      <View style={styles.details}>
+        <AppText variant="label" tone="onGradient">
+          {t('alert.moreWaiting', { count: alerts.length })}
+        </AppText>
+        <SilenceAllButton variant="onGradientSecondary" />
+      </View>
       {alerts.slice(0, MAX_LISTED_ALERTS).map((alert) => (
         <PressableSurface key={alert.requestId} style={styles.row} onPress={() => onSelect(alert)}>
           <IconRow icon={<IconCircle icon={getAlertIcon(alert)} tone="onGradient" size="sm" />}>
@@ -34,10 +39,11 @@ export function OtherAlerts({ alerts, onSelect }: OtherAlertsProps) {
             </AppText>
             <View style={styles.details}>
               <AppText variant="secondary" tone="onGradient">
-                {getAlertTitle(t, alert)}
+                {getAlertSubject(t, alert)}
               </AppText>
               <ElapsedTimer tone="onGradient" start={alert.startedAt} variant="label" />
             </View>
+            {alert.call && <CallWords card={alert.call} variant="secondary" tone="onGradient" />}
           </IconRow>
         </PressableSurface>
       ))}
@@ -56,6 +62,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },

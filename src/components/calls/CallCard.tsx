@@ -2,21 +2,24 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { CallCard as Card } from '../../../domain/calls/callCards';
 import { isCallEscalated, isCallUrgent, isCallWaiting } from '../../../domain/calls/status';
 import type { Call } from '../../../domain/model/call';
 import { useUnreadMessageCount } from '../../hooks/chat/useUnreadMessageCount';
 import { useCallActions, type CallAction } from '../../hooks/useCallActions';
 import { useOwnStaffId } from '../../hooks/useSession';
-import { getCallTitle } from '../../i18n/labels';
+import { getCallTitle, listCallNotes } from '../../i18n/callLabels';
+import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import type { ButtonVariant } from '../common/buttonColors';
 import { Pill } from '../common/Pill';
 import { getCallBadge } from './callBadge';
+import { CallWords } from './CallWords';
 import { getCallIcon } from './reasonIcons';
 import { RequestCard } from './RequestCard';
 
 interface CallCardProps {
-  call: Call;
+  call: Card;
   isSelected: boolean;
   onOpen: (callId: string) => void;
 }
@@ -39,6 +42,7 @@ export const CallCard = memo(function CallCard({ call, isSelected, onOpen }: Cal
   const unreadCount = useUnreadMessageCount(call, 'staff');
   const tone = getCardTone(call);
   const isOnGradient = tone === 'onGradient';
+  const notes = listCallNotes(t, call);
   const badge = getCallBadge(t, call, ownStaffId);
   // Resolving a colleague's call is rare, so that button is only in the detail.
   const cardActions = progressActions.filter(
@@ -55,6 +59,16 @@ export const CallCard = memo(function CallCard({ call, isSelected, onOpen }: Cal
       tone={tone}
       isSelected={isSelected}
       onPress={() => onOpen(call.id)}
+      details={
+        <>
+          <CallWords card={call} tone={isOnGradient ? tone : 'default'} />
+          {notes.length > 0 && (
+            <AppText variant="label" tone={isOnGradient ? tone : 'warning'}>
+              {notes.join(' · ')}
+            </AppText>
+          )}
+        </>
+      }
       badges={
         <>
           {unreadCount > 0 && (

@@ -2,7 +2,7 @@ import PhoneOff from 'lucide-react-native/icons/phone-off';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { isCallOpen, isUrgentAlertPending } from '../../../domain/calls/status';
-import { useCall } from '../../hooks/useCall';
+import { useCallCard } from '../../hooks/useCallCard';
 import { useOpenCalls } from '../../hooks/useOpenCalls';
 import { useMemberSession } from '../../hooks/useSession';
 import { describeError } from '../../i18n/labels';
@@ -30,7 +30,7 @@ interface CallDetailProps {
 
 export function CallDetail({ callId, presentation, onClose }: CallDetailProps) {
   const { t } = useTranslation();
-  const liveCall = useCall(callId);
+  const liveCall = useCallCard(callId);
   const { helpRequests } = useOpenCalls();
   const isSharedPost = useMemberSession().status === 'sharedPost';
   const call = liveCall.data;
@@ -38,6 +38,7 @@ export function CallDetail({ callId, presentation, onClose }: CallDetailProps) {
   const layoutProps = {
     testID: 'call-detail',
     titleSize: 'small' as const,
+    hasBanner: !isPanel,
     hasTabBar: isPanel && !isSharedPost,
     onBack: isPanel ? undefined : onClose,
   };
@@ -92,9 +93,9 @@ export function CallDetail({ callId, presentation, onClose }: CallDetailProps) {
       {isUrgentAlertPending(call) && (
         <Banner tone="emergency" filled message={t('callDetail.urgentUnanswered')} />
       )}
-      <CallSummary call={call} />
+      <CallSummary card={call} />
       {helpRequests
-        .filter((request) => request.callId === call.id)
+        .filter((request) => request.callId !== null && call.groupCallIds.includes(request.callId))
         .map((request) => (
           <HelpRequestCard key={request.id} request={request} />
         ))}

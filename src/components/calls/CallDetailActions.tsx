@@ -15,6 +15,7 @@ import {
   canResolveWithoutArrival,
   type ProgressAction,
 } from '../../../domain/calls/availableActions';
+import type { CallCard } from '../../../domain/calls/callCards';
 import { isCallOpen, isCallUrgent } from '../../../domain/calls/status';
 import type { Call } from '../../../domain/model/call';
 import { useUnreadMessageCount } from '../../hooks/chat/useUnreadMessageCount';
@@ -22,6 +23,7 @@ import { useCallActions } from '../../hooks/useCallActions';
 import { useOwnStaffId } from '../../hooks/useSession';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { openHelpSheet } from '../../services/calls/helpSheet';
+import { getPhoneLabel } from '../../i18n/callLabels';
 import { createThemedStyles } from '../../theme';
 import { Button } from '../common/Button';
 import type { ButtonVariant } from '../common/buttonColors';
@@ -35,7 +37,7 @@ const ACTION_ICONS: Record<ProgressAction, LucideIcon> = {
 };
 
 interface CallButtonsProps {
-  call: Call;
+  call: CallCard;
   onResolved: () => void;
 }
 
@@ -61,13 +63,30 @@ export function CallProgressButtons({ call, onResolved }: CallButtonsProps) {
     .reverse();
 }
 
+/** Each phone at a bed has its own chat. */
+function ChatButton({ call, namesPhone }: { call: Call; namesPhone: boolean }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const unreadCount = useUnreadMessageCount(call, 'staff');
+  const label = t('call.action.chat');
+  return (
+    <Button
+      variant="outline"
+      icon={MessageSquareText}
+      label={namesPhone ? `${label} · ${getPhoneLabel(t, call)}` : label}
+      badgeCount={unreadCount}
+      onPress={() => navigation.navigate('CallChat', { callId: call.id })}
+      style={styles.button}
+    />
+  );
+}
+
 export function CallSecondaryButtons({ call, onResolved }: CallButtonsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const ownStaffId = useOwnStaffId();
   const { resolveCall, cancelCall } = useCallActions(call, onResolved);
-  const navigation = useAppNavigation();
-  const unreadCount = useUnreadMessageCount(call, 'staff');
   const [isHandingOver, setIsHandingOver] = useState(false);
 
   return (
@@ -91,14 +110,9 @@ export function CallSecondaryButtons({ call, onResolved }: CallButtonsProps) {
         )}
       </View>
       <View style={styles.row}>
-        <Button
-          variant="outline"
-          icon={MessageSquareText}
-          label={t('call.action.chat')}
-          badgeCount={unreadCount}
-          onPress={() => navigation.navigate('CallChat', { callId: call.id })}
-          style={styles.button}
-        />
+        {call.calls.map((phoneCall) => (
+          <ChatButton key={phoneCall.id} call={phoneCall} namesPhone={call.calls.length > 1} />
+        ))}
         {isCallOpen(call) && (
           <Button
             variant="outline"

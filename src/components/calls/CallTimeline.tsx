@@ -3,24 +3,57 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { buildTimeline, type TimelineEntry } from '../../../domain/calls/timeline';
 import type { Call } from '../../../domain/model/call';
+import type { Staff } from '../../../domain/model/staff';
+import { useLiveQuery } from '../../hooks/useLiveData';
 import { useMemberSession, useOwnStaffId } from '../../hooks/useSession';
 import { formatDate } from '../../i18n/dateFormats';
 import { useLanguage } from '../../i18n/useLanguage';
+import { buildColleagueQuery } from '../../services/staff/staff';
 import { createThemedStyles } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Pill } from '../common/Pill';
 import { getCallBadge } from './callBadge';
 
-function describeEntry(t: TFunction, entry: TimelineEntry, ownStaffId: string | null): string {
+const MAX_RECIPIENT_NAME_COUNT = 4;
+
+interface Reader {
+  ownStaffId: string | null;
+  /** The staff of the call's department. Other recipients are only counted. */
+  colleagues: Staff[];
+}
+
+function describeRecipients(t: TFunction, entry: TimelineEntry, reader: Reader): string | null {
+  const { recipientIds = [], recipientCount = 0 } = entry;
+  const colleagueNames = reader.colleagues
+    .filter(({ id }) => id !== reader.ownStaffId && recipientIds.includes(id))
+    .map(({ displayName }) => displayName);
+  const isRecipient = recipientIds.some((id) => id === reader.ownStaffId);
+  const names = [...(isRecipient ? [t('callDetail.you')] : []), ...colleagueNames].slice(
+    0,
+    MAX_RECIPIENT_NAME_COUNT,
+  );
+  if (names.length === 0) return null;
+  const otherCount = recipientCount - names.length;
+  const remainder = otherCount > 0 ? ` +${otherCount}` : '';
+  return t('callDetail.recipients', { names: `${names.join(', ')}${remainder}` });
+}
+
+function describeEntry(t: TFunction, entry: TimelineEntry, reader: Reader): string {
   const { kind } = entry;
-  const isOwn = ownStaffId !== null && entry.staffId === ownStaffId;
-  if (isOwn && (kind === 'accepted' || kind === 'coming' || kind === 'arrived'))
+  const isOwn = reader.ownStaffId !== null && entry.staffId === reader.ownStaffId;
+  if (
+    isOwn &&
+    (kind === 'accepted' || kind === 'coming' || kind === 'arrived' || kind === 'declined')
+  )
     return t(`callDetail.ownEvent.${kind}`);
-  return t(`callDetail.event.${kind}`, {
+  const label = t(`callDetail.event.${kind}`, {
     name: entry.staffName ?? '',
     colleague: entry.colleagueName ?? '',
   });
+  const recipients = describeRecipients(t, entry, reader);
+  if (recipients === null) return label;
+  return kind === 'alerted' ? recipients : `${label} · ${recipients}`;
 }
 
 export function CallTimeline({ call }: { call: Call }) {
@@ -29,6 +62,7 @@ export function CallTimeline({ call }: { call: Call }) {
   const language = useLanguage();
   const { hospital } = useMemberSession();
   const ownStaffId = useOwnStaffId();
+  const colleagues = useLiveQuery(buildColleagueQuery(hospital.id, [call.departmentId]));
   const badge = getCallBadge(t, call, ownStaffId) ?? {
     label: t('callDetail.waiting'),
     tone: 'warning' as const,
@@ -49,7 +83,7 @@ export function CallTimeline({ call }: { call: Call }) {
               {formatDate(entry.at, 'timeWithSeconds', language, hospital.timeZone)}
             </AppText>
             <AppText variant="secondary" style={styles.description}>
-              {describeEntry(t, entry, ownStaffId)}
+              {describeEntry(t, entry, { ownStaffId, colleagues: colleagues.data ?? [] })}
             </AppText>
           </View>
         ))}

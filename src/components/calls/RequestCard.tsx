@@ -17,6 +17,8 @@ interface RequestCardProps {
   createdAt: Date;
   /** `onGradient` fills the card with the emergency gradient. */
   tone: Tone | 'onGradient';
+  /** Further lines below the subtitle. */
+  details?: ReactNode;
   /** Pills, shown under the timer. */
   badges?: ReactNode;
   /** Buttons, which share a row while they fit. */
@@ -33,6 +35,7 @@ export function RequestCard({
   subtitle,
   createdAt,
   tone,
+  details,
   badges,
   actions,
   isSelected = false,
@@ -66,6 +69,7 @@ export function RequestCard({
             </AppText>
             {badges}
           </View>
+          {details}
         </IconRow>
       </OptionalPressable>
       {actions.length > 0 && <View style={styles.actions}>{actions}</View>}

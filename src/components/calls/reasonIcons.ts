@@ -20,8 +20,13 @@ export const REASON_ICONS = {
 } satisfies Record<ReasonKey, LucideIcon>;
 
 /** A regular call without `reasonKey` has a written or spoken reason. */
-export function getCallIcon({ type, reasonKey }: Pick<Call, 'type' | 'reasonKey'>): LucideIcon {
+export function getCallIcon({
+  type,
+  reasonKey,
+  text,
+}: Pick<Call, 'type' | 'reasonKey'> & Partial<Pick<Call, 'text'>>): LucideIcon {
   if (type === 'emergency') return Siren;
   if (type === 'urgent_worse') return TriangleAlert;
+  if (reasonKey === 'other' && text) return MessageSquareText;
   return reasonKey ? REASON_ICONS[reasonKey] : MessageSquareText;
 }

@@ -1,17 +1,17 @@
 import type { FlashListProps } from '@shopify/flash-list';
 import { partition } from 'es-toolkit';
+import type { CallCard } from '../../../domain/calls/callCards';
 import { isCallUrgent } from '../../../domain/calls/status';
-import type { Call } from '../../../domain/model/call';
 import type { HelpRequest } from '../../../domain/model/helpRequest';
 
-export type OpenRequest = Call | HelpRequest;
+export type OpenRequest = CallCard | HelpRequest;
 
 export function isHelpRequest(request: OpenRequest): request is HelpRequest {
   return 'level' in request;
 }
 
 /** Urgent calls, then help requests, then regular calls, each in their given order. */
-export function mergeByPriority(calls: Call[], helpRequests: HelpRequest[]): OpenRequest[] {
+export function mergeByPriority(calls: CallCard[], helpRequests: HelpRequest[]): OpenRequest[] {
   const [urgentCalls, regularCalls] = partition(calls, isCallUrgent);
   return [...urgentCalls, ...helpRequests, ...regularCalls];
 }

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } f
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { HeaderActionContext } from '../../context/HeaderActionContext';
+import { ScreenBannerContext } from '../../context/ScreenBannerContext';
 import { ScreenFocusContext } from '../../context/ScreenFocusContext';
 import { createThemedStyles, useAppTheme, useLayoutSize, useReducedMotion } from '../../theme';
 import { confirmationStore, requestConfirmation } from '../../services/feedback/confirmation';
@@ -49,6 +50,7 @@ export function BottomSheet({
   const isMotionReduced = useReducedMotion();
   const isScreenFocused = use(ScreenFocusContext);
   const headerAction = use(HeaderActionContext);
+  const banner = use(ScreenBannerContext);
   const hostId = useId();
   const isCoveredByModal = useStore(
     confirmationStore,
@@ -111,6 +113,7 @@ export function BottomSheet({
                   </>
                 }
               />
+              {banner}
             </View>
             {scrollable ? (
               <ScrollView

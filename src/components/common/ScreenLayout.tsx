@@ -9,6 +9,8 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HeaderActionContext } from '../../context/HeaderActionContext';
+import { ScreenBannerContext } from '../../context/ScreenBannerContext';
+import { ScreenFocusContext } from '../../context/ScreenFocusContext';
 import {
   createThemedStyles,
   useAppTheme,
@@ -32,6 +34,8 @@ interface ScreenLayoutProps extends ScreenHeaderProps {
   maxWidth?: keyof AppTheme['sizes']['contentWidth'];
   /** A tab bar below the screen already covers the bottom safe area. */
   hasTabBar?: boolean;
+  /** Pass false for a panel beside another layout, which already shows the alert banner. */
+  hasBanner?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
   testID?: string;
 }
@@ -44,6 +48,7 @@ export function ScreenLayout({
   audience,
   maxWidth = audience === 'patient' ? 'narrow' : 'medium',
   hasTabBar = false,
+  hasBanner = true,
   contentStyle,
   testID,
   trailing,
@@ -58,6 +63,8 @@ export function ScreenLayout({
   const isAboveTabBar = hasTabBar && layoutSize !== 'desktop';
   const { height } = useWindowDimensions();
   const fontScale = useFontScale();
+  const banner = use(ScreenBannerContext);
+  const isFocused = use(ScreenFocusContext);
 
   const headerAction = use(HeaderActionContext);
   const action = audience === 'patient' ? null : headerAction;
@@ -82,6 +89,7 @@ export function ScreenLayout({
   const headerView = hasHeader && (
     <View style={[column, gutter, styles.header, !isPhone && styles.wideHeader]}>
       <ScreenHeader {...headerProps} audience={audience} trailing={controls} />
+      {hasBanner && isFocused && banner}
     </View>
   );
   const footerView = footer && <View style={[column, gutter, styles.footer]}>{footer}</View>;

@@ -1,17 +1,18 @@
 import type { TFunction } from 'i18next';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { CallCard } from '../../../domain/calls/callCards';
 import { isCallEscalated, isCallUrgent, isCallWaiting } from '../../../domain/calls/status';
 import type { Call } from '../../../domain/model/call';
 import { useUnreadMessageCount } from '../../hooks/chat/useUnreadMessageCount';
 import { useCallActions } from '../../hooks/useCallActions';
-import { getCallTitle } from '../../i18n/labels';
+import { getCallTitle, listCallNotes } from '../../i18n/callLabels';
 import { getCallIcon } from '../calls/reasonIcons';
 import { Button } from '../common/Button';
 import { ANSWER_BUTTON_VARIANTS, BoardCard, type BoardSurface } from './BoardCard';
 
 interface BoardCallCardProps {
-  call: Call;
+  call: CallCard;
   showsDepartment: boolean;
   isSelected: boolean;
   onOpen: (callId: string) => void;
@@ -44,6 +45,7 @@ export const BoardCallCard = memo(function BoardCallCard({
   const surface = getSurface(call);
   const label = isCallEscalated(call) ? t('station.acceptEscalated') : action?.label;
   const details = [
+    ...listCallNotes(t, call),
     ...(showsDepartment ? [call.departmentName] : []),
     ...(unreadCount > 0 ? [t('myCalls.unreadMessages', { count: unreadCount })] : []),
   ];
@@ -57,6 +59,7 @@ export const BoardCallCard = memo(function BoardCallCard({
       startedAt={call.createdAt}
       roomLabel={call.roomLabel}
       details={details}
+      card={call}
       holder={describeHolder(t, call)}
       isSelected={isSelected}
       onPress={() => onOpen(call.id)}

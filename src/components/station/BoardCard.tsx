@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
+import type { CallCard } from '../../../domain/calls/callCards';
 import {
   createThemedStyles,
   useAppTheme,
@@ -8,6 +9,7 @@ import {
   type AppTheme,
   type TextVariant,
 } from '../../theme';
+import { CallWords } from '../calls/CallWords';
 import { ElapsedTimer } from '../calls/ElapsedTimer';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
@@ -37,6 +39,8 @@ interface BoardCardProps {
   roomLabel: string;
   /** Secondary details, such as the department. */
   details: string[];
+  /** A call whose callers' words are shown. */
+  card?: CallCard;
   holder: { name: string; description: string; hasArrived: boolean } | null;
   isSelected?: boolean;
   onPress?: () => void;
@@ -71,6 +75,7 @@ export function BoardCard({
   startedAt,
   roomLabel,
   details,
+  card,
   holder,
   isSelected = false,
   onPress,
@@ -98,6 +103,7 @@ export function BoardCard({
           <AppText variant={getRoomVariant(roomLabel)} color={textColors.text}>
             {roomLabel}
           </AppText>
+          {card && <CallWords card={card} color={textColors.text} />}
           {details.length > 0 && (
             <AppText variant="label" color={textColors.detail}>
               {details.join(' · ')}

@@ -8,6 +8,7 @@ import type { Board } from '../../hooks/station/useBoard';
 import type { ShiftRoster } from '../../hooks/station/useShiftRoster';
 import { formatDate } from '../../i18n/dateFormats';
 import { useLanguage } from '../../i18n/useLanguage';
+import { RefusedCallBanners } from '../calls/RefusedCallBanners';
 import { Banner } from '../common/Banner';
 
 interface BoardWarningsProps {
@@ -47,6 +48,7 @@ export function BoardWarnings({ board, roster }: BoardWarningsProps) {
           message={t('station.nobodyOnShiftMessage')}
         />
       )}
+      <RefusedCallBanners />
       {board.cancelledCalls.map(({ id, roomLabel, statusChangedAt }) => (
         <Banner
           key={id}

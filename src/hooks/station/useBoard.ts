@@ -24,9 +24,9 @@ export function useBoard() {
   useFocusEffect(reportFocus);
   const session = useMemberSession();
   const { filters, cancelledCalls } = useStore(boardStore);
-  const { status, calls, helpRequests, reload } = useOpenCalls();
+  const { status, calls, helpRequests, refusedCalls, reload } = useOpenCalls();
   const connectionStatus = useConnectionStatus();
-  const content = selectBoardContent(session, { calls, helpRequests }, filters);
+  const content = selectBoardContent(session, { calls, helpRequests, refusedCalls }, filters);
   const newestAlarm =
     content.visibleCalls.filter(isCallUrgent).filter(isCallWaiting).at(-1) ??
     content.helpRequests.filter((request) => request.status === 'open').at(-1);

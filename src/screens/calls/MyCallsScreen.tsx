@@ -6,6 +6,7 @@ import { ReadinessBanner } from '../../components/alerts/ReadinessBanner';
 import { GoOnShiftButton, ShiftStatusPill } from '../../components/alerts/ShiftStatus';
 import { CallDetail } from '../../components/calls/CallDetail';
 import { OpenCallList } from '../../components/calls/OpenCallList';
+import { RefusedCallBanners } from '../../components/calls/RefusedCallBanners';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { NoticeBell } from '../../components/notices/NoticeBell';
@@ -45,6 +46,7 @@ export function MyCallsScreen() {
               <ConnectionBanner />
               <ReadinessBanner />
               <GoOnShiftButton />
+              <RefusedCallBanners />
             </View>
           }
           selectedCallId={isPhone ? null : selectedCallId}

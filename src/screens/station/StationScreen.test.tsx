@@ -16,7 +16,7 @@ import {
 } from '../../../test/support/documents';
 import { expectLog } from '../../../test/support/expectLog';
 import { pressButton } from '../../../test/support/screenActions';
-import * as labels from '../../i18n/labels';
+import * as labels from '../../i18n/callLabels';
 import { fetchDocument } from '../../services/firebase/database';
 import { sendRequest } from '../../services/firebase/requests';
 
@@ -78,6 +78,7 @@ describe('cards', () => {
     const calls = Array.from({ length: 200 }, (_, index) => ({
       ...waitingCall,
       id: `call-${index}`,
+      groupCallIds: [`call-${index}`],
       createdAt: new Date(),
     }));
     await renderBoard({ calls });
@@ -134,7 +135,7 @@ describe('sound', () => {
     ['a new emergency', [waitingCall, emergency], 'emergency'],
     ['an upgrade to an emergency', [{ ...waitingCall, type: 'emergency' as const }], 'emergency'],
     ['an escalation', [{ ...waitingCall, escalationStep: 1 }], 'regular_loud'],
-    ['another regular call', [waitingCall, { ...waitingCall, id: 'call-3' }], 'regular'],
+    ['another regular call', [waitingCall, buildCall({ id: 'call-3' })], 'regular'],
   ])('%s sounds during a snooze', async (_title, calls, sound) => {
     await renderBoard({ calls: [waitingCall] });
     await pressButton('Snooze 1 min');

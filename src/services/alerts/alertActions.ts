@@ -5,12 +5,14 @@ import { describeError } from '../../i18n/labels';
 import { i18n } from '../../i18n/language';
 import { writeHolderStatus } from '../calls/callActions';
 import { answerHelpRequest } from '../calls/helpActions';
+import { dismissRefusedCall } from '../calls/refusedCalls';
 import { deviceStore } from '../device/deviceRegistration';
 import { sendRequest } from '../firebase/requests';
 import type { NotificationLink } from '../notifications/notificationLink';
 import { notifier } from '../notifications/notifier';
 import type { NotificationResponse } from '../notifications/notifier.types';
-import { alertStore, dismissAlert, setPendingLink } from './alertStore';
+import { alertStore, dismissAlerts, setMinimizedAlerts, setPendingLink } from './alertStore';
+import { declineAlert } from './declines';
 import { enqueueNotificationTask } from './notificationQueue';
 import { ringingStore } from './ringing';
 
@@ -26,19 +28,27 @@ const SETTLED_ERROR_CODES = [
 async function sendAcceptance({
   kind,
   requestId,
-}: Pick<RingingAlert, 'kind' | 'requestId'>): Promise<void> {
+  refusedCall,
+}: Pick<RingingAlert, 'kind' | 'requestId' | 'refusedCall'>): Promise<void> {
+  if (kind === 'call_refused') return refusedCall ? dismissRefusedCall(refusedCall) : undefined;
   if (kind === 'help') return answerHelpRequest(requestId);
   if (kind === 'arrival_reminder') return writeHolderStatus(requestId, 'with_patient');
   await sendRequest('handleCallRequest', 'acceptCall', { callId: requestId });
+}
+
+/** Moves all that rings to the banner, so that it does not cover the screen that opens next. */
+export function minimizeAlerts(): void {
+  setMinimizedAlerts(ringingStore.getState().alerts);
 }
 
 /** Rejects if the server refuses or is unreachable. The alert then rings on unless it is settled. */
 export async function acceptAlert(alert: RingingAlert): Promise<void> {
   try {
     await sendAcceptance(alert);
-    dismissAlert(alert);
+    dismissAlerts([alert]);
+    minimizeAlerts();
   } catch (error) {
-    if (hasErrorCode(error, ...SETTLED_ERROR_CODES)) dismissAlert(alert);
+    if (hasErrorCode(error, ...SETTLED_ERROR_CODES)) dismissAlerts([alert]);
     throw error;
   }
 }
@@ -49,10 +59,14 @@ function findRingingAlert(link: NotificationLink): RingingAlert | undefined {
 
 async function acceptFromNotification(link: NotificationLink): Promise<void> {
   const alert = findRingingAlert(link);
+  // Only a refused emergency links to the home screen. It rings again once the app has loaded it.
+  if (!alert && link.screen === 'home') return;
   const kind = link.screen === 'help' ? 'help' : (link.kind ?? 'call');
   try {
     // Nothing rings yet when the button has launched the app.
-    await (alert ? acceptAlert(alert) : sendAcceptance({ kind, requestId: link.id }));
+    await (alert
+      ? acceptAlert(alert)
+      : sendAcceptance({ kind, requestId: link.id, refusedCall: null }));
   } catch (error) {
     const content = { title: describeError(i18n.t, error), body: alert?.roomLabel ?? '', link };
     await enqueueNotificationTask(() =>
@@ -68,7 +82,7 @@ export async function handleNotificationResponse({
   if (action === 'accept') return acceptFromNotification(link);
   if (action === 'open') return setPendingLink(link);
   const alert = findRingingAlert(link);
-  if (alert) dismissAlert(alert);
+  if (alert) declineAlert(alert);
 }
 
 /** Resolves to whether the alert came back to this device. Rejects if it could not be sent. */

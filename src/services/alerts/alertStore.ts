@@ -1,11 +1,10 @@
 import { createStore } from 'zustand/vanilla';
+import { pruneAlerts } from '../../../domain/alerts/alertHistory';
+import { getAlertPriority } from '../../../domain/alerts/priority';
 import type { ReceivedAlert, RingingAlert } from '../../../domain/alerts/ringingAlerts';
 import type { AlertKind } from '../../../domain/model/alert';
 import type { NotificationLink } from '../notifications/notificationLink';
 import type { ReadonlyStore } from '../storage/readonlyStore';
-
-/** Open calls repeat their alerts, so the newest ones are enough to restore what rings. */
-export const MAX_LOADED_ALERTS = 200;
 
 /** A one-shot alert, as text. */
 interface OneShotAlert {
@@ -19,6 +18,9 @@ interface AlertState {
   listenerStatus: 'starting' | 'listening' | 'failed';
   receivedAlerts: ReceivedAlert[];
   dismissals: Record<string, Date>;
+  minimizedPriorities: Record<string, number>;
+  /** True from a tap on the banner until the user leaves the full alert. */
+  isExpanded: boolean;
   /** The call whose chat is on screen. Its messages cause no alert. */
   visibleChatCallId: string | null;
   lastOneShotAlert: OneShotAlert | null;
@@ -30,6 +32,8 @@ const store = createStore<AlertState>(() => ({
   listenerStatus: 'starting',
   receivedAlerts: [],
   dismissals: {},
+  minimizedPriorities: {},
+  isExpanded: false,
   visibleChatCallId: null,
   lastOneShotAlert: null,
   pendingLink: null,
@@ -39,15 +43,31 @@ export const alertStore: ReadonlyStore<AlertState> = store;
 
 export function addReceivedAlert(alert: ReceivedAlert): void {
   store.setState(({ receivedAlerts }) => ({
-    receivedAlerts: [...receivedAlerts, alert].slice(-MAX_LOADED_ALERTS),
+    receivedAlerts: pruneAlerts([...receivedAlerts, alert]),
   }));
 }
 
 /** Silences this device until the next alert for the same call or help request. */
-export function dismissAlert({ requestId, alertedAt }: RingingAlert): void {
-  store.setState(({ dismissals }) => ({ dismissals: { ...dismissals, [requestId]: alertedAt } }));
+export function dismissAlerts(alerts: RingingAlert[]): void {
+  const added = Object.fromEntries(
+    alerts.map(({ requestId, alertedAt }) => [requestId, alertedAt]),
+  );
+  store.setState(({ dismissals }) => ({ dismissals: { ...dismissals, ...added } }));
 }
 
+export function restoreDismissals(stored: AlertState['dismissals']): void {
+  store.setState(({ dismissals }) => ({ dismissals: { ...stored, ...dismissals } }));
+}
+
+/** Keeps `alerts` in the banner unless they become more urgent. */
+export function setMinimizedAlerts(alerts: RingingAlert[]): void {
+  const minimizedPriorities = Object.fromEntries(
+    alerts.map(({ requestId, type }) => [requestId, getAlertPriority(type)]),
+  );
+  store.setState({ minimizedPriorities, isExpanded: false });
+}
+
+export const setAlertsExpanded = (isExpanded: boolean) => store.setState({ isExpanded });
 export const setListenerStatus = (listenerStatus: AlertState['listenerStatus']) =>
   store.setState({ listenerStatus });
 export const setVisibleChat = (callId: string | null) =>

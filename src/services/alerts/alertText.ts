@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import type { RingingAlert } from '../../../domain/alerts/ringingAlerts';
 import type { Alert } from '../../../domain/model/alert';
 import type { CallType } from '../../../domain/model/call';
+import { getCallTitle } from '../../i18n/callLabels';
 import { HOME_LINK, type NotificationLink } from '../notifications/notificationLink';
 import type { ActionLabels, NotificationContent } from '../notifications/notifier.types';
 
@@ -14,9 +15,18 @@ function getTypeName(t: TFunction, type: Alert['type']): string {
 }
 
 export function getAlertTitle(t: TFunction, { kind, type }: RingingAlert): string {
+  if (kind === 'call_refused') return t('alert.refusedEmergency');
   if (kind === 'arrival_reminder') return t('alert.arrivalReminder');
-  if (kind === 'hand_over' && type === 'regular') return t('alert.handedOver');
-  return getTypeName(t, type);
+  if (kind !== 'hand_over') return getTypeName(t, type);
+  const title = t('alert.handedOver');
+  return type === 'regular' ? title : `${getTypeName(t, type)} · ${title}`;
+}
+
+/** What the alert is about, for the unlocked app only: a regular call's reason, otherwise its title. */
+export function getAlertSubject(t: TFunction, alert: RingingAlert): string {
+  return alert.kind === 'call' && alert.call
+    ? getCallTitle(t, alert.call)
+    : getAlertTitle(t, alert);
 }
 
 export function getAlertLocation({ roomLabel, helpRequest }: RingingAlert): string {
@@ -27,12 +37,15 @@ export function getActionLabels(t: TFunction, { kind }: RingingAlert): ActionLab
   if (kind === 'arrival_reminder') {
     return { accept: t('call.action.with_patient'), decline: t('alert.stillComing') };
   }
+  if (kind === 'call_refused')
+    return { accept: t('alert.willCheck'), decline: t('call.action.cannotGo') };
   const accept = kind === 'help' ? t('call.action.answerHelp') : t('call.action.accept');
   return { accept, decline: t('call.action.cannotGo') };
 }
 
 export function getAlertLink({ kind, requestId }: RingingAlert): NotificationLink {
   if (kind === 'arrival_reminder') return { screen: 'call', id: requestId, kind };
+  if (kind === 'call_refused') return { screen: 'home', id: requestId };
   return { screen: kind === 'help' ? 'help' : 'call', id: requestId };
 }
 
@@ -55,7 +68,20 @@ export function buildRingingContent(
 /** Null for the kinds that ring until they are answered. */
 export function buildOneShotContent(t: TFunction, alert: Alert): NotificationContent | null {
   const baseContent = { body: alert.roomLabel ?? '', sound: 'notice', link: HOME_LINK } as const;
+  const callLink: NotificationLink =
+    alert.callId === null ? HOME_LINK : { screen: 'call', id: alert.callId };
   switch (alert.kind) {
+    case 'called_again':
+      return { ...baseContent, title: t('alert.calledAgain'), sound: 'regular', link: callLink };
+    case 'taken_over':
+      return { ...baseContent, title: t('alert.takenOver'), link: callLink };
+    case 'hand_over_declined':
+      return {
+        ...baseContent,
+        title: t('alert.handOverDeclined'),
+        sound: 'regular',
+        link: callLink,
+      };
     case 'emergency_cancelled':
       return { ...baseContent, title: t('alert.emergencyCancelled') };
     case 'message':

@@ -1,15 +1,19 @@
-import { retry } from 'es-toolkit';
-import { hasErrorCode } from '../../../domain/errors';
-import { alertSchema, type Alert } from '../../../domain/model/alert';
+import { getNextQueryStart } from '../../../domain/alerts/alertHistory';
+import {
+  alertSchema,
+  MAX_ALERTS_PER_ACKNOWLEDGEMENT,
+  type Alert,
+} from '../../../domain/model/alert';
 import type { AppPushSender } from '../../../domain/pushSender';
+import { openCallsStore } from '../calls/openCallsStore';
 import { deviceStore, registerCurrentDevice } from '../device/deviceRegistration';
 import { subscribeToQuery } from '../firebase/database';
 import { getHospitalPath } from '../firebase/paths';
 import { sendRequest } from '../firebase/requests';
 import type { QuerySpec, Unsubscribe } from '../firebase/types';
-import { MAX_LOADED_ALERTS } from './alertStore';
+import { BatchQueue } from './BatchQueue';
 
-const MAX_ACKNOWLEDGEMENT_DELAY_MS = 30_000;
+const ACKNOWLEDGEMENT_INTERVAL_MS = 5_000;
 
 interface FirestorePushSenderOptions {
   hospitalId: string;
@@ -17,26 +21,21 @@ interface FirestorePushSenderOptions {
   onListenerStatus: (status: 'listening' | 'failed') => void;
 }
 
-function buildAlertQuery(hospitalId: string, token: string): QuerySpec<Alert> {
+function buildAlertQuery(hospitalId: string, token: string, start: Date | null): QuerySpec<Alert> {
   return {
     path: getHospitalPath(hospitalId, 'devices', token, 'alerts'),
     schema: alertSchema,
     orderBy: [['createdAt', 'desc']],
-    limit: MAX_LOADED_ALERTS,
+    where: start ? [['createdAt', '>=', start]] : [],
+    limit: start ? undefined : 1,
   };
 }
 
-/** Retries until the server has the acknowledgement, refuses it, or `signal` aborts. */
-async function acknowledgeAlert(token: string, alertId: string, signal: AbortSignal) {
-  try {
-    await retry(() => sendRequest('handleCallRequest', 'acknowledgeAlert', { token, alertId }), {
-      delay: (attemptIndex) => Math.min(1_000 * 2 ** attemptIndex, MAX_ACKNOWLEDGEMENT_DELAY_MS),
-      shouldRetry: (error) => !hasErrorCode(error, 'not_found', 'forbidden', 'invalid_request'),
-      signal,
-    });
-  } catch (error) {
-    if (!signal.aborted) console.warn(`Acknowledgement of alert ${alertId} was refused`, error);
-  }
+/** A call alert's acknowledgement only moves the call to `received`, which happens once. */
+function needsAcknowledgement({ kind, callId, acknowledgedAt }: Alert): boolean {
+  const { calls } = openCallsStore.getState();
+  const isCallReceived = calls.some(({ id, status }) => id === callId && status !== 'sent');
+  return acknowledgedAt === null && !(kind === 'call' && isCallReceived);
 }
 
 /** The app's half of the production PushSender. The server identifies the staff member by sign-in. */
@@ -46,25 +45,43 @@ export function createFirestorePushSender({
   onListenerStatus,
 }: FirestorePushSenderOptions): AppPushSender {
   function listenToDevice(token: string, handler: (alert: Alert) => void): Unsubscribe {
-    const acknowledgements = new AbortController();
-    let knownAlertIds = new Set<string>();
-
-    const unsubscribe = subscribeToQuery(buildAlertQuery(hospitalId, token), {
-      onData: (alerts) => {
-        const newAlerts = alerts.filter(({ id }) => !knownAlertIds.has(id)).reverse();
-        knownAlertIds = new Set(alerts.map(({ id }) => id));
-        onListenerStatus('listening');
-        for (const alert of newAlerts) {
-          handler(alert);
-          if (!alert.acknowledgedAt)
-            void acknowledgeAlert(token, alert.id, acknowledgements.signal);
-        }
-      },
-      onError: () => onListenerStatus('failed'),
+    const acknowledgements = new BatchQueue<string>({
+      maxBatchSize: MAX_ALERTS_PER_ACKNOWLEDGEMENT,
+      intervalMs: ACKNOWLEDGEMENT_INTERVAL_MS,
+      sendBatch: (alertIds) =>
+        Promise.all(
+          alertIds.map((alertId) =>
+            sendRequest('handleCallRequest', 'acknowledgeAlert', { token, alertId }),
+          ),
+        ),
     });
+    let knownAlertIds = new Set<string>();
+    let stopQuery: Unsubscribe | undefined;
+
+    function receiveAlerts(alerts: Alert[]): void {
+      const newAlerts = alerts.filter(({ id }) => !knownAlertIds.has(id)).reverse();
+      knownAlertIds = new Set(alerts.map(({ id }) => id));
+      onListenerStatus('listening');
+      for (const alert of newAlerts) handler(alert);
+      acknowledgements.add(newAlerts.filter(needsAcknowledgement).map(({ id }) => id));
+    }
+
+    function listenFrom(start: Date | null): void {
+      stopQuery?.();
+      stopQuery = subscribeToQuery(buildAlertQuery(hospitalId, token, start), {
+        onData: (alerts) => {
+          receiveAlerts(alerts);
+          const nextStart = getNextQueryStart(start, alerts);
+          if (nextStart) listenFrom(nextStart);
+        },
+        onError: () => onListenerStatus('failed'),
+      });
+    }
+
+    listenFrom(null);
     return () => {
-      unsubscribe();
-      acknowledgements.abort();
+      stopQuery?.();
+      acknowledgements.stop();
     };
   }
 

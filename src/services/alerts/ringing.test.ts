@@ -147,6 +147,7 @@ describe('on a locked phone', () => {
   it.each([
     ['message', 'New message', { screen: 'chat', id: 'call-1' }],
     ['emergency_cancelled', 'Emergency cancelled', { screen: 'home', id: '' }],
+    ['taken_over', 'A colleague took over your call', CALL_LINK],
     ['shift_start', 'Your shift is starting', { screen: 'home', id: '' }],
   ] as const)('shows a %s alert once, without ringing', async (kind, title, link) => {
     await deliverAlert({ kind });
@@ -154,6 +155,16 @@ describe('on a locked phone', () => {
     expect(jest.mocked(notifier.showOneShot).mock.calls).toMatchObject([[kind, { title, link }]]);
     expect(playSoundOnce).toHaveBeenCalledWith('notice');
     expect(getRingingSound()).toBeNull();
+  });
+
+  it.each([
+    ['called_again', 'Your patient called again'],
+    ['hand_over_declined', 'Hand-over declined: the call is back with the team'],
+  ] as const)('plays the regular sound once for a %s alert', async (kind, title) => {
+    await deliverAlert({ kind });
+
+    expect(jest.mocked(notifier.showOneShot).mock.calls).toMatchObject([[kind, { title }]]);
+    expect(playSoundOnce).toHaveBeenCalledWith('regular');
   });
 
   it('does not repeat a one-shot alert that was acknowledged before a restart', async () => {

@@ -21,14 +21,15 @@ const UNVERIFIED_REFRESH_INTERVAL_MS = 1_000;
 const store = createStore<Ringing>(() => ({
   sound: null,
   alerts: [],
+  interruptingAlert: null,
   availableSnooze: null,
   isSnoozed: false,
 }));
 export const ringingStore: ReadonlyStore<Ringing> = store;
 
 function getRinging(staffId: string | null): Ringing {
-  const { receivedAlerts, dismissals } = alertStore.getState();
-  const { status, calls, helpRequests } = openCallsStore.getState();
+  const { receivedAlerts, dismissals, minimizedPriorities } = alertStore.getState();
+  const { status, calls, helpRequests, refusedCalls } = openCallsStore.getState();
   // Lists that are restored from storage or no longer updated may show a closed call as waiting.
   const isLive = status === 'live';
   return deriveRinging({
@@ -36,8 +37,10 @@ function getRinging(staffId: string | null): Ringing {
     alerts: receivedAlerts,
     openCalls: isLive ? calls : [],
     helpRequests: isLive ? helpRequests : [],
+    refusedCalls: isLive ? refusedCalls : [],
     areListsLoaded: isLive,
     dismissals,
+    minimizedPriorities,
     board: getOpenBoard(),
     isInBackground: AppState.currentState === 'background',
     now: getServerTime(),

@@ -7,6 +7,7 @@ import { notifier } from '../notifications/notifier';
 import { getStaffSession } from '../session/sessionStore';
 import { handleNotificationResponse } from './alertActions';
 import { resetAlerts, setListenerStatus } from './alertStore';
+import { startDeclines } from './declines';
 import { createFirestorePushSender } from './firestorePushSender';
 import { enqueueNotificationTask } from './notificationQueue';
 import { isPermissionGranted } from './notificationSettings';
@@ -52,6 +53,7 @@ export function startAlerts(sender: AppPushSender = createSender()): Unsubscribe
     startSystemIntegration(),
     startRegistration(sender),
     startSupervision(),
+    startDeclines(getStaffSession().staff.id),
     sender.onReceive(receiveAlert),
     notifier.onResponse(handleNotificationResponse),
   ];

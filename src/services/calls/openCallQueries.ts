@@ -2,6 +2,7 @@ import { OPEN_STATUSES } from '../../../domain/calls/status';
 import { callSchema, type Call } from '../../../domain/model/call';
 import type { DocumentSchema } from '../../../domain/model/document';
 import { helpRequestSchema, type HelpRequest } from '../../../domain/model/helpRequest';
+import { refusedCallSchema, type RefusedCall } from '../../../domain/model/refusedCall';
 import { getHospitalPath } from '../firebase/paths';
 import type { DocumentRef, QuerySpec } from '../firebase/types';
 
@@ -55,4 +56,33 @@ export function buildOpenCallQueries(scope: CallScope): QuerySpec<Call>[] {
 
 export function buildOpenHelpRequestQueries(scope: CallScope): QuerySpec<HelpRequest>[] {
   return buildScopedQueries(scope, 'helpRequests', helpRequestSchema, ['open', 'answered']);
+}
+
+/** A person is also alerted for a department that has no staff of its own. */
+export function buildRefusedCallQueries({
+  hospitalId,
+  departmentIds,
+  staffId,
+}: CallScope): QuerySpec<RefusedCall>[] {
+  const path = getHospitalPath(hospitalId, 'refusedCalls');
+  const schema = refusedCallSchema;
+  const queries = departmentIds.map((departmentId): QuerySpec<RefusedCall> => ({
+    path,
+    schema,
+    where: [
+      ['departmentId', '==', departmentId],
+      ['isDismissed', '==', false],
+    ],
+  }));
+  if (staffId !== null) {
+    queries.push({
+      path,
+      schema,
+      where: [
+        ['alertedStaffIds', 'array-contains', staffId],
+        ['isDismissed', '==', false],
+      ],
+    });
+  }
+  return queries;
 }

@@ -1,9 +1,10 @@
-import { isEqual, omit, throttle } from 'es-toolkit';
+import { isEqual, omit, sortBy, throttle } from 'es-toolkit';
 import superjson from 'superjson';
 import * as v from 'valibot';
 import { compareCalls } from '../../../domain/calls/status';
 import { callSchema } from '../../../domain/model/call';
 import { helpRequestSchema } from '../../../domain/model/helpRequest';
+import { refusedCallSchema } from '../../../domain/model/refusedCall';
 import { subscribeToQueryUnion } from '../firebase/queryUnion';
 import type { Observer, Unsubscribe } from '../firebase/types';
 import {
@@ -18,6 +19,7 @@ import { createStoredValue } from '../storage/storedValue';
 import {
   buildOpenCallQueries,
   buildOpenHelpRequestQueries,
+  buildRefusedCallQueries,
   type CallScope,
 } from './openCallQueries';
 import {
@@ -30,6 +32,7 @@ import {
   type OpenLists,
 } from './openCallsStore';
 
+const LIST_COUNT = 3;
 const STORE_INTERVAL_MS = 2_000;
 
 const storedLists = createStoredValue(
@@ -38,6 +41,7 @@ const storedLists = createStoredValue(
     memberId: v.string(),
     calls: v.array(callSchema),
     helpRequests: v.array(helpRequestSchema),
+    refusedCalls: v.optional(v.array(refusedCallSchema), []),
     updatedAt: v.nullable(v.date()),
   }),
   superjson,
@@ -61,7 +65,7 @@ function subscribeToScope(scope: CallScope): Unsubscribe {
     return {
       onData: (list) => {
         liveListNames.add(name);
-        receiveOpenLists({ [name]: sortList(list) }, liveListNames.size === 2);
+        receiveOpenLists({ [name]: sortList(list) }, liveListNames.size === LIST_COUNT);
       },
       onError: () => {
         liveListNames.delete(name);
@@ -80,7 +84,14 @@ function subscribeToScope(scope: CallScope): Unsubscribe {
       requests.sort((first, second) => first.createdAt.getTime() - second.createdAt.getTime()),
     ),
   );
+  const stopRefusedCalls = subscribeToQueryUnion(
+    buildRefusedCallQueries(scope),
+    createObserver('refusedCalls', (refusedCalls) =>
+      sortBy(refusedCalls, [({ type }) => Number(type === 'regular'), 'refusedAt']),
+    ),
+  );
   return () => {
+    stopRefusedCalls();
     stopCalls();
     stopHelpRequests();
   };

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { Call } from '../../../domain/model/call';
 import type { HelpRequest } from '../../../domain/model/helpRequest';
+import type { RefusedCall } from '../../../domain/model/refusedCall';
 import { getServerTime } from '../serverClock';
 import type { ReadonlyStore } from '../storage/readonlyStore';
 
@@ -14,7 +15,9 @@ export interface OpenCallsState {
   calls: Call[];
   /** Oldest first. */
   helpRequests: HelpRequest[];
-  /** Server time of the last change to either list. */
+  /** Requests over a room's limit that nobody has dismissed, emergencies first. */
+  refusedCalls: RefusedCall[];
+  /** Server time of the last change to a list. */
   updatedAt: Date | null;
 }
 
@@ -22,15 +25,16 @@ const store = createStore<OpenCallsState>(() => ({
   status: 'loading',
   calls: [],
   helpRequests: [],
+  refusedCalls: [],
   updatedAt: null,
 }));
 
 /** The open calls and help requests that the signed-in member can see. */
 export const openCallsStore: ReadonlyStore<OpenCallsState> = store;
 
-export type OpenLists = Pick<OpenCallsState, 'calls' | 'helpRequests'>;
+export type OpenLists = Pick<OpenCallsState, 'calls' | 'helpRequests' | 'refusedCalls'>;
 
-/** `isLive` is true while the listeners of both lists deliver data. */
+/** `isLive` is true while the listeners of all lists deliver data. */
 export function receiveOpenLists(lists: Partial<OpenLists>, isLive: boolean): void {
   store.setState({ ...lists, ...(isLive && { status: 'live' }), updatedAt: getServerTime() });
 }

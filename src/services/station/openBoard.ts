@@ -1,6 +1,7 @@
 import { AppState, Platform } from 'react-native';
+import type { Call } from '../../../domain/model/call';
 import { filterBoardCalls, type BoardFilters } from '../../../domain/station/boardFilters';
-import { openCallsStore, type OpenCallsState } from '../calls/openCallsStore';
+import { openCallsStore, type OpenLists } from '../calls/openCallsStore';
 import { connectionStore } from '../connection/connectionStore';
 import type { Unsubscribe } from '../firebase/types';
 import {
@@ -11,9 +12,9 @@ import {
 } from '../session/sessionStore';
 import { boardStore } from './boardStore';
 
-export function selectBoardContent(
+export function selectBoardContent<BoardCall extends Call>(
   session: MemberSession,
-  { calls, helpRequests }: Pick<OpenCallsState, 'calls' | 'helpRequests'>,
+  { calls, helpRequests, refusedCalls }: Omit<OpenLists, 'calls'> & { calls: BoardCall[] },
   filters: BoardFilters,
 ) {
   const departmentIds = getMemberDepartmentIds(session);
@@ -32,6 +33,7 @@ export function selectBoardContent(
     helpRequests: helpRequests.filter(({ departmentId }) =>
       departmentIds.some((id) => id === departmentId),
     ),
+    refusedCalls,
     departments: session.departments.filter(({ id }) => departmentIds.includes(id)),
   };
 }

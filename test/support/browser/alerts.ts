@@ -8,20 +8,20 @@ import { getPlayingSounds } from './sounds';
 
 type CallInput = OperationInput<'handleCallRequest', 'createCall'>;
 
-/** Calls as a new patient, so that the alerts are real. */
+/** Calls as a patient, by default a new one, so that the alerts are real. */
 export async function createPatientCall(
   server: BrowserServer,
   { roomCode }: { roomCode: string },
-  { type = 'regular', reasonKey = 'water' }: Partial<Pick<CallInput, 'type' | 'reasonKey'>> = {},
+  { type = 'regular', reasonKey = 'water', text = null, lang = 'en' }: Partial<CallInput> = {},
+  patient = createPatientCaller(),
 ) {
-  const patient = createPatientCaller();
   const { hospitalId, callId } = await server.sendRequest(patient, 'createCall', {
     roomCode,
     idempotencyKey: randomUUID(),
     type,
     reasonKey: type === 'regular' ? reasonKey : null,
-    text: null,
-    lang: 'en',
+    text,
+    lang,
   });
   return { patient, hospitalId, callId };
 }

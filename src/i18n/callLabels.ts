@@ -1,0 +1,43 @@
+import { uniq } from 'es-toolkit';
+import type { TFunction } from 'i18next';
+import { listReasons, type CallCard } from '../../domain/calls/callCards';
+import { isCallWaiting } from '../../domain/calls/status';
+import type { Call } from '../../domain/model/call';
+
+/** Every reason that `calls` have given. "Other" with words is named as a message. */
+export function listReasonLabels(t: TFunction, calls: Call[]): string[] {
+  const labels = calls
+    .flatMap(listReasons)
+    .map(({ reasonKey, text }) =>
+      reasonKey === null || (reasonKey === 'other' && text !== null)
+        ? t('myCalls.writtenReason')
+        : t(`call.reason.${reasonKey}`),
+    );
+  return uniq(labels);
+}
+
+/** The reasons of a regular call, otherwise the call's type. */
+export function getCallTitle(t: TFunction, { type, calls }: CallCard): string {
+  return (type === 'regular' && listReasonLabels(t, calls).join(' · ')) || t(`call.type.${type}`);
+}
+
+/** "Called again ×2", and who has said "Can't go" since the call was last accepted. */
+export function listCallNotes(t: TFunction, call: Call): string[] {
+  const { events, requestCount } = call;
+  const acceptanceIndex = events.map(({ kind }) => kind).lastIndexOf('accepted');
+  const declinerNames = events
+    .slice(acceptanceIndex + 1)
+    .filter(({ kind }) => kind === 'declined' || kind === 'hand_over_declined')
+    .map(({ staffName }) => staffName);
+  const notes: string[] = [];
+  if (requestCount > 1) notes.push(t('myCalls.calledAgain', { total: requestCount }));
+  if (isCallWaiting(call) && declinerNames.length > 0) {
+    notes.push(t('myCalls.cannotGo', { names: uniq(declinerNames).join(', ') }));
+  }
+  return notes;
+}
+
+/** Tells the phones at one bed apart, by the order in which they called. */
+export function getPhoneLabel(t: TFunction, { id, groupCallIds }: Call): string {
+  return t('callDetail.phone', { number: groupCallIds.indexOf(id) + 1 });
+}
