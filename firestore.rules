@@ -28,7 +28,8 @@ service cloud.firestore {
     // The comparison mirrors `isSignInRevoked` in domain/model/staff.ts.
     function hasValidSignIn(staff) {
       return staff.status == 'active'
-        && request.auth.token.get('signInVersion', 0) >= staff.get('signInVersion', 0);
+        && (request.auth.token.get('signInVersion', 0) >= staff.get('signInVersion', 0)
+          || request.auth.token.get('signInId', '') == staff.get('keptSignInId', null));
     }
 
     function isStaffOf(hospitalId) {
@@ -150,9 +151,10 @@ service cloud.firestore {
           || (isSharedPost() && resource.data.status == 'active'
             && resource.data.departmentIds.hasAny(getDepartmentIds()));
         allow update: if isCaller(staffId) && isStaff()
-          && changesOnly(['lang', 'alertWhenOffShift', 'noticesReadAt'])
+          && changesOnly(['lang', 'alertWhenOffShift', 'noticesReadAt', 'isPinPromptDismissed'])
           && request.resource.data.lang in ['en', 'es', 'fr', 'de', 'pt', 'it', 'ru', 'uk', 'tr', 'ar', 'hi', 'zh']
           && request.resource.data.alertWhenOffShift is bool
+          && request.resource.data.get('isPinPromptDismissed', false) is bool
           && (request.resource.data.noticesReadAt == resource.data.noticesReadAt || isServerTime('noticesReadAt'));
       }
 
@@ -202,15 +204,17 @@ service cloud.firestore {
             && isServerTime('statusChangedAt') && isServerTime(timeField);
         }
 
-        function canReadCall(call) {
-          return isPatientOf(call) || canMemberRead(call);
+        // Mirrors `canReadChat` in domain/chat/chatReaders.ts.
+        function canReadChat(call) {
+          return isPatientOf(call) || (canMemberRead(call)
+            && (!(call.status in ['resolved', 'cancelled']) || call.departmentId in getDepartmentIds()));
         }
 
-        function canReadParentCall() {
-          return canReadCall(get(/databases/$(database)/documents/hospitals/$(hospitalId)/calls/$(callId)).data);
+        function canReadParentChat() {
+          return canReadChat(get(/databases/$(database)/documents/hospitals/$(hospitalId)/calls/$(callId)).data);
         }
 
-        allow read: if canReadCall(resource.data);
+        allow read: if isPatientOf(resource.data) || canMemberRead(resource.data);
 
         // Only the server changes a group of calls. `urgentPending` mirrors `callSchema`.
         allow update: if isStaff() && resource.data.holderStaffId == request.auth.uid
@@ -221,11 +225,11 @@ service cloud.firestore {
             || isStatusChange(['accepted', 'coming', 'with_patient'], 'resolved', 'resolvedAt'));
 
         match /messages/{messageId} {
-          allow read: if canReadParentCall();
+          allow read: if canReadParentChat();
         }
 
         match /voiceFiles/{voiceFileId} {
-          allow get: if canReadParentCall();
+          allow get: if canReadParentChat();
         }
       }
     }

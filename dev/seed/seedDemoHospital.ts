@@ -32,6 +32,7 @@ const ADMIN_CALLER: Caller = {
   hospitalId: DEMO_HOSPITAL_ID,
   isSharedPost: false,
   signInVersion: 0,
+  signInId: null,
   ipAddress: '127.0.0.1',
 };
 
@@ -77,6 +78,7 @@ async function createStaff(dependencies: ServerDependencies): Promise<void> {
   const collections = getHospitalCollections(dependencies.database, DEMO_HOSPITAL_ID);
   const departments = await readQuery(collections.departments);
   const pin = await createCredential(DEMO_PIN);
+  const password = await createCredential(DEMO_PASSWORD);
   const customRole = await sendRequest(ADMIN_CALLER, 'createRole', {
     name: DEMO_CUSTOM_ROLE_NAME,
     receivesEmergency: true,
@@ -92,6 +94,8 @@ async function createStaff(dependencies: ServerDependencies): Promise<void> {
         .filter((department) => departmentNames.some((name) => name === department.name))
         .map(({ id }) => id),
     });
+    // The password of createStaff is temporary.
+    await getCredentialReference(collections, 'password', staffId).set(password);
     await getCredentialReference(collections, 'pin', staffId).set(pin);
     await collections.staff.doc(staffId).update({ lang, onShift: true, hasPin: true });
   }

@@ -38,6 +38,8 @@ export const hospitalSchema = v.object({
   sheetsPrintedAt: v.nullable(dateSchema),
   /** Set by the operator. A suspended hospital takes no call, sign-in or other operation. */
   isSuspended: v.optional(v.boolean(), false),
+  /** False from an administrator's leaving until another one creates a new code. */
+  hasRecoveryCode: v.optional(v.boolean(), true),
   dataFormatVersion: v.number(),
   createdAt: dateSchema,
 });

@@ -58,6 +58,7 @@ export const LOG_ACTIONS = {
     'pin_changed',
     'admin_recovered',
     'recovery_code_replaced',
+    'recovery_code_revoked',
   ],
   rooms: [
     'department_created',

@@ -20,22 +20,39 @@ export const staffSchema = v.object({
   /** Ids of this person's device documents. */
   pushTokens: v.array(v.string()),
   hasPin: v.boolean(),
+  isPinPromptDismissed: v.optional(v.boolean(), false),
   /** Incremented to revoke every sign-in so far. Older documents lack it. */
   signInVersion: v.optional(v.number(), 0),
+  /** The sign-in that changed the password, which the latest increment does not revoke. */
+  keptSignInId: v.optional(v.nullable(v.string()), null),
   noticesReadAt: v.nullable(dateSchema),
   createdAt: dateSchema,
 });
 export type Staff = v.InferOutput<typeof staffSchema>;
 export type StaffStatus = Staff['status'];
 
-/** A token carries the version at which it was issued as its `signInVersion` claim. */
-export function getSignInVersion({ signInVersion }: { signInVersion?: unknown }): number {
-  return typeof signInVersion === 'number' ? signInVersion : 0;
+/** The claims of a staff token that decide whether it is revoked. */
+export interface SignInClaims {
+  /** The staff document's version when the token was issued. */
+  signInVersion: number;
+  /** Random. Null in a token of data format 1. */
+  signInId: string | null;
+}
+
+export function parseSignInClaims({
+  signInVersion,
+  signInId,
+}: Record<string, unknown>): SignInClaims {
+  return {
+    signInVersion: typeof signInVersion === 'number' ? signInVersion : 0,
+    signInId: typeof signInId === 'string' ? signInId : null,
+  };
 }
 
 /** firestore.rules mirrors this in `hasValidSignIn`. */
-export function isSignInRevoked(staff: Staff, tokenSignInVersion: number): boolean {
-  return tokenSignInVersion < staff.signInVersion;
+export function isSignInRevoked(staff: Staff, { signInVersion, signInId }: SignInClaims): boolean {
+  const isKept = signInId !== null && signInId === staff.keptSignInId;
+  return signInVersion < staff.signInVersion && !isKept;
 }
 
 export const BUILT_IN_ROLES = [

@@ -19,6 +19,8 @@ export const RECOVERY_CODE_LENGTH = 20;
 const MAX_ROLES_PER_MEMBER = 20;
 const MAX_INVITE_USES = 500;
 const MAX_INVITE_DAYS = 90;
+const MAX_KEPT_POSTS = 1000;
+export const MAX_OPERATOR_KEY_LENGTH = 200;
 
 /** An idempotency key that must be unguessable and never stored: recovery codes derive from it. */
 const secretKeySchema = z.uuid();
@@ -56,18 +58,24 @@ const registrationSchema = newAccountSchema.extend({
   lang: languageSchema,
 });
 
+const signInSchema = z.strictObject({
+  hospitalCode: hospitalCodeSchema,
+  login: staffLoginSchema,
+  password: enteredPasswordSchema,
+});
+
 export const accountSchemas = {
   // Without sign-in. Only `signIn` returns a token.
-  signIn: z.strictObject({
-    hospitalCode: hospitalCodeSchema,
-    login: staffLoginSchema,
-    password: enteredPasswordSchema,
-  }),
+  signIn: signInSchema,
+  /** For a password that an administrator chose, which `signIn` refuses. */
+  replaceTemporaryPassword: signInSchema.extend({ newPassword: newPasswordSchema }),
+  getRegistrationPolicy: emptyInputSchema,
   createHospital: registrationSchema.extend({
     hospitalName: nameSchema,
     defaultLang: languageSchema,
     timeZone: timeZoneSchema,
     stationPhone: phoneSchema,
+    operatorKey: z.string().trim().max(MAX_OPERATOR_KEY_LENGTH, 'tooLong').default(''),
   }),
   getJoinOptions: z.strictObject({ hospitalCode: hospitalCodeSchema }),
   requestToJoin: registrationSchema.extend({
@@ -89,6 +97,8 @@ export const accountSchemas = {
   changePassword: z.strictObject({
     currentPassword: enteredPasswordSchema,
     newPassword: newPasswordSchema,
+    /** The caller's device, which stays registered. */
+    deviceToken: idSchema.nullable().default(null),
   }),
 };
 
@@ -105,6 +115,7 @@ export interface InviteSummary {
 
 export interface AccountResults {
   signIn: { customToken: string };
+  getRegistrationPolicy: { isOperatorKeyRequired: boolean };
   createHospital: { hospitalId: string; hospitalCode: string; recoveryCode: string };
   getJoinOptions: JoinOptions;
   getInvite: InviteSummary;
@@ -112,14 +123,20 @@ export interface AccountResults {
 }
 
 const staffIdSchema = z.strictObject({ staffId: idSchema });
+/** A deactivation or demotion revokes the shared posts that the person set up, except these. */
+const keptPostIdsSchema = z.array(idSchema).max(MAX_KEPT_POSTS).default([]);
 const roleSettingsSchema = z.strictObject({ name: nameSchema, receivesEmergency: z.boolean() });
 
 export const staffAdminSchemas = {
   createStaff: newAccountSchema.extend(assignmentSchema.shape),
-  updateStaff: assignmentSchema.extend({ staffId: idSchema, displayName: nameSchema }),
+  updateStaff: assignmentSchema.extend({
+    staffId: idSchema,
+    displayName: nameSchema,
+    keptPostIds: keptPostIdsSchema,
+  }),
   approveJoinRequest: assignmentSchema.extend({ staffId: idSchema }),
   rejectJoinRequest: staffIdSchema,
-  deactivateStaff: staffIdSchema,
+  deactivateStaff: staffIdSchema.extend({ keptPostIds: keptPostIdsSchema }),
   reactivateStaff: staffIdSchema,
   resetPassword: staffIdSchema.extend({ password: newPasswordSchema }),
   /** Ends the lockout of both the password and the PIN. */
@@ -157,6 +174,9 @@ export interface StaffAdminResults {
 export type AccountErrorCode =
   | 'wrong_details'
   | 'wrong_password'
+  | 'password_change_required'
+  | 'password_unchanged'
+  | 'operator_key_required'
   | 'account_locked'
   | 'account_disabled'
   | 'request_pending'

@@ -6,7 +6,7 @@ import {
   type FunctionsErrorCode,
 } from 'firebase-functions/https';
 import { RequestError, type ErrorCode } from '../../domain/errors';
-import { getSignInVersion } from '../../domain/model/staff';
+import { parseSignInClaims } from '../../domain/model/staff';
 import type { EndpointName } from '../../domain/requests/endpoints';
 import type { ServerDependencies } from './core/dependencies';
 import type { Caller } from './core/operations';
@@ -43,7 +43,7 @@ function getCaller({ auth, rawRequest }: CallableRequest): Caller {
     uid: auth?.uid ?? null,
     hospitalId: typeof hospitalId === 'string' ? hospitalId : null,
     isSharedPost: auth?.token.sharedPost === true,
-    signInVersion: getSignInVersion({ signInVersion: auth?.token.signInVersion }),
+    ...parseSignInClaims(auth?.token ?? {}),
     ipAddress: peerAddress ?? rawRequest.ip ?? 'unknown',
   };
 }

@@ -2,6 +2,7 @@ import path from 'node:path';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { parseRegistrationSettings } from './accounts/registrationSettings';
 import { createFirestorePushSender } from './alerts/firestorePushSender';
 import type { ServerDependencies } from './core/dependencies';
 import { createInstalledTranslator } from './translation/installedTranslator';
@@ -14,6 +15,7 @@ export function createProductionDependencies(): ServerDependencies {
     database,
     auth: getAuth(app),
     getCurrentTime: () => new Date(),
+    registration: parseRegistrationSettings(process.env),
     createPushSender: (hospitalId) => createFirestorePushSender(database, hospitalId),
     translator: createInstalledTranslator(path.join(__dirname, 'models')),
   };

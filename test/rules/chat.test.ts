@@ -1,6 +1,7 @@
 import {
   collection,
   doc,
+  getDoc,
   getDocs,
   limit,
   orderBy,
@@ -43,3 +44,24 @@ test.each([
     await listAllowedUsers((database) => updateDoc(doc(database, path), field, 'Forged')),
   ).toEqual([]);
 });
+
+describe.each(['messages', 'voiceFiles'])(
+  '%s of a call that alerted the whole hospital',
+  (name) => {
+    const DEPARTMENT_READERS = ['colleague', 'nurse', 'patient', 'post'];
+
+    test.each([
+      ['accepted', [...DEPARTMENT_READERS, 'otherDepartmentNurse'].sort()],
+      ['resolved', DEPARTMENT_READERS],
+      ['cancelled', DEPARTMENT_READERS],
+    ] as const)('at status %s are read by %j', async (status, expectedReaders) => {
+      const path = `${HOSPITAL_PATH}/calls/${status}`;
+      const alertedStaffIds = ['nurse', 'otherDepartmentNurse'];
+      await seedDocument(path, buildCall({ status, patientSessionId: 'patient', alertedStaffIds }));
+      const readers = await listAllowedUsers((database) =>
+        getDoc(doc(database, path, name, 'item')),
+      );
+      expect(readers.sort()).toEqual(expectedReaders);
+    });
+  },
+);

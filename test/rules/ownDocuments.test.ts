@@ -11,12 +11,14 @@ function listWriters(path: string, changes: object) {
 }
 
 describe('a staff document', () => {
-  test.each([{ lang: 'es' }, { alertWhenOffShift: false }, { noticesReadAt: serverTimestamp() }])(
-    'takes %j from its owner only',
-    async (changes) => {
-      expect(await listWriters('staff/nurse', changes)).toEqual(['nurse']);
-    },
-  );
+  test.each([
+    { lang: 'es' },
+    { alertWhenOffShift: false },
+    { isPinPromptDismissed: true },
+    { noticesReadAt: serverTimestamp() },
+  ])('takes %j from its owner only', async (changes) => {
+    expect(await listWriters('staff/nurse', changes)).toEqual(['nurse']);
+  });
 
   test.each(LANGUAGES)('takes the language %s', async (lang) => {
     expect(
@@ -33,6 +35,8 @@ describe('a staff document', () => {
     { departmentIds: ['department-2'] },
     { pushTokens: ['otherPhone'] },
     { signInVersion: 1 },
+    { keptSignInId: 'older' },
+    { isPinPromptDismissed: 'yes' },
     { onShift: false },
     { displayName: 'Someone else' },
     { lang: 'xx' },

@@ -23,7 +23,7 @@ const CLAIMS = {
   demotedAdmin: buildStaffClaims('hospital-1', true),
   deactivated: buildStaffClaims('hospital-1', true),
   revokedAdmin: { ...buildStaffClaims('hospital-1', true), signInVersion: 1 },
-  revokedNurse: buildStaffClaims(),
+  revokedNurse: { ...buildStaffClaims(), signInId: 'older' },
   applicant: buildStaffClaims(),
   otherHospitalAdmin: buildStaffClaims('hospital-2', true),
   post: postClaims,

@@ -139,13 +139,13 @@ describe('passwords', () => {
     );
   });
 
-  test('a reset lets a locked-out person sign in', async () => {
+  test('a reset ends a lockout', async () => {
     const admin = await hospital.addAdmin();
     await guessPasswords(MAX_FAILED_ATTEMPTS);
     await server.sendRequest(admin.caller, 'resetPassword', {
       staffId: nurse.id,
       password: newPassword,
     });
-    expect(await getOutcome(signIn({ password: newPassword }))).toBe('ok');
+    expect(await getOutcome(signIn({ password: newPassword }))).toBe('password_change_required');
   });
 });

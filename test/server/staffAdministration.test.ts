@@ -53,10 +53,12 @@ describe('accounts', () => {
     return server.sendRequest(admin.caller, 'createStaff', { ...input, ...overrides });
   }
 
-  test('a created account can sign in', async () => {
+  test('a created account must choose its own password', async () => {
     await createStaff();
     const input = { ...details, hospitalCode: hospital.document.code };
-    expect(await getOutcome(server.sendRequest(SIGNED_OUT_CALLER, 'signIn', input))).toBe('ok');
+    expect(await getOutcome(server.sendRequest(SIGNED_OUT_CALLER, 'signIn', input))).toBe(
+      'password_change_required',
+    );
   });
 
   test('a login is unique whatever its letter case', async () => {

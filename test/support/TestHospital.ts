@@ -35,7 +35,7 @@ import { createSharedPostCaller, createStaffCaller } from './callers';
 import * as documents from './documents';
 
 /** Hashing takes 200 ms, so staff with the same secret share one hash. */
-const getCredential = memoize(createCredential);
+const getCredential = memoize((secret: string) => createCredential(secret));
 
 const createId = (prefix: string) => `${prefix}-${generateCode(8).toLowerCase()}`;
 

@@ -6,6 +6,7 @@ export const SIGNED_OUT_CALLER: Caller = {
   hospitalId: null,
   isSharedPost: false,
   signInVersion: 0,
+  signInId: null,
   ipAddress: '192.0.2.1',
 };
 

@@ -59,6 +59,8 @@ export async function createSampleHospital(server: TestServer) {
     createPatientToken: ['public', { roomCode }],
     getServerTime: ['public', {}],
     signIn: ['public', { hospitalCode, login, password: TEST_PASSWORD }],
+    replaceTemporaryPassword: ['public', { hospitalCode, login, password: TEST_PASSWORD, newPassword: OTHER_TEST_PASSWORD }],
+    getRegistrationPolicy: ['public', {}],
     createHospital: ['public', { ...registration, ...settings, hospitalName: 'Hillside' }],
     getJoinOptions: ['public', { hospitalCode }],
     requestToJoin: ['public', { ...registration, hospitalCode, departmentIds }],

@@ -5,7 +5,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { FakePushSender } from '../../dev/fakes/FakePushSender';
 import type { Hospital } from '../../domain/model/hospital';
 import { createFirestorePushSender } from '../../functions/src/alerts/firestorePushSender';
-import type { ServerDependencies } from '../../functions/src/core/dependencies';
+import { OPEN_REGISTRATION, type ServerDependencies } from '../../functions/src/core/dependencies';
 import { createRequestSender } from '../../dev/operations';
 import { TestClock } from './TestClock';
 import { TestHospital } from './TestHospital';
@@ -25,6 +25,7 @@ export function createTestServer(overrides: Partial<ServerDependencies> = {}) {
     database: getFirestore(app),
     auth: getAuth(app),
     getCurrentTime: clock.getCurrentTime,
+    registration: OPEN_REGISTRATION,
     createPushSender: () => pushSender,
     translator: { translate: () => Promise.reject(new Error('This server has no translator')) },
     ...overrides,

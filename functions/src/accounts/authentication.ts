@@ -1,13 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import type { z } from 'zod';
 import { RequestError, type ErrorCode } from '../../../domain/errors';
 import type { Staff, StaffStatus } from '../../../domain/model/staff';
 import type { accountSchemas } from '../../../domain/requests/accounts';
-import { logAccountAction } from '../core/activityLog';
-import { requireStaff } from '../core/authorization';
-import { getHospitalCollections, readRequiredDocument } from '../core/collections';
-import { createCredential, getCredentialReference, verifyCredential } from '../core/credentials';
+import { getHospitalCollections, readDocument, requireDocument } from '../core/collections';
+import { getCredentialReference, verifyCredential } from '../core/credentials';
 import type { RequestContext } from '../core/operations';
-import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { enforceRateLimit, RATE_LIMITS, runWithFailureLimit } from '../core/rateLimit';
 import { findHospitalByCode, getAddressKey } from './hospitalLookup';
 import { getStaffId } from './initialDocuments';
@@ -20,13 +18,13 @@ const STATUS_ERROR_CODES: Record<Exclude<StaffStatus, 'active'>, ErrorCode> = {
 
 const SIGN_IN_ERROR_CODES = { locked: 'account_locked', invalid: 'wrong_details' } as const;
 
-/** Resolves to the active staff member. Any other status is revealed only to the right password. */
-export function authenticateStaff(
+/** Resolves for an active staff member. Any other status is revealed only to the right password. */
+export function verifyPassword(
   context: RequestContext,
   hospitalId: string,
   login: string,
   password: string,
-): Promise<Staff> {
+): Promise<{ staff: Staff; isTemporary: boolean }> {
   const collections = getHospitalCollections(context.database, hospitalId);
   const staffId = getStaffId(hospitalId, login);
   const addressKey = getAddressKey(context, hospitalId);
@@ -38,13 +36,33 @@ export function authenticateStaff(
     'wrong_details',
     async () => {
       await enforceRateLimit(context, RATE_LIMITS.signIn, getAddressKey(context, staffId));
+      // Read first, so that a password that is replaced during the hashing gets a revoked version.
+      const reference = collections.staff.doc(staffId);
+      const storedStaff = await readDocument(reference);
       const credential = getCredentialReference(collections, 'password', staffId);
-      await verifyCredential(context, credential, password, SIGN_IN_ERROR_CODES);
-      const staff = await readRequiredDocument(collections.staff.doc(staffId));
-      if (staff.status === 'active') return staff;
+      const { isTemporary } = await verifyCredential(
+        context,
+        credential,
+        password,
+        SIGN_IN_ERROR_CODES,
+      );
+      const staff = requireDocument(storedStaff, reference);
+      if (staff.status === 'active') return { staff, isTemporary };
       throw new RequestError(STATUS_ERROR_CODES[staff.status], `Account status is ${staff.status}`);
     },
   );
+}
+
+/** Refuses a password that an administrator chose, since that does not identify the person. */
+export async function authenticateStaff(
+  context: RequestContext,
+  hospitalId: string,
+  login: string,
+  password: string,
+): Promise<Staff> {
+  const { staff, isTemporary } = await verifyPassword(context, hospitalId, login, password);
+  if (!isTemporary) return staff;
+  throw new RequestError('password_change_required', `The password of ${staff.id} is temporary`);
 }
 
 export async function signIn(
@@ -58,24 +76,7 @@ export async function signIn(
     staffId: staff.id,
     isAdmin: staff.isAdmin,
     signInVersion: staff.signInVersion,
+    signInId: randomUUID(),
   });
   return { customToken };
-}
-
-export async function changePassword(
-  requestContext: RequestContext,
-  { currentPassword, newPassword }: z.output<typeof accountSchemas.changePassword>,
-): Promise<void> {
-  const context = await requireStaff(requestContext);
-  const { collections, staff } = context;
-  const reference = getCredentialReference(collections, 'password', staff.id);
-  await verifyCredential(context, reference, currentPassword, {
-    locked: 'account_locked',
-    invalid: 'wrong_password',
-  });
-  const credential = await createCredential(newPassword);
-  await runOptimisticTransaction(context.database, (transaction) => {
-    transaction.set(reference, credential);
-    logAccountAction(transaction, context, 'password_changed', staff);
-  });
 }

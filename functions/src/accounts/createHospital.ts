@@ -11,6 +11,7 @@ import { generateCode } from '../core/randomCodes';
 import { enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
 import { addHospital, addStaff, buildHospital, buildStaff } from './initialDocuments';
 import { deriveRecoveryCode } from './recovery';
+import { requireRegistrationAccess } from './registration';
 
 /** The hospital id is derived from `idempotencyKey`, so a retry finds the first attempt's result. */
 export async function createHospital(
@@ -38,6 +39,7 @@ export async function createHospital(
   const hospitalCode = await runOptimisticTransaction(context.database, async (transaction) => {
     const existingHospital = await transaction.get(collections.hospital);
     if (existingHospital !== undefined) return existingHospital.code;
+    await requireRegistrationAccess(transaction, context, input.operatorKey);
     const code = generateCode(HOSPITAL_CODE_LENGTH);
     const hospital = buildHospital({ ...settings, id: hospitalId, code, createdAt });
     const admin = buildStaff({

@@ -12,13 +12,17 @@ import { deriveId } from '../core/derivedIds';
 import type { OptimisticTransaction } from '../core/optimisticTransaction';
 
 export function buildHospital(
-  fields: Omit<Hospital, 'alertSettings' | 'dataFormatVersion' | 'sheetsPrintedAt' | 'isSuspended'>,
+  fields: Omit<
+    Hospital,
+    'alertSettings' | 'dataFormatVersion' | 'sheetsPrintedAt' | 'hasRecoveryCode' | 'isSuspended'
+  >,
 ): Hospital {
   return {
     ...fields,
     alertSettings: DEFAULT_ALERT_SETTINGS,
     dataFormatVersion: DATA_FORMAT_VERSION,
     sheetsPrintedAt: null,
+    hasRecoveryCode: true,
     isSuspended: false,
   };
 }
@@ -71,7 +75,9 @@ export function buildStaff(fields: NewStaff): Staff {
     alertWhenOffShift: true,
     pushTokens: [],
     hasPin: false,
+    isPinPromptDismissed: false,
     signInVersion: 0,
+    keptSignInId: null,
     noticesReadAt: null,
   };
 }

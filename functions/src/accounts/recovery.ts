@@ -10,6 +10,7 @@ import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
 import { queryActiveAdmins } from '../staff/administrators';
 import { findHospitalByCode, getAddressKey } from './hospitalLookup';
+import { completeSignInRevocation, writeSignInRevocation } from './signIns';
 
 /** Only a hash of the code is stored, so a retry can return the same code only by deriving it. */
 export function deriveRecoveryCode(idempotencyKey: string): string {
@@ -28,7 +29,7 @@ export async function recoverAdmin(
   const reference = getCredentialReference(collections, 'recovery', hospitalId);
   const nextCode = deriveRecoveryCode(input.idempotencyKey);
 
-  await runOptimisticTransaction(context.database, async (transaction) => {
+  const admin = await runOptimisticTransaction(context.database, async (transaction) => {
     const storedCredential = await transaction.get(reference);
     const isFirstAttempt = await matchesCredential(storedCredential, input.recoveryCode);
     // After a lost response, the stored code is already the one that this request derives.
@@ -48,7 +49,10 @@ export async function recoverAdmin(
     ]);
     transaction.set(getCredentialReference(collections, 'password', staff.id), passwordCredential);
     transaction.set(reference, recoveryCredential);
+    await writeSignInRevocation(transaction, collections, staff);
     logAccountAction(transaction, { ...context, collections, staff }, 'admin_recovered', staff);
+    return staff;
   });
+  await completeSignInRevocation(context, { hospitalId, staffId: admin.id, actor: admin });
   return { recoveryCode: nextCode };
 }

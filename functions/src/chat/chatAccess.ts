@@ -1,4 +1,5 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
+import { canReadChat } from '../../../domain/chat/chatReaders';
 import { RequestError } from '../../../domain/errors';
 import type { Call } from '../../../domain/model/call';
 import type { Staff } from '../../../domain/model/staff';
@@ -45,6 +46,11 @@ export async function requireChatAccess(
   const member = await requireHospitalMember(context);
   const call = await readRequiredDocument(callReference);
   requireAccess(member, call);
+  const departmentIds =
+    member.sharedPost?.grantedDepartmentIds ?? member.staff?.departmentIds ?? [];
+  if (!canReadChat(call, departmentIds)) {
+    throw new RequestError('call_closed', `Call ${callId} of another department is closed`);
+  }
   const participantId = member.staff === null ? member.sharedPost.id : member.staff.id;
   return { call, callReference, participantId, staff: member.staff };
 }

@@ -62,7 +62,7 @@ export async function requireMember(context: RequestContext): Promise<MemberCont
 
   if (!isSharedPost) {
     const staff = await requireActiveStaff(collections, uid);
-    if (isSignInRevoked(staff, signInVersion)) {
+    if (isSignInRevoked(staff, context.caller)) {
       throw new RequestError('forbidden', `Sign-in version ${signInVersion} of ${uid} was revoked`);
     }
     return { ...hospitalContext, staff, sharedPost: null, departmentIds: staff.departmentIds };

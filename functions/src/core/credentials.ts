@@ -26,6 +26,8 @@ const credentialSchema = v.object({
   salt: v.string(),
   hash: v.string(),
   parameters: scryptParametersSchema,
+  /** A password that an administrator chose. It serves only to choose another. */
+  isTemporary: v.optional(v.boolean(), false),
   failedAttemptCount: v.number(),
   lockedUntil: v.nullable(dateSchema),
 });
@@ -56,10 +58,19 @@ function deriveHash(secret: string, salt: string, parameters: ScryptParameters):
   return scryptAsync(secret.normalize('NFKC'), salt, HASH_BYTE_COUNT, parameters);
 }
 
-export async function createCredential(secret: string): Promise<Credential> {
+export async function createCredential(
+  secret: string,
+  { isTemporary = false } = {},
+): Promise<Credential> {
   const salt = randomBytes(SALT_BYTE_COUNT).toString('base64');
   const hash = await deriveHash(secret, salt, SCRYPT_PARAMETERS);
-  return { salt, hash: hash.toString('base64'), parameters: SCRYPT_PARAMETERS, ...UNLOCKED_FIELDS };
+  return {
+    salt,
+    hash: hash.toString('base64'),
+    parameters: SCRYPT_PARAMETERS,
+    isTemporary,
+    ...UNLOCKED_FIELDS,
+  };
 }
 
 /** Compares without a lockout. A secret that a person chose needs `verifyCredential`. */
@@ -102,12 +113,13 @@ export async function verifyCredential(
   reference: DocumentReference<Credential>,
   secret: string,
   errorCodes: { locked: ErrorCode; invalid: ErrorCode },
-): Promise<void> {
+): Promise<Credential> {
   const credential = await recordAttempt(dependencies, reference);
   if (credential === 'locked')
     throw new RequestError(errorCodes.locked, 'The credential is locked');
-  if (!(await matchesCredential(credential, secret))) {
+  if (!(await matchesCredential(credential, secret)) || credential === undefined) {
     throw new RequestError(errorCodes.invalid, 'The secret does not match');
   }
   await reference.update(UNLOCKED_FIELDS);
+  return credential;
 }

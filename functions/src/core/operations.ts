@@ -1,17 +1,17 @@
 import { mapValues } from 'es-toolkit';
 import type { z } from 'zod';
 import { RequestError } from '../../../domain/errors';
+import type { SignInClaims } from '../../../domain/model/staff';
 import type { ResultOf } from '../../../domain/requests/endpoints';
 import type { SharedPostActor } from '../../../domain/requests/envelope';
 import type { ServerDependencies } from './dependencies';
 
-export interface Caller {
+export interface Caller extends SignInClaims {
   /** Null without sign-in. */
   uid: string | null;
   /** The token's claim. Patients have none. */
   hospitalId: string | null;
   isSharedPost: boolean;
-  signInVersion: number;
   ipAddress: string;
 }
 

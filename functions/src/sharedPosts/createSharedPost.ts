@@ -3,20 +3,24 @@ import type { DevicePlatform } from '../../../domain/model/device';
 import type { SharedPostResults, SharedPostSettings } from '../../../domain/requests/sharedPosts';
 import { listChanges, logAction } from '../core/activityLog';
 import { requireStaff } from '../core/authorization';
+import { runConfigurationTransaction } from '../core/configurationTransaction';
 import type { RequestContext } from '../core/operations';
-import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { writePostGrant } from './postDocuments';
+
+async function requirePostCreator(requestContext: RequestContext, departmentIds: string[]) {
+  const context = await requireStaff(requestContext);
+  const { staff } = context;
+  if (staff.isAdmin || departmentIds.every((id) => staff.departmentIds.includes(id)))
+    return context;
+  throw new RequestError('forbidden', `departmentIds exceeds the departments of ${staff.id}`);
+}
 
 export async function createSharedPost(
   requestContext: RequestContext,
   { name, departmentIds, platform }: SharedPostSettings & { platform: DevicePlatform },
 ): Promise<SharedPostResults['createSharedPost']> {
-  const context = await requireStaff(requestContext);
+  const context = await requirePostCreator(requestContext, departmentIds);
   const { staff, hospitalId, collections } = context;
-  if (!staff.isAdmin && !departmentIds.every((id) => staff.departmentIds.includes(id))) {
-    throw new RequestError('forbidden', `departmentIds exceeds the departments of ${staff.id}`);
-  }
-
   const reference = collections.devices.doc();
   // Signed first, so that a signing failure leaves no device that nobody can use.
   const customToken = await context.auth.createCustomToken(reference.id, {
@@ -24,7 +28,9 @@ export async function createSharedPost(
     sharedPost: true,
   });
 
-  await runOptimisticTransaction(context.database, async (transaction) => {
+  await runConfigurationTransaction(context, async (transaction) => {
+    // `revokeDelegatedAccess` does not see a post that is created after it.
+    await requirePostCreator(context, departmentIds);
     const departments = await Promise.all(
       departmentIds.map((id) => transaction.getRequired(collections.departments.doc(id))),
     );

@@ -1,12 +1,12 @@
 import { RequestError } from '../../../domain/errors';
 import { authenticateStaff } from '../accounts/authentication';
+import { endSignIns } from '../accounts/signIns';
 import { logAccountAction } from '../core/activityLog';
 import { requireAdmin, requireMember, type StaffContext } from '../core/authorization';
 import { readRequiredDocument } from '../core/collections';
 import type { RequestContext } from '../core/operations';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { revokeRefreshTokens } from '../core/refreshTokens';
-import { changeShift } from '../shifts/changeShift';
 import { removeSharedPost } from './postDocuments';
 
 async function deleteSharedPost(context: StaffContext, deviceId: string): Promise<void> {
@@ -18,22 +18,11 @@ async function deleteSharedPost(context: StaffContext, deviceId: string): Promis
 }
 
 /** Firebase Auth revokes a person's sign-ins only all together, so all their devices are deleted. */
-async function revokePersonalDevices(context: StaffContext, staffId: string): Promise<void> {
-  const { collections, hospitalId, staff: actor } = context;
-  const ownerReference = collections.staff.doc(staffId);
-  // First, so that a device that sees its document disappear already finds its sign-in revoked.
-  await revokeRefreshTokens(context, staffId);
-  await runOptimisticTransaction(context.database, async (transaction) => {
-    const owner = await transaction.getRequired(ownerReference);
-    const devices = await collections.devices.where('staffId', '==', staffId).get();
-    for (const { ref } of devices.docs) transaction.delete(ref);
-    transaction.update(ownerReference, {
-      pushTokens: [],
-      signInVersion: owner.signInVersion + 1,
-    });
-    logAccountAction(transaction, context, 'device_revoked', owner);
-  });
-  await changeShift(context, { hospitalId, staffId, onShift: false, actor });
+function revokePersonalDevices(context: StaffContext, staffId: string): Promise<void> {
+  const revocation = { hospitalId: context.hospitalId, staffId, actor: context.staff };
+  return endSignIns(context, revocation, (transaction, owner) =>
+    logAccountAction(transaction, context, 'device_revoked', owner),
+  );
 }
 
 export async function revokeDevice(

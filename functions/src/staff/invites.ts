@@ -3,9 +3,13 @@ import type { z } from 'zod';
 import { inviteSchema, INVITE_TOKEN_LENGTH, type Invite } from '../../../domain/model/invite';
 import type { staffAdminSchemas } from '../../../domain/requests/accounts';
 import { listChanges, logAction } from '../core/activityLog';
-import type { StaffContext } from '../core/authorization';
+import { requireAdmin, type StaffContext } from '../core/authorization';
 import { getCollection, type HospitalCollections } from '../core/collections';
-import { runOptimisticTransaction } from '../core/optimisticTransaction';
+import { runConfigurationTransaction } from '../core/configurationTransaction';
+import {
+  runOptimisticTransaction,
+  type OptimisticTransaction,
+} from '../core/optimisticTransaction';
 import { generateCode } from '../core/randomCodes';
 import { describeAssignment, readAssignment, readRequiredAssignment } from './assignments';
 
@@ -36,7 +40,9 @@ export async function createInvite(
     createdByStaffId: context.staff.id,
     createdAt,
   };
-  await runOptimisticTransaction(context.database, (transaction) => {
+  await runConfigurationTransaction(context, async (transaction) => {
+    // `revokeDelegatedAccess` does not see an invite that is created after it.
+    await requireAdmin(context);
     transaction.create(reference, invite);
     logAction(transaction, context, {
       action: 'invite_created',
@@ -48,24 +54,31 @@ export async function createInvite(
   return { inviteId: invite.id, token: invite.token };
 }
 
+export async function removeInvite(
+  transaction: OptimisticTransaction,
+  context: StaffContext,
+  invite: Invite,
+): Promise<void> {
+  const { collections } = context;
+  const assignment = await readAssignment(collections, { ...invite, roleIds: [invite.roleId] });
+  transaction.delete(getInviteCollection(collections).doc(invite.id));
+  logAction(transaction, context, {
+    action: 'invite_revoked',
+    targetId: invite.id,
+    targetLabel: null,
+    changes: listChanges(
+      { ...describeAssignment(assignment), usesLeft: invite.usesLeft },
+      { roleIds: null, departmentIds: null, usesLeft: null },
+    ),
+  });
+}
+
 export function revokeInvite(
   context: StaffContext,
   { inviteId }: z.output<typeof staffAdminSchemas.revokeInvite>,
 ): Promise<void> {
-  const { collections } = context;
-  const reference = getInviteCollection(collections).doc(inviteId);
-  return runOptimisticTransaction(context.database, async (transaction) => {
-    const invite = await transaction.getRequired(reference);
-    const assignment = await readAssignment(collections, { ...invite, roleIds: [invite.roleId] });
-    transaction.delete(reference);
-    logAction(transaction, context, {
-      action: 'invite_revoked',
-      targetId: inviteId,
-      targetLabel: null,
-      changes: listChanges(
-        { ...describeAssignment(assignment), usesLeft: invite.usesLeft },
-        { roleIds: null, departmentIds: null, usesLeft: null },
-      ),
-    });
-  });
+  const reference = getInviteCollection(context.collections).doc(inviteId);
+  return runOptimisticTransaction(context.database, async (transaction) =>
+    removeInvite(transaction, context, await transaction.getRequired(reference)),
+  );
 }

@@ -10,10 +10,13 @@ import { readPersonalDevices } from '../calls/staffDirectory';
 import { listChanges, logAccountAction } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
 import { readRequiredDocument } from '../core/collections';
+import { runConfigurationTransaction } from '../core/configurationTransaction';
 import { createCredential } from '../core/credentials';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
+import { revokeRefreshTokens } from '../core/refreshTokens';
 import { requireAnotherAdmin } from './administrators';
 import { describeAssignment, readAssignment, readRequiredAssignment } from './assignments';
+import { revokeDelegatedAccess } from './delegatedAccess';
 
 export async function createStaff(
   context: StaffContext,
@@ -23,7 +26,7 @@ export async function createStaff(
   const [hospital, assignment, credential] = await Promise.all([
     readRequiredDocument(collections.hospital),
     readRequiredAssignment(collections, fields),
-    createCredential(password),
+    createCredential(password, { isTemporary: true }),
   ]);
   const staff = buildStaff({
     ...fields,
@@ -43,34 +46,46 @@ export async function createStaff(
 
 export async function updateStaff(
   context: StaffContext,
-  { staffId, ...fields }: z.output<typeof staffAdminSchemas.updateStaff>,
+  { staffId, keptPostIds, ...fields }: z.output<typeof staffAdminSchemas.updateStaff>,
 ): Promise<void> {
   const { collections } = context;
   const reference = collections.staff.doc(staffId);
   const assignment = await readRequiredAssignment(collections, fields);
   const isAdmin = fields.roleIds.some(isAdminRole);
 
-  const pendingSends = await runOptimisticTransaction(context.database, async (transaction) => {
-    const staff = await transaction.getRequired(reference);
-    if (staff.status === 'pending' || staff.status === 'rejected') {
-      throw new RequestError('conflict', `Staff member ${staffId} has status ${staff.status}`);
-    }
-    if (staff.isAdmin && !isAdmin) await requireAnotherAdmin(transaction, collections, staffId);
+  const { pendingSends, removedPostIds } = await runConfigurationTransaction(
+    context,
+    async (transaction) => {
+      const staff = await transaction.getRequired(reference);
+      if (staff.status === 'pending' || staff.status === 'rejected') {
+        throw new RequestError('conflict', `Staff member ${staffId} has status ${staff.status}`);
+      }
+      // The deactivation of an administrator has already revoked what they delegated.
+      const isDemotion = staff.isAdmin && !isAdmin && staff.status === 'active';
+      if (isDemotion) await requireAnotherAdmin(transaction, collections, staffId);
 
-    const previousAssignment = await readAssignment(collections, staff);
-    const changes = listChanges(
-      { displayName: staff.displayName, ...describeAssignment(previousAssignment) },
-      { displayName: fields.displayName, ...describeAssignment(assignment) },
-    );
-    transaction.update(reference, { ...fields, isAdmin });
-    for (const { id } of await readPersonalDevices(collections, [staff])) {
-      transaction.update(collections.devices.doc(id), {
-        ownerDepartmentIds: fields.departmentIds,
-      });
-    }
-    if (changes.length > 0) logAccountAction(transaction, context, 'staff_updated', staff, changes);
-    const removedDepartmentIds = difference(staff.departmentIds, fields.departmentIds);
-    return releaseHeldCalls(transaction, context, staff, removedDepartmentIds);
-  });
+      const previousAssignment = await readAssignment(collections, staff);
+      const changes = listChanges(
+        { displayName: staff.displayName, ...describeAssignment(previousAssignment) },
+        { displayName: fields.displayName, ...describeAssignment(assignment) },
+      );
+      transaction.update(reference, { ...fields, isAdmin });
+      for (const { id } of await readPersonalDevices(collections, [staff])) {
+        transaction.update(collections.devices.doc(id), {
+          ownerDepartmentIds: fields.departmentIds,
+        });
+      }
+      if (changes.length > 0)
+        logAccountAction(transaction, context, 'staff_updated', staff, changes);
+      const removedDepartmentIds = difference(staff.departmentIds, fields.departmentIds);
+      return {
+        pendingSends: await releaseHeldCalls(transaction, context, staff, removedDepartmentIds),
+        removedPostIds: isDemotion
+          ? await revokeDelegatedAccess(transaction, context, staff, keptPostIds)
+          : [],
+      };
+    },
+  );
   await deliverAlerts(context, pendingSends);
+  await Promise.all(removedPostIds.map((id) => revokeRefreshTokens(context, id)));
 }

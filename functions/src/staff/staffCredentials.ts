@@ -1,9 +1,11 @@
 import { uniq } from 'es-toolkit';
 import type { z } from 'zod';
 import { RECOVERY_CODE_LENGTH, type staffAdminSchemas } from '../../../domain/requests/accounts';
+import { endSignIns } from '../accounts/signIns';
 import { logAccountAction, logAction } from '../core/activityLog';
-import type { StaffContext } from '../core/authorization';
+import { requireAdmin, type StaffContext } from '../core/authorization';
 import { readRequiredDocument } from '../core/collections';
+import { runConfigurationTransaction } from '../core/configurationTransaction';
 import {
   createCredential,
   getCredentialCollection,
@@ -14,15 +16,13 @@ import {
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { generateCode } from '../core/randomCodes';
 
-/** Signed-in devices stay signed in, so that a reset never silences a phone during a shift. */
 export async function resetPassword(
   context: StaffContext,
   { staffId, password }: z.output<typeof staffAdminSchemas.resetPassword>,
 ): Promise<void> {
-  const { collections } = context;
-  const staff = await readRequiredDocument(collections.staff.doc(staffId));
-  const credential = await createCredential(password);
-  await runOptimisticTransaction(context.database, (transaction) => {
+  const { collections, hospitalId, staff: actor } = context;
+  const credential = await createCredential(password, { isTemporary: true });
+  await endSignIns(context, { hospitalId, staffId, actor }, (transaction, staff) => {
     transaction.set(getCredentialReference(collections, 'password', staffId), credential);
     logAccountAction(transaction, context, 'password_reset', staff);
   });
@@ -55,8 +55,13 @@ export async function replaceRecoveryCode(context: StaffContext) {
   const { collections, hospitalId } = context;
   const recoveryCode = generateCode(RECOVERY_CODE_LENGTH);
   const credential = await createCredential(recoveryCode);
-  await runOptimisticTransaction(context.database, (transaction) => {
-    transaction.set(getCredentialReference(collections, 'recovery', hospitalId), credential);
+  const reference = getCredentialReference(collections, 'recovery', hospitalId);
+  await runConfigurationTransaction(context, async (transaction) => {
+    // A recovery or a demotion during the hashing has revoked the caller, and must not be undone.
+    await transaction.get(reference);
+    await requireAdmin(context);
+    transaction.set(reference, credential);
+    transaction.update(collections.hospital, { hasRecoveryCode: true });
     logAction(transaction, context, {
       action: 'recovery_code_replaced',
       targetId: hospitalId,

@@ -2,14 +2,17 @@ import type { z } from 'zod';
 import { RequestError } from '../../../domain/errors';
 import { isAdminRole, type Staff, type StaffStatus } from '../../../domain/model/staff';
 import type { staffAdminSchemas } from '../../../domain/requests/accounts';
+import { writeSignInRevocation } from '../accounts/signIns';
 import { deliverAlerts } from '../alerts/outbox';
 import { releaseHeldCalls } from '../calls/releaseHeldCalls';
 import { listChanges, logAccountAction } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
+import { runConfigurationTransaction } from '../core/configurationTransaction';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { revokeRefreshTokens } from '../core/refreshTokens';
 import { requireAnotherAdmin } from './administrators';
 import { describeAssignment, readAssignment, readRequiredAssignment } from './assignments';
+import { revokeDelegatedAccess } from './delegatedAccess';
 
 interface StaffIdInput {
   staffId: string;
@@ -57,26 +60,34 @@ export function rejectJoinRequest(context: StaffContext, { staffId }: StaffIdInp
 
 export async function deactivateStaff(
   context: StaffContext,
-  { staffId }: StaffIdInput,
+  { staffId, keptPostIds }: z.output<typeof staffAdminSchemas.deactivateStaff>,
 ): Promise<void> {
   const { collections } = context;
-  const reference = collections.staff.doc(staffId);
-
-  const pendingSends = await runOptimisticTransaction(context.database, async (transaction) => {
-    const staff = await transaction.getRequired(reference);
-    if (staff.status === 'disabled') return [];
-    requireStatus(staff, 'active');
-    if (staff.isAdmin) await requireAnotherAdmin(transaction, collections, staffId);
-    const update = { status: 'disabled', onShift: false } as const;
-    // Otherwise a reactivation would restore the sign-in of a lost phone.
-    const signInVersion = staff.signInVersion + 1;
-    transaction.update(reference, { ...update, pushTokens: [], signInVersion });
-    for (const token of staff.pushTokens) transaction.delete(collections.devices.doc(token));
-    logAccountAction(transaction, context, 'staff_deactivated', staff, listChanges(staff, update));
-    return releaseHeldCalls(transaction, context, staff);
-  });
+  const { pendingSends, removedPostIds } = await runConfigurationTransaction(
+    context,
+    async (transaction) => {
+      const staff = await transaction.getRequired(collections.staff.doc(staffId));
+      if (staff.status === 'disabled') return { pendingSends: [], removedPostIds: [] };
+      requireStatus(staff, 'active');
+      if (staff.isAdmin) await requireAnotherAdmin(transaction, collections, staffId);
+      const changes = { status: 'disabled', onShift: false } as const;
+      // Otherwise a reactivation would restore the sign-in of a lost phone.
+      await writeSignInRevocation(transaction, collections, staff, { changes });
+      logAccountAction(
+        transaction,
+        context,
+        'staff_deactivated',
+        staff,
+        listChanges(staff, changes),
+      );
+      return {
+        pendingSends: await releaseHeldCalls(transaction, context, staff),
+        removedPostIds: await revokeDelegatedAccess(transaction, context, staff, keptPostIds),
+      };
+    },
+  );
   await deliverAlerts(context, pendingSends);
-  await revokeRefreshTokens(context, staffId);
+  await Promise.all([staffId, ...removedPostIds].map((uid) => revokeRefreshTokens(context, uid)));
 }
 
 export function reactivateStaff(context: StaffContext, { staffId }: StaffIdInput): Promise<void> {

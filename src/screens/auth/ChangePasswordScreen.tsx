@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { accountSchemas } from '../../../domain/requests/accounts';
 import { NEXT_INPUT_PROPS } from '../../components/auth/inputProps';
 import { SubmitSection } from '../../components/auth/SubmitSection';
+import { Banner } from '../../components/common/Banner';
 import { Card } from '../../components/common/Card';
 import { FormTextField } from '../../components/common/FormTextField';
 import { IconCircle } from '../../components/common/IconCircle';
@@ -13,12 +14,14 @@ import { useGoBack } from '../../hooks/navigation/useAppNavigation';
 import { changePassword } from '../../services/accounts/accounts';
 import { createThemedStyles } from '../../theme';
 
+const passwordsSchema = accountSchemas.changePassword.omit({ deviceToken: true });
+
 export function ChangePasswordScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
   const goBack = useGoBack();
   const form = useRequestForm({
-    schema: accountSchemas.changePassword,
+    schema: passwordsSchema,
     defaultValues: { currentPassword: '', newPassword: '' },
     errorFields: { wrong_password: 'currentPassword' },
     onSubmit: async (input) => {
@@ -56,6 +59,7 @@ export function ChangePasswordScreen() {
           onSubmitEditing={form.submit}
         />
       </Card>
+      <Banner tone="primary" message={t('changePassword.hint')} />
       <SubmitSection label={t('changePassword.title')} form={form} />
     </ScreenLayout>
   );

@@ -2,6 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { hasErrorCode } from '../../../domain/errors';
 import { accountSchemas, newAccountSchema } from '../../../domain/requests/accounts';
 import { AuthLayout } from '../../components/auth/AuthLayout';
 import { EMPTY_ACCOUNT, NewAccountFields } from '../../components/auth/NewAccountFields';
@@ -14,10 +15,11 @@ import { LANGUAGE_OPTIONS } from '../../components/common/languageOptions';
 import { SegmentedProgress } from '../../components/common/SegmentedProgress';
 import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { useRequestForm } from '../../hooks/useRequestForm';
+import { useRequestResult } from '../../hooks/useAsyncState';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useGoBack } from '../../hooks/navigation/useAppNavigation';
 import { useLeaveConfirmation } from '../../hooks/navigation/useLeaveConfirmation';
-import { createHospital } from '../../services/accounts/accounts';
+import { createHospital, getRegistrationPolicy } from '../../services/accounts/accounts';
 import { getDeviceTimeZone } from '../../services/accounts/deviceTimeZone';
 
 const STEP_COUNT = 2;
@@ -27,6 +29,11 @@ const settingsSchema = accountSchemas.createHospital.pick({
   defaultLang: true,
   timeZone: true,
   stationPhone: true,
+  operatorKey: true,
+});
+const settingsWithKeySchema = settingsSchema.refine(({ operatorKey }) => operatorKey !== '', {
+  path: ['operatorKey'],
+  error: 'operator_key_required',
 });
 
 function StepProgress({ step }: { step: number }) {
@@ -47,14 +54,19 @@ export function CreateHospitalScreen() {
   const addIdempotencyKey = useIdempotencyKey();
   const [settings, setSettings] = useState<z.output<typeof settingsSchema> | null>(null);
   const [codes, setCodes] = useState<IssuedCodes | null>(null);
+  const policy = useRequestResult('', getRegistrationPolicy);
+  // The lookup can fail, and someone else can create the first hospital after it.
+  const [wasKeyRefused, setWasKeyRefused] = useState(false);
+  const isKeyRequired = wasKeyRefused || policy.data?.isOperatorKeyRequired === true;
 
   const settingsForm = useRequestForm({
-    schema: settingsSchema,
+    schema: isKeyRequired ? settingsWithKeySchema : settingsSchema,
     defaultValues: {
       hospitalName: '',
       defaultLang: lang,
       timeZone: getDeviceTimeZone(),
       stationPhone: '',
+      operatorKey: '',
     },
     onSubmit: setSettings,
   });
@@ -63,9 +75,16 @@ export function CreateHospitalScreen() {
     defaultValues: EMPTY_ACCOUNT,
     onSubmit: async (account) => {
       const input = addIdempotencyKey({ ...settingsForm.getValues(), ...account, lang });
-      const { hospitalCode, recoveryCode } = await createHospital(input);
-      const { login, password } = account;
-      setCodes({ recoveryCode, details: { hospitalCode, login, password } });
+      try {
+        const { hospitalCode, recoveryCode } = await createHospital(input);
+        const { login, password } = account;
+        setCodes({ recoveryCode, details: { hospitalCode, login, password } });
+      } catch (error) {
+        if (!hasErrorCode(error, 'operator_key_required')) throw error;
+        settingsForm.setError('operatorKey', { message: error.code });
+        setWasKeyRefused(true);
+        setSettings(null);
+      }
     },
   });
   useLeaveConfirmation(settings === null && (settingsForm.isDirty || adminForm.isDirty));
@@ -95,6 +114,16 @@ export function CreateHospitalScreen() {
       onBack={goBack}
     >
       <StepProgress step={1} />
+      {isKeyRequired && (
+        <FormTextField
+          control={settingsForm.control}
+          name="operatorKey"
+          label={t('createHospital.operatorKey')}
+          hint={t('createHospital.operatorKeyHint')}
+          secureTextEntry
+          autoComplete="off"
+        />
+      )}
       <FormTextField
         control={settingsForm.control}
         name="hospitalName"

@@ -7,6 +7,7 @@ import { ForgotPasswordSheet } from '../../components/auth/ForgotPasswordSheet';
 import { HospitalCodeField } from '../../components/auth/HospitalCodeField';
 import { LOGIN_INPUT_PROPS, NEXT_INPUT_PROPS } from '../../components/auth/inputProps';
 import { JoinDecisionStep } from '../../components/auth/JoinDecisionStep';
+import { OwnPasswordStep } from '../../components/auth/OwnPasswordStep';
 import { RevokedBanner } from '../../components/auth/RevokedBanner';
 import { SignInErrorBanner } from '../../components/auth/SignInErrorBanner';
 import { Button } from '../../components/common/Button';
@@ -20,14 +21,16 @@ export function SignInScreen() {
   const navigation = useAppNavigation();
   const goBack = useGoBack();
   const [applicant, setApplicant] = useState<SignInDetails | null>(null);
+  const [temporaryDetails, setTemporaryDetails] = useState<SignInDetails | null>(null);
   const [isHelpVisible, setIsHelpVisible] = useState(false);
   const { control, setFocus, submit, submitError, isSubmitting } = useRequestForm({
     schema: accountSchemas.signIn,
     defaultValues: { hospitalCode: '', login: '', password: '' },
     onSubmit: (details) =>
       signIn(details).catch((error: unknown) => {
-        if (!hasErrorCode(error, 'request_pending')) throw error;
-        setApplicant(details);
+        if (hasErrorCode(error, 'request_pending')) setApplicant(details);
+        else if (hasErrorCode(error, 'password_change_required')) setTemporaryDetails(details);
+        else throw error;
       }),
   });
 
@@ -36,6 +39,9 @@ export function SignInScreen() {
     navigation.navigate('RecoverAdmin');
   }
 
+  if (temporaryDetails) {
+    return <OwnPasswordStep details={temporaryDetails} onBack={() => setTemporaryDetails(null)} />;
+  }
   if (applicant) return <JoinDecisionStep details={applicant} onBack={() => setApplicant(null)} />;
   return (
     <AuthLayout title={t('signIn.title')} subtitle={t('signIn.subtitle')} onBack={goBack}>

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { OTHER_TEST_PASSWORD, TEST_PASSWORD } from '../../../dev/testLogins';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import {
@@ -29,9 +29,10 @@ const signIn = { customToken: 'token' };
 beforeEach(() => jest.clearAllMocks());
 
 describe('Create a hospital', () => {
-  beforeEach(() => {
+  beforeEach(async () => {
     mockResponses({ signIn, createHospital: { hospitalCode: 'ABC234', recoveryCode } });
     renderWithProviders(<CreateHospitalScreen />, { session });
+    await act(() => jest.advanceTimersByTimeAsync(0));
     fillFields({ 'Hospital name': 'Riverside General' });
   });
 
@@ -170,4 +171,45 @@ test('a recovery shows the next recovery code', async () => {
   });
   await pressButton('Set new password');
   expect(screen.getByText('AAAAA BBBBB CCCCC DDDDD')).toBeOnTheScreen();
+});
+
+describe("The operator's key", () => {
+  const KEY_ERROR = 'Enter the key that the service’s operator gave you';
+
+  async function renderForm(isOperatorKeyRequired: boolean) {
+    mockResponses({
+      getRegistrationPolicy: { isOperatorKeyRequired },
+      createHospital: 'operator_key_required',
+    });
+    renderWithProviders(<CreateHospitalScreen />, { session });
+    await act(() => jest.advanceTimersByTimeAsync(0));
+    fillFields({ 'Hospital name': 'Riverside General' });
+  }
+
+  test('is not asked for the first hospital', async () => {
+    await renderForm(false);
+    expect(screen.queryByLabelText('Operator’s key')).not.toBeOnTheScreen();
+  });
+
+  test('is asked for at the first step', async () => {
+    await renderForm(true);
+    await pressButton('Continue');
+    expect(screen.getByHintText(KEY_ERROR)).toBeOnTheScreen();
+  });
+
+  test('is asked for after a refusal, and the account is kept', async () => {
+    await renderForm(false);
+    await pressButton('Continue');
+    fillFields(ACCOUNT);
+    await pressButton('Create hospital');
+    expect(screen.getByHintText(KEY_ERROR)).toBeOnTheScreen();
+
+    fillFields({ 'Operator’s key': 'key' });
+    await pressButton('Continue');
+    await pressButton('Create hospital');
+    expect(getRequestInputs('createHospital').at(-1)).toMatchObject({
+      login: 'tom',
+      operatorKey: 'key',
+    });
+  });
 });

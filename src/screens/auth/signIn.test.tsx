@@ -131,9 +131,38 @@ describe('Pending approval', () => {
 });
 
 test('a wrong current password is shown at its field', async () => {
-  mockResponses({ changePassword: 'wrong_password' });
+  mockResponses({ signIn: 'wrong_details' });
   renderWithProviders(<ChangePasswordScreen />);
   fillFields({ 'Current password': 'wrong', 'New password': OTHER_TEST_PASSWORD });
   await pressButton('Change password');
   expect(screen.getByHintText('Wrong password')).toHaveDisplayValue('wrong');
+});
+
+describe('a password that an administrator chose', () => {
+  async function submitOwnPassword(responses: Parameters<typeof mockResponses>[0]) {
+    mockResponses({ signIn: 'password_change_required' });
+    await submitSignIn();
+    mockResponses({ signIn: { customToken: 'token' }, ...responses });
+    fillFields({ 'New password': OTHER_TEST_PASSWORD });
+    await pressButton('Save and sign in');
+  }
+
+  test('is replaced before the sign-in', async () => {
+    await submitOwnPassword({});
+    expect(getRequestInputs('replaceTemporaryPassword')).toMatchObject([
+      { login: 'maria', password: TEST_PASSWORD, newPassword: OTHER_TEST_PASSWORD },
+    ]);
+    expect(signInAsMember).toHaveBeenCalledWith('token');
+  });
+
+  test('that a lost request has already replaced still leads to the sign-in', async () => {
+    await submitOwnPassword({ replaceTemporaryPassword: 'wrong_details' });
+    expect(getRequestInputs('signIn').at(-1)).toMatchObject({ password: OTHER_TEST_PASSWORD });
+    expect(signInAsMember).toHaveBeenCalledWith('token');
+  });
+
+  test('is refused at the field when it is chosen again', async () => {
+    await submitOwnPassword({ replaceTemporaryPassword: 'password_unchanged' });
+    expect(screen.getByHintText('Choose a different password')).toBeOnTheScreen();
+  });
 });

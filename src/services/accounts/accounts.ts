@@ -1,10 +1,13 @@
 import superjson from 'superjson';
 import * as v from 'valibot';
+import { hasErrorCode, RequestError } from '../../../domain/errors';
 import type { InviteLink } from '../../../domain/model/invite';
 import type { OperationInput, OperationName } from '../../../domain/requests/endpoints';
+import { deviceStore } from '../device/deviceRegistration';
 import { ACCOUNT_TIMEOUT_MS } from '../firebase/operations';
 import { sendRequest } from '../firebase/requests';
 import { signInAsMember } from '../session/session';
+import { getStaffSession } from '../session/sessionStore';
 import { createStoredValue } from '../storage/storedValue';
 
 type AccountOperation = OperationName<'handleAccountRequest'>;
@@ -49,5 +52,38 @@ export const getJoinOptions = (hospitalCode: string) =>
 export const getInvite = (link: InviteLink) => sendAccountRequest('getInvite', link);
 export const recoverAdmin = (input: Input<'recoverAdmin'>) =>
   sendAccountRequest('recoverAdmin', input);
-export const changePassword = (input: Input<'changePassword'>) =>
-  sendAccountRequest('changePassword', input);
+export const getRegistrationPolicy = () => sendAccountRequest('getRegistrationPolicy', {});
+
+export async function replaceTemporaryPassword(
+  details: SignInDetails,
+  newPassword: string,
+): Promise<void> {
+  try {
+    await sendAccountRequest('replaceTemporaryPassword', { ...details, newPassword });
+  } catch (error) {
+    // After a lost response, `newPassword` is already the stored one.
+    if (!hasErrorCode(error, 'wrong_details')) throw error;
+  }
+  await signIn({ ...details, password: newPassword });
+}
+
+/** The server keeps only the caller's sign-in. It is renewed first, so that no copy of it is kept. */
+export async function changePassword(
+  input: Omit<Input<'changePassword'>, 'deviceToken'>,
+): Promise<void> {
+  const { hospital, staff } = getStaffSession();
+  try {
+    await signIn({
+      hospitalCode: hospital.code,
+      login: staff.login,
+      password: input.currentPassword,
+    });
+  } catch (error) {
+    if (!hasErrorCode(error, 'wrong_details')) throw error;
+    throw new RequestError('wrong_password', 'currentPassword does not match');
+  }
+  await sendAccountRequest('changePassword', {
+    ...input,
+    deviceToken: deviceStore.getState().token,
+  });
+}

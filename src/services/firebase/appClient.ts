@@ -54,6 +54,8 @@ export function createAppClient(app: FirebaseApp, services: AppServices) {
     signInAnonymously: async () => (await signInAnonymously(auth)).user.uid,
     signInWithToken: async (customToken: string) =>
       (await signInWithCustomToken(auth, customToken)).user.uid,
+    getCurrentClaims: async (): Promise<Record<string, unknown>> =>
+      (await auth.currentUser?.getIdTokenResult())?.claims ?? {},
     reloadUser: async () => auth.currentUser?.reload(),
     signOut: () => signOut(auth),
     callFunction: async (name: string, body: unknown, timeoutMs: number) =>

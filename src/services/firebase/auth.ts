@@ -35,3 +35,8 @@ export function reloadUser(identity: Identity): Promise<void> {
 export function verifySignIn(identity: Identity, timeoutMs: number): Promise<void> {
   return runRequest(async () => (await loadAppClient(identity)).verifySignIn(), timeoutMs);
 }
+
+/** The claims of the latest sign-in. `subscribeToUser` does not report a new one of the same person. */
+export function getCurrentClaims(identity: Identity): Promise<Record<string, unknown>> {
+  return runRequest(async () => (await loadAppClient(identity)).getCurrentClaims());
+}

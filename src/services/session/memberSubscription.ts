@@ -1,10 +1,17 @@
 import { isEqual } from 'es-toolkit';
 import type { Device } from '../../../domain/model/device';
-import { isSignInRevoked, type Staff } from '../../../domain/model/staff';
+import {
+  isSignInRevoked,
+  parseSignInClaims,
+  type SignInClaims,
+  type Staff,
+} from '../../../domain/model/staff';
 import { buildDepartmentQuery } from '../admin/departments';
 import { buildHospitalRef } from '../admin/hospital';
 import { buildDeviceRef } from '../device/devices';
+import { getCurrentClaims } from '../firebase/auth';
 import { subscribeToDocument, subscribeToQuery } from '../firebase/database';
+import { toRequestError } from '../firebase/requestErrors';
 import type { Observer, Unsubscribe } from '../firebase/types';
 import { buildRoleQuery } from '../staff/roles';
 import { buildStaffRef } from '../staff/staff';
@@ -25,6 +32,7 @@ export function subscribeToMember(
   observer: Observer<MemberSession | null>,
 ): Unsubscribe {
   const parts: Partial<HospitalData & { own: OwnDocument }> = {};
+  let isStopped = false;
 
   function updateParts(changes: typeof parts) {
     const { own, hospital, departments, roles } = Object.assign(parts, changes);
@@ -41,6 +49,24 @@ export function subscribeToMember(
     if (!isHeartbeat) updateParts({ own: { status: 'sharedPost', device } });
   }
 
+  function updateStaff(staff: Staff | null, claims: SignInClaims) {
+    if (isStopped) return;
+    if (staff?.status !== 'active' || isSignInRevoked(staff, claims)) observer.onData(null);
+    else updateParts({ own: { status: 'staff', staff } });
+  }
+
+  /** After a password change, only the current token shows whether this device made it. */
+  function checkStaff(staff: Staff | null) {
+    if (!staff?.keptSignInId || staff.signInVersion <= signInVersion) {
+      updateStaff(staff, { signInVersion, signInId: null });
+      return;
+    }
+    getCurrentClaims('member').then(
+      (claims) => updateStaff(staff, parseSignInClaims(claims)),
+      (error: unknown) => observer.onError(toRequestError(error)),
+    );
+  }
+
   function createObserver<Data>(onData: (data: Data) => void): Observer<Data> {
     return { onData, onError: (error) => observer.onError(error) };
   }
@@ -52,14 +78,7 @@ export function subscribeToMember(
         createObserver((device) => (device ? updateDevice(device) : observer.onData(null))),
       );
     }
-    return subscribeToDocument(
-      buildStaffRef(hospitalId, uid),
-      createObserver((staff) =>
-        staff?.status === 'active' && !isSignInRevoked(staff, signInVersion)
-          ? updateParts({ own: { status: 'staff', staff } })
-          : observer.onData(null),
-      ),
-    );
+    return subscribeToDocument(buildStaffRef(hospitalId, uid), createObserver(checkStaff));
   }
 
   const subscriptions = [
@@ -81,5 +100,8 @@ export function subscribeToMember(
       createObserver((roles) => updateParts({ roles })),
     ),
   ];
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  return () => {
+    isStopped = true;
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+  };
 }

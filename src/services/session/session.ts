@@ -2,7 +2,7 @@ import superjson from 'superjson';
 import * as v from 'valibot';
 import { deviceSchema } from '../../../domain/model/device';
 import { departmentSchema, hospitalSchema } from '../../../domain/model/hospital';
-import { getSignInVersion, roleSchema, staffSchema } from '../../../domain/model/staff';
+import { parseSignInClaims, roleSchema, staffSchema } from '../../../domain/model/staff';
 import { unregisterCurrentDevice } from '../device/deviceRegistration';
 import { signInWithToken, signOutIdentity, subscribeToUser } from '../firebase/auth';
 import { DEFAULT_TIMEOUT_MS } from '../firebase/requestErrors';
@@ -55,7 +55,7 @@ async function getMemberIdentity(user: SignedInUser): Promise<MemberIdentity> {
       uid: user.uid,
       hospitalId: session.hospital.id,
       isSharedPost: session.status === 'sharedPost',
-      signInVersion: session.status === 'staff' ? getSignInVersion(session.staff) : 0,
+      signInVersion: session.status === 'staff' ? session.staff.signInVersion : 0,
     };
   }
   saveSession({ status: 'loading' });
@@ -65,7 +65,7 @@ async function getMemberIdentity(user: SignedInUser): Promise<MemberIdentity> {
     uid: user.uid,
     hospitalId: String(claims.hospitalId),
     isSharedPost: claims.sharedPost === true,
-    signInVersion: getSignInVersion(claims),
+    signInVersion: parseSignInClaims(claims).signInVersion,
   };
 }
 

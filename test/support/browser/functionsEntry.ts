@@ -1,12 +1,20 @@
-// The production entry, except that translation needs no models, plus the benchmarks' baseline.
+// The production entry, except that translation needs no models and registration is open,
+// plus the benchmarks' baseline.
 import { onCall } from 'firebase-functions/https';
 import { FakeTranslator } from '../../../dev/fakes/FakeTranslator';
+import { OPEN_REGISTRATION } from '../../../functions/src/core/dependencies';
 import { createCallable } from '../../../functions/src/createCallable';
 import { createProductionDependencies } from '../../../functions/src/productionDependencies';
 
 export * from '../../../functions/src/index';
 
-const dependencies = { ...createProductionDependencies(), translator: new FakeTranslator() };
+const dependencies = {
+  ...createProductionDependencies(),
+  translator: new FakeTranslator(),
+  registration: OPEN_REGISTRATION,
+};
+
+export const handleAccountRequest = createCallable(dependencies, 'handleAccountRequest', {});
 
 export const handleTranslationRequest = createCallable(
   dependencies,
