@@ -39,6 +39,7 @@ const call = buildCall();
 const room = buildRoom();
 const PATH_PARAMS: Record<string, string> = {
   callId: call.id,
+  helpRequestId: 'help-request-1',
   departmentId: room.departmentId,
   roomCode: room.roomCode,
   hospitalCode: 'ABC234',

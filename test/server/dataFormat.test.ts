@@ -26,6 +26,7 @@ import { revisionSchema } from '../../functions/src/core/configurationTransactio
 import { getCredentialCollection } from '../../functions/src/core/credentials';
 import { counterSchema } from '../../functions/src/core/rateLimit';
 import { processDueWork } from '../../functions/src/escalation/escalationJob';
+import { getHelpSenders } from '../../functions/src/help/requestHelp';
 import { MIGRATIONS } from '../../functions/src/migrations/migrations';
 import { runPurgeJob } from '../../functions/src/retention/purgeJob';
 import { getPostGrants } from '../../functions/src/sharedPosts/postDocuments';
@@ -53,6 +54,7 @@ function listParsingQueries({ database }: TestServer): Query<unknown>[] {
     ...Object.values(sharedCollections),
     getCallRequests(collections),
     getCredentialCollection(collections),
+    getHelpSenders(collections),
     getInviteCollection(collections),
     getPostGrants(collections),
     getRefusedCalls(collections),
@@ -140,6 +142,22 @@ describe.each(FIXTURE_STATES)(
       await server.sendRequest(caller, 'acceptCall', { callId: openCall.id }, actor);
       const call = await readRequiredDocument(collections.calls.doc(openCall.id));
       expect(call.holderName).toBe('Maria Santos');
+    });
+
+    test('an open help request repeats and takes its answer', async () => {
+      const { server, collections } = await openFixture();
+      const [request] = await readQuery(collections.helpRequests);
+      const helpRequestId = String(request?.id);
+      server.clock.advanceSeconds(60);
+      await processDueWork(server.dependencies);
+      const caller = createStaffCaller({ id: NURSE_ID, hospitalId: DEMO_HOSPITAL_ID });
+      await server.sendRequest(caller, 'answerHelpRequest', { helpRequestId });
+      expect(server.pushSender.deliveries).toContainEqual(
+        expect.objectContaining({ helpRequestId }),
+      );
+      expect(await readQuery(collections.helpRequests)).toMatchObject([
+        { status: 'answered', responders: [{ name: 'Maria Santos' }] },
+      ]);
     });
 
     test('a scheduled shift ends', async () => {

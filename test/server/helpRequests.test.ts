@@ -94,6 +94,13 @@ describe('an open request', () => {
     expect(scenario.takeAlerts()).toEqual(['0 s nurse: help']);
   });
 
+  test('rings a colleague who could not go again, and nobody else', async () => {
+    await scenario.addStaff('oncall', { roleIds: ['on_call_doctor'], departmentIds: [] });
+    await scenario.server.sendRequest(nurse.caller, 'declineHelpRequest', request);
+    await scenario.runJobUntilSecond(60);
+    expect(scenario.takeAlerts()).toEqual(['0 s nurse: help', '60 s nurse: help']);
+  });
+
   test('is not duplicated by a retry', async () => {
     scenario.skipToSecond(5);
     expect(await requestHelp('need_help', { idempotencyKey: 'first-request' })).toEqual(request);

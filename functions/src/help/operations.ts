@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit';
 import {
   answerRequest,
   changeLocation,
@@ -42,14 +43,16 @@ async function setHelpLocation(
   const context = await requireMember(requestContext);
   const actor = getActor(context);
   const location = await readDepartmentLocation(context, departmentId, roomLabel);
-  await enforceRateLimit(context, RATE_LIMITS.helpLocation, actor.id);
+  const countChange = once(() => enforceRateLimit(context, RATE_LIMITS.helpLocation, actor.id));
   const target = { hospitalId: context.hospitalId, id: helpRequestId };
-  await updateHelpRequest(context, target, actor, ({ request }) => {
+  await updateHelpRequest(context, target, actor, async ({ request }) => {
     requireAccess(context, request);
     if (departmentId !== request.departmentId) {
       requireDepartment(context, departmentId, request.level);
     }
-    return changeLocation(request, location, listMemberIds(context));
+    const update = changeLocation(request, location, listMemberIds(context));
+    await countChange();
+    return update;
   });
 }
 

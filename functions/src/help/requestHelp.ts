@@ -6,7 +6,11 @@ import type { HelpRequest } from '../../../domain/model/helpRequest';
 import type { HelpInput, HelpResults } from '../../../domain/requests/help';
 import { deliverAlert } from '../alerts/outbox';
 import { requireActingStaff, requireMember } from '../core/authorization';
-import { getCollection, reportInvalidDocument } from '../core/collections';
+import {
+  getCollection,
+  reportInvalidDocument,
+  type HospitalCollections,
+} from '../core/collections';
 import type { RequestContext } from '../core/operations';
 import {
   runOptimisticTransaction,
@@ -24,6 +28,10 @@ const helpSenderSchema = v.object({
   id: v.string(),
   recentRequests: v.array(v.object({ idempotencyKey: v.string(), helpRequestId: v.string() })),
 });
+
+export function getHelpSenders({ hospital }: HospitalCollections) {
+  return getCollection(hospital, 'helpSenders', helpSenderSchema);
+}
 
 async function readOwnRequests(
   transaction: OptimisticTransaction,
@@ -48,9 +56,7 @@ export async function requestHelp(
   const { collections, hospitalId, staff, sharedPost } = context;
   const sender = getActor(context);
   const location = await readLocation(context, input);
-  const senderReference = getCollection(collections.hospital, 'helpSenders', helpSenderSchema).doc(
-    sender.id,
-  );
+  const senderReference = getHelpSenders(collections).doc(sender.id);
   // A new Critical has its own counter, which repeats and lower levels cannot use up.
   const countRequest = once((isNewCritical: boolean) =>
     enforceRateLimit(

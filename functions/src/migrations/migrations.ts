@@ -2,6 +2,7 @@ import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { OptimisticTransaction } from '../core/optimisticTransaction';
 import { getDeviceChanges, getInviteChanges } from './accessChanges';
 import { getCallChanges } from './callChanges';
+import { getHelpRequestChanges } from './helpChanges';
 
 type Changes = Record<string, unknown> | null;
 
@@ -25,5 +26,6 @@ export interface Migration {
 export const MIGRATIONS: Migration[] = [
   { targetVersion: 2, collectionId: 'calls', getChanges: getCallChanges },
   { targetVersion: 2, collectionId: 'devices', getChanges: getDeviceChanges },
+  { targetVersion: 2, collectionId: 'helpRequests', getChanges: getHelpRequestChanges },
   { targetVersion: 2, collectionId: 'invites', getChanges: getInviteChanges },
 ];
