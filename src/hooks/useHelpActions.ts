@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { isHelpRequestRinging, isParticipant, isSender } from '../../domain/help/helpState';
 import type { HelpRequest } from '../../domain/model/helpRequest';
+import { minimizeAlerts } from '../services/alerts/alertActions';
 import {
   answerHelpRequest,
   closeHelpRequest,
@@ -27,6 +28,7 @@ export function openHelpRequest(id: string): void {
 export async function sendAndOpenHelpRequest(draft: HelpDraft): Promise<void> {
   const helpRequestId = await sendHelpDraft(draft);
   if (helpRequestId === null) return;
+  minimizeAlerts();
   openHelpRequest(helpRequestId);
   if (draft.level === 'critical_all' && getMemberSession().status === 'sharedPost') {
     void runWithErrorToast(() => identifyHelpSender(helpRequestId));

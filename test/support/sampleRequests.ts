@@ -84,7 +84,7 @@ export async function createSampleHospital(server: TestServer) {
     answerHelpRequest: ['staff', { helpRequestId: colleagueRequest.id }],
     declineHelpRequest: ['staff', { helpRequestId: colleagueRequest.id }],
     reportEnoughHelp: ['staff', { helpRequestId }],
-    identifyHelpSender: ['staff', { helpRequestId }],
+    identifyHelpSender: ['sharedPost', { helpRequestId }],
     setHelpLocation: ['staff', { helpRequestId, departmentId, location: 'Hall' }],
     listBeds: ['staff', { departmentId }],
     closeHelpRequest: ['staff', { helpRequestId }],

@@ -38,7 +38,7 @@ export function CallDetail({ callId, presentation, onClose }: CallDetailProps) {
   const layoutProps = {
     testID: 'call-detail',
     titleSize: 'small' as const,
-    hasBanner: !isPanel,
+    isPanel,
     hasTabBar: isPanel && !isSharedPost,
     onBack: isPanel ? undefined : onClose,
   };

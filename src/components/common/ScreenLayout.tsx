@@ -34,8 +34,8 @@ interface ScreenLayoutProps extends ScreenHeaderProps {
   maxWidth?: keyof AppTheme['sizes']['contentWidth'];
   /** A tab bar below the screen already covers the bottom safe area. */
   hasTabBar?: boolean;
-  /** Pass false for a panel beside another layout, which already shows the alert banner. */
-  hasBanner?: boolean;
+  /** Set beside another layout, which already shows the alert banner and the header action. */
+  isPanel?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
   testID?: string;
 }
@@ -48,7 +48,7 @@ export function ScreenLayout({
   audience,
   maxWidth = audience === 'patient' ? 'narrow' : 'medium',
   hasTabBar = false,
-  hasBanner = true,
+  isPanel = false,
   contentStyle,
   testID,
   trailing,
@@ -67,7 +67,7 @@ export function ScreenLayout({
   const isFocused = use(ScreenFocusContext);
 
   const headerAction = use(HeaderActionContext);
-  const action = audience === 'patient' ? null : headerAction;
+  const action = audience === 'patient' || isPanel ? null : headerAction;
   const controls = (trailing || action) && (
     <>
       {trailing}
@@ -89,7 +89,7 @@ export function ScreenLayout({
   const headerView = hasHeader && (
     <View style={[column, gutter, styles.header, !isPhone && styles.wideHeader]}>
       <ScreenHeader {...headerProps} audience={audience} trailing={controls} />
-      {hasBanner && isFocused && banner}
+      {!isPanel && isFocused && banner}
     </View>
   );
   const footerView = footer && <View style={[column, gutter, styles.footer]}>{footer}</View>;

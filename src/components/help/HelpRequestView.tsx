@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { HelpRequest } from '../../../domain/model/helpRequest';
+import { ScreenBannerContext } from '../../context/ScreenBannerContext';
 import { ScreenFocusContext } from '../../context/ScreenFocusContext';
 import { useHelpRequestActions } from '../../hooks/useHelpActions';
 import { useOwnStaffId } from '../../hooks/useSession';
@@ -34,6 +35,7 @@ export function HelpRequestView({ request, onBack }: { request: HelpRequest; onB
   const insets = useSafeAreaInsets();
   const iconDiameter = (useWindowDimensions().height * ICON_HEIGHT_RATIO) / useFontScale();
   const isFocused = use(ScreenFocusContext);
+  const alertBanner = use(ScreenBannerContext);
   const isSharedPost = useOwnStaffId() === null;
   const { answerAction, declineAction, endAction, canPickBed } = useHelpRequestActions(request);
   const [isPickingBed, setIsPickingBed] = useState(false);
@@ -73,6 +75,7 @@ export function HelpRequestView({ request, onBack }: { request: HelpRequest; onB
         />
         <HelpButton onGradient />
       </View>
+      <View style={styles.column}>{isFocused && alertBanner}</View>
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         {status === 'open' ? (
           <PulsingIcon
@@ -130,6 +133,7 @@ const useStyles = createThemedStyles(({ spacing, sizes }) => {
   } as const;
   return {
     screen: { flex: 1 },
+    column,
     header: {
       ...column,
       flexDirection: 'row',
