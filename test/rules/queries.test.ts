@@ -3,7 +3,7 @@ import {
   buildOpenCallQueries,
   buildOpenHelpRequestQueries,
 } from '../../src/services/calls/openCallQueries';
-import { buildColleagueDeviceQuery, buildDeviceQuery } from '../../src/services/device/devices';
+import { buildColleagueDeviceQuery, buildDepartmentPostQuery, buildDeviceQuery } from '../../src/services/device/devices';
 import { buildColleagueQuery } from '../../src/services/staff/staff';
 import { HOSPITAL_PATH, setUpRules } from './rulesEnvironment';
 
@@ -66,4 +66,9 @@ test('the devices of a department are listed only by its members and administrat
 
 test('only an administrator lists all devices', async () => {
   expect(await listQueryReaders(buildDeviceQuery('hospital-1'))).toEqual(['admin']);
+});
+
+test("a department's shared posts are listed only by its staff and administrators", async () => {
+  const spec = buildDepartmentPostQuery('hospital-1', ['department-1']);
+  expect(await listQueryReaders(spec)).toEqual(['nurse', 'colleague', 'admin']);
 });

@@ -9,6 +9,7 @@ import { createStaff } from '../../services/staff/staff';
 import { CopyableValue } from '../auth/CopyableValue';
 import { EMPTY_ACCOUNT, NewAccountFields } from '../auth/NewAccountFields';
 import { FormSheet } from '../auth/FormSheet';
+import { Banner } from '../common/Banner';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { DepartmentsField, RolesField } from './AssignmentFields';
@@ -41,6 +42,7 @@ export function CreateStaffSheet({ onClose }: { onClose: () => void }) {
         <CopyableValue label={t('account.hospitalCode')} value={hospital.code} />
         <CopyableValue label={t('account.login')} value={created.login} />
         <CopyableValue label={t('account.password')} value={created.password} />
+        <Banner tone="primary" message={t('staffAdmin.createdHint')} />
       </BottomSheet>
     );
   }

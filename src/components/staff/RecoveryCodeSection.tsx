@@ -1,6 +1,7 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStaffSession } from '../../hooks/useSession';
 import { replaceRecoveryCode } from '../../services/admin/hospital';
 import { RecoveryCodeCard } from '../auth/RecoveryCodeCard';
 import { AppText } from '../common/AppText';
@@ -13,6 +14,7 @@ import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 
 function RecoveryCodeSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
+  const { hasRecoveryCode } = useStaffSession().hospital;
   const [recoveryCode, setRecoveryCode] = useState<string | null>(null);
 
   const replaceCode = () =>
@@ -34,9 +36,9 @@ function RecoveryCodeSheet({ onClose }: { onClose: () => void }) {
       <BottomSheet
         title={t('recovery.title')}
         onClose={onClose}
-        footer={<Button size="large" label={t('recovery.replace')} onPress={replaceCode} />}
+        footer={<Button size="large" label={t(hasRecoveryCode ? 'recovery.replace' : 'recovery.missing.title')} onPress={replaceCode} />}
       >
-        <AppText>{t('recovery.replaceMessage')}</AppText>
+        <AppText>{t(hasRecoveryCode ? 'recovery.replaceMessage' : 'recovery.codeHint')}</AppText>
       </BottomSheet>
     );
   }
@@ -51,19 +53,24 @@ function RecoveryCodeSheet({ onClose }: { onClose: () => void }) {
   );
 }
 
-export function RecoveryCodeSection() {
+/** With `isReminder`, it shows only while the hospital has no code. */
+export function RecoveryCodeSection({ isReminder = false }) {
   const { t } = useTranslation();
+  const { hasRecoveryCode } = useStaffSession().hospital;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <>
-      <ListSection title={t('recovery.title')}>
-        <ListRow
-          icon={KeyRound}
-          title={t('recovery.replace')}
-          subtitle={t('recovery.replaceHint')}
-          onPress={() => setIsSheetVisible(true)}
-        />
-      </ListSection>
+      {!(isReminder && hasRecoveryCode) && (
+        <ListSection title={isReminder ? undefined : t('recovery.title')}>
+          <ListRow
+            icon={KeyRound}
+            tone={hasRecoveryCode ? 'primary' : 'warning'}
+            title={t(hasRecoveryCode ? 'recovery.replace' : 'recovery.missing.title')}
+            subtitle={t(hasRecoveryCode ? 'recovery.replaceHint' : 'recovery.missing.message')}
+            onPress={() => setIsSheetVisible(true)}
+          />
+        </ListSection>
+      )}
       {isSheetVisible && <RecoveryCodeSheet onClose={() => setIsSheetVisible(false)} />}
     </>
   );

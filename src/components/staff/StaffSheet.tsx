@@ -4,7 +4,7 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Staff } from '../../../domain/model/staff';
+import { isAdminRole, type Staff } from '../../../domain/model/staff';
 import { staffAdminSchemas } from '../../../domain/requests/accounts';
 import { useAssignmentOptions } from '../../hooks/useAssignmentOptions';
 import { useRequestForm } from '../../hooks/useRequestForm';
@@ -19,9 +19,10 @@ import { FormSheet } from '../auth/FormSheet';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { FormTextField } from '../common/FormTextField';
-import { runDestructiveAction, runWithErrorToast } from '../../services/feedback/runWithErrorToast';
+import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 import { showToast } from '../../services/feedback/toast';
 import { DepartmentsField, RolesField } from './AssignmentFields';
+import { LeaverSheet } from './LeaverSheet';
 import { ResetPasswordForm } from './ResetPasswordForm';
 
 interface StaffSheetProps {
@@ -34,19 +35,25 @@ interface StaffSheetProps {
 export function StaffSheet({ staff, canUnlock, onUnlocked, onClose }: StaffSheetProps) {
   const { t } = useTranslation();
   const { getExistingIds } = useAssignmentOptions();
-  const [isResetVisible, setIsResetVisible] = useState(false);
+  const [step, setStep] = useState<'reset' | 'deactivation' | 'demotion' | null>(null);
+  const closeStep = () => setStep(null);
   const { id: staffId, displayName: name } = staff;
   const isOwnAccount = useOwnStaffId() === staffId;
   const isActive = staff.status === 'active';
   const form = useRequestForm({
     schema: staffAdminSchemas.updateStaff,
     defaultValues: { staffId, displayName: name, ...getExistingIds(staff) },
-    onSubmit: async (input) => {
-      await updateStaff(input);
-      onClose();
-      showToast(t('common.saved'));
+    onSubmit: (input) => {
+      const isDemotion = isActive && staff.isAdmin && !input.roleIds.some(isAdminRole);
+      return isDemotion ? setStep('demotion') : saveChanges([]);
     },
   });
+
+  async function saveChanges(keptPostIds: string[]): Promise<void> {
+    await updateStaff({ ...form.getValues(), keptPostIds });
+    onClose();
+    showToast(t('common.saved'));
+  }
 
   const submitUnlock = () =>
     runWithErrorToast(async () => {
@@ -61,23 +68,11 @@ export function StaffSheet({ staff, canUnlock, onUnlocked, onClose }: StaffSheet
       showToast(t('staffAdmin.reactivated', { name }));
     });
 
-  async function confirmDeactivation() {
-    const isDeactivated = await runDestructiveAction(() => deactivateStaff({ staffId }), {
-      title: t('staffAdmin.deactivateTitle', { name }),
-      message: t('staffAdmin.deactivateMessage'),
-      confirmLabel: t('staffAdmin.deactivate'),
-    });
-    if (isDeactivated) onClose();
+  async function submitDeactivation(keptPostIds: string[]) {
+    await deactivateStaff({ staffId, keptPostIds });
+    onClose();
   }
 
-  if (isResetVisible) {
-    const closeReset = () => setIsResetVisible(false);
-    return (
-      <BottomSheet title={t('staffAdmin.resetPassword')} subtitle={name} onClose={closeReset}>
-        <ResetPasswordForm staffId={staffId} onReset={closeReset} />
-      </BottomSheet>
-    );
-  }
   return (
     <FormSheet
       title={name}
@@ -116,7 +111,7 @@ export function StaffSheet({ staff, canUnlock, onUnlocked, onClose }: StaffSheet
           variant="outline"
           icon={KeyRound}
           label={t('staffAdmin.resetPassword')}
-          onPress={() => setIsResetVisible(true)}
+          onPress={() => setStep('reset')}
         />
       )}
       {!isOwnAccount && isActive && (
@@ -124,7 +119,33 @@ export function StaffSheet({ staff, canUnlock, onUnlocked, onClose }: StaffSheet
           variant="emergencyTint"
           icon={UserX}
           label={t('staffAdmin.deactivate')}
-          onPress={confirmDeactivation}
+          onPress={() => setStep('deactivation')}
+        />
+      )}
+      {/* Inside this sheet, because iOS drops a Modal that is presented while another is closing. */}
+      {step === 'reset' && (
+        <BottomSheet title={t('staffAdmin.resetPassword')} subtitle={name} onClose={closeStep}>
+          <ResetPasswordForm staffId={staffId} onReset={closeStep} />
+        </BottomSheet>
+      )}
+      {step === 'deactivation' && (
+        <LeaverSheet
+          staff={staff}
+          title={t('staffAdmin.deactivateTitle', { name })}
+          message={t('staffAdmin.deactivateMessage')}
+          confirmLabel={t('staffAdmin.deactivate')}
+          onConfirm={submitDeactivation}
+          onClose={closeStep}
+        />
+      )}
+      {step === 'demotion' && (
+        <LeaverSheet
+          staff={staff}
+          title={isOwnAccount ? t('leaver.demoteOwnTitle') : t('leaver.demoteTitle', { name })}
+          message={isOwnAccount ? t('leaver.demoteOwnMessage') : undefined}
+          confirmLabel={t('leaver.demote')}
+          onConfirm={saveChanges}
+          onClose={closeStep}
         />
       )}
     </FormSheet>

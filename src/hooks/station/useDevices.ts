@@ -9,6 +9,8 @@ export interface NamedDevice {
   device: Device;
   /** A shared post's own name, or the name of a personal device's owner. */
   name: string;
+  /** Who set a shared post up. */
+  creatorName?: string;
 }
 
 /** Every device of the hospital, sorted by name. For administrators. */
@@ -22,6 +24,7 @@ export function useDevices() {
     .map((device): NamedDevice => ({
       device,
       name: (device.staffId === null ? device.name : namesByStaffId.get(device.staffId)) ?? '',
+      creatorName: namesByStaffId.get(device.createdByStaffId ?? ''),
     }))
     .sort((first, second) => first.name.localeCompare(second.name));
   const [sharedPosts, personalDevices] = partition(namedDevices, ({ device }) => device.sharedPost);

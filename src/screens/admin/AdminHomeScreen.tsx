@@ -10,6 +10,7 @@ import { ListSection } from '../../components/common/ListSection';
 import { LoadingState } from '../../components/common/LoadingState';
 import { Pill } from '../../components/common/Pill';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
+import { RecoveryCodeSection } from '../../components/staff/RecoveryCodeSection';
 import { useApplicants } from '../../hooks/admin/useAdminData';
 import { useSetupProgress } from '../../hooks/admin/useSetupProgress';
 import { useStaffSession } from '../../hooks/useSession';
@@ -33,6 +34,7 @@ export function AdminHomeScreen() {
       subtitle={hospital.name}
     >
       <Pill tone="primary" size="large" label={t('admin.hospitalCode', { code: hospital.code })} />
+      <RecoveryCodeSection isReminder />
       {applicantCount > 0 && (
         <ListSection>
           <ListRow

@@ -108,7 +108,7 @@ describe('People', () => {
     await pressButton('Deactivate');
     expect(getRequestInputs('deactivateStaff')).toEqual([]);
     await pressButton('Deactivate');
-    expect(getRequestInputs('deactivateStaff')).toEqual([{ staffId: 'jose' }]);
+    expect(getRequestInputs('deactivateStaff')).toEqual([{ staffId: 'jose', keptPostIds: [] }]);
   });
 
   test('the last administrator is told why they cannot step down', async () => {
@@ -118,6 +118,7 @@ describe('People', () => {
     fireEvent.press(screen.getByRole('checkbox', { name: 'Nurse' }));
     fireEvent.press(screen.getByRole('checkbox', { name: 'Administrator' }));
     await pressButton('Save changes');
+    await pressButton('Remove role');
     expect(screen.getByText(/last administrator/)).toBeOnTheScreen();
   });
 });

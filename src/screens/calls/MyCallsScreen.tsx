@@ -10,6 +10,7 @@ import { RefusedCallBanners } from '../../components/calls/RefusedCallBanners';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { NoticeBell } from '../../components/notices/NoticeBell';
+import { PinPrompt } from '../../components/profile/PinPrompt';
 import { ConnectionBanner } from '../../components/station/ConnectionBanner';
 import { useOpenCalls } from '../../hooks/useOpenCalls';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
@@ -47,6 +48,7 @@ export function MyCallsScreen() {
               <ReadinessBanner />
               <GoOnShiftButton />
               <RefusedCallBanners />
+              <PinPrompt />
             </View>
           }
           selectedCallId={isPhone ? null : selectedCallId}

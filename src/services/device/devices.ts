@@ -1,4 +1,5 @@
 import { deviceSchema, type Device } from '../../../domain/model/device';
+import { fetchQuery } from '../firebase/database';
 import { getHospitalPath } from '../firebase/paths';
 import { sendRequest } from '../firebase/requests';
 import type { DocumentRef, QuerySpec } from '../firebase/types';
@@ -21,6 +22,28 @@ export function buildColleagueDeviceQuery(
     ...buildDeviceQuery(hospitalId),
     where: [['ownerDepartmentIds', 'array-contains-any', departmentIds]],
   };
+}
+
+export function buildSharedPostQuery(hospitalId: string): QuerySpec<Device> {
+  return { ...buildDeviceQuery(hospitalId), where: [['sharedPost', '==', true]] };
+}
+
+/** `departmentIds` must not be empty. */
+export function buildDepartmentPostQuery(hospitalId: string, departmentIds: string[]): QuerySpec<Device> {
+  return {
+    ...buildDeviceQuery(hospitalId),
+    where: [
+      ['sharedPost', '==', true],
+      ['departmentIds', 'array-contains-any', departmentIds],
+    ],
+    limit: 1,
+  };
+}
+
+/** One read, because a listener would be billed for each of the post's heartbeats. */
+export async function hasSharedPost(hospitalId: string, departmentIds: string[]): Promise<boolean> {
+  if (departmentIds.length === 0) return false;
+  return (await fetchQuery(buildDepartmentPostQuery(hospitalId, departmentIds))).length > 0;
 }
 
 export async function revokeDevice(deviceId: string): Promise<void> {

@@ -8,7 +8,7 @@ import { getStaffSession } from '../session/sessionStore';
 import { buildStaffRef } from './staff';
 
 export function updateOwnPreferences(
-  changes: Partial<Pick<Staff, 'lang' | 'alertWhenOffShift'>>,
+  changes: Partial<Pick<Staff, 'lang' | 'alertWhenOffShift' | 'isPinPromptDismissed'>>,
 ): Promise<void> {
   const { hospital, staff } = getStaffSession();
   return updateDocument<Staff>(buildStaffRef(hospital.id, staff.id).path, changes);
