@@ -83,7 +83,8 @@ export interface RoomSummary {
 }
 
 export interface CallResults {
-  getRoom: RoomSummary;
+  /** A suspended hospital's room is found too, so that its patient gets the station's phone. */
+  getRoom: RoomSummary & { isSuspended: boolean };
   createPatientToken: { customToken: string };
   /** The phone's new call, or its open call in that room, which the request has joined. */
   createCall: { hospitalId: string; callId: string; createdAtMs: number; requestCount: number };

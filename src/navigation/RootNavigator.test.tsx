@@ -181,3 +181,23 @@ test('going back from step 2 of creating a hospital returns to step 1', async ()
   await act(async () => navigationRef.dispatch(CommonActions.goBack()));
   expect(screen.getByLabelText('Hospital name')).toHaveDisplayValue('Riverside General');
 });
+
+describe.each([
+  ['staff member', ADMIN, 'Calls'],
+  ['shared post', buildSharedPostSession(), 'Station'],
+])("a suspended hospital's %s", (_description, session, homeName) => {
+  const suspendedSession = { ...session, hospital: { ...session.hospital, isSuspended: true } };
+
+  test('is told that calls are off', async () => {
+    await launchApp(session);
+    act(() => setSession(suspendedSession));
+    expect(screen.getByText('Calls are switched off')).toBeOnTheScreen();
+  });
+
+  test('returns to the calls when the hospital is resumed', async () => {
+    await launchApp(suspendedSession);
+    act(() => setSession(session));
+    await act(() => jest.advanceTimersByTimeAsync(0));
+    expect(getRouteName()).toBe(homeName);
+  });
+});

@@ -19,6 +19,7 @@ import { ScreenBannerContext } from '../context/ScreenBannerContext';
 import { useSession } from '../hooks/useSession';
 import { useSessionStart } from '../hooks/useSessionStart';
 import { useLanguage } from '../i18n/useLanguage';
+import { SuspendedHospitalScreen } from '../screens/auth/SuspendedHospitalScreen';
 import { useAppTheme, useLayoutSize, useReducedMotion, type AppTheme } from '../theme';
 import { MainTabs } from './MainTabs';
 import { navigationRef } from '../hooks/navigation/navigationRef';
@@ -70,6 +71,8 @@ export function RootNavigator() {
   }
 
   const memberSession = session.status === 'signedOut' ? null : session;
+  if (memberSession?.hospital.isSuspended)
+    return <SuspendedHospitalScreen session={memberSession} />;
   return (
     <GestureHandlerRootView style={styles.fill}>
       <MemberSessionContext value={memberSession}>

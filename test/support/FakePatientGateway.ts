@@ -31,6 +31,7 @@ interface FakeCall extends Omit<CallDraft, 'recording'> {
 /** The server's rules for one patient session: idempotency keys, and one open call at a time. */
 export class FakePatientGateway implements PatientGateway {
   network: NetworkMode = 'online';
+  isSuspended = false;
   /** How far the device's clock is ahead of the server's. */
   deviceClockErrorMs = 0;
   readonly calls: FakeCall[] = [];
@@ -44,7 +45,7 @@ export class FakePatientGateway implements PatientGateway {
   }
 
   getRoom() {
-    return this.runOperation('getRoom', () => TEST_ROOM);
+    return this.runOperation('getRoom', () => ({ ...TEST_ROOM, isSuspended: this.isSuspended }));
   }
 
   /** Never hangs: the real request has a short timeout. */
@@ -60,6 +61,7 @@ export class FakePatientGateway implements PatientGateway {
 
   createCall({ idempotencyKey, draft }: CreateRequest) {
     return this.runOperation('createCall', () => {
+      if (this.isSuspended) throw new RequestError('hospital_suspended', 'Suspended');
       if (!this.callsByKey.has(idempotencyKey)) {
         const call = this.openCalls[0] ?? this.addCall(draft);
         if (draft.reasonKey !== call.reasonKey) call.addedReasonKeys.push(draft.reasonKey);

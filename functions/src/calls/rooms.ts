@@ -3,7 +3,7 @@ import type { DocumentReference } from 'firebase-admin/firestore';
 import { isValidCode, ROOM_CODE_LENGTH } from '../../../domain/codes';
 import { hasErrorCode, RequestError } from '../../../domain/errors';
 import type { Department, Hospital, Room, RoomCodeEntry } from '../../../domain/model/hospital';
-import type { RoomSummary } from '../../../domain/requests/calls';
+import type { CallResults, RoomSummary } from '../../../domain/requests/calls';
 import {
   getHospitalCollections,
   getRootCollections,
@@ -61,7 +61,7 @@ export function summarizeRoom(hospital: Hospital, department: Department, room: 
 export function getRoom(
   context: RequestContext,
   { roomCode }: { roomCode: string },
-): Promise<RoomSummary & { isSuspended: boolean }> {
+): Promise<CallResults['getRoom']> {
   return runWithRoomCode(context, roomCode, async ({ hospitalId, roomId }) => {
     const collections = getHospitalCollections(context.database, hospitalId);
     const [hospital, room] = await Promise.all([

@@ -9,6 +9,7 @@ import { LanguagePickerView } from './LanguagePickerView';
 import { ReasonPickerView } from './ReasonPickerView';
 import { RoomLandingView } from './RoomLandingView';
 import { RoomNotFoundView } from './RoomNotFoundView';
+import { SuspendedRoomView } from './SuspendedRoomView';
 import { UnsentCallView } from './UnsentCallView';
 import { useRoomFlow, type RoomViewProps } from './useRoomFlow';
 import { WrittenReasonView } from './WrittenReasonView';
@@ -38,6 +39,7 @@ function CurrentView({
   const homeProps = { flow, chatNotice };
 
   if (view === 'not_found') return <RoomNotFoundView flow={flow} onEnterCode={onEnterCode} />;
+  if (view === 'suspended') return <SuspendedRoomView flow={flow} />;
   if (view === 'language') return <LanguagePickerView flow={flow} />;
   if (view === 'reason') return <ReasonPickerView flow={flow} />;
   if (view === 'write') return <WrittenReasonView flow={flow} />;

@@ -3,7 +3,8 @@ import { findUnsentCall, isRefusal, type RoomState } from '../../services/patien
 /** Where the patient has navigated. `home` resolves to a view by the call's state. */
 export type RoomPage = 'home' | 'landing' | 'reason' | 'write' | 'language' | 'chat';
 
-type RoomView = Exclude<RoomPage, 'home'> | 'not_found' | 'unsent' | 'status' | 'outcome';
+type RoomView =
+  Exclude<RoomPage, 'home'> | 'not_found' | 'suspended' | 'unsent' | 'status' | 'outcome';
 
 export const PARENT_PAGES: Record<RoomPage, RoomPage | null> = {
   home: null,
@@ -15,6 +16,7 @@ export const PARENT_PAGES: Record<RoomPage, RoomPage | null> = {
 };
 
 function getHomeView(state: RoomState): RoomView {
+  if (state.isSuspended) return 'suspended';
   if (isRefusal(state.outcome)) return 'outcome';
   if (state.delivery === 'expired') return 'unsent';
   // A call outlasts the replacement of its room's code.
@@ -37,6 +39,6 @@ export function selectRoomView(state: RoomState, page: RoomPage): RoomView {
     case 'landing':
     case 'reason':
     case 'write':
-      return homeView === 'not_found' ? homeView : page;
+      return homeView === 'not_found' || homeView === 'suspended' ? homeView : page;
   }
 }

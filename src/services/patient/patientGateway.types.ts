@@ -1,10 +1,10 @@
 import type { Language } from '../../../domain/languages';
-import type { CallResults, RoomSummary } from '../../../domain/requests/calls';
+import type { CallResults } from '../../../domain/requests/calls';
 import type { ActiveCall, CallReference, CreateRequest } from './roomState';
 
 /** The server operations of one room. Each is idempotent, and rejects with a RequestError. */
 export interface PatientGateway {
-  getRoom(): Promise<RoomSummary>;
+  getRoom(): Promise<CallResults['getRoom']>;
   /** Updates the server clock, or fails within two seconds. */
   syncClock(): Promise<unknown>;
   createCall(request: CreateRequest): Promise<CallResults['createCall']>;

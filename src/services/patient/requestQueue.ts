@@ -105,6 +105,9 @@ export function createRequestQueue({ store, gateway, onCallCreated }: RequestQue
         if (hasErrorCode(error, 'call_limit_reached')) {
           return (state) => applyCallRefused(state, request, 'limited');
         }
+        if (hasErrorCode(error, 'hospital_suspended')) {
+          return (state) => ({ ...state, isSuspended: true });
+        }
         if (hasErrorCode(error, 'room_not_found')) {
           return (state) => applyRoomNotFound(state, request);
         }

@@ -32,6 +32,7 @@ import { uploadVoiceReason } from './voiceReason';
 import { watchCall } from './watchCall';
 
 const STORED_FIELDS = ['room', 'requests', 'activeCall', 'lastCall'] as const;
+const SUSPENSION_CHECK_INTERVAL_MS = 60_000;
 
 const getServerNowMs = () => getServerTime().getTime();
 
@@ -44,19 +45,22 @@ function createRoomSession(roomCode: string) {
   let lastCallTimer: ReturnType<typeof setTimeout> | undefined;
   let lookupRetryTimer: ReturnType<typeof setTimeout> | undefined;
 
+  function scheduleLookup(delayMs: number, failureCount = 0): void {
+    clearTimeout(lookupRetryTimer);
+    lookupRetryTimer = setTimeout(() => loadRoom(failureCount), delayMs);
+  }
+
   async function loadRoom(failureCount = 0): Promise<void> {
     clearTimeout(lookupRetryTimer);
     try {
-      store.setState({ room: await gateway.getRoom(), roomLookup: 'found' });
+      const { isSuspended, ...room } = await gateway.getRoom();
+      store.setState({ room, isSuspended, roomLookup: 'found' });
       storedLastRoomCode.write(roomCode);
+      if (isSuspended) scheduleLookup(SUSPENSION_CHECK_INTERVAL_MS);
     } catch (error) {
       if (hasErrorCode(error, 'room_not_found')) return store.setState({ roomLookup: 'not_found' });
       store.setState({ roomLookup: 'unreachable' });
-      clearTimeout(lookupRetryTimer);
-      lookupRetryTimer = setTimeout(
-        () => loadRoom(failureCount + 1),
-        getRetryDelayMs(failureCount),
-      );
+      scheduleLookup(getRetryDelayMs(failureCount), failureCount + 1);
     }
   }
 
@@ -100,10 +104,13 @@ function createRoomSession(roomCode: string) {
     if (STORED_FIELDS.some((field) => state[field] !== previous[field])) {
       storedRoom.write({ room, requests, activeCall, lastCall });
     }
+    if (state.isSuspended && !previous.isSuspended) scheduleLookup(0);
     if (activeCall?.callId === previous.activeCall?.callId) return;
     subscribeToCall(activeCall);
     if (!previous.activeCall) return;
     const isClosed = closedCall?.id === previous.activeCall.callId;
+    // A suspension cancels the open calls, with no actor.
+    if (isClosed && closedCall.statusActorId === null) scheduleLookup(0);
     recordLastCall(previous.activeCall, isClosed ? closedCall : previous.liveCall);
   }
 

@@ -25,6 +25,8 @@ export type CallOutcome =
 export interface RoomState extends StoredRoomState {
   isRestored: boolean;
   roomLookup: 'loading' | 'found' | 'not_found' | 'unreachable';
+  /** As of the server's last answer. */
+  isSuspended: boolean;
   /** `delayed`: the first request failed or is slow. `expired`: it needs the patient's consent. */
   delivery: 'normal' | 'delayed' | 'expired';
   /** The live document of `activeCall`, once its listener has delivered it. */
@@ -44,6 +46,7 @@ export const INITIAL_ROOM_STATE: RoomState = {
   lastCall: null,
   isRestored: false,
   roomLookup: 'loading',
+  isSuspended: false,
   delivery: 'normal',
   liveCall: null,
   closedCall: null,
