@@ -16,7 +16,7 @@ export const refusedCallSchema = v.object({
   refusedAt: dateSchema,
   /** When a refusal was last logged and, for an emergency, alerted. */
   reportedAt: dateSchema,
-  /** The alert of that report. Null for a regular call. */
+  /** The alert of that report, which rings while it is set. Null for a regular call, and once dismissed. */
   alertId: v.nullable(v.string()),
   alertedStaffIds: v.array(v.string()),
   isDismissed: v.boolean(),

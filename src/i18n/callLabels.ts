@@ -1,19 +1,24 @@
 import { uniq } from 'es-toolkit';
 import type { TFunction } from 'i18next';
-import { listReasons, type CallCard } from '../../domain/calls/callCards';
+import { listReasons, type CallCard, type CallReason } from '../../domain/calls/callCards';
 import { isCallWaiting } from '../../domain/calls/status';
 import type { Call } from '../../domain/model/call';
 
+function getReasonLabel(
+  t: TFunction,
+  call: Call,
+  { reasonKey, text, messageId }: CallReason,
+): string {
+  const hasWords = text !== null || (messageId === null && call.voiceFileId !== null);
+  const isMessage = reasonKey === null || (reasonKey === 'other' && hasWords);
+  return isMessage ? t('myCalls.writtenReason') : t(`call.reason.${reasonKey}`);
+}
+
 /** Every reason that `calls` have given. "Other" with words is named as a message. */
 export function listReasonLabels(t: TFunction, calls: Call[]): string[] {
-  const labels = calls
-    .flatMap(listReasons)
-    .map(({ reasonKey, text }) =>
-      reasonKey === null || (reasonKey === 'other' && text !== null)
-        ? t('myCalls.writtenReason')
-        : t(`call.reason.${reasonKey}`),
-    );
-  return uniq(labels);
+  return uniq(
+    calls.flatMap((call) => listReasons(call).map((reason) => getReasonLabel(t, call, reason))),
+  );
 }
 
 /** The reasons of a regular call, otherwise the call's type. */

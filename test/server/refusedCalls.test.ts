@@ -28,10 +28,10 @@ function expectRefusal(type: ChainType) {
   return expect(scenario.createCall(type)).rejects.toMatchObject({ code: 'call_limit_reached' });
 }
 
-async function dismissRefusal(refusedAt: Date) {
+async function dismissRefusal(refusedAt: Date, type = 'regular') {
   const { caller } = await scenario.hospital.addSharedPost();
   await scenario.server.sendRequest(caller, 'dismissRefusedCall', {
-    refusedCallId: `${scenario.hospital.room.id}_regular`,
+    refusedCallId: `${scenario.hospital.room.id}_${type}`,
     refusedAtMs: refusedAt.getTime(),
   });
 }
@@ -78,6 +78,16 @@ describe('a fourth regular call', () => {
     await runPurgeJob(scenario.server.dependencies);
     expect(await readRefusals()).toEqual([]);
   });
+});
+
+test('a dismissed emergency that is refused again within five minutes shows without an alert', async () => {
+  await exhaustRoomLimit('emergency');
+  await expectRefusal('emergency');
+  await dismissRefusal(TEST_START_TIME, 'emergency');
+
+  await expectRefusal('emergency');
+
+  expect(await readRefusals()).toMatchObject([{ isDismissed: false, alertId: null }]);
 });
 
 test("a refused emergency rings the department's shift once in five minutes", async () => {

@@ -97,7 +97,7 @@ export async function dismissRefusedCall(
     const refusedCall = await transaction.getRequired(reference);
     requireAccess(context, refusedCall);
     if (refusedCall.refusedAt.getTime() <= refusedAtMs) {
-      transaction.update(reference, { isDismissed: true });
+      transaction.update(reference, { isDismissed: true, alertId: null });
     }
   });
 }

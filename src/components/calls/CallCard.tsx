@@ -39,7 +39,7 @@ export const CallCard = memo(function CallCard({ call, isSelected, onOpen }: Cal
   const { t } = useTranslation();
   const ownStaffId = useOwnStaffId();
   const { progressActions } = useCallActions(call);
-  const unreadCount = useUnreadMessageCount(call, 'staff');
+  const unreadCount = useUnreadMessageCount(call.calls, 'staff');
   const tone = getCardTone(call);
   const isOnGradient = tone === 'onGradient';
   const notes = listCallNotes(t, call);

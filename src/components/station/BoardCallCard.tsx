@@ -41,7 +41,7 @@ export const BoardCallCard = memo(function BoardCallCard({
 }: BoardCallCardProps) {
   const { t } = useTranslation();
   const [action] = useCallActions(call).progressActions;
-  const unreadCount = useUnreadMessageCount(call, 'staff');
+  const unreadCount = useUnreadMessageCount(call.calls, 'staff');
   const surface = getSurface(call);
   const label = isCallEscalated(call) ? t('station.acceptEscalated') : action?.label;
   const details = [

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
@@ -9,10 +10,12 @@ import {
   restoreReadMarkers,
 } from '../../services/chat/readMarkers';
 
-/** The number of the other side's messages that this device has not shown. */
-export function useUnreadMessageCount(call: Call | null, readerKind: SenderKind): number {
+/** The number of the other side's messages that this device has not shown. A card sums its phones. */
+export function useUnreadMessageCount(calls: Call | Call[] | null, readerKind: SenderKind): number {
   useEffect(() => void restoreReadMarkers(), []);
   return useStore(readMarkerStore, ({ markers }) =>
-    call && markers ? countUnreadMessages(markers, call, readerKind) : 0,
+    calls && markers
+      ? sumBy([calls].flat(), (call) => countUnreadMessages(markers, call, readerKind))
+      : 0,
   );
 }
