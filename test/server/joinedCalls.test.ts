@@ -228,6 +228,39 @@ describe('a second phone at the bed', () => {
     ]);
   });
 
+  describe('with a request for help about the first call', () => {
+    let secondId: string;
+
+    function requestHelp(level: 'need_help' | 'critical_all') {
+      const input = {
+        idempotencyKey: 'help-key',
+        level,
+        departmentId: null,
+        callId,
+        location: null,
+      };
+      return scenario.server.sendRequest(nurse.caller, 'requestHelp', input);
+    }
+
+    beforeEach(async () => {
+      secondId = await joinCall();
+      await scenario.acceptCall(nurse, callId);
+    });
+
+    test('is readable by a helper from another department', async () => {
+      await scenario.addStaff('surgery', { departmentIds: ['surgery'] });
+      await requestHelp('critical_all');
+      expect((await readCall(secondId)).alertedStaffIds).toContain('surgery');
+    });
+
+    test('keeps that request ringing when the first phone cancels', async () => {
+      await requestHelp('need_help');
+      await scenario.cancelOwnCall(callId, 2);
+      await scenario.runJobUntilSecond(60);
+      expect(scenario.takeAlerts()).toContain('60 s colleague: help');
+    });
+  });
+
   test('starts a new call instead of joining one whose Resolve was forgotten', async () => {
     await scenario.acceptCall(nurse, callId);
     await scenario.changeStatus(nurse, callId, 'with_patient');
@@ -238,7 +271,10 @@ describe('a second phone at the bed', () => {
 
 test('a room with an open call cannot move to another department', async () => {
   const { hospital, server } = scenario;
-  const [admin, surgery] = await Promise.all([hospital.addAdmin(), hospital.addDepartment()]);
+  const [admin, surgery] = await Promise.all([
+    hospital.addAdmin(),
+    hospital.addDepartment({ name: 'Surgery' }),
+  ]);
   const { id: roomId, label } = hospital.room;
   await expect(
     server.sendRequest(admin.caller, 'updateRoom', {

@@ -33,13 +33,14 @@ import {
   type OptimisticTransaction,
 } from '../core/optimisticTransaction';
 import { rejectIfSuspended } from '../core/suspension';
+import type { CallGroup } from './callGroups';
 import { addCallRequest, getCallRequestReference } from './callRequests';
 import { addReasonMessage, findOpenGroup } from './joinCall';
 import { readCallChain } from './readCallChain';
 import { recordRefusal } from './refusedCalls';
 import { readActiveDocument, runWithRoomCode, summarizeRoom } from './rooms';
 import { createStaffDirectory } from './staffDirectory';
-import { writeCallUpdate, type CallGroup } from './updateCall';
+import { writeCallUpdate } from './updateCall';
 
 type CreateCallInput = z.output<typeof callSchemas.createCall> & { patientSessionId: string };
 

@@ -7,7 +7,7 @@ import { getChatCollections } from '../chat/chatCollections';
 import { buildContentFields } from '../chat/messageContent';
 import { readValidDocuments, type HospitalCollections } from '../core/collections';
 import type { OptimisticTransaction } from '../core/optimisticTransaction';
-import { readCallGroup, type CallGroup } from './updateCall';
+import { readCallGroup, type CallGroup } from './callGroups';
 
 /**
  * The group that a request from `room` joins. A room has one, except in data format 1, where each

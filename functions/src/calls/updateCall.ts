@@ -1,49 +1,23 @@
 import { compact, isEqual } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
-import { sortByJoinOrder } from '../../../domain/calls/callCards';
 import { distributeWorkflow } from '../../../domain/calls/callGroup';
 import { finalizeCall, type CallUpdate } from '../../../domain/calls/callUpdate';
 import type { StaffDirectory } from '../../../domain/calls/staffDirectory';
-import { isCallOpen, OPEN_STATUSES } from '../../../domain/calls/status';
 import type { Call } from '../../../domain/model/call';
 import { deliverAlerts, enqueueAlert, type PendingSend } from '../alerts/outbox';
-import { getHospitalCollections, type HospitalCollections } from '../core/collections';
+import { getHospitalCollections } from '../core/collections';
 import type { ServerDependencies } from '../core/dependencies';
 import {
   runOptimisticTransaction,
   type OptimisticTransaction,
 } from '../core/optimisticTransaction';
+import { readCallGroup, type CallGroup } from './callGroups';
 import { logNewEvents } from './callLog';
 import { createStaffDirectory } from './staffDirectory';
 import { isForwardChange, recordStatusChange } from './statusLog';
 
 /** A call keeps this many of its first and of its last events, which bounds the document's size. */
 const KEPT_EVENT_COUNT = 100;
-
-export interface CallGroup {
-  /** What a decision works on: the group's first open call, or `ownCall` if none is open. */
-  call: Call;
-  /** The call whose id was requested. */
-  ownCall: Call;
-  /** In the order in which they joined. */
-  openCalls: Call[];
-}
-
-/** Read `ownCall` in `transaction`. */
-export async function readCallGroup(
-  transaction: OptimisticTransaction,
-  { calls }: HospitalCollections,
-  ownCall: Call,
-): Promise<CallGroup> {
-  const members = calls
-    .where('groupCallIds', 'array-contains', ownCall.id)
-    .where('status', 'in', OPEN_STATUSES);
-  const openCalls =
-    ownCall.groupCallIds.length === 1
-      ? [ownCall].filter(isCallOpen)
-      : sortByJoinOrder(await transaction.query(members));
-  return { call: openCalls[0] ?? ownCall, ownCall, openCalls };
-}
 
 function truncateEvents(call: Call): Call {
   const { events } = call;

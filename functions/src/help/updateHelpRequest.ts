@@ -14,10 +14,12 @@ import type { HelpRequest } from '../../../domain/model/helpRequest';
 import type { Staff } from '../../../domain/model/staff';
 import { deliverAlert, enqueueAlert, type PendingSend } from '../alerts/outbox';
 import { createStaffDirectory, readPersonalDevices } from '../calls/staffDirectory';
+import { buildGroupQuery } from '../calls/callGroups';
 import { addLogEntry, listChanges } from '../core/activityLog';
 import {
   getHospitalCollections,
   readDocument,
+  readValidDocuments,
   reportInvalidDocument,
   type HospitalCollections,
 } from '../core/collections';
@@ -46,9 +48,12 @@ export function createHelpDirectory(
   };
 }
 
-async function readOpenCall({ calls }: HospitalCollections, callId: string) {
-  const call = await readDocument(calls.doc(callId)).catch(reportInvalidDocument);
-  return call && isCallOpen(call) ? call : undefined;
+/** The open calls of the group of `callId`, whose own phone may have cancelled. */
+async function readOpenCalls(collections: HospitalCollections, callId: string): Promise<Call[]> {
+  const call = await readDocument(collections.calls.doc(callId)).catch(reportInvalidDocument);
+  if (call === undefined) return [];
+  if (call.groupCallIds.length === 1) return [call].filter(isCallOpen);
+  return readValidDocuments(buildGroupQuery(collections, callId));
 }
 
 /** Writes a decision: the request, its log entry and its alert. `before` is null for a new request. */
@@ -81,9 +86,11 @@ export async function writeHelpUpdate(
 
   // Recipients from other departments need to read the call.
   const newIds = difference(request.alertedStaffIds, before?.alertedStaffIds ?? []);
-  if (callId !== null && newIds.length > 0 && (await readOpenCall(collections, callId))) {
+  if (callId !== null && newIds.length > 0) {
     const alertedStaffIds = FieldValue.arrayUnion(...newIds);
-    transaction.update(collections.calls.doc(callId), { alertedStaffIds });
+    for (const call of await readOpenCalls(collections, callId)) {
+      transaction.update(collections.calls.doc(call.id), { alertedStaffIds });
+    }
   }
   return enqueueAlert(transaction, dependencies, {
     hospitalId,
@@ -150,7 +157,11 @@ export function processDueHelpRequest(
   return updateHelpRequest(dependencies, dueRequest, null, async ({ request, directory, now }) => {
     // The trigger of a holder's direct Resolve can be late, and a request can follow the Resolve.
     const { callId } = request;
-    if (callId !== null && endsWithCall(request) && !(await readOpenCall(collections, callId))) {
+    if (
+      callId !== null &&
+      endsWithCall(request) &&
+      (await readOpenCalls(collections, callId)).length === 0
+    ) {
       return closeRequest(request);
     }
     return processHelpTimer(request, directory, now);
