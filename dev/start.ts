@@ -10,7 +10,11 @@ import {
   watchFunctions,
 } from '../scripts/lib/bundleFunctions';
 import { copyRules, getFunctionsDirectory, startEmulators } from '../scripts/lib/emulators';
-import { getEmulatorEnvironment, LOOPBACK_HOST } from '../scripts/lib/emulatorSettings';
+import {
+  getEmulatorEnvironment,
+  getEmulatorPorts,
+  LOOPBACK_HOST,
+} from '../scripts/lib/emulatorSettings';
 import { MODELS_DIRECTORY, ROOT_DIRECTORY, RULES_PATH } from '../scripts/lib/paths';
 import { assertPortIsFree } from '../scripts/lib/ports';
 import { assertEmulatorPrerequisites } from '../scripts/lib/prerequisites';
@@ -18,7 +22,7 @@ import { runScript, waitForShutdownSignal } from '../scripts/lib/runScript';
 import { formatDemoHospital } from './banner';
 import { EXPO_PORT, startExpoServer } from './expoServer';
 import { selectTranslator } from './fakes/selectTranslator';
-import { startJobs } from './jobs';
+import { createEmulatorChecks, startJobs } from './jobs';
 import { seedDemoHospital } from './seed/seedDemoHospital';
 
 const DATA_DIRECTORY = path.join(ROOT_DIRECTORY, '.data', 'current');
@@ -74,7 +78,10 @@ runScript(async () => {
   Object.assign(process.env, getEmulatorEnvironment('development'));
   const dependencies = createProductionDependencies();
   const room = options.empty ? undefined : await seedDemoHospital(dependencies);
-  const jobs = startJobs(dependencies);
+  const jobs = startJobs(
+    dependencies,
+    createEmulatorChecks(dependencies, getEmulatorPorts('development').functions),
+  );
 
   console.log('\nWardlight is running. Ctrl-C saves the data and stops everything.\n');
   console.log(`Translator:  ${selectTranslator(MODELS_DIRECTORY).description}`);

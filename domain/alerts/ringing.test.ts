@@ -32,7 +32,7 @@ function deriveForBoard(
       visibleCalls: calls,
       helpRequests: [],
       refusedCalls: [],
-      isConnectionLost: false,
+      outages: [],
       snooze: null,
       ...board,
     },
@@ -51,11 +51,11 @@ it.each([
 
 it('an emergency sounds over a lost connection', () => {
   const calls = [buildCall({ type: 'emergency' })];
-  expect(deriveForBoard(calls, { isConnectionLost: true }).sound).toBe('emergency');
+  expect(deriveForBoard(calls, { outages: ['connection'] }).sound).toBe('emergency');
 });
 
 it('a lost connection sounds over a regular call', () => {
-  expect(deriveForBoard([buildCall()], { isConnectionLost: true }).sound).toBe('connection_lost');
+  expect(deriveForBoard([buildCall()], { outages: ['connection'] }).sound).toBe('connection_lost');
 });
 
 it("a person's own help request does not ring on their board", () => {
@@ -99,4 +99,14 @@ describe('the incoming alert', () => {
     const { alerts } = deriveForBoard([buildCall()], {}, { alerts: [ALERT], isInBackground: true });
     expect(alerts).toHaveLength(1);
   });
+});
+
+test('an emergency offers no snooze during an outage in which it can be accepted', () => {
+  const calls = [buildCall({ type: 'emergency' })];
+  expect(deriveForBoard(calls, { outages: ['escalation'] }).availableSnooze).toBeNull();
+});
+
+test('a second outage sounds while the first is snoozed', () => {
+  const snooze = deriveForBoard([], { outages: ['site'] }).availableSnooze;
+  expect(deriveForBoard([], { outages: ['auth', 'site'], snooze }).sound).toBe('connection_lost');
 });

@@ -6,6 +6,7 @@ import type { Call } from '../model/call';
 import type { HelpRequest } from '../model/helpRequest';
 import type { RefusedCall } from '../model/refusedCall';
 import { isAlertInterrupting, type PresentationInput } from './presentation';
+import type { Outage } from '../station/serviceHealth';
 import { deriveRingingAlerts, type AlertInput, type RingingAlert } from './ringingAlerts';
 import { getAlertSound, RING_SOUNDS, type RingSound } from './sounds';
 
@@ -15,8 +16,6 @@ const OUTAGE_SNOOZE_MINUTES = 5;
 export interface Snooze {
   /** The `snoozeKey` of everything that was unanswered at its start. Anything newer sounds at once. */
   keys: string[];
-  /** Nothing can be accepted during an outage, so its snooze also covers emergencies. */
-  isForOutage: boolean;
   minutes: number;
 }
 
@@ -25,7 +24,7 @@ export interface BoardInput {
   visibleCalls: Call[];
   helpRequests: HelpRequest[];
   refusedCalls: RefusedCall[];
-  isConnectionLost: boolean;
+  outages: Outage[];
   snooze: Snooze | null;
 }
 
@@ -78,13 +77,13 @@ export interface Ringing {
 export function deriveRinging(input: RingingInput): Ringing {
   const { board, staffId, isInBackground } = input;
   const entries = board ? listBoardEntries(board, staffId) : [];
-  const isForOutage = board?.isConnectionLost ?? false;
+  const outages = board?.outages ?? [];
   const snooze = board?.snooze;
 
   const boardSounds = entries
     .filter(({ snoozeKey }) => !snooze?.keys.includes(snoozeKey))
     .map(({ sound }) => sound);
-  if (isForOutage && !snooze?.isForOutage) boardSounds.push('connection_lost');
+  if (outages.some((outage) => !snooze?.keys.includes(outage))) boardSounds.push('connection_lost');
 
   const replacedIds = entries.filter((entry) => entry.replacesAlert).map(({ id }) => id);
   const alerts = deriveRingingAlerts(input).filter(
@@ -92,14 +91,18 @@ export function deriveRinging(input: RingingInput): Ringing {
   );
 
   const sounds = [...boardSounds, ...alerts.map(({ sound }) => sound)];
-  const canSnooze = boardSounds.length > 0 && (isForOutage || !boardSounds.includes('emergency'));
-  const keys = entries.map(({ snoozeKey }) => snoozeKey);
-  const minutes = isForOutage ? OUTAGE_SNOOZE_MINUTES : CALL_SNOOZE_MINUTES;
+  // While nothing can be accepted, a snooze also covers emergencies, and lasts longer.
+  const isAcceptBlocked = outages.includes('connection') || outages.includes('callFunction');
+  const canSnooze =
+    boardSounds.length > 0 && (isAcceptBlocked || !boardSounds.includes('emergency'));
+  const keys = [...entries.map(({ snoozeKey }) => snoozeKey), ...outages];
+  const minutes =
+    isAcceptBlocked || entries.length === 0 ? OUTAGE_SNOOZE_MINUTES : CALL_SNOOZE_MINUTES;
   return {
     sound: RING_SOUNDS.find((sound) => sounds.includes(sound)) ?? null,
     alerts,
     interruptingAlert: alerts.find((alert) => isAlertInterrupting(alert, input)) ?? null,
-    availableSnooze: canSnooze ? { keys, isForOutage, minutes } : null,
-    isSnoozed: boardSounds.length === 0 && (isForOutage || entries.length > 0),
+    availableSnooze: canSnooze ? { keys, minutes } : null,
+    isSnoozed: boardSounds.length === 0 && keys.length > 0,
   };
 }

@@ -47,9 +47,14 @@ export const alertSchema = v.object({
 });
 export type Alert = v.InferOutput<typeof alertSchema>;
 
-/** The escalation job's heartbeat. */
+/** What a patient's call needs besides Firestore, the most serious failure first. */
+export const PROBED_SERVICES = ['callFunction', 'auth', 'site'] as const;
+export type ProbedService = (typeof PROBED_SERVICES)[number];
+
+/** The escalation job's heartbeat, and the result of the probe that runs beside the job. */
 export const jobHeartbeatSchema = v.object({
   id: v.string(),
-  lastRunAt: dateSchema,
+  lastRunAt: v.optional(dateSchema, () => new Date(0)),
+  failingServices: v.optional(v.array(v.picklist(PROBED_SERVICES)), []),
 });
 export type JobHeartbeat = v.InferOutput<typeof jobHeartbeatSchema>;

@@ -1,6 +1,6 @@
 import { subSeconds } from 'date-fns/subSeconds';
 import { buildCall, buildDevice, buildStaff } from '../../test/support/documents';
-import { buildShiftRoster, findUnstaffedDepartmentIds, isEscalationJobStale } from './shiftRoster';
+import { buildShiftRoster, findUnstaffedDepartmentIds } from './shiftRoster';
 
 const NOW = new Date('2027-01-11T14:00:00Z');
 const nurse = buildStaff();
@@ -52,19 +52,4 @@ test('findUnstaffedDepartmentIds returns the departments with nobody on shift', 
   const onShiftStaff = [{ departmentIds: ['cardiology'] }];
 
   expect(findUnstaffedDepartmentIds(['cardiology', 'surgery'], onShiftStaff)).toEqual(['surgery']);
-});
-
-describe('isEscalationJobStale', () => {
-  test.each([
-    [60, false],
-    [61, true],
-  ])('a heartbeat of %i s ago gives %s', (ageSeconds, isStale) => {
-    const heartbeat = { id: 'escalationJob', lastRunAt: subSeconds(NOW, ageSeconds) };
-
-    expect(isEscalationJobStale(heartbeat, NOW)).toBe(isStale);
-  });
-
-  test('a job that has never run is stale', () => {
-    expect(isEscalationJobStale(null, NOW)).toBe(true);
-  });
 });

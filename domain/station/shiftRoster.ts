@@ -1,5 +1,4 @@
 import { isCallWaiting } from '../calls/status';
-import type { JobHeartbeat } from '../model/alert';
 import type { Call } from '../model/call';
 import { isDeviceOnline, type Device } from '../model/device';
 import type { Staff } from '../model/staff';
@@ -62,14 +61,5 @@ export function findUnstaffedDepartmentIds(
 ): string[] {
   return departmentIds.filter(
     (id) => !onShiftStaff.some((staff) => staff.departmentIds.includes(id)),
-  );
-}
-
-export const JOB_STALE_SECONDS = 60;
-
-/** A null `heartbeat` means that the job has never run. */
-export function isEscalationJobStale(heartbeat: JobHeartbeat | null, now: Date): boolean {
-  return (
-    heartbeat === null || now.getTime() - heartbeat.lastRunAt.getTime() > JOB_STALE_SECONDS * 1000
   );
 }

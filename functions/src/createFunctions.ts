@@ -1,6 +1,7 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import { setGlobalOptions } from 'firebase-functions/options';
+import { projectID } from 'firebase-functions/params';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { callSchema, type Call } from '../../domain/model/call';
 import { parseDocument } from '../../domain/model/document';
@@ -9,6 +10,12 @@ import { reportInvalidDocument } from './core/collections';
 import type { ServerDependencies } from './core/dependencies';
 import { createCallable } from './createCallable';
 import { runEscalationJob } from './escalation/escalationJob';
+import {
+  createAuthCheck,
+  createCallFunctionCheck,
+  createSiteCheck,
+} from './escalation/serviceChecks';
+import { runServiceProbe } from './escalation/serviceProbe';
 import { runMigrationJob } from './migrations/migrationJob';
 import { MIGRATIONS } from './migrations/migrations';
 import { runPurgeJob } from './retention/purgeJob';
@@ -26,11 +33,27 @@ const ESCALATION_RUN_MS = 110_000;
 /** Half of the shift schedule's period and timeout. */
 const MIGRATION_RUN_MS = 30_000;
 
+async function runEscalationAndProbe(dependencies: ServerDependencies): Promise<void> {
+  // The build inlines the app's setting.
+  const webOrigin = process.env.EXPO_PUBLIC_WEB_ORIGIN;
+  const functionsOrigin = `https://${REGION}-${projectID.value()}.cloudfunctions.net`;
+  const checks = {
+    callFunction: createCallFunctionCheck(`${functionsOrigin}/handleCallRequest`),
+    auth: createAuthCheck(dependencies.auth),
+    ...(webOrigin && { site: createSiteCheck(webOrigin) }),
+  };
+  const signal = AbortSignal.timeout(ESCALATION_RUN_MS);
+  await Promise.all([
+    runEscalationJob(dependencies, signal),
+    runServiceProbe(dependencies, checks, signal),
+  ]);
+}
+
 /** Two schedules start on alternating minutes, so one run is alive whenever the other restarts. */
 function createEscalationSchedule(dependencies: ServerDependencies, schedule: string) {
   // The job mostly waits, and a third of a vCPU costs about a third as much.
   return onSchedule({ schedule, timeoutSeconds: 120, memory: '512MiB', cpu: 'gcf_gen1' }, () =>
-    runEscalationJob(dependencies, AbortSignal.timeout(ESCALATION_RUN_MS)),
+    runEscalationAndProbe(dependencies),
   );
 }
 

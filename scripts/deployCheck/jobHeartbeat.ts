@@ -1,5 +1,5 @@
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
-import { JOB_STALE_SECONDS } from '../../domain/station/shiftRoster';
+import { JOB_STALE_SECONDS } from '../../domain/station/serviceHealth';
 import { readDocument } from '../../functions/src/core/collections';
 import { getJobHeartbeatReference } from '../../functions/src/escalation/jobHeartbeat';
 import type { Deployment, Problem } from './deployment';

@@ -31,7 +31,12 @@ function getBuildOptions(
     platform: 'node',
     target: 'node20',
     external: EXTERNAL_PACKAGES,
-    define: { 'process.env.EXPO_PUBLIC_FUNCTIONS_REGION': JSON.stringify(region) },
+    define: {
+      'process.env.EXPO_PUBLIC_FUNCTIONS_REGION': JSON.stringify(region),
+      'process.env.EXPO_PUBLIC_WEB_ORIGIN': JSON.stringify(
+        process.env.EXPO_PUBLIC_WEB_ORIGIN ?? '',
+      ),
+    },
     logLevel: 'warning',
   };
 }

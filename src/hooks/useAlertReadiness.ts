@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import type { ServiceFault } from '../../domain/station/serviceHealth';
 import { runWithErrorToast } from '../services/feedback/runWithErrorToast';
 import { alertStore } from '../services/alerts/alertStore';
 import {
@@ -10,9 +11,9 @@ import {
 import { synchronizeRegistration } from '../services/alerts/registration';
 import { audioStore } from '../services/audio/audioStore';
 import { prepareSounds } from '../services/audio/ringer';
-import { connectionStore } from '../services/connection/connectionStore';
 import { notifier } from '../services/notifications/notifier';
 import type { NotificationSettings } from '../services/notifications/notifier.types';
+import { useServiceHealth } from './useServiceHealth';
 
 export type ReadinessCheckName = 'permission' | 'channel' | 'sound' | 'server' | 'battery';
 
@@ -74,8 +75,15 @@ function checkSound(t: TFunction, isBlocked: boolean) {
   };
 }
 
-function checkServer(t: TFunction, hasFailed: boolean) {
-  if (!hasFailed) return null;
+function checkServer(
+  t: TFunction,
+  fault: Exclude<ServiceFault, 'sound'> | undefined,
+  hasListenerFailed: boolean,
+) {
+  if (fault !== undefined && fault !== 'connection') {
+    return { title: t(`outage.${fault}.title`), hint: t(`outage.${fault}.message`) };
+  }
+  if (fault === undefined && !hasListenerFailed) return null;
   return {
     title: t('readiness.server.problem'),
     hint: t('readiness.server.hint'),
@@ -88,10 +96,11 @@ export function useAlertReadiness() {
   const { t } = useTranslation();
   const settings = useStore(notificationSettingsStore, (state) => state.settings);
   const listenerStatus = useStore(alertStore, (state) => state.listenerStatus);
-  const connectionStatus = useStore(connectionStore, (state) => state.status);
+  const health = useServiceHealth();
   const isSoundBlocked = useStore(audioStore, (state) => state.isBlocked);
-  const isConnectionLost = connectionStatus === 'lost';
-  const isConnected = listenerStatus === 'listening' && connectionStatus === 'connected';
+  const isConnectionLost = health.faults.includes('connection');
+  const serverFault = health.faults.find((fault) => fault !== 'sound');
+  const isConnected = listenerStatus === 'listening' && health.status !== 'connecting';
 
   const checks: ReadinessCheck[] = [];
   if (settings) checks.push({ name: 'permission', problem: checkPermission(t, settings) });
@@ -100,7 +109,7 @@ export function useAlertReadiness() {
   }
   checks.push(
     { name: 'sound', problem: checkSound(t, isSoundBlocked) },
-    { name: 'server', problem: checkServer(t, listenerStatus === 'failed' || isConnectionLost) },
+    { name: 'server', problem: checkServer(t, serverFault, listenerStatus === 'failed') },
   );
   if (settings && notifier.openBatterySettings) {
     checks.push({ name: 'battery', problem: checkBattery(t, settings) });
@@ -111,5 +120,11 @@ export function useAlertReadiness() {
   const status: 'working' | 'connecting' | 'problem' = hasProblem
     ? 'problem'
     : statusWithoutProblem;
-  return { status, checks, isConnected, isConnectionLost };
+  return {
+    status,
+    checks,
+    isConnected,
+    isConnectionLost,
+    hasServerFault: serverFault !== undefined,
+  };
 }

@@ -3,13 +3,26 @@ import type { PatientUnsentMessageProps } from '../components/chat/PatientUnsent
 import { ErrorState } from '../components/common/ErrorState';
 import { LoadingState } from '../components/common/LoadingState';
 import { ScreenLayout } from '../components/common/ScreenLayout';
+import { StaffTabNotice } from '../components/patient/StaffTabNotice';
 import type { PatientChatScreenProps } from '../screens/chat/PatientChatScreen';
 import { PendingChatView } from '../screens/patient/PendingChatView';
 import { RoomFlow } from '../screens/patient/RoomFlow';
+import { SESSION_KEY } from '../services/storage/storageKeys';
 import { loadDeferredScreens, useDeferredScreens } from './useDeferredScreens';
 
 // Read once, so that the flow is never replaced by the navigator while the page is open.
 const linkedRoomCode = parseRoomCode(window.location.href);
+
+/** AsyncStorage keeps its values in localStorage, which a browser can block. */
+function hasMemberSession(): boolean {
+  try {
+    return localStorage.getItem(SESSION_KEY) !== null;
+  } catch {
+    return false;
+  }
+}
+
+const isMemberSignedIn = hasMemberSession();
 
 function DeferredNavigator() {
   const { screens, hasFailed } = useDeferredScreens();
@@ -39,7 +52,7 @@ function DeferredUnsentMessage(props: PatientUnsentMessageProps) {
 /** A room link shows the call buttons from the first download, without the navigator. */
 export function RootScreen() {
   if (linkedRoomCode === null) return <DeferredNavigator />;
-  return (
+  const roomFlow = (
     <RoomFlow
       roomCode={linkedRoomCode}
       ChatScreen={DeferredChatScreen}
@@ -47,4 +60,6 @@ export function RootScreen() {
       onEnterCode={() => window.location.assign('/room')}
     />
   );
+  if (!isMemberSignedIn) return roomFlow;
+  return <StaffTabNotice onBack={() => window.location.assign('/')}>{roomFlow}</StaffTabNotice>;
 }

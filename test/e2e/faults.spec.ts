@@ -1,5 +1,5 @@
 import { subSeconds } from 'date-fns/subSeconds';
-import { JOB_STALE_SECONDS } from '../../domain/station/shiftRoster';
+import { JOB_STALE_SECONDS } from '../../domain/station/serviceHealth';
 import { expect as baseExpect, test } from '../support/browser/fixtures';
 import { getCompletedStep, getEmergencyButton } from '../support/browser/patientPage';
 import {
@@ -74,7 +74,7 @@ test('under load, each affected screen names its fault and recovers', async ({
   const loadRun = load.run(postToServerProcess);
 
   await test.step('the escalation job crashes', async () => {
-    const warning = board.page.getByText(t('station.escalationStopped'));
+    const warning = board.page.getByText(t('outage.escalation.title'));
     await job.stop();
     // Saves the wait until the last heartbeat is stale.
     const lastRunAt = subSeconds(new Date(), JOB_STALE_SECONDS);

@@ -107,7 +107,9 @@ test("a staff member's board with long names and warnings", async ({ hospital, o
   }
   const cancelledCall = await addCall(hospital, 30, { type: 'emergency', roomLabel: '302' });
   await expect(page.getByTestId('board-call').getByText('302')).toBeVisible();
-  await hospital.collections.calls.doc(cancelledCall.id).update({ status: 'cancelled' });
+  await hospital.collections.calls
+    .doc(cancelledCall.id)
+    .update({ status: 'cancelled', statusChangedAt: new Date() });
   await expect(page.getByText(t('station.emergencyCancelled', { room: '302' }))).toBeVisible();
   await captureScreen(page, 'station-many-calls');
 

@@ -75,7 +75,7 @@ describe('the log', () => {
   test('is purged by the development jobs', async () => {
     await scenario.createCall();
     scenario.skipToSecond(366 * SECONDS_PER_DAY);
-    await startJobs(scenario.server.dependencies).stop();
+    await startJobs(scenario.server.dependencies, {}).stop();
     expect(await scenario.listLogActions()).not.toContain('call_sent');
   });
 });

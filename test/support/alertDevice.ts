@@ -13,6 +13,7 @@ import { openCallsStore } from '../../src/services/calls/openCallsStore';
 import { subscribeToQuery } from '../../src/services/firebase/database';
 import { sendRequest } from '../../src/services/firebase/requests';
 import type { Observer, QuerySpec } from '../../src/services/firebase/types';
+import { startHealth } from '../../src/services/health/startHealth';
 import { notifier } from '../../src/services/notifications/notifier';
 import type {
   NotificationResponse,
@@ -21,6 +22,7 @@ import type {
 import { getStaffSession, setSession } from '../../src/services/session/sessionStore';
 import { startBoard } from '../../src/services/station/startBoard';
 import { buildAlert } from './documents';
+import { provideJobHeartbeat } from './jobHeartbeat';
 import { buildStaffSession } from './sessions';
 import { setStoreState } from './stores';
 import { TEST_START_TIME } from './TestClock';
@@ -95,7 +97,8 @@ function installFakes(settings: NotificationSettings): void {
 }
 
 function startServices(staffId: string) {
-  return [startRinging(staffId), startBoard(staffId), startAlerts()];
+  provideJobHeartbeat();
+  return [startRinging(staffId), startBoard(staffId), startHealth(), startAlerts()];
 }
 
 /** Signs a nurse in, in the foreground, on fake timers. Resolves to the session. */

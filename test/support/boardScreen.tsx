@@ -1,6 +1,6 @@
 // The importing test file mocks src/services/firebase/database and uses fake timers.
 import { act } from '@testing-library/react-native';
-import { subSeconds } from 'date-fns/subSeconds';
+import type { Call } from '../../domain/model/call';
 import type { Device } from '../../domain/model/device';
 import type { Staff } from '../../domain/model/staff';
 import { SharedPostHost } from '../../src/components/station/SharedPostHost';
@@ -9,10 +9,12 @@ import { ringingStore, startRinging } from '../../src/services/alerts/ringing';
 import { openCallsStore, type OpenCallsState } from '../../src/services/calls/openCallsStore';
 import type { ConnectionStatus } from '../../src/services/connection/connectionMonitor';
 import { recordConnectionStatus } from '../../src/services/connection/connectionStore';
-import { subscribeToDocument, subscribeToQuery } from '../../src/services/firebase/database';
+import { subscribeToQuery } from '../../src/services/firebase/database';
+import { startHealth } from '../../src/services/health/startHealth';
 import { getMember, type MemberSession } from '../../src/services/session/sessionStore';
 import { startBoard } from '../../src/services/station/startBoard';
 import { buildDevice, buildStaff } from './documents';
+import { provideJobHeartbeat } from './jobHeartbeat';
 import { renderWithProviders } from './renderWithProviders';
 import { buildStaffSession } from './sessions';
 import { setStoreState } from './stores';
@@ -21,7 +23,6 @@ interface BoardOptions extends Partial<OpenCallsState> {
   session?: MemberSession;
   staff?: Staff[];
   devices?: Device[];
-  jobAgeSeconds?: number;
 }
 
 let stopFunctions: (() => void)[] = [];
@@ -35,14 +36,20 @@ afterEach(stopBoardServices);
 /** Runs the services of `session`, which must be the current one, as a sign-in does. */
 export function startBoardServices(session: MemberSession): void {
   const { id } = getMember(session);
+  provideJobHeartbeat();
   act(() => {
-    stopFunctions = [startRinging(session.status === 'staff' ? id : null), startBoard(id)];
+    stopFunctions = [
+      startRinging(session.status === 'staff' ? id : null),
+      startBoard(id),
+      startHealth(),
+    ];
   });
 }
 
 export function provideStaffAndDevices(staff: Staff[], devices: Device[]): void {
   jest.mocked(subscribeToQuery).mockImplementation(({ path }, observer) => {
-    observer.onData(path.endsWith('/staff') ? staff : devices);
+    if (path.endsWith('/staff')) observer.onData(staff);
+    else observer.onData(path.endsWith('/devices') ? devices : []);
     return () => undefined;
   });
 }
@@ -52,15 +59,10 @@ export async function renderBoard({
   session = buildStaffSession(),
   staff = [buildStaff()],
   devices = [buildDevice({ lastSeen: new Date() })],
-  jobAgeSeconds = 0,
   ...openCalls
 }: BoardOptions = {}) {
   stopBoardServices();
   provideStaffAndDevices(staff, devices);
-  jest.mocked(subscribeToDocument).mockImplementation((_path, observer) => {
-    observer.onData({ id: 'escalationJob', lastRunAt: subSeconds(new Date(), jobAgeSeconds) });
-    return () => undefined;
-  });
   recordConnectionStatus('connected');
   setStoreState(openCallsStore, {
     ...openCallsStore.getInitialState(),
@@ -94,4 +96,14 @@ export function setConnectionStatus(status: ConnectionStatus): void {
 
 export function getRingingSound() {
   return ringingStore.getState().sound;
+}
+
+/** The observer of the latest listener on the collection `name`. */
+export function getQueryObserver(name: 'calls' | 'devices') {
+  const calls = jest.mocked(subscribeToQuery).mock.calls;
+  return calls.findLast(([{ path }]) => path.endsWith(`/${name}`))![1];
+}
+
+export function setCancelledCalls(calls: Call[]): void {
+  act(() => getQueryObserver('calls').onData(calls));
 }

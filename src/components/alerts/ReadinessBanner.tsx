@@ -5,10 +5,10 @@ import { SoundBlockedBanner } from './SoundBlockedBanner';
 
 /** Names the first thing that keeps alerts from this device, with its fix. Empty when all is well. */
 export function ReadinessBanner() {
-  const { checks, isConnectionLost } = useAlertReadiness();
-  // A lost connection has its own banner.
+  const { checks, hasServerFault } = useAlertReadiness();
+  // A failing service has its own banner.
   const check = checks.find(
-    ({ name, problem }) => problem !== null && !(name === 'server' && isConnectionLost),
+    ({ name, problem }) => problem !== null && !(name === 'server' && hasServerFault),
   );
   if (!check?.problem) return null;
   if (check.name === 'sound') return <SoundBlockedBanner />;

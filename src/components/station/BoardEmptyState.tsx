@@ -1,19 +1,22 @@
 import Building from 'lucide-react-native/icons/building';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ListFilter from 'lucide-react-native/icons/list-filter';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { DEFAULT_BOARD_FILTERS } from '../../../domain/station/boardFilters';
 import type { Board } from '../../hooks/station/useBoard';
+import { useServiceHealth } from '../../hooks/useServiceHealth';
 import { EmptyState } from '../common/EmptyState';
 import { ErrorState } from '../common/ErrorState';
 import { LoadingState } from '../common/LoadingState';
 
-/** "All quiet" appears only when the server has confirmed that nothing is open. */
+/** "All quiet" appears only when the server has confirmed that nothing is open, and a call would ring. */
 function EmptyReason({ board }: { board: Board }) {
   const { t } = useTranslation();
+  const health = useServiceHealth();
   if (board.connectionStatus === 'lost') {
     return (
       <EmptyState
@@ -50,6 +53,8 @@ function EmptyReason({ board }: { board: Board }) {
       />
     );
   }
+  if (health.status === 'failing')
+    return <EmptyState icon={TriangleAlert} tone="warning" title={t('myCalls.empty.title')} />;
   return (
     <EmptyState
       icon={CircleCheck}

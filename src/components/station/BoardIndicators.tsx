@@ -1,5 +1,6 @@
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import AlarmClockOff from 'lucide-react-native/icons/alarm-clock-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
@@ -10,6 +11,7 @@ import { useStore } from 'zustand';
 import type { Board } from '../../hooks/station/useBoard';
 import type { ShiftRoster } from '../../hooks/station/useShiftRoster';
 import { useServerTime } from '../../hooks/useServerTime';
+import { useServiceHealth } from '../../hooks/useServiceHealth';
 import { formatDate, formatDuration } from '../../i18n/dateFormats';
 import { useLanguage } from '../../i18n/useLanguage';
 import { ringingStore } from '../../services/alerts/ringing';
@@ -21,22 +23,29 @@ import { AppText } from '../common/AppText';
 import { Chip } from '../common/Chip';
 import { Pill } from '../common/Pill';
 
-const CONNECTION_TONES = {
-  connected: 'success',
-  connecting: 'neutral',
-  lost: 'emergency',
+const CONNECTION_STYLES = {
+  connected: { tone: 'success', icon: Wifi },
+  connecting: { tone: 'neutral', icon: Wifi },
+  degraded: { tone: 'emergency', icon: TriangleAlert },
+  lost: { tone: 'emergency', icon: WifiOff },
 } as const;
 
 export function ConnectionPill({ board }: { board: Board }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isLoading = board.connectionStatus === 'connected' && board.loadStatus !== 'live';
-  const status = isLoading ? 'connecting' : board.connectionStatus;
+  const health = useServiceHealth();
+
+  function getStatus(): keyof typeof CONNECTION_STYLES {
+    if (health.faults.includes('connection')) return 'lost';
+    if (health.status === 'failing') return 'degraded';
+    return health.status === 'working' && board.loadStatus === 'live' ? 'connected' : 'connecting';
+  }
+
+  const status = getStatus();
   return (
     <Pill
       size="large"
-      tone={CONNECTION_TONES[status]}
-      icon={status === 'lost' ? WifiOff : Wifi}
+      {...CONNECTION_STYLES[status]}
       label={t(`connection.status.${status}`)}
       style={styles.pill}
     />

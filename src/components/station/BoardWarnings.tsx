@@ -1,6 +1,5 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import ListFilter from 'lucide-react-native/icons/list-filter';
-import TimerOff from 'lucide-react-native/icons/timer-off';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 import { DEFAULT_BOARD_FILTERS } from '../../../domain/station/boardFilters';
@@ -28,14 +27,6 @@ export function BoardWarnings({ board, roster }: BoardWarningsProps) {
           filled
           message={t('myCalls.loadFailed')}
           action={{ label: t('common.retry'), onPress: board.reload }}
-        />
-      )}
-      {roster.isEscalationStopped && (
-        <Banner
-          tone="emergency"
-          icon={TimerOff}
-          title={t('station.escalationStopped')}
-          message={t('station.escalationStoppedMessage')}
         />
       )}
       {roster.unstaffedDepartments.length > 0 && (

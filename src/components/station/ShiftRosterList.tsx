@@ -75,7 +75,7 @@ export function ShiftRosterList({ roster }: { roster: ShiftRoster }) {
   if (!entries?.length) {
     const pendingText = hasFailed ? t('station.roster.unavailable') : t('common.loading');
     return (
-      <AppText variant="secondary" tone="muted">
+      <AppText variant="secondary" tone={entries === null && hasFailed ? 'warning' : 'muted'}>
         {entries === null ? pendingText : t('station.roster.empty')}
       </AppText>
     );

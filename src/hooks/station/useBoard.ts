@@ -3,12 +3,8 @@ import { useStore } from 'zustand';
 import { isCallUrgent, isCallWaiting } from '../../../domain/calls/status';
 import type { BoardFilters } from '../../../domain/station/boardFilters';
 import { getMember } from '../../services/session/sessionStore';
-import {
-  boardStore,
-  dismissCancelledCall,
-  saveBoardFilters,
-  setBoardFocused,
-} from '../../services/station/boardStore';
+import { boardStore, saveBoardFilters, setBoardFocused } from '../../services/station/boardStore';
+import { dismissCancelledCall } from '../../services/station/cancelledEmergencies';
 import { selectBoardContent } from '../../services/station/openBoard';
 import { useConnectionStatus } from '../useConnection';
 import { useOpenCalls } from '../useOpenCalls';

@@ -1,13 +1,8 @@
-import {
-  buildShiftRoster,
-  findUnstaffedDepartmentIds,
-  isEscalationJobStale,
-} from '../../../domain/station/shiftRoster';
+import { buildShiftRoster, findUnstaffedDepartmentIds } from '../../../domain/station/shiftRoster';
 import { buildColleagueDeviceQuery } from '../../services/device/devices';
 import { buildColleagueQuery } from '../../services/staff/staff';
-import { ESCALATION_JOB_REF } from '../../services/station/escalationJob';
 import { useLastConfirmedTime } from '../useConnection';
-import { useLiveDocument, useLiveQuery } from '../useLiveData';
+import { useLiveQuery } from '../useLiveData';
 import { useMemberSession } from '../useSession';
 import type { Board } from './useBoard';
 
@@ -22,13 +17,13 @@ export function useShiftRoster({ selectedDepartments, openCalls, connectionStatu
   const colleagues = useLiveQuery(
     departmentIds.length > 0 ? buildColleagueQuery(hospital.id, departmentIds) : null,
   );
-  const jobHeartbeat = useLiveDocument(ESCALATION_JOB_REF);
 
   const onShiftStaff = colleagues.data?.filter(({ onShift }) => onShift) ?? [];
   const devices = useLiveQuery(buildColleagueDeviceQuery(hospital.id, departmentIds));
   const isReady =
     colleagues.status === 'ready' && devices.status === 'ready' && confirmedAt !== null;
-  const unstaffedIds = isReady ? findUnstaffedDepartmentIds(departmentIds, onShiftStaff) : [];
+  const unstaffedIds =
+    colleagues.status === 'ready' ? findUnstaffedDepartmentIds(departmentIds, onShiftStaff) : [];
 
   return {
     /** Null until the staff and their devices have loaded. */
@@ -37,10 +32,6 @@ export function useShiftRoster({ selectedDepartments, openCalls, connectionStatu
       colleagues.status === 'error' || devices.status === 'error' || connectionStatus === 'lost',
     confirmedAt,
     unstaffedDepartments: selectedDepartments.filter(({ id }) => unstaffedIds.includes(id)),
-    isEscalationStopped:
-      jobHeartbeat.status === 'ready' &&
-      confirmedAt !== null &&
-      isEscalationJobStale(jobHeartbeat.data, confirmedAt),
   };
 }
 

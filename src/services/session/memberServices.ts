@@ -6,6 +6,9 @@ import { startOpenCalls } from '../calls/openCalls';
 import { clearStaffChat, staffChatCache, staffOutbox } from '../chat/staffOutbox';
 import { startMemberConnection } from '../connection/memberConnection';
 import type { Unsubscribe } from '../firebase/types';
+import { startDeviceChecks } from '../health/deviceChecks';
+import { startOutageWarning } from '../health/outageWarning';
+import { startHealth } from '../health/startHealth';
 import { startBoard } from '../station/startBoard';
 import { startSession } from './session';
 import {
@@ -27,8 +30,11 @@ function startServicesFor(session: MemberSession): Unsubscribe[] {
   // They stop in this order, so that none reacts to the reset of a later one's store.
   const stopFunctions = [
     startRinging(session.status === 'staff' ? session.staff.id : null),
+    startOutageWarning(),
+    startDeviceChecks(),
     startMemberConnection(),
     startBoard(getMember(session).id),
+    startHealth(),
     startOpenCalls(),
   ];
   return session.status === 'staff' ? [...stopFunctions, startAlerts()] : stopFunctions;

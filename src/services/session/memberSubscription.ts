@@ -13,6 +13,7 @@ import { getCurrentClaims } from '../firebase/auth';
 import { subscribeToDocument, subscribeToQuery } from '../firebase/database';
 import { toRequestError } from '../firebase/requestErrors';
 import type { Observer, Unsubscribe } from '../firebase/types';
+import { updateHealthInput } from '../health/healthStore';
 import { buildRoleQuery } from '../staff/roles';
 import { buildStaffRef } from '../staff/staff';
 import type { HospitalData, MemberSession } from './sessionStore';
@@ -32,6 +33,7 @@ export function subscribeToMember(
   observer: Observer<MemberSession | null>,
 ): Unsubscribe {
   const parts: Partial<HospitalData & { own: OwnDocument }> = {};
+  const failingListeners = new Set<unknown>();
   let isStopped = false;
 
   function updateParts(changes: typeof parts) {
@@ -67,8 +69,20 @@ export function subscribeToMember(
     );
   }
 
+  /** The session keeps the last valid data of a listener that fails, and its health says so. */
   function createObserver<Data>(onData: (data: Data) => void): Observer<Data> {
-    return { onData, onError: (error) => observer.onError(error) };
+    return {
+      onData: (data) => {
+        failingListeners.delete(onData);
+        updateHealthInput({ hasUnreadableData: failingListeners.size > 0 });
+        onData(data);
+      },
+      onError: (error) => {
+        failingListeners.add(onData);
+        updateHealthInput({ hasUnreadableData: true });
+        observer.onError(error);
+      },
+    };
   }
 
   function subscribeToOwnDocument(): Unsubscribe {

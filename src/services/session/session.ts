@@ -7,6 +7,7 @@ import { unregisterCurrentDevice } from '../device/deviceRegistration';
 import { signInWithToken, signOutIdentity, subscribeToUser } from '../firebase/auth';
 import { DEFAULT_TIMEOUT_MS } from '../firebase/requestErrors';
 import type { SignedInUser, Unsubscribe } from '../firebase/types';
+import { SESSION_KEY } from '../storage/storageKeys';
 import { createStoredValue } from '../storage/storedValue';
 import { subscribeToMember, type MemberIdentity } from './memberSubscription';
 import {
@@ -26,7 +27,7 @@ const hospitalDataEntries = {
 
 /** Lets the app open on its last state when it restarts without a network. */
 const storedSession = createStoredValue<MemberSession>(
-  'wardlight.session.v1',
+  SESSION_KEY,
   v.variant('status', [
     v.object({ ...hospitalDataEntries, status: v.literal('staff'), staff: staffSchema }),
     v.object({ ...hospitalDataEntries, status: v.literal('sharedPost'), device: deviceSchema }),

@@ -8,7 +8,8 @@ const RETRY_INTERVAL_MS = 2000;
 
 function listSentCallIds(): string[] {
   const board = getOpenBoard();
-  if (!board || board.isConnectionLost || openCallsStore.getState().status !== 'live') return [];
+  if (!board || board.outages.includes('connection') || openCallsStore.getState().status !== 'live')
+    return [];
   return board.monitoredCalls.filter(({ status }) => status === 'sent').map(({ id }) => id);
 }
 

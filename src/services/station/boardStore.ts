@@ -13,9 +13,6 @@ import { getServerTime } from '../serverClock';
 import type { ReadonlyStore } from '../storage/readonlyStore';
 import { createStoredValue } from '../storage/storedValue';
 
-/** Each stays until it is dismissed; the limit keeps an unattended board's calls in view. */
-const MAX_CANCELLED_CALL_COUNT = 3;
-
 /** `memberId` keeps one person's filters from hiding calls from the next user of the device. */
 const storedFilters = createStoredValue(
   'wardlight.boardFilters.v1',
@@ -33,7 +30,7 @@ interface BoardState {
   isFocused: boolean;
   filters: BoardFilters;
   snooze: (Snooze & { endsAt: Date }) | null;
-  /** Emergencies that were cancelled while the board was open, newest first. */
+  /** The cancelled emergencies whose notices show, newest first. */
   cancelledCalls: Call[];
 }
 
@@ -67,15 +64,7 @@ export async function restoreBoardFilters(memberId: string): Promise<void> {
   if (stored?.memberId === memberId && isUnchanged) store.setState({ filters: stored.filters });
 }
 
-export function addCancelledCall(call: Call): void {
-  const cancelledCalls = [call, ...store.getState().cancelledCalls];
-  store.setState({ cancelledCalls: cancelledCalls.slice(0, MAX_CANCELLED_CALL_COUNT) });
-}
-
-export function dismissCancelledCall(callId: string): void {
-  const { cancelledCalls } = store.getState();
-  store.setState({ cancelledCalls: cancelledCalls.filter(({ id }) => id !== callId) });
-}
+export const setCancelledCalls = (cancelledCalls: Call[]) => store.setState({ cancelledCalls });
 
 export function resetBoard(): void {
   clearTimeout(snoozeTimer);

@@ -1,9 +1,10 @@
 import { AppState, Platform } from 'react-native';
 import type { Call } from '../../../domain/model/call';
 import { filterBoardCalls, type BoardFilters } from '../../../domain/station/boardFilters';
+import { isOutage } from '../../../domain/station/serviceHealth';
 import { openCallsStore, type OpenLists } from '../calls/openCallsStore';
-import { connectionStore } from '../connection/connectionStore';
 import type { Unsubscribe } from '../firebase/types';
+import { healthStore } from '../health/healthStore';
 import {
   getMemberDepartmentIds,
   isMemberSession,
@@ -52,13 +53,13 @@ export function getOpenBoard() {
   const openCalls = openCallsStore.getState();
   // A call restored from storage may have been answered long ago.
   const lists = openCalls.status === 'restored' ? openCallsStore.getInitialState() : openCalls;
-  const isConnectionLost = connectionStore.getState().status === 'lost';
-  return { ...selectBoardContent(session, lists, filters), isConnectionLost, snooze };
+  const outages = healthStore.getState().faults.filter(isOutage);
+  return { ...selectBoardContent(session, lists, filters), outages, snooze };
 }
 
 /** Calls `listener` when an input of `getOpenBoard` changes, the open calls and app state included. */
 export function subscribeToBoard(listener: () => void): Unsubscribe {
-  const stores = [sessionStore, openCallsStore, connectionStore, boardStore];
+  const stores = [sessionStore, openCallsStore, healthStore, boardStore];
   const stopFunctions = stores.map((store) => store.subscribe(listener));
   const appStateSubscription = AppState.addEventListener('change', listener);
   return () => {

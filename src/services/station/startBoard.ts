@@ -1,7 +1,8 @@
-import { connectionStore } from '../connection/connectionStore';
+import { isOutage } from '../../../domain/station/serviceHealth';
 import type { Unsubscribe } from '../firebase/types';
+import { healthStore } from '../health/healthStore';
 import { startCallAcknowledgement } from './acknowledgeCalls';
-import { boardStore, endSnooze, resetBoard, restoreBoardFilters } from './boardStore';
+import { endSnooze, resetBoard, restoreBoardFilters } from './boardStore';
 import { reportCancelledEmergencies } from './cancelledEmergencies';
 import { keepScreenAwake } from './keepAwake';
 import { getOpenBoard, subscribeToBoard } from './openBoard';
@@ -22,8 +23,8 @@ export function startBoard(memberId: string): Unsubscribe {
   updateScreenLock();
   const stopFunctions = [
     subscribeToBoard(updateScreenLock),
-    connectionStore.subscribe(({ status }) => {
-      if (status !== 'lost' && boardStore.getState().snooze?.isForOutage) endSnooze();
+    healthStore.subscribe(({ faults }, previous) => {
+      if (previous.faults.some((fault) => isOutage(fault) && !faults.includes(fault))) endSnooze();
     }),
     startCallAcknowledgement(),
     reportCancelledEmergencies(memberId),

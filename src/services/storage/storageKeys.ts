@@ -7,3 +7,5 @@ export function getRoomKey(roomCode: string): string {
 }
 
 export const PATIENT_CHAT_CACHE_KEY = 'wardlight.patientChatCache';
+
+export const SESSION_KEY = 'wardlight.session.v1';

@@ -1,13 +1,16 @@
 import { test as baseTest, expect } from '@playwright/test';
 import type { TFunction } from 'i18next';
-import { startJobs, type RunningJobs } from '../../../dev/jobs';
+import { createEmulatorChecks, startJobs, type RunningJobs } from '../../../dev/jobs';
 import { buildRoomUrl } from '../../../domain/codes';
 import type { Language } from '../../../domain/languages';
+import { PROBED_SERVICES } from '../../../domain/model/alert';
 import type { Room } from '../../../domain/model/hospital';
+import { getEmulatorPorts } from '../../../scripts/lib/emulatorSettings';
 import type { TestHospital, TestSharedPost, TestStaff } from '../TestHospital';
 import { clearDatabase, createBrowserServer, type BrowserServer } from './browserServer';
 import { createTranslateFunction } from './catalogs';
 import { createClient, type Client, type ClientOptions } from './clients';
+import type { Service } from './serviceOutage';
 import { SITE_ORIGIN } from './site';
 
 export interface AppOptions {
@@ -19,10 +22,25 @@ interface TestFixtures extends AppOptions {
   t: TFunction;
   /** The escalation and shift jobs, which run on an empty database from the start of each test. */
   jobs: RunningJobs;
+  /** Add a service to make the server's probe of it fail. */
+  failingServices: Set<Service>;
   hospital: TestHospital;
   openClient: (options?: ClientOptions) => Promise<Client>;
   openPatient: (room: Pick<Room, 'roomCode'>, options?: ClientOptions) => Promise<Client>;
   openMember: (member: TestStaff | TestSharedPost, options?: ClientOptions) => Promise<Client>;
+}
+
+function createChecks({ dependencies }: BrowserServer, failingServices: Set<Service>) {
+  const checks = createEmulatorChecks(dependencies, getEmulatorPorts('browser').functions);
+  return Object.fromEntries(
+    PROBED_SERVICES.map((service) => [
+      service,
+      async (signal: AbortSignal) => {
+        if (failingServices.has(service)) throw new Error(`Injected failure of "${service}"`);
+        await checks[service]?.(signal);
+      },
+    ]),
+  );
 }
 
 export const test = baseTest.extend<TestFixtures, { server: BrowserServer }>({
@@ -39,10 +57,12 @@ export const test = baseTest.extend<TestFixtures, { server: BrowserServer }>({
     { scope: 'worker' },
   ],
 
+  failingServices: async ({}, use) => use(new Set()),
+
   jobs: [
-    async ({ server }, use) => {
+    async ({ server, failingServices }, use) => {
       await clearDatabase();
-      const jobs = startJobs(server.dependencies);
+      const jobs = startJobs(server.dependencies, createChecks(server, failingServices));
       await use(jobs);
       await jobs.stop();
     },

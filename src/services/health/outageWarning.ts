@@ -1,0 +1,62 @@
+import { AppState } from 'react-native';
+import { isOutage, type Outage } from '../../../domain/station/serviceHealth';
+import { i18n } from '../../i18n/language';
+import { enqueueNotificationTask } from '../alerts/notificationQueue';
+import { playSoundOnce } from '../audio/ringer';
+import type { Unsubscribe } from '../firebase/types';
+import { HOME_LINK } from '../notifications/notificationLink';
+import { notifier } from '../notifications/notifier';
+import { sessionStore } from '../session/sessionStore';
+import { getOpenBoard } from '../station/openBoard';
+import { healthStore } from './healthStore';
+
+const REPEAT_INTERVAL_MS = 120_000;
+
+/** An outage does not wake someone who is off shift. */
+function getOutageToWarnOf(): Outage | undefined {
+  const { session } = sessionStore.getState();
+  const isOnDuty =
+    session.status === 'staff' ? session.staff.onShift : session.status === 'sharedPost';
+  return isOnDuty ? healthStore.getState().faults.find(isOutage) : undefined;
+}
+
+function describeOutage(outage: Outage) {
+  return outage === 'connection'
+    ? { title: i18n.t('alert.disconnected'), body: i18n.t('alert.disconnectedHint') }
+    : { title: i18n.t(`outage.${outage}.title`), body: i18n.t(`outage.${outage}.message`) };
+}
+
+function presentWarning(outage: Outage): void {
+  // An open board loops the sound, and has a snooze for it.
+  if (getOpenBoard() === null) playSoundOnce('connection_lost');
+  if (AppState.currentState === 'active') return;
+  void enqueueNotificationTask(() =>
+    notifier.showOneShot('outage', {
+      ...describeOutage(outage),
+      sound: 'connection_lost',
+      link: HOME_LINK,
+    }),
+  );
+}
+
+/** Sounds an outage when it begins and while it lasts, also in a pocket or a hidden tab. */
+export function startOutageWarning(): Unsubscribe {
+  let warnedOutage: Outage | undefined;
+  let timer: ReturnType<typeof setInterval> | undefined;
+
+  function updateWarning(): void {
+    const outage = getOutageToWarnOf();
+    if (outage === warnedOutage) return;
+    warnedOutage = outage;
+    clearInterval(timer);
+    if (outage === undefined) return;
+    presentWarning(outage);
+    timer = setInterval(() => presentWarning(outage), REPEAT_INTERVAL_MS);
+  }
+
+  const stopFunctions = [healthStore, sessionStore].map((store) => store.subscribe(updateWarning));
+  return () => {
+    stopFunctions.forEach((stop) => stop());
+    clearInterval(timer);
+  };
+}

@@ -1,3 +1,0 @@
-import { jobHeartbeatSchema } from '../../../domain/model/alert';
-
-export const ESCALATION_JOB_REF = { path: 'system/escalationJob', schema: jobHeartbeatSchema };
