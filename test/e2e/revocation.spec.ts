@@ -1,6 +1,10 @@
 import { OTHER_TEST_PASSWORD, TEST_ACCOUNT } from '../../dev/testLogins';
 import { submitSignIn } from '../support/browser/accounts';
-import { createPatientCall, expectRingingSound, waitUntilAlertsWork } from '../support/browser/alerts';
+import {
+  createPatientCall,
+  expectRingingSound,
+  waitUntilAlertsWork,
+} from '../support/browser/alerts';
 import { fillField, pressButton } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 
@@ -91,7 +95,9 @@ test("deactivating a nurse signs out her laptop's post and keeps the desk's", as
 }) => {
   const { id: createdByStaffId, displayName } = await hospital.addStaff();
   const desk = await hospital.addSharedPost({ createdByStaffId });
-  const laptop = await openMember(await hospital.addSharedPost({ name: 'Laptop', createdByStaffId }));
+  const laptop = await openMember(
+    await hospital.addSharedPost({ name: 'Laptop', createdByStaffId }),
+  );
   const { page } = await openMember(await hospital.addAdmin(), { path: '/admin/staff' });
 
   await page.getByRole('button', { name: displayName }).click();

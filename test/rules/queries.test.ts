@@ -3,7 +3,11 @@ import {
   buildOpenCallQueries,
   buildOpenHelpRequestQueries,
 } from '../../src/services/calls/openCallQueries';
-import { buildColleagueDeviceQuery, buildDepartmentPostQuery, buildDeviceQuery } from '../../src/services/device/devices';
+import {
+  buildColleagueDeviceQuery,
+  buildDepartmentPostQuery,
+  buildDeviceQuery,
+} from '../../src/services/device/devices';
 import { buildColleagueQuery } from '../../src/services/staff/staff';
 import { HOSPITAL_PATH, setUpRules } from './rulesEnvironment';
 

@@ -45,7 +45,9 @@ export function PinPrompt() {
           variant="outline"
           label={t('pin.prompt.dismiss')}
           style={styles.action}
-          onPress={() => runWithErrorToast(() => updateOwnPreferences({ isPinPromptDismissed: true }))}
+          onPress={() =>
+            runWithErrorToast(() => updateOwnPreferences({ isPinPromptDismissed: true }))
+          }
         />
         <Button
           label={t('sharedPost.setup.setPin')}

@@ -30,7 +30,9 @@ function PostChoice({ post, isKept, departmentIdsWithoutPost, onChange }: PostCh
   const { t } = useTranslation();
   const styles = useStyles();
   const name = post.name ?? '';
-  const departments = useAssignmentOptions().getDepartmentNames(departmentIdsWithoutPost).join(', ');
+  const departments = useAssignmentOptions()
+    .getDepartmentNames(departmentIdsWithoutPost)
+    .join(', ');
   return (
     <Card padded={false}>
       <DeviceSummary device={post} name={name} />
@@ -62,7 +64,14 @@ interface LeaverSheetProps {
 }
 
 /** Confirms a deactivation or demotion, and lists the shared posts that end with it unless kept. */
-export function LeaverSheet({ staff, title, message, confirmLabel, onConfirm, onClose }: LeaverSheetProps) {
+export function LeaverSheet({
+  staff,
+  title,
+  message,
+  confirmLabel,
+  onConfirm,
+  onClose,
+}: LeaverSheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const allPosts = useLiveQuery(buildSharedPostQuery(staff.hospitalId));
@@ -84,7 +93,9 @@ export function LeaverSheet({ staff, title, message, confirmLabel, onConfirm, on
       onClose={onClose}
       footer={
         <>
-          {submitError !== null && <Banner tone="emergency" message={describeError(t, submitError)} />}
+          {submitError !== null && (
+            <Banner tone="emergency" message={describeError(t, submitError)} />
+          )}
           <Button
             size="large"
             variant="emergency"
@@ -113,7 +124,11 @@ export function LeaverSheet({ staff, title, message, confirmLabel, onConfirm, on
           key={post.id}
           post={post}
           isKept={keptPostIds.includes(post.id)}
-          departmentIdsWithoutPost={findDepartmentsWithoutPost(post, allPosts.data ?? [], revokedPostIds)}
+          departmentIdsWithoutPost={findDepartmentsWithoutPost(
+            post,
+            allPosts.data ?? [],
+            revokedPostIds,
+          )}
           onChange={(isKept) =>
             setKeptPostIds(isKept ? union(keptPostIds, [post.id]) : without(keptPostIds, post.id))
           }

@@ -36,7 +36,13 @@ function RecoveryCodeSheet({ onClose }: { onClose: () => void }) {
       <BottomSheet
         title={t('recovery.title')}
         onClose={onClose}
-        footer={<Button size="large" label={t(hasRecoveryCode ? 'recovery.replace' : 'recovery.missing.title')} onPress={replaceCode} />}
+        footer={
+          <Button
+            size="large"
+            label={t(hasRecoveryCode ? 'recovery.replace' : 'recovery.missing.title')}
+            onPress={replaceCode}
+          />
+        }
       >
         <AppText>{t(hasRecoveryCode ? 'recovery.replaceMessage' : 'recovery.codeHint')}</AppText>
       </BottomSheet>

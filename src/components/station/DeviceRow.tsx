@@ -16,7 +16,12 @@ import { getServerTime } from '../../services/serverClock';
 import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
 
-export function DeviceSummary({ device, name, creatorName, trailing }: NamedDevice & { trailing?: ReactNode }) {
+export function DeviceSummary({
+  device,
+  name,
+  creatorName,
+  trailing,
+}: NamedDevice & { trailing?: ReactNode }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { departments } = useMemberSession();

@@ -52,7 +52,9 @@ describe("a leaver's shared post", () => {
     fireEvent.press(screen.getByRole('radio', { name: 'Keep' }));
     expect(screen.queryByText(/Last shared post/)).not.toBeOnTheScreen();
     await pressButton('Deactivate');
-    expect(getRequestInputs('deactivateStaff')).toEqual([{ staffId: 'jose', keptPostIds: ['desk'] }]);
+    expect(getRequestInputs('deactivateStaff')).toEqual([
+      { staffId: 'jose', keptPostIds: ['desk'] },
+    ]);
   });
 
   test('is not revoked unseen when the list fails to load', async () => {
@@ -81,8 +83,13 @@ test('Devices shows who set a post up', async () => {
   expect(screen.getByText(/Set up by José Ruiz/)).toBeOnTheScreen();
 });
 
-test.each([true, false])('the Admin tab asks for a recovery code only without one (hasRecoveryCode %s)', async (hasRecoveryCode) => {
-  const session = buildAdminSession({ hospital: buildHospital({ hasRecoveryCode }) });
-  await renderAsAdmin(<AdminHomeScreen />, session);
-  expect(screen.queryAllByText('Create a new recovery code')).toHaveLength(hasRecoveryCode ? 0 : 1);
-});
+test.each([true, false])(
+  'the Admin tab asks for a recovery code only without one (hasRecoveryCode %s)',
+  async (hasRecoveryCode) => {
+    const session = buildAdminSession({ hospital: buildHospital({ hasRecoveryCode }) });
+    await renderAsAdmin(<AdminHomeScreen />, session);
+    expect(screen.queryAllByText('Create a new recovery code')).toHaveLength(
+      hasRecoveryCode ? 0 : 1,
+    );
+  },
+);

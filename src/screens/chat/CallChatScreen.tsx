@@ -34,7 +34,12 @@ export function CallChatScreen() {
   if (!canReadChat(call, getMemberDepartmentIds(session))) {
     return (
       <ScreenLayout title={call.roomLabel} subtitle={call.departmentName} onBack={goBack}>
-        <EmptyState icon={Lock} tone="neutral" title={t('call.action.chat')} message={t('chatAccess.ended')} />
+        <EmptyState
+          icon={Lock}
+          tone="neutral"
+          title={t('call.action.chat')}
+          message={t('chatAccess.ended')}
+        />
       </ScreenLayout>
     );
   }

@@ -29,7 +29,10 @@ export function buildSharedPostQuery(hospitalId: string): QuerySpec<Device> {
 }
 
 /** `departmentIds` must not be empty. */
-export function buildDepartmentPostQuery(hospitalId: string, departmentIds: string[]): QuerySpec<Device> {
+export function buildDepartmentPostQuery(
+  hospitalId: string,
+  departmentIds: string[],
+): QuerySpec<Device> {
   return {
     ...buildDeviceQuery(hospitalId),
     where: [
