@@ -3,6 +3,7 @@ import { normalizeCode } from '../codes';
 import { emptyInputSchema, idempotencyKeySchema, idSchema, languageSchema } from '../fields';
 import type { Language } from '../languages';
 import { MAX_REASON_LENGTH } from '../limits';
+import { MAX_ALERTS_PER_ACKNOWLEDGEMENT } from '../model/alert';
 import { REASON_KEYS } from '../model/call';
 import { CHAIN_TYPES } from '../model/chain';
 import { DEVICE_PLATFORMS } from '../model/device';
@@ -67,7 +68,10 @@ export const callSchemas = {
   }),
   /** Sign-out. Ends the caller's shift and releases their calls, unless another device is online. */
   unregisterDevice: z.strictObject({ token: idSchema }),
-  acknowledgeAlert: z.strictObject({ token: idSchema, alertId: idSchema }),
+  acknowledgeAlerts: z.strictObject({
+    token: idSchema,
+    alertIds: z.array(idSchema).min(1).max(MAX_ALERTS_PER_ACKNOWLEDGEMENT),
+  }),
   sendTestAlert: z.strictObject({ token: idSchema }),
   setShift: z.strictObject({ onShift: z.boolean() }),
 };

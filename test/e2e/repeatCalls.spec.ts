@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { TEST_PIN } from '../../dev/testLogins';
 import { MAX_CALLS_PER_ROOM } from '../../domain/limits';
 import {
@@ -54,7 +55,10 @@ test('"I feel worse" after a forgotten Resolve goes to whoever accepts, and the 
   await waitUntilAlertsWork(holder.page, t);
   await waitUntilAlertsWork(page, t);
 
-  await server.sendRequest(patient, 'reportFeelingWorse', { ...call, idempotencyKey: 'worse' });
+  await server.sendRequest(patient, 'reportFeelingWorse', {
+    ...call,
+    idempotencyKey: randomUUID(),
+  });
   await expectRingingSound(holder.page, 'emergency');
   await page.getByTestId('incoming-alert').getByRole('button', { name: 'Accept' }).click();
 
@@ -80,7 +84,10 @@ test('"I feel worse" during the PIN for Resolve keeps the call ringing', async (
   await pressButton(page, /^Resolve/);
   await pressButton(page, new RegExp(nurse.displayName));
 
-  await server.sendRequest(patient, 'reportFeelingWorse', { ...call, idempotencyKey: 'worse' });
+  await server.sendRequest(patient, 'reportFeelingWorse', {
+    ...call,
+    idempotencyKey: randomUUID(),
+  });
   await expectRingingSound(page, 'emergency');
   await page.keyboard.type(TEST_PIN);
 

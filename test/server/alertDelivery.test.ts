@@ -105,9 +105,9 @@ describe('Firestore sender', () => {
   const readAlerts = (token: string) =>
     readQuery(getDeviceAlerts(scenario.hospital.collections, token));
   const acknowledgeAlert = (staff: TestStaff, token: string) =>
-    scenario.server.sendRequest(staff.caller, 'acknowledgeAlert', {
+    scenario.server.sendRequest(staff.caller, 'acknowledgeAlerts', {
       token,
-      alertId: PAYLOAD.alertId,
+      alertIds: [PAYLOAD.alertId],
     });
 
   test('sending again reaches the missing device and keeps an acknowledgement', async () => {
@@ -123,6 +123,23 @@ describe('Firestore sender', () => {
     await sendAlert([nurse.token], callId);
     await acknowledgeAlert(nurse, nurse.token);
     expect((await scenario.hospital.readCall(callId)).status).toBe('received');
+  });
+
+  test('one request acknowledges several calls, and ignores an unknown alert', async () => {
+    const callIds = [
+      (await scenario.hospital.addCall()).id,
+      (await scenario.hospital.addCall()).id,
+    ];
+    const sender = createFirestorePushSender(scenario.server.database, scenario.hospital.id);
+    for (const callId of callIds) {
+      await sender.send([nurse.token], { ...PAYLOAD, alertId: callId, callId });
+    }
+    await scenario.server.sendRequest(nurse.caller, 'acknowledgeAlerts', {
+      token: nurse.token,
+      alertIds: ['unknown', ...callIds],
+    });
+    const calls = await Promise.all(callIds.map((callId) => scenario.hospital.readCall(callId)));
+    expect(calls).toMatchObject([{ status: 'received' }, { status: 'received' }]);
   });
 
   test("nobody can acknowledge a colleague's alert", async () => {

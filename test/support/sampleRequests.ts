@@ -92,7 +92,7 @@ export async function createSampleHospital(server: TestServer) {
     acknowledgeCalls: ['staff', { callIds: [callId] }],
     registerDevice: ['staff', { previousToken: token, platform: 'ios', notificationsGranted: true }],
     unregisterDevice: ['staff', { token }],
-    acknowledgeAlert: ['staff', { token, alertId: `${callId}_1` }],
+    acknowledgeAlerts: ['staff', { token, alertIds: [`${callId}_1`] }],
     sendTestAlert: ['staff', { token }],
     setShift: ['staff', { onShift: false }],
     changePassword: ['staff', { currentPassword: TEST_PASSWORD, newPassword: OTHER_TEST_PASSWORD }],

@@ -1,3 +1,4 @@
+import { compact, uniq } from 'es-toolkit';
 import { setStatus } from '../../../domain/calls/callUpdate';
 import { updateCall } from '../calls/updateCall';
 import {
@@ -7,7 +8,7 @@ import {
   type MemberContext,
   type StaffContext,
 } from '../core/authorization';
-import { readRequiredDocument } from '../core/collections';
+import { readDocument } from '../core/collections';
 import type { RequestContext } from '../core/operations';
 import { requireOwnToken } from './devices';
 import { getDeviceAlerts } from './firestorePushSender';
@@ -20,19 +21,33 @@ function markCallReceived(context: MemberContext | StaffContext, callId: string)
   });
 }
 
-export async function acknowledgeAlert(
+async function markCallsReceived(
+  context: MemberContext | StaffContext,
+  callIds: string[],
+): Promise<void> {
+  await Promise.all(uniq(callIds).map((callId) => markCallReceived(context, callId)));
+}
+
+/** Ignores the ids of alerts that are missing or already acknowledged. */
+export async function acknowledgeAlerts(
   requestContext: RequestContext,
-  { token, alertId }: { token: string; alertId: string },
+  { token, alertIds }: { token: string; alertIds: string[] },
 ): Promise<void> {
   const context = await requireStaff(requestContext);
   requireOwnToken(context.staff, token);
-  const reference = getDeviceAlerts(context.collections, token).doc(alertId);
-  const alert = await readRequiredDocument(reference);
-  // The call comes first, because a device retries only the alerts that are not acknowledged.
-  if (alert.kind === 'call' && alert.callId !== null) await markCallReceived(context, alert.callId);
-  if (alert.acknowledgedAt === null) {
-    await reference.update({ acknowledgedAt: context.getCurrentTime() });
-  }
+  const deviceAlerts = getDeviceAlerts(context.collections, token);
+  const storedAlerts = await Promise.all(
+    uniq(alertIds).map((alertId) => readDocument(deviceAlerts.doc(alertId))),
+  );
+  const alerts = compact(storedAlerts).filter(({ acknowledgedAt }) => acknowledgedAt === null);
+
+  // The calls come first, because a device retries only the alerts that are not acknowledged.
+  const callIds = compact(alerts.map(({ kind, callId }) => (kind === 'call' ? callId : null)));
+  await markCallsReceived(context, callIds);
+  const batch = context.database.batch();
+  const acknowledgedAt = context.getCurrentTime();
+  for (const { id } of alerts) batch.update(deviceAlerts.doc(id), { acknowledgedAt });
+  await batch.commit();
 }
 
 /** A board has no alert documents: it rings from the call list and confirms what it shows. */
@@ -41,5 +56,5 @@ export async function acknowledgeCalls(
   { callIds }: { callIds: string[] },
 ): Promise<void> {
   const context = await requireMember(requestContext);
-  await Promise.all([...new Set(callIds)].map((callId) => markCallReceived(context, callId)));
+  await markCallsReceived(context, callIds);
 }

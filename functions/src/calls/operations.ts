@@ -1,5 +1,5 @@
 import { callSchemas, type CallResults } from '../../../domain/requests/calls';
-import { acknowledgeAlert, acknowledgeCalls } from '../alerts/acknowledgements';
+import { acknowledgeAlerts, acknowledgeCalls } from '../alerts/acknowledgements';
 import { registerDevice, sendTestAlert, unregisterDevice } from '../alerts/devices';
 import { defineOperations } from '../core/operations';
 import { setShift } from '../shifts/setShift';
@@ -26,7 +26,7 @@ export const callOperations = defineOperations<typeof callSchemas, CallResults>(
   acknowledgeCalls,
   registerDevice,
   unregisterDevice,
-  acknowledgeAlert,
+  acknowledgeAlerts,
   sendTestAlert,
   setShift,
 });

@@ -49,11 +49,7 @@ export function createFirestorePushSender({
       maxBatchSize: MAX_ALERTS_PER_ACKNOWLEDGEMENT,
       intervalMs: ACKNOWLEDGEMENT_INTERVAL_MS,
       sendBatch: (alertIds) =>
-        Promise.all(
-          alertIds.map((alertId) =>
-            sendRequest('handleCallRequest', 'acknowledgeAlert', { token, alertId }),
-          ),
-        ),
+        sendRequest('handleCallRequest', 'acknowledgeAlerts', { token, alertIds }),
     });
     let knownAlertIds = new Set<string>();
     let stopQuery: Unsubscribe | undefined;

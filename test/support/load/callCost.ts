@@ -47,7 +47,10 @@ export async function measureCallUsage(
       },
       async () => {
         for (const { caller, token } of nursesOnShift) {
-          await server.sendRequest(caller, 'acknowledgeAlert', { token, alertId: `${callId}_1` });
+          await server.sendRequest(caller, 'acknowledgeAlerts', {
+            token,
+            alertIds: [`${callId}_1`],
+          });
         }
       },
       () => server.sendRequest(holder.caller, 'acceptCall', { callId }),
