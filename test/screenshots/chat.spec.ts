@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { range } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import type { Message } from '../../domain/model/message';
 import { DEFAULT_TIMEOUT_MS } from '../../src/services/firebase/requestErrors';
@@ -9,6 +10,7 @@ import {
   addMessages,
   callAndOpenChat,
   getChatPagePath,
+  getMessageInput,
   getMessageList,
   sendText,
 } from '../support/chat/chatPages';
@@ -44,6 +46,7 @@ test('staff chat', async ({ hospital, openMember, t }) => {
     buildMessage({ ...FROM_NURSE, staffId: nurse.id, text: null, quickReplyKey: 'stay_in_bed' }),
     buildMessage({ lang: 'es', text: 'Tomé 2 pastillas al mediodía.' }),
     buildMessage({ lang: 'es', text: 'La ventana está abierta.' }),
+    buildMessage({ lang: 'unknown', text: 'Boli mnie głowa.' }),
     buildMessage(VOICE_FIELDS),
     buildMessage({
       senderKind: 'staff',
@@ -57,6 +60,13 @@ test('staff chat', async ({ hospital, openMember, t }) => {
   await waitForTranslations(page, t);
   await captureScreen(page, 'chat-staff-conversation');
 
+  await page.getByRole('button', { name: t('chat.translation.unknown') }).click();
+  await captureScreen(page, 'chat-staff-text-language');
+  await page
+    .getByRole('button', { name: t('common.close') })
+    .last()
+    .click();
+
   network.rejectRequests('sendMessage');
   await sendText(page, t, 'I will close the window and bring a second blanket.');
   await page.getByText(t('chat.delivery.waiting')).waitFor();
@@ -66,6 +76,51 @@ test('staff chat', async ({ hospital, openMember, t }) => {
   network.restore();
   await page.getByRole('button', { name: t('common.delete') }).waitFor();
   await captureScreen(page, 'chat-staff-closed');
+
+  await page.goto('/');
+  await page.getByText(t('chat.unsent.titleWithRoom', { room: call.roomLabel })).waitFor();
+  await captureScreen(page, 'chat-staff-unsent');
+});
+
+test('an unread message', async ({ hospital, openMember, t }) => {
+  const nurse = await hospital.addStaff({ device: 'none' });
+  const call = await hospital.addCall({
+    status: 'with_patient',
+    holderStaffId: nurse.id,
+    holderName: nurse.displayName,
+  });
+  const replies = range(24).map((index) =>
+    index % 2 === 0
+      ? buildMessage({
+          ...FROM_NURSE,
+          staffId: nurse.id,
+          text: null,
+          quickReplyKey: 'are_you_in_pain',
+        })
+      : buildMessage({ text: null, quickReplyKey: 'no' }),
+  );
+  await addMessages(hospital, call, replies);
+  const { page } = await openMember(nurse, { path: `/calls/${call.id}` });
+  await page.getByRole('button', { name: t('call.action.chat') }).click();
+  await getMessageList(page, t).hover();
+  await page.mouse.wheel(0, -5000);
+  await expect(
+    getMessageList(page, t).getByText(t('chat.quickReplies.no'), { exact: true }).last(),
+  ).not.toBeInViewport();
+  await hospital.collections.calls.doc(call.id).update({ patientMessageCount: 1 });
+  await page.getByText(t('chat.unreadMarker', { unreadCount: 1 })).waitFor();
+  await captureScreen(page, 'chat-staff-unread');
+
+  await page
+    .getByRole('button', { name: t('common.back') })
+    .last()
+    .click();
+  await page
+    .getByRole('button', { name: t('call.action.resolved') })
+    .last()
+    .click();
+  await page.getByText(t('chat.resolveUnread.message')).waitFor();
+  await captureScreen(page, 'chat-resolve-unread');
 });
 
 test('patient chat', async ({ hospital, openPatient, t }) => {
@@ -100,9 +155,16 @@ test('patient chat of a finished call', async ({ hospital, openPatient, t }) => 
     buildMessage({ text: null, quickReplyKey: 'thank_you' }),
   ]);
   await getMessageList(page, t).waitFor();
-  await hospital.collections.calls.doc(call.id).update({ status: 'resolved' });
+  await getMessageInput(page, t).fill('My dressing is wet again.');
+  await hospital.collections.calls
+    .doc(call.id)
+    .update({ status: 'resolved', staffMessageCount: 1 });
   await page.getByText(t('chat.closed')).waitFor();
   await captureScreen(page, 'chat-patient-closed');
+
+  await page.getByRole('button', { name: t('common.back') }).click();
+  await page.getByText(t('chat.unsent.title')).waitFor();
+  await captureScreen(page, 'chat-patient-unsent');
 });
 
 test('chat that is loading', async ({ hospital, openMember, t }) => {

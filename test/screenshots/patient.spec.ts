@@ -1,5 +1,6 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { subMinutes } from 'date-fns/subMinutes';
+import { buildEvent } from '../../domain/model/callEvent';
 import { SLOW_REQUEST_MS } from '../../src/services/patient/requestQueue';
 import { captureScreen } from '../support/browser/captureScreen';
 import { expect, test } from '../support/browser/fixtures';
@@ -100,6 +101,49 @@ test('a call that goes badly', async ({ hospital, server, openPatient, t }) => {
   network.restore();
   await expect(page.getByText(t('patient.outcome.cancelled.title'))).toBeVisible();
   await captureScreen(page, 'patient-cancelled');
+});
+
+test('further requests', async ({ hospital, server, openPatient, t }) => {
+  const nurse = await hospital.addStaff({ displayName: 'Maria' });
+  const { page, network } = await openPatient(hospital.room);
+  const callId = await placeRegularCall(page, t, hospital);
+  const addButton = page.getByRole('button', { name: t('patient.requests.add') });
+  const sendWrittenReason = async (text: string) => {
+    await addButton.click();
+    await page.getByRole('button', { name: t('patient.reason.write'), exact: true }).click();
+    await page.getByRole('textbox').fill(text);
+    await page.getByRole('button', { name: t('patient.reason.send') }).click();
+  };
+  await server.sendRequest(nurse.caller, 'acceptCall', { callId });
+  await sendWrittenReason('My drip has come out and the sheet is wet.');
+  await expect(page.getByText(t('patient.requests.unsent'))).toBeHidden();
+  await tapRegularCall((await openPatient(hospital.room)).page, t, 'toilet');
+  await expect(page.getByText(t('patient.status.joined'))).toBeVisible();
+  await captureScreen(page, 'patient-status-joined', { scrollTarget: addButton });
+
+  network.rejectRequests('createCall');
+  await sendWrittenReason('Please bring a dry gown too.');
+  await expect(page.getByText(t('patient.unsent.warning'))).toBeVisible();
+  await captureScreen(page, 'patient-status-unsent-request', { scrollTarget: addButton });
+
+  network.restore();
+  await expect(page.getByText(t('patient.outcome.stillOpen'))).toBeVisible();
+  await captureScreen(page, 'patient-limited-written');
+});
+
+test('a call that closes itself', async ({ hospital, openPatient, t }) => {
+  const { page } = await openPatient(hospital.room);
+  const callId = await placeRegularCall(page, t, hospital);
+  const events = [buildEvent('auto_closed', null, new Date())];
+  await hospital.collections.calls
+    .doc(callId)
+    .update({ status: 'resolved', events, staffMessageCount: 1 });
+  await expect(page.getByText(t('patient.outcome.auto_closed.title'))).toBeVisible();
+  await captureScreen(page, 'patient-auto-closed');
+
+  await page.reload();
+  await expect(page.getByText(t('patient.lastChat'))).toBeVisible();
+  await captureScreen(page, 'patient-landing-last-chat');
 });
 
 test('an unsent emergency', async ({ hospital, openPatient, t }) => {

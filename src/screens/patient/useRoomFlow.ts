@@ -70,8 +70,12 @@ export function useRoomFlow(roomCode: string, onExit?: () => void) {
   }
 
   function handleLaunchTap(tap: LaunchTap, tappedAtMs: number) {
-    if (tap === 'emergency') session.sendLaunchEmergency(tappedAtMs);
-    openPage(tap === 'regular' && view === 'landing' ? 'reason' : 'home');
+    if (tap === 'emergency') {
+      session.sendLaunchEmergency(tappedAtMs);
+      openPage('home');
+    } else if (view === 'landing') {
+      openPage('reason');
+    }
   }
   useLaunchTap(state.isRestored ? handleLaunchTap : null);
 
