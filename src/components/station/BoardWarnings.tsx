@@ -8,6 +8,7 @@ import type { ShiftRoster } from '../../hooks/station/useShiftRoster';
 import { formatDate } from '../../i18n/dateFormats';
 import { useLanguage } from '../../i18n/useLanguage';
 import { RefusedCallBanners } from '../calls/RefusedCallBanners';
+import { UnsentMessageBanner } from '../chat/UnsentMessageBanner';
 import { Banner } from '../common/Banner';
 
 interface BoardWarningsProps {
@@ -52,6 +53,7 @@ export function BoardWarnings({ board, roster }: BoardWarningsProps) {
           action={{ label: t('station.dismiss'), onPress: () => board.dismissCancelledCall(id) }}
         />
       ))}
+      <UnsentMessageBanner />
       {board.hiddenWaitingCount > 0 && (
         <Banner
           tone="warning"

@@ -7,6 +7,7 @@ import { GoOnShiftButton, ShiftStatusPill } from '../../components/alerts/ShiftS
 import { CallDetail } from '../../components/calls/CallDetail';
 import { OpenCallList } from '../../components/calls/OpenCallList';
 import { RefusedCallBanners } from '../../components/calls/RefusedCallBanners';
+import { UnsentMessageBanner } from '../../components/chat/UnsentMessageBanner';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { NoticeBell } from '../../components/notices/NoticeBell';
@@ -46,6 +47,7 @@ export function MyCallsScreen() {
             <View style={styles.banners}>
               <ConnectionBanner />
               <ReadinessBanner />
+              <UnsentMessageBanner />
               <GoOnShiftButton />
               <RefusedCallBanners />
               <PinPrompt />
