@@ -19,7 +19,7 @@ import { getStaffSession } from '../../services/session/sessionStore';
 import { ScreenLayout } from '../common/ScreenLayout';
 import { AlertBanner } from './AlertBanner';
 import { AlertHost } from './AlertHost';
-import { TAP_GUARD_MS } from './useTapGuard';
+import { TAP_GUARD_MS } from '../common/useTapGuard';
 
 jest.mock('../../hooks/navigation/openLink');
 jest.mock('../../services/audio/ringer');

@@ -17,7 +17,7 @@ import { GradientSurface } from '../common/GradientSurface';
 import { PressableSurface } from '../common/PressableSurface';
 import { useAnnouncement } from '../common/useAnnouncement';
 import { SilenceAllButton } from './SilenceAllButton';
-import { useTapGuard } from './useTapGuard';
+import { useTapGuard } from '../common/useTapGuard';
 
 function BannerContent({ alert, otherCount }: { alert: RingingAlert; otherCount: number }) {
   const { t } = useTranslation();

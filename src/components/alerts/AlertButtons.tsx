@@ -5,7 +5,7 @@ import type { RingingAlert } from '../../../domain/alerts/ringingAlerts';
 import { getActionLabels } from '../../services/alerts/alertText';
 import { createThemedStyles } from '../../theme';
 import { Button } from '../common/Button';
-import { useTapGuard } from './useTapGuard';
+import { useTapGuard } from '../common/useTapGuard';
 
 interface AlertButtonsProps {
   alert: RingingAlert;

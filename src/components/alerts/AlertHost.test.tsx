@@ -22,7 +22,7 @@ import { openCallsStore } from '../../services/calls/openCallsStore';
 import { updateDocument } from '../../services/firebase/database';
 import { getStaffSession } from '../../services/session/sessionStore';
 import { AlertHost } from './AlertHost';
-import { TAP_GUARD_MS } from './useTapGuard';
+import { TAP_GUARD_MS } from '../common/useTapGuard';
 
 jest.mock('../../hooks/navigation/openLink');
 jest.mock('../../services/audio/ringer');

@@ -3,7 +3,7 @@ import type { RingingAlert } from '../../../domain/alerts/ringingAlerts';
 import { useIncomingAlerts } from '../../hooks/useIncomingAlerts';
 import { getServerTime } from '../../services/serverClock';
 import { Button, type ButtonProps } from '../common/Button';
-import { TAP_GUARD_MS } from './useTapGuard';
+import { TAP_GUARD_MS } from '../common/useTapGuard';
 
 /** A Critical request needs the person's own answer, and nobody has read an alert of this instant. */
 function canSilence({ type, receivedAt }: RingingAlert): boolean {

@@ -73,10 +73,10 @@ export function RoomFlow({ roomCode, onExit, ...partProps }: RoomFlowProps) {
   // Storage answers within a frame or two, and an earlier tap could duplicate a stored call.
   if (!flow.state.isRestored) return null;
   return (
-    <View style={[styles.fill, flow.isGuarded && styles.guarded]}>
+    <View style={[styles.fill, flow.tapGuardStyle]}>
       <CurrentView flow={flow} {...partProps} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, guarded: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import type { VoiceRecording } from '../../../domain/model/message';
-import { useDoubleTapGuard } from '../../hooks/patient/useDoubleTapGuard';
+import { useTapGuard } from '../../components/common/useTapGuard';
 import { useLaunchTap } from '../../hooks/patient/useLaunchTap';
 import { useRoomSession } from '../../hooks/patient/useRoomSession';
 import { useSystemBack } from '../../hooks/patient/useSystemBack';
@@ -21,10 +21,11 @@ export function useRoomFlow(roomCode: string, onExit?: () => void) {
   // Otherwise the next call would open on its chat instead of its status.
   if (page === 'chat' && view !== 'chat') setPage('home');
 
-  // The second tap would land on whichever button the next view has in that position.
-  const { isGuarded, startGuard } = useDoubleTapGuard();
+  // The second tap of a double tap would land on a button of the next view.
+  const [navigationCount, setNavigationCount] = useState(0);
+  const tapGuardStyle = useTapGuard(navigationCount);
   function openPage(nextPage: RoomPage) {
-    startGuard();
+    setNavigationCount((count) => count + 1);
     setPage(nextPage);
   }
 
@@ -83,7 +84,8 @@ export function useRoomFlow(roomCode: string, onExit?: () => void) {
     session,
     state,
     view,
-    isGuarded,
+    // The first view takes over from the launch screen, whose buttons are in the same positions.
+    tapGuardStyle: navigationCount > 0 && tapGuardStyle,
     writtenReason: { text, onChangeText, recording, onChangeRecording },
     openPage,
     goBack: openParentPage ?? onExit,
