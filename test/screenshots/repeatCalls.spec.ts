@@ -38,7 +38,7 @@ test('a busy phone', async ({ hospital, server, openMember, t }) => {
   const declines = [{ callId, alertedAtMs: Date.now() }];
   await server.sendRequest(colleague.caller, 'declineCalls', { declines });
   await createPatientCall(server, await addRoom('502 A'), { reasonKey: 'other', text: LONG_TEXT });
-  await expect(incomingAlert).toContainText(t('myCalls.translated'));
+  await expect(incomingAlert.getByLabel(t('myCalls.translated'))).toBeVisible();
   await expect(incomingAlert).toContainText('502 A');
   await captureScreen(page, 'alert-called-again');
 
@@ -75,6 +75,6 @@ test('a board with repeat and refused calls', async ({ hospital, server, openMem
 
   const { page } = await openMember(await hospital.addSharedPost(), { size: 'desktop' });
 
-  await expect(getBoardCards(page).first()).toContainText(t('myCalls.translated'));
+  await expect(getBoardCards(page).first().getByLabel(t('myCalls.translated'))).toBeVisible();
   await captureScreen(page, 'station-repeat-calls');
 });

@@ -40,7 +40,11 @@ function BannerContent({ alert, otherCount }: { alert: RingingAlert; otherCount:
       style={styles.banner}
       testID="alert-banner"
     >
-      <PressableSurface style={styles.summary} onPress={() => setExpanded(true)}>
+      <PressableSurface
+        aria-label={`${title}, ${subject}`}
+        style={styles.summary}
+        onPress={() => setExpanded(true)}
+      >
         {!isStacked && <BellRing color={colors.onGradient} size={sizes.icon.md} />}
         <View style={styles.text}>
           <View {...liveRegionProps}>
@@ -52,7 +56,10 @@ function BannerContent({ alert, otherCount }: { alert: RingingAlert; otherCount:
             {`${subject} · `}
             <ElapsedTimer start={alert.startedAt} variant="secondary" tone="onGradient" />
           </AppText>
-          {alert.call && <CallWords card={alert.call} variant="secondary" tone="onGradient" />}
+          {/* In very large text the words would leave no room for the screen. */}
+          {alert.call && !isStacked && (
+            <CallWords card={alert.call} variant="secondary" tone="onGradient" numberOfLines={2} />
+          )}
           {otherCount > 0 && (
             <AppText variant="label" tone="onGradient">
               {t('alert.moreWaiting', { count: otherCount })}

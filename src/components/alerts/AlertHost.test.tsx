@@ -67,7 +67,8 @@ describe('a written reason', () => {
     const textTranslations = { en: 'My drip has come out' };
     await renderWithCalls(buildCall({ ...WRITTEN_REASON, text: 'Se salió', textTranslations }));
 
-    expect(screen.getByText('(translated) “My drip has come out”')).toBeOnTheScreen();
+    expect(screen.getByText('“My drip has come out”')).toBeOnTheScreen();
+    expect(screen.getByLabelText('translated')).toBeOnTheScreen();
     expect(screen.queryByText('Other')).toBeNull();
   });
 

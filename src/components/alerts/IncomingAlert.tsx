@@ -23,8 +23,10 @@ import { PulsingIcon } from './PulsingIcon';
 import { SoundBlockedBanner } from './SoundBlockedBanner';
 
 /** The pulsing icon's diameter, as a fraction of the window's height. Larger text shrinks it. */
-const ICON_HEIGHT_RATIO = { alone: 0.25, withOthers: 0.15 };
+const ICON_HEIGHT_RATIO = 0.25;
 const MAX_ICON_DIAMETER = 220;
+/** With other alerts to list, the icon moves between the two buttons at the top. */
+const TOP_BAR_ICON_DIAMETER = 88;
 
 export function IncomingAlert({ mostUrgentAlert }: { mostUrgentAlert: RingingAlert }) {
   const { t } = useTranslation();
@@ -49,8 +51,8 @@ export function IncomingAlert({ mostUrgentAlert }: { mostUrgentAlert: RingingAle
   const alert = alerts.find(({ requestId }) => requestId === selectedId) ?? mostUrgentAlert;
   const otherAlerts = alerts.filter(({ requestId }) => requestId !== alert.requestId);
   const hasOthers = otherAlerts.length > 0;
-  const iconHeightRatio = ICON_HEIGHT_RATIO[hasOthers ? 'withOthers' : 'alone'];
   const tone = alert.sound === 'emergency' ? 'emergency' : 'primary';
+  const iconProps = { icon: getAlertIcon(alert), color: colors[tone].fill };
   const safeArea = { paddingTop: insets.top, paddingBottom: insets.bottom };
 
   return (
@@ -64,23 +66,26 @@ export function IncomingAlert({ mostUrgentAlert }: { mostUrgentAlert: RingingAle
         testID="incoming-alert"
       >
         <View style={styles.topBar}>
-          {canCollapse && (
-            <IconButton
-              icon={ChevronDown}
-              variant="onGradientSecondary"
-              accessibilityLabel={t('common.back')}
-              onPress={() => setExpanded(false)}
-              style={styles.backButton}
-            />
-          )}
+          <View style={styles.corner}>
+            {canCollapse && (
+              <IconButton
+                icon={ChevronDown}
+                variant="onGradientSecondary"
+                accessibilityLabel={t('common.back')}
+                onPress={() => setExpanded(false)}
+              />
+            )}
+          </View>
+          {hasOthers && <PulsingIcon {...iconProps} diameter={TOP_BAR_ICON_DIAMETER} />}
           <HelpButton onGradient />
         </View>
         <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-          <PulsingIcon
-            icon={getAlertIcon(alert)}
-            color={colors[tone].fill}
-            diameter={Math.min(MAX_ICON_DIAMETER, (height * iconHeightRatio) / fontScale)}
-          />
+          {!hasOthers && (
+            <PulsingIcon
+              {...iconProps}
+              diameter={Math.min(MAX_ICON_DIAMETER, (height * ICON_HEIGHT_RATIO) / fontScale)}
+            />
+          )}
           {alert.helpRequest ? (
             <HelpRequestSummary request={alert.helpRequest} />
           ) : (
@@ -116,18 +121,19 @@ const useStyles = createThemedStyles(({ spacing, sizes }) => {
     topBar: {
       ...column,
       flexDirection: 'row',
-      justifyContent: 'flex-end',
+      alignItems: 'flex-start',
+      justifyContent: 'space-between',
       paddingTop: spacing.sm,
       paddingBottom: 0,
     },
-    backButton: { marginEnd: 'auto' },
+    corner: { width: sizes.touchTarget },
     content: {
       ...column,
       flexGrow: 1,
       paddingTop: 0,
       alignItems: 'center',
       justifyContent: 'center',
-      gap: spacing.xxl,
+      gap: spacing.xl,
     },
     footer: { ...column, paddingTop: spacing.sm, gap: spacing.md },
   };
