@@ -4,7 +4,12 @@ import { getInitialURL } from 'expo-linking';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Linking, Modal } from 'react-native';
 import { stubCollections } from '../../test/support/adminScreens';
-import { buildCall, buildLogEntry, buildRoom } from '../../test/support/documents';
+import {
+  buildCall,
+  buildHelpRequest,
+  buildLogEntry,
+  buildRoom,
+} from '../../test/support/documents';
 import { TEST_WEB_ORIGIN } from '../../test/support/renderWithProviders';
 import { fillFields, mockResponses, pressButton } from '../../test/support/screenActions';
 import { buildAdminSession, buildSharedPostSession } from '../../test/support/sessions';
@@ -164,6 +169,16 @@ test.each([
     expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
   },
 );
+
+test('a shared post returns from a help request to its board after 60 s', async () => {
+  await launchApp(buildSharedPostSession());
+  const helpRequest = buildHelpRequest();
+  act(() => setStoreState(openCallsStore, { helpRequests: [helpRequest] }));
+  await act(async () => openLink({ screen: 'help', id: helpRequest.id }));
+  expect(getRouteName()).toBe('HelpRequest');
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  expect(getRouteName()).toBe('Station');
+});
 
 test('a hidden sheet returns with its screen', async () => {
   await launchApp(ADMIN, `${TEST_WEB_ORIGIN}/station`);

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { RingingAlert } from '../../../domain/alerts/ringingAlerts';
 import { findHandOverSender } from '../../../domain/calls/handOver';
 import { isCallEscalated } from '../../../domain/calls/status';
@@ -11,11 +11,7 @@ import { CallWords } from '../calls/CallWords';
 import { ElapsedTimer } from '../calls/ElapsedTimer';
 import { AppText } from '../common/AppText';
 import { Pill } from '../common/Pill';
-import { useAnnouncement } from '../common/useAnnouncement';
-
-/** With a longer label, the display size can break a word in large text. */
-const MAX_DISPLAY_LABEL_LENGTHS = { narrowWindow: 6, otherWindow: 10 };
-const NARROW_WINDOW_WIDTH = 360;
+import { AlertHeading } from './AlertHeading';
 
 function getReasonText(t: TFunction, { call }: RingingAlert): string | null {
   return listReasonLabels(t, call?.calls ?? []).join(' · ') || null;
@@ -31,30 +27,14 @@ function listNotes(t: TFunction, { kind, call }: RingingAlert): string[] {
 export function AlertSummary({ alert }: { alert: RingingAlert }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const title = getAlertTitle(t, alert);
   const location = getAlertLocation(alert);
-  const { width } = useWindowDimensions();
-  const fitsDisplaySize =
-    location.length <=
-    MAX_DISPLAY_LABEL_LENGTHS[width < NARROW_WINDOW_WIDTH ? 'narrowWindow' : 'otherWindow'];
   const reason = getReasonText(t, alert);
   const departmentName = alert.call?.departmentName;
-  const liveRegionProps = useAnnouncement(`${title}\n${location}`, 'alert');
 
   return (
     <View style={styles.summary}>
-      <View style={styles.text} {...liveRegionProps}>
-        <AppText variant="heading" tone="onGradient" align="center">
-          {title}
-        </AppText>
-        <AppText
-          role="heading"
-          variant={fitsDisplaySize ? 'display' : 'hero'}
-          tone="onGradient"
-          align="center"
-        >
-          {location}
-        </AppText>
+      <View style={styles.text}>
+        <AlertHeading title={getAlertTitle(t, alert)} location={location} />
         {reason !== null && (
           <AppText variant="heading" tone="onGradient" align="center">
             {reason}

@@ -23,7 +23,7 @@ import { PulsingIcon } from './PulsingIcon';
 import { SoundBlockedBanner } from './SoundBlockedBanner';
 
 /** The pulsing icon's diameter, as a fraction of the window's height. Larger text shrinks it. */
-const ICON_HEIGHT_RATIO = 0.25;
+const ICON_HEIGHT_RATIOS = { call: 0.25, helpRequest: 0.16 };
 const MAX_ICON_DIAMETER = 220;
 /** With other alerts to list, the icon moves between the two buttons at the top. */
 const TOP_BAR_ICON_DIAMETER = 88;
@@ -51,6 +51,7 @@ export function IncomingAlert({ mostUrgentAlert }: { mostUrgentAlert: RingingAle
   const alert = alerts.find(({ requestId }) => requestId === selectedId) ?? mostUrgentAlert;
   const otherAlerts = alerts.filter(({ requestId }) => requestId !== alert.requestId);
   const hasOthers = otherAlerts.length > 0;
+  const iconHeightRatio = ICON_HEIGHT_RATIOS[alert.helpRequest ? 'helpRequest' : 'call'];
   const tone = alert.sound === 'emergency' ? 'emergency' : 'primary';
   const iconProps = { icon: getAlertIcon(alert), color: colors[tone].fill };
   const safeArea = { paddingTop: insets.top, paddingBottom: insets.bottom };
@@ -83,7 +84,7 @@ export function IncomingAlert({ mostUrgentAlert }: { mostUrgentAlert: RingingAle
           {!hasOthers && (
             <PulsingIcon
               {...iconProps}
-              diameter={Math.min(MAX_ICON_DIAMETER, (height * ICON_HEIGHT_RATIO) / fontScale)}
+              diameter={Math.min(MAX_ICON_DIAMETER, (height * iconHeightRatio) / fontScale)}
             />
           )}
           {alert.helpRequest ? (

@@ -10,7 +10,7 @@ import { describeError } from '../../i18n/labels';
 import { listBeds, setHelpLocation } from '../../services/calls/helpActions';
 import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 import { getMemberDepartmentIds } from '../../services/session/sessionStore';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, useIsStackedLayout } from '../../theme';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { ChipGroup } from '../common/ChipGroup';
@@ -42,6 +42,7 @@ export function BedPickerSheet({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isStacked = useIsStackedLayout();
   const options = useDepartmentOptions(request);
   const [departmentId, setDepartmentId] = useState(request.departmentId ?? options[0]?.value ?? '');
   const [typedLocation, setTypedLocation] = useState('');
@@ -91,7 +92,7 @@ export function BedPickerSheet({
             label={label}
             variant={label === selectedLabel ? 'primary' : 'outline'}
             onPress={() => saveLocation(label)}
-            style={styles.bed}
+            style={[styles.bed, isStacked && styles.wideBed]}
           />
         ))}
       </View>
@@ -112,4 +113,5 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   // Four to a row. A longer label widens its own button.
   bed: { minWidth: '23%', maxWidth: '100%', paddingHorizontal: spacing.sm },
+  wideBed: { minWidth: '48%' },
 }));

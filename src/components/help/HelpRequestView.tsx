@@ -24,7 +24,7 @@ import { HELP_LEVEL_STYLES } from './helpLevels';
 import { HelpRequestSummary } from './HelpRequestSummary';
 
 /** An abandoned screen must not keep covering a shared post's board. */
-export const SHARED_POST_TIMEOUT_MS = 60_000;
+const SHARED_POST_TIMEOUT_MS = 60_000;
 /** The icon's diameter, as a fraction of the window's height. Larger text shrinks it. */
 const ICON_HEIGHT_RATIO = 0.16;
 
