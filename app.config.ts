@@ -2,6 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.wardlight';
+/** Minutes since 2025, so that each prebuild has a higher number than the one before. */
+const BUILD_NUMBER = Math.floor((Date.now() - Date.UTC(2025, 0)) / 60_000);
 const PRIMARY_COLOR = '#0058A4';
 const LIGHT_BACKGROUND = '#F7F8FA';
 const DARK_BACKGROUND = '#121212';
@@ -33,6 +35,7 @@ const config: ExpoConfig = {
   primaryColor: PRIMARY_COLOR,
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
     associatedDomains: getAppLinkHosts().map((host) => `applinks:${host}`),
     infoPlist: { UIBackgroundModes: ['audio'] },
@@ -40,6 +43,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
     // A backup would copy a sign-in or a shared post's identity to another device.
     allowBackup: false,
     permissions: [
@@ -47,9 +51,11 @@ const config: ExpoConfig = {
       'FOREGROUND_SERVICE_SPECIAL_USE',
       'POST_NOTIFICATIONS',
       'SCHEDULE_EXACT_ALARM',
+      'USE_FULL_SCREEN_INTENT',
       'VIBRATE',
       'WAKE_LOCK',
     ],
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon-foreground.png',
       monochromeImage: './assets/adaptive-icon-foreground.png',
@@ -64,6 +70,12 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: LIGHT_BACKGROUND },
   plugins: [
+    './src/plugins/withForegroundService.ts',
+    './src/plugins/withLockScreenActivity.ts',
+    './src/plugins/withReleaseSigning.ts',
+    './src/plugins/withoutPushEntitlement.ts',
+    // A build with Xcode 27 crashes at launch without a scene manifest.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-font',
       {
@@ -88,7 +100,11 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-localization', { supportsRTL: true }],
-    ['expo-audio', { microphonePermission: MICROPHONE_PERMISSION }],
+    // Background playback would add a media service on Android. `infoPlist` sets iOS's mode.
+    [
+      'expo-audio',
+      { microphonePermission: MICROPHONE_PERMISSION, enableBackgroundPlayback: false },
+    ],
     [
       'expo-speech-recognition',
       {
@@ -104,7 +120,6 @@ const config: ExpoConfig = {
         sounds: NOTIFICATION_SOUNDS.map((name) => `./assets/sounds/${name}.wav`),
       },
     ],
-    './src/plugins/withAlertDelivery.ts',
   ],
 };
 

@@ -1,95 +1,23 @@
-import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import type { ServiceFault } from '../../domain/station/serviceHealth';
-import { runWithErrorToast } from '../services/feedback/runWithErrorToast';
 import { alertStore } from '../services/alerts/alertStore';
-import {
-  notificationSettingsStore,
-  requestNotificationPermission,
-} from '../services/alerts/notificationSettings';
-import { synchronizeRegistration } from '../services/alerts/registration';
+import { notificationSettingsStore } from '../services/alerts/notificationSettings';
+import { systemStore } from '../services/alerts/systemIntegration';
 import { audioStore } from '../services/audio/audioStore';
-import { prepareSounds } from '../services/audio/ringer';
 import { notifier } from '../services/notifications/notifier';
-import type { NotificationSettings } from '../services/notifications/notifier.types';
+import {
+  checkBackground,
+  checkBattery,
+  checkChannels,
+  checkDoNotDisturb,
+  checkLockScreen,
+  checkPermission,
+  checkServer,
+  checkSound,
+  checkVolume,
+  type ReadinessCheck,
+} from './readinessChecks';
 import { useServiceHealth } from './useServiceHealth';
-
-export type ReadinessCheckName = 'permission' | 'channel' | 'sound' | 'server' | 'battery';
-
-export interface ReadinessProblem {
-  title: string;
-  hint: string;
-  /** Absent when only the user can fix it, outside the app. */
-  fix?: { label: string; onPress: () => Promise<unknown> };
-}
-
-export interface ReadinessCheck {
-  name: ReadinessCheckName;
-  problem: ReadinessProblem | null;
-}
-
-function createFix(label: string, action: () => unknown): ReadinessProblem['fix'] {
-  return { label, onPress: () => runWithErrorToast(async () => action()) };
-}
-
-function checkPermission(t: TFunction, { permission }: NotificationSettings) {
-  if (permission === 'granted') return null;
-  const title = t('readiness.permission.problem');
-  const hint = t('readiness.permission.hint');
-  const { openSettings } = notifier;
-  if (permission === 'unsupported') {
-    return { title, hint: t('readiness.permission.unsupportedHint') };
-  }
-  if (permission === 'prompt') {
-    return { title, hint, fix: createFix(t('readiness.allow'), requestNotificationPermission) };
-  }
-  if (openSettings === null) return { title, hint: t('readiness.permission.browserHint') };
-  return { title, hint, fix: createFix(t('readiness.openSettings'), () => openSettings(null)) };
-}
-
-function checkChannels(t: TFunction, { blockedSound }: NotificationSettings) {
-  if (blockedSound === null) return null;
-  return {
-    title: t('readiness.channel.problem', { name: t(`alert.sound.${blockedSound}`) }),
-    hint: t('readiness.channel.hint'),
-    fix: createFix(t('readiness.openSettings'), () => notifier.openSettings?.(blockedSound)),
-  };
-}
-
-function checkBattery(t: TFunction, { isBatteryOptimized }: NotificationSettings) {
-  if (!isBatteryOptimized) return null;
-  return {
-    title: t('readiness.battery.problem'),
-    hint: t('readiness.battery.hint'),
-    fix: createFix(t('readiness.openSettings'), () => notifier.openBatterySettings?.()),
-  };
-}
-
-function checkSound(t: TFunction, isBlocked: boolean) {
-  if (!isBlocked) return null;
-  return {
-    title: t('readiness.sound.problem'),
-    hint: t('readiness.sound.hint'),
-    fix: createFix(t('readiness.fix'), prepareSounds),
-  };
-}
-
-function checkServer(
-  t: TFunction,
-  fault: Exclude<ServiceFault, 'sound'> | undefined,
-  hasListenerFailed: boolean,
-) {
-  if (fault !== undefined && fault !== 'connection') {
-    return { title: t(`outage.${fault}.title`), hint: t(`outage.${fault}.message`) };
-  }
-  if (fault === undefined && !hasListenerFailed) return null;
-  return {
-    title: t('readiness.server.problem'),
-    hint: t('readiness.server.hint'),
-    fix: createFix(t('common.retry'), synchronizeRegistration),
-  };
-}
 
 /** Whether alerts can reach this device and be noticed. Lists only the checks of this platform. */
 export function useAlertReadiness() {
@@ -98,6 +26,7 @@ export function useAlertReadiness() {
   const listenerStatus = useStore(alertStore, (state) => state.listenerStatus);
   const health = useServiceHealth();
   const isSoundBlocked = useStore(audioStore, (state) => state.isBlocked);
+  const { isVolumeLow, isBackgroundRunning } = useStore(systemStore);
   const isConnectionLost = health.faults.includes('connection');
   const serverFault = health.faults.find((fault) => fault !== 'sound');
   const isConnected = listenerStatus === 'listening' && health.status !== 'connecting';
@@ -111,11 +40,22 @@ export function useAlertReadiness() {
     { name: 'sound', problem: checkSound(t, isSoundBlocked) },
     { name: 'server', problem: checkServer(t, serverFault, listenerStatus === 'failed') },
   );
+  if (isVolumeLow !== null) checks.push({ name: 'volume', problem: checkVolume(t, isVolumeLow) });
+  if (isBackgroundRunning !== null) {
+    checks.push({ name: 'background', problem: checkBackground(t, isBackgroundRunning) });
+  }
   if (settings && notifier.openBatterySettings) {
     checks.push({ name: 'battery', problem: checkBattery(t, settings) });
   }
+  if (settings?.isFullScreenAllowed !== undefined) {
+    checks.push({ name: 'lockScreen', problem: checkLockScreen(t, settings.isFullScreenAllowed) });
+  }
+  if (settings?.isDoNotDisturbBypassed !== undefined) {
+    const problem = checkDoNotDisturb(t, settings.isDoNotDisturbBypassed);
+    checks.push({ name: 'doNotDisturb', problem });
+  }
 
-  const hasProblem = checks.some(({ problem }) => problem !== null);
+  const hasProblem = checks.some(({ problem }) => problem !== null && !problem.isOptional);
   const statusWithoutProblem = isConnected && settings ? 'working' : 'connecting';
   const status: 'working' | 'connecting' | 'problem' = hasProblem
     ? 'problem'

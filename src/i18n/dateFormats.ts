@@ -17,14 +17,20 @@ const DATE_FORMATS = {
   narrowWeekday: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-/** Without `timeZone`, uses the device's. Clock times are 24-hour, as on wards. */
+/** Without a `timeZone` that the device knows, uses its own. Clock times are 24-hour. */
 export function formatDate(
   date: Date,
   format: keyof typeof DATE_FORMATS,
   language: Language,
   timeZone?: string,
 ): string {
-  return date.toLocaleString(language, { ...DATE_FORMATS[format], timeZone });
+  try {
+    return date.toLocaleString(language, { ...DATE_FORMATS[format], timeZone });
+  } catch (error) {
+    // A phone with an old time zone database lacks newer names, such as Europe/Kyiv.
+    if (timeZone === undefined || !(error instanceof RangeError)) throw error;
+    return formatDate(date, format, language);
+  }
 }
 
 /** `mm:ss`, or `h:mm:ss` from one hour on. */

@@ -13,6 +13,7 @@ import type { RecordingMode } from '../../src/hooks/chat/useVoiceRecorder';
 import type { VoiceIssue } from '../../src/hooks/chat/voiceIssue';
 import { ScanCodeView } from '../../src/screens/patient/ScanCodeView';
 import { SAMPLE_LEVELS } from '../support/chat/messages';
+import { LockScreenPreview, ReadinessPreview } from './alertPreviews';
 
 const ROOM_LABEL = 'Room 204 · Bed B';
 const RECORDING: VoiceRecording = { uri: 'sample.m4a', durationMs: 6000, levels: SAMPLE_LEVELS };
@@ -130,6 +131,11 @@ export const PREVIEWS = {
   'reason-idle': <ReasonPreview />,
   'reason-recording': <ReasonPreview mode="locked" />,
   'reason-recorded': <ReasonPreview recording={RECORDING} />,
+  'lock-screen-emergency': <LockScreenPreview isBusy={false} />,
+  'lock-screen-busy': <LockScreenPreview isBusy />,
+  'readiness-volume': <ReadinessPreview isVolumeLow />,
+  'readiness-background': <ReadinessPreview isBackgroundRunning={false} />,
+  'readiness-optional': <ReadinessPreview hasOptionalPermissions={false} />,
   scanner: <ScannerPreview />,
   'scanner-unknown-code': <ScannerPreview scanError="unknownCode" />,
   'scanner-denied': <ScannerPreview permission={{ granted: false, canAskAgain: false }} />,

@@ -9,7 +9,15 @@ import { test } from '../support/browser/fixtures';
 const PROJECT_DIRECTORY = path.join(__dirname, '..', 'phonePreview');
 const OUTPUT_DIRECTORY = path.join(CACHE_DIRECTORY, 'phonePreview');
 
-const PREVIEW_NAMES: PreviewName[] = [
+const ALERT_PREVIEW_NAMES: PreviewName[] = [
+  'lock-screen-emergency',
+  'lock-screen-busy',
+  'readiness-volume',
+  'readiness-background',
+  'readiness-optional',
+];
+
+const INPUT_PREVIEW_NAMES: PreviewName[] = [
   'composer-idle',
   'composer-recording',
   'composer-locked',
@@ -31,17 +39,28 @@ test.beforeAll(async () => {
   });
 });
 
-test('voice input and the scanner', async ({ openClient, t }) => {
-  const { page } = await openClient({ path: null });
-  await page.route('**', (route) => {
-    const request = route.request();
-    const fileName = request.isNavigationRequest() ? 'index.html' : new URL(request.url()).pathname;
-    return route.fulfill({ path: path.join(OUTPUT_DIRECTORY, fileName) });
-  });
+for (const [title, names] of Object.entries({
+  'voice input and the scanner': INPUT_PREVIEW_NAMES,
+  'the lock screen and the checks of a phone': ALERT_PREVIEW_NAMES,
+})) {
+  test(title, async ({ openClient, t }) => {
+    const { page } = await openClient({ path: null });
+    await page.route('**', (route) => {
+      const request = route.request();
+      const fileName = request.isNavigationRequest()
+        ? 'index.html'
+        : new URL(request.url()).pathname;
+      return route.fulfill({ path: path.join(OUTPUT_DIRECTORY, fileName) });
+    });
 
-  for (const name of PREVIEW_NAMES) {
-    await page.goto(`/${name}`);
-    await page.getByLabel(t('common.back')).waitFor();
-    await captureScreen(page, `app-${name}`);
-  }
-});
+    for (const name of names) {
+      await page.goto(`/${name}`);
+      await page
+        .getByLabel(t('common.back'))
+        .or(page.getByLabel(t('common.close')))
+        .first()
+        .waitFor();
+      await captureScreen(page, `app-${name}`);
+    }
+  });
+}

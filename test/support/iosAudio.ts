@@ -18,7 +18,9 @@ function createPlayer(sound: unknown, options?: { keepAudioSessionActive?: boole
   const player = {
     playing: false,
     loop: false,
-    currentTime: 0,
+    addListener() {},
+    remove() {},
+    release() {},
     play() {
       if (iosAudio.isSessionRefused) throw new Error('Session activation failed');
       player.playing = true;

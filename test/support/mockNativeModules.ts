@@ -23,11 +23,15 @@ jest.mock('react-native-notify-kit', () => jest.requireActual('react-native-noti
 jest.mock('react-native-background-actions', () => ({
   __esModule: true,
   default: {
-    start: jest.fn(async () => {}),
+    start: jest.fn(async (task: () => Promise<void>) => void task()),
     stop: jest.fn(async () => {}),
     updateNotification: jest.fn(async () => {}),
     isRunning: jest.fn(() => false),
   },
+}));
+
+jest.mock('react-native-volume-manager', () => ({
+  VolumeManager: { getVolume: jest.fn(async () => ({ volume: 1 })), setVolume: jest.fn() },
 }));
 
 // FlashList 2.0.2's own jestSetup replaces the list with an export that does not exist.

@@ -1,4 +1,4 @@
-import { Modal } from 'react-native';
+import { AppModal } from '../common/AppModal';
 import type { AlertOverlayProps } from './AlertOverlay.types';
 
 /** Android's back button and the Escape key must not silence a call by accident. */
@@ -7,7 +7,7 @@ function ignoreCloseRequest(): void {}
 /** A Modal that mounts later is drawn above those already open. */
 export function AlertOverlay({ accessibilityLabel, children }: AlertOverlayProps) {
   return (
-    <Modal
+    <AppModal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -15,6 +15,6 @@ export function AlertOverlay({ accessibilityLabel, children }: AlertOverlayProps
       onRequestClose={ignoreCloseRequest}
     >
       {children}
-    </Modal>
+    </AppModal>
   );
 }

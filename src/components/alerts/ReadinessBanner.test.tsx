@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { VolumeManager } from 'react-native-volume-manager';
 import type { Staff } from '../../../domain/model/staff';
 import {
   getRequestInputs,
@@ -81,6 +82,26 @@ it('retries playback from the blocked-sound banner', async () => {
   await pressButton('Sound is off, tap to turn on');
 
   expect(prepareSounds).toHaveBeenCalledTimes(1);
+});
+
+it('warns of a low volume until its button turns it up', async () => {
+  let volume = 0.1;
+  jest.mocked(VolumeManager.getVolume).mockImplementation(async () => ({ volume }));
+  jest.mocked(VolumeManager.setVolume).mockImplementation(async (value) => void (volume = value));
+  await renderStatus({});
+  expect(screen.getByText('The volume is too low')).toBeOnTheScreen();
+  expect(screen.getByText('On shift · check alerts')).toBeOnTheScreen();
+
+  await pressButton('Turn it up');
+
+  expect(screen.getByText('On shift · alerts working')).toBeOnTheScreen();
+});
+
+it('says that alerts work without the optional permissions', async () => {
+  await renderStatus({ isFullScreenAllowed: false, isDoNotDisturbBypassed: false });
+
+  expect(screen.getByText('On shift · alerts working')).toBeOnTheScreen();
+  expect(screen.queryByRole('button')).toBeNull();
 });
 
 it('refuses to go on shift while permission is denied', async () => {

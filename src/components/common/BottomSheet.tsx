@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { use, useId, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { HeaderActionContext } from '../../context/HeaderActionContext';
@@ -9,6 +9,7 @@ import { ScreenBannerContext } from '../../context/ScreenBannerContext';
 import { ScreenFocusContext } from '../../context/ScreenFocusContext';
 import { createThemedStyles, useAppTheme, useLayoutSize, useReducedMotion } from '../../theme';
 import { confirmationStore, requestConfirmation } from '../../services/feedback/confirmation';
+import { AppModal } from './AppModal';
 import { ConfirmationHost } from './ConfirmationHost';
 import { IconButton } from './IconButton';
 import { ScreenHeader } from './ScreenHeader';
@@ -136,7 +137,7 @@ export function BottomSheet({
 
   if (Overlay) return <Overlay accessibilityLabel={title}>{content}</Overlay>;
   return (
-    <Modal
+    <AppModal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -148,7 +149,7 @@ export function BottomSheet({
       onRequestClose={handleClose}
     >
       {content}
-    </Modal>
+    </AppModal>
   );
 }
 

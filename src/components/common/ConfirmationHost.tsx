@@ -2,10 +2,11 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { createThemedStyles } from '../../theme';
+import { AppModal } from './AppModal';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { confirmationStore, registerConfirmationHost } from '../../services/feedback/confirmation';
@@ -79,7 +80,7 @@ export function ConfirmationHost({ id }: { id?: string }) {
     );
   }
   return (
-    <Modal
+    <AppModal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -87,7 +88,7 @@ export function ConfirmationHost({ id }: { id?: string }) {
       onRequestClose={declineRequest}
     >
       {dialog}
-    </Modal>
+    </AppModal>
   );
 }
 

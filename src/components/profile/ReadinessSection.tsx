@@ -2,7 +2,8 @@ import Check from 'lucide-react-native/icons/check';
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAlertReadiness, type ReadinessCheck } from '../../hooks/useAlertReadiness';
+import type { ReadinessCheck } from '../../hooks/readinessChecks';
+import { useAlertReadiness } from '../../hooks/useAlertReadiness';
 import { useProfileActions } from '../../hooks/useProfileActions';
 import { createThemedStyles } from '../../theme';
 import { READINESS_ICONS } from '../alerts/readinessIcons';
@@ -31,15 +32,16 @@ function ReadinessRow({ name, problem, isPending }: ReadinessCheck & { isPending
       />
     );
   }
+  const tone = problem.isOptional ? 'warning' : 'emergency';
   return (
     <View>
       <ListRow
         icon={READINESS_ICONS[name].problem}
-        tone="emergency"
+        tone={tone}
         title={problem.title}
         subtitle={problem.hint}
       />
-      {problem.fix && <Button variant="emergencyTint" style={styles.fix} {...problem.fix} />}
+      {problem.fix && <Button variant={`${tone}Tint`} style={styles.fix} {...problem.fix} />}
     </View>
   );
 }

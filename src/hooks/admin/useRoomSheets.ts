@@ -36,14 +36,15 @@ export function useRoomSheets({ departmentId, roomId }: SheetSelection) {
         .filter((room) => room.departmentId === department.id)
         .map((room) => createRoomSheet(hospital, department, room)),
     );
-  const buildHtml = () => buildRoomSheetHtml(sheets, hospital.defaultLang, translateSheet);
+  const buildHtml = (isDoubleSided = false) =>
+    buildRoomSheetHtml(sheets, hospital.defaultLang, translateSheet, { isDoubleSided });
 
   async function recordFirstPrint() {
     if (hospital.sheetsPrintedAt === null) await recordSheetsPrinted({});
   }
 
   async function printSheets() {
-    if (await printer.printHtml(await buildHtml())) await recordFirstPrint();
+    if (await printer.printHtml(await buildHtml(printer.isDoubleSided))) await recordFirstPrint();
   }
 
   const { sharePdf: shareHtmlAsPdf } = printer;

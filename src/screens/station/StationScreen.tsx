@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { SharedPostReadinessBanner } from '../../components/alerts/ReadinessBanner';
 import { SoundBlockedBanner } from '../../components/alerts/SoundBlockedBanner';
 import { CallDetail } from '../../components/calls/CallDetail';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
@@ -77,6 +78,7 @@ export function StationScreen() {
     <>
       <ConnectionBanner />
       <SoundBlockedBanner />
+      {session.status === 'sharedPost' && <SharedPostReadinessBanner />}
     </>
   );
   const warnings = <BoardWarnings board={board} roster={roster} />;

@@ -3,6 +3,7 @@ import { isRingingKind } from '../../../domain/alerts/ringingAlerts';
 import type { Alert } from '../../../domain/model/alert';
 import { i18n } from '../../i18n/language';
 import { playSoundOnce } from '../audio/ringer';
+import { isAppInBackground } from '../lockScreen/lockScreenStore';
 import { notifier } from '../notifications/notifier';
 import { getServerTime } from '../serverClock';
 import { addReceivedAlert, alertStore, setLastOneShotAlert } from './alertStore';
@@ -17,7 +18,7 @@ function presentOneShotAlert(alert: Alert): void {
   const content = buildOneShotContent(i18n.t, alert);
   if (!content || alert.acknowledgedAt || ageMs > MAX_ONE_SHOT_AGE_MS) return;
 
-  const isVisible = AppState.currentState === 'active';
+  const isVisible = AppState.currentState === 'active' && !isAppInBackground();
   const isChatVisible = isVisible && alert.callId === alertStore.getState().visibleChatCallId;
   if (alert.kind === 'message' && isChatVisible) return;
 

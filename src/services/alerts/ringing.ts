@@ -1,5 +1,4 @@
 import { isEqual } from 'es-toolkit';
-import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import { deriveRinging, type Ringing } from '../../../domain/alerts/ringing';
 import type { RingingAlert } from '../../../domain/alerts/ringingAlerts';
@@ -7,6 +6,7 @@ import { i18n } from '../../i18n/language';
 import { prepareSounds, setRingSound } from '../audio/ringer';
 import { openCallsStore } from '../calls/openCallsStore';
 import type { Unsubscribe } from '../firebase/types';
+import { isAppInBackground } from '../lockScreen/lockScreenStore';
 import { notifier } from '../notifications/notifier';
 import { getServerTime } from '../serverClock';
 import { getOpenBoard, subscribeToBoard } from '../station/openBoard';
@@ -42,7 +42,7 @@ function getRinging(staffId: string | null): Ringing {
     dismissals,
     minimizedPriorities,
     board: getOpenBoard(),
-    isInBackground: AppState.currentState === 'background',
+    isInBackground: isAppInBackground(),
     now: getServerTime(),
   });
 }
@@ -54,7 +54,7 @@ function describeNotification([firstAlert, ...otherAlerts]: RingingAlert[]) {
     labels: getActionLabels(i18n.t, firstAlert),
     // A change of either posts the notification again: for a repeat, and when the app is left.
     alertedAt: firstAlert.alertedAt,
-    isInBackground: AppState.currentState === 'background',
+    isInBackground: isAppInBackground(),
   };
 }
 

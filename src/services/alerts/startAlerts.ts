@@ -1,7 +1,4 @@
-import { AppState } from 'react-native';
 import type { AppPushSender } from '../../../domain/pushSender';
-import { i18n } from '../../i18n/language';
-import { backgroundSession } from '../background/backgroundSession';
 import type { Unsubscribe } from '../firebase/types';
 import { notifier } from '../notifications/notifier';
 import { getStaffSession } from '../session/sessionStore';
@@ -9,35 +6,11 @@ import { handleNotificationResponse } from './alertActions';
 import { resetAlerts, setListenerStatus } from './alertStore';
 import { startDeclines } from './declines';
 import { createFirestorePushSender } from './firestorePushSender';
-import { enqueueNotificationTask } from './notificationQueue';
 import { isPermissionGranted } from './notificationSettings';
 import { receiveAlert } from './receiveAlert';
 import { startRegistration } from './registration';
 import { startSupervision } from './supervision';
-
-function configureSystem(): void {
-  void enqueueNotificationTask(() =>
-    notifier.configure(i18n.t('alert.sound', { returnObjects: true })),
-  );
-  void enqueueNotificationTask(() =>
-    backgroundSession.start({ title: i18n.t('common.appName'), body: i18n.t('alert.listening') }),
-  );
-}
-
-/** Sets up channels and the background session, and keeps their text in the current language. */
-function startSystemIntegration(): Unsubscribe {
-  configureSystem();
-  i18n.on('languageChanged', configureSystem);
-  const appStateSubscription = AppState.addEventListener('change', (state) => {
-    if (state === 'active') configureSystem();
-  });
-  return () => {
-    i18n.off('languageChanged', configureSystem);
-    appStateSubscription.remove();
-    void enqueueNotificationTask(backgroundSession.stop);
-    void enqueueNotificationTask(notifier.clearAll);
-  };
-}
+import { startSystemIntegration } from './systemIntegration';
 
 function createSender(): AppPushSender {
   return createFirestorePushSender({
@@ -61,4 +34,10 @@ export function startAlerts(sender: AppPushSender = createSender()): Unsubscribe
     stopFunctions.forEach((stop) => stop());
     resetAlerts();
   };
+}
+
+/** A shared post rings through its board, which also has to keep running while it is locked. */
+export function startSharedPostAlerts(): Unsubscribe {
+  const stopFunctions = [startSystemIntegration(), startSupervision()];
+  return () => stopFunctions.forEach((stop) => stop());
 }

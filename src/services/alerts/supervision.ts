@@ -1,6 +1,9 @@
+import { AppState } from 'react-native';
 import { DEVICE_OFFLINE_SECONDS } from '../../../domain/limits';
 import { i18n } from '../../i18n/language';
 import { connectionStore } from '../connection/connectionStore';
+import { playSoundOnce } from '../audio/ringer';
+import { backgroundSession } from '../background/backgroundSession';
 import type { Unsubscribe } from '../firebase/types';
 import { HOME_LINK } from '../notifications/notificationLink';
 import { notifier } from '../notifications/notifier';
@@ -8,8 +11,8 @@ import { sessionStore, type Session } from '../session/sessionStore';
 import { alertStore } from './alertStore';
 import { enqueueNotificationTask } from './notificationQueue';
 
-function isOnShift(session: Session): boolean {
-  return session.status === 'staff' && session.staff.onShift;
+function isSupervised(session: Session): boolean {
+  return session.status === 'sharedPost' || (session.status === 'staff' && session.staff.onShift);
 }
 
 function scheduleWarning(): Promise<void> {
@@ -35,22 +38,33 @@ function showRevocationNotification(): Promise<void> {
 }
 
 function resetWarning(): void {
-  const isSupervised = isOnShift(sessionStore.getState().session);
-  void enqueueNotificationTask(isSupervised ? scheduleWarning : notifier.cancelDisconnected);
+  const { session } = sessionStore.getState();
+  void enqueueNotificationTask(
+    isSupervised(session) ? scheduleWarning : notifier.cancelDisconnected,
+  );
+}
+
+async function postponeWarningIfListening(): Promise<void> {
+  const isSharedPost = sessionStore.getState().session.status === 'sharedPost';
+  if (!isSharedPost && alertStore.getState().listenerStatus !== 'listening') return;
+  // Without its background session, an app that Android launched runs for a few seconds only.
+  const isInBackground = AppState.currentState === 'background';
+  if (isInBackground && (await backgroundSession.isRunning?.()) === false) return;
+  resetWarning();
 }
 
 /**
- * A watchdog: during a shift, each confirmed heartbeat postpones a notification that the system
+ * A watchdog: during a shift and at a shared post, each confirmed heartbeat postpones a notification that the system
  * holds. It fires when heartbeats stop, whether the network failed or the app was killed.
  */
 export function startSupervision(): Unsubscribe {
-  resetWarning();
+  // A warning that has launched the app sounds until a heartbeat is confirmed.
+  if (AppState.currentState !== 'background') resetWarning();
   const stopWatchingShift = sessionStore.subscribe(({ session }, previous) => {
-    if (isOnShift(session) !== isOnShift(previous.session)) resetWarning();
+    if (isSupervised(session) !== isSupervised(previous.session)) resetWarning();
   });
   const stopWatchingHeartbeat = connectionStore.subscribe(({ lastConfirmedAt }, previous) => {
-    const isListening = alertStore.getState().listenerStatus === 'listening';
-    if (isListening && lastConfirmedAt !== previous.lastConfirmedAt) resetWarning();
+    if (lastConfirmedAt !== previous.lastConfirmedAt) void postponeWarningIfListening();
   });
 
   return () => {
@@ -59,6 +73,7 @@ export function startSupervision(): Unsubscribe {
     void enqueueNotificationTask(notifier.cancelDisconnected);
     const { session } = sessionStore.getState();
     if (session.status === 'signedOut' && session.wasRevoked) {
+      playSoundOnce('connection_lost');
       void enqueueNotificationTask(showRevocationNotification);
     }
   };

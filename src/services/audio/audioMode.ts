@@ -1,5 +1,6 @@
 import { setAudioModeAsync } from 'expo-audio';
 import type { SetCategoryOptions } from 'expo-speech-recognition';
+import { Platform } from 'react-native';
 
 /**
  * Options for every expo-audio player. Without `keepAudioSessionActive`, iOS deactivates the shared
@@ -23,8 +24,11 @@ let isMicrophoneInUse = false;
  * Call before playback. This is the app's only call of `setAudioModeAsync`, which resets every
  * field that it is not given.
  */
-export function applyAudioMode(): Promise<void> {
-  return setAudioModeAsync({
+export async function applyAudioMode(): Promise<void> {
+  // On Android each call turns the speakerphone on, also during a phone call. Playback works there
+  // without a mode: a loop that pauses when the app leaves the screen is resumed by the player.
+  if (Platform.OS === 'android') return;
+  await setAudioModeAsync({
     playsInSilentMode: true,
     shouldPlayInBackground: true,
     interruptionMode: 'mixWithOthers',

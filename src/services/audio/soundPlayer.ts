@@ -8,24 +8,31 @@ import type { SoundName } from '../../../domain/alerts/sounds';
 
 const RESUME_INTERVAL_MS = 1_000;
 
-const players = new Map<SoundName, AudioPlayer>();
-/** The sounds that should be playing. A looping one maps to the timer that resumes it. */
-const activeSounds = new Map<SoundName, ReturnType<typeof setInterval> | undefined>();
+interface Playback {
+  player?: AudioPlayer;
+  /** Set for a loop. */
+  resumeTimer?: ReturnType<typeof setInterval>;
+}
 
-function getPlayer(sound: SoundName): AudioPlayer {
-  const player = players.get(sound) ?? createAudioPlayer(SOUND_ASSETS[sound], AUDIO_PLAYER_OPTIONS);
-  players.set(sound, player);
+/** The sounds that should be playing. */
+const playbacks = new Map<SoundName, Playback>();
+
+function createPlayer(sound: SoundName, isLooping: boolean): AudioPlayer {
+  const player = createAudioPlayer(SOUND_ASSETS[sound], AUDIO_PLAYER_OPTIONS);
+  player.loop = isLooping;
+  player.addListener('playbackStatusUpdate', ({ didJustFinish }) => {
+    const isCurrent = playbacks.get(sound)?.player === player;
+    if (didJustFinish && !isLooping && isCurrent) soundPlayer.stop(sound);
+  });
   return player;
 }
 
-async function startPlayback(sound: SoundName, isLooping: boolean): Promise<void> {
+async function startPlayback(sound: SoundName, playback: Playback): Promise<void> {
   try {
-    const player = getPlayer(sound);
-    player.loop = isLooping;
     await applyAudioMode();
-    if (player.currentTime > 0) await player.seekTo(0);
-    if (!activeSounds.has(sound)) return;
-    player.play();
+    if (playbacks.get(sound) !== playback) return;
+    playback.player ??= createPlayer(sound, playback.resumeTimer !== undefined);
+    playback.player.play();
     setAudioBlocked(false);
   } catch (error) {
     // iOS refuses to activate the audio session during a phone call.
@@ -36,22 +43,29 @@ async function startPlayback(sound: SoundName, isLooping: boolean): Promise<void
 
 export const soundPlayer: SoundPlayer = {
   prepare() {
-    soundPlayer.play('silence', { isLooping: activeSounds.get('silence') !== undefined });
+    soundPlayer.play('silence', { isLooping: playbacks.get('silence')?.resumeTimer !== undefined });
   },
 
   play(sound, { isLooping }) {
+    soundPlayer.stop(sound);
+    const playback: Playback = {};
+    playbacks.set(sound, playback);
     // A phone call or unplugged headphones pause every player, and the system may not resume them.
-    function resumeLoop(): void {
-      if (!players.get(sound)?.playing) void startPlayback(sound, true);
+    if (isLooping) {
+      playback.resumeTimer = setInterval(() => {
+        if (!playback.player?.playing) void startPlayback(sound, playback);
+      }, RESUME_INTERVAL_MS);
     }
-    clearInterval(activeSounds.get(sound));
-    activeSounds.set(sound, isLooping ? setInterval(resumeLoop, RESUME_INTERVAL_MS) : undefined);
-    void startPlayback(sound, isLooping);
+    void startPlayback(sound, playback);
   },
 
   stop(sound) {
-    clearInterval(activeSounds.get(sound));
-    activeSounds.delete(sound);
-    players.get(sound)?.pause();
+    const { player, resumeTimer } = playbacks.get(sound) ?? {};
+    playbacks.delete(sound);
+    clearInterval(resumeTimer);
+    // On Android each player has a media session, through which a headset's Play button resumes it.
+    player?.pause();
+    player?.remove();
+    player?.release();
   },
 };

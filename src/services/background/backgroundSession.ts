@@ -10,4 +10,6 @@ export const backgroundSession: BackgroundSession = {
   async stop() {
     soundPlayer.stop('silence');
   },
+
+  isRunning: null,
 };

@@ -16,4 +16,6 @@ export const backgroundSession: BackgroundSession = {
     releaseLock?.();
     releaseLock = null;
   },
+
+  isRunning: null,
 };

@@ -1,7 +1,13 @@
-import * as Notifications from 'expo-notifications';
-import notifyKit, { EventType } from 'react-native-notify-kit';
-import { notifier } from './notifier';
-import type { NotificationContent } from './notifier.types';
+import fc from 'fast-check';
+import { EventType } from 'react-native-notify-kit';
+import { AndroidPhone } from '../../../test/support/android/AndroidPhone';
+import {
+  loadNativeLibraries,
+  notifyKitNotifications,
+} from '../../../test/support/android/nativeLibraries';
+import type { NotificationContent, Notifier } from './notifier.types';
+
+jest.mock('expo-constants', () => ({ expoConfig: { android: { package: 'org.example.ward' } } }));
 
 const CHANNEL_NAMES = {
   emergency: 'Emergencies',
@@ -17,91 +23,181 @@ const EMERGENCY: NotificationContent = {
   sound: 'emergency',
   link: { screen: 'call', id: 'call-1' },
 };
+const REGULAR: NotificationContent = { ...EMERGENCY, title: 'Regular call', sound: 'regular' };
+const MESSAGE: NotificationContent = { ...EMERGENCY, title: 'New message', sound: 'notice' };
+const WARNING: NotificationContent = { ...EMERGENCY, title: 'Warning', sound: 'connection_lost' };
 
-function setEmergencyChannel(overrides: Partial<Notifications.NotificationChannel>) {
-  const channel = { importance: Notifications.AndroidImportance.HIGH, sound: 'custom' };
-  (Notifications.getNotificationChannelAsync as jest.Mock).mockImplementation(async (id) =>
-    id === 'emergency_v1' ? { ...channel, ...overrides } : channel,
-  );
+let phone: AndroidPhone;
+let notifier: Notifier;
+
+/** A muted, locked phone whose foreground service runs. */
+async function startPhone(): Promise<void> {
+  jest.clearAllTimers();
+  phone = new AndroidPhone(() => loadNativeLibraries(phone));
+  await phone.setAppState('active');
+  ({ notifier } = jest.requireActual('./notifier'));
+  const { backgroundSession } = jest.requireActual('../background/backgroundSession');
+  await notifier.configure(CHANNEL_NAMES);
+  await backgroundSession.start({ title: 'Wardlight', body: 'Listening for calls' });
+  await phone.setAppState('background');
 }
 
-beforeEach(async () => {
-  await notifier.clearRinging();
-  jest.clearAllMocks();
-  jest.mocked(notifyKit.getInitialNotification).mockResolvedValue(null);
-});
+async function getSoundAfter(milliseconds: number) {
+  await phone.advanceTime(milliseconds);
+  return phone.notifications.getAudibleSound();
+}
 
-it.each(['emergency', 'regular_loud', 'regular'] as const)(
-  'acceptance 7: the %s channel plays its sound on the alarm stream',
-  async (sound) => {
-    await notifier.configure(CHANNEL_NAMES);
+beforeAll(() => jest.useFakeTimers());
+beforeEach(startPhone);
 
-    expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledWith(`${sound}_v1`, {
-      name: CHANNEL_NAMES[sound],
-      importance: Notifications.AndroidImportance.HIGH,
-      sound: `${sound}.wav`,
-      audioAttributes: {
-        usage: Notifications.AndroidAudioUsage.ALARM,
-        contentType: Notifications.AndroidAudioContentType.SONIFICATION,
-      },
-      enableVibrate: true,
-      vibrationPattern: [0, 400, 200, 400, 200, 400],
-      lockscreenVisibility: Notifications.AndroidNotificationVisibility.PUBLIC,
-    });
-  },
-);
+describe('an alert on a muted, locked phone', () => {
+  it.each(['emergency', 'regular_loud', 'regular'] as const)(
+    'acceptance 7: plays %s at once and a minute later',
+    async (sound) => {
+      await notifier.showRinging({ ...EMERGENCY, sound }, LABELS);
 
-it('acceptance 7: an emergency is a looping alarm that shows on the lock screen', async () => {
-  await notifier.showRinging(EMERGENCY, LABELS);
-
-  expect(notifyKit.displayNotification).toHaveBeenCalledWith({
-    id: 'ringing',
-    title: 'Emergency',
-    body: '211',
-    data: { screen: 'call', id: 'call-1' },
-    android: {
-      channelId: 'emergency_v1',
-      category: 'alarm',
-      importance: 4,
-      visibility: 1,
-      lightUpScreen: true,
-      loopSound: true,
-      ongoing: true,
-      autoCancel: false,
-      showTimestamp: true,
-      smallIcon: 'notification_icon',
-      pressAction: { id: 'open', launchActivity: 'default' },
-      actions: [
-        { title: 'Accept', pressAction: { id: 'accept' } },
-        { title: 'Can’t go', pressAction: { id: 'decline' } },
-      ],
+      expect(await getSoundAfter(0)).toBe(sound);
+      expect(await getSoundAfter(60_000)).toBe(sound);
     },
+  );
+
+  it('sounds on when two alerts arrive together', async () => {
+    await notifier.showRinging(EMERGENCY, LABELS);
+    await notifier.showRinging({ ...EMERGENCY, body: '211\n1 more alert waiting' }, LABELS);
+
+    expect(await getSoundAfter(0)).toBe('emergency');
+    expect(await getSoundAfter(1_500)).toBe('emergency');
+    expect(phone.notifications.posts.get('ringing')?.body).toBe('211\n1 more alert waiting');
+  });
+
+  it('changes to the emergency sound within 1.5 s of "I feel worse"', async () => {
+    await notifier.showRinging(REGULAR, LABELS);
+    await phone.advanceTime(300);
+
+    await notifier.showRinging(EMERGENCY, LABELS);
+
+    expect(await getSoundAfter(1_500)).toBe('emergency');
+  });
+
+  it('sounds again within 4 s of another app’s notification', async () => {
+    await notifier.showRinging(EMERGENCY, LABELS);
+
+    phone.notifications.interruptPlayback();
+
+    expect(await getSoundAfter(4_000)).toBe('emergency');
+  });
+
+  it('sounds within 4 s of the end of a phone call', async () => {
+    phone.notifications.setInPhoneCall(true);
+    await notifier.showRinging(EMERGENCY, LABELS);
+    await phone.advanceTime(30_000);
+
+    phone.notifications.setInPhoneCall(false);
+
+    expect(await getSoundAfter(4_000)).toBe('emergency');
+  });
+
+  it('sounds on while a message is shown', async () => {
+    phone.notifications.isMuted = false;
+    await notifier.showRinging(EMERGENCY, LABELS);
+    await phone.advanceTime(13_500);
+
+    await notifier.showOneShot('message', WARNING);
+
+    expect(await getSoundAfter(0)).toBe('emergency');
+    expect(phone.notifications.posts.has('message')).toBe(true);
+  });
+
+  it('sounds on after the phone’s clock is set back', async () => {
+    await notifier.showRinging(EMERGENCY, LABELS);
+    jest.setSystemTime(Date.now() - 3_600_000);
+    phone.notifications.interruptPlayback();
+
+    await phone.advanceTime(4_000);
+
+    expect(await getSoundAfter(0)).toBe('emergency');
+  });
+
+  it('ends at once when it is answered, also with an update waiting', async () => {
+    await notifier.showRinging(REGULAR, LABELS);
+    await notifier.showRinging(EMERGENCY, LABELS);
+
+    await notifier.clearRinging();
+
+    expect(await getSoundAfter(0)).toBeNull();
+    expect(await getSoundAfter(10_000)).toBeNull();
+    expect(phone.notifications.posts.has('ringing')).toBe(false);
+  });
+
+  it('acceptance 7: opens the lock screen’s activity', async () => {
+    await notifier.showRinging(EMERGENCY, LABELS);
+
+    expect(phone.notifications.fullScreenActivity).toBe('org.example.ward.LockScreenActivity');
+  });
+
+  it('lights the screen once', async () => {
+    await notifier.showRinging(EMERGENCY, LABELS);
+    expect(phone.notifications.isScreenOn).toBe(true);
+
+    phone.notifications.isScreenOn = false;
+    await phone.advanceTime(10_000);
+
+    expect(phone.notifications.isScreenOn).toBe(false);
+  });
+
+  it('shows a room label as text', async () => {
+    await notifier.showRinging({ ...EMERGENCY, body: 'ICU <B> & 2' }, LABELS);
+
+    expect(phone.notifications.posts.get('ringing')?.body).toBe('ICU <B> & 2');
   });
 });
 
-it('ends the previous loop when the sound changes', async () => {
-  await notifier.showRinging({ ...EMERGENCY, sound: 'regular' }, LABELS);
+it('opens no second activity while the app is on screen', async () => {
+  await phone.setAppState('active');
 
   await notifier.showRinging(EMERGENCY, LABELS);
 
-  expect(notifyKit.cancelNotification).toHaveBeenCalledTimes(1);
+  expect(phone.notifications.fullScreenActivity).toBeNull();
 });
 
-it('reports Accept pressed while the app is in the background', async () => {
+it('a message is silent on a muted phone', async () => {
+  await notifier.showOneShot('message', MESSAGE);
+
+  expect(await getSoundAfter(0)).toBeNull();
+});
+
+it('a warning that directly follows an alert still sounds', async () => {
+  await notifier.showRinging(EMERGENCY, LABELS);
+  await notifier.clearAll();
+
+  await notifier.showOneShot('revoked', WARNING);
+  await notifier.showOneShot('message', MESSAGE);
+
+  expect(await getSoundAfter(1_500)).toBe('connection_lost');
+});
+
+it.each([
+  ['Accept', 'accept'],
+  ['Can’t go', 'decline'],
+])('reports a press of %s', async (title, action) => {
   const handler = jest.fn();
   notifier.onResponse(handler);
-  const handleEvent = jest.mocked(notifyKit.onBackgroundEvent).mock.lastCall?.[0];
+  await phone.setAppState('active');
+  await notifier.showRinging(EMERGENCY, LABELS);
+  const notification = notifyKitNotifications.get('ringing');
+  const { pressAction } =
+    notification?.android?.actions?.find((button) => button.title === title) ?? {};
 
-  await handleEvent?.({
+  await phone.sendNotificationEvent({
     type: EventType.ACTION_PRESS,
-    detail: { pressAction: { id: 'accept' }, notification: { data: EMERGENCY.link } },
+    detail: { notification, pressAction },
   });
 
-  expect(handler).toHaveBeenCalledWith({ action: 'accept', link: EMERGENCY.link });
+  expect(handler).toHaveBeenCalledWith({ action, link: EMERGENCY.link });
 });
 
 it('reports the tap that launched the app', async () => {
-  jest.mocked(notifyKit.getInitialNotification).mockResolvedValue({
+  jest.requireMock('react-native-notify-kit').default.getInitialNotification = async () => ({
     pressAction: { id: 'open' },
     notification: { data: EMERGENCY.link },
   });
@@ -113,38 +209,85 @@ it('reports the tap that launched the app', async () => {
   expect(response).toEqual({ action: 'open', link: EMERGENCY.link });
 });
 
-it.each([
-  ['turned off', { importance: Notifications.AndroidImportance.NONE }],
-  ['set to silent', { importance: Notifications.AndroidImportance.LOW }],
-  ['left without a sound', { sound: null }],
-])('an emergency channel that was %s counts as blocked', async (_, overrides) => {
-  setEmergencyChannel(overrides);
+describe('the settings', () => {
+  function changeEmergencyChannel(change: object): void {
+    Object.assign(phone.notifications.channels.get('emergency_v1') ?? {}, change);
+  }
 
-  expect(await notifier.readSettings()).toMatchObject({
-    permission: 'granted',
-    blockedSound: 'emergency',
+  it('report no blocked sound while every channel is audible', async () => {
+    expect(await notifier.readSettings()).toMatchObject({ blockedSound: null });
+  });
+
+  it.each([
+    ['turned off', { isEnabled: false }],
+    ['left without a sound', { sound: null }],
+  ])('report an emergency channel that was %s', async (_, change) => {
+    changeEmergencyChannel(change);
+
+    expect(await notifier.readSettings()).toMatchObject({ blockedSound: 'emergency' });
+  });
+
+  it('report the exemption from Do Not Disturb', async () => {
+    changeEmergencyChannel({ bypassDnd: true });
+
+    expect(await notifier.readSettings()).toMatchObject({ isDoNotDisturbBypassed: true });
+  });
+
+  it('report a revoked full-screen permission', async () => {
+    phone.notifications.isFullScreenAllowed = false;
+
+    expect(await notifier.readSettings()).toMatchObject({ isFullScreenAllowed: false });
   });
 });
 
-it('reports no blocked sound while every channel is audible', async () => {
-  setEmergencyChannel({});
+describe('over any sequence of alerts and interruptions', () => {
+  const EVENTS = {
+    regularCall: () => notifier.showRinging(REGULAR, LABELS),
+    emergency: () => notifier.showRinging({ ...EMERGENCY, body: String(Date.now()) }, LABELS),
+    answer: () => notifier.clearRinging(),
+    message: () => notifier.showOneShot('message', MESSAGE),
+    warning: () => notifier.showOneShot('warning', WARNING),
+    otherApp: () => phone.notifications.interruptPlayback(),
+    phoneCallStart: () => phone.notifications.setInPhoneCall(true),
+    phoneCallEnd: () => phone.notifications.setInPhoneCall(false),
+  };
+  const SAMPLE_INTERVAL_MS = 100;
+  const stepArbitrary = fc.record({
+    event: fc.constantFrom(...(Object.keys(EVENTS) as (keyof typeof EVENTS)[])),
+    sampleCount: fc.oneof(fc.nat(15), fc.nat(80)),
+  });
 
-  expect(await notifier.readSettings()).toMatchObject({ blockedSound: null });
-});
+  // The time of a phone call does not count, since Android then plays no notification.
+  it('an unanswered emergency is never silent for over 5 s', async () => {
+    await fc.assert(
+      fc.asyncProperty(
+        fc.boolean(),
+        fc.array(stepArbitrary, { maxLength: 12 }),
+        async (isMuted, steps) => {
+          await notifier.clearAll();
+          phone.notifications.setInPhoneCall(false);
+          await phone.advanceTime(2_000);
+          phone.notifications.isMuted = isMuted;
+          let isEmergencyOpen = false;
+          let isInPhoneCall = false;
+          let silenceMs = 0;
 
-it('opens the settings of the blocked channel', async () => {
-  await notifier.openSettings?.('emergency');
+          for (const { event, sampleCount } of steps) {
+            // An open emergency outranks a regular call.
+            await EVENTS[isEmergencyOpen && event === 'regularCall' ? 'emergency' : event]();
+            if (event === 'emergency' || event === 'answer')
+              isEmergencyOpen = event === 'emergency';
+            if (event.startsWith('phoneCall')) isInPhoneCall = event === 'phoneCallStart';
 
-  expect(notifyKit.openNotificationSettings).toHaveBeenCalledWith('emergency_v1');
-});
-
-it('schedules the disconnection warning with the system', async () => {
-  await notifier.scheduleDisconnected({ ...EMERGENCY, sound: 'connection_lost' }, 90);
-
-  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith(
-    expect.objectContaining({
-      identifier: 'disconnected',
-      trigger: { type: 'timeInterval', seconds: 90, channelId: 'connection_lost_v1' },
-    }),
-  );
+            for (let sample = 0; sample <= sampleCount; sample++) {
+              const isAudible = (await getSoundAfter(SAMPLE_INTERVAL_MS)) === 'emergency';
+              silenceMs =
+                isAudible || isInPhoneCall || !isEmergencyOpen ? 0 : silenceMs + SAMPLE_INTERVAL_MS;
+              expect(silenceMs).toBeLessThanOrEqual(5_000);
+            }
+          }
+        },
+      ),
+    );
+  });
 });

@@ -1,21 +1,35 @@
+import escapeHtml from 'escape-html';
+import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import notifyKit, {
+  AlarmType,
   AndroidCategory,
   AndroidImportance,
+  AndroidNotificationSetting,
   AndroidVisibility,
   EventType,
+  TriggerType,
   type Event,
   type Notification,
+  type NotificationAndroid,
 } from 'react-native-notify-kit';
 
 import {
+  clearLockScreenAlert,
+  isAppInBackground,
+  showLockScreenAlert,
+  showLockScreenNotice,
+} from '../lockScreen/lockScreenStore';
+import { cancelNextPost, postLoop, postOnce, stopLoop } from './androidSoundScheduler';
+import {
   ANDROID_NOTIFICATION_ICON,
+  DISCONNECTED_NOTIFICATION_ID,
   getChannelId,
   getSoundFileName,
   parseNotificationAction,
   RINGING_NOTIFICATION_ID,
 } from './channels';
-import { sharedMethods, toPermission } from './expoNotifications';
+import { requestPermission, toPermission } from './expoNotifications';
 import { parseNotificationLink } from './notificationLink';
 import type {
   NotificationContent,
@@ -32,7 +46,12 @@ const CALL_SOUNDS: NotificationSound[] = ['emergency', 'regular_loud', 'regular'
 const CHANNEL_SOUNDS: NotificationSound[] = [...CALL_SOUNDS, 'connection_lost', 'notice'];
 const VIBRATION_PATTERN_MS = [0, 400, 200, 400, 200, 400];
 
-let ringingSound: NotificationSound | null = null;
+/** src/plugins/withLockScreenActivity.ts adds this activity. */
+const LOCK_SCREEN_ACTION = {
+  id: 'open',
+  launchActivity: `${Constants.expoConfig?.android?.package}.LockScreenActivity`,
+};
+
 let responseHandler: ((response: NotificationResponse) => Promise<void>) | null = null;
 
 async function createChannel(sound: NotificationSound, name: string): Promise<void> {
@@ -58,12 +77,21 @@ async function isChannelBlocked(sound: NotificationSound): Promise<boolean> {
   return channel.importance < Notifications.AndroidImportance.DEFAULT || channel.sound === null;
 }
 
-function buildNotification(id: string, content: NotificationContent): Notification {
+/** notify-kit parses every text as HTML. */
+function toHtml(text: string): string {
+  return escapeHtml(text).replaceAll('\n', '<br>');
+}
+
+function buildNotification(
+  id: string,
+  content: NotificationContent,
+  options?: NotificationAndroid,
+): Notification {
   const isAlarm = content.sound !== 'notice';
   return {
     id,
-    title: content.title,
-    body: content.body,
+    title: toHtml(content.title),
+    body: toHtml(content.body),
     data: content.link,
     android: {
       channelId: getChannelId(content.sound),
@@ -74,6 +102,7 @@ function buildNotification(id: string, content: NotificationContent): Notificati
       smallIcon: ANDROID_NOTIFICATION_ICON,
       showTimestamp: true,
       pressAction: { id: 'open', launchActivity: 'default' },
+      ...options,
     },
   };
 }
@@ -92,68 +121,86 @@ async function reportLaunchResponse(): Promise<void> {
 }
 
 export const notifier: Notifier = {
-  ...sharedMethods,
-
   async configure(channelNames) {
     await Promise.all(CHANNEL_SOUNDS.map((sound) => createChannel(sound, channelNames[sound])));
   },
 
   async readSettings() {
-    const [status, isBatteryOptimized, blockedFlags] = await Promise.all([
-      Notifications.getPermissionsAsync(),
-      notifyKit.isBatteryOptimizationEnabled(),
-      Promise.all(CALL_SOUNDS.map(isChannelBlocked)),
-    ]);
+    const [status, { android }, emergencyChannel, isBatteryOptimized, blockedFlags] =
+      await Promise.all([
+        Notifications.getPermissionsAsync(),
+        notifyKit.getNotificationSettings(),
+        Notifications.getNotificationChannelAsync(getChannelId('emergency')),
+        notifyKit.isBatteryOptimizationEnabled(),
+        Promise.all(CALL_SOUNDS.map(isChannelBlocked)),
+      ]);
     return {
       permission: toPermission(status),
       blockedSound: CALL_SOUNDS.find((_, index) => blockedFlags[index]) ?? null,
       isBatteryOptimized,
+      isFullScreenAllowed: android.fullScreenIntent !== AndroidNotificationSetting.DISABLED,
+      isDoNotDisturbBypassed: emergencyChannel?.bypassDnd,
     };
   },
 
+  requestPermission,
   openSettings: (sound) =>
     notifyKit.openNotificationSettings(sound ? getChannelId(sound) : undefined),
   openBatterySettings: () => notifyKit.openBatteryOptimizationSettings(),
 
-  async showRinging(content, labels) {
-    // An update may keep looping the previous channel's sound.
-    if (ringingSound && ringingSound !== content.sound) await notifier.clearRinging();
-    ringingSound = content.sound;
-
-    const notification = buildNotification(RINGING_NOTIFICATION_ID, content);
-    await notifyKit.displayNotification({
-      ...notification,
-      android: {
-        ...notification.android,
-        loopSound: true,
+  showRinging(content, labels) {
+    showLockScreenAlert(content, labels);
+    return postLoop(
+      buildNotification(RINGING_NOTIFICATION_ID, content, {
         ongoing: true,
         autoCancel: false,
+        timestamp: Date.now(),
+        ...(isAppInBackground() && { fullScreenAction: LOCK_SCREEN_ACTION }),
         // Without `launchActivity`, the buttons work on the lock screen.
         actions: [
-          { title: labels.accept, pressAction: { id: 'accept' } },
-          { title: labels.decline, pressAction: { id: 'decline' } },
+          { title: toHtml(labels.accept), pressAction: { id: 'accept' } },
+          { title: toHtml(labels.decline), pressAction: { id: 'decline' } },
         ],
-      },
-    });
+      }),
+    );
   },
 
   clearRinging() {
-    ringingSound = null;
+    stopLoop();
+    clearLockScreenAlert();
     return notifyKit.cancelNotification(RINGING_NOTIFICATION_ID);
   },
 
-  async showOneShot(id, content) {
-    await notifyKit.displayNotification(buildNotification(id, content));
+  showOneShot(id, content) {
+    showLockScreenNotice(content);
+    return postOnce(buildNotification(id, content));
   },
 
+  // Unlike those of expo-notifications, this trigger has the alarm category, shows while the app is
+  // open, and fires after a reboot when it is overdue.
+  async scheduleDisconnected(content, delaySeconds) {
+    await notifyKit.createTriggerNotification(
+      buildNotification(DISCONNECTED_NOTIFICATION_ID, content, { loopSound: true }),
+      {
+        type: TriggerType.TIMESTAMP,
+        timestamp: Date.now() + delaySeconds * 1_000,
+        alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
+      },
+    );
+    await notifyKit.cancelDisplayedNotification(DISCONNECTED_NOTIFICATION_ID);
+  },
+
+  cancelDisconnected: () => notifyKit.cancelNotification(DISCONNECTED_NOTIFICATION_ID),
+
   clearAll() {
-    ringingSound = null;
+    cancelNextPost();
+    clearLockScreenAlert();
     return notifyKit.cancelDisplayedNotifications();
   },
 
+  // Events in the background arrive through alerts/headlessLaunch.android.ts.
   onResponse(handler) {
     responseHandler = handler;
-    notifyKit.onBackgroundEvent(handleNotificationEvent);
     const unsubscribe = notifyKit.onForegroundEvent((event) => void handleNotificationEvent(event));
     void reportLaunchResponse();
     return () => {

@@ -40,10 +40,7 @@ function listLockScreenNotifications() {
     )
     .map(({ content }) => ({
       ...content,
-      // A button that opens the app needs the phone to be unlocked.
-      buttons: categories
-        .get(content.categoryIdentifier ?? '')
-        ?.filter(({ options }) => options?.opensAppToForeground === false),
+      buttons: categories.get(content.categoryIdentifier ?? ''),
     }));
 }
 
@@ -65,7 +62,7 @@ it('a later alert replaces the notification', async () => {
 it.each([
   ['Accept', 'accept'],
   ['Can’t go', 'decline'],
-])('%s works without unlocking the phone', async (title, action) => {
+])('%s reaches the running app', async (title, action) => {
   const handler = jest.fn();
   notifier.onResponse(handler);
   await notifier.showRinging(EMERGENCY, LABELS);
@@ -76,6 +73,15 @@ it.each([
   lastCall?.[0](buildResponse(button?.identifier ?? '', notification?.data));
 
   expect(handler).toHaveBeenCalledWith({ action, link: EMERGENCY.link });
+});
+
+it('Accept opens the app, since a terminated app runs no JavaScript without a scene', async () => {
+  await notifier.showRinging(EMERGENCY, LABELS);
+
+  expect(listLockScreenNotifications()[0]?.buttons).toMatchObject([
+    { buttonTitle: 'Accept', options: { opensAppToForeground: true } },
+    { buttonTitle: 'Can’t go', options: { opensAppToForeground: false } },
+  ]);
 });
 
 it('reports the tap that launched the app', () => {

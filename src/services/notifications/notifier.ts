@@ -1,17 +1,30 @@
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
 
-import { parseNotificationAction, RINGING_NOTIFICATION_ID } from './channels';
-import { sharedMethods, toContentInput, toPermission } from './expoNotifications';
+import {
+  DISCONNECTED_NOTIFICATION_ID,
+  getSoundFileName,
+  parseNotificationAction,
+  RINGING_NOTIFICATION_ID,
+} from './channels';
+import { requestPermission, toPermission } from './expoNotifications';
 import { parseNotificationLink } from './notificationLink';
-import type { Notifier } from './notifier.types';
+import type { NotificationContent, Notifier } from './notifier.types';
 
 const RINGING_CATEGORY_ID = 'ringing';
 
+function toContentInput(content: NotificationContent): Notifications.NotificationContentInput {
+  return {
+    title: content.title,
+    body: content.body,
+    data: content.link,
+    sound: getSoundFileName(content.sound),
+    interruptionLevel: content.sound === 'notice' ? 'active' : 'timeSensitive',
+  };
+}
+
 /** iOS: time-sensitive local notifications. The looping sound comes from the ringer. */
 export const notifier: Notifier = {
-  ...sharedMethods,
-
   async configure() {
     // The handler runs only in the foreground, where the incoming alert replaces the banner. The
     // notification's sound follows the ringer volume, so it is heard even at zero media volume.
@@ -35,14 +48,20 @@ export const notifier: Notifier = {
     };
   },
 
+  requestPermission,
   openSettings: () => Linking.openSettings(),
   openBatterySettings: null,
 
   async showRinging(content, labels) {
-    const options = { opensAppToForeground: false };
+    // JavaScript starts only when a scene connects, so after the app was terminated a button that
+    // does not open it is not handled. Accept must not fail unnoticed.
     await Notifications.setNotificationCategoryAsync(RINGING_CATEGORY_ID, [
-      { identifier: 'accept', buttonTitle: labels.accept, options },
-      { identifier: 'decline', buttonTitle: labels.decline, options },
+      { identifier: 'accept', buttonTitle: labels.accept, options: { opensAppToForeground: true } },
+      {
+        identifier: 'decline',
+        buttonTitle: labels.decline,
+        options: { opensAppToForeground: false },
+      },
     ]);
     await Notifications.scheduleNotificationAsync({
       identifier: RINGING_NOTIFICATION_ID,
@@ -59,6 +78,24 @@ export const notifier: Notifier = {
       content: toContentInput(content),
       trigger: null,
     });
+  },
+
+  async scheduleDisconnected(content, delaySeconds) {
+    // A request replaces the pending one with the same identifier, but not one already shown.
+    await Notifications.scheduleNotificationAsync({
+      identifier: DISCONNECTED_NOTIFICATION_ID,
+      content: toContentInput(content),
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
+        seconds: delaySeconds,
+      },
+    });
+    await Notifications.dismissNotificationAsync(DISCONNECTED_NOTIFICATION_ID);
+  },
+
+  async cancelDisconnected() {
+    await Notifications.cancelScheduledNotificationAsync(DISCONNECTED_NOTIFICATION_ID);
+    await Notifications.dismissNotificationAsync(DISCONNECTED_NOTIFICATION_ID);
   },
 
   clearAll: () => Notifications.dismissAllNotificationsAsync(),

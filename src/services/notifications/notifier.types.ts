@@ -26,6 +26,10 @@ export type NotificationSettings = {
   blockedSound: NotificationSound | null;
   /** `null` on platforms without battery optimization. */
   isBatteryOptimized: boolean | null;
+  /** Android only: whether an alert may cover the lock screen. */
+  isFullScreenAllowed?: boolean;
+  /** Android only: whether the user has exempted emergencies from Do Not Disturb. */
+  isDoNotDisturbBypassed?: boolean;
 };
 
 export type Notifier = {
@@ -39,7 +43,7 @@ export type Notifier = {
   /** Shows or replaces the one notification for everything that rings. */
   showRinging(content: NotificationContent, labels: ActionLabels): Promise<void>;
   clearRinging(): Promise<void>;
-  /** Shows a notification that sounds once, replacing an earlier one with the same `id`. */
+  /** Shows a notification that sounds once. It replaces one with the same `id`. */
   showOneShot(id: string, content: NotificationContent): Promise<void>;
   /** Replaces the pending disconnection warning. The system shows it even if the app was killed. */
   scheduleDisconnected(content: NotificationContent, delaySeconds: number): Promise<void>;

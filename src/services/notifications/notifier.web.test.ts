@@ -71,3 +71,24 @@ it('reports notifications as unsupported on an insecure origin', async () => {
 
   expect(await notifier.readSettings()).toMatchObject({ permission: 'unsupported' });
 });
+
+it.each([
+  [
+    'an Android phone',
+    'Mozilla/5.0 (Linux; Android 10; K) Chrome/140.0.0.0 Mobile',
+    5,
+    'unsupported',
+  ],
+  ['an Android tablet', 'Mozilla/5.0 (X11; Linux x86_64) Chrome/140.0.0.0', 5, 'unsupported'],
+  [
+    'a Windows touch screen',
+    'Mozilla/5.0 (Windows NT 10.0; Win64) Chrome/140.0.0.0',
+    10,
+    'granted',
+  ],
+])('reports the granted permission of %s', async (_, userAgent, maxTouchPoints, permission) => {
+  jest.spyOn(navigator, 'userAgent', 'get').mockReturnValue(userAgent);
+  Object.assign(navigator, { maxTouchPoints });
+
+  expect(await notifier.readSettings()).toMatchObject({ permission });
+});

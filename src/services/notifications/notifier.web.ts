@@ -10,8 +10,17 @@ const shownNotifications = new Map<string, Notification>();
 let responseHandler: ((response: NotificationResponse) => Promise<void>) | null = null;
 let disconnectedTimer: ReturnType<typeof setTimeout> | undefined;
 
+/** Mobile browsers grant the permission, but notify only from a service worker and suspend tabs. */
+function isMobileBrowser(): boolean {
+  const { userAgent, maxTouchPoints } = navigator;
+  // Tablets request desktop sites, with the user agent of Linux or macOS.
+  const isTablet = maxTouchPoints > 1 && /X11; Linux|Macintosh/.test(userAgent);
+  return isTablet || /Android|iPhone|iPad/.test(userAgent);
+}
+
 function getPermission(): NotificationPermission {
-  if (!('Notification' in window) || !window.isSecureContext) return 'unsupported';
+  const isSupported = 'Notification' in window && window.isSecureContext && !isMobileBrowser();
+  if (!isSupported) return 'unsupported';
   return Notification.permission === 'default' ? 'prompt' : Notification.permission;
 }
 

@@ -4,6 +4,8 @@ const FRAME_ID = 'print-frame';
 
 /** expo-print ignores `html` in browsers and prints the app's own page, so this prints a frame. */
 export const printer: Printer = {
+  isDoubleSided: false,
+
   async printHtml(html) {
     // The frame stays until the next print, because some browsers return from print() at once.
     document.getElementById(FRAME_ID)?.remove();

@@ -34,3 +34,9 @@ test('prints the room code and the address for a phone without a camera', async 
 test('lays out an Arabic sheet from right to left', async () => {
   expect(await buildRoomSheetHtml([SHEET], 'ar', i18n.t)).toContain('<html lang="ar" dir="rtl">');
 });
+
+test('separates the rooms by blank pages for a double-sided print', async () => {
+  const html = await buildRoomSheetHtml([SHEET, SHEET], 'en', i18n.t, { isDoubleSided: true });
+
+  expect(html.match(/<section|class="blank"/g)).toEqual(['<section', 'class="blank"', '<section']);
+});

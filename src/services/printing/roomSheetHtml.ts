@@ -15,7 +15,7 @@ const STYLES = `
 * { box-sizing: border-box; margin: 0; }
 body { font: 13pt/1.3 Inter, system-ui, sans-serif; color: ${colors.ink}; background: ${colors.paper}; text-align: center; }
 section { display: flex; flex-direction: column; max-width: 180mm; max-height: 245mm; margin: auto; padding-top: 4mm; break-inside: avoid; overflow-wrap: anywhere; }
-section + section { break-before: page; }
+section ~ section, .blank { break-before: page; }
 h1 { font-size: 36pt; line-height: 1.15; color: ${colors.primary.text}; }
 h2 { font-size: 26pt; }
 .muted { color: ${colors.muted}; }
@@ -29,6 +29,8 @@ footer bdi { display: inline-block; }
 .code { font: 700 18pt ui-monospace, monospace; }
 @media screen { section { content-visibility: auto; contain-intrinsic-size: auto 245mm; } }
 `;
+
+const BLANK_PAGE = '<div class="blank">&nbsp;</div>';
 
 /** Keeps a name or number in its own direction inside right-to-left text. */
 function isolateText(text: string): string {
@@ -65,11 +67,15 @@ ${stationPhone}
 </section>`;
 }
 
-/** A self-contained document with one page for each sheet. `t` must translate into `language`. */
+/**
+ * A self-contained document with one page for each sheet. `t` must translate into `language`. With
+ * `isDoubleSided`, blank pages keep one room's QR code off the back of another's.
+ */
 export async function buildRoomSheetHtml(
   sheets: RoomSheet[],
   language: Language,
   t: TFunction,
+  { isDoubleSided = false } = {},
 ): Promise<string> {
   const pages = await Promise.all(sheets.map((sheet) => renderSheet(sheet, t)));
   return `<!doctype html>
@@ -80,6 +86,6 @@ export async function buildRoomSheetHtml(
 <title>${escapeHtml(t('qrSheets.title'))}</title>
 <style>${STYLES}</style>
 </head>
-<body>${pages.join('')}</body>
+<body>${pages.join(isDoubleSided ? BLANK_PAGE : '')}</body>
 </html>`;
 }

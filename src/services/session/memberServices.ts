@@ -1,7 +1,7 @@
 import { once } from 'es-toolkit';
 import { changeLanguage } from '../../i18n/language';
 import { startRinging } from '../alerts/ringing';
-import { startAlerts } from '../alerts/startAlerts';
+import { startAlerts, startSharedPostAlerts } from '../alerts/startAlerts';
 import { startOpenCalls } from '../calls/openCalls';
 import { clearStaffChat, staffChatCache, staffOutbox } from '../chat/staffOutbox';
 import { startMemberConnection } from '../connection/memberConnection';
@@ -37,7 +37,7 @@ function startServicesFor(session: MemberSession): Unsubscribe[] {
     startHealth(),
     startOpenCalls(),
   ];
-  return session.status === 'staff' ? [...stopFunctions, startAlerts()] : stopFunctions;
+  return [...stopFunctions, session.status === 'staff' ? startAlerts() : startSharedPostAlerts()];
 }
 
 /** Runs the listeners, heartbeat and alerts of whoever is signed in, independently of React. */

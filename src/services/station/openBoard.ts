@@ -4,6 +4,7 @@ import { filterBoardCalls, type BoardFilters } from '../../../domain/station/boa
 import { isOutage } from '../../../domain/station/serviceHealth';
 import { openCallsStore, type OpenLists } from '../calls/openCallsStore';
 import type { Unsubscribe } from '../firebase/types';
+import { isAppInBackground, lockScreenStore } from '../lockScreen/lockScreenStore';
 import { healthStore } from '../health/healthStore';
 import {
   getMemberDepartmentIds,
@@ -46,7 +47,7 @@ export function selectBoardContent<BoardCall extends Call>(
 export function getOpenBoard() {
   const { session } = sessionStore.getState();
   const { isFocused, filters, snooze } = boardStore.getState();
-  const isPhoneInBackground = Platform.OS !== 'web' && AppState.currentState === 'background';
+  const isPhoneInBackground = Platform.OS !== 'web' && isAppInBackground();
   if (!isMemberSession(session)) return null;
   if (session.status === 'staff' && (!isFocused || isPhoneInBackground)) return null;
 
@@ -59,7 +60,7 @@ export function getOpenBoard() {
 
 /** Calls `listener` when an input of `getOpenBoard` changes, the open calls and app state included. */
 export function subscribeToBoard(listener: () => void): Unsubscribe {
-  const stores = [sessionStore, openCallsStore, healthStore, boardStore];
+  const stores = [sessionStore, openCallsStore, healthStore, boardStore, lockScreenStore];
   const stopFunctions = stores.map((store) => store.subscribe(listener));
   const appStateSubscription = AppState.addEventListener('change', listener);
   return () => {

@@ -1,0 +1,1 @@
+export { Modal as AppModal } from 'react-native';
