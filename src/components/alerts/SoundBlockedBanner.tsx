@@ -9,7 +9,7 @@ import { Button, type ButtonProps } from '../common/Button';
 /** Stays until a playback succeeds. Browsers allow one only after a user gesture. */
 export function SoundBlockedBanner({ variant = 'emergency' }: Pick<ButtonProps, 'variant'>) {
   const { t } = useTranslation();
-  const { isBlocked } = useStore(audioStore);
+  const isBlocked = useStore(audioStore, (state) => state.isBlocked);
   if (!isBlocked) return null;
   return (
     <View role="alert">

@@ -75,7 +75,7 @@ function playTestSound(): void {
 /** Offers the one thing that can be done with the sound now: unblock, snooze, resume or test. */
 export function SoundChip() {
   const { t } = useTranslation();
-  const { isBlocked } = useStore(audioStore);
+  const isBlocked = useStore(audioStore, (state) => state.isBlocked);
   const { availableSnooze, isSnoozed } = useStore(ringingStore);
   const { snooze } = useStore(boardStore);
   if (isBlocked)

@@ -1,9 +1,9 @@
-import { AppState } from 'react-native';
 import { isOutage, type Outage } from '../../../domain/station/serviceHealth';
 import { i18n } from '../../i18n/language';
 import { enqueueNotificationTask } from '../alerts/notificationQueue';
 import { playSoundOnce } from '../audio/ringer';
 import type { Unsubscribe } from '../firebase/types';
+import { isAppInBackground } from '../lockScreen/lockScreenStore';
 import { HOME_LINK } from '../notifications/notificationLink';
 import { notifier } from '../notifications/notifier';
 import { sessionStore } from '../session/sessionStore';
@@ -29,7 +29,7 @@ function describeOutage(outage: Outage) {
 function presentWarning(outage: Outage): void {
   // An open board loops the sound, and has a snooze for it.
   if (getOpenBoard() === null) playSoundOnce('connection_lost');
-  if (AppState.currentState === 'active') return;
+  if (!isAppInBackground()) return;
   void enqueueNotificationTask(() =>
     notifier.showOneShot('outage', {
       ...describeOutage(outage),
