@@ -1,4 +1,3 @@
-import { sumBy } from 'es-toolkit';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
@@ -15,7 +14,9 @@ export function useUnreadMessageCount(calls: Call | Call[] | null, readerKind: S
   useEffect(() => void restoreReadMarkers(), []);
   return useStore(readMarkerStore, ({ markers }) =>
     calls && markers
-      ? sumBy([calls].flat(), (call) => countUnreadMessages(markers, call, readerKind))
+      ? [calls]
+          .flat()
+          .reduce((sum, call) => sum + countUnreadMessages(markers, call, readerKind), 0)
       : 0,
   );
 }

@@ -16,7 +16,13 @@ import { setSession } from '../../services/session/sessionStore';
 jest.mock('../../services/firebase/requests');
 jest.mock('../../services/session/session', () => ({ startSession: async () => {} }));
 jest.mock('../../services/alerts/ringing', () => ({ startRinging: () => () => {} }));
-jest.mock('../../services/alerts/startAlerts', () => ({ startAlerts: () => () => {} }));
+jest.mock('../../services/alerts/startAlerts', () => ({
+  startAlerts: () => () => {},
+  startSharedPostAlerts: () => () => {},
+}));
+jest.mock('../../services/health/deviceChecks', () => ({ startDeviceChecks: () => () => {} }));
+jest.mock('../../services/health/outageWarning', () => ({ startOutageWarning: () => () => {} }));
+jest.mock('../../services/health/startHealth', () => ({ startHealth: () => () => {} }));
 jest.mock('../../services/calls/openCalls', () => ({ startOpenCalls: () => () => {} }));
 jest.mock('../../services/station/startBoard', () => ({ startBoard: () => () => {} }));
 jest.mock('../../services/connection/memberConnection', () => ({

@@ -31,7 +31,8 @@ function insertByPriority(requests: PatientRequest[], request: PatientRequest): 
 
 /** The patient's consent to the calls that waited too long. */
 export function confirmUnsentCalls(state: RoomState): RoomState {
-  if (state.delivery !== 'expired') return state;
+  const isHeld = listUnsentCalls(state).some(({ needsConsent }) => needsConsent);
+  if (state.delivery !== 'expired' && !isHeld) return state;
   const requests = state.requests.map((request) =>
     request.kind === 'create' ? renewRequest(request) : request,
   );

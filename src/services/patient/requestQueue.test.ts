@@ -152,6 +152,19 @@ describe('an unsent call', () => {
     expect(client.gateway.calls).toHaveLength(expectedCallCount);
   });
 
+  it('is sent without a question when the patient taps Emergency again', async () => {
+    let client = startClient();
+    await client.sendCall(WATER_DRAFT);
+    client.gateway.network = 'offline';
+    await client.cancelCall();
+    await client.sendCall(EMERGENCY_DRAFT);
+    client = reloadClient(client, HOUR_MS);
+    await advanceTime(0);
+    await client.sendCall(EMERGENCY_DRAFT);
+    await restoreNetwork(client);
+    expect(client.gateway.openCalls).toMatchObject([{ type: 'emergency' }]);
+  });
+
   it('is not retried after the room limit refuses it', async () => {
     const client = startClient();
     client.gateway.requestErrors.createCall = new RequestError('call_limit_reached', '');
