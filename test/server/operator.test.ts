@@ -75,6 +75,13 @@ describe('a suspended hospital', () => {
     expect(scenario.takeAlerts()).toEqual([]);
   });
 
+  test('has no refused emergency left ringing', async () => {
+    const refusedCall = scenario.hospital.collections.hospital.collection('refusedCalls').doc();
+    await refusedCall.set({ isDismissed: false });
+    await suspend();
+    expect((await refusedCall.get()).data()).toEqual({ isDismissed: true });
+  });
+
   test('takes calls again once it is resumed, and logs both steps once', async () => {
     await suspend();
     await suspend();

@@ -145,6 +145,18 @@ describe('access', () => {
     expect(report?.restoredLogins).toContain('maria');
   });
 
+  test('a lost account returns without the sign-in that changed its password', async () => {
+    await backup.database
+      .doc(collections.staff.doc(NURSE_ID).path)
+      .update({ keptSignInId: 'kept' });
+    await loseCollection('staff');
+    await restoreBackup();
+    const caller = { ...createCaller(NURSE_ID), signInId: 'kept' };
+    await expect(live.sendRequest(caller, 'setShift', { onShift: false })).rejects.toMatchObject({
+      code: 'forbidden',
+    });
+  });
+
   test.each(['devices', 'invites'])('revoked %s do not return', async (collectionId) => {
     const listDocuments = () => collections.hospital.collection(collectionId).listDocuments();
     expect(await listDocuments()).not.toEqual([]);

@@ -3,8 +3,9 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { normalizeCode } from '../../../domain/codes';
 import type { Hospital } from '../../../domain/model/hospital';
 import { getOutbox } from '../alerts/outbox';
+import { getRefusedCalls } from '../calls/refusedCalls';
 import { addLogEntry } from '../core/activityLog';
-import { deleteQueryResults } from '../core/bulkWrites';
+import { deleteQueryResults, updateQueryResults } from '../core/bulkWrites';
 import {
   getHospitalCollections,
   getRootCollections,
@@ -56,7 +57,11 @@ export async function suspendHospital(
   const { database, getCurrentTime } = dependencies;
   // First, so that a patient who sees the call end can look up why.
   await setSuspension(dependencies, hospital, true);
-  return closeOpenRequests(getHospitalCollections(database, hospital.id), getCurrentTime());
+  const collections = getHospitalCollections(database, hospital.id);
+  // A refused emergency rings until it is dismissed.
+  const refusedCalls = getRefusedCalls(collections).where('isDismissed', '==', false);
+  await updateQueryResults(refusedCalls, { isDismissed: true });
+  return closeOpenRequests(collections, getCurrentTime());
 }
 
 export async function resumeHospital(dependencies: Dependencies, hospital: Hospital) {

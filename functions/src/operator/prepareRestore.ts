@@ -5,6 +5,7 @@ import { keyBy } from 'es-toolkit';
 import type { CollectionReference, Firestore, Query } from 'firebase-admin/firestore';
 import type { Hospital } from '../../../domain/model/hospital';
 import { getNextBoundary } from '../../../domain/shifts/occurrences';
+import { getOutbox } from '../alerts/outbox';
 import { deleteQueryResults } from '../core/bulkWrites';
 import {
   getHospitalCollections,
@@ -15,11 +16,10 @@ import {
   type HospitalCollections,
 } from '../core/collections';
 import { getCredentialCollection, getCredentialReference } from '../core/credentials';
+import { getJobHeartbeatReference } from '../escalation/jobHeartbeat';
 import { getShiftCollection } from '../shifts/boundaries';
 import { buildOpenRequestQueries, closeOpenRequests } from './openRequests';
 
-/** Sends, the job's heartbeat and rate counters, which apply only to the time of the backup. */
-const TRANSIENT_COLLECTION_IDS = ['outbox', 'system', 'rateLimits'];
 /** These grant access or ring, and a restored one may have been revoked or dismissed since. */
 const UNRESTORED_COLLECTION_IDS = ['devices', 'postGrants', 'invites', 'refusedCalls'];
 
@@ -57,7 +57,9 @@ async function prepareAccounts(
   for (const { id } of restoredStaff) {
     // Tokens issued after the backup carry unknown versions, and the time exceeds any such counter.
     const signInVersion = getUnixTime(now);
-    await copy.staff.doc(id).update({ signInVersion, pushTokens: [], onShift: false });
+    await copy.staff
+      .doc(id)
+      .update({ signInVersion, keptSignInId: null, pushTokens: [], onShift: false });
   }
   return restoredStaff.filter(({ status }) => status === 'active').map(({ login }) => login);
 }
@@ -120,9 +122,9 @@ export async function prepareRestore(
   liveDatabase: Firestore,
   now: Date,
 ): Promise<RestoreReport[]> {
-  for (const collectionId of TRANSIENT_COLLECTION_IDS) {
-    await deleteQueryResults(copyDatabase.collection(collectionId));
-  }
+  await deleteQueryResults(getOutbox(copyDatabase));
+  // Its old time would raise the escalation warning on every staff device.
+  await getJobHeartbeatReference(copyDatabase).delete();
   const reports: RestoreReport[] = [];
   for (const hospital of await readQuery(getRootCollections(copyDatabase).hospitals)) {
     reports.push(await prepareHospital(copyDatabase, liveDatabase, hospital, now));

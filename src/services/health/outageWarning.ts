@@ -6,27 +6,32 @@ import type { Unsubscribe } from '../firebase/types';
 import { isAppInBackground } from '../lockScreen/lockScreenStore';
 import { HOME_LINK } from '../notifications/notificationLink';
 import { notifier } from '../notifications/notifier';
-import { sessionStore } from '../session/sessionStore';
+import { isMemberSession, sessionStore } from '../session/sessionStore';
 import { getOpenBoard } from '../station/openBoard';
 import { healthStore } from './healthStore';
 
 const REPEAT_INTERVAL_MS = 120_000;
 
+type WarnedOutage = Outage | 'suspension';
+
 /** An outage does not wake someone who is off shift. */
-function getOutageToWarnOf(): Outage | undefined {
+function getOutageToWarnOf(): WarnedOutage | undefined {
   const { session } = sessionStore.getState();
   const isOnDuty =
     session.status === 'staff' ? session.staff.onShift : session.status === 'sharedPost';
-  return isOnDuty ? healthStore.getState().faults.find(isOutage) : undefined;
+  if (!isMemberSession(session) || !isOnDuty) return undefined;
+  return session.hospital.isSuspended ? 'suspension' : healthStore.getState().faults.find(isOutage);
 }
 
-function describeOutage(outage: Outage) {
+function describeOutage(outage: WarnedOutage) {
+  if (outage === 'suspension')
+    return { title: i18n.t('suspension.title'), body: i18n.t('suspension.message') };
   return outage === 'connection'
     ? { title: i18n.t('alert.disconnected'), body: i18n.t('alert.disconnectedHint') }
     : { title: i18n.t(`outage.${outage}.title`), body: i18n.t(`outage.${outage}.message`) };
 }
 
-function presentWarning(outage: Outage): void {
+function presentWarning(outage: WarnedOutage): void {
   // An open board loops the sound, and has a snooze for it.
   if (getOpenBoard() === null) playSoundOnce('connection_lost');
   if (!isAppInBackground()) return;
@@ -41,7 +46,7 @@ function presentWarning(outage: Outage): void {
 
 /** Sounds an outage when it begins and while it lasts, also in a pocket or a hidden tab. */
 export function startOutageWarning(): Unsubscribe {
-  let warnedOutage: Outage | undefined;
+  let warnedOutage: WarnedOutage | undefined;
   let timer: ReturnType<typeof setInterval> | undefined;
 
   function updateWarning(): void {
@@ -51,6 +56,8 @@ export function startOutageWarning(): Unsubscribe {
     clearInterval(timer);
     if (outage === undefined) return;
     presentWarning(outage);
+    // A suspension can last for days, and nobody can go off shift during it.
+    if (outage === 'suspension') return;
     timer = setInterval(() => presentWarning(outage), REPEAT_INTERVAL_MS);
   }
 

@@ -48,7 +48,8 @@ export function getOpenBoard() {
   const { session } = sessionStore.getState();
   const { isFocused, filters, snooze } = boardStore.getState();
   const isPhoneInBackground = Platform.OS !== 'web' && isAppInBackground();
-  if (!isMemberSession(session)) return null;
+  // A suspended hospital's screen has no board, and so no snooze.
+  if (!isMemberSession(session) || session.hospital.isSuspended) return null;
   if (session.status === 'staff' && (!isFocused || isPhoneInBackground)) return null;
 
   const openCalls = openCallsStore.getState();
