@@ -75,6 +75,7 @@ test('an administrator leaves', async ({ hospital, server, openMember, t }) => {
   await page.getByText(t('staffAdmin.deactivated'), { exact: true }).waitFor();
 
   await page.goto('/admin');
+  await page.getByText(t('setupGuide.title')).waitFor();
   await captureWithText(page, t('recovery.missing.message'), 'access-recovery-code-missing');
   await page.getByRole('button', { name: t('recovery.missing.title') }).click();
   await captureWithText(page, t('recovery.codeHint'), 'access-recovery-code-create');

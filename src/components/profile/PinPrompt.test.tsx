@@ -11,6 +11,7 @@ import { fetchQuery, updateDocument } from '../../services/firebase/database';
 import { PinPrompt } from './PinPrompt';
 
 jest.mock('../../services/firebase/database');
+jest.useFakeTimers();
 
 interface Options {
   staff?: Partial<Staff>;
@@ -23,7 +24,7 @@ async function renderPrompt({ staff, calls = [], hasPost = true }: Options = {})
   setStoreState(openCallsStore, { status: 'live', calls });
   const session = buildStaffSession({ hasPin: false, ...staff });
   const result = renderWithProviders(<PinPrompt />, { session });
-  await act(() => new Promise(setImmediate));
+  await act(() => jest.advanceTimersByTimeAsync(0));
   return result;
 }
 

@@ -9,6 +9,7 @@ import { useAssignmentOptions } from '../../hooks/useAssignmentOptions';
 import { useLiveQuery } from '../../hooks/useLiveData';
 import { describeError } from '../../i18n/labels';
 import { buildSharedPostQuery } from '../../services/device/devices';
+import { getServerTime } from '../../services/serverClock';
 import { createThemedStyles } from '../../theme';
 import { PendingState } from '../admin/PendingState';
 import { AppText } from '../common/AppText';
@@ -128,6 +129,7 @@ export function LeaverSheet({
             post,
             allPosts.data ?? [],
             revokedPostIds,
+            getServerTime(),
           )}
           onChange={(isKept) =>
             setKeptPostIds(isKept ? union(keptPostIds, [post.id]) : without(keptPostIds, post.id))
