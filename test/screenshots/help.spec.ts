@@ -98,7 +98,7 @@ test('"Need help" from a call', async ({ hospital, openMember, t }) => {
   await captureScreen(page, 'help-need-help');
 });
 
-test('help requests at a shared post', async ({ hospital, openMember, t }) => {
+test('help requests at a shared post', async ({ hospital, openMember }) => {
   const createdAt = subSeconds(new Date(), 41);
   await Promise.all([
     hospital.addStaff({ pin: TEST_PIN }),

@@ -66,7 +66,7 @@ describe('Critical', () => {
   test('lists everyone who answers at the same moment, with their roles', async () => {
     await Promise.all([answerRequest(nurse, request), answerRequest(doctor, request)]);
     const { responders } = await readRequest(request);
-    expect(responders.map(({ name, roleIds }) => `${name}: ${roleIds}`).sort()).toEqual([
+    expect(responders.map(({ name, roleIds }) => `${name}: ${roleIds.join()}`).sort()).toEqual([
       'doctor: doctor',
       'nurse: nurse',
     ]);

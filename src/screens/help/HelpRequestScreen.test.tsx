@@ -52,7 +52,7 @@ test('a place can be typed when the beds fail to load', async () => {
   renderRequest({ fromStaffId: 'staff-1', roomLabel: null });
   await pressButton('Which bed?');
   fillFields({ 'Another place': 'Lift lobby' });
-  await pressButton('Save');
+  await pressButton('Save changes');
   expect(sendRequest).toHaveBeenLastCalledWith(
     'handleCallRequest',
     'setHelpLocation',
