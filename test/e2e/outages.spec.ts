@@ -68,6 +68,22 @@ test('an emergency that is cancelled during an outage leaves a notice until it i
   await expect(notice).toBeHidden();
 });
 
+test('a first visitor is warned while Auth fails, and the call is sent afterwards', async ({
+  hospital,
+  openClient,
+  t,
+}) => {
+  const { page, network } = await openClient({ path: null });
+  network.failService('auth', 503);
+  await page.goto(`/r/${hospital.room.roomCode}`);
+
+  await getEmergencyButton(page).click();
+  await expect(page.getByText(t('patient.unsent.warning'))).toBeVisible();
+  network.restore();
+
+  await expect(getCompletedStep(page, t, 'sent')).toBeVisible();
+});
+
 test('a patient page that was idle during a redeploy follows its call', async ({
   hospital,
   server,

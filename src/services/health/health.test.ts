@@ -8,6 +8,8 @@ import {
   stopAlertDevice,
 } from '../../../test/support/alertDevice';
 import { deliverJobHeartbeat } from '../../../test/support/jobHeartbeat';
+import { setStoreState } from '../../../test/support/stores';
+import { systemStore } from '../alerts/systemIntegration';
 import { playSoundOnce } from '../audio/ringer';
 import { recordConnectionStatus } from '../connection/connectionStore';
 import { checkReachability } from '../connection/monitorConnection';
@@ -102,6 +104,12 @@ describe("the device's own checks", () => {
 
     expect(getFaults()).toEqual(['auth']);
   });
+});
+
+test('a volume that is too low to hear is a fault', async () => {
+  await startDevice();
+  setStoreState(systemStore, { isVolumeLow: true });
+  expect(getFaults()).toEqual(['sound']);
 });
 
 describe('the warning of a nurse without an open board', () => {

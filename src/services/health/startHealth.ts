@@ -1,5 +1,6 @@
 import { debounce } from 'es-toolkit';
 import { jobHeartbeatSchema } from '../../../domain/model/alert';
+import { systemStore } from '../alerts/systemIntegration';
 import { audioStore } from '../audio/audioStore';
 import { openCallsStore } from '../calls/openCallsStore';
 import { connectionStore } from '../connection/connectionStore';
@@ -17,7 +18,7 @@ function readStores(): void {
   updateHealthInput({
     connectionStatus: connectionStore.getState().status,
     openRequests: status === 'live' ? [...calls, ...helpRequests] : [],
-    canSound: !audioStore.getState().isBlocked,
+    canSound: !audioStore.getState().isBlocked && !systemStore.getState().isVolumeLow,
   });
 }
 
@@ -31,7 +32,9 @@ export function startHealth(): Unsubscribe {
   readStores();
   recordConfirmation();
   const stopFunctions = [
-    ...[connectionStore, openCallsStore, audioStore].map((store) => store.subscribe(readStores)),
+    ...[connectionStore, openCallsStore, audioStore, systemStore].map((store) =>
+      store.subscribe(readStores),
+    ),
     connectionStore.subscribe(() => recordConfirmation()),
     subscribeToDocument(JOB_HEARTBEAT_REF, {
       onData: (jobHeartbeat) => updateHealthInput({ jobHeartbeat }),
