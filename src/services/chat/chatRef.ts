@@ -22,3 +22,11 @@ export function buildMessageQuery(chatRef: ChatRef, limit: number): QuerySpec<Me
     limit,
   };
 }
+
+export function buildSingleMessageQuery(chatRef: ChatRef, messageId: string): QuerySpec<Message> {
+  return {
+    path: getChatPath(chatRef, 'messages'),
+    schema: messageSchema,
+    where: [['id', '==', messageId]],
+  };
+}
