@@ -26,15 +26,16 @@ describe('a suspended hospital', () => {
     nurse = await scenario.hospital.addStaff({ password: TEST_PASSWORD });
   });
 
-  const suspend = () => suspendHospital(scenario.server.dependencies, scenario.hospital.document);
+  const suspendTestHospital = () =>
+    suspendHospital(scenario.server.dependencies, scenario.hospital.document);
 
   test("refuses a patient's call with the reason", async () => {
-    await suspend();
+    await suspendTestHospital();
     await expect(scenario.createCall('emergency')).rejects.toMatchObject(SUSPENDED);
   });
 
   test("gives a room's patient the reason and the station's phone", async () => {
-    await suspend();
+    await suspendTestHospital();
     const { room, document } = scenario.hospital;
     expect(
       await scenario.server.sendRequest(SIGNED_OUT_CALLER, 'getRoom', { roomCode: room.roomCode }),
@@ -42,7 +43,7 @@ describe('a suspended hospital', () => {
   });
 
   test('refuses a sign-in with the reason', async () => {
-    await suspend();
+    await suspendTestHospital();
     const hospitalCode = scenario.hospital.document.code;
     const input = { hospitalCode, login: nurse.login, password: TEST_PASSWORD };
     await expect(
@@ -52,7 +53,7 @@ describe('a suspended hospital', () => {
 
   test('refuses the operations of staff who are signed in', async () => {
     const admin = await scenario.hospital.addAdmin();
-    await suspend();
+    await suspendTestHospital();
     const input = { rows: [{ departmentName: 'Surgery', label: '1' }] };
     await expect(
       scenario.server.sendRequest(admin.caller, 'importRooms', input),
@@ -60,7 +61,7 @@ describe('a suspended hospital', () => {
   });
 
   test('lets staff sign out', async () => {
-    await suspend();
+    await suspendTestHospital();
     await scenario.server.sendRequest(nurse.caller, 'unregisterDevice', { token: nurse.token });
     expect((await scenario.hospital.readStaff(nurse.id)).pushTokens).toEqual([]);
   });
@@ -70,7 +71,7 @@ describe('a suspended hospital', () => {
     const nextEscalationAt = scenario.server.clock.getCurrentTime();
     await scenario.hospital.addHelpRequest({ nextEscalationAt });
     scenario.takeAlerts();
-    await suspend();
+    await suspendTestHospital();
     await scenario.runJobUntilSecond(120);
     expect(scenario.takeAlerts()).toEqual([]);
   });
@@ -78,13 +79,13 @@ describe('a suspended hospital', () => {
   test('has no refused emergency left ringing', async () => {
     const refusedCall = scenario.hospital.collections.hospital.collection('refusedCalls').doc();
     await refusedCall.set({ isDismissed: false });
-    await suspend();
+    await suspendTestHospital();
     expect((await refusedCall.get()).data()).toEqual({ isDismissed: true });
   });
 
   test('takes calls again once it is resumed, and logs both steps once', async () => {
-    await suspend();
-    await suspend();
+    await suspendTestHospital();
+    await suspendTestHospital();
     scenario.skipToSecond(1);
     await resumeHospital(scenario.server.dependencies, scenario.hospital.document);
     scenario.skipToSecond(2);
