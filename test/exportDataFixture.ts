@@ -1,9 +1,11 @@
 // Writes the fixture of the current data format, from data that the real operations create.
+import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { DEMO_ADMIN, DEMO_HOSPITAL_ID } from '../dev/seed/demoData';
 import { seedDemoHospital } from '../dev/seed/seedDemoHospital';
+import { ROOM_CALL_WINDOW_SECONDS } from '../domain/limits';
 import { DATA_FORMAT_VERSION } from '../domain/model/hospital';
 import { getStaffId } from '../functions/src/accounts/initialDocuments';
 import { getHospitalCollections, readQuery } from '../functions/src/core/collections';
@@ -22,15 +24,15 @@ function getCaller(login: string) {
   return createStaffCaller({ id: getStaffId(hospitalId, login), hospitalId });
 }
 
-/** Leaves one resolved call with a message, and one call that is still waiting. */
-async function addCalls({ sendRequest }: TestServer, roomCode: string): Promise<void> {
-  const createCall = (patientId: string) =>
+/** Leaves a resolved call from two phones with a message, a waiting call, and a refused request. */
+async function addCalls({ sendRequest, clock }: TestServer, roomCode: string): Promise<void> {
+  const createCall = (patientId: string, text: string | null = null) =>
     sendRequest(createPatientCaller(patientId), 'createCall', {
       roomCode,
       idempotencyKey: randomUUID(),
       type: 'regular',
-      reasonKey: 'water',
-      text: null,
+      reasonKey: text === null ? 'water' : 'other',
+      text,
       lang: 'en',
     });
   const nurse = getCaller('maria');
@@ -39,6 +41,7 @@ async function addCalls({ sendRequest }: TestServer, roomCode: string): Promise<
     platform: 'android',
     notificationsGranted: true,
   });
+  clock.advanceSeconds(-ROOM_CALL_WINDOW_SECONDS);
   const { callId } = await createCall('patient-1');
   await sendRequest(nurse, 'acceptCall', { callId });
   await sendRequest(nurse, 'sendMessage', {
@@ -48,7 +51,11 @@ async function addCalls({ sendRequest }: TestServer, roomCode: string): Promise<
     lang: 'en',
     content: { kind: 'text', text: 'On my way' },
   });
-  await sendRequest(nurse, 'changeCallStatus', { callId, status: 'resolved' });
+  await createCall('relative-1');
+  await createCall('patient-1', 'My drip has come out');
+  await sendRequest(nurse, 'changeCallStatus', { callId, status: 'resolved', seenRequestCount: 3 });
+  await assert.rejects(createCall('patient-2'), { code: 'call_limit_reached' });
+  clock.advanceSeconds(ROOM_CALL_WINDOW_SECONDS);
   await createCall('patient-2');
 }
 
