@@ -9,7 +9,7 @@ import type { StaffDirectory } from './staffDirectory';
 import { isAwaitingArrival, isCallWaiting, STATUS_TIME_FIELDS } from './status';
 
 /** How long the status `with_patient` lasts without a Resolve. */
-export const MAX_VISIT_SECONDS = 60 * 60;
+const MAX_VISIT_SECONDS = 60 * 60;
 
 interface CallAlert {
   kind: AlertKind;
@@ -58,7 +58,7 @@ export async function addNotice(
   return { ...update, alerts: [...(update.alerts ?? []), notice] };
 }
 
-export function getVisitEndTime({ status, statusChangedAt }: Call): Date | null {
+function getVisitEndTime({ status, statusChangedAt }: Call): Date | null {
   return status === 'with_patient' ? addSeconds(statusChangedAt, MAX_VISIT_SECONDS) : null;
 }
 
