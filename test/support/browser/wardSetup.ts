@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { TEST_PASSWORD } from '../../../dev/testLogins';
+import { OTHER_TEST_PASSWORD, TEST_PASSWORD } from '../../../dev/testLogins';
 import { fillField, pressButton } from './controls';
 
 // Sets a ward up through the screens, as the administrator of an empty install does.
@@ -38,6 +38,8 @@ export async function signInAndStartShift(
   await pressButton(page, 'Staff sign-in');
   await fillFields(page, { 'Hospital code': hospitalCode, Login: login, Password: TEST_PASSWORD });
   await pressButton(page, 'Sign in');
+  await fillField(page, 'New password', OTHER_TEST_PASSWORD);
+  await pressButton(page, 'Save and sign in');
   await pressButton(page, 'Go on shift');
   await expect(page.getByText('On shift · alerts working')).toBeVisible();
 }
