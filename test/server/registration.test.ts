@@ -81,7 +81,7 @@ describe('with a hospital from before the upgrade', () => {
     const server = createServer();
     await server.createHospital();
     const limit = RATE_LIMITS.hospitalCreation;
-    for (const _attempt of range(limit.maxCount - 1)) {
+    for (let attemptCount = 1; attemptCount < limit.maxCount; attemptCount += 1) {
       await enforceRateLimit(server.dependencies, limit, SIGNED_OUT_CALLER.ipAddress);
     }
     await getOutcome(createHospital(server, { operatorKey: 'wrong' }));
