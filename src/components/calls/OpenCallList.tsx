@@ -1,6 +1,7 @@
 import Building from 'lucide-react-native/icons/building';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Moon from 'lucide-react-native/icons/moon';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -52,12 +53,14 @@ function NoCallsState() {
       />
     );
   }
+  if (staff.onShift && readiness === 'problem')
+    return <EmptyState icon={TriangleAlert} tone="warning" title={t('myCalls.empty.title')} />;
   return staff.onShift ? (
     <EmptyState
       icon={CircleCheck}
       tone="success"
       title={t('myCalls.empty.title')}
-      message={readiness === 'problem' ? undefined : t('myCalls.empty.onShift')}
+      message={t('myCalls.empty.onShift')}
     />
   ) : (
     <EmptyState

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScreenBannerContext } from '../../context/ScreenBannerContext';
 import { createThemedStyles } from '../../theme';
 import { Banner } from '../common/Banner';
 
@@ -8,18 +8,15 @@ import { Banner } from '../common/Banner';
 export function StaffTabNotice({ onBack, children }: { onBack: () => void; children: ReactNode }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  return (
-    <View style={styles.page}>
-      <Banner
-        tone="warning"
-        filled
-        message={t('patient.staffTab.message')}
-        action={{ label: t('patient.staffTab.back'), onPress: onBack }}
-        style={styles.banner}
-      />
-      {children}
-    </View>
+  const banner = (
+    <Banner
+      tone="warning"
+      message={t('patient.staffTab.message')}
+      action={{ label: t('patient.staffTab.back'), onPress: onBack }}
+      style={styles.banner}
+    />
   );
+  return <ScreenBannerContext value={banner}>{children}</ScreenBannerContext>;
 }
 
-const useStyles = createThemedStyles(() => ({ page: { flex: 1 }, banner: { borderRadius: 0 } }));
+const useStyles = createThemedStyles(({ spacing }) => ({ banner: { marginTop: spacing.sm } }));

@@ -20,6 +20,7 @@ import { DepartmentFilterSheet } from '../../components/station/DepartmentFilter
 import { ShiftRosterPanel, ShiftRosterSheet } from '../../components/station/ShiftRosterPanel';
 import { useBoard } from '../../hooks/station/useBoard';
 import { useShiftRoster } from '../../hooks/station/useShiftRoster';
+import { useServiceHealth } from '../../hooks/useServiceHealth';
 import { useMemberSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { createThemedStyles, useIsStackedLayout, useLayoutSize } from '../../theme';
@@ -46,6 +47,7 @@ export function StationScreen() {
   const closeSheet = () => setOpenSheet(null);
 
   const board = useBoard();
+  const health = useServiceHealth();
   const roster = useShiftRoster(board);
 
   const openCall = useCallback(
@@ -67,7 +69,7 @@ export function StationScreen() {
   const indicators = (
     <>
       {/* On a phone the pill would repeat the banner just above it, and cost a row. */}
-      {!(isPhone && board.connectionStatus === 'lost') && <ConnectionPill board={board} />}
+      {!(isPhone && health.status === 'failing') && <ConnectionPill board={board} />}
       <SoundChip />
       {hasDepartments && !hasRosterPanel && (
         <RosterChip roster={roster} onPress={() => setOpenSheet('roster')} />
