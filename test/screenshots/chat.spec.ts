@@ -79,6 +79,7 @@ test('staff chat', async ({ hospital, openMember, t }) => {
 
   await page.goto('/');
   await page.getByText(t('chat.unsent.titleWithRoom', { room: call.roomLabel })).waitFor();
+  await expect(page.getByText(t('common.loading'))).toBeHidden();
   await captureScreen(page, 'chat-staff-unsent');
 });
 

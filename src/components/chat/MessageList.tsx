@@ -92,6 +92,7 @@ export function MessageList({ call, rows, chat, participant }: MessageListProps)
       {chat.isScrolledUp && unreadCount > 0 && (
         <Button
           size={READER_SIZES[participant.kind].control}
+          variant="primaryTint"
           icon={ArrowDown}
           label={t('chat.unreadMarker', { unreadCount })}
           onPress={scrollToLatest}
@@ -102,7 +103,7 @@ export function MessageList({ call, rows, chat, participant }: MessageListProps)
   );
 }
 
-const useStyles = createThemedStyles(({ spacing, radii, shadows }) => ({
+const useStyles = createThemedStyles(({ colors, spacing, radii, shadows }) => ({
   list: { flex: 1 },
   unreadMarker: {
     position: 'absolute',
@@ -110,6 +111,7 @@ const useStyles = createThemedStyles(({ spacing, radii, shadows }) => ({
     alignSelf: 'center',
     maxWidth: '100%',
     borderRadius: radii.full,
+    borderColor: colors.primary.text,
     boxShadow: shadows.card,
   },
   row: { paddingHorizontal: spacing.xl, paddingTop: spacing.xs, paddingBottom: spacing.sm },

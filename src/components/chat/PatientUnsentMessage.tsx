@@ -1,5 +1,5 @@
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import MessageSquareX from 'lucide-react-native/icons/message-square-x';
+import Trash from 'lucide-react-native/icons/trash';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -47,14 +47,18 @@ export function PatientUnsentMessage({ callIds, onCall }: PatientUnsentMessagePr
         icon={MessageSquareX}
         title={t('chat.unsent.title')}
         message={hasCallEnded ? t('chat.unsent.callEnded', { text }) : text}
-        action={{ label: t('common.delete'), onPress: () => patientOutbox.remove(message.id) }}
+        action={
+          hasCallEnded
+            ? { label: t('chat.unsent.call'), onPress: () => sendAsCall(message) }
+            : { label: t('common.retry'), onPress: () => patientOutbox.retry(message.id) }
+        }
       />
       <Button
         size="large"
-        variant="primaryTint"
-        icon={BellRing}
-        label={t(hasCallEnded ? 'chat.unsent.call' : 'common.retry')}
-        onPress={() => (hasCallEnded ? sendAsCall(message) : patientOutbox.retry(message.id))}
+        variant="outline"
+        icon={Trash}
+        label={t('common.delete')}
+        onPress={() => patientOutbox.remove(message.id)}
       />
     </>
   );
