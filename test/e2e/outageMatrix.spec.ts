@@ -1,5 +1,6 @@
 // Each browser has its own network, so one test holds many faults and waits for them together.
 import type { Page } from '@playwright/test';
+import { remove } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import { expectRingingSound } from '../support/browser/alerts';
 import type { Client, ClientOptions } from '../support/browser/clients';
@@ -147,6 +148,8 @@ async function runOutage(cases: OpenCase[], isReloaded: boolean, failingServices
   await runForEach(cases, 'after the outage', async ({ screen, service }) => {
     screen.client.network.restore();
     await screen.expectRecovery(service);
+    // The Firestore SDK throws this from its own event handler when a commit gets an HTML page.
+    remove(screen.client.pageErrors, (stack) => /^SyntaxError.*<h1>.*firestoreClient/s.test(stack));
   });
 }
 

@@ -26,3 +26,11 @@ export async function loadFirestoreClient(identity: Identity): Promise<Firestore
   ]);
   return (firestoreClients[identity] ??= createFirestoreClient(app, getAppServices()));
 }
+
+/** The next `loadFirestoreClient` creates a new instance. False if `client` is already replaced. */
+export function discardFirestoreClient(identity: Identity, client: FirestoreClient): boolean {
+  if (firestoreClients[identity] !== client) return false;
+  firestoreClients[identity] = undefined;
+  client.discard();
+  return true;
+}

@@ -1,4 +1,5 @@
-import { loadFirestoreClient } from './clients';
+import pTimeout from 'p-timeout';
+import { discardFirestoreClient, loadFirestoreClient } from './clients';
 import type { FirestoreClient } from './firestoreClient';
 import { runRequest, toRequestError } from './requestErrors';
 import {
@@ -12,6 +13,13 @@ import {
 } from './types';
 
 const RESUBSCRIBE_DELAY_MS = 5_000;
+const RECONNECT_TIMEOUT_MS = 5_000;
+
+/** For each active listener, the function that starts it again on a new SDK instance. */
+const restartFunctions: Record<Identity, Set<() => void>> = {
+  patient: new Set(),
+  member: new Set(),
+};
 
 interface DatabaseOptions {
   identity?: Identity;
@@ -35,16 +43,21 @@ function keepListening<Data>(
   }
 
   function startListener() {
+    clearTimeout(retryTimer);
     loadFirestoreClient(identity)
       .then((client) => {
-        if (isActive) stopListener = listen(client, handleError);
+        if (!isActive) return;
+        stopListener?.();
+        stopListener = listen(client, handleError);
       })
       .catch(handleError);
   }
 
   startListener();
+  restartFunctions[identity].add(startListener);
   return () => {
     isActive = false;
+    restartFunctions[identity].delete(startListener);
     clearTimeout(retryTimer);
     stopListener?.();
   };
@@ -105,5 +118,14 @@ export function updateDocument<Model>(
 
 /** Replaces the SDK's streams at once. Unaided, it can take two minutes to notice a dead one. */
 export async function reconnectFirestore(identity: Identity): Promise<void> {
-  await (await loadFirestoreClient(identity)).reconnect();
+  const client = await loadFirestoreClient(identity);
+  // A commit that is answered with an HTML page blocks the SDK's task queue permanently.
+  const replaceClient = () => {
+    if (discardFirestoreClient(identity, client))
+      restartFunctions[identity].forEach((restart) => restart());
+  };
+  await pTimeout(client.reconnect(), {
+    milliseconds: RECONNECT_TIMEOUT_MS,
+    fallback: replaceClient,
+  });
 }

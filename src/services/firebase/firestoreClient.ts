@@ -16,6 +16,7 @@ import {
   runTransaction,
   serverTimestamp,
   startAfter,
+  terminate,
   where,
   type DocumentSnapshot,
 } from 'firebase/firestore';
@@ -125,6 +126,9 @@ export function createFirestoreClient(app: FirebaseApp, services: AppServices) {
       ),
 
     serverTimestamp,
+
+    /** Frees the app for a new instance at once, even if this one never finishes stopping. */
+    discard: () => void terminate(firestore).catch(console.warn),
 
     reconnect: async () => {
       await disableNetwork(firestore);
