@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { requestRecordingPermissionsAsync } from 'expo-audio';
 import { useState } from 'react';
-import { DeviceEventEmitter, Linking } from 'react-native';
+import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -220,28 +220,6 @@ describe('recording', () => {
     expect(recorder.record).not.toHaveBeenCalled();
     expect(openSettings).toHaveBeenCalled();
   });
-
-  test('alerts stay audible while recording', async () => {
-    renderComposer();
-
-    await holdRecordButton(1000);
-
-    expect(audioSession).toEqual({
-      alertOutput: 'loudspeaker',
-      isExclusive: false,
-      isMicrophoneReserved: true,
-    });
-  });
-
-  test('leaving the screen releases the microphone', async () => {
-    renderComposer();
-    await holdRecordButton(1000);
-
-    screen.unmount();
-    await advanceTime(0);
-
-    expect(audioSession.isMicrophoneReserved).toBe(false);
-  });
 });
 
 describe('dictation', () => {
@@ -267,19 +245,6 @@ describe('dictation', () => {
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('I am coming');
   });
 
-  test('keeps alerts audible', async () => {
-    mockSpeechRecognizer(['en-GB']);
-    renderComposer();
-
-    await pressButton('Dictate text');
-
-    expect(audioSession).toEqual({
-      alertOutput: 'loudspeaker',
-      isExclusive: false,
-      isMicrophoneReserved: true,
-    });
-  });
-
   test('does not start in a language that the phone lacks', async () => {
     const recognizer = mockSpeechRecognizer(['de-DE']);
     renderComposer();
@@ -301,3 +266,43 @@ describe('dictation', () => {
     expect(screen.getByText(/didn’t catch that/)).toBeOnTheScreen();
   });
 });
+
+// Android has no audio session, and the app sets no audio mode there.
+if (Platform.OS === 'ios') {
+  describe('the audio session', () => {
+    test('alerts stay audible while recording', async () => {
+      renderComposer();
+
+      await holdRecordButton(1000);
+
+      expect(audioSession).toEqual({
+        alertOutput: 'loudspeaker',
+        isExclusive: false,
+        isMicrophoneReserved: true,
+      });
+    });
+
+    test('leaving the screen releases the microphone', async () => {
+      renderComposer();
+      await holdRecordButton(1000);
+
+      screen.unmount();
+      await advanceTime(0);
+
+      expect(audioSession.isMicrophoneReserved).toBe(false);
+    });
+
+    test('alerts stay audible during dictation', async () => {
+      mockSpeechRecognizer(['en-GB']);
+      renderComposer();
+
+      await pressButton('Dictate text');
+
+      expect(audioSession).toEqual({
+        alertOutput: 'loudspeaker',
+        isExclusive: false,
+        isMicrophoneReserved: true,
+      });
+    });
+  });
+}

@@ -15,17 +15,22 @@ import { Card } from '../common/Card';
 import { IconCircle } from '../common/IconCircle';
 import { IconRow } from '../common/IconRow';
 
-/** Asks for a PIN until it is set or declined, and takes no room from an open call. */
+/** Asks for a PIN until it is set or declined. */
 export function PinPrompt() {
+  const { hasPin, isPinPromptDismissed } = useStaffSession().staff;
+  const isLive = useOpenCalls().status === 'live';
+  return !hasPin && !isPinPromptDismissed && isLive && <PinPromptCard />;
+}
+
+/** Shows only in a department with a shared post, and takes no room from an open call. */
+function PinPromptCard() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { hospitalId, departmentIds, hasPin, isPinPromptDismissed } = useStaffSession().staff;
-  const { status, calls, helpRequests, refusedCalls } = useOpenCalls();
-  const shouldAsk = !hasPin && !isPinPromptDismissed && status === 'live';
-  const hasPost = useRequestResult(
-    [shouldAsk, ...departmentIds].join(),
-    async () => shouldAsk && hasSharedPost(hospitalId, departmentIds),
+  const { hospitalId, departmentIds } = useStaffSession().staff;
+  const { calls, helpRequests, refusedCalls } = useOpenCalls();
+  const hasPost = useRequestResult(departmentIds.join(), () =>
+    hasSharedPost(hospitalId, departmentIds),
   );
   const openCount = calls.length + helpRequests.length + refusedCalls.length;
   if (hasPost.data !== true || openCount > 0) return null;

@@ -38,6 +38,8 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 const session = buildAdminSession();
 const params = { departmentId: 'department-1' };
 
+const getPrintedHtml = () => jest.mocked(printAsync).mock.lastCall?.[0].html;
+
 beforeEach(() => {
   resetScreenState();
   jest.mocked(printAsync).mockReset();
@@ -139,8 +141,8 @@ describe('QrSheetsScreen', () => {
     await pressButton('Print 1 sheet');
 
     await waitFor(() => expect(getSentRequests()).toEqual([['recordSheetsPrinted', {}]]));
-    expect(printAsync).toHaveBeenCalledWith({ html: expect.stringContaining('204 B') });
-    expect(printAsync).toHaveBeenCalledWith({ html: expect.not.stringContaining('<bdi>205') });
+    expect(getPrintedHtml()).toContain('204 B');
+    expect(getPrintedHtml()).not.toContain('<bdi>205');
   });
 
   test("prints in the hospital's language, not the administrator's", async () => {
@@ -150,9 +152,7 @@ describe('QrSheetsScreen', () => {
     await pressButton('Print 1 sheet');
 
     await waitFor(() => expect(sendRequest).toHaveBeenCalled());
-    expect(printAsync).toHaveBeenCalledWith({
-      html: expect.stringContaining(spanishCatalog.qrSheets.heading),
-    });
+    expect(getPrintedHtml()).toContain(spanishCatalog.qrSheets.heading);
   });
 
   test('shares the sheets as a PDF', async () => {

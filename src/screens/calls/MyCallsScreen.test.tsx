@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RequestError } from '../../../domain/errors';
 import { buildCall, buildHelpRequest } from '../../../test/support/documents';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
+import { buildStaffSession } from '../../../test/support/sessions';
 import { setStoreState } from '../../../test/support/stores';
 import { setAudioBlocked } from '../../services/audio/audioStore';
 import { openCallsStore, type OpenCallsState } from '../../services/calls/openCallsStore';
@@ -14,7 +15,9 @@ jest.mock('../../services/firebase/requests');
 
 function renderMyCalls(state: Partial<OpenCallsState>) {
   setStoreState(openCallsStore, { ...openCallsStore.getInitialState(), status: 'live', ...state });
-  return renderWithProviders(<MyCallsScreen />);
+  return renderWithProviders(<MyCallsScreen />, {
+    session: buildStaffSession({ hasPin: true }),
+  });
 }
 
 // FlashList measures itself on timers, which must not fire between tests.

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { renderHook } from '@testing-library/react-native';
+import { omit } from 'es-toolkit';
 import superjson from 'superjson';
 // What release 1.1.0 stored on three devices. Like those devices, the file never changes.
 import DEVICES from '../../../test/fixtures/deviceStorage1.json';
@@ -138,10 +139,17 @@ describe('a shared post', () => {
     await startSession();
     const stopOpenCalls = startOpenCalls();
     await waitForPromises();
-    const { memberId, ...expected } = superjson.parse<{ memberId: string }>(
+    const stored = superjson.parse<Record<'calls' | 'helpRequests', Record<string, unknown>[]>>(
       DEVICES.sharedPost['wardlight.openCalls.v1'],
     );
-    expect(openCallsStore.getState()).toMatchObject({ status: 'restored', ...expected });
+    // The parsers express the omitted fields as a status and as responders.
+    expect(openCallsStore.getState()).toMatchObject({
+      status: 'restored',
+      calls: stored.calls.map((call) => omit(call, ['urgentPending'])),
+      helpRequests: stored.helpRequests.map((request) =>
+        omit(request, ['answeredAt', 'answeredBy', 'answeredByName']),
+      ),
+    });
     stopOpenCalls();
   });
 
