@@ -11,6 +11,12 @@ const COMPRESSIBLE_FILE_PATTERN = /\.(css|html|js|json|svg|ttf)$/;
 
 const ENTRY_SCRIPT_PATTERN = /[\\/]index-\w+\.js$/;
 
+/** Expo's documented switches. Unused exports of libraries would add 12 kB to the first download. */
+const TREE_SHAKING_SETTINGS = {
+  EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
+  EXPO_UNSTABLE_TREE_SHAKING: '1',
+};
+
 /**
  * Metro minifies each module alone. A pass over the whole script gives the modules the same
  * variable names, which saves 8 kB of brotli. The comment is V8's compile hint, with which Chrome
@@ -35,7 +41,7 @@ export async function exportWeb(
   settings: Record<string, string> = {},
 ): Promise<void> {
   await runCommand('expo', ['export', '--platform', 'web', '--output-dir', outputDirectory], {
-    env: { ...settings, NODE_ENV: 'production' },
+    env: { ...settings, ...TREE_SHAKING_SETTINGS, NODE_ENV: 'production' },
   });
   const scriptPaths = (await listFiles(outputDirectory)).filter((path) => path.endsWith('.js'));
   await Promise.all(scriptPaths.map(lowerScriptSyntax));
