@@ -1,5 +1,5 @@
-// Stored data uses valibot, because the patient page loads these schemas and Metro does not
-// tree-shake: all of valibot compresses to 14 kB, and zod/mini to 81 kB.
+// Stored data uses valibot, because the patient page loads these schemas: all of valibot
+// compresses to 14 kB, and all of zod/mini to 81 kB.
 import * as v from 'valibot';
 
 export type DocumentSchema<Model> = v.GenericSchema<unknown, Model>;
