@@ -174,7 +174,7 @@ describe('room limit', () => {
 
 describe('refusals', () => {
   test.each([
-    ['an oversized text', { text: 'x'.repeat(501) }],
+    ['an oversized text', { text: 'x'.repeat(1001) }],
     ['an unknown type', { type: 'urgent_worse' }],
     ['a key with a slash', { idempotencyKey: 'abcd/efgh' }],
     ['a room code that is no string', { roomCode: 7 }],
