@@ -160,6 +160,7 @@ describe('faults', () => {
   });
 
   test('a query that hangs does not stop the next poll', async () => {
+    expectLog(/failed to poll/);
     await addDueCall(scenario.hospital, getPastTime(0));
     jest.spyOn(Query.prototype, 'get').mockReturnValueOnce(new Promise(jest.fn()));
     await runJobUntilNurseIsAlerted();

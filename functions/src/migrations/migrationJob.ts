@@ -58,10 +58,17 @@ async function migrateNextPage(
   const now = getCurrentTime();
   const progressId = `${dataFormatVersion}_to_${targetVersion}`;
   const progress = getCollection(hospital, 'migrations', progressSchema).doc(progressId);
-  const { migrationIndex, lastPath, secondPassAt } = (await transaction.get(progress)) ?? {
-    ...PASS_START,
-    secondPassAt: addMinutes(now, SECOND_PASS_DELAY_MINUTES),
-  };
+  const storedProgress = await transaction.get(progress);
+  if (storedProgress === undefined) {
+    // The progress is also absent if another run has finished since the hospital was read.
+    transaction.requireUnchanged(hospital);
+    transaction.set(progress, {
+      ...PASS_START,
+      secondPassAt: addMinutes(now, SECOND_PASS_DELAY_MINUTES),
+    });
+    return true;
+  }
+  const { migrationIndex, lastPath, secondPassAt } = storedProgress;
   const migration = pending[migrationIndex];
   if (migration === undefined) {
     if (secondPassAt === null) {
