@@ -40,7 +40,12 @@ test('an invalid chain step is reported, and the call uses the default chain', a
 });
 
 test('an invalid call is reported, and another call escalates', async () => {
-  const invalidCallId = await scenario.createCall('regular', createPatientCaller());
+  const { roomCode } = await scenario.hospital.addRoom();
+  const { callId: invalidCallId } = await scenario.server.sendRequest(
+    createPatientCaller(),
+    'createCall',
+    { ...scenario.buildCallInput(), roomCode },
+  );
   await scenario.createCall('regular');
   await corruptField(`calls/${invalidCallId}`, 'chain');
   expectLog(/has invalid fields: chain/);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { delay, retry } from 'es-toolkit';
 import type { ErrorCode } from '../../../domain/errors';
-import type { Call, CallStatus } from '../../../domain/model/call';
+import type { Call } from '../../../domain/model/call';
 import type { ChainType } from '../../../domain/model/chain';
 import type { Room } from '../../../domain/model/hospital';
 import type { Operations } from '../../../dev/operations';
@@ -117,13 +117,18 @@ export async function runCallJourney(
       content: { kind: 'text', text: 'Please bring a blanket too' },
     });
   }
-  const statuses: CallStatus[] = plan.isVisited
-    ? ['coming', 'with_patient', 'resolved']
-    : ['resolved'];
+  const statuses = plan.isVisited
+    ? (['coming', 'with_patient', 'resolved'] as const)
+    : (['resolved'] as const);
   const holderWrites: JourneyResult['holderWrites'] = [];
   for (const status of statuses) {
     const before = holderWrites.at(-1)?.after ?? (await hospital.readCall(callId));
-    await holder.writeHolderStatus(callId, status);
+    await holder.writeHolderStatus(callId, status).catch(async (error: unknown) => {
+      // The rules refuse the repetition of a write whose response was lost. As on a phone, the
+      // server then confirms it.
+      if ((await hospital.readCall(callId)).status !== status) throw error;
+      await send(holder, 'changeCallStatus', { callId, status });
+    });
     holderWrites.push({ before, after: await hospital.readCall(callId) });
   }
   return { ...plan, ...participants, callId, startedAtMs, acceptorIds, holderWrites };
