@@ -31,7 +31,7 @@ test('two phones at a bed are one card with both reasons, translated, and one Re
   await pressButton(page, 'Accept');
   await expect(getButton(page, /^Chat · Phone/)).toHaveCount(2);
   await pressButton(page, 'I’m with the patient');
-  await pressButton(page, 'Resolve');
+  await expect(page.getByTestId('call-detail')).toContainText('You · in room');
   await pressButton(page, 'Resolve');
 
   await expect(getBoardCards(board.page)).toHaveCount(0);
@@ -119,7 +119,8 @@ test('a hand-over declined offline reaches its sender after a reload', async ({
   network.restore();
   await page.goto('/');
 
-  await expect(sender.page.getByText(t('alert.handOverDeclined'))).toBeVisible();
+  const topDialog = sender.page.getByRole('dialog', { name: 'Emergency' });
+  await expect(topDialog.getByText(t('alert.handOverDeclined'))).toBeVisible();
   await expect(sender.page.getByTestId('call-card')).toContainText('Can’t go: Amina');
 });
 
