@@ -114,7 +114,7 @@ test('call detail', async ({ hospital, server, openMember, t }) => {
   const call = await addOwnCall(hospital, nurse);
   const { page } = await openMember(nurse, { path: `/calls/${call.id}` });
   await expect(page.getByText(t('callDetail.timeline'))).toBeVisible();
-  await expect(page.getByText('No alcanzo mi vaso.')).toBeHidden();
+  await expect(page.getByText('No alcanzo mi vaso.')).toHaveCount(0);
   await captureScreen(page, 'calls-detail');
 
   await pressButton(page, t('call.action.handOver'));
