@@ -25,6 +25,7 @@ export function buildNewCall(
     stationPhone: summary.stationPhone,
     longWaitSeconds: summary.longWaitSeconds,
     addedReasons: [],
+    tester: null,
     groupCallIds: [id],
     requestCount: 1,
     status: 'sent',

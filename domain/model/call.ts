@@ -59,6 +59,8 @@ const storedCallSchema = v.object({
   reasonKey: v.nullable(v.picklist(REASON_KEYS)),
   text: v.nullable(v.string()),
   addedReasons: v.optional(v.array(addedReasonSchema), () => []),
+  /** Set only on the call of a call-point test. It joins no group and counts in no report. */
+  tester: v.optional(v.nullable(callActorSchema), null),
 
   /** The calls of all phones that joined at this call point, in order, closed ones included. */
   groupCallIds: v.optional(v.array(v.string())),

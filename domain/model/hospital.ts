@@ -63,6 +63,8 @@ export const roomSchema = v.object({
   label: v.string(),
   roomCode: v.string(),
   active: v.boolean(),
+  /** The last passed test of the current `roomCode`. */
+  lastTest: v.optional(v.nullable(v.object({ at: dateSchema, testerName: v.string() })), null),
 });
 export type Room = v.InferOutput<typeof roomSchema>;
 

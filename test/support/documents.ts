@@ -52,6 +52,7 @@ export function buildRoom(overrides: Partial<Room> = {}): Room {
     departmentId: 'department-1',
     label: '204 B',
     roomCode: 'ABCDEFGH23',
+    lastTest: null,
     active: true,
     ...overrides,
   };
@@ -137,6 +138,7 @@ export function buildCall(overrides: Partial<Call> = {}): Call {
     holderName: null,
     previousHolder: null,
     addedReasons: [],
+    tester: null,
     groupCallIds: [id],
     requestCount: 1,
     declinedStaffIds: [],

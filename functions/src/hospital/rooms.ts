@@ -35,7 +35,13 @@ export function addRoom(
 ): string {
   const reference = context.collections.rooms.doc();
   const roomCode = addRoomCode(transaction, context, reference.id);
-  transaction.create(reference, { ...fields, id: reference.id, roomCode, active: true });
+  transaction.create(reference, {
+    ...fields,
+    id: reference.id,
+    roomCode,
+    active: true,
+    lastTest: null,
+  });
   return reference.id;
 }
 
@@ -137,7 +143,10 @@ export async function replaceRoomCode(
     const room = await transaction.getRequired(reference);
 
     transaction.delete(getRootCollections(context.database).roomCodes.doc(room.roomCode));
-    transaction.update(reference, { roomCode: addRoomCode(transaction, context, roomId) });
+    transaction.update(reference, {
+      roomCode: addRoomCode(transaction, context, roomId),
+      lastTest: null,
+    });
     logAction(transaction, context, { action: 'room_code_replaced', ...getLogSubject(room) });
   });
 }
