@@ -89,6 +89,13 @@ service cloud.firestore {
         return isStaff() && getCallerDocument(hospitalId, 'staff').isAdmin == true;
       }
 
+      // Mirrors `canManageDepartment` in domain/accounts/management.ts.
+      function canManageDepartment(departmentId) {
+        return isAdmin() || (isStaff()
+          && 'head_nurse' in getCallerDocument(hospitalId, 'staff').roleIds
+          && departmentId in getCallerDocument(hospitalId, 'staff').departmentIds);
+      }
+
       function isCaller(uid) {
         return belongsTo(hospitalId) && request.auth.uid == uid;
       }
@@ -132,7 +139,7 @@ service cloud.firestore {
       }
 
       match /chainSteps/{stepId} {
-        allow read: if isAdmin();
+        allow read: if isMember();
       }
 
       match /invites/{inviteId} {

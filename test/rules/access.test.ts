@@ -32,7 +32,7 @@ const READERS: Record<string, string[]> = {
   [`${HOSPITAL_PATH}/staff/applicant`]: ['admin', 'applicant'],
   [`${HOSPITAL_PATH}/staff/deactivated`]: ['admin', 'deactivated'],
   [`${HOSPITAL_PATH}/rooms/item`]: ['admin'],
-  [`${HOSPITAL_PATH}/chainSteps/item`]: ['admin'],
+  [`${HOSPITAL_PATH}/chainSteps/item`]: MEMBERS,
   [`${HOSPITAL_PATH}/invites/item`]: ['admin'],
   [`${HOSPITAL_PATH}/logEntries/item`]: ['admin'],
   [`${HOSPITAL_PATH}/helpRequests/help`]: DEPARTMENT_MEMBERS,

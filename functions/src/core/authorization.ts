@@ -1,3 +1,4 @@
+import { canManageDepartment } from '../../../domain/accounts/management';
 import { RequestError } from '../../../domain/errors';
 import type { Call } from '../../../domain/model/call';
 import type { Device } from '../../../domain/model/device';
@@ -115,6 +116,20 @@ export async function requireAdmin(context: RequestContext): Promise<StaffContex
     );
   }
   return staffContext;
+}
+
+/** A shared post never reaches outside its own departments, whoever enters the PIN. */
+export function requireDepartmentManager(
+  { staff, sharedPost }: StaffContext,
+  departmentId: string,
+): void {
+  const isAllowedForPost = sharedPost?.grantedDepartmentIds.includes(departmentId) ?? true;
+  if (!isAllowedForPost || !canManageDepartment(staff, departmentId)) {
+    throw new RequestError(
+      'forbidden',
+      `Staff member ${staff.id} cannot manage department ${departmentId}`,
+    );
+  }
 }
 
 /**
