@@ -12,6 +12,7 @@ type CommonErrorCode =
   | 'not_found'
   | 'rate_limited'
   | 'conflict'
+  | 'edit_conflict'
   | 'pin_required'
   | 'wrong_pin'
   | 'pin_locked'
@@ -37,6 +38,8 @@ export class RequestError extends Error {
     readonly code: ErrorCode,
     message: string,
     readonly params: ErrorParams = {},
+    /** For `edit_conflict`: the stored value of each field that someone else has changed. */
+    readonly currentValues: Record<string, unknown> = {},
   ) {
     super(message);
     this.name = 'RequestError';

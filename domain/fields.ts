@@ -16,6 +16,9 @@ export const idSchema = z.string('required').regex(/^[A-Za-z0-9][\w-]{0,199}$/, 
 /** Chosen by the sender and repeated by its retries. */
 export const idempotencyKeySchema = z.string().regex(/^[\w-]{8,64}$/);
 
+/** For an operation that creates a document. Each request without a key creates another. */
+export const creationFields = { idempotencyKey: idempotencyKeySchema.optional() };
+
 export const languageSchema = z.enum(LANGUAGES, 'required');
 
 export const nameSchema = z

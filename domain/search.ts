@@ -1,11 +1,11 @@
-function normalizeText(text: string): string {
-  return text.normalize('NFD').replace(/\p{M}/gu, '').replaceAll('_', ' ').toLowerCase();
+import { foldText } from './text';
+
+function splitSearchWords(text: string): string[] {
+  return foldText(text).split(/[\s_]+/);
 }
 
 /** Whether every word of `searchText` occurs in `texts`, ignoring letter case and accents. */
 export function matchesSearch(texts: string[], searchText: string): boolean {
-  const content = normalizeText(texts.join(' '));
-  return normalizeText(searchText)
-    .split(/\s+/)
-    .every((word) => content.includes(word));
+  const content = foldText(texts.join(' '));
+  return splitSearchWords(searchText).every((word) => content.includes(word));
 }

@@ -20,6 +20,7 @@ const FUNCTIONS_ERROR_CODES: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   not_found: 'not-found',
   rate_limited: 'resource-exhausted',
   conflict: 'aborted',
+  edit_conflict: 'aborted',
 };
 
 /** Several times the depth of any operation's input. */
@@ -58,10 +59,11 @@ export function createCallable(
       return await executeRequest(dependencies, endpointName, getCaller(request), request.data);
     } catch (error) {
       if (!(error instanceof RequestError)) throw error;
-      const { code, message, params } = error;
+      const { code, message, params, currentValues } = error;
       throw new HttpsError(FUNCTIONS_ERROR_CODES[code] ?? 'failed-precondition', message, {
         code,
         params,
+        currentValues,
       });
     }
   });

@@ -20,3 +20,18 @@ export function createIdempotencyKeyCache(lifetimeMs = Infinity) {
 
   return { addKey, deleteKey };
 }
+
+/** Long enough for a person to retry, and short enough that a later, equal request is a new one. */
+const RETRY_WINDOW_MS = 10 * 60 * 1000;
+
+/** Wraps `send` so that a request keeps its idempotency key until it has succeeded. */
+export function addIdempotencyKeys<Input extends object, Result>(
+  send: (input: Input & { idempotencyKey: string }) => Promise<Result>,
+): (input: Input) => Promise<Result> {
+  const keyCache = createIdempotencyKeyCache(RETRY_WINDOW_MS);
+  return async (input) => {
+    const result = await send(keyCache.addKey(input));
+    keyCache.deleteKey(input);
+    return result;
+  };
+}

@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import type { HelpLevel, HelpLocation } from '../../../domain/model/helpRequest';
 import type { HelpInput, HelpResults } from '../../../domain/requests/help';
-import { sortByLabel } from '../../../domain/rooms/labels';
+import { sortByLabel } from '../../../domain/text';
 import { requireAccess, requireMember } from '../core/authorization';
 import { readDocument, readRequiredDocument, readValidDocuments } from '../core/collections';
 import type { RequestContext } from '../core/operations';

@@ -3,7 +3,7 @@ import type { ChainStep } from '../../../domain/model/chain';
 import type { Room } from '../../../domain/model/hospital';
 import type { Shift } from '../../../domain/model/shift';
 import type { Staff } from '../../../domain/model/staff';
-import { sortByLabel } from '../../../domain/rooms/labels';
+import { sortByLabel } from '../../../domain/text';
 import { buildChainStepQuery } from '../../services/admin/chains';
 import { buildRoomQuery } from '../../services/admin/rooms';
 import { buildShiftQuery } from '../../services/admin/shifts';

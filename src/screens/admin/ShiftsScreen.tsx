@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatTimeZone } from '../../../domain/accounts/timeZones';
 import type { Weekday } from '../../../domain/model/shift';
-import { sortByLabel } from '../../../domain/rooms/labels';
+import { sortByLabel } from '../../../domain/text';
 import { AdminLayout } from '../../components/admin/AdminLayout';
 import { Columns } from '../../components/admin/Columns';
 import { DaySchedule } from '../../components/admin/DaySchedule';

@@ -31,6 +31,7 @@ export function toRequestError(error: unknown): RequestError {
     details?.code ?? SDK_ERROR_CODES[code] ?? 'unreachable',
     message,
     details?.params,
+    details?.currentValues,
   );
 }
 

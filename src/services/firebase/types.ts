@@ -12,6 +12,7 @@ export interface SignedInUser {
 export interface ErrorDetails {
   code: ErrorCode;
   params: ErrorParams;
+  currentValues: Record<string, unknown>;
 }
 
 type Field<Model> = keyof Model & string;

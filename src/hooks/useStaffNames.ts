@@ -1,0 +1,31 @@
+import { countBy } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import type { Staff } from '../../domain/model/staff';
+import { foldText } from '../../domain/text';
+import { getRoleName } from '../i18n/labels';
+import { useMemberSession } from './useSession';
+
+type NamedStaff = Pick<Staff, 'displayName' | 'login' | 'roleIds'>;
+
+function getNameKey({ displayName }: NamedStaff): string {
+  return foldText(displayName).replace(/\s+/g, ' ');
+}
+
+/**
+ * Returns a function that names a person in a picker. People who share their name with another of
+ * `staff` get their roles and login after it: "Maria Garcia (Nurse, mgarcia)".
+ */
+export function useStaffNames(staff: readonly NamedStaff[]): (member: NamedStaff) => string {
+  const { t } = useTranslation();
+  const { roles } = useMemberSession();
+  const nameCounts = countBy(staff, getNameKey);
+
+  return (member) => {
+    const hasNamesake = (nameCounts[getNameKey(member)] ?? 0) > 1;
+    if (!hasNamesake) return member.displayName;
+    const roleNames = roles
+      .filter(({ id }) => member.roleIds.includes(id))
+      .map((role) => getRoleName(t, role));
+    return `${member.displayName} (${[...roleNames, member.login].join(', ')})`;
+  };
+}
