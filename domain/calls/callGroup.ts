@@ -7,6 +7,7 @@ import { isCallOpen } from './status';
 const OWN_FIELDS = [
   ...(Object.keys(callChatFieldsSchema.entries) as (keyof CallChatFields)[]),
   ...(['id', 'patientSessionId', 'patientLang', 'reasonKey', 'text', 'addedReasons'] as const),
+  'enteredBy' as const,
 ];
 
 /**

@@ -26,6 +26,7 @@ export function buildNewCall(
     longWaitSeconds: summary.longWaitSeconds,
     addedReasons: [],
     tester: null,
+    enteredBy: null,
     groupCallIds: [id],
     requestCount: 1,
     status: 'sent',

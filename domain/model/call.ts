@@ -61,6 +61,11 @@ const storedCallSchema = v.object({
   addedReasons: v.optional(v.array(addedReasonSchema), () => []),
   /** Set only on the call of a call-point test. It joins no group and counts in no report. */
   tester: v.optional(v.nullable(callActorSchema), null),
+  /** Set when a staff member entered the call. Reports leave out one entered from the room. */
+  enteredBy: v.optional(
+    v.nullable(v.object({ ...callActorSchema.entries, isInRoom: v.boolean() })),
+    null,
+  ),
 
   /** The calls of all phones that joined at this call point, in order, closed ones included. */
   groupCallIds: v.optional(v.array(v.string())),

@@ -2,12 +2,12 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TabBar } from '../components/common/TabBar';
 import type { TabRoutes } from '../hooks/navigation/routes';
 import { useMemberSession } from '../hooks/useSession';
 import { useLayoutSize } from '../theme';
 import { ScreenFocusProvider } from './ScreenFocusProvider';
 import { filterBySession, TAB_SCREENS } from './screens';
-import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -25,6 +25,7 @@ function TabScene({ children }: { children: ReactNode }) {
 export function MainTabs() {
   const session = useMemberSession();
   const screens = filterBySession(TAB_SCREENS, session);
+  const names = screens.map(({ name }) => name);
   // Such as the creator of a new hospital, who has no calls to see and needs the set-up guide.
   const isAdminOnly =
     session.status === 'staff' && session.staff.isAdmin && session.staff.departmentIds.length === 0;
@@ -34,7 +35,16 @@ export function MainTabs() {
       initialRouteName={isAdminOnly ? 'AdminHome' : undefined}
       screenOptions={{ headerShown: false, tabBarPosition: isRail ? 'left' : 'bottom' }}
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
-      tabBar={(props) => screens.length > 1 && <TabBar {...props} isRail={isRail} />}
+      tabBar={({ state, navigation }) =>
+        names.length > 1 && (
+          <TabBar
+            names={names}
+            selectedName={names[state.index]}
+            onSelect={(name) => navigation.navigate(name)}
+            isRail={isRail}
+          />
+        )
+      }
     >
       {screens.map(({ name, component }) => (
         <Tabs.Screen key={name} name={name} component={component} />

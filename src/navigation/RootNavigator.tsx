@@ -7,6 +7,7 @@ import { isRightToLeft } from '../../domain/languages';
 import { AlertBanner } from '../components/alerts/AlertBanner';
 import { AlertHost } from '../components/alerts/AlertHost';
 import { Button } from '../components/common/Button';
+import { ConfirmationHost } from '../components/common/ConfirmationHost';
 import { ErrorState } from '../components/common/ErrorState';
 import { LoadingState } from '../components/common/LoadingState';
 import { ScreenLayout } from '../components/common/ScreenLayout';
@@ -101,6 +102,8 @@ export function RootNavigator() {
                 ))}
               </Stack.Navigator>
             </ScreenBannerContext>
+            {/* The app's own host is outside this context, and so has no help button. */}
+            {memberSession && <ConfirmationHost />}
             {session.status === 'staff' && <AlertHost />}
             {session.status === 'sharedPost' && <SharedPostHost />}
           </HeaderActionContext>

@@ -1,12 +1,13 @@
 import type { ComponentType } from 'react';
+import { listManagedDepartments } from '../../domain/accounts/management';
 import { TAB_NAMES, type RootRoutes, type TabName } from '../hooks/navigation/routes';
 import { ActivityLogScreen } from '../screens/admin/ActivityLogScreen';
-import { AdminHomeScreen } from '../screens/admin/AdminHomeScreen';
 import { AdminRolesScreen } from '../screens/admin/AdminRolesScreen';
 import { AdminStaffScreen } from '../screens/admin/AdminStaffScreen';
 import { ChainsScreen } from '../screens/admin/ChainsScreen';
 import { DepartmentsScreen } from '../screens/admin/DepartmentsScreen';
 import { HospitalSettingsScreen } from '../screens/admin/HospitalSettingsScreen';
+import { ManagementScreen } from '../screens/admin/ManagementScreen';
 import { QrSheetsScreen } from '../screens/admin/QrSheetsScreen';
 import { RoomImportScreen } from '../screens/admin/RoomImportScreen';
 import { RoomsScreen } from '../screens/admin/RoomsScreen';
@@ -34,8 +35,11 @@ import { SharedPostSetupScreen } from '../screens/station/SharedPostSetupScreen'
 import { StationScreen } from '../screens/station/StationScreen';
 import type { Session } from '../services/session/sessionStore';
 
-/** A screen exists only for these users. `admin` is a staff member with the administrator role. */
-type Audience = 'signedOut' | 'staff' | 'admin' | 'sharedPost';
+/**
+ * A screen exists only for these users. `admin` is a staff member with the administrator role, and
+ * `manager` is an administrator or a head nurse with a department.
+ */
+type Audience = 'signedOut' | 'staff' | 'manager' | 'admin' | 'sharedPost';
 
 const ALL_AUDIENCES: Audience[] = ['signedOut', 'staff', 'sharedPost'];
 
@@ -74,7 +78,7 @@ const SCREENS: Record<Exclude<keyof RootRoutes, 'Main'> | TabName, ScreenEntry> 
   Notices: { component: NoticesScreen, path: 'notices', audiences: ['staff'] },
   ActivityLog: { component: ActivityLogScreen, path: 'admin/log', audiences: ['admin'] },
 
-  AdminHome: { component: AdminHomeScreen, path: 'admin', audiences: ['admin'] },
+  AdminHome: { component: ManagementScreen, path: 'admin', audiences: ['manager'] },
   AdminHospital: {
     component: HospitalSettingsScreen,
     path: 'admin/hospital',
@@ -135,8 +139,12 @@ export const STACK_SCREENS = NAMED_SCREENS.filter(
 );
 
 function getAudiences(session: Session): Audience[] {
-  if (session.status === 'staff') return session.staff.isAdmin ? ['staff', 'admin'] : ['staff'];
-  return [session.status === 'sharedPost' ? 'sharedPost' : 'signedOut'];
+  if (session.status !== 'staff')
+    return [session.status === 'sharedPost' ? 'sharedPost' : 'signedOut'];
+  if (session.staff.isAdmin) return ['staff', 'manager', 'admin'];
+  return listManagedDepartments(session.staff, session.departments).length > 0
+    ? ['staff', 'manager']
+    : ['staff'];
 }
 
 export function filterBySession<Screen extends ScreenEntry>(

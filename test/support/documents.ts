@@ -139,6 +139,7 @@ export function buildCall(overrides: Partial<Call> = {}): Call {
     previousHolder: null,
     addedReasons: [],
     tester: null,
+    enteredBy: null,
     groupCallIds: [id],
     requestCount: 1,
     declinedStaffIds: [],

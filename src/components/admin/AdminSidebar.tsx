@@ -6,9 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStaffSession } from '../../hooks/useSession';
 import { createThemedStyles, useAppTheme } from '../../theme';
 import { AppText } from '../common/AppText';
-import { BrandMark } from '../common/BrandMark';
 import { PressableSurface } from '../common/PressableSurface';
-import { ADMIN_SECTIONS, type AdminSectionName } from './adminSections';
+import { listAdminSections, type AdminSectionName } from './adminSections';
 import { useSectionNavigation } from './useSectionNavigation';
 
 interface SidebarLinkProps {
@@ -40,8 +39,8 @@ export function AdminSidebar({ section }: { section: AdminSectionName }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { hospital } = useStaffSession();
-  const { openHome, switchSection } = useSectionNavigation();
+  const { hospital, staff } = useStaffSession();
+  const { openTab, switchSection } = useSectionNavigation();
   const safeArea = {
     paddingTop: insets.top,
     paddingBottom: insets.bottom,
@@ -52,18 +51,12 @@ export function AdminSidebar({ section }: { section: AdminSectionName }) {
   return (
     <View role="navigation" aria-label={t('admin.title')} style={[styles.sidebar, safeArea]}>
       <ScrollView contentContainerStyle={styles.content}>
-        <View style={styles.brand}>
-          <BrandMark />
-          <View style={styles.fill}>
-            <AppText variant="bodyStrong">{t('common.appName')}</AppText>
-            <AppText variant="secondary" tone="muted">
-              {hospital.name}
-            </AppText>
-          </View>
-        </View>
-        <SidebarLink icon={House} label={t('admin.home')} onPress={openHome} />
+        <AppText variant="bodyStrong" style={styles.hospitalName}>
+          {hospital.name}
+        </AppText>
+        <SidebarLink icon={House} label={t('admin.home')} onPress={() => openTab('AdminHome')} />
         <View style={styles.divider} />
-        {ADMIN_SECTIONS.map(({ name, icon }) => (
+        {listAdminSections(staff).map(({ name, icon }) => (
           <SidebarLink
             key={name}
             icon={icon}
@@ -86,14 +79,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
   },
   content: { padding: spacing.md },
   fill: { flex: 1 },
-  brand: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.sm,
-    paddingTop: spacing.md,
-    marginBottom: spacing.sm,
-  },
+  hospitalName: { padding: spacing.md, paddingTop: spacing.xxl },
   divider: { height: sizes.border, margin: spacing.sm, backgroundColor: colors.border },
   link: {
     flexDirection: 'row',

@@ -6,9 +6,13 @@ import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Shield from 'lucide-react-native/icons/shield';
 import Users from 'lucide-react-native/icons/users';
+import type { Staff } from '../../../domain/model/staff';
 
-/** In menu order. Each name is a route without parameters. */
-export const ADMIN_SECTIONS = [
+/**
+ * In menu order. Each name is a route without required parameters. An entry with
+ * `isForHeadNurses: true` needs the audience `manager` in src/navigation/screens.ts.
+ */
+const ADMIN_SECTIONS = [
   { name: 'AdminHospital', icon: Hospital },
   { name: 'AdminDepartments', icon: DoorOpen },
   { name: 'AdminStaff', icon: Users },
@@ -20,3 +24,7 @@ export const ADMIN_SECTIONS = [
 ] as const;
 
 export type AdminSectionName = (typeof ADMIN_SECTIONS)[number]['name'];
+
+export function listAdminSections({ isAdmin }: Staff) {
+  return ADMIN_SECTIONS.filter((section) => isAdmin || 'isForHeadNurses' in section);
+}

@@ -1,4 +1,5 @@
 import { CommonActions } from '@react-navigation/native';
+import type { TabName } from '../../hooks/navigation/routes';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import type { AdminSectionName } from './adminSections';
 
@@ -6,7 +7,7 @@ export function useSectionNavigation() {
   const navigation = useAppNavigation();
   return {
     openSection: (name: AdminSectionName) => navigation.dispatch(CommonActions.navigate(name)),
-    openHome: () => navigation.popTo('Main', { screen: 'AdminHome' }),
+    openTab: (screen: TabName) => navigation.popTo('Main', { screen }),
     /** Replaces every screen above the tabs, so that visited sections do not stay mounted. */
     switchSection: (name: AdminSectionName) =>
       navigation.dispatch((state) =>

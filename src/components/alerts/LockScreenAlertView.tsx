@@ -10,7 +10,6 @@ import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { GradientSurface } from '../common/GradientSurface';
-import { HoldButton } from './HoldButton';
 import { PulsingIcon } from './PulsingIcon';
 
 const ICON_HEIGHT_RATIO = 0.22;
@@ -79,15 +78,19 @@ export function LockScreenAlertView({ alert, onRespond, onClose }: LockScreenAle
         <AppText variant="secondaryStrong" tone="onGradient" align="center">
           {t('alert.lockScreenHint')}
         </AppText>
-        <HoldButton
+        <Button
+          requiresHold
+          size="hero"
           variant={isEmergency ? 'onGradient' : 'onPrimaryGradient'}
           label={labels.accept}
-          onHold={() => onRespond('accept')}
+          onPress={() => onRespond('accept')}
         />
-        <HoldButton
+        <Button
+          requiresHold
+          size="hero"
           variant="onGradientSecondary"
           label={labels.decline}
-          onHold={() => onRespond('decline')}
+          onPress={() => onRespond('decline')}
         />
       </View>
     </GradientSurface>

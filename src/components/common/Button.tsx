@@ -17,6 +17,8 @@ export interface ButtonProps {
   badgeCount?: number;
   loading?: boolean;
   disabled?: boolean;
+  /** Ignores a tap, which a lit screen in a pocket receives by accident, and takes a long press. */
+  requiresHold?: boolean;
   /** Replaces `label` for screen readers, for example to name the room in a list. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -33,6 +35,7 @@ export function Button({
   badgeCount = 0,
   loading = false,
   disabled = false,
+  requiresHold = false,
   accessibilityLabel,
   style,
 }: ButtonProps) {
@@ -49,7 +52,8 @@ export function Button({
       aria-label={accessibilityLabel ?? label}
       aria-busy={isBusy}
       disabled={disabled}
-      onPress={handlePress}
+      onPress={requiresHold ? undefined : handlePress}
+      onLongPress={requiresHold ? handlePress : undefined}
       style={[
         styles.button,
         styles[size],

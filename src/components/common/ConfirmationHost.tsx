@@ -1,10 +1,11 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, useId } from 'react';
+import { use, useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { HeaderActionContext } from '../../context/HeaderActionContext';
 import { createThemedStyles } from '../../theme';
 import { AppModal } from './AppModal';
 import { AppText } from './AppText';
@@ -17,6 +18,7 @@ export function ConfirmationHost({ id }: { id?: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const headerAction = use(HeaderActionContext);
   const defaultId = useId();
   const hostId = id ?? defaultId;
   const request = useStore(confirmationStore, (state) =>
@@ -61,6 +63,7 @@ export function ConfirmationHost({ id }: { id?: string }) {
             label={request.cancelLabel ?? t('common.cancel')}
             onPress={declineRequest}
           />
+          {headerAction && <View style={styles.headerAction}>{headerAction}</View>}
         </View>
       </ScrollView>
     </View>
@@ -109,5 +112,6 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows }
     backgroundColor: colors.card,
     boxShadow: shadows.raised,
   },
+  headerAction: { position: 'absolute', top: spacing.lg, end: spacing.lg },
   summary: { alignItems: 'center', gap: spacing.md, marginBottom: spacing.sm },
 }));

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
-import { createThemedStyles, useAppTheme } from '../../theme';
+import { View } from 'react-native';
+import { createThemedStyles } from '../../theme';
 import { AppText } from './AppText';
+import { ListSkeleton } from './ListSkeleton';
 
-export function LoadingState() {
+export function LoadingState({ rowCount }: { rowCount?: number }) {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
   const styles = useStyles();
   return (
     <View role="status" style={styles.container}>
-      <ActivityIndicator aria-hidden size="large" color={colors.primary.text} />
-      <AppText tone="muted" align="center">
+      <ListSkeleton rowCount={rowCount} />
+      <AppText variant="secondary" tone="muted" align="center">
         {t('common.loading')}
       </AppText>
     </View>
@@ -18,11 +18,5 @@ export function LoadingState() {
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  container: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.lg,
-    padding: spacing.xxxl,
-  },
+  container: { flexGrow: 1, alignSelf: 'stretch', gap: spacing.lg, paddingVertical: spacing.xs },
 }));

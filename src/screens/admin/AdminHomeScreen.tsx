@@ -1,9 +1,8 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
-import { ADMIN_SECTIONS } from '../../components/admin/adminSections';
 import { Columns } from '../../components/admin/Columns';
+import { SectionList } from '../../components/admin/SectionList';
 import { SetupGuide } from '../../components/admin/SetupGuide';
-import { useSectionNavigation } from '../../components/admin/useSectionNavigation';
 import { Banner } from '../../components/common/Banner';
 import { ListRow } from '../../components/common/ListRow';
 import { ListSection } from '../../components/common/ListSection';
@@ -19,7 +18,6 @@ import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 export function AdminHomeScreen() {
   const { t } = useTranslation();
   const { hospital } = useStaffSession();
-  const { openSection } = useSectionNavigation();
   const navigation = useAppNavigation();
   const applicantCount = useApplicants().data?.length ?? 0;
   const progress = useSetupProgress();
@@ -57,17 +55,7 @@ export function AdminHomeScreen() {
       ) : (
         <Columns>
           {isGuideShown && <SetupGuide isDone={progress.isDone} testRoom={progress.testRoom} />}
-          <ListSection>
-            {ADMIN_SECTIONS.map(({ name, icon }) => (
-              <ListRow
-                key={name}
-                icon={icon}
-                title={t(`admin.sections.${name}.title`)}
-                subtitle={t(`admin.sections.${name}.description`)}
-                onPress={() => openSection(name)}
-              />
-            ))}
-          </ListSection>
+          <SectionList />
         </Columns>
       )}
     </ScreenLayout>

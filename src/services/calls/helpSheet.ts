@@ -5,6 +5,7 @@ import { hasErrorCode } from '../../../domain/errors';
 import type { Call } from '../../../domain/model/call';
 import type { HelpInput } from '../../../domain/requests/help';
 import { playSoundOnce } from '../audio/ringer';
+import { declineConfirmation } from '../feedback/confirmation';
 import { playHaptic } from '../feedback/haptics';
 import type { ReadonlyStore } from '../storage/readonlyStore';
 import { requestHelp } from './helpActions';
@@ -27,6 +28,8 @@ export const helpSheetStore: ReadonlyStore<{ sheet: HelpSheet | null }> = store;
 let sheetCount = 0;
 
 function showSheet(changes: Partial<HelpSheet>): void {
+  // A confirmation is drawn above the topmost sheet, and would cover the three levels.
+  declineConfirmation();
   sheetCount += 1;
   store.setState(({ sheet }) => ({
     sheet: { call: null, failure: null, ...sheet, ...changes, id: sheetCount },

@@ -29,9 +29,13 @@ const store = createStore<ConfirmationState>(() => ({
 
 export const confirmationStore: ReadonlyStore<ConfirmationState> = store;
 
+export function declineConfirmation(): void {
+  store.getState().request?.settleRequest(false);
+}
+
 /** Resolves to true when the user confirms. A newer request declines the one that is showing. */
 export function requestConfirmation(options: ConfirmationOptions): Promise<boolean> {
-  store.getState().request?.settleRequest(false);
+  declineConfirmation();
   return new Promise((resolve) => {
     const declineRequest = () => settleRequest(false);
     function settleRequest(isConfirmed: boolean) {

@@ -1,20 +1,21 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Settings from 'lucide-react-native/icons/settings';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../components/common/AppText';
-import { BrandMark } from '../components/common/BrandMark';
-import { PressableSurface } from '../components/common/PressableSurface';
-import { createThemedStyles, useAppTheme } from '../theme';
-import type { TabName } from '../hooks/navigation/routes';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStaffSession } from '../../hooks/useSession';
+import { AppText } from './AppText';
+import { BrandMark } from './BrandMark';
+import { PressableSurface } from './PressableSurface';
+import { createThemedStyles, useAppTheme } from '../../theme';
+import type { TabName } from '../../hooks/navigation/routes';
 
 const TAB_ICONS: Record<TabName, LucideIcon> = {
-  Calls: BellRing,
+  Calls: ListChecks,
   Station: LayoutGrid,
   Help: Megaphone,
   Profile: User,
@@ -24,15 +25,20 @@ const TAB_ICONS: Record<TabName, LucideIcon> = {
 /** Five labels share a phone's width, which leaves little room to enlarge them. */
 const MAX_LABEL_SCALE = 1.2;
 
-interface TabBarProps extends BottomTabBarProps {
+interface TabBarProps {
+  names: readonly TabName[];
+  selectedName: TabName | undefined;
+  onSelect: (name: TabName) => void;
   /** A vertical bar at the side of a computer's window. */
   isRail: boolean;
 }
 
-export function TabBar({ state, navigation, insets, isRail }: TabBarProps) {
+export function TabBar({ names, selectedName, onSelect, isRail }: TabBarProps) {
   const { t } = useTranslation();
   const { colors, sizes } = useAppTheme();
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { isAdmin } = useStaffSession().staff;
   const safeArea = { paddingBottom: insets.bottom, paddingTop: isRail ? insets.top : 0 };
 
   return (
@@ -43,17 +49,16 @@ export function TabBar({ state, navigation, insets, isRail }: TabBarProps) {
         </View>
       )}
       <View role="tablist" style={isRail ? styles.railTabs : styles.barTabs}>
-        {state.routes.map((route, index) => {
-          const name = route.name as TabName;
+        {names.map((name) => {
           const Icon = TAB_ICONS[name];
-          const isSelected = index === state.index;
+          const isSelected = name === selectedName;
           const color = isSelected ? colors.primary.text : colors.muted;
           return (
             <PressableSurface
-              key={route.key}
+              key={name}
               role="tab"
               aria-selected={isSelected}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => onSelect(name)}
               style={[styles.tab, !isRail && styles.barTab, isSelected && styles.selectedTab]}
             >
               <Icon color={color} size={sizes.icon.md} />
@@ -63,7 +68,7 @@ export function TabBar({ state, navigation, insets, isRail }: TabBarProps) {
                 align="center"
                 maxFontSizeMultiplier={MAX_LABEL_SCALE}
               >
-                {t(`tabs.${name}`)}
+                {name === 'AdminHome' && !isAdmin ? t('tabs.Manage') : t(`tabs.${name}`)}
               </AppText>
             </PressableSurface>
           );
