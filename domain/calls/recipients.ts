@@ -1,12 +1,11 @@
 import { ROLE_TARGET_PREFIX, type ChainTarget } from '../model/chain';
 import type { Staff } from '../model/staff';
+import { isOnShiftIn } from '../shifts/shiftStatus';
 
-type TargetFields = Pick<Staff, 'roleIds' | 'departmentIds'>;
-
-/** Ignores status and shift. On-call doctors cover the hospital; other roles, their departments. */
-function matchesTarget(member: TargetFields, target: ChainTarget, departmentId: string): boolean {
+/** On-call doctors cover the hospital; other roles, the departments where they are on shift. */
+function matchesTarget(member: Staff, target: ChainTarget, departmentId: string): boolean {
   const hasDepartmentRole = (roleId: string) =>
-    member.roleIds.includes(roleId) && member.departmentIds.includes(departmentId);
+    member.roleIds.includes(roleId) && isOnShiftIn(member, departmentId);
 
   switch (target) {
     case 'whole_hospital':

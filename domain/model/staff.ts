@@ -15,6 +15,10 @@ export const staffSchema = v.object({
   departmentIds: v.array(v.string()),
   lang: v.picklist(LANGUAGES),
   onShift: v.boolean(),
+  /** Where the person is on shift; null means all of `departmentIds`. Read it with `isOnShiftIn`. */
+  shiftDepartmentIds: v.optional(v.nullable(v.array(v.string())), null),
+  /** The last time that a person, as opposed to the schedule, started or ended this shift. */
+  shiftSwitchedAt: v.optional(v.nullable(dateSchema), null),
   alertWhenOffShift: v.boolean(),
   status: v.picklist(['pending', 'active', 'rejected', 'disabled']),
   /** Ids of this person's device documents. */

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { normalizeCode } from '../codes';
-import { emptyInputSchema, idempotencyKeySchema, idSchema, languageSchema } from '../fields';
+import {
+  departmentIdsSchema,
+  emptyInputSchema,
+  idempotencyKeySchema,
+  idSchema,
+  languageSchema,
+} from '../fields';
 import type { Language } from '../languages';
 import { MAX_REASON_LENGTH } from '../limits';
 import { MAX_ALERTS_PER_ACKNOWLEDGEMENT } from '../model/alert';
@@ -73,7 +79,14 @@ export const callSchemas = {
     alertIds: z.array(idSchema).min(1).max(MAX_ALERTS_PER_ACKNOWLEDGEMENT),
   }),
   sendTestAlert: z.strictObject({ token: idSchema }),
-  setShift: z.strictObject({ onShift: z.boolean() }),
+  /** Going on shift without `departmentIds` means all of the caller's departments. */
+  setShift: z.strictObject({
+    onShift: z.boolean(),
+    departmentIds: departmentIdsSchema.min(1).optional(),
+  }),
+
+  // A department's head nurse or an administrator, on their own device or with a PIN.
+  endStaffShift: z.strictObject({ staffId: idSchema, departmentId: idSchema }),
 };
 
 export interface RoomSummary {

@@ -49,7 +49,9 @@ describe('buildShiftRoster', () => {
 });
 
 test('findUnstaffedDepartmentIds returns the departments with nobody on shift', () => {
-  const onShiftStaff = [{ departmentIds: ['cardiology'] }];
+  const onShiftStaff = [
+    buildStaff({ departmentIds: ['cardiology', 'surgery'], shiftDepartmentIds: ['cardiology'] }),
+  ];
 
   expect(findUnstaffedDepartmentIds(['cardiology', 'surgery'], onShiftStaff)).toEqual(['surgery']);
 });

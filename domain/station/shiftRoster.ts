@@ -2,6 +2,7 @@ import { isCallWaiting } from '../calls/status';
 import type { Call } from '../model/call';
 import { isDeviceOnline, type Device } from '../model/device';
 import type { Staff } from '../model/staff';
+import { isOnShiftIn } from '../shifts/shiftStatus';
 
 export interface RosterEntry {
   staff: Staff;
@@ -57,9 +58,7 @@ export function buildShiftRoster(
 
 export function findUnstaffedDepartmentIds(
   departmentIds: string[],
-  onShiftStaff: Pick<Staff, 'departmentIds'>[],
+  onShiftStaff: Staff[],
 ): string[] {
-  return departmentIds.filter(
-    (id) => !onShiftStaff.some((staff) => staff.departmentIds.includes(id)),
-  );
+  return departmentIds.filter((id) => !onShiftStaff.some((staff) => isOnShiftIn(staff, id)));
 }

@@ -1,6 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import type { Call } from '../../domain/model/call';
 import type { Staff } from '../../domain/model/staff';
+import { isOnShiftIn } from '../../domain/shifts/shiftStatus';
 import { buildShiftRoster } from '../../domain/station/shiftRoster';
 import { buildColleagueDeviceQuery } from '../services/device/devices';
 import { getServerTime } from '../services/serverClock';
@@ -21,7 +22,7 @@ export function useHandOverCandidates(call: Call) {
   const colleagues = useLiveQuery(buildColleagueQuery(call.hospitalId, [call.departmentId]));
   const { calls } = useOpenCalls();
   const onShiftStaff = (colleagues.data ?? []).filter(
-    ({ id, onShift }) => onShift && id !== call.holderStaffId,
+    (member) => isOnShiftIn(member, call.departmentId) && member.id !== call.holderStaffId,
   );
   // A holder from another department cannot read these devices, and sees nobody as offline.
   const isMember = getMemberDepartmentIds(useMemberSession()).includes(call.departmentId);

@@ -81,6 +81,8 @@ export function buildStaff(overrides: Partial<Staff> = {}): Staff {
     departmentIds: ['department-1'],
     lang: 'en',
     onShift: true,
+    shiftDepartmentIds: null,
+    shiftSwitchedAt: null,
     alertWhenOffShift: true,
     status: 'active',
     pushTokens: [],

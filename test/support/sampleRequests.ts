@@ -101,6 +101,7 @@ export async function createSampleHospital(server: TestServer) {
     leaveSharedPost: ['sharedPost', { login, password: TEST_PASSWORD }],
 
     postNotice: ['admin', { idempotencyKey, title: 'Drill', body: 'Fire drill at ten' }],
+    endStaffShift: ['admin', { staffId, departmentId }],
     deleteNotice: ['admin', { noticeId: 'notice-1' }],
     revokeDevice: ['admin', { deviceId: sharedPost.id }],
     createStaff: ['admin', { ...account, ...assignment }],

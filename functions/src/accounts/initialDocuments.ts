@@ -72,6 +72,8 @@ export function buildStaff(fields: NewStaff): Staff {
     id: getStaffId(fields.hospitalId, fields.login),
     isAdmin: fields.roleIds.some(isAdminRole),
     onShift: false,
+    shiftDepartmentIds: null,
+    shiftSwitchedAt: null,
     alertWhenOffShift: true,
     pushTokens: [],
     hasPin: false,

@@ -47,7 +47,10 @@ export async function completeSignInRevocation(
   dependencies: ServerDependencies,
   revocation: Revocation,
 ): Promise<void> {
-  await changeShift(dependencies, { ...revocation, onShift: false });
+  await changeShift(dependencies, revocation, () => ({
+    departmentIds: null,
+    actor: revocation.actor,
+  }));
   await revokeRefreshTokens(dependencies, revocation.staffId);
 }
 

@@ -106,7 +106,10 @@ export async function unregisterDevice(
   const remainingDevices = await readPersonalDevices(collections, [staff]);
   const now = context.getCurrentTime();
   if (remainingDevices.some((remainingDevice) => isDeviceOnline(remainingDevice, now))) return;
-  await changeShift(context, { hospitalId, staffId: staff.id, onShift: false, actor: staff });
+  await changeShift(context, { hospitalId, staffId: staff.id }, () => ({
+    departmentIds: null,
+    actor: staff,
+  }));
 }
 
 /** Takes the same path as a real alert. */

@@ -2,7 +2,7 @@ import { callSchemas, type CallResults } from '../../../domain/requests/calls';
 import { acknowledgeAlerts, acknowledgeCalls } from '../alerts/acknowledgements';
 import { registerDevice, sendTestAlert, unregisterDevice } from '../alerts/devices';
 import { defineOperations } from '../core/operations';
-import { setShift } from '../shifts/setShift';
+import { endStaffShift, setShift } from '../shifts/setShift';
 import { createCall } from './createCall';
 import { cancelOwnCall, reportFeelingWorse, withdrawCallRequest } from './patientActions';
 import { dismissRefusedCall } from './refusedCalls';
@@ -29,4 +29,5 @@ export const callOperations = defineOperations<typeof callSchemas, CallResults>(
   acknowledgeAlerts,
   sendTestAlert,
   setShift,
+  endStaffShift,
 });

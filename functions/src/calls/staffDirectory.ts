@@ -3,6 +3,7 @@ import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { StaffDirectory } from '../../../domain/calls/staffDirectory';
 import { isDeviceOnline, type Device } from '../../../domain/model/device';
 import type { Staff } from '../../../domain/model/staff';
+import { isOnShiftIn } from '../../../domain/shifts/shiftStatus';
 import {
   parseValidDocuments,
   readValidDocuments,
@@ -36,9 +37,10 @@ export function createStaffDirectory(
 
   return {
     departmentId,
-    listDepartmentStaffOnShift: once(() =>
-      readValidDocuments(departmentStaff.where('onShift', '==', true)),
-    ),
+    listDepartmentStaffOnShift: once(async () => {
+      const staffOnShift = await readValidDocuments(departmentStaff.where('onShift', '==', true));
+      return staffOnShift.filter((member) => isOnShiftIn(member, departmentId));
+    }),
     listOnCallDoctorsOnShift: once(() =>
       readValidDocuments(onCallDoctors.where('onShift', '==', true)),
     ),

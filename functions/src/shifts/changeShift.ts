@@ -1,9 +1,11 @@
+import { difference } from 'es-toolkit';
 import type { Staff } from '../../../domain/model/staff';
-import { deliverAlerts } from '../alerts/outbox';
+import { buildShiftFields, listShiftDepartmentIds } from '../../../domain/shifts/shiftStatus';
+import { deliverAlerts, type PendingSend } from '../alerts/outbox';
 import { releaseHeldCalls } from '../calls/releaseHeldCalls';
 import { readPersonalDevices } from '../calls/staffDirectory';
 import { addLogEntry } from '../core/activityLog';
-import { getHospitalCollections } from '../core/collections';
+import { getHospitalCollections, type HospitalCollections } from '../core/collections';
 import type { ServerDependencies } from '../core/dependencies';
 import {
   runOptimisticTransaction,
@@ -11,52 +13,71 @@ import {
 } from '../core/optimisticTransaction';
 
 interface ShiftChange {
-  hospitalId: string;
-  staffId: string;
-  onShift: boolean;
-  /** Null for the weekly schedule. */
+  /** Where the person is on shift afterwards. Null means off shift. */
+  departmentIds: string[] | null;
+  /** Null for the schedule. */
   actor: Pick<Staff, 'id' | 'displayName'> | null;
+  /** Further fields for the single write of the staff document. */
+  staffChanges?: Partial<Staff>;
 }
 
-type ShiftOutcome = 'changed' | 'unchanged' | 'notifications_required';
+/** Going on shift requires this. */
+export async function hasNotifiableDevice(
+  collections: HospitalCollections,
+  staff: Staff,
+): Promise<boolean> {
+  const devices = await readPersonalDevices(collections, [staff]);
+  return devices.some((device) => device.notificationsGranted);
+}
 
-/** A start needs a device with notification permission. Read `staff` in `transaction`. */
+/** Logs one entry per department. Read `staff` in `transaction`. */
 export async function writeShiftChange(
   transaction: OptimisticTransaction,
-  { database, getCurrentTime }: ServerDependencies,
+  dependencies: ServerDependencies,
   staff: Staff,
-  { onShift, actor }: Pick<ShiftChange, 'onShift' | 'actor'>,
-): Promise<ShiftOutcome> {
-  const collections = getHospitalCollections(database, staff.hospitalId);
-  if (staff.onShift === onShift || (onShift && staff.status !== 'active')) return 'unchanged';
-  if (onShift) {
-    const devices = await readPersonalDevices(collections, [staff]);
-    if (!devices.some((device) => device.notificationsGranted)) return 'notifications_required';
-  }
-  transaction.update(collections.staff.doc(staff.id), { onShift });
-  addLogEntry(transaction, collections, {
-    action: onShift ? 'shift_started' : 'shift_ended',
-    actor,
-    targetId: staff.id,
-    targetLabel: staff.displayName,
-    at: getCurrentTime(),
-  });
-  return 'changed';
+  { departmentIds, actor, staffChanges }: ShiftChange,
+): Promise<PendingSend[]> {
+  const collections = getHospitalCollections(dependencies.database, staff.hospitalId);
+  const fields = buildShiftFields(departmentIds);
+  transaction.update(collections.staff.doc(staff.id), { ...staffChanges, ...fields });
+
+  const logChange = (action: 'shift_started' | 'shift_ended', changedIds: string[]) => {
+    const hasSwitched =
+      staff.onShift !== fields.onShift && fields.onShift === (action === 'shift_started');
+    // The shift of a person without departments still has one entry.
+    for (const departmentId of changedIds.length === 0 && hasSwitched ? [null] : changedIds) {
+      addLogEntry(transaction, collections, {
+        action,
+        actor,
+        targetId: staff.id,
+        targetLabel: staff.displayName,
+        departmentId,
+        at: dependencies.getCurrentTime(),
+      });
+    }
+  };
+  const previousIds = listShiftDepartmentIds(staff);
+  const endedIds = difference(previousIds, departmentIds ?? []);
+  logChange('shift_ended', endedIds);
+  logChange('shift_started', difference(departmentIds ?? [], previousIds));
+
+  if (departmentIds === null) return releaseHeldCalls(transaction, dependencies, staff);
+  return endedIds.length > 0 ? releaseHeldCalls(transaction, dependencies, staff, endedIds) : [];
 }
 
-/** An end releases the person's calls. */
+/** `decideChange` gets the current staff document, and runs again after a conflict. */
 export async function changeShift(
   dependencies: ServerDependencies,
-  { hospitalId, staffId, ...change }: ShiftChange,
-): Promise<ShiftOutcome> {
+  { hospitalId, staffId }: { hospitalId: string; staffId: string },
+  decideChange: (staff: Staff) => ShiftChange,
+): Promise<void> {
   const reference = getHospitalCollections(dependencies.database, hospitalId).staff.doc(staffId);
-  const result = await runOptimisticTransaction(dependencies.database, async (transaction) => {
-    const staff = await transaction.getRequired(reference);
-    return {
-      outcome: await writeShiftChange(transaction, dependencies, staff, change),
-      pendingSends: change.onShift ? [] : await releaseHeldCalls(transaction, dependencies, staff),
-    };
-  });
-  await deliverAlerts(dependencies, result.pendingSends);
-  return result.outcome;
+  const pendingSends = await runOptimisticTransaction(
+    dependencies.database,
+    async (transaction) => {
+      const staff = await transaction.getRequired(reference);
+      return writeShiftChange(transaction, dependencies, staff, decideChange(staff));
+    },
+  );
+  await deliverAlerts(dependencies, pendingSends);
 }

@@ -1,18 +1,52 @@
+import { intersection } from 'es-toolkit';
+import type { z } from 'zod';
 import { RequestError } from '../../../domain/errors';
-import { requireStaff } from '../core/authorization';
+import type { callSchemas } from '../../../domain/requests/calls';
+import { isOnShiftIn, subtractShiftDepartments } from '../../../domain/shifts/shiftStatus';
+import { requireActingStaff, requireDepartmentManager, requireStaff } from '../core/authorization';
+import { readRequiredDocument } from '../core/collections';
 import type { RequestContext } from '../core/operations';
 import { skipDueBoundaries } from './boundaries';
-import { changeShift } from './changeShift';
+import { changeShift, hasNotifiableDevice } from './changeShift';
 
-export async function setShift(requestContext: RequestContext, { onShift }: { onShift: boolean }) {
+export async function setShift(
+  requestContext: RequestContext,
+  { onShift, departmentIds }: z.output<typeof callSchemas.setShift>,
+): Promise<void> {
   const context = await requireStaff(requestContext);
-  const { hospitalId, staff } = context;
-  await skipDueBoundaries(context, staff.id);
-  const change = { hospitalId, staffId: staff.id, onShift, actor: staff };
-  if ((await changeShift(context, change)) === 'notifications_required') {
+  const { hospitalId, collections, staff: actor } = context;
+  if (onShift && !(await hasNotifiableDevice(collections, actor))) {
     throw new RequestError(
       'notifications_required',
-      `Staff member ${staff.id} has no device with notification permission`,
+      `Staff member ${actor.id} has no device with notification permission`,
     );
   }
+  await skipDueBoundaries(context, actor.id);
+  await changeShift(context, { hospitalId, staffId: actor.id }, (staff) => {
+    const ownIds = intersection(staff.departmentIds, departmentIds ?? staff.departmentIds);
+    if (onShift && (staff.status !== 'active' || ownIds.length < (departmentIds?.length ?? 0))) {
+      throw new RequestError(
+        'forbidden',
+        `Staff member ${staff.id} is not active in departmentIds`,
+      );
+    }
+    const staffChanges = { shiftSwitchedAt: context.getCurrentTime() };
+    return { departmentIds: onShift ? ownIds : null, actor, staffChanges };
+  });
+}
+
+export async function endStaffShift(
+  requestContext: RequestContext,
+  { staffId, departmentId }: z.output<typeof callSchemas.endStaffShift>,
+): Promise<void> {
+  const context = await requireActingStaff(requestContext);
+  const { hospitalId, collections, staff: actor } = context;
+  requireDepartmentManager(context, departmentId);
+  const target = await readRequiredDocument(collections.staff.doc(staffId));
+  if (!isOnShiftIn(target, departmentId)) return;
+  await changeShift(context, { hospitalId, staffId }, (staff) => ({
+    departmentIds: subtractShiftDepartments(staff, [departmentId]),
+    actor,
+    staffChanges: { shiftSwitchedAt: context.getCurrentTime() },
+  }));
 }

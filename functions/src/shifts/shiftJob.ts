@@ -1,9 +1,8 @@
-import { chunk, partition, uniqBy } from 'es-toolkit';
+import { chunk, partition, uniq, uniqBy } from 'es-toolkit';
 import { shiftSchema, type Shift } from '../../../domain/model/shift';
 import type { Staff } from '../../../domain/model/staff';
 import { findRunningOccurrence, type Occurrence } from '../../../domain/shifts/occurrences';
 import { deliverAlerts, enqueueAlert, type NewAlert } from '../alerts/outbox';
-import { releaseHeldCalls } from '../calls/releaseHeldCalls';
 import {
   getCollectionGroup,
   getHospitalCollections,
@@ -13,7 +12,7 @@ import {
 import type { ServerDependencies } from '../core/dependencies';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { advanceBoundaries, getShiftCollection } from './boundaries';
-import { writeShiftChange } from './changeShift';
+import { hasNotifiableDevice, writeShiftChange } from './changeShift';
 
 const CONCURRENT_STAFF_COUNT = 20;
 
@@ -73,13 +72,17 @@ async function applyDueBoundaries(
       }
 
       // One commit with the boundaries, so it conflicts with a concurrent manual switch.
-      const change = { onShift: !hasEnded, actor: null };
-      const outcome = await writeShiftChange(transaction, dependencies, staff, change);
-      // The start stays due, so that someone who signs in late still goes on shift.
-      if (outcome !== 'notifications_required') advanceDueShifts();
-      return startedOccurrence
+      const reminders = startedOccurrence
         ? [enqueueAlert(transaction, dependencies, buildReminder(staff, startedOccurrence))]
-        : releaseHeldCalls(transaction, dependencies, staff);
+        : [];
+      // The start stays due, so that someone who signs in late still goes on shift.
+      if (!hasEnded && !staff.onShift && !(await hasNotifiableDevice(collections, staff))) {
+        return reminders;
+      }
+      advanceDueShifts();
+      const runningIds = uniq(shifts.filter(getOccurrence).map((shift) => shift.departmentId));
+      const change = { departmentIds: hasEnded ? null : runningIds, actor: null };
+      return [...reminders, ...(await writeShiftChange(transaction, dependencies, staff, change))];
     },
   );
   await deliverAlerts(dependencies, pendingSends);

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { RequestError } from '../../../domain/errors';
 import { isAdminRole } from '../../../domain/model/staff';
 import type { staffAdminSchemas } from '../../../domain/requests/accounts';
+import { buildShiftFields, subtractShiftDepartments } from '../../../domain/shifts/shiftStatus';
 import { addStaff, buildStaff, requireAvailableLogin } from '../accounts/initialDocuments';
 import { deliverAlerts } from '../alerts/outbox';
 import { releaseHeldCalls } from '../calls/releaseHeldCalls';
@@ -69,7 +70,9 @@ export async function updateStaff(
         { displayName: staff.displayName, ...describeAssignment(previousAssignment) },
         { displayName: fields.displayName, ...describeAssignment(assignment) },
       );
-      transaction.update(reference, { ...fields, isAdmin });
+      const removedDepartmentIds = difference(staff.departmentIds, fields.departmentIds);
+      const shiftFields = buildShiftFields(subtractShiftDepartments(staff, removedDepartmentIds));
+      transaction.update(reference, { ...fields, ...shiftFields, isAdmin });
       for (const { id } of await readPersonalDevices(collections, [staff])) {
         transaction.update(collections.devices.doc(id), {
           ownerDepartmentIds: fields.departmentIds,
@@ -77,7 +80,6 @@ export async function updateStaff(
       }
       if (changes.length > 0)
         logAccountAction(transaction, context, 'staff_updated', staff, changes);
-      const removedDepartmentIds = difference(staff.departmentIds, fields.departmentIds);
       return {
         pendingSends: await releaseHeldCalls(transaction, context, staff, removedDepartmentIds),
         removedPostIds: isDemotion

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { RequestError } from '../../../domain/errors';
 import { isAdminRole, type Staff, type StaffStatus } from '../../../domain/model/staff';
 import type { staffAdminSchemas } from '../../../domain/requests/accounts';
+import { buildShiftFields } from '../../../domain/shifts/shiftStatus';
 import { writeSignInRevocation } from '../accounts/signIns';
 import { deliverAlerts } from '../alerts/outbox';
 import { releaseHeldCalls } from '../calls/releaseHeldCalls';
@@ -72,7 +73,9 @@ export async function deactivateStaff(
       if (staff.isAdmin) await requireAnotherAdmin(transaction, collections, staffId);
       const changes = { status: 'disabled', onShift: false } as const;
       // Otherwise a reactivation would restore the sign-in of a lost phone.
-      await writeSignInRevocation(transaction, collections, staff, { changes });
+      await writeSignInRevocation(transaction, collections, staff, {
+        changes: { ...changes, ...buildShiftFields(null) },
+      });
       logAccountAction(
         transaction,
         context,

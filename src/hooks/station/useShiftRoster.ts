@@ -1,3 +1,4 @@
+import { isOnShiftIn } from '../../../domain/shifts/shiftStatus';
 import { buildShiftRoster, findUnstaffedDepartmentIds } from '../../../domain/station/shiftRoster';
 import { buildColleagueDeviceQuery } from '../../services/device/devices';
 import { buildColleagueQuery } from '../../services/staff/staff';
@@ -18,7 +19,8 @@ export function useShiftRoster({ selectedDepartments, openCalls, connectionStatu
     departmentIds.length > 0 ? buildColleagueQuery(hospital.id, departmentIds) : null,
   );
 
-  const onShiftStaff = colleagues.data?.filter(({ onShift }) => onShift) ?? [];
+  const onShiftStaff =
+    colleagues.data?.filter((member) => departmentIds.some((id) => isOnShiftIn(member, id))) ?? [];
   const devices = useLiveQuery(buildColleagueDeviceQuery(hospital.id, departmentIds));
   const isReady =
     colleagues.status === 'ready' && devices.status === 'ready' && confirmedAt !== null;

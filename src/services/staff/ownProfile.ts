@@ -14,13 +14,19 @@ export function updateOwnPreferences(
   return updateDocument<Staff>(buildStaffRef(hospital.id, staff.id).path, changes);
 }
 
-/** Asks for notification permission if it is undecided, and rejects without it. */
-export async function startOwnShift(): Promise<void> {
+/**
+ * Puts the person on shift in exactly `departmentIds`, by default all of their own. Asks for
+ * notification permission if it is undecided, and rejects without it.
+ */
+export async function startOwnShift(departmentIds?: string[]): Promise<void> {
   if (!(await requestNotificationPermission())) {
     throw new RequestError('notifications_required', 'Notification permission is not granted');
   }
   await synchronizeRegistration();
-  await sendRequest('handleCallRequest', 'setShift', { onShift: true });
+  await sendRequest('handleCallRequest', 'setShift', {
+    onShift: true,
+    ...(departmentIds && { departmentIds }),
+  });
 }
 
 export async function endOwnShift(): Promise<void> {

@@ -1,0 +1,26 @@
+import type { Staff } from '../model/staff';
+
+type ShiftStatus = Pick<Staff, 'onShift' | 'shiftDepartmentIds' | 'departmentIds'>;
+
+/** Empty when off shift, and for a person who is on shift but belongs to no department. */
+export function listShiftDepartmentIds(staff: ShiftStatus): string[] {
+  if (!staff.onShift) return [];
+  return staff.departmentIds.filter((id) => staff.shiftDepartmentIds?.includes(id) ?? true);
+}
+
+export function isOnShiftIn(staff: ShiftStatus, departmentId: string): boolean {
+  return listShiftDepartmentIds(staff).includes(departmentId);
+}
+
+/** The shift's departments after it ends in `endedIds`, or null if the person is then off shift. */
+export function subtractShiftDepartments(staff: ShiftStatus, endedIds: string[]): string[] | null {
+  const currentIds = listShiftDepartmentIds(staff);
+  const remainingIds = currentIds.filter((id) => !endedIds.includes(id));
+  const hasEndedLastDepartment = currentIds.length > 0 && remainingIds.length === 0;
+  return !staff.onShift || hasEndedLastDepartment ? null : remainingIds;
+}
+
+/** The staff fields for a shift in `departmentIds`. Null means off shift. */
+export function buildShiftFields(departmentIds: string[] | null) {
+  return { onShift: departmentIds !== null, shiftDepartmentIds: departmentIds };
+}
