@@ -150,6 +150,19 @@ service cloud.firestore {
         allow read: if isAdmin();
       }
 
+      match /callRecords/{recordId} {
+        allow list: if isAdmin() || canManageDepartment(resource.data.departmentId);
+      }
+
+      // The hospital's totals have a null department.
+      match /periodTotals/{totalsId} {
+        allow list: if canManageDepartment(resource.data.departmentId);
+      }
+
+      match /totalsStatus/current {
+        allow get: if isStaff();
+      }
+
       match /staff/{staffId} {
         // A revoked or deactivated sign-in still sees its own document, and so learns why alerts stopped.
         allow get: if isCaller(staffId);
@@ -222,6 +235,8 @@ service cloud.firestore {
         }
 
         allow read: if isPatientOf(resource.data) || canMemberRead(resource.data);
+        // For the timeline of a row in the history or the log, also to learn that the call is purged.
+        allow get: if isAdmin() || (isStaff() && resource == null);
 
         // Only the server changes a group of calls. `urgentPending` mirrors `callSchema`.
         allow update: if isStaff() && resource.data.holderStaffId == request.auth.uid

@@ -9,11 +9,13 @@ import {
 import { runServiceProbe } from '../functions/src/escalation/serviceProbe';
 import { runMigrationJob } from '../functions/src/migrations/migrationJob';
 import { MIGRATIONS } from '../functions/src/migrations/migrations';
+import { runTotalsJob } from '../functions/src/reports/totalsJob';
 import { runPurgeJob } from '../functions/src/retention/purgeJob';
 import { runShiftJob } from '../functions/src/shifts/shiftJob';
 import { DEFAULT_REGION, DEMO_PROJECT_ID, LOOPBACK_HOST } from '../scripts/lib/emulatorSettings';
 
 const SHIFT_JOB_INTERVAL_MS = 2_000;
+const TOTALS_JOB_INTERVAL_MS = 10_000;
 const PURGE_JOB_INTERVAL_MS = 60 * 60_000;
 
 export interface RunningJobs {
@@ -53,6 +55,7 @@ export function startJobs(dependencies: ServerDependencies, checks: ServiceCheck
     runEscalationJob(dependencies, signal),
     runServiceProbe(dependencies, checks, signal),
     repeatJob(runShiftAndMigrationJobs, SHIFT_JOB_INTERVAL_MS, signal),
+    repeatJob(() => runTotalsJob(dependencies), TOTALS_JOB_INTERVAL_MS, signal),
     repeatJob(() => runPurgeJob(dependencies), PURGE_JOB_INTERVAL_MS, signal),
   ];
   return {

@@ -54,5 +54,6 @@ export function buildNewCall(
     arrivedAt: null,
     resolvedAt: null,
     cancelledAt: null,
+    isCounted: false,
   };
 }

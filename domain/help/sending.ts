@@ -48,6 +48,7 @@ export async function startRequest(
     ringingEndsAt: null,
     nextEscalationAt: null,
     createdAt: now,
+    isCounted: false,
   };
   const alert = await planHelpAlert(request, directory);
   if (alert.recipients.length === 0) {

@@ -114,6 +114,8 @@ const storedCallSchema = v.object({
   arrivedAt: v.nullable(dateSchema),
   resolvedAt: v.nullable(dateSchema),
   cancelledAt: v.nullable(dateSchema),
+  /** Set some time after the call closes, when the totals hold it. */
+  isCounted: v.optional(v.boolean(), false),
 });
 
 export type Call = Omit<v.InferOutput<typeof storedCallSchema>, 'urgentPending'> & {

@@ -41,6 +41,8 @@ const storedRequestSchema = v.object({
   ringingEndsAt: v.optional(v.nullable(dateSchema), null),
   nextEscalationAt: v.nullable(dateSchema),
   createdAt: dateSchema,
+  /** Set some time after the request closes, when the totals hold it. */
+  isCounted: v.optional(v.boolean(), false),
 
   // Data format 1 stored one responder, without roles, in place of `responders`.
   answeredBy: v.nullish(v.string()),

@@ -7,6 +7,8 @@ export const DATA_FORMAT_VERSION = 2;
 export const MIN_LOG_RETENTION_DAYS = 90;
 export const MAX_LOG_RETENTION_DAYS = 2555;
 
+const DEFAULT_TARGETS = { regularTargetSeconds: 300, emergencyTargetSeconds: 60 };
+
 const alertSettingsSchema = v.object({
   longWaitSeconds: v.number(),
   emergencyArrivalSeconds: v.number(),
@@ -14,6 +16,9 @@ const alertSettingsSchema = v.object({
   retentionDays: v.number(),
   /** Data format 1 kept the log forever, so its hospitals lose no entry until they choose to. */
   logRetentionDays: v.optional(v.number(), MAX_LOG_RETENTION_DAYS),
+  /** The times to arrive that reports compare with. They change no alert. */
+  regularTargetSeconds: v.optional(v.number(), DEFAULT_TARGETS.regularTargetSeconds),
+  emergencyTargetSeconds: v.optional(v.number(), DEFAULT_TARGETS.emergencyTargetSeconds),
 });
 export type AlertSettings = v.InferOutput<typeof alertSettingsSchema>;
 
@@ -23,6 +28,7 @@ export const DEFAULT_ALERT_SETTINGS: AlertSettings = {
   regularArrivalSeconds: 300,
   retentionDays: 30,
   logRetentionDays: 365,
+  ...DEFAULT_TARGETS,
 };
 
 export const hospitalSchema = v.object({

@@ -18,6 +18,7 @@ import {
 import { runServiceProbe } from './escalation/serviceProbe';
 import { runMigrationJob } from './migrations/migrationJob';
 import { MIGRATIONS } from './migrations/migrations';
+import { runTotalsJob } from './reports/totalsJob';
 import { runPurgeJob } from './retention/purgeJob';
 import { runShiftJob } from './shifts/shiftJob';
 
@@ -98,6 +99,7 @@ export function createFunctions(dependencies: ServerDependencies) {
         runMigrationJob(dependencies, MIGRATIONS, AbortSignal.timeout(MIGRATION_RUN_MS)),
       ),
     ),
+    updateReportTotals: onSchedule('* * * * *', () => runTotalsJob(dependencies)),
     purgeExpiredData: onSchedule(
       { schedule: '17 */6 * * *', timeoutSeconds: 1800, memory: '512MiB' },
       () => runPurgeJob(dependencies),

@@ -9,5 +9,6 @@ export const {
   escalateOnEvenMinutes,
   escalateOnOddMinutes,
   applyShiftSchedules,
+  updateReportTotals,
   purgeExpiredData,
 } = createFunctions(createProductionDependencies());

@@ -163,6 +163,7 @@ export function buildCall(overrides: Partial<Call> = {}): Call {
     arrivedAt: null,
     resolvedAt: null,
     cancelledAt: null,
+    isCounted: false,
     ...overrides,
   };
 }
@@ -202,6 +203,7 @@ export function buildHelpRequest(overrides: Partial<HelpRequest> = {}): HelpRequ
     declinedStaffIds: [],
     alertCount: 0,
     ringingEndsAt: null,
+    isCounted: false,
     alertedStaffIds: [],
     nextEscalationAt: null,
     createdAt: TEST_START_TIME,

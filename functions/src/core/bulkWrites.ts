@@ -30,3 +30,15 @@ export function updateQueryResults<Model>(
 ): Promise<number> {
   return writeQueryResults(query, (batch, reference) => batch.update(reference, changes as object));
 }
+
+/** Repeats `pageQuery` until it is empty, so `processIds` must make each document stop matching. */
+export async function processPages<Model>(
+  pageQuery: Query<Model>,
+  processIds: (ids: string[]) => Promise<unknown>,
+): Promise<void> {
+  for (;;) {
+    const { docs } = await pageQuery.select().get();
+    if (docs.length === 0) return;
+    await processIds(docs.map(({ id }) => id));
+  }
+}

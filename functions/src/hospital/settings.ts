@@ -43,7 +43,7 @@ export async function updateAlertSettings(
   await runConfigurationTransaction(context, async (transaction) => {
     const hospital = await transaction.getRequired(context.collections.hospital);
     const logRetentionDays = input.logRetentionDays ?? hospital.alertSettings.logRetentionDays;
-    const alertSettings = { ...input, logRetentionDays };
+    const alertSettings = { ...hospital.alertSettings, ...input, logRetentionDays };
     const changes = listChanges(hospital.alertSettings, alertSettings);
     if (changes.length === 0) return;
 

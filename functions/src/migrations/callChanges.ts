@@ -5,7 +5,10 @@ import { parseDocument } from '../../../domain/model/document';
 import { buildStoredCall } from '../calls/updateCall';
 import { reportInvalidDocument } from '../core/collections';
 
-/** Stores what the parser derives, and gives an arrival the timer that closes its call. */
+/**
+ * Stores what the parser derives, such as the `isCounted` that the totals job queries, and gives an
+ * arrival the timer that closes its call.
+ */
 export function getCallChanges(snapshot: DocumentSnapshot) {
   if (snapshot.get('urgentPending') === undefined) return null;
   try {

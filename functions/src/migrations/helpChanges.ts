@@ -11,5 +11,6 @@ export function getHelpRequestChanges(snapshot: DocumentSnapshot) {
     answeredBy: FieldValue.delete(),
     answeredByName: FieldValue.delete(),
     answeredAt: FieldValue.delete(),
+    isCounted: parseResult.output.isCounted,
   };
 }

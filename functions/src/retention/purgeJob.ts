@@ -7,7 +7,7 @@ import { deletePersonalDevice } from '../alerts/devices';
 import { getCallRequests } from '../calls/callRequests';
 import { getRoomActivities } from '../calls/createCall';
 import { getRefusedCalls } from '../calls/refusedCalls';
-import { deleteQueryResults } from '../core/bulkWrites';
+import { deleteQueryResults, processPages } from '../core/bulkWrites';
 import {
   getCollectionGroup,
   getHospitalCollections,
@@ -20,6 +20,8 @@ import { getCredentialReference } from '../core/credentials';
 import type { ServerDependencies } from '../core/dependencies';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { requireSupportedFormat } from '../migrations/migrationJob';
+import { countClosedCalls, countClosedHelpRequests } from '../reports/countClosed';
+import { getReportCollections } from '../reports/periodTotals';
 
 /** The most values that Firestore's `in` filter takes. */
 const CALLS_PER_PAGE = 30;
@@ -30,26 +32,43 @@ function getHospitalAlerts(database: Firestore, hospitalId: string): Query<Alert
   return getCollectionGroup(database, 'alerts', alertSchema).where('hospitalId', '==', hospitalId);
 }
 
-/** A call is deleted after all that belongs to it, so an interrupted run finds it again. */
-async function purgeClosedCalls(collections: HospitalCollections, cutoff: Date): Promise<void> {
-  const { calls, hospital } = collections;
+/** A call is counted first and deleted last, so an interrupted run finds it again. */
+async function purgeClosedCalls(
+  collections: HospitalCollections,
+  hospital: Hospital,
+  cutoff: Date,
+) {
+  const { calls } = collections;
+  const { callRecords } = getReportCollections(collections);
   const alerts = getHospitalAlerts(calls.firestore, hospital.id);
   const expiredCalls = calls
     .where('status', 'in', ['resolved', 'cancelled'])
     .where('statusChangedAt', '<', cutoff)
     .limit(CALLS_PER_PAGE);
 
-  for (;;) {
-    const callIds = (await expiredCalls.select().get()).docs.map((call) => call.id);
-    if (callIds.length === 0) return;
+  await processPages(expiredCalls, async (callIds) => {
+    await countClosedCalls(collections, hospital, callIds);
     const subcollections = await Promise.all(callIds.map((id) => calls.doc(id).listCollections()));
     await Promise.all([
       ...subcollections.flat().map(deleteQueryResults),
       deleteQueryResults(alerts.where('callId', 'in', callIds).orderBy('createdAt')),
       deleteQueryResults(getCallRequests(collections).where('callId', 'in', callIds)),
+      deleteQueryResults(callRecords.where('callId', 'in', callIds)),
     ]);
     await Promise.all(callIds.map((id) => calls.doc(id).delete()));
-  }
+  });
+}
+
+function purgeHelpRequests(collections: HospitalCollections, hospital: Hospital, cutoff: Date) {
+  const { helpRequests } = collections;
+  const expiredRequests = helpRequests
+    .where('status', '==', 'closed')
+    .where('createdAt', '<', cutoff)
+    .limit(CALLS_PER_PAGE);
+  return processPages(expiredRequests, async (requestIds) => {
+    await countClosedHelpRequests(collections, hospital, requestIds);
+    await Promise.all(requestIds.map((id) => helpRequests.doc(id).delete()));
+  });
 }
 
 async function purgeStaleDevices(collections: HospitalCollections, now: Date): Promise<void> {
@@ -86,15 +105,13 @@ async function purgeHospital(database: Firestore, hospital: Hospital, now: Date)
   const alerts = getHospitalAlerts(database, hospital.id);
   const callRequests = getCallRequests(collections);
 
-  await purgeClosedCalls(collections, cutoff);
+  await purgeClosedCalls(collections, hospital, cutoff);
   await Promise.all([
     deleteQueryResults(alerts.where('callId', '==', null).where('createdAt', '<', cutoff)),
     deleteQueryResults(callRequests.where('callId', '==', null).where('createdAt', '<', cutoff)),
     deleteQueryResults(getRefusedCalls(collections).where('refusedAt', '<', cutoff)),
     deleteQueryResults(getRoomActivities(collections).where('lastCallAt', '<', cutoff)),
-    deleteQueryResults(
-      collections.helpRequests.where('status', '==', 'closed').where('createdAt', '<', cutoff),
-    ),
+    purgeHelpRequests(collections, hospital, cutoff),
     deleteQueryResults(collections.logEntries.where('at', '<', logCutoff)),
     purgeStaleDevices(collections, now),
     purgeRejectedApplicants(collections, cutoff),
