@@ -1,5 +1,3 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import pWaitFor from 'p-wait-for';
 import {
   DEFAULT_REGION,
@@ -9,6 +7,7 @@ import {
   OFFLINE_ENVIRONMENT,
 } from '../scripts/lib/emulatorSettings';
 import { isPortListening } from '../scripts/lib/ports';
+import { startServerProcess } from '../scripts/lib/startServerProcess';
 
 export const EXPO_PORT = 8081 + getPortOffset();
 
@@ -29,13 +28,11 @@ function getAppSettings(host: string) {
 
 /** Serves the development entry. `host` is the address at which the app reaches this computer. */
 export async function startExpoServer(host: string, isOpenToNetwork: boolean) {
-  const server = spawn(
+  const server = startServerProcess(
     'expo',
     ['start', `--port=${EXPO_PORT}`, isOpenToNetwork ? '--lan' : '--localhost'],
     {
       cwd: __dirname,
-      // Without a terminal, Expo neither clears the screen nor captures Ctrl-C.
-      stdio: ['ignore', 'pipe', 'inherit'],
       env: {
         ...process.env,
         ...OFFLINE_ENVIRONMENT,
@@ -47,21 +44,14 @@ export async function startExpoServer(host: string, isOpenToNetwork: boolean) {
     },
   );
   server.stdout.pipe(process.stdout);
-  const exited = once(server, 'exit');
-  process.once('exit', () => server.kill());
+  server.stderr.pipe(process.stderr);
 
   await pWaitFor(
     () => {
-      if (server.exitCode !== null) throw new Error(`Expo exited with ${server.exitCode}`);
+      if (server.hasExited()) throw new Error(`Expo exited before it listened on ${EXPO_PORT}`);
       return isPortListening(EXPO_PORT);
     },
     { interval: 250 },
   );
-  return {
-    exited,
-    async stop() {
-      server.kill();
-      await exited;
-    },
-  };
+  return server;
 }

@@ -1,4 +1,3 @@
-import { delay, noop } from 'es-toolkit';
 import type { ServerDependencies } from '../functions/src/core/dependencies';
 import { runEscalationJob } from '../functions/src/escalation/escalationJob';
 import {
@@ -13,6 +12,7 @@ import { runTotalsJob } from '../functions/src/reports/totalsJob';
 import { runPurgeJob } from '../functions/src/retention/purgeJob';
 import { runShiftJob } from '../functions/src/shifts/shiftJob';
 import { DEFAULT_REGION, DEMO_PROJECT_ID, LOOPBACK_HOST } from '../scripts/lib/emulatorSettings';
+import { repeatJob } from './repeatJob';
 
 const SHIFT_JOB_INTERVAL_MS = 2_000;
 const TOTALS_JOB_INTERVAL_MS = 10_000;
@@ -20,15 +20,6 @@ const PURGE_JOB_INTERVAL_MS = 60 * 60_000;
 
 export interface RunningJobs {
   stop(): Promise<void>;
-}
-
-/** Runs `job` at once, and again `intervalMs` after each run, until `signal` aborts. */
-async function repeatJob(job: () => Promise<void>, intervalMs: number, signal: AbortSignal) {
-  while (!signal.aborted) {
-    await job().catch((error: unknown) => console.error('A scheduled job failed', error));
-    // Rejects only when `signal` aborts.
-    await delay(intervalMs, { signal }).catch(noop);
-  }
 }
 
 /** Probes only the emulators on this computer. */

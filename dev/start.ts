@@ -3,13 +3,19 @@ import { existsSync, unwatchFile, watchFile } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import pWaitFor from 'p-wait-for';
 import { createProductionDependencies } from '../functions/src/productionDependencies';
 import {
   bundleFunctions,
   DEVELOPMENT_FUNCTIONS_ENTRY,
   watchFunctions,
 } from '../scripts/lib/bundleFunctions';
-import { copyRules, getFunctionsDirectory, startEmulators } from '../scripts/lib/emulators';
+import {
+  copyRules,
+  exportEmulatorData,
+  getFunctionsDirectory,
+  startEmulators,
+} from '../scripts/lib/emulators';
 import {
   getEmulatorEnvironment,
   getEmulatorPorts,
@@ -23,10 +29,13 @@ import { formatDemoHospital } from './banner';
 import { EXPO_PORT, startExpoServer } from './expoServer';
 import { selectTranslator } from './fakes/selectTranslator';
 import { createEmulatorChecks, startJobs } from './jobs';
+import { markRunning, markStopped, waitForPreviousRun } from './previousRun';
+import { repeatJob } from './repeatJob';
 import { seedDemoHospital } from './seed/seedDemoHospital';
 
 const DATA_DIRECTORY = path.join(ROOT_DIRECTORY, '.data', 'current');
 const PREVIOUS_DATA_DIRECTORY = path.join(ROOT_DIRECTORY, '.data', 'previous');
+const SAVE_INTERVAL_MS = 60_000;
 
 async function archiveData(): Promise<void> {
   if (!existsSync(DATA_DIRECTORY)) return;
@@ -47,6 +56,7 @@ async function startBackend(isOpenToNetwork: boolean) {
     dataDirectory: DATA_DIRECTORY,
     host: isOpenToNetwork ? '0.0.0.0' : LOOPBACK_HOST,
   });
+  await markRunning();
   watchFile(RULES_PATH, { interval: 1000 }, () => void copyRules('development'));
   return {
     ...emulators,
@@ -65,10 +75,14 @@ runScript(async () => {
   const host = options.host ?? LOOPBACK_HOST;
   const webOrigin = `http://${host}:${EXPO_PORT}`;
   assertEmulatorPrerequisites();
+  await waitForPreviousRun();
   await assertPortIsFree(EXPO_PORT);
   if (options.empty) await archiveData();
 
   const shutdownSignal = waitForShutdownSignal();
+  // A SIGKILL of npm reaches no other process.
+  const parentId = process.ppid;
+  const parentExit = pWaitFor(() => process.ppid !== parentId, { interval: 1000 });
   console.log('Starting the Firebase emulators and Expo…');
   const [backend, expoServer] = await Promise.all([
     startBackend(isOpenToNetwork),
@@ -83,6 +97,10 @@ runScript(async () => {
     createEmulatorChecks(dependencies, getEmulatorPorts('development').functions),
   );
 
+  const controller = new AbortController();
+  const saveData = () => exportEmulatorData('development', DATA_DIRECTORY);
+  const periodicSaves = repeatJob(saveData, SAVE_INTERVAL_MS, controller.signal);
+
   console.log('\nWardlight is running. Ctrl-C saves the data and stops everything.\n');
   console.log(`Translator:  ${selectTranslator(MODELS_DIRECTORY).description}`);
   console.log(`Server log:  ${path.relative(ROOT_DIRECTORY, backend.logPath)}`);
@@ -90,9 +108,11 @@ runScript(async () => {
   console.log(room ? await formatDemoHospital(webOrigin, room) : 'Open it to create a hospital.');
   if (isOpenToNetwork) console.warn('\nAnyone on this network can read and change the data.');
 
-  await Promise.race([shutdownSignal, backend.exited, expoServer.exited]);
+  await Promise.race([shutdownSignal, parentExit, backend.exited, expoServer.exited]);
   console.log('\nSaving the data and stopping…');
-  await Promise.race([jobs.stop(), backend.exited]);
-  await Promise.all([backend.stop(), expoServer.stop()]);
+  controller.abort();
+  await Promise.race([Promise.all([jobs.stop(), periodicSaves]), backend.exited]);
+  const [exitCode] = await Promise.all([backend.exited, backend.stop(), expoServer.stop()]);
+  if (exitCode === 0) await markStopped();
   process.exit();
 });

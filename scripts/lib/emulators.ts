@@ -1,9 +1,8 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { createWriteStream } from 'node:fs';
 import { copyFile, mkdir, writeFile } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
+import { text } from 'node:stream/consumers';
 import {
   DEMO_PROJECT_ID,
   getEmulatorPorts,
@@ -14,6 +13,7 @@ import {
 import { CACHE_DIRECTORY, RULES_PATH } from './paths';
 import { assertPortIsFree } from './ports';
 import { assertEmulatorPrerequisites } from './prerequisites';
+import { startServerProcess } from './startServerProcess';
 
 const READY_MESSAGE = 'All emulators ready';
 
@@ -28,8 +28,8 @@ interface EmulatorOptions {
 
 interface RunningEmulators {
   logPath: string;
-  /** Resolves when the Firebase CLI has exited, for any reason. */
-  exited: Promise<unknown>;
+  /** Resolves to the exit code when the Firebase CLI has exited, for any reason. */
+  exited: Promise<number | null>;
   stop(): Promise<void>;
 }
 
@@ -94,6 +94,20 @@ async function createCliEnvironment(profile: EmulatorProfile): Promise<NodeJS.Pr
   };
 }
 
+async function startCli(profile: EmulatorProfile, cliArguments: string[]) {
+  return startServerProcess('firebase', [...cliArguments, `--project=${DEMO_PROJECT_ID}`], {
+    cwd: getProjectDirectory(profile),
+    env: await createCliEnvironment(profile),
+  });
+}
+
+/** Replaces `dataDirectory` with the running emulators' data. */
+export async function exportEmulatorData(profile: EmulatorProfile, dataDirectory: string) {
+  const cli = await startCli(profile, ['emulators:export', dataDirectory, '--force']);
+  const output = await text(cli.stdout);
+  if ((await cli.exited) !== 0) throw new Error(`The export to ${dataDirectory} failed\n${output}`);
+}
+
 export async function startEmulators(options: EmulatorOptions): Promise<RunningEmulators> {
   const { profile, hasFunctions, dataDirectory } = options;
   assertEmulatorPrerequisites();
@@ -101,25 +115,12 @@ export async function startEmulators(options: EmulatorOptions): Promise<RunningE
   await writeProject(options);
   if (dataDirectory) await mkdir(dataDirectory, { recursive: true });
 
-  const cli = spawn(
-    'firebase',
-    [
-      'emulators:start',
-      `--project=${DEMO_PROJECT_ID}`,
-      `--only=auth,firestore${hasFunctions ? ',functions' : ''}`,
-      ...(dataDirectory ? [`--import=${dataDirectory}`, '--export-on-exit'] : []),
-    ],
-    {
-      cwd: getProjectDirectory(profile),
-      env: await createCliEnvironment(profile),
-      stdio: ['ignore', 'pipe', 'pipe'],
-      // Ctrl-C must not reach the CLI directly: a second SIGINT makes it skip the export.
-      detached: true,
-    },
-  );
-  const exited = once(cli, 'exit');
-  const interruptCli = () => cli.killed || cli.kill('SIGINT');
-  process.once('exit', interruptCli);
+  const cli = await startCli(profile, [
+    'emulators:start',
+    `--only=auth,firestore${hasFunctions ? ',functions' : ''}`,
+    ...(dataDirectory ? [`--import=${dataDirectory}`, '--export-on-exit'] : []),
+  ]);
+  const { exited, stop } = cli;
 
   const logPath = path.join(getProjectDirectory(profile), 'emulators.log');
   const logStream = createWriteStream(logPath);
@@ -136,11 +137,6 @@ export async function startEmulators(options: EmulatorOptions): Promise<RunningE
   });
   cli.stdout.pipe(logStream, { end: false });
   cli.stderr.pipe(logStream, { end: false });
-
-  async function stop() {
-    interruptCli();
-    await exited;
-  }
 
   // The CLI reports "ready" even when the functions bundle threw while loading.
   if (!(await ready) || startupOutput.includes('Failed to load function definition')) {
