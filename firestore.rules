@@ -134,6 +134,10 @@ service cloud.firestore {
         allow read: if isStaff();
       }
 
+      match /departmentNotices/{noticeId} {
+        allow read: if isAdmin() || (isStaff() && resource.data.departmentId in getDepartmentIds());
+      }
+
       match /rooms/{roomId} {
         allow read: if isAdmin();
       }

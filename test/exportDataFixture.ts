@@ -71,6 +71,12 @@ async function addWardData({ sendRequest }: TestServer, departmentId: string): P
   await sendRequest(admin, 'createSharedPost', { name: 'Desk', departmentIds, platform: 'web' });
   await sendRequest(admin, 'postNotice', {
     idempotencyKey: randomUUID(),
+    departmentId,
+    title: 'Linen',
+    body: 'Delivery at ten.',
+  });
+  await sendRequest(admin, 'postNotice', {
+    idempotencyKey: randomUUID(),
     title: 'Fire drill',
     body: 'Tuesday at ten.',
   });

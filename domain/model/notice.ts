@@ -5,11 +5,13 @@ import { dateSchema } from './document';
 export const MAX_NOTICE_TITLE_LENGTH = 100;
 export const MAX_NOTICE_BODY_LENGTH = 2000;
 
-/** A team message of one hospital, or release news for all of them. */
+/** A team message to a hospital or one of its departments, or release news for all hospitals. */
 export const noticeSchema = v.object({
   id: v.string(),
   /** Null for release news, as is the author. */
   hospitalId: v.nullable(v.string()),
+  /** Null unless the message is for one department. */
+  departmentId: v.optional(v.nullable(v.string()), null),
   kind: v.picklist(['team', 'release']),
   title: v.string(),
   body: v.string(),

@@ -8,8 +8,14 @@ export const noticeTextSchema = z.strictObject({
 });
 export type NoticeText = z.output<typeof noticeTextSchema>;
 
+/** A null `departmentId` addresses the whole hospital. */
+export const teamNoticeSchema = noticeTextSchema.extend({
+  departmentId: idSchema.nullable().default(null),
+});
+export type TeamNoticeInput = z.output<typeof teamNoticeSchema>;
+
 export const noticeSchemas = {
-  postNotice: noticeTextSchema.extend({ idempotencyKey: idempotencyKeySchema }),
+  postNotice: teamNoticeSchema.extend({ idempotencyKey: idempotencyKeySchema }),
   deleteNotice: z.strictObject({ noticeId: idSchema }),
 };
 export type NoticeResults = object;

@@ -61,6 +61,7 @@ function listParsingQueries({ database }: TestServer): Query<unknown>[] {
     getRoomActivities(collections),
     getShiftCollection(collections),
     getCollectionGroup(database, 'alerts', alertSchema),
+    getCollectionGroup(database, 'departmentNotices', noticeSchema),
     getCollectionGroup(database, 'messages', messageSchema),
     getCollectionGroup(database, 'notices', noticeSchema),
     getCollectionGroup(database, 'rateLimits', counterSchema),

@@ -1,6 +1,6 @@
 import { noticeSchema } from '../../domain/model/notice';
 import { getCollection, readQuery } from '../../functions/src/core/collections';
-import { getTeamNotices } from '../../functions/src/notices/teamNotices';
+import { getDepartmentNotices, getTeamNotices } from '../../functions/src/notices/teamNotices';
 import { publishReleaseNews } from '../../functions/src/notices/releaseNews';
 import { TEST_START_TIME } from '../support/TestClock';
 import type { TestHospital, TestStaff } from '../support/TestHospital';
@@ -18,8 +18,9 @@ beforeEach(async () => {
 
 const readNotices = () => readQuery(getTeamNotices(hospital.collections));
 const addHeadNurse = () => hospital.addStaff({ roleIds: ['head_nurse'] });
-const postNotice = (staff: TestStaff) =>
+const postNotice = (staff: TestStaff, departmentId: string | null = null) =>
   server.sendRequest(staff.caller, 'postNotice', {
+    departmentId,
     ...NOTICE_CONTENT,
     idempotencyKey: 'first-notice',
   });
@@ -58,6 +59,45 @@ test("an administrator can delete anyone's message", async () => {
 test("a head nurse cannot delete someone else's message", async () => {
   await postNotice(await addHeadNurse());
   await expect(deleteOnlyNotice(await addHeadNurse())).rejects.toMatchObject({ code: 'forbidden' });
+});
+
+describe('a message to one department', () => {
+  const readDepartmentNotices = () => readQuery(getDepartmentNotices(hospital.collections));
+
+  test('is stored apart from the hospital’s messages', async () => {
+    await postNotice(await addHeadNurse(), hospital.department.id);
+    expect(await readDepartmentNotices()).toMatchObject([{ departmentId: hospital.department.id }]);
+    expect(await readNotices()).toEqual([]);
+  });
+
+  test('is refused from the head nurse of another department', async () => {
+    const { id } = await hospital.addDepartment({ name: 'Surgery' });
+    await expect(postNotice(await addHeadNurse(), id)).rejects.toMatchObject({ code: 'forbidden' });
+  });
+
+  test('replaces a retried message that first went to the whole hospital', async () => {
+    const author = await addHeadNurse();
+    await postNotice(author);
+    await postNotice(author, hospital.department.id);
+    expect(await readNotices()).toEqual([]);
+    expect(await readDepartmentNotices()).toHaveLength(1);
+  });
+
+  test('can be deleted by its author', async () => {
+    const author = await addHeadNurse();
+    await postNotice(author, hospital.department.id);
+    const [notice] = await readDepartmentNotices();
+    await server.sendRequest(author.caller, 'deleteNotice', { noticeId: notice?.id ?? '' });
+    expect(await readDepartmentNotices()).toEqual([]);
+  });
+
+  test('is deleted with its department', async () => {
+    const admin = await hospital.addAdmin();
+    const departmentId = hospital.department.id;
+    await postNotice(admin, departmentId);
+    await server.sendRequest(admin.caller, 'deleteDepartment', { departmentId });
+    expect(await readDepartmentNotices()).toEqual([]);
+  });
 });
 
 test('publishing a release again corrects its text and keeps its date', async () => {

@@ -8,6 +8,7 @@ import { readQuery, readRequiredDocument } from '../core/collections';
 import { runConfigurationTransaction } from '../core/configurationTransaction';
 import type { OptimisticTransaction } from '../core/optimisticTransaction';
 import { revokeRefreshTokens } from '../core/refreshTokens';
+import { getDepartmentNotices } from '../notices/teamNotices';
 import { removeSharedPost, writePostGrant } from '../sharedPosts/postDocuments';
 import { getShiftCollection } from '../shifts/boundaries';
 import { getInviteCollection } from '../staff/invites';
@@ -103,6 +104,9 @@ export async function deleteDepartment(
     for (const room of await transaction.query(roomQuery)) removeRoom(transaction, context, room);
     const shifts = await readQuery(shiftCollection.where('departmentId', '==', departmentId));
     for (const shift of shifts) transaction.delete(shiftCollection.doc(shift.id));
+    const noticeCollection = getDepartmentNotices(collections);
+    const notices = await readQuery(noticeCollection.where('departmentId', '==', departmentId));
+    for (const notice of notices) transaction.delete(noticeCollection.doc(notice.id));
     await removeFromMembers(transaction, collections.staff, departmentId);
     await removeFromMembers(transaction, getInviteCollection(collections), departmentId);
 

@@ -18,6 +18,7 @@ export function publishReleaseNews(
       ...text,
       id: reference.id,
       hospitalId: null,
+      departmentId: null,
       kind: 'release',
       authorId: null,
       authorName: null,

@@ -1,5 +1,6 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { canDeleteNotice, type Notice } from '../../../domain/model/notice';
@@ -13,6 +14,7 @@ import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { IconCircle } from '../common/IconCircle';
+import { Pill } from '../common/Pill';
 import { runDestructiveAction } from '../../services/feedback/runWithErrorToast';
 
 /** In dp at a font scale of 1. The controls wrap below a byline that would be narrower. */
@@ -23,7 +25,8 @@ export function NoticeCard({ notice, isUnread }: { notice: Notice; isUnread: boo
   const language = useLanguage();
   const styles = useStyles();
   const fontScale = useFontScale();
-  const { staff } = useStaffSession();
+  const { staff, departments } = useStaffSession();
+  const department = departments.find(({ id }) => id === notice.departmentId);
 
   const confirmDeletion = () =>
     runDestructiveAction(() => deleteNotice(notice.id), {
@@ -66,6 +69,7 @@ export function NoticeCard({ notice, isUnread }: { notice: Notice; isUnread: boo
         )}
       </View>
       <View style={styles.text}>
+        {department && <Pill icon={Users} label={department.name} />}
         <AppText role="heading" variant="bodyStrong">
           {notice.title}
         </AppText>

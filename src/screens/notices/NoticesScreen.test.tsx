@@ -1,11 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RequestError } from '../../../domain/errors';
 import type { Notice } from '../../../domain/model/notice';
+import { stubCollections } from '../../../test/support/adminScreens';
+import { buildDepartment } from '../../../test/support/documents';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
-import { pressButton } from '../../../test/support/screenActions';
+import {
+  fillFields,
+  getRequestInputs,
+  mockResponses,
+  pressButton,
+} from '../../../test/support/screenActions';
 import { buildAdminSession, buildStaffSession } from '../../../test/support/sessions';
 import { NoticeBell } from '../../components/notices/NoticeBell';
-import { subscribeToQuery, updateDocument } from '../../services/firebase/database';
+import { updateDocument } from '../../services/firebase/database';
 import { sendRequest } from '../../services/firebase/requests';
 import { SERVER_TIME } from '../../services/firebase/types';
 import { setSession } from '../../services/session/sessionStore';
@@ -17,6 +24,7 @@ jest.mock('../../services/firebase/requests');
 const TEAM_NOTICE: Notice = {
   id: 'notice-1',
   hospitalId: 'hospital-1',
+  departmentId: null,
   kind: 'team',
   title: 'Fire drill',
   body: 'Thursday at 14:00.',
@@ -36,10 +44,7 @@ const RELEASE_NOTICE: Notice = {
 
 beforeEach(() => {
   jest.clearAllMocks();
-  jest.mocked(subscribeToQuery<Notice>).mockImplementation((spec, observer) => {
-    observer.onData([spec.path === 'releaseNotices' ? RELEASE_NOTICE : TEAM_NOTICE]);
-    return jest.fn();
-  });
+  stubCollections({ notices: [TEAM_NOTICE], releaseNotices: [RELEASE_NOTICE] });
 });
 
 test('the bell counts only what is newer than the read marker', () => {
@@ -80,4 +85,22 @@ test('a failed post says so and keeps the text', async () => {
   await pressButton('Post message');
   await screen.findByText('Can’t reach the server, try again');
   expect(screen.getByDisplayValue('Out of use')).toBeOnTheScreen();
+});
+
+test('a message to a department names it', () => {
+  const department = buildDepartment();
+  stubCollections({ departmentNotices: [{ ...TEAM_NOTICE, departmentId: department.id }] });
+  renderWithProviders(<NoticesScreen />);
+  expect(screen.getByText(department.name)).toBeOnTheScreen();
+});
+
+test('a head nurse’s message goes to her department by default', async () => {
+  mockResponses({});
+  const departments = [buildDepartment(), buildDepartment({ id: 'department-2', name: 'Surgery' })];
+  const session = buildStaffSession({ roleIds: ['head_nurse'] }, { departments });
+  renderWithProviders(<NoticesScreen />, { session });
+  await pressButton('New message');
+  fillFields({ Subject: 'Linen', Message: 'Delivery at ten.' });
+  await pressButton('Post message');
+  expect(getRequestInputs('postNotice')).toMatchObject([{ departmentId: 'department-1' }]);
 });
