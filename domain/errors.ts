@@ -1,5 +1,6 @@
 import type { AccountErrorCode } from './requests/accounts';
 import type { CallErrorCode } from './requests/calls';
+import type { CareTeamErrorCode } from './requests/careTeams';
 import type { ChatErrorCode } from './requests/chat';
 import type { HelpErrorCode } from './requests/help';
 import type { HospitalErrorCode } from './requests/hospital';
@@ -24,6 +25,7 @@ export type ErrorCode =
   | CommonErrorCode
   | AccountErrorCode
   | CallErrorCode
+  | CareTeamErrorCode
   | ChatErrorCode
   | HelpErrorCode
   | HospitalErrorCode

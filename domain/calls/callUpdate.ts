@@ -1,5 +1,5 @@
 import { addSeconds } from 'date-fns/addSeconds';
-import { union } from 'es-toolkit';
+import { union, without } from 'es-toolkit';
 import type { AlertKind } from '../model/alert';
 import type { Call, CallStatus } from '../model/call';
 import { buildEvent, type CallActor, type CallEvent, type CallEventKind } from '../model/callEvent';
@@ -45,6 +45,11 @@ export function addEvent(
   return { ...call, events: [...call.events, { ...buildEvent(kind, staff, now), ...details }] };
 }
 
+/** Records that this person's phone no longer rings for the call. */
+export function stopRinging(call: Call, staffId: string): Call {
+  return { ...call, ringingStaffIds: without(call.ringingStaffIds, staffId) };
+}
+
 /** Adds an alert that sounds once, unless `staffId` is null or that person is no longer active. */
 export async function addNotice(
   update: CallUpdate,
@@ -73,9 +78,13 @@ export function reconcileTimers(call: Call): Call {
 /** Completes a decision: counts its alerts, lets the recipients read the call, and sets the timers. */
 export function finalizeCall({ call, alerts = [] }: CallUpdate): Call {
   const recipientIds = alerts.flatMap(({ recipients }) => recipients.map(({ id }) => id));
+  const ringingIds = alerts
+    .filter(({ kind }) => kind === 'call' || kind === 'hand_over')
+    .flatMap(({ recipients }) => recipients.map(({ id }) => id));
   return reconcileTimers({
     ...call,
     alertCount: call.alertCount + alerts.length,
     alertedStaffIds: union(call.alertedStaffIds, recipientIds),
+    ringingStaffIds: isCallWaiting(call) ? union(call.ringingStaffIds, ringingIds) : [],
   });
 }

@@ -1,7 +1,7 @@
 import { addSeconds } from 'date-fns/addSeconds';
 import fc from 'fast-check';
-import { createChainSteps, DEFAULT_CHAINS, type StepSettings } from '../model/chain';
-import { advanceToDueStep, buildCallChain, getChainDueTime } from './chainProgress';
+import { DEFAULT_CHAINS, type StepSettings } from '../model/chain';
+import { advanceToDueStep, getChainDueTime } from './chainProgress';
 
 const START = new Date('2026-03-02T09:00:00Z');
 
@@ -46,13 +46,4 @@ test('any chain at any time has its next alert in the future, within the longest
       expect(getDueSecond(chain, second)).toBeLessThanOrEqual(second + 3600);
     }),
   );
-});
-
-test('stored steps are copied in chain order', () => {
-  const storedSteps = createChainSteps('hospital-1', 'regular', DEFAULT_CHAINS.regular).reverse();
-  expect(buildCallChain('regular', storedSteps, [])).toEqual(DEFAULT_CHAINS.regular);
-});
-
-test('roles that receive emergencies do not join a regular chain', () => {
-  expect(buildCallChain('regular', [], ['role-1'])).toEqual(DEFAULT_CHAINS.regular);
 });

@@ -1,34 +1,9 @@
 import { addSeconds } from 'date-fns/addSeconds';
-import { compact, minBy, sortBy } from 'es-toolkit';
+import { compact, minBy } from 'es-toolkit';
 import type { Call } from '../model/call';
-import {
-  DEFAULT_CHAINS,
-  DEFAULT_REPEAT_SECONDS,
-  type ChainStep,
-  type ChainTarget,
-  type ChainType,
-  type StepSettings,
-} from '../model/chain';
+import { DEFAULT_REPEAT_SECONDS } from '../model/chain';
 
 type ChainProgress = Pick<Call, 'chain' | 'escalationStep' | 'stepStartedAt'>;
-
-/** The chain that a call copies. Roles that receive emergencies join an emergency's first step. */
-export function buildCallChain(
-  callType: ChainType,
-  storedSteps: ChainStep[],
-  emergencyRoleIds: string[],
-): StepSettings[] {
-  const steps = storedSteps.length > 0 ? sortBy(storedSteps, ['order']) : DEFAULT_CHAINS[callType];
-  const roleTargets =
-    callType === 'emergency' ? emergencyRoleIds.map((id): ChainTarget => `role:${id}`) : [];
-
-  return steps.map(({ afterSeconds, targets, loud, repeatEverySeconds }, index) => ({
-    afterSeconds,
-    targets: index === 0 ? [...new Set([...targets, ...roleTargets])] : targets,
-    loud,
-    repeatEverySeconds,
-  }));
-}
 
 export function isLastStep({ chain, escalationStep }: ChainProgress): boolean {
   return escalationStep >= chain.length - 1;

@@ -1,8 +1,7 @@
 import { RequestError } from '../errors';
 import type { Call } from '../model/call';
 import { buildHolderRemoval, getHolder, type CallActor } from '../model/callEvent';
-import type { Staff } from '../model/staff';
-import { addEvent, addNotice, setStatus, type CallUpdate } from './callUpdate';
+import { addEvent, addNotice, setStatus, stopRinging, type CallUpdate } from './callUpdate';
 import { alertAllSteps } from './chainAlerts';
 import { getChainDueTime } from './chainProgress';
 import { excludeStaff, type StaffDirectory } from './staffDirectory';
@@ -43,22 +42,24 @@ export async function declineHandOver(call: Call, directory: StaffDirectory, now
 }
 
 /** The colleague is shown as holder, but the chain runs and anyone may accept until they do. */
-export function handOverToColleague(
+export async function handOverToColleague(
   call: Call,
-  colleague: Staff | undefined,
+  { sender, colleagueId }: { sender: CallActor; colleagueId: string },
+  directory: StaffDirectory,
   now: Date,
-): CallUpdate {
-  if (!colleague?.onShift || colleague.id === call.holderStaffId) {
+): Promise<CallUpdate> {
+  const colleague = colleagueId === sender.id ? undefined : await directory.findStaff(colleagueId);
+  if (!colleague?.onShift || !(await directory.hasOnlineDevice([colleague]))) {
     throw new RequestError(
       'colleague_unavailable',
       `Call ${call.id} can only be handed over to another reachable staff member on shift`,
     );
   }
-  const waitingCall = removeHolder(call, call.holderStaffId, now);
+  const waitingCall = stopRinging(removeHolder(call, sender.id, now), sender.id);
   const details = { colleagueName: colleague.displayName };
   return {
     call: {
-      ...addEvent(waitingCall, 'handed_over', getHolder(call), now, details),
+      ...addEvent(waitingCall, 'handed_over', sender, now, details),
       holderStaffId: colleague.id,
       holderName: colleague.displayName,
     },

@@ -44,6 +44,7 @@ export function buildNewCall(
     nextEscalationAt: null,
     alertCount: 0,
     alertedStaffIds: [],
+    ringingStaffIds: [],
     declinedStaffIds: [],
     lastFullAlertAt: null,
     events: [],

@@ -12,6 +12,7 @@ function matchesTarget(member: Staff, target: ChainTarget, departmentId: string)
       return true;
     case 'on_call_doctor':
       return member.roleIds.includes('on_call_doctor');
+    case 'assigned_nurse':
     case 'department_nurses':
       return hasDepartmentRole('nurse');
     case 'head_nurse':

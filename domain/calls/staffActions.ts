@@ -4,7 +4,7 @@ import type { Call, CallStatus } from '../model/call';
 import type { AlertSettings } from '../model/hospital';
 import type { Staff } from '../model/staff';
 import { createArrivalTimer } from './arrival';
-import { addEvent, addNotice, setStatus, type CallUpdate } from './callUpdate';
+import { addEvent, addNotice, setStatus, stopRinging, type CallUpdate } from './callUpdate';
 import { skipDeclinedSteps } from './chainAlerts';
 import { declineHandOver, handOverToColleague, returnToPool } from './handOver';
 import { getRoundStartTime, listRoundDeclinerIds } from './rounds';
@@ -26,6 +26,12 @@ export function requireRequestsSeen({ id, requestCount }: Call, seenRequestCount
   );
 }
 
+function createAlreadyAcceptedError({ id, holderName }: Call): RequestError {
+  return new RequestError('already_accepted', `Call ${id} is already accepted`, {
+    name: holderName ?? '',
+  });
+}
+
 export async function applyAccept(
   call: Call,
   { staff, settings }: { staff: Staff; settings: AlertSettings },
@@ -35,9 +41,7 @@ export async function applyAccept(
   requireOpenCall(call);
   if (!isCallWaiting(call)) {
     if (call.holderStaffId === staff.id) return { call };
-    throw new RequestError('already_accepted', `Call ${call.id} is already accepted`, {
-      name: call.holderName ?? '',
-    });
+    throw createAlreadyAcceptedError(call);
   }
   const acceptedCall: Call = {
     ...addEvent(setStatus(call, 'accepted', staff.id, now), 'accepted', staff, now),
@@ -60,7 +64,10 @@ export async function applyDecline(
   now: Date,
 ): Promise<CallUpdate> {
   if (!isCallWaiting(call) || alertedAt < getRoundStartTime(call)) return { call };
-  const declinedCall = { ...call, declinedStaffIds: union(call.declinedStaffIds, [staff.id]) };
+  const declinedCall = {
+    ...stopRinging(call, staff.id),
+    declinedStaffIds: union(call.declinedStaffIds, [staff.id]),
+  };
   if (call.holderStaffId === staff.id) return declineHandOver(declinedCall, directory, now);
   if (listRoundDeclinerIds(call).includes(staff.id)) return { call: declinedCall };
   return skipDeclinedSteps(addEvent(declinedCall, 'declined', staff, now), directory, now);
@@ -111,10 +118,21 @@ export async function applyHandOver(
   }
   if (colleagueId === null) {
     return isCallWaiting(call)
-      ? declineHandOver(call, directory, now)
+      ? declineHandOver(stopRinging(call, staff.id), directory, now)
       : returnToPool(call, 'returned_to_pool', directory, now);
   }
-  const colleague = await directory.findStaff(colleagueId);
-  const isReachable = colleague !== undefined && (await directory.hasOnlineDevice([colleague]));
-  return handOverToColleague(call, isReachable ? colleague : undefined, now);
+  return handOverToColleague(call, { sender: staff, colleagueId }, directory, now);
+}
+
+/** "Send to…": a hand-over of a waiting call by someone who has not accepted it. */
+export async function applyOffer(
+  call: Call,
+  { staff, colleagueId }: { staff: Staff; colleagueId: string },
+  directory: StaffDirectory,
+  now: Date,
+): Promise<CallUpdate> {
+  requireOpenCall(call);
+  if (call.holderStaffId === colleagueId) return { call };
+  if (!isCallWaiting(call)) throw createAlreadyAcceptedError(call);
+  return handOverToColleague(call, { sender: staff, colleagueId }, directory, now);
 }

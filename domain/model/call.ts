@@ -101,6 +101,8 @@ const storedCallSchema = v.object({
   /** Numbers the call's alerts, which makes their ids deterministic. */
   alertCount: v.number(),
   alertedStaffIds: v.array(v.string()),
+  /** Whose phones ring now: those alerted since the call last waited, less those who then declined. */
+  ringingStaffIds: v.optional(v.array(v.string()), () => []),
   /** These people are not alerted again while they are off shift. */
   declinedStaffIds: v.optional(v.array(v.string()), () => []),
   /** When the chain last alerted its recipients whether they were on shift or not. */

@@ -4,6 +4,7 @@ export const CHAIN_TYPES = ['emergency', 'regular'] as const;
 export type ChainType = (typeof CHAIN_TYPES)[number];
 
 export const BUILT_IN_TARGETS = [
+  'assigned_nurse',
   'department_nurses',
   'head_nurse',
   'on_call_doctor',
@@ -65,6 +66,24 @@ export const DEFAULT_CHAINS: Record<ChainType, StepSettings[]> = {
     },
   ],
 };
+
+export const CHAIN_PRESETS = ['assigned_nurse_first', 'hospital_chain'] as const;
+export type ChainPreset = (typeof CHAIN_PRESETS)[number];
+
+/** A department's regular chain for each preset. Null selects the hospital's. */
+export const PRESET_CHAINS = {
+  assigned_nurse_first: [
+    { afterSeconds: 0, targets: ['assigned_nurse'], loud: false, repeatEverySeconds: null },
+    { afterSeconds: 90, targets: ['assigned_nurse'], loud: true, repeatEverySeconds: null },
+    { afterSeconds: 180, targets: ['department_nurses'], loud: true, repeatEverySeconds: null },
+    { afterSeconds: 300, targets: ['head_nurse'], loud: true, repeatEverySeconds: 120 },
+  ],
+  hospital_chain: null,
+} satisfies Record<ChainPreset, StepSettings[] | null>;
+
+export function usesAssignedNurse(steps: StepSettings[]): boolean {
+  return steps.some(({ targets }) => targets.includes('assigned_nurse'));
+}
 
 export function createChainSteps(
   hospitalId: string,

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 import { LANGUAGES } from '../languages';
+import { REASON_KEYS } from './call';
+import { stepSettingsSchema } from './chain';
 import { dateSchema } from './document';
 
 export const DATA_FORMAT_VERSION = 2;
@@ -51,6 +53,12 @@ export const hospitalSchema = v.object({
 });
 export type Hospital = v.InferOutput<typeof hospitalSchema>;
 
+/** Null selects the hospital's chain, and so does an invalid value, which must not block calls. */
+const ownChainSchema = v.fallback(
+  v.nullable(v.pipe(v.array(stepSettingsSchema), v.nonEmpty())),
+  null,
+);
+
 export const departmentSchema = v.object({
   id: v.string(),
   hospitalId: v.string(),
@@ -59,8 +67,26 @@ export const departmentSchema = v.object({
   stationPhone: v.nullable(v.string()),
   /** The rooms of an inactive department take no calls. */
   active: v.boolean(),
+  chains: v.optional(v.object({ emergency: ownChainSchema, regular: ownChainSchema }), () => ({
+    emergency: null,
+    regular: null,
+  })),
+  /** The role that a regular call with this reason rings first. */
+  reasonRoleIds: v.optional(v.record(v.picklist(REASON_KEYS), v.string()), () => ({})),
+  /** Set by a manager's first assignment of beds. */
+  isPresetOffered: v.optional(v.boolean(), false),
+  /** Incremented with each change of its rooms, so that members who cannot read rooms list them again. */
+  roomsVersion: v.optional(v.number(), 0),
 });
 export type Department = v.InferOutput<typeof departmentSchema>;
+
+export const INITIAL_DEPARTMENT_FIELDS = {
+  active: true,
+  chains: { emergency: null, regular: null },
+  reasonRoleIds: {},
+  isPresetOffered: false,
+  roomsVersion: 0,
+} satisfies Partial<Department>;
 
 /** One call point: a bed or a bathroom. */
 export const roomSchema = v.object({

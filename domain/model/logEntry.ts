@@ -33,7 +33,14 @@ export const LOG_ACTIONS = {
     'help_closed',
   ],
   failedAlerts: ['alert_send_failed'],
-  shifts: ['shift_started', 'shift_ended', 'schedule_updated'],
+  shifts: [
+    'shift_started',
+    'shift_ended',
+    'beds_assigned',
+    'break_started',
+    'break_ended',
+    'schedule_updated',
+  ],
   joining: [
     'join_requested',
     'join_approved',
@@ -77,6 +84,7 @@ export const LOG_ACTIONS = {
     'hospital_resumed',
     'alert_settings_updated',
     'chain_updated',
+    'reason_role_updated',
   ],
   devices: ['shared_post_created', 'shared_post_removed', 'device_revoked'],
   notices: ['notice_posted', 'notice_deleted'],

@@ -2,6 +2,14 @@ import * as v from 'valibot';
 import { LANGUAGES } from '../languages';
 import { dateSchema } from './document';
 
+const bedAssignmentSchema = v.object({
+  departmentId: v.string(),
+  roomIds: v.array(v.string()),
+  /** When the person's shift there ended. The rooms remain, so that the next shift can take them over. */
+  endedAt: v.nullable(dateSchema),
+});
+export type BedAssignment = v.InferOutput<typeof bedAssignmentSchema>;
+
 export const staffSchema = v.object({
   /** Also the Firebase Auth uid. */
   id: v.string(),
@@ -19,6 +27,10 @@ export const staffSchema = v.object({
   shiftDepartmentIds: v.optional(v.nullable(v.array(v.string())), null),
   /** The last time that a person, as opposed to the schedule, started or ended this shift. */
   shiftSwitchedAt: v.optional(v.nullable(dateSchema), null),
+  /** At most one for each department. A call reads its on-shift staff anyway, so this costs no read. */
+  bedAssignments: v.optional(v.array(bedAssignmentSchema), () => []),
+  /** May be in the past. Read it with `isOnBreak`. */
+  breakEndsAt: v.optional(v.nullable(dateSchema), null),
   alertWhenOffShift: v.boolean(),
   status: v.picklist(['pending', 'active', 'rejected', 'disabled']),
   /** Ids of this person's device documents. */

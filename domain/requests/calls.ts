@@ -53,6 +53,8 @@ export const callSchemas = {
   }),
   /** A null `colleagueId` returns the call to the pool. */
   handOverCall: staffCallSchema.extend({ colleagueId: idSchema.nullable() }),
+  /** "Send to…": offers a waiting call to a colleague. The chain continues until someone accepts. */
+  offerCall: staffCallSchema.extend({ colleagueId: idSchema }),
 
   // A board, with no PIN.
   dismissRefusedCall: z.strictObject({ refusedCallId: idSchema, refusedAtMs: z.int().min(0) }),

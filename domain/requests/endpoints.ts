@@ -6,6 +6,7 @@ import type {
   staffAdminSchemas,
 } from './accounts';
 import type { CallResults, callSchemas } from './calls';
+import type { CareTeamResults, careTeamSchemas } from './careTeams';
 import type { ChatResults, chatSchemas, TranslationResults, translationSchemas } from './chat';
 import type { HelpResults, helpSchemas } from './help';
 import type { HospitalResults, hospitalSchemas } from './hospital';
@@ -22,6 +23,7 @@ type Contracts<Schemas, Results> = {
 /** The callable functions and the operations that each dispatches. */
 export interface Endpoints {
   handleCallRequest: Contracts<typeof callSchemas, CallResults> &
+    Contracts<typeof careTeamSchemas, CareTeamResults> &
     Contracts<typeof helpSchemas, HelpResults> &
     Contracts<typeof chatSchemas, ChatResults>;
   handleAccountRequest: Contracts<typeof accountSchemas, AccountResults> &

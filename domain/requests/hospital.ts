@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createEditSchema } from '../edits';
 import {
   emptyInputSchema,
   idSchema,
@@ -133,7 +134,10 @@ export const hospitalSchemas = {
     weekdays: z.array(z.literal(WEEKDAYS)).min(1).max(WEEKDAYS.length),
     slots: z.array(shiftSlotSchema).max(MAX_SLOTS_PER_DAY),
   }),
-  saveChain: z.strictObject({ callType: z.enum(CHAIN_TYPES), steps: chainInputSchema }),
+  /** Without `departmentId`, the hospital's chain. Null `steps` make a department use that one. */
+  saveChain: createEditSchema(z.object({ steps: chainInputSchema.nullable() }))
+    .extend({ callType: z.enum(CHAIN_TYPES), departmentId: idSchema.nullable().default(null) })
+    .refine(({ departmentId, steps }) => departmentId !== null || steps !== null),
 };
 
 export type HospitalInput<Name extends keyof typeof hospitalSchemas> = z.output<

@@ -20,7 +20,20 @@ export function subtractShiftDepartments(staff: ShiftStatus, endedIds: string[])
   return !staff.onShift || hasEndedLastDepartment ? null : remainingIds;
 }
 
-/** The staff fields for a shift in `departmentIds`. Null means off shift. */
-export function buildShiftFields(departmentIds: string[] | null) {
-  return { onShift: departmentIds !== null, shiftDepartmentIds: departmentIds };
+/**
+ * The staff fields for a shift in `departmentIds`, where null means off shift. An assignment lasts
+ * only while the shift continues in its department, and a break while it continues anywhere.
+ */
+export function buildShiftFields(staff: Staff, departmentIds: string[] | null, now: Date) {
+  const continuesIn = (id: string) => isOnShiftIn(staff, id) && departmentIds?.includes(id);
+  return {
+    onShift: departmentIds !== null,
+    shiftDepartmentIds: departmentIds,
+    bedAssignments: staff.bedAssignments.map((assignment) =>
+      continuesIn(assignment.departmentId)
+        ? assignment
+        : { ...assignment, endedAt: assignment.endedAt ?? now },
+    ),
+    breakEndsAt: staff.onShift && departmentIds !== null ? staff.breakEndsAt : null,
+  };
 }

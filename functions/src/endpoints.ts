@@ -4,6 +4,7 @@ import type { EndpointName } from '../../domain/requests/endpoints';
 import { requestEnvelopeSchema, type ResponseEnvelope } from '../../domain/requests/envelope';
 import { accountOperations } from './accounts/operations';
 import { callOperations } from './calls/operations';
+import { careTeamOperations } from './careTeams/operations';
 import { chatOperations } from './chat/operations';
 import { requireAdmin, type StaffContext } from './core/authorization';
 import type { ServerDependencies } from './core/dependencies';
@@ -30,7 +31,12 @@ function restrictToAdmins(operations: Record<string, Operation<StaffContext>>): 
 
 /** Few functions with many operations each: every deployed function has its own cold start. */
 export const ENDPOINTS: Record<EndpointName, OperationTable> = {
-  handleCallRequest: { ...callOperations, ...helpOperations, ...chatOperations },
+  handleCallRequest: {
+    ...callOperations,
+    ...careTeamOperations,
+    ...helpOperations,
+    ...chatOperations,
+  },
   handleAccountRequest: { ...accountOperations, ...sharedPostOperations, ...noticeOperations },
   handleAdminRequest: restrictToAdmins({ ...hospitalOperations, ...staffAdminOperations }),
   handleTranslationRequest: translationOperations,

@@ -7,6 +7,7 @@ import type { HelpRequest } from '../../domain/model/helpRequest';
 import {
   DATA_FORMAT_VERSION,
   DEFAULT_ALERT_SETTINGS,
+  INITIAL_DEPARTMENT_FIELDS,
   type Department,
   type Hospital,
   type Room,
@@ -41,7 +42,7 @@ export function buildDepartment(overrides: Partial<Department> = {}): Department
     hospitalId: 'hospital-1',
     name: 'Cardiology',
     stationPhone: null,
-    active: true,
+    ...INITIAL_DEPARTMENT_FIELDS,
     ...overrides,
   };
 }
@@ -83,6 +84,8 @@ export function buildStaff(overrides: Partial<Staff> = {}): Staff {
     onShift: true,
     shiftDepartmentIds: null,
     shiftSwitchedAt: null,
+    bedAssignments: [],
+    breakEndsAt: null,
     alertWhenOffShift: true,
     status: 'active',
     pushTokens: [],
@@ -144,6 +147,7 @@ export function buildCall(overrides: Partial<Call> = {}): Call {
     enteredBy: null,
     groupCallIds: [id],
     requestCount: 1,
+    ringingStaffIds: [],
     declinedStaffIds: [],
     lastFullAlertAt: null,
     lastUrgentAt: null,

@@ -74,6 +74,8 @@ export function buildStaff(fields: NewStaff): Staff {
     onShift: false,
     shiftDepartmentIds: null,
     shiftSwitchedAt: null,
+    bedAssignments: [],
+    breakEndsAt: null,
     alertWhenOffShift: true,
     pushTokens: [],
     hasPin: false,

@@ -7,7 +7,13 @@ import { createCall } from './createCall';
 import { cancelOwnCall, reportFeelingWorse, withdrawCallRequest } from './patientActions';
 import { dismissRefusedCall } from './refusedCalls';
 import { createPatientToken, getRoom } from './rooms';
-import { acceptCall, changeCallStatus, declineCalls, handOverCall } from './staffActions';
+import {
+  acceptCall,
+  changeCallStatus,
+  declineCalls,
+  handOverCall,
+  offerCall,
+} from './staffActions';
 
 export const callOperations = defineOperations<typeof callSchemas, CallResults>(callSchemas, {
   getRoom,
@@ -23,6 +29,7 @@ export const callOperations = defineOperations<typeof callSchemas, CallResults>(
   dismissRefusedCall,
   changeCallStatus,
   handOverCall,
+  offerCall,
   acknowledgeCalls,
   registerDevice,
   unregisterDevice,

@@ -1,4 +1,5 @@
-import { buildCallChain } from '../../../domain/calls/chainProgress';
+import { buildCallChain, type ChainSources } from '../../../domain/calls/callChain';
+import { getChain } from '../../../domain/chains/chainEditing';
 import type { ChainType, StepSettings } from '../../../domain/model/chain';
 import {
   readQuery,
@@ -7,10 +8,10 @@ import {
   type HospitalCollections,
 } from '../core/collections';
 
-export async function readCallChain(
+export async function readChainSources(
   { chainSteps, roles }: HospitalCollections,
   callType: ChainType,
-): Promise<StepSettings[]> {
+): Promise<ChainSources> {
   const [steps, emergencyRoles] = await Promise.all([
     // One invalid step selects the default chain, because a partial chain could omit the nurses.
     readQuery(chainSteps.where('callType', '==', callType)).catch(reportInvalidDocument),
@@ -18,6 +19,16 @@ export async function readCallChain(
       ? readValidDocuments(roles.where('receivesEmergency', '==', true))
       : [],
   ]);
-  const emergencyRoleIds = emergencyRoles.map((role) => role.id);
-  return buildCallChain(callType, steps ?? [], emergencyRoleIds);
+  return {
+    callType,
+    hospitalSteps: getChain(steps ?? [], callType),
+    emergencyRoleIds: emergencyRoles.map((role) => role.id),
+  };
+}
+
+export async function readCallChain(
+  collections: HospitalCollections,
+  callType: ChainType,
+): Promise<StepSettings[]> {
+  return buildCallChain(await readChainSources(collections, callType), undefined);
 }

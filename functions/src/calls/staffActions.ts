@@ -4,6 +4,7 @@ import {
   applyAccept,
   applyDecline,
   applyHandOver,
+  applyOffer,
   applyStatusChange,
 } from '../../../domain/calls/staffActions';
 import { hasErrorCode } from '../../../domain/errors';
@@ -78,5 +79,15 @@ export async function handOverCall(
   const context = await requireActingStaff(requestContext);
   await updateAccessibleCall(context, callId, ({ call, directory, now }) =>
     applyHandOver(call, { staff: context.staff, colleagueId }, directory, now),
+  );
+}
+
+export async function offerCall(
+  requestContext: RequestContext,
+  { callId, colleagueId }: z.output<typeof callSchemas.offerCall>,
+): Promise<void> {
+  const context = await requireActingStaff(requestContext);
+  await updateAccessibleCall(context, callId, ({ call, directory, now }) =>
+    applyOffer(call, { staff: context.staff, colleagueId }, directory, now),
   );
 }

@@ -1,5 +1,5 @@
 import { RequestError } from '../../../domain/errors';
-import type { Department } from '../../../domain/model/hospital';
+import { INITIAL_DEPARTMENT_FIELDS, type Department } from '../../../domain/model/hospital';
 import type { HospitalInput, HospitalResults } from '../../../domain/requests/hospital';
 import { getLabelKey } from '../../../domain/rooms/labels';
 import { listChanges, logAction } from '../core/activityLog';
@@ -28,7 +28,12 @@ export function addDepartment(
   fields: Pick<Department, 'name' | 'stationPhone'>,
 ): Department {
   const reference = context.collections.departments.doc();
-  const department = { ...fields, id: reference.id, hospitalId: context.hospitalId, active: true };
+  const department = {
+    ...fields,
+    id: reference.id,
+    hospitalId: context.hospitalId,
+    ...INITIAL_DEPARTMENT_FIELDS,
+  };
   transaction.create(reference, department);
   logAction(transaction, context, {
     action: 'department_created',

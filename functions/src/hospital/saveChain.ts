@@ -1,11 +1,20 @@
-import { range } from 'es-toolkit';
-import { createChainSteps, getTargetRoleId, type StepSettings } from '../../../domain/model/chain';
+import { compact, isEqual, range, uniq } from 'es-toolkit';
+import { getChain } from '../../../domain/chains/chainEditing';
+import { applyEdit } from '../../../domain/edits';
+import {
+  createChainSteps,
+  getTargetRoleId,
+  type ChainStep,
+  type ChainType,
+  type StepSettings,
+} from '../../../domain/model/chain';
 import type { Role } from '../../../domain/model/staff';
 import type { HospitalInput } from '../../../domain/requests/hospital';
 import { listChanges, logAction } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
 import { requireDocument } from '../core/collections';
 import { runConfigurationTransaction } from '../core/configurationTransaction';
+import type { OptimisticTransaction } from '../core/optimisticTransaction';
 
 function describeStep(step: StepSettings | undefined, roles: Role[]) {
   const targets = step?.targets.map(
@@ -19,50 +28,79 @@ function describeStep(step: StepSettings | undefined, roles: Role[]) {
   };
 }
 
-/** Open calls keep the chain that they started with. */
+function listStepChanges(oldSteps: StepSettings[], newSteps: StepSettings[], roles: Role[]) {
+  return range(Math.max(oldSteps.length, newSteps.length)).flatMap((index) =>
+    listChanges(
+      describeStep(oldSteps[index], roles),
+      describeStep(newSteps[index], roles),
+      index + 1,
+    ),
+  );
+}
+
+/** The commit fails if one of the targeted roles is deleted meanwhile. */
+function requireTargetRoles(
+  transaction: OptimisticTransaction,
+  { collections }: StaffContext,
+  steps: StepSettings[],
+  roles: Role[],
+): void {
+  const roleIds = uniq(compact(steps.flatMap((step) => step.targets).map(getTargetRoleId)));
+  for (const roleId of roleIds) {
+    const reference = collections.roles.doc(roleId);
+    const role = roles.find(({ id }) => id === roleId);
+    requireDocument(role, reference);
+    transaction.requireUnchanged(reference);
+  }
+}
+
+function writeHospitalChain(
+  transaction: OptimisticTransaction,
+  { collections, hospitalId }: StaffContext,
+  { callType, steps }: { callType: ChainType; steps: StepSettings[] },
+  storedSteps: ChainStep[],
+): void {
+  for (const step of createChainSteps(hospitalId, callType, steps)) {
+    transaction.set(collections.chainSteps.doc(step.id), step);
+  }
+  for (const step of storedSteps.filter(({ order }) => order >= steps.length)) {
+    transaction.delete(collections.chainSteps.doc(step.id));
+  }
+}
+
+/** Open calls keep the chain that they started with. The caller checks who may save. */
 export async function saveChain(
   context: StaffContext,
-  { callType, steps }: HospitalInput<'saveChain'>,
+  { departmentId, callType, ...edit }: HospitalInput<'saveChain'>,
 ): Promise<void> {
-  const { chainSteps, roles: roleCollection } = context.collections;
-  const targetRoleIds = new Set(steps.flatMap((step) => step.targets).map(getTargetRoleId));
+  const { collections } = context;
 
   await runConfigurationTransaction(context, async (transaction) => {
-    const [oldSteps, roles] = await Promise.all([
-      transaction.query(chainSteps.where('callType', '==', callType)),
-      transaction.query(roleCollection),
+    const [storedSteps, roles, department] = await Promise.all([
+      transaction.query(collections.chainSteps.where('callType', '==', callType)),
+      transaction.query(collections.roles),
+      departmentId === null
+        ? null
+        : transaction.getRequired(collections.departments.doc(departmentId)),
     ]);
-    for (const roleId of targetRoleIds) {
-      if (roleId === null) continue;
-      const reference = roleCollection.doc(roleId);
-      requireDocument(
-        roles.find((role) => role.id === roleId),
-        reference,
-      );
-      transaction.requireUnchanged(reference);
-    }
+    const hospitalSteps = getChain(storedSteps, callType);
+    const oldSteps = department ? department.chains[callType] : hospitalSteps;
+    const { steps } = applyEdit({ steps: oldSteps }, edit);
+    if (isEqual(steps, oldSteps)) return;
+    requireTargetRoles(transaction, context, steps ?? [], roles);
 
-    const changes = range(Math.max(oldSteps.length, steps.length)).flatMap((order) => {
-      const oldStep = oldSteps.find((step) => step.order === order);
-      return listChanges(
-        describeStep(oldStep, roles),
-        describeStep(steps[order], roles),
-        order + 1,
-      );
-    });
-    if (changes.length === 0) return;
-
-    for (const step of createChainSteps(context.hospitalId, callType, steps)) {
-      transaction.set(chainSteps.doc(step.id), step);
-    }
-    for (const step of oldSteps.filter(({ order }) => order >= steps.length)) {
-      transaction.delete(chainSteps.doc(step.id));
+    if (department) {
+      const chains = { ...department.chains, [callType]: steps };
+      transaction.update(collections.departments.doc(department.id), { chains });
+    } else if (steps) {
+      writeHospitalChain(transaction, context, { callType, steps }, storedSteps);
     }
     logAction(transaction, context, {
       action: 'chain_updated',
       targetId: callType,
-      targetLabel: callType,
-      changes,
+      targetLabel: department?.name ?? callType,
+      departmentId,
+      changes: listStepChanges(oldSteps ?? hospitalSteps, steps ?? hospitalSteps, roles),
     });
   });
 }

@@ -38,7 +38,7 @@ export async function writeShiftChange(
   { departmentIds, actor, staffChanges }: ShiftChange,
 ): Promise<PendingSend[]> {
   const collections = getHospitalCollections(dependencies.database, staff.hospitalId);
-  const fields = buildShiftFields(departmentIds);
+  const fields = buildShiftFields(staff, departmentIds, dependencies.getCurrentTime());
   transaction.update(collections.staff.doc(staff.id), { ...staffChanges, ...fields });
 
   const logChange = (action: 'shift_started' | 'shift_ended', changedIds: string[]) => {

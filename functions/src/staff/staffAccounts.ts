@@ -71,7 +71,11 @@ export async function updateStaff(
         { displayName: fields.displayName, ...describeAssignment(assignment) },
       );
       const removedDepartmentIds = difference(staff.departmentIds, fields.departmentIds);
-      const shiftFields = buildShiftFields(subtractShiftDepartments(staff, removedDepartmentIds));
+      const shiftFields = buildShiftFields(
+        staff,
+        subtractShiftDepartments(staff, removedDepartmentIds),
+        context.getCurrentTime(),
+      );
       transaction.update(reference, { ...fields, ...shiftFields, isAdmin });
       for (const { id } of await readPersonalDevices(collections, [staff])) {
         transaction.update(collections.devices.doc(id), {

@@ -74,7 +74,7 @@ export async function deactivateStaff(
       const changes = { status: 'disabled', onShift: false } as const;
       // Otherwise a reactivation would restore the sign-in of a lost phone.
       await writeSignInRevocation(transaction, collections, staff, {
-        changes: { ...changes, ...buildShiftFields(null) },
+        changes: { ...changes, ...buildShiftFields(staff, null, context.getCurrentTime()) },
       });
       logAccountAction(
         transaction,

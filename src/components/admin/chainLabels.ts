@@ -6,6 +6,7 @@ import { getRoleName } from '../../i18n/labels';
 import type { SelectOption } from '../common/ChipGroup';
 
 const BUILT_IN_TARGET_KEYS = {
+  assigned_nurse: 'chains.assignedNurse',
   department_nurses: 'chains.departmentNurses',
   head_nurse: 'role.head_nurse',
   on_call_doctor: 'role.on_call_doctor',

@@ -3,6 +3,7 @@ import { changeLanguage } from '../../i18n/language';
 import { startRinging } from '../alerts/ringing';
 import { startAlerts, startSharedPostAlerts } from '../alerts/startAlerts';
 import { startOpenCalls } from '../calls/openCalls';
+import { clearBedLists } from '../careTeams/bedLists';
 import { clearStaffChat, staffChatCache, staffOutbox } from '../chat/staffOutbox';
 import { startMemberConnection } from '../connection/memberConnection';
 import type { Unsubscribe } from '../firebase/types';
@@ -36,6 +37,7 @@ function startServicesFor(session: MemberSession): Unsubscribe[] {
     startBoard(getMember(session).id),
     startHealth(),
     startOpenCalls(),
+    clearBedLists,
   ];
   return [...stopFunctions, session.status === 'staff' ? startAlerts() : startSharedPostAlerts()];
 }

@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import { emptyInputSchema, idSchema } from '../fields';
+import { REASON_KEYS } from '../model/call';
+import { CHAIN_PRESETS } from '../model/chain';
+
+export const BREAK_MINUTES = [15, 30] as const;
+export type BreakMinutes = (typeof BREAK_MINUTES)[number];
+
+const MAX_ROOMS_PER_PERSON = 1000;
+const MAX_PEOPLE_PER_SAVE = 100;
+
+const assignmentSchema = z.strictObject({
+  staffId: idSchema,
+  roomIds: z.array(idSchema).max(MAX_ROOMS_PER_PERSON),
+});
+
+function hasNoDuplicates(ids: string[]): boolean {
+  return new Set(ids).size === ids.length;
+}
+
+const assignmentListSchema = z
+  .array(assignmentSchema)
+  .min(1)
+  .max(MAX_PEOPLE_PER_SAVE)
+  .refine((assignments) => hasNoDuplicates(assignments.map(({ staffId }) => staffId)))
+  .refine((assignments) => hasNoDuplicates(assignments.flatMap(({ roomIds }) => roomIds)));
+
+export const careTeamSchemas = {
+  // The person themselves or a manager of the department, on their own device or with a PIN.
+  /** Sets this person's beds in the department, and takes them from whoever had them. */
+  assignRooms: assignmentSchema.extend({ departmentId: idSchema }),
+  /** `assignRooms` for several people in one commit. */
+  saveAssignments: z.strictObject({ departmentId: idSchema, assignments: assignmentListSchema }),
+
+  // A manager of the department, on their own device or with a PIN.
+  /** Replaces the department's regular chain. */
+  applyChainPreset: z.strictObject({ departmentId: idSchema, preset: z.enum(CHAIN_PRESETS) }),
+  /** A null `roleId` leaves the reason to the chain's first step. */
+  setReasonRole: z.strictObject({
+    departmentId: idSchema,
+    reasonKey: z.enum(REASON_KEYS),
+    roleId: idSchema.nullable(),
+  }),
+
+  // Staff, on their own device or with a PIN.
+  startBreak: z.strictObject({ minutes: z.literal(BREAK_MINUTES) }),
+  endBreak: emptyInputSchema,
+};
+
+export type CareTeamInput<Name extends keyof typeof careTeamSchemas> = z.output<
+  (typeof careTeamSchemas)[Name]
+>;
+
+export interface AssignmentResult {
+  /** True once: for a manager's first assignment in a department whose chain ignores assignments. */
+  shouldOfferPreset: boolean;
+}
+
+export interface CareTeamResults {
+  assignRooms: AssignmentResult;
+  saveAssignments: AssignmentResult;
+}
+
+export type CareTeamErrorCode =
+  /** With `name`. */
+  'staff_not_on_shift' | 'rooms_changed';
