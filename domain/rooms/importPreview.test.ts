@@ -28,8 +28,18 @@ test('recognizes an existing room in another letter case', () => {
   expect(rows).toMatchObject([{ status: 'existing' }]);
 });
 
-test('adds a room that is listed twice once', () => {
-  expect(createPreview({}, {}).rows).toMatchObject([{ status: 'new' }, { status: 'repeated' }]);
+test('adds a room that is listed twice once, and reports the repetition', () => {
+  expect(createPreview({}, {})).toMatchObject({
+    rows: [{ status: 'new' }],
+    errorRows: [{ status: 'repeated' }],
+  });
+});
+
+test('adds neither of two different rows that would get one name', () => {
+  expect(createPreview({ otherCells: ['East'] }, { otherCells: ['West'] })).toMatchObject({
+    rows: [],
+    errorRows: [{ status: 'sameName' }, { status: 'sameName' }],
+  });
 });
 
 test('gives a row without a department column the default department', () => {

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { groupBy, isEqual, partition, pick, uniqBy } from 'es-toolkit';
 import { MAX_NAME_LENGTH, MAX_ROOM_LABEL_LENGTH } from '../limits';
 import type { Department, Room } from '../model/hospital';
 import { getLabelKey, hasInvalidCharacters } from './labels';
@@ -10,7 +10,10 @@ export type RowError =
   | 'missingRoom'
   | 'departmentTooLong'
   | 'roomTooLong'
-  | 'unreadable';
+  | 'unreadable'
+  | 'dateValue'
+  | 'repeated'
+  | 'sameName';
 
 export interface ImportRow {
   departmentName: string;
@@ -19,7 +22,7 @@ export interface ImportRow {
 
 export interface PreviewRow extends ImportRow {
   rowNumber: number;
-  status: 'new' | 'existing' | 'repeated' | RowError;
+  status: 'new' | 'existing' | RowError;
 }
 
 export interface ImportPreview {
@@ -63,9 +66,14 @@ export function listNewDepartmentNames(
   return uniqBy(names, getLabelKey).filter((name) => !existingKeys.has(getLabelKey(name)));
 }
 
-function findRowError({ departmentName, label }: ImportRow): RowError | null {
+function findRowError(
+  row: ImportRow & Pick<RoomRow, 'hasExtraCells' | 'hasDateValue'>,
+): RowError | null {
+  const { departmentName, label } = row;
+  if (row.hasExtraCells) return 'extraCells';
   if (departmentName === '') return 'missingDepartment';
   if (label === '') return 'missingRoom';
+  if (row.hasDateValue) return 'dateValue';
   if (hasInvalidCharacters(departmentName + label)) return 'unreadable';
   if (departmentName.length > MAX_NAME_LENGTH) return 'departmentTooLong';
   if (label.length > MAX_ROOM_LABEL_LENGTH) return 'roomTooLong';
@@ -79,24 +87,35 @@ export function createImportPreview(
   existing: ExistingRooms,
 ): ImportPreview {
   const existingKeys = getExistingKeys(existing);
-  const seenKeys = new Set<string>();
-  const rows: PreviewRow[] = [];
-  const errorRows: PreviewRow[] = [];
+  const keyedRows = sourceRows.map((sourceRow) => {
+    const row = { ...sourceRow, departmentName: sourceRow.departmentName ?? defaultDepartmentName };
+    return { ...row, key: getRowKey(row), error: findRowError(row) };
+  });
+  const rowsByKey = groupBy(
+    keyedRows.filter((row) => row.error === null),
+    (row) => row.key,
+  );
+  // Rows of one name that differ in another column are different beds.
+  const collidingKeys = new Set(
+    Object.entries(rowsByKey)
+      .filter(([, group]) => group.some((row) => !isEqual(row.otherCells, group[0]?.otherCells)))
+      .map(([key]) => key),
+  );
 
-  for (const { rowNumber, departmentName, label, hasExtraCells } of sourceRows) {
-    const row = { rowNumber, departmentName: departmentName ?? defaultDepartmentName, label };
-    const error = hasExtraCells ? 'extraCells' : findRowError(row);
-    const key = getRowKey(row);
-    if (error !== null) {
-      errorRows.push({ ...row, status: error });
-    } else if (existingKeys.has(key)) {
-      rows.push({ ...row, status: 'existing' });
-    } else {
-      rows.push({ ...row, status: seenKeys.has(key) ? 'repeated' : 'new' });
-      seenKeys.add(key);
-    }
+  function getStatus(row: (typeof keyedRows)[number]): PreviewRow['status'] {
+    if (row.error !== null) return row.error;
+    if (collidingKeys.has(row.key)) return 'sameName';
+    if (rowsByKey[row.key]?.[0] !== row) return 'repeated';
+    return existingKeys.has(row.key) ? 'existing' : 'new';
   }
 
+  const [rows, errorRows] = partition(
+    keyedRows.map((row): PreviewRow => ({
+      ...pick(row, ['rowNumber', 'departmentName', 'label']),
+      status: getStatus(row),
+    })),
+    ({ status }) => status === 'new' || status === 'existing',
+  );
   const newRows = rows.filter((row) => row.status === 'new');
   const newDepartmentNames = listNewDepartmentNames(newRows, existing.departments);
   return { rows, newRows, errorRows, newDepartmentNames };

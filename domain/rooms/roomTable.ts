@@ -1,20 +1,15 @@
-import Papa from 'papaparse';
-import { normalizeLabel, getLabelKey, MAX_IMPORT_ROW_COUNT } from './labels';
-
-const COLUMNS = ['department', 'room', 'bed'] as const;
-type Column = (typeof COLUMNS)[number];
-
-/** The column headings in the administrator's language. The English ones are always understood. */
-export type ColumnHeadings = Record<Column, string>;
-
-const ENGLISH_HEADINGS: Record<Column, string[]> = {
-  department: ['department', 'department name', 'dept', 'ward', 'unit'],
-  room: ['room', 'room name', 'room number', 'room no', 'label'],
-  bed: ['bed', 'bed number', 'bed no'],
-};
-
-/** The number of lines searched for the header, which can follow titles and empty rows. */
-const MAX_HEADER_LINE_COUNT = 50;
+import { isEqual, orderBy } from 'es-toolkit';
+import {
+  DEPARTMENT_HEADINGS,
+  getCell,
+  hasExtraCells,
+  listUnusedColumns,
+  type ColumnMapping,
+  type Table,
+  type TableField,
+} from '../tables/columns';
+import type { TableRow } from '../tables/sheet';
+import { getLabelKey, normalizeLabel } from './labels';
 
 export interface RoomRow {
   /** One-based, as a spreadsheet shows it. */
@@ -23,106 +18,129 @@ export interface RoomRow {
   departmentName: string | null;
   label: string;
   hasExtraCells: boolean;
+  /** A spreadsheet turns a room such as 4-11 into a date. */
+  hasDateValue?: boolean;
+  /** The cells of the unused columns. */
+  otherCells?: string[];
 }
 
 export type RoomSourceError =
-  | { code: 'notUtf8' | 'noHeader' | 'noRows' | 'tooManyRows' | 'fileTooLarge' }
-  | { code: 'unclosedQuote' | 'invalidRange'; value: string };
+  { code: 'noRows' | 'tooManyRows' } | { code: 'invalidRange'; value: string };
 
-/** The rooms that a file, pasted rows or a range describe. */
+/** The rooms that a range describes. */
 export type RoomSource =
   { rows: RoomRow[]; ignoredHeadings: string[]; error: null } | { error: RoomSourceError };
 
-interface TableLayout {
-  delimiter: string;
-  /** The known column at each cell index, or null for one that is ignored. */
-  columns: (Column | null)[];
-  /** Empty if the table has no header. */
-  headings: string[];
+const ROOM_HEADINGS = [
+  ...['room', 'label', 'rm', 'bay', 'zimmer', 'raum', 'habitación', 'chambre', 'stanza', 'camera'],
+  ...['quarto', 'oda', 'палата', 'الغرفة', 'कमरा', '病房'],
+];
+const BED_HEADINGS = [
+  ...['bed', 'bett', 'cama', 'lit', 'letto', 'leito', 'yatak'],
+  ...['койка', 'ліжко', 'السرير', 'बेड', '床位', '床号'],
+];
+const DATE_VALUE = /^\d{4}-\d{2}-\d{2}/;
+
+export type RoomColumn = 'department' | 'room' | 'bed' | 'prefix';
+
+export function createRoomFields(labels: Record<RoomColumn, string>): TableField<RoomColumn>[] {
+  return [
+    { name: 'department', label: labels.department, headings: DEPARTMENT_HEADINGS },
+    { name: 'room', label: labels.room, headings: ROOM_HEADINGS },
+    { name: 'bed', label: labels.bed, headings: BED_HEADINGS },
+    { name: 'prefix', label: labels.prefix, headings: [] },
+  ];
 }
 
-function findColumn(heading: string, localHeadings: ColumnHeadings): Column | null {
-  const key = getLabelKey(heading.replace(/[_.:#]/g, ' '));
-  const matchesKey = (column: Column) =>
-    ENGLISH_HEADINGS[column].includes(key) || getLabelKey(localHeadings[column]) === key;
-  return COLUMNS.find(matchesKey) ?? null;
+/** Pasted cells without a header are "room", "department, room" or "department, room, bed". */
+export function getHeaderlessRoomMapping(columnCount: number): ColumnMapping<RoomColumn> {
+  if (columnCount === 1) return { room: 0 };
+  return columnCount === 2 ? { department: 0, room: 1 } : { department: 0, room: 1, bed: 2 };
 }
 
-/** The header is the first line that names a room or bed column. It also fixes the delimiter. */
-function findHeaderLayout(text: string, localHeadings: ColumnHeadings): TableLayout | null {
-  for (const line of text.split('\n', MAX_HEADER_LINE_COUNT)) {
-    const { data, meta } = Papa.parse<string[]>(line);
-    const headings = (data[0] ?? []).map(normalizeLabel);
-    const columns = headings
-      .map((heading) => findColumn(heading, localHeadings))
-      .map((column, index, all) => (all.indexOf(column) === index ? column : null));
-    if (columns.includes('room') || columns.includes('bed')) {
-      // In a single column, a comma belongs to the label.
-      return { delimiter: headings.length === 1 ? '\t' : meta.delimiter, columns, headings };
-    }
-  }
-  return null;
-}
+type RoomCells = Record<RoomColumn, string>;
 
-function readRow(cells: string[], rowNumber: number, { columns, headings }: TableLayout): RoomRow {
-  const getCell = (column: Column) => cells[columns.indexOf(column)] ?? '';
-  const lastColumnIndex = columns.findLastIndex((column, index) => column ?? headings[index]);
-  const isRoomMissing = columns.includes('room') && getCell('room') === '';
+function readCells(row: TableRow, mapping: ColumnMapping<RoomColumn>): RoomCells {
   return {
-    rowNumber,
-    departmentName: columns.includes('department') ? getCell('department') : null,
-    label: isRoomMissing ? '' : normalizeLabel(`${getCell('room')} ${getCell('bed')}`),
-    // An unquoted comma adds a cell after the last column and would otherwise truncate the label.
-    hasExtraCells: cells.slice(lastColumnIndex + 1).some((cell) => cell !== ''),
+    department: getCell(row, mapping.department),
+    prefix: getCell(row, mapping.prefix),
+    room: getCell(row, mapping.room),
+    bed: getCell(row, mapping.bed),
   };
 }
 
-function readTable(text: string, layout: TableLayout): RoomSource {
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter: layout.delimiter });
-  const [quoteError] = errors;
-  if (quoteError !== undefined) {
-    return { error: { code: 'unclosedQuote', value: String((quoteError.row ?? 0) + 1) } };
-  }
+/** A value continues only within the same department, and a room only from one bed to the next. */
+function fillFromAbove(cells: RoomCells, above: RoomCells | undefined): RoomCells {
+  if (!above || (cells.department !== '' && cells.department !== above.department)) return cells;
+  const prefix = cells.prefix || above.prefix;
+  const isNextBed = prefix === above.prefix && cells.bed !== '' && above.bed !== '';
+  const room = cells.room || (isNextBed ? above.room : '');
+  return { department: above.department, prefix, room, bed: cells.bed };
+}
 
-  const records = data.map((cells, index) => ({
-    cells: cells.map(normalizeLabel),
-    rowNumber: index + 1,
+function listFilledCells({ rows }: Table, mapping: ColumnMapping<RoomColumn>): RoomCells[] {
+  const filledCells: RoomCells[] = [];
+  for (const row of rows) {
+    filledCells.push(fillFromAbove(readCells(row, mapping), filledCells.at(-1)));
+  }
+  return filledCells;
+}
+
+/** Whether empty cells could stand for the value above them, as they do below a merged cell. */
+export function canFillDown(table: Table, mapping: ColumnMapping<RoomColumn>): boolean {
+  const filledCells = listFilledCells(table, mapping);
+  return table.rows.some((row, index) => !isEqual(readCells(row, mapping), filledCells[index]));
+}
+
+/**
+ * `shouldFillDown` is null until the user has answered. A row that depends on the answer then has
+ * no label or no department, so that it cannot be imported under a wrong name.
+ */
+export function readRoomRows(
+  table: Table,
+  mapping: ColumnMapping<RoomColumn>,
+  shouldFillDown: boolean | null,
+): RoomRow[] {
+  const filledCells = listFilledCells(table, mapping);
+  const unusedColumns = listUnusedColumns(table, mapping);
+
+  return table.rows.flatMap((row, index) => {
+    const ownCells = readCells(row, mapping);
+    const filled = filledCells[index] ?? ownCells;
+    const { department, prefix, room, bed } = shouldFillDown ? filled : ownCells;
+    const isSectionHeading = row.cells.filter(Boolean).length === 1 && ownCells.department !== '';
+    if (shouldFillDown && isSectionHeading) return [];
+
+    const isUndecided =
+      shouldFillDown === null && (room !== filled.room || prefix !== filled.prefix);
+    const hasLabel = !isUndecided && room + bed !== '';
+    return {
+      rowNumber: row.rowNumber,
+      departmentName: mapping.department === undefined ? null : department,
+      label: hasLabel ? normalizeLabel(`${prefix} ${room} ${bed}`) : '',
+      hasExtraCells: hasExtraCells(row, table, mapping),
+      hasDateValue: DATE_VALUE.test(room) || DATE_VALUE.test(bed),
+      otherCells: unusedColumns.map((columnIndex) => getCell(row, columnIndex)),
+    };
+  });
+}
+
+/** The unused column that separates the most rows of one name, preferring a wing to a serial number. */
+export function findDistinguishingColumn(
+  table: Table,
+  mapping: ColumnMapping<RoomColumn>,
+  rows: RoomRow[],
+): number | undefined {
+  const countNames = (getExtraCell: (row: RoomRow) => string | undefined) =>
+    new Set(
+      rows.map((row) => getLabelKey(`${row.departmentName}|${row.label}|${getExtraCell(row)}`)),
+    ).size;
+  const nameCount = countNames(() => '');
+  const candidates = listUnusedColumns(table, mapping).map((columnIndex, index) => ({
+    columnIndex,
+    nameCount: countNames((row) => row.otherCells?.[index]),
+    valueCount: new Set(rows.map((row) => row.otherCells?.[index])).size,
   }));
-  const headerText = layout.headings.join('');
-  const isHeader = (cells: string[]) => headerText !== '' && cells.join('') === headerText;
-  const rows = records
-    .slice(records.findIndex(({ cells }) => isHeader(cells)) + 1)
-    .filter(({ cells }) => cells.some((cell) => cell !== '') && !isHeader(cells))
-    .map(({ cells, rowNumber }) => readRow(cells, rowNumber, layout));
-
-  if (rows.length === 0) return { error: { code: 'noRows' } };
-  if (rows.length > MAX_IMPORT_ROW_COUNT) return { error: { code: 'tooManyRows' } };
-  const ignoredHeadings = layout.headings.filter(
-    (heading, index) => heading !== '' && layout.columns[index] === null,
-  );
-  return { rows, ignoredHeadings, error: null };
-}
-
-function normalizeLineEndings(text: string): string {
-  return text.replace(/\r\n?/g, '\n');
-}
-
-/** A file needs a header, because the order of its columns is otherwise a guess. */
-export function parseRoomFile(bytes: Uint8Array, localHeadings: ColumnHeadings): RoomSource {
-  let text: string;
-  try {
-    text = normalizeLineEndings(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
-  } catch {
-    return { error: { code: 'notUtf8' } };
-  }
-  const layout = findHeaderLayout(text, localHeadings);
-  return layout === null ? { error: { code: 'noHeader' } } : readTable(text, layout);
-}
-
-/** Spreadsheets copy cells with tabs. Without a header, rows are "room" or "department, room". */
-export function parsePastedRooms(pastedText: string, localHeadings: ColumnHeadings): RoomSource {
-  const text = normalizeLineEndings(pastedText);
-  const columns: Column[] = /\t[^\S\n]*\S/.test(text) ? ['department', 'room'] : ['room'];
-  const layout = findHeaderLayout(text, localHeadings);
-  return readTable(text, layout ?? { delimiter: '\t', columns, headings: [] });
+  const [best] = orderBy(candidates, ['nameCount', 'valueCount'], ['desc', 'asc']);
+  return best && best.nameCount > nameCount ? best.columnIndex : undefined;
 }

@@ -89,7 +89,7 @@ test('rooms imported from a file print on one page each', async ({ hospital, ope
 
   await pressButton(page, t('roomImport.title'));
   const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, t('roomImport.chooseFile'));
+  await pressButton(page, t('tableImport.chooseFile'));
   await (
     await fileChooser
   ).setFiles({ name: 'rooms.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) });

@@ -114,18 +114,18 @@ test('room import', async ({ hospital, openMember, t }) => {
   await fillField(page, t('roomImport.rangeBeds'), 'A, B');
   await captureScreen(page, 'admin-import-range');
 
-  await page.getByRole('radio', { name: t('roomImport.sources.paste') }).click();
+  await page.getByRole('radio', { name: t('tableImport.sources.paste') }).click();
   await page
-    .getByRole('textbox', { name: t('roomImport.pastedRows') })
+    .getByRole('textbox', { name: t('tableImport.pastedRows') })
     .fill('Cardiology\t204 B\nPédiatrie\tChambre 12\nPédiatrie\t\n\t14');
   await captureScreen(page, 'admin-import-row-errors');
 
-  await page.getByRole('radio', { name: t('roomImport.sources.file') }).click();
+  await page.getByRole('radio', { name: t('tableImport.sources.file') }).click();
   const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, t('roomImport.chooseFile'));
+  await pressButton(page, t('tableImport.chooseFile'));
   const buffer = Buffer.from('Department,Room\nPédiatrie,1', 'latin1');
   await (await fileChooser).setFiles({ name: 'rooms.csv', mimeType: 'text/csv', buffer });
-  await captureWithText(page, t('roomImport.sourceErrors.notUtf8'), 'admin-import-refused');
+  await captureWithText(page, t('tableImport.errors.notUtf8'), 'admin-import-refused');
 });
 
 test('hospital settings, shifts and chains', async ({ hospital, server, openMember, t }) => {

@@ -1,58 +1,44 @@
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createImportPreview } from '../../../domain/rooms/importPreview';
 import { AdminLayout } from '../../components/admin/AdminLayout';
-import { Columns } from '../../components/admin/Columns';
-import { ImportPreviewList } from '../../components/admin/ImportPreviewList';
-import { PendingState } from '../../components/admin/PendingState';
-import { RoomSourceFields } from '../../components/admin/RoomSourceFields';
-import { Banner } from '../../components/common/Banner';
 import { Card } from '../../components/common/Card';
 import { ChipGroup } from '../../components/common/ChipGroup';
-import { EmptyState } from '../../components/common/EmptyState';
-import { importRooms } from '../../services/admin/rooms';
-import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 import { SelectField } from '../../components/common/SelectField';
-import { showToast } from '../../services/feedback/toast';
-import { useRooms } from '../../hooks/admin/useAdminData';
-import { SOURCE_KINDS, useRoomSource } from '../../hooks/admin/useRoomSource';
-import { useAssignmentOptions } from '../../hooks/useAssignmentOptions';
-import { useStaffSession } from '../../hooks/useSession';
+import { ColumnMappingCard } from '../../components/imports/ColumnMappingCard';
+import { DepartmentForAllField } from '../../components/imports/DepartmentForAllField';
+import { ImportColumns } from '../../components/imports/ImportColumns';
+import { RoomImportPreview } from '../../components/imports/RoomImportPreview';
+import { RoomRangeFields } from '../../components/imports/RoomRangeFields';
+import { TableSourceFields } from '../../components/imports/TableSourceFields';
+import { useRoomImport, type RoomSourceKind } from '../../hooks/imports/useRoomImport';
+import { TABLE_SOURCE_KINDS } from '../../hooks/imports/useTableImport';
 import { useAppNavigation, useRouteParams } from '../../hooks/navigation/useAppNavigation';
 import { useLeaveConfirmation } from '../../hooks/navigation/useLeaveConfirmation';
+import { useStaffSession } from '../../hooks/useSession';
+import { importRooms } from '../../services/admin/rooms';
+import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
+import { showToast } from '../../services/feedback/toast';
 
 export function RoomImportScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const params = useRouteParams<'AdminRoomImport'>();
   const { departments } = useStaffSession();
-  const { departmentOptions } = useAssignmentOptions();
-  const rooms = useRooms();
-  const [departmentId, setDepartmentId] = useState(params?.departmentId);
-  const [isImported, setIsImported] = useState(false);
-  const department = departments.find(({ id }) => id === departmentId) ?? departments[0];
-
-  // A range names no department, so it needs one to exist.
-  const sourceKinds = SOURCE_KINDS.filter((kind) => department || kind !== 'range');
-  const sourceState = useRoomSource(department && params?.source !== 'file' ? 'range' : 'file');
-  const { input, headings, source } = sourceState;
-  const table = source?.error === null ? source : null;
-  const preview = useMemo(
-    () =>
-      table &&
-      rooms.data &&
-      createImportPreview(table.rows, department?.name ?? '', { departments, rooms: rooms.data }),
-    [table, department, departments, rooms.data],
+  const initialDepartment =
+    departments.find(({ id }) => id === params?.departmentId) ?? departments[0];
+  const [kind, setKind] = useState<RoomSourceKind>(
+    initialDepartment && params?.source !== 'file' ? 'range' : 'file',
   );
+  const [isImported, setIsImported] = useState(false);
+  const roomImport = useRoomImport(kind, initialDepartment?.name ?? '');
+  const { tableImport, preview, needsDepartment, departmentName, shouldFillDown } = roomImport;
   const newRows = preview?.newRows ?? [];
-  const needsDepartment = input.kind === 'range' || table?.rows[0]?.departmentName === null;
 
   // Leaving waits for a render, in which the confirmation is switched off.
   useLeaveConfirmation(newRows.length > 0 && !isImported);
   const showRooms = useEffectEvent(() => {
-    if (department && needsDepartment)
-      navigation.popTo('AdminRooms', { departmentId: department.id });
+    const department = needsDepartment && departments.find(({ name }) => name === departmentName);
+    if (department) navigation.popTo('AdminRooms', { departmentId: department.id });
     else navigation.popTo('AdminDepartments');
   });
   useEffect(() => {
@@ -60,39 +46,11 @@ export function RoomImportScreen() {
   }, [isImported]);
 
   async function submitImport() {
-    const rows = newRows.map(({ departmentName, label }) => ({ departmentName, label }));
+    const rows = newRows.map((row) => ({ departmentName: row.departmentName, label: row.label }));
     const { createdRoomCount } = await importRooms({ rows });
     showToast(t('roomImport.added', { count: createdRoomCount }));
     // Rows with errors stay on screen until the administrator has dealt with them.
     if (preview?.errorRows.length === 0) setIsImported(true);
-  }
-
-  function renderPreview() {
-    if (rooms.status !== 'ready') return <PendingState sources={[rooms]} />;
-    if (source?.error) {
-      const message = t(`roomImport.sourceErrors.${source.error.code}`, {
-        ...headings,
-        value: 'value' in source.error ? source.error.value : '',
-      });
-      return <Banner tone="emergency" message={message} />;
-    }
-    if (table && preview) {
-      return (
-        <ImportPreviewList
-          preview={preview}
-          ignoredHeadings={table.ignoredHeadings}
-          showRowNumbers={input.kind !== 'range'}
-        />
-      );
-    }
-    return (
-      <EmptyState
-        icon={ListChecks}
-        tone="neutral"
-        title={t('roomImport.preview')}
-        message={t('roomImport.previewEmpty')}
-      />
-    );
   }
 
   return (
@@ -107,29 +65,58 @@ export function RoomImportScreen() {
         onPress: () => runWithErrorToast(submitImport),
       }}
     >
-      <ChipGroup
+      <ChipGroup<RoomSourceKind>
         accessibilityLabel={t('roomImport.source')}
-        options={sourceKinds.map((kind) => ({
-          value: kind,
-          label: t(`roomImport.sources.${kind}`),
-        }))}
-        value={input.kind}
-        onChange={(kind) => sourceState.updateInput({ kind })}
+        options={[
+          { value: 'range', label: t('roomImport.sources.range') },
+          ...TABLE_SOURCE_KINDS.map((value) => ({
+            value,
+            label: t(`tableImport.sources.${value}`),
+          })),
+        ]}
+        value={kind}
+        onChange={setKind}
       />
-      <Columns>
-        <Card>
-          <RoomSourceFields {...sourceState} />
-          {department && needsDepartment && (
-            <SelectField
-              label={t('common.department')}
-              options={departmentOptions}
-              value={department.id}
-              onChange={setDepartmentId}
-            />
-          )}
-        </Card>
-        {renderPreview()}
-      </Columns>
+      <ImportColumns
+        source={
+          <Card>
+            {kind === 'range' ? (
+              <RoomRangeFields range={roomImport.range} onChange={roomImport.setRange} />
+            ) : (
+              <TableSourceFields
+                tableImport={tableImport}
+                fileHint={t('roomImport.fileHint', roomImport.labels)}
+                pasteHint={t('roomImport.pasteHint')}
+              />
+            )}
+            {needsDepartment && (
+              <DepartmentForAllField
+                label={t(kind === 'range' ? 'common.department' : 'tableImport.departmentForAll')}
+                departmentName={departmentName}
+                onChange={roomImport.setDepartmentName}
+              />
+            )}
+          </Card>
+        }
+        mapping={
+          kind !== 'range' && (
+            <ColumnMappingCard tableImport={tableImport}>
+              {roomImport.tableReading?.canFillDown && (
+                <SelectField
+                  label={t('roomImport.emptyCells')}
+                  options={[
+                    { value: 'true', label: t('roomImport.fillDown') },
+                    { value: 'false', label: t('roomImport.leaveEmpty') },
+                  ]}
+                  value={shouldFillDown === null ? null : `${shouldFillDown}`}
+                  onChange={(value) => roomImport.answerFillDown(value === 'true')}
+                />
+              )}
+            </ColumnMappingCard>
+          )
+        }
+        preview={<RoomImportPreview roomImport={roomImport} />}
+      />
     </AdminLayout>
   );
 }
