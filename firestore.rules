@@ -112,8 +112,15 @@ service cloud.firestore {
           || (isStaff() && request.auth.uid in target.alertedStaffIds);
       }
 
+      // A bedside device's session id changes with each call. A revoked device has none.
+      function getPatientSessionId() {
+        return 'bedsideHospitalId' in request.auth.token
+          ? getCallerDocument(hospitalId, 'bedsideGrants').patientSessionId
+          : request.auth.uid;
+      }
+
       function isPatientOf(call) {
-        return isSignedIn() && !hasHospitalClaim() && call.patientSessionId == request.auth.uid;
+        return isSignedIn() && !hasHospitalClaim() && call.patientSessionId == getPatientSessionId();
       }
 
       allow get: if isMember();
@@ -206,6 +213,20 @@ service cloud.firestore {
         match /alerts/{alertId} {
           allow read: if isStaff() && deviceId in getCallerDocument(hospitalId, 'staff').pushTokens;
         }
+      }
+
+      match /bedsideDevices/{deviceId} {
+        function isBattery(battery) {
+          return battery == null || (battery.keys().hasOnly(['percent', 'isCharging'])
+            && battery.percent is int && battery.percent >= 0 && battery.percent <= 100
+            && battery.isCharging is bool);
+        }
+
+        allow read: if isAdmin() || (isMember() && resource.data.departmentId in getDepartmentIds());
+        allow update: if isSignedIn() && request.auth.uid == deviceId
+          && request.auth.token.get('bedsideHospitalId', null) == hospitalId
+          && changesOnly(['lastSeen', 'battery']) && isServerTime('lastSeen')
+          && isBattery(request.resource.data.battery);
       }
 
       match /helpRequests/{helpRequestId} {

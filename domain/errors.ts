@@ -1,4 +1,5 @@
 import type { AccountErrorCode } from './requests/accounts';
+import type { BedsideErrorCode } from './requests/bedside';
 import type { CallErrorCode } from './requests/calls';
 import type { CareTeamErrorCode } from './requests/careTeams';
 import type { ChatErrorCode } from './requests/chat';
@@ -24,6 +25,7 @@ type CommonErrorCode =
 export type ErrorCode =
   | CommonErrorCode
   | AccountErrorCode
+  | BedsideErrorCode
   | CallErrorCode
   | CareTeamErrorCode
   | ChatErrorCode

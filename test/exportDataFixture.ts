@@ -10,6 +10,7 @@ import { DATA_FORMAT_VERSION } from '../domain/model/hospital';
 import { getStaffId } from '../functions/src/accounts/initialDocuments';
 import { getHospitalCollections, readQuery } from '../functions/src/core/collections';
 import { runScript } from '../scripts/lib/runScript';
+import { bindBedsideDevice } from './support/bedside';
 import { createPatientCaller, createStaffCaller } from './support/callers';
 import { readRawDocuments } from './support/rawDocuments';
 import {
@@ -103,6 +104,7 @@ runScript(async () => {
   if (room === undefined) throw new Error('The demo hospital has no room');
   await addCalls(server, room.roomCode);
   await addWardData(server, room.departmentId);
+  await bindBedsideDevice(server, getCaller(DEMO_ADMIN.login), room);
 
   const lines = (await readRawDocuments(server.projectId)).map((item) => JSON.stringify(item));
   const fixturePath = path.join(__dirname, 'fixtures', `dataFormat${DATA_FORMAT_VERSION}.jsonl`);

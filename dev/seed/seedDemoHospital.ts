@@ -31,6 +31,7 @@ const ADMIN_CALLER: Caller = {
   uid: getStaffId(DEMO_HOSPITAL_ID, DEMO_ADMIN.login),
   hospitalId: DEMO_HOSPITAL_ID,
   isSharedPost: false,
+  bedsideHospitalId: null,
   signInVersion: 0,
   signInId: null,
   ipAddress: '127.0.0.1',

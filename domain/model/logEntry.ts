@@ -86,7 +86,13 @@ export const LOG_ACTIONS = {
     'chain_updated',
     'reason_role_updated',
   ],
-  devices: ['shared_post_created', 'shared_post_removed', 'device_revoked'],
+  devices: [
+    'shared_post_created',
+    'shared_post_removed',
+    'bedside_device_created',
+    'bedside_device_removed',
+    'device_revoked',
+  ],
   notices: ['notice_posted', 'notice_deleted'],
 } as const;
 

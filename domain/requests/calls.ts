@@ -15,7 +15,9 @@ import { CHAIN_TYPES } from '../model/chain';
 import { DEVICE_PLATFORMS } from '../model/device';
 
 /** A malformed code passes here so that it gets `room_not_found`, like any other wrong code. */
-const roomCodeSchema = z.string().max(64).overwrite(normalizeCode);
+export const roomCodeSchema = z.string().max(64).overwrite(normalizeCode);
+/** Null from a bedside device, whose grant names its room. */
+const patientRoomCodeSchema = roomCodeSchema.nullable();
 const patientCallSchema = z.strictObject({ hospitalId: idSchema, callId: idSchema });
 /** The call's `requestCount` that the caller saw. Without it, they saw only the first request. */
 const seenRequestCountSchema = z.int().min(1).default(1);
@@ -29,7 +31,7 @@ export const callSchemas = {
 
   // Patients.
   createCall: z.strictObject({
-    roomCode: roomCodeSchema,
+    roomCode: patientRoomCodeSchema,
     idempotencyKey: idempotencyKeySchema,
     type: z.enum(CHAIN_TYPES),
     reasonKey: z.enum(REASON_KEYS).nullable(),
@@ -38,7 +40,7 @@ export const callSchemas = {
   }),
   /** Cancels the call that the key created, or blocks the key if its request has yet to arrive. */
   withdrawCallRequest: z.strictObject({
-    roomCode: roomCodeSchema,
+    roomCode: patientRoomCodeSchema,
     idempotencyKey: idempotencyKeySchema,
   }),
   reportFeelingWorse: patientCallSchema.extend({ idempotencyKey: idempotencyKeySchema }),

@@ -5,6 +5,7 @@ import type {
   StaffAdminResults,
   staffAdminSchemas,
 } from './accounts';
+import type { bedsideCallSchemas, BedsideResults, bedsideSchemas } from './bedside';
 import type { CallResults, callSchemas } from './calls';
 import type { CareTeamResults, careTeamSchemas } from './careTeams';
 import type { ChatResults, chatSchemas, TranslationResults, translationSchemas } from './chat';
@@ -24,9 +25,11 @@ type Contracts<Schemas, Results> = {
 export interface Endpoints {
   handleCallRequest: Contracts<typeof callSchemas, CallResults> &
     Contracts<typeof careTeamSchemas, CareTeamResults> &
+    Contracts<typeof bedsideCallSchemas, BedsideResults> &
     Contracts<typeof helpSchemas, HelpResults> &
     Contracts<typeof chatSchemas, ChatResults>;
   handleAccountRequest: Contracts<typeof accountSchemas, AccountResults> &
+    Contracts<typeof bedsideSchemas, BedsideResults> &
     Contracts<typeof sharedPostSchemas, SharedPostResults> &
     Contracts<typeof noticeSchemas, NoticeResults>;
   handleAdminRequest: Contracts<typeof hospitalSchemas, HospitalResults> &

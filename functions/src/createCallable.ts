@@ -38,12 +38,14 @@ function isDecodable(value: unknown, depth = 0): boolean {
 
 function getCaller({ auth, rawRequest }: CallableRequest): Caller {
   const hospitalId: unknown = auth?.token.hospitalId;
+  const bedsideHospitalId: unknown = auth?.token.bedsideHospitalId;
   // Google's front end appends the peer's address; earlier entries come from the client.
   const peerAddress = rawRequest.get('x-forwarded-for')?.split(',').at(-1)?.trim();
   return {
     uid: auth?.uid ?? null,
     hospitalId: typeof hospitalId === 'string' ? hospitalId : null,
     isSharedPost: auth?.token.sharedPost === true,
+    bedsideHospitalId: typeof bedsideHospitalId === 'string' ? bedsideHospitalId : null,
     ...parseSignInClaims(auth?.token ?? {}),
     ipAddress: peerAddress ?? rawRequest.ip ?? 'unknown',
   };

@@ -3,6 +3,7 @@ import { RequestError } from '../../domain/errors';
 import type { EndpointName } from '../../domain/requests/endpoints';
 import { requestEnvelopeSchema, type ResponseEnvelope } from '../../domain/requests/envelope';
 import { accountOperations } from './accounts/operations';
+import { bedsideCallOperations, bedsideOperations } from './bedside/operations';
 import { callOperations } from './calls/operations';
 import { careTeamOperations } from './careTeams/operations';
 import { chatOperations } from './chat/operations';
@@ -33,11 +34,17 @@ function restrictToAdmins(operations: Record<string, Operation<StaffContext>>): 
 export const ENDPOINTS: Record<EndpointName, OperationTable> = {
   handleCallRequest: {
     ...callOperations,
+    ...bedsideCallOperations,
     ...careTeamOperations,
     ...helpOperations,
     ...chatOperations,
   },
-  handleAccountRequest: { ...accountOperations, ...sharedPostOperations, ...noticeOperations },
+  handleAccountRequest: {
+    ...accountOperations,
+    ...bedsideOperations,
+    ...sharedPostOperations,
+    ...noticeOperations,
+  },
   handleAdminRequest: restrictToAdmins({ ...hospitalOperations, ...staffAdminOperations }),
   handleTranslationRequest: translationOperations,
 };

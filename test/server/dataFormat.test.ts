@@ -12,6 +12,8 @@ import { DATA_FORMAT_VERSION } from '../../domain/model/hospital';
 import { messageSchema } from '../../domain/model/message';
 import { noticeSchema } from '../../domain/model/notice';
 import { getStaffId } from '../../functions/src/accounts/initialDocuments';
+import { getBedsideDevices } from '../../functions/src/bedside/deviceDocuments';
+import { getBedsideGrants } from '../../functions/src/bedside/grants';
 import { getCallRequests } from '../../functions/src/calls/callRequests';
 import { getRoomActivities } from '../../functions/src/calls/createCall';
 import { getRefusedCalls } from '../../functions/src/calls/refusedCalls';
@@ -52,6 +54,8 @@ function listParsingQueries({ database }: TestServer): Query<unknown>[] {
   return [
     ...Object.values(getRootCollections(database)),
     ...Object.values(sharedCollections),
+    getBedsideDevices(collections),
+    getBedsideGrants(collections),
     getCallRequests(collections),
     getCredentialCollection(collections),
     getHelpSenders(collections),

@@ -76,13 +76,18 @@ describe('callers without the right', () => {
   }
 
   test('a signed-out caller can run only the public operations', async () => {
-    const audiences: Audience[] = ['patient', 'staff', 'sharedPost', 'admin'];
+    const audiences: Audience[] = ['patient', 'bedside', 'staff', 'sharedPost', 'admin'];
     expect(await listAcceptedOperations(audiences, async () => SIGNED_OUT_CALLER)).toEqual([]);
   });
 
   test('a patient can run no staff operation', async () => {
-    const audiences: Audience[] = ['staff', 'sharedPost', 'admin'];
+    const audiences: Audience[] = ['bedside', 'staff', 'sharedPost', 'admin'];
     expect(await listAcceptedOperations(audiences, async () => createPatientCaller())).toEqual([]);
+  });
+
+  test("a bedside device can run no staff operation, and none on another patient's call", async () => {
+    const audiences: Audience[] = ['patient', 'staff', 'sharedPost', 'admin'];
+    expect(await listAcceptedOperations(audiences, async (s) => s.callers.bedside)).toEqual([]);
   });
 
   test('a nurse can run no administrator operation', async () => {

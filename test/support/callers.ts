@@ -5,6 +5,7 @@ export const SIGNED_OUT_CALLER: Caller = {
   uid: null,
   hospitalId: null,
   isSharedPost: false,
+  bedsideHospitalId: null,
   signInVersion: 0,
   signInId: null,
   ipAddress: '192.0.2.1',

@@ -3,11 +3,12 @@ import type { Operations } from '../../dev/operations';
 import { OTHER_TEST_PASSWORD, OTHER_TEST_PIN, TEST_PASSWORD } from '../../dev/testLogins';
 import { DEFAULT_CHAINS } from '../../domain/model/chain';
 import { DEFAULT_ALERT_SETTINGS } from '../../domain/model/hospital';
+import { bindBedsideDevice } from './bedside';
 import { createPatientCaller } from './callers';
 import type { TestServer } from './testServer';
 
 /** The least privileged kind of caller that an operation serves. */
-export type Audience = 'public' | 'patient' | 'staff' | 'sharedPost' | 'admin';
+export type Audience = 'public' | 'patient' | 'bedside' | 'staff' | 'sharedPost' | 'admin';
 
 type SampleRequests = {
   [Name in keyof Operations]: [audience: Audience, input: Operations[Name]['input']];
@@ -24,6 +25,7 @@ export async function createSampleHospital(server: TestServer) {
     hospital.addRole(),
   ]);
   const patient = createPatientCaller();
+  const bedside = await bindBedsideDevice(server, nurse.caller, hospital.room);
   const { id: departmentId } = hospital.department;
   const { id: roomId, roomCode } = hospital.room;
   const { id: hospitalId, code: hospitalCode } = hospital.document;
@@ -76,6 +78,9 @@ export async function createSampleHospital(server: TestServer) {
     setPatientLanguage: ['patient', { hospitalId, callId, lang: 'es' }],
     translateText: ['patient', { hospitalId, callId, messageId: null, lang: 'es' }],
 
+    checkInBedsideDevice: ['bedside', { isIdle: true }],
+    leaveBedsideMode: ['bedside', { login, password: TEST_PASSWORD }],
+
     acceptCall: ['staff', { callId }],
     declineCalls: ['staff', { declines: [{ callId, alertedAtMs: 0 }] }],
     changeCallStatus: ['staff', { callId, status: 'cancelled' }],
@@ -103,6 +108,7 @@ export async function createSampleHospital(server: TestServer) {
     changePassword: ['staff', { currentPassword: TEST_PASSWORD, newPassword: OTHER_TEST_PASSWORD }],
     setPin: ['staff', { pin: OTHER_TEST_PIN }],
     createSharedPost: ['staff', { name: 'Desk', departmentIds, platform: 'web' }],
+    createBedsideDevice: ['staff', { roomCode, platform: 'web' }],
     leaveSharedPost: ['sharedPost', { login, password: TEST_PASSWORD }],
 
     postNotice: ['admin', { idempotencyKey, title: 'Drill', body: 'Fire drill at ten' }],
@@ -111,6 +117,7 @@ export async function createSampleHospital(server: TestServer) {
     setReasonRole: ['admin', { departmentId, reasonKey: 'water', roleId: role.id }],
     deleteNotice: ['admin', { noticeId: 'notice-1' }],
     revokeDevice: ['admin', { deviceId: sharedPost.id }],
+    revokeBedsideDevice: ['admin', { deviceId: bedside.uid }],
     createStaff: ['admin', { ...account, ...assignment }],
     updateStaff: ['admin', { ...assignment, staffId, displayName: 'Maria Silva' }],
     approveJoinRequest: ['admin', { ...assignment, staffId: applicant.id }],
@@ -144,6 +151,7 @@ export async function createSampleHospital(server: TestServer) {
   const callers = {
     public: createPatientCaller(),
     patient,
+    bedside,
     staff: nurse.caller,
     sharedPost: sharedPost.caller,
     admin: admin.caller,

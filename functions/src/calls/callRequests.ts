@@ -23,10 +23,10 @@ export function getCallRequests({ hospital }: HospitalCollections) {
 
 export function getCallRequestReference(
   collections: HospitalCollections,
-  patientSessionId: string,
+  uid: string,
   idempotencyKey: string,
 ) {
-  return getCallRequests(collections).doc(`${patientSessionId}_${idempotencyKey}`);
+  return getCallRequests(collections).doc(`${uid}_${idempotencyKey}`);
 }
 
 export function addCallRequest(

@@ -16,9 +16,10 @@ import { RequestError } from '../../../domain/errors';
 import { MAX_CALLS_PER_ROOM, ROOM_CALL_WINDOW_SECONDS } from '../../../domain/limits';
 import type { Call } from '../../../domain/model/call';
 import { CHAIN_TYPES, type StepSettings } from '../../../domain/model/chain';
-import type { Room, RoomCodeEntry } from '../../../domain/model/hospital';
+import type { Room } from '../../../domain/model/hospital';
 import type { CallResults, callSchemas, RoomSummary } from '../../../domain/requests/calls';
 import { deliverAlerts, type PendingSend } from '../alerts/outbox';
+import { readPatientSessionId, startPatientSession } from '../bedside/grants';
 import { requirePatient } from '../core/authorization';
 import {
   getCollection,
@@ -38,11 +39,11 @@ import { addCallRequest, getCallRequestReference } from './callRequests';
 import { addReasonMessage, findOpenGroup } from './joinCall';
 import { readCallChain } from './readCallChain';
 import { recordRefusal } from './refusedCalls';
-import { readActiveDocument, runWithRoomCode, summarizeRoom } from './rooms';
+import { readActiveDocument, runWithPatientRoom, summarizeRoom, type RoomLocation } from './rooms';
 import { createStaffDirectory } from './staffDirectory';
 import { writeCallUpdate } from './updateCall';
 
-type CreateCallInput = z.output<typeof callSchemas.createCall> & { patientSessionId: string };
+type CreateCallInput = z.output<typeof callSchemas.createCall>;
 
 /** Every new call writes its room's document, which serializes concurrent calls from the room. */
 const roomActivitySchema = v.object({
@@ -58,6 +59,7 @@ export function getRoomActivities({ hospital }: HospitalCollections) {
 
 /** A patient's request, with what its decision needs. */
 interface CallRequestState extends CreateCallInput {
+  patientSessionId: string;
   transaction: OptimisticTransaction;
   context: RequestContext;
   collections: HospitalCollections;
@@ -91,10 +93,11 @@ async function refuseRequest(request: CallRequestState): Promise<CallOutcome> {
 
 /** Starts a group, or adds a further phone to the room's open one. */
 async function addCall(request: CallRequestState, group: CallGroup | null): Promise<CallOutcome> {
-  const { transaction, context, patientSessionId, type, reasonKey, text, chain } = request;
-  const { directory, now } = request;
+  const { transaction, context, type, reasonKey, text, chain, directory, now } = request;
+  const callId = request.collections.calls.doc().id;
+  const patientSessionId = startPatientSession(transaction, context, callId);
   const ownCall = buildNewCall(
-    request.collections.calls.doc().id,
+    callId,
     request.room,
     request.summary,
     { patientSessionId, patientLang: request.lang, type, reasonKey, text },
@@ -155,13 +158,15 @@ async function decideRequest(
 async function writeCall(
   transaction: OptimisticTransaction,
   context: RequestContext,
-  { hospitalId, roomId }: RoomCodeEntry,
+  { hospitalId, roomId }: RoomLocation,
+  uid: string,
   input: CreateCallInput,
 ): Promise<CallOutcome> {
-  const { patientSessionId, idempotencyKey } = input;
+  const { idempotencyKey } = input;
   const collections = getHospitalCollections(context.database, hospitalId);
-  const requestReference = getCallRequestReference(collections, patientSessionId, idempotencyKey);
-  const [previousRequest, activity, room, hospital, chain] = await Promise.all([
+  const requestReference = getCallRequestReference(collections, uid, idempotencyKey);
+  const [patientSessionId, previousRequest, activity, room, hospital, chain] = await Promise.all([
+    readPatientSessionId(context, transaction),
     transaction.get(requestReference),
     transaction.get(getRoomActivities(collections).doc(roomId)),
     readActiveDocument(collections.rooms.doc(roomId)),
@@ -192,6 +197,7 @@ async function writeCall(
   const outcome = await decideRequest(
     {
       ...input,
+      patientSessionId,
       transaction,
       context,
       collections,
@@ -221,10 +227,10 @@ export async function createCall(
   context: RequestContext,
   input: z.output<typeof callSchemas.createCall>,
 ): Promise<CallResults['createCall']> {
-  const patientSessionId = requirePatient(context);
-  return runWithRoomCode(context, input.roomCode, async (entry) => {
+  const uid = requirePatient(context);
+  return runWithPatientRoom(context, input.roomCode, async (entry) => {
     const { call, pendingSends } = await runOptimisticTransaction(context.database, (transaction) =>
-      writeCall(transaction, context, entry, { ...input, patientSessionId }),
+      writeCall(transaction, context, entry, uid, input),
     );
     await deliverAlerts(context, pendingSends);
     if (call === null) {

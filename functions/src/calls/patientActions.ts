@@ -2,6 +2,7 @@ import { applyFeelingWorse, applyPatientCancel } from '../../../domain/calls/pat
 import { requireOpenCall } from '../../../domain/calls/staffActions';
 import { canTransition } from '../../../domain/calls/status';
 import type { CallResults } from '../../../domain/requests/calls';
+import { readPatientSessionId } from '../bedside/grants';
 import { requireOwnCall, requirePatient } from '../core/authorization';
 import { getHospitalCollections, readDocument, readRequiredDocument } from '../core/collections';
 import type { RequestContext } from '../core/operations';
@@ -9,16 +10,17 @@ import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
 import { addCallRequest, getCallRequestReference } from './callRequests';
 import { readCallChain } from './readCallChain';
-import { runWithRoomCode } from './rooms';
+import { runWithPatientRoom } from './rooms';
 import { updateCall, type CallKey } from './updateCall';
 
 export async function reportFeelingWorse(
   context: RequestContext,
   { idempotencyKey, ...callKey }: CallKey & { idempotencyKey: string },
 ): Promise<CallResults['reportFeelingWorse']> {
-  const patientSessionId = requirePatient(context);
+  const uid = requirePatient(context);
+  const patientSessionId = await readPatientSessionId(context);
   const collections = getHospitalCollections(context.database, callKey.hospitalId);
-  const requestReference = getCallRequestReference(collections, patientSessionId, idempotencyKey);
+  const requestReference = getCallRequestReference(collections, uid, idempotencyKey);
 
   await updateCall(context, callKey, async ({ call, ownCall, directory, now, transaction }) => {
     requireOwnCall(ownCall, patientSessionId);
@@ -45,7 +47,7 @@ export async function cancelOwnCall(
   context: RequestContext,
   { seenRequestCount, ...callKey }: CallKey & { seenRequestCount: number },
 ): Promise<void> {
-  const patientSessionId = requirePatient(context);
+  const patientSessionId = await readPatientSessionId(context);
   await updateCall(context, callKey, ({ now, ...group }) => {
     requireOwnCall(group.ownCall, patientSessionId);
     return applyPatientCancel(group, seenRequestCount, now);
@@ -54,18 +56,18 @@ export async function cancelOwnCall(
 
 export async function withdrawCallRequest(
   context: RequestContext,
-  { roomCode, idempotencyKey }: { roomCode: string; idempotencyKey: string },
+  { roomCode, idempotencyKey }: { roomCode: string | null; idempotencyKey: string },
 ): Promise<void> {
-  const patientSessionId = requirePatient(context);
-  const hospitalId = await runWithRoomCode(context, roomCode, (entry) => entry.hospitalId);
+  const uid = requirePatient(context);
+  const hospitalId = await runWithPatientRoom(context, roomCode, (entry) => entry.hospitalId);
   const collections = getHospitalCollections(context.database, hospitalId);
-  const reference = getCallRequestReference(collections, patientSessionId, idempotencyKey);
+  const reference = getCallRequestReference(collections, uid, idempotencyKey);
 
   if ((await readDocument(reference)) === undefined) {
     await enforceRateLimit(
       context,
       RATE_LIMITS.withdrawal,
-      `${roomCode} ${context.caller.ipAddress}`,
+      `${roomCode ?? uid} ${context.caller.ipAddress}`,
     );
   }
   const request = await runOptimisticTransaction(context.database, async (transaction) => {

@@ -4,6 +4,7 @@ import { isValidCode, ROOM_CODE_LENGTH } from '../../../domain/codes';
 import { hasErrorCode, RequestError } from '../../../domain/errors';
 import type { Department, Hospital, Room, RoomCodeEntry } from '../../../domain/model/hospital';
 import type { CallResults, RoomSummary } from '../../../domain/requests/calls';
+import { requireBedsideDevice } from '../bedside/grants';
 import {
   getHospitalCollections,
   getRootCollections,
@@ -12,6 +13,8 @@ import {
 } from '../core/collections';
 import type { RequestContext } from '../core/operations';
 import { enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
+
+export type RoomLocation = Pick<RoomCodeEntry, 'hospitalId' | 'roomId'>;
 
 function createRoomNotFoundError(): RequestError {
   return new RequestError('room_not_found', 'No active room has this roomCode');
@@ -23,6 +26,9 @@ export async function runWithRoomCode<Result>(
   roomCode: string,
   action: (entry: RoomCodeEntry) => Result | Promise<Result>,
 ): Promise<Result> {
+  if (context.caller.bedsideHospitalId !== null) {
+    throw new RequestError('forbidden', 'A bedside device cannot use a roomCode');
+  }
   try {
     const entry = isValidCode(roomCode, ROOM_CODE_LENGTH)
       ? await readDocument(getRootCollections(context.database).roomCodes.doc(roomCode))
@@ -35,6 +41,17 @@ export async function runWithRoomCode<Result>(
     }
     throw error;
   }
+}
+
+/** A patient's phone names its room by `roomCode`. A bedside device sends null and gets its own. */
+export async function runWithPatientRoom<Result>(
+  context: RequestContext,
+  roomCode: string | null,
+  action: (location: RoomLocation) => Result | Promise<Result>,
+): Promise<Result> {
+  if (roomCode !== null) return runWithRoomCode(context, roomCode, action);
+  const { hospitalId, grant } = await requireBedsideDevice(context);
+  return action({ hospitalId, roomId: grant.roomId });
 }
 
 /** Reads a room or its department, and rejects with `room_not_found` unless it is active. */
@@ -58,19 +75,24 @@ export function summarizeRoom(hospital: Hospital, department: Department, room: 
   };
 }
 
+export async function readRoomSummary(
+  { database }: RequestContext,
+  { hospitalId, roomId }: RoomLocation,
+): Promise<CallResults['getRoom']> {
+  const collections = getHospitalCollections(database, hospitalId);
+  const [hospital, room] = await Promise.all([
+    readRequiredDocument(collections.hospital),
+    readActiveDocument(collections.rooms.doc(roomId)),
+  ]);
+  const department = await readActiveDocument(collections.departments.doc(room.departmentId));
+  return { ...summarizeRoom(hospital, department, room), isSuspended: hospital.isSuspended };
+}
+
 export function getRoom(
   context: RequestContext,
   { roomCode }: { roomCode: string },
 ): Promise<CallResults['getRoom']> {
-  return runWithRoomCode(context, roomCode, async ({ hospitalId, roomId }) => {
-    const collections = getHospitalCollections(context.database, hospitalId);
-    const [hospital, room] = await Promise.all([
-      readRequiredDocument(collections.hospital),
-      readActiveDocument(collections.rooms.doc(roomId)),
-    ]);
-    const department = await readActiveDocument(collections.departments.doc(room.departmentId));
-    return { ...summarizeRoom(hospital, department, room), isSuspended: hospital.isSuspended };
-  });
+  return runWithRoomCode(context, roomCode, (entry) => readRoomSummary(context, entry));
 }
 
 /** For a network whose address has exhausted Firebase's quota of anonymous sign-ups. */

@@ -3,10 +3,10 @@ import { canReadChat } from '../../../domain/chat/chatReaders';
 import { RequestError } from '../../../domain/errors';
 import type { Call } from '../../../domain/model/call';
 import type { Staff } from '../../../domain/model/staff';
+import { readPatientSessionId } from '../bedside/grants';
 import {
   requireAccess,
   requireOwnCall,
-  requirePatient,
   type MemberContext,
   type StaffContext,
 } from '../core/authorization';
@@ -34,7 +34,7 @@ export async function requireChatAccess(
   const callReference = getHospitalCollections(context.database, hospitalId).calls.doc(callId);
 
   if (context.caller.hospitalId === null) {
-    const patientSessionId = requirePatient(context);
+    const patientSessionId = await readPatientSessionId(context);
     const call = await readRequiredDocument(callReference);
     requireOwnCall(call, patientSessionId);
     return { call, callReference, participantId: patientSessionId, staff: null };

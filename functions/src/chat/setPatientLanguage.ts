@@ -1,6 +1,7 @@
 import { isCallOpen } from '../../../domain/calls/status';
 import type { SetPatientLanguageInput } from '../../../domain/requests/chat';
-import { requireOwnCall, requirePatient } from '../core/authorization';
+import { readPatientSessionId } from '../bedside/grants';
+import { requireOwnCall } from '../core/authorization';
 import { getHospitalCollections, readRequiredDocument } from '../core/collections';
 import type { RequestContext } from '../core/operations';
 import { enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
@@ -10,7 +11,7 @@ export async function setPatientLanguage(
   context: RequestContext,
   { hospitalId, callId, lang }: SetPatientLanguageInput,
 ): Promise<void> {
-  const patientSessionId = requirePatient(context);
+  const patientSessionId = await readPatientSessionId(context);
   const callReference = getHospitalCollections(context.database, hospitalId).calls.doc(callId);
   const call = await readRequiredDocument(callReference);
   requireOwnCall(call, patientSessionId);

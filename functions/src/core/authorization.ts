@@ -30,7 +30,7 @@ function requireUid({ caller }: RequestContext): string {
   return caller.uid;
 }
 
-/** Returns the patient session id. */
+/** Returns the uid of a patient's phone or a bedside device. `readPatientSessionId` names its calls. */
 export function requirePatient(context: RequestContext): string {
   const uid = requireUid(context);
   if (context.caller.hospitalId !== null)

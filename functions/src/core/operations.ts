@@ -12,6 +12,8 @@ export interface Caller extends SignInClaims {
   /** The token's claim. Patients have none. */
   hospitalId: string | null;
   isSharedPost: boolean;
+  /** The claim of a bedside device, which acts as a patient and has no `hospitalId`. */
+  bedsideHospitalId: string | null;
   ipAddress: string;
 }
 

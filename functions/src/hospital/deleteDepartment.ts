@@ -2,6 +2,7 @@ import { without } from 'es-toolkit';
 import { FieldValue, type CollectionReference } from 'firebase-admin/firestore';
 import { RequestError } from '../../../domain/errors';
 import type { HospitalInput } from '../../../domain/requests/hospital';
+import { removeDepartmentDevices } from '../bedside/deviceDocuments';
 import { listChanges, logAction } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
 import { readQuery, readRequiredDocument } from '../core/collections';
@@ -107,6 +108,7 @@ export async function deleteDepartment(
     const noticeCollection = getDepartmentNotices(collections);
     const notices = await readQuery(noticeCollection.where('departmentId', '==', departmentId));
     for (const notice of notices) transaction.delete(noticeCollection.doc(notice.id));
+    await removeDepartmentDevices(transaction, context, departmentId);
     await removeFromMembers(transaction, collections.staff, departmentId);
     await removeFromMembers(transaction, getInviteCollection(collections), departmentId);
 

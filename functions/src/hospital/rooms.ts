@@ -3,6 +3,7 @@ import { RequestError } from '../../../domain/errors';
 import type { Room } from '../../../domain/model/hospital';
 import type { HospitalInput, HospitalResults } from '../../../domain/requests/hospital';
 import { getLabelKey } from '../../../domain/rooms/labels';
+import { removeRoomDevice, updateRoomDevice } from '../bedside/deviceDocuments';
 import { listChanges, logAction } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
 import { getRootCollections, readQuery } from '../core/collections';
@@ -112,6 +113,7 @@ export async function updateRoom(
     }
 
     transaction.update(rooms.doc(roomId), fields);
+    await updateRoomDevice(transaction, context.collections, { ...room, ...fields });
     logAction(transaction, context, {
       action: 'room_updated',
       ...getLogSubject({ ...fields, id: roomId }),
@@ -129,6 +131,7 @@ export async function deleteRoom(
     await requireNoOpenCalls(context.collections, 'roomId', roomId);
 
     removeRoom(transaction, context, room);
+    await removeRoomDevice(transaction, context, roomId);
     logAction(transaction, context, { action: 'room_deleted', ...getLogSubject(room) });
   });
 }

@@ -21,7 +21,14 @@ import { getShiftCollection } from '../shifts/boundaries';
 import { buildOpenRequestQueries, closeOpenRequests } from './openRequests';
 
 /** These grant access or ring, and a restored one may have been revoked or dismissed since. */
-const UNRESTORED_COLLECTION_IDS = ['devices', 'postGrants', 'invites', 'refusedCalls'];
+const UNRESTORED_COLLECTION_IDS = [
+  'devices',
+  'postGrants',
+  'bedsideDevices',
+  'bedsideGrants',
+  'invites',
+  'refusedCalls',
+];
 
 export interface RestoreReport {
   code: string;

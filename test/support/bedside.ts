@@ -1,0 +1,17 @@
+import type { Room } from '../../domain/model/hospital';
+import type { Caller } from '../../functions/src/core/operations';
+import { createPatientCaller } from './callers';
+import type { TestServer } from './testServer';
+
+/** Binds a device to `room`, and returns the caller that its token identifies. */
+export async function bindBedsideDevice(
+  server: Pick<TestServer, 'sendRequest'>,
+  staffCaller: Caller,
+  { roomCode }: Room,
+) {
+  const { deviceId } = await server.sendRequest(staffCaller, 'createBedsideDevice', {
+    roomCode,
+    platform: 'android',
+  });
+  return { ...createPatientCaller(deviceId), bedsideHospitalId: staffCaller.hospitalId };
+}
