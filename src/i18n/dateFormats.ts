@@ -1,10 +1,15 @@
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import type { Day } from '../../domain/calendarDays';
 import type { Language } from '../../domain/languages';
 
 const DATE_FORMATS = {
   time: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
   timeWithSeconds: { hour: '2-digit', minute: '2-digit', second: '2-digit', hourCycle: 'h23' },
   date: { day: 'numeric', month: 'short', year: 'numeric' },
+  weekdayAndDate: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
+  dayAndMonth: { day: 'numeric', month: 'short' },
+  month: { month: 'long' },
+  monthAndYear: { month: 'short', year: 'numeric' },
   dateAndTime: {
     day: 'numeric',
     month: 'short',
@@ -31,6 +36,10 @@ export function formatDate(
     if (timeZone === undefined || !(error instanceof RangeError)) throw error;
     return formatDate(date, format, language);
   }
+}
+
+export function formatDay(day: Day, format: keyof typeof DATE_FORMATS, language: Language): string {
+  return formatDate(new Date(day), format, language, 'UTC');
 }
 
 /** `mm:ss`, or `h:mm:ss` from one hour on. */

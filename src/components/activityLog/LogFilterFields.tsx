@@ -1,4 +1,3 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LOG_CATEGORIES } from '../../../domain/model/logEntry';
@@ -9,9 +8,9 @@ import type { LogFilter } from '../../services/activityLog/logEntries';
 import { buildListedStaffQuery } from '../../services/staff/staff';
 import { createThemedStyles } from '../../theme';
 import type { SelectOption } from '../common/ChipGroup';
+import { DayField } from '../common/DayField';
 import type { FieldFrameProps } from '../common/FieldFrame';
 import { SelectField } from '../common/SelectField';
-import { DayField } from './DayField';
 
 /** No id starts with an asterisk. */
 const ALL = '*';
@@ -53,7 +52,7 @@ export function LogFilterFields({ filter, onChange, horizontal = false }: LogFil
 
   const fieldStyle = horizontal && styles.field;
   const { firstDay, lastDay } = filter;
-  const isReversed = firstDay && lastDay && differenceInCalendarDays(lastDay, firstDay) < 0;
+  const isReversed = firstDay && lastDay && lastDay < firstDay;
   const personOptions = (staff.data ?? [])
     .map(({ id, displayName }) => ({ value: id, label: displayName }))
     .sort((first, second) => first.label.localeCompare(second.label, i18n.language));
@@ -74,9 +73,9 @@ export function LogFilterFields({ filter, onChange, horizontal = false }: LogFil
         containerStyle={fieldStyle}
         label={t('activityLog.person')}
         options={personOptions}
-        value={filter.actorId}
+        value={filter.staffId}
         error={staff.status === 'error' ? describeError(t, staff.error) : undefined}
-        onChange={(actorId) => onChange({ ...filter, actorId })}
+        onChange={(staffId) => onChange({ ...filter, staffId })}
       />
       <FilterSelect
         containerStyle={fieldStyle}

@@ -6,14 +6,14 @@ import { buildLogEntry } from '../../../test/support/documents';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { pressButton } from '../../../test/support/screenActions';
 import { buildAdminSession } from '../../../test/support/sessions';
-import { EXPORT_PAGE_SIZE } from '../../services/activityLog/exportLog';
-import { LOG_PAGE_SIZE } from '../../services/activityLog/logEntries';
-import { saveCsvFile } from '../../services/activityLog/saveCsvFile';
+import { PAGE_SIZE } from '../../hooks/usePages';
+import { EXPORT_PAGE_SIZE } from '../../services/csv/exportPages';
+import { saveCsvFile } from '../../services/csv/saveCsvFile';
 import { fetchQuery, subscribeToQuery } from '../../services/firebase/database';
 import { ActivityLogScreen } from './ActivityLogScreen';
 
 jest.mock('../../services/firebase/database');
-jest.mock('../../services/activityLog/saveCsvFile');
+jest.mock('../../services/csv/saveCsvFile');
 
 const SENTENCE = 'Maria Santos accepted the call from 204 B';
 const UNREACHABLE = new RequestError('unreachable', 'Timeout');
@@ -55,18 +55,20 @@ test('a failed load offers a retry and does not look like an empty log', async (
 });
 
 test('the next page starts after the last entry', async () => {
-  await renderLog(LOG_PAGE_SIZE);
+  await renderLog(PAGE_SIZE);
   await act(async () => pressButton('Show older entries'));
   expect(fetchPage.mock.calls[1]?.[0].startAfter).toEqual([buildLogEntry().at, 'entry-49']);
 });
 
-test('a day chosen in the native picker filters from its midnight', async () => {
+test('a day chosen in the native picker filters from its midnight at the hospital', async () => {
   await renderLog();
   await pressButton('Filters');
   await act(async () => pressButton('From'));
   const picker = screen.UNSAFE_getByProps({ mode: 'date' });
   await act(async () => fireEvent(picker, 'valueChange', {}, new Date(2026, 6, 10, 15)));
-  expect(fetchPage.mock.lastCall?.[0].where).toEqual([['at', '>=', new Date(2026, 6, 10)]]);
+  expect(fetchPage.mock.lastCall?.[0].where).toEqual([
+    ['at', '>=', new Date('2026-07-09T23:00:00Z')],
+  ]);
 });
 
 test('an export shows its progress and saves every page', async () => {

@@ -1,5 +1,6 @@
-import { addDays } from 'date-fns/addDays';
-import { startOfDay } from 'date-fns/startOfDay';
+import { orderBy, uniqBy } from 'es-toolkit';
+import { addCalendarDays, getDayStart, type Day } from '../../../domain/calendarDays';
+import type { Hospital } from '../../../domain/model/hospital';
 import {
   LOG_ACTIONS,
   logEntrySchema,
@@ -9,15 +10,15 @@ import {
 import { fetchQuery } from '../firebase/database';
 import { getHospitalPath } from '../firebase/paths';
 import type { QuerySpec } from '../firebase/types';
+import type { PageRange } from '../pageRange';
 
-export const LOG_PAGE_SIZE = 50;
-
-/** Null matches everything. Days are inclusive and in the device's time zone. */
+/** Null matches everything. Days are inclusive and in the hospital's time zone. */
 export interface LogFilter {
-  firstDay: Date | null;
-  lastDay: Date | null;
+  firstDay: Day | null;
+  lastDay: Day | null;
   category: LogCategory | null;
-  actorId: string | null;
+  /** The entry's actor or its subject, as in a shift that the schedule starts. */
+  staffId: string | null;
   departmentId: string | null;
 }
 
@@ -25,7 +26,7 @@ export const EMPTY_LOG_FILTER: LogFilter = {
   firstDay: null,
   lastDay: null,
   category: null,
-  actorId: null,
+  staffId: null,
   departmentId: null,
 };
 
@@ -33,24 +34,20 @@ export function countActiveFilters(filter: LogFilter): number {
   return Object.values(filter).filter((value) => value !== null).length;
 }
 
-interface PageRange {
-  /** The last entry of the previous page. */
-  after?: LogEntry;
-  size: number;
-}
+type Conditions = NonNullable<QuerySpec<LogEntry>['where']>;
 
 /** Newest first. The id orders entries of the same millisecond, so no page skips or repeats one. */
 function buildLogQuery(
-  hospitalId: string,
-  { firstDay, lastDay, category, actorId, departmentId }: LogFilter,
-  { after, size }: PageRange,
+  { id: hospitalId, timeZone }: Hospital,
+  { firstDay, lastDay, category, departmentId }: LogFilter,
+  { after, size }: PageRange<LogEntry>,
+  staffConditions: Conditions,
 ): QuerySpec<LogEntry> {
-  const where: NonNullable<QuerySpec<LogEntry>['where']> = [];
+  const where = [...staffConditions];
   if (category !== null) where.push(['action', 'in', LOG_ACTIONS[category]]);
-  if (actorId !== null) where.push(['actorId', '==', actorId]);
   if (departmentId !== null) where.push(['departmentId', '==', departmentId]);
-  if (firstDay !== null) where.push(['at', '>=', startOfDay(firstDay)]);
-  if (lastDay !== null) where.push(['at', '<', startOfDay(addDays(lastDay, 1))]);
+  if (firstDay !== null) where.push(['at', '>=', getDayStart(firstDay, timeZone)]);
+  if (lastDay !== null) where.push(['at', '<', getDayStart(addCalendarDays(lastDay, 1), timeZone)]);
   return {
     path: getHospitalPath(hospitalId, 'logEntries'),
     schema: logEntrySchema,
@@ -64,13 +61,23 @@ function buildLogQuery(
   };
 }
 
-export function fetchLogPage(
-  hospitalId: string,
+export async function fetchLogPage(
+  hospital: Hospital,
   filter: LogFilter,
-  range: PageRange,
-  timeoutMs?: number,
+  range: PageRange<LogEntry>,
 ): Promise<LogEntry[]> {
-  return fetchQuery(buildLogQuery(hospitalId, filter, range), { timeoutMs });
+  const fetchEntries = (staffConditions: Conditions) =>
+    fetchQuery(buildLogQuery(hospital, filter, range, staffConditions), {
+      timeoutMs: range.timeoutMs,
+    });
+  if (filter.staffId === null) return fetchEntries([]);
+
+  const pages = await Promise.all([
+    fetchEntries([['actorId', '==', filter.staffId]]),
+    fetchEntries([['targetId', '==', filter.staffId]]),
+  ]);
+  const entries = uniqBy(pages.flat(), ({ id }) => id);
+  return orderBy(entries, ['at', 'id'], ['desc', 'desc']).slice(0, range.size);
 }
 
 export function buildFirstAcceptanceQuery(hospitalId: string): QuerySpec<LogEntry> {

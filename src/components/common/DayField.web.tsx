@@ -1,7 +1,5 @@
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
-import { BrowserInput } from '../common/BrowserInput';
-import { FieldFrame } from '../common/FieldFrame';
+import { BrowserInput } from './BrowserInput';
+import { FieldFrame } from './FieldFrame';
 import type { DayFieldProps } from './DayField.types';
 
 /** Limits the year to four digits, which Chromium otherwise does not. */
@@ -15,8 +13,8 @@ export function DayField({ value, onChange, ...frameProps }: DayFieldProps) {
         aria-label={frameProps.label}
         aria-invalid={frameProps.error !== undefined}
         max={LATEST_DAY}
-        value={value ? lightFormat(value, 'yyyy-MM-dd') : ''}
-        onChange={({ target }) => onChange(target.value ? parseISO(target.value) : null)}
+        value={value ?? ''}
+        onChange={({ target }) => onChange(target.value || null)}
       />
     </FieldFrame>
   );

@@ -1,15 +1,17 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
-import { formatDate } from '../../i18n/dateFormats';
+import { formatDay } from '../../i18n/dateFormats';
 import { useLanguage } from '../../i18n/useLanguage';
 import { createThemedStyles, useAppTheme } from '../../theme';
-import { AppText } from '../common/AppText';
-import { FieldFrame, useInputStyles } from '../common/FieldFrame';
-import { IconButton } from '../common/IconButton';
-import { PressableSurface } from '../common/PressableSurface';
+import { AppText } from './AppText';
+import { FieldFrame, useInputStyles } from './FieldFrame';
+import { IconButton } from './IconButton';
+import { PressableSurface } from './PressableSurface';
 import type { DayFieldProps } from './DayField.types';
 
 export function DayField({ value, onChange, ...frameProps }: DayFieldProps) {
@@ -19,14 +21,16 @@ export function DayField({ value, onChange, ...frameProps }: DayFieldProps) {
   const inputStyles = useInputStyles();
   const styles = useStyles();
   const [pickerDay, setPickerDay] = useState<Date | null>(null);
-  const valueText = value ? formatDate(value, 'date', language) : t('activityLog.anyDate');
+  const valueText = value ? formatDay(value, 'date', language) : t('activityLog.anyDate');
+
+  const selectDate = (date: Date) => onChange(lightFormat(date, 'yyyy-MM-dd'));
 
   function togglePicker() {
     if (pickerDay !== null) return setPickerDay(null);
-    const day = value ?? new Date();
+    const day = value ? parseISO(value) : new Date();
     setPickerDay(day);
     // The iOS calendar reports no tap on the day that it already highlights.
-    if (Platform.OS === 'ios' && value === null) onChange(day);
+    if (Platform.OS === 'ios' && value === null) selectDate(day);
   }
 
   return (
@@ -61,7 +65,7 @@ export function DayField({ value, onChange, ...frameProps }: DayFieldProps) {
           onDismiss={() => setPickerDay(null)}
           onValueChange={(_event, day) => {
             setPickerDay(null);
-            onChange(day);
+            selectDate(day);
           }}
         />
       )}
