@@ -18,7 +18,7 @@ function isIdList(value: unknown): value is string[] {
 }
 
 /** A list of strings is a set of ids, whose order has no meaning. */
-function isSameValue(first: unknown, second: unknown): boolean {
+export function isSameValue(first: unknown, second: unknown): boolean {
   return isIdList(first) && isIdList(second)
     ? isEqual(new Set(first), new Set(second))
     : isEqual(first, second);

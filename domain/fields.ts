@@ -7,6 +7,7 @@ import {
   MAX_PASSWORD_LENGTH,
   MIN_PASSWORD_LENGTH,
 } from './limits';
+import { toAsciiDigits } from './text';
 
 // Forms and server share these schemas. Each message is a key under `validation` in the catalogs.
 
@@ -59,12 +60,14 @@ export const hospitalCodeSchema = z
   .min(1, 'required')
   .refine((code) => isValidCode(code, HOSPITAL_CODE_LENGTH), 'hospitalCodeFormat');
 
-/** An empty string means that there is no number. */
+/** Empty if there is no number. It can have an extension, and further numbers after a slash. */
 export const phoneSchema = z
   .string()
+  // A number that is copied from a contact card comes with invisible direction marks.
+  .overwrite((text) => toAsciiDigits(text.normalize('NFKC').replace(/\p{Cf}/gu, '')))
   .trim()
-  .max(30, 'tooLong')
-  .regex(/^(\+?[\d\s().#*,/-]*\d[\d\s().#*,/-]*)?$/, 'phoneFormat');
+  .max(50, 'tooLong')
+  .regex(/^(?:(?=.*\d)(?:[\d\s().+#*,/\p{Pd}]|x|ext)+)?$/iu, 'phoneFormat');
 
 export const departmentIdsSchema = z
   .array(idSchema)

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { isValidCode, normalizeCode } from '../codes';
+import { createEditSchema } from '../edits';
 import {
+  creationFields,
   departmentIdsSchema,
   emptyInputSchema,
   enteredPasswordSchema,
@@ -125,13 +127,16 @@ export interface AccountResults {
 const staffIdSchema = z.strictObject({ staffId: idSchema });
 /** A deactivation or demotion revokes the shared posts that the person set up, except these. */
 const keptPostIdsSchema = z.array(idSchema).max(MAX_KEPT_POSTS).default([]);
-const roleSettingsSchema = z.strictObject({ name: nameSchema, receivesEmergency: z.boolean() });
+export const roleFieldsSchema = z.strictObject({
+  name: nameSchema,
+  receivesEmergency: z.boolean(),
+});
+export const staffFieldsSchema = assignmentSchema.extend({ displayName: nameSchema });
 
 export const staffAdminSchemas = {
-  createStaff: newAccountSchema.extend(assignmentSchema.shape),
-  updateStaff: assignmentSchema.extend({
+  createStaff: newAccountSchema.extend({ ...assignmentSchema.shape, ...creationFields }),
+  updateStaff: createEditSchema(staffFieldsSchema).extend({
     staffId: idSchema,
-    displayName: nameSchema,
     keptPostIds: keptPostIdsSchema,
   }),
   approveJoinRequest: assignmentSchema.extend({ staffId: idSchema }),
@@ -146,6 +151,7 @@ export const staffAdminSchemas = {
 
   createInvite: z
     .strictObject({
+      ...creationFields,
       roleId: idSchema,
       departmentIds: departmentIdsSchema,
       validDays: z.int('inviteDays').min(1, 'inviteDays').max(MAX_INVITE_DAYS, 'inviteDays'),
@@ -157,9 +163,9 @@ export const staffAdminSchemas = {
     }),
   revokeInvite: z.strictObject({ inviteId: idSchema }),
 
-  createRole: roleSettingsSchema,
+  createRole: roleFieldsSchema.extend(creationFields),
   /** A built-in role keeps its name. */
-  updateRole: roleSettingsSchema.extend({ roleId: idSchema }),
+  updateRole: createEditSchema(roleFieldsSchema).extend({ roleId: idSchema }),
   deleteRole: z.strictObject({ roleId: idSchema }),
 };
 

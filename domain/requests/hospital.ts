@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createEditSchema } from '../edits';
 import {
+  creationFields,
   emptyInputSchema,
   idSchema,
   languageSchema,
@@ -38,9 +39,9 @@ const roomLabelSchema = z
   .max(MAX_ROOM_LABEL_LENGTH, 'tooLong')
   .refine((label) => !hasInvalidCharacters(label), 'unreadableCharacters');
 
-export const waitSecondsSchema = createIntegerSchema(60, 3600, 'waitMinutesRange');
+const waitSecondsSchema = createIntegerSchema(60, 3600, 'waitMinutesRange');
 
-export const logRetentionDaysSchema = createIntegerSchema(
+const logRetentionDaysSchema = createIntegerSchema(
   MIN_LOG_RETENTION_DAYS,
   MAX_LOG_RETENTION_DAYS,
   'logRetentionDaysRange',
@@ -84,40 +85,46 @@ export const shiftSlotSchema = z.strictObject({
   staffIds: z.array(idSchema).min(1, 'staffRequired').max(MAX_STAFF_PER_SLOT, 'tooManyStaff'),
 });
 
-const departmentFields = { name: departmentNameSchema, stationPhone: phoneSchema };
+export const hospitalFieldsSchema = z.strictObject({
+  name: nameSchema,
+  defaultLang: languageSchema,
+  timeZone: timeZoneSchema,
+  stationPhone: phoneSchema,
+});
+
+export const alertSettingsFieldsSchema = z.strictObject({
+  longWaitSeconds: waitSecondsSchema,
+  emergencyArrivalSeconds: waitSecondsSchema,
+  regularArrivalSeconds: waitSecondsSchema,
+  emergencyTargetSeconds: waitSecondsSchema,
+  regularTargetSeconds: waitSecondsSchema,
+  retentionDays: createIntegerSchema(7, 90, 'retentionDaysRange'),
+  logRetentionDays: logRetentionDaysSchema,
+});
+
+export const departmentFieldsSchema = z.strictObject({
+  name: departmentNameSchema,
+  stationPhone: phoneSchema,
+  active: z.boolean(),
+});
+
+export const roomFieldsSchema = z.strictObject({
+  departmentId: idSchema,
+  label: roomLabelSchema,
+  active: z.boolean(),
+});
 
 export const hospitalSchemas = {
-  updateHospital: z.strictObject({
-    name: nameSchema,
-    defaultLang: languageSchema,
-    timeZone: timeZoneSchema,
-    stationPhone: phoneSchema,
-  }),
-  updateAlertSettings: z.strictObject({
-    longWaitSeconds: waitSecondsSchema,
-    emergencyArrivalSeconds: waitSecondsSchema,
-    regularArrivalSeconds: waitSecondsSchema,
-    retentionDays: createIntegerSchema(7, 90, 'retentionDaysRange'),
-    // Installed apps of release 1.1 do not send it.
-    logRetentionDays: logRetentionDaysSchema.optional(),
-  }),
+  updateHospital: createEditSchema(hospitalFieldsSchema),
+  updateAlertSettings: createEditSchema(alertSettingsFieldsSchema),
   recordSheetsPrinted: emptyInputSchema,
 
-  createDepartment: z.strictObject(departmentFields),
-  updateDepartment: z.strictObject({
-    ...departmentFields,
-    departmentId: idSchema,
-    active: z.boolean(),
-  }),
+  createDepartment: departmentFieldsSchema.omit({ active: true }).extend(creationFields),
+  updateDepartment: createEditSchema(departmentFieldsSchema).extend({ departmentId: idSchema }),
   deleteDepartment: z.strictObject({ departmentId: idSchema }),
 
-  createRoom: z.strictObject({ departmentId: idSchema, label: roomLabelSchema }),
-  updateRoom: z.strictObject({
-    roomId: idSchema,
-    departmentId: idSchema,
-    label: roomLabelSchema,
-    active: z.boolean(),
-  }),
+  createRoom: roomFieldsSchema.omit({ active: true }).extend(creationFields),
+  updateRoom: createEditSchema(roomFieldsSchema).extend({ roomId: idSchema }),
   deleteRoom: z.strictObject({ roomId: idSchema }),
   replaceRoomCode: z.strictObject({ roomId: idSchema }),
   /** Creates the rooms and departments that do not exist yet, and changes no other. */
@@ -153,6 +160,7 @@ export interface HospitalResults {
 export type HospitalErrorCode =
   | 'department_name_taken'
   | 'room_label_taken'
+  | 'phone_invalid'
   | 'has_open_calls'
   | 'hospital_suspended'
   /** With `name`. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  creationFields,
   departmentIdsSchema,
   enteredPasswordSchema,
   idSchema,
@@ -19,7 +20,10 @@ export const sharedPostSchemas = {
   // Staff, on their own sign-in.
   setPin: z.strictObject({ pin: pinSchema }),
   /** An administrator can choose any departments, and other staff only their own. */
-  createSharedPost: sharedPostSettingsSchema.extend({ platform: z.enum(DEVICE_PLATFORMS) }),
+  createSharedPost: sharedPostSettingsSchema.extend({
+    ...creationFields,
+    platform: z.enum(DEVICE_PLATFORMS),
+  }),
 
   // A shared post, with the credentials of an administrator or of staff of its departments.
   leaveSharedPost: z.strictObject({ login: staffLoginSchema, password: enteredPasswordSchema }),

@@ -26,5 +26,5 @@ export function useEditBaseline<Values extends object>(initialValues: Values) {
     }
   }
 
-  return { conflicts, saveEdit };
+  return { baseline, conflicts, saveEdit };
 }

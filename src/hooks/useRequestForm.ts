@@ -36,5 +36,5 @@ export function useRequestForm<Values extends FieldValues, Output>({
   });
 
   const { isDirty, isSubmitting } = form.formState;
-  return { ...form, submit, submitError, isDirty, isSubmitting };
+  return { ...form, submit, submitError, reportError, isDirty, isSubmitting };
 }

@@ -9,6 +9,7 @@ import type { RequestContext } from '../core/operations';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { generateCode } from '../core/randomCodes';
 import { enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
+import { requireDialablePhone } from '../core/stationPhones';
 import { addHospital, addStaff, buildHospital, buildStaff } from './initialDocuments';
 import { deriveRecoveryCode } from './recovery';
 import { requireRegistrationAccess } from './registration';
@@ -18,6 +19,7 @@ export async function createHospital(
   context: RequestContext,
   input: z.output<typeof accountSchemas.createHospital>,
 ) {
+  requireDialablePhone(input.stationPhone);
   await enforceRateLimit(context, RATE_LIMITS.hospitalCreation, context.caller.ipAddress);
   const { login, password, displayName, lang } = input;
   const hospitalId = deriveId('hospital', input.idempotencyKey);

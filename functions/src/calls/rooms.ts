@@ -13,6 +13,7 @@ import {
 } from '../core/collections';
 import type { RequestContext } from '../core/operations';
 import { enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
+import { formatStationPhone } from '../core/stationPhones';
 
 export type RoomLocation = Pick<RoomCodeEntry, 'hospitalId' | 'roomId'>;
 
@@ -64,12 +65,13 @@ export async function readActiveDocument<Model extends Room | Department>(
 }
 
 export function summarizeRoom(hospital: Hospital, department: Department, room: Room): RoomSummary {
+  const stationPhone = department.stationPhone ?? hospital.stationPhone;
   return {
     hospitalId: hospital.id,
     hospitalName: hospital.name,
     departmentName: department.name,
     roomLabel: room.label,
-    stationPhone: department.stationPhone ?? hospital.stationPhone,
+    stationPhone: stationPhone && formatStationPhone(stationPhone),
     defaultLang: hospital.defaultLang,
     longWaitSeconds: hospital.alertSettings.longWaitSeconds,
   };

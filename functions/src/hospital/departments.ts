@@ -1,3 +1,4 @@
+import { applyEdit } from '../../../domain/edits';
 import { RequestError } from '../../../domain/errors';
 import { INITIAL_DEPARTMENT_FIELDS, type Department } from '../../../domain/model/hospital';
 import type { HospitalInput, HospitalResults } from '../../../domain/requests/hospital';
@@ -6,7 +7,9 @@ import { listChanges, logAction } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
 import { readQuery } from '../core/collections';
 import { runConfigurationTransaction } from '../core/configurationTransaction';
+import { getIdempotentReference } from '../core/idempotentReference';
 import type { OptimisticTransaction } from '../core/optimisticTransaction';
+import { requireDialablePhone } from '../core/stationPhones';
 
 async function requireUnusedName(
   { collections }: StaffContext,
@@ -26,8 +29,8 @@ export function addDepartment(
   transaction: OptimisticTransaction,
   context: StaffContext,
   fields: Pick<Department, 'name' | 'stationPhone'>,
+  reference = context.collections.departments.doc(),
 ): Department {
-  const reference = context.collections.departments.doc();
   const department = {
     ...fields,
     id: reference.id,
@@ -47,35 +50,44 @@ export function addDepartment(
 
 export function createDepartment(
   context: StaffContext,
-  { name, stationPhone }: HospitalInput<'createDepartment'>,
+  { name, stationPhone, idempotencyKey }: HospitalInput<'createDepartment'>,
 ): Promise<HospitalResults['createDepartment']> {
+  requireDialablePhone(stationPhone);
+  const reference = getIdempotentReference(
+    context.collections.departments,
+    context,
+    idempotencyKey,
+  );
   return runConfigurationTransaction(context, async (transaction) => {
-    await requireUnusedName(context, name, null);
-    const { id } = addDepartment(transaction, context, {
-      name,
-      stationPhone: stationPhone || null,
-    });
-    return { departmentId: id };
+    if ((await transaction.get(reference)) === undefined) {
+      await requireUnusedName(context, name, null);
+      addDepartment(transaction, context, { name, stationPhone: stationPhone || null }, reference);
+    }
+    return { departmentId: reference.id };
   });
 }
 
 export async function updateDepartment(
   context: StaffContext,
-  { departmentId, name, stationPhone, active }: HospitalInput<'updateDepartment'>,
+  { departmentId, ...edit }: HospitalInput<'updateDepartment'>,
 ): Promise<void> {
   const reference = context.collections.departments.doc(departmentId);
-  const fields = { name, stationPhone: stationPhone || null, active };
+  requireDialablePhone(edit.stationPhone ?? '');
 
   await runConfigurationTransaction(context, async (transaction) => {
-    const changes = listChanges(await transaction.getRequired(reference), fields);
+    const department = await transaction.getRequired(reference);
+    const { name, stationPhone, active } = department;
+    const edited = applyEdit({ name, stationPhone: stationPhone ?? '', active }, edit);
+    const fields = { ...edited, stationPhone: edited.stationPhone || null };
+    const changes = listChanges(department, fields);
     if (changes.length === 0) return;
-    await requireUnusedName(context, name, departmentId);
+    if (fields.name !== name) await requireUnusedName(context, fields.name, departmentId);
 
     transaction.update(reference, fields);
     logAction(transaction, context, {
       action: 'department_updated',
       targetId: departmentId,
-      targetLabel: name,
+      targetLabel: fields.name,
       departmentId,
       changes,
     });

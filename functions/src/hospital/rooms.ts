@@ -1,4 +1,6 @@
+import { pick } from 'es-toolkit';
 import { ROOM_CODE_LENGTH } from '../../../domain/codes';
+import { applyEdit } from '../../../domain/edits';
 import { RequestError } from '../../../domain/errors';
 import type { Room } from '../../../domain/model/hospital';
 import type { HospitalInput, HospitalResults } from '../../../domain/requests/hospital';
@@ -8,6 +10,7 @@ import { listChanges, logAction } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
 import { getRootCollections, readQuery } from '../core/collections';
 import { runConfigurationTransaction } from '../core/configurationTransaction';
+import { getIdempotentReference } from '../core/idempotentReference';
 import type { OptimisticTransaction } from '../core/optimisticTransaction';
 import { generateCode } from '../core/randomCodes';
 import { requireNoOpenCalls } from './openCalls';
@@ -33,8 +36,8 @@ export function addRoom(
   transaction: OptimisticTransaction,
   context: StaffContext,
   fields: RoomFields,
+  reference = context.collections.rooms.doc(),
 ): string {
-  const reference = context.collections.rooms.doc();
   const roomCode = addRoomCode(transaction, context, reference.id);
   transaction.create(reference, {
     ...fields,
@@ -75,14 +78,16 @@ function getLogSubject({ id, label, departmentId }: Pick<Room, 'id' | 'label' | 
 
 export function createRoom(
   context: StaffContext,
-  fields: HospitalInput<'createRoom'>,
+  { idempotencyKey, ...fields }: HospitalInput<'createRoom'>,
 ): Promise<HospitalResults['createRoom']> {
-  const { departments } = context.collections;
+  const { rooms, departments } = context.collections;
+  const reference = getIdempotentReference(rooms, context, idempotencyKey);
   return runConfigurationTransaction(context, async (transaction) => {
+    if (await transaction.get(reference)) return { roomId: reference.id };
     const department = await transaction.getRequired(departments.doc(fields.departmentId));
     await requireUnusedLabel(context, fields, null);
 
-    const roomId = addRoom(transaction, context, fields);
+    const roomId = addRoom(transaction, context, fields, reference);
     logAction(transaction, context, {
       action: 'room_created',
       ...getLogSubject({ ...fields, id: roomId }),
@@ -94,11 +99,12 @@ export function createRoom(
 
 export async function updateRoom(
   context: StaffContext,
-  { roomId, ...fields }: HospitalInput<'updateRoom'>,
+  { roomId, ...edit }: HospitalInput<'updateRoom'>,
 ): Promise<void> {
   const { rooms, departments } = context.collections;
   await runConfigurationTransaction(context, async (transaction) => {
     const room = await transaction.getRequired(rooms.doc(roomId));
+    const fields = applyEdit(pick(room, ['departmentId', 'label', 'active']), edit);
     const oldDepartment = await transaction.getRequired(departments.doc(room.departmentId));
     const newDepartment = await transaction.getRequired(departments.doc(fields.departmentId));
     const changes = listChanges(

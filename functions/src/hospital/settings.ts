@@ -1,8 +1,10 @@
+import { applyEdit } from '../../../domain/edits';
 import type { HospitalInput } from '../../../domain/requests/hospital';
 import { listChanges, logAction } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
 import { readRequiredDocument } from '../core/collections';
 import { runConfigurationTransaction } from '../core/configurationTransaction';
+import { requireDialablePhone } from '../core/stationPhones';
 import { getFirstBoundary, getShiftCollection } from '../shifts/boundaries';
 
 export async function updateHospital(
@@ -10,10 +12,16 @@ export async function updateHospital(
   input: HospitalInput<'updateHospital'>,
 ): Promise<void> {
   const { collections } = context;
-  const fields = { ...input, stationPhone: input.stationPhone || null };
+  requireDialablePhone(input.stationPhone ?? '');
 
   await runConfigurationTransaction(context, async (transaction) => {
     const hospital = await transaction.getRequired(collections.hospital);
+    const { name, defaultLang, timeZone, stationPhone } = hospital;
+    const edited = applyEdit(
+      { name, defaultLang, timeZone, stationPhone: stationPhone ?? '' },
+      input,
+    );
+    const fields = { ...edited, stationPhone: edited.stationPhone || null };
     const changes = listChanges(hospital, fields);
     if (changes.length === 0) return;
 
@@ -42,8 +50,7 @@ export async function updateAlertSettings(
 ): Promise<void> {
   await runConfigurationTransaction(context, async (transaction) => {
     const hospital = await transaction.getRequired(context.collections.hospital);
-    const logRetentionDays = input.logRetentionDays ?? hospital.alertSettings.logRetentionDays;
-    const alertSettings = { ...hospital.alertSettings, ...input, logRetentionDays };
+    const alertSettings = applyEdit(hospital.alertSettings, input);
     const changes = listChanges(hospital.alertSettings, alertSettings);
     if (changes.length === 0) return;
 

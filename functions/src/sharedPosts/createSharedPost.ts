@@ -1,9 +1,10 @@
+import type { z } from 'zod';
 import { RequestError } from '../../../domain/errors';
-import type { DevicePlatform } from '../../../domain/model/device';
-import type { SharedPostResults, SharedPostSettings } from '../../../domain/requests/sharedPosts';
+import type { SharedPostResults, sharedPostSchemas } from '../../../domain/requests/sharedPosts';
 import { listChanges, logAction } from '../core/activityLog';
 import { requireStaff } from '../core/authorization';
 import { runConfigurationTransaction } from '../core/configurationTransaction';
+import { getIdempotentReference } from '../core/idempotentReference';
 import type { RequestContext } from '../core/operations';
 import { writePostGrant } from './postDocuments';
 
@@ -17,11 +18,16 @@ async function requirePostCreator(requestContext: RequestContext, departmentIds:
 
 export async function createSharedPost(
   requestContext: RequestContext,
-  { name, departmentIds, platform }: SharedPostSettings & { platform: DevicePlatform },
+  {
+    name,
+    departmentIds,
+    platform,
+    idempotencyKey,
+  }: z.output<typeof sharedPostSchemas.createSharedPost>,
 ): Promise<SharedPostResults['createSharedPost']> {
   const context = await requirePostCreator(requestContext, departmentIds);
   const { staff, hospitalId, collections } = context;
-  const reference = collections.devices.doc();
+  const reference = getIdempotentReference(collections.devices, context, idempotencyKey);
   // Signed first, so that a signing failure leaves no device that nobody can use.
   const customToken = await context.auth.createCustomToken(reference.id, {
     hospitalId,
@@ -31,6 +37,7 @@ export async function createSharedPost(
   await runConfigurationTransaction(context, async (transaction) => {
     // `revokeDelegatedAccess` does not see a post that is created after it.
     await requirePostCreator(context, departmentIds);
+    if (await transaction.get(reference)) return;
     const departments = await Promise.all(
       departmentIds.map((id) => transaction.getRequired(collections.departments.doc(id))),
     );

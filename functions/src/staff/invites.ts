@@ -6,6 +6,7 @@ import { listChanges, logAction } from '../core/activityLog';
 import { requireAdmin, type StaffContext } from '../core/authorization';
 import { getCollection, type HospitalCollections } from '../core/collections';
 import { runConfigurationTransaction } from '../core/configurationTransaction';
+import { getIdempotentReference } from '../core/idempotentReference';
 import {
   runOptimisticTransaction,
   type OptimisticTransaction,
@@ -19,14 +20,19 @@ export function getInviteCollection({ hospital }: HospitalCollections) {
 
 export async function createInvite(
   context: StaffContext,
-  { roleId, departmentIds, validDays, maxUses }: z.output<typeof staffAdminSchemas.createInvite>,
+  input: z.output<typeof staffAdminSchemas.createInvite>,
 ) {
+  const { roleId, departmentIds, validDays, maxUses, idempotencyKey } = input;
   const { collections, hospitalId } = context;
   const assignment = await readRequiredAssignment(collections, {
     roleIds: [roleId],
     departmentIds,
   });
-  const reference = getInviteCollection(collections).doc();
+  const reference = getIdempotentReference(
+    getInviteCollection(collections),
+    context,
+    idempotencyKey,
+  );
   const createdAt = context.getCurrentTime();
   const invite: Invite = {
     id: reference.id,
@@ -40,9 +46,11 @@ export async function createInvite(
     createdByStaffId: context.staff.id,
     createdAt,
   };
-  await runConfigurationTransaction(context, async (transaction) => {
+  const { token } = await runConfigurationTransaction(context, async (transaction) => {
     // `revokeDelegatedAccess` does not see an invite that is created after it.
     await requireAdmin(context);
+    const existingInvite = await transaction.get(reference);
+    if (existingInvite) return existingInvite;
     transaction.create(reference, invite);
     logAction(transaction, context, {
       action: 'invite_created',
@@ -50,8 +58,9 @@ export async function createInvite(
       targetLabel: null,
       changes: listChanges({}, { ...describeAssignment(assignment), validDays, usesLeft: maxUses }),
     });
+    return invite;
   });
-  return { inviteId: invite.id, token: invite.token };
+  return { inviteId: invite.id, token };
 }
 
 export async function removeInvite(

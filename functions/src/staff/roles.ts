@@ -1,4 +1,7 @@
+import { pick } from 'es-toolkit';
 import type { z } from 'zod';
+import { isBuiltInRoleName, isSameRoleName } from '../../../domain/accounts/builtInRoleNames';
+import { applyEdit } from '../../../domain/edits';
 import { RequestError } from '../../../domain/errors';
 import { findRoleUsage, isRoleInUse } from '../../../domain/accounts/roleUsage';
 import type { Role } from '../../../domain/model/staff';
@@ -7,6 +10,7 @@ import { listChanges, logAction } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
 import { readQuery } from '../core/collections';
 import { runConfigurationTransaction } from '../core/configurationTransaction';
+import { getIdempotentReference } from '../core/idempotentReference';
 import { getInviteCollection } from './invites';
 
 const MAX_ROLE_COUNT = 100;
@@ -16,19 +20,21 @@ function getLogSubject({ id, name }: Role) {
 }
 
 function requireUniqueName(roles: Role[], { id, name }: Role): void {
-  if (roles.some((role) => role.id !== id && role.name.toLowerCase() === name.toLowerCase())) {
+  const hasDuplicate = roles.some((role) => role.id !== id && isSameRoleName(role.name, name));
+  if (hasDuplicate || isBuiltInRoleName(name)) {
     throw new RequestError('role_name_taken', `A role is already named "${name}"`);
   }
 }
 
 export async function createRole(
   context: StaffContext,
-  settings: z.output<typeof staffAdminSchemas.createRole>,
+  { idempotencyKey, ...settings }: z.output<typeof staffAdminSchemas.createRole>,
 ) {
   const { collections, hospitalId } = context;
-  const reference = collections.roles.doc();
+  const reference = getIdempotentReference(collections.roles, context, idempotencyKey);
   const role: Role = { ...settings, id: reference.id, hospitalId, builtIn: null, isAdmin: false };
   await runConfigurationTransaction(context, async (transaction) => {
+    if (await transaction.get(reference)) return;
     const roles = await readQuery(collections.roles);
     if (roles.length >= MAX_ROLE_COUNT) {
       throw new RequestError('too_many_roles', `A hospital has at most ${MAX_ROLE_COUNT} roles`);
@@ -43,16 +49,19 @@ export async function createRole(
 
 export function updateRole(
   context: StaffContext,
-  { roleId, name, receivesEmergency }: z.output<typeof staffAdminSchemas.updateRole>,
+  { roleId, ...edit }: z.output<typeof staffAdminSchemas.updateRole>,
 ): Promise<void> {
   const { collections } = context;
   const reference = collections.roles.doc(roleId);
   return runConfigurationTransaction(context, async (transaction) => {
     const role = await transaction.getRequired(reference);
-    const settings = { name: role.builtIn === null ? name : role.name, receivesEmergency };
+    const edited = applyEdit(pick(role, ['name', 'receivesEmergency']), edit);
+    const settings = role.builtIn === null ? edited : { ...edited, name: role.name };
     const changes = listChanges(role, settings);
     if (changes.length === 0) return;
-    requireUniqueName(await readQuery(collections.roles), { ...role, ...settings });
+    if (settings.name !== role.name) {
+      requireUniqueName(await readQuery(collections.roles), { ...role, ...settings });
+    }
     transaction.update(reference, settings);
     logAction(transaction, context, { action: 'role_updated', ...getLogSubject(role), changes });
   });

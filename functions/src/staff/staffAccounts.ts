@@ -1,18 +1,20 @@
 import { difference } from 'es-toolkit';
 import type { z } from 'zod';
+import { applyEdit } from '../../../domain/edits';
 import { RequestError } from '../../../domain/errors';
 import { isAdminRole } from '../../../domain/model/staff';
 import type { staffAdminSchemas } from '../../../domain/requests/accounts';
 import { buildShiftFields, subtractShiftDepartments } from '../../../domain/shifts/shiftStatus';
-import { addStaff, buildStaff, requireAvailableLogin } from '../accounts/initialDocuments';
+import { addStaff, buildStaff, isRepeatedRegistration } from '../accounts/initialDocuments';
 import { deliverAlerts } from '../alerts/outbox';
 import { releaseHeldCalls } from '../calls/releaseHeldCalls';
 import { readPersonalDevices } from '../calls/staffDirectory';
-import { listChanges, logAccountAction } from '../core/activityLog';
+import { listChanges, logAccountAction, logAction } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
 import { readRequiredDocument } from '../core/collections';
 import { runConfigurationTransaction } from '../core/configurationTransaction';
 import { createCredential } from '../core/credentials';
+import { getIdempotentReference } from '../core/idempotentReference';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { revokeRefreshTokens } from '../core/refreshTokens';
 import { requireAnotherAdmin } from './administrators';
@@ -21,7 +23,7 @@ import { revokeDelegatedAccess } from './delegatedAccess';
 
 export async function createStaff(
   context: StaffContext,
-  { password, ...fields }: z.output<typeof staffAdminSchemas.createStaff>,
+  { password, idempotencyKey, ...fields }: z.output<typeof staffAdminSchemas.createStaff>,
 ) {
   const { collections, hospitalId } = context;
   const [hospital, assignment, credential] = await Promise.all([
@@ -36,23 +38,28 @@ export async function createStaff(
     status: 'active',
     createdAt: context.getCurrentTime(),
   });
+  const logEntryId = getIdempotentReference(collections.logEntries, context, idempotencyKey).id;
   await runOptimisticTransaction(context.database, async (transaction) => {
-    await requireAvailableLogin(transaction, collections, staff.login);
+    if (await isRepeatedRegistration(transaction, collections, staff.login, logEntryId)) return;
     addStaff(transaction, collections, staff, credential);
     const changes = listChanges({}, { login: staff.login, ...describeAssignment(assignment) });
-    logAccountAction(transaction, context, 'staff_created', staff, changes);
+    logAction(transaction, context, {
+      id: logEntryId,
+      action: 'staff_created',
+      targetId: staff.id,
+      targetLabel: staff.displayName,
+      changes,
+    });
   });
   return { staffId: staff.id };
 }
 
 export async function updateStaff(
   context: StaffContext,
-  { staffId, keptPostIds, ...fields }: z.output<typeof staffAdminSchemas.updateStaff>,
+  { staffId, keptPostIds, ...edit }: z.output<typeof staffAdminSchemas.updateStaff>,
 ): Promise<void> {
   const { collections } = context;
   const reference = collections.staff.doc(staffId);
-  const assignment = await readRequiredAssignment(collections, fields);
-  const isAdmin = fields.roleIds.some(isAdminRole);
 
   const { pendingSends, removedPostIds } = await runConfigurationTransaction(
     context,
@@ -61,11 +68,21 @@ export async function updateStaff(
       if (staff.status === 'pending' || staff.status === 'rejected') {
         throw new RequestError('conflict', `Staff member ${staffId} has status ${staff.status}`);
       }
+      const previousAssignment = await readAssignment(collections, staff);
+      const fields = applyEdit(
+        {
+          displayName: staff.displayName,
+          roleIds: previousAssignment.roles.map(({ id }) => id),
+          departmentIds: previousAssignment.departments.map(({ id }) => id),
+        },
+        edit,
+      );
+      const assignment = await readRequiredAssignment(collections, fields);
+      const isAdmin = fields.roleIds.some(isAdminRole);
       // The deactivation of an administrator has already revoked what they delegated.
       const isDemotion = staff.isAdmin && !isAdmin && staff.status === 'active';
       if (isDemotion) await requireAnotherAdmin(transaction, collections, staffId);
 
-      const previousAssignment = await readAssignment(collections, staff);
       const changes = listChanges(
         { displayName: staff.displayName, ...describeAssignment(previousAssignment) },
         { displayName: fields.displayName, ...describeAssignment(assignment) },

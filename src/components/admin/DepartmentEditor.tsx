@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Department } from '../../../domain/model/hospital';
-import { hospitalSchemas } from '../../../domain/requests/hospital';
+import { departmentFieldsSchema } from '../../../domain/requests/hospital';
+import { useEditBaseline } from '../../hooks/useEditBaseline';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import {
   createDepartment,
@@ -13,8 +14,6 @@ import { FormSwitchRow } from '../common/FormSwitchRow';
 import { FormTextField } from '../common/FormTextField';
 import { runDestructiveAction } from '../../services/feedback/runWithErrorToast';
 import { showToast } from '../../services/feedback/toast';
-
-const formSchema = hospitalSchemas.updateDepartment.omit({ departmentId: true });
 
 interface DepartmentEditorProps {
   /** Omit to add a department. */
@@ -31,17 +30,21 @@ export function DepartmentEditor({
   onDeleted,
 }: DepartmentEditorProps) {
   const { t } = useTranslation();
+  const savedValues = {
+    name: department?.name ?? '',
+    stationPhone: department?.stationPhone ?? '',
+    active: department?.active ?? true,
+  };
+  const { conflicts, saveEdit } = useEditBaseline(savedValues);
   const form = useRequestForm({
-    schema: formSchema,
-    defaultValues: {
-      name: department?.name ?? '',
-      stationPhone: department?.stationPhone ?? '',
-      active: department?.active ?? true,
-    },
-    errorFields: { department_name_taken: 'name' },
+    schema: departmentFieldsSchema,
+    defaultValues: savedValues,
+    errorFields: { department_name_taken: 'name', phone_invalid: 'stationPhone' },
     onSubmit: async ({ active, ...fields }) => {
       if (department) {
-        await updateDepartment({ ...fields, active, departmentId: department.id });
+        await saveEdit({ ...fields, active }, (edit) =>
+          updateDepartment({ ...edit, departmentId: department.id }),
+        );
         showToast(t('common.saved'));
       } else {
         const { departmentId } = await createDepartment(fields);
@@ -67,6 +70,7 @@ export function DepartmentEditor({
       title={t(department ? 'departments.edit' : 'departments.add')}
       onClose={onClose}
       form={form}
+      conflicts={conflicts}
       submitLabel={t(department ? 'common.save' : 'common.add')}
     >
       <FormTextField
@@ -74,6 +78,8 @@ export function DepartmentEditor({
         name="name"
         label={t('departments.name')}
         autoFocus={!department}
+        enterKeyHint="done"
+        onSubmitEditing={form.submit}
       />
       <FormTextField
         control={form.control}
@@ -81,6 +87,7 @@ export function DepartmentEditor({
         label={t('hospitalSettings.stationPhone')}
         hint={t('departments.stationPhoneHint')}
         inputMode="tel"
+        onSubmitEditing={form.submit}
       />
       {department && (
         <>

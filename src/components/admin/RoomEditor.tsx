@@ -1,7 +1,9 @@
 import Printer from 'lucide-react-native/icons/printer';
 import { useTranslation } from 'react-i18next';
 import type { Room } from '../../../domain/model/hospital';
-import { hospitalSchemas } from '../../../domain/requests/hospital';
+import { roomFieldsSchema } from '../../../domain/requests/hospital';
+import { EditConflictContext } from '../../context/EditConflictContext';
+import { useEditBaseline } from '../../hooks/useEditBaseline';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { useAssignmentOptions } from '../../hooks/useAssignmentOptions';
 import {
@@ -32,12 +34,14 @@ export function RoomEditor({ room, onClose, onPrint }: RoomEditorProps) {
   const { t } = useTranslation();
   const { departmentOptions } = useAssignmentOptions();
   const { id: roomId, label, departmentId, active } = room;
+  const savedValues = { label, departmentId, active };
+  const { conflicts, saveEdit } = useEditBaseline(savedValues);
   const form = useRequestForm({
-    schema: hospitalSchemas.updateRoom,
-    defaultValues: { roomId, label, departmentId, active },
+    schema: roomFieldsSchema,
+    defaultValues: savedValues,
     errorFields: { room_label_taken: 'label' },
     onSubmit: async (values) => {
-      await updateRoom(values);
+      await saveEdit(values, (edit) => updateRoom({ ...edit, roomId }));
       showToast(t('common.saved'));
       onClose();
     },
@@ -70,7 +74,7 @@ export function RoomEditor({ room, onClose, onPrint }: RoomEditorProps) {
       onClose={onClose}
       hasUnsavedChanges={form.isDirty}
       footer={
-        form.isDirty ? (
+        form.isDirty || form.submitError !== null ? (
           <SubmitSection label={t('common.save')} form={form} />
         ) : (
           <Button
@@ -84,26 +88,30 @@ export function RoomEditor({ room, onClose, onPrint }: RoomEditorProps) {
       }
     >
       <RoomQrCode url={getRoomUrl(room)} roomLabel={label} />
-      <FormTextField
-        control={form.control}
-        name="label"
-        label={t('rooms.label')}
-        autoCorrect={false}
-      />
-      {departmentOptions.length > 1 && (
-        <FormSelectField
+      <EditConflictContext value={conflicts}>
+        <FormTextField
           control={form.control}
-          name="departmentId"
-          label={t('common.department')}
-          options={departmentOptions}
+          name="label"
+          label={t('rooms.label')}
+          autoCorrect={false}
+          enterKeyHint="done"
+          onSubmitEditing={form.submit}
         />
-      )}
-      <FormSwitchRow
-        control={form.control}
-        name="active"
-        title={t('departments.active')}
-        subtitle={t('rooms.activeHint')}
-      />
+        {departmentOptions.length > 1 && (
+          <FormSelectField
+            control={form.control}
+            name="departmentId"
+            label={t('common.department')}
+            options={departmentOptions}
+          />
+        )}
+        <FormSwitchRow
+          control={form.control}
+          name="active"
+          title={t('departments.active')}
+          subtitle={t('rooms.activeHint')}
+        />
+      </EditConflictContext>
       <ButtonRow
         fill
         buttons={[

@@ -1,5 +1,7 @@
 import type { FieldValues } from 'react-hook-form';
+import { FieldConflict } from './FieldConflict';
 import { SelectField, type SelectFieldProps } from './SelectField';
+import { joinOptionLabels } from './optionLabels';
 import { useFormField, type FormControlProps } from './useFormField';
 
 type FormSelectFieldProps<Values extends FieldValues, Output> = FormControlProps<Values, Output> &
@@ -12,6 +14,12 @@ export function FormSelectField<Values extends FieldValues, Output>({
 }: FormSelectFieldProps<Values, Output>) {
   const { field, error } = useFormField({ control, name });
   return (
-    <SelectField value={field.value} onChange={field.onChange} error={error} {...fieldProps} />
+    <>
+      <SelectField value={field.value} onChange={field.onChange} error={error} {...fieldProps} />
+      <FieldConflict
+        field={field}
+        formatValue={(value: string) => joinOptionLabels(fieldProps.options, value)}
+      />
+    </>
   );
 }

@@ -10,6 +10,7 @@ import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import { Card } from './Card';
 import { EmptyState } from './EmptyState';
+import { FieldConflict } from './FieldConflict';
 import { FieldFrame, useInputStyles } from './FieldFrame';
 import { ListRow } from './ListRow';
 import { ListDivider } from './ListSection';
@@ -77,23 +78,26 @@ export function FormTimeZoneField<Values extends FieldValues, Output>(
   }
 
   return (
-    <FieldFrame label={t('timeZone.label')} hint={t('timeZone.hint')} error={error}>
-      <PressableSurface
-        aria-label={t('timeZone.current', { timeZone: valueText })}
-        onPress={() => setIsSheetVisible(true)}
-        style={[inputStyles.box, styles.box, error !== undefined && inputStyles.invalid]}
-      >
-        <AppText style={styles.value}>{valueText}</AppText>
-        <Globe color={colors.muted} size={sizes.icon.sm} />
-      </PressableSurface>
-      {isSheetVisible && (
-        <TimeZoneSheet
-          value={field.value}
-          onSelect={selectTimeZone}
-          onClose={() => setIsSheetVisible(false)}
-        />
-      )}
-    </FieldFrame>
+    <>
+      <FieldFrame label={t('timeZone.label')} hint={t('timeZone.hint')} error={error}>
+        <PressableSurface
+          aria-label={t('timeZone.current', { timeZone: valueText })}
+          onPress={() => setIsSheetVisible(true)}
+          style={[inputStyles.box, styles.box, error !== undefined && inputStyles.invalid]}
+        >
+          <AppText style={styles.value}>{valueText}</AppText>
+          <Globe color={colors.muted} size={sizes.icon.sm} />
+        </PressableSurface>
+        {isSheetVisible && (
+          <TimeZoneSheet
+            value={field.value}
+            onSelect={selectTimeZone}
+            onClose={() => setIsSheetVisible(false)}
+          />
+        )}
+      </FieldFrame>
+      <FieldConflict field={field} formatValue={formatTimeZone} />
+    </>
   );
 }
 

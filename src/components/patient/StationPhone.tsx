@@ -9,9 +9,14 @@ import { Card } from '../common/Card';
 import { IconCircle } from '../common/IconCircle';
 import { IconRow } from '../common/IconRow';
 
+/** `phone` comes from the server, with " x" before an extension. A comma makes a dialer pause. */
 function dialPhone(phone: string): void {
+  const dialString = phone
+    .replace(' x', ',')
+    .replace(/[^\d+*#,]/g, '')
+    .replace(/#/g, '%23');
   // A tablet without a dialer rejects the URL; the number stays on screen for another phone.
-  Linking.openURL(`tel:${phone.replace(/[^\d+*,]/g, '')}`).catch((error: unknown) =>
+  Linking.openURL(`tel:${dialString}`).catch((error: unknown) =>
     console.warn('The dialer did not open', error),
   );
 }

@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isRoleInUse, type RoleUsage } from '../../../domain/accounts/roleUsage';
 import type { Role } from '../../../domain/model/staff';
-import { staffAdminSchemas } from '../../../domain/requests/accounts';
+import { roleFieldsSchema } from '../../../domain/requests/accounts';
+import { useEditBaseline } from '../../hooks/useEditBaseline';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { getRoleName } from '../../i18n/labels';
 import { createRole, deleteRole, updateRole } from '../../services/staff/roles';
@@ -51,12 +52,17 @@ export function RoleSheet({
 }: Partial<ExistingRole> & { onClose: () => void }) {
   const { t } = useTranslation();
   const isCustom = !role?.builtIn;
+  const savedValues = {
+    name: role?.name ?? '',
+    receivesEmergency: role?.receivesEmergency ?? false,
+  };
+  const { conflicts, saveEdit } = useEditBaseline(savedValues);
   const form = useRequestForm({
-    schema: staffAdminSchemas.createRole,
-    defaultValues: { name: role?.name ?? '', receivesEmergency: role?.receivesEmergency ?? false },
+    schema: roleFieldsSchema,
+    defaultValues: savedValues,
     errorFields: { role_name_taken: 'name' },
     onSubmit: async (settings) => {
-      if (role) await updateRole({ ...settings, roleId: role.id });
+      if (role) await saveEdit(settings, (edit) => updateRole({ ...edit, roleId: role.id }));
       else await createRole(settings);
       onClose();
     },
@@ -68,6 +74,7 @@ export function RoleSheet({
       subtitle={role?.builtIn ? t(`roles.descriptions.${role.builtIn}`) : undefined}
       onClose={onClose}
       form={form}
+      conflicts={conflicts}
       submitLabel={t(role ? 'common.save' : 'roles.create')}
     >
       {isCustom && (
@@ -76,6 +83,8 @@ export function RoleSheet({
           name="name"
           label={t('roles.name')}
           autoFocus={!role}
+          enterKeyHint="done"
+          onSubmitEditing={form.submit}
         />
       )}
       <FormSwitchRow

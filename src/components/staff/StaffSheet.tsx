@@ -4,9 +4,11 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '../../../domain/errors';
 import { isAdminRole, type Staff } from '../../../domain/model/staff';
-import { staffAdminSchemas } from '../../../domain/requests/accounts';
+import { staffFieldsSchema } from '../../../domain/requests/accounts';
 import { useAssignmentOptions } from '../../hooks/useAssignmentOptions';
+import { useEditBaseline } from '../../hooks/useEditBaseline';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { useOwnStaffId } from '../../hooks/useSession';
 import {
@@ -40,20 +42,31 @@ export function StaffSheet({ staff, canUnlock, onUnlocked, onClose }: StaffSheet
   const { id: staffId, displayName: name } = staff;
   const isOwnAccount = useOwnStaffId() === staffId;
   const isActive = staff.status === 'active';
+  const savedValues = { displayName: name, ...getExistingIds(staff) };
+  const { baseline, conflicts, saveEdit } = useEditBaseline(savedValues);
   const form = useRequestForm({
-    schema: staffAdminSchemas.updateStaff,
-    defaultValues: { staffId, displayName: name, ...getExistingIds(staff) },
-    onSubmit: (input) => {
-      const isDemotion = isActive && staff.isAdmin && !input.roleIds.some(isAdminRole);
+    schema: staffFieldsSchema,
+    defaultValues: savedValues,
+    onSubmit: (input): Promise<void> | void => {
+      const isDemotion =
+        isActive && baseline.roleIds.some(isAdminRole) && !input.roleIds.some(isAdminRole);
       return isDemotion ? setStep('demotion') : saveChanges([]);
     },
   });
 
   async function saveChanges(keptPostIds: string[]): Promise<void> {
-    await updateStaff({ ...form.getValues(), keptPostIds });
+    await saveEdit(form.getValues(), (edit) => updateStaff({ ...edit, staffId, keptPostIds }));
     onClose();
     showToast(t('common.saved'));
   }
+
+  /** A conflict is shown at its field, which the confirmation covers. */
+  const submitDemotion = (keptPostIds: string[]) =>
+    saveChanges(keptPostIds).catch((error: unknown) => {
+      if (!hasErrorCode(error, 'edit_conflict')) throw error;
+      closeStep();
+      form.reportError(error);
+    });
 
   const submitUnlock = () =>
     runWithErrorToast(async () => {
@@ -79,6 +92,7 @@ export function StaffSheet({ staff, canUnlock, onUnlocked, onClose }: StaffSheet
       subtitle={t('staffAdmin.login', { login: staff.login })}
       onClose={onClose}
       form={form}
+      conflicts={conflicts}
       submitLabel={t('common.save')}
     >
       {canUnlock && (
@@ -103,6 +117,8 @@ export function StaffSheet({ staff, canUnlock, onUnlocked, onClose }: StaffSheet
         label={t('account.name')}
         autoCapitalize="words"
         autoComplete="off"
+        enterKeyHint="done"
+        onSubmitEditing={form.submit}
       />
       <RolesField control={form.control} />
       <DepartmentsField control={form.control} />
@@ -144,7 +160,7 @@ export function StaffSheet({ staff, canUnlock, onUnlocked, onClose }: StaffSheet
           title={isOwnAccount ? t('leaver.demoteOwnTitle') : t('leaver.demoteTitle', { name })}
           message={isOwnAccount ? t('leaver.demoteOwnMessage') : undefined}
           confirmLabel={t('leaver.demote')}
-          onConfirm={saveChanges}
+          onConfirm={submitDemotion}
           onClose={closeStep}
         />
       )}

@@ -1,66 +1,37 @@
+import { isEmptyObject } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import type { Hospital } from '../../../domain/model/hospital';
-import {
-  hospitalSchemas,
-  logRetentionDaysSchema,
-  waitSecondsSchema,
-} from '../../../domain/requests/hospital';
+import type { AlertSettings } from '../../../domain/model/hospital';
+import { alertSettingsFieldsSchema, hospitalFieldsSchema } from '../../../domain/requests/hospital';
 import { updateAlertSettings, updateHospital } from '../../services/admin/hospital';
 import { requestConfirmation } from '../../services/feedback/confirmation';
 import { showToast } from '../../services/feedback/toast';
+import { useEditBaseline } from '../useEditBaseline';
 import { useRequestForm } from '../useRequestForm';
 import { useStaffSession } from '../useSession';
 
-const SECONDS_PER_MINUTE = 60;
-
-/** The form shows minutes where the server takes seconds. */
-const minutesSchema = z
-  .number('waitMinutesRange')
-  .refine(
-    (minutes) => waitSecondsSchema.safeParse(minutes * SECONDS_PER_MINUTE).success,
-    'waitMinutesRange',
-  );
-
-const formSchema = z.object({
-  details: hospitalSchemas.updateHospital,
-  alerts: z.object({
-    longWaitMinutes: minutesSchema,
-    emergencyArrivalMinutes: minutesSchema,
-    regularArrivalMinutes: minutesSchema,
-    retentionDays: hospitalSchemas.updateAlertSettings.shape.retentionDays,
-    logRetentionDays: logRetentionDaysSchema,
-  }),
-});
+const formSchema = hospitalFieldsSchema.extend(alertSettingsFieldsSchema.shape);
 
 const SHORTENING_TEXTS = [
   { field: 'retentionDays', title: 'shortenTitle', message: 'shortenMessage' },
   { field: 'logRetentionDays', title: 'shortenLogTitle', message: 'shortenLogMessage' },
 ] as const;
 
-function getFormValues(hospital: Hospital): z.input<typeof formSchema> {
-  const { name, defaultLang, timeZone, stationPhone, alertSettings } = hospital;
-  return {
-    details: { name, defaultLang, timeZone, stationPhone: stationPhone ?? '' },
-    alerts: {
-      longWaitMinutes: alertSettings.longWaitSeconds / SECONDS_PER_MINUTE,
-      emergencyArrivalMinutes: alertSettings.emergencyArrivalSeconds / SECONDS_PER_MINUTE,
-      regularArrivalMinutes: alertSettings.regularArrivalSeconds / SECONDS_PER_MINUTE,
-      retentionDays: alertSettings.retentionDays,
-      logRetentionDays: alertSettings.logRetentionDays,
-    },
-  };
-}
-
 export function useHospitalSettingsForm() {
   const { t } = useTranslation();
   const { hospital } = useStaffSession();
+  const details = useEditBaseline({
+    name: hospital.name,
+    defaultLang: hospital.defaultLang,
+    timeZone: hospital.timeZone,
+    stationPhone: hospital.stationPhone ?? '',
+  });
+  const alerts = useEditBaseline(hospital.alertSettings);
 
-  async function confirmShorterRetention(alerts: z.output<typeof formSchema>['alerts']) {
+  async function confirmShorterRetention(alertSettings: AlertSettings) {
     for (const { field, title, message } of SHORTENING_TEXTS) {
-      if (alerts[field] >= hospital.alertSettings[field]) continue;
+      if (alertSettings[field] >= alerts.baseline[field]) continue;
       const isConfirmed = await requestConfirmation({
-        title: t(`hospitalSettings.${title}`, { days: alerts[field] }),
+        title: t(`hospitalSettings.${title}`, { days: alertSettings[field] }),
         message: t(`hospitalSettings.${message}`),
         confirmLabel: t('common.save'),
         destructive: true,
@@ -72,20 +43,20 @@ export function useHospitalSettingsForm() {
 
   const form = useRequestForm({
     schema: formSchema,
-    defaultValues: getFormValues(hospital),
-    onSubmit: async ({ details, alerts }): Promise<void> => {
-      if (!(await confirmShorterRetention(alerts))) return;
-      await updateHospital(details);
-      await updateAlertSettings({
-        longWaitSeconds: alerts.longWaitMinutes * SECONDS_PER_MINUTE,
-        emergencyArrivalSeconds: alerts.emergencyArrivalMinutes * SECONDS_PER_MINUTE,
-        regularArrivalSeconds: alerts.regularArrivalMinutes * SECONDS_PER_MINUTE,
-        retentionDays: alerts.retentionDays,
-        logRetentionDays: alerts.logRetentionDays,
+    defaultValues: { ...details.baseline, ...alerts.baseline },
+    errorFields: { phone_invalid: 'stationPhone' },
+    onSubmit: async (values): Promise<void> => {
+      const { name, defaultLang, timeZone, stationPhone, ...alertSettings } = values;
+      if (!(await confirmShorterRetention(alertSettings))) return;
+      await details.saveEdit({ name, defaultLang, timeZone, stationPhone }, async (edit) => {
+        if (!isEmptyObject(edit.expected)) await updateHospital(edit);
+      });
+      await alerts.saveEdit(alertSettings, async (edit) => {
+        if (!isEmptyObject(edit.expected)) await updateAlertSettings(edit);
       });
       form.reset(form.getValues());
       showToast(t('common.saved'));
     },
   });
-  return form;
+  return { ...form, conflicts: { ...details.conflicts, ...alerts.conflicts } };
 }

@@ -11,6 +11,7 @@ import { FormTextField } from '../../components/common/FormTextField';
 import { FormTimeZoneField } from '../../components/common/FormTimeZoneField';
 import { LANGUAGE_OPTIONS } from '../../components/common/languageOptions';
 import { RecoveryCodeSection } from '../../components/staff/RecoveryCodeSection';
+import { EditConflictContext } from '../../context/EditConflictContext';
 import { useHospitalSettingsForm } from '../../hooks/admin/useHospitalSettingsForm';
 import { useStaffSession } from '../../hooks/useSession';
 import { describeError } from '../../i18n/labels';
@@ -21,7 +22,8 @@ export function HospitalSettingsScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { hospital } = useStaffSession();
-  const { control, submit, submitError, isDirty, isSubmitting } = useHospitalSettingsForm();
+  const { control, submit, submitError, isDirty, isSubmitting, conflicts } =
+    useHospitalSettingsForm();
   useLeaveConfirmation(isDirty);
 
   return (
@@ -29,7 +31,7 @@ export function HospitalSettingsScreen() {
       section="AdminHospital"
       action={{
         label: t('common.save'),
-        disabled: !isDirty,
+        disabled: !isDirty && submitError === null,
         loading: isSubmitting,
         onPress: submit,
       }}
@@ -37,87 +39,85 @@ export function HospitalSettingsScreen() {
         submitError !== null && <Banner tone="emergency" message={describeError(t, submitError)} />
       }
     >
-      <Columns>
-        <View style={styles.fields}>
-          <CopyableValue
-            label={t('hospitalSettings.code')}
-            value={hospital.code}
-            hint={t('hospitalSettings.codeHint')}
-          />
-          <Card style={styles.fields}>
-            <AppText role="heading" variant="subheading">
-              {t('hospitalSettings.details')}
-            </AppText>
-            <FormTextField
-              control={control}
-              name="details.name"
-              label={t('hospitalSettings.name')}
+      <EditConflictContext value={conflicts}>
+        <Columns>
+          <View style={styles.fields}>
+            <CopyableValue
+              label={t('hospitalSettings.code')}
+              value={hospital.code}
+              hint={t('hospitalSettings.codeHint')}
             />
-            <FormSelectField
-              control={control}
-              name="details.defaultLang"
-              label={t('hospitalSettings.defaultLang')}
-              hint={t('hospitalSettings.defaultLangHint')}
-              options={LANGUAGE_OPTIONS}
-            />
-            <FormTimeZoneField control={control} name="details.timeZone" />
-            <FormTextField
-              control={control}
-              name="details.stationPhone"
-              label={t('hospitalSettings.stationPhone')}
-              hint={t('hospitalSettings.stationPhoneHint')}
-              inputMode="tel"
-            />
-          </Card>
-        </View>
-        <View style={styles.fields}>
-          <Card style={styles.fields}>
-            <AppText role="heading" variant="subheading">
-              {t('hospitalSettings.alerts')}
-            </AppText>
-            <FormTextField
-              numeric
-              control={control}
-              name="alerts.longWaitMinutes"
-              label={t('hospitalSettings.longWait')}
-              hint={t('hospitalSettings.longWaitHint')}
-            />
-            <FormTextField
-              numeric
-              control={control}
-              name="alerts.emergencyArrivalMinutes"
-              label={t('hospitalSettings.emergencyArrival')}
-            />
-            <FormTextField
-              numeric
-              control={control}
-              name="alerts.regularArrivalMinutes"
-              label={t('hospitalSettings.regularArrival')}
-              hint={t('hospitalSettings.arrivalHint')}
-            />
-          </Card>
-          <Card style={styles.fields}>
-            <AppText role="heading" variant="subheading">
-              {t('hospitalSettings.retentionTitle')}
-            </AppText>
-            <FormTextField
-              numeric
-              control={control}
-              name="alerts.retentionDays"
-              label={t('hospitalSettings.retention')}
-              hint={t('hospitalSettings.retentionHint')}
-            />
-            <FormTextField
-              numeric
-              control={control}
-              name="alerts.logRetentionDays"
-              label={t('hospitalSettings.logRetention')}
-              hint={t('hospitalSettings.logRetentionHint')}
-            />
-          </Card>
-          <RecoveryCodeSection />
-        </View>
-      </Columns>
+            <Card style={styles.fields}>
+              <AppText role="heading" variant="subheading">
+                {t('hospitalSettings.details')}
+              </AppText>
+              <FormTextField control={control} name="name" label={t('hospitalSettings.name')} />
+              <FormSelectField
+                control={control}
+                name="defaultLang"
+                label={t('hospitalSettings.defaultLang')}
+                hint={t('hospitalSettings.defaultLangHint')}
+                options={LANGUAGE_OPTIONS}
+              />
+              <FormTimeZoneField control={control} name="timeZone" />
+              <FormTextField
+                control={control}
+                name="stationPhone"
+                label={t('hospitalSettings.stationPhone')}
+                hint={t('hospitalSettings.stationPhoneHint')}
+                inputMode="tel"
+              />
+            </Card>
+          </View>
+          <View style={styles.fields}>
+            <Card style={styles.fields}>
+              <AppText role="heading" variant="subheading">
+                {t('hospitalSettings.alerts')}
+              </AppText>
+              <FormTextField
+                numeric="minutes"
+                control={control}
+                name="longWaitSeconds"
+                label={t('hospitalSettings.longWait')}
+                hint={t('hospitalSettings.longWaitHint')}
+              />
+              <FormTextField
+                numeric="minutes"
+                control={control}
+                name="emergencyArrivalSeconds"
+                label={t('hospitalSettings.emergencyArrival')}
+              />
+              <FormTextField
+                numeric="minutes"
+                control={control}
+                name="regularArrivalSeconds"
+                label={t('hospitalSettings.regularArrival')}
+                hint={t('hospitalSettings.arrivalHint')}
+              />
+            </Card>
+            <Card style={styles.fields}>
+              <AppText role="heading" variant="subheading">
+                {t('hospitalSettings.retentionTitle')}
+              </AppText>
+              <FormTextField
+                numeric
+                control={control}
+                name="retentionDays"
+                label={t('hospitalSettings.retention')}
+                hint={t('hospitalSettings.retentionHint')}
+              />
+              <FormTextField
+                numeric
+                control={control}
+                name="logRetentionDays"
+                label={t('hospitalSettings.logRetention')}
+                hint={t('hospitalSettings.logRetentionHint')}
+              />
+            </Card>
+            <RecoveryCodeSection />
+          </View>
+        </Columns>
+      </EditConflictContext>
     </AdminLayout>
   );
 }

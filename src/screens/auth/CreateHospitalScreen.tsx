@@ -68,6 +68,7 @@ export function CreateHospitalScreen() {
       stationPhone: '',
       operatorKey: '',
     },
+    errorFields: { operator_key_required: 'operatorKey', phone_invalid: 'stationPhone' },
     onSubmit: setSettings,
   });
   const adminForm = useRequestForm({
@@ -80,9 +81,9 @@ export function CreateHospitalScreen() {
         const { login, password } = account;
         setCodes({ recoveryCode, details: { hospitalCode, login, password } });
       } catch (error) {
-        if (!hasErrorCode(error, 'operator_key_required')) throw error;
-        settingsForm.setError('operatorKey', { message: error.code });
-        setWasKeyRefused(true);
+        if (!hasErrorCode(error, 'operator_key_required', 'phone_invalid')) throw error;
+        settingsForm.reportError(error);
+        if (error.code === 'operator_key_required') setWasKeyRefused(true);
         setSettings(null);
       }
     },

@@ -93,6 +93,8 @@ export function SharedPostSetupScreen() {
         name="name"
         label={t('sharedPost.setup.name')}
         hint={t('sharedPost.setup.nameHint')}
+        enterKeyHint="done"
+        onSubmitEditing={() => void submitForm()}
       />
       <FormChipField
         control={control}

@@ -2,8 +2,9 @@ import { departmentSchema, type Department } from '../../../domain/model/hospita
 import { BULK_TIMEOUT_MS, defineAdminOperation } from '../firebase/operations';
 import { getHospitalPath } from '../firebase/paths';
 import type { QuerySpec } from '../firebase/types';
+import { addIdempotencyKeys } from '../idempotencyKeys';
 
-export const createDepartment = defineAdminOperation('createDepartment');
+export const createDepartment = addIdempotencyKeys(defineAdminOperation('createDepartment'));
 export const updateDepartment = defineAdminOperation('updateDepartment');
 export const deleteDepartment = defineAdminOperation('deleteDepartment', BULK_TIMEOUT_MS);
 

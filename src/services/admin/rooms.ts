@@ -4,8 +4,9 @@ import { getAppServices } from '../appServices';
 import { BULK_TIMEOUT_MS, defineAdminOperation } from '../firebase/operations';
 import { getHospitalPath } from '../firebase/paths';
 import type { QuerySpec } from '../firebase/types';
+import { addIdempotencyKeys } from '../idempotencyKeys';
 
-export const createRoom = defineAdminOperation('createRoom');
+export const createRoom = addIdempotencyKeys(defineAdminOperation('createRoom'));
 export const updateRoom = defineAdminOperation('updateRoom');
 export const deleteRoom = defineAdminOperation('deleteRoom');
 export const replaceRoomCode = defineAdminOperation('replaceRoomCode');

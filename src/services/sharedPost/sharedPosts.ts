@@ -6,6 +6,7 @@ import {
   unregisterCurrentDevice,
 } from '../device/deviceRegistration';
 import { sendRequest } from '../firebase/requests';
+import { addIdempotencyKeys } from '../idempotencyKeys';
 import { endSession, signInAsMember } from '../session/session';
 
 export async function savePin(pin: string): Promise<void> {
@@ -13,7 +14,7 @@ export async function savePin(pin: string): Promise<void> {
 }
 
 /** Replaces the staff member's sign-in on this device with the post's own. */
-export async function enterSharedMode(settings: SharedPostSettings): Promise<void> {
+export const enterSharedMode = addIdempotencyKeys<SharedPostSettings, void>(async (settings) => {
   const { customToken } = await sendRequest('handleAccountRequest', 'createSharedPost', {
     ...settings,
     platform: DEVICE_PLATFORM,
@@ -26,7 +27,7 @@ export async function enterSharedMode(settings: SharedPostSettings): Promise<voi
     allowDeviceRegistration();
     throw error;
   }
-}
+});
 
 export async function leaveSharedMode(
   credentials: OperationInput<'handleAccountRequest', 'leaveSharedPost'>,

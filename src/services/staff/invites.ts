@@ -8,8 +8,11 @@ import { getAppServices } from '../appServices';
 import { ACCOUNT_TIMEOUT_MS, defineAdminOperation } from '../firebase/operations';
 import { getHospitalPath } from '../firebase/paths';
 import type { QuerySpec } from '../firebase/types';
+import { addIdempotencyKeys } from '../idempotencyKeys';
 
-export const createInvite = defineAdminOperation('createInvite', ACCOUNT_TIMEOUT_MS);
+export const createInvite = addIdempotencyKeys(
+  defineAdminOperation('createInvite', ACCOUNT_TIMEOUT_MS),
+);
 export const revokeInvite = defineAdminOperation('revokeInvite', ACCOUNT_TIMEOUT_MS);
 
 /** Newest first. */

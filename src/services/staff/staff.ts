@@ -2,8 +2,11 @@ import { staffSchema, type Staff } from '../../../domain/model/staff';
 import { ACCOUNT_TIMEOUT_MS, defineAdminOperation } from '../firebase/operations';
 import { getHospitalPath } from '../firebase/paths';
 import type { DocumentRef, QuerySpec } from '../firebase/types';
+import { addIdempotencyKeys } from '../idempotencyKeys';
 
-export const createStaff = defineAdminOperation('createStaff', ACCOUNT_TIMEOUT_MS);
+export const createStaff = addIdempotencyKeys(
+  defineAdminOperation('createStaff', ACCOUNT_TIMEOUT_MS),
+);
 export const updateStaff = defineAdminOperation('updateStaff', ACCOUNT_TIMEOUT_MS);
 export const approveJoinRequest = defineAdminOperation('approveJoinRequest', ACCOUNT_TIMEOUT_MS);
 export const rejectJoinRequest = defineAdminOperation('rejectJoinRequest', ACCOUNT_TIMEOUT_MS);
