@@ -1,6 +1,7 @@
 import { rawTimeZones } from '@vvo/tzdb';
-import { partition } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import { matchesSearch } from '../search';
+import { foldText, sortByLabel } from '../text';
 
 interface TimeZoneOption {
   /** IANA name. */
@@ -9,21 +10,28 @@ interface TimeZoneOption {
   description: string;
 }
 
+/** Lower is better: the zone's city starts with `searchText`, its name contains it, or neither. */
+function getMatchRank(name: string, searchText: string): number {
+  const city = formatTimeZone(name.slice(name.lastIndexOf('/') + 1));
+  if (foldText(city).startsWith(foldText(searchText).trim())) return 0;
+  return matchesSearch([name], searchText) ? 1 : 2;
+}
+
 /**
- * Zones whose own name matches come first. The list comes from the tz database and is in English,
- * because Hermes has neither `Intl.supportedValuesOf` nor `Intl.DisplayNames`.
+ * The best matches come first. The list comes from the tz database and is in English, because
+ * Hermes has neither `Intl.supportedValuesOf` nor `Intl.DisplayNames`.
  */
 export function searchTimeZones(searchText: string): TimeZoneOption[] {
-  const options = rawTimeZones
-    .filter(({ group, countryName, mainCities, alternativeName }) =>
-      matchesSearch([...group, ...mainCities, countryName, alternativeName], searchText),
-    )
-    .map(({ name, countryName, mainCities }) => ({
-      name,
-      description: [countryName, mainCities.join(', ')].join(' · '),
-    }))
-    .sort((first, second) => first.name.localeCompare(second.name));
-  return partition(options, ({ name }) => matchesSearch([name], searchText)).flat();
+  const matches = rawTimeZones.filter(({ group, countryName, mainCities, alternativeName }) =>
+    matchesSearch([...group, ...mainCities, countryName, alternativeName], searchText),
+  );
+  return sortBy(
+    sortByLabel(matches, ({ name }) => name),
+    [({ name }) => getMatchRank(name, searchText)],
+  ).map(({ name, countryName, mainCities }) => ({
+    name,
+    description: [countryName, mainCities.join(', ')].join(' · '),
+  }));
 }
 
 export function formatTimeZone(name: string): string {

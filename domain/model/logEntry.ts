@@ -59,6 +59,8 @@ export const LOG_ACTIONS = {
     'role_deleted',
   ],
   credentials: [
+    'password_locked',
+    'pin_locked',
     'staff_unlocked',
     'password_reset',
     'password_changed',

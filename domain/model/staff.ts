@@ -15,6 +15,8 @@ export const staffSchema = v.object({
   id: v.string(),
   hospitalId: v.string(),
   login: v.string(),
+  /** `foldCase` of the login. Data format 1 lacks it. */
+  loginKey: v.optional(v.string()),
   displayName: v.string(),
   roleIds: v.array(v.string()),
   /** Derived from `roleIds` by the server, so that rules need one read. */

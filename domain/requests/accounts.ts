@@ -68,7 +68,10 @@ const signInSchema = z.strictObject({
 
 export const accountSchemas = {
   // Without sign-in. Only `signIn` returns a token.
-  signIn: signInSchema,
+  signIn: signInSchema.extend({
+    /** Chosen just before this sign-in. It becomes the person's language. */
+    lang: languageSchema.optional(),
+  }),
   /** For a password that an administrator chose, which `signIn` refuses. */
   replaceTemporaryPassword: signInSchema.extend({ newPassword: newPasswordSchema }),
   getRegistrationPolicy: emptyInputSchema,

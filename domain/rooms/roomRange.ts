@@ -1,11 +1,24 @@
+import { toAsciiDigits } from '../text';
 import { normalizeLabel, MAX_IMPORT_ROW_COUNT } from './labels';
-import type { RoomSource } from './roomTable';
+import type { RoomRow } from './roomTable';
+
+type RoomRangeError =
+  { code: 'noRows' | 'tooManyRows' } | { code: 'invalidRange' | 'unclearRange'; value: string };
+
+type RoomRange = { rows: RoomRow[]; error: null } | { error: RoomRangeError };
 
 const LIST_SEPARATOR = /[,;&،，、]| and /i;
-const BEDS_KEYWORD = /\bbeds?\b/i;
-/** "201-230", "A1-A12" or "ICU 01-12": the prefix is optional on the second number. */
-const NUMBER_RANGE = /^(.*?)(\d{1,9}) ?[-–—] ?(?:\1)?(\d{1,9})$/;
-const LETTER_RANGE = /^(\p{L}) ?[-–—] ?(\p{L})$/u;
+/** The keyword must follow a room: "Bed 1-4" by itself names four rooms. */
+const ROOMS_WITH_BEDS = /^(?!beds?\b)(.+?)\bbeds?\b(.*)$/i;
+/** A dash, or the word for "to" in one of the app's languages. */
+const RANGE_SEPARATOR =
+  '(?: ?(?:[-–—~～至到]|\\.\\.) ?| (?:to|To|TO|bis|a|al|à|até|до|по|ile|إلى|الى|से) )';
+/** "201-230", "A1-A12", "ICU 01-12" or "201A-210A": the prefix is optional on the second number. */
+const NUMBER_RANGE = new RegExp(
+  `^(.*?)(\\d+)( ?\\p{L})??${RANGE_SEPARATOR}(?:\\1)?(\\d+)( ?\\p{L})?$`,
+  'u',
+);
+const LETTER_RANGE = new RegExp(`^(\\p{L})${RANGE_SEPARATOR}(\\p{L})$`, 'u');
 
 /** Letters in the order that lists use, which outside Latin is not the order of their code points. */
 const LETTER_SEQUENCES = [
@@ -20,12 +33,6 @@ const LETTER_SEQUENCES = [
   '甲乙丙丁戊己庚辛壬癸',
 ].flatMap((letters) => [letters, letters.toLowerCase()]);
 
-const ARABIC_INDIC_DIGITS = '٠١٢٣٤٥٦٧٨٩';
-
-function convertToAsciiDigits(text: string): string {
-  return text.replace(/[٠-٩]/g, (digit) => String(ARABIC_INDIC_DIGITS.indexOf(digit)));
-}
-
 function splitList(text: string): string[] {
   return normalizeLabel(text).split(LIST_SEPARATOR).map(normalizeLabel).filter(Boolean);
 }
@@ -36,38 +43,56 @@ function listIntegers(first: number, last: number): number[] {
   return Array.from({ length }, (_, index) => first + index);
 }
 
-/** Returns no labels for a descending range. */
-function expandItem(item: string): string[] {
-  const [, prefix = '', firstNumber, lastNumber] =
-    NUMBER_RANGE.exec(convertToAsciiDigits(item)) ?? [];
-  if (firstNumber !== undefined && lastNumber !== undefined) {
+/** Null unless one alphabet has both letters. */
+function listLetters(first: string, last: string): string[] | null {
+  const sequence = LETTER_SEQUENCES.find(
+    (letters) => letters.includes(first) && letters.includes(last),
+  );
+  return sequence ? [...sequence.slice(sequence.indexOf(first), sequence.indexOf(last) + 1)] : null;
+}
+
+/** Returns no labels for a descending range, and null if both its number and its letter change. */
+function expandItem(item: string): string[] | null {
+  const [, prefix = '', firstNumber, firstSuffix = '', lastNumber, lastSuffix = ''] =
+    NUMBER_RANGE.exec(toAsciiDigits(item)) ?? [];
+  if (firstNumber === undefined || lastNumber === undefined) {
+    const [, firstLetter, lastLetter] = LETTER_RANGE.exec(item) ?? [];
+    return (firstLetter && lastLetter ? listLetters(firstLetter, lastLetter) : null) ?? [item];
+  }
+  // One letter alone, as in "3A-101" or "3-101A", belongs to the name of a single room.
+  if ((firstSuffix === '') !== (lastSuffix === '')) return [item];
+  const [firstLetter, lastLetter] = [firstSuffix.trim(), lastSuffix.trim()];
+  if (firstLetter === lastLetter) {
     return listIntegers(Number(firstNumber), Number(lastNumber)).map(
-      (number) => prefix + String(number).padStart(firstNumber.length, '0'),
+      (number) => prefix + String(number).padStart(firstNumber.length, '0') + firstSuffix,
     );
   }
-  const [, firstLetter, lastLetter] = LETTER_RANGE.exec(item) ?? [];
-  if (firstLetter === undefined || lastLetter === undefined) return [item];
-  const sequence = LETTER_SEQUENCES.find(
-    (letters) => letters.includes(firstLetter) && letters.includes(lastLetter),
+  const letters = firstNumber === lastNumber ? listLetters(firstLetter, lastLetter) : null;
+  return (
+    letters?.map((letter) => prefix + firstNumber + firstSuffix.replace(firstLetter, letter)) ??
+    null
   );
-  if (sequence === undefined) return [item];
-  return [...sequence.slice(sequence.indexOf(firstLetter), sequence.indexOf(lastLetter) + 1)];
 }
 
 /**
  * Expands "201-230" and "A, B" to "201 A", "201 B", … "230 B". The beds can also follow the rooms,
  * as in "201-230, beds A and B".
  */
-export function parseRoomRange(roomsText: string, bedsText: string): RoomSource {
-  const [roomList = '', ...bedLists] = roomsText.split(BEDS_KEYWORD);
+export function parseRoomRange(roomsText: string, bedsText: string): RoomRange {
+  const [, roomList = roomsText, bedList = ''] =
+    ROOMS_WITH_BEDS.exec(normalizeLabel(roomsText)) ?? [];
   const roomItems = splitList(roomList);
-  const bedItems = [...bedLists, bedsText].flatMap(splitList);
+  const bedItems = [...bedList.split(/\bbeds?\b/i), bedsText].flatMap(splitList);
 
-  const invalidItem = [...roomItems, ...bedItems].find((item) => expandItem(item).length === 0);
-  if (invalidItem !== undefined) return { error: { code: 'invalidRange', value: invalidItem } };
+  for (const value of [...roomItems, ...bedItems]) {
+    const labels = expandItem(value);
+    if (labels === null) return { error: { code: 'unclearRange', value } };
+    if (labels.length === 0) return { error: { code: 'invalidRange', value } };
+  }
 
-  const rooms = roomItems.flatMap(expandItem);
-  const beds = bedItems.length === 0 ? [''] : bedItems.flatMap(expandItem);
+  const expandItems = (items: string[]) => items.flatMap((item) => expandItem(item) ?? []);
+  const rooms = expandItems(roomItems);
+  const beds = bedItems.length === 0 ? [''] : expandItems(bedItems);
   if (rooms.length === 0) return { error: { code: 'noRows' } };
   if (rooms.length * beds.length > MAX_IMPORT_ROW_COUNT) return { error: { code: 'tooManyRows' } };
 
@@ -79,5 +104,5 @@ export function parseRoomRange(roomsText: string, bedsText: string): RoomSource 
       label,
       hasExtraCells: false,
     }));
-  return { rows, ignoredHeadings: [], error: null };
+  return { rows, error: null };
 }

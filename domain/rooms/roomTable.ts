@@ -24,13 +24,6 @@ export interface RoomRow {
   otherCells?: string[];
 }
 
-export type RoomSourceError =
-  { code: 'noRows' | 'tooManyRows' } | { code: 'invalidRange'; value: string };
-
-/** The rooms that a range describes. */
-export type RoomSource =
-  { rows: RoomRow[]; ignoredHeadings: string[]; error: null } | { error: RoomSourceError };
-
 const ROOM_HEADINGS = [
   ...['room', 'label', 'rm', 'bay', 'zimmer', 'raum', 'habitación', 'chambre', 'stanza', 'camera'],
   ...['quarto', 'oda', 'палата', 'الغرفة', 'कमरा', '病房'],

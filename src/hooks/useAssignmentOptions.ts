@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { BUILT_IN_ROLES, type Role } from '../../domain/model/staff';
+import { compareLabels } from '../../domain/text';
 import { getRoleName } from '../i18n/labels';
 import { useStaffSession } from './useSession';
 
@@ -9,7 +10,7 @@ export function sortRoles(roles: Role[]): Role[] {
     builtIn === null ? BUILT_IN_ROLES.length : BUILT_IN_ROLES.indexOf(builtIn);
   return [...roles].sort(
     (first, second) =>
-      getSortIndex(first) - getSortIndex(second) || first.name.localeCompare(second.name),
+      getSortIndex(first) - getSortIndex(second) || compareLabels(first.name, second.name),
   );
 }
 

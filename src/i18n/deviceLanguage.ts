@@ -29,8 +29,20 @@ export async function applyHospitalLanguage(defaultLanguage: Language): Promise<
   if ((await readDeviceLanguage()) === undefined) await tryChangeLanguage(defaultLanguage);
 }
 
+let recentChoice: Language | undefined;
+
+/** The language chosen since the app started and since the last sign-in. */
+export function getRecentLanguageChoice(): Language | undefined {
+  return recentChoice;
+}
+
+export function clearRecentLanguageChoice(): void {
+  recentChoice = undefined;
+}
+
 /** Rejects, saving nothing, if the catalog cannot be downloaded. */
 export async function chooseDeviceLanguage(language: Language): Promise<void> {
   await changeLanguage(language);
   storedLanguage.write(language);
+  recentChoice = language;
 }

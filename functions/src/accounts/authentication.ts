@@ -3,12 +3,12 @@ import type { z } from 'zod';
 import { RequestError, type ErrorCode } from '../../../domain/errors';
 import type { Staff, StaffStatus } from '../../../domain/model/staff';
 import type { accountSchemas } from '../../../domain/requests/accounts';
-import { getHospitalCollections, readDocument, requireDocument } from '../core/collections';
-import { getCredentialReference, verifyCredential } from '../core/credentials';
+import { getHospitalCollections, requireDocument } from '../core/collections';
+import { verifyCredential } from '../core/credentials';
 import type { RequestContext } from '../core/operations';
 import { enforceRateLimit, RATE_LIMITS, runWithFailureLimit } from '../core/rateLimit';
 import { findHospitalByCode, getAddressKey } from './hospitalLookup';
-import { getStaffId } from './initialDocuments';
+import { findStaffByLogin, getStaffId } from './initialDocuments';
 
 const STATUS_ERROR_CODES: Record<Exclude<StaffStatus, 'active'>, ErrorCode> = {
   pending: 'request_pending',
@@ -26,7 +26,7 @@ export function verifyPassword(
   password: string,
 ): Promise<{ staff: Staff; isTemporary: boolean }> {
   const collections = getHospitalCollections(context.database, hospitalId);
-  const staffId = getStaffId(hospitalId, login);
+  const loginId = getStaffId(hospitalId, login);
   const addressKey = getAddressKey(context, hospitalId);
 
   return runWithFailureLimit(
@@ -35,18 +35,16 @@ export function verifyPassword(
     addressKey,
     'wrong_details',
     async () => {
-      await enforceRateLimit(context, RATE_LIMITS.signIn, getAddressKey(context, staffId));
+      await enforceRateLimit(context, RATE_LIMITS.signIn, getAddressKey(context, loginId));
       // Read first, so that a password that is replaced during the hashing gets a revoked version.
-      const reference = collections.staff.doc(staffId);
-      const storedStaff = await readDocument(reference);
-      const credential = getCredentialReference(collections, 'password', staffId);
+      const storedStaff = await findStaffByLogin(collections, login);
+      const staffId = storedStaff?.id ?? loginId;
       const { isTemporary } = await verifyCredential(
-        context,
-        credential,
-        password,
+        { ...context, collections },
+        { kind: 'password', staffId, secret: password },
         SIGN_IN_ERROR_CODES,
       );
-      const staff = requireDocument(storedStaff, reference);
+      const staff = requireDocument(storedStaff, collections.staff.doc(staffId));
       if (staff.status === 'active') return { staff, isTemporary };
       throw new RequestError(STATUS_ERROR_CODES[staff.status], `Account status is ${staff.status}`);
     },
@@ -67,10 +65,12 @@ export async function authenticateStaff(
 
 export async function signIn(
   context: RequestContext,
-  { hospitalCode, login, password }: z.output<typeof accountSchemas.signIn>,
+  { hospitalCode, login, password, lang }: z.output<typeof accountSchemas.signIn>,
 ) {
-  const { hospital } = await findHospitalByCode(context, hospitalCode, 'wrong_details');
+  const collections = await findHospitalByCode(context, hospitalCode, 'wrong_details');
+  const { hospital } = collections;
   const staff = await authenticateStaff(context, hospital.id, login, password);
+  if (lang && lang !== staff.lang) await collections.staff.doc(staff.id).update({ lang });
   const customToken = await context.auth.createCustomToken(staff.id, {
     hospitalId: hospital.id,
     staffId: staff.id,

@@ -6,7 +6,13 @@ import {
   type Hospital,
 } from '../../../domain/model/hospital';
 import { createBuiltInRoles, isAdminRole, type Staff } from '../../../domain/model/staff';
-import { getRootCollections, readDocument, type HospitalCollections } from '../core/collections';
+import { foldCase } from '../../../domain/text';
+import {
+  getRootCollections,
+  readDocument,
+  readQuery,
+  type HospitalCollections,
+} from '../core/collections';
 import { getCredentialReference, type Credential } from '../core/credentials';
 import { deriveId } from '../core/derivedIds';
 import type { OptimisticTransaction } from '../core/optimisticTransaction';
@@ -51,7 +57,21 @@ export function addHospital(
 
 /** Deriving the id from the login makes logins unique within a hospital without an index. */
 export function getStaffId(hospitalId: string, login: string): string {
-  return deriveId('staff', hospitalId, login);
+  return deriveId('staff', hospitalId, foldCase(login));
+}
+
+/**
+ * Data format 1 derived ids from the login in lower case, in which İpek and ipek differ. Such an
+ * account keeps its id, and the exact spelling decides between two of them.
+ */
+export async function findStaffByLogin(
+  { hospital, staff }: HospitalCollections,
+  login: string,
+): Promise<Staff | undefined> {
+  const exactMatch = await readDocument(staff.doc(deriveId('staff', hospital.id, login)));
+  if (exactMatch && exactMatch.status !== 'rejected') return exactMatch;
+  const matches = await readQuery(staff.where('loginKey', '==', foldCase(login)));
+  return matches.find(({ status }) => status !== 'rejected') ?? exactMatch ?? matches[0];
 }
 
 type NewStaff = Pick<
@@ -70,6 +90,7 @@ export function buildStaff(fields: NewStaff): Staff {
   return {
     ...fields,
     id: getStaffId(fields.hospitalId, fields.login),
+    loginKey: foldCase(fields.login),
     isAdmin: fields.roleIds.some(isAdminRole),
     onShift: false,
     shiftDepartmentIds: null,
@@ -89,12 +110,15 @@ export function buildStaff(fields: NewStaff): Staff {
 /** Reads the login's document, so that the commit fails if someone else takes it first. */
 export async function requireAvailableLogin(
   transaction: OptimisticTransaction,
-  { hospital, staff }: HospitalCollections,
+  collections: HospitalCollections,
   login: string,
 ): Promise<void> {
-  const existing = await transaction.get(staff.doc(getStaffId(hospital.id, login)));
+  const accounts = await Promise.all([
+    transaction.get(collections.staff.doc(getStaffId(collections.hospital.id, login))),
+    findStaffByLogin(collections, login),
+  ]);
   // A rejected applicant never had a token, so their login can be used again.
-  if (existing === undefined || existing.status === 'rejected') return;
+  if (accounts.every((account) => account === undefined || account.status === 'rejected')) return;
   throw new RequestError('login_taken', `Login "${login}" is in use`);
 }
 

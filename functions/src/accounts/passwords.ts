@@ -25,10 +25,14 @@ export async function changePassword(
   const { signInId } = context.caller;
   const kept = signInId === null ? undefined : { signInId, deviceToken };
   const reference = getCredentialReference(collections, 'password', staff.id);
-  await verifyCredential(context, reference, currentPassword, {
-    locked: 'account_locked',
-    invalid: 'wrong_password',
-  });
+  await verifyCredential(
+    context,
+    { kind: 'password', staffId: staff.id, secret: currentPassword },
+    {
+      locked: 'account_locked',
+      invalid: 'wrong_password',
+    },
+  );
   const credential = await createCredential(newPassword);
   await runOptimisticTransaction(context.database, async (transaction) => {
     const currentStaff = await transaction.getRequired(collections.staff.doc(staff.id));

@@ -10,6 +10,7 @@ import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
 import { queryActiveAdmins } from '../staff/administrators';
 import { findHospitalByCode, getAddressKey } from './hospitalLookup';
+import { findStaffByLogin } from './initialDocuments';
 import { completeSignInRevocation, writeSignInRevocation } from './signIns';
 
 /** Only a hash of the code is stored, so a retry can return the same code only by deriving it. */
@@ -37,7 +38,8 @@ export async function recoverAdmin(
       throw new RequestError('wrong_recovery_code', 'recoveryCode does not match');
     }
     const admins = await queryActiveAdmins(transaction, collections);
-    const staff = admins.find(({ login }) => login === input.login);
+    const account = await findStaffByLogin(collections, input.login);
+    const staff = admins.find(({ id }) => id === account?.id);
     if (staff === undefined) {
       throw new RequestError('admin_not_found', `No administrator has login "${input.login}"`, {
         logins: admins.map(({ login }) => login).join(', '),

@@ -4,7 +4,7 @@ import type { Call } from '../../../domain/model/call';
 import type { Device } from '../../../domain/model/device';
 import { isSignInRevoked, type Staff } from '../../../domain/model/staff';
 import { getHospitalCollections, readDocument, type HospitalCollections } from './collections';
-import { getCredentialReference, verifyCredential } from './credentials';
+import { verifyCredential } from './credentials';
 import type { RequestContext } from './operations';
 
 // An ID token outlives its revocation by up to an hour, so each check reads the live document.
@@ -102,8 +102,11 @@ export async function requireActingStaff(context: RequestContext): Promise<Staff
       `Staff member ${staffId} is outside the post's departments`,
     );
   }
-  const credential = getCredentialReference(member.collections, 'pin', staffId);
-  await verifyCredential(context, credential, pin, { locked: 'pin_locked', invalid: 'wrong_pin' });
+  await verifyCredential(
+    member,
+    { kind: 'pin', staffId, secret: pin },
+    { locked: 'pin_locked', invalid: 'wrong_pin' },
+  );
   return { ...member, staff };
 }
 

@@ -6,6 +6,7 @@ import * as v from 'valibot';
 import { RequestError, type ErrorCode } from '../../../domain/errors';
 import { dateSchema } from '../../../domain/model/document';
 import { LOCKOUT_SECONDS, MAX_FAILED_ATTEMPTS } from '../../../domain/limits';
+import { addLogEntry } from './activityLog';
 import { getCollection, type HospitalCollections } from './collections';
 import type { ServerDependencies } from './dependencies';
 import { runOptimisticTransaction } from './optimisticTransaction';
@@ -87,7 +88,10 @@ export async function matchesCredential(
   return timingSafeEqual(hash, Buffer.from(credential.hash, 'base64'));
 }
 
-/** Counts the attempt as failed before it is checked, so that concurrent guesses share the limit. */
+/**
+ * Counts the attempt as failed before it is checked, so that concurrent guesses share the limit.
+ * Resolves to the credential with that count.
+ */
 function recordAttempt(
   { database, getCurrentTime }: ServerDependencies,
   reference: DocumentReference<Credential>,
@@ -103,23 +107,53 @@ function recordAttempt(
     const lockedUntil =
       failedAttemptCount >= MAX_FAILED_ATTEMPTS ? addSeconds(now, LOCKOUT_SECONDS) : null;
     transaction.update(reference, { failedAttemptCount, lockedUntil });
-    return credential;
+    return { ...credential, failedAttemptCount, lockedUntil };
   });
 }
 
-/** Rejects with `errorCodes.locked` during a lockout, and with `errorCodes.invalid` for a wrong secret. */
+interface Attempt {
+  kind: 'password' | 'pin';
+  staffId: string;
+  secret: string;
+}
+
+type HospitalDependencies = ServerDependencies & { collections: HospitalCollections };
+
+function logLockout(
+  { database, collections, getCurrentTime }: HospitalDependencies,
+  { kind, staffId }: Attempt,
+): Promise<void> {
+  return runOptimisticTransaction(database, async (transaction) => {
+    const staff = await transaction.getRequired(collections.staff.doc(staffId));
+    addLogEntry(transaction, collections, {
+      action: `${kind}_locked`,
+      actor: null,
+      targetId: staffId,
+      targetLabel: staff.displayName,
+      at: getCurrentTime(),
+    });
+  });
+}
+
+/**
+ * Rejects with `errorCodes.invalid` for a wrong secret, and with `errorCodes.locked` from the
+ * attempt that starts a lockout until it ends.
+ */
 export async function verifyCredential(
-  dependencies: ServerDependencies,
-  reference: DocumentReference<Credential>,
-  secret: string,
+  dependencies: HospitalDependencies,
+  attempt: Attempt,
   errorCodes: { locked: ErrorCode; invalid: ErrorCode },
 ): Promise<Credential> {
+  const reference = getCredentialReference(dependencies.collections, attempt.kind, attempt.staffId);
   const credential = await recordAttempt(dependencies, reference);
   if (credential === 'locked')
     throw new RequestError(errorCodes.locked, 'The credential is locked');
-  if (!(await matchesCredential(credential, secret)) || credential === undefined) {
-    throw new RequestError(errorCodes.invalid, 'The secret does not match');
+  if ((await matchesCredential(credential, attempt.secret)) && credential !== undefined) {
+    await reference.update(UNLOCKED_FIELDS);
+    return credential;
   }
-  await reference.update(UNLOCKED_FIELDS);
-  return credential;
+  if (!credential?.lockedUntil)
+    throw new RequestError(errorCodes.invalid, 'The secret does not match');
+  await logLockout(dependencies, attempt);
+  throw new RequestError(errorCodes.locked, `The secret failed ${MAX_FAILED_ATTEMPTS} times`);
 }

@@ -3,6 +3,7 @@ import type { OptimisticTransaction } from '../core/optimisticTransaction';
 import { getDeviceChanges, getInviteChanges } from './accessChanges';
 import { getCallChanges } from './callChanges';
 import { getHelpRequestChanges } from './helpChanges';
+import { getLoginChanges } from './loginChanges';
 
 type Changes = Record<string, unknown> | null;
 
@@ -28,4 +29,5 @@ export const MIGRATIONS: Migration[] = [
   { targetVersion: 2, collectionId: 'devices', getChanges: getDeviceChanges },
   { targetVersion: 2, collectionId: 'helpRequests', getChanges: getHelpRequestChanges },
   { targetVersion: 2, collectionId: 'invites', getChanges: getInviteChanges },
+  { targetVersion: 2, collectionId: 'staff', getChanges: getLoginChanges },
 ];

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LOG_CATEGORIES } from '../../../domain/model/logEntry';
+import { sortByLabel } from '../../../domain/text';
 import { useLiveQuery } from '../../hooks/useLiveData';
 import { useMemberSession } from '../../hooks/useSession';
+import { useStaffNames } from '../../hooks/useStaffNames';
 import { describeError } from '../../i18n/labels';
 import type { LogFilter } from '../../services/activityLog/logEntries';
 import { buildListedStaffQuery } from '../../services/staff/staff';
@@ -45,7 +47,7 @@ export interface LogFilterFieldsProps {
 }
 
 export function LogFilterFields({ filter, onChange, horizontal = false }: LogFilterFieldsProps) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const styles = useStyles();
   const { hospital, departments } = useMemberSession();
   const staff = useLiveQuery(buildListedStaffQuery(hospital.id));
@@ -53,9 +55,11 @@ export function LogFilterFields({ filter, onChange, horizontal = false }: LogFil
   const fieldStyle = horizontal && styles.field;
   const { firstDay, lastDay } = filter;
   const isReversed = firstDay && lastDay && lastDay < firstDay;
-  const personOptions = (staff.data ?? [])
-    .map(({ id, displayName }) => ({ value: id, label: displayName }))
-    .sort((first, second) => first.label.localeCompare(second.label, i18n.language));
+  const getStaffName = useStaffNames(staff.data ?? []);
+  const personOptions = sortByLabel(staff.data ?? [], getStaffName).map((member) => ({
+    value: member.id,
+    label: getStaffName(member),
+  }));
 
   return (
     <View style={[styles.fields, horizontal && styles.row]}>

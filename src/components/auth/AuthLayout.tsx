@@ -1,7 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createThemedStyles, useLayoutSize } from '../../theme';
+import { AppText } from '../common/AppText';
 import { BrandMark } from '../common/BrandMark';
 import { IconCircle } from '../common/IconCircle';
 import { ScreenHeader, type ScreenHeaderProps } from '../common/ScreenHeader';
@@ -12,7 +14,20 @@ interface AuthLayoutProps extends Pick<ScreenHeaderProps, 'title' | 'onBack' | '
   subtitle?: string;
   /** Marks the last step of a flow with a check above the title. */
   isComplete?: boolean;
+  /** Names the app on a phone too, where longer forms need the space. */
+  showsBrand?: boolean;
   children: ReactNode;
+}
+
+function BrandName() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.brand}>
+      <BrandMark size="sm" />
+      <AppText variant="subheading">{t('common.appName')}</AppText>
+    </View>
+  );
 }
 
 /** One narrow column. A computer shows it beside the brand panel. */
@@ -20,6 +35,7 @@ export function AuthLayout({
   title,
   subtitle,
   isComplete = false,
+  showsBrand = false,
   onBack,
   trailing,
   children,
@@ -32,7 +48,7 @@ export function AuthLayout({
       <ScreenLayout
         maxWidth="narrow"
         onBack={onBack}
-        trailing={trailing}
+        trailing={trailing ?? (showsBrand && layoutSize === 'phone' && <BrandName />)}
         contentStyle={[styles.content, layoutSize !== 'phone' && styles.centeredContent]}
       >
         {isComplete && <IconCircle icon={Check} tone="success" size="lg" />}
@@ -51,6 +67,7 @@ export function AuthLayout({
 const useStyles = createThemedStyles(({ colors, spacing, sizes }) => ({
   screen: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
   panel: { width: '45%', margin: spacing.lg },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   header: { marginBottom: spacing.xs },
   content: { gap: spacing.lg },
   centeredContent: { justifyContent: 'center', paddingBottom: sizes.circle.xl },

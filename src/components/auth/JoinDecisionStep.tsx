@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { hasErrorCode } from '../../../domain/errors';
 import { useJoinDecision } from '../../hooks/useJoinDecision';
+import { useUnloadWarning } from '../../hooks/useUnloadWarning';
 import { describeError } from '../../i18n/labels';
 import type { SignInDetails } from '../../services/accounts/accounts';
 import { Banner } from '../common/Banner';
@@ -29,6 +30,8 @@ export function JoinDecisionStep({ details, onBack }: JoinDecisionStepProps) {
   const isRejected = hasErrorCode(error, 'request_rejected');
   const title = t(isRejected ? 'errors.request_rejected' : 'errors.request_pending');
   const liveRegionProps = useAnnouncement(title, 'status');
+  // The password that the polling needs is held only in memory.
+  useUnloadWarning(!isRejected);
 
   return (
     <AuthLayout onBack={onBack}>

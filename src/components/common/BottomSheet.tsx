@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { HeaderActionContext } from '../../context/HeaderActionContext';
 import { ScreenBannerContext } from '../../context/ScreenBannerContext';
 import { ScreenFocusContext } from '../../context/ScreenFocusContext';
+import { useUnloadWarning } from '../../hooks/useUnloadWarning';
 import { createThemedStyles, useAppTheme, useLayoutSize, useReducedMotion } from '../../theme';
 import { confirmationStore, requestConfirmation } from '../../services/feedback/confirmation';
 import { AppModal } from './AppModal';
@@ -57,6 +58,7 @@ export function BottomSheet({
     confirmationStore,
     ({ request, hostIds }) => request !== null || hostIds.at(-1) !== hostId,
   );
+  useUnloadWarning(visible && hasUnsavedChanges);
 
   async function requestClose() {
     const canClose =

@@ -1,11 +1,11 @@
-import Check from 'lucide-react-native/icons/check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ReadinessCheck } from '../../hooks/readinessChecks';
 import { useAlertReadiness } from '../../hooks/useAlertReadiness';
 import { useProfileActions } from '../../hooks/useProfileActions';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, useAppTheme } from '../../theme';
 import { READINESS_ICONS } from '../alerts/readinessIcons';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -15,6 +15,7 @@ import { Pill } from '../common/Pill';
 
 function ReadinessRow({ name, problem, isPending }: ReadinessCheck & { isPending: boolean }) {
   const { t } = useTranslation();
+  const { colors, sizes } = useAppTheme();
   const styles = useStyles();
   if (problem === null) {
     return (
@@ -26,7 +27,10 @@ function ReadinessRow({ name, problem, isPending }: ReadinessCheck & { isPending
           isPending ? (
             <Pill label={t('common.loading')} />
           ) : (
-            <Pill tone="success" icon={Check} label={t('readiness.ok')} />
+            // A pill with a label leaves too little width for a long word on a small phone.
+            <View accessible role="img" aria-label={t('readiness.ok')}>
+              <CircleCheck color={colors.success.text} size={sizes.icon.md} />
+            </View>
           )
         }
       />

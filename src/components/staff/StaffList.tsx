@@ -4,8 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Staff } from '../../../domain/model/staff';
 import { matchesSearch } from '../../../domain/search';
+import { compareLabels } from '../../../domain/text';
 import { useAssignmentOptions } from '../../hooks/useAssignmentOptions';
 import { useRequestResult } from '../../hooks/useAsyncState';
+import { useStaffNames } from '../../hooks/useStaffNames';
 import { getLockedStaff } from '../../services/staff/staff';
 import { useLayoutSize } from '../../theme';
 import { Avatar } from '../common/Avatar';
@@ -20,7 +22,7 @@ import { StaffSheet } from './StaffSheet';
 function compareStaff(first: Staff, second: Staff): number {
   const isDisabled = ({ status }: Staff) => Number(status === 'disabled');
   return (
-    isDisabled(first) - isDisabled(second) || first.displayName.localeCompare(second.displayName)
+    isDisabled(first) - isDisabled(second) || compareLabels(first.displayName, second.displayName)
   );
 }
 
@@ -35,6 +37,7 @@ function StaffPill({ staff, isLocked }: { staff: Staff; isLocked: boolean }) {
 export function StaffList({ staff }: { staff: Staff[] }) {
   const { t } = useTranslation();
   const { getRoleNames, getDepartmentNames } = useAssignmentOptions();
+  const getStaffName = useStaffNames(staff);
   const isPhone = useLayoutSize() === 'phone';
   const [searchText, setSearchText] = useState('');
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -67,7 +70,7 @@ export function StaffList({ staff }: { staff: Staff[] }) {
         renderCard={(member) => (
           <Card padded={false}>
             <ListRow
-              title={member.displayName}
+              title={getStaffName(member)}
               subtitle={getDetails(member)
                 .filter(Boolean)
                 .join(isPhone ? '\n' : ' · ')}

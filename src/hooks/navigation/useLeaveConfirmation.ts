@@ -4,6 +4,7 @@ import {
   requestConfirmation,
   type ConfirmationOptions,
 } from '../../services/feedback/confirmation';
+import { useUnloadWarning } from '../useUnloadWarning';
 import { useAppNavigation } from './useAppNavigation';
 
 /** Asks before the screen is left by any means. The default question is about unsaved changes. */
@@ -11,6 +12,7 @@ export function useLeaveConfirmation(isEnabled: boolean, options?: ConfirmationO
   const { t } = useTranslation();
   const navigation = useAppNavigation();
 
+  useUnloadWarning(isEnabled);
   usePreventRemove(isEnabled, async ({ data }) => {
     const isConfirmed = await requestConfirmation({
       destructive: true,

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { accountSchemas, type JoinOptions } from '../../../domain/requests/accounts';
+import { sortByLabel } from '../../../domain/text';
 import { AuthLayout } from '../../components/auth/AuthLayout';
 import { HospitalCodeField } from '../../components/auth/HospitalCodeField';
 import { JoinDecisionStep } from '../../components/auth/JoinDecisionStep';
@@ -51,9 +52,10 @@ function ApplicationStep({
     },
   });
   useLeaveConfirmation(form.isDirty);
-  const departmentOptions = departments
-    .map(({ id, name }) => ({ value: id, label: name }))
-    .sort((first, second) => first.label.localeCompare(second.label));
+  const departmentOptions = sortByLabel(departments, ({ name }) => name).map(({ id, name }) => ({
+    value: id,
+    label: name,
+  }));
 
   return (
     <AuthLayout

@@ -44,7 +44,12 @@ export function SignInScreen() {
   }
   if (applicant) return <JoinDecisionStep details={applicant} onBack={() => setApplicant(null)} />;
   return (
-    <AuthLayout title={t('signIn.title')} subtitle={t('signIn.subtitle')} onBack={goBack}>
+    <AuthLayout
+      showsBrand
+      title={t('signIn.title')}
+      subtitle={t('signIn.subtitle')}
+      onBack={goBack}
+    >
       <RevokedBanner />
       <HospitalCodeField
         control={control}

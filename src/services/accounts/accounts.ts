@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { hasErrorCode, RequestError } from '../../../domain/errors';
 import type { InviteLink } from '../../../domain/model/invite';
 import type { OperationInput, OperationName } from '../../../domain/requests/endpoints';
+import { clearRecentLanguageChoice, getRecentLanguageChoice } from '../../i18n/deviceLanguage';
 import { deviceStore } from '../device/deviceRegistration';
 import { ACCOUNT_TIMEOUT_MS } from '../firebase/operations';
 import { sendRequest } from '../firebase/requests';
@@ -13,7 +14,7 @@ import { createStoredValue } from '../storage/storedValue';
 type AccountOperation = OperationName<'handleAccountRequest'>;
 type Input<Name extends AccountOperation> = OperationInput<'handleAccountRequest', Name>;
 
-export type SignInDetails = Input<'signIn'>;
+export type SignInDetails = Omit<Input<'signIn'>, 'lang'>;
 
 const lastHospitalCode = createStoredValue('wardlight.lastHospitalCode.v1', v.string(), superjson);
 
@@ -25,8 +26,11 @@ export async function readLastHospitalCode(): Promise<string> {
   return (await lastHospitalCode.read()) ?? '';
 }
 
+/** An older choice of language is not sent, because it may be that of a colleague on this device. */
 export async function signIn(details: SignInDetails): Promise<void> {
-  const { customToken } = await sendAccountRequest('signIn', details);
+  const lang = getRecentLanguageChoice();
+  const { customToken } = await sendAccountRequest('signIn', { ...details, ...(lang && { lang }) });
+  clearRecentLanguageChoice();
   lastHospitalCode.write(details.hospitalCode);
   await signInAsMember(customToken);
 }

@@ -6,6 +6,7 @@ import {
   type SignInClaims,
   type Staff,
 } from '../../../domain/model/staff';
+import { sortByLabel } from '../../../domain/text';
 import { buildDepartmentQuery } from '../admin/departments';
 import { buildHospitalRef } from '../admin/hospital';
 import { buildDeviceRef } from '../device/devices';
@@ -105,7 +106,7 @@ export function subscribeToMember(
       buildDepartmentQuery(hospitalId),
       createObserver((departments) =>
         updateParts({
-          departments: departments.sort((first, second) => first.name.localeCompare(second.name)),
+          departments: sortByLabel(departments, ({ name }) => name),
         }),
       ),
     ),

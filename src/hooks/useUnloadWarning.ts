@@ -1,0 +1,2 @@
+/** A phone app has no reload. */
+export function useUnloadWarning(_isEnabled: boolean): void {}
