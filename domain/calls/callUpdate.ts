@@ -28,6 +28,7 @@ export interface CallUpdate {
 export function setStatus(call: Call, status: CallStatus, actorId: string | null, now: Date): Call {
   return {
     ...call,
+    ringingStaffIds: isCallWaiting({ status }) ? call.ringingStaffIds : [],
     status,
     statusChangedAt: now,
     statusActorId: actorId,
@@ -85,6 +86,6 @@ export function finalizeCall({ call, alerts = [] }: CallUpdate): Call {
     ...call,
     alertCount: call.alertCount + alerts.length,
     alertedStaffIds: union(call.alertedStaffIds, recipientIds),
-    ringingStaffIds: isCallWaiting(call) ? union(call.ringingStaffIds, ringingIds) : [],
+    ringingStaffIds: union(call.ringingStaffIds, ringingIds),
   });
 }

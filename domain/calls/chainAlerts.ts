@@ -15,24 +15,17 @@ import { getRoundStartTime, listRoundDeclinerIds } from './rounds';
 import {
   canReachStaffOnShift,
   listFallbackRecipients,
-  listTargetRecipients,
   mergeStaff,
   omitStaff,
   type StaffDirectory,
 } from './staffDirectory';
+import { listStepRecipients } from './stepRecipients';
 
 /** After this long without an answer, repeats spare the people who are off shift. */
 const LONG_WAIT_SECONDS = 60 * 60;
 const LONG_WAIT_FULL_REPEAT_SECONDS = 15 * 60;
 /** Bounds the document's size when a step alerts the whole hospital. */
 const MAX_EVENT_RECIPIENT_IDS = 30;
-
-/** The recipients of the steps from `firstStepIndex` to the call's current step. */
-function listStepRecipients(call: Call, directory: StaffDirectory, firstStepIndex: number) {
-  const steps = call.chain.slice(firstStepIndex, call.escalationStep + 1);
-  const targets = steps.flatMap((step) => step.targets);
-  return listTargetRecipients(directory, targets);
-}
 
 function startNextStep(call: Call, now: Date): Call {
   return { ...call, escalationStep: call.escalationStep + 1, stepStartedAt: now };
@@ -155,25 +148,55 @@ export async function continueChain(
     : alertAllSteps(call, directory, now);
 }
 
+function hasDeclined(call: Call, { id }: Staff): boolean {
+  return listRoundDeclinerIds(call).includes(id);
+}
+
+function omitDecliners(call: Call, directory: StaffDirectory): StaffDirectory {
+  return omitStaff(directory, (member) => hasDeclined(call, member));
+}
+
+/** Whether the call rings for someone whom its steps still target and can reach. */
+async function isAwaitingAnswer(call: Call, directory: StaffDirectory): Promise<boolean> {
+  const recipients = await listStepRecipients(call, omitDecliners(call, directory), 0);
+  const ringingStaff = recipients.filter(({ id }) => call.ringingStaffIds.includes(id));
+  return canReachStaffOnShift(directory, ringingStaff);
+}
+
+/** Alerts those who take the place of recipients who have left, without waiting for the next timer. */
+export async function alertSubstitutes(
+  previousCall: Call,
+  directory: StaffDirectory,
+  now: Date,
+): Promise<CallUpdate> {
+  if (await isAwaitingAnswer(previousCall, directory)) return { call: previousCall };
+  const call = await skipUnreachableSteps(
+    previousCall,
+    omitDecliners(previousCall, directory),
+    0,
+    now,
+  );
+  const recipients = (await listAlertRecipients(call, directory, 0)).filter(
+    (member) => !call.ringingStaffIds.includes(member.id) && !hasDeclined(call, member),
+  );
+  if (recipients.length === 0) return { call: previousCall };
+  const kind = call.escalationStep > previousCall.escalationStep ? 'escalated' : 'alerted';
+  return buildAlert(addRecipientEvent(call, kind, recipients, now), recipients, 0, now);
+}
+
 /** Once everyone alerted so far has declined, starts the next step that reaches someone else. */
 export async function skipDeclinedSteps(
   declinedCall: Call,
   directory: StaffDirectory,
   now: Date,
 ): Promise<CallUpdate> {
-  if (isLastStep(declinedCall)) return { call: declinedCall };
-  const declinerIds = listRoundDeclinerIds(declinedCall);
-  const hasDeclined = ({ id }: Staff) => declinerIds.includes(id);
-  const remainingDirectory = omitStaff(directory, hasDeclined);
-  const pendingStaff = (await listStepRecipients(declinedCall, remainingDirectory, 0)).filter(
-    ({ id }) => declinedCall.alertedStaffIds.includes(id),
-  );
-  if (await canReachStaffOnShift(directory, pendingStaff)) return { call: declinedCall };
+  if (isLastStep(declinedCall)) return alertSubstitutes(declinedCall, directory, now);
+  if (await isAwaitingAnswer(declinedCall, directory)) return { call: declinedCall };
 
   const nextCall = startNextStep(declinedCall, now);
-  const call = await skipUnreachableSteps(nextCall, remainingDirectory, 0, now);
+  const call = await skipUnreachableSteps(nextCall, omitDecliners(nextCall, directory), 0, now);
   // Those who declined still staff the department, so their declines wake nobody who is off shift.
   const staff = await listAlertRecipients(call, directory, 0);
-  const recipients = staff.filter((member) => !hasDeclined(member));
+  const recipients = staff.filter((member) => !hasDeclined(call, member));
   return buildAlert(addRecipientEvent(call, 'escalated', recipients, now), recipients, 0, now);
 }

@@ -14,7 +14,11 @@ export function hasLoudStep({ chain, escalationStep }: ChainProgress, firstStepI
   return chain.slice(firstStepIndex, escalationStep + 1).some((step) => step.loud);
 }
 
-function getNextStepTime({ chain, escalationStep, stepStartedAt }: ChainProgress): Date | null {
+export function getNextStepTime({
+  chain,
+  escalationStep,
+  stepStartedAt,
+}: ChainProgress): Date | null {
   const [step, nextStep] = chain.slice(escalationStep);
   if (step === undefined || nextStep === undefined) return null;
   return addSeconds(stepStartedAt, nextStep.afterSeconds - step.afterSeconds);

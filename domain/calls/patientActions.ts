@@ -5,6 +5,7 @@ import type { AddedReason, Call } from '../model/call';
 import { getHolder } from '../model/callEvent';
 import type { ChainType, StepSettings } from '../model/chain';
 import { listReasons } from './callCards';
+import { addFirstStepTargets } from './callChain';
 import { addEvent, addNotice, reconcileTimers, setStatus, type CallUpdate } from './callUpdate';
 import { alertAllSteps, startChain } from './chainAlerts';
 import { removeHolder } from './handOver';
@@ -72,6 +73,10 @@ export async function applyJoin(
   }
   const joinedCall = {
     ...addEvent(call, 'called_again', null, now),
+    // Pain after water must reach the nurse, although water went to another role.
+    chain: isCallUrgent(call)
+      ? call.chain
+      : addFirstStepTargets(call.chain, chain[0]?.targets ?? []),
     requestCount: call.requestCount + 1,
   };
   const update = isCallWaiting(call)

@@ -12,6 +12,7 @@ function matchesTarget(member: Staff, target: ChainTarget, departmentId: string)
       return true;
     case 'on_call_doctor':
       return member.roleIds.includes('on_call_doctor');
+    // `listStepRecipients` narrows this target to the bed's nurse if she is available.
     case 'assigned_nurse':
     case 'department_nurses':
       return hasDepartmentRole('nurse');

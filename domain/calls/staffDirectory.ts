@@ -1,5 +1,6 @@
 import { uniqBy } from 'es-toolkit';
 import type { ChainTarget } from '../model/chain';
+import type { HelpRequest } from '../model/helpRequest';
 import type { Staff } from '../model/staff';
 import { acceptsBroadcast, selectRecipients } from './recipients';
 
@@ -9,6 +10,8 @@ import { acceptsBroadcast, selectRecipients } from './recipients';
  */
 export interface StaffDirectory {
   departmentId: string;
+  /** The time at which breaks and heartbeats are evaluated. */
+  now: Date;
   listDepartmentStaffOnShift(): Promise<Staff[]>;
   listOnCallDoctorsOnShift(): Promise<Staff[]>;
   listDepartmentStaff(): Promise<Staff[]>;
@@ -16,6 +19,10 @@ export interface StaffDirectory {
   findStaff(staffId: string): Promise<Staff | undefined>;
   /** The department's board counts as a device. */
   hasOnlineDevice(staff: Staff[]): Promise<boolean>;
+  /** A board does not count, because it cannot stand in for a particular person. */
+  hasOnlinePersonalDevice(staff: Staff[]): Promise<boolean>;
+  /** The hospital's Critical requests that are not closed. */
+  listCriticalRequests(): Promise<HelpRequest[]>;
 }
 
 export function mergeStaff(...lists: Staff[][]): Staff[] {

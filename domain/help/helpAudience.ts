@@ -3,11 +3,6 @@ import type { HelpLevel, HelpRequest } from '../model/helpRequest';
 import type { Staff } from '../model/staff';
 import { isDoctor, isHelpRequestRinging } from './helpState';
 
-export interface HelpDirectory extends StaffDirectory {
-  /** A board does not count, because it cannot stand in for a doctor. */
-  hasOnlinePersonalDevice(staff: Staff[]): Promise<boolean>;
-}
-
 export interface HelpAlert {
   recipients: Staff[];
   loud: boolean;
@@ -39,7 +34,7 @@ export function listNewRecipients(request: HelpRequest, recipients: Staff[]): St
  */
 export async function planHelpAlert(
   request: HelpRequest,
-  directory: HelpDirectory,
+  directory: StaffDirectory,
   { mustWiden = false } = {},
 ): Promise<HelpAlert> {
   let recipients: Staff[] = [];

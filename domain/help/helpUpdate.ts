@@ -1,9 +1,10 @@
 import { addSeconds } from 'date-fns/addSeconds';
 import { min } from 'date-fns/min';
 import { compact, union } from 'es-toolkit';
+import type { StaffDirectory } from '../calls/staffDirectory';
 import type { HelpRequest } from '../model/helpRequest';
 import type { LOG_ACTIONS } from '../model/logEntry';
-import { planHelpAlert, type HelpAlert, type HelpDirectory } from './helpAudience';
+import { planHelpAlert, type HelpAlert } from './helpAudience';
 
 const REPEAT_SECONDS = 60;
 /** An answered request that nobody closes leaves the boards after this long. */
@@ -51,7 +52,7 @@ export function endsWithCall({ level, status }: HelpRequest): boolean {
 /** Repeats an open request, ends its ringing, or closes an answered one, whichever is due. */
 export async function processHelpTimer(
   request: HelpRequest,
-  directory: HelpDirectory,
+  directory: StaffDirectory,
   now: Date,
 ): Promise<HelpUpdate> {
   const { status, level, nextEscalationAt, ringingEndsAt } = request;

@@ -1,9 +1,10 @@
 import { addSeconds } from 'date-fns/addSeconds';
 import { union } from 'es-toolkit';
+import type { StaffDirectory } from '../calls/staffDirectory';
 import { RequestError } from '../errors';
 import type { HelpLocation, HelpRequest } from '../model/helpRequest';
 import type { Staff } from '../model/staff';
-import { listNewRecipients, planHelpAlert, type HelpDirectory } from './helpAudience';
+import { listNewRecipients, planHelpAlert } from './helpAudience';
 import {
   hasDoctorResponder,
   isDoctor,
@@ -66,7 +67,7 @@ export function answerRequest(previous: HelpRequest, staff: Staff, now: Date): H
 export async function declineRequest(
   previous: HelpRequest,
   staffId: string,
-  directory: HelpDirectory,
+  directory: StaffDirectory,
   now: Date,
 ): Promise<HelpUpdate> {
   if (!isHelpRequestRinging(previous, staffId)) return { request: previous };

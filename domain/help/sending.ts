@@ -1,3 +1,4 @@
+import type { StaffDirectory } from '../calls/staffDirectory';
 import { RequestError } from '../errors';
 import {
   HELP_LEVELS,
@@ -5,7 +6,7 @@ import {
   type HelpLocation,
   type HelpRequest,
 } from '../model/helpRequest';
-import { planHelpAlert, type HelpDirectory } from './helpAudience';
+import { planHelpAlert } from './helpAudience';
 import { isSameLocation } from './helpState';
 import { addAlert, type HelpUpdate } from './helpUpdate';
 import { getRingingEnd } from './responses';
@@ -35,7 +36,7 @@ export function findRepeatedRequest(
 
 export async function startRequest(
   fields: NewRequestFields,
-  directory: HelpDirectory,
+  directory: StaffDirectory,
   now: Date,
 ): Promise<HelpUpdate> {
   const request: HelpRequest = {
@@ -61,7 +62,7 @@ export async function startRequest(
 export async function repeatRequest(
   previous: HelpRequest,
   level: HelpLevel,
-  directory: HelpDirectory,
+  directory: StaffDirectory,
   now: Date,
 ): Promise<HelpUpdate> {
   const reopenedRequest: HelpRequest = {

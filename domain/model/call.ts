@@ -102,7 +102,7 @@ const storedCallSchema = v.object({
   alertCount: v.number(),
   alertedStaffIds: v.array(v.string()),
   /** Whose phones ring now: those alerted since the call last waited, less those who then declined. */
-  ringingStaffIds: v.optional(v.array(v.string()), () => []),
+  ringingStaffIds: v.optional(v.array(v.string())),
   /** These people are not alerted again while they are off shift. */
   declinedStaffIds: v.optional(v.array(v.string()), () => []),
   /** When the chain last alerted its recipients whether they were on shift or not. */
@@ -122,13 +122,20 @@ const storedCallSchema = v.object({
 
 export type Call = Omit<v.InferOutput<typeof storedCallSchema>, 'urgentPending'> & {
   groupCallIds: string[];
+  ringingStaffIds: string[];
 };
 
 export const callSchema = v.pipe(
   storedCallSchema,
   v.transform(({ urgentPending, ...fields }): Call => {
-    const call = { ...fields, groupCallIds: fields.groupCallIds ?? [fields.id] };
-    if (!urgentPending || call.status === 'sent' || call.status === 'received') return call;
+    const isWaiting = fields.status === 'sent' || fields.status === 'received';
+    const call = {
+      ...fields,
+      groupCallIds: fields.groupCallIds ?? [fields.id],
+      ringingStaffIds:
+        fields.ringingStaffIds ?? (isWaiting || urgentPending ? fields.alertedStaffIds : []),
+    };
+    if (!urgentPending || isWaiting) return call;
     const previousHolder = getHolder(call);
     return { ...call, ...buildHolderRemoval(call), status: 'received', previousHolder };
   }),

@@ -99,6 +99,10 @@ export function createChainSteps(
   }));
 }
 
+export function toRoleTarget(roleId: string): ChainTarget {
+  return `${ROLE_TARGET_PREFIX}${roleId}`;
+}
+
 /** Returns null for a built-in target. */
 export function getTargetRoleId(target: ChainTarget): string | null {
   return target.startsWith(ROLE_TARGET_PREFIX) ? target.slice(ROLE_TARGET_PREFIX.length) : null;

@@ -15,7 +15,7 @@ import { getStaffId } from '../../functions/src/accounts/initialDocuments';
 import { getBedsideDevices } from '../../functions/src/bedside/deviceDocuments';
 import { getBedsideGrants } from '../../functions/src/bedside/grants';
 import { getCallRequests } from '../../functions/src/calls/callRequests';
-import { getRoomActivities } from '../../functions/src/calls/createCall';
+import { getRoomActivities } from '../../functions/src/calls/roomActivities';
 import { getRefusedCalls } from '../../functions/src/calls/refusedCalls';
 import {
   getCollectionGroup,

@@ -1,6 +1,5 @@
 import type { z } from 'zod';
-import * as v from 'valibot';
-import { dateSchema } from '../../../domain/model/document';
+import { buildCallChain } from '../../../domain/calls/callChain';
 import { setStatus } from '../../../domain/calls/callUpdate';
 import { startChain } from '../../../domain/calls/chainAlerts';
 import { buildNewCall } from '../../../domain/calls/newCall';
@@ -15,14 +14,13 @@ import type { StaffDirectory } from '../../../domain/calls/staffDirectory';
 import { RequestError } from '../../../domain/errors';
 import { MAX_CALLS_PER_ROOM, ROOM_CALL_WINDOW_SECONDS } from '../../../domain/limits';
 import type { Call } from '../../../domain/model/call';
-import { CHAIN_TYPES, type StepSettings } from '../../../domain/model/chain';
+import type { StepSettings } from '../../../domain/model/chain';
 import type { Room } from '../../../domain/model/hospital';
 import type { CallResults, callSchemas, RoomSummary } from '../../../domain/requests/calls';
 import { deliverAlerts, type PendingSend } from '../alerts/outbox';
 import { readPatientSessionId, startPatientSession } from '../bedside/grants';
 import { requirePatient } from '../core/authorization';
 import {
-  getCollection,
   getHospitalCollections,
   readRequiredDocument,
   type HospitalCollections,
@@ -36,26 +34,15 @@ import {
 import { rejectIfSuspended } from '../core/suspension';
 import type { CallGroup } from './callGroups';
 import { addCallRequest, getCallRequestReference } from './callRequests';
+import { readChainSources } from './chainSources';
 import { addReasonMessage, findOpenGroup } from './joinCall';
-import { readCallChain } from './readCallChain';
 import { recordRefusal } from './refusedCalls';
+import { getRoomActivities, readRoomWithActivity, type RoomActivity } from './roomActivities';
 import { readActiveDocument, runWithPatientRoom, summarizeRoom, type RoomLocation } from './rooms';
 import { createStaffDirectory } from './staffDirectory';
 import { writeCallUpdate } from './updateCall';
 
 type CreateCallInput = z.output<typeof callSchemas.createCall>;
-
-/** Every new call writes its room's document, which serializes concurrent calls from the room. */
-const roomActivitySchema = v.object({
-  id: v.string(),
-  recentCalls: v.array(v.object({ type: v.picklist(CHAIN_TYPES), at: dateSchema })),
-  lastCallAt: dateSchema,
-});
-type RoomActivity = v.InferOutput<typeof roomActivitySchema>;
-
-export function getRoomActivities({ hospital }: HospitalCollections) {
-  return getCollection(hospital, 'roomActivities', roomActivitySchema);
-}
 
 /** A patient's request, with what its decision needs. */
 interface CallRequestState extends CreateCallInput {
@@ -165,14 +152,14 @@ async function writeCall(
   const { idempotencyKey } = input;
   const collections = getHospitalCollections(context.database, hospitalId);
   const requestReference = getCallRequestReference(collections, uid, idempotencyKey);
-  const [patientSessionId, previousRequest, activity, room, hospital, chain] = await Promise.all([
-    readPatientSessionId(context, transaction),
-    transaction.get(requestReference),
-    transaction.get(getRoomActivities(collections).doc(roomId)),
-    readActiveDocument(collections.rooms.doc(roomId)),
-    readRequiredDocument(collections.hospital),
-    readCallChain(collections, input.type),
-  ]);
+  const [patientSessionId, previousRequest, { room, activity }, hospital, chainSources] =
+    await Promise.all([
+      readPatientSessionId(context, transaction),
+      transaction.get(requestReference),
+      readRoomWithActivity(transaction, collections, roomId),
+      readRequiredDocument(collections.hospital),
+      readChainSources(collections, input.type),
+    ]);
   rejectIfSuspended(hospital);
   if (previousRequest !== undefined) {
     const { callId, requestCount } = previousRequest;
@@ -192,6 +179,7 @@ async function writeCall(
     // Every alert needs this list, and the directory keeps it.
     directory.listDepartmentStaffOnShift(),
   ]);
+  const chain = await buildCallChain(chainSources, { ...input, department }, directory);
   const summary = summarizeRoom(hospital, department, room);
   const recentCalls = activity?.recentCalls ?? [];
   const outcome = await decideRequest(

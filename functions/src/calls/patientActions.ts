@@ -1,3 +1,4 @@
+import { buildDepartmentChain } from '../../../domain/calls/callChain';
 import { applyFeelingWorse, applyPatientCancel } from '../../../domain/calls/patientActions';
 import { requireOpenCall } from '../../../domain/calls/staffActions';
 import { canTransition } from '../../../domain/calls/status';
@@ -9,7 +10,7 @@ import type { RequestContext } from '../core/operations';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
 import { addCallRequest, getCallRequestReference } from './callRequests';
-import { readCallChain } from './readCallChain';
+import { readChainSources } from './chainSources';
 import { runWithPatientRoom } from './rooms';
 import { updateCall, type CallKey } from './updateCall';
 
@@ -24,12 +25,14 @@ export async function reportFeelingWorse(
 
   await updateCall(context, callKey, async ({ call, ownCall, directory, now, transaction }) => {
     requireOwnCall(ownCall, patientSessionId);
-    const [previousRequest, emergencyChain] = await Promise.all([
+    const [previousRequest, sources, department] = await Promise.all([
       transaction.get(requestReference),
-      readCallChain(collections, 'emergency'),
+      readChainSources(collections, 'emergency'),
+      readDocument(collections.departments.doc(call.departmentId)),
     ]);
     if (previousRequest !== undefined) return { call };
     requireOpenCall(ownCall);
+    const emergencyChain = buildDepartmentChain(sources, department);
     const update = await applyFeelingWorse(call, emergencyChain, directory, now);
     addCallRequest(transaction, requestReference, {
       callId: ownCall.id,

@@ -1,18 +1,54 @@
 import { closeVisit } from '../../../domain/calls/arrival';
 import { groupCalls } from '../../../domain/calls/callCards';
+import { alertSubstitutes } from '../../../domain/calls/chainAlerts';
 import { returnToPool } from '../../../domain/calls/handOver';
-import { isCallOpen, OPEN_STATUSES } from '../../../domain/calls/status';
+import { excludeStaff } from '../../../domain/calls/staffDirectory';
+import {
+  isCallOpen,
+  isCallUrgent,
+  isCallWaiting,
+  OPEN_STATUSES,
+} from '../../../domain/calls/status';
+import type { Call } from '../../../domain/model/call';
 import type { Staff } from '../../../domain/model/staff';
 import type { PendingSend } from '../alerts/outbox';
-import { getHospitalCollections, readValidDocuments } from '../core/collections';
+import {
+  getHospitalCollections,
+  readValidDocuments,
+  type HospitalCollections,
+} from '../core/collections';
 import type { ServerDependencies } from '../core/dependencies';
 import type { OptimisticTransaction } from '../core/optimisticTransaction';
-import { writeDecision } from './updateCall';
+import { writeDecision, type DecisionInput } from './updateCall';
+
+/** A call whose first step rings all nurses needs no substitute when one of them leaves. */
+function hasNarrowFirstStep({ chain }: Call): boolean {
+  return !chain[0]?.targets.includes('department_nurses');
+}
+
+function decideRelease(staffId: string, { call, directory, now }: DecisionInput) {
+  if (!isCallOpen(call)) return { call };
+  if (call.holderStaffId === staffId) {
+    if (call.status === 'with_patient') return closeVisit(call, now);
+    return returnToPool(call, 'released', directory, now);
+  }
+  if (!isCallWaiting(call)) return { call };
+  return alertSubstitutes(call, excludeStaff(directory, staffId), now);
+}
+
+/** The regular calls for which this person's phone rings. */
+export async function readRingingCalls({ calls }: HospitalCollections, staffId: string) {
+  const ringingCalls = await readValidDocuments(
+    calls.where('ringingStaffIds', 'array-contains', staffId),
+  );
+  return ringingCalls.filter((call) => !isCallUrgent(call));
+}
 
 /**
- * Returns a person's calls to the pool, and closes those where they are with the patient: all of
- * them, or those of `departmentIds`. `transaction` is the one that makes the person unavailable,
- * so that no crash can separate the two. Pass the result to `deliverAlerts` after the commit.
+ * Returns a person's calls to the pool, closes those where they are with the patient, and passes on
+ * those that ring only them: all of them, or those of `departmentIds`. `transaction` is the one that
+ * makes the person unavailable, so that no crash can separate the two. Pass the result to
+ * `deliverAlerts` after the commit.
  */
 export async function releaseHeldCalls(
   transaction: OptimisticTransaction,
@@ -20,22 +56,18 @@ export async function releaseHeldCalls(
   { id: staffId, hospitalId }: Staff,
   departmentIds?: string[],
 ): Promise<PendingSend[]> {
-  const { calls } = getHospitalCollections(dependencies.database, hospitalId);
-  const heldCalls = await readValidDocuments(
-    calls.where('holderStaffId', '==', staffId).where('status', 'in', OPEN_STATUSES),
-  );
-  const releases = groupCalls(heldCalls)
+  const collections = getHospitalCollections(dependencies.database, hospitalId);
+  const [heldCalls, ringingCalls] = await Promise.all([
+    readValidDocuments(
+      collections.calls.where('holderStaffId', '==', staffId).where('status', 'in', OPEN_STATUSES),
+    ),
+    readRingingCalls(collections, staffId),
+  ]);
+  const releases = groupCalls([...heldCalls, ...ringingCalls.filter(hasNarrowFirstStep)])
     .filter((card) => departmentIds?.includes(card.departmentId) ?? true)
     .map(({ id: callId }) =>
-      writeDecision(
-        transaction,
-        dependencies,
-        { hospitalId, callId },
-        ({ call, directory, now }) => {
-          if (call.holderStaffId !== staffId || !isCallOpen(call)) return { call };
-          if (call.status === 'with_patient') return closeVisit(call, now);
-          return returnToPool(call, 'released', directory, now);
-        },
+      writeDecision(transaction, dependencies, { hospitalId, callId }, (input) =>
+        decideRelease(staffId, input),
       ),
     );
   return (await Promise.all(releases)).flat();

@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { memoize, once } from 'es-toolkit';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { StaffDirectory } from '../../../domain/calls/staffDirectory';
 import { isDeviceOnline, type Device } from '../../../domain/model/device';
@@ -34,9 +34,15 @@ export function createStaffDirectory(
     readValidDocuments(collections.devices.where('departmentIds', 'array-contains', departmentId)),
   );
   const isAnyOnline = (devices: Device[]) => devices.some((device) => isDeviceOnline(device, now));
+  // One decision asks about the same people several times.
+  const hasOnlinePersonalDevice = memoize(
+    async (staff: Staff[]) => isAnyOnline(await readPersonalDevices(collections, staff)),
+    { getCacheKey: (staff) => staff.map(({ id }) => id).join() },
+  );
 
   return {
     departmentId,
+    now,
     listDepartmentStaffOnShift: once(async () => {
       const staffOnShift = await readValidDocuments(departmentStaff.where('onShift', '==', true));
       return staffOnShift.filter((member) => isOnShiftIn(member, departmentId));
@@ -48,6 +54,14 @@ export function createStaffDirectory(
     listHospitalStaff: once(() => readValidDocuments(activeStaff)),
     findStaff: async (staffId) => (await readActiveStaff(collections, [staffId]))[0],
     hasOnlineDevice: async (staff) =>
-      isAnyOnline(await readPersonalDevices(collections, staff)) || isAnyOnline(await listBoards()),
+      (await hasOnlinePersonalDevice(staff)) || isAnyOnline(await listBoards()),
+    hasOnlinePersonalDevice,
+    listCriticalRequests: once(() =>
+      readValidDocuments(
+        collections.helpRequests
+          .where('level', '==', 'critical_all')
+          .where('status', 'in', ['open', 'answered']),
+      ),
+    ),
   };
 }

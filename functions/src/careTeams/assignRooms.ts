@@ -1,5 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import { canManageDepartment } from '../../../domain/accounts/management';
+import { buildDepartmentChain } from '../../../domain/calls/callChain';
 import {
   applySelections,
   listAssignedRoomIds,
@@ -12,7 +13,7 @@ import type { Staff } from '../../../domain/model/staff';
 import type { AssignmentResult, CareTeamInput } from '../../../domain/requests/careTeams';
 import { isOnShiftIn } from '../../../domain/shifts/shiftStatus';
 import { sortByLabel } from '../../../domain/text';
-import { readChainSources } from '../calls/readCallChain';
+import { readChainSources } from '../calls/chainSources';
 import { listChanges, logAction } from '../core/activityLog';
 import {
   requireAccess,
@@ -92,8 +93,8 @@ async function recordPresetOffer(
 ): Promise<boolean> {
   if (department.isPresetOffered || !canManageDepartment(staff, department.id)) return false;
   transaction.update(collections.departments.doc(department.id), { isPresetOffered: true });
-  const { hospitalSteps } = await readChainSources(collections, 'regular');
-  return !usesAssignedNurse(department.chains.regular ?? hospitalSteps);
+  const sources = await readChainSources(collections, 'regular');
+  return !usesAssignedNurse(buildDepartmentChain(sources, department));
 }
 
 export async function saveAssignments(

@@ -1,7 +1,7 @@
 import { difference, isEqual } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { isCallOpen } from '../../../domain/calls/status';
-import type { HelpDirectory } from '../../../domain/help/helpAudience';
+import type { StaffDirectory } from '../../../domain/calls/staffDirectory';
 import {
   closeRequest,
   endsWithCall,
@@ -9,11 +9,10 @@ import {
   type HelpUpdate,
 } from '../../../domain/help/helpUpdate';
 import type { Call } from '../../../domain/model/call';
-import { isDeviceOnline } from '../../../domain/model/device';
 import type { HelpRequest } from '../../../domain/model/helpRequest';
 import type { Staff } from '../../../domain/model/staff';
 import { deliverAlert, enqueueAlert, type PendingSend } from '../alerts/outbox';
-import { createStaffDirectory, readPersonalDevices } from '../calls/staffDirectory';
+import { createStaffDirectory } from '../calls/staffDirectory';
 import { buildGroupQuery } from '../calls/callGroups';
 import { addLogEntry, listChanges } from '../core/activityLog';
 import {
@@ -40,12 +39,8 @@ export function createHelpDirectory(
   collections: HospitalCollections,
   { departmentId }: Pick<HelpRequest, 'departmentId'>,
   now: Date,
-): HelpDirectory {
-  return {
-    ...createStaffDirectory(collections, departmentId ?? '', now),
-    hasOnlinePersonalDevice: async (staff) =>
-      (await readPersonalDevices(collections, staff)).some((device) => isDeviceOnline(device, now)),
-  };
+): StaffDirectory {
+  return createStaffDirectory(collections, departmentId ?? '', now);
 }
 
 /** The open calls of the group of `callId`, whose own phone may have cancelled. */
@@ -110,7 +105,7 @@ export async function writeHelpUpdate(
 
 export interface HelpDecisionInput {
   request: HelpRequest;
-  directory: HelpDirectory;
+  directory: StaffDirectory;
   now: Date;
 }
 

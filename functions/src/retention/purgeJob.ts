@@ -5,7 +5,7 @@ import { alertSchema, type Alert } from '../../../domain/model/alert';
 import { DATA_FORMAT_VERSION, type Hospital } from '../../../domain/model/hospital';
 import { deletePersonalDevice } from '../alerts/devices';
 import { getCallRequests } from '../calls/callRequests';
-import { getRoomActivities } from '../calls/createCall';
+import { getRoomActivities } from '../calls/roomActivities';
 import { getRefusedCalls } from '../calls/refusedCalls';
 import { deleteQueryResults, processPages } from '../core/bulkWrites';
 import {

@@ -1,6 +1,6 @@
-import { buildCallChain, type ChainSources } from '../../../domain/calls/callChain';
+import type { ChainSources } from '../../../domain/calls/callChain';
 import { getChain } from '../../../domain/chains/chainEditing';
-import type { ChainType, StepSettings } from '../../../domain/model/chain';
+import type { ChainType } from '../../../domain/model/chain';
 import {
   readQuery,
   readValidDocuments,
@@ -24,11 +24,4 @@ export async function readChainSources(
     hospitalSteps: getChain(steps ?? [], callType),
     emergencyRoleIds: emergencyRoles.map((role) => role.id),
   };
-}
-
-export async function readCallChain(
-  collections: HospitalCollections,
-  callType: ChainType,
-): Promise<StepSettings[]> {
-  return buildCallChain(await readChainSources(collections, callType), undefined);
 }
