@@ -182,9 +182,10 @@ service cloud.firestore {
           || (isSharedPost() && resource.data.status == 'active'
             && resource.data.departmentIds.hasAny(getDepartmentIds()));
         allow update: if isCaller(staffId) && isStaff()
-          && changesOnly(['lang', 'alertWhenOffShift', 'noticesReadAt', 'isPinPromptDismissed'])
+          && changesOnly(['lang', 'alertWhenOffShift', 'offShiftPrompt', 'noticesReadAt', 'isPinPromptDismissed'])
           && request.resource.data.lang in ['en', 'es', 'fr', 'de', 'pt', 'it', 'ru', 'uk', 'tr', 'ar', 'hi', 'zh']
           && request.resource.data.alertWhenOffShift is bool
+          && request.resource.data.get('offShiftPrompt', 'unasked') in [resource.data.get('offShiftPrompt', 'unasked'), 'answered']
           && request.resource.data.get('isPinPromptDismissed', false) is bool
           && (request.resource.data.noticesReadAt == resource.data.noticesReadAt || isServerTime('noticesReadAt'));
       }

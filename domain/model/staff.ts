@@ -34,6 +34,8 @@ export const staffSchema = v.object({
   /** May be in the past. Read it with `isOnBreak`. */
   breakEndsAt: v.optional(v.nullable(dateSchema), null),
   alertWhenOffShift: v.boolean(),
+  /** The question about `alertWhenOffShift` falls due at the first end of a shift. */
+  offShiftPrompt: v.optional(v.picklist(['unasked', 'due', 'answered']), 'unasked'),
   status: v.picklist(['pending', 'active', 'rejected', 'disabled']),
   /** Ids of this person's device documents. */
   pushTokens: v.array(v.string()),

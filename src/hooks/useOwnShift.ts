@@ -1,41 +1,29 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { requestConfirmation } from '../services/feedback/confirmation';
+import { listShiftDepartmentIds } from '../../domain/shifts/shiftStatus';
 import { runWithErrorToast } from '../services/feedback/runWithErrorToast';
-import { openCallsStore } from '../services/calls/openCallsStore';
 import { endOwnShift, startOwnShift } from '../services/staff/ownProfile';
 import { useStaffSession } from './useSession';
+import { useShiftHoldings } from './useShiftHoldings';
 
-/** The calls that the server returns to the pool when their holder goes off shift. */
-function countReleasableCalls(staffId: string): number {
-  return openCallsStore
-    .getState()
-    .calls.filter((call) => call.holderStaffId === staffId && call.status !== 'with_patient')
-    .length;
-}
+export type OwnShift = ReturnType<typeof useOwnShift>;
 
-/** `isOnShift` changes only when the server has confirmed it. */
+/**
+ * The manual switch. `isOnShift` changes only when the server has confirmed it. A change that needs
+ * a choice or hands something back sets `openSheet`, which `OwnShiftSheet` shows.
+ */
 export function useOwnShift() {
-  const { t } = useTranslation();
   const { staff } = useStaffSession();
+  const holdings = useShiftHoldings(staff, listShiftDepartmentIds(staff));
   const [isChanging, setIsChanging] = useState(false);
-
-  async function confirmShiftEnd(): Promise<boolean> {
-    const count = countReleasableCalls(staff.id);
-    if (count === 0) return true;
-    return requestConfirmation({
-      title: t('profile.endShiftTitle'),
-      message: t('profile.releaseCalls', { count }),
-      confirmLabel: t('profile.endShiftConfirm'),
-    });
-  }
+  const [openSheet, setOpenSheet] = useState<'departments' | 'end' | null>(null);
 
   async function setOnShift(onShift: boolean): Promise<void> {
-    if (!onShift && !(await confirmShiftEnd())) return;
+    if (onShift && staff.departmentIds.length > 1) return setOpenSheet('departments');
+    if (!onShift && !holdings.isEmpty) return setOpenSheet('end');
     setIsChanging(true);
     await runWithErrorToast(onShift ? startOwnShift : endOwnShift);
     setIsChanging(false);
   }
 
-  return { isOnShift: staff.onShift, isChanging, setOnShift };
+  return { isOnShift: staff.onShift, isChanging, setOnShift, openSheet, setOpenSheet };
 }

@@ -10,6 +10,10 @@ import { endSession, signOut } from '../services/session/session';
 import { updateOwnPreferences } from '../services/staff/ownProfile';
 import { useUnsentChatWarning } from './chat/useUnsentChatWarning';
 
+function savePreferences(changes: Parameters<typeof updateOwnPreferences>[0]): Promise<boolean> {
+  return runWithErrorToast(() => updateOwnPreferences(changes));
+}
+
 /** Each action reports its own failure. */
 export function useProfileActions() {
   const { t } = useTranslation();
@@ -40,8 +44,9 @@ export function useProfileActions() {
   return {
     playSound: playSoundOnce,
     testAlert: () => runWithErrorToast(runAlertTest),
-    savePreferences: (changes: Parameters<typeof updateOwnPreferences>[0]) =>
-      runWithErrorToast(() => updateOwnPreferences(changes)),
+    savePreferences,
+    setAlertWhenOffShift: (alertWhenOffShift: boolean) =>
+      savePreferences({ alertWhenOffShift, offShiftPrompt: 'answered' }),
     signOut: () => runWithErrorToast(signOutWithConfirmation),
   };
 }

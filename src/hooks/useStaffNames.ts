@@ -29,3 +29,18 @@ export function useStaffNames(staff: readonly NamedStaff[]): (member: NamedStaff
     return `${member.displayName} (${[...roleNames, member.login].join(', ')})`;
   };
 }
+
+function getFirstName({ displayName }: NamedStaff): string {
+  return displayName.trim().split(/\s+/)[0] ?? displayName;
+}
+
+/** Like `useStaffNames`, for a tile or chip: only the first name, where that is unique in `staff`. */
+export function useShortStaffNames(staff: readonly NamedStaff[]): (member: NamedStaff) => string {
+  const getFullName = useStaffNames(staff);
+  const firstNameCounts = countBy(staff, (member) => foldText(getFirstName(member)));
+  return (member) => {
+    const firstName = getFirstName(member);
+    const isTitle = firstName.endsWith('.');
+    return isTitle || firstNameCounts[foldText(firstName)] !== 1 ? getFullName(member) : firstName;
+  };
+}

@@ -21,6 +21,8 @@ import { SignInScreen } from '../screens/auth/SignInScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { CallDetailScreen } from '../screens/calls/CallDetailScreen';
 import { MyCallsScreen } from '../screens/calls/MyCallsScreen';
+import { AssignBedsScreen } from '../screens/careTeams/AssignBedsScreen';
+import { OnShiftScreen } from '../screens/careTeams/OnShiftScreen';
 import { CallChatScreen } from '../screens/chat/CallChatScreen';
 import { HelpRequestScreen } from '../screens/help/HelpRequestScreen';
 import { HelpScreen } from '../screens/help/HelpScreen';
@@ -98,6 +100,9 @@ const SCREENS: Record<Exclude<keyof RootRoutes, 'Main'> | TabName, ScreenEntry> 
   },
   AdminRoomImport: { component: RoomImportScreen, path: 'admin/import', audiences: ['admin'] },
   AdminQrSheets: { component: QrSheetsScreen, path: 'admin/sheets', audiences: ['admin'] },
+
+  AssignBeds: { component: AssignBedsScreen, path: 'beds', audiences: ['staff', 'sharedPost'] },
+  OnShift: { component: OnShiftScreen, path: 'admin/on-shift', audiences: ['manager'] },
 
   Calls: { component: MyCallsScreen, path: 'calls', audiences: ['staff'] },
   Help: { component: HelpScreen, path: 'help', audiences: ['staff'] },

@@ -14,6 +14,7 @@ describe('a staff document', () => {
   test.each([
     { lang: 'es' },
     { alertWhenOffShift: false },
+    { offShiftPrompt: 'answered' },
     { isPinPromptDismissed: true },
     { noticesReadAt: serverTimestamp() },
   ])('takes %j from its owner only', async (changes) => {
@@ -41,6 +42,7 @@ describe('a staff document', () => {
     { displayName: 'Someone else' },
     { lang: 'xx' },
     { alertWhenOffShift: 'no' },
+    { offShiftPrompt: 'later' },
     { noticesReadAt: new Date(0) },
   ])('takes %j from nobody', async (changes) => {
     expect(await listWriters('staff/nurse', changes)).toEqual([]);

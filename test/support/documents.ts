@@ -87,6 +87,7 @@ export function buildStaff(overrides: Partial<Staff> = {}): Staff {
     bedAssignments: [],
     breakEndsAt: null,
     alertWhenOffShift: true,
+    offShiftPrompt: 'unasked',
     status: 'active',
     pushTokens: [],
     hasPin: false,

@@ -98,6 +98,7 @@ export function buildStaff(fields: NewStaff): Staff {
     bedAssignments: [],
     breakEndsAt: null,
     alertWhenOffShift: true,
+    offShiftPrompt: 'unasked',
     pushTokens: [],
     hasPin: false,
     isPinPromptDismissed: false,

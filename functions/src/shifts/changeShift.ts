@@ -39,7 +39,12 @@ export async function writeShiftChange(
 ): Promise<PendingSend[]> {
   const collections = getHospitalCollections(dependencies.database, staff.hospitalId);
   const fields = buildShiftFields(staff, departmentIds, dependencies.getCurrentTime());
-  transaction.update(collections.staff.doc(staff.id), { ...staffChanges, ...fields });
+  const isFirstEnd = staff.onShift && !fields.onShift && staff.offShiftPrompt === 'unasked';
+  transaction.update(collections.staff.doc(staff.id), {
+    ...staffChanges,
+    ...fields,
+    ...(isFirstEnd && { offShiftPrompt: 'due' as const }),
+  });
 
   const logChange = (action: 'shift_started' | 'shift_ended', changedIds: string[]) => {
     const hasSwitched =

@@ -1,10 +1,12 @@
 import Hospital from 'lucide-react-native/icons/hospital';
+import BedDouble from 'lucide-react-native/icons/bed-double';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Shield from 'lucide-react-native/icons/shield';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import Users from 'lucide-react-native/icons/users';
 import type { Staff } from '../../../domain/model/staff';
 
@@ -17,6 +19,8 @@ const ADMIN_SECTIONS = [
   { name: 'AdminDepartments', icon: DoorOpen },
   { name: 'AdminStaff', icon: Users },
   { name: 'AdminRoles', icon: Shield },
+  { name: 'AssignBeds', icon: BedDouble, isForHeadNurses: true },
+  { name: 'OnShift', icon: UserCheck, isForHeadNurses: true },
   { name: 'AdminShifts', icon: CalendarDays },
   { name: 'AdminChains', icon: ListOrdered },
   { name: 'AdminDevices', icon: MonitorSmartphone },

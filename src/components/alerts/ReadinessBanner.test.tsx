@@ -16,7 +16,7 @@ import { recordConnectionStatus } from '../../services/connection/connectionStor
 import { notifier } from '../../services/notifications/notifier';
 import type { NotificationSettings } from '../../services/notifications/notifier.types';
 import { ReadinessBanner } from './ReadinessBanner';
-import { GoOnShiftButton, ShiftStatusPill } from './ShiftStatus';
+import { GoOnShiftButton, ShiftStatusPill } from '../shifts/ShiftStatus';
 
 jest.mock('../../services/audio/ringer');
 jest.mock('../../services/firebase/database');

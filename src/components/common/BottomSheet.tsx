@@ -9,7 +9,8 @@ import { ScreenBannerContext } from '../../context/ScreenBannerContext';
 import { ScreenFocusContext } from '../../context/ScreenFocusContext';
 import { useUnloadWarning } from '../../hooks/useUnloadWarning';
 import { createThemedStyles, useAppTheme, useLayoutSize, useReducedMotion } from '../../theme';
-import { confirmationStore, requestConfirmation } from '../../services/feedback/confirmation';
+import { confirmationStore } from '../../services/feedback/confirmation';
+import { confirmDiscard } from '../../services/feedback/confirmDiscard';
 import { AppModal } from './AppModal';
 import { ConfirmationHost } from './ConfirmationHost';
 import { IconButton } from './IconButton';
@@ -61,15 +62,7 @@ export function BottomSheet({
   useUnloadWarning(visible && hasUnsavedChanges);
 
   async function requestClose() {
-    const canClose =
-      !hasUnsavedChanges ||
-      (await requestConfirmation({
-        title: t('components.discard.title'),
-        confirmLabel: t('components.discard.confirm'),
-        cancelLabel: t('components.discard.cancel'),
-        destructive: true,
-      }));
-    if (canClose) onClose();
+    if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
   }
   const handleClose = () => void requestClose();
 

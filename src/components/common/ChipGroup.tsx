@@ -6,6 +6,7 @@ import { Chip } from './Chip';
 export interface SelectOption<Value extends string> {
   value: Value;
   label: string;
+  accessibilityLabel?: string;
 }
 
 interface ChipGroupProps<Value extends string> {
@@ -29,6 +30,7 @@ export function ChipGroup<Value extends string>({
           key={option.value}
           role="radio"
           label={option.label}
+          accessibilityLabel={option.accessibilityLabel}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
         />

@@ -7,12 +7,20 @@ interface PillProps {
   label: string;
   tone?: Tone | 'onGradient';
   icon?: LucideIcon;
+  trailingIcon?: LucideIcon;
   size?: 'small' | 'large';
   style?: StyleProp<ViewStyle>;
 }
 
 /** A read-only status label. It hugs its text; set `alignSelf` in `style` to position it. */
-export function Pill({ label, tone = 'neutral', icon: Icon, size = 'small', style }: PillProps) {
+export function Pill({
+  label,
+  tone = 'neutral',
+  icon: Icon,
+  trailingIcon: TrailingIcon,
+  size = 'small',
+  style,
+}: PillProps) {
   const { colors, sizes } = useAppTheme();
   const styles = useStyles();
   const { tint, text } =
@@ -23,6 +31,7 @@ export function Pill({ label, tone = 'neutral', icon: Icon, size = 'small', styl
       <AppText variant={size === 'small' ? 'caption' : 'label'} color={text} style={styles.label}>
         {label}
       </AppText>
+      {TrailingIcon && <TrailingIcon color={text} size={sizes.icon.xs} style={styles.icon} />}
     </View>
   );
 }

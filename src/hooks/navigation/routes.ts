@@ -26,6 +26,8 @@ export type RootRoutes = {
   AdminRooms: { departmentId: string };
   AdminRoomImport: { departmentId?: string; source?: 'file' } | undefined;
   AdminQrSheets: { departmentId?: string; roomId?: string } | undefined;
+  AssignBeds: { departmentId?: string } | undefined;
+  OnShift: undefined;
   CallDetail: { callId: string };
   CallChat: { callId: string };
   HelpRequest: { helpRequestId: string };

@@ -3,7 +3,6 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ReadinessBanner } from '../../components/alerts/ReadinessBanner';
-import { GoOnShiftButton, ShiftStatusPill } from '../../components/alerts/ShiftStatus';
 import { CallDetail } from '../../components/calls/CallDetail';
 import { OpenCallList } from '../../components/calls/OpenCallList';
 import { RefusedCallBanners } from '../../components/calls/RefusedCallBanners';
@@ -11,7 +10,9 @@ import { UnsentMessageBanner } from '../../components/chat/UnsentMessageBanner';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { NoticeBell } from '../../components/notices/NoticeBell';
+import { OffShiftAlertPrompt } from '../../components/profile/OffShiftAlertPrompt';
 import { PinPrompt } from '../../components/profile/PinPrompt';
+import { GoOnShiftButton, ShiftStatusPill } from '../../components/shifts/ShiftStatus';
 import { ConnectionBanner } from '../../components/station/ConnectionBanner';
 import { useOpenCalls } from '../../hooks/useOpenCalls';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
@@ -50,6 +51,7 @@ export function MyCallsScreen() {
               <UnsentMessageBanner />
               <GoOnShiftButton />
               <RefusedCallBanners />
+              <OffShiftAlertPrompt />
               <PinPrompt />
             </View>
           }

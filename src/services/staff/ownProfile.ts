@@ -8,7 +8,9 @@ import { getStaffSession } from '../session/sessionStore';
 import { buildStaffRef } from './staff';
 
 export function updateOwnPreferences(
-  changes: Partial<Pick<Staff, 'lang' | 'alertWhenOffShift' | 'isPinPromptDismissed'>>,
+  changes: Partial<
+    Pick<Staff, 'lang' | 'alertWhenOffShift' | 'offShiftPrompt' | 'isPinPromptDismissed'>
+  >,
 ): Promise<void> {
   const { hospital, staff } = getStaffSession();
   return updateDocument<Staff>(buildStaffRef(hospital.id, staff.id).path, changes);

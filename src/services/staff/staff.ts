@@ -36,6 +36,16 @@ export function buildActiveStaffQuery(hospitalId: string, limit?: number): Query
   return { ...buildStaffQuery(hospitalId), where: [['status', '==', 'active']], limit };
 }
 
+export function buildOnShiftStaffQuery(hospitalId: string): QuerySpec<Staff> {
+  return {
+    ...buildStaffQuery(hospitalId),
+    where: [
+      ['status', '==', 'active'],
+      ['onShift', '==', true],
+    ],
+  };
+}
+
 export function buildApplicantQuery(hospitalId: string): QuerySpec<Staff> {
   return { ...buildStaffQuery(hospitalId), where: [['status', '==', 'pending']] };
 }

@@ -1,0 +1,157 @@
+import Building from 'lucide-react-native/icons/building';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import Coffee from 'lucide-react-native/icons/coffee';
+import Moon from 'lucide-react-native/icons/moon';
+import Power from 'lucide-react-native/icons/power';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { isOnBreak } from '../../../domain/careTeams/breaks';
+import { BREAK_MINUTES } from '../../../domain/requests/careTeams';
+import { useAlertReadiness } from '../../hooks/useAlertReadiness';
+import { useOpenCalls } from '../../hooks/useOpenCalls';
+import { useOwnShift, type OwnShift } from '../../hooks/useOwnShift';
+import { useServerTime } from '../../hooks/useServerTime';
+import { useStaffSession } from '../../hooks/useSession';
+import { formatDate } from '../../i18n/dateFormats';
+import { useLanguage } from '../../i18n/useLanguage';
+import { endBreak, startBreak } from '../../services/careTeams/careTeams';
+import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
+import { createThemedStyles } from '../../theme';
+import { ActionMenu, type MenuAction } from '../common/ActionMenu';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { OptionalPressable } from '../common/OptionalPressable';
+import { Pill } from '../common/Pill';
+import { useAnnouncement } from '../common/useAnnouncement';
+import { OwnShiftSheet } from './OwnShiftSheet';
+
+const STATUS_STYLES = {
+  working: { tone: 'success', icon: CircleCheck },
+  onBreak: { tone: 'warning', icon: Coffee },
+  connecting: { tone: 'neutral', icon: CircleDashed },
+  problem: { tone: 'emergency', icon: TriangleAlert },
+  off: { tone: 'neutral', icon: Moon },
+} as const;
+
+function useIsOnBreak(): boolean {
+  const { staff } = useStaffSession();
+  return useServerTime((now) => isOnBreak(staff, now));
+}
+
+/** `working` needs every readiness check to pass and the list of calls to be live. */
+function useShiftStatus(): keyof typeof STATUS_STYLES {
+  const { staff } = useStaffSession();
+  const readiness = useAlertReadiness().status;
+  const callStatus = useOpenCalls().status;
+  const isBreakRunning = useIsOnBreak();
+  if (!staff.onShift) return 'off';
+  if (readiness === 'problem' || callStatus === 'error') return 'problem';
+  if (isBreakRunning) return 'onBreak';
+  return callStatus === 'live' ? readiness : 'connecting';
+}
+
+function ShiftMenu({ shift, onClose }: { shift: OwnShift; onClose: () => void }) {
+  const { t } = useTranslation();
+  const { staff } = useStaffSession();
+  const breakActions: MenuAction[] = useIsOnBreak()
+    ? [
+        {
+          icon: CircleCheck,
+          tone: 'success',
+          label: t('shiftStatus.endBreak'),
+          onPress: () => runWithErrorToast(endBreak),
+        },
+      ]
+    : BREAK_MINUTES.map((minutes) => ({
+        icon: Coffee,
+        tone: 'warning',
+        label: t('shiftStatus.startBreak', { minutes }),
+        onPress: () => runWithErrorToast(() => startBreak({ minutes })),
+      }));
+  return (
+    <ActionMenu
+      title={t('profile.shift')}
+      onClose={onClose}
+      actions={[
+        ...breakActions,
+        staff.departmentIds.length > 1 && {
+          icon: Building,
+          label: t('shiftStatus.changeDepartments'),
+          onPress: () => shift.setOpenSheet('departments'),
+        },
+        {
+          icon: Moon,
+          tone: 'neutral',
+          label: t('profile.endShiftConfirm'),
+          onPress: () => shift.setOnShift(false),
+        },
+      ]}
+    >
+      <AppText variant="secondary" tone="muted">
+        {t('shiftStatus.breakHint')}
+      </AppText>
+    </ActionMenu>
+  );
+}
+
+/** During a shift it opens a menu with the breaks and the end of the shift. */
+export function ShiftStatusPill() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const language = useLanguage();
+  const { staff, hospital } = useStaffSession();
+  const shift = useOwnShift();
+  const status = useShiftStatus();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const time =
+    staff.breakEndsAt && formatDate(staff.breakEndsAt, 'time', language, hospital.timeZone);
+  const label = t(`shiftStatus.${status}`, { time });
+  const liveRegionProps = useAnnouncement(label);
+  return (
+    <>
+      <OptionalPressable
+        onPress={shift.isOnShift ? () => setIsMenuOpen(true) : undefined}
+        style={styles.touchTarget}
+      >
+        <View {...liveRegionProps}>
+          <Pill
+            size="large"
+            label={label}
+            trailingIcon={shift.isOnShift ? ChevronDown : undefined}
+            {...STATUS_STYLES[status]}
+          />
+        </View>
+      </OptionalPressable>
+      {isMenuOpen && <ShiftMenu shift={shift} onClose={() => setIsMenuOpen(false)} />}
+      <OwnShiftSheet shift={shift} />
+    </>
+  );
+}
+
+/** Empty during a shift. */
+export function GoOnShiftButton() {
+  const { t } = useTranslation();
+  const shift = useOwnShift();
+  return (
+    <>
+      {!shift.isOnShift && (
+        <Button
+          variant="success"
+          size="large"
+          icon={Power}
+          label={t('shiftStatus.goOnShift')}
+          onPress={() => shift.setOnShift(true)}
+        />
+      )}
+      <OwnShiftSheet shift={shift} />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing, radii }) => ({
+  touchTarget: { maxWidth: '100%', paddingVertical: spacing.xs, borderRadius: radii.xl },
+}));

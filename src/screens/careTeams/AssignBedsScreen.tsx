@@ -1,0 +1,162 @@
+import BedDouble from 'lucide-react-native/icons/bed-double';
+import Building from 'lucide-react-native/icons/building';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Department } from '../../../domain/model/hospital';
+import { isOnShiftIn } from '../../../domain/shifts/shiftStatus';
+import { AdminLayout } from '../../components/admin/AdminLayout';
+import { PendingState } from '../../components/admin/PendingState';
+import { AssignmentEditor } from '../../components/careTeams/AssignmentEditor';
+import { AssignmentFooter } from '../../components/careTeams/AssignmentFooter';
+import { offerPreset } from '../../components/careTeams/offerPreset';
+import { PresetBanner } from '../../components/careTeams/PresetBanner';
+import { ChipGroup } from '../../components/common/ChipGroup';
+import { ChipScroller } from '../../components/common/ChipScroller';
+import { EmptyState } from '../../components/common/EmptyState';
+import { ScreenLayout } from '../../components/common/ScreenLayout';
+import { useAssignmentDraft } from '../../hooks/careTeams/useAssignmentDraft';
+import { useBedAssignments } from '../../hooks/careTeams/useBedAssignments';
+import { useGoBack, useRouteParams } from '../../hooks/navigation/useAppNavigation';
+import { useLeaveConfirmation } from '../../hooks/navigation/useLeaveConfirmation';
+import { useManagedDepartments } from '../../hooks/useManagedDepartments';
+import { useMemberSession, useOwnStaffId } from '../../hooks/useSession';
+import { saveAssignments } from '../../services/careTeams/careTeams';
+import { confirmDiscard } from '../../services/feedback/confirmDiscard';
+import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
+import { showToast } from '../../services/feedback/toast';
+import { getMemberDepartmentIds } from '../../services/session/sessionStore';
+
+interface DepartmentBedsProps {
+  department: Department;
+  departments: Department[];
+  onSelectDepartment: (departmentId: string) => void;
+}
+
+function DepartmentBeds({ department, departments, onSelectDepartment }: DepartmentBedsProps) {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const ownStaffId = useOwnStaffId();
+  const managedDepartments = useManagedDepartments();
+  const savedAssignments = useBedAssignments(department.id);
+  const draft = useAssignmentDraft(savedAssignments.data);
+  const [chosenStaffId, setChosenStaffId] = useState<string | null>(null);
+  const [isSaved, setIsSaved] = useState(false);
+
+  // At a shared post the server decides, by the PIN that is entered for the save.
+  const canAssignOthers = ownStaffId === null || managedDepartments.includes(department);
+  const staff = savedAssignments.data?.assignments.map((entry) => entry.staff) ?? [];
+  const selectedStaff = canAssignOthers
+    ? (staff.find(({ id }) => id === chosenStaffId) ?? staff[0])
+    : staff.find(({ id }) => id === ownStaffId);
+  const hasChanges = draft.selections.length > 0 && !isSaved;
+  const hasBeds = Boolean(savedAssignments.data?.beds.length);
+
+  useLeaveConfirmation(hasChanges);
+  // Leaves only after a render, in which the question about unsaved changes is switched off.
+  const leaveScreen = useEffectEvent(goBack);
+  useEffect(() => {
+    if (isSaved) leaveScreen();
+  }, [isSaved]);
+
+  async function saveDraft(): Promise<void> {
+    await runWithErrorToast(async () => {
+      const input = { departmentId: department.id, assignments: draft.selections };
+      const { shouldOfferPreset } = await saveAssignments(input);
+      showToast(t('assignBeds.saved'));
+      if (shouldOfferPreset) await offerPreset(department.id);
+      setIsSaved(true);
+    });
+  }
+
+  async function selectDepartment(departmentId: string): Promise<void> {
+    if (departmentId === department.id) return;
+    if (!hasChanges || (await confirmDiscard())) onSelectDepartment(departmentId);
+  }
+
+  const layoutProps = {
+    title: t(canAssignOthers ? 'assignBeds.title' : 'assignBeds.ownTitle'),
+    subtitle: t(canAssignOthers ? 'assignBeds.hint' : 'assignBeds.ownHint'),
+    scrollable: false,
+    footer: hasBeds && selectedStaff && (
+      <AssignmentFooter
+        staff={staff}
+        selectedStaff={selectedStaff}
+        draft={draft}
+        canSplit={canAssignOthers}
+        onSave={saveDraft}
+      />
+    ),
+    children: (
+      <>
+        {departments.length > 1 && (
+          <ChipScroller>
+            <ChipGroup
+              accessibilityLabel={t('common.department')}
+              options={departments.map(({ id, name }) => ({ value: id, label: name }))}
+              value={department.id}
+              onChange={selectDepartment}
+            />
+          </ChipScroller>
+        )}
+        {savedAssignments.status !== 'ready' && <PendingState sources={[savedAssignments]} />}
+        {savedAssignments.data && !hasBeds && (
+          <EmptyState
+            icon={BedDouble}
+            title={t('assignBeds.noBeds.title')}
+            message={t('assignBeds.noBeds.message')}
+          />
+        )}
+        {savedAssignments.data && hasBeds && (
+          <AssignmentEditor
+            savedAssignments={savedAssignments.data}
+            draft={draft}
+            selectedStaff={selectedStaff}
+            onSelectStaff={canAssignOthers ? setChosenStaffId : undefined}
+          >
+            {savedAssignments.data.assignments.some(({ beds }) => beds.length > 0) && (
+              <PresetBanner department={department} canApply={canAssignOthers} />
+            )}
+          </AssignmentEditor>
+        )}
+      </>
+    ),
+  };
+  if (managedDepartments.length > 0)
+    return <AdminLayout section="AssignBeds" isSubpage {...layoutProps} />;
+  return <ScreenLayout maxWidth="wide" onBack={goBack} {...layoutProps} />;
+}
+
+export function AssignBedsScreen() {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const session = useMemberSession();
+  const managedDepartments = useManagedDepartments();
+  const [departmentId, setDepartmentId] = useState(useRouteParams<'AssignBeds'>()?.departmentId);
+
+  const ownIds = getMemberDepartmentIds(session);
+  const departments = session.departments.filter(
+    (department) => ownIds.includes(department.id) || managedDepartments.includes(department),
+  );
+  const isWorkingIn = ({ id }: Department) =>
+    session.status === 'staff' && isOnShiftIn(session.staff, id);
+  const department =
+    departments.find(({ id }) => id === departmentId) ??
+    departments.find(isWorkingIn) ??
+    departments[0];
+
+  if (department === undefined) {
+    return (
+      <ScreenLayout title={t('assignBeds.title')} onBack={goBack}>
+        <EmptyState icon={Building} title={t('myCalls.noDepartment.title')} />
+      </ScreenLayout>
+    );
+  }
+  return (
+    <DepartmentBeds
+      key={department.id}
+      department={department}
+      departments={departments}
+      onSelectDepartment={setDepartmentId}
+    />
+  );
+}
