@@ -1,7 +1,9 @@
 import { z } from 'zod';
+import type { PreviewAlert } from '../calls/chainPreview';
 import { emptyInputSchema, idSchema } from '../fields';
 import { REASON_KEYS } from '../model/call';
-import { CHAIN_PRESETS } from '../model/chain';
+import { CHAIN_PRESETS, CHAIN_TYPES } from '../model/chain';
+import { chainInputSchema } from './hospital';
 
 export const BREAK_MINUTES = [15, 30] as const;
 export type BreakMinutes = (typeof BREAK_MINUTES)[number];
@@ -41,6 +43,13 @@ export const careTeamSchemas = {
     reasonKey: z.enum(REASON_KEYS),
     roleId: idSchema.nullable(),
   }),
+  /** Whom an unanswered call from the room would ring, with `steps` as its department's chain. */
+  previewChain: z.strictObject({
+    roomId: idSchema,
+    callType: z.enum(CHAIN_TYPES),
+    reasonKey: z.enum(REASON_KEYS).nullable(),
+    steps: chainInputSchema,
+  }),
 
   // Staff, on their own device or with a PIN.
   startBreak: z.strictObject({ minutes: z.literal(BREAK_MINUTES) }),
@@ -59,6 +68,7 @@ export interface AssignmentResult {
 export interface CareTeamResults {
   assignRooms: AssignmentResult;
   saveAssignments: AssignmentResult;
+  previewChain: { alerts: PreviewAlert[] };
 }
 
 export type CareTeamErrorCode =

@@ -67,7 +67,7 @@ export const stepSettingsInputSchema = z.strictObject({
   ).nullable(),
 });
 
-const chainInputSchema = z
+export const chainInputSchema = z
   .array(stepSettingsInputSchema)
   .max(MAX_STEP_COUNT, 'tooLong')
   .refine((steps) => steps[0]?.afterSeconds === 0, 'firstStepAtOnce')

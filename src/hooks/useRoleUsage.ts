@@ -8,13 +8,13 @@ import { useStaffSession } from './useSession';
 
 /** `getUsage` is null until staff, invites and chains have all arrived. */
 export function useRoleUsage() {
-  const { hospital } = useStaffSession();
+  const { hospital, departments } = useStaffSession();
   const staff = useLiveQuery(buildListedStaffQuery(hospital.id));
   const invites = useLiveQuery(buildInviteQuery(hospital.id));
   const chainSteps = useChainSteps();
   const documents =
     staff.data && invites.data && chainSteps.data
-      ? { staff: staff.data, invites: invites.data, chainSteps: chainSteps.data }
+      ? { staff: staff.data, invites: invites.data, chainSteps: chainSteps.data, departments }
       : null;
 
   return {

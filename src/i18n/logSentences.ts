@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import type { TFunction } from 'i18next';
 import { isLanguage, LANGUAGE_NAMES, type Language } from '../../domain/languages';
+import { REASON_KEYS } from '../../domain/model/call';
 import { CHAIN_TYPES } from '../../domain/model/chain';
 import { HELP_LEVELS } from '../../domain/model/helpRequest';
 import type { LogChange, LogEntry, LogValue } from '../../domain/model/logEntry';
@@ -17,6 +18,7 @@ function isOneOf<Value extends string>(values: readonly Value[], text: string): 
 
 /** Built-in roles and chain targets are logged by id, and custom roles by name. */
 function getTargetName(t: TFunction, target: string): string {
+  if (target === 'assigned_nurse') return t('chains.assignedNurse');
   if (target === 'department_nurses') return t('chains.departmentNurses');
   if (target === 'whole_hospital') return t('chains.wholeHospital');
   return isOneOf(BUILT_IN_ROLES, target) ? t(`role.${target}`) : target;
@@ -51,7 +53,14 @@ function getFieldName(t: TFunction, language: Language, { field, position }: Log
 }
 
 function getEntrySubject(t: TFunction, { action, targetId, targetLabel }: LogEntry): string {
-  if (action === 'chain_updated') return formatText(t, 'type', targetId);
+  if (action === 'chain_updated') {
+    // The label is the department's name, or the call type again for the hospital's chain.
+    const typeName = formatText(t, 'type', targetId);
+    return targetLabel === targetId ? typeName : `${typeName} · ${targetLabel}`;
+  }
+  if (action === 'reason_role_updated' && isOneOf(REASON_KEYS, targetId)) {
+    return `${t(`call.reason.${targetId}`)} · ${targetLabel}`;
+  }
   if (action.startsWith('role_') && isOneOf(BUILT_IN_ROLES, targetId)) return t(`role.${targetId}`);
   return targetLabel ?? '';
 }

@@ -2,9 +2,18 @@ import { careTeamSchemas, type CareTeamResults } from '../../../domain/requests/
 import { defineOperations } from '../core/operations';
 import { assignRooms, saveAssignments } from './assignRooms';
 import { endBreak, startBreak } from './breaks';
+import { previewChain } from './previewChain';
 import { applyChainPreset, setReasonRole } from './routingSettings';
 
 export const careTeamOperations = defineOperations<typeof careTeamSchemas, CareTeamResults>(
   careTeamSchemas,
-  { assignRooms, saveAssignments, applyChainPreset, setReasonRole, startBreak, endBreak },
+  {
+    assignRooms,
+    saveAssignments,
+    applyChainPreset,
+    setReasonRole,
+    previewChain,
+    startBreak,
+    endBreak,
+  },
 );

@@ -32,7 +32,6 @@ export async function setReasonRole(
     if (previousRoleId === roleId) return;
     const previousRole = previousRoleId ? await readDocument(roles.doc(previousRoleId)) : undefined;
     const role = roleId ? await transaction.getRequired(roles.doc(roleId)) : undefined;
-    if (role) transaction.requireUnchanged(roles.doc(role.id));
 
     transaction.update(departments.doc(departmentId), {
       reasonRoleIds: { ...omit(reasonRoleIds, [reasonKey]), ...(role && { [reasonKey]: role.id }) },

@@ -38,6 +38,7 @@ const LIMIT_SETTINGS = {
   helpRequest: { maxCount: 10, windowSeconds: 60 },
   helpLocation: { maxCount: 20, windowSeconds: 60 },
   bedList: { maxCount: 120, windowSeconds: 60 },
+  chainPreview: { maxCount: 60, windowSeconds: 60 },
   testAlert: { maxCount: 10, windowSeconds: 60 },
 };
 export const RATE_LIMITS = mapValues(LIMIT_SETTINGS, (limit, name) => ({ ...limit, name }));

@@ -11,7 +11,7 @@ import type { StaffContext } from '../core/authorization';
 import { readQuery } from '../core/collections';
 import { runConfigurationTransaction } from '../core/configurationTransaction';
 import { addDepartment } from './departments';
-import { addRoom, ROOMS_PER_TRANSACTION } from './rooms';
+import { addRoom, markRoomsChanged, ROOMS_PER_TRANSACTION } from './rooms';
 
 /** Resolves to the number of rooms created. */
 function importChunk(context: StaffContext, rows: ImportRow[]): Promise<number> {
@@ -33,6 +33,7 @@ function importChunk(context: StaffContext, rows: ImportRow[]): Promise<number> 
       if (departmentRows.length === 0) continue;
       for (const { label } of departmentRows)
         addRoom(transaction, context, { departmentId, label });
+      markRoomsChanged(transaction, context, departmentId);
 
       const roomCount = rooms.filter((room) => room.departmentId === departmentId).length;
       logAction(transaction, context, {

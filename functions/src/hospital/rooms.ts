@@ -1,4 +1,5 @@
 import { pick } from 'es-toolkit';
+import { FieldValue } from 'firebase-admin/firestore';
 import { ROOM_CODE_LENGTH } from '../../../domain/codes';
 import { applyEdit } from '../../../domain/edits';
 import { RequestError } from '../../../domain/errors';
@@ -6,6 +7,7 @@ import type { Room } from '../../../domain/model/hospital';
 import type { HospitalInput, HospitalResults } from '../../../domain/requests/hospital';
 import { getLabelKey } from '../../../domain/rooms/labels';
 import { removeRoomDevice, updateRoomDevice } from '../bedside/deviceDocuments';
+import { recordRoomMove } from '../calls/roomActivities';
 import { listChanges, logAction } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
 import { getRootCollections, readQuery } from '../core/collections';
@@ -58,6 +60,17 @@ export function removeRoom(
   transaction.delete(getRootCollections(database).roomCodes.doc(room.roomCode));
 }
 
+/** Tells boards and phones to list the department's beds again. Call it once in a transaction. */
+export function markRoomsChanged(
+  transaction: OptimisticTransaction,
+  { collections }: StaffContext,
+  departmentId: string,
+): void {
+  transaction.update(collections.departments.doc(departmentId), {
+    roomsVersion: FieldValue.increment(1),
+  });
+}
+
 async function requireUnusedLabel(
   { collections }: StaffContext,
   { departmentId, label }: RoomFields,
@@ -88,6 +101,7 @@ export function createRoom(
     await requireUnusedLabel(context, fields, null);
 
     const roomId = addRoom(transaction, context, fields, reference);
+    markRoomsChanged(transaction, context, fields.departmentId);
     logAction(transaction, context, {
       action: 'room_created',
       ...getLogSubject({ ...fields, id: roomId }),
@@ -115,10 +129,14 @@ export async function updateRoom(
     await requireUnusedLabel(context, fields, roomId);
     // An open call would go on alerting the department that the room has left.
     if (fields.departmentId !== room.departmentId) {
+      const movedRoom = { ...room, ...fields };
+      await recordRoomMove(transaction, context.collections, movedRoom, context.getCurrentTime());
       await requireNoOpenCalls(context.collections, 'roomId', roomId);
+      markRoomsChanged(transaction, context, room.departmentId);
     }
 
     transaction.update(rooms.doc(roomId), fields);
+    markRoomsChanged(transaction, context, fields.departmentId);
     await updateRoomDevice(transaction, context.collections, { ...room, ...fields });
     logAction(transaction, context, {
       action: 'room_updated',
@@ -137,6 +155,7 @@ export async function deleteRoom(
     await requireNoOpenCalls(context.collections, 'roomId', roomId);
 
     removeRoom(transaction, context, room);
+    markRoomsChanged(transaction, context, room.departmentId);
     await removeRoomDevice(transaction, context, roomId);
     logAction(transaction, context, { action: 'room_deleted', ...getLogSubject(room) });
   });

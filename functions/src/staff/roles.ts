@@ -78,17 +78,19 @@ export function deleteRole(
   return runConfigurationTransaction(context, async (transaction) => {
     const role = await transaction.getRequired(reference);
     if (role.builtIn !== null) throw new RequestError('forbidden', `Role ${roleId} is built in`);
-    const [staff, invites, chainSteps] = await Promise.all([
+    const [staff, invites, chainSteps, departments] = await Promise.all([
       readQuery(collections.staff.where('roleIds', 'array-contains', roleId)),
       readQuery(inviteCollection.where('roleId', '==', roleId)),
       readQuery(collections.chainSteps),
+      readQuery(collections.departments),
     ]);
-    const usage = findRoleUsage(roleId, { staff, invites, chainSteps }, context.getCurrentTime());
+    const documents = { staff, invites, chainSteps, departments };
+    const usage = findRoleUsage(roleId, documents, context.getCurrentTime());
     if (isRoleInUse(usage)) {
       throw new RequestError('role_in_use', `Role ${roleId} is in use`, {
         staffCount: usage.staff.length,
         inviteCount: usage.invites.length,
-        chainStepCount: usage.chainSteps.length,
+        chainStepCount: usage.chainSteps.length + usage.departments.length,
       });
     }
     for (const closedInvite of invites) transaction.delete(inviteCollection.doc(closedInvite.id));

@@ -8,7 +8,7 @@ import { ListSection } from '../common/ListSection';
 
 const MAX_NAME_COUNT = 20;
 
-export function RoleUsageSection({ staff, invites, chainSteps }: RoleUsage) {
+export function RoleUsageSection({ staff, invites, chainSteps, departments }: RoleUsage) {
   const { t } = useTranslation();
   const names = staff.slice(0, MAX_NAME_COUNT).map(({ displayName }) => displayName);
   if (staff.length > MAX_NAME_COUNT) names.push('…');
@@ -28,6 +28,14 @@ export function RoleUsageSection({ staff, invites, chainSteps }: RoleUsage) {
           icon={ListOrdered}
           title={t(`roles.chain.${callType}`)}
           subtitle={t('chains.step', { number: order + 1 })}
+        />
+      ))}
+      {departments.map(({ id, name }) => (
+        <ListRow
+          key={id}
+          icon={ListOrdered}
+          title={t('admin.sections.AdminChains.title')}
+          subtitle={name}
         />
       ))}
       {invites.length > 0 && (

@@ -26,3 +26,7 @@ export async function startBreak(input: CareTeamInput<'startBreak'>): Promise<vo
 export async function endBreak(): Promise<void> {
   await sendRequestAsStaff('handleCallRequest', 'endBreak', {});
 }
+
+export async function previewChain(input: CareTeamInput<'previewChain'>) {
+  return (await sendRequestAsStaff('handleCallRequest', 'previewChain', input)).alerts;
+}
