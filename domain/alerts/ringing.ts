@@ -1,11 +1,14 @@
-import { getGroupId } from '../calls/callCards';
+import { orderBy } from 'es-toolkit';
+import { getGroupId, groupCalls } from '../calls/callCards';
 import { hasLoudStep } from '../calls/chainProgress';
 import { isCallWaiting } from '../calls/status';
 import { isHelpRequestRinging } from '../help/helpState';
+import type { Alert } from '../model/alert';
 import type { Call } from '../model/call';
 import type { HelpRequest } from '../model/helpRequest';
 import type { RefusedCall } from '../model/refusedCall';
 import { isAlertInterrupting, type PresentationInput } from './presentation';
+import { getAlertPriority } from './priority';
 import type { Outage } from '../station/serviceHealth';
 import { deriveRingingAlerts, type AlertInput, type RingingAlert } from './ringingAlerts';
 import { getAlertSound, RING_SOUNDS, type RingSound } from './sounds';
@@ -34,10 +37,27 @@ export interface RingingInput extends AlertInput, PresentationInput {
   isInBackground: boolean;
 }
 
-/** The board's unanswered calls, help requests and refused emergencies. A person's own request is not among them. */
-function listBoardEntries(board: BoardInput, staffId: string | null) {
-  const callEntries = board.monitoredCalls.filter(isCallWaiting).map((call) => ({
+/** An unanswered call, help request or refused emergency of the board. */
+export interface BoardRequest {
+  /** The request's id, or the ids of all calls of its group. */
+  ids: string[];
+  type: Alert['type'];
+  location: string;
+}
+
+interface BoardEntry {
+  id: string;
+  request: BoardRequest;
+  snoozeKey: string;
+  sound: RingSound;
+  replacesAlert: boolean;
+}
+
+/** A person's own help request is not among them. */
+function listBoardEntries(board: BoardInput, staffId: string | null): BoardEntry[] {
+  const callEntries = groupCalls(board.monitoredCalls.filter(isCallWaiting)).map((call) => ({
     id: getGroupId(call),
+    request: { ids: call.groupCallIds, type: call.type, location: call.roomLabel },
     snoozeKey: `${getGroupId(call)}:${call.requestCount}:${call.type}:${call.escalationStep}`,
     sound: getAlertSound(call.type, hasLoudStep(call)),
     // A hand-over to this person and a call that a filter hides still get the incoming alert.
@@ -46,16 +66,23 @@ function listBoardEntries(board: BoardInput, staffId: string | null) {
   }));
   const helpEntries = board.helpRequests
     .filter((request) => isHelpRequestRinging(request, staffId))
-    .map(({ id, level }) => ({
+    .map(({ id, level, roomLabel, departmentName }) => ({
       id,
+      request: { ids: [id], type: level, location: roomLabel || departmentName },
       snoozeKey: `${id}:${level}`,
       sound: getAlertSound(level, false),
       replacesAlert: true,
     }));
-  const refusalEntries = board.refusedCalls.flatMap(({ alertId, type }) =>
+  const refusalEntries = board.refusedCalls.flatMap(({ alertId, type, roomLabel }) =>
     alertId === null
       ? []
-      : { id: alertId, snoozeKey: alertId, sound: getAlertSound(type, true), replacesAlert: true },
+      : {
+          id: alertId,
+          request: { ids: [alertId], type, location: roomLabel },
+          snoozeKey: alertId,
+          sound: getAlertSound(type, true),
+          replacesAlert: true,
+        },
   );
   return [...callEntries, ...helpEntries, ...refusalEntries];
 }
@@ -67,6 +94,8 @@ export interface Ringing {
   alerts: RingingAlert[];
   /** The most urgent alert that takes the screen. While it is null, `alerts` are one banner. */
   interruptingAlert: RingingAlert | null;
+  /** What the open board rings for and `alerts` omit, most urgent first. */
+  boardRequests: BoardRequest[];
   /** The snooze that the board offers now. */
   availableSnooze: Snooze | null;
   /** True while a snooze is all that keeps the board silent. */
@@ -90,6 +119,10 @@ export function deriveRinging(input: RingingInput): Ringing {
     ({ requestId }) => isInBackground || !replacedIds.includes(requestId),
   );
 
+  const boardRequests = entries
+    .filter(({ id }) => !alerts.some(({ requestId }) => requestId === id))
+    .map(({ request }) => request);
+
   const sounds = [...boardSounds, ...alerts.map(({ sound }) => sound)];
   // While nothing can be accepted, a snooze also covers emergencies, and lasts longer.
   const isAcceptBlocked = outages.includes('connection') || outages.includes('callFunction');
@@ -102,6 +135,7 @@ export function deriveRinging(input: RingingInput): Ringing {
     sound: RING_SOUNDS.find((sound) => sounds.includes(sound)) ?? null,
     alerts,
     interruptingAlert: alerts.find((alert) => isAlertInterrupting(alert, input)) ?? null,
+    boardRequests: orderBy(boardRequests, [({ type }) => getAlertPriority(type)], ['desc']),
     availableSnooze: canSnooze ? { keys, minutes } : null,
     isSnoozed: boardSounds.length === 0 && keys.length > 0,
   };

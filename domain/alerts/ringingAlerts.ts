@@ -1,3 +1,4 @@
+import { isTestCall } from '../callPoints/testStatus';
 import { findCard, getGroupId, groupCalls, type CallCard } from '../calls/callCards';
 import { isAwaitingArrival, isCallWaiting } from '../calls/status';
 import { isHelpRequestRinging } from '../help/helpState';
@@ -53,6 +54,10 @@ export interface AlertInput {
 
 export function isRingingKind(kind: AlertKind): kind is RingingKind {
   return RINGING_KINDS.some((ringingKind) => ringingKind === kind);
+}
+
+export function isTestAlert({ call }: RingingAlert): boolean {
+  return call !== null && isTestCall(call);
 }
 
 /** Keeps an old alert silent when an accepted call is later handed to someone else. */
@@ -139,6 +144,7 @@ function toRingingAlert(
 
 function compareByUrgency(first: RingingAlert, second: RingingAlert): number {
   return (
+    Number(isTestAlert(first)) - Number(isTestAlert(second)) ||
     getAlertPriority(second.type) - getAlertPriority(first.type) ||
     RING_SOUNDS.indexOf(first.sound) - RING_SOUNDS.indexOf(second.sound) ||
     first.startedAt.getTime() - second.startedAt.getTime()

@@ -1,4 +1,5 @@
-import type { Call } from '../model/call';
+import type { Call, CallStatus } from '../model/call';
+import type { Staff } from '../model/staff';
 import { canTransition, isCallOpen, isCallWaiting } from './status';
 
 export type ProgressAction = 'accept' | 'coming' | 'with_patient' | 'resolved';
@@ -30,6 +31,22 @@ export function canHandOver(call: CallState, staffId: string | null): boolean {
 /** A holder can close a call without a visit, for example after answering it in chat. */
 export function canResolveWithoutArrival(call: CallState, staffId: string | null): boolean {
   return mayBeHolder(call, staffId) && call.status !== 'with_patient';
+}
+
+/** Staff reach the calls and help requests of their departments, and those that alerted them. */
+export function canAccessRequest(
+  staff: Staff,
+  { departmentId, alertedStaffIds }: { departmentId: string | null; alertedStaffIds: string[] },
+): boolean {
+  return (
+    staff.departmentIds.some((id) => id === departmentId) || alertedStaffIds.includes(staff.id)
+  );
+}
+
+export function canChangeStatus(call: Call, staff: Staff, status: CallStatus): boolean {
+  if (status === 'cancelled' || call.holderStaffId === staff.id) return true;
+  // A forgotten Resolve must not block the bed.
+  return call.status === 'with_patient' && staff.departmentIds.includes(call.departmentId);
 }
 
 export function canCancel(call: CallState): boolean {

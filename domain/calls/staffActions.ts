@@ -4,6 +4,7 @@ import type { Call, CallStatus } from '../model/call';
 import type { AlertSettings } from '../model/hospital';
 import type { Staff } from '../model/staff';
 import { createArrivalTimer } from './arrival';
+import { canChangeStatus } from './availableActions';
 import { addEvent, addNotice, setStatus, stopRinging, type CallUpdate } from './callUpdate';
 import { skipDeclinedSteps } from './chainAlerts';
 import { declineHandOver, handOverToColleague, returnToPool } from './handOver';
@@ -77,12 +78,6 @@ interface StatusChange {
   staff: Staff;
   status: CallStatus;
   seenRequestCount: number;
-}
-
-function canChangeStatus(call: Call, staff: Staff, status: CallStatus): boolean {
-  if (status === 'cancelled' || call.holderStaffId === staff.id) return true;
-  // A forgotten Resolve must not block the bed.
-  return call.status === 'with_patient' && staff.departmentIds.includes(call.departmentId);
 }
 
 export function applyStatusChange(

@@ -2,7 +2,7 @@ import { isCallWaiting } from '../calls/status';
 import type { Call } from '../model/call';
 import { isDeviceOnline, type Device } from '../model/device';
 import type { Staff } from '../model/staff';
-import { isOnShiftIn } from '../shifts/shiftStatus';
+import { compareLabels } from '../text';
 
 export interface RosterEntry {
   staff: Staff;
@@ -52,13 +52,6 @@ export function buildShiftRoster(
     .sort(
       (first, second) =>
         Number(second.isOnline) - Number(first.isOnline) ||
-        first.staff.displayName.localeCompare(second.staff.displayName),
+        compareLabels(first.staff.displayName, second.staff.displayName),
     );
-}
-
-export function findUnstaffedDepartmentIds(
-  departmentIds: string[],
-  onShiftStaff: Staff[],
-): string[] {
-  return departmentIds.filter((id) => !onShiftStaff.some((staff) => isOnShiftIn(staff, id)));
 }

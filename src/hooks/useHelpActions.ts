@@ -73,7 +73,7 @@ export function useHelpRequestActions(request: HelpRequest) {
     if (status === 'answered') {
       return {
         label: t('common.done'),
-        onPress: () => runWithErrorToast(() => closeHelpRequest(id)),
+        onPress: () => runWithErrorToast(() => closeHelpRequest(id, t('common.done'))),
       };
     }
     if (isCritical && responders.length > 0) {
@@ -97,7 +97,7 @@ export function useHelpRequestActions(request: HelpRequest) {
     };
     return {
       label: t('help.withdraw'),
-      onPress: () => runIfConfirmed(question, () => closeHelpRequest(id)),
+      onPress: () => runIfConfirmed(question, () => closeHelpRequest(id, t('help.withdraw'))),
     };
   }
 

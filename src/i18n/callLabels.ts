@@ -1,5 +1,6 @@
 import { uniq } from 'es-toolkit';
 import type { TFunction } from 'i18next';
+import { isTestCall } from '../../domain/callPoints/testStatus';
 import { listReasons, type CallCard, type CallReason } from '../../domain/calls/callCards';
 import { isCallWaiting } from '../../domain/calls/status';
 import type { Call } from '../../domain/model/call';
@@ -22,7 +23,9 @@ export function listReasonLabels(t: TFunction, calls: Call[]): string[] {
 }
 
 /** The reasons of a regular call, otherwise the call's type. */
-export function getCallTitle(t: TFunction, { type, calls }: CallCard): string {
+export function getCallTitle(t: TFunction, card: CallCard): string {
+  if (isTestCall(card)) return t('callPoints.testCall');
+  const { type, calls } = card;
   return (type === 'regular' && listReasonLabels(t, calls).join(' · ')) || t(`call.type.${type}`);
 }
 

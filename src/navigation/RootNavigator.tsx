@@ -13,6 +13,7 @@ import { LoadingState } from '../components/common/LoadingState';
 import { ScreenLayout } from '../components/common/ScreenLayout';
 import { HelpButton } from '../components/help/HelpButton';
 import { HelpSheetHost } from '../components/help/HelpSheetHost';
+import { BoardAlertBanner } from '../components/station/BoardAlertBanner';
 import { SharedPostHost } from '../components/station/SharedPostHost';
 import { HeaderActionContext } from '../context/HeaderActionContext';
 import { MemberSessionContext } from '../context/MemberSessionContext';
@@ -21,6 +22,7 @@ import { useSession } from '../hooks/useSession';
 import { useSessionStart } from '../hooks/useSessionStart';
 import { useLanguage } from '../i18n/useLanguage';
 import { SuspendedHospitalScreen } from '../screens/auth/SuspendedHospitalScreen';
+import { reportUserInput } from '../services/sharedPost/idleTimeout';
 import { useAppTheme, useLayoutSize, useReducedMotion, type AppTheme } from '../theme';
 import { MainTabs } from './MainTabs';
 import { navigationRef } from '../hooks/navigation/navigationRef';
@@ -29,7 +31,13 @@ import { filterBySession, STACK_SCREENS } from './screens';
 import { useLinkingOptions } from './useLinkingOptions';
 
 const Stack = createStackNavigator();
-const ALERT_BANNER = <AlertBanner />;
+const BOARD_ALERT_BANNER = <BoardAlertBanner />;
+const ALERT_BANNER = (
+  <>
+    <AlertBanner />
+    {BOARD_ALERT_BANNER}
+  </>
+);
 const HELP_BUTTON = <HelpButton />;
 
 function createNavigationTheme({ isDark, colors }: AppTheme): Theme {
@@ -75,7 +83,7 @@ export function RootNavigator() {
   if (memberSession?.hospital.isSuspended)
     return <SuspendedHospitalScreen session={memberSession} />;
   return (
-    <GestureHandlerRootView style={styles.fill}>
+    <GestureHandlerRootView style={styles.fill} onTouchStart={reportUserInput}>
       <MemberSessionContext value={memberSession}>
         <NavigationContainer
           ref={navigationRef}
@@ -84,30 +92,32 @@ export function RootNavigator() {
           direction={isRightToLeft(language) ? 'rtl' : 'ltr'}
           documentTitle={{ formatter: () => t('common.appName') }}
         >
-          <HeaderActionContext value={memberSession && HELP_BUTTON}>
-            <ScreenBannerContext value={ALERT_BANNER}>
-              <Stack.Navigator
-                screenOptions={{
-                  headerShown: false,
-                  cardStyle: styles.fill,
-                  ...((isMotionReduced || !isPhone) && { animation: 'none' }),
-                }}
-                screenLayout={({ children }) => (
-                  <ScreenFocusProvider>{children}</ScreenFocusProvider>
-                )}
-              >
-                {memberSession && <Stack.Screen name="Main" component={MainTabs} />}
-                {filterBySession(STACK_SCREENS, session).map(({ name, component }) => (
-                  <Stack.Screen key={name} name={name} component={component} />
-                ))}
-              </Stack.Navigator>
-            </ScreenBannerContext>
-            {/* The app's own host is outside this context, and so has no help button. */}
-            {memberSession && <ConfirmationHost />}
-            {session.status === 'staff' && <AlertHost />}
-            {session.status === 'sharedPost' && <SharedPostHost />}
-          </HeaderActionContext>
-          {memberSession && <HelpSheetHost />}
+          <ScreenBannerContext value={BOARD_ALERT_BANNER}>
+            <HeaderActionContext value={memberSession && HELP_BUTTON}>
+              <ScreenBannerContext value={ALERT_BANNER}>
+                <Stack.Navigator
+                  screenOptions={{
+                    headerShown: false,
+                    cardStyle: styles.fill,
+                    ...((isMotionReduced || !isPhone) && { animation: 'none' }),
+                  }}
+                  screenLayout={({ children }) => (
+                    <ScreenFocusProvider>{children}</ScreenFocusProvider>
+                  )}
+                >
+                  {memberSession && <Stack.Screen name="Main" component={MainTabs} />}
+                  {filterBySession(STACK_SCREENS, session).map(({ name, component }) => (
+                    <Stack.Screen key={name} name={name} component={component} />
+                  ))}
+                </Stack.Navigator>
+              </ScreenBannerContext>
+              {/* The app's own host is outside this context, and so has no help button. */}
+              {memberSession && <ConfirmationHost />}
+              {session.status === 'staff' && <AlertHost />}
+              {session.status === 'sharedPost' && <SharedPostHost />}
+            </HeaderActionContext>
+            {memberSession && <HelpSheetHost />}
+          </ScreenBannerContext>
         </NavigationContainer>
       </MemberSessionContext>
     </GestureHandlerRootView>

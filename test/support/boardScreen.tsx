@@ -3,10 +3,13 @@ import { act } from '@testing-library/react-native';
 import type { Call } from '../../domain/model/call';
 import type { Device } from '../../domain/model/device';
 import type { Staff } from '../../domain/model/staff';
+import { BoardAlertBanner } from '../../src/components/station/BoardAlertBanner';
 import { SharedPostHost } from '../../src/components/station/SharedPostHost';
+import { ScreenBannerContext } from '../../src/context/ScreenBannerContext';
 import { StationScreen } from '../../src/screens/station/StationScreen';
 import { ringingStore, startRinging } from '../../src/services/alerts/ringing';
 import { openCallsStore, type OpenCallsState } from '../../src/services/calls/openCallsStore';
+import * as bedLists from '../../src/services/careTeams/bedLists';
 import type { ConnectionStatus } from '../../src/services/connection/connectionMonitor';
 import { recordConnectionStatus } from '../../src/services/connection/connectionStore';
 import { subscribeToQuery } from '../../src/services/firebase/database';
@@ -23,6 +26,7 @@ interface BoardOptions extends Partial<OpenCallsState> {
   session?: MemberSession;
   staff?: Staff[];
   devices?: Device[];
+  beds?: bedLists.DepartmentBed[];
 }
 
 let stopFunctions: (() => void)[] = [];
@@ -59,10 +63,12 @@ export async function renderBoard({
   session = buildStaffSession(),
   staff = [buildStaff()],
   devices = [buildDevice({ lastSeen: new Date() })],
+  beds = [],
   ...openCalls
 }: BoardOptions = {}) {
   stopBoardServices();
   provideStaffAndDevices(staff, devices);
+  jest.spyOn(bedLists, 'loadBeds').mockResolvedValue(beds);
   recordConnectionStatus('connected');
   setStoreState(openCallsStore, {
     ...openCallsStore.getInitialState(),
@@ -71,10 +77,10 @@ export async function renderBoard({
   });
 
   const result = renderWithProviders(
-    <>
+    <ScreenBannerContext value={<BoardAlertBanner />}>
       <StationScreen />
       {session.status === 'sharedPost' && <SharedPostHost />}
-    </>,
+    </ScreenBannerContext>,
     { session },
   );
   startBoardServices(session);

@@ -1,4 +1,5 @@
 import { canManageDepartment } from '../../../domain/accounts/management';
+import { canAccessRequest } from '../../../domain/calls/availableActions';
 import { RequestError } from '../../../domain/errors';
 import type { Call } from '../../../domain/model/call';
 import type { Device } from '../../../domain/model/device';
@@ -147,10 +148,7 @@ export function requireAccess(
   const isRequestDepartment = (id: string) => id === request.departmentId;
   const isAllowedForPost =
     sharedPost === null || sharedPost.grantedDepartmentIds.some(isRequestDepartment);
-  const isAllowedForStaff =
-    staff === null ||
-    staff.departmentIds.some(isRequestDepartment) ||
-    request.alertedStaffIds.includes(staff.id);
+  const isAllowedForStaff = staff === null || canAccessRequest(staff, request);
   if (!isAllowedForPost || !isAllowedForStaff) {
     throw new RequestError(
       'forbidden',

@@ -16,6 +16,8 @@ import { ConfirmationHost } from './ConfirmationHost';
 import { IconButton } from './IconButton';
 import { ScreenHeader } from './ScreenHeader';
 import { ToastHost } from './ToastHost';
+import { useSheetClosing } from './useSheetClosing';
+import { useTapGuard } from './useTapGuard';
 
 interface BottomSheetProps {
   visible?: boolean;
@@ -61,6 +63,10 @@ export function BottomSheet({
   );
   useUnloadWarning(visible && hasUnsavedChanges);
 
+  // The second tap of a double tap on the opening button lands on the backdrop.
+  const backdropGuardStyle = useTapGuard(String(visible));
+  useSheetClosing(() => visible && onClose());
+
   async function requestClose() {
     if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
   }
@@ -81,7 +87,8 @@ export function BottomSheet({
         >
           <View
             aria-hidden
-            style={StyleSheet.absoluteFill}
+            testID="sheet-backdrop"
+            style={[StyleSheet.absoluteFill, backdropGuardStyle]}
             onStartShouldSetResponder={() => true}
             onResponderRelease={handleClose}
           />

@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { use, useEffect, useEffectEvent, useState } from 'react';
+import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,7 +10,6 @@ import type { HelpRequest } from '../../../domain/model/helpRequest';
 import { ScreenBannerContext } from '../../context/ScreenBannerContext';
 import { ScreenFocusContext } from '../../context/ScreenFocusContext';
 import { useHelpRequestActions } from '../../hooks/useHelpActions';
-import { useOwnStaffId } from '../../hooks/useSession';
 import { createThemedStyles, useAppTheme, useFontScale } from '../../theme';
 import { PulsingIcon } from '../alerts/PulsingIcon';
 import { Button } from '../common/Button';
@@ -23,8 +22,6 @@ import { HelpButton } from './HelpButton';
 import { HELP_LEVEL_STYLES } from './helpLevels';
 import { HelpRequestSummary } from './HelpRequestSummary';
 
-/** An abandoned screen must not keep covering a shared post's board. */
-const SHARED_POST_TIMEOUT_MS = 60_000;
 /** The icon's diameter, as a fraction of the window's height. Larger text shrinks it. */
 const ICON_HEIGHT_RATIO = 0.16;
 
@@ -36,20 +33,12 @@ export function HelpRequestView({ request, onBack }: { request: HelpRequest; onB
   const iconDiameter = (useWindowDimensions().height * ICON_HEIGHT_RATIO) / useFontScale();
   const isFocused = use(ScreenFocusContext);
   const alertBanner = use(ScreenBannerContext);
-  const isSharedPost = useOwnStaffId() === null;
   const { answerAction, declineAction, endAction, canPickBed } = useHelpRequestActions(request);
   const [isPickingBed, setIsPickingBed] = useState(false);
   const { level, status, roomLabel } = request;
   const tone = level === 'need_help' ? 'primary' : 'emergency';
   const filledVariant = level === 'need_help' ? 'onPrimaryGradient' : 'onGradient';
   const needsBed = canPickBed && roomLabel === null;
-
-  const returnToBoard = useEffectEvent(onBack);
-  useEffect(() => {
-    if (!isSharedPost || !isFocused) return;
-    const timer = setTimeout(() => returnToBoard(), SHARED_POST_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [isSharedPost, isFocused, isPickingBed]);
 
   const secondaryProps = {
     size: 'large',

@@ -15,6 +15,7 @@ import { Button } from '../common/Button';
 import { ErrorState } from '../common/ErrorState';
 import { playHaptic } from '../../services/feedback/haptics';
 import { LoadingState } from '../common/LoadingState';
+import { Pill } from '../common/Pill';
 import { PinPad } from './PinPad';
 import { StaffPicker } from './StaffPicker';
 
@@ -56,6 +57,7 @@ export function ActorPromptSheet({ prompt, staff }: ActorPromptSheetProps) {
     });
   }
 
+  const { subject } = prompt;
   const isChecking = pin.length === PIN_LENGTH;
   return (
     <BottomSheet
@@ -65,13 +67,14 @@ export function ActorPromptSheet({ prompt, staff }: ActorPromptSheetProps) {
       // Hand-over and help ask from inside their own sheet, above which iOS shows no second Modal.
       Overlay={Platform.OS === 'ios' ? AlertOverlay : undefined}
     >
+      {subject && <Pill size="large" tone="primary" label={subject.title} />}
       {!actor && staff.status === 'loading' && <LoadingState />}
       {!actor && staff.status === 'error' && (
         <ErrorState message={describeError(t, staff.error)} onRetry={staff.retry} />
       )}
       {!actor && staff.status === 'ready' && (
         <StaffPicker
-          staff={staff.data}
+          staff={staff.data.filter((member) => subject?.canAct?.(member) ?? true)}
           searchText={searchText}
           onSearchTextChange={setSearchText}
           onSelect={selectActor}

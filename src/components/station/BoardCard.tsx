@@ -1,74 +1,43 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { Children, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { CallCard } from '../../../domain/calls/callCards';
-import {
-  createThemedStyles,
-  useAppTheme,
-  useFontScale,
-  type AppTheme,
-  type TextVariant,
-} from '../../theme';
+import { createThemedStyles, useAppTheme, useIsCompactLayout, type TextVariant } from '../../theme';
 import { CallWords } from '../calls/CallWords';
 import { ElapsedTimer } from '../calls/ElapsedTimer';
 import { AppText } from '../common/AppText';
-import { Avatar } from '../common/Avatar';
-import type { ButtonVariant } from '../common/buttonColors';
 import { GradientSurface } from '../common/GradientSurface';
-import { IconRow } from '../common/IconRow';
 import { OptionalPressable } from '../common/OptionalPressable';
-
-/** `emergency` and `escalated` are filled, and are kept for what nobody has answered. */
-export type BoardSurface = 'emergency' | 'escalated' | 'answeredEmergency' | 'plain';
-
-export const ANSWER_BUTTON_VARIANTS: Record<BoardSurface, ButtonVariant> = {
-  emergency: 'onGradient',
-  escalated: 'onWarning',
-  answeredEmergency: 'emergency',
-  plain: 'primary',
-};
-
-/** In dp at a font scale of 1. The timer wraps below a title that would be narrower. */
-const MIN_TITLE_WIDTH = 120;
+import type { CardSize } from './boardLayout';
+import { getTextColors, type BoardSurface } from './boardSurfaces';
 
 interface BoardCardProps {
+  size: CardSize;
   surface: BoardSurface;
   icon: LucideIcon;
   title: string;
   startedAt: Date;
   roomLabel: string;
-  /** Secondary details, such as the department. */
+  /** Who is being rung or holds the request, then notes such as the department. */
   details: string[];
   /** A call whose callers' words are shown. */
   card?: CallCard;
-  holder: { name: string; description: string; hasArrived: boolean } | null;
   isSelected?: boolean;
   onPress?: () => void;
   testID: string;
   /** The action buttons. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
-function getTextColors({ colors }: AppTheme, surface: BoardSurface) {
-  switch (surface) {
-    case 'emergency':
-      return { title: colors.onGradient, text: colors.onGradient, detail: colors.onGradient };
-    case 'escalated':
-      return { title: colors.ink, text: colors.ink, detail: colors.ink };
-    case 'answeredEmergency':
-      return { title: colors.emergency.text, text: colors.text, detail: colors.text };
-    case 'plain':
-      return { title: colors.text, text: colors.text, detail: colors.muted };
-  }
+function getRoomVariant(size: CardSize, roomLabel: string): TextVariant {
+  if (size === 'row' || roomLabel.length > 14) return 'heading';
+  if (size === 'compact') return roomLabel.length <= 8 ? 'title' : 'heading';
+  return roomLabel.length <= 8 ? 'display' : 'hero';
 }
 
-function getRoomVariant(roomLabel: string): TextVariant {
-  if (roomLabel.length <= 8) return 'display';
-  return roomLabel.length <= 14 ? 'hero' : 'headline';
-}
-
-/** A call or help request, sized to be read across a room. */
+/** A call or help request. A large card can be read across a room. */
 export function BoardCard({
+  size,
   surface,
   icon: Icon,
   title,
@@ -76,7 +45,6 @@ export function BoardCard({
   roomLabel,
   details,
   card,
-  holder,
   isSelected = false,
   onPress,
   testID,
@@ -84,64 +52,109 @@ export function BoardCard({
 }: BoardCardProps) {
   const theme = useAppTheme();
   const styles = useStyles();
-  const fontScale = useFontScale();
-  const textColors = getTextColors(theme, surface);
+  const isNarrow = useIsCompactLayout();
+  const colors = getTextColors(theme, surface);
+  const isLarge = size === 'large';
 
-  const content = (
+  const titleView = (
+    <View style={styles.titleGroup}>
+      <Icon color={colors.title} size={theme.sizes.icon.sm} style={styles.fixed} />
+      <AppText variant="label" color={colors.title} style={styles.shrinking}>
+        {title}
+      </AppText>
+    </View>
+  );
+  const roomView = (
+    <AppText variant={getRoomVariant(size, roomLabel)} color={colors.text} style={styles.shrinking}>
+      {roomLabel}
+    </AppText>
+  );
+  const timerView = (
+    <ElapsedTimer
+      start={startedAt}
+      variant={({ large: 'headline', compact: 'heading', row: 'secondary' } as const)[size]}
+      color={size === 'row' ? colors.detail : colors.text}
+    />
+  );
+  const detailsView = (
     <>
-      <OptionalPressable onPress={onPress} style={styles.summary}>
-        <View style={styles.topLine}>
-          <View style={[styles.titleGroup, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
-            <Icon color={textColors.title} size={theme.sizes.icon.md} style={styles.icon} />
-            <AppText variant="subheading" color={textColors.title} style={styles.shrinking}>
-              {title}
-            </AppText>
-          </View>
-          <ElapsedTimer start={startedAt} variant="title" color={textColors.text} />
-        </View>
-        <View style={styles.room}>
-          <AppText variant={getRoomVariant(roomLabel)} color={textColors.text}>
-            {roomLabel}
-          </AppText>
-          {card && <CallWords card={card} color={textColors.text} />}
-          {details.length > 0 && (
-            <AppText variant="label" color={textColors.detail}>
-              {details.join(' · ')}
-            </AppText>
-          )}
-        </View>
-        {holder && (
-          <IconRow
-            icon={
-              <Avatar
-                name={holder.name}
-                size="xs"
-                tone={holder.hasArrived ? 'primary' : 'success'}
-              />
-            }
-          >
-            <AppText color={textColors.text}>{holder.description}</AppText>
-          </IconRow>
-        )}
-      </OptionalPressable>
-      {Children.toArray(children).length > 0 && <View style={styles.actions}>{children}</View>}
+      {card && (
+        <CallWords
+          card={card}
+          variant="secondary"
+          color={colors.text}
+          numberOfLines={size === 'row' ? 1 : 2}
+        />
+      )}
+      {details.length > 0 && (
+        <AppText variant="secondary" color={colors.detail}>
+          {details.join(' · ')}
+        </AppText>
+      )}
     </>
   );
-  const cardStyle = [styles.card, isSelected && styles.selected];
+
+  const layouts: Record<CardSize, ReactNode> = {
+    large: (
+      <>
+        <OptionalPressable onPress={onPress} style={styles.largeSummary}>
+          <View style={styles.largeTopLine}>
+            {titleView}
+            {timerView}
+          </View>
+          {roomView}
+          {detailsView}
+        </OptionalPressable>
+        <View style={styles.largeActions}>{children}</View>
+      </>
+    ),
+    compact: (
+      <>
+        <OptionalPressable onPress={onPress} style={styles.summary}>
+          {titleView}
+          {roomView}
+          {detailsView}
+        </OptionalPressable>
+        <View style={[styles.compactActions, !isNarrow && styles.sideActions]}>
+          {timerView}
+          {children}
+        </View>
+      </>
+    ),
+    row: (
+      <>
+        <OptionalPressable onPress={onPress} style={[styles.summary, styles.rowSummary]}>
+          <View style={styles.rowTopLine}>
+            {roomView}
+            {titleView}
+            {timerView}
+          </View>
+          {detailsView}
+        </OptionalPressable>
+        <View style={[styles.rowActions, !isNarrow && styles.sideActions]}>{children}</View>
+      </>
+    ),
+  };
+  const cardStyle = [
+    styles.card,
+    !isLarge && !isNarrow && styles.horizontal,
+    isSelected && styles.selected,
+  ];
 
   return surface === 'emergency' ? (
     <GradientSurface gradient="emergency" testID={testID} style={cardStyle}>
-      {content}
+      {layouts[size]}
     </GradientSurface>
   ) : (
     <View testID={testID} style={[cardStyle, styles[surface]]}>
-      {content}
+      {layouts[size]}
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows, typography }) => ({
+const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows }) => ({
   card: { flexGrow: 1, borderRadius: radii.lg },
+  horizontal: { flexDirection: 'row' },
   plain: { backgroundColor: colors.card, boxShadow: shadows.card },
   escalated: { backgroundColor: colors.warning.fill },
   answeredEmergency: {
@@ -154,27 +167,46 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows, 
     outlineStyle: 'solid',
     outlineColor: colors.primary.text,
   },
-  summary: {
+  titleGroup: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, flexShrink: 1 },
+  fixed: { flexShrink: 0 },
+  shrinking: { flexShrink: 1, minWidth: 0 },
+
+  largeSummary: {
     flexGrow: 1,
-    gap: spacing.md,
-    padding: spacing.xl,
+    padding: spacing.lg,
+    paddingBottom: spacing.sm,
     borderRadius: radii.lg,
   },
-  topLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  titleGroup: {
+  largeTopLine: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: spacing.sm,
+  },
+  largeActions: { gap: spacing.sm, padding: spacing.lg, paddingTop: 0 },
+
+  summary: {
     flexGrow: 1,
     flexShrink: 1,
+    padding: spacing.md,
+    paddingStart: spacing.lg,
+    paddingEnd: spacing.sm,
+    borderRadius: radii.lg,
   },
-  icon: { flexShrink: 0 },
-  shrinking: { flexShrink: 1, minWidth: 0 },
-  room: { flexGrow: 1, minHeight: typography.display.lineHeight },
-  actions: {
-    gap: spacing.sm,
-    marginTop: -spacing.sm,
-    paddingHorizontal: spacing.xl,
-    paddingBottom: spacing.xl,
+  compactActions: {
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    padding: spacing.md,
   },
+  sideActions: { maxWidth: '48%', paddingStart: 0 },
+
+  rowSummary: { justifyContent: 'center', paddingVertical: spacing.sm },
+  rowTopLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  rowActions: { justifyContent: 'center', gap: spacing.sm, padding: spacing.sm },
 }));

@@ -47,6 +47,6 @@ export function BoardFilterBar({ board, onOpenDepartments }: BoardFilterBarProps
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  bar: { flexGrow: 0 },
+  bar: { flexGrow: 0, maxWidth: '100%' },
   chips: { gap: spacing.sm },
 }));

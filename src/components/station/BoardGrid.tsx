@@ -1,7 +1,10 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isTestCall } from '../../../domain/callPoints/testStatus';
 import type { Board } from '../../hooks/station/useBoard';
+import type { ShiftRoster } from '../../hooks/station/useShiftRoster';
 import { createThemedStyles, useFontScale } from '../../theme';
 import {
   isHelpRequest,
@@ -10,64 +13,103 @@ import {
   type OpenRequest,
 } from '../calls/requestList';
 import { RecyclingList } from '../common/RecyclingList';
-import { BoardCallCard } from './BoardCallCard';
-import { BoardEmptyState } from './BoardEmptyState';
+import { useSheetClosing } from '../common/useSheetClosing';
+import { BoardCallCard, BoardTestCard } from './BoardCallCard';
 import { BoardHelpCard } from './BoardHelpCard';
+import { describeRinging } from './boardLabels';
+import { arrangeRequests, type BoardLine, type CardSize } from './boardLayout';
+import { OffScreenButton } from './OffScreenButton';
 
-/** Fits a seven-character room label and a reason beside its timer. */
-const MIN_COLUMN_WIDTH = 300;
+/** With less of a card on screen, its room or its button is cut off. */
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 80 };
 
 interface BoardGridProps {
   board: Board;
+  roster: ShiftRoster;
   selectedCallId: string | null;
   onOpenCall: (callId: string) => void;
   /** These scroll with the cards. */
   header?: ReactElement;
-  footer?: ReactElement;
+  footer: ReactElement;
 }
 
-export function BoardGrid({ board, selectedCallId, onOpenCall, header, footer }: BoardGridProps) {
+export function BoardGrid({
+  board,
+  roster,
+  selectedCallId,
+  onOpenCall,
+  header,
+  footer,
+}: BoardGridProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
-  const fontScale = useFontScale();
-  const [width, setWidth] = useState(0);
-  const listRef = useRef<FlashListRef<OpenRequest>>(null);
-  const items = mergeByPriority(board.visibleCalls, board.helpRequests);
+  const fontScale = Math.max(1, useFontScale());
+  const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
+  const [visibleIndexes, setVisibleIndexes] = useState<(number | null)[]>();
+  const listRef = useRef<FlashListRef<BoardLine>>(null);
   const showsDepartment = board.departments.length > 1;
-  const columnCount = Math.max(1, Math.floor(width / (MIN_COLUMN_WIDTH * Math.max(1, fontScale))));
+  const lines = arrangeRequests(
+    [...mergeByPriority(board.visibleCalls, board.helpRequests), ...board.testCalls],
+    { width: width / fontScale, height: height / fontScale },
+  );
+  const hiddenLines = lines.filter((_line, index) => visibleIndexes?.includes(index) === false);
+  const [firstHiddenLine] = hiddenLines;
 
+  useSheetClosing(() => listRef.current?.scrollToOffset({ offset: 0 }));
   useEffect(() => {
     if (board.alarmId !== null) listRef.current?.scrollToOffset({ offset: 0 });
   }, [board.alarmId]);
 
+  function renderCard(request: OpenRequest, size: CardSize) {
+    const sharedProps = { size, showsDepartment };
+    if (isHelpRequest(request)) {
+      return <BoardHelpCard {...sharedProps} request={request} colleagues={roster.colleagues} />;
+    }
+    if (isTestCall(request)) return <BoardTestCard call={request} />;
+    return (
+      <BoardCallCard
+        {...sharedProps}
+        call={request}
+        ringingText={describeRinging(t, request, roster.colleagues, roster.offlineStaffIds)}
+        isSelected={request.id === selectedCallId}
+        onOpen={onOpenCall}
+      />
+    );
+  }
+
   return (
-    <View style={styles.grid} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      {items.length === 0 ? (
-        <BoardEmptyState board={board} header={header} />
-      ) : (
-        <RecyclingList
-          // FlashList 2.0 keeps the old row heights when `numColumns` changes.
-          key={columnCount}
-          ref={listRef}
-          data={items}
-          numColumns={columnCount}
-          {...REQUEST_LIST_PROPS}
-          ListHeaderComponent={header}
-          ListFooterComponent={footer}
-          contentContainerStyle={styles.content}
-          renderItem={({ item }) => (
-            <View style={styles.cell}>
-              {isHelpRequest(item) ? (
-                <BoardHelpCard request={item} showsDepartment={showsDepartment} />
-              ) : (
-                <BoardCallCard
-                  call={item}
-                  showsDepartment={showsDepartment}
-                  isSelected={item.id === selectedCallId}
-                  onOpen={onOpenCall}
-                />
-              )}
-            </View>
-          )}
+    <View
+      testID="board-grid"
+      style={styles.grid}
+      onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
+    >
+      <RecyclingList
+        ref={listRef}
+        data={lines}
+        keyExtractor={({ key }) => key}
+        getItemType={({ size }) => size}
+        maintainVisibleContentPosition={REQUEST_LIST_PROPS.maintainVisibleContentPosition}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={({ viewableItems }) =>
+          setVisibleIndexes(viewableItems.map(({ index }) => index))
+        }
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        contentContainerStyle={styles.content}
+        renderItem={({ item: { requests, size, columnCount } }) => (
+          <View style={styles.line}>
+            {requests.map((request) => (
+              <View key={request.id} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+                {renderCard(request, size)}
+              </View>
+            ))}
+          </View>
+        )}
+      />
+      {firstHiddenLine && (
+        <OffScreenButton
+          requests={hiddenLines.flatMap((line) => line.requests)}
+          onPress={() => listRef.current?.scrollToItem({ item: firstHiddenLine, animated: true })}
         />
       )}
     </View>
@@ -76,7 +118,8 @@ export function BoardGrid({ board, selectedCallId, onOpenCall, header, footer }:
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   // Cells pad themselves, and the negative margin lines the outer cards up with the header.
-  grid: { flex: 1, marginHorizontal: -spacing.sm },
+  grid: { flex: 1, marginHorizontal: -spacing.md / 2 },
   content: { paddingBottom: spacing.lg },
-  cell: { flexGrow: 1, padding: spacing.sm },
+  line: { flexDirection: 'row' },
+  cell: { padding: spacing.md / 2 },
 }));

@@ -1,13 +1,11 @@
-import BellOff from 'lucide-react-native/icons/bell-off';
 import ListFilter from 'lucide-react-native/icons/list-filter';
+import PhoneOff from 'lucide-react-native/icons/phone-off';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
+import type { Department } from '../../../domain/model/hospital';
 import { DEFAULT_BOARD_FILTERS } from '../../../domain/station/boardFilters';
 import type { Board } from '../../hooks/station/useBoard';
 import type { ShiftRoster } from '../../hooks/station/useShiftRoster';
-import { formatDate } from '../../i18n/dateFormats';
-import { useLanguage } from '../../i18n/useLanguage';
-import { RefusedCallBanners } from '../calls/RefusedCallBanners';
 import { UnsentMessageBanner } from '../chat/UnsentMessageBanner';
 import { Banner } from '../common/Banner';
 
@@ -16,10 +14,13 @@ interface BoardWarningsProps {
   roster: ShiftRoster;
 }
 
+function joinNames(departments: Department[]): string {
+  return departments.map(({ name }) => name).join(', ');
+}
+
 export function BoardWarnings({ board, roster }: BoardWarningsProps) {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const hasCards = board.visibleCalls.length + board.helpRequests.length > 0;
+  const hasCards = board.openCalls.length + board.helpRequests.length > 0;
   return (
     <>
       {board.loadStatus === 'error' && hasCards && (
@@ -35,38 +36,29 @@ export function BoardWarnings({ board, roster }: BoardWarningsProps) {
           tone="warning"
           icon={UserX}
           title={t('station.nobodyOnShift', {
-            departments: roster.unstaffedDepartments.map(({ name }) => name).join(', '),
+            departments: joinNames(roster.unstaffedDepartments),
           })}
           message={t('station.nobodyOnShiftMessage')}
         />
       )}
-      <RefusedCallBanners />
-      {board.cancelledCalls.map(({ id, roomLabel, statusChangedAt }) => (
+      {roster.uncoveredDepartments.length > 0 && (
         <Banner
-          key={id}
           tone="warning"
-          icon={BellOff}
-          title={t('station.emergencyCancelled', { room: roomLabel })}
-          message={t('station.emergencyCancelledMessage', {
-            time: formatDate(statusChangedAt, 'time', language),
-          })}
-          action={{ label: t('station.dismiss'), onPress: () => board.dismissCancelledCall(id) }}
+          icon={PhoneOff}
+          title={t('station.noPhone', { departments: joinNames(roster.uncoveredDepartments) })}
+          message={t('station.noPhoneMessage')}
         />
-      ))}
+      )}
       <UnsentMessageBanner />
       {board.hiddenWaitingCount > 0 && (
         <Banner
           tone="warning"
           icon={ListFilter}
           message={t('station.hiddenWaiting', { count: board.hiddenWaitingCount })}
-          action={
-            hasCards
-              ? {
-                  label: t('station.showAll'),
-                  onPress: () => board.saveFilters(DEFAULT_BOARD_FILTERS),
-                }
-              : undefined
-          }
+          action={{
+            label: t('station.showAll'),
+            onPress: () => board.saveFilters(DEFAULT_BOARD_FILTERS),
+          }}
         />
       )}
     </>

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { sharedPostSchemas } from '../../../domain/requests/sharedPosts';
@@ -14,11 +15,16 @@ import { FormTextField } from '../common/FormTextField';
 
 export function LeaveSharedModeSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const { control, setFocus, submit, submitError, isSubmitting } = useRequestForm({
+  const { control, setFocus, resetField, submit, submitError, isSubmitting } = useRequestForm({
     schema: sharedPostSchemas.leaveSharedPost,
     defaultValues: { login: '', password: '' },
     onSubmit: leaveSharedMode,
   });
+
+  // The next person at the post could reveal a refused password.
+  useEffect(() => {
+    if (submitError !== null) resetField('password');
+  }, [submitError, resetField]);
 
   return (
     <BottomSheet

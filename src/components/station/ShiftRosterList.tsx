@@ -1,12 +1,22 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { compact } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { listAssignedRoomIds } from '../../../domain/careTeams/assignments';
+import { isOnBreak } from '../../../domain/careTeams/breaks';
+import { isParticipant } from '../../../domain/help/helpState';
+import type { HelpRequest } from '../../../domain/model/helpRequest';
 import type { RosterEntry } from '../../../domain/station/shiftRoster';
 import type { ShiftRoster } from '../../hooks/station/useShiftRoster';
+import { useOpenCalls } from '../../hooks/useOpenCalls';
+import { useServerTime } from '../../hooks/useServerTime';
 import { useMemberSession } from '../../hooks/useSession';
+import { useStaffNames } from '../../hooks/useStaffNames';
+import { formatDate } from '../../i18n/dateFormats';
 import { getRoleName } from '../../i18n/labels';
+import { useLanguage } from '../../i18n/useLanguage';
 import { createThemedStyles } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
@@ -15,14 +25,16 @@ import { IconRow } from '../common/IconRow';
 
 const MAX_SHOWN_OFFLINE_MINUTES = 120;
 
-function describeWorkload(t: TFunction, entry: RosterEntry): string[] {
-  const { currentRoomLabel: room, acceptedRoomLabels } = entry;
-  return [
-    ...(room === null ? [] : [t('station.roster.inRoom', { room })]),
-    ...(acceptedRoomLabels.length === 0
-      ? []
-      : [t('station.roster.holds', { rooms: acceptedRoomLabels.join(', ') })]),
-  ];
+function describeWorkload(t: TFunction, entry: RosterEntry, helpRequests: HelpRequest[]): string[] {
+  const { staff, currentRoomLabel: room, acceptedRoomLabels } = entry;
+  const helpRequest = helpRequests.find((request) => isParticipant(request, staff.id));
+  return compact([
+    helpRequest &&
+      t('station.roster.helping', { room: helpRequest.roomLabel || helpRequest.departmentName }),
+    room !== null && t('station.roster.inRoom', { room }),
+    acceptedRoomLabels.length > 0 &&
+      t('station.roster.holds', { rooms: acceptedRoomLabels.join(', ') }),
+  ]);
 }
 
 function describeOutage(t: TFunction, lastSeen: Date | null, now: Date | null): string {
@@ -32,20 +44,36 @@ function describeOutage(t: TFunction, lastSeen: Date | null, now: Date | null): 
     : t('station.roster.offline');
 }
 
-function RosterRow({ entry, confirmedAt }: { entry: RosterEntry; confirmedAt: Date | null }) {
-  const { t } = useTranslation();
-  const { roles } = useMemberSession();
-  const { staff, isOnline } = entry;
-  const role = roles.find(({ id }) => id === staff.roleIds[0]);
-  const workload = describeWorkload(t, entry);
-  const isAvailable = isOnline && workload.length === 0;
-  const subtitleParts = [
-    ...(role ? [getRoleName(t, role)] : []),
-    ...(isAvailable ? [t('handOver.free')] : workload),
-  ];
+interface RosterRowProps {
+  entry: RosterEntry;
+  name: string;
+  confirmedAt: Date | null;
+}
 
+function RosterRow({ entry, name, confirmedAt }: RosterRowProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { roles, hospital } = useMemberSession();
+  const { helpRequests } = useOpenCalls();
+  const { staff, isOnline } = entry;
+  const breakEndsAt = useServerTime((now) => isOnBreak(staff, now)) ? staff.breakEndsAt : null;
+  const role = roles.find(({ id }) => id === staff.roleIds[0]);
+  const workload = describeWorkload(t, entry, helpRequests);
+  const isFree = isOnline && breakEndsAt === null && workload.length === 0;
+  const bedCount = staff.departmentIds.flatMap((id) => listAssignedRoomIds(staff, id)).length;
+  const subtitleParts = compact([
+    role && role.builtIn !== 'nurse' && getRoleName(t, role),
+    breakEndsAt &&
+      t('station.roster.onBreak', {
+        time: formatDate(breakEndsAt, 'time', language, hospital.timeZone),
+      }),
+    ...(isFree ? [t('handOver.free')] : workload),
+    bedCount > 0 && t('station.roster.bedCount', { count: bedCount }),
+  ]);
+
+  const busyTone = breakEndsAt ? 'warning' : 'success';
   const icon = isOnline ? (
-    <Avatar name={staff.displayName} tone={isAvailable ? 'success' : 'primary'} />
+    <Avatar name={staff.displayName} tone={isFree ? 'primary' : busyTone} />
   ) : (
     <IconCircle icon={WifiOff} tone="warning" size="sm" />
   );
@@ -53,10 +81,12 @@ function RosterRow({ entry, confirmedAt }: { entry: RosterEntry; confirmedAt: Da
   return (
     <View role="listitem" accessible>
       <IconRow icon={icon}>
-        <AppText variant="bodyStrong">{staff.displayName}</AppText>
-        <AppText variant="secondary" tone="muted">
-          {subtitleParts.join(' · ')}
-        </AppText>
+        <AppText variant="label">{name}</AppText>
+        {subtitleParts.length > 0 && (
+          <AppText variant="secondary" tone="muted">
+            {subtitleParts.join(' · ')}
+          </AppText>
+        )}
         {!isOnline && (
           <AppText variant="secondaryStrong" tone="warning">
             {describeOutage(t, entry.lastSeen, confirmedAt)}
@@ -71,6 +101,7 @@ export function ShiftRosterList({ roster }: { roster: ShiftRoster }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { entries, hasFailed, confirmedAt } = roster;
+  const getName = useStaffNames(roster.colleagues ?? []);
 
   if (!entries?.length) {
     const pendingText = hasFailed ? t('station.roster.unavailable') : t('common.loading');
@@ -83,12 +114,17 @@ export function ShiftRosterList({ roster }: { roster: ShiftRoster }) {
   return (
     <View role="list" testID="shift-roster" style={styles.list}>
       {entries.map((entry) => (
-        <RosterRow key={entry.staff.id} entry={entry} confirmedAt={confirmedAt} />
+        <RosterRow
+          key={entry.staff.id}
+          entry={entry}
+          name={getName(entry.staff)}
+          confirmedAt={confirmedAt}
+        />
       ))}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  list: { gap: spacing.lg },
+  list: { gap: spacing.sm },
 }));

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import type { ShiftRoster } from '../../hooks/station/useShiftRoster';
 import { createThemedStyles } from '../../theme';
 import { AppText } from '../common/AppText';
@@ -11,14 +10,11 @@ export function ShiftRosterPanel({ roster }: { roster: ShiftRoster }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Card padded={false} style={styles.panel}>
-      {/* The panel has no control of its own, so the keyboard needs the scroll view's focus. */}
-      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-        <AppText role="heading" variant="bodyStrong">
-          {t('station.roster.title')}
-        </AppText>
-        <ShiftRosterList roster={roster} />
-      </ScrollView>
+    <Card style={styles.panel}>
+      <AppText role="heading" variant="bodyStrong">
+        {t('station.roster.title')}
+      </AppText>
+      <ShiftRosterList roster={roster} />
     </Card>
   );
 }
@@ -40,12 +36,6 @@ export function ShiftRosterSheet({
   );
 }
 
-const useStyles = createThemedStyles(({ spacing, sizes }) => ({
-  panel: {
-    alignSelf: 'flex-start',
-    width: sizes.sidebarWidth + sizes.circle.md,
-    maxHeight: '96%',
-    marginTop: spacing.sm,
-  },
-  content: { gap: spacing.lg, padding: spacing.xl },
+const useStyles = createThemedStyles(({ sizes }) => ({
+  panel: { width: sizes.sidebarWidth + sizes.circle.xs },
 }));

@@ -1,6 +1,9 @@
 import { partition } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import type { Staff } from '../../../domain/model/staff';
+import { matchesSearch } from '../../../domain/search';
+import { sortByLabel } from '../../../domain/text';
+import { useStaffNames } from '../../hooks/useStaffNames';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { ListRow } from '../common/ListRow';
@@ -18,10 +21,11 @@ interface StaffPickerProps {
 
 export function StaffPicker({ staff, searchText, onSearchTextChange, onSelect }: StaffPickerProps) {
   const { t } = useTranslation();
-  const query = searchText.trim().toLocaleLowerCase();
-  const matches = staff
-    .filter(({ displayName }) => displayName.toLocaleLowerCase().includes(query))
-    .sort((first, second) => first.displayName.localeCompare(second.displayName));
+  const getName = useStaffNames(staff);
+  const matches = sortByLabel(
+    staff.filter(({ displayName }) => matchesSearch([displayName], searchText)),
+    ({ displayName }) => displayName,
+  );
   const [onShiftStaff, offShiftStaff] = partition(matches, ({ onShift }) => onShift);
 
   const renderSection = (title: string, members: Staff[]) =>
@@ -30,7 +34,7 @@ export function StaffPicker({ staff, searchText, onSearchTextChange, onSelect }:
         {members.map((member) => (
           <ListRow
             key={member.id}
-            title={member.displayName}
+            title={getName(member)}
             subtitle={member.hasPin ? undefined : t('sharedPost.noPin')}
             leading={
               <Avatar name={member.displayName} tone={member.hasPin ? 'success' : 'neutral'} />
@@ -50,7 +54,7 @@ export function StaffPicker({ staff, searchText, onSearchTextChange, onSelect }:
       {renderSection(t('sharedPost.offShift'), offShiftStaff)}
       {matches.length === 0 && (
         <AppText tone="muted" align="center">
-          {t('sharedPost.noStaff')}
+          {t(staff.length === 0 ? 'sharedPost.nobodyMayAct' : 'sharedPost.noStaff')}
         </AppText>
       )}
     </>

@@ -20,7 +20,7 @@ export function useBoard() {
   useFocusEffect(reportFocus);
   const session = useMemberSession();
   const { filters, cancelledCalls } = useStore(boardStore);
-  const { status, calls, helpRequests, refusedCalls, reload } = useOpenCalls();
+  const { status, calls, testCalls, helpRequests, refusedCalls, reload } = useOpenCalls();
   const connectionStatus = useConnectionStatus();
   const content = selectBoardContent(session, { calls, helpRequests, refusedCalls }, filters);
   const newestAlarm =
@@ -33,6 +33,9 @@ export function useBoard() {
     alarmId: newestAlarm?.id ?? null,
     /** Unfiltered, since a person is busy wherever their call is. */
     openCalls: calls,
+    testCalls: testCalls.filter((call) =>
+      content.selectedDepartmentIds.includes(call.departmentId),
+    ),
     selectedDepartments: content.departments.filter(({ id }) =>
       content.selectedDepartmentIds.includes(id),
     ),

@@ -1,10 +1,15 @@
+import Settings2 from 'lucide-react-native/icons/settings-2';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import type { Call } from '../../../domain/model/call';
+import { AlertBanner } from '../../components/alerts/AlertBanner';
 import { SharedPostReadinessBanner } from '../../components/alerts/ReadinessBanner';
 import { SoundBlockedBanner } from '../../components/alerts/SoundBlockedBanner';
 import { CallDetail } from '../../components/calls/CallDetail';
+import { IconButton } from '../../components/common/IconButton';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
+import { useSheetClosing } from '../../components/common/useSheetClosing';
 import { BoardFilterBar } from '../../components/station/BoardFilterBar';
 import { BoardGrid } from '../../components/station/BoardGrid';
 import {
@@ -13,25 +18,30 @@ import {
   RosterChip,
   SoundChip,
 } from '../../components/station/BoardIndicators';
-import { BoardMenu } from '../../components/station/BoardMenu';
+import { NoticeButton, useBoardNotices } from '../../components/station/BoardNotices';
+import { BoardSheets, type BoardSheet } from '../../components/station/BoardSheets';
 import { BoardWarnings } from '../../components/station/BoardWarnings';
 import { ConnectionBanner } from '../../components/station/ConnectionBanner';
-import { DepartmentFilterSheet } from '../../components/station/DepartmentFilterSheet';
-import { ShiftRosterPanel, ShiftRosterSheet } from '../../components/station/ShiftRosterPanel';
+import { ShiftRosterPanel } from '../../components/station/ShiftRosterPanel';
+import { WardOverview } from '../../components/station/WardOverview';
+import { ScreenBannerContext } from '../../context/ScreenBannerContext';
 import { useBoard } from '../../hooks/station/useBoard';
 import { useShiftRoster } from '../../hooks/station/useShiftRoster';
 import { useServiceHealth } from '../../hooks/useServiceHealth';
 import { useMemberSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
+import type { DepartmentBed } from '../../services/careTeams/bedLists';
 import { createThemedStyles, useIsStackedLayout, useLayoutSize } from '../../theme';
 
-/** Two columns of cards beside the roster, which a tablet in landscape has. */
+/** Six columns of beds beside the roster, which a tablet in landscape has. */
 const MIN_WIDTH_FOR_ROSTER = 1000;
 /** In a narrower header, the clock would make the indicators wrap whenever the board rings. */
 const MIN_WIDTH_FOR_CLOCK = 900;
 /** In a lower window, such as a phone in landscape, pinned filters would leave no room for cards. */
 const MIN_HEIGHT_FOR_PINNED_CONTROLS = 600;
 const DETAIL_PANEL_WIDTH = 400;
+/** The board itself needs no banner for what it shows as cards. */
+const PERSONAL_ALERT_BANNER = <AlertBanner />;
 
 export function StationScreen() {
   const { t } = useTranslation();
@@ -43,17 +53,24 @@ export function StationScreen() {
   // In very large text, whatever is pinned above the cards would fill a phone's screen.
   const isStacked = useIsStackedLayout();
   const [selectedCallId, setSelectedCallId] = useState<string | null>(null);
-  const [openSheet, setOpenSheet] = useState<'departments' | 'roster' | null>(null);
-  const closeSheet = () => setOpenSheet(null);
+  const [sheet, setSheet] = useState<BoardSheet | null>(null);
+  useSheetClosing(() => setSelectedCallId(null));
 
   const board = useBoard();
   const health = useServiceHealth();
   const roster = useShiftRoster(board);
+  const notices = useBoardNotices(board);
+  const [firstNotice] = notices;
+  if (sheet?.name === 'notices' && !firstNotice) setSheet(null);
 
   const openCall = useCallback(
     (callId: string) =>
       isPhone ? navigation.navigate('CallDetail', { callId }) : setSelectedCallId(callId),
     [isPhone, navigation],
+  );
+  const openBed = useCallback(
+    (_bed: DepartmentBed, call: Call | undefined) => call && openCall(call.id),
+    [openCall],
   );
 
   const detailCallId = isPhone ? null : selectedCallId;
@@ -72,7 +89,7 @@ export function StationScreen() {
       {!(isPhone && health.status === 'failing') && <ConnectionPill board={board} />}
       <SoundChip />
       {hasDepartments && !hasRosterPanel && (
-        <RosterChip roster={roster} onPress={() => setOpenSheet('roster')} />
+        <RosterChip roster={roster} onPress={() => setSheet({ name: 'roster' })} />
       )}
     </>
   );
@@ -88,48 +105,72 @@ export function StationScreen() {
   const controls = (
     <View style={controlsStyle}>
       {isStacked && deliveryBanners}
-      {!hasIndicatorsInHeader && <View style={styles.indicators}>{indicators}</View>}
+      {!hasIndicatorsInHeader && <View style={styles.wrappingRow}>{indicators}</View>}
       {!hasWarningsBelowCards && warnings}
-      {hasDepartments && (
-        <BoardFilterBar board={board} onOpenDepartments={() => setOpenSheet('departments')} />
-      )}
+      <View style={[styles.wrappingRow, styles.filterRow]}>
+        {hasDepartments && (
+          <BoardFilterBar
+            board={board}
+            onOpenDepartments={() => setSheet({ name: 'departments' })}
+          />
+        )}
+        {firstNotice && (
+          <NoticeButton
+            firstNotice={firstNotice}
+            noticeCount={notices.length}
+            onPress={() => setSheet({ name: 'notices' })}
+          />
+        )}
+      </View>
     </View>
   );
 
   return (
     <View style={styles.columns}>
-      <ScreenLayout
-        testID="station-board"
-        title={hasNamesInTitle ? names.join(', ') : t('station.title')}
-        titleSize={isPhone && session.status === 'sharedPost' ? 'small' : 'large'}
-        subtitle={session.status === 'sharedPost' && !isStacked ? session.device.name : undefined}
-        trailing={
-          <>
-            {hasIndicatorsInHeader && indicators}
-            {hasIndicatorsInHeader && width >= MIN_WIDTH_FOR_CLOCK && <BoardClock />}
-            <BoardMenu />
-          </>
-        }
-        scrollable={false}
-        maxWidth="full"
-        hasTabBar={session.status === 'staff'}
-        contentStyle={styles.content}
-      >
-        {!isStacked && deliveryBanners}
-        {hasPinnedControls && controls}
-        <View style={styles.body}>
+      <ScreenBannerContext value={PERSONAL_ALERT_BANNER}>
+        <ScreenLayout
+          testID="station-board"
+          title={hasNamesInTitle ? names.join(', ') : t('station.title')}
+          titleSize={isPhone && session.status === 'sharedPost' ? 'small' : 'large'}
+          subtitle={session.status === 'sharedPost' && !isStacked ? session.device.name : undefined}
+          trailing={
+            <>
+              {hasIndicatorsInHeader && indicators}
+              {hasIndicatorsInHeader && width >= MIN_WIDTH_FOR_CLOCK && <BoardClock />}
+              <IconButton
+                icon={Settings2}
+                accessibilityLabel={t('station.menu')}
+                onPress={() => setSheet({ name: 'menu' })}
+              />
+            </>
+          }
+          scrollable={false}
+          maxWidth="full"
+          hasTabBar={session.status === 'staff'}
+          contentStyle={styles.content}
+        >
+          {!isStacked && deliveryBanners}
+          {hasPinnedControls && controls}
           <BoardGrid
             board={board}
+            roster={roster}
             selectedCallId={detailCallId}
             onOpenCall={openCall}
             header={hasPinnedControls ? undefined : controls}
             footer={
-              hasWarningsBelowCards ? <View style={controlsStyle}>{warnings}</View> : undefined
+              <>
+                {hasWarningsBelowCards && <View style={controlsStyle}>{warnings}</View>}
+                <WardOverview
+                  board={board}
+                  roster={roster}
+                  onPressBed={openBed}
+                  rosterPanel={hasRosterPanel && <ShiftRosterPanel roster={roster} />}
+                />
+              </>
             }
           />
-          {hasRosterPanel && <ShiftRosterPanel roster={roster} />}
-        </View>
-      </ScreenLayout>
+        </ScreenLayout>
+      </ScreenBannerContext>
       {detailCallId !== null && (
         <View style={styles.detailPanel}>
           <CallDetail
@@ -140,24 +181,31 @@ export function StationScreen() {
           />
         </View>
       )}
-      {openSheet === 'departments' && <DepartmentFilterSheet board={board} onClose={closeSheet} />}
-      {openSheet === 'roster' && <ShiftRosterSheet roster={roster} onClose={closeSheet} />}
+      {sheet && (
+        <BoardSheets
+          sheet={sheet}
+          board={board}
+          roster={roster}
+          notices={notices}
+          onChange={setSheet}
+        />
+      )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, spacing, sizes }) => ({
   columns: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
-  content: { gap: spacing.sm },
-  controls: { gap: spacing.sm },
-  scrollingControls: { paddingHorizontal: spacing.sm },
-  indicators: {
+  content: { gap: spacing.xs, paddingTop: 0 },
+  controls: { gap: spacing.xs },
+  scrollingControls: { paddingHorizontal: spacing.md / 2 },
+  wrappingRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  body: { flex: 1, flexDirection: 'row', gap: spacing.xl },
+  filterRow: { justifyContent: 'space-between' },
   detailPanel: {
     width: DETAIL_PANEL_WIDTH,
     borderStartWidth: sizes.border,

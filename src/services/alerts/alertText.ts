@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { RingingAlert } from '../../../domain/alerts/ringingAlerts';
+import { isTestAlert, type RingingAlert } from '../../../domain/alerts/ringingAlerts';
 import type { Alert } from '../../../domain/model/alert';
 import type { CallType } from '../../../domain/model/call';
 import { getCallTitle } from '../../i18n/callLabels';
@@ -10,11 +10,13 @@ export function isCallType(type: Alert['type']): type is CallType {
   return type === 'emergency' || type === 'regular' || type === 'urgent_worse';
 }
 
-function getTypeName(t: TFunction, type: Alert['type']): string {
+export function getTypeName(t: TFunction, type: Alert['type']): string {
   return isCallType(type) ? t(`call.type.${type}`) : t(`call.helpLevel.${type}`);
 }
 
-export function getAlertTitle(t: TFunction, { kind, type }: RingingAlert): string {
+export function getAlertTitle(t: TFunction, alert: RingingAlert): string {
+  const { kind, type } = alert;
+  if (isTestAlert(alert)) return t('callPoints.testCall');
   if (kind === 'call_refused') return t('alert.refusedEmergency');
   if (kind === 'arrival_reminder') return t('alert.arrivalReminder');
   if (kind !== 'hand_over') return getTypeName(t, type);

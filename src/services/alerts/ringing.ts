@@ -22,6 +22,7 @@ const store = createStore<Ringing>(() => ({
   sound: null,
   alerts: [],
   interruptingAlert: null,
+  boardRequests: [],
   availableSnooze: null,
   isSnoozed: false,
 }));

@@ -1,17 +1,21 @@
+import { canChangeStatus } from '../../../domain/calls/availableActions';
 import { canTransition, STATUS_TIME_FIELDS } from '../../../domain/calls/status';
 import { hasErrorCode } from '../../../domain/errors';
 import type { Call } from '../../../domain/model/call';
 import type { OperationInput } from '../../../domain/requests/endpoints';
+import { i18n } from '../../i18n/language';
 import { updateDocument } from '../firebase/database';
 import { getHospitalPath } from '../firebase/paths';
 import { SERVER_TIME } from '../firebase/types';
 import { getMemberSession, getStaffSession } from '../session/sessionStore';
 import { sendRequestAsStaff } from '../session/staffRequests';
+import { buildCallSubject } from '../sharedPost/actorSubjects';
 
 type StaffStatusChange = OperationInput<'handleCallRequest', 'changeCallStatus'>['status'];
 
 export async function acceptCall(call: Pick<Call, 'id'>): Promise<void> {
-  await sendRequestAsStaff('handleCallRequest', 'acceptCall', { callId: call.id });
+  const subject = buildCallSubject(i18n.t('call.action.accept'), call.id);
+  await sendRequestAsStaff('handleCallRequest', 'acceptCall', { callId: call.id }, { subject });
 }
 
 async function requestStatusChange(
@@ -20,7 +24,10 @@ async function requestStatusChange(
   seenRequestCount: number,
 ): Promise<void> {
   const input = { callId, status, seenRequestCount };
-  await sendRequestAsStaff('handleCallRequest', 'changeCallStatus', input);
+  const subject = buildCallSubject(i18n.t(`call.action.${status}`), callId, (call, staff) =>
+    canChangeStatus(call, staff, status),
+  );
+  await sendRequestAsStaff('handleCallRequest', 'changeCallStatus', input, { subject });
 }
 
 /**
@@ -60,5 +67,15 @@ export function changeCallStatus(call: Call, status: StaffStatusChange): Promise
 
 /** A null `colleagueId` returns the call to the pool. */
 export async function handOverCall(callId: string, colleagueId: string | null): Promise<void> {
-  await sendRequestAsStaff('handleCallRequest', 'handOverCall', { callId, colleagueId });
+  const subject = buildCallSubject(
+    i18n.t('call.action.handOver'),
+    callId,
+    (call, staff) => call.holderStaffId === staff.id,
+  );
+  await sendRequestAsStaff(
+    'handleCallRequest',
+    'handOverCall',
+    { callId, colleagueId },
+    { subject },
+  );
 }

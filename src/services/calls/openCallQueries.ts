@@ -6,6 +6,8 @@ import { refusedCallSchema, type RefusedCall } from '../../../domain/model/refus
 import { getHospitalPath } from '../firebase/paths';
 import type { DocumentRef, QuerySpec } from '../firebase/types';
 
+type Filter<Model> = NonNullable<QuerySpec<Model>['where']>[number];
+
 export interface CallScope {
   hospitalId: string;
   departmentIds: string[];
@@ -21,68 +23,31 @@ export function buildHelpRequestRef(hospitalId: string, id: string): DocumentRef
   return { path: getHospitalPath(hospitalId, 'helpRequests', id), schema: helpRequestSchema };
 }
 
-/** One query a department: the rules accept a query only if they can prove every result readable. */
-function buildScopedQueries<Model extends Call | HelpRequest>(
+/**
+ * One query a department, and one for what alerted the person elsewhere: the rules accept a query
+ * only if they can prove every result readable.
+ */
+function buildScopedQueries<Model extends Call | HelpRequest | RefusedCall>(
   { hospitalId, departmentIds, staffId }: CallScope,
   collection: string,
   schema: DocumentSchema<Model>,
-  statuses: Model['status'][],
+  openFilter: Filter<Model>,
 ): QuerySpec<Model>[] {
   const path = getHospitalPath(hospitalId, collection);
-  const queries = departmentIds.map((departmentId): QuerySpec<Model> => ({
-    path,
-    schema,
-    where: [
-      ['departmentId', '==', departmentId],
-      ['status', 'in', statuses],
-    ],
-  }));
-  if (staffId !== null) {
-    queries.push({
-      path,
-      schema,
-      where: [
-        ['alertedStaffIds', 'array-contains', staffId],
-        ['status', 'in', statuses],
-      ],
-    });
-  }
-  return queries;
+  const scopeFilters = departmentIds.map((id): Filter<Model> => ['departmentId', '==', id]);
+  if (staffId !== null) scopeFilters.push(['alertedStaffIds', 'array-contains', staffId]);
+  return scopeFilters.map((scopeFilter) => ({ path, schema, where: [scopeFilter, openFilter] }));
 }
 
 export function buildOpenCallQueries(scope: CallScope): QuerySpec<Call>[] {
-  return buildScopedQueries(scope, 'calls', callSchema, OPEN_STATUSES);
+  return buildScopedQueries(scope, 'calls', callSchema, ['status', 'in', OPEN_STATUSES]);
 }
 
 export function buildOpenHelpRequestQueries(scope: CallScope): QuerySpec<HelpRequest>[] {
-  return buildScopedQueries(scope, 'helpRequests', helpRequestSchema, ['open', 'answered']);
+  const statuses: HelpRequest['status'][] = ['open', 'answered'];
+  return buildScopedQueries(scope, 'helpRequests', helpRequestSchema, ['status', 'in', statuses]);
 }
 
-/** A person is also alerted for a department that has no staff of its own. */
-export function buildRefusedCallQueries({
-  hospitalId,
-  departmentIds,
-  staffId,
-}: CallScope): QuerySpec<RefusedCall>[] {
-  const path = getHospitalPath(hospitalId, 'refusedCalls');
-  const schema = refusedCallSchema;
-  const queries = departmentIds.map((departmentId): QuerySpec<RefusedCall> => ({
-    path,
-    schema,
-    where: [
-      ['departmentId', '==', departmentId],
-      ['isDismissed', '==', false],
-    ],
-  }));
-  if (staffId !== null) {
-    queries.push({
-      path,
-      schema,
-      where: [
-        ['alertedStaffIds', 'array-contains', staffId],
-        ['isDismissed', '==', false],
-      ],
-    });
-  }
-  return queries;
+export function buildRefusedCallQueries(scope: CallScope): QuerySpec<RefusedCall>[] {
+  return buildScopedQueries(scope, 'refusedCalls', refusedCallSchema, ['isDismissed', '==', false]);
 }

@@ -1,12 +1,17 @@
+import { i18n } from '../../i18n/language';
 import { getMember, isMemberSession, sessionStore } from '../session/sessionStore';
 import { sendRequestAsStaff } from '../session/staffRequests';
+import { buildCallSubject } from '../sharedPost/actorSubjects';
 import { createChatCache } from './chatCache';
 import { Outbox } from './Outbox';
 
 export const staffOutbox = new Outbox({
   storageKey: 'wardlight.staffOutbox',
   sendMessage: (input, options) =>
-    sendRequestAsStaff('handleCallRequest', 'sendMessage', input, options),
+    sendRequestAsStaff('handleCallRequest', 'sendMessage', input, {
+      ...options,
+      subject: buildCallSubject(i18n.t('call.action.chat'), input.callId),
+    }),
   getSenderId() {
     const { session } = sessionStore.getState();
     return isMemberSession(session) ? getMember(session).id : null;

@@ -5,10 +5,10 @@ import type {
   OperationResult,
 } from '../../../domain/requests/endpoints';
 import { sendRequest, type RequestOptions } from '../firebase/requests';
-import { runWithSharedPostActor } from '../sharedPost/actorPrompt';
+import { runWithSharedPostActor, type ActorSubject } from '../sharedPost/actorPrompt';
 import { getMemberSession } from './sessionStore';
 
-/** Sends an operation that needs a person. A shared post first asks "Who are you?". */
+/** Sends an operation that needs a person. A shared post first asks "Who are you?" for `subject`. */
 export function sendRequestAsStaff<
   Endpoint extends EndpointName,
   Name extends OperationName<Endpoint>,
@@ -16,11 +16,12 @@ export function sendRequestAsStaff<
   endpoint: Endpoint,
   operation: Name,
   input: OperationInput<Endpoint, Name>,
-  options: Pick<RequestOptions, 'timeoutMs'> = {},
+  { subject, ...options }: Pick<RequestOptions, 'timeoutMs'> & { subject?: ActorSubject } = {},
 ): Promise<OperationResult<Endpoint, Name>> {
   if (getMemberSession().status === 'staff')
     return sendRequest(endpoint, operation, input, options);
-  return runWithSharedPostActor((sharedPostActor) =>
-    sendRequest(endpoint, operation, input, { ...options, sharedPostActor }),
+  return runWithSharedPostActor(
+    (sharedPostActor) => sendRequest(endpoint, operation, input, { ...options, sharedPostActor }),
+    subject,
   );
 }

@@ -1,10 +1,22 @@
 import { createStore } from 'zustand/vanilla';
 import { hasErrorCode, RequestError } from '../../../domain/errors';
+import type { Staff } from '../../../domain/model/staff';
 import type { SharedPostActor } from '../../../domain/requests/envelope';
 import type { ReadonlyStore } from '../storage/readonlyStore';
 
+/** What the prompt asks a PIN for. */
+export interface ActorSubject {
+  /** The translated action, with its room if it has one. */
+  title: string;
+  /** The id of the call or help request. */
+  requestId?: string;
+  /** False for a person whom the server would refuse. */
+  canAct?: (staff: Staff) => boolean;
+}
+
 export interface ActorPrompt {
   id: number;
+  subject: ActorSubject | undefined;
   /** Rejects, and leaves the prompt open, if the PIN is refused. */
   submitActor(actor: SharedPostActor): Promise<void>;
   dismissPrompt(): void;
@@ -22,11 +34,12 @@ let promptCount = 0;
 /** Rejects with `pin_required`, which is not shown as an error, if the prompt is dismissed. */
 export function runWithSharedPostActor<Result>(
   request: (actor: SharedPostActor) => Promise<Result>,
+  subject?: ActorSubject,
 ): Promise<Result> {
   store.getState().prompt?.dismissPrompt();
 
   return new Promise((resolve, reject) => {
-    const prompt: ActorPrompt = { id: (promptCount += 1), submitActor, dismissPrompt };
+    const prompt: ActorPrompt = { id: (promptCount += 1), subject, submitActor, dismissPrompt };
     let pendingResult: Promise<Result> | null = null;
 
     function closePrompt(): void {

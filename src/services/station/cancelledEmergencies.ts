@@ -16,8 +16,6 @@ import { createStoredValue } from '../storage/storedValue';
 import { boardStore, setCancelledCalls } from './boardStore';
 import { getOpenBoard, subscribeToBoard } from './openBoard';
 
-/** Keeps an unattended board's calls in view. A dismissal reveals the next older notice. */
-const MAX_NOTICE_COUNT = 3;
 const MAX_NOTICE_AGE_HOURS = 24;
 const MAX_DISMISSAL_COUNT = 200;
 
@@ -46,7 +44,7 @@ function saveProgress(nextProgress: Progress): void {
 
 function showNotices(): void {
   const calls = cancelledEmergencies.filter(({ id }) => !progress?.dismissedCallIds.includes(id));
-  setCancelledCalls(orderBy(calls, ['statusChangedAt'], ['desc']).slice(0, MAX_NOTICE_COUNT));
+  setCancelledCalls(orderBy(calls, ['statusChangedAt'], ['desc']));
 }
 
 export function dismissCancelledCall(callId: string): void {

@@ -1,4 +1,5 @@
 import { AppState, Platform } from 'react-native';
+import { isTestCall } from '../../../domain/callPoints/testStatus';
 import type { Call } from '../../../domain/model/call';
 import { filterBoardCalls, type BoardFilters } from '../../../domain/station/boardFilters';
 import { isOutage } from '../../../domain/station/serviceHealth';
@@ -55,8 +56,10 @@ export function getOpenBoard() {
   const openCalls = openCallsStore.getState();
   // A call restored from storage may have been answered long ago.
   const lists = openCalls.status === 'restored' ? openCallsStore.getInitialState() : openCalls;
+  // A test call is listed on the board, but rings only its tester.
+  const calls = lists.calls.filter((call) => !isTestCall(call));
   const outages = healthStore.getState().faults.filter(isOutage);
-  return { ...selectBoardContent(session, lists, filters), outages, snooze };
+  return { ...selectBoardContent(session, { ...lists, calls }, filters), outages, snooze };
 }
 
 /** Calls `listener` when an input of `getOpenBoard` changes, the open calls and app state included. */

@@ -1,0 +1,35 @@
+import type { Board } from '../../hooks/station/useBoard';
+import type { ShiftRoster } from '../../hooks/station/useShiftRoster';
+import type { CallNotice } from '../calls/RefusedCallBanners';
+import { BoardMenu } from './BoardMenu';
+import { NoticeSheet } from './BoardNotices';
+import { DepartmentFilterSheet } from './DepartmentFilterSheet';
+import { LeaveSharedModeSheet } from './LeaveSharedModeSheet';
+import { ShiftRosterSheet } from './ShiftRosterPanel';
+
+export type BoardSheet = { name: 'menu' | 'leave' | 'departments' | 'roster' | 'notices' };
+
+interface BoardSheetsProps {
+  sheet: BoardSheet;
+  board: Board;
+  roster: ShiftRoster;
+  notices: CallNotice[];
+  onChange: (sheet: BoardSheet | null) => void;
+}
+
+/** The one sheet that is open above the board. */
+export function BoardSheets({ sheet, board, roster, notices, onChange }: BoardSheetsProps) {
+  const onClose = () => onChange(null);
+  switch (sheet.name) {
+    case 'menu':
+      return <BoardMenu onLeave={() => onChange({ name: 'leave' })} onClose={onClose} />;
+    case 'leave':
+      return <LeaveSharedModeSheet onClose={onClose} />;
+    case 'departments':
+      return <DepartmentFilterSheet board={board} onClose={onClose} />;
+    case 'roster':
+      return <ShiftRosterSheet roster={roster} onClose={onClose} />;
+    case 'notices':
+      return <NoticeSheet notices={notices} onClose={onClose} />;
+  }
+}
