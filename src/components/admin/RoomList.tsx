@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Room } from '../../../domain/model/hospital';
 import { matchesSearch } from '../../../domain/search';
-import { formatRoomCode } from '../../services/admin/rooms';
 import { createThemedStyles, useLayoutSize } from '../../theme';
 import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
@@ -59,7 +58,6 @@ export function RoomList({ rooms, header, onSelect }: RoomListProps) {
               icon={QrCode}
               tone={room.active ? 'primary' : 'neutral'}
               title={room.label}
-              subtitle={formatRoomCode(room)}
               trailing={room.active ? null : <Pill label={t('admin.inactive')} />}
               onPress={() => onSelect(room)}
             />

@@ -16,16 +16,18 @@ import { getServerTime } from '../../services/serverClock';
 import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
 
-export function DeviceSummary({
-  device,
-  name,
-  creatorName,
-  trailing,
-}: NamedDevice & { trailing?: ReactNode }) {
+interface DeviceSummaryProps extends NamedDevice {
+  /** When `device` was read, if no listener keeps it current. */
+  readAt?: Date;
+  trailing?: ReactNode;
+}
+
+export function DeviceSummary({ device, name, creatorName, readAt, trailing }: DeviceSummaryProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { departments } = useMemberSession();
-  const isOnline = isDeviceOnline(device, useLastConfirmedTime() ?? getServerTime());
+  const lastConfirmedTime = useLastConfirmedTime();
+  const isOnline = isDeviceOnline(device, readAt ?? lastConfirmedTime ?? getServerTime());
   const mobileIcon = device.sharedPost ? Tablet : Smartphone;
   const departmentNames = departments
     .filter(({ id }) => device.grantedDepartmentIds.includes(id))
@@ -49,7 +51,7 @@ export function DeviceSummary({
   );
 }
 
-export function DeviceRow(entry: NamedDevice) {
+export function DeviceRow({ onRevoked, ...entry }: DeviceSummaryProps & { onRevoked: () => void }) {
   const { t } = useTranslation();
   const { device, name } = entry;
   const kind = device.sharedPost ? 'sharedPost' : 'personal';
@@ -60,7 +62,9 @@ export function DeviceRow(entry: NamedDevice) {
       message: t(`devices.confirm.${kind}.message`, { name }),
       confirmLabel: t('devices.revoke'),
     });
-    if (isRevoked) showToast(t('devices.revoked'));
+    if (!isRevoked) return;
+    showToast(t('devices.revoked'));
+    onRevoked();
   }
 
   return (

@@ -5,20 +5,38 @@ import type { Shift } from '../../../domain/model/shift';
 import type { Staff } from '../../../domain/model/staff';
 import { sortByLabel } from '../../../domain/text';
 import { buildChainStepQuery } from '../../services/admin/chains';
-import { buildRoomQuery } from '../../services/admin/rooms';
+import { buildDepartmentRoomQuery, buildRoomQuery, countRooms } from '../../services/admin/rooms';
 import { buildShiftQuery } from '../../services/admin/shifts';
 import { buildActiveStaffQuery, buildApplicantQuery } from '../../services/staff/staff';
+import { useRequestResult } from '../useAsyncState';
 import { useLiveQuery, type LiveData } from '../useLiveData';
 import { useStaffSession } from '../useSession';
 
-/** Every room of the hospital, sorted by label. All screens share one listener through the SDK. */
-export function useRooms(): LiveData<Room[]> {
-  const rooms = useLiveQuery(buildRoomQuery(useStaffSession().hospital.id));
+/** The rooms of one department, or of the hospital without `departmentId`, sorted by label. */
+export function useRooms(departmentId?: string): LiveData<Room[]> {
+  const { hospital } = useStaffSession();
+  const rooms = useLiveQuery(
+    departmentId === undefined
+      ? buildRoomQuery(hospital.id)
+      : buildDepartmentRoomQuery(hospital.id, departmentId),
+  );
   const sortedRooms = useMemo(
     () => sortByLabel(rooms.data ?? [], (room) => room.label),
     [rooms.data],
   );
   return rooms.status === 'ready' ? { ...rooms, data: sortedRooms } : rooms;
+}
+
+/** The number of rooms by department id, counted again whenever a department's rooms change. */
+export function useRoomCounts() {
+  const { hospital, departments } = useStaffSession();
+  const requestKey = departments.map(({ id, roomsVersion }) => `${id}:${roomsVersion}`).join();
+  return useRequestResult(requestKey, async () => {
+    const entries = departments.map(
+      async ({ id }) => [id, await countRooms(hospital.id, id)] as const,
+    );
+    return new Map(await Promise.all(entries));
+  });
 }
 
 export function useShifts(departmentId: string): LiveData<Shift[]> {

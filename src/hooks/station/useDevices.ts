@@ -1,7 +1,10 @@
 import { partition } from 'es-toolkit';
+import { useContext } from 'react';
 import type { Device } from '../../../domain/model/device';
-import { buildDeviceQuery } from '../../services/device/devices';
+import { ScreenFocusContext } from '../../context/ScreenFocusContext';
+import { fetchDevices } from '../../services/device/devices';
 import { buildStaffQuery } from '../../services/staff/staff';
+import { useRequestResult } from '../useAsyncState';
 import { useLiveQuery } from '../useLiveData';
 import { useMemberSession } from '../useSession';
 
@@ -13,14 +16,17 @@ export interface NamedDevice {
   creatorName?: string;
 }
 
-/** Every device of the hospital, sorted by name. For administrators. */
+/** Every device of the hospital, sorted by name, read whenever the screen is shown. For administrators. */
 export function useDevices() {
   const { hospital } = useMemberSession();
-  const devices = useLiveQuery(buildDeviceQuery(hospital.id));
+  const isFocused = useContext(ScreenFocusContext);
+  const devices = useRequestResult(`${hospital.id}:${isFocused}`, async () =>
+    isFocused ? fetchDevices(hospital.id) : null,
+  );
   const owners = useLiveQuery(buildStaffQuery(hospital.id));
   const namesByStaffId = new Map(owners.data?.map((staff) => [staff.id, staff.displayName]));
 
-  const namedDevices = (devices.data ?? [])
+  const namedDevices = (devices.latestData?.devices ?? [])
     .map((device): NamedDevice => ({
       device,
       name: (device.staffId === null ? device.name : namesByStaffId.get(device.staffId)) ?? '',
@@ -33,7 +39,10 @@ export function useDevices() {
   return {
     sharedPosts,
     personalDevices,
-    isLoading: devices.status === 'loading' || owners.status === 'loading',
+    readAt: devices.latestData?.readAt,
+    isRefreshing: devices.status === 'loading',
+    refresh: devices.retry,
+    isLoading: !devices.latestData || owners.status === 'loading',
     error: failedQuery?.error,
     retry: failedQuery?.retry,
   };

@@ -1,4 +1,3 @@
-import { countBy } from 'es-toolkit';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
@@ -13,7 +12,7 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { ListRow } from '../../components/common/ListRow';
 import { ListSection } from '../../components/common/ListSection';
 import { Pill } from '../../components/common/Pill';
-import { useRooms } from '../../hooks/admin/useAdminData';
+import { useRoomCounts } from '../../hooks/admin/useAdminData';
 import { useStaffSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 
@@ -21,14 +20,15 @@ function DepartmentList() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { departments } = useStaffSession();
-  const rooms = useRooms();
+  const roomCountRequest = useRoomCounts();
+  const roomCounts = roomCountRequest.latestData;
   const importButton = {
     icon: FileUp,
     label: t('roomImport.title'),
     onPress: () => navigation.navigate('AdminRoomImport', { source: 'file' }),
   };
 
-  if (rooms.status !== 'ready') return <PendingState sources={[rooms]} />;
+  if (roomCounts === undefined) return <PendingState sources={[roomCountRequest]} />;
   if (departments.length === 0) {
     return (
       <EmptyState
@@ -40,7 +40,6 @@ function DepartmentList() {
     );
   }
 
-  const roomCounts = countBy(rooms.data, (room) => room.departmentId);
   return (
     <>
       <ButtonRow
@@ -49,7 +48,7 @@ function DepartmentList() {
           {
             icon: Printer,
             label: t('qrSheets.printAll'),
-            disabled: rooms.data.length === 0,
+            disabled: ![...roomCounts.values()].some((count) => count > 0),
             onPress: () => navigation.navigate('AdminQrSheets'),
           },
         ]}
@@ -61,7 +60,7 @@ function DepartmentList() {
             icon={DoorOpen}
             tone={active ? 'primary' : 'neutral'}
             title={name}
-            subtitle={t('departments.roomCount', { count: roomCounts[id] ?? 0 })}
+            subtitle={t('departments.roomCount', { count: roomCounts.get(id) ?? 0 })}
             trailing={active ? null : <Pill label={t('admin.inactive')} />}
             onPress={() => navigation.navigate('AdminRooms', { departmentId: id })}
           />

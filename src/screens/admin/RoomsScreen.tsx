@@ -30,12 +30,12 @@ function DepartmentRooms({ department }: { department: Department }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const goBack = useGoBack();
-  const allRooms = useRooms();
+  const roomQuery = useRooms(department.id);
   const [openEditor, setOpenEditor] = useState<'department' | 'newRoom' | null>(null);
   const [selectedRoomId, setSelectedRoomId] = useState<string | null>(null);
 
   const departmentId = department.id;
-  const rooms = allRooms.data?.filter((room) => room.departmentId === departmentId);
+  const rooms = roomQuery.data;
   const selectedRoom = rooms?.find((room) => room.id === selectedRoomId);
   const hasRooms = rooms !== undefined && rooms.length > 0;
   const importButton = {
@@ -77,7 +77,7 @@ function DepartmentRooms({ department }: { department: Department }) {
         }
         action={{ icon: Plus, label: t('rooms.add'), onPress: () => setOpenEditor('newRoom') }}
       >
-        {rooms === undefined && <PendingState sources={[allRooms]} />}
+        {rooms === undefined && <PendingState sources={[roomQuery]} />}
         {rooms?.length === 0 && (
           <>
             {inactiveBanner}

@@ -17,6 +17,7 @@ import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { pressButton } from '../../../test/support/screenActions';
 import { buildAdminSession } from '../../../test/support/sessions';
 import spanishCatalog from '../../i18n/locales/es.json';
+import { countDocuments } from '../../services/firebase/database';
 import { sendRequest } from '../../services/firebase/requests';
 import { AdminHomeScreen } from './AdminHomeScreen';
 import { DepartmentsScreen } from './DepartmentsScreen';
@@ -43,6 +44,7 @@ const getPrintedHtml = () => jest.mocked(printAsync).mock.lastCall?.[0].html;
 beforeEach(() => {
   resetScreenState();
   jest.mocked(printAsync).mockReset();
+  jest.mocked(countDocuments).mockResolvedValue(2);
   stubCollections({
     rooms: [buildRoom(), buildRoom({ id: 'room-2', label: '205', active: false })],
   });
@@ -70,11 +72,11 @@ describe('AdminHomeScreen', () => {
 });
 
 describe('DepartmentsScreen', () => {
-  test('shows a failed load as an error, not as departments without rooms', () => {
-    stubCollections({ rooms: 'error' });
+  test('shows a failed load as an error, not as departments without rooms', async () => {
+    jest.mocked(countDocuments).mockRejectedValue(new RequestError('unreachable', ''));
     renderWithProviders(<DepartmentsScreen />, { session });
 
-    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
     expect(screen.queryByText('0 rooms')).toBeNull();
   });
 

@@ -1,8 +1,10 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Tablet from 'lucide-react-native/icons/tablet';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AdminLayout } from '../../components/admin/AdminLayout';
 import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { ErrorState } from '../../components/common/ErrorState';
 import { ListRow } from '../../components/common/ListRow';
@@ -12,20 +14,38 @@ import { RecyclingList } from '../../components/common/RecyclingList';
 import { ConnectionBanner } from '../../components/station/ConnectionBanner';
 import { DeviceRow } from '../../components/station/DeviceRow';
 import { useDevices } from '../../hooks/station/useDevices';
+import { formatDate } from '../../i18n/dateFormats';
 import { describeError } from '../../i18n/labels';
+import { useLanguage } from '../../i18n/useLanguage';
 import { createThemedStyles } from '../../theme';
 
 export function AdminDevicesScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isLoading, error, retry, sharedPosts, personalDevices } = useDevices();
+  const language = useLanguage();
+  const { isLoading, isRefreshing, readAt, refresh, error, retry, sharedPosts, personalDevices } =
+    useDevices();
 
   const header = (
     <View style={styles.header}>
       <ConnectionBanner />
+      {readAt && (
+        <View style={styles.status}>
+          <AppText variant="secondary" tone="muted">
+            {t('devices.checkedAt', { time: formatDate(readAt, 'time', language) })}
+          </AppText>
+          <Button
+            variant="outline"
+            icon={RefreshCw}
+            label={t('activityLog.refresh')}
+            loading={isRefreshing}
+            onPress={refresh}
+          />
+        </View>
+      )}
       <ListSection title={t('devices.sharedPosts')}>
         {sharedPosts.map((entry) => (
-          <DeviceRow key={entry.device.id} {...entry} />
+          <DeviceRow key={entry.device.id} {...entry} readAt={readAt} onRevoked={refresh} />
         ))}
         {sharedPosts.length === 0 && (
           <ListRow
@@ -57,7 +77,7 @@ export function AdminDevicesScreen() {
             contentContainerStyle={styles.content}
             renderItem={({ item }) => (
               <Card padded={false} style={styles.card}>
-                <DeviceRow {...item} />
+                <DeviceRow {...item} readAt={readAt} onRevoked={refresh} />
               </Card>
             )}
           />
@@ -72,6 +92,13 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   list: { flex: 1, marginHorizontal: -spacing.sm },
   content: { paddingHorizontal: spacing.sm, paddingBottom: spacing.lg },
   header: { gap: spacing.md, paddingBottom: spacing.sm },
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
   heading: { marginTop: spacing.sm, paddingHorizontal: spacing.xs },
   card: { marginBottom: spacing.sm },
 }));

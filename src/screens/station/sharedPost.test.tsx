@@ -1,6 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { OTHER_TEST_PIN, TEST_PIN } from '../../../dev/testLogins';
 import { RequestError } from '../../../domain/errors';
+import type { Device } from '../../../domain/model/device';
 import {
   advanceTime,
   getRingingSound,
@@ -18,6 +19,7 @@ import { buildAdminSession, buildSharedPostSession } from '../../../test/support
 import { PROMPT_IDLE_TIMEOUT_MS } from '../../components/station/ActorPromptSheet';
 import { deviceStore, registerCurrentDevice } from '../../services/device/deviceRegistration';
 import { signInWithToken } from '../../services/firebase/auth';
+import { fetchQuery } from '../../services/firebase/database';
 import { sendRequest } from '../../services/firebase/requests';
 import { enterSharedMode } from '../../services/sharedPost/sharedPosts';
 import { AdminDevicesScreen } from './AdminDevicesScreen';
@@ -203,10 +205,33 @@ describe('SharedPostSetupScreen', () => {
   });
 });
 
+async function renderDevices(devices: Device[]) {
+  provideStaffAndDevices([buildStaff()], []);
+  jest.mocked(fetchQuery).mockResolvedValue(devices);
+  renderWithProviders(<AdminDevicesScreen />, { session: buildAdminSession() });
+  await advanceTime(100);
+}
+
+test('Devices keeps the status that it read, without following heartbeats', async () => {
+  await renderDevices([buildDevice({ lastSeen: new Date() })]);
+  await advanceTime(600_000);
+
+  expect(screen.getByText(/^Online/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Status at/)).toBeOnTheScreen();
+});
+
+test('Refresh shows a device that has gone offline since', async () => {
+  await renderDevices([buildDevice({ lastSeen: new Date() })]);
+  await advanceTime(600_000);
+
+  await pressButton('Refresh');
+
+  expect(screen.getByText(/^Last seen/)).toBeOnTheScreen();
+});
+
 test('an administrator revokes a shared post after a confirmation', async () => {
   const post = buildDevice({ id: 'post-1', sharedPost: true, staffId: null, name: 'Front desk' });
-  provideStaffAndDevices([buildStaff()], [post, buildDevice()]);
-  renderWithProviders(<AdminDevicesScreen />, { session: buildAdminSession() });
+  await renderDevices([post, buildDevice()]);
 
   await pressButton('Revoke Front desk');
   expect(sendRequest).not.toHaveBeenCalled();

@@ -1,6 +1,7 @@
 import { buildRoomUrl } from '../../../domain/codes';
 import { roomSchema, type Room } from '../../../domain/model/hospital';
 import { getAppServices } from '../appServices';
+import { countDocuments } from '../firebase/database';
 import { BULK_TIMEOUT_MS, defineAdminOperation } from '../firebase/operations';
 import { getHospitalPath } from '../firebase/paths';
 import type { QuerySpec } from '../firebase/types';
@@ -14,6 +15,17 @@ export const importRooms = defineAdminOperation('importRooms', BULK_TIMEOUT_MS);
 
 export function buildRoomQuery(hospitalId: string): QuerySpec<Room> {
   return { path: getHospitalPath(hospitalId, 'rooms'), schema: roomSchema };
+}
+
+export function buildDepartmentRoomQuery(
+  hospitalId: string,
+  departmentId: string,
+): QuerySpec<Room> {
+  return { ...buildRoomQuery(hospitalId), where: [['departmentId', '==', departmentId]] };
+}
+
+export function countRooms(hospitalId: string, departmentId: string): Promise<number> {
+  return countDocuments(buildDepartmentRoomQuery(hospitalId, departmentId));
 }
 
 export function buildFirstActiveRoomQuery(hospitalId: string): QuerySpec<Room> {

@@ -3,6 +3,7 @@ import { fetchQuery } from '../firebase/database';
 import { getHospitalPath } from '../firebase/paths';
 import { sendRequest } from '../firebase/requests';
 import type { DocumentRef, QuerySpec } from '../firebase/types';
+import { getServerTime } from '../serverClock';
 
 export function buildDeviceRef(hospitalId: string, deviceId: string): DocumentRef<Device> {
   return { path: getHospitalPath(hospitalId, 'devices', deviceId), schema: deviceSchema };
@@ -10,6 +11,13 @@ export function buildDeviceRef(hospitalId: string, deviceId: string): DocumentRe
 
 export function buildDeviceQuery(hospitalId: string): QuerySpec<Device> {
   return { path: getHospitalPath(hospitalId, 'devices'), schema: deviceSchema };
+}
+
+/** One read, because a listener would receive the heartbeats of every device in the hospital. */
+export async function fetchDevices(
+  hospitalId: string,
+): Promise<{ devices: Device[]; readAt: Date }> {
+  return { devices: await fetchQuery(buildDeviceQuery(hospitalId)), readAt: getServerTime() };
 }
 
 /** The personal devices of the departments' staff. Null without a department. */

@@ -101,6 +101,11 @@ export function fetchQuery<Model>(
   return runRequest(async () => (await loadFirestoreClient(identity)).fetchQuery(spec), timeoutMs);
 }
 
+/** Billed as one read for each 1,000 documents. */
+export function countDocuments<Model>(spec: QuerySpec<Model>): Promise<number> {
+  return runRequest(async () => (await loadFirestoreClient('member')).countDocuments(spec));
+}
+
 /** Resolves when the server has committed the change. Listeners see nothing before that. */
 export function updateDocument<Model>(
   path: string,

@@ -4,6 +4,7 @@ import {
   disableNetwork,
   doc,
   enableNetwork,
+  getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
   initializeFirestore,
@@ -113,6 +114,9 @@ export function createFirestoreClient(app: FirebaseApp, services: AppServices) {
       const { docs } = await getDocsFromServer(buildQuery(spec));
       return docs.map((snapshot) => requireValid(parseSnapshot(spec, snapshot)));
     },
+
+    countDocuments: async <Model>(spec: QuerySpec<Model>) =>
+      (await getCountFromServer(buildQuery(spec))).data().count,
 
     // Unlike updateDoc, a transaction neither shows unconfirmed data nor queues the write offline.
     updateDocument: (path: string, fields: Record<string, unknown>) =>
