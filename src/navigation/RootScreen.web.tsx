@@ -7,22 +7,23 @@ import { StaffTabNotice } from '../components/patient/StaffTabNotice';
 import type { PatientChatScreenProps } from '../screens/chat/PatientChatScreen';
 import { PendingChatView } from '../screens/patient/PendingChatView';
 import { RoomFlow } from '../screens/patient/RoomFlow';
-import { SESSION_KEY } from '../services/storage/storageKeys';
+import { BEDSIDE_KEY, SESSION_KEY } from '../services/storage/storageKeys';
 import { loadDeferredScreens, useDeferredScreens } from './useDeferredScreens';
 
 // Read once, so that the flow is never replaced by the navigator while the page is open.
 const linkedRoomCode = parseRoomCode(window.location.href);
 
 /** AsyncStorage keeps its values in localStorage, which a browser can block. */
-function hasMemberSession(): boolean {
+function hasStoredValue(key: string): boolean {
   try {
-    return localStorage.getItem(SESSION_KEY) !== null;
+    return localStorage.getItem(key) !== null;
   } catch {
     return false;
   }
 }
 
-const isMemberSignedIn = hasMemberSession();
+const isMemberSignedIn = hasStoredValue(SESSION_KEY);
+const isBedsideDevice = hasStoredValue(BEDSIDE_KEY);
 
 function DeferredNavigator() {
   const { screens, hasFailed } = useDeferredScreens();
@@ -51,7 +52,7 @@ function DeferredUnsentMessage(props: PatientUnsentMessageProps) {
 
 /** A room link shows the call buttons from the first download, without the navigator. */
 export function RootScreen() {
-  if (linkedRoomCode === null) return <DeferredNavigator />;
+  if (linkedRoomCode === null || isBedsideDevice) return <DeferredNavigator />;
   const roomFlow = (
     <RoomFlow
       roomCode={linkedRoomCode}

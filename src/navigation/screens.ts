@@ -19,6 +19,7 @@ import { JoinHospitalScreen } from '../screens/auth/JoinHospitalScreen';
 import { RecoverAdminScreen } from '../screens/auth/RecoverAdminScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+import { BedsideSetupScreen } from '../screens/bedside/BedsideSetupScreen';
 import { CallDetailScreen } from '../screens/calls/CallDetailScreen';
 import { MyCallsScreen } from '../screens/calls/MyCallsScreen';
 import { AssignBedsScreen } from '../screens/careTeams/AssignBedsScreen';
@@ -132,6 +133,7 @@ const SCREENS: Record<Exclude<keyof RootRoutes, 'Main'> | TabName, ScreenEntry> 
   Station: { component: StationScreen, path: 'station', audiences: ['staff', 'sharedPost'] },
   SetPin: { component: SetPinScreen, path: 'pin', audiences: ['staff'] },
   SharedPostSetup: { component: SharedPostSetupScreen, path: 'shared-post', audiences: ['staff'] },
+  BedsideSetup: { component: BedsideSetupScreen, path: 'bedside/:roomCode', audiences: ['staff'] },
   AdminDevices: { component: AdminDevicesScreen, path: 'admin/devices', audiences: ['admin'] },
 };
 

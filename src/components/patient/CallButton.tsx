@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useIsShortWindow } from '../../hooks/patient/useIsShortWindow';
 import { createThemedStyles, useIsCompactLayout } from '../../theme';
 import { AppText } from '../common/AppText';
@@ -13,14 +13,26 @@ interface CallButtonProps {
   title: string;
   description: string;
   onPress: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function CallButton({ gradient, icon, title, description, onPress }: CallButtonProps) {
+export function CallButton({
+  gradient,
+  icon,
+  title,
+  description,
+  onPress,
+  style,
+}: CallButtonProps) {
   const styles = useStyles();
   const isShortWindow = useIsShortWindow();
   const isCompactLayout = useIsCompactLayout();
   return (
-    <PressableSurface onPress={onPress} style={styles.button} testID={`call-button-${gradient}`}>
+    <PressableSurface
+      onPress={onPress}
+      style={[styles.button, style]}
+      testID={`call-button-${gradient}`}
+    >
       <GradientSurface gradient={gradient} style={styles.surface}>
         <IconCircle icon={icon} tone="onGradient" size={isShortWindow ? 'md' : 'xl'} />
         <View style={styles.text}>

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { useLastRoomCode } from '../../hooks/patient/useLastRoomCode';
 import { useRoomSession } from '../../hooks/patient/useRoomSession';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
+import { getRoomSession } from '../../services/patient/roomSession';
 import { findUnsentCall, type RoomState } from '../../services/patient/roomState';
 import { createThemedStyles, useAppTheme } from '../../theme';
 import { AppText } from '../common/AppText';
@@ -32,7 +33,7 @@ function RoomCard({ roomCode }: { roomCode: string }) {
   const styles = useStyles();
   const mirroredStyle = useMirroredStyle();
   const navigation = useAppNavigation();
-  const { state } = useRoomSession(roomCode);
+  const state = useRoomSession(getRoomSession(roomCode));
   const callActivity = getCallActivity(state);
   if (!state.room || (state.roomLookup === 'not_found' && callActivity === 'idle')) return null;
   return (

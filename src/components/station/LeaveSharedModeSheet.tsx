@@ -6,12 +6,12 @@ import { useRequestForm } from '../../hooks/useRequestForm';
 import { describeError } from '../../i18n/labels';
 import { leaveSharedMode } from '../../services/sharedPost/sharedPosts';
 import { AlertOverlay } from '../alerts/AlertOverlay';
+import { SharedDeviceLoginFields } from '../auth/SharedDeviceLoginFields';
 import { UnsentChatWarning } from '../chat/UnsentChatWarning';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
-import { FormTextField } from '../common/FormTextField';
 
 export function LeaveSharedModeSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
@@ -45,26 +45,7 @@ export function LeaveSharedModeSheet({ onClose }: { onClose: () => void }) {
       <AppText tone="muted">{t('sharedPost.leave.message')}</AppText>
       <UnsentChatWarning />
       {submitError !== null && <Banner tone="emergency" message={describeError(t, submitError)} />}
-      {/* Autofill stays off: the device is shared, and must not offer to save the password. */}
-      <FormTextField
-        control={control}
-        name="login"
-        label={t('sharedPost.leave.login')}
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoComplete="off"
-        enterKeyHint="next"
-        onSubmitEditing={() => setFocus('password')}
-      />
-      <FormTextField
-        control={control}
-        name="password"
-        label={t('sharedPost.leave.password')}
-        secureTextEntry
-        autoComplete="off"
-        enterKeyHint="done"
-        onSubmitEditing={submit}
-      />
+      <SharedDeviceLoginFields control={control} setFocus={setFocus} onSubmit={submit} />
     </BottomSheet>
   );
 }

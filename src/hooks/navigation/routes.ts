@@ -36,5 +36,6 @@ export type RootRoutes = {
   ScanCode: undefined;
   SetPin: undefined;
   SharedPostSetup: undefined;
+  BedsideSetup: { roomCode: string };
   AdminDevices: undefined;
 };

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { getRoomSession } from '../../services/patient/roomSession';
+import type { RoomSession } from '../../services/patient/roomSession';
 
-export function useRoomSession(roomCode: string) {
-  const session = getRoomSession(roomCode);
+/** Refreshes the room on mount, and returns the session's state. */
+export function useRoomSession(session: RoomSession) {
   useEffect(() => void session.refreshRoom(), [session]);
-  return { session, state: useStore(session.store) };
+  return useStore(session.store);
 }

@@ -11,7 +11,6 @@ import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { CallSteps } from '../../components/patient/CallSteps';
 import { CallSummaryCard } from '../../components/patient/CallSummaryCard';
 import { ChatButton } from '../../components/patient/ChatButton';
-import { EmergencyButton } from '../../components/patient/EmergencyButton';
 import { FeelWorseButton } from '../../components/patient/FeelWorseButton';
 import { LanguageButton } from '../../components/patient/LanguageButton';
 import { RequestList } from '../../components/patient/RequestList';
@@ -35,14 +34,13 @@ export function CallStatusView({ flow, chatNotice, call }: RoomViewProps & { cal
   const phone = liveCall?.stationPhone ?? room?.stationPhone ?? null;
   const warning = useCallWarning(state, call, phone !== null);
   const isNursePresent = call.status === 'with_patient';
-  const isSendingUrgent = hasUrgentRequest(state);
   const recording = liveCall?.voiceSummary ?? null;
 
   const footer = (
     <>
       <FeelWorseButton
         availableAtMs={call.urgentAvailableAtMs}
-        isSending={isSendingUrgent}
+        isSending={hasUrgentRequest(state)}
         onPress={flow.reportFeelingWorse}
       />
       <View style={styles.actions}>
@@ -96,9 +94,6 @@ export function CallStatusView({ flow, chatNotice, call }: RoomViewProps & { cal
           />
         )}
       </Card>
-      {call.type === 'regular' && !isNursePresent && !isSendingUrgent && (
-        <EmergencyButton onPress={flow.sendEmergency} />
-      )}
     </ScreenLayout>
   );
 }

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PatientUnsentMessageProps } from '../../components/chat/PatientUnsentMessage';
+import { getRoomSession } from '../../services/patient/roomSession';
 import { findUnsentCall } from '../../services/patient/roomState';
 import type { PatientChatScreenProps } from '../chat/PatientChatScreen';
 import { CallOutcomeView } from './CallOutcomeView';
@@ -18,15 +19,10 @@ interface RoomPartProps {
   /** The chat's parts are props, because a page opened from a room link downloads them later. */
   ChatScreen: ComponentType<PatientChatScreenProps>;
   UnsentMessage: ComponentType<PatientUnsentMessageProps>;
-  onEnterCode: () => void;
 }
 
-function CurrentView({
-  flow,
-  ChatScreen,
-  UnsentMessage,
-  onEnterCode,
-}: RoomViewProps & RoomPartProps) {
+/** The view for a room that exists. */
+export function RoomView({ flow, ChatScreen, UnsentMessage }: RoomViewProps & RoomPartProps) {
   const { state, view } = flow;
   const { activeCall, liveCall, lastCall, closedCall, outcome } = state;
   const unsentCall = findUnsentCall(state);
@@ -38,7 +34,6 @@ function CurrentView({
   );
   const homeProps = { flow, chatNotice };
 
-  if (view === 'not_found') return <RoomNotFoundView flow={flow} onEnterCode={onEnterCode} />;
   if (view === 'suspended') return <SuspendedRoomView flow={flow} />;
   if (view === 'language') return <LanguagePickerView flow={flow} />;
   if (view === 'reason') return <ReasonPickerView flow={flow} />;
@@ -63,18 +58,23 @@ function CurrentView({
 
 interface RoomFlowProps extends RoomPartProps {
   roomCode: string;
+  onEnterCode: () => void;
   /** Omitted on a page that was opened from a room link, which has nothing to go back to. */
   onExit?: () => void;
 }
 
 /** Everything a patient does in one room. It uses no navigator, so that it loads quickly. */
-export function RoomFlow({ roomCode, onExit, ...partProps }: RoomFlowProps) {
-  const flow = useRoomFlow(roomCode, onExit);
+export function RoomFlow({ roomCode, onEnterCode, onExit, ...partProps }: RoomFlowProps) {
+  const flow = useRoomFlow(getRoomSession(roomCode), onExit);
   // Storage answers within a frame or two, and an earlier tap could duplicate a stored call.
   if (!flow.state.isRestored) return null;
   return (
     <View style={[styles.fill, flow.tapGuardStyle]}>
-      <CurrentView flow={flow} {...partProps} />
+      {flow.view === 'not_found' ? (
+        <RoomNotFoundView flow={flow} onEnterCode={onEnterCode} />
+      ) : (
+        <RoomView flow={flow} {...partProps} />
+      )}
     </View>
   );
 }

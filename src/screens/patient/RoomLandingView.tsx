@@ -1,12 +1,10 @@
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import Siren from 'lucide-react-native/icons/siren';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { Pill } from '../../components/common/Pill';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
-import { CallButton } from '../../components/patient/CallButton';
+import { CallButtons } from '../../components/patient/CallButtons';
 import { LanguageButton } from '../../components/patient/LanguageButton';
 import { StationPhoneCard } from '../../components/patient/StationPhone';
 import type { RoomViewProps } from './useRoomFlow';
@@ -37,20 +35,7 @@ export function RoomLandingView({ flow, chatNotice }: RoomViewProps) {
       onBack={flow.goBack}
       trailing={<LanguageButton onPress={() => flow.openPage('language')} />}
     >
-      <CallButton
-        gradient="emergency"
-        icon={Siren}
-        title={t('patient.landing.emergency')}
-        description={t('patient.landing.emergencyHint')}
-        onPress={flow.sendEmergency}
-      />
-      <CallButton
-        gradient="primary"
-        icon={BellRing}
-        title={t('patient.landing.regular')}
-        description={t('patient.landing.regularHint')}
-        onPress={() => flow.openPage('reason')}
-      />
+      <CallButtons onEmergency={flow.sendEmergency} onRegular={() => flow.openPage('reason')} />
       <StationPhoneCard phone={room?.stationPhone ?? null} />
       {chatNotice}
       {lastCall?.hasMessages && !activeCall && (

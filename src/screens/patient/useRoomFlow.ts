@@ -8,12 +8,13 @@ import { applyHospitalLanguage } from '../../i18n/deviceLanguage';
 import { useLanguage } from '../../i18n/useLanguage';
 import type { LaunchTap } from '../../launch/launchTap.web';
 import { playHaptic } from '../../services/feedback/haptics';
+import type { RoomSession } from '../../services/patient/roomSession';
 import { EMERGENCY_DRAFT, type CallDraft } from '../../services/patient/roomState';
 import { PARENT_PAGES, selectRoomView, type RoomPage } from './roomViews';
 
 /** The state and actions that a room's views share. `goBack` is `onExit` on the home page. */
-export function useRoomFlow(roomCode: string, onExit?: () => void) {
-  const { session, state } = useRoomSession(roomCode);
+export function useRoomFlow(session: RoomSession, onExit?: () => void) {
+  const state = useRoomSession(session);
   const [page, setPage] = useState<RoomPage>('home');
   const [text, onChangeText] = useState('');
   const [recording, onChangeRecording] = useState<VoiceRecording | null>(null);

@@ -7,16 +7,13 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { sharedPostSettingsSchema } from '../../../domain/requests/sharedPosts';
 import { UnsentChatWarning } from '../../components/chat/UnsentChatWarning';
-import { AppText } from '../../components/common/AppText';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { requestConfirmation } from '../../services/feedback/confirmation';
 import { EmptyState } from '../../components/common/EmptyState';
+import { FeatureHero } from '../../components/common/FeatureHero';
 import { FormChipField } from '../../components/common/FormChipField';
 import { FormTextField } from '../../components/common/FormTextField';
-import { GradientSurface } from '../../components/common/GradientSurface';
-import { IconCircle } from '../../components/common/IconCircle';
-import { IconRow } from '../../components/common/IconRow';
 import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { useStaffSession } from '../../hooks/useSession';
@@ -76,18 +73,10 @@ export function SharedPostSetupScreen() {
       contentStyle={styles.content}
       footer={<Button size="large" label={t('sharedPost.setup.submit')} onPress={submitForm} />}
     >
-      <GradientSurface gradient="primary" style={styles.hero}>
-        <AppText role="heading" variant="heading" tone="onGradient">
-          {t('sharedPost.setup.heading')}
-        </AppText>
-        {FEATURES.map(({ key, icon }) => (
-          <IconRow key={key} icon={<IconCircle icon={icon} tone="onGradient" size="sm" />}>
-            <AppText variant="label" tone="onGradient">
-              {t(`sharedPost.setup.${key}`)}
-            </AppText>
-          </IconRow>
-        ))}
-      </GradientSurface>
+      <FeatureHero
+        title={t('sharedPost.setup.heading')}
+        features={FEATURES.map(({ key, icon }) => ({ icon, label: t(`sharedPost.setup.${key}`) }))}
+      />
       <FormTextField
         control={control}
         name="name"
@@ -119,7 +108,6 @@ export function SharedPostSetupScreen() {
   );
 }
 
-const useStyles = createThemedStyles(({ spacing, radii }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   content: { gap: spacing.xl },
-  hero: { gap: spacing.md, padding: spacing.xl, borderRadius: radii.xl },
 }));

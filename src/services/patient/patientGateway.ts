@@ -8,17 +8,17 @@ const REQUEST_OPTIONS = { identity: 'patient', timeoutMs: 10_000 } as const;
 /** Short, because a stored emergency waits for the answer. */
 const CLOCK_TIMEOUT_MS = 2000;
 
-export function createPatientGateway(roomCode: string): PatientGateway {
+/** `roomCode` is null on a bedside device, which has its own sign-in and whose room the server knows. */
+export function createRequestGateway(roomCode: string | null): Omit<PatientGateway, 'getRoom'> {
   async function sendAsPatient<Name extends OperationName<'handleCallRequest'>>(
     operation: Name,
     input: OperationInput<'handleCallRequest', Name>,
   ) {
-    await ensurePatientSignIn(roomCode);
+    if (roomCode !== null) await ensurePatientSignIn(roomCode);
     return sendRequest('handleCallRequest', operation, input, REQUEST_OPTIONS);
   }
 
   return {
-    getRoom: () => sendRequest('handleCallRequest', 'getRoom', { roomCode }, REQUEST_OPTIONS),
     syncClock: () =>
       sendRequest(
         'handleCallRequest',
@@ -43,5 +43,12 @@ export function createPatientGateway(roomCode: string): PatientGateway {
       sendAsPatient('cancelOwnCall', { hospitalId, callId, seenRequestCount: requestCount }),
     setLanguage: ({ hospitalId, callId }, lang) =>
       sendAsPatient('setPatientLanguage', { hospitalId, callId, lang }),
+  };
+}
+
+export function createPatientGateway(roomCode: string): PatientGateway {
+  return {
+    ...createRequestGateway(roomCode),
+    getRoom: () => sendRequest('handleCallRequest', 'getRoom', { roomCode }, REQUEST_OPTIONS),
   };
 }

@@ -8,6 +8,7 @@ import { getServerTime } from '../serverClock';
 import type { ReadonlyStore } from '../storage/readonlyStore';
 import { createLanguageReporter } from './languageReporter';
 import { createPatientGateway } from './patientGateway';
+import type { PatientGateway } from './patientGateway.types';
 import { ensurePatientSignIn } from './patientSignIn';
 import {
   confirmUnsentCalls,
@@ -36,18 +37,19 @@ const SUSPENSION_CHECK_INTERVAL_MS = 60_000;
 
 const getServerNowMs = () => getServerTime().getTime();
 
-function createRoomSession(roomCode: string) {
+/** `roomCode` is null on a bedside device. */
+export function createRoomSession(roomCode: string | null, gateway: PatientGateway) {
   const store = createStore<RoomState>(() => INITIAL_ROOM_STATE);
-  const storedRoom = createStoredRoom(roomCode);
-  const gateway = createPatientGateway(roomCode);
+  const storedRoom = createStoredRoom(roomCode ?? 'bedside');
   const queue = createRequestQueue({ store, gateway, onCallCreated: uploadVoiceReason });
+  let isSessionClosed = false;
   let stopWatchingCall: Unsubscribe | undefined;
   let lastCallTimer: ReturnType<typeof setTimeout> | undefined;
   let lookupRetryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function scheduleLookup(delayMs: number, failureCount = 0): void {
     clearTimeout(lookupRetryTimer);
-    lookupRetryTimer = setTimeout(() => loadRoom(failureCount), delayMs);
+    if (!isSessionClosed) lookupRetryTimer = setTimeout(() => loadRoom(failureCount), delayMs);
   }
 
   async function loadRoom(failureCount = 0): Promise<void> {
@@ -55,7 +57,7 @@ function createRoomSession(roomCode: string) {
     try {
       const { isSuspended, ...room } = await gateway.getRoom();
       store.setState({ room, isSuspended, roomLookup: 'found' });
-      storedLastRoomCode.write(roomCode);
+      if (roomCode !== null) storedLastRoomCode.write(roomCode);
       if (isSuspended) scheduleLookup(SUSPENSION_CHECK_INTERVAL_MS);
     } catch (error) {
       if (hasErrorCode(error, 'room_not_found')) return store.setState({ roomLookup: 'not_found' });
@@ -100,6 +102,7 @@ function createRoomSession(roomCode: string) {
   }
 
   function handleStateChange(state: RoomState, previous: RoomState): void {
+    if (isSessionClosed) return;
     const { room, requests, activeCall, lastCall, closedCall } = state;
     if (STORED_FIELDS.some((field) => state[field] !== previous[field])) {
       storedRoom.write({ room, requests, activeCall, lastCall });
@@ -144,6 +147,7 @@ function createRoomSession(roomCode: string) {
     /** Loads the room's current details, and signs in ahead of the first tap. */
     async refreshRoom(): Promise<void> {
       await restorePromise;
+      if (roomCode === null) return loadRoom();
       if (!isValidCode(roomCode, ROOM_CODE_LENGTH)) {
         return store.setState({ roomLookup: 'not_found' });
       }
@@ -163,16 +167,28 @@ function createRoomSession(roomCode: string) {
     cancelCall: () => enqueueRequest(enqueueCancellation),
     dismissOutcome: () => store.setState({ outcome: null, refusedDrafts: [] }),
     reportLanguage: createLanguageReporter(gateway),
+    forgetLastCall: () => store.setState({ lastCall: null, closedCall: null }),
+    /** Stops all activity, and erases the calls and unsent requests from memory and storage. */
+    closeSession(): void {
+      isSessionClosed = true;
+      clearTimeout(lookupRetryTimer);
+      clearTimeout(lastCallTimer);
+      subscribeToCall(null);
+      store.setState(({ room }) => ({ ...INITIAL_ROOM_STATE, room }));
+      queue.flushRequests();
+      storedRoom.clear();
+    },
   };
 }
 
-type RoomSession = ReturnType<typeof createRoomSession>;
+export type RoomSession = ReturnType<typeof createRoomSession>;
 
 const sessions = new Map<string, RoomSession>();
 
 /** A session outlives its screen, so that leaving the screen never abandons an unsent call. */
 export function getRoomSession(roomCode: string): RoomSession {
-  const session = sessions.get(roomCode) ?? createRoomSession(roomCode);
+  const session =
+    sessions.get(roomCode) ?? createRoomSession(roomCode, createPatientGateway(roomCode));
   sessions.set(roomCode, session);
   return session;
 }

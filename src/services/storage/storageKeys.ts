@@ -8,4 +8,6 @@ export function getRoomKey(roomCode: string): string {
 
 export const PATIENT_CHAT_CACHE_KEY = 'wardlight.patientChatCache';
 
+export const BEDSIDE_KEY = 'wardlight.bedside.v1';
+
 export const SESSION_KEY = 'wardlight.session.v1';
