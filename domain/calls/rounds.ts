@@ -25,5 +25,7 @@ export function getRoundStartTime(call: Call): Date {
 /** For a waiting call: who declined in this round, including a holder who started it by leaving. */
 export function listRoundDeclinerIds(call: Call): string[] {
   const roundEvents = call.events.slice(Math.max(0, findRoundStartIndex(call)));
-  return roundEvents.flatMap(({ staffId }) => staffId ?? []);
+  return roundEvents
+    .filter(({ kind }) => kind !== 'entered')
+    .flatMap(({ staffId }) => staffId ?? []);
 }

@@ -72,6 +72,11 @@ export function isUrgentAlertPending(call: Pick<Call, 'status' | 'events'>): boo
   return isCallWaiting(call) && urgentIndex > kinds.lastIndexOf('accepted');
 }
 
+/** A nurse who is with the patient may forget to resolve, so a regular call replaces that one. */
+export function isCallReplacedBy(call: Pick<Call, 'status'>, requestType: Call['type']): boolean {
+  return call.status === 'with_patient' && requestType === 'regular';
+}
+
 export function isCallEscalated(call: Pick<Call, 'status' | 'escalationStep'>): boolean {
   return isCallWaiting(call) && call.escalationStep > 0;
 }

@@ -19,8 +19,9 @@ export function isAutoClosed({ events }: Call): boolean {
 export function buildTimeline(call: Call): TimelineEntry[] {
   const cancellationKind =
     call.statusActorId === call.patientSessionId ? 'cancelled_by_patient' : 'cancelled';
+  const isEnteredByStaff = call.events[0]?.kind === 'entered';
   return [
-    ...listStatusEntries('called', call.createdAt),
+    ...listStatusEntries('called', isEnteredByStaff ? null : call.createdAt),
     ...listStatusEntries('received', call.receivedAt),
     ...listEvents(call),
     ...listStatusEntries('resolved', isAutoClosed(call) ? null : call.resolvedAt),

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { dateSchema } from './document';
 
 const CALL_EVENT_KINDS = [
+  'entered',
   'alerted',
   'escalated',
   'declined',

@@ -3,7 +3,7 @@ import { dateSchema } from './document';
 
 /** Every action, by the category that the log is filtered by. */
 export const LOG_ACTIONS = {
-  newCalls: ['call_sent', 'call_called_again', 'call_refused'],
+  newCalls: ['call_sent', 'call_entered', 'call_called_again', 'call_refused'],
   urgentCalls: ['call_upgraded', 'call_felt_worse', 'call_urgent_accepted'],
   callProgress: [
     'call_received',

@@ -47,6 +47,16 @@ export const callSchemas = {
   cancelOwnCall: patientCallSchema.extend({ seenRequestCount: seenRequestCountSchema }),
 
   // Staff, on their own device or with a PIN at a shared post.
+  /** `isInRoom` makes the call the sender's without ringing, which an emergency must never do. */
+  enterCall: z
+    .strictObject({
+      idempotencyKey: idempotencyKeySchema,
+      roomId: idSchema,
+      type: z.enum(CHAIN_TYPES),
+      reasonKey: z.enum(REASON_KEYS).nullable(),
+      isInRoom: z.boolean(),
+    })
+    .refine(({ type, isInRoom }) => type === 'regular' || !isInRoom),
   acceptCall: staffCallSchema,
   /** For the changes that the rules do not let the caller write. */
   changeCallStatus: staffCallSchema.extend({

@@ -29,7 +29,7 @@ export function getCallTitle(t: TFunction, card: CallCard): string {
   return (type === 'regular' && listReasonLabels(t, calls).join(' · ')) || t(`call.type.${type}`);
 }
 
-/** "Called again ×2", and who has said "Can't go" since the call was last accepted. */
+/** Who entered the call, "Called again ×2", and who has said "Can't go" since the call was last accepted. */
 export function listCallNotes(t: TFunction, call: Call): string[] {
   const { events, requestCount } = call;
   const acceptanceIndex = events.map(({ kind }) => kind).lastIndexOf('accepted');
@@ -37,7 +37,10 @@ export function listCallNotes(t: TFunction, call: Call): string[] {
     .slice(acceptanceIndex + 1)
     .filter(({ kind }) => kind === 'declined' || kind === 'hand_over_declined')
     .map(({ staffName }) => staffName);
-  const notes: string[] = [];
+  const enteringNames = events
+    .filter(({ kind }) => kind === 'entered')
+    .map(({ staffName }) => staffName);
+  const notes = uniq(enteringNames).map((name): string => t('myCalls.enteredBy', { name }));
   if (requestCount > 1) notes.push(t('myCalls.calledAgain', { total: requestCount }));
   if (isCallWaiting(call) && declinerNames.length > 0) {
     notes.push(t('myCalls.cannotGo', { names: uniq(declinerNames).join(', ') }));
@@ -45,7 +48,8 @@ export function listCallNotes(t: TFunction, call: Call): string[] {
   return notes;
 }
 
-/** Tells the phones at one bed apart, by the order in which they called. */
-export function getPhoneLabel(t: TFunction, { id, groupCallIds }: Call): string {
+/** Tells the callers at one bed apart: phones by the order in which they called, staff by name. */
+export function getPhoneLabel(t: TFunction, { id, groupCallIds, enteredBy }: Call): string {
+  if (enteredBy) return t('myCalls.enteredBy', { name: enteredBy.displayName });
   return t('callDetail.phone', { number: groupCallIds.indexOf(id) + 1 });
 }

@@ -81,6 +81,7 @@ export async function createSampleHospital(server: TestServer) {
     checkInBedsideDevice: ['bedside', { isIdle: true }],
     leaveBedsideMode: ['bedside', { login, password: TEST_PASSWORD }],
 
+    enterCall: ['staff', { idempotencyKey, roomId, type: 'regular', reasonKey: 'water', isInRoom: false }],
     acceptCall: ['staff', { callId }],
     declineCalls: ['staff', { declines: [{ callId, alertedAtMs: 0 }] }],
     changeCallStatus: ['staff', { callId, status: 'cancelled' }],

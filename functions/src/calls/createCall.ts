@@ -11,6 +11,7 @@ import {
 } from '../../../domain/calls/patientActions';
 import { addRecentCall } from '../../../domain/calls/roomLimit';
 import type { StaffDirectory } from '../../../domain/calls/staffDirectory';
+import { isCallReplacedBy } from '../../../domain/calls/status';
 import { RequestError } from '../../../domain/errors';
 import { MAX_CALLS_PER_ROOM, ROOM_CALL_WINDOW_SECONDS } from '../../../domain/limits';
 import type { Call } from '../../../domain/model/call';
@@ -130,13 +131,12 @@ async function decideRequest(
   group: CallGroup | null,
 ): Promise<CallOutcome> {
   const { transaction, context, patientSessionId, type, now } = request;
-  // A nurse who is with the patient may forget to resolve, so a regular call replaces that one.
-  const isReplacement = group?.call.status === 'with_patient' && type === 'regular';
+  const isReplacement = group !== null && isCallReplacedBy(group.call, type);
   const ownCall = group?.openCalls.find((call) => call.patientSessionId === patientSessionId);
   if (group && ownCall && !isReplacement) return extendCall(request, group, ownCall);
 
   if (!countRequest(request)) return refuseRequest(request);
-  if (!isReplacement) return addCall(request, group);
+  if (group === null || !isReplacement) return addCall(request, group);
   const resolvedCall = setStatus(group.call, 'resolved', null, now);
   await writeCallUpdate(transaction, context, group, { call: resolvedCall });
   return addCall(request, null);

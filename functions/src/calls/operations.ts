@@ -4,6 +4,7 @@ import { registerDevice, sendTestAlert, unregisterDevice } from '../alerts/devic
 import { defineOperations } from '../core/operations';
 import { endStaffShift, setShift } from '../shifts/setShift';
 import { createCall } from './createCall';
+import { enterCall } from './enterCall';
 import { cancelOwnCall, reportFeelingWorse, withdrawCallRequest } from './patientActions';
 import { dismissRefusedCall } from './refusedCalls';
 import { createPatientToken, getRoom } from './rooms';
@@ -24,6 +25,7 @@ export const callOperations = defineOperations<typeof callSchemas, CallResults>(
   withdrawCallRequest,
   reportFeelingWorse,
   cancelOwnCall,
+  enterCall,
   acceptCall,
   declineCalls,
   dismissRefusedCall,

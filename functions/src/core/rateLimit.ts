@@ -37,6 +37,7 @@ const LIMIT_SETTINGS = {
   newCritical: { maxCount: 10, windowSeconds: 60 },
   helpRequest: { maxCount: 10, windowSeconds: 60 },
   helpLocation: { maxCount: 20, windowSeconds: 60 },
+  enteredCall: { maxCount: 20, windowSeconds: 60 },
   bedList: { maxCount: 120, windowSeconds: 60 },
   chainPreview: { maxCount: 60, windowSeconds: 60 },
   testAlert: { maxCount: 10, windowSeconds: 60 },

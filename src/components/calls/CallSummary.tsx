@@ -26,8 +26,12 @@ import { IconCircle } from '../common/IconCircle';
 import { IconRow } from '../common/IconRow';
 import { getCallIcon } from './reasonIcons';
 
-function listLanguageLabels(t: TFunction, { patientLang }: Call, language: Language): string[] {
-  if (patientLang === language) return [];
+function listLanguageLabels(
+  t: TFunction,
+  { patientLang, enteredBy }: Call,
+  language: Language,
+): string[] {
+  if (patientLang === language || enteredBy !== null) return [];
   return [t('callDetail.patientLanguage', { language: t(`languages.${patientLang}`) })];
 }
 

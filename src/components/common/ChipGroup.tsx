@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../theme';
@@ -6,6 +7,7 @@ import { Chip } from './Chip';
 export interface SelectOption<Value extends string> {
   value: Value;
   label: string;
+  icon?: LucideIcon;
   accessibilityLabel?: string;
 }
 
@@ -30,6 +32,7 @@ export function ChipGroup<Value extends string>({
           key={option.value}
           role="radio"
           label={option.label}
+          icon={option.icon}
           accessibilityLabel={option.accessibilityLabel}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
