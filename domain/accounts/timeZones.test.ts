@@ -13,3 +13,8 @@ test('a zone whose name matches precedes one that matches by another city', () =
   const names = searchTimeZones('lon').map((option) => option.name);
   expect(names.indexOf('Europe/London')).toBeLessThan(names.indexOf('Africa/Blantyre'));
 });
+
+test('"lo" ranks London among the first five zones', () => {
+  const names = searchTimeZones('lo').map((option) => option.name);
+  expect(names.slice(0, 5)).toContain('Europe/London');
+});

@@ -17,6 +17,17 @@ test.each([
   ['3-101 - 3-102', '', ['3-101', '3-102']],
   ['B-12', '', ['B-12']],
   ['٢٠١-٢٠٢', '', ['201', '202']],
+  ['१-३', '', ['1', '2', '3']],
+  ['Bed 1-3', '', ['Bed 1', 'Bed 2', 'Bed 3']],
+  ['Bed 1, Bed 2', '', ['Bed 1', 'Bed 2']],
+  ['ICU beds 1-2', '', ['ICU 1', 'ICU 2']],
+  ['201A-203A', '', ['201A', '202A', '203A']],
+  ['201 A - 201 C', '', ['201 A', '201 B', '201 C']],
+  ['3A-101', '', ['3A-101']],
+  ['201 to 202', 'A to B', ['201 A', '201 B', '202 A', '202 B']],
+  ['201 bis 202', '', ['201', '202']],
+  ['201 a 202', '', ['201', '202']],
+  ['201至202', '', ['201', '202']],
 ])('expands rooms "%s" with beds "%s"', (roomsText, bedsText, expectedLabels) => {
   expect(getLabels(roomsText, bedsText)).toEqual(expectedLabels);
 });
@@ -67,7 +78,15 @@ test('names a range that counts down', () => {
 
 test.each([
   ['1-999999999', ''],
+  ['1-9999999999', ''],
   ['1-2501', 'A, B'],
 ])('refuses rooms "%s" with beds "%s" as too many', (roomsText, bedsText) => {
   expect(parseRoomRange(roomsText, bedsText).error).toEqual({ code: 'tooManyRows' });
+});
+
+test('names a range in which both the number and the letter change', () => {
+  expect(parseRoomRange('201A-210B', '').error).toEqual({
+    code: 'unclearRange',
+    value: '201A-210B',
+  });
 });

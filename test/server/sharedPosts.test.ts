@@ -141,6 +141,18 @@ describe('an action at a shared post', () => {
     await expect(acceptCall(TEST_PIN)).rejects.toMatchObject({ code: 'pin_locked' });
   });
 
+  test('says at the fifth wrong PIN that it is locked, and logs it', async () => {
+    const { nurse, acceptCall } = await setUpPost();
+    await Promise.allSettled(
+      Array.from({ length: MAX_FAILED_ATTEMPTS - 1 }, () => acceptCall('0000')),
+    );
+
+    await expect(acceptCall('0000')).rejects.toMatchObject({ code: 'pin_locked' });
+    expect(await hospital.readLogEntries()).toMatchObject([
+      { action: 'pin_locked', targetId: nurse.id },
+    ]);
+  });
+
   test('works again when the lockout has ended', async () => {
     const { acceptCall } = await setUpPost();
     await lockPin(acceptCall);

@@ -1,4 +1,5 @@
 import { flattenObject } from 'es-toolkit';
+import { BUILT_IN_ROLE_NAMES } from '../../domain/accounts/builtInRoleNames';
 import { LANGUAGES, type Language } from '../../domain/languages';
 import { readCatalog } from '../../scripts/lib/catalogFiles';
 
@@ -42,6 +43,11 @@ describe.each(LANGUAGES)('the %s catalog', (language) => {
         listPlaceholders(key, text).join() !== listPlaceholders(key, sourceTexts[key] ?? '').join(),
     );
     expect(mismatchedEntries).toEqual([]);
+  });
+
+  test('names the built-in roles as the server does', () => {
+    const roleNames = Object.entries(texts).filter(([key]) => key.startsWith('role.'));
+    expect(BUILT_IN_ROLE_NAMES[language]).toEqual(roleNames.map(([, name]) => name));
   });
 
   test('has no empty text', () => {

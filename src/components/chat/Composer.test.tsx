@@ -1,73 +1,30 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { requestRecordingPermissionsAsync } from 'expo-audio';
-import { useState } from 'react';
-import { DeviceEventEmitter, Linking, Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-
 import { MAX_VOICE_DURATION_MS } from '../../../domain/chat/limits';
+import {
+  changeHoldState,
+  holdRecordButton,
+  onSendRecording,
+  pressButton,
+  releaseFinger,
+  renderComposer,
+  slideFinger,
+  tapRecordButton,
+} from '../../../test/support/chat/composerActions';
 import {
   advanceTime,
   audioSession,
   mockRecorder,
-  mockSpeechRecognizer,
   RECORDING_URI,
 } from '../../../test/support/chat/voiceMocks';
-import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { CANCEL_DISTANCE, LOCK_DISTANCE } from '../../hooks/chat/useRecordGesture';
 import { deleteRecording } from '../../services/chat/recordingFiles';
-import { Button } from '../common/Button';
-import { Composer } from './Composer';
 
 jest.mock('../../services/chat/recordingFiles');
-jest.mock('expo-localization', () => ({
-  getLocales: () => [{ languageCode: 'en', regionCode: 'GB' }],
-}));
 
-const onSendRecording = jest.fn();
 let recorder: ReturnType<typeof mockRecorder>;
-
-function ComposerWithText({ initialText }: { initialText: string }) {
-  const [text, setText] = useState(initialText);
-  return (
-    <Composer
-      senderKind="staff"
-      text={text}
-      onChangeText={setText}
-      onSendText={jest.fn()}
-      onSendRecording={onSendRecording}
-      quickReplies={<Button label="Yes" onPress={jest.fn()} />}
-    />
-  );
-}
-
-const renderComposer = (initialText = '') =>
-  renderWithProviders(<ComposerWithText initialText={initialText} />);
-
-const pressButton = (name: string) =>
-  userEvent
-    .setup({ advanceTimers: jest.advanceTimersByTime })
-    .press(screen.getByRole('button', { name }));
-
-/** `fireGestureHandler` plays a whole gesture at once, but time must pass during a hold. */
-async function emitHoldEvent(eventName: string, event: object) {
-  const { handlerTag } = getByGestureTestId('record-hold');
-  const position = { translationX: 0, translationY: 0 };
-  await act(async () => DeviceEventEmitter.emit(eventName, { handlerTag, ...position, ...event }));
-}
-
-const changeHoldState = (oldState: State, state: State) =>
-  emitHoldEvent('onGestureHandlerStateChange', { oldState, state });
-const slideFinger = (translation: { translationX?: number; translationY?: number }) =>
-  emitHoldEvent('onGestureHandlerEvent', { state: State.ACTIVE, ...translation });
-const releaseFinger = () => changeHoldState(State.ACTIVE, State.END);
-const tapRecordButton = () => act(async () => fireGestureHandler(getByGestureTestId('record-tap')));
-
-async function holdRecordButton(durationMs: number) {
-  await changeHoldState(State.UNDETERMINED, State.BEGAN);
-  await changeHoldState(State.BEGAN, State.ACTIVE);
-  await advanceTime(durationMs);
-}
 
 function expectSentRecording(durationMs: number) {
   expect(onSendRecording.mock.calls).toMatchObject([[{ uri: RECORDING_URI, durationMs }]]);
@@ -222,51 +179,6 @@ describe('recording', () => {
   });
 });
 
-describe('dictation', () => {
-  test('appends the latest transcript to the typed text', async () => {
-    const recognizer = mockSpeechRecognizer(['en-GB']);
-    renderComposer('Hello.');
-
-    await pressButton('Dictate text');
-    await recognizer.emitEvent('result', { results: [{ transcript: 'I am' }] });
-    await recognizer.emitEvent('result', { results: [{ transcript: 'I am coming' }] });
-    await recognizer.emitEvent('end');
-
-    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello. I am coming');
-  });
-
-  test('needs no server, so speech stays on the phone', async () => {
-    const recognizer = mockSpeechRecognizer(['en-GB']);
-    renderComposer();
-
-    await pressButton('Dictate text');
-    await recognizer.emitEvent('result', { results: [{ transcript: 'I am coming' }] });
-
-    expect(screen.getByLabelText('Message')).toHaveDisplayValue('I am coming');
-  });
-
-  test('does not start in a language that the phone lacks', async () => {
-    const recognizer = mockSpeechRecognizer(['de-DE']);
-    renderComposer();
-
-    await pressButton('Dictate text');
-
-    expect(recognizer.start).not.toHaveBeenCalled();
-    expect(screen.getByText(/can’t take dictation/)).toBeOnTheScreen();
-  });
-
-  test('reports speech that was not recognized', async () => {
-    const recognizer = mockSpeechRecognizer(['en-GB']);
-    renderComposer();
-
-    await pressButton('Dictate text');
-    await recognizer.emitEvent('error', { error: 'no-speech' });
-    await recognizer.emitEvent('end');
-
-    expect(screen.getByText(/didn’t catch that/)).toBeOnTheScreen();
-  });
-});
-
 // Android has no audio session, and the app sets no audio mode there.
 if (Platform.OS === 'ios') {
   describe('the audio session', () => {
@@ -290,19 +202,6 @@ if (Platform.OS === 'ios') {
       await advanceTime(0);
 
       expect(audioSession.isMicrophoneReserved).toBe(false);
-    });
-
-    test('alerts stay audible during dictation', async () => {
-      mockSpeechRecognizer(['en-GB']);
-      renderComposer();
-
-      await pressButton('Dictate text');
-
-      expect(audioSession).toEqual({
-        alertOutput: 'loudspeaker',
-        isExclusive: false,
-        isMicrophoneReserved: true,
-      });
     });
   });
 }

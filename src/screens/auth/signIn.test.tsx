@@ -9,6 +9,7 @@ import {
   pressButton,
 } from '../../../test/support/screenActions';
 import { JOIN_POLL_INTERVAL_MS } from '../../hooks/useJoinDecision';
+import { chooseDeviceLanguage } from '../../i18n/deviceLanguage';
 import { signInAsMember } from '../../services/session/session';
 import { ChangePasswordScreen } from './ChangePasswordScreen';
 import { SignInScreen } from './SignInScreen';
@@ -58,6 +59,17 @@ describe('Sign in', () => {
     mockResponses({ signIn: { customToken: 'token' } });
     await submitSignIn();
     expect(signInAsMember).toHaveBeenCalledWith('token');
+  });
+
+  test('a language that was just chosen goes with one sign-in, and not with the next', async () => {
+    mockResponses({ signIn: { customToken: 'token' } });
+    await chooseDeviceLanguage('en');
+    await submitSignIn();
+    await submitSignIn();
+    expect(getRequestInputs('signIn')).toEqual([
+      expect.objectContaining({ lang: 'en' }),
+      expect.not.objectContaining({ lang: 'en' }),
+    ]);
   });
 
   test.each([
