@@ -50,6 +50,7 @@ test('crashes, lost responses, failed sends, replays and outages lose and duplic
   expect(await outageCounts).not.toContain(0);
   expect(await stopReplaying()).toBeGreaterThan(0);
   await redeliverHolderWrites(server.dependencies, journeys);
+  await load.restartStreams();
   await expect.poll(() => findViolations(hospital, journeys)).toEqual([]);
   await load.close();
 });
@@ -120,6 +121,7 @@ test('under load, each affected screen names its fault and recovers', async ({
   // No replay has run in this test, so an entry shows that the deployed trigger works.
   await expect.poll(() => countHolderEntries(hospital)).toBeGreaterThan(0);
   await redeliverHolderWrites(server.dependencies, journeys);
+  await load.restartStreams();
   await expect.poll(() => findViolations(hospital, journeys)).toEqual([]);
   await load.close();
 });

@@ -87,6 +87,15 @@ export class ListeningClient {
     this.connection.release();
   }
 
+  /**
+   * Under concurrent commits the emulator sometimes corrupts a gRPC listen stream, which then stalls
+   * or backs off for up to 90 s. The app's connection monitor restarts such a stream in this way.
+   */
+  async restartStream(): Promise<void> {
+    await this.disconnect();
+    await this.reconnect();
+  }
+
   close(): Promise<void> {
     return deleteApp(this.app);
   }

@@ -102,6 +102,7 @@ export async function prepareLoad(adminAuth: Auth, hospital: TestHospital, size:
           );
         }),
       ),
+    restartStreams: () => Promise.all(clients.map((client) => client.restartStream())),
     close: () => Promise.all(clients.map((client) => client.close())),
   };
 }
