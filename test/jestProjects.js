@@ -9,7 +9,9 @@ const modulePathIgnorePatterns = [
 /** Packages that ship only ES modules, which Jest has to transform. */
 const ES_MODULE_PACKAGES = [
   'copy-anything',
+  'd3-[a-z-]+',
   'eld',
+  'internmap',
   'is-what',
   'nanoid',
   'p-timeout',

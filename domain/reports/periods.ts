@@ -62,3 +62,16 @@ export function listTrendRanges(range: DayRange): DayRange[] {
   if (getTrendUnit(range) === 'month') return splitByMonth(range);
   return listDays(range).map((day) => ({ firstDay: day, lastDay: day }));
 }
+
+export function isValidReportRange(range: DayRange): boolean {
+  const isDay = (day: string) => /^2\d{3}-\d\d-\d\d$/.test(day);
+  const dayCount = countDays(range);
+  return (
+    isDay(range.firstDay) && isDay(range.lastDay) && dayCount >= 1 && dayCount <= MAX_REPORT_DAYS
+  );
+}
+
+/** The `dayCount` days that end with `today`. */
+export function getRecentRange(today: Day, dayCount: number): DayRange {
+  return { firstDay: addCalendarDays(today, 1 - dayCount), lastDay: today };
+}

@@ -1,7 +1,6 @@
 import { compact, maxBy, orderBy, range } from 'es-toolkit';
 import { REASON_KEYS } from '../model/call';
 import { CHAIN_TYPES, type ChainType } from '../model/chain';
-import { HELP_LEVELS } from '../model/helpRequest';
 import type { Counts, Figures, Totals, TypeTotals } from '../model/report';
 import { getPercentileSeconds, sumCounts } from './histogram';
 import { EMPTY_TOTALS, sumTrees, type ReasonCategory } from './totals';
@@ -83,7 +82,7 @@ export function summarizeTotals(addends: Totals[], type: ChainType | null = null
     /** The most frequent first. */
     reasons: summarizeReasons(calls),
     helpCount: sumCounts(helpCountByLevel),
-    helpLevels: HELP_LEVELS.map((level) => ({ level, count: helpCountByLevel[level] ?? 0 })),
+    helpCountByLevel,
     alertsPerNurseHour: getRatio(staffing.nurseAlertCount, staffing.nurseMinutes / 60),
   };
 }

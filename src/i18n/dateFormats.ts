@@ -7,6 +7,7 @@ const DATE_FORMATS = {
   timeWithSeconds: { hour: '2-digit', minute: '2-digit', second: '2-digit', hourCycle: 'h23' },
   date: { day: 'numeric', month: 'short', year: 'numeric' },
   weekdayAndDate: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
+  weekdayAndDay: { weekday: 'short', day: 'numeric', month: 'short' },
   dayAndMonth: { day: 'numeric', month: 'short' },
   month: { month: 'long' },
   monthAndYear: { month: 'short', year: 'numeric' },

@@ -32,6 +32,9 @@ import { EnterRoomCodeScreen } from '../screens/patient/EnterRoomCodeScreen';
 import { RoomScreen } from '../screens/patient/RoomScreen';
 import { ScanCodeScreen } from '../screens/patient/ScanCodeScreen';
 import { StaffProfileScreen } from '../screens/profile/StaffProfileScreen';
+import { CallHistoryScreen } from '../screens/reports/CallHistoryScreen';
+import { CallTimelineScreen } from '../screens/reports/CallTimelineScreen';
+import { ResponseTimesScreen } from '../screens/reports/ResponseTimesScreen';
 import { AdminDevicesScreen } from '../screens/station/AdminDevicesScreen';
 import { SetPinScreen } from '../screens/station/SetPinScreen';
 import { SharedPostSetupScreen } from '../screens/station/SharedPostSetupScreen';
@@ -79,6 +82,13 @@ const SCREENS: Record<Exclude<keyof RootRoutes, 'Main'> | TabName, ScreenEntry> 
   AdminRoles: { component: AdminRolesScreen, path: 'admin/roles', audiences: ['admin'] },
 
   Notices: { component: NoticesScreen, path: 'notices', audiences: ['staff'] },
+  ResponseTimes: { component: ResponseTimesScreen, path: 'admin/reports', audiences: ['manager'] },
+  CallHistory: { component: CallHistoryScreen, path: 'admin/history', audiences: ['manager'] },
+  CallTimeline: {
+    component: CallTimelineScreen,
+    path: 'admin/history/:callId',
+    audiences: ['manager'],
+  },
   ActivityLog: { component: ActivityLogScreen, path: 'admin/log', audiences: ['admin'] },
 
   AdminHome: { component: ManagementScreen, path: 'admin', audiences: ['manager'] },

@@ -64,6 +64,8 @@ export const lightTheme = {
     border: '#D9DDE3',
     /** Outlines of inputs, at 3:1 against a card. */
     borderStrong: '#8A919E',
+    /** A chart's second series, at 3:1 against a card. */
+    chartSecondary: '#5B98D2',
   },
   shadows: {
     card: '0 2px 8px rgba(16, 24, 40, 0.07)',
@@ -85,6 +87,7 @@ export const darkTheme: AppTheme = {
     muted: '#B0B0B0',
     border: '#3A3A3A',
     borderStrong: '#757575',
+    chartSecondary: '#3F78AB',
   },
   shadows: {
     card: '0 2px 8px rgba(0, 0, 0, 0.3)',

@@ -5,11 +5,13 @@ import type { HospitalInput } from '../../../domain/requests/hospital';
 import { removeDepartmentDevices } from '../bedside/deviceDocuments';
 import { listChanges, logAction } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
+import { deleteQueryResults } from '../core/bulkWrites';
 import { readQuery, readRequiredDocument } from '../core/collections';
 import { runConfigurationTransaction } from '../core/configurationTransaction';
 import type { OptimisticTransaction } from '../core/optimisticTransaction';
 import { revokeRefreshTokens } from '../core/refreshTokens';
 import { getDepartmentNotices } from '../notices/teamNotices';
+import { getReportCollections } from '../reports/periodTotals';
 import { removeSharedPost, writePostGrant } from '../sharedPosts/postDocuments';
 import { getShiftCollection } from '../shifts/boundaries';
 import { getInviteCollection } from '../staff/invites';
@@ -122,5 +124,8 @@ export async function deleteDepartment(
     });
     return removeFromDevices(transaction, context, departmentId);
   });
+  // The hospital's totals keep the department's calls.
+  const { periodTotals } = getReportCollections(collections);
+  await deleteQueryResults(periodTotals.where('departmentId', '==', departmentId));
   await Promise.all(removedPostIds.map((id) => revokeRefreshTokens(context, id)));
 }

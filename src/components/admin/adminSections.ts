@@ -1,6 +1,8 @@
 import Hospital from 'lucide-react-native/icons/hospital';
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import History from 'lucide-react-native/icons/history';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
@@ -15,6 +17,8 @@ import type { Staff } from '../../../domain/model/staff';
  * `isForHeadNurses: true` needs the audience `manager` in src/navigation/screens.ts.
  */
 const ADMIN_SECTIONS = [
+  { name: 'ResponseTimes', icon: ChartColumn, isForHeadNurses: true },
+  { name: 'CallHistory', icon: History, isForHeadNurses: true },
   { name: 'AdminHospital', icon: Hospital },
   { name: 'AdminDepartments', icon: DoorOpen },
   { name: 'AdminStaff', icon: Users },

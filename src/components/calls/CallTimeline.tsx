@@ -8,7 +8,7 @@ import { useLiveQuery } from '../../hooks/useLiveData';
 import { useMemberSession, useOwnStaffId } from '../../hooks/useSession';
 import { formatDate } from '../../i18n/dateFormats';
 import { useLanguage } from '../../i18n/useLanguage';
-import { buildColleagueQuery } from '../../services/staff/staff';
+import { buildActiveStaffQuery, buildColleagueQuery } from '../../services/staff/staff';
 import { createThemedStyles } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -19,8 +19,9 @@ const MAX_RECIPIENT_NAME_COUNT = 4;
 
 interface Reader {
   ownStaffId: string | null;
-  /** The staff of the call's department. Other recipients are only counted. */
+  /** Other recipients are only counted. */
   colleagues: Staff[];
+  maxNameCount: number;
 }
 
 function describeRecipients(t: TFunction, entry: TimelineEntry, reader: Reader): string | null {
@@ -31,7 +32,7 @@ function describeRecipients(t: TFunction, entry: TimelineEntry, reader: Reader):
   const isRecipient = recipientIds.some((id) => id === reader.ownStaffId);
   const names = [...(isRecipient ? [t('callDetail.you')] : []), ...colleagueNames].slice(
     0,
-    MAX_RECIPIENT_NAME_COUNT,
+    reader.maxNameCount,
   );
   if (names.length === 0) return null;
   const otherCount = recipientCount - names.length;
@@ -56,13 +57,28 @@ function describeEntry(t: TFunction, entry: TimelineEntry, reader: Reader): stri
   return kind === 'alerted' ? recipients : `${label} · ${recipients}`;
 }
 
-export function CallTimeline({ call }: { call: Call }) {
+interface CallTimelineProps {
+  call: Call;
+  /** Otherwise a step names only a few, all from the call's department. */
+  namesEveryRecipient?: boolean;
+}
+
+export function CallTimeline({ call, namesEveryRecipient = false }: CallTimelineProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const language = useLanguage();
   const { hospital } = useMemberSession();
   const ownStaffId = useOwnStaffId();
-  const colleagues = useLiveQuery(buildColleagueQuery(hospital.id, [call.departmentId]));
+  const colleagues = useLiveQuery(
+    namesEveryRecipient
+      ? buildActiveStaffQuery(hospital.id)
+      : buildColleagueQuery(hospital.id, [call.departmentId]),
+  );
+  const reader = {
+    ownStaffId,
+    colleagues: colleagues.data ?? [],
+    maxNameCount: namesEveryRecipient ? Infinity : MAX_RECIPIENT_NAME_COUNT,
+  };
   const badge = getCallBadge(t, call, ownStaffId) ?? {
     label: t('callDetail.waiting'),
     tone: 'warning' as const,
@@ -83,7 +99,7 @@ export function CallTimeline({ call }: { call: Call }) {
               {formatDate(entry.at, 'timeWithSeconds', language, hospital.timeZone)}
             </AppText>
             <AppText variant="secondary" style={styles.description}>
-              {describeEntry(t, entry, { ownStaffId, colleagues: colleagues.data ?? [] })}
+              {describeEntry(t, entry, reader)}
             </AppText>
           </View>
         ))}

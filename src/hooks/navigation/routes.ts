@@ -1,9 +1,12 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { Day } from '../../../domain/calendarDays';
 import type { InviteLink } from '../../../domain/model/invite';
 
 export const TAB_NAMES = ['Calls', 'Station', 'Help', 'Profile', 'AdminHome'] as const;
 export type TabName = (typeof TAB_NAMES)[number];
 export type TabRoutes = Record<TabName, undefined>;
+
+export type ReportParams = { departmentId?: string; firstDay?: Day; lastDay?: Day } | undefined;
 
 /** The parameters of each stack route. src/navigation/screens.ts gives each route its screen. */
 export type RootRoutes = {
@@ -18,6 +21,9 @@ export type RootRoutes = {
   AdminStaff: { tab: string } | undefined;
   AdminRoles: undefined;
   Notices: undefined;
+  ResponseTimes: ReportParams;
+  CallHistory: ReportParams;
+  CallTimeline: { callId: string };
   ActivityLog: undefined;
   AdminHospital: undefined;
   AdminShifts: undefined;

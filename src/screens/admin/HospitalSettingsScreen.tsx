@@ -97,6 +97,24 @@ export function HospitalSettingsScreen() {
             </Card>
             <Card style={styles.fields}>
               <AppText role="heading" variant="subheading">
+                {t('hospitalSettings.targetsTitle')}
+              </AppText>
+              <FormTextField
+                numeric="minutes"
+                control={control}
+                name="emergencyTargetSeconds"
+                label={t('hospitalSettings.emergencyTarget')}
+              />
+              <FormTextField
+                numeric="minutes"
+                control={control}
+                name="regularTargetSeconds"
+                label={t('hospitalSettings.regularTarget')}
+                hint={t('hospitalSettings.targetsHint')}
+              />
+            </Card>
+            <Card style={styles.fields}>
+              <AppText role="heading" variant="subheading">
                 {t('hospitalSettings.retentionTitle')}
               </AppText>
               <FormTextField

@@ -1,0 +1,63 @@
+import { chunk, orderBy } from 'es-toolkit';
+import { getDayStart, type DayRange } from '../../../domain/calendarDays';
+import type { Hospital } from '../../../domain/model/hospital';
+import { callRecordSchema, type CallRecord } from '../../../domain/model/report';
+import { getPreviousRange, listCoveringPeriods } from '../../../domain/reports/periods';
+import {
+  listReportPeriods,
+  summarizeReport,
+  type ReportScope,
+} from '../../../domain/reports/report';
+import { fetchQuery } from '../firebase/database';
+import { getHospitalPath } from '../firebase/paths';
+import type { QuerySpec } from '../firebase/types';
+import { fetchPeriodTotals, fetchTotalsStatus, PERIODS_PER_QUERY } from './totals';
+
+const LONGEST_WAIT_COUNT = 5;
+
+/** Filters by period, because a range on `calledAt` would scan every call to sort by the wait. */
+async function fetchLongestWaits(hospitalId: string, { range, departmentId, type }: ReportScope) {
+  function fetchChunk(periods: string[]) {
+    const where: QuerySpec<CallRecord>['where'] = [['periods', 'array-contains-any', periods]];
+    if (departmentId !== null) where.push(['departmentId', '==', departmentId]);
+    if (type !== null) where.push(['type', '==', type]);
+    return fetchQuery({
+      path: getHospitalPath(hospitalId, 'callRecords'),
+      schema: callRecordSchema,
+      where,
+      orderBy: [['arriveSeconds', 'desc']],
+      limit: LONGEST_WAIT_COUNT,
+    });
+  }
+  const pages = await Promise.all(
+    chunk(listCoveringPeriods(range), PERIODS_PER_QUERY).map(fetchChunk),
+  );
+  const records = pages.flat().filter(({ arriveSeconds }) => arriveSeconds !== null);
+  return orderBy(records, ['arriveSeconds'], ['desc']).slice(0, LONGEST_WAIT_COUNT);
+}
+
+export async function fetchReport(hospital: Hospital, scope: ReportScope) {
+  const [periodTotals, longestWaits, status] = await Promise.all([
+    fetchPeriodTotals(hospital.id, scope.departmentId, listReportPeriods(scope.range)),
+    fetchLongestWaits(hospital.id, scope),
+    fetchTotalsStatus(hospital.id),
+  ]);
+  const { current, previous, trend } = summarizeReport(periodTotals, scope);
+  const isComplete = ({ firstDay }: DayRange) =>
+    status !== null && getDayStart(firstDay, hospital.timeZone) >= status.completeFrom;
+  return {
+    ...scope,
+    current,
+    /** Null if calls of the previous period may be missing. */
+    previous: isComplete(getPreviousRange(scope.range)) ? previous : null,
+    trend,
+    longestWaits,
+    /** Set if calls of the range may be missing before this time. */
+    completeFrom: isComplete(scope.range) ? null : (status?.completeFrom ?? null),
+  };
+}
+export type Report = Awaited<ReturnType<typeof fetchReport>>;
+
+export function hasActivity({ current }: Report): boolean {
+  return current.callCount + current.helpCount > 0;
+}
