@@ -1,6 +1,7 @@
 import { union } from 'es-toolkit';
 import { RequestError } from '../errors';
 import type { Call, CallStatus } from '../model/call';
+import { buildHolderRemoval, getHolder } from '../model/callEvent';
 import type { AlertSettings } from '../model/hospital';
 import type { Staff } from '../model/staff';
 import { createArrivalTimer } from './arrival';
@@ -10,7 +11,7 @@ import { skipDeclinedSteps } from './chainAlerts';
 import { declineHandOver, handOverToColleague, returnToPool } from './handOver';
 import { getRoundStartTime, listRoundDeclinerIds } from './rounds';
 import type { StaffDirectory } from './staffDirectory';
-import { canTransition, isCallOpen, isCallWaiting } from './status';
+import { canTransition, isAwaitingArrival, isCallOpen, isCallWaiting } from './status';
 
 // Repeating an action that already succeeded changes nothing, so a lost response can be retried.
 
@@ -55,6 +56,22 @@ export async function applyAccept(
   const previousHolderId = call.previousHolder?.id ?? null;
   if (previousHolderId === staff.id) return { call: acceptedCall };
   return addNotice({ call: acceptedCall }, 'taken_over', previousHolderId, directory);
+}
+
+/** "I'm here". The person at the bed takes the call over from a holder who is still on the way. */
+export async function applyArrival(
+  call: Call,
+  actor: { staff: Staff; settings: AlertSettings },
+  directory: StaffDirectory,
+  now: Date,
+): Promise<CallUpdate> {
+  const isTakeOver = isAwaitingArrival(call) && call.holderStaffId !== actor.staff.id;
+  const acceptableCall: Call = isTakeOver
+    ? { ...call, ...buildHolderRemoval(call), status: 'received', previousHolder: getHolder(call) }
+    : call;
+  const update = await applyAccept(acceptableCall, actor, directory, now);
+  if (update.call.status === 'with_patient') return update;
+  return { ...update, call: setStatus(update.call, 'with_patient', actor.staff.id, now) };
 }
 
 /** `alertedAt` is the time of the declined alert, because a device may send this much later. */

@@ -78,6 +78,7 @@ export const LOG_ACTIONS = {
     'room_updated',
     'room_deleted',
     'room_code_replaced',
+    'room_tested',
   ],
   settings: [
     'hospital_created',

@@ -6,6 +6,7 @@ import type {
   staffAdminSchemas,
 } from './accounts';
 import type { bedsideCallSchemas, BedsideResults, bedsideSchemas } from './bedside';
+import type { CallPointResults, callPointSchemas } from './callPoints';
 import type { CallResults, callSchemas } from './calls';
 import type { CareTeamResults, careTeamSchemas } from './careTeams';
 import type { ChatResults, chatSchemas, TranslationResults, translationSchemas } from './chat';
@@ -26,6 +27,7 @@ export interface Endpoints {
   handleCallRequest: Contracts<typeof callSchemas, CallResults> &
     Contracts<typeof careTeamSchemas, CareTeamResults> &
     Contracts<typeof bedsideCallSchemas, BedsideResults> &
+    Contracts<typeof callPointSchemas, CallPointResults> &
     Contracts<typeof helpSchemas, HelpResults> &
     Contracts<typeof chatSchemas, ChatResults>;
   handleAccountRequest: Contracts<typeof accountSchemas, AccountResults> &

@@ -4,6 +4,7 @@ import type { EndpointName } from '../../domain/requests/endpoints';
 import { requestEnvelopeSchema, type ResponseEnvelope } from '../../domain/requests/envelope';
 import { accountOperations } from './accounts/operations';
 import { bedsideCallOperations, bedsideOperations } from './bedside/operations';
+import { callPointOperations } from './callPoints/operations';
 import { callOperations } from './calls/operations';
 import { careTeamOperations } from './careTeams/operations';
 import { chatOperations } from './chat/operations';
@@ -36,6 +37,7 @@ export const ENDPOINTS: Record<EndpointName, OperationTable> = {
     ...callOperations,
     ...bedsideCallOperations,
     ...careTeamOperations,
+    ...callPointOperations,
     ...helpOperations,
     ...chatOperations,
   },

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import type { RingingAlert } from '../../domain/alerts/ringingAlerts';
+import { isTestAlert, type RingingAlert } from '../../domain/alerts/ringingAlerts';
 import { runWithErrorToast } from '../services/feedback/runWithErrorToast';
 import { openLink } from './navigation/openLink';
 import { acceptAlert } from '../services/alerts/alertActions';
@@ -11,7 +11,8 @@ import { ringingStore } from '../services/alerts/ringing';
 async function acceptAndOpenAlert(alert: RingingAlert): Promise<void> {
   await runWithErrorToast(async () => {
     await acceptAlert(alert);
-    openLink(getAlertLink(alert));
+    // The screen that started a test shows its result.
+    if (!isTestAlert(alert)) openLink(getAlertLink(alert));
   });
 }
 

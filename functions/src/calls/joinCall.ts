@@ -1,4 +1,5 @@
 import { sortBy } from 'es-toolkit';
+import { isTestCall } from '../../../domain/callPoints/testStatus';
 import { OPEN_STATUSES } from '../../../domain/calls/status';
 import type { Call } from '../../../domain/model/call';
 import type { Language } from '../../../domain/languages';
@@ -19,9 +20,10 @@ export async function findOpenGroup(
   room: Room,
   patientSessionId: string,
 ): Promise<CallGroup | null> {
-  const openCalls = await readValidDocuments(
+  const roomCalls = await readValidDocuments(
     collections.calls.where('roomId', '==', room.id).where('status', 'in', OPEN_STATUSES),
   );
+  const openCalls = roomCalls.filter((call) => !isTestCall(call));
   const candidate =
     openCalls.find((openCall) => openCall.patientSessionId === patientSessionId) ??
     sortBy(openCalls, ['createdAt']).find(({ departmentId }) => departmentId === room.departmentId);

@@ -1,14 +1,17 @@
 import type { z } from 'zod';
-import type { CallUpdate } from '../../../domain/calls/callUpdate';
+import { cancelTestCall } from '../../../domain/callPoints/testCall';
+import { isTestCall } from '../../../domain/callPoints/testStatus';
 import {
   applyAccept,
+  applyArrival,
   applyDecline,
   applyHandOver,
   applyOffer,
   applyStatusChange,
 } from '../../../domain/calls/staffActions';
-import { hasErrorCode } from '../../../domain/errors';
+import { hasErrorCode, RequestError } from '../../../domain/errors';
 import type { callSchemas } from '../../../domain/requests/calls';
+import { recordPassedTest } from '../callPoints/testResults';
 import {
   requireAccess,
   requireActingStaff,
@@ -17,16 +20,22 @@ import {
 } from '../core/authorization';
 import { readRequiredDocument } from '../core/collections';
 import type { RequestContext } from '../core/operations';
-import { updateCall, type DecisionInput } from './updateCall';
+import { updateCall, type Decide, type DecisionInput } from './updateCall';
 
+function rejectTestCall({ call }: DecisionInput): never {
+  throw new RequestError('forbidden', `This operation does not apply to test call ${call.id}`);
+}
+
+/** `decideTest` replaces `decide` for the call of a call-point test. */
 function updateAccessibleCall(
   context: StaffContext,
   callId: string,
-  decide: (input: DecisionInput) => CallUpdate | Promise<CallUpdate>,
+  decide: Decide,
+  decideTest: Decide = rejectTestCall,
 ): Promise<void> {
   return updateCall(context, { hospitalId: context.hospitalId, callId }, (input) => {
     requireAccess(context, input.call);
-    return decide(input);
+    return isTestCall(input.call) ? decideTest(input) : decide(input);
   });
 }
 
@@ -36,8 +45,23 @@ export async function acceptCall(
 ): Promise<void> {
   const context = await requireActingStaff(requestContext);
   const { alertSettings: settings } = await readRequiredDocument(context.collections.hospital);
+  await updateAccessibleCall(
+    context,
+    callId,
+    ({ call, directory, now }) =>
+      applyAccept(call, { staff: context.staff, settings }, directory, now),
+    (input) => recordPassedTest(context, input),
+  );
+}
+
+export async function arriveAtCall(
+  requestContext: RequestContext,
+  { callId }: { callId: string },
+): Promise<void> {
+  const context = await requireStaff(requestContext);
+  const { alertSettings: settings } = await readRequiredDocument(context.collections.hospital);
   await updateAccessibleCall(context, callId, ({ call, directory, now }) =>
-    applyAccept(call, { staff: context.staff, settings }, directory, now),
+    applyArrival(call, { staff: context.staff, settings }, directory, now),
   );
 }
 
@@ -47,13 +71,17 @@ export async function declineCalls(
 ): Promise<void> {
   const context = await requireStaff(requestContext);
   const updates = declines.map(({ callId, alertedAtMs }) =>
-    updateAccessibleCall(context, callId, ({ call, directory, now }) =>
-      applyDecline(
-        call,
-        { staff: context.staff, alertedAt: new Date(alertedAtMs) },
-        directory,
-        now,
-      ),
+    updateAccessibleCall(
+      context,
+      callId,
+      ({ call, directory, now }) =>
+        applyDecline(
+          call,
+          { staff: context.staff, alertedAt: new Date(alertedAtMs) },
+          directory,
+          now,
+        ),
+      ({ call, now }) => cancelTestCall(call, context.staff.id, now),
     ).catch((error: unknown) => {
       // A decline that was queued offline can outlive its call.
       if (!hasErrorCode(error, 'not_found')) throw error;
@@ -67,9 +95,11 @@ export async function changeCallStatus(
   { callId, ...change }: z.output<typeof callSchemas.changeCallStatus>,
 ): Promise<void> {
   const context = await requireActingStaff(requestContext);
-  await updateAccessibleCall(context, callId, ({ call, now }) => ({
+  const decide: Decide = ({ call, now }) => ({
     call: applyStatusChange(call, { ...change, staff: context.staff }, now),
-  }));
+  });
+  // A test call has no holder, so only its cancellation is a valid change.
+  await updateAccessibleCall(context, callId, decide, decide);
 }
 
 export async function handOverCall(

@@ -1,4 +1,5 @@
 import { compact, uniq } from 'es-toolkit';
+import { isTestCall } from '../../../domain/callPoints/testStatus';
 import { isCallUrgent } from '../../../domain/calls/status';
 import { isAutoClosed } from '../../../domain/calls/timeline';
 import type { Call } from '../../../domain/model/call';
@@ -57,6 +58,8 @@ export async function recordStatusChange(
   dependencies: ServerDependencies,
   call: Call,
 ): Promise<PendingSend | null> {
+  // A call-point test has one entry, for its pass.
+  if (isTestCall(call)) return null;
   const { hospitalId, departmentId, status } = call;
   const collections = getHospitalCollections(dependencies.database, hospitalId);
   const [actor, recipients] = await Promise.all([

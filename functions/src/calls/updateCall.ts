@@ -86,7 +86,7 @@ export interface DecisionInput extends CallGroup {
   transaction: OptimisticTransaction;
 }
 
-type Decide = (input: DecisionInput) => CallUpdate | Promise<CallUpdate>;
+export type Decide = (input: DecisionInput) => CallUpdate | Promise<CallUpdate>;
 
 /** Applies `decide` to the call's group as part of `transaction`. */
 export async function writeDecision(

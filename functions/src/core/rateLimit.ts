@@ -40,6 +40,7 @@ const LIMIT_SETTINGS = {
   enteredCall: { maxCount: 20, windowSeconds: 60 },
   bedList: { maxCount: 120, windowSeconds: 60 },
   chainPreview: { maxCount: 60, windowSeconds: 60 },
+  callPointTest: { maxCount: 30, windowSeconds: 60 },
   testAlert: { maxCount: 10, windowSeconds: 60 },
 };
 export const RATE_LIMITS = mapValues(LIMIT_SETTINGS, (limit, name) => ({ ...limit, name }));

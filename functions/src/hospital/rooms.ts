@@ -8,6 +8,7 @@ import type { HospitalInput, HospitalResults } from '../../../domain/requests/ho
 import { getLabelKey } from '../../../domain/rooms/labels';
 import { removeRoomDevice, updateRoomDevice } from '../bedside/deviceDocuments';
 import { recordRoomMove } from '../calls/roomActivities';
+import { cancelRoomTests } from '../callPoints/testResults';
 import { listChanges, logAction } from '../core/activityLog';
 import type { StaffContext } from '../core/authorization';
 import { getRootCollections, readQuery } from '../core/collections';
@@ -175,6 +176,7 @@ export async function replaceRoomCode(
       roomCode: addRoomCode(transaction, context, roomId),
       lastTest: null,
     });
+    await cancelRoomTests(transaction, context, roomId);
     logAction(transaction, context, { action: 'room_code_replaced', ...getLogSubject(room) });
   });
 }

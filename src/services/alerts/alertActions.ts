@@ -1,5 +1,5 @@
 import pTimeout from 'p-timeout';
-import type { RingingAlert } from '../../../domain/alerts/ringingAlerts';
+import { isTestAlert, type RingingAlert } from '../../../domain/alerts/ringingAlerts';
 import { hasErrorCode, RequestError } from '../../../domain/errors';
 import { describeError } from '../../i18n/labels';
 import { i18n } from '../../i18n/language';
@@ -46,7 +46,7 @@ export async function acceptAlert(alert: RingingAlert): Promise<void> {
   try {
     await sendAcceptance(alert);
     dismissAlerts([alert]);
-    minimizeAlerts();
+    if (!isTestAlert(alert)) minimizeAlerts();
   } catch (error) {
     if (hasErrorCode(error, ...SETTLED_ERROR_CODES)) dismissAlerts([alert]);
     throw error;
