@@ -1,8 +1,15 @@
+import type { Language } from '../../../domain/languages';
 import { i18n, loadCatalog } from '../../i18n/language';
 import { recordSheetsPrinted } from '../../services/admin/hospital';
 import { printer } from '../../services/printing/printer';
-import { createRoomSheet } from '../../services/printing/roomSheet';
+import {
+  createRoomSheet,
+  createSheetLayout,
+  type SheetLayout,
+  type SheetTranslator,
+} from '../../services/printing/roomSheet';
 import { buildRoomSheetHtml } from '../../services/printing/roomSheetHtml';
+import type { SheetOptions } from '../../services/printing/sheetOptions';
 import { useRequestResult } from '../useAsyncState';
 import { useStaffSession } from '../useSession';
 import { useRooms } from './useAdminData';
@@ -13,19 +20,31 @@ interface SheetSelection {
   roomId: string | undefined;
 }
 
-/** The sheets of the selected rooms that take calls. `ready` is undefined until `sources` load. */
-export function useRoomSheets({ departmentId, roomId }: SheetSelection) {
-  const { hospital, departments } = useStaffSession();
-  const rooms = useRooms();
-  // Sheets use the hospital's language, whose catalog a browser may have yet to download.
-  const translator = useRequestResult(hospital.defaultLang, async () => {
-    await loadCatalog(hospital.defaultLang);
-    return i18n.getFixedT(hospital.defaultLang);
-  });
-  const sources = [rooms, { status: translator.status, retry: translator.retry }];
-  const translateSheet = translator.data;
-  if (rooms.status !== 'ready' || translateSheet === undefined) return { sources };
+/** A browser may have yet to download the catalog. */
+async function loadTranslator(language: Language): Promise<SheetTranslator> {
+  await loadCatalog(language);
+  return { language, t: i18n.getFixedT(language) };
+}
 
+function loadTranslators(first: Language, second: Language): Promise<SheetLayout['translators']> {
+  return Promise.all([
+    loadTranslator(first),
+    ...(second === first ? [] : [loadTranslator(second)]),
+  ]);
+}
+
+/** The sheets of the selected rooms that take calls. `ready` is undefined until `sources` load. */
+export function useRoomSheets({ departmentId, roomId }: SheetSelection, options: SheetOptions) {
+  const { hospital, departments } = useStaffSession();
+  const rooms = useRooms(departmentId);
+  const secondLanguage = options.secondLanguage ?? hospital.defaultLang;
+  const translators = useRequestResult(`${hospital.defaultLang}:${secondLanguage}`, () =>
+    loadTranslators(hospital.defaultLang, secondLanguage),
+  );
+  const sources = [rooms, { status: translators.status, retry: translators.retry }];
+  if (rooms.status !== 'ready' || translators.status !== 'ready') return { sources };
+
+  const layout = createSheetLayout(options, translators.data);
   const selectedRooms = rooms.data.filter(
     (room) => room.active && (roomId === undefined || room.id === roomId),
   );
@@ -37,7 +56,7 @@ export function useRoomSheets({ departmentId, roomId }: SheetSelection) {
         .map((room) => createRoomSheet(hospital, department, room)),
     );
   const buildHtml = (isDoubleSided = false) =>
-    buildRoomSheetHtml(sheets, hospital.defaultLang, translateSheet, { isDoubleSided });
+    buildRoomSheetHtml(sheets, layout, { isDoubleSided });
 
   async function recordFirstPrint() {
     if (hospital.sheetsPrintedAt === null) await recordSheetsPrinted({});
@@ -51,9 +70,9 @@ export function useRoomSheets({ departmentId, roomId }: SheetSelection) {
   const sharePdf =
     shareHtmlAsPdf &&
     (async () => {
-      await shareHtmlAsPdf(await buildHtml(), translateSheet('qrSheets.title'));
+      await shareHtmlAsPdf(await buildHtml(), layout.translators[0].t('qrSheets.title'));
       await recordFirstPrint();
     });
 
-  return { sources, ready: { sheets, translateSheet, printSheets, sharePdf } };
+  return { sources, ready: { sheets, layout, printSheets, sharePdf } };
 }

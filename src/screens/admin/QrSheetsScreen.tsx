@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AdminLayout } from '../../components/admin/AdminLayout';
 import { Columns } from '../../components/admin/Columns';
 import { PendingState } from '../../components/admin/PendingState';
+import { SheetOptionFields } from '../../components/admin/SheetOptionFields';
 import { SheetPreview } from '../../components/admin/SheetPreview';
 import { useSectionNavigation } from '../../components/admin/useSectionNavigation';
 import { AppText } from '../../components/common/AppText';
@@ -14,6 +15,7 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 import { SelectField } from '../../components/common/SelectField';
 import { useRoomSheets } from '../../hooks/admin/useRoomSheets';
+import { useSheetOptions } from '../../hooks/admin/useSheetOptions';
 import { useAssignmentOptions } from '../../hooks/useAssignmentOptions';
 import { useRouteParams } from '../../hooks/navigation/useAppNavigation';
 
@@ -25,12 +27,32 @@ export function QrSheetsScreen() {
   const params = useRouteParams<'AdminQrSheets'>();
   const { departmentOptions } = useAssignmentOptions();
   const [departmentId, setDepartmentId] = useState(params?.departmentId ?? ALL_DEPARTMENTS);
-  const { sources, ready } = useRoomSheets({
-    roomId: params?.roomId,
-    departmentId: departmentId === ALL_DEPARTMENTS ? undefined : departmentId,
-  });
+  const { options, updateOptions } = useSheetOptions();
+  const { sources, ready } = useRoomSheets(
+    {
+      roomId: params?.roomId,
+      departmentId: departmentId === ALL_DEPARTMENTS ? undefined : departmentId,
+    },
+    options,
+  );
   const firstSheet = ready?.sheets[0];
   const sharePdf = ready?.sharePdf;
+
+  function renderPreview() {
+    if (ready === undefined) return <PendingState sources={sources} />;
+    if (firstSheet) return <SheetPreview sheet={firstSheet} layout={ready.layout} />;
+    return (
+      <EmptyState
+        icon={Printer}
+        tone="neutral"
+        title={t('qrSheets.emptyTitle')}
+        action={{
+          label: t('admin.sections.AdminDepartments.title'),
+          onPress: () => switchSection('AdminDepartments'),
+        }}
+      />
+    );
+  }
 
   return (
     <AdminLayout
@@ -45,49 +67,34 @@ export function QrSheetsScreen() {
         }
       }
     >
-      {ready === undefined ? (
-        <PendingState sources={sources} />
-      ) : (
-        <Columns>
-          <Card>
-            {params?.roomId === undefined && departmentOptions.length > 1 && (
-              <SelectField
-                label={t('common.department')}
-                options={[
-                  { value: ALL_DEPARTMENTS, label: t('qrSheets.allDepartments') },
-                  ...departmentOptions,
-                ]}
-                value={departmentId}
-                onChange={setDepartmentId}
-              />
-            )}
-            <AppText variant="secondary" tone="muted">
-              {t('qrSheets.hint')}
-            </AppText>
-            {firstSheet && sharePdf && (
-              <Button
-                variant="outline"
-                icon={Share}
-                label={t('qrSheets.share')}
-                onPress={() => runWithErrorToast(sharePdf)}
-              />
-            )}
-          </Card>
-          {firstSheet ? (
-            <SheetPreview sheet={firstSheet} t={ready.translateSheet} />
-          ) : (
-            <EmptyState
-              icon={Printer}
-              tone="neutral"
-              title={t('qrSheets.emptyTitle')}
-              action={{
-                label: t('admin.sections.AdminDepartments.title'),
-                onPress: () => switchSection('AdminDepartments'),
-              }}
+      <Columns>
+        <Card>
+          {params?.roomId === undefined && departmentOptions.length > 1 && (
+            <SelectField
+              label={t('common.department')}
+              options={[
+                { value: ALL_DEPARTMENTS, label: t('qrSheets.allDepartments') },
+                ...departmentOptions,
+              ]}
+              value={departmentId}
+              onChange={setDepartmentId}
             />
           )}
-        </Columns>
-      )}
+          <SheetOptionFields options={options} onChange={updateOptions} />
+          <AppText variant="secondary" tone="muted">
+            {t('qrSheets.hint')}
+          </AppText>
+          {firstSheet && sharePdf && (
+            <Button
+              variant="outline"
+              icon={Share}
+              label={t('qrSheets.share')}
+              onPress={() => runWithErrorToast(sharePdf)}
+            />
+          )}
+        </Card>
+        {renderPreview()}
+      </Columns>
     </AdminLayout>
   );
 }

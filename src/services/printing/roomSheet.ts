@@ -1,7 +1,10 @@
+import type { TFunction } from 'i18next';
+import type { Language } from '../../../domain/languages';
 import type { Department, Hospital, Room } from '../../../domain/model/hospital';
 import { formatRoomCode, getRoomUrl } from '../admin/rooms';
+import type { SheetOptions } from './sheetOptions';
 
-/** What one printed page says about its room. */
+/** What one printed sheet says about its room. */
 export interface RoomSheet {
   hospitalName: string;
   departmentName: string;
@@ -21,6 +24,38 @@ export function createRoomSheet(hospital: Hospital, department: Department, room
     stationPhone: department.stationPhone ?? hospital.stationPhone,
   };
 }
+
+export interface SheetTranslator {
+  language: Language;
+  t: TFunction;
+}
+
+/** What all sheets of one print share. */
+export interface SheetLayout extends Pick<SheetOptions, 'size' | 'hasCallButton'> {
+  /** The hospital's language, then the second one, if any. */
+  translators: [SheetTranslator, ...SheetTranslator[]];
+  wifi: { name: string; password: string } | null;
+}
+
+export function createSheetLayout(
+  { size, hasCallButton, wifiName, wifiPassword }: SheetOptions,
+  translators: SheetLayout['translators'],
+): SheetLayout {
+  const name = wifiName.trim();
+  const wifi = name === '' ? null : { name, password: wifiPassword.trim() };
+  return { size, hasCallButton, translators, wifi };
+}
+
+/** The texts under `qrSheets` that a sheet shows in both languages. */
+export type SheetTextName =
+  | (typeof SHEET_STEPS)[number]['name']
+  | 'heading'
+  | 'callButton'
+  | 'fallback'
+  | 'roomCode'
+  | 'stationPhone'
+  | 'wifi'
+  | 'password';
 
 /** The picture instructions. Each `path` is a stroked SVG path in a 24 by 24 view box. */
 export const SHEET_STEPS = [
