@@ -12,6 +12,7 @@ import { buildSharedPostQuery } from '../../services/device/devices';
 import { getServerTime } from '../../services/serverClock';
 import { createThemedStyles } from '../../theme';
 import { PendingState } from '../admin/PendingState';
+import { LeaverBedsideDevices } from '../bedside/LeaverBedsideDevices';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { BottomSheet } from '../common/BottomSheet';
@@ -136,6 +137,7 @@ export function LeaverSheet({
           }
         />
       ))}
+      <LeaverBedsideDevices staff={staff} />
     </BottomSheet>
   );
 }

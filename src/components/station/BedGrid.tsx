@@ -2,10 +2,12 @@ import { groupBy } from 'es-toolkit';
 import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { findAssignedStaff } from '../../../domain/careTeams/assignments';
 import type { Staff } from '../../../domain/model/staff';
 import type { Board } from '../../hooks/station/useBoard';
 import type { DepartmentBed } from '../../services/careTeams/bedLists';
+import { bedsideFaultStore } from '../../services/station/bedsideSupervision';
 import { createThemedStyles, useFontScale } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -35,6 +37,8 @@ export function BedGrid({ board, beds, colleagues, onPressBed }: BedGridProps) {
   ];
   const bedsByDepartmentId = groupBy(beds, ({ departmentId }) => departmentId);
   const callsByRoomId = new Map(board.openCalls.map((call) => [call.roomId, call]));
+  const { faults } = useStore(bedsideFaultStore);
+  const faultsByRoomId = new Map(faults.map(({ roomId, state }) => [roomId, state]));
 
   function getNurseName({ id: roomId, departmentId }: DepartmentBed): string {
     if (colleagues === undefined) return '–';
@@ -61,6 +65,7 @@ export function BedGrid({ board, beds, colleagues, onPressBed }: BedGridProps) {
                     bed={bed}
                     call={callsByRoomId.get(bed.id)}
                     nurseName={getNurseName(bed)}
+                    bedsideFault={faultsByRoomId.get(bed.id)}
                     onPress={onPressBed}
                   />
                 </View>

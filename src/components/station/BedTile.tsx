@@ -7,7 +7,9 @@ import type { CallCard } from '../../../domain/calls/callCards';
 import { isCallWaiting } from '../../../domain/calls/status';
 import { getCallTitle } from '../../i18n/callLabels';
 import type { DepartmentBed } from '../../services/careTeams/bedLists';
+import type { BedsideFault } from '../../services/station/bedsideSupervision';
 import { createThemedStyles, useAppTheme, type AppTheme } from '../../theme';
+import { BEDSIDE_FAULT_ICONS } from '../bedside/bedsideIcons';
 import { getCallIcon } from '../calls/reasonIcons';
 import { AppText } from '../common/AppText';
 import { GradientSurface } from '../common/GradientSurface';
@@ -20,10 +22,15 @@ interface BedTileProps {
   call: CallCard | undefined;
   /** The bed's nurse, or the word for the whole team. */
   nurseName: string;
+  bedsideFault: BedsideFault['state'] | undefined;
   onPress: (bed: DepartmentBed, call: CallCard | undefined) => void;
 }
 
-function getTileColors({ colors }: AppTheme, call: CallCard | undefined) {
+function getTileColors({ colors }: AppTheme, call: CallCard | undefined, hasFault: boolean) {
+  if (!call && hasFault) {
+    const { tint, text } = colors.warning;
+    return { background: tint, label: text, name: text };
+  }
   if (!call) return { background: colors.background, label: colors.text, name: colors.muted };
   const surface = getCallSurface(call);
   if (!isCallWaiting(call)) {
@@ -35,17 +42,24 @@ function getTileColors({ colors }: AppTheme, call: CallCard | undefined) {
   return { background: fill, label: onFill, name: onFill };
 }
 
-export const BedTile = memo(function BedTile({ bed, call, nurseName, onPress }: BedTileProps) {
+export const BedTile = memo(function BedTile({
+  bed,
+  call,
+  nurseName,
+  bedsideFault,
+  onPress,
+}: BedTileProps) {
   const { t } = useTranslation();
   const theme = useAppTheme();
   const styles = useStyles();
-  const colors = getTileColors(theme, call);
+  const colors = getTileColors(theme, call, bedsideFault !== undefined);
   const callLabels = call ? [getCallTitle(t, call), describeHolder(t, call)] : [];
+  const faultLabel = bedsideFault && t(`bedside.state.${bedsideFault}`);
 
   return (
     <PressableSurface
       testID="bed-tile"
-      aria-label={compact([bed.label, nurseName, ...callLabels]).join(', ')}
+      aria-label={compact([bed.label, nurseName, ...callLabels, faultLabel]).join(', ')}
       onPress={() => onPress(bed, call)}
       style={[styles.tile, { backgroundColor: colors.background }]}
     >
@@ -56,6 +70,7 @@ export const BedTile = memo(function BedTile({ bed, call, nurseName, onPress }: 
         <AppText variant="label" color={colors.label} numberOfLines={2} style={styles.label}>
           {bed.label}
         </AppText>
+        {bedsideFault && <TileIcon icon={BEDSIDE_FAULT_ICONS[bedsideFault]} color={colors.label} />}
         {call && <TileIcon icon={getCallIcon(call)} color={colors.label} />}
       </View>
       <AppText variant="secondary" color={colors.name} numberOfLines={1}>

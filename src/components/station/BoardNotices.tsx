@@ -3,11 +3,14 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import type { Board } from '../../hooks/station/useBoard';
 import { useMemberSession } from '../../hooks/useSession';
 import { formatDate } from '../../i18n/dateFormats';
 import { useLanguage } from '../../i18n/useLanguage';
+import { bedsideFaultStore } from '../../services/station/bedsideSupervision';
 import { createThemedStyles, useAppTheme } from '../../theme';
+import { BEDSIDE_FAULT_ICONS } from '../bedside/bedsideIcons';
 import { useRefusedCallNotices, type CallNotice } from '../calls/RefusedCallBanners';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
@@ -15,7 +18,22 @@ import { BottomSheet } from '../common/BottomSheet';
 import { PressableSurface } from '../common/PressableSurface';
 import { useAnnouncement } from '../common/useAnnouncement';
 
-/** Refused emergencies, which ring, then cancelled emergencies, then refused regular calls. */
+/** One notice for each kind of fault, which lasts as long as the fault. */
+function useBedsideNotices(): CallNotice[] {
+  const { t } = useTranslation();
+  const { faults } = useStore(bedsideFaultStore);
+  return (['offline', 'lowBattery'] as const).flatMap((state) => {
+    const roomLabels = faults
+      .filter((fault) => fault.state === state)
+      .map((fault) => fault.roomLabel);
+    if (roomLabels.length === 0) return [];
+    const title = t(`bedside.state.${state}`);
+    const icon = BEDSIDE_FAULT_ICONS[state];
+    return { id: state, tone: 'warning', icon, title, message: roomLabels.join(', ') };
+  });
+}
+
+/** Refused emergencies, which ring, then cancelled ones, refused regular calls and bedside faults. */
 export function useBoardNotices(board: Board): CallNotice[] {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -24,6 +42,7 @@ export function useBoardNotices(board: Board): CallNotice[] {
     useRefusedCallNotices(),
     ({ tone }) => tone === 'emergency',
   );
+  const bedsideNotices = useBedsideNotices();
   const cancellations = board.cancelledCalls.map(
     ({ id, roomLabel, statusChangedAt }): CallNotice => ({
       id,
@@ -36,7 +55,7 @@ export function useBoardNotices(board: Board): CallNotice[] {
       action: { label: t('station.dismiss'), onPress: () => board.dismissCancelledCall(id) },
     }),
   );
-  return [...refusedEmergencies, ...cancellations, ...refusedCalls];
+  return [...refusedEmergencies, ...cancellations, ...refusedCalls, ...bedsideNotices];
 }
 
 interface NoticeButtonProps {

@@ -1,6 +1,7 @@
 import { partition } from 'es-toolkit';
 import { useContext } from 'react';
 import type { Device } from '../../../domain/model/device';
+import { sortByLabel } from '../../../domain/text';
 import { ScreenFocusContext } from '../../context/ScreenFocusContext';
 import { fetchDevices } from '../../services/device/devices';
 import { buildStaffQuery } from '../../services/staff/staff';
@@ -39,6 +40,10 @@ export function useDevices() {
   return {
     sharedPosts,
     personalDevices,
+    bedsideDevices: sortByLabel(
+      devices.latestData?.bedsideDevices ?? [],
+      ({ roomLabel }) => roomLabel,
+    ),
     readAt: devices.latestData?.readAt,
     isRefreshing: devices.status === 'loading',
     refresh: devices.retry,

@@ -1,8 +1,7 @@
-import BatteryLow from 'lucide-react-native/icons/battery-low';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { BEDSIDE_FAULT_ICONS } from '../../components/bedside/bedsideIcons';
 import { Banner } from '../../components/common/Banner';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { CallButtons } from '../../components/patient/CallButtons';
@@ -39,13 +38,18 @@ export function BedsideHomeView({ flow, warning, headerButtons }: BedsideHomeVie
           filled
           size="large"
           tone="warning"
-          icon={WifiOff}
+          icon={BEDSIDE_FAULT_ICONS.offline}
           title={t('patient.landing.offline')}
           message={t('bedside.offline')}
         />
       )}
       {warning === 'lowBattery' && (
-        <Banner size="large" tone="warning" icon={BatteryLow} message={t('bedside.lowBattery')} />
+        <Banner
+          size="large"
+          tone="warning"
+          icon={BEDSIDE_FAULT_ICONS.lowBattery}
+          message={t('bedside.lowBattery')}
+        />
       )}
       <View style={[styles.buttons, isLandscape && styles.row]}>
         <CallButtons

@@ -1,8 +1,10 @@
+import BedSingle from 'lucide-react-native/icons/bed-single';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Tablet from 'lucide-react-native/icons/tablet';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AdminLayout } from '../../components/admin/AdminLayout';
+import { BedsideDeviceRow } from '../../components/bedside/BedsideDeviceRow';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
@@ -23,8 +25,8 @@ export function AdminDevicesScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
   const language = useLanguage();
-  const { isLoading, isRefreshing, readAt, refresh, error, retry, sharedPosts, personalDevices } =
-    useDevices();
+  const { isLoading, isRefreshing, readAt, refresh, error, retry, ...lists } = useDevices();
+  const { sharedPosts, bedsideDevices, personalDevices } = lists;
 
   const header = (
     <View style={styles.header}>
@@ -53,6 +55,19 @@ export function AdminDevicesScreen() {
             tone="neutral"
             title={t('devices.noSharedPosts')}
             subtitle={t('devices.noSharedPostsMessage')}
+          />
+        )}
+      </ListSection>
+      <ListSection title={t('bedside.devices.title')}>
+        {bedsideDevices.map((device) => (
+          <BedsideDeviceRow key={device.id} device={device} readAt={readAt} onRevoked={refresh} />
+        ))}
+        {bedsideDevices.length === 0 && (
+          <ListRow
+            icon={BedSingle}
+            tone="neutral"
+            title={t('bedside.devices.empty')}
+            subtitle={t('bedside.devices.emptyMessage')}
           />
         )}
       </ListSection>

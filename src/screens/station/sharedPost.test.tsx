@@ -207,7 +207,9 @@ describe('SharedPostSetupScreen', () => {
 
 async function renderDevices(devices: Device[]) {
   provideStaffAndDevices([buildStaff()], []);
-  jest.mocked(fetchQuery).mockResolvedValue(devices);
+  jest
+    .mocked(fetchQuery)
+    .mockImplementation(async ({ path }) => (path.endsWith('/devices') ? devices : []));
   renderWithProviders(<AdminDevicesScreen />, { session: buildAdminSession() });
   await advanceTime(100);
 }

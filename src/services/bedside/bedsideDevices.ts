@@ -7,12 +7,11 @@ export function buildBedsideDeviceQuery(hospitalId: string): QuerySpec<BedsideDe
   return { path: getHospitalPath(hospitalId, 'bedsideDevices'), schema: bedsideDeviceSchema };
 }
 
-/** Null without a department. */
+/** `departmentIds` must not be empty. */
 export function buildDepartmentBedsideQuery(
   hospitalId: string,
   departmentIds: string[],
-): QuerySpec<BedsideDevice> | null {
-  if (departmentIds.length === 0) return null;
+): QuerySpec<BedsideDevice> {
   return { ...buildBedsideDeviceQuery(hospitalId), where: [['departmentId', 'in', departmentIds]] };
 }
 

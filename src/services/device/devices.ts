@@ -1,4 +1,5 @@
 import { deviceSchema, type Device } from '../../../domain/model/device';
+import { buildBedsideDeviceQuery } from '../bedside/bedsideDevices';
 import { fetchQuery } from '../firebase/database';
 import { getHospitalPath } from '../firebase/paths';
 import { sendRequest } from '../firebase/requests';
@@ -14,10 +15,12 @@ export function buildDeviceQuery(hospitalId: string): QuerySpec<Device> {
 }
 
 /** One read, because a listener would receive the heartbeats of every device in the hospital. */
-export async function fetchDevices(
-  hospitalId: string,
-): Promise<{ devices: Device[]; readAt: Date }> {
-  return { devices: await fetchQuery(buildDeviceQuery(hospitalId)), readAt: getServerTime() };
+export async function fetchDevices(hospitalId: string) {
+  const [devices, bedsideDevices] = await Promise.all([
+    fetchQuery(buildDeviceQuery(hospitalId)),
+    fetchQuery(buildBedsideDeviceQuery(hospitalId)),
+  ]);
+  return { devices, bedsideDevices, readAt: getServerTime() };
 }
 
 /** The personal devices of the departments' staff. Null without a department. */

@@ -2,6 +2,7 @@ import { isOutage } from '../../../domain/station/serviceHealth';
 import type { Unsubscribe } from '../firebase/types';
 import { healthStore } from '../health/healthStore';
 import { startCallAcknowledgement } from './acknowledgeCalls';
+import { superviseBedsideDevices } from './bedsideSupervision';
 import { endSnooze, resetBoard, restoreBoardFilters } from './boardStore';
 import { reportCancelledEmergencies } from './cancelledEmergencies';
 import { keepScreenAwake } from './keepAwake';
@@ -28,6 +29,7 @@ export function startBoard(memberId: string): Unsubscribe {
     }),
     startCallAcknowledgement(),
     reportCancelledEmergencies(memberId),
+    superviseBedsideDevices(),
   ];
   return () => {
     stopFunctions.forEach((stop) => stop());
