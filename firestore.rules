@@ -137,6 +137,14 @@ service cloud.firestore {
         allow read: if isStaff();
       }
 
+      match /scheduleDays/{dayId} {
+        allow read: if isStaff();
+      }
+
+      match /rosterCodes/{departmentId} {
+        allow get: if canManageDepartment(departmentId);
+      }
+
       match /notices/{noticeId} {
         allow read: if isStaff();
       }

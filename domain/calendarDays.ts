@@ -9,7 +9,10 @@ const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
 
 /** The wall-clock time in `timeZone`, as `2026-03-02 09:00:00`. */
 export function formatLocalTime(instant: Date, timeZone: string): string {
-  const localTime = new Date(instant.getTime() + tzOffset(timeZone, instant) * MS_PER_MINUTE);
+  const zoneOffset = tzOffset(timeZone, instant);
+  // A phone with an old time zone database lacks newer names, and then uses its own zone.
+  const offset = Number.isNaN(zoneOffset) ? -instant.getTimezoneOffset() : zoneOffset;
+  const localTime = new Date(instant.getTime() + offset * MS_PER_MINUTE);
   return localTime.toISOString().slice(0, 19).replace('T', ' ');
 }
 
@@ -25,6 +28,11 @@ export function getDayStart(day: Day, timeZone: string): Date {
   const date = new Date(day);
   const start = new TZDate(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate(), timeZone);
   return new Date(start.getTime());
+}
+
+/** False for a date that does not exist, such as `2027-02-30`. */
+export function isDay(text: string): boolean {
+  return /^\d{4}-\d\d-\d\d$/.test(text) && new Date(text).toJSON()?.startsWith(text) === true;
 }
 
 export function addCalendarDays(day: Day, dayCount: number): Day {

@@ -86,6 +86,12 @@ async function addWardData({ sendRequest }: TestServer, departmentId: string): P
     weekdays: [1],
     slots: [{ start: '07:00', end: '15:00', staffIds: [getStaffId(hospitalId, 'maria')] }],
   });
+  const night = { start: '19:00', end: '07:00' };
+  await sendRequest(admin, 'importRoster', {
+    departmentId,
+    slotsByDay: { '2026-03-04': [{ ...night, staffIds: [getStaffId(hospitalId, 'james')] }] },
+    codes: [{ code: 'n', times: night }],
+  });
   await sendRequest(getCaller('james'), 'requestHelp', {
     idempotencyKey: randomUUID(),
     level: 'need_help',

@@ -40,6 +40,8 @@ export const LOG_ACTIONS = {
     'break_started',
     'break_ended',
     'schedule_updated',
+    'schedule_day_updated',
+    'roster_imported',
   ],
   joining: [
     'join_requested',

@@ -33,6 +33,10 @@ export const staffSchema = v.object({
   bedAssignments: v.optional(v.array(bedAssignmentSchema), () => []),
   /** May be in the past. Read it with `isOnBreak`. */
   breakEndsAt: v.optional(v.nullable(dateSchema), null),
+  /** The first scheduled start or end that the shift job has yet to apply. Null if never scheduled. */
+  scheduleDueAt: v.optional(v.nullable(dateSchema), null),
+  /** The time of a scheduled change that is still to be applied, such as an edit of a running shift. */
+  scheduleChangedAt: v.optional(v.nullable(dateSchema), null),
   alertWhenOffShift: v.boolean(),
   /** The question about `alertWhenOffShift` falls due at the first end of a shift. */
   offShiftPrompt: v.optional(v.picklist(['unasked', 'due', 'answered']), 'unasked'),

@@ -14,6 +14,7 @@ import type { HelpResults, helpSchemas } from './help';
 import type { HospitalResults, hospitalSchemas } from './hospital';
 import type { NoticeResults, noticeSchemas } from './notices';
 import type { SharedPostResults, sharedPostSchemas } from './sharedPosts';
+import type { scheduleSchemas } from './shifts';
 
 /** An operation that is absent from `Results` returns null. */
 export type ResultOf<Results, Name> = Name extends keyof Results ? Results[Name] : null;
@@ -34,7 +35,8 @@ export interface Endpoints {
     Contracts<typeof bedsideSchemas, BedsideResults> &
     Contracts<typeof sharedPostSchemas, SharedPostResults> &
     Contracts<typeof noticeSchemas, NoticeResults>;
-  handleAdminRequest: Contracts<typeof hospitalSchemas, HospitalResults> &
+  handleAdminRequest: Contracts<typeof scheduleSchemas, object> &
+    Contracts<typeof hospitalSchemas, HospitalResults> &
     Contracts<typeof staffAdminSchemas, StaffAdminResults>;
   handleTranslationRequest: Contracts<typeof translationSchemas, TranslationResults>;
 }

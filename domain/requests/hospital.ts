@@ -12,15 +12,12 @@ import {
 import { MAX_ROOM_LABEL_LENGTH } from '../limits';
 import { BUILT_IN_TARGETS, CHAIN_TYPES } from '../model/chain';
 import { MAX_LOG_RETENTION_DAYS, MIN_LOG_RETENTION_DAYS } from '../model/hospital';
-import { WEEKDAYS } from '../model/shift';
 import { normalizeLabel, hasInvalidCharacters, MAX_IMPORT_ROW_COUNT } from '../rooms/labels';
 
 export const MAX_STEP_SECONDS = 3600;
 const MIN_REPEAT_SECONDS = 10;
 export const MAX_STEP_COUNT = 10;
-export const MAX_SLOTS_PER_DAY = 12;
 const MAX_TARGETS_PER_STEP = 30;
-const MAX_STAFF_PER_SLOT = 50;
 
 function createIntegerSchema(minimum: number, maximum: number, message: string) {
   return z.int(message).min(minimum, message).max(maximum, message);
@@ -77,14 +74,6 @@ export const chainInputSchema = z
     'stepTimeTaken',
   );
 
-const timeOfDaySchema = z.string('timeFormat').regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'timeFormat');
-
-export const shiftSlotSchema = z.strictObject({
-  start: timeOfDaySchema,
-  end: timeOfDaySchema,
-  staffIds: z.array(idSchema).min(1, 'staffRequired').max(MAX_STAFF_PER_SLOT, 'tooManyStaff'),
-});
-
 export const hospitalFieldsSchema = z.strictObject({
   name: nameSchema,
   defaultLang: languageSchema,
@@ -135,12 +124,6 @@ export const hospitalSchemas = {
       .max(MAX_IMPORT_ROW_COUNT),
   }),
 
-  /** Gives each of `weekdays` exactly these slots. */
-  saveSchedule: z.strictObject({
-    departmentId: idSchema,
-    weekdays: z.array(z.literal(WEEKDAYS)).min(1).max(WEEKDAYS.length),
-    slots: z.array(shiftSlotSchema).max(MAX_SLOTS_PER_DAY),
-  }),
   /** Without `departmentId`, the hospital's chain. Null `steps` make a department use that one. */
   saveChain: createEditSchema(z.object({ steps: chainInputSchema.nullable() }))
     .extend({ callType: z.enum(CHAIN_TYPES), departmentId: idSchema.nullable().default(null) })

@@ -1,56 +1,69 @@
 import { TZDate } from '@date-fns/tz';
-import { getISODay } from 'date-fns/getISODay';
-import type { WeeklyTimeRange } from '../model/shift';
-import { endsOnNextDay, parseTimeOfDay } from './schedule';
+import { addCalendarDays, getLocalDay, listDays, type Day, type DayRange } from '../calendarDays';
+import {
+  endsOnNextDay,
+  listDayShifts,
+  parseTimeOfDay,
+  type DatedShift,
+  type Schedule,
+} from './schedule';
 
-/** A weekly shift on one date. `endsAt` is exclusive. */
-export interface Occurrence {
+/** A shift on one date, with its instants. `endsAt` is exclusive. */
+export interface Occurrence extends DatedShift {
   startsAt: Date;
   endsAt: Date;
 }
 
-/** The occurrences in the previous, current and next ISO week, which always surround `now`. */
-function listAdjacentWeekOccurrences(
-  shift: WeeklyTimeRange,
-  timeZone: string,
-  now: Date,
-): Occurrence[] {
-  const today = new TZDate(now, timeZone);
-  const getInstant = (dayOffset: number, time: string) => {
-    const minuteOfDay = parseTimeOfDay(time);
-    const localTime = new TZDate(
-      today.getFullYear(),
-      today.getMonth(),
-      today.getDate() + dayOffset,
-      Math.floor(minuteOfDay / 60),
-      minuteOfDay % 60,
-      timeZone,
-    );
-    return new Date(localTime.getTime());
-  };
-  return [-7, 0, 7].map((weekOffset) => {
-    const dayOffset = weekOffset + shift.weekday - getISODay(today);
-    return {
-      startsAt: getInstant(dayOffset, shift.start),
-      endsAt: getInstant(dayOffset + Number(endsOnNextDay(shift)), shift.end),
-    };
-  });
-}
-
-export function findRunningOccurrence(
-  shift: WeeklyTimeRange,
-  timeZone: string,
-  now: Date,
-): Occurrence | undefined {
-  return listAdjacentWeekOccurrences(shift, timeZone, now).find(
-    ({ startsAt, endsAt }) => startsAt <= now && now < endsAt,
+/** A time that a clock change skips moves forward by the length of that change. */
+function getInstant(day: Day, time: string, timeZone: string): Date {
+  const date = new Date(day);
+  const minuteOfDay = parseTimeOfDay(time);
+  const localTime = new TZDate(
+    date.getUTCFullYear(),
+    date.getUTCMonth(),
+    date.getUTCDate(),
+    Math.floor(minuteOfDay / 60),
+    minuteOfDay % 60,
+    timeZone,
   );
+  return new Date(localTime.getTime());
 }
 
-/** The first start or end of `shift` after `now`. */
-export function getNextBoundary(shift: WeeklyTimeRange, timeZone: string, now: Date): Date {
-  const futureTimes = listAdjacentWeekOccurrences(shift, timeZone, now)
-    .flatMap(({ startsAt, endsAt }) => [startsAt.getTime(), endsAt.getTime()])
-    .filter((time) => time > now.getTime());
-  return new Date(Math.min(...futureTimes));
+/** The start dates of all shifts that can overlap the time from `from` to `to`. */
+export function getStartDayRange(from: Date, to: Date, timeZone: string): DayRange {
+  return {
+    firstDay: addCalendarDays(getLocalDay(from, timeZone), -1),
+    lastDay: getLocalDay(to, timeZone),
+  };
+}
+
+/** The shifts that start in `dayRange`, except any that a clock change skips entirely. */
+export function listOccurrences(
+  schedule: Schedule,
+  dayRange: DayRange,
+  timeZone: string,
+): Occurrence[] {
+  return listDays(dayRange)
+    .flatMap((day) => listDayShifts(schedule, day))
+    .map((shift) => ({
+      ...shift,
+      startsAt: getInstant(shift.day, shift.start, timeZone),
+      endsAt: getInstant(
+        addCalendarDays(shift.day, Number(endsOnNextDay(shift))),
+        shift.end,
+        timeZone,
+      ),
+    }))
+    .filter(({ startsAt, endsAt }) => startsAt < endsAt);
+}
+
+export function isRunning({ startsAt, endsAt }: Occurrence, now: Date): boolean {
+  return startsAt <= now && now < endsAt;
+}
+
+/** Every start and end, earliest first. */
+export function listBoundaries(occurrences: Occurrence[]): Date[] {
+  return occurrences
+    .flatMap(({ startsAt, endsAt }) => [startsAt, endsAt])
+    .sort((first, second) => first.getTime() - second.getTime());
 }

@@ -1,15 +1,56 @@
 import fc from 'fast-check';
-import { WEEKDAYS, type WeeklyTimeRange } from '../model/shift';
-import { findRunningOccurrence, getNextBoundary } from './occurrences';
-import { findUncoveredRanges, formatTimeOfDay, getSlots, MINUTES_PER_DAY } from './schedule';
+import { buildStaff } from '../../test/support/documents';
+import {
+  buildSchedule,
+  buildScheduleDay,
+  buildWeeklyShift,
+  DAY_TIMES,
+  NIGHT_TIMES,
+} from '../../test/support/schedules';
+import { addCalendarDays, formatLocalTime, listDays } from '../calendarDays';
+import { WEEKDAYS } from '../model/shift';
+import { findGaps, isBefore } from './gaps';
+import { getStartDayRange, isRunning, listOccurrences } from './occurrences';
+import {
+  buildDayException,
+  formatTimeOfDay,
+  getDaySlots,
+  getWeek,
+  getWeekday,
+  getWeeklySlots,
+  groupIntoSlots,
+} from './schedule';
+import { buildWeekView } from './weekView';
 
-const minuteArbitrary = fc.nat(47).map((halfHour) => halfHour * 30);
-const timeArbitrary = minuteArbitrary.map(formatTimeOfDay);
-const weekdayArbitrary = fc.constantFrom(...WEEKDAYS);
-const shiftArbitrary = fc.record({
-  weekday: weekdayArbitrary,
-  start: timeArbitrary,
-  end: timeArbitrary,
+const WEEK = getWeek('2027-02-08');
+const PROPERTY_OPTIONS = { seed: 19 };
+const members = [
+  buildStaff({ id: 'ana' }),
+  buildStaff({ id: 'ben', roleIds: ['head_nurse'] }),
+  buildStaff({ id: 'assistant', roleIds: ['other'] }),
+];
+
+const timeArbitrary = fc.nat(47).map((halfHour) => formatTimeOfDay(halfHour * 30));
+const staffIdArbitrary = fc.constantFrom(...members.map(({ id }) => id));
+const shiftFields = { staffId: staffIdArbitrary, start: timeArbitrary, end: timeArbitrary };
+const slotsArbitrary = fc.array(fc.record(shiftFields), { maxLength: 4 }).map(groupIntoSlots);
+const dayArbitrary = fc.constantFrom(...listDays(WEEK));
+const weeklyShiftsArbitrary = fc.array(
+  fc.record({
+    ...shiftFields,
+    departmentId: fc.constant('department-1'),
+    weekday: fc.constantFrom(...WEEKDAYS),
+  }),
+  { maxLength: 20 },
+);
+const scheduleArbitrary = fc.record({
+  weeklyShifts: weeklyShiftsArbitrary,
+  days: fc.uniqueArray(
+    fc
+      .tuple(dayArbitrary, slotsArbitrary, fc.option(fc.uniqueArray(staffIdArbitrary)))
+      .map((fields) => buildScheduleDay(...fields)),
+    { selector: ({ day }) => day, maxLength: 4 },
+  ),
 });
 const timeZoneArbitrary = fc.constantFrom(
   'Europe/London',
@@ -24,93 +65,156 @@ const dateArbitrary = fc.date({
   noInvalidDate: true,
 });
 
-describe('occurrences', () => {
-  test.each([
-    ['2026-03-22T12:00Z', '2026-03-23T08:00Z'],
-    ['2026-03-24T12:00Z', '2026-03-30T07:00Z'],
-    ['2026-10-20T12:00Z', '2026-10-26T08:00Z'],
-  ])('after %s, a Monday 08:00 shift in London starts at %s', (now, expectedStart) => {
-    const shift: WeeklyTimeRange = { weekday: 1, start: '08:00', end: '16:00' };
-    expect(getNextBoundary(shift, 'Europe/London', new Date(now))).toEqual(new Date(expectedStart));
-  });
-
-  test('a night shift across a clock change ends at its local time', () => {
-    const shift: WeeklyTimeRange = { weekday: 6, start: '22:00', end: '06:00' };
-    expect(findRunningOccurrence(shift, 'Europe/London', new Date('2026-03-29T02:00Z'))).toEqual({
-      startsAt: new Date('2026-03-28T22:00Z'),
-      endsAt: new Date('2026-03-29T05:00Z'),
+describe('listOccurrences', () => {
+  function listLondonOccurrences(day: string, times: typeof DAY_TIMES) {
+    const schedule = buildSchedule({
+      weeklyShifts: [buildWeeklyShift('ana', getWeekday(day), times)],
     });
-  });
+    return listOccurrences(schedule, { firstDay: day, lastDay: day }, 'Europe/London');
+  }
 
-  test('a start in the skipped hour moves to the following hour', () => {
-    const shift: WeeklyTimeRange = { weekday: 7, start: '01:30', end: '09:00' };
-    expect(getNextBoundary(shift, 'Europe/London', new Date('2026-03-28T12:00Z'))).toEqual(
-      new Date('2026-03-29T01:30Z'),
-    );
-  });
-
-  test('a shift starts or stops running at its next boundary and not before', () => {
-    fc.assert(
-      fc.property(shiftArbitrary, timeZoneArbitrary, dateArbitrary, (shift, timeZone, now) => {
-        const isRunning = (time: number) =>
-          findRunningOccurrence(shift, timeZone, new Date(time)) !== undefined;
-        const boundary = getNextBoundary(shift, timeZone, now).getTime();
-        const wasRunning = isRunning(now.getTime());
-        expect(boundary).toBeGreaterThan(now.getTime());
-        expect([isRunning(boundary - 1), isRunning(boundary)]).toEqual([wasRunning, !wasRunning]);
-      }),
-    );
-  });
-
-  test('a daytime boundary shows the time of the shift on a local clock', () => {
-    fc.assert(
-      fc.property(weekdayArbitrary, timeZoneArbitrary, dateArbitrary, (weekday, timeZone, now) => {
-        const boundary = getNextBoundary({ weekday, start: '08:00', end: '16:30' }, timeZone, now);
-        expect(['08:00:00', '16:30:00']).toContain(
-          boundary.toLocaleTimeString('en-GB', { timeZone }),
-        );
-      }),
-    );
-  });
-});
-
-describe('findUncoveredRanges', () => {
-  test('a Sunday night shift covers Monday morning', () => {
-    expect(findUncoveredRanges([{ weekday: 7, start: '22:00', end: '06:00' }], 1)).toEqual([
-      { startMinute: 360, endMinute: MINUTES_PER_DAY },
+  test.each([
+    ['2026-03-23', '2026-03-23T07:00Z'],
+    ['2026-03-30', '2026-03-30T06:00Z'],
+    ['2026-10-26', '2026-10-26T07:00Z'],
+  ])('on %s, a 07:00 shift in London starts at %s', (day, expectedStart) => {
+    expect(listLondonOccurrences(day, DAY_TIMES)).toMatchObject([
+      { startsAt: new Date(expectedStart) },
     ]);
   });
 
-  test('a minute is uncovered exactly when no shift is running', () => {
+  test('a night shift across a clock change ends at its local time', () => {
+    expect(listLondonOccurrences('2026-03-28', NIGHT_TIMES)).toMatchObject([
+      { startsAt: new Date('2026-03-28T19:00Z'), endsAt: new Date('2026-03-29T06:00Z') },
+    ]);
+  });
+
+  test('a start in the skipped hour moves to the following hour', () => {
+    expect(listLondonOccurrences('2026-03-29', { start: '01:30', end: '09:00' })).toMatchObject([
+      { startsAt: new Date('2026-03-29T01:30Z') },
+    ]);
+  });
+
+  test('a shift inside the skipped hour does not occur', () => {
+    expect(listLondonOccurrences('2026-03-29', { start: '01:15', end: '02:00' })).toEqual([]);
+  });
+
+  test('a daytime shift starts and ends at its times on a local clock', () => {
+    const schedule = buildSchedule({
+      weeklyShifts: WEEKDAYS.map((weekday) => buildWeeklyShift('ana', weekday)),
+    });
     fc.assert(
-      fc.property(
-        fc.array(shiftArbitrary),
-        weekdayArbitrary,
-        minuteArbitrary,
-        (shifts, weekday, minute) => {
-          // 1 January 2024 was a Monday.
-          const time = new Date(Date.UTC(2024, 0, weekday, 0, minute));
-          const isUncovered = findUncoveredRanges(shifts, weekday).some(
-            ({ startMinute, endMinute }) => startMinute <= minute && minute < endMinute,
-          );
-          expect(isUncovered).toBe(
-            !shifts.some((shift) => findRunningOccurrence(shift, 'UTC', time)),
-          );
-        },
+      fc.property(timeZoneArbitrary, dateArbitrary, (timeZone, now) => {
+        const dayRange = getStartDayRange(now, now, timeZone);
+        const localTimes = listOccurrences(schedule, dayRange, timeZone).flatMap(
+          ({ startsAt, endsAt }) => [startsAt, endsAt].map((at) => formatLocalTime(at, timeZone)),
+        );
+        expect(localTimes).toEqual(
+          listDays(dayRange).flatMap((day) => [`${day} 07:00:00`, `${day} 19:00:00`]),
+        );
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  test('exactly one of back-to-back shifts is running at any instant', () => {
+    const schedule = buildSchedule({
+      weeklyShifts: WEEKDAYS.flatMap((weekday) =>
+        [DAY_TIMES, NIGHT_TIMES].map((times) => buildWeeklyShift('ana', weekday, times)),
       ),
+    });
+    fc.assert(
+      fc.property(timeZoneArbitrary, dateArbitrary, (timeZone, now) => {
+        const occurrences = listOccurrences(
+          schedule,
+          getStartDayRange(now, now, timeZone),
+          timeZone,
+        );
+        expect(occurrences.filter((occurrence) => isRunning(occurrence, now))).toHaveLength(1);
+      }),
+      PROPERTY_OPTIONS,
     );
   });
 });
 
-test('getSlots groups the people who share their times on a day', () => {
+test('an exception gives its date the chosen slots and leaves the next week alone', () => {
+  fc.assert(
+    fc.property(weeklyShiftsArbitrary, dayArbitrary, slotsArbitrary, (weeklyShifts, day, slots) => {
+      const weeklySlots = getWeeklySlots(buildSchedule({ weeklyShifts }), getWeekday(day));
+      const exception = buildDayException(weeklySlots, slots);
+      const days = [buildScheduleDay(day, exception.slots, exception.replacedStaffIds)];
+      expect(getDaySlots({ weeklyShifts, days }, day)).toEqual(slots);
+      expect(getDaySlots({ weeklyShifts, days }, addCalendarDays(day, 7))).toEqual(weeklySlots);
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+describe('findGaps', () => {
+  const monday = { firstDay: '2027-02-08', lastDay: '2027-02-08' };
+
+  test('a Sunday night shift covers Monday morning', () => {
+    const schedule = buildSchedule({ weeklyShifts: [buildWeeklyShift('ana', 7, NIGHT_TIMES)] });
+    expect(findGaps(schedule, members, monday)).toEqual([
+      { from: { day: '2027-02-08', time: '07:00' }, to: { day: '2027-02-09', time: '00:00' } },
+    ]);
+  });
+
+  test('a minute is in a gap exactly when no nurse’s shift is running', () => {
+    fc.assert(
+      fc.property(scheduleArbitrary, dayArbitrary, timeArbitrary, (schedule, day, time) => {
+        const now = new Date(`${day}T${time}Z`);
+        const isCovered = listOccurrences(schedule, getStartDayRange(now, now, 'UTC'), 'UTC').some(
+          (occurrence) => occurrence.staffId !== 'assistant' && isRunning(occurrence, now),
+        );
+        const isInGap = findGaps(schedule, members, WEEK).some(
+          ({ from, to }) => !isBefore({ day, time }, from) && isBefore({ day, time }, to),
+        );
+        expect(isInGap).toBe(!isCovered);
+      }),
+      { ...PROPERTY_OPTIONS, numRuns: 300 },
+    );
+  });
+});
+
+describe('buildWeekView', () => {
+  const dayShifts = WEEKDAYS.map((weekday) => buildWeeklyShift('ana', weekday));
+  const nightShifts = WEEKDAYS.map((weekday) =>
+    buildWeeklyShift(weekday === 6 ? 'assistant' : 'ben', weekday, NIGHT_TIMES),
+  );
+
+  test('a night that only a care assistant covers is one gap', () => {
+    const schedule = buildSchedule({ weeklyShifts: [...dayShifts, ...nightShifts] });
+    expect(buildWeekView(schedule, members, WEEK).gaps).toEqual([
+      { from: { day: '2027-02-13', time: '19:00' }, to: { day: '2027-02-14', time: '07:00' } },
+    ]);
+  });
+
+  test('hours without any shift get a row of gaps', () => {
+    const { rows } = buildWeekView(buildSchedule({ weeklyShifts: dayShifts }), members, WEEK);
+    expect(rows).toMatchObject([
+      { ...DAY_TIMES, cells: WEEKDAYS.map(() => ({ hasGap: false })) },
+      { ...NIGHT_TIMES, cells: WEEKDAYS.map(() => ({ hasGap: true })) },
+    ]);
+  });
+
+  test('a changed date names who was removed and who was added', () => {
+    const days = [
+      buildScheduleDay('2027-02-10', [{ ...DAY_TIMES, staffIds: ['ben'] }], ['ana', 'ben']),
+    ];
+    const { rows } = buildWeekView({ weeklyShifts: dayShifts, days }, members, WEEK);
+    expect(rows[0]?.cells[2]).toMatchObject({ removedStaffIds: ['ana'], addedStaffIds: ['ben'] });
+  });
+});
+
+test('groupIntoSlots groups the people who share their times', () => {
   const shifts = [
-    { weekday: 1, start: '19:00', end: '07:00', staffId: 'c' },
-    { weekday: 1, start: '07:00', end: '19:00', staffId: 'a' },
-    { weekday: 2, start: '07:00', end: '19:00', staffId: 'd' },
-    { weekday: 1, start: '07:00', end: '19:00', staffId: 'b' },
-  ] as const;
-  expect(getSlots([...shifts], 1)).toEqual([
-    { start: '07:00', end: '19:00', staffIds: ['a', 'b'] },
-    { start: '19:00', end: '07:00', staffIds: ['c'] },
+    { ...NIGHT_TIMES, staffId: 'c' },
+    { ...DAY_TIMES, staffId: 'b' },
+    { ...DAY_TIMES, staffId: 'a' },
+  ];
+  expect(groupIntoSlots(shifts)).toEqual([
+    { ...DAY_TIMES, staffIds: ['a', 'b'] },
+    { ...NIGHT_TIMES, staffIds: ['c'] },
   ]);
 });

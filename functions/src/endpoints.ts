@@ -16,6 +16,7 @@ import { helpOperations } from './help/operations';
 import { hospitalOperations } from './hospital/operations';
 import { noticeOperations } from './notices/operations';
 import { sharedPostOperations } from './sharedPosts/operations';
+import { scheduleOperations } from './shifts/operations';
 import { staffAdminOperations } from './staff/operations';
 import { translationOperations } from './translation/operations';
 
@@ -47,7 +48,11 @@ export const ENDPOINTS: Record<EndpointName, OperationTable> = {
     ...sharedPostOperations,
     ...noticeOperations,
   },
-  handleAdminRequest: restrictToAdmins({ ...hospitalOperations, ...staffAdminOperations }),
+  handleAdminRequest: {
+    ...restrictToAdmins({ ...hospitalOperations, ...staffAdminOperations }),
+    // A head nurse may run these for her own departments.
+    ...scheduleOperations,
+  },
   handleTranslationRequest: translationOperations,
 };
 

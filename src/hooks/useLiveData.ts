@@ -59,3 +59,15 @@ export function useLiveDocument<Model>(
     subscribeToDocument(ref, observer, { identity }),
   );
 }
+
+/** Ready once all of `sources` are, with the result of `getData`. `retry` repeats those that failed. */
+export function combineLiveData<Data>(
+  sources: LiveData<unknown>[],
+  getData: () => Data,
+): LiveData<Data> {
+  const failures = sources.filter((source) => source.status === 'error');
+  const retry = () => failures.forEach((failure) => failure.retry());
+  if (failures[0]) return { status: 'error', error: failures[0].error, retry };
+  if (sources.some(({ status }) => status === 'loading')) return { status: 'loading', retry };
+  return { status: 'ready', data: getData(), retry };
+}

@@ -1,12 +1,13 @@
 import { addDays } from 'date-fns/addDays';
 import type { TFunction } from 'i18next';
+import { isDay } from '../../domain/calendarDays';
 import { isLanguage, LANGUAGE_NAMES, type Language } from '../../domain/languages';
 import { REASON_KEYS } from '../../domain/model/call';
 import { CHAIN_TYPES } from '../../domain/model/chain';
 import { HELP_LEVELS } from '../../domain/model/helpRequest';
 import type { LogChange, LogEntry, LogValue } from '../../domain/model/logEntry';
 import { BUILT_IN_ROLES } from '../../domain/model/staff';
-import { formatDate } from './dateFormats';
+import { formatDate, formatDay } from './dateFormats';
 
 const STAFF_STATUSES = ['pending', 'active', 'rejected', 'disabled'] as const;
 /** Noon of a Sunday, so that adding an ISO weekday gives that day in any time zone. */
@@ -48,6 +49,7 @@ function getFieldName(t: TFunction, language: Language, { field, position }: Log
   if (field === 'shifts' && position !== null) {
     return formatDate(addDays(REFERENCE_SUNDAY, position), 'weekday', language);
   }
+  if (isDay(field)) return formatDay(field, 'weekdayAndDate', language);
   const name = t(`activityLog.fields.${field}`, field);
   return position === null ? name : t('activityLog.stepField', { number: position, field: name });
 }

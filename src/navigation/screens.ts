@@ -97,7 +97,7 @@ const SCREENS: Record<Exclude<keyof RootRoutes, 'Main'> | TabName, ScreenEntry> 
     path: 'admin/hospital',
     audiences: ['admin'],
   },
-  AdminShifts: { component: ShiftsScreen, path: 'admin/shifts', audiences: ['admin'] },
+  AdminShifts: { component: ShiftsScreen, path: 'admin/shifts', audiences: ['manager'] },
   AdminChains: { component: ChainsScreen, path: 'admin/chains', audiences: ['admin'] },
   AdminDepartments: {
     component: DepartmentsScreen,

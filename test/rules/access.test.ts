@@ -27,6 +27,8 @@ const READERS: Record<string, string[]> = {
   [`${HOSPITAL_PATH}/postGrants/post`]: [],
   [`${HOSPITAL_PATH}/devices/phone/alerts/item`]: ['nurse'],
   [`${HOSPITAL_PATH}/shifts/item`]: STAFF,
+  [`${HOSPITAL_PATH}/scheduleDays/item`]: STAFF,
+  [`${HOSPITAL_PATH}/rosterCodes/item`]: ['admin'],
   [`${HOSPITAL_PATH}/notices/item`]: STAFF,
   [`${HOSPITAL_PATH}/staff/nurse`]: [...STAFF, 'post'],
   [`${HOSPITAL_PATH}/staff/applicant`]: ['admin', 'applicant'],

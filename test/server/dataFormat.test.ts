@@ -32,7 +32,11 @@ import { getHelpSenders } from '../../functions/src/help/requestHelp';
 import { MIGRATIONS } from '../../functions/src/migrations/migrations';
 import { runPurgeJob } from '../../functions/src/retention/purgeJob';
 import { getPostGrants } from '../../functions/src/sharedPosts/postDocuments';
-import { getShiftCollection } from '../../functions/src/shifts/boundaries';
+import {
+  getRosterCodes,
+  getScheduleDays,
+  getShiftCollection,
+} from '../../functions/src/shifts/scheduleStore';
 import { runShiftJob } from '../../functions/src/shifts/shiftJob';
 import { getInviteCollection } from '../../functions/src/staff/invites';
 import { createSharedPostCaller, createStaffCaller, SIGNED_OUT_CALLER } from '../support/callers';
@@ -63,6 +67,8 @@ function listParsingQueries({ database }: TestServer): Query<unknown>[] {
     getPostGrants(collections),
     getRefusedCalls(collections),
     getRoomActivities(collections),
+    getRosterCodes(collections),
+    getScheduleDays(collections),
     getShiftCollection(collections),
     getCollectionGroup(database, 'alerts', alertSchema),
     getCollectionGroup(database, 'departmentNotices', noticeSchema),

@@ -7,7 +7,7 @@ import {
   readDocument,
   readQuery,
 } from '../../functions/src/core/collections';
-import { getShiftCollection } from '../../functions/src/shifts/boundaries';
+import { getShiftCollection } from '../../functions/src/shifts/scheduleStore';
 import { SIGNED_OUT_CALLER } from '../support/callers';
 import type { TestHospital, TestStaff } from '../support/TestHospital';
 import { createTestServer, type TestServer } from '../support/testServer';

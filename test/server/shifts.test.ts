@@ -1,6 +1,6 @@
 import type { TimeRange, Weekday } from '../../domain/model/shift';
 import { readQuery } from '../../functions/src/core/collections';
-import { getShiftCollection } from '../../functions/src/shifts/boundaries';
+import { getShiftCollection } from '../../functions/src/shifts/scheduleStore';
 import { runShiftJob } from '../../functions/src/shifts/shiftJob';
 import { runBeforeNextCommit } from '../support/beforeNextCommit';
 import type { TestHospital, TestStaff } from '../support/TestHospital';

@@ -84,6 +84,8 @@ export function buildStaff(overrides: Partial<Staff> = {}): Staff {
     onShift: true,
     shiftDepartmentIds: null,
     shiftSwitchedAt: null,
+    scheduleDueAt: null,
+    scheduleChangedAt: null,
     bedAssignments: [],
     breakEndsAt: null,
     alertWhenOffShift: true,

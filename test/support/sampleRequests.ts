@@ -150,6 +150,8 @@ export async function createSampleHospital(server: TestServer) {
     deleteRoom: ['admin', { roomId }],
     replaceRoomCode: ['admin', { roomId }],
     importRooms: ['admin', { rows: [{ departmentName: 'Surgery', label: '301' }] }],
+    saveScheduleDay: ['admin', { departmentId, day: '2026-03-04', slots: [{ start: '07:00', end: '15:00', staffIds: [staffId] }] }],
+    importRoster: ['admin', { departmentId, slotsByDay: { '2026-03-05': [{ start: '07:00', end: '15:00', staffIds: [staffId] }] }, codes: [{ code: 'e', times: { start: '07:00', end: '15:00' } }] }],
     saveSchedule: ['admin', { departmentId, weekdays: [1], slots: [{ start: '07:00', end: '15:00', staffIds: [staffId] }] }],
     saveChain: ['admin', { callType: 'regular', steps: [...DEFAULT_CHAINS.regular, { afterSeconds: 600, targets: [`role:${role.id}`], loud: true, repeatEverySeconds: 60 }] }],
   };

@@ -95,6 +95,8 @@ export function buildStaff(fields: NewStaff): Staff {
     onShift: false,
     shiftDepartmentIds: null,
     shiftSwitchedAt: null,
+    scheduleDueAt: null,
+    scheduleChangedAt: null,
     bedAssignments: [],
     breakEndsAt: null,
     alertWhenOffShift: true,

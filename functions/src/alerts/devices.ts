@@ -12,6 +12,7 @@ import type { RequestContext } from '../core/operations';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
 import { changeShift } from '../shifts/changeShift';
+import { getDueTime } from '../shifts/scheduleChanges';
 import { deliverAlert, enqueueAlert } from './outbox';
 
 /** Browsers that are closed without signing out would otherwise accumulate. */
@@ -46,13 +47,19 @@ async function deleteExcessDevices({ collections, staff }: StaffContext): Promis
 }
 
 async function saveDevice(
-  { collections, database, staff }: StaffContext,
+  { collections, database, staff, getCurrentTime }: StaffContext,
   device: Omit<Device, 'ownerDepartmentIds'>,
 ) {
+  // A scheduled start may be waiting for the person's first device.
+  const scheduleChanges = staff.pushTokens.length === 0 &&
+    staff.scheduleDueAt !== null && { scheduleDueAt: getDueTime(staff, [], getCurrentTime()) };
   await database
     .batch()
     .set(collections.devices.doc(device.id), { ...device, ownerDepartmentIds: staff.departmentIds })
-    .update(collections.staff.doc(staff.id), { pushTokens: FieldValue.arrayUnion(device.id) })
+    .update(collections.staff.doc(staff.id), {
+      ...scheduleChanges,
+      pushTokens: FieldValue.arrayUnion(device.id),
+    })
     .commit();
 }
 

@@ -13,7 +13,7 @@ import { revokeRefreshTokens } from '../core/refreshTokens';
 import { getDepartmentNotices } from '../notices/teamNotices';
 import { getReportCollections } from '../reports/periodTotals';
 import { removeSharedPost, writePostGrant } from '../sharedPosts/postDocuments';
-import { getShiftCollection } from '../shifts/boundaries';
+import { deleteDepartmentSchedule } from '../shifts/scheduleStore';
 import { getInviteCollection } from '../staff/invites';
 import { requireNoOpenCalls } from './openCalls';
 import { removeRoom, ROOMS_PER_TRANSACTION } from './rooms';
@@ -85,7 +85,6 @@ export async function deleteDepartment(
   const { collections } = context;
   const reference = collections.departments.doc(departmentId);
   const roomQuery = collections.rooms.where('departmentId', '==', departmentId);
-  const shiftCollection = getShiftCollection(collections);
 
   const department = await readRequiredDocument(reference);
   const { count: roomCount } = (await roomQuery.count().get()).data();
@@ -105,8 +104,7 @@ export async function deleteDepartment(
     await requireNoOpenRequests(context, departmentId);
 
     for (const room of await transaction.query(roomQuery)) removeRoom(transaction, context, room);
-    const shifts = await readQuery(shiftCollection.where('departmentId', '==', departmentId));
-    for (const shift of shifts) transaction.delete(shiftCollection.doc(shift.id));
+    await deleteDepartmentSchedule(transaction, collections, departmentId);
     const noticeCollection = getDepartmentNotices(collections);
     const notices = await readQuery(noticeCollection.where('departmentId', '==', departmentId));
     for (const notice of notices) transaction.delete(noticeCollection.doc(notice.id));

@@ -1,7 +1,6 @@
 import { hospitalSchemas, type HospitalResults } from '../../../domain/requests/hospital';
 import type { StaffContext } from '../core/authorization';
 import { defineOperations } from '../core/operations';
-import { saveSchedule } from '../shifts/saveSchedule';
 import { deleteDepartment } from './deleteDepartment';
 import { createDepartment, updateDepartment } from './departments';
 import { importRooms } from './importRooms';
@@ -25,6 +24,5 @@ export const hospitalOperations = defineOperations<
   deleteRoom,
   replaceRoomCode,
   importRooms,
-  saveSchedule,
   saveChain,
 });

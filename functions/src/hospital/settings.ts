@@ -5,7 +5,7 @@ import type { StaffContext } from '../core/authorization';
 import { readRequiredDocument } from '../core/collections';
 import { runConfigurationTransaction } from '../core/configurationTransaction';
 import { requireDialablePhone } from '../core/stationPhones';
-import { getFirstBoundary, getShiftCollection } from '../shifts/boundaries';
+import { markTimeZoneChange } from '../shifts/scheduleChanges';
 
 export async function updateHospital(
   context: StaffContext,
@@ -26,13 +26,8 @@ export async function updateHospital(
     if (changes.length === 0) return;
 
     if (fields.timeZone !== hospital.timeZone) {
-      const shiftCollection = getShiftCollection(collections);
-      const now = context.getCurrentTime();
-      for (const shift of await transaction.query(shiftCollection)) {
-        transaction.update(shiftCollection.doc(shift.id), {
-          nextBoundaryAt: getFirstBoundary(shift, fields.timeZone, now),
-        });
-      }
+      const timeZones = { before: hospital.timeZone, after: fields.timeZone };
+      await markTimeZoneChange(transaction, collections, timeZones, context.getCurrentTime());
     }
     transaction.update(collections.hospital, fields);
     logAction(transaction, context, {

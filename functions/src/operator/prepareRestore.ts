@@ -4,7 +4,6 @@ import { getUnixTime } from 'date-fns/getUnixTime';
 import { keyBy } from 'es-toolkit';
 import type { CollectionReference, Firestore, Query } from 'firebase-admin/firestore';
 import type { Hospital } from '../../../domain/model/hospital';
-import { getNextBoundary } from '../../../domain/shifts/occurrences';
 import { getOutbox } from '../alerts/outbox';
 import { deleteQueryResults } from '../core/bulkWrites';
 import {
@@ -17,7 +16,7 @@ import {
 } from '../core/collections';
 import { getCredentialCollection, getCredentialReference } from '../core/credentials';
 import { getJobHeartbeatReference } from '../escalation/jobHeartbeat';
-import { getShiftCollection } from '../shifts/boundaries';
+import { getShiftCollection } from '../shifts/scheduleStore';
 import { buildOpenRequestQueries, closeOpenRequests } from './openRequests';
 
 /** These grant access or ring, and a restored one may have been revoked or dismissed since. */
@@ -89,17 +88,20 @@ async function keepLiveRoomCodes(copy: HospitalCollections, live: HospitalCollec
 }
 
 /** Otherwise the shift job would apply past starts and ends again, with their reminders. */
-async function skipPastBoundaries(copy: HospitalCollections, timeZone: string, now: Date) {
+async function skipPastBoundaries(copy: HospitalCollections, now: Date) {
   const shifts = getShiftCollection(copy);
-  for (const shift of await readQuery(shifts)) {
-    await shifts.doc(shift.id).update({ nextBoundaryAt: getNextBoundary(shift, timeZone, now) });
+  for (const { id, nextBoundaryAt } of await readQuery(shifts)) {
+    if (nextBoundaryAt !== null) await shifts.doc(id).update({ nextBoundaryAt: now });
+  }
+  for (const { id } of await readQuery(copy.staff)) {
+    await copy.staff.doc(id).update({ scheduleDueAt: now, scheduleChangedAt: null });
   }
 }
 
 async function prepareHospital(
   copyDatabase: Firestore,
   liveDatabase: Firestore,
-  { id, code, name, timeZone }: Hospital,
+  { id, code, name }: Hospital,
   now: Date,
 ): Promise<RestoreReport> {
   const copy = getHospitalCollections(copyDatabase, id);
@@ -118,7 +120,7 @@ async function prepareHospital(
     await copyDatabase.recursiveDelete(copy.hospital.collection(collectionId));
   }
   await keepLiveRoomCodes(copy, live);
-  await skipPastBoundaries(copy, timeZone, now);
+  await skipPastBoundaries(copy, now);
   const restoredLogins = await prepareAccounts(copy, live, now);
   return { code, name, closedRequestCount, restoredLogins, isSuspended };
 }

@@ -1,6 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 import type { Firestore, Query } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
+import { getLocalDay } from '../../../domain/calendarDays';
 import { alertSchema, type Alert } from '../../../domain/model/alert';
 import { DATA_FORMAT_VERSION, type Hospital } from '../../../domain/model/hospital';
 import { deletePersonalDevice } from '../alerts/devices';
@@ -20,6 +21,7 @@ import { getCredentialReference } from '../core/credentials';
 import type { ServerDependencies } from '../core/dependencies';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { requireSupportedFormat } from '../migrations/migrationJob';
+import { getScheduleDays } from '../shifts/scheduleStore';
 import { countClosedCalls, countClosedHelpRequests } from '../reports/countClosed';
 import { getReportCollections } from '../reports/periodTotals';
 
@@ -113,6 +115,9 @@ async function purgeHospital(database: Firestore, hospital: Hospital, now: Date)
     deleteQueryResults(getRoomActivities(collections).where('lastCallAt', '<', cutoff)),
     purgeHelpRequests(collections, hospital, cutoff),
     deleteQueryResults(collections.logEntries.where('at', '<', logCutoff)),
+    deleteQueryResults(
+      getScheduleDays(collections).where('day', '<', getLocalDay(logCutoff, hospital.timeZone)),
+    ),
     purgeStaleDevices(collections, now),
     purgeRejectedApplicants(collections, cutoff),
   ]);

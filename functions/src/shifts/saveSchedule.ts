@@ -1,94 +1,54 @@
-import { differenceBy, uniq, uniqBy } from 'es-toolkit';
-import { RequestError } from '../../../domain/errors';
-import type { Shift, Weekday } from '../../../domain/model/shift';
-import type { Staff } from '../../../domain/model/staff';
-import type { HospitalInput } from '../../../domain/requests/hospital';
-import { listChanges, logAction } from '../core/activityLog';
-import type { StaffContext } from '../core/authorization';
-import { readQuery, requireDocument } from '../core/collections';
-import { runConfigurationTransaction } from '../core/configurationTransaction';
-import { getFirstBoundary, getShiftCollection } from './boundaries';
+import { differenceBy, partition, uniqBy } from 'es-toolkit';
+import type { Shift } from '../../../domain/model/shift';
+import type { ScheduleInput } from '../../../domain/requests/shifts';
+import { getWeeklySlots, listSlotShifts } from '../../../domain/shifts/schedule';
+import { requireStaff } from '../core/authorization';
+import type { RequestContext } from '../core/operations';
+import { editSchedule } from './editSchedule';
+import { getShiftCollection } from './scheduleStore';
 
-type ShiftFields = Omit<Shift, 'nextBoundaryAt'>;
-
-/** Ids derive from the content, so a shift that an edit leaves alone keeps its next boundary. */
-function listShifts(
+/** Ids derive from the content, so a shift that an edit leaves alone is not written. */
+function buildShifts(
   hospitalId: string,
-  { departmentId, weekdays, slots }: HospitalInput<'saveSchedule'>,
-): ShiftFields[] {
+  { departmentId, weekdays, slots }: ScheduleInput<'saveSchedule'>,
+): Shift[] {
   const shifts = weekdays.flatMap((weekday) =>
-    slots.flatMap(({ start, end, staffIds }) =>
-      staffIds.map((staffId) => {
-        const id = [departmentId, weekday, start, end, staffId].join('_').replaceAll(':', '');
-        return { id, hospitalId, departmentId, staffId, weekday, start, end };
-      }),
-    ),
+    listSlotShifts(slots).map(({ start, end, staffId }) => {
+      const id = [departmentId, weekday, start, end, staffId].join('_').replaceAll(':', '');
+      return { id, hospitalId, departmentId, staffId, weekday, start, end, nextBoundaryAt: null };
+    }),
   );
   return uniqBy(shifts, (shift) => shift.id);
 }
 
-function describeDay(shifts: ShiftFields[], weekday: Weekday, staffById: Map<string, Staff>) {
-  const descriptions = shifts
-    .filter((shift) => shift.weekday === weekday)
-    .map(({ start, end, staffId }) => {
-      return `${start}–${end} ${staffById.get(staffId)?.displayName ?? staffId}`;
-    });
-  return { shifts: descriptions.sort() };
-}
-
 export async function saveSchedule(
-  context: StaffContext,
-  input: HospitalInput<'saveSchedule'>,
+  requestContext: RequestContext,
+  input: ScheduleInput<'saveSchedule'>,
 ): Promise<void> {
-  const { collections, hospitalId } = context;
-  const { departmentId, weekdays } = input;
-  const shiftCollection = getShiftCollection(collections);
+  const context = await requireStaff(requestContext);
+  const { departmentId, weekdays, expected } = input;
+  const shiftCollection = getShiftCollection(context.collections);
+  const newShifts = buildShifts(context.hospitalId, input);
 
-  await runConfigurationTransaction(context, async (transaction) => {
-    const [{ timeZone }, department, departmentShifts, allStaff] = await Promise.all([
-      transaction.getRequired(collections.hospital),
-      transaction.getRequired(collections.departments.doc(departmentId)),
-      readQuery(shiftCollection.where('departmentId', '==', departmentId)),
-      readQuery(collections.staff),
-    ]);
-    const now = context.getCurrentTime();
-    const staffById = new Map(allStaff.map((staff) => [staff.id, staff]));
-    const oldShifts = departmentShifts.filter((shift) => weekdays.includes(shift.weekday));
-    const newShifts = listShifts(hospitalId, input);
-
-    for (const shift of differenceBy(newShifts, oldShifts, ({ id }) => id)) {
-      const { staffId } = shift;
-      const staff = requireDocument(staffById.get(staffId), collections.staff.doc(staffId));
-      if (staff.status !== 'active' || !staff.departmentIds.includes(departmentId)) {
-        throw new RequestError(
-          'staff_not_in_department',
-          `Staff member ${staffId} is not an active member of department ${departmentId}`,
-          { name: staff.displayName },
-        );
+  await editSchedule(context, {
+    departmentId,
+    expected,
+    getSlots: (schedule) =>
+      Object.fromEntries(weekdays.map((weekday) => [weekday, getWeeklySlots(schedule, weekday)])),
+    write(transaction, { weeklyShifts, days }) {
+      const [oldShifts, otherShifts] = partition(weeklyShifts, ({ weekday }) =>
+        weekdays.includes(weekday),
+      );
+      for (const shift of differenceBy(newShifts, oldShifts, ({ id }) => id)) {
+        transaction.create(shiftCollection.doc(shift.id), shift);
       }
-      transaction.create(shiftCollection.doc(shift.id), {
-        ...shift,
-        nextBoundaryAt: getFirstBoundary(shift, timeZone, now),
-      });
-    }
-    for (const shift of differenceBy(oldShifts, newShifts, ({ id }) => id)) {
-      transaction.delete(shiftCollection.doc(shift.id));
-    }
-
-    const changes = uniq(weekdays).flatMap((weekday) =>
-      listChanges(
-        describeDay(oldShifts, weekday, staffById),
-        describeDay(newShifts, weekday, staffById),
-        weekday,
-      ),
-    );
-    if (changes.length === 0) return;
-    logAction(transaction, context, {
-      action: 'schedule_updated',
-      targetId: departmentId,
-      targetLabel: department.name,
-      departmentId,
-      changes,
-    });
+      for (const { id } of differenceBy(oldShifts, newShifts, ({ id }) => id)) {
+        transaction.delete(shiftCollection.doc(id));
+      }
+      return { weeklyShifts: [...otherShifts, ...newShifts], days };
+    },
+    action: 'schedule_updated',
+    mapLogChanges: (changes) =>
+      changes.map((change) => ({ ...change, field: 'shifts', position: Number(change.field) })),
   });
 }

@@ -6,7 +6,6 @@ import { isOnShiftIn, subtractShiftDepartments } from '../../../domain/shifts/sh
 import { requireActingStaff, requireDepartmentManager, requireStaff } from '../core/authorization';
 import { readRequiredDocument } from '../core/collections';
 import type { RequestContext } from '../core/operations';
-import { skipDueBoundaries } from './boundaries';
 import { changeShift, hasNotifiableDevice } from './changeShift';
 
 export async function setShift(
@@ -21,7 +20,6 @@ export async function setShift(
       `Staff member ${actor.id} has no device with notification permission`,
     );
   }
-  await skipDueBoundaries(context, actor.id);
   await changeShift(context, { hospitalId, staffId: actor.id }, (staff) => {
     const ownIds = intersection(staff.departmentIds, departmentIds ?? staff.departmentIds);
     if (onShift && (staff.status !== 'active' || ownIds.length < (departmentIds?.length ?? 0))) {

@@ -1,20 +1,43 @@
-import { chunk, partition, uniq, uniqBy } from 'es-toolkit';
+import { addDays } from 'date-fns/addDays';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
+import { subDays } from 'date-fns/subDays';
+import { chunk, partition, uniqBy } from 'es-toolkit';
 import { shiftSchema, type Shift } from '../../../domain/model/shift';
-import type { Staff } from '../../../domain/model/staff';
-import { findRunningOccurrence, type Occurrence } from '../../../domain/shifts/occurrences';
+import { staffSchema, type Staff } from '../../../domain/model/staff';
+import {
+  getStartDayRange,
+  listBoundaries,
+  listOccurrences,
+  type Occurrence,
+} from '../../../domain/shifts/occurrences';
+import { restrictSchedule } from '../../../domain/shifts/schedule';
+import {
+  decideScheduledStatus,
+  findPendingChangeTime,
+} from '../../../domain/shifts/scheduledStatus';
 import { deliverAlerts, enqueueAlert, type NewAlert } from '../alerts/outbox';
 import {
   getCollectionGroup,
   getHospitalCollections,
-  readValidDocuments,
   readRequiredDocument,
+  readValidDocuments,
+  type HospitalCollections,
 } from '../core/collections';
 import type { ServerDependencies } from '../core/dependencies';
-import { runOptimisticTransaction } from '../core/optimisticTransaction';
-import { advanceBoundaries, getShiftCollection } from './boundaries';
+import {
+  runOptimisticTransaction,
+  type OptimisticTransaction,
+} from '../core/optimisticTransaction';
 import { hasNotifiableDevice, writeShiftChange } from './changeShift';
+import { getDueTime } from './scheduleChanges';
+import { getShiftCollection, readScheduleDays } from './scheduleStore';
 
 const CONCURRENT_STAFF_COUNT = 20;
+/** How far a run reads dated shifts, back and ahead. A person with none in reach is due again then. */
+const HORIZON_DAYS = 7;
+
+type StaffKey = Pick<Staff, 'id' | 'hospitalId'>;
 
 function buildReminder(staff: Staff, { startsAt }: Occurrence): NewAlert {
   return {
@@ -33,81 +56,114 @@ function buildReminder(staff: Staff, { startsAt }: Occurrence): NewAlert {
   };
 }
 
-/**
- * Decides from the shifts that are running now, not from each boundary in turn. After downtime a
- * person therefore ends up in the current state, with no reminder for a shift that is over.
- */
-async function applyDueBoundaries(
-  dependencies: ServerDependencies,
-  { hospitalId, staffId }: Pick<Shift, 'hospitalId' | 'staffId'>,
-): Promise<void> {
-  const collections = getHospitalCollections(dependencies.database, hospitalId);
-  const shiftCollection = getShiftCollection(collections);
-
-  const pendingSends = await runOptimisticTransaction(
-    dependencies.database,
-    async (transaction) => {
-      const [{ timeZone }, staff, allShifts] = await Promise.all([
-        readRequiredDocument(collections.hospital),
-        transaction.get(collections.staff.doc(staffId)),
-        transaction.query(shiftCollection.where('staffId', '==', staffId)),
-      ]);
-      const now = dependencies.getCurrentTime();
-      const getOccurrence = (shift: Shift) => findRunningOccurrence(shift, timeZone, now);
-
-      const [shifts, formerDepartmentShifts] = partition(
-        allShifts,
-        (shift) => staff?.departmentIds.includes(shift.departmentId) ?? false,
-      );
-      for (const { id } of formerDepartmentShifts) transaction.delete(shiftCollection.doc(id));
-
-      const dueShifts = shifts.filter((shift) => shift.nextBoundaryAt <= now);
-      const advanceDueShifts = () =>
-        advanceBoundaries(transaction, collections, dueShifts, timeZone, now);
-      const startedOccurrence = dueShifts.map(getOccurrence).find(Boolean);
-      const hasEnded = dueShifts.length > 0 && !shifts.some(getOccurrence);
-      if (staff?.status !== 'active' || !(startedOccurrence || hasEnded)) {
-        advanceDueShifts();
-        return [];
-      }
-
-      // One commit with the boundaries, so it conflicts with a concurrent manual switch.
-      const reminders = startedOccurrence
-        ? [enqueueAlert(transaction, dependencies, buildReminder(staff, startedOccurrence))]
-        : [];
-      // The start stays due, so that someone who signs in late still goes on shift.
-      if (!hasEnded && !staff.onShift && !(await hasNotifiableDevice(collections, staff))) {
-        return reminders;
-      }
-      advanceDueShifts();
-      const runningIds = uniq(shifts.filter(getOccurrence).map((shift) => shift.departmentId));
-      const change = { departmentIds: hasEnded ? null : runningIds, actor: null };
-      return [...reminders, ...(await writeShiftChange(transaction, dependencies, staff, change))];
-    },
+/** Also deletes the person's shifts in former departments, and clears the times of data format 1. */
+async function readWeeklyShifts(
+  transaction: OptimisticTransaction,
+  collections: HospitalCollections,
+  staffId: string,
+  departmentIds: string[],
+): Promise<Shift[]> {
+  const shifts = getShiftCollection(collections);
+  const [currentShifts, formerShifts] = partition(
+    await transaction.query(shifts.where('staffId', '==', staffId)),
+    ({ departmentId }) => departmentIds.includes(departmentId),
   );
-  await deliverAlerts(dependencies, pendingSends);
+  for (const { id } of formerShifts) transaction.delete(shifts.doc(id));
+  for (const { id, nextBoundaryAt } of currentShifts) {
+    if (nextBoundaryAt !== null) transaction.update(shifts.doc(id), { nextBoundaryAt: null });
+  }
+  return currentShifts;
 }
 
-/** Applies every shift start and end that is due. One person's failure does not stop the others. */
-export async function runShiftJob(dependencies: ServerDependencies): Promise<void> {
-  const dueShifts = await readValidDocuments(
-    getCollectionGroup(dependencies.database, 'shifts', shiftSchema).where(
-      'nextBoundaryAt',
-      '<=',
-      dependencies.getCurrentTime(),
-    ),
-  );
-  const dueStaff = uniqBy(dueShifts, ({ hospitalId, staffId }) => `${hospitalId}/${staffId}`);
+/** Every edit and manual switch writes the staff document, so each conflicts with this commit. */
+async function writeScheduledStatus(
+  transaction: OptimisticTransaction,
+  dependencies: ServerDependencies,
+  { id, hospitalId }: StaffKey,
+) {
+  const collections = getHospitalCollections(dependencies.database, hospitalId);
+  const reference = collections.staff.doc(id);
+  // Read first, so that the schedule below is at least as new.
+  const staff = await transaction.get(reference);
+  const [{ timeZone }, weeklyShifts] = await Promise.all([
+    readRequiredDocument(collections.hospital),
+    readWeeklyShifts(transaction, collections, id, staff?.departmentIds ?? []),
+  ]);
+  if (staff === undefined) return [];
 
+  const now = dependencies.getCurrentTime();
+  const dueAt = max([getDueTime(staff, weeklyShifts, now), subDays(now, HORIZON_DAYS)]);
+  const horizon = addDays(now, HORIZON_DAYS);
+  const dayRange = getStartDayRange(dueAt, horizon, timeZone);
+  const days = await readScheduleDays(collections, staff.departmentIds, dayRange);
+  const schedule = restrictSchedule({ weeklyShifts, days }, [id]);
+  const occurrences = listOccurrences(schedule, dayRange, timeZone);
+  const scheduleDueAt = min([horizon, ...listBoundaries(occurrences).filter((time) => time > now)]);
+  const staffChanges = { scheduleDueAt, scheduleChangedAt: null };
+
+  const changedAt = findPendingChangeTime(staff, occurrences, dueAt, now);
+  const status = changedAt && decideScheduledStatus(staff, occurrences, changedAt, now);
+  if (status === null || staff.status !== 'active') {
+    transaction.update(reference, staffChanges);
+    return [];
+  }
+
+  const { departmentIds, startedOccurrence } = status;
+  const reminders = startedOccurrence
+    ? [enqueueAlert(transaction, dependencies, buildReminder(staff, startedOccurrence))]
+    : [];
+  if (departmentIds && !staff.onShift && !(await hasNotifiableDevice(collections, staff))) {
+    // The start stays pending. Without any device it waits for `registerDevice` to make it due.
+    transaction.update(reference, {
+      scheduleDueAt: staff.pushTokens.length > 0 ? dueAt : scheduleDueAt,
+      scheduleChangedAt: changedAt,
+    });
+    return reminders;
+  }
+  const change = { departmentIds, actor: null, staffChanges };
+  return [...reminders, ...(await writeShiftChange(transaction, dependencies, staff, change))];
+}
+
+/** One person's failure does not stop the others. */
+export async function applySchedules(
+  dependencies: ServerDependencies,
+  staffList: StaffKey[],
+): Promise<void> {
   const errors: unknown[] = [];
-  for (const group of chunk(dueStaff, CONCURRENT_STAFF_COUNT)) {
+  for (const group of chunk(staffList, CONCURRENT_STAFF_COUNT)) {
     await Promise.all(
-      group.map((shift) =>
-        applyDueBoundaries(dependencies, shift).catch((error: unknown) => errors.push(error)),
+      group.map((staff) =>
+        runOptimisticTransaction(dependencies.database, (transaction) =>
+          writeScheduledStatus(transaction, dependencies, staff),
+        )
+          .then((pendingSends) => deliverAlerts(dependencies, pendingSends))
+          .catch((error: unknown) => errors.push(error)),
       ),
     );
   }
   if (errors.length > 0) {
     throw new AggregateError(errors, `The shifts of ${errors.length} staff members stay due`);
   }
+}
+
+/** Applies every shift start, end and edit that is due. */
+export async function runShiftJob(dependencies: ServerDependencies): Promise<void> {
+  const { database } = dependencies;
+  const now = dependencies.getCurrentTime();
+  const [dueStaff, dueShifts] = await Promise.all([
+    readValidDocuments(
+      getCollectionGroup(database, 'staff', staffSchema).where('scheduleDueAt', '<=', now),
+    ),
+    readValidDocuments(
+      getCollectionGroup(database, 'shifts', shiftSchema).where('nextBoundaryAt', '<=', now),
+    ),
+  ]);
+  const staffKeys = [
+    ...dueStaff,
+    ...dueShifts.map(({ hospitalId, staffId }) => ({ hospitalId, id: staffId })),
+  ];
+  await applySchedules(
+    dependencies,
+    uniqBy(staffKeys, ({ hospitalId, id }) => `${hospitalId}/${id}`),
+  );
 }

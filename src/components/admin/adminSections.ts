@@ -25,7 +25,7 @@ const ADMIN_SECTIONS = [
   { name: 'AdminRoles', icon: Shield },
   { name: 'AssignBeds', icon: BedDouble, isForHeadNurses: true },
   { name: 'OnShift', icon: UserCheck, isForHeadNurses: true },
-  { name: 'AdminShifts', icon: CalendarDays },
+  { name: 'AdminShifts', icon: CalendarDays, isForHeadNurses: true },
   { name: 'AdminChains', icon: ListOrdered },
   { name: 'AdminDevices', icon: MonitorSmartphone },
   { name: 'ActivityLog', icon: ScrollText },

@@ -1,12 +1,10 @@
 import { useMemo } from 'react';
 import type { ChainStep } from '../../../domain/model/chain';
 import type { Room } from '../../../domain/model/hospital';
-import type { Shift } from '../../../domain/model/shift';
 import type { Staff } from '../../../domain/model/staff';
 import { sortByLabel } from '../../../domain/text';
 import { buildChainStepQuery } from '../../services/admin/chains';
 import { buildDepartmentRoomQuery, buildRoomQuery, countRooms } from '../../services/admin/rooms';
-import { buildShiftQuery } from '../../services/admin/shifts';
 import { buildActiveStaffQuery, buildApplicantQuery } from '../../services/staff/staff';
 import { useRequestResult } from '../useAsyncState';
 import { useLiveQuery, type LiveData } from '../useLiveData';
@@ -37,10 +35,6 @@ export function useRoomCounts() {
     );
     return new Map(await Promise.all(entries));
   });
-}
-
-export function useShifts(departmentId: string): LiveData<Shift[]> {
-  return useLiveQuery(buildShiftQuery(useStaffSession().hospital.id, departmentId));
 }
 
 export function useChainSteps(): LiveData<ChainStep[]> {

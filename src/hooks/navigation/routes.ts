@@ -26,7 +26,8 @@ export type RootRoutes = {
   CallTimeline: { callId: string };
   ActivityLog: undefined;
   AdminHospital: undefined;
-  AdminShifts: undefined;
+  /** `day` is any date of the week to show. */
+  AdminShifts: { departmentId?: string; day?: string } | undefined;
   AdminChains: undefined;
   AdminDepartments: undefined;
   AdminRooms: { departmentId: string };

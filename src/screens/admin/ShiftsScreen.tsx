@@ -1,108 +1,139 @@
-import { getISODay } from 'date-fns/getISODay';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatTimeZone } from '../../../domain/accounts/timeZones';
-import type { Weekday } from '../../../domain/model/shift';
-import { sortByLabel } from '../../../domain/text';
+import { View } from 'react-native';
+import { isDay } from '../../../domain/calendarDays';
+import type { Department } from '../../../domain/model/hospital';
+import { getWeek } from '../../../domain/shifts/schedule';
+import { getWeekDataRange } from '../../../domain/shifts/weekView';
 import { AdminLayout } from '../../components/admin/AdminLayout';
-import { Columns } from '../../components/admin/Columns';
-import { DaySchedule } from '../../components/admin/DaySchedule';
 import { PendingState } from '../../components/admin/PendingState';
 import { useSectionNavigation } from '../../components/admin/useSectionNavigation';
-import { WeekStrip } from '../../components/admin/WeekStrip';
 import { EmptyState } from '../../components/common/EmptyState';
 import { SelectField } from '../../components/common/SelectField';
-import { useActiveStaff, useShifts } from '../../hooks/admin/useAdminData';
-import { useAssignmentOptions } from '../../hooks/useAssignmentOptions';
+import { ShiftSlotEditor } from '../../components/schedule/ShiftSlotEditor';
+import { WeekSchedule } from '../../components/schedule/WeekSchedule';
+import { WeekStepper } from '../../components/schedule/WeekStepper';
+import { useRouteParams } from '../../hooks/navigation/useAppNavigation';
+import { useDepartmentSchedule } from '../../hooks/schedule/useDepartmentSchedule';
+import { useHospitalTime } from '../../hooks/schedule/useHospitalTime';
+import { useManagedDepartments } from '../../hooks/useManagedDepartments';
 import { useStaffSession } from '../../hooks/useSession';
 import { createThemedStyles, useLayoutSize } from '../../theme';
 
-function DepartmentSchedule({ departmentId }: { departmentId: string }) {
-  const { t } = useTranslation();
-  const { switchSection } = useSectionNavigation();
-  const allShifts = useShifts(departmentId);
-  const staff = useActiveStaff();
-  const [weekday, setWeekday] = useState(() => getISODay(new Date()) as Weekday);
+const NEW_SLOT = { start: '07:00', end: '19:00', staffIds: [] };
 
-  if (allShifts.status !== 'ready' || staff.status !== 'ready') {
-    return <PendingState sources={[allShifts, staff]} />;
-  }
-  const members = sortByLabel(
-    staff.data.filter((member) => member.departmentIds.includes(departmentId)),
-    (member) => member.displayName,
-  );
-  if (members.length === 0) {
-    return (
-      <EmptyState
-        icon={Users}
-        title={t('schedule.noStaffTitle')}
-        message={t('schedule.noStaff')}
-        action={{
-          icon: Users,
-          label: t('admin.sections.AdminStaff.title'),
-          onPress: () => switchSection('AdminStaff'),
-        }}
-      />
-    );
-  }
-
-  // A shift of someone who was deactivated or has left the department covers nothing.
-  const shifts = allShifts.data.filter(({ staffId }) => members.some(({ id }) => id === staffId));
-  return (
-    <Columns>
-      <WeekStrip shifts={shifts} selectedWeekday={weekday} onSelect={setWeekday} />
-      <DaySchedule
-        departmentId={departmentId}
-        weekday={weekday}
-        shifts={shifts}
-        members={members}
-      />
-    </Columns>
-  );
+interface DepartmentShiftsProps {
+  departments: Department[];
+  initialDepartmentId: string;
+  initialDay?: string;
 }
 
-export function ShiftsScreen() {
+function DepartmentShifts({
+  departments,
+  initialDepartmentId,
+  initialDay = '',
+}: DepartmentShiftsProps) {
   const { t } = useTranslation();
-  const { hospital, departments } = useStaffSession();
-  const { departmentOptions } = useAssignmentOptions();
-  const { switchSection } = useSectionNavigation();
   const styles = useStyles();
-  const isDesktop = useLayoutSize() === 'desktop';
-  const [departmentId, setDepartmentId] = useState<string | null>(null);
-  const department = departments.find(({ id }) => id === departmentId) ?? departments[0];
+  const { staff } = useStaffSession();
+  const { switchSection } = useSectionNavigation();
+  const isPhone = useLayoutSize() === 'phone';
+  const today = useHospitalTime().day;
+  const [departmentId, setDepartmentId] = useState(initialDepartmentId);
+  const [week, setWeek] = useState(getWeek(isDay(initialDay) ? initialDay : today));
+  const source = useDepartmentSchedule(departmentId, getWeekDataRange(week));
+  const [isAdding, setIsAdding] = useState(false);
+  const hasMembers = source.status === 'ready' && source.data.members.length > 0;
+  const controlStyle = isPhone ? styles.phoneControl : styles.control;
 
   return (
-    <AdminLayout section="AdminShifts">
-      {department ? (
-        <>
+    <AdminLayout
+      section="AdminShifts"
+      action={{
+        icon: Plus,
+        label: t('schedule.add'),
+        disabled: !hasMembers,
+        onPress: () => setIsAdding(true),
+      }}
+    >
+      <View style={styles.toolbar}>
+        {departments.length > 1 && (
           <SelectField
             label={t('common.department')}
-            hint={t('schedule.timeZone', { timeZone: formatTimeZone(hospital.timeZone) })}
-            options={departmentOptions}
-            value={department.id}
+            options={departments.map(({ id, name }) => ({ value: id, label: name }))}
+            value={departmentId}
             onChange={setDepartmentId}
-            containerStyle={isDesktop && styles.firstColumn}
+            containerStyle={controlStyle}
           />
-          <DepartmentSchedule departmentId={department.id} />
-        </>
-      ) : (
+        )}
+        <WeekStepper week={week} onChange={setWeek} style={controlStyle} />
+      </View>
+      {source.status !== 'ready' && <PendingState sources={[source]} />}
+      {source.status === 'ready' && !hasMembers && (
         <EmptyState
-          icon={CalendarDays}
-          title={t('departments.emptyTitle')}
-          action={{
-            icon: Plus,
-            label: t('departments.add'),
-            onPress: () => switchSection('AdminDepartments'),
-          }}
+          icon={Users}
+          title={t('schedule.noStaffTitle')}
+          message={t('schedule.noStaff')}
+          action={
+            staff.isAdmin
+              ? {
+                  icon: Users,
+                  variant: 'outline',
+                  label: t('admin.sections.AdminStaff.title'),
+                  onPress: () => switchSection('AdminStaff'),
+                }
+              : undefined
+          }
+        />
+      )}
+      {hasMembers && <WeekSchedule source={source.data} week={week} />}
+      {hasMembers && isAdding && (
+        <ShiftSlotEditor
+          isNew
+          source={source.data}
+          initialDay={week.firstDay <= today && today <= week.lastDay ? today : week.firstDay}
+          initialSlot={NEW_SLOT}
+          onClose={() => setIsAdding(false)}
         />
       )}
     </AdminLayout>
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({
-  firstColumn: { width: '50%', paddingEnd: spacing.md },
+export function ShiftsScreen() {
+  const { t } = useTranslation();
+  const { switchSection } = useSectionNavigation();
+  const params = useRouteParams<'AdminShifts'>();
+  const departments = useManagedDepartments();
+  const department = departments.find(({ id }) => id === params?.departmentId) ?? departments[0];
+
+  return department ? (
+    <DepartmentShifts
+      key={`${department.id} ${params?.day}`}
+      departments={departments}
+      initialDepartmentId={department.id}
+      initialDay={params?.day}
+    />
+  ) : (
+    <AdminLayout section="AdminShifts">
+      <EmptyState
+        icon={CalendarDays}
+        title={t('departments.emptyTitle')}
+        action={{
+          icon: Plus,
+          label: t('departments.add'),
+          onPress: () => switchSection('AdminDepartments'),
+        }}
+      />
+    </AdminLayout>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing, sizes }) => ({
+  toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: spacing.md },
+  control: { width: sizes.touchTarget * 6 },
+  phoneControl: { width: '100%' },
 }));

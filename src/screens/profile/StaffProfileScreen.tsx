@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { AccountSection } from '../../components/profile/AccountSection';
+import { NextShiftsSection } from '../../components/profile/NextShiftsSection';
 import { PreferencesSection } from '../../components/profile/PreferencesSection';
 import { ProfileCard } from '../../components/profile/ProfileCard';
 import { ReadinessSection } from '../../components/profile/ReadinessSection';
@@ -26,6 +27,7 @@ export function StaffProfileScreen() {
         <View style={columnStyle}>
           <ShiftSection />
           <ReadinessSection />
+          <NextShiftsSection />
           <SoundTestSection />
         </View>
         <View style={columnStyle}>
