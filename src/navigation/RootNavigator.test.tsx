@@ -180,6 +180,15 @@ test('a shared post returns from a help request to its board after 60 s', async 
   expect(getRouteName()).toBe('Station');
 });
 
+test('the help button of a confirmation replaces it with the three levels', async () => {
+  await launchApp(ADMIN, `${TEST_WEB_ORIGIN}/profile`);
+  await pressButton('Sign out');
+  await pressButton('Get help');
+  expect(screen.getByRole('button', { name: /Critical/ })).toBeOnTheScreen();
+  expect(screen.queryByText('Sign out?')).not.toBeOnTheScreen();
+  await pressButton('Close');
+});
+
 test('a hidden sheet returns with its screen', async () => {
   await launchApp(ADMIN, `${TEST_WEB_ORIGIN}/station`);
   await pressButton('Board options');

@@ -29,7 +29,9 @@ test('two phones at a bed are one card with both reasons, translated, and one Re
     await expect(view).toContainText(/Water · Message · Pain.*I need a blanket.*Called again ×3/);
   }
   await pressButton(page, 'Accept');
-  await expect(getButton(page, /^Chat · Phone/)).toHaveCount(2);
+  await pressButton(page, 'Chat');
+  await expect(getButton(page, /^Phone \d/)).toHaveCount(2);
+  await pressButton(page, 'Close');
   await pressButton(page, 'I’m with the patient');
   await expect(page.getByTestId('call-detail')).toContainText('You · in room');
   await pressButton(page, 'Resolve');

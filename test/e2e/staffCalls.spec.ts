@@ -45,6 +45,7 @@ test('a call handed to a colleague rings on her phone until she accepts', async 
   await waitUntilAlertsWork(amina.page, t);
   const { page } = await openMember(maria, { path: `/calls/${callId}` });
 
+  await pressButton(page, 'More actions');
   await pressButton(page, 'Can’t go — hand over');
   await pressButton(page, /^Amina/);
   await expect.poll(() => amina.playedSounds).not.toEqual([]);

@@ -86,6 +86,7 @@ test('an urgent call beside the list', async ({ hospital, openMember, t }) => {
   await captureScreen(page, 'calls-list-and-detail');
 
   await page.goto(`/calls/${call.id}`);
+  await pressButton(page, t('actionMenu.open'));
   await pressButton(page, t('call.action.cancelled'));
   await captureScreen(page, 'calls-cancel');
 });
@@ -117,6 +118,7 @@ test('call detail', async ({ hospital, server, openMember, t }) => {
   await expect(page.getByText('No alcanzo mi vaso.')).toHaveCount(0);
   await captureScreen(page, 'calls-detail');
 
+  await pressButton(page, t('actionMenu.open'));
   await pressButton(page, t('call.action.handOver'));
   await expect(page.getByText('Tom Becker')).toBeVisible();
   await captureScreen(page, 'calls-hand-over');

@@ -60,7 +60,7 @@ export function AddCallSheet({ departmentIds, roomId: initialRoomId, onClose }: 
       reasonKey: isRegular ? reasonKey : null,
       isInRoom: offersInRoom && isInRoom,
     });
-    if (!(await runWithErrorToast(() => enterCall(input)))) return;
+    if (!(await runWithErrorToast(() => enterCall(input, label)))) return;
     showToast(t('addCall.added', { room: label }));
     onClose();
   }

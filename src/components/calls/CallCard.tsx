@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { isCallEscalated, isCallUrgent, isCallWaiting } from '../../../domain/ca
 import type { Call } from '../../../domain/model/call';
 import { useUnreadMessageCount } from '../../hooks/chat/useUnreadMessageCount';
 import { useCallActions, type CallAction } from '../../hooks/useCallActions';
+import { useCallDepartmentName } from '../../hooks/useCallDepartmentName';
 import { useOwnStaffId } from '../../hooks/useSession';
 import { getCallTitle, listCallNotes } from '../../i18n/callLabels';
 import { AppText } from '../common/AppText';
@@ -26,13 +28,14 @@ interface CallCardProps {
 
 function getCardTone(call: Call) {
   if (isCallUrgent(call)) return isCallWaiting(call) ? 'onGradient' : 'emergency';
+  if (!isCallWaiting(call)) return 'success';
   return isCallEscalated(call) ? 'warning' : 'primary';
 }
 
 function getButtonVariant({ kind }: CallAction, isOnGradient: boolean): ButtonVariant {
   if (isOnGradient) return kind === 'accept' ? 'onGradient' : 'onGradientSecondary';
   if (kind === 'accept') return 'primary';
-  return kind === 'with_patient' ? 'successTint' : 'primaryTint';
+  return kind === 'coming' ? 'primaryTint' : 'successTint';
 }
 
 export const CallCard = memo(function CallCard({ call, isSelected, onOpen }: CallCardProps) {
@@ -44,17 +47,14 @@ export const CallCard = memo(function CallCard({ call, isSelected, onOpen }: Cal
   const isOnGradient = tone === 'onGradient';
   const notes = listCallNotes(t, call);
   const badge = getCallBadge(t, call, ownStaffId);
-  // Resolving a colleague's call is rare, so that button is only in the detail.
-  const cardActions = progressActions.filter(
-    ({ kind }) => kind === 'accept' || call.holderStaffId === ownStaffId,
-  );
+  const departmentName = useCallDepartmentName(call);
 
   return (
     <RequestCard
       testID="call-card"
       icon={getCallIcon(call)}
       title={call.roomLabel}
-      subtitle={`${getCallTitle(t, call)} · ${call.departmentName}`}
+      subtitle={compact([getCallTitle(t, call), departmentName]).join(' · ')}
       createdAt={call.createdAt}
       tone={tone}
       isSelected={isSelected}
@@ -81,7 +81,7 @@ export const CallCard = memo(function CallCard({ call, isSelected, onOpen }: Cal
           {badge && <Pill label={badge.label} tone={isOnGradient ? tone : badge.tone} />}
         </>
       }
-      actions={cardActions.map((action) => (
+      actions={progressActions.map((action) => (
         <Button
           key={`${call.id}:${action.kind}`}
           label={action.label}

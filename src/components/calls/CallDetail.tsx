@@ -3,11 +3,11 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { isCallOpen, isUrgentAlertPending } from '../../../domain/calls/status';
 import { useCallCard } from '../../hooks/useCallCard';
+import { useCallDepartmentName } from '../../hooks/useCallDepartmentName';
 import { useOpenCalls } from '../../hooks/useOpenCalls';
 import { useMemberSession } from '../../hooks/useSession';
 import { describeError } from '../../i18n/labels';
 import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { ErrorState } from '../common/ErrorState';
 import { IconButton } from '../common/IconButton';
@@ -16,7 +16,7 @@ import { ScreenLayout } from '../common/ScreenLayout';
 import { showToast } from '../../services/feedback/toast';
 import { HelpRequestCard } from '../help/HelpRequestCard';
 import { ConnectionBanner } from '../station/ConnectionBanner';
-import { CallProgressButtons, CallSecondaryButtons } from './CallDetailActions';
+import { CallDetailActions } from './CallDetailActions';
 import { CallSummary } from './CallSummary';
 import { CallTimeline } from './CallTimeline';
 import { ElapsedTimer } from './ElapsedTimer';
@@ -34,6 +34,7 @@ export function CallDetail({ callId, presentation, onClose }: CallDetailProps) {
   const { helpRequests } = useOpenCalls();
   const isSharedPost = useMemberSession().status === 'sharedPost';
   const call = liveCall.data;
+  const departmentName = useCallDepartmentName(call);
   const isPanel = presentation === 'panel';
   const layoutProps = {
     testID: 'call-detail',
@@ -70,7 +71,7 @@ export function CallDetail({ callId, presentation, onClose }: CallDetailProps) {
     <ScreenLayout
       {...layoutProps}
       title={call.roomLabel}
-      subtitle={call.departmentName}
+      subtitle={departmentName}
       trailing={
         (isOpen || isPanel) && (
           <>
@@ -79,13 +80,7 @@ export function CallDetail({ callId, presentation, onClose }: CallDetailProps) {
           </>
         )
       }
-      footer={
-        isOpen ? (
-          <CallProgressButtons call={call} onResolved={closeResolvedCall} />
-        ) : (
-          <Button size="large" label={t('common.done')} onPress={onClose} />
-        )
-      }
+      footer={<CallDetailActions call={call} onResolved={closeResolvedCall} onClose={onClose} />}
     >
       {!isPanel && <ConnectionBanner />}
       {call.status === 'resolved' && <Banner tone="success" message={t('callDetail.resolved')} />}
@@ -100,7 +95,6 @@ export function CallDetail({ callId, presentation, onClose }: CallDetailProps) {
           <HelpRequestCard key={request.id} request={request} />
         ))}
       <CallTimeline call={call} />
-      <CallSecondaryButtons call={call} onResolved={closeResolvedCall} />
     </ScreenLayout>
   );
 }

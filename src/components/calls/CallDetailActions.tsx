@@ -2,10 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Footprints from 'lucide-react-native/icons/footprints';
+import Forward from 'lucide-react-native/icons/forward';
 import Megaphone from 'lucide-react-native/icons/megaphone';
-import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import UserCheck from 'lucide-react-native/icons/user-check';
+import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,18 +17,16 @@ import {
   type ProgressAction,
 } from '../../../domain/calls/availableActions';
 import type { CallCard } from '../../../domain/calls/callCards';
-import { isCallOpen, isCallUrgent } from '../../../domain/calls/status';
-import type { Call } from '../../../domain/model/call';
-import { useUnreadMessageCount } from '../../hooks/chat/useUnreadMessageCount';
+import { isCallOpen, isCallUrgent, isCallWaiting } from '../../../domain/calls/status';
 import { useCallActions } from '../../hooks/useCallActions';
 import { useOwnStaffId } from '../../hooks/useSession';
-import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { openHelpSheet } from '../../services/calls/helpSheet';
-import { getPhoneLabel } from '../../i18n/callLabels';
 import { createThemedStyles } from '../../theme';
+import { ActionMenuButton, type MenuAction } from '../common/ActionMenu';
 import { Button } from '../common/Button';
-import type { ButtonVariant } from '../common/buttonColors';
+import { CallChatButton } from './CallChatButton';
 import { HandOverSheet } from './HandOverSheet';
+import { SendToSheet } from './SendToSheet';
 
 const ACTION_ICONS: Record<ProgressAction, LucideIcon> = {
   accept: Check,
@@ -36,108 +35,92 @@ const ACTION_ICONS: Record<ProgressAction, LucideIcon> = {
   resolved: CheckCheck,
 };
 
-interface CallButtonsProps {
+interface CallDetailActionsProps {
   call: CallCard;
   onResolved: () => void;
+  onClose: () => void;
 }
 
-function getFilledVariant(call: Call, kind: ProgressAction): ButtonVariant {
-  if (kind === 'accept') return isCallUrgent(call) ? 'emergency' : 'primary';
-  return kind === 'with_patient' ? 'success' : 'primary';
-}
-
-/** The actions that move the call forward. The expected one is filled and lowest, under the thumb. */
-export function CallProgressButtons({ call, onResolved }: CallButtonsProps) {
-  const { progressActions } = useCallActions(call, onResolved);
-  return progressActions
-    .map(({ kind, label, runAction }, index) => (
-      <Button
-        key={kind}
-        size={index === 0 ? 'large' : 'medium'}
-        variant={index === 0 ? getFilledVariant(call, kind) : 'successTint'}
-        icon={ACTION_ICONS[kind]}
-        label={label}
-        onPress={runAction}
-      />
-    ))
-    .reverse();
-}
-
-/** Each phone at a bed has its own chat. */
-function ChatButton({ call, namesPhone }: { call: Call; namesPhone: boolean }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const navigation = useAppNavigation();
-  const unreadCount = useUnreadMessageCount(call, 'staff');
-  const label = t('call.action.chat');
-  return (
-    <Button
-      variant="outline"
-      icon={MessageSquareText}
-      label={namesPhone ? `${label} · ${getPhoneLabel(t, call)}` : label}
-      badgeCount={unreadCount}
-      onPress={() => navigation.navigate('CallChat', { callId: call.id })}
-      style={styles.button}
-    />
-  );
-}
-
-export function CallSecondaryButtons({ call, onResolved }: CallButtonsProps) {
+/** The next step is the one filled button, lowest. Above it are two buttons and a menu. */
+export function CallDetailActions({ call, onResolved, onClose }: CallDetailActionsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const ownStaffId = useOwnStaffId();
-  const { resolveCall, cancelCall } = useCallActions(call, onResolved);
-  const [isHandingOver, setIsHandingOver] = useState(false);
+  const { progressActions, resolveCall, cancelCall } = useCallActions(call, onResolved);
+  const [openSheet, setOpenSheet] = useState<'handOver' | 'sendTo' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  // A holder who is already at the bed skips "I'm coming", so that step keeps a button.
+  const [nextAction, laterAction] = progressActions;
+  const isOpen = isCallOpen(call);
+  const isHandOverAllowed = canHandOver(call, ownStaffId);
+
+  const helpAction = {
+    icon: Megaphone,
+    label: t('call.action.callForHelp'),
+    onPress: () => openHelpSheet(call),
+  };
+  const menuActions: (MenuAction | false)[] = [
+    laterAction !== undefined && { ...helpAction, tone: 'emergency' },
+    isHandOverAllowed && {
+      icon: Repeat2,
+      label: t('call.action.handOver'),
+      onPress: () => setOpenSheet('handOver'),
+    },
+    !isHandOverAllowed &&
+      isCallWaiting(call) && {
+        icon: Forward,
+        label: t('sendTo.action'),
+        onPress: () => setOpenSheet('sendTo'),
+      },
+    canResolveWithoutArrival(call, ownStaffId) && {
+      icon: CheckCheck,
+      tone: 'success',
+      label: t('call.action.resolved'),
+      onPress: resolveCall,
+    },
+    canCancel(call) && {
+      icon: X,
+      tone: 'neutral',
+      label: t('call.action.cancelled'),
+      onPress: cancelCall,
+    },
+  ];
 
   return (
-    <View style={styles.container}>
+    <>
       <View style={styles.row}>
-        {canResolveWithoutArrival(call, ownStaffId) && (
+        <CallChatButton card={call} style={styles.button} />
+        {laterAction && (
           <Button
-            variant="text"
-            label={t('call.action.resolved')}
-            onPress={resolveCall}
+            variant="successTint"
+            label={laterAction.label}
+            onPress={laterAction.runAction}
             style={styles.button}
           />
         )}
-        {canCancel(call) && (
-          <Button
-            variant="emergencyText"
-            label={t('call.action.cancelled')}
-            onPress={cancelCall}
-            style={styles.button}
-          />
+        {isOpen && !laterAction && (
+          <Button variant="emergencyTint" {...helpAction} style={styles.button} />
         )}
+        <ActionMenuButton title={call.roomLabel} actions={menuActions} />
       </View>
-      <View style={styles.row}>
-        {call.calls.map((phoneCall) => (
-          <ChatButton key={phoneCall.id} call={phoneCall} namesPhone={call.calls.length > 1} />
-        ))}
-        {isCallOpen(call) && (
-          <Button
-            variant="outline"
-            icon={Megaphone}
-            label={t('call.action.callForHelp')}
-            onPress={() => openHelpSheet(call)}
-            style={styles.button}
-          />
-        )}
-      </View>
-      {canHandOver(call, ownStaffId) && (
+      {nextAction && (
         <Button
-          variant="outline"
-          icon={Repeat2}
-          label={t('call.action.handOver')}
-          onPress={() => setIsHandingOver(true)}
+          key={nextAction.kind}
+          size="large"
+          variant={isCallUrgent(call) && isCallWaiting(call) ? 'emergency' : 'primary'}
+          icon={ACTION_ICONS[nextAction.kind]}
+          label={nextAction.label}
+          onPress={nextAction.runAction}
         />
       )}
-      {isHandingOver && <HandOverSheet call={call} onClose={() => setIsHandingOver(false)} />}
-    </View>
+      {!isOpen && <Button size="large" label={t('common.done')} onPress={onClose} />}
+      {openSheet === 'handOver' && <HandOverSheet call={call} onClose={closeSheet} />}
+      {openSheet === 'sendTo' && <SendToSheet call={call} onClose={closeSheet} />}
+    </>
   );
 }
 
-const useStyles = createThemedStyles(({ spacing, sizes }) => ({
-  container: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.md },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  button: { flexGrow: 1, flexShrink: 1, minWidth: sizes.contentWidth.narrow / 3 },
+const useStyles = createThemedStyles(({ spacing }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md },
 }));

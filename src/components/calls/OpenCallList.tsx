@@ -3,21 +3,28 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Moon from 'lucide-react-native/icons/moon';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { isCallWaiting } from '../../../domain/calls/status';
 import { useAlertReadiness } from '../../hooks/useAlertReadiness';
+import { useLiveQuery } from '../../hooks/useLiveData';
 import { useOpenCalls } from '../../hooks/useOpenCalls';
 import { useStaffSession } from '../../hooks/useSession';
+import { buildColleagueQuery } from '../../services/staff/staff';
 import { createThemedStyles, useAppTheme, useLayoutSize } from '../../theme';
+import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { EmptyState } from '../common/EmptyState';
 import { ErrorState } from '../common/ErrorState';
+import { ListSection } from '../common/ListSection';
 import { LoadingState } from '../common/LoadingState';
 import { RecyclingList } from '../common/RecyclingList';
 import { HelpRequestCard } from '../help/HelpRequestCard';
 import { CallCard } from './CallCard';
-import { isHelpRequest, mergeByPriority, REQUEST_LIST_PROPS } from './requestList';
+import { buildCallListItems, type CallListItem } from './callListItems';
+import { CallRow } from './CallRow';
+import { REQUEST_LIST_PROPS } from './requestList';
 
 interface OpenCallListProps {
   /** Scrolls with the list, so that banners cannot crowd the calls out at large text sizes. */
@@ -77,7 +84,52 @@ export function OpenCallList({ header, selectedCallId, onOpenCall }: OpenCallLis
   const { spacing } = useAppTheme();
   const gutter = { paddingHorizontal: useLayoutSize() === 'phone' ? spacing.xl : spacing.xxxl };
   const { status, calls, helpRequests, reload } = useOpenCalls();
-  const items = mergeByPriority(calls, helpRequests);
+  const { staff } = useStaffSession();
+  const items = buildCallListItems(calls, helpRequests, staff.id);
+  // Only a ward that rings one nurse at a time needs the names, and pays for this listener.
+  const [needsNames, setNeedsNames] = useState(false);
+  if (!needsNames && items.some((item) => item.kind === 'rows' && item.calls.some(isCallWaiting)))
+    setNeedsNames(true);
+  const colleagues = useLiveQuery(
+    needsNames && staff.departmentIds.length > 0
+      ? buildColleagueQuery(staff.hospitalId, staff.departmentIds)
+      : null,
+  );
+
+  function renderContent(item: CallListItem): ReactElement {
+    switch (item.kind) {
+      case 'heading':
+        return (
+          <AppText role="heading" variant="secondaryStrong" tone="muted" style={styles.heading}>
+            {t(`myCalls.sections.${item.name}`)}
+          </AppText>
+        );
+      case 'helpRequest':
+        return <HelpRequestCard request={item.request} />;
+      case 'card':
+        return (
+          <CallCard
+            call={item.call}
+            isSelected={item.call.id === selectedCallId}
+            onOpen={onOpenCall}
+          />
+        );
+      case 'rows':
+        return (
+          <ListSection>
+            {item.calls.map((call) => (
+              <CallRow
+                key={call.id}
+                call={call}
+                colleagues={colleagues.data}
+                isSelected={call.id === selectedCallId}
+                onOpen={onOpenCall}
+              />
+            ))}
+          </ListSection>
+        );
+    }
+  }
 
   if (items.length === 0) {
     return (
@@ -89,7 +141,9 @@ export function OpenCallList({ header, selectedCallId, onOpenCall }: OpenCallLis
   }
   return (
     <RecyclingList
-      {...REQUEST_LIST_PROPS}
+      maintainVisibleContentPosition={REQUEST_LIST_PROPS.maintainVisibleContentPosition}
+      keyExtractor={({ key }) => key}
+      getItemType={({ kind }) => kind}
       data={items}
       extraData={selectedCallId}
       contentContainerStyle={gutter}
@@ -107,13 +161,7 @@ export function OpenCallList({ header, selectedCallId, onOpenCall }: OpenCallLis
         </>
       }
       renderItem={({ item }) => (
-        <View style={styles.item}>
-          {isHelpRequest(item) ? (
-            <HelpRequestCard request={item} />
-          ) : (
-            <CallCard call={item} isSelected={item.id === selectedCallId} onOpen={onOpenCall} />
-          )}
-        </View>
+        <View style={item.kind !== 'heading' && styles.item}>{renderContent(item)}</View>
       )}
     />
   );
@@ -122,5 +170,6 @@ export function OpenCallList({ header, selectedCallId, onOpenCall }: OpenCallLis
 const useStyles = createThemedStyles(({ spacing }) => ({
   emptyContent: { flexGrow: 1 },
   banner: { marginBottom: spacing.sm },
+  heading: { padding: spacing.xs },
   item: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
 }));

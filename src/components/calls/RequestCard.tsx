@@ -61,7 +61,10 @@ export function RequestCard({
             >
               {title}
             </AppText>
-            <ElapsedTimer start={createdAt} tone={tone === 'primary' ? 'default' : tone} />
+            <ElapsedTimer
+              start={createdAt}
+              tone={tone === 'primary' || tone === 'success' ? 'default' : tone}
+            />
           </View>
           <View style={styles.line}>
             <AppText variant="secondary" tone={isOnGradient ? tone : 'muted'} style={styles.text}>

@@ -1,5 +1,6 @@
 import { intersection } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
+import { canManageDepartment } from '../../../domain/accounts/management';
 import type { Staff } from '../../../domain/model/staff';
 import type { SharedPostActor } from '../../../domain/requests/envelope';
 import { listShiftDepartmentIds } from '../../../domain/shifts/shiftStatus';
@@ -51,9 +52,11 @@ export function EndShiftSheet({ staff, departmentId, onClose }: EndShiftSheetPro
 
   function sendShiftEnd(): Promise<void> {
     if (isOwn) return endOwnShift();
-    return session.status === 'sharedPost'
-      ? runWithSharedPostActor(endColleagueShift)
-      : endColleagueShift();
+    if (session.status === 'staff') return endColleagueShift();
+    return runWithSharedPostActor(endColleagueShift, {
+      title: `${t('endShift.action')}: ${staff.displayName}`,
+      canAct: (actor) => departmentIds.every((id) => canManageDepartment(actor, id)),
+    });
   }
 
   async function endShift(): Promise<void> {

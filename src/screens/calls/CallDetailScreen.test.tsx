@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Call } from '../../../domain/model/call';
+import { getSentRequests } from '../../../test/support/adminScreens';
 import { buildCall, buildStaff } from '../../../test/support/documents';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { pressButton } from '../../../test/support/screenActions';
@@ -74,6 +75,7 @@ test('resolving a call of two phones goes through the server, with the count tha
 
 test('declining the confirmation keeps the call', async () => {
   renderOwnCall({ status: 'accepted' });
+  await pressButton('More actions');
   await pressButton('Cancel call');
   fireEvent.press(await screen.findByRole('button', { name: 'Keep the call' }));
   await waitFor(() => expect(screen.queryByText('Keep the call')).not.toBeOnTheScreen());
@@ -82,6 +84,7 @@ test('declining the confirmation keeps the call', async () => {
 
 test('hand-over offers only colleagues on shift', async () => {
   renderOwnCall({ status: 'accepted' });
+  await pressButton('More actions');
   await pressButton('Can’t go — hand over');
   expect(screen.getByText('Tom')).toBeOnTheScreen();
   expect(screen.queryByText('Amina')).not.toBeOnTheScreen();
@@ -89,12 +92,14 @@ test('hand-over offers only colleagues on shift', async () => {
 
 test('hand-over marks a colleague without an online device', async () => {
   renderOwnCall({ status: 'accepted' });
+  await pressButton('More actions');
   await pressButton('Can’t go — hand over');
   expect(screen.getByText('Nurse · Phone offline')).toBeOnTheScreen();
 });
 
 test('choosing a colleague hands the call to them', async () => {
   renderOwnCall({ status: 'accepted' });
+  await pressButton('More actions');
   await pressButton('Can’t go — hand over');
   await pressButton(/Tom/);
   await expectOperation('handOverCall', { colleagueId: 'staff-2' });
@@ -105,4 +110,32 @@ test('a request for help is linked to the call', async () => {
   await pressButton('Call for help');
   await pressButton(/Doctor urgently/);
   await expectOperation('requestHelp', { level: 'doctor_urgent', callId: 'call-1' });
+});
+
+test('"Send to…" offers a waiting call to a colleague without accepting it', async () => {
+  renderOwnCall({ holderStaffId: null, holderName: null });
+  await pressButton('More actions');
+  await pressButton('Send to…');
+  await pressButton(/Tom/);
+  expect(getSentRequests()).toEqual([['offerCall', { callId: 'call-1', colleagueId: 'staff-2' }]]);
+});
+
+test('a holder who has only accepted can report the arrival with one tap', async () => {
+  renderOwnCall({ status: 'accepted' });
+  await pressButton('I’m with the patient');
+  expect(jest.mocked(updateDocument).mock.lastCall?.[1]).toMatchObject({ status: 'with_patient' });
+});
+
+test.each(['Call for help', 'Can’t go — hand over', 'Resolve', 'Cancel call'])(
+  'the menu of an accepted call has "%s"',
+  async (name) => {
+    renderOwnCall({ status: 'accepted' });
+    await pressButton('More actions');
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  },
+);
+
+test('a call that staff entered has no chat', () => {
+  renderOwnCall({ enteredBy: { id: 'staff-2', displayName: 'Tom', isInRoom: false } });
+  expect(screen.queryByRole('button', { name: 'Chat' })).not.toBeOnTheScreen();
 });

@@ -1,7 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RequestError } from '../../../domain/errors';
+import { buildEvent } from '../../../domain/model/callEvent';
 import { buildCall, buildHelpRequest } from '../../../test/support/documents';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
+import { getRequestInputs, pressButton } from '../../../test/support/screenActions';
 import { buildStaffSession } from '../../../test/support/sessions';
 import { setStoreState } from '../../../test/support/stores';
 import { setAudioBlocked } from '../../services/audio/audioStore';
@@ -86,7 +88,7 @@ test("a colleague's call shows who holds it", () => {
   renderMyCalls({
     calls: [buildCall({ status: 'with_patient', holderStaffId: 'staff-2', holderName: 'Tom' })],
   });
-  expect(screen.getByText('Tom · in room')).toBeOnTheScreen();
+  expect(screen.getByText('Water · Tom is with the patient')).toBeOnTheScreen();
 });
 
 test('an answered help request shows who is coming', () => {
@@ -108,4 +110,32 @@ test('a tap on a card opens the call', () => {
     name: 'CallDetail',
     params: { callId: 'call-1' },
   });
+});
+
+test('the list is ordered: urgent, waiting for you, held, then the rest of the ward', () => {
+  renderMyCalls({
+    calls: [
+      buildCall({ id: 'other', roomLabel: '504', ringingStaffIds: ['staff-2'] }),
+      buildCall({ id: 'held', roomLabel: '503', status: 'coming', holderStaffId: 'staff-1' }),
+      buildCall({ id: 'waiting', roomLabel: '502', ringingStaffIds: ['staff-1'] }),
+      buildCall({ id: 'emergency', roomLabel: '501', type: 'emergency' }),
+    ],
+  });
+  const texts = screen.getAllByText(/^(50\d|Urgent|Waiting for you|You have|Rest of the ward)$/);
+  expect(texts.map(({ props }) => props.children)).toEqual([
+    ...['Urgent', '501', 'Waiting for you', '502'],
+    ...['You have', '503', 'Rest of the ward', '504'],
+  ]);
+});
+
+test('one tap accepts a call that rings only a colleague', async () => {
+  renderMyCalls({ calls: [buildCall({ ringingStaffIds: ['staff-2'] })] });
+  await pressButton('Accept: 204 B');
+  expect(getRequestInputs('acceptCall')).toEqual([{ callId: 'call-1' }]);
+});
+
+test('a card names who entered the call', () => {
+  const event = buildEvent('entered', { id: 'staff-2', displayName: 'Tom' }, new Date());
+  renderMyCalls({ calls: [buildCall({ events: [event] })] });
+  expect(screen.getByText('Entered by Tom')).toBeOnTheScreen();
 });

@@ -3,7 +3,9 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ReadinessBanner } from '../../components/alerts/ReadinessBanner';
+import { AddCallSheet } from '../../components/calls/AddCallSheet';
 import { CallDetail } from '../../components/calls/CallDetail';
+import { MyCallsToolbar } from '../../components/calls/MyCallsToolbar';
 import { OpenCallList } from '../../components/calls/OpenCallList';
 import { RefusedCallBanners } from '../../components/calls/RefusedCallBanners';
 import { UnsentMessageBanner } from '../../components/chat/UnsentMessageBanner';
@@ -15,6 +17,7 @@ import { PinPrompt } from '../../components/profile/PinPrompt';
 import { GoOnShiftButton, ShiftStatusPill } from '../../components/shifts/ShiftStatus';
 import { ConnectionBanner } from '../../components/station/ConnectionBanner';
 import { useOpenCalls } from '../../hooks/useOpenCalls';
+import { useStaffSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { createThemedStyles, useLayoutSize } from '../../theme';
 
@@ -23,8 +26,11 @@ export function MyCallsScreen() {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const isPhone = useLayoutSize() === 'phone';
+  const { staff } = useStaffSession();
   const { calls } = useOpenCalls();
   const [selectedCallId, setSelectedCallId] = useState<string | null>(null);
+  // Not in the toolbar, which the list mounts again when the first call arrives.
+  const [isAddingCall, setIsAddingCall] = useState(false);
   const hasDetailPanel = !isPhone && (selectedCallId !== null || calls.length > 0);
 
   const openCall = useCallback(
@@ -37,15 +43,19 @@ export function MyCallsScreen() {
     <View style={styles.columns}>
       <ScreenLayout
         title={t('myCalls.title')}
-        subtitle={<ShiftStatusPill />}
         trailing={<NoticeBell />}
         scrollable={false}
         padded={false}
+        contentStyle={styles.content}
         hasTabBar
       >
+        <View style={[styles.status, isPhone && styles.phoneStatus]}>
+          <ShiftStatusPill />
+        </View>
         <OpenCallList
           header={
             <View style={styles.banners}>
+              <MyCallsToolbar onAddCall={() => setIsAddingCall(true)} />
               <ConnectionBanner />
               <ReadinessBanner />
               <UnsentMessageBanner />
@@ -59,6 +69,9 @@ export function MyCallsScreen() {
           onOpenCall={openCall}
         />
       </ScreenLayout>
+      {isAddingCall && (
+        <AddCallSheet departmentIds={staff.departmentIds} onClose={() => setIsAddingCall(false)} />
+      )}
       {hasDetailPanel && (
         <View style={styles.panel}>
           {selectedCallId === null ? (
@@ -84,6 +97,9 @@ export function MyCallsScreen() {
 
 const useStyles = createThemedStyles(({ colors, spacing, sizes }) => ({
   columns: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
+  content: { gap: 0, paddingTop: 0 },
+  status: { flexDirection: 'row', paddingHorizontal: spacing.xxxl },
+  phoneStatus: { paddingHorizontal: spacing.xl },
   banners: { gap: spacing.md, paddingBottom: spacing.xs },
   panel: { flex: 1, borderStartWidth: sizes.border, borderColor: colors.border },
 }));

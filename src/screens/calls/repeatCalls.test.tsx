@@ -89,7 +89,8 @@ describe('the call detail', () => {
   it('opens the chat of the second phone', async () => {
     const { onNavigate } = renderDetail([PATIENT_CALL, RELATIVE_CALL]);
 
-    await pressButton('Chat · Phone 2');
+    await pressButton('Chat');
+    await pressButton(/^Phone 2/);
 
     expect(onNavigate.mock.lastCall[0].payload.params).toEqual({ callId: 'call-2' });
   });

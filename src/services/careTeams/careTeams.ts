@@ -1,18 +1,23 @@
+import { canManageDepartment } from '../../../domain/accounts/management';
+import type { Staff } from '../../../domain/model/staff';
 import type { CareTeamInput } from '../../../domain/requests/careTeams';
+import { i18n } from '../../i18n/language';
 import { sendRequestAsStaff } from '../session/staffRequests';
 
 // Each of these asks "Who are you?" at a shared post.
 
 export function saveAssignments(input: CareTeamInput<'saveAssignments'>) {
-  return sendRequestAsStaff('handleCallRequest', 'saveAssignments', input);
-}
-
-export function assignRooms(input: CareTeamInput<'assignRooms'>) {
-  return sendRequestAsStaff('handleCallRequest', 'assignRooms', input);
+  const canAct = (staff: Staff) =>
+    canManageDepartment(staff, input.departmentId) ||
+    input.assignments.every(({ staffId }) => staffId === staff.id);
+  const subject = { title: i18n.t('assignBeds.title'), canAct };
+  return sendRequestAsStaff('handleCallRequest', 'saveAssignments', input, { subject });
 }
 
 export async function applyChainPreset(input: CareTeamInput<'applyChainPreset'>): Promise<void> {
-  await sendRequestAsStaff('handleCallRequest', 'applyChainPreset', input);
+  const canAct = (staff: Staff) => canManageDepartment(staff, input.departmentId);
+  const subject = { title: i18n.t('assignBeds.preset.confirm'), canAct };
+  await sendRequestAsStaff('handleCallRequest', 'applyChainPreset', input, { subject });
 }
 
 export async function setReasonRole(input: CareTeamInput<'setReasonRole'>): Promise<void> {
