@@ -9,6 +9,7 @@ import { ROOM_CALL_WINDOW_SECONDS } from '../domain/limits';
 import { DATA_FORMAT_VERSION } from '../domain/model/hospital';
 import { getStaffId } from '../functions/src/accounts/initialDocuments';
 import { getHospitalCollections, readQuery } from '../functions/src/core/collections';
+import { runTotalsJob } from '../functions/src/reports/totalsJob';
 import { runScript } from '../scripts/lib/runScript';
 import { bindBedsideDevice } from './support/bedside';
 import { createPatientCaller, createStaffCaller } from './support/callers';
@@ -111,6 +112,7 @@ runScript(async () => {
   await addCalls(server, room.roomCode);
   await addWardData(server, room.departmentId);
   await bindBedsideDevice(server, getCaller(DEMO_ADMIN.login), room);
+  await runTotalsJob(server.dependencies);
 
   const lines = (await readRawDocuments(server.projectId)).map((item) => JSON.stringify(item));
   const fixturePath = path.join(__dirname, 'fixtures', `dataFormat${DATA_FORMAT_VERSION}.jsonl`);

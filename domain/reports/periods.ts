@@ -1,3 +1,5 @@
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import { groupBy } from 'es-toolkit';
 import { addCalendarDays, countDays, listDays, type Day, type DayRange } from '../calendarDays';
 
@@ -24,14 +26,14 @@ export function getMonthRange(day: Day, monthOffset = 0): DayRange {
   };
 }
 
-export function isWholeMonths({ firstDay, lastDay }: DayRange): boolean {
+function isWholeMonths({ firstDay, lastDay }: DayRange): boolean {
   return (
     getMonthRange(firstDay).firstDay === firstDay && getMonthRange(lastDay).lastDay === lastDay
   );
 }
 
 /** The range, cut at the start of each month. */
-export function splitByMonth(range: DayRange): DayRange[] {
+function splitByMonth(range: DayRange): DayRange[] {
   return Object.values(groupBy(listDays(range), getMonth)).map(([firstDay = '', ...days]) => ({
     firstDay,
     lastDay: days.at(-1) ?? firstDay,
@@ -63,12 +65,13 @@ export function listTrendRanges(range: DayRange): DayRange[] {
   return listDays(range).map((day) => ({ firstDay: day, lastDay: day }));
 }
 
+function isValidDay(day: string): boolean {
+  return /^2\d{3}-\d\d-\d\d$/.test(day) && isValid(parseISO(day));
+}
+
 export function isValidReportRange(range: DayRange): boolean {
-  const isDay = (day: string) => /^2\d{3}-\d\d-\d\d$/.test(day);
-  const dayCount = countDays(range);
-  return (
-    isDay(range.firstDay) && isDay(range.lastDay) && dayCount >= 1 && dayCount <= MAX_REPORT_DAYS
-  );
+  if (!isValidDay(range.firstDay) || !isValidDay(range.lastDay)) return false;
+  return range.firstDay <= range.lastDay && countDays(range) <= MAX_REPORT_DAYS;
 }
 
 /** The `dayCount` days that end with `today`. */

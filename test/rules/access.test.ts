@@ -38,7 +38,7 @@ const READERS: Record<string, string[]> = {
   [`${HOSPITAL_PATH}/invites/item`]: ['admin'],
   [`${HOSPITAL_PATH}/logEntries/item`]: ['admin'],
   [`${HOSPITAL_PATH}/helpRequests/help`]: DEPARTMENT_MEMBERS,
-  [`${HOSPITAL_PATH}/calls/call`]: CALL_READERS,
+  [`${HOSPITAL_PATH}/calls/call`]: [...CALL_READERS, 'admin'],
   [`${HOSPITAL_PATH}/calls/call/messages/item`]: CALL_READERS,
   [`${HOSPITAL_PATH}/calls/call/voiceFiles/item`]: CALL_READERS,
   [`${HOSPITAL_PATH}/credentials/item`]: [],
@@ -113,6 +113,7 @@ test('an alert gives staff of another department access to the call', async () =
     'nurse',
     'colleague',
     'otherDepartmentNurse',
+    'admin',
     'post',
   ]);
 });

@@ -30,6 +30,7 @@ import { counterSchema } from '../../functions/src/core/rateLimit';
 import { processDueWork } from '../../functions/src/escalation/escalationJob';
 import { getHelpSenders } from '../../functions/src/help/requestHelp';
 import { MIGRATIONS } from '../../functions/src/migrations/migrations';
+import { getReportCollections } from '../../functions/src/reports/periodTotals';
 import { runPurgeJob } from '../../functions/src/retention/purgeJob';
 import { getPostGrants } from '../../functions/src/sharedPosts/postDocuments';
 import {
@@ -55,7 +56,11 @@ const FIXTURE_STATES = [
 function listParsingQueries({ database }: TestServer): Query<unknown>[] {
   const collections = getHospitalCollections(database, DEMO_HOSPITAL_ID);
   const { hospital, ...sharedCollections } = collections;
+  const { callRecords, periodTotals, totalsStatus } = getReportCollections(collections);
   return [
+    callRecords,
+    periodTotals,
+    totalsStatus.parent,
     ...Object.values(getRootCollections(database)),
     ...Object.values(sharedCollections),
     getBedsideDevices(collections),

@@ -25,7 +25,11 @@ function ChartView({ drawChart }: Pick<ChartCardProps, 'drawChart'>) {
   const [width, setWidth] = useState(0);
   const chart = width > 0 ? drawChart({ width, height: CHART_HEIGHT, theme }) : null;
   return (
-    <View aria-hidden onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View
+      aria-hidden
+      testID="chart"
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       <View style={styles.plot}>{chart && <SvgXml xml={chart.svg} />}</View>
       <View style={styles.legend}>
         {chart?.legend.map(({ label, color }) => (

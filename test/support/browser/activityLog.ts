@@ -1,8 +1,4 @@
-import { readFile } from 'node:fs/promises';
-import type { Page } from '@playwright/test';
 import { chunk } from 'es-toolkit';
-import type { TFunction } from 'i18next';
-import Papa from 'papaparse';
 import type { LogEntry } from '../../../domain/model/logEntry';
 import { buildLogEntry } from '../documents';
 import type { TestHospital } from '../TestHospital';
@@ -20,12 +16,4 @@ export async function addLogEntries(hospital: TestHospital, entries: Partial<Log
     }
     await batch.commit();
   }
-}
-
-/** Exports the log and resolves to the file's rows, without the heading. */
-export async function downloadLogRows(page: Page, t: TFunction, timeout?: number) {
-  const download = page.waitForEvent('download', { timeout });
-  await page.getByRole('button', { name: t('activityLog.export') }).click();
-  const text = await readFile(await (await download).path(), 'utf8');
-  return Papa.parse<string[]>(text, { skipEmptyLines: true }).data.slice(1);
 }

@@ -1,0 +1,49 @@
+import { addSeconds } from 'date-fns/addSeconds';
+import { buildClosedCall, type ClosedCallOptions } from '../../test/support/closedCalls';
+import { buildHospital } from '../../test/support/documents';
+import { buildEvent } from '../model/callEvent';
+import { buildCallRecords } from './callRecords';
+
+const createdAt = new Date('2026-03-02T12:00:00Z');
+const NURSE = { id: 'nurse', displayName: 'Maria Santos' };
+
+function buildRecords(options: Partial<ClosedCallOptions>) {
+  return buildCallRecords([buildClosedCall({ createdAt, ...options })], buildHospital());
+}
+
+test.each([
+  ['regular', 300, false],
+  ['regular', 301, true],
+  ['emergency', 60, false],
+  ['emergency', 61, true],
+] as const)('%s, reached in %d s, is over target: %s', (type, arriveSeconds, isOverTarget) => {
+  expect(buildRecords({ type, arriveSeconds })).toMatchObject([{ isOverTarget }]);
+});
+
+test('a call-point test has no record', () => {
+  expect(buildRecords({ tester: NURSE })).toEqual([]);
+});
+
+test('a call entered from the room has a record only for its urgent alert', () => {
+  const events = [buildEvent('upgraded', null, addSeconds(createdAt, 10))];
+  expect(buildRecords({ enteredBy: { ...NURSE, isInRoom: true }, events })).toMatchObject([
+    { isUrgentAlert: true },
+  ]);
+});
+
+test('a call entered from elsewhere has a record', () => {
+  expect(buildRecords({ enteredBy: { ...NURSE, isInRoom: false } })).toHaveLength(1);
+});
+
+test('an arrival before an urgent alert does not answer it', () => {
+  const events = [buildEvent('felt_worse', null, addSeconds(createdAt, 100))];
+  expect(buildRecords({ type: 'urgent_worse', events, arriveSeconds: 50 })).toMatchObject([
+    { arriveSeconds: 50 },
+    { arriveSeconds: null },
+  ]);
+});
+
+test('a record holds none of the patient’s words', () => {
+  const records = buildRecords({ reasonKey: 'other', text: 'My catheter leaks' });
+  expect(JSON.stringify(records)).not.toContain('catheter');
+});

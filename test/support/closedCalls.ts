@@ -1,0 +1,92 @@
+import { addSeconds } from 'date-fns/addSeconds';
+import { range } from 'es-toolkit';
+import { addCalendarDays, getDayStart, type Day } from '../../domain/calendarDays';
+import type { Call, ReasonKey } from '../../domain/model/call';
+import { buildEvent, type CallActor } from '../../domain/model/callEvent';
+import { buildCall } from './documents';
+
+export interface ClosedCallOptions extends Partial<Call> {
+  createdAt: Date;
+  nurse?: CallActor;
+  /** Seconds after `createdAt`. A step without them did not happen. */
+  acceptSeconds?: number | null;
+  arriveSeconds?: number | null;
+}
+
+/** A call that closed a minute after its last step, and by default was resolved. */
+export function buildClosedCall(options: ClosedCallOptions): Call {
+  const { nurse = { id: 'staff-1', displayName: 'Maria Santos' }, ...timedOptions } = options;
+  const { acceptSeconds = null, arriveSeconds = null, ...overrides } = timedOptions;
+  const { createdAt, status = 'resolved' } = overrides;
+  const getTime = (seconds: number | null) =>
+    seconds === null ? null : addSeconds(createdAt, seconds);
+  const acceptedAt = getTime(acceptSeconds);
+  const closedAt = addSeconds(createdAt, (arriveSeconds ?? acceptSeconds ?? 0) + 60);
+  return buildCall({
+    status,
+    statusChangedAt: closedAt,
+    [status === 'cancelled' ? 'cancelledAt' : 'resolvedAt']: closedAt,
+    holderStaffId: acceptedAt && nurse.id,
+    holderName: acceptedAt && nurse.displayName,
+    acceptedAt,
+    arrivedAt: getTime(arriveSeconds),
+    events: [
+      { ...buildEvent('alerted', null, createdAt), recipientIds: [nurse.id], recipientCount: 1 },
+      ...(acceptedAt ? [buildEvent('accepted', nurse, acceptedAt)] : []),
+    ],
+    ...overrides,
+  });
+}
+
+const REASONS: ReasonKey[] = [
+  'toilet',
+  'toilet',
+  'toilet',
+  'pain',
+  'pain',
+  'water',
+  'water',
+  'drip',
+  'help_moving',
+  'other',
+];
+const NURSE_NAMES = ['Maria Santos', 'James Okafor', 'Priya Nair', 'Aleksandra Wiśniewska'];
+
+/** Evenly spread over [0, 1) as `index` grows, and unrelated for each `prime`. */
+function getFraction(index: number, prime: number): number {
+  return ((index + 1) * Math.sqrt(prime)) % 1;
+}
+
+interface WardCallOptions {
+  lastDay: Day;
+  dayCount: number;
+  callCount: number;
+  timeZone: string;
+}
+
+/** The same calls on every run: most by day, with a long tail of waits. */
+export function listWardCalls({ lastDay, dayCount, callCount, timeZone }: WardCallOptions) {
+  return range(callCount).map((index): ClosedCallOptions => {
+    const dayOffset = index % dayCount;
+    const dayStart = getDayStart(addCalendarDays(lastDay, -dayOffset), timeZone);
+    const hour = index % 3 === 0 ? 24 * getFraction(index, 2) : 7 + 13 * getFraction(index, 2);
+    const isEmergency = getFraction(index, 3) < 0.03;
+    const typicalSeconds = isEmergency ? 25 : 95 + dayOffset + 30 * getFraction(dayOffset, 5);
+    const waitSeconds = Math.round(20 - typicalSeconds * Math.log(getFraction(index, 7)));
+    const outcome = getFraction(index, 11);
+    const nurseIndex = index % NURSE_NAMES.length;
+    const roomLabel = `${501 + (index % 11)} ${'ABC'[Math.floor(3 * getFraction(index, 13))]}`;
+    return {
+      id: `call-${index}`,
+      roomId: `room-${roomLabel.replace(' ', '')}`,
+      roomLabel,
+      type: isEmergency ? 'emergency' : 'regular',
+      reasonKey: isEmergency ? null : REASONS[Math.floor(REASONS.length * getFraction(index, 17))],
+      createdAt: addSeconds(dayStart, Math.floor(hour * 3600)),
+      nurse: { id: `nurse-${nurseIndex}`, displayName: NURSE_NAMES[nurseIndex] ?? '' },
+      status: outcome < 0.04 ? 'cancelled' : 'resolved',
+      acceptSeconds: Math.round(waitSeconds * 0.4),
+      arriveSeconds: outcome < 0.12 ? null : waitSeconds,
+    };
+  });
+}
