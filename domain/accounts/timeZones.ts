@@ -1,5 +1,5 @@
 import { rawTimeZones } from '@vvo/tzdb';
-import { sortBy } from 'es-toolkit';
+import { partition } from 'es-toolkit';
 import { matchesSearch } from '../search';
 import { foldText, sortByLabel } from '../text';
 
@@ -10,25 +10,29 @@ interface TimeZoneOption {
   description: string;
 }
 
-/** Lower is better: the zone's city starts with `searchText`, its name contains it, or neither. */
-function getMatchRank(name: string, searchText: string): number {
-  const city = formatTimeZone(name.slice(name.lastIndexOf('/') + 1));
-  if (foldText(city).startsWith(foldText(searchText).trim())) return 0;
-  return matchesSearch([name], searchText) ? 1 : 2;
+function getCity({ name }: { name: string }): string {
+  return formatTimeZone(name.slice(name.lastIndexOf('/') + 1));
 }
 
 /**
- * The best matches come first. The list comes from the tz database and is in English, because
- * Hermes has neither `Intl.supportedValuesOf` nor `Intl.DisplayNames`.
+ * Zones whose city starts with `searchText` come first, then others whose name matches. The list
+ * comes from the tz database and is in English, because Hermes has neither
+ * `Intl.supportedValuesOf` nor `Intl.DisplayNames`.
  */
 export function searchTimeZones(searchText: string): TimeZoneOption[] {
   const matches = rawTimeZones.filter(({ group, countryName, mainCities, alternativeName }) =>
     matchesSearch([...group, ...mainCities, countryName, alternativeName], searchText),
   );
-  return sortBy(
+  const prefix = foldText(searchText).trim();
+  const [cityMatches, otherMatches] = partition(
     sortByLabel(matches, ({ name }) => name),
-    [({ name }) => getMatchRank(name, searchText)],
-  ).map(({ name, countryName, mainCities }) => ({
+    (zone) => prefix !== '' && foldText(getCity(zone)).startsWith(prefix),
+  );
+  const rankedZones = [
+    ...sortByLabel(cityMatches, getCity),
+    ...partition(otherMatches, ({ name }) => matchesSearch([name], searchText)).flat(),
+  ];
+  return rankedZones.map(({ name, countryName, mainCities }) => ({
     name,
     description: [countryName, mainCities.join(', ')].join(' · '),
   }));

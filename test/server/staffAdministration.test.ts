@@ -213,7 +213,7 @@ describe('roles', () => {
   const readRole = (roleId: string) => readDocument(hospital.collections.roles.doc(roleId));
 
   test('a custom role never grants administration', async () => {
-    const { roleId } = await createRole('Administrator');
+    const { roleId } = await createRole('Hospital admin');
     await updateStaff(nurse, { roleIds: [roleId] });
     expect(await hospital.readStaff(nurse.id)).toMatchObject({ roleIds: [roleId], isAdmin: false });
   });

@@ -2,6 +2,7 @@ import { partition } from 'es-toolkit';
 import { useContext } from 'react';
 import type { Device } from '../../../domain/model/device';
 import { sortByLabel } from '../../../domain/text';
+import { compareLabels } from '../../../domain/text';
 import { ScreenFocusContext } from '../../context/ScreenFocusContext';
 import { fetchDevices } from '../../services/device/devices';
 import { buildStaffQuery } from '../../services/staff/staff';
@@ -33,7 +34,7 @@ export function useDevices() {
       name: (device.staffId === null ? device.name : namesByStaffId.get(device.staffId)) ?? '',
       creatorName: namesByStaffId.get(device.createdByStaffId ?? ''),
     }))
-    .sort((first, second) => first.name.localeCompare(second.name));
+    .sort((first, second) => compareLabels(first.name, second.name));
   const [sharedPosts, personalDevices] = partition(namedDevices, ({ device }) => device.sharedPost);
   const failedQuery = [devices, owners].find((query) => query.status === 'error');
 

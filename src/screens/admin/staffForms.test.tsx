@@ -96,6 +96,7 @@ describe('the idempotency key of an invite', () => {
   async function createInvite() {
     await renderAsAdmin(<CreateInviteSheet onClose={jest.fn()} />);
     await pressButton('Create invite');
+    screen.unmount();
     return (getRequestInputs('createInvite').at(-1) as { idempotencyKey: string }).idempotencyKey;
   }
 

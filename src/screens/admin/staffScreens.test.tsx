@@ -159,7 +159,9 @@ describe('Roles', () => {
     fillFields({ 'Role name': 'Porter' });
     fireEvent(screen.getByLabelText('Receives emergencies'), 'valueChange', true);
     await pressButton('Create role');
-    expect(getRequestInputs('createRole')).toEqual([{ name: 'Porter', receivesEmergency: true }]);
+    expect(getRequestInputs('createRole')).toEqual([
+      { name: 'Porter', receivesEmergency: true, idempotencyKey: expect.any(String) },
+    ]);
   });
 
   test('deleting a role in use says where it is used', async () => {

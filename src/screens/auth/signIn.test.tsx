@@ -65,6 +65,7 @@ describe('Sign in', () => {
     mockResponses({ signIn: { customToken: 'token' } });
     await chooseDeviceLanguage('en');
     await submitSignIn();
+    screen.unmount();
     await submitSignIn();
     expect(getRequestInputs('signIn')).toEqual([
       expect.objectContaining({ lang: 'en' }),
