@@ -7,6 +7,7 @@ import type { Client, ClientOptions } from '../support/browser/clients';
 import { test as baseTest, expect } from '../support/browser/fixtures';
 import { getCompletedStep, tapRegularCall } from '../support/browser/patientPage';
 import { FAILURES, SERVICES, type Failure, type Service } from '../support/browser/serviceOutage';
+import { waitForStoredSite } from '../support/browser/storedSite';
 
 const ROLES = ['patient', 'nurse', 'post'] as const;
 const TIMEOUT_MS = 60_000;
@@ -101,17 +102,6 @@ const test = baseTest.extend<{ openScreen: (outage: OutageCase) => Promise<Scree
   },
 });
 
-/** The service worker stores the page's files a moment after they have loaded. */
-async function waitUntilSiteIsStored(page: Page): Promise<void> {
-  const isStored = async () => {
-    const urls = performance.getEntriesByType('resource').map(({ name }) => name);
-    const siteUrls = urls.filter((url) => /\/(_expo|assets)\//.test(url));
-    const responses = await Promise.all(['/', ...siteUrls].map((url) => caches.match(url)));
-    return urls.some((url) => url.includes('deferredScreens')) && responses.every(Boolean);
-  };
-  await expect.poll(() => page.evaluate(isStored)).toBe(true);
-}
-
 type OpenCase = OutageCase & { screen: Screen };
 
 /** Runs `step` for all cases at once, and reports each one that fails. */
@@ -134,7 +124,7 @@ async function runForEach(
 async function runOutage(cases: OpenCase[], isReloaded: boolean, failingServices: Set<Service>) {
   await runForEach(cases, 'before the outage', async ({ screen, service }) => {
     await screen.prepare();
-    if (service === 'site') await waitUntilSiteIsStored(screen.client.page);
+    if (service === 'site') await waitForStoredSite(screen.client.page);
   });
 
   await runForEach(cases, 'during the outage', async ({ screen, service, failure }) => {

@@ -8,7 +8,7 @@ import {
   setDoc,
   updateDoc,
 } from 'firebase/firestore';
-import { buildCall, buildHelpRequest } from '../support/documents';
+import { buildBedsideDevice, buildCall, buildHelpRequest } from '../support/documents';
 import { HOSPITAL_PATH, setUpRules } from './rulesEnvironment';
 
 const { seedDocument, listAllowedUsers } = setUpRules('demo-rules-access');
@@ -25,6 +25,8 @@ const READERS: Record<string, string[]> = {
   [`${HOSPITAL_PATH}/devices/phone`]: [...DEPARTMENT_MEMBERS, 'admin'],
   [`${HOSPITAL_PATH}/devices/post`]: [...DEPARTMENT_MEMBERS, 'admin'],
   [`${HOSPITAL_PATH}/postGrants/post`]: [],
+  [`${HOSPITAL_PATH}/bedsideDevices/bedside`]: [...DEPARTMENT_MEMBERS, 'admin'],
+  [`${HOSPITAL_PATH}/bedsideGrants/bedside`]: [],
   [`${HOSPITAL_PATH}/devices/phone/alerts/item`]: ['nurse'],
   [`${HOSPITAL_PATH}/shifts/item`]: STAFF,
   [`${HOSPITAL_PATH}/scheduleDays/item`]: STAFF,
@@ -55,6 +57,7 @@ beforeAll(async () => {
   const placeholderPaths = PATHS.filter((path) => /\/(item|hospital-1|escalationJob)$/.test(path));
   for (const path of placeholderPaths) await seedDocument(path, { id: 'item' });
   await seedDocument(`${HOSPITAL_PATH}/calls/call`, buildCall({ patientSessionId: 'patient' }));
+  await seedDocument(`${HOSPITAL_PATH}/bedsideDevices/bedside`, buildBedsideDevice());
   await seedDocument(`${HOSPITAL_PATH}/helpRequests/help`, buildHelpRequest());
 });
 

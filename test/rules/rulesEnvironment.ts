@@ -29,6 +29,8 @@ const CLAIMS = {
   post: postClaims,
   otherDepartmentPost: postClaims,
   revokedPost: postClaims,
+  bedside: { bedsideHospitalId: 'hospital-1' },
+  revokedBedside: { bedsideHospitalId: 'hospital-1' },
 };
 
 export type User = keyof typeof CLAIMS;
@@ -112,6 +114,10 @@ export function setUpRules(projectId: string) {
     await environment.clearFirestore();
     for (const staff of STAFF)
       await seedDocument(`hospitals/${staff.hospitalId}/staff/${staff.id}`, staff);
+    await seedDocument(`${HOSPITAL_PATH}/bedsideGrants/bedside`, {
+      roomId: 'room-1',
+      patientSessionId: 'bedside-session',
+    });
     for (const device of DEVICES) {
       const { id, sharedPost, grantedDepartmentIds } = device;
       await seedDocument(`${HOSPITAL_PATH}/devices/${id}`, device);

@@ -103,6 +103,18 @@ export class FakePatientGateway implements PatientGateway {
     });
   }
 
+  /** The operations as own properties, for code that spreads a gateway. */
+  toRequestGateway(): Omit<PatientGateway, 'getRoom'> {
+    return {
+      syncClock: this.syncClock.bind(this),
+      setLanguage: this.setLanguage.bind(this),
+      createCall: this.createCall.bind(this),
+      withdrawCallRequest: this.withdrawCallRequest.bind(this),
+      reportFeelingWorse: this.reportFeelingWorse.bind(this),
+      cancelCall: this.cancelCall.bind(this),
+    };
+  }
+
   private addCall({ type, reasonKey, text }: CallDraft): FakeCall {
     const id = `call-${this.calls.length + 1}`;
     const call = {

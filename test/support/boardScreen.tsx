@@ -105,7 +105,7 @@ export function getRingingSound() {
 }
 
 /** The observer of the latest listener on the collection `name`. */
-export function getQueryObserver(name: 'calls' | 'devices') {
+export function getQueryObserver(name: 'calls' | 'devices' | 'bedsideDevices') {
   const calls = jest.mocked(subscribeToQuery).mock.calls;
   return calls.findLast(([{ path }]) => path.endsWith(`/${name}`))![1];
 }

@@ -1,5 +1,6 @@
 // Valid documents that refer to each other by default. A test overrides only what it is about.
 import type { Alert } from '../../domain/model/alert';
+import type { BedsideDevice } from '../../domain/model/bedsideDevice';
 import type { Call } from '../../domain/model/call';
 import { DEFAULT_CHAINS } from '../../domain/model/chain';
 import type { Device } from '../../domain/model/device';
@@ -115,6 +116,24 @@ export function buildDevice(overrides: Partial<Device> = {}): Device {
     ownerDepartmentIds: overrides.sharedPost ? [] : ['department-1'],
     createdByStaffId: null,
     notificationsGranted: true,
+    lastSeen: TEST_START_TIME,
+    createdAt: TEST_START_TIME,
+    ...overrides,
+  };
+}
+
+export function buildBedsideDevice(overrides: Partial<BedsideDevice> = {}): BedsideDevice {
+  return {
+    id: 'bedside-1',
+    hospitalId: 'hospital-1',
+    roomId: 'room-1',
+    roomLabel: '204 B',
+    departmentId: 'department-1',
+    isRoomActive: true,
+    platform: 'android',
+    createdByStaffId: 'staff-1',
+    createdByName: 'Maria Silva',
+    battery: null,
     lastSeen: TEST_START_TIME,
     createdAt: TEST_START_TIME,
     ...overrides,

@@ -2,45 +2,26 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Linking } from 'react-native';
 import { RequestError } from '../../../domain/errors';
 import type { CallEvent } from '../../../domain/model/callEvent';
-import { FakePatientGateway } from '../../../test/support/FakePatientGateway';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import {
   advanceTime,
   createRoomCode,
+  gateway,
   getCallObserver,
   openRoom,
   receiveCall,
   sendWaterCall,
+  setUpRoomTests,
   tapButton,
 } from '../../../test/support/roomScreen';
 import { buildSharedPostSession } from '../../../test/support/sessions';
-import { resetStore } from '../../../test/support/stores';
 import { getCurrentLanguage, i18n } from '../../i18n/language';
-import { patientOutbox } from '../../services/chat/patientOutbox';
 import { sendRequest } from '../../services/firebase/requests';
-import { createPatientGateway } from '../../services/patient/patientGateway';
 import { MAX_RETRY_DELAY_MS } from '../../services/patient/requestQueue';
 import { STALE_REQUEST_MS } from '../../services/patient/requestStamp';
 import { RoomScreen } from './RoomScreen';
 
-jest.mock('../../services/patient/patientGateway');
-jest.mock('../../services/patient/patientSignIn', () => ({ ensurePatientSignIn: async () => {} }));
-jest.mock('../../services/patient/watchCall', () => ({ watchCall: jest.fn(() => () => {}) }));
-jest.mock('../../services/firebase/requests', () => ({ sendRequest: jest.fn(async () => {}) }));
-jest.mock('../../services/firebase/database', () => ({
-  subscribeToQuery: () => () => {},
-  subscribeToDocument: () => () => {},
-}));
-
-let gateway: FakePatientGateway;
-
-beforeEach(() => {
-  jest.useFakeTimers();
-  resetStore(patientOutbox.store);
-  gateway = new FakePatientGateway();
-  jest.mocked(createPatientGateway).mockReturnValue(gateway);
-});
-afterEach(() => jest.clearAllTimers());
+setUpRoomTests();
 
 describe('landing', () => {
   it('names the room, its department and its hospital', async () => {
@@ -182,6 +163,7 @@ describe('status', () => {
   });
 
   it('upgrades the open call to an emergency', async () => {
+    await tapButton('Ask for something else');
     await tapButton('This is an emergency');
     expect(gateway.calls).toMatchObject([{ id: 'call-1', type: 'emergency' }]);
   });

@@ -1,67 +1,25 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { RequestError } from '../../../domain/errors';
 import type { CallEvent } from '../../../domain/model/callEvent';
-import { buildMessage } from '../../../test/support/chat/messages';
-import { buildCall } from '../../../test/support/documents';
-import { FakePatientGateway } from '../../../test/support/FakePatientGateway';
 import {
   advanceTime,
-  createRoomCode,
+  gateway,
   openRoom,
   receiveCall,
+  reopenRoom,
   sendWaterCall,
+  setUpRoomTests,
   tapButton,
+  writeReason,
 } from '../../../test/support/roomScreen';
-import { getRequestInputs, mockResponses, pressButton } from '../../../test/support/screenActions';
-import { resetStore } from '../../../test/support/stores';
+import { pressButton } from '../../../test/support/screenActions';
 import { i18n } from '../../i18n/language';
-import { patientOutbox } from '../../services/chat/patientOutbox';
-import { subscribeToDocument, subscribeToQuery } from '../../services/firebase/database';
-import { createPatientGateway } from '../../services/patient/patientGateway';
 import { MAX_RETRY_DELAY_MS } from '../../services/patient/requestQueue';
-import { getRoomKey } from '../../services/storage/storageKeys';
-
-jest.mock('../../services/patient/patientGateway');
-jest.mock('../../services/patient/patientSignIn', () => ({ ensurePatientSignIn: async () => {} }));
-jest.mock('../../services/patient/watchCall', () => ({ watchCall: jest.fn(() => () => {}) }));
-jest.mock('../../services/firebase/requests');
-jest.mock('../../services/firebase/database');
 
 const MINUTE_MS = 60_000;
 const TWO_DAYS_MS = 48 * 60 * MINUTE_MS;
 
-let gateway: FakePatientGateway;
-
-async function writeReason(text: string): Promise<void> {
-  await tapButton('Write or say');
-  fireEvent.changeText(screen.getByLabelText('Your message'), text);
-}
-
-/** Opens a new session on what `roomCode` has stored, and stops the earlier session's retries. */
-async function reopenRoom(roomCode: string, elapsedMs = 0): Promise<void> {
-  await advanceTime(0);
-  screen.unmount();
-  const reopenTimeMs = Date.now() + elapsedMs;
-  jest.clearAllTimers();
-  jest.setSystemTime(reopenTimeMs);
-  gateway.network = 'online';
-  const copyCode = createRoomCode();
-  const storedRoom = await AsyncStorage.getItem(getRoomKey(roomCode));
-  await AsyncStorage.setItem(getRoomKey(copyCode), storedRoom ?? '');
-  await openRoom(copyCode);
-}
-
-beforeEach(() => {
-  jest.clearAllMocks();
-  jest.mocked(subscribeToQuery).mockReturnValue(() => {});
-  jest.mocked(subscribeToDocument).mockReturnValue(() => {});
-  mockResponses({});
-  resetStore(patientOutbox.store);
-  gateway = new FakePatientGateway();
-  jest.mocked(createPatientGateway).mockReturnValue(gateway);
-});
-afterEach(() => jest.clearAllTimers());
+setUpRoomTests();
 
 describe('a double tap', () => {
   it('on Regular call sends no reason', async () => {
@@ -252,64 +210,5 @@ describe('during an open call', () => {
     await tapButton('Chat');
     await tapButton('Language');
     expect(screen.getByRole('radio', { name: 'Español' })).toBeOnTheScreen();
-  });
-});
-
-describe('a chat message that the end of the call overtook', () => {
-  beforeEach(async () => {
-    await sendWaterCall();
-    receiveCall({});
-    await tapButton('Chat');
-    fireEvent.changeText(screen.getByLabelText('Message'), 'I am bleeding');
-    gateway.calls.forEach((call) => (call.isOpen = false));
-    mockResponses({ sendMessage: 'call_closed' });
-  });
-
-  it('is reported outside the chat', async () => {
-    await tapButton('Send');
-    await tapButton('Back');
-    receiveCall({ status: 'resolved' });
-    expect(screen.getByText('The call ended first: “I am bleeding”')).toBeOnTheScreen();
-  });
-
-  it('can be sent as a new call', async () => {
-    await tapButton('Send');
-    await tapButton('Back');
-    receiveCall({ status: 'resolved' });
-    await tapButton('Call with this message');
-    expect(gateway.openCalls).toMatchObject([{ type: 'regular', text: 'I am bleeding' }]);
-    expect(screen.queryByText('Your message was not sent')).toBeNull();
-  });
-
-  it('is kept when it was still being typed', async () => {
-    receiveCall({ status: 'resolved' });
-    await tapButton('Back');
-    expect(screen.getByText('The call ended first: “I am bleeding”')).toBeOnTheScreen();
-    expect(getRequestInputs('sendMessage')).toEqual([]);
-  });
-});
-
-describe('the chat of a finished call', () => {
-  const finishedCall = { status: 'resolved', staffMessageCount: 1 } as const;
-  let roomCode: string;
-
-  beforeEach(async () => {
-    roomCode = await sendWaterCall();
-    receiveCall(finishedCall);
-  });
-
-  it('opens after a reload', async () => {
-    await reopenRoom(roomCode);
-    await tapButton('Chat from your last call');
-    act(() => jest.mocked(subscribeToDocument).mock.lastCall?.[1].onData(buildCall(finishedCall)));
-    const message = buildMessage({ senderKind: 'staff', text: 'Lunch is at noon' });
-    act(() => jest.mocked(subscribeToQuery).mock.lastCall?.[1].onData([message]));
-    await advanceTime(100);
-    expect(screen.getByText('Lunch is at noon')).toBeOnTheScreen();
-  });
-
-  it('is no longer offered after an hour', async () => {
-    await reopenRoom(roomCode, 61 * MINUTE_MS);
-    expect(screen.queryByText('Chat from your last call')).toBeNull();
   });
 });

@@ -1,31 +1,18 @@
 import { screen } from '@testing-library/react-native';
-import { FakePatientGateway } from '../../../test/support/FakePatientGateway';
 import {
   advanceTime,
+  gateway,
   openRoom,
   receiveCall,
   sendWaterCall,
+  setUpRoomTests,
   tapButton,
 } from '../../../test/support/roomScreen';
-import { createPatientGateway } from '../../services/patient/patientGateway';
-
-jest.mock('../../services/patient/patientGateway');
-jest.mock('../../services/patient/patientSignIn', () => ({ ensurePatientSignIn: async () => {} }));
-jest.mock('../../services/patient/watchCall', () => ({ watchCall: jest.fn(() => () => {}) }));
-jest.mock('../../services/firebase/requests');
-jest.mock('../../services/firebase/database');
-jest.useFakeTimers();
 
 const WARNING = 'Nurse calls are switched off here';
 const EMERGENCY_BUTTON = { name: /^Emergency/ };
 
-let gateway: FakePatientGateway;
-
-beforeEach(() => {
-  gateway = new FakePatientGateway();
-  jest.mocked(createPatientGateway).mockReturnValue(gateway);
-});
-afterEach(() => jest.clearAllTimers());
+setUpRoomTests();
 
 test("a suspended hospital's room shows the station's phone in place of the call buttons", async () => {
   gateway.isSuspended = true;

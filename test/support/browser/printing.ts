@@ -28,3 +28,19 @@ export async function decodePrintedQrCodes(page: Page): Promise<string[]> {
   await printedPage.close();
   return urls;
 }
+
+export async function countPrintedPages(page: Page, format: 'A4' | 'Letter'): Promise<number> {
+  const printedPage = await openPrintedDocument(page);
+  const pdf = await printedPage.pdf({ format });
+  return pdf.toString('latin1').match(/\/Type \/Page\b/g)?.length ?? 0;
+}
+
+/** Counts the sheets whose text runs past their own edge, onto a neighbor or off the page. */
+export async function countOverflowingSheets(page: Page): Promise<number> {
+  const printedPage = await openPrintedDocument(page);
+  return printedPage
+    .locator('section')
+    .evaluateAll(
+      (sheets) => sheets.filter((sheet) => sheet.scrollHeight > sheet.clientHeight).length,
+    );
+}
