@@ -1,6 +1,14 @@
-import { sortBy } from 'es-toolkit';
+import { isEqual, sortBy } from 'es-toolkit';
+import { buildDepartmentChain, type ChainSources } from '../calls/callChain';
 import { selectRecipients } from '../calls/recipients';
-import type { ChainStep, ChainType, StepSettings } from '../model/chain';
+import {
+  CHAIN_PRESETS,
+  PRESET_CHAINS,
+  type ChainPreset,
+  type ChainStep,
+  type ChainType,
+  type StepSettings,
+} from '../model/chain';
 import type { Department } from '../model/hospital';
 import type { Staff } from '../model/staff';
 
@@ -25,13 +33,19 @@ export function setStep(steps: StepSettings[], index: number, step: StepSettings
   return sortBy([...removeStep(steps, index), step], ['afterSeconds']);
 }
 
-/** The active departments in which `step` would alert nobody at this moment. */
-export function findUnreachedDepartments(
-  step: StepSettings,
+export function findPreset(steps: StepSettings[] | null): ChainPreset | undefined {
+  return CHAIN_PRESETS.find((preset) => isEqual(PRESET_CHAINS[preset], steps));
+}
+
+/** For each step of the chain that a call would copy, the active departments where it targets nobody. */
+export function listUnreachedDepartments(
+  sources: ChainSources,
   staff: Staff[],
   departments: Department[],
-): Department[] {
-  return departments.filter(
-    ({ id, active }) => active && selectRecipients(staff, step.targets, id).length === 0,
+): Department[][] {
+  return buildDepartmentChain(sources, undefined).map(({ targets }) =>
+    departments.filter(
+      ({ id, active }) => active && selectRecipients(staff, targets, id).length === 0,
+    ),
   );
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { PreviewAlert } from '../calls/chainPreview';
+import { expectedValuesSchema } from '../edits';
 import { emptyInputSchema, idSchema } from '../fields';
 import { REASON_KEYS } from '../model/call';
 import { CHAIN_PRESETS, CHAIN_TYPES } from '../model/chain';
@@ -36,18 +37,24 @@ export const careTeamSchemas = {
 
   // A manager of the department, on their own device or with a PIN.
   /** Replaces the department's regular chain. */
-  applyChainPreset: z.strictObject({ departmentId: idSchema, preset: z.enum(CHAIN_PRESETS) }),
+  applyChainPreset: z.strictObject({
+    departmentId: idSchema,
+    preset: z.enum(CHAIN_PRESETS),
+    expected: expectedValuesSchema,
+  }),
   /** A null `roleId` leaves the reason to the chain's first step. */
   setReasonRole: z.strictObject({
     departmentId: idSchema,
     reasonKey: z.enum(REASON_KEYS),
     roleId: idSchema.nullable(),
+    expected: expectedValuesSchema,
   }),
-  /** Whom an unanswered call from the room would ring, with `steps` as its department's chain. */
+  /** Whom an unanswered call from the room would ring, if `steps` and `reasonRoleId` were saved. */
   previewChain: z.strictObject({
     roomId: idSchema,
     callType: z.enum(CHAIN_TYPES),
-    reasonKey: z.enum(REASON_KEYS).nullable(),
+    reasonKey: z.enum(REASON_KEYS),
+    reasonRoleId: idSchema.nullable(),
     steps: chainInputSchema,
   }),
 

@@ -98,7 +98,7 @@ const SCREENS: Record<Exclude<keyof RootRoutes, 'Main'> | TabName, ScreenEntry> 
     audiences: ['admin'],
   },
   AdminShifts: { component: ShiftsScreen, path: 'admin/shifts', audiences: ['manager'] },
-  AdminChains: { component: ChainsScreen, path: 'admin/chains', audiences: ['admin'] },
+  AdminChains: { component: ChainsScreen, path: 'admin/chains', audiences: ['manager'] },
   AdminDepartments: {
     component: DepartmentsScreen,
     path: 'admin/departments',

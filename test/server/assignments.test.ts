@@ -169,7 +169,10 @@ describe('rights', () => {
 
 describe('rooms', () => {
   async function moveRoom(): Promise<string> {
-    const [admin, surgery] = await Promise.all([hospital.addAdmin(), hospital.addDepartment()]);
+    const [admin, surgery] = await Promise.all([
+      hospital.addAdmin(),
+      hospital.addDepartment({ name: 'Surgery' }),
+    ]);
     await server.sendRequest(admin.caller, 'updateRoom', {
       roomId: hospital.room.id,
       departmentId: surgery.id,

@@ -63,6 +63,7 @@ describe('the preview', () => {
       roomId: scenario.hospital.room.id,
       callType: 'regular',
       reasonKey: 'water',
+      reasonRoleId: null,
       steps: PRESET,
       ...changes,
     });
@@ -73,8 +74,9 @@ describe('the preview', () => {
     await scenario.addStaff('carer', { roleIds: ['other'] });
     await team.setReasonRole('water', 'other');
     await team.startBreak(team.anna);
-    const previewAlerts = (await previewChain({})).flatMap(({ afterSeconds, loud, staffIds }) =>
-      staffIds.map((id) => `${afterSeconds} s ${id}: regular${loud ? ' loud' : ''}`),
+    const previewAlerts = (await previewChain({ reasonRoleId: 'other' })).flatMap(
+      ({ afterSeconds, loud, staffIds }) =>
+        staffIds.map((id) => `${afterSeconds} s ${id}: regular${loud ? ' loud' : ''}`),
     );
     await scenario.createCall();
     await scenario.runJobUntilSecond(300);

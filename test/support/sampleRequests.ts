@@ -119,7 +119,7 @@ export async function createSampleHospital(server: TestServer) {
     postNotice: ['admin', { idempotencyKey, title: 'Drill', body: 'Fire drill at ten' }],
     endStaffShift: ['admin', { staffId, departmentId }],
     applyChainPreset: ['admin', { departmentId, preset: 'assigned_nurse_first' }],
-    previewChain: ['admin', { roomId, callType: 'regular', reasonKey: 'water', steps: DEFAULT_CHAINS.regular }],
+    previewChain: ['admin', { roomId, callType: 'regular', reasonKey: 'water', reasonRoleId: null, steps: DEFAULT_CHAINS.regular }],
     setReasonRole: ['admin', { departmentId, reasonKey: 'water', roleId: role.id }],
     deleteNotice: ['admin', { noticeId: 'notice-1' }],
     revokeDevice: ['admin', { deviceId: sharedPost.id }],

@@ -13,7 +13,7 @@ import { enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
 /** Runs on the server, because no client may read every device and Critical request. */
 export async function previewChain(
   requestContext: RequestContext,
-  { roomId, callType, reasonKey, steps }: CareTeamInput<'previewChain'>,
+  { roomId, callType, steps, reasonKey, reasonRoleId }: CareTeamInput<'previewChain'>,
 ): Promise<CareTeamResults['previewChain']> {
   const context = await requireActingStaff(requestContext);
   const { collections, staff } = context;
@@ -28,7 +28,8 @@ export async function previewChain(
 
   const now = context.getCurrentTime();
   const chains = { ...storedDepartment.chains, [callType]: steps };
-  const department = { ...storedDepartment, chains };
+  const reasonRoleIds = reasonRoleId === null ? {} : { [reasonKey]: reasonRoleId };
+  const department = { ...storedDepartment, chains, reasonRoleIds };
   const directory = createStaffDirectory(collections, department.id, now);
   const chain = await buildCallChain(sources, { department, reasonKey }, directory);
   const call = buildNewCall(

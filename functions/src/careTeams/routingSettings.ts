@@ -1,4 +1,5 @@
 import { omit } from 'es-toolkit';
+import { applyEdit } from '../../../domain/edits';
 import { PRESET_CHAINS } from '../../../domain/model/chain';
 import type { CareTeamInput } from '../../../domain/requests/careTeams';
 import { listChanges, logAction } from '../core/activityLog';
@@ -10,17 +11,17 @@ import { saveChain } from '../hospital/saveChain';
 
 export async function applyChainPreset(
   requestContext: RequestContext,
-  { departmentId, preset }: CareTeamInput<'applyChainPreset'>,
+  { departmentId, preset, expected }: CareTeamInput<'applyChainPreset'>,
 ): Promise<void> {
   const context = await requireActingStaff(requestContext);
   requireDepartmentManager(context, departmentId);
   const steps = PRESET_CHAINS[preset];
-  await saveChain(context, { departmentId, callType: 'regular', steps, expected: {} });
+  await saveChain(context, { departmentId, callType: 'regular', steps, expected });
 }
 
 export async function setReasonRole(
   requestContext: RequestContext,
-  { departmentId, reasonKey, roleId }: CareTeamInput<'setReasonRole'>,
+  { departmentId, reasonKey, ...edit }: CareTeamInput<'setReasonRole'>,
 ): Promise<void> {
   const context = await requireActingStaff(requestContext);
   requireDepartmentManager(context, departmentId);
@@ -29,6 +30,7 @@ export async function setReasonRole(
   await runConfigurationTransaction(context, async (transaction) => {
     const { name, reasonRoleIds } = await transaction.getRequired(departments.doc(departmentId));
     const previousRoleId = reasonRoleIds[reasonKey] ?? null;
+    const { roleId } = applyEdit({ roleId: previousRoleId }, edit);
     if (previousRoleId === roleId) return;
     const previousRole = previousRoleId ? await readDocument(roles.doc(previousRoleId)) : undefined;
     const role = roleId ? await transaction.getRequired(roles.doc(roleId)) : undefined;

@@ -26,7 +26,7 @@ const ADMIN_SECTIONS = [
   { name: 'AssignBeds', icon: BedDouble, isForHeadNurses: true },
   { name: 'OnShift', icon: UserCheck, isForHeadNurses: true },
   { name: 'AdminShifts', icon: CalendarDays, isForHeadNurses: true },
-  { name: 'AdminChains', icon: ListOrdered },
+  { name: 'AdminChains', icon: ListOrdered, isForHeadNurses: true },
   { name: 'AdminDevices', icon: MonitorSmartphone },
   { name: 'ActivityLog', icon: ScrollText },
 ] as const;

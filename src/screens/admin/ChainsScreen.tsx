@@ -1,102 +1,132 @@
-import { isEqual } from 'es-toolkit';
-import Plus from 'lucide-react-native/icons/plus';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  CHAIN_TYPES,
-  DEFAULT_CHAINS,
-  type ChainStep,
-  type ChainType,
-} from '../../../domain/model/chain';
+import { View } from 'react-native';
+import { getChain } from '../../../domain/chains/chainEditing';
+import { CHAIN_TYPES, type ChainStep, type ChainType } from '../../../domain/model/chain';
+import type { Department } from '../../../domain/model/hospital';
 import type { Staff } from '../../../domain/model/staff';
-import { MAX_STEP_COUNT } from '../../../domain/requests/hospital';
 import { AdminLayout } from '../../components/admin/AdminLayout';
-import { ButtonRow } from '../../components/admin/ButtonRow';
-import { ChainStepCard } from '../../components/admin/ChainStepCard';
-import { ChainStepEditor } from '../../components/admin/ChainStepEditor';
-import { ChainWarnings } from '../../components/admin/ChainWarnings';
 import { PendingState } from '../../components/admin/PendingState';
+import { ChainSettings } from '../../components/chains/ChainSettings';
 import { Banner } from '../../components/common/Banner';
 import { ChipGroup } from '../../components/common/ChipGroup';
+import { SelectField } from '../../components/common/SelectField';
+import { useActiveStaff, useChainSteps } from '../../hooks/admin/useAdminData';
+import { useRoutingDrafts } from '../../hooks/admin/useRoutingDrafts';
+import { useLeaveConfirmation } from '../../hooks/navigation/useLeaveConfirmation';
+import { useManagedDepartments } from '../../hooks/useManagedDepartments';
+import { useStaffSession } from '../../hooks/useSession';
+import { confirmDiscard } from '../../services/feedback/confirmDiscard';
 import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 import { showToast } from '../../services/feedback/toast';
-import { useActiveStaff, useChainSteps } from '../../hooks/admin/useAdminData';
-import { useChainDrafts } from '../../hooks/admin/useChainDrafts';
-import { useLeaveConfirmation } from '../../hooks/navigation/useLeaveConfirmation';
+import { createThemedStyles } from '../../theme';
 
-function ChainEditor({ savedSteps, staff }: { savedSteps: ChainStep[]; staff: Staff[] }) {
+/** No department id starts with a hyphen. */
+const HOSPITAL_SCOPE = '-hospital';
+
+interface Selection {
+  /** A department's id, or `HOSPITAL_SCOPE`. */
+  scope: string;
+  callType: ChainType;
+}
+
+interface ChainEditorProps {
+  department: Department | null;
+  callType: ChainType;
+  chainSteps: ChainStep[];
+  staff: Staff[];
+  onSelect: (changes: Partial<Selection>) => void;
+}
+
+function ChainEditor({ department, callType, chainSteps, staff, onSelect }: ChainEditorProps) {
   const { t } = useTranslation();
-  const { getSteps, setSteps, hasChanges, saveDrafts } = useChainDrafts(savedSteps);
-  const [callType, setCallType] = useState<ChainType>('emergency');
-  const [editedIndex, setEditedIndex] = useState<number | null>(null);
-  const steps = getSteps(callType);
-  useLeaveConfirmation(hasChanges);
+  const styles = useStyles();
+  const { isAdmin } = useStaffSession().staff;
+  const scopeOptions = [
+    ...(isAdmin ? [{ value: HOSPITAL_SCOPE, label: t('chains.wholeHospital') }] : []),
+    ...useManagedDepartments().map(({ id, name }) => ({ value: id, label: name })),
+  ];
+  const drafts = useRoutingDrafts(chainSteps, department);
+  useLeaveConfirmation(drafts.hasChanges);
 
-  async function saveChains() {
-    if (await runWithErrorToast(saveDrafts)) showToast(t('common.saved'));
+  async function saveSettings() {
+    if (await runWithErrorToast(drafts.saveDrafts)) showToast(t('common.saved'));
+  }
+
+  async function selectScope(scope: string) {
+    if (!drafts.hasChanges || (await confirmDiscard())) onSelect({ scope });
   }
 
   return (
     <AdminLayout
       section="AdminChains"
-      action={{ label: t('common.save'), disabled: !hasChanges, onPress: saveChains }}
+      action={{ label: t('common.save'), disabled: !drafts.hasChanges, onPress: saveSettings }}
     >
-      <ChipGroup
-        accessibilityLabel={t('chains.callType')}
-        options={CHAIN_TYPES.map((value) => ({ value, label: t(`chains.types.${value}`) }))}
-        value={callType}
-        onChange={setCallType}
-      />
-      {hasChanges && <Banner tone="primary" message={t('chains.unsaved')} />}
-      {steps.map((step, index) => (
-        <ChainStepCard
-          key={step.afterSeconds}
-          step={step}
-          number={index + 1}
-          isLast={index === steps.length - 1}
-          onEdit={() => setEditedIndex(index)}
+      <View style={styles.selectors}>
+        {scopeOptions.length > 1 && (
+          <SelectField
+            label={t('chains.scope')}
+            options={scopeOptions}
+            value={department?.id ?? HOSPITAL_SCOPE}
+            onChange={(scope) => void selectScope(scope)}
+            containerStyle={styles.scope}
+          />
+        )}
+        <ChipGroup
+          accessibilityLabel={t('chains.callType')}
+          options={CHAIN_TYPES.map((value) => ({ value, label: t(`chains.types.${value}`) }))}
+          value={callType}
+          onChange={(value) => onSelect({ callType: value })}
         />
-      ))}
-      <ButtonRow
-        buttons={[
-          {
-            icon: Plus,
-            label: t('chains.addStep'),
-            disabled: steps.length >= MAX_STEP_COUNT,
-            onPress: () => setEditedIndex(steps.length),
-          },
-          {
-            variant: 'text',
-            icon: RotateCcw,
-            label: t('chains.reset'),
-            disabled: isEqual(steps, DEFAULT_CHAINS[callType]),
-            onPress: () => setSteps(callType, DEFAULT_CHAINS[callType]),
-          },
-        ]}
+      </View>
+      {drafts.hasChanges && <Banner tone="primary" message={t('chains.unsaved')} />}
+      <ChainSettings
+        callType={callType}
+        department={department}
+        hospitalSteps={getChain(chainSteps, callType)}
+        drafts={drafts}
+        staff={staff}
       />
-      <ChainWarnings steps={steps} staff={staff} />
-      {editedIndex !== null && (
-        <ChainStepEditor
-          steps={steps}
-          index={editedIndex}
-          onChange={(newSteps) => setSteps(callType, newSteps)}
-          onClose={() => setEditedIndex(null)}
-        />
-      )}
     </AdminLayout>
   );
 }
 
 export function ChainsScreen() {
+  const { isAdmin } = useStaffSession().staff;
+  const departments = useManagedDepartments();
   const chainSteps = useChainSteps();
   const staff = useActiveStaff();
-  if (chainSteps.status === 'ready' && staff.status === 'ready') {
-    return <ChainEditor savedSteps={chainSteps.data} staff={staff.data} />;
+  const [selection, setSelection] = useState<Selection>({
+    scope: HOSPITAL_SCOPE,
+    callType: isAdmin ? 'emergency' : 'regular',
+  });
+  const department =
+    departments.find(({ id }) => id === selection.scope) ?? (isAdmin ? null : departments[0]);
+
+  if (chainSteps.status !== 'ready' || staff.status !== 'ready' || department === undefined) {
+    return (
+      <AdminLayout section="AdminChains">
+        <PendingState sources={[chainSteps, staff]} />
+      </AdminLayout>
+    );
   }
   return (
-    <AdminLayout section="AdminChains">
-      <PendingState sources={[chainSteps, staff]} />
-    </AdminLayout>
+    <ChainEditor
+      key={department?.id ?? HOSPITAL_SCOPE}
+      department={department}
+      callType={selection.callType}
+      chainSteps={chainSteps.data}
+      staff={staff.data}
+      onSelect={(changes) => setSelection({ ...selection, ...changes })}
+    />
   );
 }
+
+const useStyles = createThemedStyles(({ spacing, sizes }) => ({
+  selectors: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: spacing.md },
+  scope: {
+    flexGrow: 1,
+    flexBasis: sizes.contentWidth.narrow / 2,
+    maxWidth: sizes.contentWidth.narrow,
+  },
+}));

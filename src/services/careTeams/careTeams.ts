@@ -1,6 +1,7 @@
 import { canManageDepartment } from '../../../domain/accounts/management';
 import type { Staff } from '../../../domain/model/staff';
 import type { CareTeamInput } from '../../../domain/requests/careTeams';
+import type { OperationInput } from '../../../domain/requests/endpoints';
 import { i18n } from '../../i18n/language';
 import { sendRequestAsStaff } from '../session/staffRequests';
 
@@ -14,7 +15,9 @@ export function saveAssignments(input: CareTeamInput<'saveAssignments'>) {
   return sendRequestAsStaff('handleCallRequest', 'saveAssignments', input, { subject });
 }
 
-export async function applyChainPreset(input: CareTeamInput<'applyChainPreset'>): Promise<void> {
+export async function applyChainPreset(
+  input: OperationInput<'handleCallRequest', 'applyChainPreset'>,
+): Promise<void> {
   const canAct = (staff: Staff) => canManageDepartment(staff, input.departmentId);
   const subject = { title: i18n.t('assignBeds.preset.confirm'), canAct };
   await sendRequestAsStaff('handleCallRequest', 'applyChainPreset', input, { subject });

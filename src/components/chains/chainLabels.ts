@@ -1,5 +1,13 @@
+import { compact } from 'es-toolkit';
 import type { TFunction } from 'i18next';
-import { BUILT_IN_TARGETS, getTargetRoleId, type ChainTarget } from '../../../domain/model/chain';
+import {
+  BUILT_IN_TARGETS,
+  getTargetRoleId,
+  toRoleTarget,
+  type ChainTarget,
+  type ChainType,
+  type StepSettings,
+} from '../../../domain/model/chain';
 import type { BuiltInRole, Role } from '../../../domain/model/staff';
 import { sortRoles } from '../../hooks/useAssignmentOptions';
 import { getRoleName } from '../../i18n/labels';
@@ -30,12 +38,17 @@ export function getTargetName(t: TFunction, target: ChainTarget, roles: Role[]):
 export function getTargetOptions(
   t: TFunction,
   roles: Role[],
+  callType: ChainType,
   selectedTargets: ChainTarget[],
 ): SelectOption<ChainTarget>[] {
   const roleTargets = sortRoles(roles)
     .filter((role) => !ROLES_WITH_BUILT_IN_TARGET.includes(role.builtIn))
-    .map((role): ChainTarget => `role:${role.id}`);
-  const targets = new Set([...BUILT_IN_TARGETS, ...roleTargets, ...selectedTargets]);
+    .map((role) => toRoleTarget(role.id));
+  // Emergencies ignore assignments.
+  const builtInTargets = BUILT_IN_TARGETS.filter(
+    (target) => callType === 'regular' || target !== 'assigned_nurse',
+  );
+  const targets = new Set([...builtInTargets, ...roleTargets, ...selectedTargets]);
   return [...targets].map((value) => ({ value, label: getTargetName(t, value, roles) }));
 }
 
@@ -44,4 +57,22 @@ export function formatStepDuration(t: TFunction, seconds: number): string {
   return seconds >= 120 && seconds % 60 === 0
     ? t('chains.minutes', { number: seconds / 60 })
     : t('chains.seconds', { number: seconds });
+}
+
+export function formatStartTime(t: TFunction, afterSeconds: number): string {
+  if (afterSeconds === 0) return t('chains.atOnce');
+  return t('chains.after', { duration: formatStepDuration(t, afterSeconds) });
+}
+
+/** One line for each step. */
+export function describeChain(t: TFunction, steps: StepSettings[], roles: Role[]): string {
+  const describeStep = ({ afterSeconds, targets, loud, repeatEverySeconds }: StepSettings) =>
+    compact([
+      formatStartTime(t, afterSeconds),
+      targets.map((target) => getTargetName(t, target, roles)).join(', '),
+      loud && t('chains.loud'),
+      repeatEverySeconds !== null &&
+        t('chains.every', { duration: formatStepDuration(t, repeatEverySeconds) }),
+    ]).join(' · ');
+  return steps.map(describeStep).join('\n');
 }

@@ -10,13 +10,14 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { Pill } from '../common/Pill';
-import { formatStepDuration, getTargetName } from './chainLabels';
+import { formatStartTime, formatStepDuration, getTargetName } from './chainLabels';
 
 interface ChainStepCardProps {
   step: StepSettings;
   number: number;
   isLast: boolean;
-  onEdit: () => void;
+  /** Omitted for someone who may not edit steps. */
+  onEdit?: () => void;
 }
 
 export function ChainStepCard({ step, number, isLast, onEdit }: ChainStepCardProps) {
@@ -32,11 +33,7 @@ export function ChainStepCard({ step, number, isLast, onEdit }: ChainStepCardPro
       <AppText variant="secondary" tone="muted">
         {t('chains.starts')}
       </AppText>
-      <AppText variant="heading">
-        {step.afterSeconds === 0
-          ? t('chains.atOnce')
-          : t('chains.after', { duration: formatStepDuration(t, step.afterSeconds) })}
-      </AppText>
+      <AppText variant="heading">{formatStartTime(t, step.afterSeconds)}</AppText>
     </View>
   );
   const targets = step.targets.map((target) => (
@@ -71,11 +68,13 @@ export function ChainStepCard({ step, number, isLast, onEdit }: ChainStepCardPro
         <View style={isSingleRow ? styles.timeColumn : styles.fill}>{!isStacked && startTime}</View>
         {isSingleRow && <View style={[styles.pills, styles.fill]}>{targets}</View>}
         {isSingleRow && <View style={styles.pills}>{options}</View>}
-        <IconButton
-          icon={Pencil}
-          accessibilityLabel={t('chains.editStep', { number })}
-          onPress={onEdit}
-        />
+        {onEdit && (
+          <IconButton
+            icon={Pencil}
+            accessibilityLabel={t('chains.editStep', { number })}
+            onPress={onEdit}
+          />
+        )}
       </View>
       {isStacked && startTime}
       {!isSingleRow && (

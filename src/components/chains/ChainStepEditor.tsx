@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { removeStep, setStep } from '../../../domain/chains/chainEditing';
-import type { StepSettings } from '../../../domain/model/chain';
+import type { ChainType, StepSettings } from '../../../domain/model/chain';
 import { stepSettingsInputSchema, MAX_STEP_SECONDS } from '../../../domain/requests/hospital';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { useStaffSession } from '../../hooks/useSession';
@@ -20,6 +20,7 @@ function createNextStep(steps: StepSettings[]): StepSettings {
 }
 
 interface ChainStepEditorProps {
+  callType: ChainType;
   steps: StepSettings[];
   /** `steps.length` adds a step. */
   index: number;
@@ -27,7 +28,13 @@ interface ChainStepEditorProps {
   onClose: () => void;
 }
 
-export function ChainStepEditor({ steps, index, onChange, onClose }: ChainStepEditorProps) {
+export function ChainStepEditor({
+  callType,
+  steps,
+  index,
+  onChange,
+  onClose,
+}: ChainStepEditorProps) {
   const { t } = useTranslation();
   const { roles } = useStaffSession();
   const step = steps[index];
@@ -68,7 +75,7 @@ export function ChainStepEditor({ steps, index, onChange, onClose }: ChainStepEd
         control={form.control}
         name="targets"
         label={t('chains.targets')}
-        options={getTargetOptions(t, roles, step?.targets ?? [])}
+        options={getTargetOptions(t, roles, callType, step?.targets ?? [])}
       />
       <FormSwitchRow
         control={form.control}
