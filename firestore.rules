@@ -258,17 +258,18 @@ service cloud.firestore {
             && isServerTime('statusChangedAt') && isServerTime(timeField);
         }
 
-        // Mirrors `canReadChat` in domain/chat/chatReaders.ts.
-        function canReadChat(call) {
+        // An alert opens a call and its chat to another department only while the call is open.
+        // `canReadChat` in domain/chat/chatReaders.ts mirrors this.
+        function canReadCall(call) {
           return isPatientOf(call) || (canMemberRead(call)
             && (!(call.status in ['resolved', 'cancelled']) || call.departmentId in getDepartmentIds()));
         }
 
-        function canReadParentChat() {
-          return canReadChat(get(/databases/$(database)/documents/hospitals/$(hospitalId)/calls/$(callId)).data);
+        function canReadParentCall() {
+          return canReadCall(get(/databases/$(database)/documents/hospitals/$(hospitalId)/calls/$(callId)).data);
         }
 
-        allow read: if isPatientOf(resource.data) || canMemberRead(resource.data);
+        allow read: if canReadCall(resource.data);
         // For the timeline of a row in the history or the log, also to learn that the call is purged.
         allow get: if isAdmin() || (isStaff() && resource == null);
 
@@ -281,11 +282,11 @@ service cloud.firestore {
             || isStatusChange(['accepted', 'coming', 'with_patient'], 'resolved', 'resolvedAt'));
 
         match /messages/{messageId} {
-          allow read: if canReadParentChat();
+          allow read: if canReadParentCall();
         }
 
         match /voiceFiles/{voiceFileId} {
-          allow get: if canReadParentChat();
+          allow get: if canReadParentCall();
         }
       }
     }

@@ -3,7 +3,7 @@ import type { Call } from '../model/call';
 
 /**
  * For a member who can read `call`. An alert opens its chat and recordings to another department
- * only while the call is open. firestore.rules mirrors this in `canReadChat`.
+ * only while the call is open. firestore.rules mirrors this in `canReadCall`.
  */
 export function canReadChat(
   call: Pick<Call, 'status' | 'departmentId'>,

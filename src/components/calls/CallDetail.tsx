@@ -2,6 +2,7 @@ import PhoneOff from 'lucide-react-native/icons/phone-off';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { isCallOpen, isUrgentAlertPending } from '../../../domain/calls/status';
+import { hasErrorCode } from '../../../domain/errors';
 import { useCallCard } from '../../hooks/useCallCard';
 import { useCallDepartmentName } from '../../hooks/useCallDepartmentName';
 import { useOpenCalls } from '../../hooks/useOpenCalls';
@@ -17,6 +18,7 @@ import { showToast } from '../../services/feedback/toast';
 import { HelpRequestCard } from '../help/HelpRequestCard';
 import { ConnectionBanner } from '../station/ConnectionBanner';
 import { CallDetailActions } from './CallDetailActions';
+import { CallAccessEnded } from './CallAccessEnded';
 import { CallSummary } from './CallSummary';
 import { CallTimeline } from './CallTimeline';
 import { ElapsedTimer } from './ElapsedTimer';
@@ -51,9 +53,12 @@ export function CallDetail({ callId, presentation, onClose }: CallDetailProps) {
     return (
       <ScreenLayout {...layoutProps} title={t('callDetail.title')} trailing={closeButton}>
         {liveCall.status === 'loading' && <LoadingState />}
-        {liveCall.status === 'error' && (
-          <ErrorState message={describeError(t, liveCall.error)} onRetry={liveCall.retry} />
-        )}
+        {liveCall.status === 'error' &&
+          (hasErrorCode(liveCall.error, 'forbidden') ? (
+            <CallAccessEnded />
+          ) : (
+            <ErrorState message={describeError(t, liveCall.error)} onRetry={liveCall.retry} />
+          ))}
         {liveCall.status === 'ready' && (
           <EmptyState icon={PhoneOff} title={t('errors.not_found')} />
         )}

@@ -1,9 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
-import { canReadChat } from '../../../domain/chat/chatReaders';
+import { hasErrorCode } from '../../../domain/errors';
+import { CallAccessEnded } from '../../components/calls/CallAccessEnded';
 import { ChatView } from '../../components/chat/ChatView';
-import { EmptyState } from '../../components/common/EmptyState';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { useCachedChat } from '../../hooks/chat/useCachedChat';
 import { useVisibleChat } from '../../hooks/useAlertEffects';
@@ -13,7 +12,7 @@ import { useMemberSession } from '../../hooks/useSession';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useGoBack, useRouteParams } from '../../hooks/navigation/useAppNavigation';
 import { staffChatCache, staffOutbox } from '../../services/chat/staffOutbox';
-import { getMember, getMemberDepartmentIds } from '../../services/session/sessionStore';
+import { getMember } from '../../services/session/sessionStore';
 import { UnloadedChatView } from './UnloadedChatView';
 
 export function CallChatScreen() {
@@ -30,16 +29,13 @@ export function CallChatScreen() {
   const call = liveCall.data ?? cachedChat?.call;
   useVisibleChat(callId, isFocused);
 
-  if (!call) return <UnloadedChatView liveCall={liveCall} readerKind="staff" onBack={goBack} />;
-  if (!canReadChat(call, getMemberDepartmentIds(session))) {
+  if (!call) {
+    if (liveCall.status !== 'error' || !hasErrorCode(liveCall.error, 'forbidden')) {
+      return <UnloadedChatView liveCall={liveCall} readerKind="staff" onBack={goBack} />;
+    }
     return (
-      <ScreenLayout title={call.roomLabel} subtitle={call.departmentName} onBack={goBack}>
-        <EmptyState
-          icon={Lock}
-          tone="neutral"
-          title={t('call.action.chat')}
-          message={t('chatAccess.ended')}
-        />
+      <ScreenLayout title={t('call.action.chat')} onBack={goBack}>
+        <CallAccessEnded />
       </ScreenLayout>
     );
   }
