@@ -1,6 +1,9 @@
 import fc from 'fast-check';
-import { findCard, listReasons } from '../../domain/calls/callCards';
-import { isCallUrgent } from '../../domain/calls/status';
+import { findCard, listReasons, type CallCard } from '../../domain/calls/callCards';
+import { selectRecipients } from '../../domain/calls/recipients';
+import { listRoundDeclinerIds } from '../../domain/calls/rounds';
+import { isCallUrgent, isCallWaiting } from '../../domain/calls/status';
+import { DEFAULT_CHAINS } from '../../domain/model/chain';
 import { isHelpRequestRinging } from '../../domain/help/helpState';
 import { getRefusedCalls } from '../../functions/src/calls/refusedCalls';
 import { readQuery, readRequiredDocument } from '../../functions/src/core/collections';
@@ -60,6 +63,23 @@ async function expectEveryHelpRequestRung({ scenario, onlineStaff }: RandomWard)
   }
 }
 
+/** domain/calls/routingProperties.test.ts covers the states after a decline. */
+async function expectEveryUndeclinedCallRinging(ward: RandomWard) {
+  for (const card of (await ward.readCards()).filter(isCallWaiting)) {
+    if (listRoundDeclinerIds(card).length === 0) expect(card.ringingStaffIds).not.toEqual([]);
+  }
+}
+
+/** The request that makes a call urgent rings everyone in step 1, whatever their beds and breaks. */
+async function expectNoEmergencyDelayed(ward: RandomWard, previousCard: CallCard | undefined) {
+  const [card] = await ward.readCards();
+  if (!card || !isCallUrgent(card) || (previousCard && isCallUrgent(previousCard))) return;
+  const staff = await readQuery(ward.scenario.hospital.collections.staff);
+  const targets = DEFAULT_CHAINS.emergency[0]?.targets ?? [];
+  const expectedIds = selectRecipients(staff, targets, card.departmentId).map(({ id }) => id);
+  expect(card.ringingStaffIds).toEqual(expect.arrayContaining(expectedIds));
+}
+
 /** One step rings a device at most once for each request and kind, whatever the alert ids. */
 function expectNoDuplicateAlert({ scenario }: RandomWard) {
   const keys = scenario.server.pushSender
@@ -68,17 +88,20 @@ function expectNoDuplicateAlert({ scenario }: RandomWard) {
   expect(new Set(keys).size).toBe(keys.length);
 }
 
-test('after any step, no call lacks a timer, no request is lost and no alert is duplicated', async () => {
+test('after any step, no call lacks a timer or a recipient, no request is lost or delayed and no alert is duplicated', async () => {
   const property = fc.asyncProperty(
     fc.array(stepArbitrary, { minLength: 30, maxLength: 40 }),
     async (steps) => {
       const ward = await RandomWard.create();
       for (const step of steps) {
+        const [previousCard] = await ward.readCards();
         await ward.runStep(step);
         await Promise.all([
           expectEveryCallDue(ward, step.kind === 'runJob'),
           expectEveryRequestVisible(ward),
           expectEveryHelpRequestRung(ward),
+          expectEveryUndeclinedCallRinging(ward),
+          expectNoEmergencyDelayed(ward, previousCard),
         ]);
         expectNoDuplicateAlert(ward);
       }

@@ -1,22 +1,49 @@
+import { splitRoomsEvenly } from '../../domain/careTeams/assignments';
 import { measureCallUsage } from '../support/load/callCost';
-import { addWard } from '../support/load/loadHospital';
+import { addWard, type Ward } from '../support/load/loadHospital';
 import { createServerWithRealSender } from '../support/testServer';
 
-test('20 calls read and write as much with 400 beds and 200 staff as with 40 and 20', async () => {
+const SAMPLE_SIZE = 10;
+
+test('calls read and write as much with 400 beds and 200 staff as with 40 and 20, with or without assignments', async () => {
   const server = createServerWithRealSender();
   const hospital = await server.createHospital();
-  const ward = await addWard(hospital, 0);
-  const smallUsage = await measureCallUsage(server, hospital, {
-    ...ward,
-    rooms: ward.rooms.slice(0, 20),
-  });
+  const { caller } = await hospital.addAdmin({ departmentIds: [] });
 
-  for (let index = 1; index < 10; index += 1) await addWard(hospital, index);
-  const largeUsage = await measureCallUsage(server, hospital, {
-    ...ward,
-    rooms: ward.rooms.slice(20),
-  });
+  async function addAssignedWard(index: number): Promise<Ward> {
+    const ward = await addWard(hospital, index);
+    const assignments = splitRoomsEvenly(
+      ward.rooms.map(({ id }) => id),
+      ward.nursesOnShift.map(({ id }) => id),
+    );
+    await server.sendRequest(caller, 'saveAssignments', {
+      departmentId: ward.department.id,
+      assignments,
+    });
+    return ward;
+  }
 
-  expect(smallUsage.readCount).toBeGreaterThan(0);
-  expect(largeUsage).toEqual(smallUsage);
+  /** Removes the rooms that it uses from `rooms`, since a room's calls are limited. */
+  async function measureBothChains(ward: Ward, rooms: Ward['rooms']) {
+    const usages = [];
+    for (const preset of ['hospital_chain', 'assigned_nurse_first'] as const) {
+      await server.sendRequest(caller, 'applyChainPreset', {
+        departmentId: ward.department.id,
+        preset,
+      });
+      usages.push(
+        await measureCallUsage(server, hospital, { ...ward, rooms: rooms.splice(0, SAMPLE_SIZE) }),
+      );
+    }
+    return usages;
+  }
+
+  const ward = await addAssignedWard(0);
+  const unusedRooms = [...ward.rooms];
+  const smallUsages = await measureBothChains(ward, unusedRooms);
+  for (let index = 1; index < 10; index += 1) await addAssignedWard(index);
+  const largeUsages = await measureBothChains(ward, unusedRooms);
+
+  expect(smallUsages[0]?.readCount).toBeGreaterThan(0);
+  expect(largeUsages).toEqual(smallUsages);
 }, 180_000);

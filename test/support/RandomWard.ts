@@ -12,11 +12,12 @@ import { createPatientCaller } from './callers';
 import { CallScenario } from './CallScenario';
 import type { TestStaff } from './TestHospital';
 
-const ONLINE_ROLES = ['nurse', 'nurse', 'head_nurse'];
+const ONLINE_ROLES = ['nurse', 'nurse', 'head_nurse', 'other'];
 
 const EXPECTED_ERROR_CODES: ErrorCode[] = [
   ...(['already_accepted', 'call_changed', 'request_unseen', 'colleague_unavailable'] as const),
   ...(['urgent_cooldown', 'has_open_calls', 'forbidden'] as const),
+  ...(['staff_not_on_shift', 'rooms_changed'] as const),
   ...(['already_answered', 'help_closed', 'rate_limited'] as const),
 ];
 
@@ -25,6 +26,7 @@ export const stepArbitrary = fc.record({
     ...(['call', 'call', 'emergency', 'feelWorse', 'cancel'] as const),
     ...(['accept', 'accept', 'arrive', 'arrive', 'resolve', 'staffCancel'] as const),
     ...(['decline', 'handOver', 'returnToPool', 'toggleShift', 'moveRoom'] as const),
+    ...(['assignBed', 'startBreak', 'offer', 'setReasonRole', 'togglePreset'] as const),
     ...(['requestHelp', 'answerHelp', 'declineHelp', 'runJob', 'runJob', 'outage'] as const),
   ),
   staffIndex: fc.nat(ONLINE_ROLES.length - 1),
@@ -45,7 +47,7 @@ interface PendingRequest {
   isUrgent: boolean;
 }
 
-/** One bed with two phones, three staff members online, and a doctor whose phone is offline. */
+/** One bed with two phones, four staff members online, and a doctor whose phone is offline. */
 export class RandomWard {
   pendingRequests: PendingRequest[] = [];
   readonly refusedTypes = new Set<ChainType>();
@@ -69,7 +71,9 @@ export class RandomWard {
       scenario.addStaff('doctor', { roleIds: ['doctor'], device: 'offline' }),
       ...ONLINE_ROLES.map((role, index) => scenario.addStaff(`staff${index}`, { roleIds: [role] })),
     ]);
-    return new RandomWard(scenario, onlineStaff, admin, departmentIds);
+    const ward = new RandomWard(scenario, onlineStaff, admin, departmentIds);
+    await ward.togglePreset();
+    return ward;
   }
 
   async readCards(): Promise<CallCard[]> {
@@ -87,9 +91,35 @@ export class RandomWard {
     }
   }
 
+  private async togglePreset(): Promise<void> {
+    const { server, hospital } = this.scenario;
+    const departmentId = hospital.department.id;
+    const { chains } = await readRequiredDocument(
+      hospital.collections.departments.doc(departmentId),
+    );
+    const preset = chains.regular === null ? 'assigned_nurse_first' : 'hospital_chain';
+    await server.sendRequest(this.admin.caller, 'applyChainPreset', { departmentId, preset });
+  }
+
   private async runWardStep(step: Step, member: TestStaff): Promise<unknown> {
     const { server, hospital } = this.scenario;
     switch (step.kind) {
+      case 'togglePreset':
+        return this.togglePreset();
+      case 'assignBed':
+        return server.sendRequest(member.caller, 'assignRooms', {
+          departmentId: hospital.department.id,
+          staffId: member.id,
+          roomIds: [hospital.room.id],
+        });
+      case 'setReasonRole':
+        return server.sendRequest(this.admin.caller, 'setReasonRole', {
+          departmentId: hospital.department.id,
+          reasonKey: step.reasonKey,
+          roleId: 'other',
+        });
+      case 'startBreak':
+        return server.sendRequest(member.caller, 'startBreak', { minutes: 15 });
       case 'toggleShift': {
         const { onShift } = await hospital.readStaff(member.id);
         return server.sendRequest(member.caller, 'setShift', { onShift: !onShift });
@@ -144,6 +174,13 @@ export class RandomWard {
         return scenario.acceptCall(member, callId);
       case 'decline':
         return scenario.declineCall(member, callId);
+      case 'offer': {
+        const sender = this.onlineStaff.find(({ id }) => card.ringingStaffIds.includes(id));
+        return sendRequest((sender ?? holder).caller, 'offerCall', {
+          callId,
+          colleagueId: member.id,
+        });
+      }
       case 'handOver':
       case 'returnToPool': {
         const colleagueId = step.kind === 'handOver' ? member.id : null;
