@@ -10,6 +10,9 @@ export const MAX_PASSWORD_LENGTH = 128;
 /** Firestore's `in` filter takes at most 30 values, and one query covers a member's departments. */
 export const MAX_DEPARTMENTS_PER_MEMBER = 30;
 
+export const MAX_ROLES_PER_MEMBER = 20;
+export const MAX_STAFF_IMPORT_ROW_COUNT = 2000;
+
 export const MAX_FAILED_ATTEMPTS = 5;
 export const LOCKOUT_SECONDS = 15 * 60;
 

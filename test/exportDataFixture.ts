@@ -70,6 +70,10 @@ async function addWardData({ sendRequest }: TestServer, departmentId: string): P
     validDays: 7,
     maxUses: 5,
   });
+  const person = { displayName: 'Aoife Byrne', login: 'abyrne', roleIds: ['nurse'], departmentIds };
+  await sendRequest(admin, 'importStaff', { people: [person] });
+  const staffIds = [getStaffId(DEMO_HOSPITAL_ID, person.login)];
+  await sendRequest(admin, 'issueSlips', { staffIds, shouldReplace: false });
   await sendRequest(admin, 'createSharedPost', { name: 'Desk', departmentIds, platform: 'web' });
   await sendRequest(admin, 'postNotice', {
     idempotencyKey: randomUUID(),

@@ -1,7 +1,7 @@
 import type { Language } from '../languages';
 import { foldText } from '../text';
 
-/** The texts under `role` in the catalogs, which the server does not load. A test compares them. */
+/** The texts under `role` in the catalogs, in the order of `BUILT_IN_ROLES`. The server loads no catalog. A test compares them. */
 export const BUILT_IN_ROLE_NAMES: Record<Language, string[]> = {
   en: ['Nurse', 'Head nurse', 'Doctor', 'On-call doctor', 'Administrator', 'Other staff'],
   de: [
@@ -66,13 +66,13 @@ export const BUILT_IN_ROLE_NAMES: Record<Language, string[]> = {
   zh: ['护士', '护士长', '医生', '值班医生', '管理员', '其他员工'],
 };
 
-function getNameKey(name: string): string {
+export function getRoleNameKey(name: string): string {
   return foldText(name).replace(/[\s_-]/g, '');
 }
 
 /** Whether a reader would take the two for one role. */
 export function isSameRoleName(first: string, second: string): boolean {
-  return getNameKey(first) === getNameKey(second);
+  return getRoleNameKey(first) === getRoleNameKey(second);
 }
 
 /** In any language, because each member of staff sees the built-in roles in their own. */

@@ -50,6 +50,8 @@ export const LOG_ACTIONS = {
     'invite_created',
     'invite_revoked',
     'invite_claimed',
+    'slip_issued',
+    'slip_claimed',
   ],
   staff: [
     'staff_created',

@@ -43,6 +43,8 @@ export const staffSchema = v.object({
   status: v.picklist(['pending', 'active', 'rejected', 'disabled']),
   /** Ids of this person's device documents. */
   pushTokens: v.array(v.string()),
+  /** Set until an imported person has a password. `slipExpiresAt` is null without a usable slip. */
+  activation: v.optional(v.nullable(v.object({ slipExpiresAt: v.nullable(dateSchema) })), null),
   hasPin: v.boolean(),
   isPinPromptDismissed: v.optional(v.boolean(), false),
   /** Incremented to revoke every sign-in so far. Older documents lack it. */

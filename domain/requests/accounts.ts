@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Slip } from '../accounts/slips';
 import { isValidCode, normalizeCode } from '../codes';
 import { createEditSchema } from '../edits';
 import {
@@ -15,10 +16,11 @@ import {
   staffLoginSchema,
   timeZoneSchema,
 } from '../fields';
-import { isAdminRole, type Role } from '../model/staff';
+import { MAX_ROLES_PER_MEMBER, MAX_STAFF_IMPORT_ROW_COUNT } from '../limits';
+import { isAdminRole, type Role, type Staff } from '../model/staff';
+import { foldCase } from '../text';
 
 export const RECOVERY_CODE_LENGTH = 20;
-const MAX_ROLES_PER_MEMBER = 20;
 const MAX_INVITE_USES = 500;
 const MAX_INVITE_DAYS = 90;
 const MAX_KEPT_POSTS = 1000;
@@ -87,7 +89,11 @@ export const accountSchemas = {
     hospitalCode: hospitalCodeSchema,
     departmentIds: departmentIdsSchema,
   }),
+  /** Also takes the token of a sign-in slip. */
   getInvite: inviteLinkSchema,
+  claimSlip: registrationSchema
+    .omit({ displayName: true, login: true })
+    .extend(inviteLinkSchema.shape),
   claimInvite: registrationSchema.extend(inviteLinkSchema.shape),
   /** Sets an administrator's password and replaces the recovery code. */
   recoverAdmin: z.strictObject({
@@ -116,6 +122,8 @@ export interface InviteSummary {
   hospitalName: string;
   role: Pick<Role, 'name' | 'builtIn'>;
   departmentNames: string[];
+  /** The imported account, if the token is that of a sign-in slip. */
+  account?: Pick<Staff, 'displayName' | 'login'>;
 }
 
 export interface AccountResults {
@@ -136,11 +144,34 @@ export const roleFieldsSchema = z.strictObject({
 });
 export const staffFieldsSchema = assignmentSchema.extend({ displayName: nameSchema });
 
+const importedPersonSchema = newAccountSchema
+  .omit({ password: true })
+  .extend(assignmentSchema.shape)
+  .refine(({ roleIds }) => !roleIds.some(isAdminRole), 'roleIds must not contain admin');
+
 export const staffAdminSchemas = {
   createStaff: newAccountSchema.extend({ ...assignmentSchema.shape, ...creationFields }),
   updateStaff: createEditSchema(staffFieldsSchema).extend({
     staffId: idSchema,
     keptPostIds: keptPostIdsSchema,
+  }),
+  importStaff: z.strictObject({
+    people: z
+      .array(importedPersonSchema)
+      .min(1)
+      .max(MAX_STAFF_IMPORT_ROW_COUNT)
+      .refine(
+        (people) => new Set(people.map(({ login }) => foldCase(login))).size === people.length,
+        'people must not repeat a login',
+      ),
+  }),
+  issueSlips: z.strictObject({
+    staffIds: z
+      .array(idSchema)
+      .min(1)
+      .max(MAX_STAFF_IMPORT_ROW_COUNT)
+      .overwrite((ids) => [...new Set(ids)]),
+    shouldReplace: z.boolean(),
   }),
   approveJoinRequest: assignmentSchema.extend({ staffId: idSchema }),
   rejectJoinRequest: staffIdSchema,
@@ -174,6 +205,8 @@ export const staffAdminSchemas = {
 
 export interface StaffAdminResults {
   createStaff: { staffId: string };
+  importStaff: { createdCount: number };
+  issueSlips: { slips: Slip[] };
   getLockedStaff: { staffIds: string[] };
   replaceRecoveryCode: { recoveryCode: string };
   createInvite: { inviteId: string; token: string };

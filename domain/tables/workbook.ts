@@ -2,16 +2,14 @@ import { sumBy } from 'es-toolkit';
 import { strFromU8, unzipSync, zipSync, type Unzipped } from 'fflate';
 import readXlsxFile, { type Row } from 'read-excel-file/universal';
 import { createRows, createTableSource, type TableSource } from './sheet';
+import { listSheetDetails, type SheetDetails } from './workbookXml';
 
 const MAX_UNPACKED_BYTE_COUNT = 20_000_000;
-/** read-excel-file pads every sheet to a rectangle, so one distant cell can exhaust memory. */
+/** Without this limit, one distant cell would exhaust memory. */
 const MAX_CELL_COUNT = 2_000_000;
 const MINUTE_MS = 60_000;
 /** A time without a date is stored as a date in 1899, or in 1904 in older Mac workbooks. */
 const LAST_EPOCH_YEAR = 1904;
-
-const ROW_TAG = /<(?:\w+:)?row\s[^<>]*?\br=["'](\d+)/g;
-const FILLED_CELL_TAG = /<(?:\w+:)?c\s[^<>]*?\br=["']([A-Z]+)(\d+)[^<>]*[^/<>]>/g;
 
 /** Returns null if the XML parts declare more than the limit. fflate never exceeds a declaration. */
 function unpackXmlParts(bytes: Uint8Array): Unzipped | null {
@@ -24,22 +22,6 @@ function unpackXmlParts(bytes: Uint8Array): Unzipped | null {
     },
   });
   return byteCount <= MAX_UNPACKED_BYTE_COUNT ? parts : null;
-}
-
-function parseColumnNumber(letters: string): number {
-  return [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
-}
-
-function countAllocatedCells(xml: string): number {
-  let rowCount = 0;
-  let filledRowCount = 0;
-  let columnCount = 0;
-  for (const [, row] of xml.matchAll(ROW_TAG)) rowCount = Math.max(rowCount, Number(row));
-  for (const [, column = '', row] of xml.matchAll(FILLED_CELL_TAG)) {
-    filledRowCount = Math.max(filledRowCount, Number(row));
-    columnCount = Math.max(columnCount, parseColumnNumber(column));
-  }
-  return rowCount + filledRowCount * columnCount;
 }
 
 /** Returns "2027-03-27", "19:00" or "2027-03-27 19:00". The library puts the cell's time in UTC. */
@@ -57,20 +39,44 @@ function formatCell(value: Row[number]): string {
   return String(value ?? '');
 }
 
+function formatPaddedNumber(value: number, format: string): string {
+  const [, fractionZeros = ''] = format.split('.');
+  return value.toFixed(fractionZeros.length).padStart(format.length, '0');
+}
+
+/** The cells as the spreadsheet displays them. A merged cell's value stands in each of its rows. */
+function formatRecords(data: Row[], details: SheetDetails | undefined): string[][] {
+  const records = data.map((row) => row.map(formatCell));
+  for (const { rowIndex, columnIndex, format } of details?.paddedCells ?? []) {
+    const [record, value] = [records[rowIndex], data[rowIndex]?.[columnIndex]];
+    if (record && typeof value === 'number')
+      record[columnIndex] = formatPaddedNumber(value, format);
+  }
+  for (const { rowIndex, columnIndex, lastRowIndex } of details?.mergedRanges ?? []) {
+    const [firstRecord, ...otherRecords] = records.slice(rowIndex, lastRowIndex + 1);
+    // A row with no value of its own, such as the lower half of a tall heading, stays empty.
+    for (const record of otherRecords.filter((cells) => cells.some(Boolean))) {
+      record[columnIndex] = firstRecord?.[columnIndex] ?? '';
+    }
+  }
+  return records;
+}
+
 export async function readWorkbook(bytes: Uint8Array): Promise<TableSource> {
   try {
     const parts = unpackXmlParts(bytes);
     if (parts === null) return { error: { code: 'tooLarge' } };
-    const cellCount = sumBy(Object.values(parts), (part) => countAllocatedCells(strFromU8(part)));
+    const sheetDetails = listSheetDetails((path) => strFromU8(parts[path] ?? new Uint8Array()));
+    const cellCount = sumBy(sheetDetails, (details) => details.cellCount);
     if (cellCount > MAX_CELL_COUNT) return { error: { code: 'tooLarge' } };
 
     // The library inflates a part above 512 kB in a Worker, which Hermes lacks and the site's
     // content security policy forbids. An archive of stored parts needs no inflating.
     const sheets = await readXlsxFile(zipSync(parts, { level: 0 }));
     return createTableSource(
-      sheets.map(({ sheet, data }) => ({
+      sheets.map(({ sheet, data }, index) => ({
         name: sheet,
-        rows: createRows(data.map((row) => row.map(formatCell))),
+        rows: createRows(formatRecords(data, sheetDetails[index])),
       })),
     );
   } catch {

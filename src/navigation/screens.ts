@@ -12,6 +12,8 @@ import { QrSheetsScreen } from '../screens/admin/QrSheetsScreen';
 import { RoomImportScreen } from '../screens/admin/RoomImportScreen';
 import { RoomsScreen } from '../screens/admin/RoomsScreen';
 import { ShiftsScreen } from '../screens/admin/ShiftsScreen';
+import { SlipsScreen } from '../screens/admin/SlipsScreen';
+import { StaffImportScreen } from '../screens/admin/StaffImportScreen';
 import { ChangePasswordScreen } from '../screens/auth/ChangePasswordScreen';
 import { ClaimInviteScreen } from '../screens/auth/ClaimInviteScreen';
 import { CreateHospitalScreen } from '../screens/auth/CreateHospitalScreen';
@@ -79,6 +81,12 @@ const SCREENS: Record<Exclude<keyof RootRoutes, 'Main'> | TabName, ScreenEntry> 
     audiences: ['staff'],
   },
   AdminStaff: { component: AdminStaffScreen, path: 'admin/staff', audiences: ['admin'] },
+  AdminStaffImport: {
+    component: StaffImportScreen,
+    path: 'admin/staff/import',
+    audiences: ['admin'],
+  },
+  AdminSlips: { component: SlipsScreen, path: 'admin/staff/slips', audiences: ['admin'] },
   AdminRoles: { component: AdminRolesScreen, path: 'admin/roles', audiences: ['admin'] },
 
   Notices: { component: NoticesScreen, path: 'notices', audiences: ['staff'] },

@@ -44,6 +44,7 @@ const READERS: Record<string, string[]> = {
   [`${HOSPITAL_PATH}/calls/call/messages/item`]: CALL_READERS,
   [`${HOSPITAL_PATH}/calls/call/voiceFiles/item`]: CALL_READERS,
   [`${HOSPITAL_PATH}/credentials/item`]: [],
+  [`${HOSPITAL_PATH}/slips/item`]: [],
   'hospitalCodes/item': [],
   'roomCodes/item': [],
   'rateLimits/item': [],

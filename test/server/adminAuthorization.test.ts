@@ -91,6 +91,17 @@ const INPUT_BUILDERS: {
     roleIds: ['admin'],
     departmentIds: [],
   }),
+  importStaff: ({ departmentId }) => ({
+    people: [
+      {
+        displayName: 'New Nurse',
+        login: 'new.nurse',
+        roleIds: ['nurse'],
+        departmentIds: [departmentId],
+      },
+    ],
+  }),
+  issueSlips: ({ staffId }) => ({ staffIds: [staffId], shouldReplace: false }),
   approveJoinRequest: ({ applicantId }) => ({
     staffId: applicantId,
     roleIds: ['nurse'],

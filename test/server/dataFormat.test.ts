@@ -40,6 +40,7 @@ import {
 } from '../../functions/src/shifts/scheduleStore';
 import { runShiftJob } from '../../functions/src/shifts/shiftJob';
 import { getInviteCollection } from '../../functions/src/staff/invites';
+import { getSlipCollection } from '../../functions/src/staff/slips';
 import { createSharedPostCaller, createStaffCaller, SIGNED_OUT_CALLER } from '../support/callers';
 import { completeMigrations, createFixtureServer } from '../support/dataFixtures';
 import { readRawDocuments } from '../support/rawDocuments';
@@ -75,6 +76,7 @@ function listParsingQueries({ database }: TestServer): Query<unknown>[] {
     getRosterCodes(collections),
     getScheduleDays(collections),
     getShiftCollection(collections),
+    getSlipCollection(collections),
     getCollectionGroup(database, 'alerts', alertSchema),
     getCollectionGroup(database, 'departmentNotices', noticeSchema),
     getCollectionGroup(database, 'messages', messageSchema),

@@ -93,6 +93,7 @@ export function buildStaff(overrides: Partial<Staff> = {}): Staff {
     offShiftPrompt: 'unasked',
     status: 'active',
     pushTokens: [],
+    activation: null,
     hasPin: false,
     isPinPromptDismissed: false,
     signInVersion: 0,

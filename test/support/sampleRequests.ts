@@ -43,6 +43,13 @@ export async function createSampleHospital(server: TestServer) {
   const invite = await server.sendRequest(admin.caller, 'createInvite', inviteInput);
   const inviteLink = { hospitalCode, token: invite.token };
 
+  const importedStaff = await hospital.addStaff({
+    device: 'none',
+    activation: { slipExpiresAt: null },
+  });
+  const slipInput = { staffIds: [importedStaff.id], shouldReplace: false };
+  const { slips } = await server.sendRequest(admin.caller, 'issueSlips', slipInput);
+
   const idempotencyKey = randomUUID();
   const account = { displayName: 'Nina Berg', login: 'nina', password: TEST_PASSWORD };
   const registration = { ...account, idempotencyKey, lang: 'en' } as const;
@@ -68,6 +75,7 @@ export async function createSampleHospital(server: TestServer) {
     requestToJoin: ['public', { ...registration, hospitalCode, departmentIds }],
     getInvite: ['public', inviteLink],
     claimInvite: ['public', { ...registration, ...inviteLink }],
+    claimSlip: ['public', { idempotencyKey, hospitalCode, token: slips[0]!.token, password: TEST_PASSWORD, lang: 'en' }],
     recoverAdmin: ['public', { idempotencyKey, hospitalCode, recoveryCode, login: admin.login, password: TEST_PASSWORD }],
 
     createCall: ['patient', { roomCode, idempotencyKey, type: 'regular', reasonKey: 'other', text: 'Cold', lang: 'en' }],
@@ -126,6 +134,8 @@ export async function createSampleHospital(server: TestServer) {
     revokeBedsideDevice: ['admin', { deviceId: bedside.uid }],
     createStaff: ['admin', { ...account, ...assignment }],
     updateStaff: ['admin', { ...assignment, staffId, displayName: 'Maria Silva' }],
+    importStaff: ['admin', { people: [{ displayName: 'Omar Haddad', login: 'ohaddad', ...assignment }] }],
+    issueSlips: ['admin', slipInput],
     approveJoinRequest: ['admin', { ...assignment, staffId: applicant.id }],
     rejectJoinRequest: ['admin', { staffId: applicant.id }],
     deactivateStaff: ['admin', { staffId }],

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { RequestError } from '../../../domain/errors';
 import { CHAIN_TYPES, createChainSteps, DEFAULT_CHAINS } from '../../../domain/model/chain';
 import {
@@ -102,6 +103,7 @@ export function buildStaff(fields: NewStaff): Staff {
     alertWhenOffShift: true,
     offShiftPrompt: 'unasked',
     pushTokens: [],
+    activation: null,
     hasPin: false,
     isPinPromptDismissed: false,
     signInVersion: 0,
@@ -111,17 +113,25 @@ export function buildStaff(fields: NewStaff): Staff {
 }
 
 /** Reads the login's document, so that the commit fails if someone else takes it first. */
-export async function requireAvailableLogin(
+export async function listLoginHolders(
   transaction: OptimisticTransaction,
   collections: HospitalCollections,
   login: string,
-): Promise<void> {
+): Promise<Staff[]> {
   const accounts = await Promise.all([
     transaction.get(collections.staff.doc(getStaffId(collections.hospital.id, login))),
     findStaffByLogin(collections, login),
   ]);
   // A rejected applicant never had a token, so their login can be used again.
-  if (accounts.every((account) => account === undefined || account.status === 'rejected')) return;
+  return compact(accounts).filter(({ status }) => status !== 'rejected');
+}
+
+export async function requireAvailableLogin(
+  transaction: OptimisticTransaction,
+  collections: HospitalCollections,
+  login: string,
+): Promise<void> {
+  if ((await listLoginHolders(transaction, collections, login)).length === 0) return;
   throw new RequestError('login_taken', `Login "${login}" is in use`);
 }
 

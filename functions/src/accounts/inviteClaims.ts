@@ -13,14 +13,12 @@ import { describeAssignment, readAssignment, readDepartments } from '../staff/as
 import { getInviteCollection } from '../staff/invites';
 import { findHospitalByCode, getAddressKey } from './hospitalLookup';
 import { addStaff, buildStaff, isRepeatedRegistration } from './initialDocuments';
+import { readSlipAssignment, rejectUnknownToken } from './slipClaims';
 
 async function findInvite(context: RequestContext, { hospitalCode, token }: InviteLink) {
   const collections = await findHospitalByCode(context, hospitalCode, 'invite_invalid');
   const [invite] = await readQuery(getInviteCollection(collections).where('token', '==', token));
-  if (invite !== undefined) return { collections, invite };
-
-  await enforceRateLimit(context, RATE_LIMITS.unknownAccountCode, context.caller.ipAddress);
-  throw new RequestError('invite_invalid', 'No invite has this token');
+  return { collections, invite };
 }
 
 function requireOpenInvite(invite: Invite | undefined, now: Date): Invite {
@@ -33,7 +31,9 @@ function requireOpenInvite(invite: Invite | undefined, now: Date): Invite {
 export async function getInvite(context: RequestContext, link: InviteLink): Promise<InviteSummary> {
   await enforceRateLimit(context, RATE_LIMITS.accountLookup, context.caller.ipAddress);
   const { collections, invite } = await findInvite(context, link);
-  const { roleId, departmentIds } = requireOpenInvite(invite, context.getCurrentTime());
+  const { roleId, departmentIds, account } = invite
+    ? { ...requireOpenInvite(invite, context.getCurrentTime()), account: null }
+    : await readSlipAssignment(context, collections, link.token);
   const [hospital, { name, builtIn }, departments] = await Promise.all([
     readRequiredDocument(collections.hospital),
     readRequiredDocument(collections.roles.doc(roleId)),
@@ -43,6 +43,7 @@ export async function getInvite(context: RequestContext, link: InviteLink): Prom
     hospitalName: hospital.name,
     role: { name, builtIn },
     departmentNames: departments.map((department) => department.name),
+    ...(account && { account }),
   };
 }
 
@@ -52,6 +53,7 @@ export async function claimInvite(
 ): Promise<void> {
   const { login, password, displayName, lang } = input;
   const { collections, invite } = await findInvite(context, input);
+  if (invite === undefined) return rejectUnknownToken(context);
   const { hospitalId } = invite;
   await enforceRateLimit(context, RATE_LIMITS.registration, getAddressKey(context, hospitalId));
   const reference = getInviteCollection(collections).doc(invite.id);

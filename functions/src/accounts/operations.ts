@@ -7,6 +7,7 @@ import { getJoinOptions, requestToJoin } from './joinRequests';
 import { changePassword, replaceTemporaryPassword } from './passwords';
 import { recoverAdmin } from './recovery';
 import { getRegistrationPolicy } from './registration';
+import { claimSlip } from './slipClaims';
 
 export const accountOperations = defineOperations<typeof accountSchemas, AccountResults>(
   accountSchemas,
@@ -19,6 +20,7 @@ export const accountOperations = defineOperations<typeof accountSchemas, Account
     requestToJoin,
     getInvite,
     claimInvite,
+    claimSlip,
     recoverAdmin,
     changePassword,
   },

@@ -51,7 +51,7 @@ export async function recoverAdmin(
     ]);
     transaction.set(getCredentialReference(collections, 'password', staff.id), passwordCredential);
     transaction.set(reference, recoveryCredential);
-    await writeSignInRevocation(transaction, collections, staff);
+    await writeSignInRevocation(transaction, collections, staff, { changes: { activation: null } });
     logAccountAction(transaction, { ...context, collections, staff }, 'admin_recovered', staff);
     return staff;
   });

@@ -21,7 +21,8 @@ interface Revocation {
 }
 
 /**
- * Ends the sign-ins of `staff`, who must have been read in `transaction`, and deletes their devices.
+ * Ends the sign-ins of `staff`, who must have been read in `transaction`, deletes their devices and
+ * voids their sign-in slip.
  * `changes` are further fields of the staff document, which a transaction writes only once.
  */
 export async function writeSignInRevocation(
@@ -35,6 +36,7 @@ export async function writeSignInRevocation(
     if (id !== kept?.deviceToken) transaction.delete(ref);
   }
   transaction.update(collections.staff.doc(staff.id), {
+    activation: staff.activation && { slipExpiresAt: null },
     ...changes,
     signInVersion: staff.signInVersion + 1,
     keptSignInId: kept?.signInId ?? null,
@@ -54,16 +56,17 @@ export async function completeSignInRevocation(
   await revokeRefreshTokens(dependencies, revocation.staffId);
 }
 
-/** Ends all of a person's sign-ins. `addWrites` commits together with that. */
+/** Ends all of a person's sign-ins. `addWrites` and `changes` commit together with that. */
 export async function endSignIns(
   dependencies: ServerDependencies,
   revocation: Revocation,
   addWrites?: (transaction: OptimisticTransaction, staff: Staff) => void,
+  changes?: Partial<Staff>,
 ): Promise<void> {
   const collections = getHospitalCollections(dependencies.database, revocation.hospitalId);
   await runOptimisticTransaction(dependencies.database, async (transaction) => {
     const staff = await transaction.getRequired(collections.staff.doc(revocation.staffId));
-    await writeSignInRevocation(transaction, collections, staff);
+    await writeSignInRevocation(transaction, collections, staff, { changes });
     addWrites?.(transaction, staff);
   });
   await completeSignInRevocation(dependencies, revocation);

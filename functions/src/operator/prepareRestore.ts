@@ -26,6 +26,7 @@ const UNRESTORED_COLLECTION_IDS = [
   'bedsideDevices',
   'bedsideGrants',
   'invites',
+  'slips',
   'refusedCalls',
 ];
 
@@ -60,12 +61,16 @@ async function prepareAccounts(
   await getCredentialReference(copy, 'recovery', copy.hospital.id).delete();
 
   const restoredStaff = await readQuery(copy.staff);
-  for (const { id } of restoredStaff) {
+  for (const { id, activation } of restoredStaff) {
     // Tokens issued after the backup carry unknown versions, and the time exceeds any such counter.
     const signInVersion = getUnixTime(now);
-    await copy.staff
-      .doc(id)
-      .update({ signInVersion, keptSignInId: null, pushTokens: [], onShift: false });
+    await copy.staff.doc(id).update({
+      signInVersion,
+      keptSignInId: null,
+      pushTokens: [],
+      onShift: false,
+      activation: activation && { slipExpiresAt: null },
+    });
   }
   return restoredStaff.filter(({ status }) => status === 'active').map(({ login }) => login);
 }

@@ -20,7 +20,8 @@ export async function requireAnotherAdmin(
   staffId: string,
 ): Promise<void> {
   const admins = await queryActiveAdmins(transaction, collections);
-  const otherAdmin = admins.find(({ id }) => id !== staffId);
+  // An imported administrator without a password cannot sign in.
+  const otherAdmin = admins.find(({ id, activation }) => id !== staffId && activation === null);
   if (otherAdmin === undefined) {
     throw new RequestError('last_admin', `Staff member ${staffId} is the last administrator`);
   }

@@ -6,6 +6,7 @@ import { getCredentialReference } from '../core/credentials';
 import type { OptimisticTransaction } from '../core/optimisticTransaction';
 import { removeSharedPost } from '../sharedPosts/postDocuments';
 import { getInviteCollection, removeInvite } from './invites';
+import { revokeViewedSlips } from './slips';
 
 /** An invite whose creator is unknown may be this administrator's. */
 async function revokeInvites(
@@ -49,6 +50,7 @@ export async function revokeDelegatedAccess(
 ): Promise<string[]> {
   if (leaver.isAdmin) {
     await revokeInvites(transaction, context, leaver.id);
+    await revokeViewedSlips(transaction, context, leaver.id);
     await revokeRecoveryCode(transaction, context);
   }
   const posts = await readQuery(

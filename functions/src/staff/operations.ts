@@ -1,8 +1,10 @@
 import { staffAdminSchemas, type StaffAdminResults } from '../../../domain/requests/accounts';
 import type { StaffContext } from '../core/authorization';
 import { defineOperations } from '../core/operations';
+import { importStaff } from './importStaff';
 import { createInvite, revokeInvite } from './invites';
 import { createRole, deleteRole, updateRole } from './roles';
+import { issueSlips } from './slips';
 import { createStaff, updateStaff } from './staffAccounts';
 import {
   getLockedStaff,
@@ -24,6 +26,8 @@ export const staffAdminOperations = defineOperations<
 >(staffAdminSchemas, {
   createStaff,
   updateStaff,
+  importStaff,
+  issueSlips,
   approveJoinRequest,
   rejectJoinRequest,
   deactivateStaff,

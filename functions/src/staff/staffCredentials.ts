@@ -22,10 +22,15 @@ export async function resetPassword(
 ): Promise<void> {
   const { collections, hospitalId, staff: actor } = context;
   const credential = await createCredential(password, { isTemporary: true });
-  await endSignIns(context, { hospitalId, staffId, actor }, (transaction, staff) => {
-    transaction.set(getCredentialReference(collections, 'password', staffId), credential);
-    logAccountAction(transaction, context, 'password_reset', staff);
-  });
+  await endSignIns(
+    context,
+    { hospitalId, staffId, actor },
+    (transaction, staff) => {
+      transaction.set(getCredentialReference(collections, 'password', staffId), credential);
+      logAccountAction(transaction, context, 'password_reset', staff);
+    },
+    { activation: null },
+  );
 }
 
 export async function unlockStaff(

@@ -12,7 +12,7 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 
-export function InviteLinkCard({ token }: { token: string }) {
+export function InviteLinkCard({ token, codeLabel }: { token: string; codeLabel?: string }) {
   const { t } = useTranslation();
   const { colors, sizes } = useAppTheme();
   const styles = useStyles();
@@ -22,7 +22,7 @@ export function InviteLinkCard({ token }: { token: string }) {
 
   return (
     <Card>
-      <View accessible role="img" aria-label={t('invites.qrCode')} style={styles.code}>
+      <View accessible role="img" aria-label={codeLabel ?? t('invites.qrCode')} style={styles.code}>
         <QRCode
           value={url}
           size={sizes.circle.xl * 2}

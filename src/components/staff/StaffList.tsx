@@ -1,15 +1,21 @@
+import FileUp from 'lucide-react-native/icons/file-up';
 import Lock from 'lucide-react-native/icons/lock';
+import Printer from 'lucide-react-native/icons/printer';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { needsActivation } from '../../../domain/accounts/slips';
 import type { Staff } from '../../../domain/model/staff';
 import { matchesSearch } from '../../../domain/search';
 import { compareLabels } from '../../../domain/text';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { useAssignmentOptions } from '../../hooks/useAssignmentOptions';
 import { useRequestResult } from '../../hooks/useAsyncState';
 import { useStaffNames } from '../../hooks/useStaffNames';
 import { getLockedStaff } from '../../services/staff/staff';
-import { useLayoutSize } from '../../theme';
+import { createThemedStyles, useLayoutSize } from '../../theme';
+import { ButtonRow } from '../admin/ButtonRow';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
@@ -29,6 +35,7 @@ function compareStaff(first: Staff, second: Staff): number {
 function StaffPill({ staff, isLocked }: { staff: Staff; isLocked: boolean }) {
   const { t } = useTranslation();
   if (staff.status === 'disabled') return <Pill label={t('staffAdmin.deactivated')} />;
+  if (needsActivation(staff)) return <Pill tone="primary" label={t('slips.notActivated')} />;
   if (isLocked) return <Pill tone="warning" icon={Lock} label={t('staffAdmin.locked')} />;
   return staff.onShift && <Pill tone="success" label={t('staffAdmin.onShift')} />;
 }
@@ -37,6 +44,8 @@ function StaffPill({ staff, isLocked }: { staff: Staff; isLocked: boolean }) {
 export function StaffList({ staff }: { staff: Staff[] }) {
   const { t } = useTranslation();
   const { getRoleNames, getDepartmentNames } = useAssignmentOptions();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
   const getStaffName = useStaffNames(staff);
   const isPhone = useLayoutSize() === 'phone';
   const [searchText, setSearchText] = useState('');
@@ -54,17 +63,32 @@ export function StaffList({ staff }: { staff: Staff[] }) {
     )
     .sort(compareStaff);
   const selected = staff.find(({ id }) => id === selectedId);
+  const importButton = {
+    icon: FileUp,
+    label: t('staffImport.title'),
+    onPress: () => navigation.navigate('AdminStaffImport'),
+  };
+  const slipsButton = {
+    icon: Printer,
+    label: t('slips.title'),
+    onPress: () => navigation.navigate('AdminSlips'),
+  };
 
   return (
     <>
       <CardList
         items={matches}
         header={
-          <SearchField
-            label={t('staffAdmin.search')}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
+          <View style={styles.header}>
+            <ButtonRow
+              buttons={staff.some(needsActivation) ? [importButton, slipsButton] : [importButton]}
+            />
+            <SearchField
+              label={t('staffAdmin.search')}
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+          </View>
         }
         emptyState={<EmptyState icon={SearchX} tone="neutral" title={t('staffAdmin.noMatch')} />}
         renderCard={(member) => (
@@ -98,3 +122,5 @@ export function StaffList({ staff }: { staff: Staff[] }) {
     </>
   );
 }
+
+const useStyles = createThemedStyles(({ spacing }) => ({ header: { gap: spacing.md } }));

@@ -19,6 +19,8 @@ export type RootRoutes = {
   ClaimInvite: InviteLink;
   ChangePassword: undefined;
   AdminStaff: { tab: string } | undefined;
+  AdminStaffImport: undefined;
+  AdminSlips: undefined;
   AdminRoles: undefined;
   Notices: undefined;
   ResponseTimes: ReportParams;

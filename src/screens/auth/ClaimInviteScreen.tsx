@@ -1,6 +1,7 @@
 import Building from 'lucide-react-native/icons/building';
 import Shield from 'lucide-react-native/icons/shield';
 import TicketX from 'lucide-react-native/icons/ticket-x';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { normalizeCode } from '../../../domain/codes';
@@ -10,6 +11,7 @@ import { newAccountSchema, type InviteSummary } from '../../../domain/requests/a
 import { AuthLayout } from '../../components/auth/AuthLayout';
 import { CopyableValue } from '../../components/auth/CopyableValue';
 import { EMPTY_ACCOUNT, NewAccountFields } from '../../components/auth/NewAccountFields';
+import { SlipPasswordForm } from '../../components/auth/SlipPasswordForm';
 import { SubmitSection } from '../../components/auth/SubmitSection';
 import { UnsentChatWarning } from '../../components/chat/UnsentChatWarning';
 import { Banner } from '../../components/common/Banner';
@@ -67,13 +69,19 @@ function ClaimForm({ link, onClaimed }: ClaimFormProps) {
 }
 
 /** An invite makes a new account, so it never replaces a session without being asked to. */
-function ClaimSection(props: ClaimFormProps) {
+function ClaimSection({ account, ...props }: ClaimFormProps & Pick<InviteSummary, 'account'>) {
   const { t } = useTranslation();
   const session = useSession();
   if (session.status === 'sharedPost') {
     return <Banner tone="warning" message={t('claimInvite.sharedPost')} />;
   }
-  if (session.status !== 'staff') return <ClaimForm {...props} />;
+  if (session.status !== 'staff') {
+    return account ? (
+      <SlipPasswordForm login={account.login} {...props} />
+    ) : (
+      <ClaimForm {...props} />
+    );
+  }
   return (
     <>
       <Banner
@@ -86,11 +94,19 @@ function ClaimSection(props: ClaimFormProps) {
   );
 }
 
-function InviteDetails({ role, departmentNames }: InviteSummary) {
+function InviteDetails({ role, departmentNames, account }: InviteSummary) {
   const { t } = useTranslation();
   return (
     <ListSection>
-      <ListRow icon={Shield} title={getRoleName(t, role)} subtitle={t('invites.role')} />
+      {account ? (
+        <ListRow
+          icon={UserRound}
+          title={account.displayName}
+          subtitle={t('staffAdmin.login', { login: account.login })}
+        />
+      ) : (
+        <ListRow icon={Shield} title={getRoleName(t, role)} subtitle={t('invites.role')} />
+      )}
       {departmentNames.length > 0 && (
         <ListRow
           icon={Building}
@@ -169,12 +185,12 @@ export function ClaimInviteScreen() {
   return (
     <AuthLayout
       title={t('join.hospitalTitle', { hospitalName: invite.data.hospitalName })}
-      subtitle={t('claimInvite.subtitle')}
+      subtitle={t(invite.data.account ? 'slips.claimSubtitle' : 'claimInvite.subtitle')}
       trailing={isSignedOut && <LanguageSheetButton />}
       onBack={goBack}
     >
       <InviteDetails {...invite.data} />
-      <ClaimSection link={link} onClaimed={setDetails} />
+      <ClaimSection account={invite.data.account} link={link} onClaimed={setDetails} />
     </AuthLayout>
   );
 }

@@ -51,6 +51,11 @@ export async function claimInvite(input: Input<'claimInvite'>): Promise<void> {
   lastHospitalCode.write(input.hospitalCode);
 }
 
+export async function claimSlip(input: Input<'claimSlip'>): Promise<void> {
+  await sendAccountRequest('claimSlip', input);
+  lastHospitalCode.write(input.hospitalCode);
+}
+
 export const getJoinOptions = (hospitalCode: string) =>
   sendAccountRequest('getJoinOptions', { hospitalCode });
 export const getInvite = (link: InviteLink) => sendAccountRequest('getInvite', link);
