@@ -15,7 +15,11 @@ export async function isAnyoneAvailable(
 ): Promise<boolean> {
   const workingStaff = staffOnShift.filter((member) => !isOnBreak(member, directory.now));
   if (workingStaff.length === 0) return false;
-  const criticalRequests = await directory.listCriticalRequests();
+  // The directory keeps the devices, so the usual case waits for one round of reads.
+  const [criticalRequests] = await Promise.all([
+    directory.listCriticalRequests(),
+    directory.hasOnlinePersonalDevice(workingStaff),
+  ]);
   return directory.hasOnlinePersonalDevice(
     workingStaff.filter(({ id }) => !isAtCriticalRequest(criticalRequests, id)),
   );
