@@ -47,6 +47,19 @@ describe('a call alert', () => {
     ]);
   });
 
+  it('comes before the alert of an older test call', () => {
+    const openCalls = [
+      buildCall({ id: 'test-1', tester: { id: 'staff-1', displayName: 'Maria' } }),
+      buildCall({ createdAt: getTimeAt(5) }),
+    ];
+    const alerts = [receiveAlert({ callId: 'test-1' }), receiveAlert()];
+
+    expect(deriveAlerts({ alerts, openCalls })).toMatchObject([
+      { requestId: 'call-1' },
+      { requestId: 'test-1' },
+    ]);
+  });
+
   it('gets louder with a loud step, and still counts as one', () => {
     const alerts = [receiveAlert(), receiveAlert({ loud: true, createdAt: getTimeAt(90) })];
 

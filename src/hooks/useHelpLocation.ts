@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { findLikelyLocation, getCallLocation } from '../../domain/help/origins';
-import type { Call } from '../../domain/model/call';
+import { findLikelyLocation } from '../../domain/help/origins';
 import type { HelpLocation } from '../../domain/model/helpRequest';
 import { getMember, getMemberDepartmentIds } from '../services/session/sessionStore';
 import { useOpenCalls } from './useOpenCalls';
@@ -11,7 +10,7 @@ function getLocationKey({ departmentId, roomLabel }: HelpLocation): string {
 }
 
 /** The location that a help request will name, and the others that the sender can choose. */
-export function useHelpLocation(call: Call | null) {
+export function useHelpLocation(origin: HelpLocation | null) {
   const session = useMemberSession();
   const { calls, helpRequests } = useOpenCalls();
   const [chosenKey, setChosenKey] = useState<string | null>(null);
@@ -25,9 +24,7 @@ export function useHelpLocation(call: Call | null) {
       departmentName: name,
       roomLabel: null,
     }));
-  const likelyLocation = call
-    ? getCallLocation(call)
-    : findLikelyLocation(getMember(session).id, calls, helpRequests);
+  const likelyLocation = origin ?? findLikelyLocation(getMember(session).id, calls, helpRequests);
   const locations: HelpLocation[] = likelyLocation?.roomLabel
     ? [likelyLocation, ...departments]
     : departments;
@@ -39,6 +36,9 @@ export function useHelpLocation(call: Call | null) {
   return {
     /** Undefined for a member of several departments or none, until they choose. */
     location,
+    /** Only Critical can name another department, unless it is for a call there. */
+    allowsLowerLevels:
+      Boolean(location?.callId) || departmentIds.some((id) => id === location?.departmentId),
     options: locations.map((option) => ({
       value: getLocationKey(option),
       label: option.roomLabel ?? option.departmentName,

@@ -1,12 +1,12 @@
 // The entry of a script of its own, which runs while the app is still downloading. It shows the
 // call buttons of `launchMarkup.ts` on a room link, and keeps a tap for the app.
 import { isLanguage } from '../../domain/languages';
-import { parseRoomCode } from '../../domain/roomLinks';
 import { getSystemLanguages } from '../i18n/systemLanguages.web';
 import { SLOW_REQUEST_MS } from '../services/patient/requestQueue';
 import type { StoredRoomState } from '../services/patient/roomState';
 import { getRoomKey, LANGUAGE_KEY } from '../services/storage/storageKeys';
 import { LAUNCH_TAP_EVENT, readLaunchTap, writeLaunchTap, type LaunchTap } from './launchTap.web';
+import { getPatientRoomCode } from './roomLink.web';
 import { fetchSitePage, prepareForSiteOutage, reloadAfterRedeploy } from './siteFailures.web';
 
 /** The build inlines the path of the script that adds newer built-ins. */
@@ -150,7 +150,7 @@ function removeWhenAppRenders(screen: HTMLElement): void {
 }
 
 function showLaunchScreen(): void {
-  const roomCode = parseRoomCode(location.href);
+  const roomCode = getPatientRoomCode();
   if (roomCode === null) return;
   const { chosenLanguage, hasCall } = readStorage(roomCode);
   const language = [chosenLanguage, ...getSystemLanguages()].find(isLanguage) ?? 'en';

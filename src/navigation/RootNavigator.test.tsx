@@ -57,6 +57,7 @@ beforeEach(() => {
   jest.mocked(subscribeToDocument).mockReturnValue(() => undefined);
   jest.mocked(fetchQuery).mockResolvedValue([buildLogEntry()]);
   mockResponses({
+    findCallPoint: room,
     getRoom: { roomLabel: room.label },
     getInvite: { hospitalName: 'Riverside', role: ADMIN.roles[0], departmentNames: [] },
     getLockedStaff: { staffIds: [] },

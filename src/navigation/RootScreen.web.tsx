@@ -1,29 +1,18 @@
-import { parseRoomCode } from '../../domain/roomLinks';
 import type { PatientUnsentMessageProps } from '../components/chat/PatientUnsentMessage';
 import { ErrorState } from '../components/common/ErrorState';
 import { LoadingState } from '../components/common/LoadingState';
 import { ScreenLayout } from '../components/common/ScreenLayout';
 import { StaffTabNotice } from '../components/patient/StaffTabNotice';
+import { getPatientRoomCode, hasStoredValue } from '../launch/roomLink.web';
 import type { PatientChatScreenProps } from '../screens/chat/PatientChatScreen';
 import { PendingChatView } from '../screens/patient/PendingChatView';
 import { RoomFlow } from '../screens/patient/RoomFlow';
-import { BEDSIDE_KEY, SESSION_KEY } from '../services/storage/storageKeys';
+import { SESSION_KEY } from '../services/storage/storageKeys';
 import { loadDeferredScreens, useDeferredScreens } from './useDeferredScreens';
 
 // Read once, so that the flow is never replaced by the navigator while the page is open.
-const linkedRoomCode = parseRoomCode(window.location.href);
-
-/** AsyncStorage keeps its values in localStorage, which a browser can block. */
-function hasStoredValue(key: string): boolean {
-  try {
-    return localStorage.getItem(key) !== null;
-  } catch {
-    return false;
-  }
-}
-
+const linkedRoomCode = getPatientRoomCode();
 const isMemberSignedIn = hasStoredValue(SESSION_KEY);
-const isBedsideDevice = hasStoredValue(BEDSIDE_KEY);
 
 function DeferredNavigator() {
   const { screens, hasFailed } = useDeferredScreens();
@@ -52,7 +41,7 @@ function DeferredUnsentMessage(props: PatientUnsentMessageProps) {
 
 /** A room link shows the call buttons from the first download, without the navigator. */
 export function RootScreen() {
-  if (linkedRoomCode === null || isBedsideDevice) return <DeferredNavigator />;
+  if (linkedRoomCode === null) return <DeferredNavigator />;
   const roomFlow = (
     <RoomFlow
       roomCode={linkedRoomCode}

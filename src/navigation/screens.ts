@@ -22,6 +22,7 @@ import { RecoverAdminScreen } from '../screens/auth/RecoverAdminScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { BedsideSetupScreen } from '../screens/bedside/BedsideSetupScreen';
+import { CallPointsScreen } from '../screens/callPoints/CallPointsScreen';
 import { CallDetailScreen } from '../screens/calls/CallDetailScreen';
 import { MyCallsScreen } from '../screens/calls/MyCallsScreen';
 import { AssignBedsScreen } from '../screens/careTeams/AssignBedsScreen';
@@ -143,6 +144,7 @@ const SCREENS: Record<Exclude<keyof RootRoutes, 'Main'> | TabName, ScreenEntry> 
   },
 
   Room: { component: RoomScreen, path: 'r/:roomCode', audiences: ALL_AUDIENCES },
+  CallPoints: { component: CallPointsScreen, path: 'admin/call-points', audiences: ['manager'] },
   EnterRoomCode: { component: EnterRoomCodeScreen, path: 'room', audiences: ALL_AUDIENCES },
   ScanCode: { component: ScanCodeScreen, path: 'scan', audiences: ALL_AUDIENCES },
 

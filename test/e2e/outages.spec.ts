@@ -61,6 +61,7 @@ test('an emergency that is cancelled during an outage leaves a notice until it i
   await expect(notice).toBeVisible();
 
   await page.reload();
+  await notice.click();
   await page.getByRole('button', { name: t('station.dismiss') }).click();
   await page.reload();
 
@@ -165,7 +166,7 @@ test('a sign-out with blocked storage ends the shift', async ({ hospital, openMe
     .toMatchObject({ onShift: false, pushTokens: [] });
 });
 
-test('a room link in the tab of a nurse says that it stops ringing, and leads back', async ({
+test('a patient’s page in the tab of a nurse says that it stops ringing, and leads back', async ({
   hospital,
   openMember,
   t,
@@ -173,7 +174,7 @@ test('a room link in the tab of a nurse says that it stops ringing, and leads ba
   const { page } = await openMember(await hospital.addStaff({ device: 'none' }));
   await waitUntilAlertsWork(page, t);
 
-  await page.goto(`/r/${hospital.room.roomCode}`);
+  await page.goto(`/r/${hospital.room.roomCode}?as=patient`);
   await expect(page.getByText(t('patient.staffTab.message'))).toBeVisible();
   await page.getByRole('button', { name: t('patient.staffTab.back') }).click();
 

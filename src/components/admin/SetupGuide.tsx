@@ -5,7 +5,6 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import Hospital from 'lucide-react-native/icons/hospital';
 import Printer from 'lucide-react-native/icons/printer';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Room } from '../../../domain/model/hospital';
@@ -17,7 +16,6 @@ import { Card } from '../common/Card';
 import { IconCircle } from '../common/IconCircle';
 import { ListRow } from '../common/ListRow';
 import { SegmentedProgress } from '../common/SegmentedProgress';
-import { TestCallDialog } from './TestCallDialog';
 import { useSectionNavigation } from './useSectionNavigation';
 
 const STEP_ICONS = {
@@ -39,7 +37,6 @@ export function SetupGuide({ isDone, testRoom }: SetupGuideProps) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { openSection } = useSectionNavigation();
-  const [isTestCallOpen, setIsTestCallOpen] = useState(false);
 
   const nextStep = SETUP_STEPS.find((step) => !isDone[step]);
   const completedCount = SETUP_STEPS.filter((step) => isDone[step]).length;
@@ -53,7 +50,7 @@ export function SetupGuide({ isDone, testRoom }: SetupGuideProps) {
     rooms: () => navigation.navigate('AdminRoomImport'),
     print: () => navigation.navigate('AdminQrSheets'),
     invite: () => navigation.navigate('AdminStaff', { tab: 'invites' }),
-    testCall: () => setIsTestCallOpen(true),
+    testCall: () => testRoom && navigation.navigate('Room', { roomCode: testRoom.roomCode }),
   };
 
   return (
@@ -93,9 +90,6 @@ export function SetupGuide({ isDone, testRoom }: SetupGuideProps) {
           />
         </View>
       ))}
-      {isTestCallOpen && testRoom && (
-        <TestCallDialog room={testRoom} onClose={() => setIsTestCallOpen(false)} />
-      )}
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import BedDouble from 'lucide-react-native/icons/bed-double';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import History from 'lucide-react-native/icons/history';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
@@ -27,6 +28,7 @@ const ADMIN_SECTIONS = [
   { name: 'OnShift', icon: UserCheck, isForHeadNurses: true },
   { name: 'AdminShifts', icon: CalendarDays, isForHeadNurses: true },
   { name: 'AdminChains', icon: ListOrdered, isForHeadNurses: true },
+  { name: 'CallPoints', icon: ClipboardCheck, isForHeadNurses: true },
   { name: 'AdminDevices', icon: MonitorSmartphone },
   { name: 'ActivityLog', icon: ScrollText },
 ] as const;

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Call } from '../../../domain/model/call';
-import type { HelpLevel } from '../../../domain/model/helpRequest';
+import type { HelpLevel, HelpLocation } from '../../../domain/model/helpRequest';
 import { sendAndOpenHelpRequest } from '../../hooks/useHelpActions';
 import { useHelpLocation } from '../../hooks/useHelpLocation';
 import { createThemedStyles } from '../../theme';
@@ -11,17 +10,17 @@ import { FieldFrame } from '../common/FieldFrame';
 import { HelpLevelButton } from './HelpLevelButton';
 
 /** The three levels. Critical comes first and waits for no choice. */
-export function HelpForm({ call = null }: { call?: Call | null }) {
+export function HelpForm({ origin = null }: { origin?: HelpLocation | null }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { location, ...chipProps } = useHelpLocation(call);
+  const { location, allowsLowerLevels, ...chipProps } = useHelpLocation(origin);
   const hasOptions = chipProps.options.length > 0;
   const departmentId = location?.departmentId ?? null;
 
   const renderButton = (level: HelpLevel) => (
     <HelpLevelButton
       level={level}
-      disabled={departmentId === null}
+      disabled={!allowsLowerLevels}
       onPress={() =>
         sendAndOpenHelpRequest({
           level,
@@ -41,7 +40,7 @@ export function HelpForm({ call = null }: { call?: Call | null }) {
           <ChipGroup accessibilityLabel={t('help.where')} {...chipProps} />
         </FieldFrame>
       )}
-      {departmentId === null && (
+      {!allowsLowerLevels && (
         <AppText variant="secondary" tone="muted">
           {hasOptions ? t('help.chooseDepartment') : t('help.noDepartment')}
         </AppText>

@@ -25,7 +25,7 @@ export function HelpSheetHost() {
   }, [sheet]);
 
   if (sheet === null) return null;
-  const { id, call, failure } = sheet;
+  const { id, origin, failure } = sheet;
   return (
     <BottomSheet
       key={id}
@@ -47,7 +47,7 @@ export function HelpSheetHost() {
           }}
         />
       )}
-      <HelpForm call={call} />
+      <HelpForm origin={origin} />
     </BottomSheet>
   );
 }

@@ -37,7 +37,10 @@ function RoomCard({ roomCode }: { roomCode: string }) {
   const callActivity = getCallActivity(state);
   if (!state.room || (state.roomLookup === 'not_found' && callActivity === 'idle')) return null;
   return (
-    <Card style={styles.card} onPress={() => navigation.navigate('Room', { roomCode })}>
+    <Card
+      style={styles.card}
+      onPress={() => navigation.navigate('Room', { as: 'patient', roomCode })}
+    >
       <IconRow icon={<IconCircle {...APPEARANCES[callActivity]} filled />} style={styles.content}>
         <AppText variant="bodyStrong">{state.room.roomLabel}</AppText>
         <AppText tone="muted">{t(`patient.lastRoom.${callActivity}`)}</AppText>

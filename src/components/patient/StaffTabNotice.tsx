@@ -4,7 +4,7 @@ import { ScreenBannerContext } from '../../context/ScreenBannerContext';
 import { createThemedStyles } from '../../theme';
 import { Banner } from '../common/Banner';
 
-/** A room link loads none of the staff app, so a signed-in browser's tab stops ringing. */
+/** A patient's page loads none of the staff app, so a signed-in browser's tab stops ringing. */
 export function StaffTabNotice({ onBack, children }: { onBack: () => void; children: ReactNode }) {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { findAssignedStaff } from '../../../domain/careTeams/assignments';
 import type { Staff } from '../../../domain/model/staff';
 import type { Board } from '../../hooks/station/useBoard';
+import { useShortStaffNames } from '../../hooks/useStaffNames';
 import type { DepartmentBed } from '../../services/careTeams/bedLists';
 import { bedsideFaultStore } from '../../services/station/bedsideSupervision';
 import { createThemedStyles, useFontScale } from '../../theme';
@@ -30,6 +31,7 @@ export function BedGrid({ board, beds, colleagues, onPressBed }: BedGridProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const minTileWidth = MIN_TILE_WIDTH * Math.max(1, useFontScale());
+  const getShortName = useShortStaffNames(colleagues?.filter(({ onShift }) => onShift) ?? []);
   const [width, setWidth] = useState(0);
   const cellStyle = [
     styles.cell,
@@ -43,7 +45,7 @@ export function BedGrid({ board, beds, colleagues, onPressBed }: BedGridProps) {
   function getNurseName({ id: roomId, departmentId }: DepartmentBed): string {
     if (colleagues === undefined) return '–';
     const nurse = findAssignedStaff(colleagues, { departmentId, roomId });
-    return nurse?.displayName ?? t('station.beds.team');
+    return nurse ? getShortName(nurse) : t('station.beds.team');
   }
 
   return (

@@ -8,8 +8,11 @@ import { listAssignedRoomIds } from '../../../domain/careTeams/assignments';
 import { isOnBreak } from '../../../domain/careTeams/breaks';
 import { isParticipant } from '../../../domain/help/helpState';
 import type { HelpRequest } from '../../../domain/model/helpRequest';
+import type { Staff } from '../../../domain/model/staff';
+import { isOnShiftIn } from '../../../domain/shifts/shiftStatus';
 import type { RosterEntry } from '../../../domain/station/shiftRoster';
 import type { ShiftRoster } from '../../hooks/station/useShiftRoster';
+import { useManagedDepartments } from '../../hooks/useManagedDepartments';
 import { useOpenCalls } from '../../hooks/useOpenCalls';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useMemberSession } from '../../hooks/useSession';
@@ -22,6 +25,7 @@ import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { IconCircle } from '../common/IconCircle';
 import { IconRow } from '../common/IconRow';
+import { OptionalPressable } from '../common/OptionalPressable';
 
 const MAX_SHOWN_OFFLINE_MINUTES = 120;
 
@@ -48,10 +52,12 @@ interface RosterRowProps {
   entry: RosterEntry;
   name: string;
   confirmedAt: Date | null;
+  onEndShift: (() => void) | undefined;
 }
 
-function RosterRow({ entry, name, confirmedAt }: RosterRowProps) {
+function RosterRow({ entry, name, confirmedAt, onEndShift }: RosterRowProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const language = useLanguage();
   const { roles, hospital } = useMemberSession();
   const { helpRequests } = useOpenCalls();
@@ -79,29 +85,48 @@ function RosterRow({ entry, name, confirmedAt }: RosterRowProps) {
   );
 
   return (
-    <View role="listitem" accessible>
-      <IconRow icon={icon}>
-        <AppText variant="label">{name}</AppText>
-        {subtitleParts.length > 0 && (
-          <AppText variant="secondary" tone="muted">
-            {subtitleParts.join(' · ')}
-          </AppText>
-        )}
-        {!isOnline && (
-          <AppText variant="secondaryStrong" tone="warning">
-            {describeOutage(t, entry.lastSeen, confirmedAt)}
-          </AppText>
-        )}
-      </IconRow>
+    <View role="listitem">
+      <OptionalPressable
+        accessible
+        accessibilityHint={onEndShift && t('endShift.action')}
+        onPress={onEndShift}
+        style={styles.row}
+      >
+        {' '}
+        <IconRow icon={icon}>
+          <AppText variant="label">{name}</AppText>
+          {subtitleParts.length > 0 && (
+            <AppText variant="secondary" tone="muted">
+              {subtitleParts.join(' · ')}
+            </AppText>
+          )}
+          {!isOnline && (
+            <AppText variant="secondaryStrong" tone="warning">
+              {describeOutage(t, entry.lastSeen, confirmedAt)}
+            </AppText>
+          )}
+        </IconRow>
+      </OptionalPressable>
     </View>
   );
 }
 
-export function ShiftRosterList({ roster }: { roster: ShiftRoster }) {
+export interface ShiftRosterListProps {
+  roster: ShiftRoster;
+  onEndShift: (staff: Staff) => void;
+}
+
+export function ShiftRosterList({ roster, onEndShift }: ShiftRosterListProps) {
+  const session = useMemberSession();
+  const managedDepartments = useManagedDepartments();
   const { t } = useTranslation();
   const styles = useStyles();
   const { entries, hasFailed, confirmedAt } = roster;
   const getName = useStaffNames(roster.colleagues ?? []);
+
+  // A shared post learns who is acting only from the PIN prompt.
+  const canEndShift = (staff: Staff) =>
+    session.status === 'sharedPost' || managedDepartments.some(({ id }) => isOnShiftIn(staff, id));
 
   if (!entries?.length) {
     const pendingText = hasFailed ? t('station.roster.unavailable') : t('common.loading');
@@ -119,12 +144,14 @@ export function ShiftRosterList({ roster }: { roster: ShiftRoster }) {
           entry={entry}
           name={getName(entry.staff)}
           confirmedAt={confirmedAt}
+          onEndShift={canEndShift(entry.staff) ? () => onEndShift(entry.staff) : undefined}
         />
       ))}
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({
-  list: { gap: spacing.sm },
+const useStyles = createThemedStyles(({ spacing, sizes, radii }) => ({
+  list: { gap: spacing.xs },
+  row: { justifyContent: 'center', minHeight: sizes.touchTarget, borderRadius: radii.sm },
 }));

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import type { ShiftRoster } from '../../hooks/station/useShiftRoster';
 import { createThemedStyles } from '../../theme';
 import { AppText } from '../common/AppText';
 import { BottomSheet } from '../common/BottomSheet';
 import { Card } from '../common/Card';
-import { ShiftRosterList } from './ShiftRosterList';
+import { ShiftRosterList, type ShiftRosterListProps } from './ShiftRosterList';
 
-export function ShiftRosterPanel({ roster }: { roster: ShiftRoster }) {
+export function ShiftRosterPanel(listProps: ShiftRosterListProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -14,23 +13,20 @@ export function ShiftRosterPanel({ roster }: { roster: ShiftRoster }) {
       <AppText role="heading" variant="bodyStrong">
         {t('station.roster.title')}
       </AppText>
-      <ShiftRosterList roster={roster} />
+      <ShiftRosterList {...listProps} />
     </Card>
   );
 }
 
 export function ShiftRosterSheet({
-  roster,
   onClose,
-}: {
-  roster: ShiftRoster;
-  onClose: () => void;
-}) {
+  ...listProps
+}: ShiftRosterListProps & { onClose: () => void }) {
   const { t } = useTranslation();
   return (
     <BottomSheet title={t('station.roster.title')} onClose={onClose}>
       <Card>
-        <ShiftRosterList roster={roster} />
+        <ShiftRosterList {...listProps} />
       </Card>
     </BottomSheet>
   );

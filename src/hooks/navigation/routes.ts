@@ -40,7 +40,9 @@ export type RootRoutes = {
   CallDetail: { callId: string };
   CallChat: { callId: string };
   HelpRequest: { helpRequestId: string };
-  Room: { roomCode: string };
+  /** Without `as`, a staff member gets the bed's actions in place of the patient's screens. */
+  Room: { roomCode: string; as?: 'patient' };
+  CallPoints: { departmentId?: string } | undefined;
   EnterRoomCode: undefined;
   ScanCode: undefined;
   SetPin: undefined;

@@ -9,13 +9,13 @@ import {
   useRouteParams,
 } from '../../hooks/navigation/useAppNavigation';
 import { getSessionLanguage } from '../../services/session/sessionStore';
+import { AtBedView } from '../callPoints/AtBedView';
 import { PatientChatScreen } from '../chat/PatientChatScreen';
 import { RoomFlow } from './RoomFlow';
 
-export function RoomScreen() {
+function PatientRoom({ roomCode }: { roomCode: string }) {
   const navigation = useAppNavigation();
   const goBack = useGoBack();
-  const roomCode = normalizeCode(useRouteParams<'Room'>().roomCode);
 
   // A stray swipe must not hide an open call, and it would cut across the voice gestures.
   useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
@@ -28,12 +28,28 @@ export function RoomScreen() {
 
   return (
     <RoomFlow
-      key={roomCode}
       roomCode={roomCode}
       ChatScreen={PatientChatScreen}
       UnsentMessage={PatientUnsentMessage}
       onEnterCode={() => navigation.popTo('EnterRoomCode')}
       onExit={goBack}
+    />
+  );
+}
+
+export function RoomScreen() {
+  const navigation = useAppNavigation();
+  const params = useRouteParams<'Room'>();
+  const roomCode = normalizeCode(params.roomCode);
+  const isStaff = useSession().status === 'staff';
+
+  if (!isStaff || params.as === 'patient')
+    return <PatientRoom key={roomCode} roomCode={roomCode} />;
+  return (
+    <AtBedView
+      key={roomCode}
+      roomCode={roomCode}
+      onCallAsPatient={() => navigation.setParams({ as: 'patient' })}
     />
   );
 }

@@ -58,9 +58,9 @@ describe('cards', () => {
     expect(screen.getByText('Tom is on the way')).toBeOnTheScreen();
   });
 
-  test('an escalated call says so on its button', async () => {
+  test('an escalated call says so in words', async () => {
     await renderBoard({ calls: [{ ...waitingCall, escalationStep: 1 }] });
-    expect(screen.getByText('Accept · escalated')).toBeOnTheScreen();
+    expect(screen.getByText(/^Escalated/)).toBeOnTheScreen();
   });
 
   test('an accept that the server did not confirm leaves the call waiting', async () => {

@@ -1,3 +1,5 @@
+import BedDouble from 'lucide-react-native/icons/bed-double';
+import Plus from 'lucide-react-native/icons/plus';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +9,7 @@ import { AlertBanner } from '../../components/alerts/AlertBanner';
 import { SharedPostReadinessBanner } from '../../components/alerts/ReadinessBanner';
 import { SoundBlockedBanner } from '../../components/alerts/SoundBlockedBanner';
 import { CallDetail } from '../../components/calls/CallDetail';
+import { Chip } from '../../components/common/Chip';
 import { IconButton } from '../../components/common/IconButton';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { useSheetClosing } from '../../components/common/useSheetClosing';
@@ -37,6 +40,8 @@ import { createThemedStyles, useIsStackedLayout, useLayoutSize } from '../../the
 const MIN_WIDTH_FOR_ROSTER = 1000;
 /** In a narrower header, the clock would make the indicators wrap whenever the board rings. */
 const MIN_WIDTH_FOR_CLOCK = 900;
+/** In a narrower header, Add call and Assign beds are only in the menu. */
+const MIN_WIDTH_FOR_ACTIONS = 1180;
 /** In a lower window, such as a phone in landscape, pinned filters would leave no room for cards. */
 const MIN_HEIGHT_FOR_PINNED_CONTROLS = 600;
 const DETAIL_PANEL_WIDTH = 400;
@@ -69,7 +74,8 @@ export function StationScreen() {
     [isPhone, navigation],
   );
   const openBed = useCallback(
-    (_bed: DepartmentBed, call: Call | undefined) => call && openCall(call.id),
+    (bed: DepartmentBed, call: Call | undefined) =>
+      call ? openCall(call.id) : setSheet({ name: 'addCall', bed }),
     [openCall],
   );
 
@@ -78,6 +84,7 @@ export function StationScreen() {
   const hasRosterPanel = hasDepartments && width >= MIN_WIDTH_FOR_ROSTER && detailCallId === null;
   const hasPinnedControls = !isPhone && height >= MIN_HEIGHT_FOR_PINNED_CONTROLS;
   const hasIndicatorsInHeader = !isPhone && detailCallId === null;
+  const hasActionsInHeader = hasRosterPanel && width >= MIN_WIDTH_FOR_ACTIONS;
   const names = board.selectedDepartments.map(({ name }) => name);
   const hasNamesInTitle = hasDepartments && names.length <= (hasRosterPanel ? 2 : 1);
   // Where the controls scroll with the cards, warnings must not push an emergency off the screen.
@@ -136,6 +143,20 @@ export function StationScreen() {
           trailing={
             <>
               {hasIndicatorsInHeader && indicators}
+              {hasActionsInHeader && (
+                <>
+                  <Chip
+                    icon={Plus}
+                    label={t('addCall.title')}
+                    onPress={() => setSheet({ name: 'addCall' })}
+                  />
+                  <Chip
+                    icon={BedDouble}
+                    label={t('assignBeds.title')}
+                    onPress={() => navigation.navigate('AssignBeds')}
+                  />
+                </>
+              )}
               {hasIndicatorsInHeader && width >= MIN_WIDTH_FOR_CLOCK && <BoardClock />}
               <IconButton
                 icon={Settings2}
@@ -164,7 +185,14 @@ export function StationScreen() {
                   board={board}
                   roster={roster}
                   onPressBed={openBed}
-                  rosterPanel={hasRosterPanel && <ShiftRosterPanel roster={roster} />}
+                  rosterPanel={
+                    hasRosterPanel && (
+                      <ShiftRosterPanel
+                        roster={roster}
+                        onEndShift={(staff) => setSheet({ name: 'endShift', staff })}
+                      />
+                    )
+                  }
                 />
               </>
             }

@@ -139,6 +139,7 @@ describe('a cancelled call that the board never listed', () => {
   test('stays dismissed after a restart', async () => {
     const { unmount } = await renderBoard();
     setCancelledCalls([emergency]);
+    await pressButton('Emergency in 211 was cancelled');
     await pressButton('Dismiss');
     unmount();
 

@@ -16,6 +16,7 @@ import {
 } from '../../../test/support/documents';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { buildAdminSession, buildSharedPostSession } from '../../../test/support/sessions';
+import { TAP_GUARD_MS } from '../../components/common/useTapGuard';
 import { PROMPT_IDLE_TIMEOUT_MS } from '../../components/station/ActorPromptSheet';
 import { deviceStore, registerCurrentDevice } from '../../services/device/deviceRegistration';
 import { signInWithToken } from '../../services/firebase/auth';
@@ -109,6 +110,52 @@ describe('"Who are you?"', () => {
 
     expect(screen.getByText(/No PIN yet/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Tom/ })).not.toBeOnTheScreen();
+  });
+
+  test('names the action and the room', async () => {
+    await startAccepting();
+    expect(screen.getByText('Accept: 204 B')).toBeOnTheScreen();
+  });
+
+  test("offers only the holder for the holder's action", async () => {
+    await renderBoard({
+      session: buildSharedPostSession(),
+      calls: [buildCall({ status: 'coming', holderStaffId: 'staff-2', holderName: 'Ben' })],
+      staff: [buildStaff(), buildStaff({ id: 'staff-2', displayName: 'Tom' })],
+    });
+
+    await pressButton('I’m with the patient: 204 B');
+
+    expect(screen.getByText('Tom')).toBeOnTheScreen();
+    expect(screen.queryByText('Maria Santos')).not.toBeOnTheScreen();
+  });
+
+  test("leaves out the staff of the post's other department", async () => {
+    await renderBoard({
+      session: buildSharedPostSession(),
+      calls: [buildCall({ status: 'received' })],
+      staff: [buildStaff({ departmentIds: ['surgery'] })],
+    });
+
+    await pressButton('Accept: 204 B');
+
+    expect(screen.getByText('Nobody here can do this.')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['stays open after the second tap of a double tap', 0, 1],
+    ['closes on a later tap outside it', TAP_GUARD_MS, 0],
+  ])('%s', async (_title, delayMs, sheetCount) => {
+    await startAccepting();
+    await advanceTime(delayMs);
+
+    fireEvent(
+      screen.getByTestId('sheet-backdrop', { includeHiddenElements: true }),
+      'responderRelease',
+    );
+    await advanceTime(100);
+
+    expect(screen.queryAllByText('Who are you?')).toHaveLength(sheetCount);
   });
 
   test('uncovers the board when it is abandoned', async () => {

@@ -80,7 +80,13 @@ export async function fetchLogPage(
   return orderBy(entries, ['at', 'id'], ['desc', 'desc']).slice(0, range.size);
 }
 
+/** The acceptance of a real call or of a test call. */
 export function buildFirstAcceptanceQuery(hospitalId: string): QuerySpec<LogEntry> {
   const path = getHospitalPath(hospitalId, 'logEntries');
-  return { path, schema: logEntrySchema, where: [['action', '==', 'call_accepted']], limit: 1 };
+  return {
+    path,
+    schema: logEntrySchema,
+    where: [['action', 'in', ['call_accepted', 'room_tested']]],
+    limit: 1,
+  };
 }

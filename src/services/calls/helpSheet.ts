@@ -2,7 +2,9 @@ import { isEqual } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand/vanilla';
 import { hasErrorCode } from '../../../domain/errors';
+import { getCallLocation } from '../../../domain/help/origins';
 import type { Call } from '../../../domain/model/call';
+import type { HelpLocation } from '../../../domain/model/helpRequest';
 import type { HelpInput } from '../../../domain/requests/help';
 import { playSoundOnce } from '../audio/ringer';
 import { declineConfirmation } from '../feedback/confirmation';
@@ -15,8 +17,8 @@ export type HelpDraft = Omit<HelpInput<'requestHelp'>, 'idempotencyKey'>;
 export interface HelpSheet {
   /** Changes on each opening, so that the sheet mounts again above whatever has covered it. */
   id: number;
-  /** The call from whose detail the sheet was opened. */
-  call: Call | null;
+  /** The call or bed from whose screen the sheet was opened. */
+  origin: HelpLocation | null;
   failure: { draft: HelpDraft; idempotencyKey: string; error: unknown } | null;
 }
 
@@ -32,12 +34,16 @@ function showSheet(changes: Partial<HelpSheet>): void {
   declineConfirmation();
   sheetCount += 1;
   store.setState(({ sheet }) => ({
-    sheet: { call: null, failure: null, ...sheet, ...changes, id: sheetCount },
+    sheet: { origin: null, failure: null, ...sheet, ...changes, id: sheetCount },
   }));
 }
 
 export function openHelpSheet(call: Call | null = null): void {
-  showSheet({ call });
+  showSheet({ origin: call && getCallLocation(call) });
+}
+
+export function openHelpSheetAtBed(origin: HelpLocation): void {
+  showSheet({ origin });
 }
 
 export function closeHelpSheet(): void {

@@ -1,0 +1,124 @@
+// What covers a shared post's board, with the real navigator.
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  advanceTime,
+  provideStaffAndDevices,
+  setOpenCalls,
+  startBoardServices,
+} from '../../test/support/boardScreen';
+import { buildCall, buildHelpRequest, buildStaff } from '../../test/support/documents';
+import { fillFields, mockResponses, pressButton } from '../../test/support/screenActions';
+import { buildSharedPostSession } from '../../test/support/sessions';
+import { navigationRef } from '../hooks/navigation/navigationRef';
+import { openLink } from '../hooks/navigation/openLink';
+import { recordConnectionStatus } from '../services/connection/connectionStore';
+import { subscribeToDocument } from '../services/firebase/database';
+import { setSession } from '../services/session/sessionStore';
+import { IDLE_TIMEOUT_MS } from '../services/sharedPost/idleTimeout';
+import { NavigatorRoot } from './NavigatorRoot';
+
+jest.mock('../services/firebase/auth');
+jest.mock('../services/firebase/database');
+jest.mock('../services/firebase/requests');
+jest.mock('../services/session/memberServices', () => ({ startMemberServices: async () => {} }));
+jest.mock('expo-linking', () => ({ createURL: () => 'wardlight://', getInitialURL: () => null }));
+jest.mock('expo-keep-awake');
+jest.useFakeTimers();
+
+const heldCall = buildCall({ status: 'coming', holderStaffId: 'staff-1', holderName: 'Maria' });
+const helpRequest = buildHelpRequest({ status: 'answered' });
+const emergency = buildCall({ id: 'call-2', type: 'emergency', roomLabel: '211' });
+
+const openScreen = (screenName: 'call' | 'chat' | 'help', id: string) =>
+  act(async () => openLink({ screen: screenName, id }));
+
+const COVERS: [string, () => Promise<void>][] = [
+  ['a chat', () => openScreen('chat', heldCall.id)],
+  ['a call', () => openScreen('call', heldCall.id)],
+  ['a help request', () => openScreen('help', helpRequest.id)],
+  ['the menu', () => pressButton('Board options')],
+  ['the help sheet', () => pressButton('Get help')],
+  ['"Who are you?"', () => pressButton('I’m with the patient: 204 B')],
+];
+
+function isBoardCovered(): boolean {
+  const hasSheet = screen.queryAllByRole('button', { name: 'Close' }).length > 0;
+  return hasSheet || navigationRef.getCurrentRoute()?.name !== 'Station';
+}
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  jest.mocked(subscribeToDocument).mockReturnValue(() => undefined);
+  mockResponses({ listBeds: { beds: [] } });
+  provideStaffAndDevices([buildStaff()], []);
+  const session = buildSharedPostSession();
+  setSession(session);
+  recordConnectionStatus('connected');
+  setOpenCalls({ status: 'live', calls: [heldCall], helpRequests: [helpRequest] });
+  render(<NavigatorRoot />);
+  startBoardServices(session);
+  await advanceTime(100);
+});
+
+describe.each(COVERS)('with %s left open', (_name, openCover) => {
+  test('a new emergency shows its room, and leads to the board', async () => {
+    await openCover();
+
+    setOpenCalls({ calls: [heldCall, emergency] });
+    await advanceTime(100);
+
+    expect(screen.getByRole('alert', { name: /^211\s*Emergency$/ })).toBeOnTheScreen();
+    await pressButton('Show the board');
+    expect(isBoardCovered()).toBe(false);
+  });
+
+  test('an idle post returns to the board', async () => {
+    await openCover();
+    expect(isBoardCovered()).toBe(true);
+
+    await advanceTime(IDLE_TIMEOUT_MS);
+
+    expect(isBoardCovered()).toBe(false);
+  });
+});
+
+test('a touch postpones the return', async () => {
+  await openScreen('call', heldCall.id);
+  await advanceTime(IDLE_TIMEOUT_MS / 2);
+
+  fireEvent(screen.getByTestId('call-detail'), 'touchStart');
+  await advanceTime(IDLE_TIMEOUT_MS - 1);
+
+  expect(isBoardCovered()).toBe(true);
+});
+
+test('the board itself has no banner for its cards', async () => {
+  setOpenCalls({ calls: [emergency] });
+  await advanceTime(100);
+  expect(screen.queryByText('Show the board')).not.toBeOnTheScreen();
+});
+
+test("a waiting call's own screen has no banner for it", async () => {
+  setOpenCalls({ calls: [emergency] });
+  await openScreen('call', emergency.id);
+  expect(screen.queryByText('Show the board')).not.toBeOnTheScreen();
+});
+
+describe('Leave shared mode', () => {
+  beforeEach(async () => {
+    await pressButton('Board options');
+    await pressButton('Leave shared mode');
+    fillFields({ Login: 'maria', Password: 'wrong password' });
+  });
+
+  test('clears a refused password', async () => {
+    mockResponses({ leaveSharedPost: 'wrong_details' });
+    await pressButton('Leave shared mode');
+    expect(screen.getByLabelText('Password')).toHaveDisplayValue('');
+  });
+
+  test('closes when it is abandoned', async () => {
+    await advanceTime(IDLE_TIMEOUT_MS);
+    expect(screen.queryByLabelText('Password')).not.toBeOnTheScreen();
+  });
+});
