@@ -6,6 +6,7 @@ import { addDepartment, addRoom, printRoomSheet } from '../support/browser/admin
 import { createPatientCall } from '../support/browser/alerts';
 import { fillField, pressButton } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
+import { chooseTableFile } from '../support/browser/imports';
 import { countPrintedPages, decodePrintedQrCodes } from '../support/browser/printing';
 import { SITE_ORIGIN } from '../support/browser/site';
 
@@ -81,11 +82,7 @@ test('rooms imported from a file print on one page each', async ({ hospital, ope
   const csv = `Ward list\r\nDepartment;Room\r\nPédiatrie;007\r\n${longNames}\r\n`;
 
   await pressButton(page, t('roomImport.title'));
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, t('tableImport.chooseFile'));
-  await (
-    await fileChooser
-  ).setFiles({ name: 'rooms.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) });
+  await chooseTableFile(page, t, { name: 'rooms.csv', buffer: Buffer.from(csv) });
   await pressButton(page, t('roomImport.submit', { count: 2 }));
   await pressButton(page, t('qrSheets.printAll'));
   await pressButton(page, t('qrSheets.print', { count: 3 }));

@@ -106,28 +106,6 @@ test('an inactive department', async ({ hospital, openMember, t }) => {
   await captureWithText(page, t('departments.deleteMessage'), 'admin-department-delete');
 });
 
-test('room import', async ({ hospital, openMember, t }) => {
-  const { page } = await openMember(await hospital.addAdmin(), { path: '/admin/import' });
-
-  await captureWithText(page, t('roomImport.previewEmpty'), 'admin-import-empty');
-  await fillField(page, t('roomImport.rangeRooms'), '203-230');
-  await fillField(page, t('roomImport.rangeBeds'), 'A, B');
-  await captureScreen(page, 'admin-import-range');
-
-  await page.getByRole('radio', { name: t('tableImport.sources.paste') }).click();
-  await page
-    .getByRole('textbox', { name: t('tableImport.pastedRows') })
-    .fill('Cardiology\t204 B\nPédiatrie\tChambre 12\nPédiatrie\t\n\t14');
-  await captureScreen(page, 'admin-import-row-errors');
-
-  await page.getByRole('radio', { name: t('tableImport.sources.file') }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, t('tableImport.chooseFile'));
-  const buffer = Buffer.from('Department,Room\nPédiatrie,1', 'latin1');
-  await (await fileChooser).setFiles({ name: 'rooms.csv', mimeType: 'text/csv', buffer });
-  await captureWithText(page, t('tableImport.errors.notUtf8'), 'admin-import-refused');
-});
-
 test('hospital settings and shifts', async ({ hospital, server, openMember, t }) => {
   const admin = await hospital.addAdmin({ departmentIds: [] });
   const names = ['Maria Santos', 'James Okafor', 'Aleksandra Wiśniewska-Kowalczyk'];

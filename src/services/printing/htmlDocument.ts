@@ -9,6 +9,10 @@ export function isolateText(text: string): string {
   return `<bdi>${escapeHtml(text)}</bdi>`;
 }
 
+export function renderLanguageAttributes(language: Language): string {
+  return `lang="${language}" dir="${isRightToLeft(language) ? 'rtl' : 'ltr'}"`;
+}
+
 interface HtmlDocument {
   language: Language;
   /** Plain text. */
@@ -19,7 +23,7 @@ interface HtmlDocument {
 
 export function buildHtmlDocument({ language, title, styles, body }: HtmlDocument): string {
   return `<!doctype html>
-<html lang="${language}" dir="${isRightToLeft(language) ? 'rtl' : 'ltr'}">
+<html ${renderLanguageAttributes(language)}>
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">

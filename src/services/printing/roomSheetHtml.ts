@@ -1,7 +1,12 @@
 import { chunk, uniq } from 'es-toolkit';
 import escapeHtml from 'escape-html';
 import { toString as renderQrCode } from 'qrcode';
-import { isRightToLeft, type Language } from '../../../domain/languages';
+import {
+  BLANK_PAGE,
+  buildHtmlDocument,
+  isolateText,
+  renderLanguageAttributes,
+} from './htmlDocument';
 import {
   SHEET_STEPS,
   type RoomSheet,
@@ -12,16 +17,6 @@ import {
 import { SHEET_STYLES } from './roomSheetStyles';
 
 const SHEETS_PER_PAGE = { page: 1, card: 4 };
-const BLANK_PAGE = '<div class="blank">&nbsp;</div>';
-
-/** Keeps a name or number in its own direction inside right-to-left text. */
-function isolateText(text: string): string {
-  return `<bdi>${escapeHtml(text)}</bdi>`;
-}
-
-function renderLanguageAttributes(language: Language): string {
-  return `lang="${language}" dir="${isRightToLeft(language) ? 'rtl' : 'ltr'}"`;
-}
 
 /** A sentence, with the second language below it. */
 function renderSentence({ translators }: SheetLayout, name: SheetTextName): string {
@@ -91,14 +86,6 @@ export async function buildRoomSheetHtml(
   const pages = chunk(sections, SHEETS_PER_PAGE[layout.size]).map(
     (pageSections) => `<main class="${layout.size}">${pageSections.join('')}</main>`,
   );
-  return `<!doctype html>
-<html ${renderLanguageAttributes(language)}>
-<head>
-<meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${escapeHtml(t('qrSheets.title'))}</title>
-<style>${SHEET_STYLES}</style>
-</head>
-<body>${pages.join(isDoubleSided ? BLANK_PAGE : '')}</body>
-</html>`;
+  const body = pages.join(isDoubleSided ? BLANK_PAGE : '');
+  return buildHtmlDocument({ language, title: t('qrSheets.title'), styles: SHEET_STYLES, body });
 }
