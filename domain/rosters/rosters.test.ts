@@ -1,0 +1,271 @@
+import writeXlsxFile from 'write-excel-file/node';
+import {
+  buildSchedule,
+  buildWeeklyShift,
+  DAY_TIMES,
+  NIGHT_TIMES,
+} from '../../test/support/schedules';
+import { getTimeRangeKey, listSlotShifts } from '../shifts/schedule';
+import { createTable, findHeaderIndex, guessColumns } from '../tables/columns';
+import { readDelimitedText } from '../tables/delimitedText';
+import { readTableFile } from '../tables/readTable';
+import type { TableSource } from '../tables/sheet';
+import { findTitleMonth } from './dates';
+import { compareRoster } from './rosterDifference';
+import { findExceededLimit, planRoster, type RosterAnswers } from './rosterPlan';
+import { createRosterFields, readRoster, type DateAnswers } from './rosterTable';
+import { parseTimeRange } from './times';
+
+const FIELDS = createRosterFields({
+  name: 'Name',
+  firstName: 'First name',
+  lastName: 'Last name',
+  date: 'Date',
+  start: 'Starts',
+  end: 'Ends',
+  code: 'Shift',
+  department: 'Department',
+});
+const MEMBERS = [
+  { id: 'ana', login: 'asoto', displayName: 'Ana Sotó' },
+  { id: 'ben', login: 'bcole', displayName: 'Ben Cole' },
+  { id: 'maria1', login: 'mgarcia', displayName: 'Maria Garcia' },
+  { id: 'maria2', login: 'mgarcia2', displayName: 'Maria Garcia' },
+];
+const CODES = [
+  { code: 'd', times: DAY_TIMES },
+  { code: 'n', times: NIGHT_TIMES },
+  { code: 'al', times: null },
+];
+
+function planSource(source: TableSource, answers: DateAnswers & Partial<RosterAnswers> = {}) {
+  const rows = source.error ? [] : source.sheets.flatMap((sheet) => sheet.rows);
+  const table = createTable(rows, findHeaderIndex(rows, FIELDS));
+  const mapping = guessColumns(table.headings, FIELDS);
+  const reading = readRoster({ table, mapping, sheetName: '', answers, today: '2027-01-10' })!;
+  const department = { name: 'Ward 5', members: MEMBERS };
+  const plan = planRoster(reading, department, { staffIds: new Map(), codes: CODES, ...answers });
+  const shifts =
+    plan.slotsByDay &&
+    Object.entries(plan.slotsByDay).flatMap(([day, slots]) =>
+      listSlotShifts(slots).map((shift) => `${day} ${getTimeRangeKey(shift)} ${shift.staffId}`),
+    );
+  return { ...reading, ...plan, shifts: shifts?.sort() ?? null };
+}
+
+function planLines(lines: string[], answers?: DateAnswers & Partial<RosterAnswers>) {
+  return planSource(readDelimitedText(lines.join('\n'), ';'), answers);
+}
+
+describe('a grid', () => {
+  test('takes its month from the title, and codes in any letter case', () => {
+    const lines = ['Ward 5, February 2027', 'Name;1;2;3', 'Ana Sotó;D;;n', 'Ben Cole;AL;d'];
+    expect(planLines(lines).shifts).toEqual([
+      '2027-02-01 07:00–19:00 ana',
+      '2027-02-02 07:00–19:00 ben',
+      '2027-02-03 19:00–07:00 ana',
+    ]);
+  });
+
+  test('asks once about each unknown code, and not about written times', () => {
+    const lines = ['March 2027', 'Name;1;2;3', 'Ana Sotó;E;e;08:00-16:00', 'Ben Cole;E;off'];
+    expect(planLines(lines)).toMatchObject({
+      codeQuestions: [{ text: 'E' }, { text: 'off' }],
+      shifts: null,
+    });
+  });
+
+  test('asks for the month if no title names it', () => {
+    expect(planLines(['Name;1;2', 'Ana Sotó;D;D'])).toMatchObject({
+      monthQuestion: { month: null },
+      shifts: null,
+    });
+  });
+
+  test('that spans two months asks for the first, and continues in the next', () => {
+    const lines = ['March 2027', 'Name;28;1', 'Ana Sotó;D;D'];
+    expect(planLines(lines).shifts).toBeNull();
+    expect(planLines(lines, { firstMonth: '2027-02' }).shifts).toEqual([
+      '2027-02-28 07:00–19:00 ana',
+      '2027-03-01 07:00–19:00 ana',
+    ]);
+  });
+
+  test.each([
+    ['Mon 1', 'Tue 2'],
+    ['lun 1', 'mar 2'],
+    ['1st Feb', '2nd Feb'],
+    ['lun. 1 févr.', 'mar. 2 févr.'],
+    ['2027-02-01', '2027-02-02'],
+    ['1 февраля', '2 февраля'],
+    ['2月1日', '2月2日'],
+    ['١', '٢'],
+  ])('reads the headings %s and %s', (first, second) => {
+    const { slotsByDay } = planLines(['February 2027', `Name;${first};${second}`, 'Ana Sotó;D;D']);
+    expect(Object.keys(slotsByDay ?? {})).toEqual(['2027-02-01', '2027-02-02']);
+  });
+
+  test('does not take "Week 1" for a date', () => {
+    const lines = ['February 2027', 'Name;1;Week 1', 'Ana Sotó;D;36'];
+    expect(planLines(lines)).toMatchObject({ ignoredColumns: [2], shifts: [expect.any(String)] });
+  });
+
+  test('leaves a date alone whose column is empty', () => {
+    const { slotsByDay } = planLines(['February 2027', 'Name;1;2', 'Ana Sotó;AL']);
+    expect(slotsByDay).toEqual({ '2027-02-01': [] });
+  });
+
+  test('reports a shift on a date that does not exist', () => {
+    expect(planLines(['February 2027', 'Name;28;29;30', 'Ana Sotó;D;D']).problems).toMatchObject([
+      { kind: 'invalidDate', value: '29' },
+    ]);
+  });
+
+  test('stops at a second header, whose rows have other dates', () => {
+    const lines = ['February 2027', 'Name;1;2', 'Ana Sotó;D', 'Name;8;9', 'Ben Cole;N;N'];
+    expect(planLines(lines)).toMatchObject({
+      problems: [{ kind: 'secondTable', rowNumber: 4 }],
+      shifts: ['2027-02-01 07:00–19:00 ana'],
+    });
+  });
+});
+
+describe('a row for each shift', () => {
+  const HEADER = 'Date;Start;End;Name;Ward';
+
+  test('takes the date order from any date that proves it', () => {
+    const lines = [HEADER, '01/04/2027;7.00;15.00;Ben Cole', '27/03/2027;19:00;7:00;Ana Sotó'];
+    expect(planLines(lines).shifts).toEqual([
+      '2027-03-27 19:00–07:00 ana',
+      '2027-04-01 07:00–15:00 ben',
+    ]);
+  });
+
+  test('asks for an order that no date proves', () => {
+    const lines = [HEADER, '01/04/2027;07:00;19:00;Ben Cole'];
+    expect(planLines(lines)).toMatchObject({ orderQuestion: { text: '01/04/2027' }, shifts: null });
+    expect(planLines(lines, { order: 'monthFirst' }).shifts).toEqual([
+      '2027-01-04 07:00–19:00 ben',
+    ]);
+  });
+
+  test.each(['27 March 2027', 'Mar 27, 2027', '27-Mar-27', '20270327', '2027-03-27T00:00:00'])(
+    'reads the date %s',
+    (date) => {
+      expect(planLines([HEADER, `${date};07:00;19:00;Ben Cole`]).shifts).toEqual([
+        '2027-03-27 07:00–19:00 ben',
+      ]);
+    },
+  );
+
+  test('can have a code in place of times', () => {
+    expect(planLines(['Date;Name;Shift', '2027-03-27;Ben Cole;N']).shifts).toEqual([
+      '2027-03-27 19:00–07:00 ben',
+    ]);
+  });
+
+  test('imports only the rows of the chosen department', () => {
+    const lines = [
+      HEADER,
+      '2027-03-27;7:00;19:00;Ben Cole;WARD 5',
+      '2027-03-28;7:00;19:00;Eve;Ward 6',
+    ];
+    expect(planLines(lines).shifts).toEqual(['2027-03-27 07:00–19:00 ben']);
+  });
+
+  test('asks before it imports the rows of another department', () => {
+    expect(planLines([HEADER, '2027-03-27;7:00;19:00;Ben Cole;W5'])).toMatchObject({
+      departmentQuestion: { names: ['W5'], name: undefined },
+      shifts: null,
+    });
+  });
+
+  test.each([
+    ['31/02/2027;07:00;19:00;Ben Cole', 'invalidDate'],
+    ['2027-03-27;07:00;;Ben Cole', 'noTimes'],
+    ['2027-03-27;07:00;19:00', 'noName'],
+  ])('reports %s', (line, kind) => {
+    expect(planLines([HEADER, line]).problems).toMatchObject([{ rowNumber: 2, kind }]);
+  });
+
+  test('reads the date and time cells of a workbook', async () => {
+    const createTime = (hour: number) => ({ value: hour / 24, type: Number, format: 'hh:mm' });
+    const date = { value: new Date('2027-04-01'), type: Date, format: 'dd/mm/yyyy' };
+    const bytes = await writeXlsxFile([
+      HEADER.split(';'),
+      [date, createTime(19), createTime(7), 'Ben Cole'],
+    ]).toBuffer();
+    expect(planSource(await readTableFile('roster.xlsx', bytes)).shifts).toEqual([
+      '2027-04-01 19:00–07:00 ben',
+    ]);
+  });
+});
+
+describe('names', () => {
+  const planNames = (names: string[], staffIds = new Map()) =>
+    planLines(['Name;2027-02-01', ...names.map((name) => `${name};D`)], { staffIds });
+
+  test.each(['SOTO, Ana', 'asoto'])('%s is matched without a question', (name) => {
+    expect(planNames([name]).shifts).toEqual(['2027-02-01 07:00–19:00 ana']);
+  });
+
+  test('a partial name is asked about', () => {
+    expect(planNames(['Ben'])).toMatchObject({ nameQuestions: [{ name: 'Ben' }], shifts: null });
+  });
+
+  test('each row of namesakes gets its own answer', () => {
+    const names = ['Maria Garcia', 'Maria Garcia'];
+    const keys = planNames(names).nameQuestions.map(({ key }) => key);
+    const staffIds = new Map([
+      [keys[0], null],
+      [keys[1], 'maria2'],
+    ]);
+    expect(planNames(names, staffIds).shifts).toEqual(['2027-02-01 07:00–19:00 maria2']);
+  });
+});
+
+describe('parseTimeRange', () => {
+  test.each([
+    ['0700-1900', '07:00', '19:00'],
+    ['7h30 – 15h', '07:30', '15:00'],
+    ['7pm to 7 a.m.', '19:00', '07:00'],
+    ['12:00 AM-12:30 PM', '00:00', '12:30'],
+    ['16:00:00-24:00:00', '16:00', '00:00'],
+    ['08:00-08:00', '08:00', '08:00'],
+  ])('reads %s', (text, start, end) => {
+    expect(parseTimeRange(text)).toEqual({ start, end });
+  });
+
+  test.each(['7-3', '7-7', '3-11 pm', '7.5-15', '07:00-25:00', '7-11-15', 'D'])(
+    'does not guess at %s',
+    (text) => {
+      expect(parseTimeRange(text)).toBeNull();
+    },
+  );
+});
+
+test.each([
+  ['Dienstplan März 2027', '2027-03'],
+  ['2027年3月', '2027-03'],
+  ['Ward 12 03/2027', '2027-03'],
+  ['February 2027, printed 10 January 2027', null],
+  ['February', null],
+])('the month of the title %s is %s', (title, expectedMonth) => {
+  expect(findTitleMonth(title)).toBe(expectedMonth);
+});
+
+test('the difference lists the weekly shifts that a roster removes', () => {
+  const schedule = buildSchedule({
+    weeklyShifts: [buildWeeklyShift('ana', 1), buildWeeklyShift('ben', 1)],
+  });
+  const slotsByDay = { '2027-02-01': [{ ...DAY_TIMES, staffIds: ['ana', 'maria1'] }] };
+  expect(compareRoster(schedule, slotsByDay)).toMatchObject({
+    shiftCount: 2,
+    removedShifts: [{ staffId: 'ben' }],
+    addedShifts: [{ staffId: 'maria1' }],
+  });
+});
+
+test('a mistyped year exceeds the limit of days', () => {
+  expect(findExceededLimit({ '2027-02-01': [], '2072-02-02': [] })).toBe('tooManyDays');
+});
