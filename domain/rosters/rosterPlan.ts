@@ -155,8 +155,10 @@ export function planRoster(
   };
 }
 
+type RosterLimit = 'tooManyDays' | 'tooManyShifts';
+
 /** The limit of the `importRoster` request that `slotsByDay` exceeds, if any. */
-export function findExceededLimit(slotsByDay: Record<Day, ShiftSlot[]>) {
+export function findExceededLimit(slotsByDay: Record<Day, ShiftSlot[]>): RosterLimit | null {
   if (countDays(getEnclosingRange(Object.keys(slotsByDay))) > MAX_ROSTER_DAY_COUNT) {
     return 'tooManyDays';
   }

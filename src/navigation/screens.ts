@@ -11,6 +11,7 @@ import { ManagementScreen } from '../screens/admin/ManagementScreen';
 import { QrSheetsScreen } from '../screens/admin/QrSheetsScreen';
 import { RoomImportScreen } from '../screens/admin/RoomImportScreen';
 import { RoomsScreen } from '../screens/admin/RoomsScreen';
+import { RosterImportScreen } from '../screens/admin/RosterImportScreen';
 import { ShiftsScreen } from '../screens/admin/ShiftsScreen';
 import { SlipsScreen } from '../screens/admin/SlipsScreen';
 import { StaffImportScreen } from '../screens/admin/StaffImportScreen';
@@ -105,6 +106,11 @@ const SCREENS: Record<Exclude<keyof RootRoutes, 'Main'> | TabName, ScreenEntry> 
     component: HospitalSettingsScreen,
     path: 'admin/hospital',
     audiences: ['admin'],
+  },
+  AdminRosterImport: {
+    component: RosterImportScreen,
+    path: 'admin/roster',
+    audiences: ['manager'],
   },
   AdminShifts: { component: ShiftsScreen, path: 'admin/shifts', audiences: ['manager'] },
   AdminChains: { component: ChainsScreen, path: 'admin/chains', audiences: ['manager'] },

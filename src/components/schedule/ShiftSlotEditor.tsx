@@ -1,13 +1,10 @@
 import { difference, union } from 'es-toolkit';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { listDays, type Day } from '../../../domain/calendarDays';
 import type { ShiftSlot } from '../../../domain/model/shift';
 import { shiftSlotSchema } from '../../../domain/requests/shifts';
 import {
-  endsOnNextDay,
   findSlot,
   getWeek,
   getWeekday,
@@ -22,8 +19,6 @@ import { formatDay } from '../../i18n/dateFormats';
 import { useLanguage } from '../../i18n/useLanguage';
 import { runDestructiveAction } from '../../services/feedback/runWithErrorToast';
 import { showToast } from '../../services/feedback/toast';
-import { createThemedStyles } from '../../theme';
-import { FormTimeField } from '../admin/FormTimeField';
 import { FormSheet } from '../auth/FormSheet';
 import { Button } from '../common/Button';
 import { ChipGroup } from '../common/ChipGroup';
@@ -32,6 +27,7 @@ import { FieldFrame } from '../common/FieldFrame';
 import { FormChipField } from '../common/FormChipField';
 import { SelectField } from '../common/SelectField';
 import { describeSlots } from './scheduleLabels';
+import { TimeRangeFields } from './TimeRangeFields';
 
 const SCOPES = ['thisDateOnly', 'everyWeek'] as const;
 type Scope = (typeof SCOPES)[number];
@@ -50,7 +46,6 @@ export function ShiftSlotEditor(props: ShiftSlotEditorProps) {
   const { schedule, members } = source;
   const { t } = useTranslation();
   const language = useLanguage();
-  const styles = useStyles();
   const getName = useMemberNames(members);
   const editing = useSlotEditing(source, initialDay);
   const [day, setDay] = useState(initialDay);
@@ -81,7 +76,6 @@ export function ShiftSlotEditor(props: ShiftSlotEditorProps) {
     defaultValues: initialSlot,
     onSubmit: saveSlot,
   });
-  const [start, end] = useWatch({ control: form.control, name: ['start', 'end'] });
 
   /** Shows the other scope's people with the changes made so far, so that a substitute stays dated. */
   function changeScope(newScope: Scope) {
@@ -130,21 +124,7 @@ export function ShiftSlotEditor(props: ShiftSlotEditorProps) {
           onChange={changeScope}
         />
       </FieldFrame>
-      <View style={styles.times}>
-        <FormTimeField
-          control={form.control}
-          name="start"
-          label={t('schedule.start')}
-          containerStyle={styles.time}
-        />
-        <FormTimeField
-          control={form.control}
-          name="end"
-          label={t('schedule.end')}
-          hint={end !== '' && endsOnNextDay({ start, end }) ? t('schedule.overnight') : undefined}
-          containerStyle={styles.time}
-        />
-      </View>
+      <TimeRangeFields control={form.control} />
       <FormChipField
         multiple
         control={form.control}
@@ -187,8 +167,3 @@ export function ShiftSlotEditor(props: ShiftSlotEditorProps) {
     </FormSheet>
   );
 }
-
-const useStyles = createThemedStyles(({ spacing, sizes }) => ({
-  times: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  time: { flexGrow: 1, flexBasis: sizes.touchTarget * 3 },
-}));

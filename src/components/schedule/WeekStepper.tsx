@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { addCalendarDays, type DayRange } from '../../../domain/calendarDays';
 import { getWeek } from '../../../domain/shifts/schedule';
-import { formatDay } from '../../i18n/dateFormats';
 import { useLanguage } from '../../i18n/useLanguage';
 import { createThemedStyles } from '../../theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
+import { formatDayRange } from './scheduleLabels';
 
 interface WeekStepperProps {
   week: DayRange;
@@ -33,7 +33,7 @@ export function WeekStepper({ week, onChange, style }: WeekStepperProps) {
         onPress={() => moveWeek(-7)}
       />
       <AppText aria-live="polite" variant="label" align="center" style={styles.label}>
-        {`${formatDay(week.firstDay, 'dayAndMonth', language)} – ${formatDay(week.lastDay, 'date', language)}`}
+        {formatDayRange(week, language)}
       </AppText>
       <IconButton
         directional

@@ -30,6 +30,7 @@ export type RootRoutes = {
   AdminHospital: undefined;
   /** `day` is any date of the week to show. */
   AdminShifts: { departmentId?: string; day?: string } | undefined;
+  AdminRosterImport: { departmentId?: string } | undefined;
   AdminChains: undefined;
   AdminDepartments: undefined;
   AdminRooms: { departmentId: string };

@@ -1,4 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
@@ -11,12 +12,13 @@ import { getWeekDataRange } from '../../../domain/shifts/weekView';
 import { AdminLayout } from '../../components/admin/AdminLayout';
 import { PendingState } from '../../components/admin/PendingState';
 import { useSectionNavigation } from '../../components/admin/useSectionNavigation';
+import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { SelectField } from '../../components/common/SelectField';
 import { ShiftSlotEditor } from '../../components/schedule/ShiftSlotEditor';
 import { WeekSchedule } from '../../components/schedule/WeekSchedule';
 import { WeekStepper } from '../../components/schedule/WeekStepper';
-import { useRouteParams } from '../../hooks/navigation/useAppNavigation';
+import { useAppNavigation, useRouteParams } from '../../hooks/navigation/useAppNavigation';
 import { useDepartmentSchedule } from '../../hooks/schedule/useDepartmentSchedule';
 import { useHospitalTime } from '../../hooks/schedule/useHospitalTime';
 import { useManagedDepartments } from '../../hooks/useManagedDepartments';
@@ -38,9 +40,12 @@ function DepartmentShifts({
 }: DepartmentShiftsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const navigation = useAppNavigation();
   const { staff } = useStaffSession();
   const { switchSection } = useSectionNavigation();
-  const isPhone = useLayoutSize() === 'phone';
+  const layoutSize = useLayoutSize();
+  const isPhone = layoutSize === 'phone';
+  const isDesktop = layoutSize === 'desktop';
   const today = useHospitalTime().day;
   const [departmentId, setDepartmentId] = useState(initialDepartmentId);
   const [week, setWeek] = useState(getWeek(isDay(initialDay) ? initialDay : today));
@@ -48,10 +53,20 @@ function DepartmentShifts({
   const [isAdding, setIsAdding] = useState(false);
   const hasMembers = source.status === 'ready' && source.data.members.length > 0;
   const controlStyle = isPhone ? styles.phoneControl : styles.control;
+  const importButton = (
+    <Button
+      variant="outline"
+      icon={FileUp}
+      label={t('rosterImport.title')}
+      disabled={!hasMembers}
+      onPress={() => navigation.navigate('AdminRosterImport', { departmentId })}
+    />
+  );
 
   return (
     <AdminLayout
       section="AdminShifts"
+      trailing={isDesktop && importButton}
       action={{
         icon: Plus,
         label: t('schedule.add'),
@@ -70,6 +85,7 @@ function DepartmentShifts({
           />
         )}
         <WeekStepper week={week} onChange={setWeek} style={controlStyle} />
+        {!isDesktop && <View style={isPhone && styles.phoneControl}>{importButton}</View>}
       </View>
       {source.status !== 'ready' && <PendingState sources={[source]} />}
       {source.status === 'ready' && !hasMembers && (
