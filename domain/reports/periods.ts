@@ -1,7 +1,12 @@
-import { isValid } from 'date-fns/isValid';
-import { parseISO } from 'date-fns/parseISO';
 import { groupBy } from 'es-toolkit';
-import { addCalendarDays, countDays, listDays, type Day, type DayRange } from '../calendarDays';
+import {
+  addCalendarDays,
+  countDays,
+  isDay,
+  listDays,
+  type Day,
+  type DayRange,
+} from '../calendarDays';
 
 export const MAX_REPORT_DAYS = 366;
 /** A longer range has a trend by month. With its previous period, this reads under 100 documents. */
@@ -65,12 +70,8 @@ export function listTrendRanges(range: DayRange): DayRange[] {
   return listDays(range).map((day) => ({ firstDay: day, lastDay: day }));
 }
 
-function isValidDay(day: string): boolean {
-  return /^2\d{3}-\d\d-\d\d$/.test(day) && isValid(parseISO(day));
-}
-
 export function isValidReportRange(range: DayRange): boolean {
-  if (!isValidDay(range.firstDay) || !isValidDay(range.lastDay)) return false;
+  if (!isDay(range.firstDay) || !isDay(range.lastDay)) return false;
   return range.firstDay <= range.lastDay && countDays(range) <= MAX_REPORT_DAYS;
 }
 

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { addSeconds } from 'date-fns/addSeconds';
-import { range } from 'es-toolkit';
+import { range, uniqBy } from 'es-toolkit';
 import { addCalendarDays, getLocalDay, listDays } from '../../domain/calendarDays';
 import { buildEvent } from '../../domain/model/callEvent';
 import { getRecentRange } from '../../domain/reports/periods';
@@ -26,7 +26,11 @@ async function addBusyWeeks(hospital: TestHospital): Promise<void> {
   const { collections, document, department } = hospital;
   const lastDay = addCalendarDays(getLocalDay(new Date(), document.timeZone), -1);
   const calls = listWardCalls({ ...document, lastDay, dayCount: DAY_COUNT, callCount: 700 });
-  for (const { nurse } of calls.slice(0, 4)) await hospital.addStaff({ ...nurse, device: 'none' });
+  const nurses = uniqBy(
+    calls.flatMap(({ nurse }) => nurse ?? []),
+    ({ id }) => id,
+  );
+  await Promise.all(nurses.map((nurse) => hospital.addStaff({ ...nurse, device: 'none' })));
   await addCountedCalls(hospital, calls);
   const totals = { nurseMinutes: 24 * 60, helpCountByLevel: { need_help: 2 } };
   const addends = listDays(getRecentRange(lastDay, DAY_COUNT)).map((day) => ({

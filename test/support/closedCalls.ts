@@ -52,9 +52,9 @@ const REASONS: ReasonKey[] = [
 ];
 const NURSE_NAMES = ['Maria Santos', 'James Okafor', 'Priya Nair', 'Aleksandra Wiśniewska'];
 
-/** Evenly spread over [0, 1) as `index` grows, and unrelated for each `prime`. */
-function getFraction(index: number, prime: number): number {
-  return ((index + 1) * Math.sqrt(prime)) % 1;
+/** A repeatable pseudo-random number in (0, 1), with a separate sequence for each `seed`. */
+function getFraction(index: number, seed: number): number {
+  return Math.abs(Math.sin((index + 1) * Math.sqrt(seed)) * 43_758.5453) % 1;
 }
 
 interface WardCallOptions {
@@ -74,7 +74,7 @@ export function listWardCalls({ lastDay, dayCount, callCount, timeZone }: WardCa
     const typicalSeconds = isEmergency ? 25 : 95 + dayOffset + 30 * getFraction(dayOffset, 5);
     const waitSeconds = Math.round(20 - typicalSeconds * Math.log(getFraction(index, 7)));
     const outcome = getFraction(index, 11);
-    const nurseIndex = index % NURSE_NAMES.length;
+    const nurseIndex = Math.floor(NURSE_NAMES.length * getFraction(index, 19));
     const roomLabel = `${501 + (index % 11)} ${'ABC'[Math.floor(3 * getFraction(index, 13))]}`;
     return {
       id: `call-${index}`,

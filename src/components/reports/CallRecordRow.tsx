@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isRightToLeft, type Language } from '../../../domain/languages';
 import type { CallRecord } from '../../../domain/model/report';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { useMemberSession } from '../../hooks/useSession';
@@ -33,27 +34,34 @@ function ArrivalPill({ record }: { record: CallRecord }) {
 
 interface CallRecordRowProps {
   record: CallRecord;
-  /** Under a day's heading, the time is enough. */
-  timeFormat: 'time' | 'dateAndTime';
+  /** A row of the longest waits gives its date, and names nobody, since that would rank staff. */
+  list: 'history' | 'longestWaits';
   /** Set in a list of several departments. */
   namesDepartment: boolean;
 }
 
-function useRecordTexts({ record, timeFormat, namesDepartment }: CallRecordRowProps) {
+function useRecordTexts({ record, list, namesDepartment }: CallRecordRowProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useAppNavigation();
   const { hospital, departments } = useMemberSession();
   const isNamed = namesDepartment && departments.length > 1;
+  const isHistory = list === 'history';
+  const names = uniq(compact([record.acceptedByName, record.arrivedByName]));
   const texts = {
-    time: formatDate(record.calledAt, timeFormat, language, hospital.timeZone),
+    time: formatDate(
+      record.calledAt,
+      isHistory ? 'time' : 'dateAndTime',
+      language,
+      hospital.timeZone,
+    ),
     department: isNamed ? departments.find(({ id }) => id === record.departmentId)?.name : null,
     reason: getRecordReasonLabel(t, record),
     acceptance:
       record.acceptSeconds === null
         ? null
         : t('history.acceptedIn', { time: formatWait(record.acceptSeconds) }),
-    names: uniq(compact([record.acceptedByName, record.arrivedByName])).join(', '),
+    names: isHistory ? names.join(', ') : null,
   };
   return {
     ...texts,
@@ -67,20 +75,28 @@ function useRecordTexts({ record, timeFormat, namesDepartment }: CallRecordRowPr
   };
 }
 
-/** Keeps a label such as "204 B" in order beside right-to-left text. */
-function isolateDirection(text: string): string {
-  return `\u2068${text}\u2069`;
+/** Isolates each part, so that "204 B" keeps its order, and lists them in the language's direction. */
+function joinParts(parts: (string | null | undefined)[], language: Language): string {
+  const line = compact(parts)
+    .map((part) => `\u2068${part}\u2069`)
+    .join(' · ');
+  return line && isRightToLeft(language) ? `\u200F${line}` : line;
 }
 
 export function CallRecordRow(props: CallRecordRowProps) {
   const { record } = props;
+  const language = useLanguage();
   const texts = useRecordTexts(props);
+  const subtitleLines = [
+    joinParts([texts.time, texts.acceptance], language),
+    joinParts([texts.department, texts.names], language),
+  ];
   return (
     <ListRow
       icon={getCallIcon({ ...record, reasonKey: record.reasonKey ?? 'other' })}
       tone={record.type === 'emergency' ? 'emergency' : 'primary'}
-      title={`${isolateDirection(record.roomLabel)} · ${texts.reason}`}
-      subtitle={compact([texts.time, texts.department, texts.acceptance, texts.names]).join(' · ')}
+      title={joinParts([record.roomLabel, texts.reason], language)}
+      subtitle={compact(subtitleLines).join('\n')}
       trailing={<ArrivalPill record={record} />}
       showChevron={false}
       accessibilityLabel={texts.accessibilityLabel}

@@ -1,11 +1,27 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { createThemedStyles } from '../../theme';
 
-export function FilterRow({ children }: { children: ReactNode }) {
-  return <View style={useStyles().row}>{children}</View>;
+/** Chips that wrap, or with `scrolls` stay on one line. */
+export function FilterRow({
+  scrolls = false,
+  children,
+}: {
+  scrolls?: boolean;
+  children: ReactNode;
+}) {
+  const styles = useStyles();
+  if (!scrolls) return <View style={[styles.row, styles.wrapping]}>{children}</View>;
+  return (
+    <View>
+      <ScrollView horizontal contentContainerStyle={styles.row}>
+        {children}
+      </ScrollView>
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  row: { flexDirection: 'row', columnGap: spacing.sm },
+  wrapping: { flexWrap: 'wrap' },
 }));

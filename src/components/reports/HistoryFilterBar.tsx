@@ -6,6 +6,7 @@ import { useToday } from '../../hooks/reports/useReportFilters';
 import { formatDay } from '../../i18n/dateFormats';
 import { useLanguage } from '../../i18n/useLanguage';
 import type { HistoryFilter } from '../../services/reports/history';
+import { useIsCompactLayout } from '../../theme';
 import { Chip } from '../common/Chip';
 import { BedChip } from './BedChip';
 import { DayRangeChip } from './DayRangeChip';
@@ -23,6 +24,8 @@ interface HistoryFilterBarProps {
 export function HistoryFilterBar({ filter, onChange }: HistoryFilterBarProps) {
   const { t } = useTranslation();
   const language = useLanguage();
+  // The bar is pinned, so in large text its wrapped chips would leave no room for the list.
+  const isCompact = useIsCompactLayout();
   const today = useToday();
   const dayPresets = range(PRESET_DAY_COUNT)
     .map((dayCount) => addCalendarDays(today, -dayCount))
@@ -31,7 +34,7 @@ export function HistoryFilterBar({ filter, onChange }: HistoryFilterBarProps) {
       range: { firstDay: day, lastDay: day },
     }));
   return (
-    <FilterRow>
+    <FilterRow scrolls={isCompact}>
       <DepartmentChip
         value={filter.departmentId}
         onChange={(departmentId) => onChange({ ...filter, departmentId, room: null })}

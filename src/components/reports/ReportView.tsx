@@ -43,7 +43,7 @@ function LongestWaitsCard({ report }: { report: Report }) {
           <CallRecordRow
             key={record.id}
             record={record}
-            timeFormat="dateAndTime"
+            list="longestWaits"
             namesDepartment={departmentId === null}
           />
         ))}

@@ -45,7 +45,7 @@ function CallHistory({ initialFilter }: { initialFilter: HistoryFilter }) {
         getTime={({ calledAt }) => calledAt}
         columnHeadings={isWide && <CallRecordHeadings />}
         renderRow={(record) => (
-          <Row record={record} timeFormat="time" namesDepartment={filter.departmentId === null} />
+          <Row record={record} list="history" namesDepartment={filter.departmentId === null} />
         )}
         onClearFilters={isEqual(filter, clearedFilter) ? null : () => setFilter(clearedFilter)}
         emptyState={
