@@ -1,10 +1,10 @@
-import writeXlsxFile from 'write-excel-file/node';
 import {
   buildSchedule,
   buildWeeklyShift,
   DAY_TIMES,
   NIGHT_TIMES,
 } from '../../test/support/schedules';
+import { createWorkbook } from '../../test/support/tables';
 import { getTimeRangeKey, listSlotShifts } from '../shifts/schedule';
 import { createTable, findHeaderIndex, guessColumns } from '../tables/columns';
 import { readDelimitedText } from '../tables/delimitedText';
@@ -191,10 +191,9 @@ describe('a row for each shift', () => {
   test('reads the date and time cells of a workbook', async () => {
     const createTime = (hour: number) => ({ value: hour / 24, type: Number, format: 'hh:mm' });
     const date = { value: new Date('2027-04-01'), type: Date, format: 'dd/mm/yyyy' };
-    const bytes = await writeXlsxFile([
-      HEADER.split(';'),
-      [date, createTime(19), createTime(7), 'Ben Cole'],
-    ]).toBuffer();
+    const bytes = await createWorkbook({
+      Roster: [HEADER.split(';'), [date, createTime(19), createTime(7), 'Ben Cole']],
+    });
     expect(planSource(await readTableFile('roster.xlsx', bytes)).shifts).toEqual([
       '2027-04-01 19:00–07:00 ben',
     ]);

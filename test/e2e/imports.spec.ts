@@ -1,7 +1,10 @@
 import type { Page } from '@playwright/test';
+import { range } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import { TEST_PASSWORD } from '../../dev/testLogins';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
+import { runShiftJob } from '../../functions/src/shifts/shiftJob';
+import type { BrowserServer } from '../support/browser/browserServer';
 import { fillField, getButton, pressButton } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import {
@@ -9,10 +12,14 @@ import {
   chooseTableFile,
   createBedWorkbook,
   createStaffCsv,
+  getPersonName,
   selectOption,
+  STAFF_PER_WARD,
 } from '../support/browser/imports';
 import { countPrintedPages, decodePrintedQrCodes } from '../support/browser/printing';
+import { answerRosterCodes, chooseRosterFile } from '../support/browser/rosterSteps';
 import { createHospital } from '../support/browser/wardSetup';
+import { buildDevice } from '../support/documents';
 
 const BED_COUNT = 400;
 const STAFF_COUNT = 200;
@@ -42,7 +49,52 @@ async function importStaff(page: Page, t: TFunction): Promise<void> {
   );
 }
 
-test('an empty install is set up from the hospital’s spreadsheets', async ({ openClient, t }) => {
+/** Who works on the night of 30 March and on the next day, in the roster below. */
+const NIGHT_NURSE_INDEX = 11;
+const NEXT_DAY_NURSE_INDEX = 9;
+
+function getFullName(index: number): string {
+  return Object.values(getPersonName(index)).join(' ');
+}
+
+/** Ward 1 in March 2041. One nurse works each day, and one each night. */
+async function importRoster(page: Page, t: TFunction): Promise<void> {
+  const days = range(1, 32);
+  const rows = range(STAFF_PER_WARD).map((index) => [
+    getFullName(index),
+    ...days.map((day) => ['D', 'N', 'AL'][(index + day) % STAFF_PER_WARD] ?? ''),
+  ]);
+  await page.goto('/admin/shifts');
+  await pressButton(page, t('rosterImport.title'));
+  await chooseRosterFile(page, t, [['March 2041'], ['Name', ...days.map(String)], ...rows]);
+  await answerRosterCodes(page);
+  await expect(page.getByText(t('tableImport.newCount', { number: 62 }))).toBeVisible();
+  await pressButton(page, t('rosterImport.submit'));
+  await expect(getButton(page, /March 1,.*07:00–19:00/)).toBeVisible(IMPORT_WAIT);
+}
+
+/** A scheduled start needs a device that may notify. */
+async function addPhones({ database }: BrowserServer, names: string[]): Promise<void> {
+  const { docs } = await database.collectionGroup('staff').get();
+  for (const { id, ref } of docs.filter((staff) => names.includes(staff.get('displayName')))) {
+    const hospital = ref.parent.parent!;
+    const device = buildDevice({ id, hospitalId: hospital.id, staffId: id });
+    await hospital.collection('devices').doc(id).set(device);
+    await ref.update({ pushTokens: [id] });
+  }
+}
+
+async function listNamesOnShiftAt({ database, dependencies }: BrowserServer, time: string) {
+  await runShiftJob({ ...dependencies, getCurrentTime: () => new Date(time) });
+  const { docs } = await database.collectionGroup('staff').get();
+  return docs.filter((staff) => staff.get('onShift')).map((staff) => staff.get('displayName'));
+}
+
+test('an empty install is set up from the hospital’s spreadsheets', async ({
+  openClient,
+  server,
+  t,
+}) => {
   test.slow();
   const { page } = await openClient({ size: 'desktop' });
   await createHospital(page, 'Riverside General');
@@ -54,6 +106,16 @@ test('an empty install is set up from the hospital’s spreadsheets', async ({ o
     await expect(
       page.getByText(t('tableImport.skippedCount', { number: STAFF_COUNT })),
     ).toBeVisible();
+  });
+  await test.step('a month’s roster from a grid', () => importRoster(page, t));
+  await test.step('the night when London’s clocks go forward ends at 07:00 local time', async () => {
+    await addPhones(server, range(STAFF_PER_WARD).map(getFullName));
+    expect(await listNamesOnShiftAt(server, '2041-03-31T05:59Z')).toEqual([
+      getFullName(NIGHT_NURSE_INDEX),
+    ]);
+    expect(await listNamesOnShiftAt(server, '2041-03-31T06:00Z')).toEqual([
+      getFullName(NEXT_DAY_NURSE_INDEX),
+    ]);
   });
 });
 

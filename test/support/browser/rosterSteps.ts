@@ -1,13 +1,11 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
-import { pressButton } from './controls';
+import { chooseTableFile } from './imports';
 
 /** Starts on Import roster. */
-export async function chooseRosterFile(page: Page, t: TFunction, rows: string[][]): Promise<void> {
-  const fileChooserEvent = page.waitForEvent('filechooser');
-  await pressButton(page, t('tableImport.chooseFile'));
+export function chooseRosterFile(page: Page, t: TFunction, rows: string[][]): Promise<void> {
   const buffer = Buffer.from(rows.map((cells) => cells.join(',')).join('\n'));
-  await (await fileChooserEvent).setFiles({ name: 'roster.csv', mimeType: 'text/csv', buffer });
+  return chooseTableFile(page, t, { name: 'Roster.csv', buffer });
 }
 
 /** Answers that D is a day shift, N a night shift, and AL no shift. */
