@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
-import type { SheetData } from 'write-excel-file/node';
+import type { SheetData } from 'write-excel-file/universal-single-thread';
 import { createWorkbook, getSheets, readCsv } from '../../test/support/tables';
 import { readPastedTable, readTableFile } from './readTable';
 import type { TableSource } from './sheet';

@@ -1,4 +1,4 @@
-import writeExcelFile, { type SheetData } from 'write-excel-file/node';
+import writeExcelFile, { type SheetData } from 'write-excel-file/universal-single-thread';
 import {
   createTable,
   findHeaderIndex,
@@ -8,9 +8,10 @@ import {
 import { readTableFile } from '../../domain/tables/readTable';
 import type { Sheet, TableSource } from '../../domain/tables/sheet';
 
-export function createWorkbook(dataBySheetName: Record<string, SheetData>): Promise<Buffer> {
+export async function createWorkbook(dataBySheetName: Record<string, SheetData>): Promise<Buffer> {
   const sheets = Object.entries(dataBySheetName).map(([sheet, data]) => ({ sheet, data }));
-  return writeExcelFile(sheets).toBuffer();
+  const blob = await writeExcelFile(sheets).toBlob();
+  return Buffer.from(await blob.arrayBuffer());
 }
 
 export function getSheets(source: TableSource): Sheet[] {
