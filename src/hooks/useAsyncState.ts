@@ -26,10 +26,16 @@ export function useAsyncState<Data>(
   };
 }
 
-export function useRequestResult<Data>(requestKey: string, request: () => Promise<Data>) {
+/** `request` may return its data at once, if there is nothing to ask for. */
+export function useRequestResult<Data>(requestKey: string, request: () => Data | Promise<Data>) {
   return useAsyncState<Data>(requestKey, (reportState) => {
     let isCurrent = true;
-    request().then(
+    const result = request();
+    if (!(result instanceof Promise)) {
+      reportState({ status: 'ready', data: result });
+      return () => undefined;
+    }
+    result.then(
       (data) => isCurrent && reportState({ status: 'ready', data }),
       (error: unknown) => isCurrent && reportState({ status: 'error', error }),
     );

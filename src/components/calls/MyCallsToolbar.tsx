@@ -1,6 +1,5 @@
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import Plus from 'lucide-react-native/icons/plus';
-import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { listShiftDepartmentIds } from '../../../domain/shifts/shiftStatus';
@@ -10,7 +9,6 @@ import { useManagedDepartments } from '../../hooks/useManagedDepartments';
 import { useStaffSession } from '../../hooks/useSession';
 import { createThemedStyles } from '../../theme';
 import { Chip } from '../common/Chip';
-import { ChipScroller } from '../common/ChipScroller';
 
 /** Longer than this, the chip counts the beds instead of naming them. */
 const MAX_RANGE_LENGTH = 16;
@@ -39,21 +37,13 @@ function BedsChip({ departmentIds }: { departmentIds: string[] }) {
 export function MyCallsToolbar({ onAddCall }: { onAddCall: () => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useAppNavigation();
   const { staff } = useStaffSession();
   if (staff.departmentIds.length === 0) return null;
   return (
-    <ChipScroller>
-      <View style={styles.chips}>
-        {staff.onShift && <BedsChip departmentIds={listShiftDepartmentIds(staff)} />}
-        <Chip icon={Plus} label={t('addCall.title')} onPress={onAddCall} />
-        <Chip
-          icon={ScanLine}
-          label={t('myCalls.scan')}
-          onPress={() => navigation.navigate('ScanCode')}
-        />
-      </View>
-    </ChipScroller>
+    <View style={styles.chips}>
+      {staff.onShift && <BedsChip departmentIds={listShiftDepartmentIds(staff)} />}
+      <Chip icon={Plus} label={t('addCall.title')} onPress={onAddCall} />
+    </View>
   );
 }
 

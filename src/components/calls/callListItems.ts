@@ -20,7 +20,7 @@ function listRows(key: string, calls: CallCard[]): CallListItem[] {
 }
 
 function addHeading(name: SectionName, items: CallListItem[]): CallListItem[] {
-  return items.length === 0 ? [] : [{ key: name, kind: 'heading', name }, ...items];
+  return items.length === 0 ? [] : [{ key: `heading:${name}`, kind: 'heading', name }, ...items];
 }
 
 /** Emergencies and help requests, then what waits for this person, what they hold, and the rest. */
@@ -33,7 +33,7 @@ export function buildCallListItems(
   return [
     ...addHeading('urgent', [
       ...listCards(urgent),
-      ...listRows('urgentRows', urgentOfColleagues),
+      ...listRows('rows:urgent', urgentOfColleagues),
       ...helpRequests.map((request): CallListItem => ({
         key: request.id,
         kind: 'helpRequest',
@@ -42,6 +42,6 @@ export function buildCallListItems(
     ]),
     ...addHeading('waiting', listCards(waiting)),
     ...addHeading('held', listCards(held)),
-    ...addHeading('ward', listRows('wardRows', ward)),
+    ...addHeading('ward', listRows('rows:ward', ward)),
   ];
 }

@@ -1,16 +1,20 @@
-import { useTranslation } from 'react-i18next';
-import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { listBedRanges } from '../../../domain/careTeams/bedRanges';
 import type { Staff } from '../../../domain/model/staff';
 import type { AssignmentDraft } from '../../hooks/careTeams/useAssignmentDraft';
-import type { BedAssignments } from '../../hooks/careTeams/useBedAssignments';
+import type { BedAssignments, StaffBeds } from '../../hooks/careTeams/useBedAssignments';
 import { useShortStaffNames, useStaffNames } from '../../hooks/useStaffNames';
 import type { DepartmentBed } from '../../services/careTeams/bedLists';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, useIsStackedLayout } from '../../theme';
+import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
 import { ChipGroup } from '../common/ChipGroup';
 import { ChipScroller } from '../common/ChipScroller';
+import { ListRow } from '../common/ListRow';
+import { ListSection } from '../common/ListSection';
 import { BedTile, BedTileGrid } from './BedTileGrid';
 
 interface AssignmentEditorProps {
@@ -33,6 +37,7 @@ export function AssignmentEditor({
 }: AssignmentEditorProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isStacked = useIsStackedLayout();
   const staff = assignments.map((entry) => entry.staff);
   const getName = useStaffNames([...staff, ...handedBack.map((entry) => entry.staff)]);
   const getShortName = useShortStaffNames(staff);
@@ -62,26 +67,37 @@ export function AssignmentEditor({
     );
   }
 
-  function renderTakeOver(entry: BedAssignments['handedBack'][number], takerId: string) {
-    const roomIds = entry.beds.map(({ id }) => id).filter((id) => draft.owners[id] === null);
-    if (roomIds.length === 0) return null;
+  /** The row stays after its beds are taken, so that the grid does not move under a finger. */
+  function renderTakeOver(entry: StaffBeds, takerId: string) {
+    const roomIds = entry.beds.map(({ id }) => id);
+    const freeRoomIds = roomIds.filter((id) => draft.owners[id] === null);
+    const name = getName(entry.staff);
     return (
-      <Banner
+      <ListRow
         key={entry.staff.id}
-        tone="primary"
-        icon={ArrowRightLeft}
-        title={t('endShift.ended', { name: getName(entry.staff) })}
-        message={t('assignBeds.bedCount', { count: roomIds.length })}
-        action={{
-          label: t('assignBeds.takeOverAction'),
-          onPress: () => draft.addRooms(takerId, roomIds),
-        }}
+        title={t('endShift.ended', { name })}
+        subtitle={listBedRanges(beds, roomIds).join(', ')}
+        trailing={
+          <Button
+            variant="primaryTint"
+            label={t('assignBeds.takeOverAction')}
+            accessibilityLabel={t('assignBeds.takeOver', { name })}
+            disabled={freeRoomIds.length === 0}
+            onPress={() => draft.addRooms(takerId, freeRoomIds)}
+          />
+        }
       />
     );
   }
 
+  const hint = selectedStaff && (
+    <AppText variant="secondary" tone="muted">
+      {t(onSelectStaff ? 'assignBeds.hint' : 'assignBeds.ownHint')}
+    </AppText>
+  );
   return (
     <>
+      {!isStacked && hint}
       {selectedStaff && onSelectStaff && (
         <ChipScroller>
           <ChipGroup
@@ -93,13 +109,18 @@ export function AssignmentEditor({
         </ChipScroller>
       )}
       <ScrollView contentContainerStyle={styles.content}>
+        {isStacked && hint}
         {!selectedStaff && (
           <Banner
             tone="warning"
             message={t(onSelectStaff ? 'assignBeds.nobodyOnShift' : 'assignBeds.offShift')}
           />
         )}
-        {selectedStaff && handedBack.map((entry) => renderTakeOver(entry, selectedStaff.id))}
+        {selectedStaff && handedBack.length > 0 && (
+          <ListSection>
+            {handedBack.map((entry) => renderTakeOver(entry, selectedStaff.id))}
+          </ListSection>
+        )}
         <BedTileGrid beds={beds} renderTile={renderTile} />
         {children}
       </ScrollView>
@@ -108,5 +129,5 @@ export function AssignmentEditor({
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  content: { gap: spacing.lg, paddingBottom: spacing.sm },
+  content: { gap: spacing.lg, paddingVertical: spacing.xs },
 }));

@@ -85,7 +85,14 @@ export function AssignmentFooter({
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+const useStyles = createThemedStyles(({ spacing, sizes }) => ({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    alignSelf: 'flex-end',
+    width: '100%',
+    maxWidth: sizes.contentWidth.narrow,
+  },
   button: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -27,7 +27,7 @@ const departments = [buildDepartment(), buildDepartment({ id: 'department-2', na
 const BOTH_DEPARTMENTS = { departmentIds: ['department-1', 'department-2'] };
 const PILL = /^On (shift|break)/;
 
-function renderStatus(staff: Partial<Staff>, calls: Call[] = []) {
+async function renderStatus(staff: Partial<Staff>, calls: Call[] = []) {
   setStoreState(openCallsStore, { status: 'live', calls });
   renderWithProviders(
     <>
@@ -37,6 +37,7 @@ function renderStatus(staff: Partial<Staff>, calls: Call[] = []) {
     </>,
     { session: buildStaffSession(staff, { departments }) },
   );
+  await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
 beforeEach(() => {
@@ -46,27 +47,27 @@ beforeEach(() => {
 });
 
 test.each([15, 30])('the pill starts a break of %i minutes', async (minutes) => {
-  renderStatus({});
+  await renderStatus({});
   await pressButton(PILL);
   await pressButton(`Break for ${minutes} min`);
   expect(getRequestInputs('startBreak')).toEqual([{ minutes }]);
 });
 
 test('the pill ends a break early', async () => {
-  renderStatus({ breakEndsAt: addMinutes(new Date(), 5) });
+  await renderStatus({ breakEndsAt: addMinutes(new Date(), 5) });
   await pressButton(/^On break until/);
   await pressButton('End my break');
   expect(getRequestInputs('endBreak')).toHaveLength(1);
 });
 
 test('the pill stops showing a break when its time is over', async () => {
-  renderStatus({ breakEndsAt: addMinutes(new Date(), 1) });
+  await renderStatus({ breakEndsAt: addMinutes(new Date(), 1) });
   await act(() => jest.advanceTimersByTimeAsync(61_000));
   expect(screen.getByText(/^On shift/)).toBeOnTheScreen();
 });
 
 test('going off shift with nothing to hand back needs no confirmation', async () => {
-  renderStatus({});
+  await renderStatus({});
   await pressButton(PILL);
   await pressButton('Go off shift');
   expect(getRequestInputs('setShift')).toMatchObject([{ onShift: false }]);
@@ -74,7 +75,9 @@ test('going off shift with nothing to hand back needs no confirmation', async ()
 
 test('going off shift first shows the calls and beds that go back', async () => {
   const bedAssignments = [{ departmentId: 'department-1', roomIds: ['501', '502'], endedAt: null }];
-  renderStatus({ bedAssignments }, [buildCall({ status: 'coming', holderStaffId: 'staff-1' })]);
+  await renderStatus({ bedAssignments }, [
+    buildCall({ status: 'coming', holderStaffId: 'staff-1' }),
+  ]);
   await pressButton(PILL);
   await pressButton('Go off shift');
   expect(await screen.findByText('501–502')).toBeOnTheScreen();
@@ -83,14 +86,14 @@ test('going off shift first shows the calls and beds that go back', async () => 
 });
 
 test('a shift starts in all of the person’s departments by default', async () => {
-  renderStatus({ ...BOTH_DEPARTMENTS, onShift: false });
+  await renderStatus({ ...BOTH_DEPARTMENTS, onShift: false });
   await pressButton('Go on shift');
   await pressButton('Go on shift');
   expect(getRequestInputs('setShift')).toEqual([{ onShift: true, ...BOTH_DEPARTMENTS }]);
 });
 
 test('a department can be left out of the shift', async () => {
-  renderStatus({ ...BOTH_DEPARTMENTS, onShift: false });
+  await renderStatus({ ...BOTH_DEPARTMENTS, onShift: false });
   await pressButton('Go on shift');
   fireEvent.press(screen.getByRole('checkbox', { name: 'Surgery' }));
   await pressButton('Go on shift');
@@ -100,7 +103,7 @@ test('a department can be left out of the shift', async () => {
 });
 
 test('the answer about alerts at home is saved', async () => {
-  renderStatus({ onShift: false, offShiftPrompt: 'due' });
+  await renderStatus({ onShift: false, offShiftPrompt: 'due' });
   await pressButton('No, only on shift');
   expect(jest.mocked(updateDocument).mock.lastCall?.[1]).toEqual({
     alertWhenOffShift: false,
@@ -108,8 +111,8 @@ test('the answer about alerts at home is saved', async () => {
   });
 });
 
-test('alerts at home are not asked about again', () => {
-  renderStatus({ onShift: false, offShiftPrompt: 'answered' });
+test('alerts at home are not asked about again', async () => {
+  await renderStatus({ onShift: false, offShiftPrompt: 'answered' });
   expect(screen.queryByText('May alerts ring you at home?')).not.toBeOnTheScreen();
 });
 

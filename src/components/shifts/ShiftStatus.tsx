@@ -113,19 +113,19 @@ export function ShiftStatusPill() {
   const liveRegionProps = useAnnouncement(label);
   return (
     <>
-      <OptionalPressable
-        onPress={shift.isOnShift ? () => setIsMenuOpen(true) : undefined}
-        style={styles.touchTarget}
-      >
-        <View {...liveRegionProps}>
+      <View style={styles.status} {...liveRegionProps}>
+        <OptionalPressable
+          onPress={shift.isOnShift ? () => setIsMenuOpen(true) : undefined}
+          style={styles.touchTarget}
+        >
           <Pill
             size="large"
             label={label}
             trailingIcon={shift.isOnShift ? ChevronDown : undefined}
             {...STATUS_STYLES[status]}
           />
-        </View>
-      </OptionalPressable>
+        </OptionalPressable>
+      </View>
       {isMenuOpen && <ShiftMenu shift={shift} onClose={() => setIsMenuOpen(false)} />}
       <OwnShiftSheet shift={shift} />
     </>
@@ -153,5 +153,6 @@ export function GoOnShiftButton() {
 }
 
 const useStyles = createThemedStyles(({ spacing, radii }) => ({
-  touchTarget: { maxWidth: '100%', paddingVertical: spacing.xs, borderRadius: radii.xl },
+  status: { flexShrink: 1 },
+  touchTarget: { paddingVertical: spacing.xs, borderRadius: radii.xl },
 }));

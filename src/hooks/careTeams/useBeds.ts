@@ -11,8 +11,10 @@ const RETRY_DELAY_MS = 30_000;
 export function useBeds(departmentIds: string[]): LiveData<DepartmentBed[]> {
   const departments = useMemberSession().departments.filter(({ id }) => departmentIds.includes(id));
   const requestKey = departments.map(({ id, roomsVersion }) => `${id}:${roomsVersion}`).join();
-  const beds = useRequestResult(requestKey, async () =>
-    (await Promise.all(departments.map(loadBeds))).flat(),
+  const beds = useRequestResult<DepartmentBed[]>(requestKey, () =>
+    departments.length === 0
+      ? []
+      : Promise.all(departments.map(loadBeds)).then((lists) => lists.flat()),
   );
 
   const retryRequest = useEffectEvent(beds.retry);

@@ -1,4 +1,5 @@
 import MousePointerClick from 'lucide-react-native/icons/mouse-pointer-click';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +11,7 @@ import { OpenCallList } from '../../components/calls/OpenCallList';
 import { RefusedCallBanners } from '../../components/calls/RefusedCallBanners';
 import { UnsentMessageBanner } from '../../components/chat/UnsentMessageBanner';
 import { EmptyState } from '../../components/common/EmptyState';
+import { IconButton } from '../../components/common/IconButton';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { NoticeBell } from '../../components/notices/NoticeBell';
 import { OffShiftAlertPrompt } from '../../components/profile/OffShiftAlertPrompt';
@@ -51,6 +53,11 @@ export function MyCallsScreen() {
       >
         <View style={[styles.status, isPhone && styles.phoneStatus]}>
           <ShiftStatusPill />
+          <IconButton
+            icon={ScanLine}
+            accessibilityLabel={t('atBed.scan')}
+            onPress={() => navigation.navigate('ScanCode')}
+          />
         </View>
         <OpenCallList
           header={
@@ -98,7 +105,13 @@ export function MyCallsScreen() {
 const useStyles = createThemedStyles(({ colors, spacing, sizes }) => ({
   columns: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
   content: { gap: 0, paddingTop: 0 },
-  status: { flexDirection: 'row', paddingHorizontal: spacing.xxxl },
+  status: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xxxl,
+  },
   phoneStatus: { paddingHorizontal: spacing.xl },
   banners: { gap: spacing.md, paddingBottom: spacing.xs },
   panel: { flex: 1, borderStartWidth: sizes.border, borderColor: colors.border },

@@ -79,7 +79,7 @@ test('a second tap gives a colleague’s bed back to her', async () => {
 
 test('one tap takes over the beds of someone whose shift has ended', async () => {
   await renderScreen([buildNurse('Ana'), buildNurse('Ben', ['501', '502'], new Date())]);
-  await pressButton('Take over');
+  await pressButton('Take over from Ben');
   await pressButton('Save');
   expectSaved([{ staffId: 'Ana', roomIds: ['501', '502'] }]);
 });

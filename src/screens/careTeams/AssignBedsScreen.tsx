@@ -25,6 +25,7 @@ import { confirmDiscard } from '../../services/feedback/confirmDiscard';
 import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 import { showToast } from '../../services/feedback/toast';
 import { getMemberDepartmentIds } from '../../services/session/sessionStore';
+import { useAppTheme } from '../../theme';
 
 interface DepartmentBedsProps {
   department: Department;
@@ -34,6 +35,7 @@ interface DepartmentBedsProps {
 
 function DepartmentBeds({ department, departments, onSelectDepartment }: DepartmentBedsProps) {
   const { t } = useTranslation();
+  const { spacing } = useAppTheme();
   const goBack = useGoBack();
   const ownStaffId = useOwnStaffId();
   const managedDepartments = useManagedDepartments();
@@ -75,7 +77,7 @@ function DepartmentBeds({ department, departments, onSelectDepartment }: Departm
 
   const layoutProps = {
     title: t(canAssignOthers ? 'assignBeds.title' : 'assignBeds.ownTitle'),
-    subtitle: t(canAssignOthers ? 'assignBeds.hint' : 'assignBeds.ownHint'),
+    contentStyle: { gap: spacing.xs },
     scrollable: false,
     footer: hasBeds && selectedStaff && (
       <AssignmentFooter

@@ -81,6 +81,7 @@ it('saves "Alert me when off shift" on the staff document', async () => {
 
   expect(updateDocument).toHaveBeenCalledWith('hospitals/hospital-1/staff/staff-1', {
     alertWhenOffShift: false,
+    offShiftPrompt: 'answered',
   });
 });
 
