@@ -22,8 +22,6 @@ const DATE_FORMATS = {
     hourCycle: 'h23',
   },
   weekday: { weekday: 'long' },
-  shortWeekday: { weekday: 'short' },
-  narrowWeekday: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 /** Without a `timeZone` that the device knows, uses its own. Clock times are 24-hour. */

@@ -242,6 +242,17 @@ describe('a dated shift', () => {
     expect(await isOnShift(newcomer)).toBe(true);
   });
 
+  test('starts for a nurse who left the department and returned', async () => {
+    const setDepartments = (departmentIds: string[]) =>
+      server.sendRequest(admin.caller, 'updateStaff', { staffId: nurse.id, departmentIds });
+    await importRoster({ '2026-03-04': buildSlots([nurse]) });
+    await setDepartments([]);
+    await runJobAt('03-02T09:01');
+    await setDepartments([departmentId]);
+
+    expect(await runJobAt('03-04T07:00')).toBe(true);
+  });
+
   test('is purged with the log of its date', async () => {
     await importRoster({ [TODAY]: buildSlots([nurse]), [NEXT_MONDAY]: buildSlots([nurse]) });
     server.clock.setTime(new Date('2027-03-05T12:00Z'));

@@ -12,7 +12,7 @@ import type { RequestContext } from '../core/operations';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
 import { changeShift } from '../shifts/changeShift';
-import { getDueTime } from '../shifts/scheduleChanges';
+import { buildRecheckFields } from '../shifts/scheduleChanges';
 import { deliverAlert, enqueueAlert } from './outbox';
 
 /** Browsers that are closed without signing out would otherwise accumulate. */
@@ -51,8 +51,8 @@ async function saveDevice(
   device: Omit<Device, 'ownerDepartmentIds'>,
 ) {
   // A scheduled start may be waiting for the person's first device.
-  const scheduleChanges = staff.pushTokens.length === 0 &&
-    staff.scheduleDueAt !== null && { scheduleDueAt: getDueTime(staff, [], getCurrentTime()) };
+  const scheduleChanges =
+    staff.pushTokens.length === 0 && buildRecheckFields(staff, getCurrentTime());
   await database
     .batch()
     .set(collections.devices.doc(device.id), { ...device, ownerDepartmentIds: staff.departmentIds })

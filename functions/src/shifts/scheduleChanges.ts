@@ -23,6 +23,11 @@ export function getDueTime(staff: Staff, weeklyShifts: Shift[], now: Date): Date
   );
 }
 
+/** The staff fields that make the job's next run look at a scheduled person again. */
+export function buildRecheckFields({ scheduleDueAt }: Staff, now: Date) {
+  return scheduleDueAt !== null && scheduleDueAt > now ? { scheduleDueAt: now } : {};
+}
+
 /** The dates that `markScheduleChanges` looks at. */
 export function getRecentDayRange(now: Date, timeZone: string) {
   return getStartDayRange(subDays(now, 1), now, timeZone);

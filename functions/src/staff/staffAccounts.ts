@@ -17,6 +17,7 @@ import { createCredential } from '../core/credentials';
 import { getIdempotentReference } from '../core/idempotentReference';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { revokeRefreshTokens } from '../core/refreshTokens';
+import { buildRecheckFields } from '../shifts/scheduleChanges';
 import { requireAnotherAdmin } from './administrators';
 import { describeAssignment, readAssignment, readRequiredAssignment } from './assignments';
 import { revokeDelegatedAccess } from './delegatedAccess';
@@ -93,7 +94,9 @@ export async function updateStaff(
         subtractShiftDepartments(staff, removedDepartmentIds),
         context.getCurrentTime(),
       );
-      transaction.update(reference, { ...fields, ...shiftFields, isAdmin });
+      // Someone who returns to a department may still have dated shifts there.
+      const scheduleFields = buildRecheckFields(staff, context.getCurrentTime());
+      transaction.update(reference, { ...fields, ...shiftFields, ...scheduleFields, isAdmin });
       for (const { id } of await readPersonalDevices(collections, [staff])) {
         transaction.update(collections.devices.doc(id), {
           ownerDepartmentIds: fields.departmentIds,
