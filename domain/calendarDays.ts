@@ -24,10 +24,11 @@ export function getLocalHour(instant: Date, timeZone: string): number {
   return Number(formatLocalTime(instant, timeZone).slice(11, 13));
 }
 
+/** Like `formatLocalTime`, it uses the device's zone if the device lacks `timeZone`. */
 export function getDayStart(day: Day, timeZone: string): Date {
   const date = new Date(day);
   const start = new TZDate(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate(), timeZone);
-  return new Date(start.getTime());
+  return Number.isNaN(start.getTime()) ? new Date(`${day}T00:00`) : new Date(start.getTime());
 }
 
 /** False for a date that does not exist, such as `2027-02-30`. */

@@ -9,6 +9,7 @@ import {
   readRequiredDocument,
 } from '../../functions/src/core/collections';
 import { MIGRATIONS } from '../../functions/src/migrations/migrations';
+import { countClosedCalls } from '../../functions/src/reports/countClosed';
 import { getReportCollections } from '../../functions/src/reports/periodTotals';
 import { runTotalsJob } from '../../functions/src/reports/totalsJob';
 import { runPurgeJob } from '../../functions/src/retention/purgeJob';
@@ -100,11 +101,10 @@ describe('in a ward', () => {
   });
 
   test('a run that another overtakes before its commit adds nothing', async () => {
-    await runJob();
-    await playResolvedCall();
-    // The first commit of a run is the one of the staffing sample.
-    runBeforeNextCommit(async () => runBeforeNextCommit(runJob));
-    await runJob();
+    const { collections, document } = scenario.hospital;
+    const callId = await playResolvedCall();
+    runBeforeNextCommit(runJob);
+    await countClosedCalls(collections, document, [callId]);
     expect(await readYear()).toMatchObject({ callCount: 1 });
   });
 

@@ -19,7 +19,6 @@ async function updateTotals(database: Firestore, hospital: Hospital, now: Date):
   const collections = getHospitalCollections(database, hospital.id);
   const { calls, helpRequests } = collections;
 
-  await sampleStaffing(collections, hospital, now);
   await processPages(
     calls
       .where('isCounted', '==', false)
@@ -34,6 +33,8 @@ async function updateTotals(database: Firestore, hospital: Hospital, now: Date):
       .limit(DOCUMENTS_PER_PAGE),
     (requestIds) => countClosedHelpRequests(collections, hospital, requestIds),
   );
+  // Last, because reports take the time of a sample as proof that counting works.
+  await sampleStaffing(collections, hospital, now);
 }
 
 /** Brings every hospital's history and totals up to date. Runs may overlap or stop at any point. */

@@ -60,7 +60,8 @@ function LongestWaitsCard({ report }: { report: Report }) {
 export function ReportView({ report, context }: { report: Report; context: ReportContext }) {
   const { t, language } = context;
   const completeness = describeCompleteness(report, context);
-  const completenessBanner = completeness && <Banner tone="primary" message={completeness} />;
+  const tone = report.isCountingBehind ? 'warning' : 'primary';
+  const completenessBanner = completeness && <Banner tone={tone} message={completeness} />;
   const dates = formatDayRange(report.range, language);
   if (!hasActivity(report)) {
     return (

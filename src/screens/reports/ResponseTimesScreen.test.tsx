@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { subHours } from 'date-fns/subHours';
 import { RequestError } from '../../../domain/errors';
 import { buildCallRecords } from '../../../domain/reports/callRecords';
 import { buildRecordTotals } from '../../../domain/reports/totals';
@@ -36,7 +37,7 @@ function storeCalls(calls: StoredCall[], completeFrom = new Date(0)) {
       totals: buildRecordTotals(record, 'UTC'),
     })),
   );
-  jest.mocked(fetchDocument).mockResolvedValue({ completeFrom });
+  jest.mocked(fetchDocument).mockResolvedValue({ completeFrom, staffingSampledAt: new Date() });
   jest.mocked(fetchQuery).mockImplementation(async ({ where = [] }) => {
     const filters = Object.fromEntries(where.map(([field, , value]) => [field, value]));
     const periods = (filters.period ?? filters.periods) as string[];
@@ -77,6 +78,14 @@ test('a range that starts before the counting says from when it is complete', as
   expect(
     await screen.findByText('Figures are complete from Mar 4, 2026, 10:30.'),
   ).toBeOnTheScreen();
+});
+
+test('a report says so when counting has stopped', async () => {
+  storeCalls([]);
+  const status = { completeFrom: new Date(0), staffingSampledAt: subHours(new Date(), 2) };
+  jest.mocked(fetchDocument).mockResolvedValue(status);
+  renderReport();
+  expect(await screen.findByText(/^Some calls are not counted yet/)).toBeOnTheScreen();
 });
 
 test('a head nurse sees her own department, whatever the link names', async () => {

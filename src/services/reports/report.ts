@@ -1,7 +1,8 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { chunk, orderBy } from 'es-toolkit';
 import { getDayStart, type DayRange } from '../../../domain/calendarDays';
-import type { Hospital } from '../../../domain/model/hospital';
-import { callRecordSchema, type CallRecord } from '../../../domain/model/report';
+import { DATA_FORMAT_VERSION, type Hospital } from '../../../domain/model/hospital';
+import { callRecordSchema, type CallRecord, type TotalsStatus } from '../../../domain/model/report';
 import { getPreviousRange, listCoveringPeriods } from '../../../domain/reports/periods';
 import {
   listReportPeriods,
@@ -11,9 +12,11 @@ import {
 import { fetchQuery } from '../firebase/database';
 import { getHospitalPath } from '../firebase/paths';
 import type { QuerySpec } from '../firebase/types';
+import { getServerTime } from '../serverClock';
 import { fetchPeriodTotals, fetchTotalsStatus, PERIODS_PER_QUERY } from './totals';
 
 const LONGEST_WAIT_COUNT = 5;
+const MAX_STATUS_AGE_MINUTES = 60;
 
 /** Filters by period, because a range on `calledAt` would scan every call to sort by the wait. */
 async function fetchLongestWaits(hospitalId: string, { range, departmentId, type }: ReportScope) {
@@ -36,6 +39,13 @@ async function fetchLongestWaits(hospitalId: string, { range, departmentId, type
   return orderBy(records, ['arriveSeconds'], ['desc']).slice(0, LONGEST_WAIT_COUNT);
 }
 
+/** True while the totals job fails, or an upgrade has yet to hand it the older calls. */
+function isCountingBehind(hospital: Hospital, status: TotalsStatus | null): boolean {
+  const lastRunTime = status?.staffingSampledAt ?? hospital.createdAt;
+  const isStale = differenceInMinutes(getServerTime(), lastRunTime) > MAX_STATUS_AGE_MINUTES;
+  return isStale || hospital.dataFormatVersion < DATA_FORMAT_VERSION;
+}
+
 export async function fetchReport(hospital: Hospital, scope: ReportScope) {
   const [periodTotals, longestWaits, status] = await Promise.all([
     fetchPeriodTotals(hospital.id, scope.departmentId, listReportPeriods(scope.range)),
@@ -52,6 +62,7 @@ export async function fetchReport(hospital: Hospital, scope: ReportScope) {
     previous: isComplete(getPreviousRange(scope.range)) ? previous : null,
     trend,
     longestWaits,
+    isCountingBehind: isCountingBehind(hospital, status),
     /** Set if calls of the range may be missing before this time. */
     completeFrom: isComplete(scope.range) ? null : (status?.completeFrom ?? null),
   };

@@ -62,9 +62,10 @@ export function describeScope(report: Report, { t, language, scopeName }: Report
 }
 
 export function describeCompleteness(
-  { completeFrom }: Report,
+  { completeFrom, isCountingBehind }: Report,
   { t, language, hospital }: ReportContext,
 ): string | null {
+  if (isCountingBehind) return t('reports.countingBehind');
   if (completeFrom === null) return null;
   const date = formatDate(completeFrom, 'date', language, hospital.timeZone);
   const time = formatDate(completeFrom, 'time', language, hospital.timeZone);
