@@ -1,4 +1,5 @@
 // What read-excel-file does not report: a sheet's extent, merged cells and number formats.
+import { memoize } from 'es-toolkit';
 
 type Attributes = Partial<Record<string, string>>;
 
@@ -21,19 +22,19 @@ const ZERO_FORMAT = /^(00+|0+\.0{1,10})$/;
 /** The one built-in number format that `ZERO_FORMAT` matches. */
 const BUILT_IN_FORMATS = [['2', '0.00']] as const;
 
-function listTags(xml: string, name: string): { attributes: Attributes; isEmpty: boolean }[] {
-  const tags = xml.match(new RegExp(`<(?:\\w+:)?${name}(?=[\\s/>])[^<>]*>`, 'g')) ?? [];
-  return tags.map((tag) => {
+/** A generator, because a sheet can have millions of tags. */
+function* iterateTags(xml: string, name: string) {
+  for (const [tag] of xml.matchAll(new RegExp(`<(?:\\w+:)?${name}(?=[\\s/>])[^<>]*>`, 'g'))) {
     const attributes: Attributes = {};
     for (const [, key = '', value] of tag.matchAll(/[\s:](\w+)=["']([^"']*)/g)) {
       attributes[key] = value;
     }
-    return { attributes, isEmpty: tag.endsWith('/>') };
-  });
+    yield { attributes, isEmpty: tag.endsWith('/>') };
+  }
 }
 
 function listAttributes(xml: string, name: string): Attributes[] {
-  return listTags(xml, name).map(({ attributes }) => attributes);
+  return Array.from(iterateTags(xml, name), ({ attributes }) => attributes);
 }
 
 function parseCellAddress(address = ''): CellPosition {
@@ -59,8 +60,10 @@ function readDetails(xml: string, zeroFormats: (string | undefined)[]): SheetDet
   let rowCount = 0;
   let filledRowCount = 0;
   let columnCount = 0;
-  for (const { r } of listAttributes(xml, 'row')) rowCount = Math.max(rowCount, Number(r) || 0);
-  for (const { attributes, isEmpty } of listTags(xml, 'c')) {
+  for (const { attributes } of iterateTags(xml, 'row')) {
+    rowCount = Math.max(rowCount + 1, Number(attributes.r) || 0);
+  }
+  for (const { attributes, isEmpty } of iterateTags(xml, 'c')) {
     if (isEmpty) continue;
     const position = parseCellAddress(attributes.r);
     filledRowCount = Math.max(filledRowCount, position.rowIndex + 1);
@@ -84,8 +87,8 @@ export function listSheetDetails(getXml: (path: string) => string): SheetDetails
   const relationships = listAttributes(getXml('xl/_rels/workbook.xml.rels'), 'Relationship');
   const targetsById = new Map(relationships.map(({ Id, Target }) => [Id, Target]));
   const zeroFormats = listZeroFormats(getXml('xl/styles.xml'));
-  return listAttributes(getXml('xl/workbook.xml'), 'sheet').map(({ id }) => {
-    const path = `xl/${targetsById.get(id)?.replace(/^\/xl\//, '')}`;
-    return readDetails(getXml(path), zeroFormats);
-  });
+  const readPart = memoize((path: string) => readDetails(getXml(path), zeroFormats));
+  return listAttributes(getXml('xl/workbook.xml'), 'sheet').map(({ id }) =>
+    readPart(`xl/${targetsById.get(id)?.replace(/^\/xl\//, '')}`),
+  );
 }
