@@ -26,7 +26,7 @@ const test = baseTest.extend<{ tablet: Client }>({
   /** In bedside mode at the default room. */
   tablet: async ({ hospital, openMember, t }, use) => {
     const nurse = await hospital.addStaff({ device: 'none' });
-    const client = await openMember(nurse, { path: null, size: 'tablet', hasServiceWorker: true });
+    const client = await openMember(nurse, { path: null, size: 'tablet' });
     await openBedsideSetup(client, hospital);
     await startBedsideMode(client.page, t, hospital);
     await use(client);
@@ -67,9 +67,15 @@ test('the next patient finds nothing of the previous one, nor a staff sign-in', 
 
 test('a restart keeps the mode and the open call, also without a network', async ({
   hospital,
-  tablet: { page, network },
+  openMember,
   t,
 }) => {
+  // Not `tablet`: its fake clock hides the resource timings that the service worker's cache needs.
+  const { page, network } = await openMember(await hospital.addStaff({ device: 'none' }), {
+    path: `/bedside/${hospital.room.roomCode}`,
+    hasServiceWorker: true,
+  });
+  await startBedsideMode(page, t, hospital);
   await placeRegularCall(page, t, hospital);
   await page.goto(`/r/${hospital.room.roomCode}`);
   await expect(getCompletedStep(page, t, 'sent')).toBeVisible();

@@ -1,7 +1,7 @@
 import { RequestError } from '../../domain/errors';
 import { confirmationStore } from '../../src/services/feedback/confirmation';
 import { toastStore } from '../../src/services/feedback/toast';
-import { subscribeToQuery } from '../../src/services/firebase/database';
+import { fetchQuery, subscribeToQuery } from '../../src/services/firebase/database';
 import { sendRequest } from '../../src/services/firebase/requests';
 import { setStoreState } from './stores';
 
@@ -9,8 +9,15 @@ import { setStoreState } from './stores';
 
 /** Answers every query with the listed documents of its collection, ignoring filters. */
 export function stubCollections(documentsByCollection: Record<string, object[] | 'error'>): void {
+  const getDocuments = (path: string) =>
+    documentsByCollection[path.slice(path.lastIndexOf('/') + 1)] ?? [];
+  jest.mocked(fetchQuery).mockImplementation(async ({ path }) => {
+    const documents = getDocuments(path);
+    if (documents === 'error') throw new RequestError('unreachable', `Stub of ${path}`);
+    return documents;
+  });
   jest.mocked(subscribeToQuery).mockImplementation(({ path }, observer) => {
-    const documents = documentsByCollection[path.slice(path.lastIndexOf('/') + 1)] ?? [];
+    const documents = getDocuments(path);
     if (documents === 'error') observer.onError(new RequestError('unreachable', `Stub of ${path}`));
     else observer.onData(documents);
     return () => undefined;

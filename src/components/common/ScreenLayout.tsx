@@ -22,6 +22,8 @@ import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 /** In dp at a font scale of 1. Below it, a pinned header and footer would hide the content. */
 const MIN_HEIGHT_FOR_PINNING = 480;
+/** In dp at a font scale of 1. From it, a patient's footer that cannot be pinned below goes beside. */
+const MIN_WIDTH_FOR_SIDE_FOOTER = 560;
 
 interface ScreenLayoutProps extends ScreenHeaderProps {
   children: ReactNode;
@@ -61,7 +63,7 @@ export function ScreenLayout({
   const isPhone = layoutSize === 'phone';
   // At desktop width, which a tablet reaches in landscape, the tab bar is a rail at the side.
   const isAboveTabBar = hasTabBar && layoutSize !== 'desktop';
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const fontScale = useFontScale();
   const banner = use(ScreenBannerContext);
   const isFocused = use(ScreenFocusContext);
@@ -76,6 +78,12 @@ export function ScreenLayout({
   );
 
   const isPinned = !scrollable || height / fontScale >= MIN_HEIGHT_FOR_PINNING;
+  // On a phone in landscape, the urgent button would otherwise be scrolled out of sight.
+  const hasSideFooter =
+    Boolean(footer) &&
+    !isPinned &&
+    audience === 'patient' &&
+    width / fontScale >= MIN_WIDTH_FOR_SIDE_FOOTER;
   const hasHeader = Boolean(headerProps.title ?? headerProps.onBack ?? controls);
   const gutter = { paddingHorizontal: isPhone ? spacing.xl : spacing.xxxl };
   const column = [styles.column, { maxWidth: sizes.contentWidth[maxWidth] }];
@@ -92,12 +100,16 @@ export function ScreenLayout({
       {!isPanel && isFocused && banner}
     </View>
   );
-  const footerView = footer && <View style={[column, gutter, styles.footer]}>{footer}</View>;
+  const footerView = footer && (
+    <View style={[column, gutter, styles.footer, hasSideFooter && styles.sideFooter]}>
+      {footer}
+    </View>
+  );
 
   return (
     // Android draws edge to edge, where the window no longer resizes for the keyboard.
     <KeyboardAvoidingView behavior="padding" style={styles.screen} testID={testID}>
-      <View style={[styles.fill, safeArea]}>
+      <View style={[styles.fill, safeArea, hasSideFooter && styles.row]}>
         {isPinned && headerView}
         {scrollable ? (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grow}>
@@ -105,12 +117,12 @@ export function ScreenLayout({
             <View style={[content, styles.grow, styles.bottomPadding, contentStyle]}>
               {children}
             </View>
-            {!isPinned && footerView}
+            {!isPinned && !hasSideFooter && footerView}
           </ScrollView>
         ) : (
           <View style={[content, styles.fill, contentStyle]}>{children}</View>
         )}
-        {isPinned && footerView}
+        {(isPinned || hasSideFooter) && footerView}
       </View>
     </KeyboardAvoidingView>
   );
@@ -119,6 +131,7 @@ export function ScreenLayout({
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
+  row: { flexDirection: 'row' },
   column: { width: '100%', alignSelf: 'center' },
   header: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
   wideHeader: { paddingTop: spacing.xxl, paddingBottom: spacing.md },
@@ -127,4 +140,5 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
   grow: { flexGrow: 1 },
   bottomPadding: { paddingBottom: spacing.lg },
   footer: { gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  sideFooter: { width: '42%', paddingStart: 0 },
 }));

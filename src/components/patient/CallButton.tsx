@@ -13,6 +13,8 @@ interface CallButtonProps {
   title: string;
   description: string;
   onPress: () => void;
+  /** For a tablet, which is read from further away. */
+  isLarge?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -22,11 +24,12 @@ export function CallButton({
   title,
   description,
   onPress,
+  isLarge,
   style,
 }: CallButtonProps) {
   const styles = useStyles();
   const isShortWindow = useIsShortWindow();
-  const isCompactLayout = useIsCompactLayout();
+  const titleVariant = useIsCompactLayout() ? 'headline' : 'hero';
   return (
     <PressableSurface
       onPress={onPress}
@@ -36,10 +39,10 @@ export function CallButton({
       <GradientSurface gradient={gradient} style={styles.surface}>
         <IconCircle icon={icon} tone="onGradient" size={isShortWindow ? 'md' : 'xl'} />
         <View style={styles.text}>
-          <AppText variant={isCompactLayout ? 'headline' : 'hero'} tone="onGradient" align="center">
+          <AppText variant={isLarge ? 'display' : titleVariant} tone="onGradient" align="center">
             {title}
           </AppText>
-          <AppText tone="onGradient" align="center">
+          <AppText variant={isLarge ? 'headline' : 'body'} tone="onGradient" align="center">
             {description}
           </AppText>
         </View>

@@ -7,10 +7,11 @@ import { CallButton } from './CallButton';
 interface CallButtonsProps {
   onEmergency: () => void;
   onRegular: () => void;
+  isLarge?: boolean;
   buttonStyle?: StyleProp<ViewStyle>;
 }
 
-export function CallButtons({ onEmergency, onRegular, buttonStyle }: CallButtonsProps) {
+export function CallButtons({ onEmergency, onRegular, isLarge, buttonStyle }: CallButtonsProps) {
   const { t } = useTranslation();
   return (
     <>
@@ -20,6 +21,7 @@ export function CallButtons({ onEmergency, onRegular, buttonStyle }: CallButtons
         title={t('patient.landing.emergency')}
         description={t('patient.landing.emergencyHint')}
         onPress={onEmergency}
+        isLarge={isLarge}
         style={buttonStyle}
       />
       <CallButton
@@ -28,6 +30,7 @@ export function CallButtons({ onEmergency, onRegular, buttonStyle }: CallButtons
         title={t('patient.landing.regular')}
         description={t('patient.landing.regularHint')}
         onPress={onRegular}
+        isLarge={isLarge}
         style={buttonStyle}
       />
     </>

@@ -6,8 +6,11 @@ import { Banner } from '../../components/common/Banner';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { CallButtons } from '../../components/patient/CallButtons';
 import { StationPhoneCard } from '../../components/patient/StationPhone';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, useFontScale } from '../../theme';
 import type { RoomViewProps } from '../patient/useRoomFlow';
+
+/** In dp at a font scale of 1. */
+const MIN_SIDE_FOR_LARGE_TEXT = 720;
 
 export type BedsideWarning = 'offline' | 'lowBattery' | null;
 
@@ -22,6 +25,7 @@ export function BedsideHomeView({ flow, warning, headerButtons }: BedsideHomeVie
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
+  const isLarge = Math.min(width, height) / useFontScale() >= MIN_SIDE_FOR_LARGE_TEXT;
   const { room } = flow.state;
 
   return (
@@ -55,6 +59,7 @@ export function BedsideHomeView({ flow, warning, headerButtons }: BedsideHomeVie
         <CallButtons
           onEmergency={flow.sendEmergency}
           onRegular={() => flow.openPage('reason')}
+          isLarge={isLarge}
           buttonStyle={isLandscape && styles.rowButton}
         />
       </View>

@@ -149,6 +149,13 @@ describe('supervision', () => {
     expect(updateDocument).not.toHaveBeenCalled();
   });
 
+  it('writes no heartbeat once its screen is gone', async () => {
+    screen.unmount();
+    jest.mocked(updateDocument).mockClear();
+    await advanceTime(HEARTBEAT_INTERVAL_MS);
+    expect(updateDocument).not.toHaveBeenCalled();
+  });
+
   it('says to call out loud while Firestore does not answer', async () => {
     jest.mocked(updateDocument).mockRejectedValue(new RequestError('unreachable', 'Timeout'));
     await advanceTime(HEARTBEAT_INTERVAL_MS);

@@ -60,6 +60,7 @@ function CurrentView({ flow, warning, onOpenStaffSheet }: CurrentViewProps) {
 
 function BedsideFlow({ session }: BedsideScreenProps) {
   const flow = useRoomFlow(session.room);
+  useEffect(() => session.startHeartbeats(), [session]);
   const { isRestored, room, roomLookup, activeCall } = flow.state;
   const hasLowBattery = useStore(session.store, ({ battery }) => isBatteryLow(battery));
   const batteryWarning = hasLowBattery ? 'lowBattery' : null;

@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import { hasErrorCode, RequestError } from '../../../domain/errors';
 import type { Battery, BedsideDevice } from '../../../domain/model/bedsideDevice';
@@ -34,7 +35,6 @@ interface BedsideSessionState {
 export function startBedsideSession({ hospitalId, deviceId }: BedsideBinding) {
   const store = createStore<BedsideSessionState>(() => ({ battery: null, isRevoked: false }));
   const room = createRoomSession(null, { ...createRequestGateway(null), getRoom: sendHeartbeat });
-  const heartbeatTimer = setInterval(() => void room.refreshRoom(), HEARTBEAT_INTERVAL_MS);
 
   async function checkIn() {
     // Auth signs a device out by itself only when the server refuses its sign-in.
@@ -76,7 +76,6 @@ export function startBedsideSession({ hospitalId, deviceId }: BedsideBinding) {
   }
 
   function stopSession(): void {
-    clearInterval(heartbeatTimer);
     room.closeSession();
     eraseChat();
   }
@@ -89,6 +88,16 @@ export function startBedsideSession({ hospitalId, deviceId }: BedsideBinding) {
   return {
     store: store as ReadonlyStore<BedsideSessionState>,
     room,
+    /**
+     * Sends heartbeats until the returned function is called. The screen calls it, so that a device
+     * whose buttons are hidden or have crashed goes offline.
+     */
+    startHeartbeats(): () => void {
+      const timer = setInterval(() => {
+        if (AppState.currentState !== 'background') void room.refreshRoom();
+      }, HEARTBEAT_INTERVAL_MS);
+      return () => clearInterval(timer);
+    },
     /** Erases the previous call from the device, and has the server end the access to it. */
     eraseLastCall(): void {
       const { lastCall } = room.store.getState();
