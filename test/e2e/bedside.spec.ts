@@ -1,6 +1,7 @@
 import { subMinutes } from 'date-fns/subMinutes';
 import { TEST_PASSWORD } from '../../dev/testLogins';
 import { getBedsideDevices } from '../../functions/src/bedside/deviceDocuments';
+import { expectRingingSound, waitUntilAlertsWork } from '../support/browser/alerts';
 import {
   HEARTBEAT_JUMP_MS,
   openBedsideSetup,
@@ -178,4 +179,48 @@ test('a language stays until staff reset it, and leaving needs their password', 
 
   await expect(page.getByText(t('welcome.patient'))).toBeVisible();
   expect((await getBedsideDevices(hospital.collections).get()).empty).toBe(true);
+});
+
+test('a test round rings only the tester, shows on the board and enters the record', async ({
+  hospital,
+  openMember,
+  t,
+}) => {
+  await hospital.addRoom({ label: '205' });
+  const board = await openMember(await hospital.addSharedPost(), { size: 'desktop' });
+  const tester = await hospital.addStaff({ device: 'none', roleIds: ['head_nurse'] });
+  const { page } = await openMember(tester);
+  await waitUntilAlertsWork(page, t);
+  await page.goto(`/r/${hospital.room.roomCode}`);
+
+  await pressButton(page, new RegExp(t('callPoints.test')));
+
+  const alert = page.getByTestId('incoming-alert');
+  await expect(alert).toContainText(t('callPoints.testCall'));
+  await expect(board.page.getByTestId('board-test-call')).toContainText(hospital.room.label);
+  await expectRingingSound(board.page, null);
+  await alert.getByRole('button', { name: t('call.action.accept') }).click();
+  await expect(page.getByText(t('callPoints.passed'))).toBeVisible();
+
+  await page.goto('/admin/call-points');
+  await expect(page.getByTestId('call-point')).toContainText([
+    tester.displayName,
+    t('callPoints.status.due'),
+  ]);
+});
+
+test('a nurse who opens a bed’s link calls as a patient with one tap, also after a reload', async ({
+  hospital,
+  openMember,
+  t,
+}) => {
+  const { page } = await openMember(await hospital.addStaff({ device: 'none' }));
+  await waitUntilAlertsWork(page, t);
+  await page.goto(`/r/${hospital.room.roomCode}`);
+
+  await pressButton(page, t('atBed.callAsPatient'));
+  await expect(page).toHaveURL(/as=patient/);
+  await page.reload();
+
+  await expect(getEmergencyButton(page)).toBeVisible();
 });

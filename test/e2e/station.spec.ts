@@ -62,3 +62,23 @@ test("a nurse's revoked device is signed out", async ({ hospital, server, openMe
 
   await expect(page.getByText(t('signIn.revoked.title'))).toBeVisible();
 });
+
+test('at 1280×800 twelve waiting calls are whole on screen, and the rest are counted', async ({
+  hospital,
+  openMember,
+}) => {
+  const nurse = await hospital.addStaff({ device: 'none' });
+  const heldFields = { status: 'coming', holderStaffId: nurse.id, holderName: 'Maria' } as const;
+  await Promise.all([
+    ...Array.from({ length: 20 }, () => hospital.addCall(heldFields)),
+    ...Array.from({ length: 12 }, () => hospital.addCall({ text: 'My drip is beeping again' })),
+    hospital.addRefusedCall(),
+  ]);
+  const { page } = await openMember(nurse, { path: '/station', size: 'desktop' });
+  await page.setViewportSize({ width: 1280, height: 800 });
+
+  const waitingCards = getBoardCards(page).filter({ hasText: 'My drip' });
+  await expect(waitingCards).toHaveCount(12);
+  for (const card of await waitingCards.all()) await expect(card).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('button', { name: /^Off screen: \d+$/ })).toBeVisible();
+});

@@ -1,3 +1,4 @@
+import { addMinutes } from 'date-fns/addMinutes';
 import { subSeconds } from 'date-fns/subSeconds';
 import { TEST_PIN } from '../../dev/testLogins';
 import type { Call } from '../../domain/model/call';
@@ -6,7 +7,8 @@ import { captureScreen } from '../support/browser/captureScreen';
 import { pressButton } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import { VIEWPORTS } from '../support/browser/site';
-import type { TestHospital } from '../support/TestHospital';
+import { addBays } from '../support/browser/ward';
+import type { StaffOptions, TestHospital } from '../support/TestHospital';
 
 const getPastTime = (ageSeconds: number) => subSeconds(new Date(), ageSeconds);
 const getHolderFields = (staff: Staff) => ({
@@ -18,53 +20,111 @@ function addCall(hospital: TestHospital, ageSeconds: number, fields: Partial<Cal
   return hospital.addCall({ status: 'received', createdAt: getPastTime(ageSeconds), ...fields });
 }
 
-async function addBusyWard(hospital: TestHospital) {
-  const maria = await hospital.addStaff({ displayName: 'Maria', pin: TEST_PIN });
-  const tom = await hospital.addStaff({ displayName: 'Tom', pin: TEST_PIN });
-  await hospital.addStaff({ displayName: 'Amina', roleIds: ['head_nurse'], pin: TEST_PIN });
-  await hospital.addStaff({ displayName: 'Lucas', onShift: false, device: 'offline' });
-  const doctor = await hospital.addStaff({ displayName: 'Dr. Chen', roleIds: ['doctor'] });
+/** 32 beds, four nurses with eight each, a care assistant and an offline doctor. */
+async function addWard(hospital: TestHospital) {
+  await hospital.collections.rooms.doc(hospital.room.id).delete();
+  const rooms = await addBays(hospital, { firstBay: 501, bayCount: 8 });
+  const addNurse = (displayName: string, firstIndex: number, options: StaffOptions = {}) => {
+    const roomIds = rooms.slice(firstIndex, firstIndex + 8).map(({ id }) => id);
+    const bedAssignments = [{ departmentId: hospital.department.id, roomIds, endedAt: null }];
+    return hospital.addStaff({ displayName, bedAssignments, pin: TEST_PIN, ...options });
+  };
+  const [aoife, ben, carmen, , sam, doctor] = await Promise.all([
+    addNurse('Aoife Byrne', 0),
+    addNurse('Ben Okoro', 8),
+    addNurse('Carmen Diaz', 16),
+    addNurse('Deepa Menon', 26, { breakEndsAt: addMinutes(new Date(), 15) }),
+    hospital.addStaff({ displayName: 'Sam Cole', roleIds: ['other'] }),
+    hospital.addStaff({ displayName: 'Dr. Chen', roleIds: ['doctor'] }),
+  ]);
   await hospital.collections.devices.doc(doctor.token).update({ lastSeen: getPastTime(190) });
 
-  await addCall(hospital, 8, { type: 'emergency', roomLabel: '211' });
-  await addCall(hospital, 107, { reasonKey: 'pain', roomLabel: '207 · A', escalationStep: 1 });
-  await addCall(hospital, 22, { reasonKey: 'help_moving', roomLabel: '209' });
-  await addCall(hospital, 84, {
-    roomLabel: '204 · B',
-    status: 'coming',
-    ...getHolderFields(maria),
-  });
-  await addCall(hospital, 51, {
-    reasonKey: 'toilet',
-    roomLabel: '215',
-    status: 'with_patient',
-    ...getHolderFields(tom),
-  });
+  const addBedCall = (roomLabel: string, ageSeconds: number, fields: Partial<Call>) => {
+    const roomId = rooms.find(({ label }) => label === roomLabel)?.id;
+    return addCall(hospital, ageSeconds, { roomId, roomLabel, ...fields });
+  };
+  const nurseIds = [aoife.id, ben.id, carmen.id];
+  await Promise.all([
+    addBedCall('502 B', 12, { type: 'emergency', ringingStaffIds: nurseIds }),
+    addBedCall('506 C', 111, {
+      reasonKey: 'pain',
+      escalationStep: 1,
+      requestCount: 2,
+      ringingStaffIds: [carmen.id],
+    }),
+    addBedCall('507 A', 41, {
+      reasonKey: null,
+      text: 'My drip is beeping and my arm is swollen',
+      textLang: 'en',
+      ringingStaffIds: nurseIds,
+    }),
+    addBedCall('503 D', 19, { ringingStaffIds: [sam.id] }),
+    addBedCall('501 A', 262, {
+      reasonKey: 'toilet',
+      status: 'with_patient',
+      ...getHolderFields(aoife),
+    }),
+    addBedCall('504 B', 65, {
+      reasonKey: 'help_moving',
+      status: 'coming',
+      ...getHolderFields(ben),
+    }),
+    hospital.addRefusedCall({ roomLabel: '505 A' }),
+    hospital.addRefusedCall({ id: 'second', roomLabel: '508 B' }),
+  ]);
+  return { addBedCall, rooms, nurseIds, sam };
 }
 
+test('twelve waiting calls, a test call and the notices', async ({ hospital, openMember, t }) => {
+  const { addBedCall, rooms, nurseIds, sam } = await addWard(hospital);
+  await addBedCall('508 A', 3, { tester: { id: sam.id, displayName: sam.displayName } });
+  for (const { label } of rooms.slice(14, 22)) {
+    await addBedCall(label, 30, { reasonKey: 'drip', ringingStaffIds: nurseIds.slice(0, 1) });
+  }
+  const { page } = await openMember(await hospital.addSharedPost(), { size: 'desktop' });
+  await expect(page.getByTestId('bed-grid')).toBeAttached();
+  await captureScreen(page, 'station-twelve-calls');
+
+  await pressButton(page, new RegExp(t('station.notices.count', { count: 2 })));
+  await captureScreen(page, 'station-notices');
+});
+
+test('400 beds', async ({ hospital, openMember }) => {
+  const departmentIds = [];
+  for (let floor = 1; floor <= 10; floor += 1) {
+    const { id } = await hospital.addDepartment({ name: `Ward ${floor}` });
+    await addBays(hospital, { firstBay: floor * 100 + 1, bayCount: 10 }, id);
+    departmentIds.push(id);
+  }
+  const nurse = await hospital.addStaff({ device: 'none', departmentIds });
+  const { page } = await openMember(nurse, { path: '/station', size: 'desktop' });
+  await expect(page.getByTestId('bed-tile')).toHaveCount(400);
+  await captureScreen(page, 'station-400-beds');
+});
+
 test('the board of a shared post', async ({ hospital, openMember, t }) => {
-  await addBusyWard(hospital);
+  await addWard(hospital);
   const { page, network } = await openMember(await hospital.addSharedPost(), { size: 'desktop' });
-  await expect(page.getByTestId('shift-roster')).toBeVisible();
+  await expect(page.getByTestId('bed-grid')).toBeVisible();
   await captureScreen(page, 'station-board');
 
-  await page.getByTestId('board-call').getByText('204 · B').click();
+  await page.getByTestId('board-call').getByText('504 B').click();
   await captureScreen(page, 'station-detail');
   await pressButton(page, t('common.close'));
 
   await pressButton(
     page,
-    t('myCalls.actionInRoom', { action: t('call.action.accept'), room: '211' }),
+    t('myCalls.actionInRoom', { action: t('call.action.accept'), room: '502 B' }),
   );
   await captureScreen(page, 'station-who-are-you');
-  await pressButton(page, /Amina/);
+  await pressButton(page, /Carmen/);
   await page.keyboard.type('0000');
   await expect(page.getByText(t('errors.wrong_pin'))).toBeVisible();
   await captureScreen(page, 'station-wrong-pin');
   await pressButton(page, t('common.close'));
 
   await page.setViewportSize(VIEWPORTS.tablet);
-  await pressButton(page, t('station.roster.summaryWithOffline', { total: 4, offline: 1 }));
+  await pressButton(page, t('station.roster.summaryWithOffline', { total: 6, offline: 1 }));
   await captureScreen(page, 'station-roster');
   await pressButton(page, t('common.close'));
 
@@ -88,7 +148,7 @@ test("a staff member's board with long names and warnings", async ({ hospital, o
   const member = await hospital.addStaff({ device: 'none', onShift: false, departmentIds });
   const colleague = await hospital.addStaff({ displayName: 'Alexandra Konstantinopoulou-Weber' });
   const { page } = await openMember(member, { path: '/station', size: 'desktop' });
-  await expect(page.getByText(t('station.empty.title'))).toBeVisible();
+  await expect(page.getByTestId('bed-grid')).toBeVisible();
   await captureScreen(page, 'station-empty');
 
   await hospital.addHelpRequest({ level: 'doctor_urgent' });

@@ -161,7 +161,7 @@ describe('the state of a person', () => {
 
     await advanceTime(61_000);
 
-    expect(screen.getByText('Free · 1 bed')).toBeOnTheScreen();
+    expect(screen.getByText('free · 1 bed')).toBeOnTheScreen();
   });
 
   test('a responder who has gone off shift is marked on the card', async () => {
