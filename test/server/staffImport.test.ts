@@ -5,7 +5,7 @@ import { SLIP_VALID_DAYS } from '../../domain/accounts/slips';
 import { getStaffId } from '../../functions/src/accounts/initialDocuments';
 import { readQuery } from '../../functions/src/core/collections';
 import { runShiftJob } from '../../functions/src/shifts/shiftJob';
-import { SIGNED_OUT_CALLER } from '../support/callers';
+import { createStaffCaller, SIGNED_OUT_CALLER } from '../support/callers';
 import { measureFirestoreUsage } from '../support/firestoreUsage';
 import { countOutcomes, getOutcome } from '../support/outcomes';
 import type { TestHospital, TestStaff } from '../support/TestHospital';
@@ -99,7 +99,7 @@ describe('importStaff', () => {
     expect(await measureFirestoreUsage(() => importStaff())).toEqual(firstUsage);
   });
 
-  test('a person can be scheduled before choosing a password', async () => {
+  test('a shift that was scheduled before the claim starts once the person has a device', async () => {
     await importStaff();
     await server.sendRequest(admin.caller, 'saveSchedule', {
       departmentId: hospital.department.id,
@@ -108,6 +108,17 @@ describe('importStaff', () => {
     });
 
     server.clock.setTime(new Date('2026-03-03T08:00Z'));
+    await runShiftJob(server.dependencies);
+    expect(await hospital.readStaff(staffId)).toMatchObject({ onShift: false });
+
+    await claimSlip(await issueToken());
+    const device = { previousToken: null, platform: 'ios', notificationsGranted: true } as const;
+    await server.sendRequest(
+      createStaffCaller(await hospital.readStaff(staffId)),
+      'registerDevice',
+      device,
+    );
+    server.clock.advanceSeconds(60);
     await runShiftJob(server.dependencies);
 
     expect(await hospital.readStaff(staffId)).toMatchObject({ onShift: true });

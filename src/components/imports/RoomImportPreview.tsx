@@ -30,6 +30,13 @@ export function RoomImportPreview({ roomImport }: { roomImport: RoomImport }) {
     const message = t('tableImport.departmentQuestion', { names: names.join(', ') });
     return <Banner tone="warning" message={message} />;
   }
+  if (table && tableReading?.isBedColumnUndecided) {
+    const column = getColumnLabel(t, table, tableImport.mapping.bed ?? 0);
+    return <Banner tone="warning" message={t('roomImport.bedCounts.question', { column })} />;
+  }
+  if (tableReading?.hasTooManyRows) {
+    return <Banner tone="emergency" message={t('roomImport.sourceErrors.tooManyRows')} />;
+  }
   if (!preview) {
     return (
       <EmptyState
@@ -44,7 +51,7 @@ export function RoomImportPreview({ roomImport }: { roomImport: RoomImport }) {
   function createItem({ rowNumber, label, departmentName, status }: PreviewRow): PreviewItem {
     const rowText = kind === 'range' ? '' : t('tableImport.row', { number: rowNumber });
     return {
-      key: rowNumber,
+      key: `${rowNumber} ${label}`,
       title: label,
       subtitle: [rowText, departmentName].filter(Boolean).join(' · '),
       statusLabel: t(`roomImport.status.${status}`),
@@ -56,13 +63,13 @@ export function RoomImportPreview({ roomImport }: { roomImport: RoomImport }) {
   const distinguishingColumn = tableReading?.distinguishingColumn;
   return (
     <ImportPreviewList counts={listPreviewCounts(t, items)} items={items}>
-      {tableReading?.canFillDown && roomImport.shouldFillDown === null && (
+      {tableReading?.canFillDown && roomImport.answers.shouldFillDown === null && (
         <Banner
           tone="warning"
           message={t('roomImport.fillDownOffer')}
           action={{
             label: t('roomImport.fillDown'),
-            onPress: () => roomImport.answerFillDown(true),
+            onPress: () => roomImport.setAnswer('shouldFillDown', true),
           }}
         />
       )}

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { canHoldBedCounts, expandBedCounts } from '../../../domain/rooms/bedCounts';
 import { createImportPreview } from '../../../domain/rooms/importPreview';
 import { MAX_IMPORT_ROW_COUNT, normalizeLabel } from '../../../domain/rooms/labels';
 import { parseRoomRange } from '../../../domain/rooms/roomRange';
@@ -17,6 +18,10 @@ import { useTableImport, type TableSourceKind } from './useTableImport';
 
 export type RoomSourceKind = 'range' | TableSourceKind;
 
+/** Null until the user has answered. */
+type Answers = Record<'shouldFillDown' | 'hasBedCounts', boolean | null>;
+const NO_ANSWERS: Answers = { shouldFillDown: null, hasBedCounts: null };
+
 /** Holds the input of all three kinds, so that switching between them loses nothing. */
 export function useRoomImport(kind: RoomSourceKind, initialDepartmentName: string) {
   const { t } = useTranslation();
@@ -24,7 +29,7 @@ export function useRoomImport(kind: RoomSourceKind, initialDepartmentName: strin
   const rooms = useRooms();
   const [range, setRange] = useState({ roomsText: '', bedsText: '' });
   const [chosenDepartmentName, setDepartmentName] = useState<string | null>(null);
-  const [fillDownAnswer, setFillDownAnswer] = useState<{ table: Table; value: boolean }>();
+  const [tableAnswers, setTableAnswers] = useState<{ table: Table | null; answers: Answers }>();
 
   const labels = useMemo(
     () => ({
@@ -44,7 +49,7 @@ export function useRoomImport(kind: RoomSourceKind, initialDepartmentName: strin
   });
   const { mapping } = tableImport;
   const table = kind === 'range' ? null : tableImport.table;
-  const shouldFillDown = fillDownAnswer?.table === table ? fillDownAnswer.value : null;
+  const answers = tableAnswers?.table === table ? tableAnswers.answers : NO_ANSWERS;
   const hasRoomColumn = (mapping.room ?? mapping.bed) !== undefined;
 
   const rangeSource = useMemo(
@@ -56,16 +61,27 @@ export function useRoomImport(kind: RoomSourceKind, initialDepartmentName: strin
   );
   const tableReading = useMemo(() => {
     if (table === null || !hasRoomColumn) return null;
-    const rows = readRoomRows(table, mapping, shouldFillDown);
+    const asksForBedCounts = canHoldBedCounts(table, mapping);
+    const bedTable =
+      asksForBedCounts && answers.hasBedCounts ? expandBedCounts(table, mapping) : table;
+    const hasTooManyRows = bedTable.rows.length > MAX_IMPORT_ROW_COUNT;
+    const isBedColumnUndecided = asksForBedCounts && answers.hasBedCounts === null;
+    const rows =
+      hasTooManyRows || isBedColumnUndecided
+        ? []
+        : readRoomRows(bedTable, mapping, answers.shouldFillDown);
     return {
       rows,
+      hasTooManyRows,
+      isBedColumnUndecided,
+      canHoldBedCounts: asksForBedCounts,
       canFillDown: canFillDown(table, mapping),
       distinguishingColumn:
         mapping.prefix === undefined ? findDistinguishingColumn(table, mapping, rows) : undefined,
       departmentCandidates:
         mapping.department === undefined ? listUnusedColumns(table, mapping) : [],
     };
-  }, [table, hasRoomColumn, mapping, shouldFillDown]);
+  }, [table, hasRoomColumn, mapping, answers]);
 
   // A column that could be the department is not ignored until a department is chosen for all rows.
   const isDepartmentUndecided =
@@ -92,8 +108,9 @@ export function useRoomImport(kind: RoomSourceKind, initialDepartmentName: strin
     tableImport,
     table,
     tableReading,
-    shouldFillDown,
-    answerFillDown: (value: boolean) => table && setFillDownAnswer({ table, value }),
+    answers,
+    setAnswer: (name: keyof Answers, value: boolean) =>
+      setTableAnswers({ table, answers: { ...answers, [name]: value } }),
     needsDepartment: kind === 'range' || (table !== null && mapping.department === undefined),
     isDepartmentUndecided,
     departmentName,

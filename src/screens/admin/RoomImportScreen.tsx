@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { AdminLayout } from '../../components/admin/AdminLayout';
 import { Card } from '../../components/common/Card';
 import { ChipGroup } from '../../components/common/ChipGroup';
-import { SelectField } from '../../components/common/SelectField';
 import { ColumnMappingCard } from '../../components/imports/ColumnMappingCard';
 import { DepartmentForAllField } from '../../components/imports/DepartmentForAllField';
 import { ImportColumns } from '../../components/imports/ImportColumns';
 import { RoomImportPreview } from '../../components/imports/RoomImportPreview';
+import { RoomQuestionFields } from '../../components/imports/RoomQuestionFields';
 import { RoomRangeFields } from '../../components/imports/RoomRangeFields';
 import { TableSourceFields } from '../../components/imports/TableSourceFields';
 import { useRoomImport, type RoomSourceKind } from '../../hooks/imports/useRoomImport';
@@ -31,7 +31,7 @@ export function RoomImportScreen() {
   );
   const [isImported, setIsImported] = useState(false);
   const roomImport = useRoomImport(kind, initialDepartment?.name ?? '');
-  const { tableImport, preview, needsDepartment, departmentName, shouldFillDown } = roomImport;
+  const { tableImport, preview, needsDepartment, departmentName } = roomImport;
   const newRows = preview?.newRows ?? [];
 
   // Leaving waits for a render, in which the confirmation is switched off.
@@ -101,17 +101,7 @@ export function RoomImportScreen() {
         mapping={
           kind !== 'range' && (
             <ColumnMappingCard tableImport={tableImport}>
-              {roomImport.tableReading?.canFillDown && (
-                <SelectField
-                  label={t('roomImport.emptyCells')}
-                  options={[
-                    { value: 'true', label: t('roomImport.fillDown') },
-                    { value: 'false', label: t('roomImport.leaveEmpty') },
-                  ]}
-                  value={shouldFillDown === null ? null : `${shouldFillDown}`}
-                  onChange={(value) => roomImport.answerFillDown(value === 'true')}
-                />
-              )}
+              <RoomQuestionFields roomImport={roomImport} />
             </ColumnMappingCard>
           )
         }

@@ -7,17 +7,17 @@ import type { RosterColumn } from '../../../domain/rosters/rosterTable';
 import { AdminLayout } from '../../components/admin/AdminLayout';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
-import { ChipGroup } from '../../components/common/ChipGroup';
 import { SelectField } from '../../components/common/SelectField';
 import { ColumnMappingCard } from '../../components/imports/ColumnMappingCard';
 import { ImportColumns } from '../../components/imports/ImportColumns';
 import { RosterImportPreview } from '../../components/imports/RosterImportPreview';
 import { RosterQuestions } from '../../components/imports/RosterQuestions';
 import { getColumnLabel } from '../../components/imports/tableLabels';
+import { TableSourceChips } from '../../components/imports/TableSourceChips';
 import { TableSourceFields } from '../../components/imports/TableSourceFields';
 import { formatDayRange } from '../../components/schedule/scheduleLabels';
 import { useRosterImport } from '../../hooks/imports/useRosterImport';
-import { TABLE_SOURCE_KINDS, type TableSourceKind } from '../../hooks/imports/useTableImport';
+import type { TableSourceKind } from '../../hooks/imports/useTableImport';
 import { useAppNavigation, useRouteParams } from '../../hooks/navigation/useAppNavigation';
 import { useLeaveConfirmation } from '../../hooks/navigation/useLeaveConfirmation';
 import { useManagedDepartments } from '../../hooks/useManagedDepartments';
@@ -86,12 +86,8 @@ function RosterImportForm({ departments, department, onSelectDepartment }: Roste
         onPress: () => runWithErrorToast(submitImport),
       }}
     >
-      <ChipGroup
+      <TableSourceChips
         accessibilityLabel={t('rosterImport.title')}
-        options={TABLE_SOURCE_KINDS.map((value) => ({
-          value,
-          label: t(`tableImport.sources.${value}`),
-        }))}
         value={kind}
         onChange={setKind}
       />

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { isNewStatus } from '../../../domain/staffImport/staffPreview';
 import { AdminLayout } from '../../components/admin/AdminLayout';
 import { Card } from '../../components/common/Card';
-import { ChipGroup } from '../../components/common/ChipGroup';
 import { ColumnMappingCard } from '../../components/imports/ColumnMappingCard';
 import { ImportColumns } from '../../components/imports/ImportColumns';
 import { StaffImportPreview } from '../../components/imports/StaffImportPreview';
+import { TableSourceChips } from '../../components/imports/TableSourceChips';
 import { TableSourceFields } from '../../components/imports/TableSourceFields';
 import { useStaffImport } from '../../hooks/imports/useStaffImport';
-import { TABLE_SOURCE_KINDS, type TableSourceKind } from '../../hooks/imports/useTableImport';
+import type { TableSourceKind } from '../../hooks/imports/useTableImport';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { useLeaveConfirmation } from '../../hooks/navigation/useLeaveConfirmation';
 import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
@@ -54,12 +54,8 @@ export function StaffImportScreen() {
         onPress: () => runWithErrorToast(submitImport),
       }}
     >
-      <ChipGroup
+      <TableSourceChips
         accessibilityLabel={t('staffImport.source')}
-        options={TABLE_SOURCE_KINDS.map((value) => ({
-          value,
-          label: t(`tableImport.sources.${value}`),
-        }))}
         value={kind}
         onChange={setKind}
       />

@@ -95,6 +95,21 @@ describe('RoomImportScreen', () => {
     expect(await submitTwoRooms()).toEqual(['ICU: East 1', 'ICU: West 1']);
   });
 
+  test.each([
+    ['how many beds the room has', 'true', 'Room,Beds\n12,2', ['12 1', '12 2']],
+    ['the name of one bed', 'false', 'Room,Beds\n12,2\n13,4', ['12 2', '13 4']],
+  ])(
+    'asks about numbers under "Beds", and reads them as %s',
+    async (_meaning, answer, csv, labels) => {
+      await renderImport('beds.csv', csv);
+      expect(screen.getByRole('button', { name: 'Add' })).toBeDisabled();
+
+      selectValue('The bed column holds', answer);
+
+      expect(await submitTwoRooms()).toEqual(labels.map((label) => `Cardiology: ${label}`));
+    },
+  );
+
   test('refuses more than 5,000 rows', async () => {
     await renderImport('beds.csv', `Room\n${'1\n'.repeat(5001)}`);
 
@@ -164,7 +179,11 @@ describe('SlipsScreen', () => {
   });
 
   test('can leave out the people whose slip is valid', async () => {
-    fireEvent.press(screen.getByRole('switch', { name: 'Only people who need a slip' }));
+    fireEvent(
+      screen.getByRole('switch', { name: 'Only people who need a slip' }),
+      'valueChange',
+      true,
+    );
     await pressButton('Print slips (2)');
 
     expect(getRequestInputs('issueSlips')).toEqual([
