@@ -13,9 +13,13 @@ function getNameKey({ displayName }: NamedStaff): string {
 
 /**
  * Returns a function that names a person in a picker. People who share their name with another of
- * `staff` get their roles and login after it: "Maria Garcia (Nurse, mgarcia)".
+ * `staff` get their roles and login after it: "Maria Garcia (Nurse, mgarcia)". Turn off
+ * `includesRoles` where the row shows them already.
  */
-export function useStaffNames(staff: readonly NamedStaff[]): (member: NamedStaff) => string {
+export function useStaffNames(
+  staff: readonly NamedStaff[],
+  { includesRoles = true } = {},
+): (member: NamedStaff) => string {
   const { t } = useTranslation();
   const { roles } = useMemberSession();
   const nameCounts = countBy(staff, getNameKey);
@@ -24,7 +28,7 @@ export function useStaffNames(staff: readonly NamedStaff[]): (member: NamedStaff
     const hasNamesake = (nameCounts[getNameKey(member)] ?? 0) > 1;
     if (!hasNamesake) return member.displayName;
     const roleNames = roles
-      .filter(({ id }) => member.roleIds.includes(id))
+      .filter(({ id }) => includesRoles && member.roleIds.includes(id))
       .map((role) => getRoleName(t, role));
     return `${member.displayName} (${[...roleNames, member.login].join(', ')})`;
   };

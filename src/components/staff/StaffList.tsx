@@ -46,7 +46,7 @@ export function StaffList({ staff }: { staff: Staff[] }) {
   const { getRoleNames, getDepartmentNames } = useAssignmentOptions();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const getStaffName = useStaffNames(staff);
+  const getStaffName = useStaffNames(staff, { includesRoles: false });
   const isPhone = useLayoutSize() === 'phone';
   const [searchText, setSearchText] = useState('');
   const [selectedId, setSelectedId] = useState<string | null>(null);
