@@ -1,8 +1,7 @@
 import { partition } from 'es-toolkit';
 import { useContext } from 'react';
 import type { Device } from '../../../domain/model/device';
-import { sortByLabel } from '../../../domain/text';
-import { compareLabels } from '../../../domain/text';
+import { compareLabels, sortByLabel } from '../../../domain/text';
 import { ScreenFocusContext } from '../../context/ScreenFocusContext';
 import { fetchDevices } from '../../services/device/devices';
 import { buildStaffQuery } from '../../services/staff/staff';
