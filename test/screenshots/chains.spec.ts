@@ -1,5 +1,3 @@
-import type { TFunction } from 'i18next';
-import type { Page } from '@playwright/test';
 import { DEFAULT_CHAINS } from '../../domain/model/chain';
 import { captureScreen } from '../support/browser/captureScreen';
 import { captureWithText } from '../support/browser/captureWithText';
@@ -30,11 +28,6 @@ async function addWardStaff(hospital: TestHospital) {
   return { headNurse, role };
 }
 
-async function capturePreview(page: Page, t: TFunction, name: string) {
-  await page.getByText(t('chains.preview.hint')).scrollIntoViewIfNeeded();
-  await captureScreen(page, name);
-}
-
 test("the hospital's chains", async ({ hospital, server, openMember, t }) => {
   await addWardStaff(hospital);
   await hospital.addDepartment({ name: 'Orthopaedics' });
@@ -47,6 +40,7 @@ test("the hospital's chains", async ({ hospital, server, openMember, t }) => {
   await captureScreen(page, 'admin-chains');
   await pressButton(page, t('chains.editStep', { number: 3 }));
   await captureWithText(page, t('chains.loudHint'), 'admin-chain-step');
+  await pressButton(page, t('common.done'));
   await page.getByRole('radio', { name: t('chains.types.emergency') }).click();
   await pressButton(page, t('chains.editStep', { number: 2 }));
   await fillField(page, t('chains.afterSeconds'), '30');
@@ -80,5 +74,7 @@ test("a head nurse's chain", async ({ hospital, openMember, t }) => {
   await page.reload();
   await expect(page.getByText('Tom Becker')).toBeVisible();
   await captureScreen(page, 'chains-department');
-  await capturePreview(page, t, 'chains-preview');
+  await captureScreen(page, 'chains-preview', {
+    scrollTarget: page.getByText(t('chains.preview.hint')),
+  });
 });

@@ -23,6 +23,11 @@ interface ChainPreviewProps {
   staff: Staff[];
 }
 
+/** Keeps "204 B" from reading "B 204" in a right-to-left picker. */
+function isolateDirection(text: string): string {
+  return `\u2068${text}\u2069`;
+}
+
 export function ChainPreview({
   callType,
   steps,
@@ -59,7 +64,10 @@ export function ChainPreview({
         {bed && (
           <SelectField
             label={t('chains.preview.bed')}
-            options={(beds.data ?? []).map(({ id, label }) => ({ value: id, label }))}
+            options={(beds.data ?? []).map(({ id, label }) => ({
+              value: id,
+              label: isolateDirection(label),
+            }))}
             value={bed.id}
             onChange={setRoomId}
             containerStyle={styles.field}

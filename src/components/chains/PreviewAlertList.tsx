@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { isOnBreak } from '../../../domain/careTeams/breaks';
 import type { Staff } from '../../../domain/model/staff';
 import type { CareTeamInput } from '../../../domain/requests/careTeams';
+import { compareLabels } from '../../../domain/text';
 import { useRequestResult } from '../../hooks/useAsyncState';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useStaffNames } from '../../hooks/useStaffNames';
@@ -41,7 +42,10 @@ export function PreviewAlertList({ input, staff }: PreviewAlertListProps) {
   const alerts = useRequestResult(requestKey, () => previewChain(input));
 
   function describeRecipients(staffIds: string[]): string {
-    const names = staff.filter(({ id }) => staffIds.includes(id)).map(getName);
+    const names = staff
+      .filter(({ id }) => staffIds.includes(id))
+      .map(getName)
+      .sort(compareLabels);
     if (names.length === 0) return t('chains.preview.nobody');
     const omittedCount = names.length - MAX_NAME_COUNT;
     return [

@@ -72,12 +72,14 @@ function ChainEditor({ department, callType, chainSteps, staff, onSelect }: Chai
             containerStyle={styles.scope}
           />
         )}
-        <ChipGroup
-          accessibilityLabel={t('chains.callType')}
-          options={CHAIN_TYPES.map((value) => ({ value, label: t(`chains.types.${value}`) }))}
-          value={callType}
-          onChange={(value) => onSelect({ callType: value })}
-        />
+        <View style={styles.types}>
+          <ChipGroup
+            accessibilityLabel={t('chains.callType')}
+            options={CHAIN_TYPES.map((value) => ({ value, label: t(`chains.types.${value}`) }))}
+            value={callType}
+            onChange={(value) => onSelect({ callType: value })}
+          />
+        </View>
       </View>
       {drafts.hasChanges && <Banner tone="primary" message={t('chains.unsaved')} />}
       <ChainSettings
@@ -124,6 +126,7 @@ export function ChainsScreen() {
 
 const useStyles = createThemedStyles(({ spacing, sizes }) => ({
   selectors: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: spacing.md },
+  types: { maxWidth: '100%' },
   scope: {
     flexGrow: 1,
     flexBasis: sizes.contentWidth.narrow / 2,
