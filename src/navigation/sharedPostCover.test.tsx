@@ -9,6 +9,7 @@ import {
 import { buildCall, buildHelpRequest, buildStaff } from '../../test/support/documents';
 import { fillFields, mockResponses, pressButton } from '../../test/support/screenActions';
 import { buildSharedPostSession } from '../../test/support/sessions';
+import { AppErrorBoundary } from '../components/common/AppErrorBoundary';
 import { navigationRef } from '../hooks/navigation/navigationRef';
 import { openLink } from '../hooks/navigation/openLink';
 import { recordConnectionStatus } from '../services/connection/connectionStore';
@@ -55,7 +56,11 @@ beforeEach(async () => {
   setSession(session);
   recordConnectionStatus('connected');
   setOpenCalls({ status: 'live', calls: [heldCall], helpRequests: [helpRequest] });
-  render(<NavigatorRoot />);
+  render(
+    <AppErrorBoundary>
+      <NavigatorRoot />
+    </AppErrorBoundary>,
+  );
   startBoardServices(session);
   await advanceTime(100);
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 import { OTHER_TEST_PIN, TEST_PIN } from '../../../dev/testLogins';
 import { RequestError } from '../../../domain/errors';
 import type { Device } from '../../../domain/model/device';
@@ -149,11 +149,7 @@ describe('"Who are you?"', () => {
     await startAccepting();
     await advanceTime(delayMs);
 
-    fireEvent(
-      screen.getByTestId('sheet-backdrop', { includeHiddenElements: true }),
-      'responderRelease',
-    );
-    await advanceTime(100);
+    await userEvent.press(screen.getByTestId('sheet-backdrop', { includeHiddenElements: true }));
 
     expect(screen.queryAllByText('Who are you?')).toHaveLength(sheetCount);
   });
