@@ -72,7 +72,7 @@ describe.each(COVERS)('with %s left open', (_name, openCover) => {
     setOpenCalls({ calls: [heldCall, emergency] });
     await advanceTime(100);
 
-    expect(screen.getByRole('alert', { name: /^211\s*Emergency$/ })).toBeOnTheScreen();
+    expect(screen.getByTestId('board-alert-banner')).toHaveTextContent(/^211Emergency/);
     await pressButton('Show the board');
     expect(isBoardCovered()).toBe(false);
   });

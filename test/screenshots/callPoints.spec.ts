@@ -1,5 +1,7 @@
+import path from 'node:path';
 import { subDays } from 'date-fns/subDays';
 import { subSeconds } from 'date-fns/subSeconds';
+import { ROOT_DIRECTORY } from '../../scripts/lib/paths';
 import { waitUntilAlertsWork } from '../support/browser/alerts';
 import { captureScreen } from '../support/browser/captureScreen';
 import { captureWithText } from '../support/browser/captureWithText';
@@ -27,7 +29,7 @@ test('staff at the bed', async ({ hospital, openMember, t }) => {
   await captureWithText(page, t('atBed.arrive'), 'at-bed-calling');
 });
 
-test('call points and their record', async ({ hospital, openMember, t }, testInfo) => {
+test('call points and their record', async ({ hospital, openMember, t, language }) => {
   await hospital.addDepartment({ name: 'Surgery' });
   const rooms = await addBays(hospital, { firstBay: 501, bayCount: 4 });
   for (const [index, { id }] of rooms.entries()) {
@@ -41,5 +43,7 @@ test('call points and their record', async ({ hospital, openMember, t }, testInf
   await pressButton(page, t('callPoints.print'));
   const record = await openPrintedDocument(page);
   await expect(record.getByRole('row')).toHaveCount(rooms.length + 2);
-  await record.screenshot({ path: `screenshots/${testInfo.project.name}/call-point-record.png` });
+  await record.screenshot({
+    path: path.join(ROOT_DIRECTORY, 'screenshots', language, 'print', 'call-points.png'),
+  });
 });

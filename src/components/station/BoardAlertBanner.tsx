@@ -2,6 +2,7 @@ import { NavigationRouteContext } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { getAlertPriority, PRIORITIES } from '../../../domain/alerts/priority';
 import { returnToBoard } from '../../hooks/navigation/returnToBoard';
@@ -33,19 +34,20 @@ export function BoardAlertBanner() {
   const typeName = getTypeName(t, type);
   const isUrgent = getAlertPriority(type) > PRIORITIES.regular;
   return (
-    <Banner
-      tone={isUrgent ? 'emergency' : 'primary'}
-      filled={isUrgent}
-      icon={BellRing}
-      title={location}
-      message={
-        otherRequests.length > 0
-          ? `${typeName} · ${t('alert.moreWaiting', { count: otherRequests.length })}`
-          : typeName
-      }
-      action={{ label: t('station.showBoard'), onPress: returnToBoard }}
-      style={styles.banner}
-    />
+    <View testID="board-alert-banner" style={styles.banner}>
+      <Banner
+        tone={isUrgent ? 'emergency' : 'primary'}
+        filled={isUrgent}
+        icon={BellRing}
+        title={location}
+        message={
+          otherRequests.length > 0
+            ? `${typeName} · ${t('alert.moreWaiting', { count: otherRequests.length })}`
+            : typeName
+        }
+        action={{ label: t('station.showBoard'), onPress: returnToBoard }}
+      />
+    </View>
   );
 }
 

@@ -21,7 +21,7 @@ import { arrangeRequests, type BoardLine, type CardSize } from './boardLayout';
 import { OffScreenButton } from './OffScreenButton';
 
 /** With less of a card on screen, its room or its button is cut off. */
-const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 80 };
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 80, minimumViewTime: 0 };
 
 interface BoardGridProps {
   board: Board;

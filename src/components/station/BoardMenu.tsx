@@ -6,10 +6,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Tablet from 'lucide-react-native/icons/tablet';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import type { Board } from '../../hooks/station/useBoard';
 import { useMemberSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { setThemePreference, useAppTheme } from '../../theme';
+import { AlertOverlay } from '../alerts/AlertOverlay';
 import { BottomSheet } from '../common/BottomSheet';
 import { ListRow } from '../common/ListRow';
 import { ListSection } from '../common/ListSection';
@@ -34,7 +36,12 @@ export function BoardMenu({ board, onAddCall, onLeave, onClose }: BoardMenuProps
   }
 
   return (
-    <BottomSheet title={t('station.menu')} onClose={onClose}>
+    <BottomSheet
+      title={t('station.menu')}
+      onClose={onClose}
+      // A row opens another sheet, and iOS drops a Modal that opens while another one is closing.
+      Overlay={Platform.OS === 'ios' ? AlertOverlay : undefined}
+    >
       {board.departments.length > 0 && (
         <ListSection>
           <ListRow icon={Plus} title={t('addCall.title')} onPress={onAddCall} />

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { createThemedStyles } from '../../theme';
+import { AlertOverlay } from '../alerts/AlertOverlay';
 import { AppText } from '../common/AppText';
 import { BottomSheet } from '../common/BottomSheet';
 import { Card } from '../common/Card';
@@ -24,7 +26,12 @@ export function ShiftRosterSheet({
 }: ShiftRosterListProps & { onClose: () => void }) {
   const { t } = useTranslation();
   return (
-    <BottomSheet title={t('station.roster.title')} onClose={onClose}>
+    <BottomSheet
+      title={t('station.roster.title')}
+      onClose={onClose}
+      // A row opens another sheet, and iOS drops a Modal that opens while another one is closing.
+      Overlay={Platform.OS === 'ios' ? AlertOverlay : undefined}
+    >
       <Card>
         <ShiftRosterList {...listProps} />
       </Card>
