@@ -1,5 +1,5 @@
 import { CommonActions } from '@react-navigation/native';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { getInitialURL } from 'expo-linking';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Linking, Modal } from 'react-native';
@@ -15,6 +15,7 @@ import { fillFields, mockResponses, pressButton } from '../../test/support/scree
 import { buildAdminSession, buildSharedPostSession } from '../../test/support/sessions';
 import { setStoreState } from '../../test/support/stores';
 import { openCallsStore } from '../services/calls/openCallsStore';
+import { clearBedLists } from '../services/careTeams/bedLists';
 import { fetchQuery, subscribeToDocument } from '../services/firebase/database';
 import { setSession, type Session } from '../services/session/sessionStore';
 import { navigationRef } from '../hooks/navigation/navigationRef';
@@ -188,6 +189,15 @@ test('the help button of a confirmation replaces it with the three levels', asyn
   expect(screen.getByRole('button', { name: /Critical/ })).toBeOnTheScreen();
   expect(screen.queryByText('Sign out?')).not.toBeOnTheScreen();
   await pressButton('Close');
+});
+
+test('an idle shared post returns to its board although tapped beds are unsaved', async () => {
+  mockResponses({ listBeds: { beds: [room] } });
+  clearBedLists();
+  await launchApp(buildSharedPostSession(), `${TEST_WEB_ORIGIN}/beds`);
+  fireEvent.press(await screen.findByRole('checkbox'));
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  expect(getRouteName()).toBe('Station');
 });
 
 test('a hidden sheet returns with its screen', async () => {

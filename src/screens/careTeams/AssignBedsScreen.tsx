@@ -1,6 +1,6 @@
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import Building from 'lucide-react-native/icons/building';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { use, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Department } from '../../../domain/model/hospital';
 import { isOnShiftIn } from '../../../domain/shifts/shiftStatus';
@@ -14,6 +14,7 @@ import { ChipGroup } from '../../components/common/ChipGroup';
 import { ChipScroller } from '../../components/common/ChipScroller';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
+import { ScreenFocusContext } from '../../context/ScreenFocusContext';
 import { useAssignmentDraft } from '../../hooks/careTeams/useAssignmentDraft';
 import { useBedAssignments } from '../../hooks/careTeams/useBedAssignments';
 import { useGoBack, useRouteParams } from '../../hooks/navigation/useAppNavigation';
@@ -54,11 +55,12 @@ function DepartmentBeds({ department, departments, onSelectDepartment }: Departm
   const hasBeds = Boolean(savedAssignments.data?.beds.length);
 
   useLeaveConfirmation(hasChanges);
-  // Leaves only after a render, in which the question about unsaved changes is switched off.
+  // Leaves after a render has switched that question off, and only while no call covers this screen.
+  const isFocused = use(ScreenFocusContext);
   const leaveScreen = useEffectEvent(goBack);
   useEffect(() => {
-    if (isSaved) leaveScreen();
-  }, [isSaved]);
+    if (isSaved && isFocused) leaveScreen();
+  }, [isSaved, isFocused]);
 
   async function saveDraft(): Promise<void> {
     await runWithErrorToast(async () => {
