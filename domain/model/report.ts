@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { REASON_KEYS } from './call';
 import { CHAIN_TYPES } from './chain';
-import { dateSchema } from './document';
+import { dateSchema, parseDocument } from './document';
 
 /**
  * A row of the call history: a closed call of one bed, or an urgent alert during it. It is deleted
@@ -71,9 +71,14 @@ export const periodTotalsSchema = v.object({
   departmentId: v.nullable(v.string()),
   /** Such as `2026-03-02` or `2026-03`, in the hospital's time zone. */
   period: v.string(),
-  totals: totalsSchema,
+  /** `Totals`. As Firestore maps, its hundreds of small numbers would each be a typed value. */
+  totalsJson: v.string(),
 });
 export type PeriodTotals = v.InferOutput<typeof periodTotalsSchema>;
+
+export function parseTotals({ id, totalsJson }: PeriodTotals): Totals {
+  return parseDocument(v.pipe(v.string(), v.parseJson(), totalsSchema), totalsJson, id);
+}
 
 export const totalsStatusSchema = v.object({
   /** Earlier calls may have been purged before they could be counted. */

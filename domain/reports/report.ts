@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 import type { DayRange } from '../calendarDays';
 import type { ChainType } from '../model/chain';
-import type { PeriodTotals } from '../model/report';
+import { parseTotals, type PeriodTotals } from '../model/report';
 import { getPreviousRange, listCoveringPeriods, listTrendRanges } from './periods';
 import { summarizeTotals } from './summary';
 
@@ -21,10 +21,7 @@ export function summarizeReport(periodTotals: PeriodTotals[], { range, type }: R
   function summarizeRanges(ranges: DayRange[]) {
     const periods = ranges.flatMap(listCoveringPeriods);
     const matches = periodTotals.filter(({ period }) => periods.includes(period));
-    return summarizeTotals(
-      matches.map(({ totals }) => totals),
-      type,
-    );
+    return summarizeTotals(matches.map(parseTotals), type);
   }
   const trendRanges = listTrendRanges(range);
   return {
@@ -33,4 +30,3 @@ export function summarizeReport(periodTotals: PeriodTotals[], { range, type }: R
     trend: trendRanges.map((part) => ({ firstDay: part.firstDay, ...summarizeRanges([part]) })),
   };
 }
-export type TrendPoint = ReturnType<typeof summarizeReport>['trend'][number];

@@ -79,7 +79,7 @@ test('only the hospital’s staff learn that a call is purged', async () => {
 test.each(DOCUMENT_PATHS)('nobody writes %s', async (path) => {
   const writers = await Promise.all([
     listAllowedUsers((database) => setDoc(doc(database, `${path}-new`), { id: 'new' })),
-    listAllowedUsers((database) => updateDoc(doc(database, path), { totals: {} })),
+    listAllowedUsers((database) => updateDoc(doc(database, path), { totalsJson: '{}' })),
     listAllowedUsers((database) => deleteDoc(doc(database, path))),
   ]);
   expect(writers.flat()).toEqual([]);

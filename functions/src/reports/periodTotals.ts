@@ -2,6 +2,7 @@ import { groupBy, uniq, uniqBy } from 'es-toolkit';
 import type { Day } from '../../../domain/calendarDays';
 import {
   callRecordSchema,
+  parseTotals,
   periodTotalsSchema,
   totalsStatusSchema,
   type Totals,
@@ -48,9 +49,10 @@ export async function addToTotals(
   await Promise.all(
     keys.map(async (key) => {
       const reference = periodTotals.doc(key.id);
-      const storedTotals = (await transaction.get(reference))?.totals ?? EMPTY_TOTALS;
+      const stored = await transaction.get(reference);
       const newTotals = (targetsById[key.id] ?? []).map(({ totals }) => totals);
-      transaction.set(reference, { ...key, totals: sumTrees(storedTotals, newTotals) });
+      const sum = sumTrees(stored ? parseTotals(stored) : EMPTY_TOTALS, newTotals);
+      transaction.set(reference, { ...key, totalsJson: JSON.stringify(sum) });
     }),
   );
 }

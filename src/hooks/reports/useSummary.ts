@@ -1,4 +1,5 @@
 import type { DayRange } from '../../../domain/calendarDays';
+import { parseTotals } from '../../../domain/model/report';
 import { listCoveringPeriods } from '../../../domain/reports/periods';
 import { summarizeTotals } from '../../../domain/reports/summary';
 import { fetchPeriodTotals } from '../../services/reports/totals';
@@ -10,6 +11,6 @@ export function useSummary(departmentId: string | null, range: DayRange) {
   const { hospital } = useStaffSession();
   return useRequestResult(JSON.stringify([departmentId, range]), async () => {
     const periods = await fetchPeriodTotals(hospital.id, departmentId, listCoveringPeriods(range));
-    return summarizeTotals(periods.map(({ totals }) => totals));
+    return summarizeTotals(periods.map(parseTotals));
   });
 }

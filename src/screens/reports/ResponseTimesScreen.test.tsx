@@ -34,7 +34,7 @@ function storeCalls(calls: StoredCall[], completeFrom = new Date(0)) {
       ...record,
       departmentId,
       period: day,
-      totals: buildRecordTotals(record, 'UTC'),
+      totalsJson: JSON.stringify(buildRecordTotals(record, 'UTC')),
     })),
   );
   jest.mocked(fetchDocument).mockResolvedValue({ completeFrom, staffingSampledAt: new Date() });

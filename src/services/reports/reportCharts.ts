@@ -10,7 +10,7 @@ import type { AppTheme } from '../../theme';
 import type { Report } from './report';
 import { createDisplayFormats, type ReportContext } from './reportTables';
 
-const MARGIN = { top: 10, right: 12, bottom: 26, left: 52 };
+const MARGIN = { top: 10, end: 12, bottom: 26, start: 52 };
 const FONT_SIZE = 12;
 const VALUE_TICK_COUNT = 3;
 /** The width that one date on the axis needs. */
@@ -38,7 +38,7 @@ function drawBottomLabel(text: string, x: number, frame: ChartFrame): string {
 }
 
 function drawRule(y: number, { width }: ChartFrame, attributes: string): string {
-  return `<line x1="${MARGIN.left}" x2="${width - MARGIN.right}" y1="${y}" y2="${y}" ${attributes}/>`;
+  return `<line x1="${MARGIN.start}" x2="${width - MARGIN.end}" y1="${y}" y2="${y}" ${attributes}/>`;
 }
 
 /** From zero to a round value above `values`. */
@@ -49,7 +49,13 @@ function createValueAxis(values: number[], format: (tick: number) => string, fra
     .range([frame.height - MARGIN.bottom, MARGIN.top]);
   const drawTick = (tick: number) =>
     drawRule(scale(tick), frame, `stroke="${frame.theme.colors.neutral.tint}"`) +
-    drawLabel(format(tick), MARGIN.left - FONT_SIZE / 2, scale(tick) + FONT_SIZE / 3, 'end', frame);
+    drawLabel(
+      format(tick),
+      MARGIN.start - FONT_SIZE / 2,
+      scale(tick) + FONT_SIZE / 3,
+      'end',
+      frame,
+    );
   return { scale, shapes: scale.ticks(VALUE_TICK_COUNT).map(drawTick) };
 }
 
@@ -79,7 +85,7 @@ export function drawTrendChart(report: Report, context: ReportContext, frame: Ch
     (minutes) => t('reports.minutes', { number: formatAmount(minutes, language) }),
     frame,
   );
-  const [left, right] = [MARGIN.left + FONT_SIZE, frame.width - MARGIN.right - FONT_SIZE];
+  const [left, right] = [MARGIN.start + FONT_SIZE, frame.width - MARGIN.end - FONT_SIZE];
   const dayScale = scalePoint(
     trend.map(({ firstDay }) => firstDay),
     [left, right],
@@ -120,9 +126,9 @@ export function drawHourChart(report: Report, context: ReportContext, frame: Cha
   const { colors } = frame.theme;
   const barColors = { day: colors.primary.text, night: colors.chartSecondary };
   const axis = createValueAxis(counts, (count) => formatAmount(count, language), frame);
-  const hourScale = scaleBand(range(counts.length), [MARGIN.left, frame.width - MARGIN.right]);
+  const hourScale = scaleBand(range(counts.length), [MARGIN.start, frame.width - MARGIN.end]);
   const barWidth = hourScale.paddingInner(0.25).bandwidth();
-  const getX = (hour: number) => hourScale(hour) ?? MARGIN.left;
+  const getX = (hour: number) => hourScale(hour) ?? MARGIN.start;
   const drawBar = (count: number, hour: number) =>
     `<rect x="${getX(hour)}" y="${axis.scale(count)}" width="${barWidth}" height="${axis.scale(0) - axis.scale(count)}" rx="2" fill="${barColors[getDayPart(hour)]}"/>`;
   const hourLabels = LABELLED_HOURS.map((hour) =>

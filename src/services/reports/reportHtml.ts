@@ -1,4 +1,4 @@
-import { chunk, compact, zip } from 'es-toolkit';
+import { chunk, compact, unzip } from 'es-toolkit';
 import escapeHtml from 'escape-html';
 import { isRightToLeft } from '../../../domain/languages';
 import { lightTheme } from '../../theme';
@@ -52,7 +52,7 @@ function renderTable({ title, headings, rows, footnote }: ReportTable): string {
 /** Turns a long table on its side. */
 function renderSeries({ headings, rows }: ReportTable, rowsPerLine: number): string {
   return chunk(rows, rowsPerLine)
-    .map((lineRows) => renderRows(zip(headings, ...lineRows) as string[][], 'series'))
+    .map((lineRows) => renderRows(unzip<string[]>([headings, ...lineRows]), 'series'))
     .join('');
 }
 
