@@ -1,16 +1,8 @@
 import { isEqual, pick, pickBy } from 'es-toolkit';
-import { z } from 'zod';
 import { RequestError } from './errors';
 
 /** The changed fields, and in `expected` the values that the editor saw in them. */
 export type Edit<Values> = Partial<Values> & { expected: Partial<Values> };
-
-export const expectedValuesSchema = z.record(z.string(), z.unknown()).default({});
-
-/** The request schema of an edit. A field without an `expected` value is written unconditionally. */
-export function createEditSchema<Shape extends z.ZodRawShape>(fields: z.ZodObject<Shape>) {
-  return z.strictObject(fields.shape).partial().extend({ expected: expectedValuesSchema });
-}
 
 function isIdList(value: unknown): value is string[] {
   return Array.isArray(value) && value.every((item) => typeof item === 'string');

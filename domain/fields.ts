@@ -20,6 +20,13 @@ export const idempotencyKeySchema = z.string().regex(/^[\w-]{8,64}$/);
 /** For an operation that creates a document. Each request without a key creates another. */
 export const creationFields = { idempotencyKey: idempotencyKeySchema.optional() };
 
+export const expectedValuesSchema = z.record(z.string(), z.unknown()).default({});
+
+/** The request schema of an `Edit`. A field without an `expected` value is written unconditionally. */
+export function createEditSchema<Shape extends z.ZodRawShape>(fields: z.ZodObject<Shape>) {
+  return z.strictObject(fields.shape).partial().extend({ expected: expectedValuesSchema });
+}
+
 export const languageSchema = z.enum(LANGUAGES, 'required');
 
 export const nameSchema = z

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import type { Slip } from '../accounts/slips';
 import { isValidCode, normalizeCode } from '../codes';
-import { createEditSchema } from '../edits';
 import {
+  createEditSchema,
   creationFields,
   departmentIdsSchema,
   emptyInputSchema,

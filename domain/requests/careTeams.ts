@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import type { PreviewAlert } from '../calls/chainPreview';
-import { expectedValuesSchema } from '../edits';
-import { emptyInputSchema, idSchema } from '../fields';
+import { expectedValuesSchema, emptyInputSchema, idSchema } from '../fields';
 import { REASON_KEYS } from '../model/call';
 import { CHAIN_PRESETS, CHAIN_TYPES } from '../model/chain';
 import { chainInputSchema } from './hospital';

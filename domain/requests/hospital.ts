@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { createEditSchema } from '../edits';
 import {
+  createEditSchema,
   creationFields,
   emptyInputSchema,
   idSchema,

@@ -1,11 +1,14 @@
 import { isEqual } from 'es-toolkit';
 import type { LogAction, LogChange, LogValue } from '../../../domain/model/logEntry';
 import type { Staff } from '../../../domain/model/staff';
-import type { StaffContext } from './authorization';
 import type { HospitalCollections } from './collections';
 import type { OptimisticTransaction } from './optimisticTransaction';
 
-type ActorContext = Pick<StaffContext, 'collections' | 'staff' | 'getCurrentTime'>;
+interface ActorContext {
+  collections: HospitalCollections;
+  staff: Staff;
+  getCurrentTime: () => Date;
+}
 
 interface NewLogEntry {
   /** Pass a deterministic id if the same event can be processed twice. */

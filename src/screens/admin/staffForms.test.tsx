@@ -46,8 +46,8 @@ test('two people of one name are told apart by role and login', async () => {
   });
   await renderAsAdmin(<StaffList staff={[maria, namesake]} />);
 
-  expect(screen.getByRole('button', { name: /Maria Garcia \(maria\).*Nurse/s })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /María García \(mg\).*Doctor/s })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Maria Garcia (maria)' })).toHaveTextContent(/Nurse/);
+  expect(screen.getByRole('button', { name: 'María García (mg)' })).toHaveTextContent(/Doctor/);
 });
 
 describe('a person’s sheet', () => {
