@@ -13,6 +13,7 @@ import type { ChatResults, chatSchemas, TranslationResults, translationSchemas }
 import type { HelpResults, helpSchemas } from './help';
 import type { HospitalResults, hospitalSchemas } from './hospital';
 import type { NoticeResults, noticeSchemas } from './notices';
+import type { OverviewResults, overviewSchemas } from './overview';
 import type { SharedPostResults, sharedPostSchemas } from './sharedPosts';
 import type { scheduleSchemas } from './shifts';
 
@@ -37,6 +38,7 @@ export interface Endpoints {
     Contracts<typeof noticeSchemas, NoticeResults>;
   handleAdminRequest: Contracts<typeof scheduleSchemas, object> &
     Contracts<typeof hospitalSchemas, HospitalResults> &
+    Contracts<typeof overviewSchemas, OverviewResults> &
     Contracts<typeof staffAdminSchemas, StaffAdminResults>;
   handleTranslationRequest: Contracts<typeof translationSchemas, TranslationResults>;
 }

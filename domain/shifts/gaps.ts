@@ -1,6 +1,13 @@
 // Wall-clock arithmetic, which needs no time zone: a clock change moves a shift and its gap alike.
 import { sortBy } from 'es-toolkit';
-import { addCalendarDays, countDays, listDays, type Day, type DayRange } from '../calendarDays';
+import {
+  addCalendarDays,
+  countDays,
+  formatLocalTime,
+  listDays,
+  type Day,
+  type DayRange,
+} from '../calendarDays';
 import type { TimeRange } from '../model/shift';
 import type { Staff } from '../model/staff';
 import {
@@ -26,6 +33,12 @@ export interface LocalInterval {
 }
 
 const EPOCH_DAY = '1970-01-01';
+const UPCOMING_DAY_COUNT = 7;
+
+export function getWallClockTime(instant: Date, timeZone: string): LocalTime {
+  const text = formatLocalTime(instant, timeZone);
+  return { day: text.slice(0, 10), time: text.slice(11, 16) };
+}
 
 function toEpochMinute({ day, time }: LocalTime): number {
   const dayIndex = countDays({ firstDay: EPOCH_DAY, lastDay: day }) - 1;
@@ -92,4 +105,20 @@ export function findGaps(
     coveredUntil = Math.max(coveredUntil, endMinute);
   }
   return gaps;
+}
+
+/** The dates that the schedule of `findUpcomingGaps` must include. */
+export function getUpcomingDayRange({ day }: LocalTime): DayRange {
+  return { firstDay: addCalendarDays(day, -2), lastDay: addCalendarDays(day, UPCOMING_DAY_COUNT) };
+}
+
+/** Earliest first. A department with no shifts works by the manual switch, and has no gaps. */
+export function findUpcomingGaps(
+  schedule: Schedule,
+  members: Pick<Staff, 'id' | 'roleIds'>[],
+  now: LocalTime,
+): LocalInterval[] {
+  if (schedule.weeklyShifts.length === 0 && schedule.days.length === 0) return [];
+  const dayRange = { ...getUpcomingDayRange(now), firstDay: addCalendarDays(now.day, -1) };
+  return findGaps(schedule, members, dayRange).filter(({ to }) => isBefore(now, to));
 }

@@ -15,6 +15,7 @@ import { checkSuspension } from './core/suspension';
 import { helpOperations } from './help/operations';
 import { hospitalOperations } from './hospital/operations';
 import { noticeOperations } from './notices/operations';
+import { overviewOperations } from './overview/operations';
 import { sharedPostOperations } from './sharedPosts/operations';
 import { scheduleOperations } from './shifts/operations';
 import { staffAdminOperations } from './staff/operations';
@@ -49,7 +50,7 @@ export const ENDPOINTS: Record<EndpointName, OperationTable> = {
     ...noticeOperations,
   },
   handleAdminRequest: {
-    ...restrictToAdmins({ ...hospitalOperations, ...staffAdminOperations }),
+    ...restrictToAdmins({ ...hospitalOperations, ...overviewOperations, ...staffAdminOperations }),
     // A head nurse may run these for her own departments.
     ...scheduleOperations,
   },

@@ -152,6 +152,8 @@ export async function createSampleHospital(server: TestServer) {
     updateHospital: ['admin', { ...settings, name: 'Hillside' }],
     updateAlertSettings: ['admin', DEFAULT_ALERT_SETTINGS],
     recordSheetsPrinted: ['admin', {}],
+    getDepartmentActivity: ['admin', {}],
+    getPendingTasks: ['admin', {}],
     createDepartment: ['admin', { name: 'Surgery', stationPhone: '555 0101' }],
     updateDepartment: ['admin', { departmentId, name: 'Surgery', stationPhone: '555 0101', active: true }],
     deleteDepartment: ['admin', { departmentId }],

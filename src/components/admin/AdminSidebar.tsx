@@ -35,7 +35,8 @@ function SidebarLink({ icon: Icon, label, isCurrent = false, onPress }: SidebarL
   );
 }
 
-export function AdminSidebar({ section }: { section: AdminSectionName }) {
+/** Without `section`, Home is the current page. */
+export function AdminSidebar({ section }: { section?: AdminSectionName }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -54,7 +55,12 @@ export function AdminSidebar({ section }: { section: AdminSectionName }) {
         <AppText variant="bodyStrong" style={styles.hospitalName}>
           {hospital.name}
         </AppText>
-        <SidebarLink icon={House} label={t('admin.home')} onPress={() => openTab('AdminHome')} />
+        <SidebarLink
+          icon={House}
+          label={t('admin.home')}
+          isCurrent={section === undefined}
+          onPress={() => openTab('AdminHome')}
+        />
         <View style={styles.divider} />
         {listAdminSections(staff).map(({ name, icon }) => (
           <SidebarLink

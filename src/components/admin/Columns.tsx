@@ -10,7 +10,7 @@ export function Columns({ children }: { children: ReactNode }) {
     <View style={[styles.stack, isDesktop && styles.row]}>
       {Children.map(
         children,
-        (child) => child && <View style={isDesktop && styles.column}>{child}</View>,
+        (child) => child && <View style={[styles.stack, isDesktop && styles.column]}>{child}</View>,
       )}
     </View>
   );

@@ -1,63 +1,50 @@
-import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AdminSidebar } from '../../components/admin/AdminSidebar';
 import { Columns } from '../../components/admin/Columns';
 import { SectionList } from '../../components/admin/SectionList';
 import { SetupGuide } from '../../components/admin/SetupGuide';
-import { Banner } from '../../components/common/Banner';
-import { ListRow } from '../../components/common/ListRow';
-import { ListSection } from '../../components/common/ListSection';
-import { LoadingState } from '../../components/common/LoadingState';
 import { Pill } from '../../components/common/Pill';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
+import { DepartmentActivitySection } from '../../components/overview/DepartmentActivitySection';
+import { LoadFailureBanner } from '../../components/overview/LoadFailureBanner';
+import { PendingTaskSection } from '../../components/overview/PendingTaskSection';
+import { YesterdaySection } from '../../components/overview/YesterdaySection';
 import { RecoveryCodeSection } from '../../components/staff/RecoveryCodeSection';
-import { useApplicants } from '../../hooks/admin/useAdminData';
 import { useSetupProgress } from '../../hooks/admin/useSetupProgress';
 import { useStaffSession } from '../../hooks/useSession';
-import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
+import { useLayoutSize } from '../../theme';
 
 export function AdminHomeScreen() {
   const { t } = useTranslation();
-  const { hospital } = useStaffSession();
-  const navigation = useAppNavigation();
-  const applicantCount = useApplicants().data?.length ?? 0;
+  const { hospital, departments } = useStaffSession();
+  const hasSidebar = useLayoutSize() === 'desktop';
   const progress = useSetupProgress();
   const isGuideShown =
     progress.status === 'ready' && Object.values(progress.isDone).includes(false);
+  const hasDepartments = departments.some(({ active }) => active);
 
   return (
-    <ScreenLayout
-      hasTabBar
-      maxWidth={isGuideShown ? 'wide' : 'medium'}
-      title={t('tabs.AdminHome')}
-      subtitle={hospital.name}
-    >
-      <Pill tone="primary" size="large" label={t('admin.hospitalCode', { code: hospital.code })} />
-      <RecoveryCodeSection isReminder />
-      {applicantCount > 0 && (
-        <ListSection>
-          <ListRow
-            icon={UserPlus}
-            tone="warning"
-            title={t('admin.joinRequests', { number: applicantCount })}
-            onPress={() => navigation.navigate('AdminStaff', { tab: 'requests' })}
-          />
-        </ListSection>
-      )}
-      {progress.status === 'error' && (
-        <Banner
-          tone="warning"
-          message={t('errors.unreachable')}
-          action={{ label: t('common.retry'), onPress: progress.retry }}
+    <View style={styles.row}>
+      {hasSidebar && <AdminSidebar />}
+      <ScreenLayout hasTabBar maxWidth="wide" title={t('tabs.AdminHome')} subtitle={hospital.name}>
+        <Pill
+          tone="primary"
+          size="large"
+          label={t('admin.hospitalCode', { code: hospital.code })}
         />
-      )}
-      {progress.status === 'loading' ? (
-        <LoadingState />
-      ) : (
+        <RecoveryCodeSection isReminder />
+        {progress.status === 'error' && <LoadFailureBanner onRetry={progress.retry} />}
+        {isGuideShown && <SetupGuide isDone={progress.isDone} testRoom={progress.testRoom} />}
         <Columns>
-          {isGuideShown && <SetupGuide isDone={progress.isDone} testRoom={progress.testRoom} />}
-          <SectionList />
+          <PendingTaskSection />
+          {hasDepartments && <DepartmentActivitySection />}
         </Columns>
-      )}
-    </ScreenLayout>
+        {hasDepartments && <YesterdaySection />}
+        {!hasSidebar && <SectionList />}
+      </ScreenLayout>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ row: { flex: 1, flexDirection: 'row' } });
