@@ -30,7 +30,7 @@ test('a refused deletion is explained on top of the room’s dialog', async ({
   await pressButton(page, t('common.delete'));
 
   // A trial click fails if another element would receive it.
-  await page.getByText(t('errors.has_open_calls')).click({ trial: true });
+  await page.getByRole('dialog').getByText(t('errors.has_open_calls')).click({ trial: true });
 });
 
 test('a name that another administrator has changed is shown, not overwritten', async ({

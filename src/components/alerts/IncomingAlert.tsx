@@ -105,7 +105,7 @@ export function IncomingAlert({ mostUrgentAlert }: { mostUrgentAlert: RingingAle
         </View>
       </GradientSurface>
       <ConfirmationHost />
-      <ToastHost position="top" />
+      <ToastHost isInModal position="top" />
     </AlertOverlay>
   );
 }

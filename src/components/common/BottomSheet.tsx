@@ -133,7 +133,7 @@ export function BottomSheet({
         </View>
       </KeyboardAvoidingView>
       <ConfirmationHost id={hostId} />
-      <ToastHost />
+      <ToastHost isInModal />
     </>
   );
 

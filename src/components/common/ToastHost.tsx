@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useId } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -6,10 +6,9 @@ import { useStore } from 'zustand';
 import { createThemedStyles, useAppTheme, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { TONE_ICONS } from './Banner';
-import { confirmationStore } from '../../services/feedback/confirmation';
 import { IconCircle } from './IconCircle';
 import { PressableSurface } from './PressableSurface';
-import { dismissToast, toastStore } from '../../services/feedback/toast';
+import { dismissToast, registerModalToastHost, toastStore } from '../../services/feedback/toast';
 
 function ToastCard({ text1, props, isVisible }: ToastConfigParams<{ tone: Tone }>) {
   const { colors } = useAppTheme();
@@ -34,24 +33,22 @@ const BOTTOM_OFFSET = 88;
 interface ToastHostProps {
   /** Pass `top` only where there is no header to cover. */
   position?: 'top' | 'bottom';
+  isInModal?: boolean;
 }
 
-/** Shows the toasts of `showToast`. Mounted at the root and inside every Modal. */
-export function ToastHost({ position = 'bottom' }: ToastHostProps) {
+function ToastLayer({ position }: Required<Pick<ToastHostProps, 'position'>>) {
   const { spacing } = useAppTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const request = useStore(toastStore, (state) => state.request);
-  const hostCount = useStore(confirmationStore, (state) => state.hostIds.length);
 
-  // Toast.show draws in the topmost host, so it is repeated when a Modal opens or closes.
   useEffect(() => {
     const visibilityTime = request ? request.expiresAtMs - Date.now() : 0;
     if (!request || visibilityTime <= 0) return;
     const props = { tone: request.tone };
     Toast.show({ type: 'card', text1: request.message, props, visibilityTime });
     return () => Toast.hide();
-  }, [request, hostCount]);
+  }, [request]);
 
   return (
     // The library's own keyboard avoidance works on iOS only.
@@ -68,6 +65,18 @@ export function ToastHost({ position = 'bottom' }: ToastHostProps) {
       </View>
     </KeyboardAvoidingView>
   );
+}
+
+/**
+ * Shows the toasts of `showToast`. Mounted at the root and inside every Modal. The library draws in
+ * the instance that rendered last, which can be behind a Modal, so only the topmost host has one.
+ */
+export function ToastHost({ position = 'bottom', isInModal = false }: ToastHostProps) {
+  const hostId = useId();
+  const topHostId = useStore(toastStore, (state) => state.modalHostIds.at(-1));
+  useEffect(() => (isInModal ? registerModalToastHost(hostId) : undefined), [isInModal, hostId]);
+  const isTopmost = isInModal ? topHostId === hostId : topHostId === undefined;
+  return isTopmost ? <ToastLayer position={position} /> : null;
 }
 
 const useStyles = createThemedStyles(({ isDark, colors, spacing, radii, sizes, shadows }) => ({

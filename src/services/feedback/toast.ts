@@ -13,10 +13,16 @@ interface ToastRequest {
   expiresAtMs: number;
 }
 
-const store = createStore<{ request: ToastRequest | null }>(() => ({ request: null }));
+interface ToastState {
+  request: ToastRequest | null;
+  /** The hosts inside open Modals, in mount order. The last one is topmost. */
+  modalHostIds: string[];
+}
+
+const store = createStore<ToastState>(() => ({ request: null, modalHostIds: [] }));
 
 /** Outlives each ToastHost, so that a toast shown as a sheet closes moves to the root host. */
-export const toastStore: ReadonlyStore<{ request: ToastRequest | null }> = store;
+export const toastStore: ReadonlyStore<ToastState> = store;
 
 export function showToast(message: string, tone: Tone = 'success'): void {
   // In browsers the toast itself is a live region.
@@ -27,4 +33,13 @@ export function showToast(message: string, tone: Tone = 'success'): void {
 
 export function dismissToast(): void {
   store.setState({ request: null });
+}
+
+/** Returns a function that unregisters the host. */
+export function registerModalToastHost(hostId: string): () => void {
+  store.setState(({ modalHostIds }) => ({ modalHostIds: [...modalHostIds, hostId] }));
+  return () =>
+    store.setState(({ modalHostIds }) => ({
+      modalHostIds: modalHostIds.filter((id) => id !== hostId),
+    }));
 }
