@@ -179,11 +179,7 @@ describe('SlipsScreen', () => {
   });
 
   test('can leave out the people whose slip is valid', async () => {
-    fireEvent(
-      screen.getByRole('switch', { name: 'Only people who need a slip' }),
-      'valueChange',
-      true,
-    );
+    fireEvent(screen.getByLabelText('Only people who need a slip'), 'valueChange', true);
     await pressButton('Print slips (2)');
 
     expect(getRequestInputs('issueSlips')).toEqual([
