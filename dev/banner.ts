@@ -19,6 +19,7 @@ export async function formatDemoHospital(webOrigin: string, room: Room): Promise
     ...[DEMO_ADMIN, ...DEMO_STAFF].map(({ login, displayName, role, departmentNames }) =>
       `  ${login.padEnd(7)}${displayName.padEnd(16)}${role.padEnd(20)}${departmentNames.join(', ')}`.trimEnd(),
     ),
+    'Everyone also has a simulated phone, which answers only the sample calls.',
     'One browser profile holds one staff sign-in: use a private window for a second person.',
   ].join('\n');
 }

@@ -27,7 +27,7 @@ function getAppSettings(host: string) {
 }
 
 /** Serves the development entry. `host` is the address at which the app reaches this computer. */
-export async function startExpoServer(host: string, isOpenToNetwork: boolean) {
+export async function startExpoServer(host: string, isOpenToNetwork: boolean, demoRoomCode = '') {
   const server = startServerProcess(
     'expo',
     ['start', `--port=${EXPO_PORT}`, isOpenToNetwork ? '--lan' : '--localhost'],
@@ -37,6 +37,7 @@ export async function startExpoServer(host: string, isOpenToNetwork: boolean) {
         ...process.env,
         ...OFFLINE_ENVIRONMENT,
         ...getAppSettings(host),
+        EXPO_PUBLIC_DEMO_ROOM_CODE: demoRoomCode,
         REACT_NATIVE_PACKAGER_HOSTNAME: host,
         // Makes `localhost` the IPv4 loopback address, which the emulators use.
         NODE_OPTIONS: '--dns-result-order=ipv4first',

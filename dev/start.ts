@@ -31,11 +31,13 @@ import { selectTranslator } from './fakes/selectTranslator';
 import { createEmulatorChecks, startJobs } from './jobs';
 import { markRunning, markStopped, waitForPreviousRun } from './previousRun';
 import { repeatJob } from './repeatJob';
-import { seedDemoHospital } from './seed/seedDemoHospital';
+import { openDemoHospital } from './seed/openDemoHospital';
+import { runSimulatedStaff } from './simulatedStaff';
 
 const DATA_DIRECTORY = path.join(ROOT_DIRECTORY, '.data', 'current');
 const PREVIOUS_DATA_DIRECTORY = path.join(ROOT_DIRECTORY, '.data', 'previous');
 const SAVE_INTERVAL_MS = 60_000;
+const SIMULATION_INTERVAL_MS = 15_000;
 
 async function archiveData(): Promise<void> {
   if (!existsSync(DATA_DIRECTORY)) return;
@@ -84,14 +86,12 @@ runScript(async () => {
   const parentId = process.ppid;
   const parentExit = pWaitFor(() => process.ppid !== parentId, { interval: 1000 });
   console.log('Starting the Firebase emulators and Expo…');
-  const [backend, expoServer] = await Promise.all([
-    startBackend(isOpenToNetwork),
-    startExpoServer(host, isOpenToNetwork),
-  ]);
+  const backend = await startBackend(isOpenToNetwork);
 
   Object.assign(process.env, getEmulatorEnvironment('development'));
   const dependencies = createProductionDependencies();
-  const room = options.empty ? undefined : await seedDemoHospital(dependencies);
+  const room = options.empty ? undefined : await openDemoHospital(dependencies);
+  const expoServer = await startExpoServer(host, isOpenToNetwork, room?.roomCode);
   const jobs = startJobs(
     dependencies,
     createEmulatorChecks(dependencies, getEmulatorPorts('development').functions),
@@ -99,7 +99,10 @@ runScript(async () => {
 
   const controller = new AbortController();
   const saveData = () => exportEmulatorData('development', DATA_DIRECTORY);
-  const periodicSaves = repeatJob(saveData, SAVE_INTERVAL_MS, controller.signal);
+  const developmentJobs = [
+    repeatJob(saveData, SAVE_INTERVAL_MS, controller.signal),
+    repeatJob(() => runSimulatedStaff(dependencies), SIMULATION_INTERVAL_MS, controller.signal),
+  ];
 
   console.log('\nWardlight is running. Ctrl-C saves the data and stops everything.\n');
   console.log(`Translator:  ${selectTranslator(MODELS_DIRECTORY).description}`);
@@ -111,7 +114,7 @@ runScript(async () => {
   await Promise.race([shutdownSignal, parentExit, backend.exited, expoServer.exited]);
   console.log('\nSaving the data and stopping…');
   controller.abort();
-  await Promise.race([Promise.all([jobs.stop(), periodicSaves]), backend.exited]);
+  await Promise.race([Promise.all([jobs.stop(), ...developmentJobs]), backend.exited]);
   const [exitCode] = await Promise.all([backend.exited, backend.stop(), expoServer.stop()]);
   if (exitCode === 0) await markStopped();
   process.exit();

@@ -12,7 +12,7 @@ export const DEMO_ROOMS = {
   Surgery: ['301 A', '301 B', '302', '303', 'Bathroom 3'],
 };
 
-interface DemoAccount {
+export interface DemoAccount {
   login: string;
   displayName: string;
   /** A built-in role's id, or the custom role's name. */
@@ -56,4 +56,29 @@ export const DEMO_STAFF: DemoAccount[] = [
     role: DEMO_CUSTOM_ROLE_NAME,
     departmentNames: ['Cardiology', 'Surgery'],
   },
+];
+
+export const FURTHER_ROOMS: typeof DEMO_ROOMS = {
+  Cardiology: [205, 206, 207, 208, 209].flatMap((room) => [`${room} A`, `${room} B`]),
+  Surgery: [304, 305].flatMap((room) => [`${room} A`, `${room} B`]),
+};
+
+function buildNurse(
+  login: string,
+  displayName: string,
+  name: keyof typeof DEMO_ROOMS,
+): DemoAccount {
+  return { login, displayName, role: 'nurse', departmentNames: [name] };
+}
+
+/** These nurses work with `DEMO_STAFF`, in the shift that runs when the data is created. */
+export const FIRST_TEAM_NURSES = [
+  buildNurse('mei', 'Mei Chen', 'Cardiology'),
+  buildNurse('tom', 'Tom Weber', 'Surgery'),
+];
+
+export const SECOND_TEAM_NURSES = [
+  buildNurse('amara', 'Amara Diallo', 'Cardiology'),
+  buildNurse('noah', 'Noah Lindqvist', 'Cardiology'),
+  buildNurse('sofia', 'Sofia Rossi', 'Surgery'),
 ];

@@ -1,21 +1,15 @@
-import type { Room } from '../../domain/model/hospital';
 import {
   addHospital,
   addStaff,
   buildHospital,
   buildStaff,
-  getStaffId,
 } from '../../functions/src/accounts/initialDocuments';
-import {
-  getHospitalCollections,
-  readDocument,
-  readQuery,
-} from '../../functions/src/core/collections';
+import { getHospitalCollections, readQuery } from '../../functions/src/core/collections';
 import { createCredential, getCredentialReference } from '../../functions/src/core/credentials';
 import type { ServerDependencies } from '../../functions/src/core/dependencies';
-import type { Caller } from '../../functions/src/core/operations';
 import { runOptimisticTransaction } from '../../functions/src/core/optimisticTransaction';
 import { createRequestSender } from '../operations';
+import { ADMIN_CALLER } from './demoCallers';
 import {
   DEMO_ADMIN,
   DEMO_CUSTOM_ROLE_NAME,
@@ -25,17 +19,8 @@ import {
   DEMO_PIN,
   DEMO_ROOMS,
   DEMO_STAFF,
+  type DemoAccount,
 } from './demoData';
-
-const ADMIN_CALLER: Caller = {
-  uid: getStaffId(DEMO_HOSPITAL_ID, DEMO_ADMIN.login),
-  hospitalId: DEMO_HOSPITAL_ID,
-  isSharedPost: false,
-  bedsideHospitalId: null,
-  signInVersion: 0,
-  signInId: null,
-  ipAddress: '127.0.0.1',
-};
 
 /** Written directly, because the createHospital operation would choose a random code. */
 async function createHospitalWithAdmin({ database, getCurrentTime }: ServerDependencies) {
@@ -67,30 +52,34 @@ async function createHospitalWithAdmin({ database, getCurrentTime }: ServerDepen
   });
 }
 
-async function createRooms(dependencies: ServerDependencies): Promise<void> {
-  const rows = Object.entries(DEMO_ROOMS).flatMap(([departmentName, labels]) =>
+export async function createDemoRooms(
+  dependencies: ServerDependencies,
+  labelsByDepartment: typeof DEMO_ROOMS,
+): Promise<void> {
+  const rows = Object.entries(labelsByDepartment).flatMap(([departmentName, labels]) =>
     labels.map((label) => ({ departmentName, label })),
   );
   await createRequestSender(dependencies)(ADMIN_CALLER, 'importRooms', { rows });
 }
 
-async function createStaff(dependencies: ServerDependencies): Promise<void> {
+export async function createDemoStaff(
+  dependencies: ServerDependencies,
+  accounts: DemoAccount[],
+  onShift: boolean,
+): Promise<void> {
   const sendRequest = createRequestSender(dependencies);
   const collections = getHospitalCollections(dependencies.database, DEMO_HOSPITAL_ID);
   const departments = await readQuery(collections.departments);
+  const roles = await readQuery(collections.roles);
   const pin = await createCredential(DEMO_PIN);
   const password = await createCredential(DEMO_PASSWORD);
-  const customRole = await sendRequest(ADMIN_CALLER, 'createRole', {
-    name: DEMO_CUSTOM_ROLE_NAME,
-    receivesEmergency: true,
-  });
 
-  for (const { login, displayName, role, departmentNames, lang = 'en' } of DEMO_STAFF) {
+  for (const { login, displayName, role, departmentNames, lang = 'en' } of accounts) {
     const { staffId } = await sendRequest(ADMIN_CALLER, 'createStaff', {
       login,
       displayName,
       password: DEMO_PASSWORD,
-      roleIds: [role === DEMO_CUSTOM_ROLE_NAME ? customRole.roleId : role],
+      roleIds: roles.filter(({ name }) => name === role).map(({ id }) => id),
       departmentIds: departments
         .filter((department) => departmentNames.some((name) => name === department.name))
         .map(({ id }) => id),
@@ -98,20 +87,17 @@ async function createStaff(dependencies: ServerDependencies): Promise<void> {
     // The password of createStaff is temporary.
     await getCredentialReference(collections, 'password', staffId).set(password);
     await getCredentialReference(collections, 'pin', staffId).set(pin);
-    await collections.staff.doc(staffId).update({ lang, onShift: true, hasPin: true });
+    await collections.staff.doc(staffId).update({ lang, onShift, hasPin: true });
   }
 }
 
-/** Creates the demo hospital unless it exists. Returns its first room, if it still has one. */
-export async function seedDemoHospital(
-  dependencies: ServerDependencies,
-): Promise<Room | undefined> {
-  const collections = getHospitalCollections(dependencies.database, DEMO_HOSPITAL_ID);
-  if ((await readDocument(collections.hospital)) === undefined) {
-    await createHospitalWithAdmin(dependencies);
-    await createRooms(dependencies);
-    await createStaff(dependencies);
-  }
-  const [room] = await readQuery(collections.rooms.orderBy('label').limit(1));
-  return room;
+/** Creates the demo hospital with its rooms and one account for each role, and no activity. */
+export async function seedDemoHospital(dependencies: ServerDependencies): Promise<void> {
+  await createHospitalWithAdmin(dependencies);
+  await createDemoRooms(dependencies, DEMO_ROOMS);
+  await createRequestSender(dependencies)(ADMIN_CALLER, 'createRole', {
+    name: DEMO_CUSTOM_ROLE_NAME,
+    receivesEmergency: true,
+  });
+  await createDemoStaff(dependencies, DEMO_STAFF, true);
 }

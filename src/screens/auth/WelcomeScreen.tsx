@@ -13,6 +13,7 @@ import { ListSection } from '../../components/common/ListSection';
 import { LanguageSheetButton } from '../../components/patient/LanguageSheetButton';
 import { LastRoomCard } from '../../components/patient/LastRoomCard';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
+import { getAppServices } from '../../services/appServices';
 import { useLayoutSize } from '../../theme';
 
 export function WelcomeScreen() {
@@ -28,6 +29,7 @@ export function WelcomeScreen() {
     >
       <RevokedBanner />
       <LastRoomCard />
+      {getAppServices().welcomeContent}
       {!isDesktop && (
         <BrandPanel
           showsFeatures={layoutSize === 'tablet'}
