@@ -10,7 +10,7 @@ const DATE_FORMATS = {
   weekdayAndDay: { weekday: 'short', day: 'numeric', month: 'short' },
   longWeekdayAndDate: { weekday: 'long', day: 'numeric', month: 'long' },
   shortWeekdayAndDate: { weekday: 'short', day: 'numeric', month: 'short' },
-  shortWeekdayAndDay: { weekday: 'short', day: 'numeric' },
+  shortWeekday: { weekday: 'short' },
   dayAndMonth: { day: 'numeric', month: 'short' },
   month: { month: 'long' },
   monthAndYear: { month: 'short', year: 'numeric' },

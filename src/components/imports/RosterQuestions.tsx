@@ -16,7 +16,7 @@ import { SelectField } from '../common/SelectField';
 import { RosterCodeField } from './RosterCodeField';
 
 const LEAVE_OUT = 'leaveOut';
-const MIN_CODE_FIELD_WIDTH = 148;
+const MIN_CODE_FIELD_WIDTH = 176;
 /** A wrongly chosen column can raise thousands of questions. Each answer reveals the next. */
 const MAX_OPEN_QUESTION_COUNT = 20;
 
@@ -136,7 +136,11 @@ function NameQuestions({ rosterImport, plan }: RosterQuestionsProps) {
 function CodeQuestions({ rosterImport, plan }: RosterQuestionsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const fieldStyle = { flexGrow: 1, flexBasis: MIN_CODE_FIELD_WIDTH * useFontScale() };
+  const fieldStyle = {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: MIN_CODE_FIELD_WIDTH * useFontScale(),
+  };
   if (plan.codeQuestions.length === 0) return null;
 
   return (

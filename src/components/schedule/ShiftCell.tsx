@@ -14,7 +14,8 @@ import { createThemedStyles, useAppTheme } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Pill } from '../common/Pill';
-import { formatTimeRange, getShiftIcon } from './scheduleLabels';
+import { formatTimeRange } from './scheduleLabels';
+import { ShiftIcon } from './ShiftIcon';
 
 interface ShiftCellProps {
   cell: WeekCell;
@@ -58,7 +59,6 @@ export function ShiftCell({ cell, members, layout, onPress, style }: ShiftCellPr
   const isException = lines.some(({ isAdded, isRemoved }) => isAdded || isRemoved);
   const isList = layout === 'list';
   const isEmpty = lines.length === 0 && !cell.hasGap;
-  const Icon = getShiftIcon(cell);
   const accessibilityLabel = compact([
     formatDay(cell.day, 'longWeekdayAndDate', language),
     formatTimeRange(cell),
@@ -77,7 +77,7 @@ export function ShiftCell({ cell, members, layout, onPress, style }: ShiftCellPr
     >
       {isList && (
         <View style={styles.times}>
-          <Icon size={sizes.icon.sm} color={colors.muted} />
+          <ShiftIcon times={cell} />
           <AppText variant="label" tabular>
             {formatTimeRange(cell)}
           </AppText>

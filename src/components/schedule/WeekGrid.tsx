@@ -5,10 +5,10 @@ import { getTimeRangeKey } from '../../../domain/shifts/schedule';
 import type { WeekCell, WeekView } from '../../../domain/shifts/weekView';
 import { formatDay } from '../../i18n/dateFormats';
 import { useLanguage } from '../../i18n/useLanguage';
-import { createThemedStyles, useAppTheme } from '../../theme';
+import { createThemedStyles } from '../../theme';
 import { AppText } from '../common/AppText';
-import { getShiftIcon } from './scheduleLabels';
 import { ShiftCell } from './ShiftCell';
+import { ShiftIcon } from './ShiftIcon';
 
 export interface WeekLayoutProps {
   view: WeekView;
@@ -20,7 +20,6 @@ export interface WeekLayoutProps {
 /** Screen readers skip the headings, because each cell's label has its date and times. */
 export function WeekGrid({ view, members, today, onSelectCell }: WeekLayoutProps) {
   const language = useLanguage();
-  const { colors, sizes } = useAppTheme();
   const styles = useStyles();
 
   return (
@@ -34,35 +33,32 @@ export function WeekGrid({ view, members, today, onSelectCell }: WeekLayoutProps
               tone={day === today ? 'primary' : 'default'}
               style={styles.day}
             >
-              {formatDay(day, 'shortWeekdayAndDay', language)}
+              {`${formatDay(day, 'shortWeekday', language)} ${Number(day.slice(8))}`}
             </AppText>
           </View>
         ))}
       </View>
-      {view.rows.map((row) => {
-        const Icon = getShiftIcon(row);
-        return (
-          <View key={getTimeRangeKey(row)} style={styles.row}>
-            <View aria-hidden style={styles.times}>
-              <Icon size={sizes.icon.sm} color={colors.muted} />
-              <AppText variant="secondary" tone="muted" tabular>
-                {`${row.start}\n${row.end}`}
-              </AppText>
-            </View>
-            {row.cells.map((cell) => (
-              <View key={cell.day} style={styles.column}>
-                <ShiftCell
-                  cell={cell}
-                  members={members}
-                  layout="grid"
-                  onPress={() => onSelectCell(cell)}
-                  style={styles.cell}
-                />
-              </View>
-            ))}
+      {view.rows.map((row) => (
+        <View key={getTimeRangeKey(row)} style={styles.row}>
+          <View aria-hidden style={styles.times}>
+            <ShiftIcon times={row} />
+            <AppText variant="secondary" tone="muted" tabular>
+              {`${row.start}\n${row.end}`}
+            </AppText>
           </View>
-        );
-      })}
+          {row.cells.map((cell) => (
+            <View key={cell.day} style={styles.column}>
+              <ShiftCell
+                cell={cell}
+                members={members}
+                layout="grid"
+                onPress={() => onSelectCell(cell)}
+                style={styles.cell}
+              />
+            </View>
+          ))}
+        </View>
+      ))}
     </View>
   );
 }

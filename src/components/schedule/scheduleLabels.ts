@@ -6,6 +6,7 @@ import type { Language } from '../../../domain/languages';
 import type { ShiftSlot, TimeRange, Weekday } from '../../../domain/model/shift';
 import { isWithinOneDay, type LocalInterval, type LocalTime } from '../../../domain/shifts/gaps';
 import { endsOnNextDay } from '../../../domain/shifts/schedule';
+import { compareLabels } from '../../../domain/text';
 import { formatDate, formatDay } from '../../i18n/dateFormats';
 
 const FIRST_DAYTIME_START = '05:00';
@@ -33,7 +34,10 @@ export function getShiftIcon(times: TimeRange) {
 /** One line for each slot. */
 export function describeSlots(slots: ShiftSlot[], getName: (staffId: string) => string): string {
   return slots
-    .map((slot) => `${formatTimeRange(slot)} ${slot.staffIds.map(getName).join(', ')}`)
+    .map(
+      (slot) =>
+        `${formatTimeRange(slot)} ${slot.staffIds.map(getName).sort(compareLabels).join(', ')}`,
+    )
     .join('\n');
 }
 
