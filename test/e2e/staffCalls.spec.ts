@@ -51,7 +51,7 @@ test('a call handed to a colleague rings on her phone until she accepts', async 
   await expect.poll(() => amina.playedSounds).not.toEqual([]);
   await amina.page.getByTestId('incoming-alert').getByRole('button', { name: 'Accept' }).click();
 
-  await expect(page.getByText('Amina accepted')).toBeVisible();
+  await expect(page.getByTestId('call-detail').getByText('Amina accepted')).toBeVisible();
   await expectRingingSound(amina.page, null);
 });
 

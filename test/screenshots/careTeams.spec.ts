@@ -71,6 +71,7 @@ test('a nurse’s phone on a ward with assignments', async ({ hospital, openMemb
     ...buildHolderFields(aoife),
     reasonKey: 'pain',
     status: 'accepted',
+    enteredBy: { id: sam.id, displayName: sam.displayName, isInRoom: false },
     events: [
       buildEvent('entered', sam, getPastTime(95)),
       buildEvent('accepted', aoife, getPastTime(80)),
@@ -121,7 +122,7 @@ test('a nurse’s phone on a ward with assignments', async ({ hospital, openMemb
 test('a nurse’s beds, break and first end of shift', async ({ hospital, openMember, t }) => {
   const { aoife } = await addWard(hospital);
   const { page } = await openMember(aoife, { path: '/beds' });
-  await page.getByText('508 D').waitFor();
+  await page.getByText('508 D', { exact: true }).waitFor();
   await captureScreen(page, 'ward-own-beds');
 
   await pressButton(page, t('common.back'));

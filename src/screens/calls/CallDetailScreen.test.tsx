@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import type { Call } from '../../../domain/model/call';
 import { getSentRequests } from '../../../test/support/adminScreens';
 import { buildCall, buildStaff } from '../../../test/support/documents';
@@ -77,7 +77,7 @@ test('declining the confirmation keeps the call', async () => {
   renderOwnCall({ status: 'accepted' });
   await pressButton('More actions');
   await pressButton('Cancel call');
-  fireEvent.press(await screen.findByRole('button', { name: 'Keep the call' }));
+  await pressButton('Keep the call');
   await waitFor(() => expect(screen.queryByText('Keep the call')).not.toBeOnTheScreen());
   expect(sendRequest).not.toHaveBeenCalled();
 });

@@ -104,7 +104,7 @@ export function MyCallsScreen() {
 
 const useStyles = createThemedStyles(({ colors, spacing, sizes }) => ({
   columns: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
-  content: { gap: 0, paddingTop: 0 },
+  content: { gap: spacing.xs, paddingTop: 0 },
   status: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -56,7 +56,7 @@ it('goes off shift at once when no call is held', async () => {
 });
 
 it('asks before going off shift releases a held call', async () => {
-  await setOpenCalls([buildCall({ status: 'accepted', holderStaffId: 'staff-1' })]);
+  await act(() => setOpenCalls([buildCall({ status: 'accepted', holderStaffId: 'staff-1' })]));
 
   await disableSwitch('On shift');
   expect(getRequestInputs('setShift')).toEqual([]);
