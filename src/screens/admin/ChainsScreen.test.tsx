@@ -38,7 +38,7 @@ beforeEach(() => {
   saveError = null;
   jest.mocked(sendRequest).mockImplementation(async (_endpoint, operation) => {
     if (saveError && !(operation in READ_RESULTS)) throw saveError;
-    return READ_RESULTS[operation] as never;
+    return READ_RESULTS[operation];
   });
 });
 
