@@ -14,7 +14,7 @@ import { captureWithText } from '../support/browser/captureWithText';
 import { fillField, pressButton } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import { getRegularCallButton, readCalls } from '../support/browser/patientPage';
-import { openPrintedDocument } from '../support/browser/printing';
+import { openPrintedDocument, PRINT_FRAME_SELECTOR } from '../support/browser/printing';
 
 const LANDSCAPE_VIEWPORTS = {
   'tablet-landscape': { width: 1180, height: 820 },
@@ -148,6 +148,11 @@ test('sheet options', async ({ hospital, openMember, language, t }) => {
     await page.getByRole('radio', { name: t(`qrSheets.sizes.${size}`) }).click();
     await captureScreen(page, `admin-sheets-${size}`);
     await pressButton(page, t('qrSheets.print', { count: 4 }));
+    await page
+      .frameLocator(PRINT_FRAME_SELECTOR)
+      .locator(`main.${size}`)
+      .first()
+      .waitFor({ state: 'attached' });
     const printedPage = await openPrintedDocument(page);
     await printedPage.screenshot({ path: `screenshots/${language}/printed-${size}.png` });
     await printedPage.close();
