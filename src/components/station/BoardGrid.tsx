@@ -23,6 +23,9 @@ import { OffScreenButton } from './OffScreenButton';
 /** With less of a card on screen, its room or its button is cut off. */
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 80, minimumViewTime: 0 };
 
+/** FlashList ignores the height of its own header in what it reports as visible before a scroll. */
+const HEADER_LINE: BoardLine = { key: 'header', size: 'row', columnCount: 1, requests: [] };
+
 interface BoardGridProps {
   board: Board;
   roster: ShiftRoster;
@@ -48,11 +51,14 @@ export function BoardGrid({
   const [visibleIndexes, setVisibleIndexes] = useState<(number | null)[]>();
   const listRef = useRef<FlashListRef<BoardLine>>(null);
   const showsDepartment = board.departments.length > 1;
-  const lines = arrangeRequests(
+  const requestLines = arrangeRequests(
     [...mergeByPriority(board.visibleCalls, board.helpRequests), ...board.testCalls],
     { width: width / fontScale, height: height / fontScale },
   );
-  const hiddenLines = lines.filter((_line, index) => visibleIndexes?.includes(index) === false);
+  const lines = header ? [HEADER_LINE, ...requestLines] : requestLines;
+  const hiddenLines = lines.filter(
+    (line, index) => line !== HEADER_LINE && visibleIndexes?.includes(index) === false,
+  );
   const [firstHiddenLine] = hiddenLines;
 
   useSheetClosing(() => listRef.current?.scrollToOffset({ offset: 0 }));
@@ -77,6 +83,18 @@ export function BoardGrid({
     );
   }
 
+  function renderLine({ requests, size, columnCount }: BoardLine) {
+    return (
+      <View style={styles.line}>
+        {requests.map((request) => (
+          <View key={request.id} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+            {renderCard(request, size)}
+          </View>
+        ))}
+      </View>
+    );
+  }
+
   return (
     <View
       testID="board-grid"
@@ -87,24 +105,15 @@ export function BoardGrid({
         ref={listRef}
         data={lines}
         keyExtractor={({ key }) => key}
-        getItemType={({ size }) => size}
+        getItemType={(line) => (line === HEADER_LINE ? line.key : line.size)}
         maintainVisibleContentPosition={REQUEST_LIST_PROPS.maintainVisibleContentPosition}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={({ viewableItems }) =>
           setVisibleIndexes(viewableItems.map(({ index }) => index))
         }
-        ListHeaderComponent={header}
         ListFooterComponent={footer}
         contentContainerStyle={styles.content}
-        renderItem={({ item: { requests, size, columnCount } }) => (
-          <View style={styles.line}>
-            {requests.map((request) => (
-              <View key={request.id} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
-                {renderCard(request, size)}
-              </View>
-            ))}
-          </View>
-        )}
+        renderItem={({ item }) => (header && item === HEADER_LINE ? header : renderLine(item))}
       />
       {firstHiddenLine && (
         <OffScreenButton

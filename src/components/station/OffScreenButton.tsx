@@ -31,13 +31,11 @@ export function OffScreenButton({ requests, onPress }: OffScreenButtonProps) {
   );
 }
 
-const useStyles = createThemedStyles(({ spacing, radii, shadows }) => ({
+const useStyles = createThemedStyles(({ spacing, radii }) => ({
   button: {
-    position: 'absolute',
-    bottom: spacing.sm,
+    marginVertical: spacing.xs,
     alignSelf: 'center',
     maxWidth: '100%',
     borderRadius: radii.full,
-    boxShadow: shadows.raised,
   },
 }));

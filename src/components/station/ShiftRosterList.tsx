@@ -67,7 +67,7 @@ function RosterRow({ entry, name, confirmedAt, onEndShift }: RosterRowProps) {
   const workload = describeWorkload(t, entry, helpRequests);
   const isFree = isOnline && breakEndsAt === null && workload.length === 0;
   const bedCount = staff.departmentIds.flatMap((id) => listAssignedRoomIds(staff, id)).length;
-  const subtitleParts = compact([
+  const subtitle = compact([
     role && role.builtIn !== 'nurse' && getRoleName(t, role),
     breakEndsAt &&
       t('station.roster.onBreak', {
@@ -75,7 +75,7 @@ function RosterRow({ entry, name, confirmedAt, onEndShift }: RosterRowProps) {
       }),
     ...(isFree ? [t('handOver.free')] : workload),
     bedCount > 0 && t('station.roster.bedCount', { count: bedCount }),
-  ]);
+  ]).join(' · ');
 
   const busyTone = breakEndsAt ? 'warning' : 'success';
   const icon = isOnline ? (
@@ -95,9 +95,9 @@ function RosterRow({ entry, name, confirmedAt, onEndShift }: RosterRowProps) {
         {' '}
         <IconRow icon={icon}>
           <AppText variant="label">{name}</AppText>
-          {subtitleParts.length > 0 && (
+          {subtitle !== '' && (
             <AppText variant="secondary" tone="muted">
-              {subtitleParts.join(' · ')}
+              {subtitle.charAt(0).toLocaleUpperCase(language) + subtitle.slice(1)}
             </AppText>
           )}
           {!isOnline && (
