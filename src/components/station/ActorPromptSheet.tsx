@@ -15,7 +15,6 @@ import { Button } from '../common/Button';
 import { ErrorState } from '../common/ErrorState';
 import { playHaptic } from '../../services/feedback/haptics';
 import { LoadingState } from '../common/LoadingState';
-import { Pill } from '../common/Pill';
 import { PinPad } from './PinPad';
 import { StaffPicker } from './StaffPicker';
 
@@ -67,7 +66,7 @@ export function ActorPromptSheet({ prompt, staff }: ActorPromptSheetProps) {
       // Hand-over and help ask from inside their own sheet, above which iOS shows no second Modal.
       Overlay={Platform.OS === 'ios' ? AlertOverlay : undefined}
     >
-      {subject && <Pill size="large" tone="primary" label={subject.title} />}
+      {subject && <AppText variant="headline">{subject.title}</AppText>}
       {!actor && staff.status === 'loading' && <LoadingState />}
       {!actor && staff.status === 'error' && (
         <ErrorState message={describeError(t, staff.error)} onRetry={staff.retry} />

@@ -74,7 +74,7 @@ function RosterRow({ entry, name, confirmedAt, onEndShift }: RosterRowProps) {
         time: formatDate(breakEndsAt, 'time', language, hospital.timeZone),
       }),
     ...(isFree ? [t('handOver.free')] : workload),
-    bedCount > 0 && t('station.roster.bedCount', { count: bedCount }),
+    bedCount > 0 && t('assignBeds.bedCount', { count: bedCount }),
   ]).join(' · ');
 
   const busyTone = breakEndsAt ? 'warning' : 'success';
