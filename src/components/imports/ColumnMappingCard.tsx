@@ -12,7 +12,7 @@ import { getColumnLabel } from './tableLabels';
 
 const NONE = 'none';
 const SAMPLE_COUNT = 3;
-const MIN_FIELD_WIDTH = 136;
+const MIN_FIELD_WIDTH = 200;
 
 interface ColumnMappingCardProps<Name extends string> {
   tableImport: TableImport<Name>;

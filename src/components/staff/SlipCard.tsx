@@ -32,7 +32,7 @@ export function SlipCard({ staff, onPress }: { staff: Staff; onPress: () => void
       <ListRow
         title={staff.displayName}
         subtitle={details.join(' · ')}
-        leading={<Avatar name={staff.displayName} />}
+        leading={<Avatar name={staff.displayName} tone="primary" />}
         trailing={
           <Pill tone={STATUS_TONES[status]} label={t(`slips.status.${status}`, { date })} />
         }
