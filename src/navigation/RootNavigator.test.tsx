@@ -56,7 +56,11 @@ beforeEach(() => {
   jest.clearAllMocks();
   stubCollections({ rooms: [room], staff: [ADMIN.staff] });
   jest.mocked(subscribeToDocument).mockReturnValue(() => undefined);
-  jest.mocked(fetchQuery).mockResolvedValue([buildLogEntry()]);
+  jest
+    .mocked(fetchQuery)
+    .mockImplementation(async ({ path }) =>
+      path.endsWith('/logEntries') ? [buildLogEntry()] : [],
+    );
   mockResponses({
     findCallPoint: room,
     getRoom: { roomLabel: room.label },
