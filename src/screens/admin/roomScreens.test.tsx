@@ -51,13 +51,13 @@ beforeEach(() => {
 });
 
 describe('AdminHomeScreen', () => {
-  test('counts the finished steps of the set-up guide', () => {
+  test('counts the finished steps of the set-up guide', async () => {
     renderWithProviders(<AdminHomeScreen />, { session });
 
-    expect(screen.getByText('3 of 6 steps done')).toBeOnTheScreen();
+    expect(await screen.findByText('3 of 6 steps done')).toBeOnTheScreen();
   });
 
-  test('drops the guide when every step is done', () => {
+  test('drops the guide when every step is done', async () => {
     stubCollections({
       rooms: [buildRoom()],
       staff: [buildStaff(), buildStaff()],
@@ -66,7 +66,7 @@ describe('AdminHomeScreen', () => {
     const hospital = buildHospital({ sheetsPrintedAt: new Date() });
     renderWithProviders(<AdminHomeScreen />, { session: buildAdminSession({ hospital }) });
 
-    expect(screen.getByText('Alert chains')).toBeOnTheScreen();
+    expect(await screen.findByText('Alert chains')).toBeOnTheScreen();
     expect(screen.queryByText('Set up your hospital')).toBeNull();
   });
 });
