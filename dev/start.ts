@@ -82,7 +82,7 @@ runScript(async () => {
   if (options.empty) await archiveData();
 
   const shutdownSignal = waitForShutdownSignal();
-  // A SIGKILL of npm reaches no other process.
+  // A SIGKILL of npm reaches no other process. The script's `exec` makes npm the parent.
   const parentId = process.ppid;
   const parentExit = pWaitFor(() => process.ppid !== parentId, { interval: 1000 });
   console.log('Starting the Firebase emulators and Expo…');

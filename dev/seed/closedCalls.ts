@@ -61,11 +61,14 @@ interface WardCallOptions {
   dayCount: number;
   callCount: number;
   timeZone: string;
+  /** Ranges of indexes that do not overlap give different calls. */
+  firstIndex?: number;
 }
 
 /** The same calls on every run: most by day, with a long tail of waits. */
-export function listWardCalls({ lastDay, dayCount, callCount, timeZone }: WardCallOptions) {
-  return range(callCount).map((index): ClosedCallOptions => {
+export function listWardCalls(options: WardCallOptions) {
+  const { lastDay, dayCount, callCount, timeZone, firstIndex = 0 } = options;
+  return range(firstIndex, firstIndex + callCount).map((index): ClosedCallOptions => {
     const dayOffset = index % dayCount;
     const dayStart = getDayStart(addCalendarDays(lastDay, -dayOffset), timeZone);
     const hour = index % 3 === 0 ? 24 * getFraction(index, 2) : 7 + 13 * getFraction(index, 2);

@@ -1,5 +1,5 @@
 import { subDays } from 'date-fns/subDays';
-import { sample } from 'es-toolkit';
+import { randomInt, sample } from 'es-toolkit';
 import { addCalendarDays, getLocalDay, listDays } from '../../domain/calendarDays';
 import { buildNewCall } from '../../domain/calls/newCall';
 import type { Call } from '../../domain/model/call';
@@ -48,7 +48,15 @@ export async function seedHistory(
   const callCount = DAY_COUNT * DAILY_CALLS_PER_ROOM * rooms.length;
 
   const batch = database.batch();
-  for (const options of listWardCalls({ lastDay, dayCount: DAY_COUNT, callCount, timeZone })) {
+  const firstIndex = randomInt(1_000_000);
+  const wardCalls = listWardCalls({
+    lastDay,
+    dayCount: DAY_COUNT,
+    callCount,
+    timeZone,
+    firstIndex,
+  });
+  for (const options of wardCalls) {
     const call = buildPastCall(ward, options);
     batch.create(collections.calls.doc(call.id), call);
   }

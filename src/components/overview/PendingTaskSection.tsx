@@ -44,7 +44,9 @@ export function PendingTaskSection() {
       icon: CalendarX,
       title: describeGap(t, language, gap),
       subtitle:
-        departments.length > 1 ? departments.find(({ id }) => id === departmentId)?.name : '',
+        departments.length > 1
+          ? departments.find(({ id }) => id === departmentId)?.name
+          : undefined,
       onPress: () => navigation.navigate('AdminShifts', { departmentId, day: gap.from.day }),
     })),
     untestedCallPoints.length > 0 && {
