@@ -92,7 +92,6 @@ function RosterRow({ entry, name, confirmedAt, onEndShift }: RosterRowProps) {
         onPress={onEndShift}
         style={styles.row}
       >
-        {' '}
         <IconRow icon={icon}>
           <AppText variant="label">{name}</AppText>
           {subtitle !== '' && (
