@@ -100,6 +100,8 @@ test('roster import', async ({ hospital, server, openMember, t }) => {
     ...days.map((_, dayIndex) => pattern[(rowIndex + dayIndex) % pattern.length] ?? ''),
   ]);
 
+  // A click that has to retry can scroll containers that a user cannot.
+  await expect(getButton(page, t('rosterImport.title'))).toBeEnabled();
   await pressButton(page, t('rosterImport.title'));
   await captureWithText(page, t('rosterImport.previewEmpty'), 'roster-import');
   await chooseRosterFile(page, t, [['Name', ...days], ...rows]);
