@@ -19,8 +19,6 @@ export const callRecordSchema = v.object({
   /** Null for an emergency, and for a written or spoken reason. */
   reasonKey: v.nullable(v.picklist(REASON_KEYS)),
   calledAt: dateSchema,
-  /** The day and the month of `calledAt` in the hospital's time zone. */
-  periods: v.array(v.string()),
   acceptSeconds: v.nullable(v.number()),
   arriveSeconds: v.nullable(v.number()),
   closeSeconds: v.number(),

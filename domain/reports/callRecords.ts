@@ -1,6 +1,5 @@
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { sortBy } from 'es-toolkit';
-import { getLocalDay } from '../calendarDays';
 import { isTestCall } from '../callPoints/testStatus';
 import { getGroupId, listReasons, sortByJoinOrder } from '../calls/callCards';
 import type { Call } from '../model/call';
@@ -8,7 +7,6 @@ import { listEvents, type CallEvent, type CallEventKind } from '../model/callEve
 import type { ChainType } from '../model/chain';
 import type { AlertSettings, Hospital } from '../model/hospital';
 import type { CallRecord } from '../model/report';
-import { getMonth } from './periods';
 
 export function getTargetSeconds(settings: AlertSettings, type: ChainType): number {
   return type === 'emergency' ? settings.emergencyTargetSeconds : settings.regularTargetSeconds;
@@ -52,7 +50,7 @@ function measureWait(call: Call, events: CallEvent[], calledAt: Date) {
 /** One record for the closed calls of a group, and one for each of its urgent alerts. */
 export function buildCallRecords(
   groupCalls: Call[],
-  { timeZone, alertSettings }: Pick<Hospital, 'timeZone' | 'alertSettings'>,
+  { alertSettings }: Pick<Hospital, 'alertSettings'>,
 ): CallRecord[] {
   const call = findLastCall(groupCalls);
   if (call === undefined || isTestCall(call)) return [];
@@ -66,21 +64,17 @@ export function buildCallRecords(
         : [],
     ),
   ];
-  const records = waits.map((wait, index) => {
-    const day = getLocalDay(wait.calledAt, timeZone);
-    return {
-      ...wait,
-      id: `${getGroupId(call)}_${index}`,
-      callId: call.id,
-      departmentId: call.departmentId,
-      roomId: call.roomId,
-      roomLabel: call.roomLabel,
-      isUrgentAlert: index > 0,
-      reasonKey: wait.type === 'regular' ? (listReasons(firstCall)[0]?.reasonKey ?? null) : null,
-      periods: [day, getMonth(day)],
-      isOverTarget: (wait.arriveSeconds ?? 0) > getTargetSeconds(alertSettings, wait.type),
-    };
-  });
+  const records = waits.map((wait, index) => ({
+    ...wait,
+    id: `${getGroupId(call)}_${index}`,
+    callId: call.id,
+    departmentId: call.departmentId,
+    roomId: call.roomId,
+    roomLabel: call.roomLabel,
+    isUrgentAlert: index > 0,
+    reasonKey: wait.type === 'regular' ? (listReasons(firstCall)[0]?.reasonKey ?? null) : null,
+    isOverTarget: (wait.arriveSeconds ?? 0) > getTargetSeconds(alertSettings, wait.type),
+  }));
   // Nobody waited for a call that was entered from the room, but its urgent alerts are real.
   return firstCall.enteredBy?.isInRoom ? records.slice(1) : records;
 }

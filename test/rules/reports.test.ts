@@ -4,10 +4,12 @@ import {
   doc,
   getDoc,
   getDocs,
+  orderBy,
   query,
   setDoc,
   updateDoc,
   where,
+  type QueryConstraint,
 } from 'firebase/firestore';
 import { buildCall, buildStaff } from '../support/documents';
 import { HOSPITAL_PATH, setUpRules } from './rulesEnvironment';
@@ -30,7 +32,7 @@ beforeAll(async () => {
   await seedDocument(`${HOSPITAL_PATH}/calls/closed`, buildCall({ status: 'resolved' }));
 });
 
-function listQueryReaders(name: string, ...filters: ReturnType<typeof where>[]) {
+function listQueryReaders(name: string, ...filters: QueryConstraint[]) {
   return listAllowedUsers((database) =>
     getDocs(query(collection(database, `${HOSPITAL_PATH}/${name}`), ...filters)),
   );
@@ -47,6 +49,17 @@ test.each(['callRecords', 'periodTotals'])(
     expect(readers).toEqual(['colleague', 'admin']);
   },
 );
+
+test('a head nurse can sort her department’s calls of a range by their wait', async () => {
+  const readers = await listQueryReaders(
+    'callRecords',
+    where('calledAt', '>=', new Date(0)),
+    where('departmentId', '==', 'department-1'),
+    orderBy('arriveSeconds', 'desc'),
+    orderBy('calledAt', 'desc'),
+  );
+  expect(readers).toEqual(['colleague', 'admin']);
+});
 
 test('only administrators list the history of all departments', async () => {
   expect(await listQueryReaders('callRecords')).toEqual(['admin']);

@@ -1,5 +1,6 @@
 // Six calls around 25 October 2026, which has 25 hours in London, made through the real operations.
 import { addSeconds } from 'date-fns/addSeconds';
+import { getLocalDay } from '../../domain/calendarDays';
 import { readQuery } from '../../functions/src/core/collections';
 import { getReportCollections } from '../../functions/src/reports/periodTotals';
 import { runTotalsJob } from '../../functions/src/reports/totalsJob';
@@ -103,7 +104,7 @@ test('the history and the totals equal the arithmetic of the worked example', as
 
   const { callRecords } = getReportCollections(scenario.hospital.collections);
   const rows = (await readQuery(callRecords.orderBy('calledAt'))).map((record) => [
-    record.periods[0],
+    getLocalDay(record.calledAt, 'Europe/London'),
     record.type,
     record.acceptSeconds,
     record.arriveSeconds,

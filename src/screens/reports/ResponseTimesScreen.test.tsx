@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { subHours } from 'date-fns/subHours';
+import { listDays } from '../../../domain/calendarDays';
 import { RequestError } from '../../../domain/errors';
 import { buildCallRecords } from '../../../domain/reports/callRecords';
 import { buildRecordTotals } from '../../../domain/reports/totals';
@@ -40,7 +41,7 @@ function storeCalls(calls: StoredCall[], completeFrom = new Date(0)) {
   jest.mocked(fetchDocument).mockResolvedValue({ completeFrom, staffingSampledAt: new Date() });
   jest.mocked(fetchQuery).mockImplementation(async ({ where = [] }) => {
     const filters = Object.fromEntries(where.map(([field, , value]) => [field, value]));
-    const periods = (filters.period ?? filters.periods) as string[];
+    const periods = (filters.period as string[] | undefined) ?? listDays(WEEK);
     return documents.filter(
       ({ departmentId, period }) =>
         departmentId === (filters.departmentId ?? null) && periods.includes(period),

@@ -1,9 +1,8 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { chunk, orderBy } from 'es-toolkit';
-import { getDayStart, type DayRange } from '../../../domain/calendarDays';
+import { addCalendarDays, getDayStart, type DayRange } from '../../../domain/calendarDays';
 import { DATA_FORMAT_VERSION, type Hospital } from '../../../domain/model/hospital';
 import { callRecordSchema, type CallRecord, type TotalsStatus } from '../../../domain/model/report';
-import { getPreviousRange, listCoveringPeriods } from '../../../domain/reports/periods';
+import { getPreviousRange } from '../../../domain/reports/periods';
 import {
   listReportPeriods,
   summarizeReport,
@@ -13,30 +12,31 @@ import { fetchQuery } from '../firebase/database';
 import { getHospitalPath } from '../firebase/paths';
 import type { QuerySpec } from '../firebase/types';
 import { getServerTime } from '../serverClock';
-import { fetchPeriodTotals, fetchTotalsStatus, PERIODS_PER_QUERY } from './totals';
+import { fetchPeriodTotals, fetchTotalsStatus } from './totals';
 
 const LONGEST_WAIT_COUNT = 5;
 const MAX_STATUS_AGE_MINUTES = 60;
 
-/** Filters by period, because a range on `calledAt` would scan every call to sort by the wait. */
-async function fetchLongestWaits(hospitalId: string, { range, departmentId, type }: ReportScope) {
-  function fetchChunk(periods: string[]) {
-    const where: QuerySpec<CallRecord>['where'] = [['periods', 'array-contains-any', periods]];
-    if (departmentId !== null) where.push(['departmentId', '==', departmentId]);
-    if (type !== null) where.push(['type', '==', type]);
-    return fetchQuery({
-      path: getHospitalPath(hospitalId, 'callRecords'),
-      schema: callRecordSchema,
-      where,
-      orderBy: [['arriveSeconds', 'desc']],
-      limit: LONGEST_WAIT_COUNT,
-    });
-  }
-  const pages = await Promise.all(
-    chunk(listCoveringPeriods(range), PERIODS_PER_QUERY).map(fetchChunk),
-  );
-  const records = pages.flat().filter(({ arriveSeconds }) => arriveSeconds !== null);
-  return orderBy(records, ['arriveSeconds'], ['desc']).slice(0, LONGEST_WAIT_COUNT);
+/** Firestore walks the index from the longest wait until it has enough calls of the range. */
+async function fetchLongestWaits({ id, timeZone }: Hospital, scope: ReportScope) {
+  const { range, departmentId, type } = scope;
+  const where: QuerySpec<CallRecord>['where'] = [
+    ['calledAt', '>=', getDayStart(range.firstDay, timeZone)],
+    ['calledAt', '<', getDayStart(addCalendarDays(range.lastDay, 1), timeZone)],
+  ];
+  if (departmentId !== null) where.push(['departmentId', '==', departmentId]);
+  if (type !== null) where.push(['type', '==', type]);
+  const records = await fetchQuery({
+    path: getHospitalPath(id, 'callRecords'),
+    schema: callRecordSchema,
+    where,
+    orderBy: [
+      ['arriveSeconds', 'desc'],
+      ['calledAt', 'desc'],
+    ],
+    limit: LONGEST_WAIT_COUNT,
+  });
+  return records.filter(({ arriveSeconds }) => arriveSeconds !== null);
 }
 
 /** True while the totals job fails, or an upgrade has yet to hand it the older calls. */
@@ -49,7 +49,7 @@ function isCountingBehind(hospital: Hospital, status: TotalsStatus | null): bool
 export async function fetchReport(hospital: Hospital, scope: ReportScope) {
   const [periodTotals, longestWaits, status] = await Promise.all([
     fetchPeriodTotals(hospital.id, scope.departmentId, listReportPeriods(scope.range)),
-    fetchLongestWaits(hospital.id, scope),
+    fetchLongestWaits(hospital, scope),
     fetchTotalsStatus(hospital.id),
   ]);
   const { current, previous, trend } = summarizeReport(periodTotals, scope);

@@ -8,8 +8,8 @@ import {
 import { fetchDocument, fetchQuery } from '../firebase/database';
 import { getHospitalPath } from '../firebase/paths';
 
-/** The most values that Firestore's `in` and `array-contains-any` filters take. */
-export const PERIODS_PER_QUERY = 30;
+/** The most values that Firestore's `in` filter takes. */
+const PERIODS_PER_QUERY = 30;
 
 /** A period in which nothing happened has no document. A null `departmentId` is the hospital. */
 export async function fetchPeriodTotals(
