@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { getFirestore } from 'firebase-admin/firestore';
 import { DEMO_HOSPITAL_CODE, DEMO_HOSPITAL_ID, DEMO_PASSWORD } from '../../dev/seed/demoData';
+import { parseTotals } from '../../domain/model/report';
+import { summarizeTotals } from '../../domain/reports/summary';
 import { getStaffId } from '../../functions/src/accounts/initialDocuments';
 import { getOutbox } from '../../functions/src/alerts/outbox';
 import {
@@ -10,16 +13,20 @@ import {
 } from '../../functions/src/core/collections';
 import { createCredential, getCredentialReference } from '../../functions/src/core/credentials';
 import { processDueWork } from '../../functions/src/escalation/escalationJob';
+import { MIGRATIONS } from '../../functions/src/migrations/migrations';
 import {
   deleteHospital,
   findHospital,
   resumeHospital,
 } from '../../functions/src/operator/hospitals';
 import { prepareRestore } from '../../functions/src/operator/prepareRestore';
+import { getReportCollections } from '../../functions/src/reports/periodTotals';
+import { runTotalsJob } from '../../functions/src/reports/totalsJob';
 import { runShiftJob } from '../../functions/src/shifts/shiftJob';
 import { createStaffCaller, SIGNED_OUT_CALLER } from '../support/callers';
-import { createFixtureServer } from '../support/dataFixtures';
+import { completeMigrations, createFixtureServer } from '../support/dataFixtures';
 import { buildAlert, buildHelpRequest } from '../support/documents';
+import { getOutcome } from '../support/outcomes';
 import { readRawDocuments, writeRawDocuments } from '../support/rawDocuments';
 import { runOperatorScript } from '../support/runOperatorScript';
 import { TestHospital } from '../support/TestHospital';
@@ -41,6 +48,10 @@ beforeEach(async () => {
   adminId = String((await readQuery(collections.staff.where('isAdmin', '==', true)))[0]?.id);
   live.clock.advanceSeconds(BACKUP_AGE_SECONDS);
 });
+
+async function takeBackup() {
+  await writeRawDocuments(backup.projectId, await readRawDocuments(live.projectId));
+}
 
 /** Like Firestore's import, the last step overwrites documents and deletes none. */
 async function restoreBackup() {
@@ -182,6 +193,78 @@ describe('access', () => {
     await expect(
       live.sendRequest(SIGNED_OUT_CALLER, 'getRoom', { roomCode: String(oldRoom?.roomCode) }),
     ).rejects.toMatchObject({ code: 'room_not_found' });
+  });
+});
+
+describe('a sign-in slip in the backup', () => {
+  let token: string;
+
+  beforeEach(async () => {
+    const admin = createCaller(adminId);
+    const person = {
+      displayName: 'Aoife Byrne',
+      login: 'abyrne',
+      roleIds: ['nurse'],
+      departmentIds: [],
+    };
+    await live.sendRequest(admin, 'importStaff', { people: [person] });
+    const input = { staffIds: [getStaffId(DEMO_HOSPITAL_ID, person.login)], shouldReplace: false };
+    token = String((await live.sendRequest(admin, 'issueSlips', input)).slips[0]?.token);
+    await takeBackup();
+  });
+
+  const claimSlip = () =>
+    getOutcome(
+      live.sendRequest(SIGNED_OUT_CALLER, 'claimSlip', {
+        hospitalCode: DEMO_HOSPITAL_CODE,
+        token,
+        password: DEMO_PASSWORD,
+        lang: 'en',
+        idempotencyKey: randomUUID(),
+      }),
+    );
+
+  test('keeps working if the live database still holds it', async () => {
+    await restoreBackup();
+    expect(await claimSlip()).toBe('ok');
+  });
+
+  test.each(['slips', 'staff'])('is void if the live %s were lost', async (collectionId) => {
+    await loseCollection(collectionId);
+    await restoreBackup();
+    expect(await claimSlip()).toBe('invite_invalid');
+  });
+});
+
+describe('report totals', () => {
+  async function countCalls() {
+    await runTotalsJob(live.dependencies);
+    const { periodTotals } = getReportCollections(collections);
+    const totals = await readQuery(periodTotals.where('departmentId', '==', null));
+    const monthTotals = totals.filter(({ period }) => /^\d{4}-\d\d$/.test(period));
+    return summarizeTotals(monthTotals.map(parseTotals)).callCount;
+  }
+
+  beforeEach(() => completeMigrations(live, MIGRATIONS));
+
+  test('keep a call that closed after the backup', async () => {
+    const backupCallCount = await countCalls();
+    await takeBackup();
+    const [call] = await readWaitingCalls();
+    await collections.calls.doc(String(call?.id)).update({ status: 'cancelled' });
+    await countCalls();
+
+    await restoreBackup();
+    expect(await countCalls()).toBe(backupCallCount + 1);
+  });
+
+  test('count a call once that the backup holds from before the upgrade', async () => {
+    const callCount = await countCalls();
+
+    await restoreBackup();
+    await completeMigrations(live, MIGRATIONS);
+    expect(callCount).toBeGreaterThan(0);
+    expect(await countCalls()).toBe(callCount);
   });
 });
 

@@ -2,19 +2,13 @@ import { OPEN_STATUSES } from '../../../domain/calls/status';
 import { updateQueryResults } from '../core/bulkWrites';
 import type { HospitalCollections } from '../core/collections';
 
-export function buildOpenRequestQueries({ calls, helpRequests }: HospitalCollections) {
-  return {
-    openCalls: calls.where('status', 'in', OPEN_STATUSES),
-    openHelpRequests: helpRequests.where('status', 'in', ['open', 'answered']),
-  };
-}
-
 /** Parses nothing, so that it also closes invalid documents. Resolves to their number. */
 export async function closeOpenRequests(
   collections: HospitalCollections,
   now: Date,
 ): Promise<number> {
-  const { openCalls, openHelpRequests } = buildOpenRequestQueries(collections);
+  const openCalls = collections.calls.where('status', 'in', OPEN_STATUSES);
+  const openHelpRequests = collections.helpRequests.where('status', 'in', ['open', 'answered']);
   const callCount = await updateQueryResults(openCalls, {
     status: 'cancelled',
     statusChangedAt: now,

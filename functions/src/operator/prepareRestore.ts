@@ -1,7 +1,7 @@
 // An import overwrites live documents and deletes none. These steps therefore edit the backup's copy
 // before it is imported: a document that they delete from the copy keeps its live state.
 import { getUnixTime } from 'date-fns/getUnixTime';
-import { keyBy } from 'es-toolkit';
+import { chunk, keyBy } from 'es-toolkit';
 import type { CollectionReference, Firestore, Query } from 'firebase-admin/firestore';
 import type { Hospital } from '../../../domain/model/hospital';
 import { getOutbox } from '../alerts/outbox';
@@ -16,8 +16,9 @@ import {
 } from '../core/collections';
 import { getCredentialCollection, getCredentialReference } from '../core/credentials';
 import { getJobHeartbeatReference } from '../escalation/jobHeartbeat';
+import { getReportCollections } from '../reports/periodTotals';
 import { getShiftCollection } from '../shifts/scheduleStore';
-import { buildOpenRequestQueries, closeOpenRequests } from './openRequests';
+import { closeOpenRequests } from './openRequests';
 
 /** These grant access or ring, and a restored one may have been revoked or dismissed since. */
 const UNRESTORED_COLLECTION_IDS = [
@@ -29,6 +30,8 @@ const UNRESTORED_COLLECTION_IDS = [
   'slips',
   'refusedCalls',
 ];
+
+const CONCURRENT_DOCUMENT_COUNT = 100;
 
 export interface RestoreReport {
   code: string;
@@ -44,9 +47,13 @@ async function keepLiveDocuments<Model>(
   query: Query<Model>,
   liveCollection: CollectionReference<Model>,
 ): Promise<void> {
-  for (const { ref } of (await query.select().get()).docs) {
-    const liveDocuments = parseValidDocuments([await liveCollection.doc(ref.id).get()]);
-    if (liveDocuments.length > 0) await ref.delete();
+  for (const snapshots of chunk((await query.select().get()).docs, CONCURRENT_DOCUMENT_COUNT)) {
+    await Promise.all(
+      snapshots.map(async ({ ref }) => {
+        const liveDocuments = parseValidDocuments([await liveCollection.doc(ref.id).get()]);
+        if (liveDocuments.length > 0) await ref.delete();
+      }),
+    );
   }
 }
 
@@ -92,6 +99,19 @@ async function keepLiveRoomCodes(copy: HospitalCollections, live: HospitalCollec
   }
 }
 
+/**
+ * The backup's totals lack what was counted since, and its calls and help requests can be open or
+ * uncounted, although the live totals include them.
+ */
+async function keepLiveHistory(copy: HospitalCollections, live: HospitalCollections) {
+  const copyReports = getReportCollections(copy);
+  const liveReports = getReportCollections(live);
+  await keepLiveDocuments(copy.calls, live.calls);
+  await keepLiveDocuments(copy.helpRequests, live.helpRequests);
+  await keepLiveDocuments(copyReports.periodTotals, liveReports.periodTotals);
+  await keepLiveDocuments(copyReports.totalsStatus.parent, liveReports.totalsStatus.parent);
+}
+
 /** Otherwise the shift job would apply past starts and ends again, with their reminders. */
 async function skipPastBoundaries(copy: HospitalCollections, now: Date) {
   const shifts = getShiftCollection(copy);
@@ -116,9 +136,7 @@ async function prepareHospital(
   const isSuspended = liveHospital?.isSuspended ?? true;
   await copy.hospital.update({ isSuspended });
 
-  const { openCalls, openHelpRequests } = buildOpenRequestQueries(copy);
-  await keepLiveDocuments(openCalls, live.calls);
-  await keepLiveDocuments(openHelpRequests, live.helpRequests);
+  await keepLiveHistory(copy, live);
   const closedRequestCount = await closeOpenRequests(copy, now);
 
   for (const collectionId of UNRESTORED_COLLECTION_IDS) {
