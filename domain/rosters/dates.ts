@@ -123,15 +123,23 @@ export function resolveDayNumbers(dayNumbers: number[], firstMonth: Month): (Day
   });
 }
 
-/** The month in a title such as "Ward 5, February 2027". Null unless it names exactly one. */
+const WORD_BESIDE_YEAR =
+  /[\p{L}\p{M}]+(?=(?: de)?[\s,./-]+20\d\d\b)|\b20\d\d[\s,./-]+[\p{L}\p{M}]+/gu;
+
+/**
+ * The month in a title such as "Ward 5, February 2027". Null unless it names exactly one, beside the
+ * year: "Gen" in "Gen Med roster 2027" is also January in Italian.
+ */
 export function findTitleMonth(title: string): Month | null {
   const text = foldText(title);
   const years = uniq(text.match(/\b20\d\d\b/g) ?? []);
   const numericMonths = [
-    ...text.matchAll(/20\d\d\s*[-年]\s*(\d\d?)(?!\d)/g),
+    ...text.matchAll(/20\d\d\s*[-年]\s*(\d\d?)(?![\d-])/g),
     ...text.matchAll(/(?:^|[^\d./])(\d\d?)[./]20\d\d/g),
   ].map(([, digits]) => Number(digits));
-  const months = uniq([...compact(listWords(text).map(findMonthNumber)), ...numericMonths]);
-  if (years.length !== 1 || months.length !== 1) return null;
+  const listMonths = (part: string) =>
+    uniq([...compact(listWords(part).map(findMonthNumber)), ...numericMonths]);
+  const months = listMonths(text.match(WORD_BESIDE_YEAR)?.join(' ') ?? '');
+  if (years.length !== 1 || months.length !== 1 || listMonths(text).length !== 1) return null;
   return buildDay(Number(years[0]), months[0] ?? 0, 1)?.slice(0, 7) ?? null;
 }

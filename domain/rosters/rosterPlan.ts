@@ -99,19 +99,28 @@ function createNameMatcher(members: Member[], answers: RosterAnswers['staffIds']
   return { findStaffId, questions };
 }
 
-/** Codes ignore letter case. Times that are written out need no question. */
+/**
+ * Codes ignore letter case. Times that are written out need no answer. Beside a shift's name they
+ * are a default that can be changed, because exports give leave a start and an end too.
+ */
 function createCodeReader(knownCodes: RosterCode[]) {
   const timesByCode = new Map(knownCodes.map(({ code, times }) => [code, times]));
   const questions = new Map<string, CodeQuestion>();
 
-  const findTimes = memoize((text: string): TimeRange | null | undefined => {
-    const writtenTimes = parseTimeRange(text);
-    if (writtenTimes) return writtenTimes;
-    const code = foldCase(text);
-    const times = timesByCode.get(code);
+  const parseTimes = memoize(parseTimeRange);
+  const getCode = memoize(foldCase);
+
+  function findTimes(entry: RosterEntry): TimeRange | null | undefined {
+    const { shiftName = '' } = entry;
+    const writtenTimes = parseTimes(entry.code) ?? undefined;
+    if (writtenTimes && shiftName === '') return writtenTimes;
+    const text = `${shiftName} ${entry.code}`.trim();
+    const code = getCode(text);
+    const defaultTimes = timesByCode.get(getCode(shiftName)) === null ? null : writtenTimes;
+    const times = timesByCode.has(code) ? timesByCode.get(code) : defaultTimes;
     if (!questions.has(code)) questions.set(code, { code, text, times });
     return times;
-  });
+  }
 
   return { findTimes, questions };
 }
@@ -134,7 +143,7 @@ export function planRoster(
       groupIntoSlots(
         dayEntries.flatMap((entry) => {
           const staffId = nameMatcher.findStaffId(entry);
-          const times = staffId === null ? null : codeReader.findTimes(entry.code);
+          const times = staffId === null ? null : codeReader.findTimes(entry);
           return staffId && times ? [{ staffId, ...times }] : [];
         }),
       ),

@@ -25,6 +25,8 @@ import {
 } from './dates';
 
 export const MAX_ROSTER_ROW_COUNT = 10_000;
+/** A person's numeric codes can look like day numbers, but not this many without a repetition. */
+const MIN_LABELLED_HEADER_DATE_COUNT = 5;
 
 export type RosterColumn = NameColumn | 'date' | 'start' | 'end' | 'code' | 'department';
 export type RosterMapping = ColumnMapping<RosterColumn>;
@@ -66,6 +68,8 @@ export interface RosterEntry {
   day: Day;
   /** A code such as "D", or times such as "07:00–19:00". */
   code: string;
+  /** The shift column's text, such as "Annual leave", if `code` holds the row's times. */
+  shiftName?: string;
 }
 
 export interface RosterProblem {
@@ -150,12 +154,15 @@ function readShiftRows(source: RosterSource): RosterReading {
     const row = table.rows[index] as TableRow;
     const { fields, kind } = readRow(row, source);
     const times = [readTimeCell(row, mapping.start), readTimeCell(row, mapping.end)];
-    const code = times.every(Boolean) ? times.join('–') : getCell(row, mapping.code);
+    const shiftText = getCell(row, mapping.code);
+    const shift = times.every(Boolean)
+      ? { code: times.join('–'), shiftName: shiftText }
+      : { code: shiftText };
     if (kind !== null) problems.push({ ...fields, kind });
     else if (day === null)
       problems.push({ ...fields, kind: 'invalidDate', value: dateTexts[index] });
-    else if (code === '') problems.push({ ...fields, kind: 'noTimes' });
-    else entries.push({ ...fields, day, code });
+    else if (shift.code === '') problems.push({ ...fields, kind: 'noTimes' });
+    else entries.push({ ...fields, day, ...shift });
   }
   const ignoredColumns = listUnusedColumns(table, mapping);
   return { layout: 'rows', orderQuestion, monthQuestion: null, entries, problems, ignoredColumns };
@@ -177,11 +184,32 @@ function readDayNumbers(dates: DateParts[], { table, sheetName, answers }: Roste
 function isSecondHeader(row: TableRow, dayColumns: number[], { table, mapping }: RosterSource) {
   const name = readPersonName(row, mapping);
   const nameHeading = readPersonName({ rowNumber: 0, cells: table.headings }, mapping);
-  if (name !== '' && name !== nameHeading) return false;
+  const minDateCount = name === '' || name === nameHeading ? 2 : MIN_LABELLED_HEADER_DATE_COUNT;
   const cells = compact(dayColumns.map((columnIndex) => getCell(row, columnIndex)));
   return (
-    cells.length > 1 && uniq(cells).length === cells.length && parseDateTexts(cells).every(Boolean)
+    cells.length >= minDateCount &&
+    uniq(cells).length === cells.length &&
+    parseDateTexts(cells).every(Boolean)
   );
+}
+
+/**
+ * The row number of the first repeated header below which a name recurs. With day numbers, another
+ * month has the same header as another page, but a page does not list the same people again.
+ */
+function findNextMonthRowNumber({ table, mapping }: RosterSource, dayColumns: number[]) {
+  const firstRowNumbers = new Map<string, number>();
+  for (const row of table.rows) {
+    const name = readPersonName(row, mapping);
+    if (name === '' || dayColumns.every((index) => getCell(row, index) === '')) continue;
+    const firstRowNumber = firstRowNumbers.get(name) ?? row.rowNumber;
+    firstRowNumbers.set(name, firstRowNumber);
+    const headerRowNumber = table.repeatedHeaderRowNumbers.findLast(
+      (rowNumber) => rowNumber > firstRowNumber && rowNumber < row.rowNumber,
+    );
+    if (headerRowNumber !== undefined) return headerRowNumber;
+  }
+  return undefined;
 }
 
 function readGrid(source: RosterSource, dayColumns: number[]): RosterReading {
@@ -191,12 +219,14 @@ function readGrid(source: RosterSource, dayColumns: number[]): RosterReading {
   const { days, ...questions } = dates.every(({ month }) => month === undefined)
     ? { orderQuestion: null, ...readDayNumbers(dates, source) }
     : { monthQuestion: null, ...readDates(headings, source) };
+  const nextMonthRowNumber = questions.monthQuestion && findNextMonthRowNumber(source, dayColumns);
 
   const entries: RosterEntry[] = [];
   const problems: RosterProblem[] = [];
   for (const row of days === null ? [] : table.rows) {
     const { fields, kind } = readRow(row, source);
-    if (isSecondHeader(row, dayColumns, source)) {
+    const isNextMonth = row.rowNumber > (nextMonthRowNumber ?? Infinity);
+    if (isNextMonth || isSecondHeader(row, dayColumns, source)) {
       problems.push({ ...fields, kind: 'secondTable' });
       break;
     }

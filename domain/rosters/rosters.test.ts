@@ -128,6 +128,34 @@ describe('a grid', () => {
       shifts: ['2027-02-01 07:00–19:00 ana'],
     });
   });
+
+  test('stops at a second header with a label in the name column', () => {
+    const lines = [
+      'February 2027',
+      'Name;1;2;3;4;5',
+      'Ana Sotó;D',
+      'Week 2;8;9;10;11;12',
+      'Ana Sotó;N',
+    ];
+    expect(planLines(lines)).toMatchObject({
+      problems: [{ kind: 'secondTable', rowNumber: 4 }],
+      shifts: ['2027-02-01 07:00–19:00 ana'],
+    });
+  });
+
+  test('stops at the next month, whose header has the same day numbers', () => {
+    const july = ['July 2027', 'Name;1;2', 'Ana Sotó;D'];
+    const august = ['August', 'Name;1;2', 'Ben Cole;N', 'Ana Sotó;N'];
+    expect(planLines([...july, ...august])).toMatchObject({
+      problems: [{ kind: 'secondTable', rowNumber: 6 }],
+      shifts: ['2027-07-01 07:00–19:00 ana'],
+    });
+  });
+
+  test('continues on the next page, which repeats the header for other people', () => {
+    const lines = ['July 2027', 'Name;1;2', 'Ana Sotó;D', 'Name;1;2', 'Ben Cole;N'];
+    expect(planLines(lines).shifts).toHaveLength(2);
+  });
 });
 
 describe('a row for each shift', () => {
@@ -162,6 +190,27 @@ describe('a row for each shift', () => {
     expect(planLines(['Date;Name;Shift', '2027-03-27;Ben Cole;N']).shifts).toEqual([
       '2027-03-27 19:00–07:00 ben',
     ]);
+  });
+
+  describe('with both a shift name and times', () => {
+    const planShift = (cells: string, codes = CODES) =>
+      planLines(['Date;Name;Shift;Start;End', `2027-03-27;Ben Cole;${cells}`], { codes });
+
+    test('has no shift if the name is known as leave', () => {
+      expect(planShift('AL;09:00;17:00').shifts).toEqual([]);
+    });
+
+    test('lists the name with its times as the default answer', () => {
+      expect(planShift('Study;09:00;17:00')).toMatchObject({
+        codeQuestions: [{ text: 'Study 09:00–17:00' }],
+        shifts: ['2027-03-27 09:00–17:00 ben'],
+      });
+    });
+
+    test('prefers an answer to the times', () => {
+      const codes = [{ code: 'study 09:00–17:00', times: null }];
+      expect(planShift('Study;09:00;17:00', codes).shifts).toEqual([]);
+    });
   });
 
   test('imports only the rows of the chosen department', () => {
@@ -231,16 +280,24 @@ describe('parseTimeRange', () => {
     ['12:00 AM-12:30 PM', '00:00', '12:30'],
     ['16:00:00-24:00:00', '16:00', '00:00'],
     ['08:00-08:00', '08:00', '08:00'],
+    ['00:00-24:00', '00:00', '00:00'],
   ])('reads %s', (text, start, end) => {
     expect(parseTimeRange(text)).toEqual({ start, end });
   });
 
-  test.each(['7-3', '7-7', '3-11 pm', '7.5-15', '07:00-25:00', '7-11-15', 'D'])(
-    'does not guess at %s',
-    (text) => {
-      expect(parseTimeRange(text)).toBeNull();
-    },
-  );
+  test.each([
+    '7-3',
+    '7-7',
+    '3-11',
+    '00:00-00:00',
+    '3-11 pm',
+    '7.5-15',
+    '07:00-25:00',
+    '7-11-15',
+    'D',
+  ])('does not guess at %s', (text) => {
+    expect(parseTimeRange(text)).toBeNull();
+  });
 });
 
 test.each([
@@ -248,7 +305,10 @@ test.each([
   ['2027年3月', '2027-03'],
   ['Ward 12 03/2027', '2027-03'],
   ['February 2027, printed 10 January 2027', null],
+  ['febrero de 2027', '2027-02'],
   ['February', null],
+  ['Gen Med roster 2027', null],
+  ['Roster, printed 2027-01-10', null],
 ])('the month of the title %s is %s', (title, expectedMonth) => {
   expect(findTitleMonth(title)).toBe(expectedMonth);
 });

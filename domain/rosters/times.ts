@@ -21,14 +21,14 @@ function parseTime(text: string) {
 }
 
 /**
- * Reads "07:00-19:00" or "7am to 7pm". Null for any other text, and for one that a 12-hour clock
- * would read differently, such as "7-3".
+ * Reads "07:00-19:00" or "7am to 7pm". Null for any other text, for one that a 12-hour clock could
+ * read differently, such as "3-11", and for "00:00-00:00", which exports write for a day off.
  */
 export function parseTimeRange(text: string): TimeRange | null {
   const [start, end, surplus] = foldText(text).split(RANGE_SEPARATOR).map(parseTime);
   if (!start || !end || surplus !== undefined || start.hasMeridiem !== end.hasMeridiem) return null;
   const isClockKnown = start.hasMeridiem || start.is24Hour || end.is24Hour;
-  if (!isClockKnown && end.minuteOfDay <= start.minuteOfDay) return null;
+  if (!isClockKnown || (start.minuteOfDay === 0 && end.minuteOfDay === 0)) return null;
   return {
     start: formatTimeOfDay(start.minuteOfDay % MINUTES_PER_DAY),
     end: formatTimeOfDay(end.minuteOfDay % MINUTES_PER_DAY),

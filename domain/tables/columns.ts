@@ -1,4 +1,4 @@
-import { maxBy, sortBy, sumBy } from 'es-toolkit';
+import { maxBy, partition, sortBy, sumBy } from 'es-toolkit';
 import { normalizeLabel } from '../rooms/labels';
 import { foldText } from '../text';
 import type { Sheet, TableRow } from './sheet';
@@ -24,6 +24,8 @@ export interface Table {
   /** One for each column. A column without a heading has an empty string. */
   headings: string[];
   rows: TableRow[];
+  /** Where the header is repeated. These rows are not in `rows`. */
+  repeatedHeaderRowNumbers: number[];
   /** Cells after this count have no heading and follow the last one. Null without a header. */
   headerCellCount: number | null;
 }
@@ -36,6 +38,13 @@ export const DEPARTMENT_HEADINGS = [
 
 /** "Room no." and "Ward name" mean "Room" and "Ward". */
 const IDENTIFIER_SUFFIX = / (name|number|no|nr|num|code|id)$/;
+
+const TOTAL_WORDS = [
+  ...['totals?', 'sub ?totals?', 'grand total', 'summe', 'gesamt', 'totale', 'toplam', 'итого'],
+  ...['всего', 'разом', 'усього', 'المجموع', 'कुल', '合计', '总计'],
+];
+/** "Total" or "Total beds: 40", but not the department "Total Joint Unit". */
+const TOTAL_LABEL = new RegExp(`^(${TOTAL_WORDS.join('|')})( (beds|rooms|staff))?( \\d+)?$`);
 
 function getHeadingKey(heading: string): string {
   const words = heading.replace(/\(.*?\)/g, '').replace(/[_.:#*/-]/g, ' ');
@@ -121,13 +130,19 @@ export function guessSheet(sheets: Sheet[], fields: TableField[]): Sheet | undef
   return maxBy(sheets, ({ rows }) => countKnownHeadings(rows, fields));
 }
 
-/** Omits repetitions of the header, which printed lists have on every page. */
+function isTotalsRow({ cells }: TableRow): boolean {
+  return TOTAL_LABEL.test(getHeadingKey(cells.find(Boolean) ?? ''));
+}
+
+/** Omits totals rows, and repetitions of the header, which printed lists have on every page. */
 export function createTable(sheetRows: TableRow[], headerIndex: number | null): Table {
   const headerCells = headerIndex === null ? null : (sheetRows[headerIndex]?.cells ?? null);
   const headerText = headerCells?.join('\t');
-  const rows = sheetRows
-    .slice(headerIndex === null ? 0 : headerIndex + 1)
-    .filter(({ cells }) => cells.join('\t') !== headerText);
+  const [repeatedHeaders, bodyRows] = partition(
+    sheetRows.slice(headerIndex === null ? 0 : headerIndex + 1),
+    ({ cells }) => cells.join('\t') === headerText,
+  );
+  const rows = bodyRows.filter((row) => !isTotalsRow(row));
   const columnCount = rows.reduce(
     (count, { cells }) => Math.max(count, cells.length),
     headerCells?.length ?? 0,
@@ -136,6 +151,7 @@ export function createTable(sheetRows: TableRow[], headerIndex: number | null): 
     titleRows: sheetRows.slice(0, headerIndex ?? 0),
     headings: Array.from({ length: columnCount }, (_, index) => headerCells?.[index] ?? ''),
     rows,
+    repeatedHeaderRowNumbers: repeatedHeaders.map(({ rowNumber }) => rowNumber),
     headerCellCount: headerCells?.length ?? null,
   };
 }

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import type { SheetData } from 'write-excel-file/universal-single-thread';
-import { createWorkbook, getSheets, readCsv } from '../../test/support/tables';
+import { createWorkbook, getSheets, guessTable, readCsv } from '../../test/support/tables';
 import { readPastedTable, readTableFile } from './readTable';
 import type { TableSource } from './sheet';
 
@@ -83,7 +83,29 @@ describe('pasted cells', () => {
   });
 });
 
+describe('totals rows', () => {
+  const fields = [{ name: 'room', label: 'Room', headings: [] }];
+  const countRows = async (lastLine: string) =>
+    guessTable(await readCsv(`Ward;Room\nICU;1\n${lastLine}`), fields).table.rows.length;
+
+  test.each(['Total;1', ';TOTAL BEDS: 1', 'Grand Total;1', 'Итого;1'])('omits %s', async (line) => {
+    expect(await countRows(line)).toBe(1);
+  });
+
+  test('keeps a department whose name starts with Total', async () => {
+    expect(await countRows('Total Joint Unit;1')).toBe(2);
+  });
+});
+
 describe('workbooks', () => {
+  test.each(['hidden', 'veryHidden'])('omits a sheet whose state is %s', async (state) => {
+    const parts = unzipSync(await createWorkbook({ Old: [['Room']], Current: [['Room']] }));
+    const xml = strFromU8(parts['xl/workbook.xml']!);
+    parts['xl/workbook.xml'] = strToU8(xml.replace('name="Old"', `$& state="${state}"`));
+    const sheets = getSheets(await readTableFile('table.xlsx', zipSync(parts)));
+    expect(sheets.map(({ name }) => name)).toEqual(['Current']);
+  });
+
   test('lists the sheets that have values', async () => {
     const bytes = await createWorkbook({ Notes: [['Read me']], Empty: [], Beds: [['Room']] });
     const sheets = getSheets(await readTableFile('Beds.XLSX', bytes));

@@ -74,10 +74,11 @@ export async function readWorkbook(bytes: Uint8Array): Promise<TableSource> {
     // content security policy forbids. An archive of stored parts needs no inflating.
     const sheets = await readXlsxFile(zipSync(parts, { level: 0 }));
     return createTableSource(
-      sheets.map(({ sheet, data }, index) => ({
-        name: sheet,
-        rows: createRows(formatRecords(data, sheetDetails[index])),
-      })),
+      sheets.flatMap(({ sheet, data }, index) => {
+        const details = sheetDetails[index];
+        if (details?.isHidden) return [];
+        return { name: sheet, rows: createRows(formatRecords(data, details)) };
+      }),
     );
   } catch {
     return { error: { code: 'unreadableWorkbook' } };

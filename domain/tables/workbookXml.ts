@@ -1,4 +1,4 @@
-// What read-excel-file does not report: a sheet's extent, merged cells and number formats.
+// What read-excel-file does not report: a sheet's visibility, extent, merged cells and number formats.
 import { memoize } from 'es-toolkit';
 
 type Attributes = Partial<Record<string, string>>;
@@ -10,6 +10,7 @@ interface CellPosition {
 }
 
 export interface SheetDetails {
+  isHidden: boolean;
   /** The number of cells that read-excel-file allocates, since it pads a sheet to a rectangle. */
   cellCount: number;
   /** The top-left cell and the last row of each merged range. */
@@ -55,7 +56,7 @@ function listZeroFormats(stylesXml: string): (string | undefined)[] {
   );
 }
 
-function readDetails(xml: string, zeroFormats: (string | undefined)[]): SheetDetails {
+function readDetails(xml: string, zeroFormats: (string | undefined)[]) {
   const paddedCells: SheetDetails['paddedCells'] = [];
   let rowCount = 0;
   let filledRowCount = 0;
@@ -88,7 +89,8 @@ export function listSheetDetails(getXml: (path: string) => string): SheetDetails
   const targetsById = new Map(relationships.map(({ Id, Target }) => [Id, Target]));
   const zeroFormats = listZeroFormats(getXml('xl/styles.xml'));
   const readPart = memoize((path: string) => readDetails(getXml(path), zeroFormats));
-  return listAttributes(getXml('xl/workbook.xml'), 'sheet').map(({ id }) =>
-    readPart(`xl/${targetsById.get(id)?.replace(/^\/xl\//, '')}`),
-  );
+  return listAttributes(getXml('xl/workbook.xml'), 'sheet').map(({ id, state = 'visible' }) => ({
+    ...readPart(`xl/${targetsById.get(id)?.replace(/^\/xl\//, '')}`),
+    isHidden: state !== 'visible',
+  }));
 }
