@@ -8,6 +8,7 @@ test.each([
   ['+1 (555) 010-0142,11', '+1 555 010 0142 x11'],
   ['555 0100,,2,11', '555 0100 x,2,11'],
   ['+44 (0)20 7946 0958', '+44 20 7946 0958'],
+  ['0044 (0)20 7946 0958', '0044 20 7946 0958'],
   ['(+44) 20 7946 0958', '+44 20 7946 0958'],
   ['+39 06 1234 5678', '+39 06 1234 5678'],
   ['555 010 0142 / 555 010 0143', '555 010 0142'],
@@ -29,14 +30,17 @@ test.each([
   expect(formatStationPhone(storedText)).toBe(expectedText);
 });
 
-test.each(['+44 20 79', '+999 1234 5678', '555 + 0100', '555 x 010 x 01 42'])(
-  '"%s" cannot be dialed',
-  (text) => {
-    expect(() => requireDialablePhone(text)).toThrow(
-      expect.objectContaining({ code: 'phone_invalid' }),
-    );
-  },
-);
+test.each([
+  '+44 20 79',
+  '+999 1234 5678',
+  '555 + 0100',
+  '555 x 010 x 01 42',
+  '555 010 0142 555 010 0143',
+])('"%s" cannot be dialed', (text) => {
+  expect(() => requireDialablePhone(text)).toThrow(
+    expect.objectContaining({ code: 'phone_invalid' }),
+  );
+});
 
 test.each(['ask at the desk', '---', '555 CALL'])('the form refuses "%s"', (text) => {
   expect(phoneSchema.safeParse(text).error?.issues).toMatchObject([{ message: 'phoneFormat' }]);

@@ -5,6 +5,11 @@ import { RequestError } from '../../../domain/errors';
 /** An area code or an extension has fewer digits. */
 const MIN_SUBSCRIBER_DIGIT_COUNT = 7;
 
+/** E.164 allows 15 digits, which a dialing prefix such as 0011 can precede. */
+const MAX_DIGIT_COUNT = 19;
+
+/** The "(0)" of "0044 (0)20", which is dialed only without the country code. */
+const TRUNK_PREFIX_PATTERN = /^(00\s?\d{1,3})\s*\(0\)\s*/;
 const EXTENSION_PATTERN = /^(.*?\d)\s*(?:,|#|x|ext\.?)\s*([\d,]+)#?$/i;
 
 function countDigits(text: string): number {
@@ -30,7 +35,7 @@ function getFirstNumber(text: string): string {
 }
 
 function parseStationPhone(text: string) {
-  const firstNumber = getFirstNumber(text);
+  const firstNumber = getFirstNumber(text.replace(TRUNK_PREFIX_PATTERN, '$1 '));
   const [, number = firstNumber, extension] = EXTENSION_PATTERN.exec(firstNumber) ?? [];
   return { number, extension, internationalNumber: parseInternationalNumber(number) };
 }
@@ -51,6 +56,6 @@ export function requireDialablePhone(text: string): void {
   const { number, internationalNumber } = parseStationPhone(text);
   const isDialable = number.includes('+')
     ? internationalNumber?.isPossible()
-    : /^(?:x|ext)?[^a-z]*\d[^a-z]*$/i.test(number);
+    : /^(?:x|ext)?[^a-z]*\d[^a-z]*$/i.test(number) && countDigits(number) <= MAX_DIGIT_COUNT;
   if (!isDialable) throw new RequestError('phone_invalid', 'stationPhone cannot be dialed');
 }
