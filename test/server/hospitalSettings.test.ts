@@ -2,6 +2,7 @@ import { getChain } from '../../domain/chains/chainEditing';
 import { DEFAULT_CHAINS, type StepSettings } from '../../domain/model/chain';
 import { DEFAULT_ALERT_SETTINGS } from '../../domain/model/hospital';
 import { readQuery, readRequiredDocument } from '../../functions/src/core/collections';
+import { countOutcomes } from '../support/outcomes';
 import type { TestHospital, TestStaff } from '../support/TestHospital';
 import { createTestServer, type TestServer } from '../support/testServer';
 
@@ -97,6 +98,39 @@ describe('saveChain', () => {
     const chainSteps = await readQuery(hospital.collections.chainSteps);
     expect(getChain(chainSteps, 'regular')).toEqual([buildStep(0)]);
     expect(getChain(chainSteps, 'emergency')).toEqual(DEFAULT_CHAINS.emergency);
+  });
+
+  describe('by two administrators who opened the same chain', () => {
+    let otherAdmin: TestStaff;
+    const saveEdit = ({ caller }: TestStaff, steps: StepSettings[]) =>
+      server.sendRequest(caller, 'saveChain', {
+        callType: 'regular',
+        steps,
+        expected: { steps: DEFAULT_CHAINS.regular },
+      });
+
+    beforeEach(async () => {
+      otherAdmin = await hospital.addAdmin();
+    });
+
+    test('refuses the later save, and returns the newer chain', async () => {
+      await saveEdit(admin, [buildStep(0)]);
+
+      await expect(saveEdit(otherAdmin, [buildStep(0), buildStep(30)])).rejects.toMatchObject({
+        code: 'edit_conflict',
+        currentValues: { steps: [buildStep(0)] },
+      });
+      const chainSteps = await readQuery(hospital.collections.chainSteps);
+      expect(getChain(chainSteps, 'regular')).toEqual([buildStep(0)]);
+    });
+
+    test('accepts one of two simultaneous saves', async () => {
+      const saves = [
+        saveEdit(admin, [buildStep(0)]),
+        saveEdit(otherAdmin, [buildStep(0), buildStep(30)]),
+      ];
+      expect(await countOutcomes(saves)).toEqual({ ok: 1, edit_conflict: 1 });
+    });
   });
 
   test('the log names the step, the role and both values', async () => {
