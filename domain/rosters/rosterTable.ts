@@ -1,6 +1,6 @@
 // Reads both layouts of a roster into entries: who works which code on which date.
-import { compact, uniq } from 'es-toolkit';
-import type { Day } from '../calendarDays';
+import { compact, omit, uniq } from 'es-toolkit';
+import { addCalendarDays, type Day } from '../calendarDays';
 import {
   DEPARTMENT_HEADINGS,
   getCell,
@@ -23,6 +23,7 @@ import {
   type DateParts,
   type Month,
 } from './dates';
+import { parseTimeRange } from './times';
 
 export const MAX_ROSTER_ROW_COUNT = 10_000;
 /** A person's numeric codes can look like day numbers, but not this many without a repetition. */
@@ -76,7 +77,14 @@ export interface RosterProblem {
   rowNumber: number;
   name: string;
   departmentName: string;
-  kind: 'noName' | 'invalidDate' | 'noTimes' | 'extraCells' | 'secondTable' | 'noDepartment';
+  kind:
+    | 'noName'
+    | 'invalidDate'
+    | 'noTimes'
+    | 'tooLong'
+    | 'extraCells'
+    | 'secondTable'
+    | 'noDepartment';
   /** The cell at fault, if it has a text. */
   value?: string;
 }
@@ -124,7 +132,7 @@ function readDates(texts: string[], { answers, today }: RosterSource) {
         }
       : null;
   const days = order ? dates.map((date) => date && resolveDay(date, order, today)) : null;
-  return { orderQuestion, days };
+  return { orderQuestion, order, days };
 }
 
 /** The fields that a row's entries and problems share, and what is wrong with the row as a whole. */
@@ -144,10 +152,21 @@ function readTimeCell(row: TableRow, columnIndex: number | undefined): string {
   return splitDateAndTime(text).time || text;
 }
 
+/** Whether `endDay`, if the end has a date, puts the end more than 24 hours after the start. */
+function exceedsOneDay(day: Day, endDay: Day | null | undefined, times: string[]): boolean {
+  if (!endDay || endDay === day) return false;
+  const range = parseTimeRange(times.join('–'));
+  return endDay !== addCalendarDays(day, 1) || (range !== null && range.end > range.start);
+}
+
 function readShiftRows(source: RosterSource): RosterReading {
   const { table, mapping } = source;
   const dateTexts = table.rows.map((row) => getCell(row, mapping.date ?? mapping.start));
-  const { orderQuestion, days } = readDates(dateTexts, source);
+  const { orderQuestion, order, days } = readDates(dateTexts, source);
+  const endTexts = table.rows.map((row) => getCell(row, mapping.end));
+  const endDays = parseDateTexts(
+    endTexts.map((text) => (splitDateAndTime(text).time === '' ? '' : text)),
+  ).map((date) => date && order && resolveDay(date, order, source.today));
   const entries: RosterEntry[] = [];
   const problems: RosterProblem[] = [];
   for (const [index, day] of days?.entries() ?? []) {
@@ -161,6 +180,8 @@ function readShiftRows(source: RosterSource): RosterReading {
     if (kind !== null) problems.push({ ...fields, kind });
     else if (day === null)
       problems.push({ ...fields, kind: 'invalidDate', value: dateTexts[index] });
+    else if (exceedsOneDay(day, endDays[index], times))
+      problems.push({ ...fields, kind: 'tooLong', value: endTexts[index] });
     else if (shift.code === '') problems.push({ ...fields, kind: 'noTimes' });
     else entries.push({ ...fields, day, ...shift });
   }
@@ -212,13 +233,24 @@ function findNextMonthRowNumber({ table, mapping }: RosterSource, dayColumns: nu
   return undefined;
 }
 
+/** A code that is merged across several days applies to each of them. */
+function getDayCell(row: TableRow, columnIndex: number, dayColumns: number[]): string {
+  const mergedRange = row.mergedRanges?.find(
+    (range) =>
+      range.columnIndex < columnIndex &&
+      columnIndex <= range.lastColumnIndex &&
+      dayColumns.includes(range.columnIndex),
+  );
+  return getCell(row, mergedRange?.columnIndex ?? columnIndex);
+}
+
 function readGrid(source: RosterSource, dayColumns: number[]): RosterReading {
   const { table, mapping } = source;
   const headings = dayColumns.map((columnIndex) => table.headings[columnIndex] ?? '');
   const dates = compact(parseDateTexts(headings));
   const { days, ...questions } = dates.every(({ month }) => month === undefined)
     ? { orderQuestion: null, ...readDayNumbers(dates, source) }
-    : { monthQuestion: null, ...readDates(headings, source) };
+    : { monthQuestion: null, ...omit(readDates(headings, source), ['order']) };
   const nextMonthRowNumber = questions.monthQuestion && findNextMonthRowNumber(source, dayColumns);
 
   const entries: RosterEntry[] = [];
@@ -231,7 +263,7 @@ function readGrid(source: RosterSource, dayColumns: number[]): RosterReading {
       break;
     }
     const cells = dayColumns
-      .map((columnIndex, index) => ({ index, code: getCell(row, columnIndex) }))
+      .map((columnIndex, index) => ({ index, code: getDayCell(row, columnIndex, dayColumns) }))
       .filter(({ code }) => code !== '');
     if (kind !== null && cells.length > 0) problems.push({ ...fields, kind });
     for (const { index, code } of kind === null ? cells : []) {

@@ -121,6 +121,20 @@ describe('a grid', () => {
     ]);
   });
 
+  test('applies a code that is merged across days to each of them', async () => {
+    const bytes = await createWorkbook({
+      Roster: [
+        ['Name', '2027-02-01', '2027-02-02', '2027-02-03'],
+        [{ value: 'Night team', columnSpan: 4 }],
+        ['Ana Sotó', { value: 'N', columnSpan: 2 }],
+      ],
+    });
+    expect(planSource(await readTableFile('roster.xlsx', bytes)).shifts).toEqual([
+      '2027-02-01 19:00–07:00 ana',
+      '2027-02-02 19:00–07:00 ana',
+    ]);
+  });
+
   test('stops at a second header, whose rows have other dates', () => {
     const lines = ['February 2027', 'Name;1;2', 'Ana Sotó;D', 'Name;8;9', 'Ben Cole;N;N'];
     expect(planLines(lines)).toMatchObject({
@@ -183,6 +197,21 @@ describe('a row for each shift', () => {
       expect(planLines([HEADER, `${date};07:00;19:00;Ben Cole`]).shifts).toEqual([
         '2027-03-27 07:00–19:00 ben',
       ]);
+    },
+  );
+
+  test('reads a night whose start and end have dates', () => {
+    const lines = ['Name;Start;End', 'Ben Cole;27/03/2027 19:00;28/03/2027 07:00'];
+    expect(planLines(lines).shifts).toEqual(['2027-03-27 19:00–07:00 ben']);
+  });
+
+  test.each(['2027-03-28 19:00', '2027-03-31 07:00'])(
+    'reports the end %s, which is more than 24 hours after the start',
+    (end) => {
+      expect(planLines(['Name;Start;End', `Ben Cole;2027-03-27 07:00;${end}`])).toMatchObject({
+        problems: [{ kind: 'tooLong', value: end }],
+        entries: [],
+      });
     },
   );
 

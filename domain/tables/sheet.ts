@@ -8,6 +8,8 @@ export interface TableRow {
   rowNumber: number;
   /** Normalized by `normalizeLabel`, without trailing empty cells. */
   cells: string[];
+  /** The workbook's merged ranges that start in this row. Only the first column has the value. */
+  mergedRanges?: { columnIndex: number; lastColumnIndex: number }[];
 }
 
 export interface Sheet {

@@ -1,7 +1,7 @@
-import { sumBy } from 'es-toolkit';
+import { groupBy, sumBy } from 'es-toolkit';
 import { strFromU8, unzipSync, zipSync, type Unzipped } from 'fflate';
 import readXlsxFile, { type Row } from 'read-excel-file/universal';
-import { createRows, createTableSource, type TableSource } from './sheet';
+import { createRows, createTableSource, type TableRow, type TableSource } from './sheet';
 import { listSheetDetails, type SheetDetails } from './workbookXml';
 
 const MAX_UNPACKED_BYTE_COUNT = 20_000_000;
@@ -62,6 +62,14 @@ function formatRecords(data: Row[], details: SheetDetails | undefined): string[]
   return records;
 }
 
+function createSheetRows(data: Row[], details: SheetDetails | undefined): TableRow[] {
+  const rangesByRowNumber = groupBy(details?.mergedRanges ?? [], ({ rowIndex }) => rowIndex + 1);
+  return createRows(formatRecords(data, details)).map((row) => ({
+    ...row,
+    mergedRanges: rangesByRowNumber[row.rowNumber],
+  }));
+}
+
 export async function readWorkbook(bytes: Uint8Array): Promise<TableSource> {
   try {
     const parts = unpackXmlParts(bytes);
@@ -77,7 +85,7 @@ export async function readWorkbook(bytes: Uint8Array): Promise<TableSource> {
       sheets.flatMap(({ sheet, data }, index) => {
         const details = sheetDetails[index];
         if (details?.isHidden) return [];
-        return { name: sheet, rows: createRows(formatRecords(data, details)) };
+        return { name: sheet, rows: createSheetRows(data, details) };
       }),
     );
   } catch {

@@ -13,8 +13,8 @@ export interface SheetDetails {
   isHidden: boolean;
   /** The number of cells that read-excel-file allocates, since it pads a sheet to a rectangle. */
   cellCount: number;
-  /** The top-left cell and the last row of each merged range. */
-  mergedRanges: (CellPosition & { lastRowIndex: number })[];
+  /** The top-left cell and the last row and column of each merged range. */
+  mergedRanges: (CellPosition & { lastRowIndex: number; lastColumnIndex: number })[];
   /** Cells whose format adds zeros, such as "000" or "0.00". */
   paddedCells: (CellPosition & { format: string })[];
 }
@@ -75,10 +75,8 @@ function readDetails(xml: string, zeroFormats: (string | undefined)[]) {
 
   const mergedRanges = listAttributes(xml, 'mergeCell').map(({ ref = '' }) => {
     const [firstAddress, lastAddress] = ref.split(':');
-    return {
-      ...parseCellAddress(firstAddress),
-      lastRowIndex: parseCellAddress(lastAddress).rowIndex,
-    };
+    const { rowIndex: lastRowIndex, columnIndex: lastColumnIndex } = parseCellAddress(lastAddress);
+    return { ...parseCellAddress(firstAddress), lastRowIndex, lastColumnIndex };
   });
   return { cellCount: rowCount + filledRowCount * columnCount, mergedRanges, paddedCells };
 }
