@@ -28,7 +28,8 @@ export function buildShiftFields(staff: Staff, departmentIds: string[] | null, n
   const continuesIn = (id: string) => isOnShiftIn(staff, id) && departmentIds?.includes(id);
   return {
     onShift: departmentIds !== null,
-    shiftDepartmentIds: departmentIds,
+    // The shift of a person without departments covers those that they join during it.
+    shiftDepartmentIds: departmentIds?.length ? departmentIds : null,
     bedAssignments: staff.bedAssignments.map((assignment) =>
       continuesIn(assignment.departmentId)
         ? assignment

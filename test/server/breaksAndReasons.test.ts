@@ -57,6 +57,15 @@ describe('a break', () => {
     expect(scenario.takeAlerts()).toEqual(['0 s head: regular loud']);
   });
 
+  test("passes a call of the hospital's chain on when the only working nurse leaves", async () => {
+    const input = { departmentId: team.departmentId, preset: 'hospital_chain' } as const;
+    await scenario.server.sendRequest(team.head.caller, 'applyChainPreset', input);
+    await team.startBreak(team.anna);
+    await team.startCall();
+    await team.setShift(team.ben, false);
+    expect(scenario.takeAlerts()).toEqual(['0 s doctor: regular loud', '0 s head: regular loud']);
+  });
+
   describe('of the only other person in the chain', () => {
     beforeEach(async () => {
       await team.setShift(team.head, false);

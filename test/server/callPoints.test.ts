@@ -94,6 +94,15 @@ describe('a call-point test', () => {
     expect(scenario.takeAlerts()).toEqual(['0 s tester: regular']);
   });
 
+  test.each([
+    ['starts a break', 'startBreak', { minutes: 15 }],
+    ['goes off shift', 'setShift', { onShift: false }],
+  ] as const)('alerts nobody else when its tester %s', async (_action, operation, input) => {
+    await startTest();
+    await scenario.server.sendRequest(tester.caller, operation, input);
+    expect(scenario.takeAlerts()).toEqual(['0 s tester: regular']);
+  });
+
   test("does not count against the room's limit", async () => {
     for (let index = 0; index < MAX_CALLS_PER_ROOM; index += 1) await startTest();
     expect(await getOutcome(scenario.createCall())).toBe('ok');

@@ -184,6 +184,15 @@ test('a nurse cannot go on shift in a department that is not hers', async () => 
   expect(await getOutcome(setShift(true, [id]))).toBe('forbidden');
 });
 
+test('a nurse on shift without a department is on shift in the one that she is given', async () => {
+  await hospital.collections.staff.doc(nurse.id).update({ departmentIds: [] });
+  await setShift(true);
+  const input = { staffId: nurse.id, departmentIds: [departmentId] };
+  await server.sendRequest(admin.caller, 'updateStaff', input);
+
+  expect(await readShiftDepartmentIds()).toEqual([departmentId]);
+});
+
 test('a scheduled start and end are logged with the person and the department', async () => {
   await saveMondays(buildSlots([nurse]));
   await runJobAt('03-02T19:00');

@@ -1,14 +1,17 @@
+import { isTestCall } from '../../../domain/callPoints/testStatus';
 import { closeVisit } from '../../../domain/calls/arrival';
 import { groupCalls } from '../../../domain/calls/callCards';
+import { stopRinging } from '../../../domain/calls/callUpdate';
 import { alertSubstitutes } from '../../../domain/calls/chainAlerts';
 import { returnToPool } from '../../../domain/calls/handOver';
-import { excludeStaff } from '../../../domain/calls/staffDirectory';
+import { excludeStaff, type StaffDirectory } from '../../../domain/calls/staffDirectory';
 import {
   isCallOpen,
   isCallUrgent,
   isCallWaiting,
   OPEN_STATUSES,
 } from '../../../domain/calls/status';
+import { isOnBreak } from '../../../domain/careTeams/breaks';
 import type { Call } from '../../../domain/model/call';
 import type { Staff } from '../../../domain/model/staff';
 import type { PendingSend } from '../alerts/outbox';
@@ -21,27 +24,32 @@ import type { ServerDependencies } from '../core/dependencies';
 import type { OptimisticTransaction } from '../core/optimisticTransaction';
 import { writeDecision, type DecisionInput } from './updateCall';
 
-/** A call whose first step rings all nurses needs no substitute when one of them leaves. */
-function hasNarrowFirstStep({ chain }: Call): boolean {
-  return !chain[0]?.targets.includes('department_nurses');
+/** False if the first step targets all nurses and no break can have made it skip one. */
+async function needsSubstitutes({ chain, createdAt }: Call, directory: StaffDirectory) {
+  if (!chain[0]?.targets.includes('department_nurses')) return true;
+  const staffOnShift = await directory.listDepartmentStaffOnShift();
+  return staffOnShift.some((member) => isOnBreak(member, createdAt));
 }
 
-function decideRelease(staffId: string, { call, directory, now }: DecisionInput) {
+async function decideRelease(staffId: string, { call, directory, now }: DecisionInput) {
   if (!isCallOpen(call)) return { call };
   if (call.holderStaffId === staffId) {
     if (call.status === 'with_patient') return closeVisit(call, now);
     return returnToPool(call, 'released', directory, now);
   }
   if (!isCallWaiting(call)) return { call };
-  return alertSubstitutes(call, excludeStaff(directory, staffId), now);
+  const remainingDirectory = excludeStaff(directory, staffId);
+  if (!(await needsSubstitutes(call, remainingDirectory))) return { call };
+  // The change to the call makes two concurrent leavers conflict, so neither relies on the other.
+  return alertSubstitutes(stopRinging(call, staffId), remainingDirectory, now);
 }
 
-/** The regular calls for which this person's phone rings. */
+/** The regular calls for which this person's phone rings, except tests, which have no substitute. */
 export async function readRingingCalls({ calls }: HospitalCollections, staffId: string) {
   const ringingCalls = await readValidDocuments(
     calls.where('ringingStaffIds', 'array-contains', staffId),
   );
-  return ringingCalls.filter((call) => !isCallUrgent(call));
+  return ringingCalls.filter((call) => !isCallUrgent(call) && !isTestCall(call));
 }
 
 /**
@@ -63,7 +71,7 @@ export async function releaseHeldCalls(
     ),
     readRingingCalls(collections, staffId),
   ]);
-  const releases = groupCalls([...heldCalls, ...ringingCalls.filter(hasNarrowFirstStep)])
+  const releases = groupCalls([...heldCalls, ...ringingCalls])
     .filter((card) => departmentIds?.includes(card.departmentId) ?? true)
     .map(({ id: callId }) =>
       writeDecision(transaction, dependencies, { hospitalId, callId }, (input) =>

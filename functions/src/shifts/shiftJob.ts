@@ -20,8 +20,10 @@ import { deliverAlerts, enqueueAlert, type NewAlert } from '../alerts/outbox';
 import {
   getCollectionGroup,
   getHospitalCollections,
+  readDocument,
   readRequiredDocument,
   readValidDocuments,
+  reportInvalidDocument,
   type HospitalCollections,
 } from '../core/collections';
 import type { ServerDependencies } from '../core/dependencies';
@@ -38,6 +40,7 @@ const CONCURRENT_STAFF_COUNT = 20;
 const HORIZON_DAYS = 7;
 
 type StaffKey = Pick<Staff, 'id' | 'hospitalId'>;
+type DueStaff = StaffKey & Pick<Staff, 'onShift'>;
 
 function buildReminder(staff: Staff, { startsAt }: Occurrence): NewAlert {
   return {
@@ -124,13 +127,17 @@ async function writeScheduledStatus(
   return [...reminders, ...(await writeShiftChange(transaction, dependencies, staff, change))];
 }
 
-/** One person's failure does not stop the others. */
+/**
+ * Starts commit before ends, so that a released call finds the incoming shift and not an unstaffed
+ * department. One person's failure does not stop the others.
+ */
 export async function applySchedules(
   dependencies: ServerDependencies,
-  staffList: StaffKey[],
+  staffList: DueStaff[],
 ): Promise<void> {
   const errors: unknown[] = [];
-  for (const group of chunk(staffList, CONCURRENT_STAFF_COUNT)) {
+  const phases = partition(staffList, ({ onShift }) => !onShift);
+  for (const group of phases.flatMap((phase) => chunk(phase, CONCURRENT_STAFF_COUNT))) {
     await Promise.all(
       group.map((staff) =>
         runOptimisticTransaction(dependencies.database, (transaction) =>
@@ -146,6 +153,16 @@ export async function applySchedules(
   }
 }
 
+/** In data format 1 the shift is due, not its person, who may no longer exist. */
+async function readShiftStaff(
+  { database }: ServerDependencies,
+  { hospitalId, staffId: id }: Shift,
+): Promise<DueStaff> {
+  const reference = getHospitalCollections(database, hospitalId).staff.doc(id);
+  const staff = await readDocument(reference).catch(reportInvalidDocument);
+  return staff ?? { hospitalId, id, onShift: false };
+}
+
 /** Applies every shift start, end and edit that is due. */
 export async function runShiftJob(dependencies: ServerDependencies): Promise<void> {
   const { database } = dependencies;
@@ -158,12 +175,11 @@ export async function runShiftJob(dependencies: ServerDependencies): Promise<voi
       getCollectionGroup(database, 'shifts', shiftSchema).where('nextBoundaryAt', '<=', now),
     ),
   ]);
-  const staffKeys = [
-    ...dueStaff,
-    ...dueShifts.map(({ hospitalId, staffId }) => ({ hospitalId, id: staffId })),
-  ];
+  const shiftStaff = await Promise.all(
+    dueShifts.map((shift) => readShiftStaff(dependencies, shift)),
+  );
   await applySchedules(
     dependencies,
-    uniqBy(staffKeys, ({ hospitalId, id }) => `${hospitalId}/${id}`),
+    uniqBy([...dueStaff, ...shiftStaff], ({ hospitalId, id }) => `${hospitalId}/${id}`),
   );
 }
