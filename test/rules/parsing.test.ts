@@ -10,6 +10,9 @@ import { buildStaff } from '../support/documents';
 import { expectLog } from '../support/expectLog';
 import { HOSPITAL_PATH, setUpRules } from './rulesEnvironment';
 
+// The services beside these queries import a native module.
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+
 const projectId = 'demo-rules-parsing';
 const { seedDocument } = setUpRules(projectId);
 const app = initializeApp({ projectId }, projectId);

@@ -11,6 +11,9 @@ import {
 import { buildColleagueQuery } from '../../src/services/staff/staff';
 import { HOSPITAL_PATH, setUpRules } from './rulesEnvironment';
 
+// The services beside these queries import a native module.
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+
 const { listAllowedUsers } = setUpRules('demo-rules-queries');
 
 interface FilteredQuery {

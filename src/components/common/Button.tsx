@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles, useAppTheme, useIsStackedLayout } from '../../theme';
@@ -52,7 +53,7 @@ export function Button({
       aria-label={accessibilityLabel ?? label}
       aria-busy={isBusy}
       disabled={disabled}
-      onPress={requiresHold ? undefined : handlePress}
+      onPress={requiresHold ? noop : handlePress}
       onLongPress={requiresHold ? handlePress : undefined}
       style={[
         styles.button,
