@@ -22,6 +22,13 @@ export function getRoundStartTime(call: Call): Date {
   return call.events[findRoundStartIndex(call)]?.at ?? call.createdAt;
 }
 
+/** "Send to…" alerts only the new holder, so the earlier alerts of everyone else still ring. */
+export function isAlertSuperseded(call: Call, staffId: string, alertedAt: Date): boolean {
+  const isHolder = call.holderStaffId === staffId;
+  const events = call.events.filter(({ kind }) => isHolder || kind !== 'handed_over');
+  return alertedAt < getRoundStartTime({ ...call, events });
+}
+
 /** For a waiting call: who declined in this round, including a holder who started it by leaving. */
 export function listRoundDeclinerIds(call: Call): string[] {
   const roundEvents = call.events.slice(Math.max(0, findRoundStartIndex(call)));

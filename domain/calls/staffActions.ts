@@ -9,7 +9,7 @@ import { canChangeStatus } from './availableActions';
 import { addEvent, addNotice, setStatus, stopRinging, type CallUpdate } from './callUpdate';
 import { skipDeclinedSteps } from './chainAlerts';
 import { declineHandOver, handOverToColleague, returnToPool } from './handOver';
-import { getRoundStartTime, listRoundDeclinerIds } from './rounds';
+import { isAlertSuperseded, listRoundDeclinerIds } from './rounds';
 import type { StaffDirectory } from './staffDirectory';
 import { canTransition, isAwaitingArrival, isCallOpen, isCallWaiting } from './status';
 
@@ -81,7 +81,7 @@ export async function applyDecline(
   directory: StaffDirectory,
   now: Date,
 ): Promise<CallUpdate> {
-  if (!isCallWaiting(call) || alertedAt < getRoundStartTime(call)) return { call };
+  if (!isCallWaiting(call) || isAlertSuperseded(call, staff.id, alertedAt)) return { call };
   const declinedCall = {
     ...stopRinging(call, staff.id),
     declinedStaffIds: union(call.declinedStaffIds, [staff.id]),

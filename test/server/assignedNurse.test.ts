@@ -1,6 +1,7 @@
 import { CareTeam } from '../support/CareTeam';
 import type { CallScenario } from '../support/CallScenario';
 import { getOutcome } from '../support/outcomes';
+import { TEST_START_TIME } from '../support/TestClock';
 
 let team: CareTeam;
 let scenario: CallScenario;
@@ -199,6 +200,20 @@ describe('"Send to…"', () => {
     scenario.takeAlerts();
     await scenario.declineCall(team.ben, callId);
     expect(scenario.takeAlerts()).toEqual(['0 s anna: hand_over_declined', '0 s anna: regular']);
+  });
+
+  test('by someone else leaves the nurse able to decline her earlier alert', async () => {
+    const callId = await team.startCall();
+    scenario.skipToSecond(30);
+    await scenario.server.sendRequest(team.head.caller, 'offerCall', {
+      callId,
+      colleagueId: 'ben',
+    });
+    await scenario.declineCall(team.anna, callId, TEST_START_TIME);
+    expect(await scenario.hospital.readCall(callId)).toMatchObject({
+      declinedStaffIds: ['anna'],
+      ringingStaffIds: ['ben'],
+    });
   });
 
   test('is refused once someone else has accepted', async () => {
