@@ -1,16 +1,20 @@
+import { range } from 'es-toolkit';
 import { runShiftJob } from '../../functions/src/shifts/shiftJob';
 import { runBeforeNextCommit } from '../support/beforeNextCommit';
 import { CallScenario } from '../support/CallScenario';
 import { CareTeam } from '../support/CareTeam';
 import type { TestStaff } from '../support/TestHospital';
 
+/** They fill the job's first batch, since their ids sort before the night nurse's. */
+const DAY_WORKER_IDS = range(20).map((index) => `day-worker-${index}`);
+
 // The clock starts on a Monday at 09:00 local time.
 describe("a held call goes to the incoming nurse, and alerts nobody at home, when its holder's shift", () => {
   let scenario: CallScenario;
   let admin: TestStaff;
 
-  const buildSlot = (staffId: string, start: string, end: string) => ({
-    staffIds: [staffId],
+  const buildSlot = (staffIds: string[], start: string, end: string) => ({
+    staffIds,
     start,
     end,
   });
@@ -22,29 +26,36 @@ describe("a held call goes to the incoming nurse, and alerts nobody at home, whe
 
   beforeEach(async () => {
     scenario = await CallScenario.create();
-    const [outgoing] = await Promise.all([
-      scenario.addStaff('outgoing'),
-      scenario.addStaff('incoming', { onShift: false }),
+    const [dayNurse] = await Promise.all([
+      scenario.addStaff('day-nurse'),
+      scenario.addStaff('night-nurse', { onShift: false }),
       scenario.addStaff('at-home', { onShift: false }),
+      ...DAY_WORKER_IDS.map((id) => scenario.addStaff(id, { roleIds: ['other'] })),
     ]);
     admin = await scenario.hospital.addAdmin();
     await saveMondays(
-      buildSlot('outgoing', '08:00', '09:01'),
-      buildSlot('incoming', '09:01', '17:00'),
+      buildSlot(['day-nurse', ...DAY_WORKER_IDS], '08:00', '09:01'),
+      buildSlot(['night-nurse'], '09:01', '17:00'),
     );
-    await scenario.acceptCall(outgoing, await scenario.createCall());
+    await scenario.acceptCall(dayNurse, await scenario.createCall());
     scenario.takeAlerts();
   });
 
   test('ends by the schedule', async () => {
     scenario.skipToSecond(60);
     await runShiftJob(scenario.server.dependencies);
-    expect(scenario.takeAlerts()).toEqual(['60 s incoming: regular', '60 s incoming: shift_start']);
+    expect(scenario.takeAlerts()).toEqual([
+      '60 s night-nurse: regular',
+      '60 s night-nurse: shift_start',
+    ]);
   });
 
   test('is given to a substitute', async () => {
-    await saveMondays(buildSlot('incoming', '08:00', '17:00'));
-    expect(scenario.takeAlerts()).toEqual(['0 s incoming: regular', '0 s incoming: shift_start']);
+    await saveMondays(buildSlot(['night-nurse'], '08:00', '17:00'));
+    expect(scenario.takeAlerts()).toEqual([
+      '0 s night-nurse: regular',
+      '0 s night-nurse: shift_start',
+    ]);
   });
 });
 
