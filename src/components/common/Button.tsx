@@ -1,4 +1,3 @@
-import { noop } from 'es-toolkit';
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles, useAppTheme, useIsStackedLayout } from '../../theme';
@@ -53,7 +52,7 @@ export function Button({
       aria-label={accessibilityLabel ?? label}
       aria-busy={isBusy}
       disabled={disabled}
-      onPress={requiresHold ? noop : handlePress}
+      onPress={requiresHold ? () => undefined : handlePress}
       onLongPress={requiresHold ? handlePress : undefined}
       style={[
         styles.button,
