@@ -1,5 +1,8 @@
-import type { Control, UseFormSetFocus } from 'react-hook-form';
+import { useEffect } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { describeError } from '../../i18n/labels';
+import { Banner } from '../common/Banner';
 import { FormTextField } from '../common/FormTextField';
 
 interface Credentials {
@@ -8,20 +11,25 @@ interface Credentials {
 }
 
 interface SharedDeviceLoginFieldsProps {
-  control: Control<Credentials>;
-  setFocus: UseFormSetFocus<Credentials>;
-  onSubmit: () => unknown;
+  form: Pick<UseFormReturn<Credentials>, 'control' | 'setFocus' | 'resetField'> & {
+    submit: () => unknown;
+    submitError: unknown;
+  };
 }
 
 /** Autofill stays off: the device is shared, and must not offer to save the password. */
-export function SharedDeviceLoginFields({
-  control,
-  setFocus,
-  onSubmit,
-}: SharedDeviceLoginFieldsProps) {
+export function SharedDeviceLoginFields({ form }: SharedDeviceLoginFieldsProps) {
   const { t } = useTranslation();
+  const { control, setFocus, resetField, submit, submitError } = form;
+
+  // The next person at the device could reveal a refused password.
+  useEffect(() => {
+    if (submitError !== null) resetField('password');
+  }, [submitError, resetField]);
+
   return (
     <>
+      {submitError !== null && <Banner tone="emergency" message={describeError(t, submitError)} />}
       <FormTextField
         control={control}
         name="login"
@@ -39,7 +47,7 @@ export function SharedDeviceLoginFields({
         secureTextEntry
         autoComplete="off"
         enterKeyHint="done"
-        onSubmitEditing={onSubmit}
+        onSubmitEditing={submit}
       />
     </>
   );

@@ -6,13 +6,11 @@ import { bedsideSchemas } from '../../../domain/requests/bedside';
 import { useRequestResult } from '../../hooks/useAsyncState';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { chooseDeviceLanguage } from '../../i18n/deviceLanguage';
-import { describeError } from '../../i18n/labels';
 import { i18n, loadCatalog } from '../../i18n/language';
 import { leaveBedsideMode } from '../../services/bedside/bedsideMode';
 import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 import { SharedDeviceLoginFields } from '../auth/SharedDeviceLoginFields';
 import { AppText } from '../common/AppText';
-import { Banner } from '../common/Banner';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 
@@ -23,7 +21,7 @@ interface BedsideStaffSheetProps {
 
 function StaffOptionsSheet({ hospitalLanguage, onClose }: BedsideStaffSheetProps) {
   const { t } = useTranslation();
-  const { control, setFocus, submit, submitError, isSubmitting } = useRequestForm({
+  const form = useRequestForm({
     schema: bedsideSchemas.leaveBedsideMode,
     defaultValues: { login: '', password: '' },
     onSubmit: leaveBedsideMode,
@@ -41,8 +39,8 @@ function StaffOptionsSheet({ hospitalLanguage, onClose }: BedsideStaffSheetProps
         <Button
           size="large"
           label={t('bedside.staff.leave')}
-          loading={isSubmitting}
-          onPress={submit}
+          loading={form.isSubmitting}
+          onPress={form.submit}
         />
       }
     >
@@ -54,8 +52,7 @@ function StaffOptionsSheet({ hospitalLanguage, onClose }: BedsideStaffSheetProps
         onPress={resetLanguage}
       />
       <AppText tone="muted">{t('bedside.staff.leaveMessage')}</AppText>
-      {submitError !== null && <Banner tone="emergency" message={describeError(t, submitError)} />}
-      <SharedDeviceLoginFields control={control} setFocus={setFocus} onSubmit={submit} />
+      <SharedDeviceLoginFields form={form} />
     </BottomSheet>
   );
 }

@@ -1,30 +1,22 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { sharedPostSchemas } from '../../../domain/requests/sharedPosts';
 import { useRequestForm } from '../../hooks/useRequestForm';
-import { describeError } from '../../i18n/labels';
 import { leaveSharedMode } from '../../services/sharedPost/sharedPosts';
 import { AlertOverlay } from '../alerts/AlertOverlay';
 import { SharedDeviceLoginFields } from '../auth/SharedDeviceLoginFields';
 import { UnsentChatWarning } from '../chat/UnsentChatWarning';
 import { AppText } from '../common/AppText';
-import { Banner } from '../common/Banner';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 
 export function LeaveSharedModeSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const { control, setFocus, resetField, submit, submitError, isSubmitting } = useRequestForm({
+  const form = useRequestForm({
     schema: sharedPostSchemas.leaveSharedPost,
     defaultValues: { login: '', password: '' },
     onSubmit: leaveSharedMode,
   });
-
-  // The next person at the post could reveal a refused password.
-  useEffect(() => {
-    if (submitError !== null) resetField('password');
-  }, [submitError, resetField]);
 
   return (
     <BottomSheet
@@ -37,15 +29,14 @@ export function LeaveSharedModeSheet({ onClose }: { onClose: () => void }) {
           size="large"
           variant="emergency"
           label={t('sharedPost.leave.action')}
-          loading={isSubmitting}
-          onPress={submit}
+          loading={form.isSubmitting}
+          onPress={form.submit}
         />
       }
     >
       <AppText tone="muted">{t('sharedPost.leave.message')}</AppText>
       <UnsentChatWarning />
-      {submitError !== null && <Banner tone="emergency" message={describeError(t, submitError)} />}
-      <SharedDeviceLoginFields control={control} setFocus={setFocus} onSubmit={submit} />
+      <SharedDeviceLoginFields form={form} />
     </BottomSheet>
   );
 }

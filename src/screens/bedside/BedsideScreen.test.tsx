@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pull } from 'es-toolkit';
 import { BatteryState, getPowerStateAsync } from 'expo-battery';
+import { BackHandler } from 'react-native';
 import { RequestError } from '../../../domain/errors';
 import { expectLog } from '../../../test/support/expectLog';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
@@ -12,6 +14,7 @@ import {
   tapButton,
   writeReason,
 } from '../../../test/support/roomScreen';
+import { fillFields, mockResponses, pressButton } from '../../../test/support/screenActions';
 import { DIM_TIMEOUT_MS } from '../../components/bedside/NightDimmer';
 import { soundPlayer } from '../../services/audio/soundPlayer';
 import {
@@ -40,10 +43,30 @@ const OFFLINE_WARNING = 'Calls may not go through. Call out loud for staff.';
 const STOPPED_WARNING = 'This device can’t call a nurse';
 
 let session: BedsideSession;
+let backListeners: Parameters<typeof BackHandler.addEventListener>[1][];
 
 function setBattery(batteryLevel: number): void {
   const powerState = { batteryLevel, batteryState: BatteryState.UNPLUGGED, lowPowerMode: false };
   jest.mocked(getPowerStateAsync).mockResolvedValue(powerState);
+}
+
+function stubBackHandler(): void {
+  backListeners = [];
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_name, listener) => {
+    backListeners.unshift(listener);
+    return { remove: () => void pull(backListeners, [listener]) };
+  });
+}
+
+/** Android asks the newest listener first, and closes the app unless one returns true. */
+function pressSystemBack(): { isAppOpen: boolean } {
+  let isAppOpen = false;
+  act(() => {
+    isAppOpen = backListeners.some((listener) =>
+      listener({ type: 'hardwareBackPress', timeStamp: 0 }),
+    );
+  });
+  return { isAppOpen };
 }
 
 async function readStorage(): Promise<string> {
@@ -66,6 +89,7 @@ setUpRoomTests();
 beforeEach(async () => {
   jest.setSystemTime(new Date(2026, 2, 2, 12));
   setBattery(1);
+  stubBackHandler();
   jest.mocked(createRequestGateway).mockReturnValue(gateway.toRequestGateway());
   jest.mocked(sendRequest).mockImplementation(() => gateway.getRoom());
   jest.mocked(updateDocument).mockResolvedValue();
@@ -133,6 +157,31 @@ it('erases a text that could not be sent and that nobody confirms', async () => 
   await advanceTime(IDLE_TIMEOUTS_MS.expiredCall);
   expect(await readStorage()).not.toContain('Private matter');
   expect(gateway.calls).toEqual([]);
+});
+
+it('clears a refused staff password, which the patient could reveal', async () => {
+  await tapButton('For staff');
+  fillFields({ Login: 'maria', Password: 'wrong password' });
+  mockResponses({ leaveBedsideMode: 'wrong_details' });
+  await pressButton('Leave bedside mode');
+  expect(screen.getByLabelText('Password')).toHaveDisplayValue('');
+});
+
+describe("Android's back button", () => {
+  it('does not close the app at the two buttons', () => {
+    expect(pressSystemBack()).toEqual({ isAppOpen: true });
+  });
+
+  it('does not close the app during a call', async () => {
+    await sendWrittenCall();
+    expect(pressSystemBack()).toEqual({ isAppOpen: true });
+  });
+
+  it('returns from the reasons to the two buttons', async () => {
+    await tapButton(/^Regular call/);
+    pressSystemBack();
+    expect(screen.getByText('I need help right now')).toBeOnTheScreen();
+  });
 });
 
 describe('supervision', () => {

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import Settings from 'lucide-react-native/icons/settings';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import { IconButton } from '../../components/common/IconButton';
 import { LanguageButton } from '../../components/patient/LanguageButton';
 import { useIdleTimeout } from '../../hooks/bedside/useIdleTimeout';
 import { useSwitchPress } from '../../hooks/bedside/useSwitchPress';
+import { useSystemBack } from '../../hooks/patient/useSystemBack';
 import { playSoundOnce } from '../../services/audio/ringer';
 import type { BedsideSession } from '../../services/bedside/bedsideSession';
 import { playCallProgress, SWITCH_DRAFT } from '../../services/bedside/switchCall';
@@ -121,6 +123,8 @@ function RevokedView({ session }: BedsideScreenProps) {
 export function BedsideScreen({ session }: BedsideScreenProps) {
   const isRevoked = useStore(session.store, (state) => state.isRevoked);
   useEffect(() => keepScreenAwake(), []);
+  // Android would close the app. A page with a parent registers later, and so takes precedence.
+  useSystemBack(noop);
   return isRevoked ? <RevokedView session={session} /> : <BedsideFlow session={session} />;
 }
 
