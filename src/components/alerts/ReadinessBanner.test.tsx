@@ -11,6 +11,7 @@ import {
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { pressButton } from '../../../test/support/screenActions';
 import { setStoreState } from '../../../test/support/stores';
+import { useOwnShift } from '../../hooks/useOwnShift';
 import { setAudioBlocked } from '../../services/audio/audioStore';
 import { prepareSounds } from '../../services/audio/ringer';
 import { openCallsStore } from '../../services/calls/openCallsStore';
@@ -24,19 +25,23 @@ jest.mock('../../services/audio/ringer');
 jest.mock('../../services/firebase/database');
 jest.mock('../../services/firebase/requests');
 
+function ShiftControls() {
+  const shift = useOwnShift();
+  return (
+    <>
+      <ShiftStatusPill shift={shift} />
+      <ReadinessBanner />
+      <GoOnShiftButton shift={shift} />
+    </>
+  );
+}
+
 async function renderStatus(settings: Partial<NotificationSettings>, staff: Partial<Staff> = {}) {
   const session = await startAlertDevice(staff, settings);
   recordConnectionStatus('connected');
   setAudioBlocked(false);
   setStoreState(openCallsStore, { status: 'live' });
-  renderWithProviders(
-    <>
-      <ShiftStatusPill />
-      <ReadinessBanner />
-      <GoOnShiftButton />
-    </>,
-    { session },
-  );
+  renderWithProviders(<ShiftControls />, { session });
 }
 
 afterEach(() => act(stopAlertDevice));

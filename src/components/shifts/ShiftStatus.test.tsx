@@ -8,6 +8,7 @@ import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { getRequestInputs, mockResponses, pressButton } from '../../../test/support/screenActions';
 import { buildStaffSession } from '../../../test/support/sessions';
 import { setStoreState } from '../../../test/support/stores';
+import { useOwnShift } from '../../hooks/useOwnShift';
 import { OnShiftScreen } from '../../screens/careTeams/OnShiftScreen';
 import { setAudioBlocked } from '../../services/audio/audioStore';
 import { openCallsStore } from '../../services/calls/openCallsStore';
@@ -27,16 +28,20 @@ const departments = [buildDepartment(), buildDepartment({ id: 'department-2', na
 const BOTH_DEPARTMENTS = { departmentIds: ['department-1', 'department-2'] };
 const PILL = /^On (shift|break)/;
 
+function ShiftControls() {
+  const shift = useOwnShift();
+  return (
+    <>
+      <ShiftStatusPill shift={shift} />
+      <GoOnShiftButton shift={shift} />
+      <OffShiftAlertPrompt />
+    </>
+  );
+}
+
 async function renderStatus(staff: Partial<Staff>, calls: Call[] = []) {
   setStoreState(openCallsStore, { status: 'live', calls });
-  renderWithProviders(
-    <>
-      <ShiftStatusPill />
-      <GoOnShiftButton />
-      <OffShiftAlertPrompt />
-    </>,
-    { session: buildStaffSession(staff, { departments }) },
-  );
+  renderWithProviders(<ShiftControls />, { session: buildStaffSession(staff, { departments }) });
   await act(() => jest.advanceTimersByTimeAsync(0));
 }
 

@@ -13,7 +13,7 @@ import { isOnBreak } from '../../../domain/careTeams/breaks';
 import { BREAK_MINUTES } from '../../../domain/requests/careTeams';
 import { useAlertReadiness } from '../../hooks/useAlertReadiness';
 import { useOpenCalls } from '../../hooks/useOpenCalls';
-import { useOwnShift, type OwnShift } from '../../hooks/useOwnShift';
+import type { OwnShift } from '../../hooks/useOwnShift';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useStaffSession } from '../../hooks/useSession';
 import { formatDate } from '../../i18n/dateFormats';
@@ -98,13 +98,12 @@ function ShiftMenu({ shift, onClose }: { shift: OwnShift; onClose: () => void })
   );
 }
 
-/** During a shift it opens a menu with the breaks and the end of the shift. */
-export function ShiftStatusPill() {
+/** During a shift it opens a menu with the breaks and the end of the shift. Shows `shift`'s sheet. */
+export function ShiftStatusPill({ shift }: { shift: OwnShift }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const language = useLanguage();
   const { staff, hospital } = useStaffSession();
-  const shift = useOwnShift();
   const status = useShiftStatus();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const time =
@@ -133,22 +132,17 @@ export function ShiftStatusPill() {
 }
 
 /** Empty during a shift. */
-export function GoOnShiftButton() {
+export function GoOnShiftButton({ shift }: { shift: OwnShift }) {
   const { t } = useTranslation();
-  const shift = useOwnShift();
+  if (shift.isOnShift) return null;
   return (
-    <>
-      {!shift.isOnShift && (
-        <Button
-          variant="success"
-          size="large"
-          icon={Power}
-          label={t('shiftStatus.goOnShift')}
-          onPress={() => shift.setOnShift(true)}
-        />
-      )}
-      <OwnShiftSheet shift={shift} />
-    </>
+    <Button
+      variant="success"
+      size="large"
+      icon={Power}
+      label={t('shiftStatus.goOnShift')}
+      onPress={() => shift.setOnShift(true)}
+    />
   );
 }
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RequestError } from '../../../domain/errors';
 import { buildEvent } from '../../../domain/model/callEvent';
 import { buildCall, buildHelpRequest } from '../../../test/support/documents';
@@ -52,6 +52,20 @@ test('an empty list does not say that the device will ring while its sound is bl
   setAudioBlocked(true);
   renderMyCalls({});
   expect(screen.queryByText(/This device rings/)).not.toBeOnTheScreen();
+});
+
+test('the choice of departments for a shift stays open when the first call arrives', async () => {
+  setStoreState(openCallsStore, { ...openCallsStore.getInitialState(), status: 'live' });
+  const session = buildStaffSession({
+    onShift: false,
+    departmentIds: ['department-1', 'department-2'],
+  });
+  renderWithProviders(<MyCallsScreen />, { session });
+  await pressButton('Go on shift');
+
+  await act(async () => setStoreState(openCallsStore, { calls: [buildCall()] }));
+
+  expect(screen.getByRole('checkbox')).toBeChecked();
 });
 
 test('one tap accepts a call', async () => {

@@ -19,6 +19,7 @@ import { PinPrompt } from '../../components/profile/PinPrompt';
 import { GoOnShiftButton, ShiftStatusPill } from '../../components/shifts/ShiftStatus';
 import { ConnectionBanner } from '../../components/station/ConnectionBanner';
 import { useOpenCalls } from '../../hooks/useOpenCalls';
+import { useOwnShift } from '../../hooks/useOwnShift';
 import { useStaffSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { createThemedStyles, useLayoutSize } from '../../theme';
@@ -31,7 +32,8 @@ export function MyCallsScreen() {
   const { staff } = useStaffSession();
   const { calls } = useOpenCalls();
   const [selectedCallId, setSelectedCallId] = useState<string | null>(null);
-  // Not in the toolbar, which the list mounts again when the first call arrives.
+  // The state of both sheets is outside the list's header, which remounts with the first call.
+  const shift = useOwnShift();
   const [isAddingCall, setIsAddingCall] = useState(false);
   const hasDetailPanel = !isPhone && (selectedCallId !== null || calls.length > 0);
 
@@ -52,7 +54,7 @@ export function MyCallsScreen() {
         hasTabBar
       >
         <View style={[styles.status, isPhone && styles.phoneStatus]}>
-          <ShiftStatusPill />
+          <ShiftStatusPill shift={shift} />
           <IconButton
             icon={ScanLine}
             accessibilityLabel={t('atBed.scan')}
@@ -66,7 +68,7 @@ export function MyCallsScreen() {
               <ConnectionBanner />
               <ReadinessBanner />
               <UnsentMessageBanner />
-              <GoOnShiftButton />
+              <GoOnShiftButton shift={shift} />
               <RefusedCallBanners />
               <OffShiftAlertPrompt />
               <PinPrompt />
