@@ -6,12 +6,16 @@ import {
   setOpenCalls,
   startBoardServices,
 } from '../../test/support/boardScreen';
+import { tapRecordButton } from '../../test/support/chat/composerActions';
+import { mockRecorder } from '../../test/support/chat/voiceMocks';
 import { buildCall, buildHelpRequest, buildStaff } from '../../test/support/documents';
 import { fillFields, mockResponses, pressButton } from '../../test/support/screenActions';
 import { buildSharedPostSession } from '../../test/support/sessions';
+import { setStoreState } from '../../test/support/stores';
 import { AppErrorBoundary } from '../components/common/AppErrorBoundary';
 import { navigationRef } from '../hooks/navigation/navigationRef';
 import { openLink } from '../hooks/navigation/openLink';
+import { playbackStore } from '../services/chat/voicePlayback';
 import { recordConnectionStatus } from '../services/connection/connectionStore';
 import { subscribeToDocument } from '../services/firebase/database';
 import { setSession } from '../services/session/sessionStore';
@@ -95,6 +99,36 @@ test('a touch postpones the return', async () => {
   await advanceTime(IDLE_TIMEOUT_MS - 1);
 
   expect(isBoardCovered()).toBe(true);
+});
+
+test('a hands-free recording postpones the return', async () => {
+  mockRecorder();
+  await openScreen('chat', heldCall.id);
+  await tapRecordButton();
+
+  await advanceTime(IDLE_TIMEOUT_MS);
+
+  expect(isBoardCovered()).toBe(true);
+});
+
+test('a playing voice message postpones the return', async () => {
+  await openScreen('chat', heldCall.id);
+  await advanceTime(IDLE_TIMEOUT_MS / 2);
+
+  const playback = { ownerId: 'message-1', status: 'playing', positionMs: 30_000 } as const;
+  act(() => setStoreState(playbackStore, { playback }));
+  await advanceTime(IDLE_TIMEOUT_MS - 1);
+
+  expect(isBoardCovered()).toBe(true);
+});
+
+test('an open chat shows that its own call has become an emergency', async () => {
+  await openScreen('chat', heldCall.id);
+
+  setOpenCalls({ calls: [buildCall({ id: heldCall.id, type: 'emergency' })] });
+  await advanceTime(100);
+
+  expect(screen.getByTestId('board-alert-banner')).toHaveTextContent(/^204 BEmergency/);
 });
 
 test('the board itself has no banner for its cards', async () => {

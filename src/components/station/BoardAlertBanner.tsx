@@ -14,8 +14,10 @@ import { Banner } from '../common/Banner';
 
 /** The ids of the call or help request that the user already has in front of them. */
 function useShownRequestIds(): (string | undefined)[] {
+  const route = use(NavigationRouteContext);
+  // A chat has its call's id too, but does not show that the call rings or has become urgent.
   const params: { callId?: string; helpRequestId?: string } | undefined =
-    use(NavigationRouteContext)?.params;
+    route?.name === 'CallChat' ? undefined : route?.params;
   const promptRequestId = useStore(actorPromptStore, ({ prompt }) => prompt?.subject?.requestId);
   return [params?.callId, params?.helpRequestId, promptRequestId];
 }

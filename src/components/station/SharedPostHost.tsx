@@ -3,9 +3,10 @@ import { useStore } from 'zustand';
 import { returnToBoard } from '../../hooks/navigation/returnToBoard';
 import { useLiveQuery } from '../../hooks/useLiveData';
 import { useMemberSession } from '../../hooks/useSession';
+import { playbackStore } from '../../services/chat/voicePlayback';
 import { getMemberDepartmentIds } from '../../services/session/sessionStore';
 import { actorPromptStore } from '../../services/sharedPost/actorPrompt';
-import { subscribeToIdleTimeout } from '../../services/sharedPost/idleTimeout';
+import { reportUserInput, subscribeToIdleTimeout } from '../../services/sharedPost/idleTimeout';
 import { buildColleagueQuery } from '../../services/staff/staff';
 import { ActorPromptSheet } from './ActorPromptSheet';
 
@@ -21,6 +22,7 @@ export function SharedPostHost() {
   );
 
   useEffect(() => subscribeToIdleTimeout(returnToBoard), []);
+  useEffect(() => playbackStore.subscribe(reportUserInput), []);
   useEffect(() => () => actorPromptStore.getState().prompt?.dismissPrompt(), []);
 
   return prompt && <ActorPromptSheet key={prompt.id} prompt={prompt} staff={staff} />;

@@ -11,6 +11,7 @@ import {
   type RecordingProgress,
 } from '../../services/chat/RecordingSession';
 import { stopPlayback } from '../../services/chat/voicePlayback';
+import { reportUserInput } from '../../services/sharedPost/idleTimeout';
 import type { VoiceIssue } from './voiceIssue';
 
 const METER_INTERVAL_MS = 100;
@@ -112,6 +113,7 @@ export function useVoiceRecorder({ onRecorded, onIssueChange }: VoiceRecorderOpt
   const updateProgress = useEffectEvent((session: RecordingSession) => {
     const currentProgress = session.readProgress();
     setProgress(currentProgress);
+    reportUserInput();
     if (currentProgress.durationMs >= MAX_VOICE_DURATION_MS) void stopRecording('time_limit');
   });
 

@@ -13,8 +13,6 @@ export function useLeaveConfirmation(isEnabled: boolean, options?: ConfirmationO
 
   useUnloadWarning(isEnabled);
   usePreventRemove(isEnabled, async ({ data }) => {
-    // An idle shared post returns to its board like this, and nobody is there to answer.
-    if (data.action.type === 'POP_TO_TOP') return navigation.dispatch(data.action);
     // Only `returnToBoard` sends this action, and an unattended board cannot wait for an answer.
     if (data.action.type === 'POP_TO_TOP') return navigation.dispatch(data.action);
     const isConfirmed = await (options

@@ -8,7 +8,7 @@ const TYPING_TIMEOUT_MS = 180_000;
 
 let restartTimeout: (() => void) | undefined;
 
-/** The root view calls this for each touch. */
+/** Called for each touch, and while a voice message records or plays, which can outlast the timeout. */
 export function reportUserInput(): void {
   restartTimeout?.();
 }
