@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { RequestError } from '../../domain/errors';
 import { getCollection, readDocument } from '../../functions/src/core/collections';
 import { runOptimisticTransaction } from '../../functions/src/core/optimisticTransaction';
 import { createTestServer } from '../support/testServer';
@@ -34,6 +35,19 @@ test('a body that throws writes nothing', async () => {
 
   await expect(result).rejects.toThrow('Refused');
   expect(await readDocument(counters.doc('calls'))).toBeUndefined();
+});
+
+test('a refusal is decided again if a document that was read as missing has been created', async () => {
+  const { database, counters } = createCounters();
+  const counter = counters.doc('calls');
+
+  const result = await runOptimisticTransaction(database, async (transaction) => {
+    if (await transaction.get(counter)) return 'already created';
+    await counter.set({ id: counter.id, count: 1 });
+    throw new RequestError('conflict', 'A later read found the counter');
+  });
+
+  expect(result).toBe('already created');
 });
 
 test('a change to a document that must stay unchanged makes the body run again', async () => {

@@ -35,7 +35,7 @@ export class OptimisticTransaction {
   private readonly batch: WriteBatch;
   private writeCount = 0;
 
-  constructor(database: Firestore) {
+  constructor(private readonly database: Firestore) {
     this.batch = database.batch();
   }
 
@@ -105,6 +105,15 @@ export class OptimisticTransaction {
     }
   }
 
+  /** Whether a document that was read as missing exists now. */
+  async hasConcurrentCreation(): Promise<boolean> {
+    const missingReferences = [...this.snapshots]
+      .filter(([, { exists }]) => !exists)
+      .map(([path]) => this.database.doc(path));
+    if (missingReferences.length === 0) return false;
+    return (await this.database.getAll(...missingReferences)).some(({ exists }) => exists);
+  }
+
   /** The first read of a document is the one that the commit depends on. */
   private recordRead(
     path: string,
@@ -129,8 +138,15 @@ export async function runOptimisticTransaction<Result>(
 ): Promise<Result> {
   for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt += 1) {
     const transaction = new OptimisticTransaction(database);
-    const result = await body(transaction);
-    if (await transaction.commit()) return result;
+    try {
+      const result = await body(transaction);
+      if (await transaction.commit()) return result;
+    } catch (error) {
+      // Reads are no snapshot: a repeated request can miss its first attempt's document, and then
+      // be refused because a later read finds it.
+      if (!(error instanceof RequestError && (await transaction.hasConcurrentCreation())))
+        throw error;
+    }
     await delay(Math.random() * attempt * attempt * BACKOFF_STEP_MS);
   }
   throw new RequestError('conflict', `Transaction conflicted in all ${MAX_ATTEMPT_COUNT} attempts`);

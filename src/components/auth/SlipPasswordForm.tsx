@@ -8,7 +8,7 @@ import { claimSlip, type SignInDetails } from '../../services/accounts/accounts'
 import { FormTextField } from '../common/FormTextField';
 import { SubmitSection } from './SubmitSection';
 
-const passwordSchema = accountSchemas.claimSlip.pick({ password: true });
+const slipFormSchema = accountSchemas.claimSlip.pick({ password: true });
 
 interface SlipPasswordFormProps {
   link: InviteLink;
@@ -22,7 +22,7 @@ export function SlipPasswordForm({ link, login, onClaimed }: SlipPasswordFormPro
   const lang = useLanguage();
   const addIdempotencyKey = useIdempotencyKey();
   const form = useRequestForm({
-    schema: passwordSchema,
+    schema: slipFormSchema,
     defaultValues: { password: '' },
     onSubmit: async ({ password }) => {
       await claimSlip(addIdempotencyKey({ ...link, password, lang }));
