@@ -144,7 +144,9 @@ export function BottomSheet({
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
-      animationType={isMotionReduced ? 'none' : 'fade'}
+      // react-native-web gives a Modal the focus and the dialog role when its animation ends, and
+      // would take them from a confirmation or an alert that opened meanwhile.
+      animationType={isMotionReduced || Platform.OS === 'web' ? 'none' : 'fade'}
       aria-label={title}
       // react-native-web leaves a covered Modal readable, with aria-modal but without its role.
       aria-hidden={Platform.OS === 'web' && isCoveredByModal}
