@@ -129,6 +129,7 @@ test('a nurse’s beds, break and first end of shift', async ({ hospital, openMe
   await pressButton(page, t('shiftStatus.working'));
   await pressButton(page, t('shiftStatus.startBreak', { minutes: 15 }));
   await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByText(t('shiftStatus.breakHint'))).toBeVisible();
   await captureScreen(page, 'ward-break');
 
   const surgery = await hospital.addDepartment({ name: 'Surgery' });

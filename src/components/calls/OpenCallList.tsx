@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { isCallWaiting } from '../../../domain/calls/status';
 import { useAlertReadiness } from '../../hooks/useAlertReadiness';
+import { useIsOnBreak } from '../../hooks/useIsOnBreak';
 import { useLiveQuery } from '../../hooks/useLiveData';
 import { useOpenCalls } from '../../hooks/useOpenCalls';
 import { useStaffSession } from '../../hooks/useSession';
@@ -39,6 +40,7 @@ function NoCallsState() {
   const { staff } = useStaffSession();
   const { status, reload } = useOpenCalls();
   const { status: readiness, isConnectionLost } = useAlertReadiness();
+  const isOnBreak = useIsOnBreak();
   if (isConnectionLost) {
     return (
       <EmptyState
@@ -67,7 +69,7 @@ function NoCallsState() {
       icon={CircleCheck}
       tone="success"
       title={t('myCalls.empty.title')}
-      message={t('myCalls.empty.onShift')}
+      message={t(isOnBreak ? 'shiftStatus.breakHint' : 'myCalls.empty.onShift')}
     />
   ) : (
     <EmptyState

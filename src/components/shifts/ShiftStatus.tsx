@@ -9,12 +9,11 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { isOnBreak } from '../../../domain/careTeams/breaks';
 import { BREAK_MINUTES } from '../../../domain/requests/careTeams';
 import { useAlertReadiness } from '../../hooks/useAlertReadiness';
+import { useIsOnBreak } from '../../hooks/useIsOnBreak';
 import { useOpenCalls } from '../../hooks/useOpenCalls';
 import type { OwnShift } from '../../hooks/useOwnShift';
-import { useServerTime } from '../../hooks/useServerTime';
 import { useStaffSession } from '../../hooks/useSession';
 import { formatDate } from '../../i18n/dateFormats';
 import { useLanguage } from '../../i18n/useLanguage';
@@ -36,11 +35,6 @@ const STATUS_STYLES = {
   problem: { tone: 'emergency', icon: TriangleAlert },
   off: { tone: 'neutral', icon: Moon },
 } as const;
-
-function useIsOnBreak(): boolean {
-  const { staff } = useStaffSession();
-  return useServerTime((now) => isOnBreak(staff, now));
-}
 
 /** `working` needs every readiness check to pass and the list of calls to be live. */
 function useShiftStatus(): keyof typeof STATUS_STYLES {
