@@ -30,7 +30,7 @@ export function ColumnMappingCard<Name extends string>({
 }: ColumnMappingCardProps<Name>) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const fieldStyle = { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * useFontScale() };
+  const fieldStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH * useFontScale() };
   const { layout, mapping } = tableImport;
   if (layout === null) return null;
 
