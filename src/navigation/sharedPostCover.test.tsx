@@ -17,6 +17,7 @@ import { navigationRef } from '../hooks/navigation/navigationRef';
 import { openLink } from '../hooks/navigation/openLink';
 import { playbackStore } from '../services/chat/voicePlayback';
 import { recordConnectionStatus } from '../services/connection/connectionStore';
+import { requestConfirmation } from '../services/feedback/confirmation';
 import { subscribeToDocument } from '../services/firebase/database';
 import { setSession } from '../services/session/sessionStore';
 import { IDLE_TIMEOUT_MS } from '../services/sharedPost/idleTimeout';
@@ -89,6 +90,17 @@ describe.each(COVERS)('with %s left open', (_name, openCover) => {
 
     expect(isBoardCovered()).toBe(false);
   });
+});
+
+test('a confirmation dialog shows the room of a new emergency', async () => {
+  act(() => void requestConfirmation({ title: 'Resolve this call?', confirmLabel: 'Resolve' }));
+
+  setOpenCalls({ calls: [heldCall, emergency] });
+  await advanceTime(100);
+
+  expect(screen.getByTestId('board-alert-banner')).toHaveTextContent(/^211Emergency/);
+  await pressButton('Show the board');
+  expect(screen.queryByText('Resolve this call?')).toBeNull();
 });
 
 test('a touch postpones the return', async () => {

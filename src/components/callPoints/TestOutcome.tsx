@@ -5,13 +5,15 @@ import { useCall } from '../../hooks/useCall';
 import { changeCallStatus } from '../../services/calls/callActions';
 import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 import { Banner } from '../common/Banner';
+import { LoadFailureBanner } from '../common/LoadFailureBanner';
 
 /** Follows a test call from its start to its result. */
 export function TestOutcome({ callId }: { callId: string }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const call = useCall(callId).data;
+  const { status, data: call, retry } = useCall(callId);
 
+  if (status === 'error') return <LoadFailureBanner onRetry={retry} />;
   if (call?.status === 'resolved') {
     return (
       <Banner

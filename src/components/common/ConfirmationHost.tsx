@@ -6,6 +6,7 @@ import { Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { HeaderActionContext } from '../../context/HeaderActionContext';
+import { ScreenBannerContext } from '../../context/ScreenBannerContext';
 import { createThemedStyles } from '../../theme';
 import { AppModal } from './AppModal';
 import { AppText } from './AppText';
@@ -19,6 +20,7 @@ export function ConfirmationHost({ id }: { id?: string }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const headerAction = use(HeaderActionContext);
+  const banner = use(ScreenBannerContext);
   const defaultId = useId();
   const hostId = id ?? defaultId;
   const request = useStore(confirmationStore, (state) =>
@@ -51,6 +53,7 @@ export function ConfirmationHost({ id }: { id?: string }) {
               </AppText>
             )}
           </View>
+          {banner}
           <Button
             size="large"
             variant={request.destructive ? 'emergency' : 'primary'}

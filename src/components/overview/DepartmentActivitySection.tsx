@@ -10,7 +10,7 @@ import { ListRow } from '../common/ListRow';
 import { ListSection } from '../common/ListSection';
 import { LoadingState } from '../common/LoadingState';
 import { Pill } from '../common/Pill';
-import { LoadFailureBanner } from './LoadFailureBanner';
+import { LoadFailureBanner } from '../common/LoadFailureBanner';
 
 function ActivityRow({ name, activity }: { name: string; activity: DepartmentActivity }) {
   const { t } = useTranslation();

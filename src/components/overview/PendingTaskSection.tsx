@@ -14,7 +14,7 @@ import { ListRow } from '../common/ListRow';
 import { ListSection } from '../common/ListSection';
 import { LoadingState } from '../common/LoadingState';
 import { describeGap } from '../schedule/scheduleLabels';
-import { LoadFailureBanner } from './LoadFailureBanner';
+import { LoadFailureBanner } from '../common/LoadFailureBanner';
 
 export function PendingTaskSection() {
   const { t } = useTranslation();

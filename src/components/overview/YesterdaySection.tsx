@@ -7,7 +7,7 @@ import { formatAmount, formatShare, formatWait } from '../../i18n/reportFormats'
 import { useLanguage } from '../../i18n/useLanguage';
 import { AppText } from '../common/AppText';
 import { StatCard, StatGrid } from '../common/StatCard';
-import { LoadFailureBanner } from './LoadFailureBanner';
+import { LoadFailureBanner } from '../common/LoadFailureBanner';
 
 export function YesterdaySection() {
   const { t } = useTranslation();

@@ -5,6 +5,7 @@ import type { Staff } from '../../../domain/model/staff';
 import type { SharedPostActor } from '../../../domain/requests/envelope';
 import { listShiftDepartmentIds } from '../../../domain/shifts/shiftStatus';
 import { useManagedDepartments } from '../../hooks/useManagedDepartments';
+import { useOpenCalls } from '../../hooks/useOpenCalls';
 import { useMemberSession, useOwnStaffId } from '../../hooks/useSession';
 import { useShiftHoldings } from '../../hooks/useShiftHoldings';
 import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
@@ -38,8 +39,9 @@ export function EndShiftSheet({ staff, departmentId, onClose }: EndShiftSheetPro
     departmentId && !isOwn ? [departmentId] : permittedIds,
   );
   const holdings = useShiftHoldings(staff, departmentIds);
+  const isCallListLive = useOpenCalls().status === 'live';
   // An administrator does not see the calls of a department that they do not belong to.
-  const areCallsKnown = departmentIds.every((id) => memberIds.includes(id));
+  const areCallsKnown = isCallListLive && departmentIds.every((id) => memberIds.includes(id));
   const departmentNames = session.departments
     .filter(({ id }) => departmentIds.includes(id))
     .map(({ name }) => name);

@@ -21,7 +21,12 @@ import { useAnnouncement } from '../common/useAnnouncement';
 /** One notice for each kind of fault, which lasts as long as the fault. */
 function useBedsideNotices(): CallNotice[] {
   const { t } = useTranslation();
-  const { faults } = useStore(bedsideFaultStore);
+  const { faults, hasListenerFailed } = useStore(bedsideFaultStore);
+  if (hasListenerFailed) {
+    const title = t('bedside.state.unknown');
+    const icon = BEDSIDE_FAULT_ICONS.offline;
+    return [{ id: 'unknown', tone: 'warning', icon, title, message: t('errors.unreachable') }];
+  }
   return (['offline', 'lowBattery'] as const).flatMap((state) => {
     const roomLabels = faults
       .filter((fault) => fault.state === state)

@@ -7,7 +7,7 @@ import { SetupGuide } from '../../components/admin/SetupGuide';
 import { Pill } from '../../components/common/Pill';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { DepartmentActivitySection } from '../../components/overview/DepartmentActivitySection';
-import { LoadFailureBanner } from '../../components/overview/LoadFailureBanner';
+import { LoadFailureBanner } from '../../components/common/LoadFailureBanner';
 import { PendingTaskSection } from '../../components/overview/PendingTaskSection';
 import { YesterdaySection } from '../../components/overview/YesterdaySection';
 import { RecoveryCodeSection } from '../../components/staff/RecoveryCodeSection';

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { RequestError } from '../../../domain/errors';
 import type { BedsideDevice } from '../../../domain/model/bedsideDevice';
 import {
   advanceTime,
@@ -65,4 +66,13 @@ test('a low battery is marked without a sound', () => {
   receiveHeartbeat({ battery: { percent: 12, isCharging: false } });
   expect(screen.getByRole('button', { name: /^204 B.*battery low/ })).toBeOnTheScreen();
   expect(countChimes()).toBe(0);
+});
+
+test('the board says so while it cannot follow the devices', () => {
+  const error = new RequestError('unreachable', 'The listener failed');
+  act(() => getQueryObserver('bedsideDevices').onError(error));
+  expect(screen.getByText('Bedside devices can’t be checked')).toBeOnTheScreen();
+
+  receiveHeartbeat();
+  expect(screen.queryByText('Bedside devices can’t be checked')).toBeNull();
 });

@@ -16,10 +16,16 @@ export interface BedsideFault extends Pick<BedsideDevice, 'id' | 'roomId' | 'roo
   state: 'offline' | 'lowBattery';
 }
 
-const store = createStore<{ faults: BedsideFault[] }>(() => ({ faults: [] }));
+interface SupervisionState {
+  faults: BedsideFault[];
+  /** While true, `faults` may be incomplete. */
+  hasListenerFailed: boolean;
+}
+
+const store = createStore<SupervisionState>(() => ({ faults: [], hasListenerFailed: false }));
 
 /** The bedside devices of the board's departments that need attention, sorted by room. */
-export const bedsideFaultStore: ReadonlyStore<{ faults: BedsideFault[] }> = store;
+export const bedsideFaultStore: ReadonlyStore<SupervisionState> = store;
 
 function listFaults(devices: BedsideDevice[], now: Date): BedsideFault[] {
   return sortByLabel(devices, (device) => device.roomLabel).flatMap((device) => {
@@ -63,9 +69,10 @@ export function superviseBedsideDevices(): Unsubscribe {
     stopListener = subscribeToQuery(query, {
       onData: (currentDevices) => {
         devices = currentDevices;
+        if (store.getState().hasListenerFailed) store.setState({ hasListenerFailed: false });
         updateFaults();
       },
-      onError: (error) => console.warn('The listener on bedside devices failed', error),
+      onError: () => store.setState({ hasListenerFailed: true }),
     });
   }
 

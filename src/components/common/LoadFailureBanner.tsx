@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../common/Banner';
+import { Banner } from './Banner';
 
 /** For one part of a screen, whose other parts stay usable. */
 export function LoadFailureBanner({ onRetry }: { onRetry: () => void }) {
