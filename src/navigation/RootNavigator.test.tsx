@@ -2,7 +2,7 @@ import { CommonActions } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { getInitialURL } from 'expo-linking';
 import { ErrorBoundary } from 'react-error-boundary';
-import { Linking, Modal } from 'react-native';
+import { Dimensions, Linking, Modal } from 'react-native';
 import { stubCollections } from '../../test/support/adminScreens';
 import {
   buildCall,
@@ -202,6 +202,18 @@ test('an idle shared post returns to its board although tapped beds are unsaved'
   fireEvent.press(await screen.findByRole('checkbox'));
   await act(() => jest.advanceTimersByTimeAsync(60_000));
   expect(getRouteName()).toBe('Station');
+});
+
+describe('on a computer', () => {
+  const defaultWindow = Dimensions.get('window');
+  beforeEach(() => Dimensions.set({ window: { ...defaultWindow, width: 1280 } }));
+  afterEach(() => act(() => Dimensions.set({ window: defaultWindow })));
+
+  test('the sidebar of the administrator’s home opens a section', async () => {
+    await launchApp(ADMIN, `${TEST_WEB_ORIGIN}/admin`);
+    await pressButton('Roles');
+    expect(getRouteName()).toBe('AdminRoles');
+  });
 });
 
 test('a hidden sheet returns with its screen', async () => {

@@ -5,12 +5,14 @@ import type { AdminSectionName } from './adminSections';
 
 export function useSectionNavigation() {
   const navigation = useAppNavigation();
+  // On the home tab, `navigation` belongs to the tab navigator, and the sections to its parent.
+  const stackNavigation = navigation.getParent() ?? navigation;
   return {
     openSection: (name: AdminSectionName) => navigation.dispatch(CommonActions.navigate(name)),
     openTab: (screen: TabName) => navigation.popTo('Main', { screen }),
     /** Replaces every screen above the tabs, so that visited sections do not stay mounted. */
     switchSection: (name: AdminSectionName) =>
-      navigation.dispatch((state) =>
+      stackNavigation.dispatch((state) =>
         CommonActions.reset({
           ...state,
           index: 1,
