@@ -1,4 +1,4 @@
-import { countBy } from 'es-toolkit';
+import { countBy, uniqBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import type { Staff } from '../../domain/model/staff';
 import { foldText } from '../../domain/text';
@@ -22,7 +22,10 @@ export function useStaffNames(
 ): (member: NamedStaff) => string {
   const { t } = useTranslation();
   const { roles } = useMemberSession();
-  const nameCounts = countBy(staff, getNameKey);
+  const nameCounts = countBy(
+    uniqBy(staff, ({ login }) => login),
+    getNameKey,
+  );
 
   return (member) => {
     const hasNamesake = (nameCounts[getNameKey(member)] ?? 0) > 1;

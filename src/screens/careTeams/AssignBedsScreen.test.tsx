@@ -84,6 +84,11 @@ test('one tap takes over the beds of someone whose shift has ended', async () =>
   expectSaved([{ staffId: 'Ana', roomIds: ['501', '502'] }]);
 });
 
+test('a nurse who is back on shift is not treated as her own namesake', async () => {
+  await renderScreen([{ ...buildNurse('Ana', ['501'], new Date()), onShift: true }]);
+  expect(screen.getByText('Shift ended: Ana')).toBeOnTheScreen();
+});
+
 test('the menu takes over the beds of a colleague who is about to leave', async () => {
   await renderScreen([buildNurse('Ana', ['503']), buildNurse('Ben', ['501'])]);
   await pressButton('More actions');
