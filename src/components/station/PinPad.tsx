@@ -22,6 +22,12 @@ const DIGIT_ROWS = [
   ['7', '8', '9'],
 ];
 
+/**
+ * A keypad keeps its digit order in right-to-left languages. Not in the style sheet, from which
+ * react-native-web's development build removes `direction`.
+ */
+const LEFT_TO_RIGHT = { direction: 'ltr' } as const;
+
 export function PinPad({ value, onChange, error, isBusy = false }: PinPadProps) {
   const { t } = useTranslation();
   const { colors, sizes } = useAppTheme();
@@ -51,7 +57,7 @@ export function PinPad({ value, onChange, error, isBusy = false }: PinPadProps) 
   );
 
   return (
-    <View testID="pin-pad" style={styles.pad}>
+    <View testID="pin-pad" style={[styles.pad, LEFT_TO_RIGHT]}>
       <View
         accessible
         role="img"
@@ -90,9 +96,7 @@ export function PinPad({ value, onChange, error, isBusy = false }: PinPadProps) 
 }
 
 const useStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
-  // A keypad keeps its digit order in right-to-left languages.
   pad: {
-    direction: 'ltr',
     alignSelf: 'center',
     gap: spacing.sm,
     width: '100%',
