@@ -13,8 +13,10 @@ jest.mock('../../services/patient/watchCall', () => ({ watchCall: () => () => {}
 
 const ROOM_ACTION = { payload: { name: 'Room', params: { roomCode: 'ABCDEFGH23' } } };
 
+const SIGNED_OUT = { status: 'signedOut', wasRevoked: false } as const;
+
 async function submitCode(text: string) {
-  const view = renderWithProviders(<EnterRoomCodeScreen />);
+  const view = renderWithProviders(<EnterRoomCodeScreen />, { session: SIGNED_OUT });
   await act(async () => fireEvent.changeText(screen.getByLabelText('Room code'), text));
   fireEvent.press(screen.getByRole('button', { name: 'Open my room' }));
   return view;
@@ -31,13 +33,19 @@ it('shows an error at the field for a short code', async () => {
   expect(onNavigate).not.toHaveBeenCalled();
 });
 
+it('does not address a staff member as a patient', () => {
+  renderWithProviders(<EnterRoomCodeScreen />);
+  expect(screen.getByRole('heading', { name: 'Type the room code' })).toBeOnTheScreen();
+  expect(screen.queryByText(/your bed|my room/)).not.toBeOnTheScreen();
+});
+
 it('resumes the last room’s unsent call and links to it', async () => {
   const gateway = new FakePatientGateway();
   jest.mocked(createPatientGateway).mockReturnValue(gateway);
   storedLastRoomCode.write('ABCDEFGH23');
   createStoredRoom('ABCDEFGH23').write(enqueueCall(INITIAL_ROOM_STATE, EMERGENCY_DRAFT));
 
-  const { onNavigate } = renderWithProviders(<EnterRoomCodeScreen />);
+  const { onNavigate } = renderWithProviders(<EnterRoomCodeScreen />, { session: SIGNED_OUT });
   fireEvent.press(await screen.findByRole('button', { name: /See your open call/ }));
 
   expect(gateway.openCalls).toHaveLength(1);

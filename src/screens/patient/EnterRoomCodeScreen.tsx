@@ -15,6 +15,7 @@ import { TextField } from '../../components/common/TextField';
 import { LanguageSheetButton } from '../../components/patient/LanguageSheetButton';
 import { LastRoomCard } from '../../components/patient/LastRoomCard';
 import { useAppNavigation, useGoBack } from '../../hooks/navigation/useAppNavigation';
+import { useSession } from '../../hooks/useSession';
 import { createThemedStyles } from '../../theme';
 
 export function EnterRoomCodeScreen() {
@@ -22,6 +23,7 @@ export function EnterRoomCodeScreen() {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const goBack = useGoBack();
+  const isStaff = useSession().status === 'staff';
   const [text, setText] = useState('');
   const [isMalformed, setIsMalformed] = useState(false);
 
@@ -31,31 +33,38 @@ export function EnterRoomCodeScreen() {
     else setIsMalformed(true);
   }
 
+  const scanButton = Platform.OS !== 'web' && (
+    <Button
+      size="large"
+      variant="primaryTint"
+      icon={ScanLine}
+      label={t('patient.scan.title')}
+      onPress={() => navigation.navigate('ScanCode')}
+    />
+  );
+  const submitLabel = t(isStaff ? 'account.continue' : 'patient.code.open');
+
   return (
     <ScreenLayout
       audience="patient"
-      title={t('patient.landing.title')}
+      title={t(isStaff ? 'patient.code.type' : 'patient.landing.title')}
       onBack={goBack}
-      trailing={<LanguageSheetButton />}
-      footer={<Button size="large" label={t('patient.code.open')} onPress={openRoom} />}
+      trailing={!isStaff && <LanguageSheetButton />}
+      footer={<Button size="large" label={submitLabel} onPress={openRoom} />}
     >
       <LastRoomCard />
-      <Card>
-        <IconRow icon={<IconCircle icon={QrCode} />}>
-          <AppText>
-            {t(Platform.OS === 'web' ? 'patient.code.useCameraApp' : 'patient.code.findCode')}
-          </AppText>
-        </IconRow>
-        {Platform.OS !== 'web' && (
-          <Button
-            size="large"
-            variant="primaryTint"
-            icon={ScanLine}
-            label={t('patient.scan.title')}
-            onPress={() => navigation.navigate('ScanCode')}
-          />
-        )}
-      </Card>
+      {isStaff ? (
+        scanButton
+      ) : (
+        <Card>
+          <IconRow icon={<IconCircle icon={QrCode} />}>
+            <AppText>
+              {t(Platform.OS === 'web' ? 'patient.code.useCameraApp' : 'patient.code.findCode')}
+            </AppText>
+          </IconRow>
+          {scanButton}
+        </Card>
+      )}
       <Card>
         <TextField
           audience="patient"
