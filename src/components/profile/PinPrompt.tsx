@@ -37,7 +37,11 @@ function PinPromptCard() {
       message={t('pin.prompt.message')}
       answers={[
         { variant: 'outline', label: t('pin.prompt.dismiss'), onPress: dismissPrompt },
-        { label: t('sharedPost.setup.setPin'), onPress: () => navigation.navigate('SetPin') },
+        {
+          variant: 'primaryTint',
+          label: t('sharedPost.setup.setPin'),
+          onPress: () => navigation.navigate('SetPin'),
+        },
       ]}
     />
   );

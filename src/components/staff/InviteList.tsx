@@ -1,7 +1,9 @@
+import FileUp from 'lucide-react-native/icons/file-up';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getInviteStatus, type Invite } from '../../../domain/model/invite';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { useAssignmentOptions } from '../../hooks/useAssignmentOptions';
 import { useLiveQuery } from '../../hooks/useLiveData';
 import { useServerTime } from '../../hooks/useServerTime';
@@ -91,6 +93,7 @@ function InviteSheet({ invite, onClose }: { invite: Invite; onClose: () => void 
 
 export function InviteList() {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { hospital } = useStaffSession();
   const invites = useLiveQuery(buildInviteQuery(hospital.id));
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -106,6 +109,12 @@ export function InviteList() {
             icon={QrCode}
             title={t('invites.emptyTitle')}
             message={t('invites.emptyMessage')}
+            action={{
+              variant: 'outline',
+              icon: FileUp,
+              label: t('staffImport.title'),
+              onPress: () => navigation.navigate('AdminStaffImport'),
+            }}
           />
         }
         renderCard={(invite) => (

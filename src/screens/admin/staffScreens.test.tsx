@@ -43,8 +43,9 @@ const invite: Invite = {
 };
 
 async function renderAsAdmin(element: ReactElement, params?: object) {
-  renderWithProviders(element, { session, params });
+  const view = renderWithProviders(element, { session, params });
   await act(() => jest.advanceTimersByTimeAsync(0));
+  return view;
 }
 
 beforeEach(() => {
@@ -141,6 +142,13 @@ describe('Invites', () => {
     expect(
       screen.getByText(`${TEST_WEB_ORIGIN}/invite/${buildHospital().code}/NEW`),
     ).toBeOnTheScreen();
+  });
+
+  test('the empty list, where the set-up guide leads, also offers the staff import', async () => {
+    stubCollections({ staff, invites: [] });
+    const { onNavigate } = await renderAsAdmin(<AdminStaffScreen />, { tab: 'invites' });
+    await pressButton('Import staff');
+    expect(onNavigate.mock.calls).toMatchObject([[{ payload: { name: 'AdminStaffImport' } }]]);
   });
 
   test('an invite is revoked after a confirmation', async () => {

@@ -85,13 +85,15 @@ export function SharedPostSetupScreen() {
         enterKeyHint="done"
         onSubmitEditing={() => void submitForm()}
       />
-      <FormChipField
-        control={control}
-        name="departmentIds"
-        label={t('common.departments')}
-        options={options}
-        multiple
-      />
+      {options.length > 1 && (
+        <FormChipField
+          control={control}
+          name="departmentIds"
+          label={t('common.departments')}
+          options={options}
+          multiple
+        />
+      )}
       <UnsentChatWarning />
       {!staff.hasPin && staff.departmentIds.length > 0 && (
         <Banner
