@@ -32,8 +32,8 @@ function ShiftControls() {
   const shift = useOwnShift();
   return (
     <>
-      <ShiftStatusPill shift={shift} />
       <GoOnShiftButton shift={shift} />
+      <ShiftStatusPill shift={shift} />
       <OffShiftAlertPrompt />
     </>
   );
