@@ -88,19 +88,21 @@ export function LogFilterFields({ filter, onChange, horizontal = false }: LogFil
         value={filter.departmentId}
         onChange={(departmentId) => onChange({ ...filter, departmentId })}
       />
-      <DayField
-        label={t('activityLog.from')}
-        containerStyle={fieldStyle}
-        value={firstDay}
-        onChange={(day) => onChange({ ...filter, firstDay: day })}
-      />
-      <DayField
-        label={t('activityLog.to')}
-        containerStyle={fieldStyle}
-        value={lastDay}
-        error={isReversed ? t('activityLog.rangeReversed') : undefined}
-        onChange={(day) => onChange({ ...filter, lastDay: day })}
-      />
+      <View style={[styles.fields, horizontal && [styles.row, styles.dayRange]]}>
+        <DayField
+          label={t('activityLog.from')}
+          containerStyle={fieldStyle}
+          value={firstDay}
+          onChange={(day) => onChange({ ...filter, firstDay: day })}
+        />
+        <DayField
+          label={t('activityLog.to')}
+          containerStyle={fieldStyle}
+          value={lastDay}
+          error={isReversed ? t('activityLog.rangeReversed') : undefined}
+          onChange={(day) => onChange({ ...filter, lastDay: day })}
+        />
+      </View>
     </View>
   );
 }
@@ -109,5 +111,7 @@ const useStyles = createThemedStyles(({ spacing, sizes }) => ({
   fields: { gap: spacing.md },
   row: { flexDirection: 'row', flexWrap: 'wrap' },
   field: { flexGrow: 1, flexBasis: sizes.contentWidth.narrow / 3 },
+  // The two days wrap to the next line together.
+  dayRange: { flexGrow: 2, flexBasis: (sizes.contentWidth.narrow / 3) * 2 + spacing.md },
   wideField: { flexBasis: sizes.contentWidth.narrow / 2 },
 }));
