@@ -16,6 +16,7 @@ const ALERT_KINDS = [
   'call_refused',
   'message',
   'shift_start',
+  'shift_end',
   'test',
 ] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];

@@ -11,6 +11,7 @@ const ALERT_TONES: Partial<Record<AlertKind, Tone>> = {
   emergency_cancelled: 'warning',
   called_again: 'warning',
   hand_over_declined: 'warning',
+  shift_end: 'warning',
   test: 'success',
 };
 

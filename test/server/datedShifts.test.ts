@@ -178,6 +178,24 @@ describe('a nurse of two departments', () => {
   });
 });
 
+test('a nurse is told once that someone else ended her shift', async () => {
+  await setShift(true);
+  const input = { staffId: nurse.id, departmentId };
+  await server.sendRequest(admin.caller, 'endStaffShift', input);
+  await server.sendRequest(admin.caller, 'endStaffShift', input);
+
+  expect(server.pushSender.drainDeliveries()).toMatchObject([
+    { kind: 'shift_end', token: nurse.token },
+  ]);
+});
+
+test('a head nurse who ends her own shift gets no alert', async () => {
+  const { id, caller } = await hospital.addStaff({ roleIds: ['head_nurse'] });
+  await server.sendRequest(caller, 'endStaffShift', { staffId: id, departmentId });
+
+  expect(server.pushSender.drainDeliveries()).toEqual([]);
+});
+
 test('a nurse cannot go on shift in a department that is not hers', async () => {
   const { id } = await hospital.addDepartment({ name: 'Surgery' });
 

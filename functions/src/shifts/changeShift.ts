@@ -1,7 +1,7 @@
 import { difference } from 'es-toolkit';
 import type { Staff } from '../../../domain/model/staff';
 import { buildShiftFields, listShiftDepartmentIds } from '../../../domain/shifts/shiftStatus';
-import { deliverAlerts, type PendingSend } from '../alerts/outbox';
+import { deliverAlerts, enqueueAlert, type NewAlert, type PendingSend } from '../alerts/outbox';
 import { releaseHeldCalls } from '../calls/releaseHeldCalls';
 import { readPersonalDevices } from '../calls/staffDirectory';
 import { addLogEntry } from '../core/activityLog';
@@ -70,18 +70,23 @@ export async function writeShiftChange(
   return endedIds.length > 0 ? releaseHeldCalls(transaction, dependencies, staff, endedIds) : [];
 }
 
-/** `decideChange` gets the current staff document, and runs again after a conflict. */
+/**
+ * `decideChange` gets the current staff document, and runs again after a conflict. Its `alert` is
+ * committed with the change.
+ */
 export async function changeShift(
   dependencies: ServerDependencies,
   { hospitalId, staffId }: { hospitalId: string; staffId: string },
-  decideChange: (staff: Staff) => ShiftChange,
+  decideChange: (staff: Staff) => ShiftChange & { alert?: NewAlert },
 ): Promise<void> {
   const reference = getHospitalCollections(dependencies.database, hospitalId).staff.doc(staffId);
   const pendingSends = await runOptimisticTransaction(
     dependencies.database,
     async (transaction) => {
       const staff = await transaction.getRequired(reference);
-      return writeShiftChange(transaction, dependencies, staff, decideChange(staff));
+      const { alert, ...change } = decideChange(staff);
+      const callSends = await writeShiftChange(transaction, dependencies, staff, change);
+      return alert ? [...callSends, enqueueAlert(transaction, dependencies, alert)] : callSends;
     },
   );
   await deliverAlerts(dependencies, pendingSends);

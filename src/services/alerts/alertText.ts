@@ -94,6 +94,8 @@ export function buildOneShotContent(t: TFunction, alert: Alert): NotificationCon
       };
     case 'shift_start':
       return { ...baseContent, title: t('alert.shiftStart'), body: t('alert.shiftStartHint') };
+    case 'shift_end':
+      return { ...baseContent, title: t('alert.shiftEnd'), body: t('alert.shiftEndHint') };
     case 'test':
       return {
         ...baseContent,

@@ -148,6 +148,7 @@ describe('on a locked phone', () => {
     ['message', 'New message', { screen: 'chat', id: 'call-1' }],
     ['emergency_cancelled', 'Emergency cancelled', { screen: 'home', id: '' }],
     ['taken_over', 'A colleague took over your call', CALL_LINK],
+    ['shift_end', 'Your shift was ended', { screen: 'home', id: '' }],
     ['shift_start', 'Your shift is starting', { screen: 'home', id: '' }],
   ] as const)('shows a %s alert once, without ringing', async (kind, title, link) => {
     await deliverAlert({ kind });
