@@ -5,11 +5,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import pWaitFor from 'p-wait-for';
 import { createProductionDependencies } from '../functions/src/productionDependencies';
-import {
-  bundleFunctions,
-  DEVELOPMENT_FUNCTIONS_ENTRY,
-  watchFunctions,
-} from '../scripts/lib/bundleFunctions';
+import { bundleFunctions, DEVELOPMENT_FUNCTIONS_ENTRY } from '../scripts/lib/bundleFunctions';
 import {
   copyRules,
   exportEmulatorData,
@@ -46,11 +42,12 @@ async function archiveData(): Promise<void> {
   console.log('Moved the saved data to .data/previous.');
 }
 
-/** Starts the emulators and reloads the functions and rules when their source changes. */
+/**
+ * Starts the emulators and reloads the rules when they change. The functions need a restart: the
+ * emulator does not watch a path with a dot directory, such as `.cache`.
+ */
 async function startBackend(isOpenToNetwork: boolean) {
-  const functionsDirectory = getFunctionsDirectory('development');
-  await bundleFunctions(DEVELOPMENT_FUNCTIONS_ENTRY, functionsDirectory);
-  const stopWatching = await watchFunctions(DEVELOPMENT_FUNCTIONS_ENTRY, functionsDirectory);
+  await bundleFunctions(DEVELOPMENT_FUNCTIONS_ENTRY, getFunctionsDirectory('development'));
   process.env.TRANSLATION_MODELS_DIRECTORY = MODELS_DIRECTORY;
   const emulators = await startEmulators({
     profile: 'development',
@@ -64,7 +61,7 @@ async function startBackend(isOpenToNetwork: boolean) {
     ...emulators,
     async stop() {
       unwatchFile(RULES_PATH);
-      await Promise.all([stopWatching(), emulators.stop()]);
+      await emulators.stop();
     },
   };
 }

@@ -1,6 +1,6 @@
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { build, context, type BuildOptions } from 'esbuild';
+import { build, type BuildOptions } from 'esbuild';
 import { DEFAULT_REGION } from './emulatorSettings';
 import { ROOT_DIRECTORY } from './paths';
 import { loadSettingsFile } from './settingsFile';
@@ -78,11 +78,4 @@ export async function buildCodebase(entryPath: string, outputDirectory: string):
   await rm(outputDirectory, { recursive: true, force: true });
   await bundleFunctions(entryPath, outputDirectory, region);
   console.log(`Built ${path.relative(ROOT_DIRECTORY, outputDirectory)}`);
-}
-
-/** Rebuilds the bundle when its source changes. Returns a function that stops watching. */
-export async function watchFunctions(entryPath: string, outputDirectory: string) {
-  const buildContext = await context(getBuildOptions(entryPath, outputDirectory));
-  await buildContext.watch();
-  return () => buildContext.dispose();
 }
