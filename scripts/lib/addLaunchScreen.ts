@@ -1,4 +1,4 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { build, type BuildOptions } from 'esbuild';
 import { LANGUAGES } from '../../domain/languages';
@@ -12,10 +12,20 @@ const ROOT_ELEMENT = '<div id="root"></div>';
 
 const LAUNCH_DIRECTORY = path.join(ROOT_DIRECTORY, 'src', 'launch');
 
+const SCRIPT_DIRECTORY = '_expo/static/js/web';
+
+/** Returns the URL path of the chunk that Expo names after the lazy module `moduleName`. */
+async function findChunkPath(siteDirectory: string, moduleName: string): Promise<string> {
+  const fileNames = await readdir(path.join(siteDirectory, SCRIPT_DIRECTORY));
+  const fileName = fileNames.find((name) => name.startsWith(`${moduleName}-`));
+  if (!fileName) throw new Error(`${siteDirectory} has no chunk for the module "${moduleName}"`);
+  return `/${SCRIPT_DIRECTORY}/${fileName}`;
+}
+
 /** Returns the script's URL path. The Content-Security-Policy forbids an inline script. */
 async function bundleScript(siteDirectory: string, options: BuildOptions): Promise<string> {
   const { metafile } = await build({
-    outdir: '_expo/static/js/web',
+    outdir: SCRIPT_DIRECTORY,
     ...options,
     absWorkingDir: siteDirectory,
     bundle: true,
@@ -40,7 +50,11 @@ async function bundleLaunchScript(siteDirectory: string): Promise<string> {
   return bundleScript(siteDirectory, {
     entryPoints: [path.join(LAUNCH_DIRECTORY, 'launchScript.web.ts')],
     entryNames: 'launch-[hash]',
-    define: { POLYFILL_PATH: JSON.stringify(polyfillPath) },
+    define: {
+      POLYFILL_PATH: JSON.stringify(polyfillPath),
+      STAFF_CHUNK_PATH: JSON.stringify(await findChunkPath(siteDirectory, 'deferredScreens')),
+      FIRESTORE_CHUNK_PATH: JSON.stringify(await findChunkPath(siteDirectory, 'firestoreClient')),
+    },
   });
 }
 

@@ -4,13 +4,15 @@ import { isLanguage } from '../../domain/languages';
 import { getSystemLanguages } from '../i18n/systemLanguages.web';
 import { SLOW_REQUEST_MS } from '../services/patient/requestQueue';
 import type { StoredRoomState } from '../services/patient/roomState';
-import { getRoomKey, LANGUAGE_KEY } from '../services/storage/storageKeys';
+import { getRoomKey, LANGUAGE_KEY, SESSION_KEY } from '../services/storage/storageKeys';
 import { LAUNCH_TAP_EVENT, readLaunchTap, writeLaunchTap, type LaunchTap } from './launchTap.web';
-import { getPatientRoomCode } from './roomLink.web';
+import { getPatientRoomCode, hasStoredValue } from './roomLink.web';
 import { fetchSitePage, prepareForSiteOutage, reloadAfterRedeploy } from './siteFailures.web';
 
-/** The build inlines the path of the script that adds newer built-ins. */
+// The build inlines these paths, which contain a hash.
 declare const POLYFILL_PATH: string;
+declare const STAFF_CHUNK_PATH: string;
+declare const FIRESTORE_CHUNK_PATH: string;
 
 /** How long an app that is still in English stays covered while its catalog downloads. */
 const CATALOG_TIMEOUT_MS = 1500;
@@ -175,7 +177,21 @@ function loadPolyfills(): void {
   document.write(`<script src="${POLYFILL_PATH}"></script>`);
 }
 
+function preloadScript(href: string): void {
+  // The low priority leaves the bandwidth to the entry, which must run first.
+  const attributes = { rel: 'preload', as: 'script', fetchPriority: 'low', href };
+  document.head.append(Object.assign(document.createElement('link'), attributes));
+}
+
+/** The app requests the staff chunk only after the entry has run, and Firestore after both. */
+function preloadStaffChunks(): void {
+  if (getPatientRoomCode() !== null) return;
+  preloadScript(STAFF_CHUNK_PATH);
+  if (hasStoredValue(SESSION_KEY)) preloadScript(FIRESTORE_CHUNK_PATH);
+}
+
 showLaunchScreen();
 loadPolyfills();
+preloadStaffChunks();
 reloadAfterRedeploy();
 prepareForSiteOutage();
