@@ -22,10 +22,11 @@ export class ClientNetwork {
   private readonly proxy = http.createServer((_request, response) => response.writeHead(403).end());
 
   /** Returns the proxy's URL. */
-  async start(): Promise<string> {
+  async start(siteDirectory?: string): Promise<string> {
     const gateway = await startGateway(
       (operation) => this.takeFault(operation),
       (host) => this.failures.get(getService(host)),
+      siteDirectory,
     );
     this.proxy.on('close', gateway.close);
     this.proxy.on('connect', (request: http.IncomingMessage, client: Duplex) => {

@@ -18,6 +18,8 @@ export interface ClientOptions {
   hasServiceWorker?: boolean;
   /** Starts signed in as this patient, staff member or shared post. */
   caller?: Caller;
+  /** An exported site to serve in place of this checkout's. */
+  siteDirectory?: string;
 }
 
 /** One person's browser, with its own storage and network. */
@@ -39,12 +41,13 @@ export async function createClient(
     hasNotificationPermission = true,
     hasServiceWorker,
     caller,
+    siteDirectory,
   }: ClientOptions,
 ): Promise<Client> {
   const network = new ClientNetwork();
   const context = await browser.newContext({
     baseURL: SITE_ORIGIN,
-    proxy: { server: await network.start() },
+    proxy: { server: await network.start(siteDirectory) },
     viewport: VIEWPORTS[size],
     locale: language,
     timezoneId: 'Europe/London',

@@ -52,8 +52,9 @@ export function isGatewayHost(host: string): boolean {
 export async function startGateway(
   getFault: (operation: string) => RequestFault | null,
   getFailure: (host: string) => Failure | undefined,
+  siteDirectory = SITE_DIRECTORY,
 ) {
-  const serveSite = sirv(SITE_DIRECTORY, {
+  const serveSite = sirv(siteDirectory, {
     single: true,
     brotli: true,
     etag: true,
