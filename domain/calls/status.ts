@@ -1,4 +1,4 @@
-import type { Call, CallStatus } from '../model/call';
+import { CALL_TYPES, type Call, type CallStatus } from '../model/call';
 
 export const OPEN_STATUSES: CallStatus[] = [
   'sent',
@@ -64,6 +64,8 @@ export function isAwaitingArrival(call: Pick<Call, 'status'>): boolean {
 export function isCallUrgent(call: Pick<Call, 'type'>): boolean {
   return call.type !== 'regular';
 }
+
+export const URGENT_CALL_TYPES = CALL_TYPES.filter((type) => isCallUrgent({ type }));
 
 /** True from "I feel worse", or an emergency during the call, until the next acceptance. */
 export function isUrgentAlertPending(call: Pick<Call, 'status' | 'events'>): boolean {

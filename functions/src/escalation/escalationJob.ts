@@ -2,8 +2,8 @@ import { addSeconds } from 'date-fns/addSeconds';
 import { delay } from 'es-toolkit';
 import * as logger from 'firebase-functions/logger';
 import { processTimers } from '../../../domain/calls/dueCall';
-import { isCallUrgent } from '../../../domain/calls/status';
-import { CALL_TYPES, callSchema } from '../../../domain/model/call';
+import { URGENT_CALL_TYPES } from '../../../domain/calls/status';
+import { callSchema } from '../../../domain/model/call';
 import { helpRequestSchema, type HelpLevel } from '../../../domain/model/helpRequest';
 import { deliverAlert, getOutbox, SEND_LEASE_SECONDS } from '../alerts/outbox';
 import { processDueHelpRequest } from '../help/updateHelpRequest';
@@ -22,7 +22,6 @@ const MAX_PENDING_POLL_COUNT = 2;
 const POLL_VALIDITY_MS = 10_000;
 const ERROR_LOG_INTERVAL_MS = 60_000;
 
-const URGENT_CALL_TYPES = CALL_TYPES.filter((type) => isCallUrgent({ type }));
 const URGENT_HELP_LEVELS: HelpLevel[] = ['doctor_urgent', 'critical_all'];
 const URGENT_ALERT_TYPES = [...URGENT_CALL_TYPES, ...URGENT_HELP_LEVELS];
 
