@@ -3,7 +3,7 @@ import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { getHospitalCollections, readQuery } from '../functions/src/core/collections';
 import type { ServerDependencies } from '../functions/src/core/dependencies';
 import { createRequestSender } from './operations';
-import { createDemoCaller } from './seed/demoCallers';
+import { createDemoStaffCaller } from './seed/demoCallers';
 import { DEMO_HOSPITAL_ID } from './seed/demoData';
 
 export const SIMULATED_PATIENT_PREFIX = 'simulated-';
@@ -16,7 +16,7 @@ export async function addSimulatedPhones(dependencies: ServerDependencies): Prom
   const { staff, devices } = getHospitalCollections(dependencies.database, DEMO_HOSPITAL_ID);
   const sendRequest = createRequestSender(dependencies);
   for (const { id } of await readQuery(staff.where('isAdmin', '==', false))) {
-    const { token } = await sendRequest(createDemoCaller(id), 'registerDevice', {
+    const { token } = await sendRequest(createDemoStaffCaller(id), 'registerDevice', {
       previousToken: null,
       platform: 'android',
       notificationsGranted: true,
@@ -37,6 +37,6 @@ export async function runSimulatedStaff(dependencies: ServerDependencies): Promi
     const isDue = differenceInSeconds(now, call.createdAt) >= ANSWER_DELAY_SECONDS;
     if (!call.patientSessionId.startsWith(SIMULATED_PATIENT_PREFIX) || !isDue || !staffId) continue;
     const sendRequest = createRequestSender(dependencies);
-    await sendRequest(createDemoCaller(staffId), 'arriveAtCall', { callId: call.id });
+    await sendRequest(createDemoStaffCaller(staffId), 'arriveAtCall', { callId: call.id });
   }
 }

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { createPatientCaller, createStaffCaller } from '../dev/callers';
 import { DEMO_ADMIN, DEMO_HOSPITAL_ID } from '../dev/seed/demoData';
 import { seedDemoHospital } from '../dev/seed/seedDemoHospital';
 import { ROOM_CALL_WINDOW_SECONDS } from '../domain/limits';
@@ -12,7 +13,6 @@ import { getHospitalCollections, readQuery } from '../functions/src/core/collect
 import { runTotalsJob } from '../functions/src/reports/totalsJob';
 import { runScript } from '../scripts/lib/runScript';
 import { bindBedsideDevice } from './support/bedside';
-import { createPatientCaller, createStaffCaller } from './support/callers';
 import { readRawDocuments } from './support/rawDocuments';
 import {
   closeTestServers,

@@ -5,9 +5,10 @@ import { findAssignedStaff, splitRoomsEvenly } from '../../domain/careTeams/assi
 import type { ReasonKey } from '../../domain/model/call';
 import { WEEKDAYS } from '../../domain/model/shift';
 import type { ServerDependencies } from '../../functions/src/core/dependencies';
+import { createPatientCaller } from '../callers';
 import { createRequestSender } from '../operations';
 import { addSimulatedPhones, SIMULATED_PATIENT_PREFIX } from '../simulatedStaff';
-import { ADMIN_CALLER, createDemoCaller } from './demoCallers';
+import { ADMIN_CALLER, createDemoStaffCaller } from './demoCallers';
 import { FIRST_TEAM_NURSES, FURTHER_ROOMS, SECOND_TEAM_NURSES } from './demoData';
 import { createDemoRooms, createDemoStaff } from './seedDemoHospital';
 import { seedHistory } from './seedHistory';
@@ -61,7 +62,7 @@ async function openCalls(dependencies: ServerDependencies, { rooms, nurses }: Wa
   for (const { label, reasonKey, ageSeconds, isHeld } of OPEN_CALLS) {
     const room = rooms.find((candidate) => candidate.label === label);
     if (room === undefined) continue;
-    const patient = createDemoCaller(`${SIMULATED_PATIENT_PREFIX}${room.id}`, null);
+    const patient = createPatientCaller(`${SIMULATED_PATIENT_PREFIX}${room.id}`);
     const { callId } = await createSenderAt(ageSeconds)(patient, 'createCall', {
       roomCode: room.roomCode,
       idempotencyKey: randomUUID(),
@@ -72,7 +73,8 @@ async function openCalls(dependencies: ServerDependencies, { rooms, nurses }: Wa
     });
     const nurse = findAssignedStaff(nurses, { departmentId: room.departmentId, roomId: room.id });
     if (!isHeld || !nurse) continue;
-    await createSenderAt(ageSeconds / 2)(createDemoCaller(nurse.id), 'arriveAtCall', { callId });
+    const nurseCaller = createDemoStaffCaller(nurse.id);
+    await createSenderAt(ageSeconds / 2)(nurseCaller, 'arriveAtCall', { callId });
   }
 }
 

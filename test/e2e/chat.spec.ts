@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 import { range } from 'es-toolkit';
+import { createPatientCaller } from '../../dev/callers';
 import type { Call } from '../../domain/model/call';
 import { readQuery } from '../../functions/src/core/collections';
 import { getBoardCards } from '../support/browser/board';
 import { createTranslateFunction } from '../support/browser/catalogs';
 import { expect, test } from '../support/browser/fixtures';
 import { readCalls } from '../support/browser/patientPage';
-import { createPatientCaller } from '../support/callers';
 import {
   addMessages,
   callAndOpenChat,

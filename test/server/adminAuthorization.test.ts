@@ -1,11 +1,11 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
+import { createPatientCaller, SIGNED_OUT_CALLER } from '../../dev/callers';
 import { OTHER_TEST_PASSWORD, TEST_PASSWORD } from '../../dev/testLogins';
 import { DEFAULT_ALERT_SETTINGS } from '../../domain/model/hospital';
 import type { Endpoints } from '../../domain/requests/endpoints';
 import type { scheduleSchemas } from '../../domain/requests/shifts';
 import type { Caller } from '../../functions/src/core/operations';
 import { executeRequest } from '../../functions/src/endpoints';
-import { createPatientCaller, SIGNED_OUT_CALLER } from '../support/callers';
 import { getOutcome } from '../support/outcomes';
 import type { TestHospital } from '../support/TestHospital';
 import { createTestServer, type TestServer } from '../support/testServer';

@@ -1,8 +1,8 @@
+import { createPatientCaller } from '../../dev/callers';
 import { TEST_PIN } from '../../dev/testLogins';
 import { MAX_MESSAGES_PER_MINUTE, MAX_VOICE_BYTES } from '../../domain/chat/limits';
 import { readQuery } from '../../functions/src/core/collections';
 import type { Caller } from '../../functions/src/core/operations';
-import { createPatientCaller } from '../support/callers';
 import { createChatScenario, createMp4, type ChatScenario } from '../support/chat/chatScenario';
 import { buildMessageInput, buildVoiceContent } from '../support/chat/messages';
 import { createTestServer } from '../support/testServer';

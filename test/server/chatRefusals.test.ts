@@ -1,10 +1,10 @@
+import { createPatientCaller, SIGNED_OUT_CALLER } from '../../dev/callers';
 import {
   MAX_MESSAGE_LENGTH,
   MAX_VOICE_BYTES,
   MAX_VOICE_DURATION_MS,
 } from '../../domain/chat/limits';
 import type { MessageContent, SendMessageInput } from '../../domain/requests/chat';
-import { createPatientCaller, SIGNED_OUT_CALLER } from '../support/callers';
 import { createChatScenario, createMp4, type ChatScenario } from '../support/chat/chatScenario';
 import { buildMessageInput, buildVoiceContent } from '../support/chat/messages';
 import { createTestServer } from '../support/testServer';

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
+import { createPatientCaller, SIGNED_OUT_CALLER } from '../../dev/callers';
 import type { ChainType } from '../../domain/model/chain';
 import { readQuery } from '../../functions/src/core/collections';
-import { createPatientCaller, SIGNED_OUT_CALLER } from '../support/callers';
 import { CallScenario } from '../support/CallScenario';
 import { decodeCustomToken } from '../support/customTokens';
 import type { TestStaff } from '../support/TestHospital';

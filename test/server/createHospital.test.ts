@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
+import { createStaffCaller, SIGNED_OUT_CALLER } from '../../dev/callers';
 import { OTHER_TEST_PASSWORD, TEST_PASSWORD } from '../../dev/testLogins';
 import { getStaffId } from '../../functions/src/accounts/initialDocuments';
 import {
@@ -9,7 +10,6 @@ import {
   readQuery,
 } from '../../functions/src/core/collections';
 import { getCredentialCollection } from '../../functions/src/core/credentials';
-import { createStaffCaller, SIGNED_OUT_CALLER } from '../support/callers';
 import { countOutcomes, getOutcome } from '../support/outcomes';
 import { createTestServer, type TestServer } from '../support/testServer';
 

@@ -1,6 +1,7 @@
 // Every release must keep working on the data of each earlier format.
 import { cloneDeepWith, range } from 'es-toolkit';
 import { Timestamp, type Query } from 'firebase-admin/firestore';
+import { createSharedPostCaller, createStaffCaller, SIGNED_OUT_CALLER } from '../../dev/callers';
 import {
   DEMO_HOSPITAL_CODE,
   DEMO_HOSPITAL_ID,
@@ -41,7 +42,6 @@ import {
 import { runShiftJob } from '../../functions/src/shifts/shiftJob';
 import { getInviteCollection } from '../../functions/src/staff/invites';
 import { getSlipCollection } from '../../functions/src/staff/slips';
-import { createSharedPostCaller, createStaffCaller, SIGNED_OUT_CALLER } from '../support/callers';
 import { completeMigrations, createFixtureServer } from '../support/dataFixtures';
 import { readRawDocuments } from '../support/rawDocuments';
 import type { TestServer } from '../support/testServer';

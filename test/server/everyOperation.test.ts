@@ -2,11 +2,11 @@
 import { cloneDeep, isPlainObject } from 'es-toolkit';
 import { set } from 'es-toolkit/compat';
 import fc from 'fast-check';
+import { createPatientCaller, SIGNED_OUT_CALLER } from '../../dev/callers';
 import { findEndpointName, type Operations } from '../../dev/operations';
 import { RequestError } from '../../domain/errors';
 import type { Caller } from '../../functions/src/core/operations';
 import { ENDPOINTS, executeRequest } from '../../functions/src/endpoints';
-import { createPatientCaller, SIGNED_OUT_CALLER } from '../support/callers';
 import { measureFirestoreUsage } from '../support/firestoreUsage';
 import { readRawDocuments } from '../support/rawDocuments';
 import { createSampleHospital, type Audience } from '../support/sampleRequests';

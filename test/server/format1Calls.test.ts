@@ -1,10 +1,10 @@
 // Calls that release 1.1.0 left open, in the states that its fixture lacks.
 import { addSeconds } from 'date-fns/addSeconds';
 import { omit } from 'es-toolkit';
+import { createPatientCaller } from '../../dev/callers';
 import { buildTimeline } from '../../domain/calls/timeline';
 import { buildEvent } from '../../domain/model/callEvent';
 import { MIGRATIONS } from '../../functions/src/migrations/migrations';
-import { createPatientCaller } from '../support/callers';
 import { CallScenario } from '../support/CallScenario';
 import { completeMigrations } from '../support/dataFixtures';
 import { buildCall } from '../support/documents';

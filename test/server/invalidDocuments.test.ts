@@ -1,5 +1,5 @@
+import { createPatientCaller } from '../../dev/callers';
 import { readQuery } from '../../functions/src/core/collections';
-import { createPatientCaller } from '../support/callers';
 import { CallScenario } from '../support/CallScenario';
 import { expectLog } from '../support/expectLog';
 

@@ -1,10 +1,10 @@
+import { createPatientCaller } from '../../dev/callers';
 import { groupCalls, listReasons } from '../../domain/calls/callCards';
 import { isCallOpen } from '../../domain/calls/status';
 import type { ReasonKey } from '../../domain/model/call';
 import { handleCallWritten } from '../../functions/src/calls/statusLog';
 import { getChatCollections } from '../../functions/src/chat/chatCollections';
 import { readQuery } from '../../functions/src/core/collections';
-import { createPatientCaller } from '../support/callers';
 import { CallScenario } from '../support/CallScenario';
 import type { TestStaff } from '../support/TestHospital';
 

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
+import { SIGNED_OUT_CALLER } from '../../dev/callers';
 import { TEST_PASSWORD } from '../../dev/testLogins';
 import { getStaffId } from '../../functions/src/accounts/initialDocuments';
 import { MAX_PENDING_REQUESTS } from '../../functions/src/accounts/joinRequests';
 import { readQuery } from '../../functions/src/core/collections';
-import { SIGNED_OUT_CALLER } from '../support/callers';
 import { buildStaff } from '../support/documents';
 import { countOutcomes, getOutcome } from '../support/outcomes';
 import type { TestHospital, TestStaff } from '../support/TestHospital';

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { SIGNED_OUT_CALLER } from '../../dev/callers';
 import { TEST_PASSWORD } from '../../dev/testLogins';
 import { readQuery, readRequiredDocument } from '../../functions/src/core/collections';
 import { getPostGrants } from '../../functions/src/sharedPosts/postDocuments';
 import { getInviteCollection } from '../../functions/src/staff/invites';
 import { runBeforeNextCommit } from '../support/beforeNextCommit';
-import { SIGNED_OUT_CALLER } from '../support/callers';
 import { getOutcome } from '../support/outcomes';
 import type { TestHospital, TestStaff } from '../support/TestHospital';
 import { createTestServer } from '../support/testServer';

@@ -1,3 +1,4 @@
+import { SIGNED_OUT_CALLER } from '../../dev/callers';
 import { DEMO_HOSPITAL_CODE, DEMO_HOSPITAL_ID } from '../../dev/seed/demoData';
 import { TEST_PASSWORD } from '../../dev/testLogins';
 import { getHospitalCollections, readQuery } from '../../functions/src/core/collections';
@@ -7,7 +8,6 @@ import {
   resumeHospital,
   suspendHospital,
 } from '../../functions/src/operator/hospitals';
-import { SIGNED_OUT_CALLER } from '../support/callers';
 import { CallScenario } from '../support/CallScenario';
 import { createFixtureServer } from '../support/dataFixtures';
 import { readRawDocuments } from '../support/rawDocuments';

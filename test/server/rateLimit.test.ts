@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
+import { SIGNED_OUT_CALLER } from '../../dev/callers';
 import { TEST_PASSWORD } from '../../dev/testLogins';
 import { RequestError } from '../../domain/errors';
 import { getAddressKey } from '../../functions/src/accounts/hospitalLookup';
@@ -9,7 +10,6 @@ import {
   runWithFailureLimit,
   type RateLimit,
 } from '../../functions/src/core/rateLimit';
-import { SIGNED_OUT_CALLER } from '../support/callers';
 import { countOutcomes, getOutcome } from '../support/outcomes';
 import type { TestHospital } from '../support/TestHospital';
 import { createTestServer, type TestServer } from '../support/testServer';

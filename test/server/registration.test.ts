@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
+import { SIGNED_OUT_CALLER } from '../../dev/callers';
 import { TEST_PASSWORD } from '../../dev/testLogins';
 import type { RegistrationSettings } from '../../functions/src/core/dependencies';
 import { enforceRateLimit, RATE_LIMITS } from '../../functions/src/core/rateLimit';
-import { SIGNED_OUT_CALLER } from '../support/callers';
 import { countOutcomes, getOutcome } from '../support/outcomes';
 import { createTestServer, type TestServer } from '../support/testServer';
 

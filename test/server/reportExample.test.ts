@@ -1,10 +1,10 @@
 // Six calls around 25 October 2026, which has 25 hours in London, made through the real operations.
 import { addSeconds } from 'date-fns/addSeconds';
+import { createPatientCaller } from '../../dev/callers';
 import { getLocalDay } from '../../domain/calendarDays';
 import { readQuery } from '../../functions/src/core/collections';
 import { getReportCollections } from '../../functions/src/reports/periodTotals';
 import { runTotalsJob } from '../../functions/src/reports/totalsJob';
-import { createPatientCaller } from '../support/callers';
 import { CallScenario } from '../support/CallScenario';
 import { readSummary } from '../support/reportTotals';
 import type { TestStaff } from '../support/TestHospital';

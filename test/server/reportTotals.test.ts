@@ -1,5 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 import fc from 'fast-check';
+import { createPatientCaller } from '../../dev/callers';
 import { DEMO_HOSPITAL_ID } from '../../dev/seed/demoData';
 import { getLocalDay } from '../../domain/calendarDays';
 import { handleCallWritten } from '../../functions/src/calls/statusLog';
@@ -14,7 +15,6 @@ import { getReportCollections } from '../../functions/src/reports/periodTotals';
 import { runTotalsJob } from '../../functions/src/reports/totalsJob';
 import { runPurgeJob } from '../../functions/src/retention/purgeJob';
 import { runBeforeNextCommit } from '../support/beforeNextCommit';
-import { createPatientCaller } from '../support/callers';
 import { CallScenario } from '../support/CallScenario';
 import { completeMigrations, createFixtureServer } from '../support/dataFixtures';
 import { expectLog } from '../support/expectLog';

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getFirestore } from 'firebase-admin/firestore';
+import { createStaffCaller, SIGNED_OUT_CALLER } from '../../dev/callers';
 import { DEMO_HOSPITAL_CODE, DEMO_HOSPITAL_ID, DEMO_PASSWORD } from '../../dev/seed/demoData';
 import { parseTotals } from '../../domain/model/report';
 import { summarizeTotals } from '../../domain/reports/summary';
@@ -23,7 +24,6 @@ import { prepareRestore } from '../../functions/src/operator/prepareRestore';
 import { getReportCollections } from '../../functions/src/reports/periodTotals';
 import { runTotalsJob } from '../../functions/src/reports/totalsJob';
 import { runShiftJob } from '../../functions/src/shifts/shiftJob';
-import { createStaffCaller, SIGNED_OUT_CALLER } from '../support/callers';
 import { completeMigrations, createFixtureServer } from '../support/dataFixtures';
 import { buildAlert, buildHelpRequest } from '../support/documents';
 import { getOutcome } from '../support/outcomes';

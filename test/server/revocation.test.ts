@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { SIGNED_OUT_CALLER } from '../../dev/callers';
 import { OTHER_TEST_PASSWORD, TEST_PASSWORD } from '../../dev/testLogins';
 import { parseSignInClaims } from '../../domain/model/staff';
 import { endSignIns } from '../../functions/src/accounts/signIns';
 import { readQuery } from '../../functions/src/core/collections';
 import type { Caller } from '../../functions/src/core/operations';
 import { runBeforeNextCommit } from '../support/beforeNextCommit';
-import { SIGNED_OUT_CALLER } from '../support/callers';
 import { decodeCustomToken } from '../support/customTokens';
 import { countOutcomes, getOutcome } from '../support/outcomes';
 import type { TestHospital, TestStaff } from '../support/TestHospital';

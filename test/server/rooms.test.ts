@@ -1,5 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { range } from 'es-toolkit';
+import { SIGNED_OUT_CALLER } from '../../dev/callers';
 import { inviteSchema } from '../../domain/model/invite';
 import {
   getCollection,
@@ -8,7 +9,6 @@ import {
   readQuery,
 } from '../../functions/src/core/collections';
 import { getShiftCollection } from '../../functions/src/shifts/scheduleStore';
-import { SIGNED_OUT_CALLER } from '../support/callers';
 import type { TestHospital, TestStaff } from '../support/TestHospital';
 import { createTestServer, type TestServer } from '../support/testServer';
 

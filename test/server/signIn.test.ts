@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit';
+import { SIGNED_OUT_CALLER } from '../../dev/callers';
 import type { Operations } from '../../dev/operations';
 import { OTHER_TEST_PASSWORD, TEST_PASSWORD } from '../../dev/testLogins';
 import { LOCKOUT_SECONDS, MAX_FAILED_ATTEMPTS } from '../../domain/limits';
-import { SIGNED_OUT_CALLER } from '../support/callers';
 import { decodeCustomToken } from '../support/customTokens';
 import { countOutcomes, getOutcome } from '../support/outcomes';
 import type { TestHospital, TestStaff } from '../support/TestHospital';

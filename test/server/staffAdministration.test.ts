@@ -1,8 +1,8 @@
 import { delay } from 'es-toolkit';
+import { SIGNED_OUT_CALLER } from '../../dev/callers';
 import { TEST_PASSWORD } from '../../dev/testLogins';
 import { DEFAULT_CHAINS } from '../../domain/model/chain';
 import { readDocument, readQuery } from '../../functions/src/core/collections';
-import { SIGNED_OUT_CALLER } from '../support/callers';
 import { countOutcomes, getOutcome } from '../support/outcomes';
 import type { TestHospital, TestStaff } from '../support/TestHospital';
 import { createTestServer } from '../support/testServer';

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
+import { createStaffCaller, SIGNED_OUT_CALLER } from '../../dev/callers';
 import { OTHER_TEST_PASSWORD, TEST_PASSWORD } from '../../dev/testLogins';
 import { SLIP_VALID_DAYS } from '../../domain/accounts/slips';
 import { getStaffId } from '../../functions/src/accounts/initialDocuments';
 import { readQuery } from '../../functions/src/core/collections';
 import { runShiftJob } from '../../functions/src/shifts/shiftJob';
-import { createStaffCaller, SIGNED_OUT_CALLER } from '../support/callers';
 import { measureFirestoreUsage } from '../support/firestoreUsage';
 import { countOutcomes, getOutcome } from '../support/outcomes';
 import type { TestHospital, TestStaff } from '../support/TestHospital';

@@ -1,10 +1,10 @@
+import { createPatientCaller } from '../../dev/callers';
 import { FakeTranslator } from '../../dev/fakes/FakeTranslator';
 import type { Language } from '../../domain/languages';
 import type { Call } from '../../domain/model/call';
 import { getChatCollections } from '../../functions/src/chat/chatCollections';
 import { readRequiredDocument } from '../../functions/src/core/collections';
 import type { Caller } from '../../functions/src/core/operations';
-import { createPatientCaller } from '../support/callers';
 import { buildMessageInput } from '../support/chat/messages';
 import { expectLog } from '../support/expectLog';
 import type { TestHospital, TestStaff } from '../support/TestHospital';

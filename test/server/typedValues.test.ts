@@ -1,7 +1,7 @@
+import { createPatientCaller, SIGNED_OUT_CALLER } from '../../dev/callers';
 import { TEST_PASSWORD } from '../../dev/testLogins';
 import { deriveId } from '../../functions/src/core/derivedIds';
 import { getLoginChanges } from '../../functions/src/migrations/loginChanges';
-import { createPatientCaller, SIGNED_OUT_CALLER } from '../support/callers';
 import { decodeCustomToken } from '../support/customTokens';
 import { countOutcomes, getOutcome } from '../support/outcomes';
 import type { TestHospital, TestStaff } from '../support/TestHospital';

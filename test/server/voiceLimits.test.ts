@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit';
+import { createPatientCaller } from '../../dev/callers';
 import type { Call } from '../../domain/model/call';
 import type { MessageContent } from '../../domain/requests/chat';
 import { enforceRateLimit, RATE_LIMITS } from '../../functions/src/core/rateLimit';
-import { createPatientCaller } from '../support/callers';
 import { buildMessageInput, buildVoiceContent } from '../support/chat/messages';
 import type { TestHospital } from '../support/TestHospital';
 import { createTestServer, type TestServer } from '../support/testServer';

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { addSeconds } from 'date-fns/addSeconds';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { createPatientCaller } from '../../dev/callers';
 import type { ChainType } from '../../domain/model/chain';
 import type { ServerDependencies } from '../../functions/src/core/dependencies';
 import { processDueWork } from '../../functions/src/escalation/escalationJob';
-import { createPatientCaller } from './callers';
 import { TEST_START_TIME } from './TestClock';
 import type { StaffOptions, TestHospital, TestStaff } from './TestHospital';
 import { createTestServer, type TestServer } from './testServer';

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
+import { createPatientCaller } from '../../dev/callers';
 import { groupCalls, type CallCard } from '../../domain/calls/callCards';
 import { isCallOpen } from '../../domain/calls/status';
 import { hasErrorCode, type ErrorCode } from '../../domain/errors';
@@ -8,7 +9,6 @@ import type { ChainType } from '../../domain/model/chain';
 import { HELP_LEVELS } from '../../domain/model/helpRequest';
 import { readQuery, readRequiredDocument } from '../../functions/src/core/collections';
 import { processDueWork } from '../../functions/src/escalation/escalationJob';
-import { createPatientCaller } from './callers';
 import { CallScenario } from './CallScenario';
 import type { TestStaff } from './TestHospital';
 

@@ -2,6 +2,7 @@ import { addYears } from 'date-fns/addYears';
 import { subDays } from 'date-fns/subDays';
 import { memoize } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
+import { createSharedPostCaller, createStaffCaller } from '../../dev/callers';
 import { HOSPITAL_CODE_LENGTH, ROOM_CODE_LENGTH } from '../../domain/codes';
 import type { Call } from '../../domain/model/call';
 import {
@@ -31,7 +32,6 @@ import type { ServerDependencies } from '../../functions/src/core/dependencies';
 import type { Caller } from '../../functions/src/core/operations';
 import { generateCode } from '../../functions/src/core/randomCodes';
 import { getPostGrants } from '../../functions/src/sharedPosts/postDocuments';
-import { createSharedPostCaller, createStaffCaller } from './callers';
 import * as documents from './documents';
 
 /** Hashing takes 200 ms, so staff with the same secret share one hash. */

@@ -1,6 +1,6 @@
+import { createPatientCaller } from '../../dev/callers';
 import type { Room } from '../../domain/model/hospital';
 import type { Caller } from '../../functions/src/core/operations';
-import { createPatientCaller } from './callers';
 import type { TestServer } from './testServer';
 
 /** Binds a device to `room`, and returns the caller that its token identifies. */

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { createPatientCaller } from '../../dev/callers';
 import type { Operations } from '../../dev/operations';
 import { OTHER_TEST_PASSWORD, OTHER_TEST_PIN, TEST_PASSWORD } from '../../dev/testLogins';
 import { DEFAULT_CHAINS } from '../../domain/model/chain';
 import { DEFAULT_ALERT_SETTINGS } from '../../domain/model/hospital';
 import { bindBedsideDevice } from './bedside';
-import { createPatientCaller } from './callers';
 import type { TestServer } from './testServer';
 
 /** The least privileged kind of caller that an operation serves. */

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
+import { createPatientCaller } from '../../../dev/callers';
 import type { OperationInput } from '../../../domain/requests/endpoints';
-import { createPatientCaller } from '../callers';
 import type { BrowserServer } from './browserServer';
 import { getPlayingSounds } from './sounds';
 

@@ -1,9 +1,9 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
+import { createPatientCaller } from '../../../dev/callers';
 import { MAX_CALLS_PER_ROOM } from '../../../domain/limits';
 import type { Call, ReasonKey } from '../../../domain/model/call';
 import { readQuery } from '../../../functions/src/core/collections';
-import { createPatientCaller } from '../callers';
 import type { TestHospital } from '../TestHospital';
 import type { BrowserServer } from './browserServer';
 

@@ -1,10 +1,10 @@
+import { createPatientCaller } from '../../../dev/callers';
 import { MAX_MESSAGES_PER_MINUTE } from '../../../domain/chat/limits';
 import type { Call } from '../../../domain/model/call';
 import type { MessageContent } from '../../../domain/requests/chat';
 import { getChatCollections } from '../../../functions/src/chat/chatCollections';
 import { readQuery } from '../../../functions/src/core/collections';
 import type { Caller } from '../../../functions/src/core/operations';
-import { createPatientCaller } from '../callers';
 import type { TestServer } from '../testServer';
 import { buildMessageInput } from './messages';
 

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { createPatientCaller } from '../../../dev/callers';
 import type { SendRequest } from '../../../dev/operations';
 import { STATUS_TIME_FIELDS } from '../../../domain/calls/status';
 import type { Call } from '../../../domain/model/call';
 import { handleCallWritten } from '../../../functions/src/calls/statusLog';
 import type { ServerDependencies } from '../../../functions/src/core/dependencies';
-import { createPatientCaller } from '../callers';
 import { measureFirestoreUsage, type FirestoreUsage } from '../firestoreUsage';
 import type { TestHospital } from '../TestHospital';
 import type { Ward } from './loadHospital';

@@ -2,8 +2,8 @@ import { delay, range, Semaphore } from 'es-toolkit';
 import fc from 'fast-check';
 import type { Auth } from 'firebase-admin/auth';
 import { deleteApp } from 'firebase/app';
+import { createPatientCaller } from '../../../dev/callers';
 import { signInCaller } from '../browser/signIn';
-import { createPatientCaller } from '../callers';
 import type { TestHospital } from '../TestHospital';
 import {
   runCallJourney,

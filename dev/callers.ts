@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Caller } from '../../functions/src/core/operations';
+import type { Caller } from '../functions/src/core/operations';
 
 export const SIGNED_OUT_CALLER: Caller = {
   uid: null,
