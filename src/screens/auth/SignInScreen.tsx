@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../../domain/errors';
 import { accountSchemas } from '../../../domain/requests/accounts';
+import { ButtonRow } from '../../components/admin/ButtonRow';
 import { AuthLayout } from '../../components/auth/AuthLayout';
 import { ForgotPasswordSheet } from '../../components/auth/ForgotPasswordSheet';
 import { HospitalCodeField } from '../../components/auth/HospitalCodeField';
@@ -75,15 +76,12 @@ export function SignInScreen() {
       />
       {submitError !== null && <SignInErrorBanner error={submitError} />}
       <Button size="large" label={t('signIn.submit')} loading={isSubmitting} onPress={submit} />
-      <Button
-        variant="outline"
-        label={t('join.title')}
-        onPress={() => navigation.navigate('JoinHospital')}
-      />
-      <Button
-        variant="text"
-        label={t('signIn.forgot.title')}
-        onPress={() => setIsHelpVisible(true)}
+      <ButtonRow
+        fill
+        buttons={[
+          { label: t('signIn.forgot.title'), onPress: () => setIsHelpVisible(true) },
+          { label: t('join.title'), onPress: () => navigation.navigate('JoinHospital') },
+        ]}
       />
       {isHelpVisible && (
         <ForgotPasswordSheet onRecover={openRecovery} onClose={() => setIsHelpVisible(false)} />
