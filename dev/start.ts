@@ -5,14 +5,10 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import pWaitFor from 'p-wait-for';
 import { createProductionDependencies } from '../functions/src/productionDependencies';
-import { bundleFunctions, DEVELOPMENT_FUNCTIONS_ENTRY } from '../scripts/lib/bundleFunctions';
+import { DEVELOPMENT_FUNCTIONS_ENTRY, watchFunctions } from '../scripts/lib/bundleFunctions';
+import { copyRules, exportEmulatorData, startEmulators } from '../scripts/lib/emulators';
 import {
-  copyRules,
-  exportEmulatorData,
-  getFunctionsDirectory,
-  startEmulators,
-} from '../scripts/lib/emulators';
-import {
+  DEMO_PROJECT_ID,
   getEmulatorEnvironment,
   getEmulatorPorts,
   LOOPBACK_HOST,
@@ -27,11 +23,14 @@ import { selectTranslator } from './fakes/selectTranslator';
 import { createEmulatorChecks, startJobs } from './jobs';
 import { markRunning, markStopped, waitForPreviousRun } from './previousRun';
 import { repeatJob } from './repeatJob';
+import { restoreSignIns } from './restoreSignIns';
 import { openDemoHospital } from './seed/openDemoHospital';
 import { runSimulatedStaff } from './simulatedStaff';
 
 const DATA_DIRECTORY = path.join(ROOT_DIRECTORY, '.data', 'current');
 const PREVIOUS_DATA_DIRECTORY = path.join(ROOT_DIRECTORY, '.data', 'previous');
+/** Not in `.cache`, because the emulator does not watch a path with a dot directory. */
+const FUNCTIONS_DIRECTORY = path.join(__dirname, 'functions', 'dist');
 const SAVE_INTERVAL_MS = 60_000;
 const SIMULATION_INTERVAL_MS = 15_000;
 
@@ -42,16 +41,16 @@ async function archiveData(): Promise<void> {
   console.log('Moved the saved data to .data/previous.');
 }
 
-/**
- * Starts the emulators and reloads the rules when they change. The functions need a restart: the
- * emulator does not watch a path with a dot directory, such as `.cache`.
- */
+/** Starts the emulators, and reloads the rules and the functions when they change. */
 async function startBackend(isOpenToNetwork: boolean) {
-  await bundleFunctions(DEVELOPMENT_FUNCTIONS_ENTRY, getFunctionsDirectory('development'));
+  const stopWatchingFunctions = await watchFunctions(
+    DEVELOPMENT_FUNCTIONS_ENTRY,
+    FUNCTIONS_DIRECTORY,
+  );
   process.env.TRANSLATION_MODELS_DIRECTORY = MODELS_DIRECTORY;
   const emulators = await startEmulators({
     profile: 'development',
-    hasFunctions: true,
+    functionsDirectory: FUNCTIONS_DIRECTORY,
     dataDirectory: DATA_DIRECTORY,
     host: isOpenToNetwork ? '0.0.0.0' : LOOPBACK_HOST,
   });
@@ -61,7 +60,7 @@ async function startBackend(isOpenToNetwork: boolean) {
     ...emulators,
     async stop() {
       unwatchFile(RULES_PATH);
-      await emulators.stop();
+      await Promise.all([stopWatchingFunctions(), emulators.stop()]);
     },
   };
 }
@@ -86,6 +85,7 @@ runScript(async () => {
   const backend = await startBackend(isOpenToNetwork);
 
   Object.assign(process.env, getEmulatorEnvironment('development'));
+  await restoreSignIns(DATA_DIRECTORY, DEMO_PROJECT_ID);
   const dependencies = createProductionDependencies();
   const room = options.empty ? undefined : await openDemoHospital(dependencies);
   const expoServer = await startExpoServer(host, isOpenToNetwork, room?.roomCode);

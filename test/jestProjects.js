@@ -3,7 +3,7 @@ const path = require('node:path');
 
 const rootDir = path.join(__dirname, '..');
 const modulePathIgnorePatterns = [
-  '<rootDir>/(\\.cache|\\.data|dist|functions/(translation/)?dist)/',
+  '<rootDir>/(\\.cache|\\.data|dist|(dev/)?functions/(translation/)?dist)/',
 ];
 
 /** Packages that ship only ES modules, which Jest has to transform. */

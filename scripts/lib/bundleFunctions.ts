@@ -1,6 +1,6 @@
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { build, type BuildOptions } from 'esbuild';
+import { build, context, type BuildOptions } from 'esbuild';
 import { DEFAULT_REGION } from './emulatorSettings';
 import { ROOT_DIRECTORY } from './paths';
 import { loadSettingsFile } from './settingsFile';
@@ -67,6 +67,15 @@ export async function bundleFunctions(
 ): Promise<void> {
   await build(getBuildOptions(entryPath, outputDirectory, region));
   await writeManifest(outputDirectory);
+}
+
+/** Bundles now and after each change to a source file. Resolves to the function that ends this. */
+export async function watchFunctions(entryPath: string, outputDirectory: string) {
+  const buildContext = await context(getBuildOptions(entryPath, outputDirectory));
+  await buildContext.rebuild();
+  await writeManifest(outputDirectory);
+  await buildContext.watch();
+  return () => buildContext.dispose();
 }
 
 /** Builds one codebase of firebase.json for the region in .env, into an empty directory. */

@@ -6,7 +6,14 @@ const { getDefaultConfig } = require('expo/metro-config');
 const ROOT_DIRECTORY = path.resolve(__dirname, '..', '..');
 
 /** These change while the dev server runs, and nothing imports them. */
-const GENERATED_DIRECTORIES = ['.cache', '.data', 'dist', 'screenshots', 'test-results'];
+const GENERATED_DIRECTORIES = [
+  '.cache',
+  '.data',
+  'dev/functions/dist',
+  'dist',
+  'screenshots',
+  'test-results',
+];
 
 /** Exports inline the EXPO_PUBLIC_* values, but Metro's cache key does not include them. */
 function hashPublicSettings() {

@@ -19,8 +19,8 @@ const READY_MESSAGE = 'All emulators ready';
 
 interface EmulatorOptions {
   profile: EmulatorProfile;
-  /** Also runs the functions that were built into `getFunctionsDirectory(profile)`. */
-  hasFunctions?: boolean;
+  /** Also runs the functions that were built into this directory. */
+  functionsDirectory?: string;
   /** Imported at start and exported at stop. */
   dataDirectory?: string;
   host?: string;
@@ -37,16 +37,17 @@ function getProjectDirectory(profile: EmulatorProfile): string {
   return path.join(CACHE_DIRECTORY, 'emulators', profile);
 }
 
-export function getFunctionsDirectory(profile: EmulatorProfile): string {
-  return path.join(getProjectDirectory(profile), 'functions');
-}
-
 /** The CLI reads ports only from firebase.json, so each profile gets a generated project. */
-async function writeProject({ profile, hasFunctions, host = LOOPBACK_HOST }: EmulatorOptions) {
+async function writeProject({
+  profile,
+  functionsDirectory,
+  host = LOOPBACK_HOST,
+}: EmulatorOptions) {
+  const directory = getProjectDirectory(profile);
   const ports = getEmulatorPorts(profile);
   const config = {
     firestore: { rules: 'firestore.rules' },
-    functions: hasFunctions ? { source: 'functions' } : undefined,
+    functions: functionsDirectory && { source: path.relative(directory, functionsDirectory) },
     emulators: {
       auth: { host, port: ports.auth },
       firestore: { host, port: ports.firestore, websocketPort: ports.firestoreWebsocket },
@@ -59,7 +60,6 @@ async function writeProject({ profile, hasFunctions, host = LOOPBACK_HOST }: Emu
       singleProjectMode: false,
     },
   };
-  const directory = getProjectDirectory(profile);
   await mkdir(directory, { recursive: true });
   await writeFile(path.join(directory, 'firebase.json'), JSON.stringify(config, null, 2));
   await copyRules(profile);
@@ -109,7 +109,7 @@ export async function exportEmulatorData(profile: EmulatorProfile, dataDirectory
 }
 
 export async function startEmulators(options: EmulatorOptions): Promise<RunningEmulators> {
-  const { profile, hasFunctions, dataDirectory } = options;
+  const { profile, functionsDirectory, dataDirectory } = options;
   assertEmulatorPrerequisites();
   await Promise.all(Object.values(getEmulatorPorts(profile)).map(assertPortIsFree));
   await writeProject(options);
@@ -117,7 +117,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<RunningE
 
   const cli = await startCli(profile, [
     'emulators:start',
-    `--only=auth,firestore${hasFunctions ? ',functions' : ''}`,
+    `--only=auth,firestore${functionsDirectory ? ',functions' : ''}`,
     ...(dataDirectory ? [`--import=${dataDirectory}`, '--export-on-exit'] : []),
   ]);
   const { exited, stop } = cli;

@@ -1,9 +1,13 @@
 import { existsSync } from 'node:fs';
+import path from 'node:path';
 import { bundleFunctions } from '../../../scripts/lib/bundleFunctions';
-import { getFunctionsDirectory, startEmulators } from '../../../scripts/lib/emulators';
+import { startEmulators } from '../../../scripts/lib/emulators';
 import { exportWeb } from '../../../scripts/lib/exportWeb';
+import { CACHE_DIRECTORY } from '../../../scripts/lib/paths';
 import { startWorkers } from './callables';
 import { SITE_DIRECTORY, SITE_SETTINGS } from './site';
+
+const FUNCTIONS_DIRECTORY = path.join(CACHE_DIRECTORY, 'emulators', 'browser', 'functions');
 
 async function exportSite(): Promise<void> {
   if (process.env.SKIP_EXPORT && existsSync(SITE_DIRECTORY)) return;
@@ -11,9 +15,9 @@ async function exportSite(): Promise<void> {
 }
 
 export default async function setUpBrowserTests(): Promise<() => Promise<void>> {
-  await bundleFunctions('test/support/browser/functionsEntry.ts', getFunctionsDirectory('browser'));
+  await bundleFunctions('test/support/browser/functionsEntry.ts', FUNCTIONS_DIRECTORY);
   const [emulators] = await Promise.all([
-    startEmulators({ profile: 'browser', hasFunctions: true }),
+    startEmulators({ profile: 'browser', functionsDirectory: FUNCTIONS_DIRECTORY }),
     exportSite(),
   ]);
   await startWorkers(2);
