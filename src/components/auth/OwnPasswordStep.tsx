@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { accountSchemas } from '../../../domain/requests/accounts';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { replaceTemporaryPassword, type SignInDetails } from '../../services/accounts/accounts';
-import { FormTextField } from '../common/FormTextField';
 import { AuthLayout } from './AuthLayout';
+import { NewPasswordField } from './NewPasswordField';
 import { SubmitSection } from './SubmitSection';
 
 const newPasswordSchema = accountSchemas.replaceTemporaryPassword.pick({ newPassword: true });
@@ -25,16 +25,7 @@ export function OwnPasswordStep({ details, onBack }: OwnPasswordStepProps) {
 
   return (
     <AuthLayout title={t('ownPassword.title')} subtitle={t('ownPassword.subtitle')} onBack={onBack}>
-      <FormTextField
-        control={form.control}
-        name="newPassword"
-        label={t('account.newPassword')}
-        hint={t('account.passwordHint')}
-        secureTextEntry
-        autoComplete="new-password"
-        enterKeyHint="go"
-        onSubmitEditing={form.submit}
-      />
+      <NewPasswordField control={form.control} name="newPassword" onSubmitEditing={form.submit} />
       <SubmitSection label={t('ownPassword.submit')} form={form} />
     </AuthLayout>
   );

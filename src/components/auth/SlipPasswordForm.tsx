@@ -5,7 +5,7 @@ import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { useLanguage } from '../../i18n/useLanguage';
 import { claimSlip, type SignInDetails } from '../../services/accounts/accounts';
-import { FormTextField } from '../common/FormTextField';
+import { NewPasswordField } from './NewPasswordField';
 import { SubmitSection } from './SubmitSection';
 
 const slipFormSchema = accountSchemas.claimSlip.pick({ password: true });
@@ -32,14 +32,10 @@ export function SlipPasswordForm({ link, login, onClaimed }: SlipPasswordFormPro
 
   return (
     <>
-      <FormTextField
+      <NewPasswordField
         control={form.control}
         name="password"
         label={t('account.password')}
-        hint={t('account.passwordHint')}
-        secureTextEntry
-        autoComplete="new-password"
-        enterKeyHint="go"
         onSubmitEditing={form.submit}
       />
       <SubmitSection label={t('slips.savePassword')} form={form} />

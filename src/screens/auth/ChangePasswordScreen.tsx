@@ -2,6 +2,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
 import { accountSchemas } from '../../../domain/requests/accounts';
 import { NEXT_INPUT_PROPS } from '../../components/auth/inputProps';
+import { NewPasswordField } from '../../components/auth/NewPasswordField';
 import { SubmitSection } from '../../components/auth/SubmitSection';
 import { Banner } from '../../components/common/Banner';
 import { Card } from '../../components/common/Card';
@@ -49,15 +50,7 @@ export function ChangePasswordScreen() {
           {...NEXT_INPUT_PROPS}
           onSubmitEditing={() => form.setFocus('newPassword')}
         />
-        <FormTextField
-          control={form.control}
-          name="newPassword"
-          label={t('account.newPassword')}
-          hint={t('account.passwordHint')}
-          secureTextEntry
-          autoComplete="new-password"
-          onSubmitEditing={form.submit}
-        />
+        <NewPasswordField control={form.control} name="newPassword" onSubmitEditing={form.submit} />
       </Card>
       <Banner tone="primary" message={t('changePassword.hint')} />
       <SubmitSection label={t('changePassword.title')} form={form} />

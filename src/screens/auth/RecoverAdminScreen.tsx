@@ -5,6 +5,7 @@ import { AuthLayout } from '../../components/auth/AuthLayout';
 import { HospitalCodeField } from '../../components/auth/HospitalCodeField';
 import { LOGIN_INPUT_PROPS, NEXT_INPUT_PROPS } from '../../components/auth/inputProps';
 import { SaveCodesStep, type IssuedCodes } from '../../components/auth/SaveCodesStep';
+import { NewPasswordField } from '../../components/auth/NewPasswordField';
 import { SubmitSection } from '../../components/auth/SubmitSection';
 import { FormTextField } from '../../components/common/FormTextField';
 import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
@@ -58,15 +59,7 @@ export function RecoverAdminScreen() {
         {...NEXT_INPUT_PROPS}
         onSubmitEditing={() => setFocus('password')}
       />
-      <FormTextField
-        control={control}
-        name="password"
-        label={t('account.newPassword')}
-        hint={t('account.passwordHint')}
-        secureTextEntry
-        autoComplete="new-password"
-        onSubmitEditing={form.submit}
-      />
+      <NewPasswordField control={control} name="password" onSubmitEditing={form.submit} />
       <SubmitSection label={t('recovery.submit')} form={form} />
     </AuthLayout>
   );
