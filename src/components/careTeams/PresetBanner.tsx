@@ -4,6 +4,7 @@ import { usesAssignedNurse } from '../../../domain/model/chain';
 import type { Department } from '../../../domain/model/hospital';
 import { useLiveQuery } from '../../hooks/useLiveData';
 import { buildChainStepQuery } from '../../services/admin/chains';
+import { applyChainPreset } from '../../services/careTeams/careTeams';
 import { Banner } from '../common/Banner';
 import { offerPreset } from './offerPreset';
 
@@ -19,9 +20,11 @@ export function PresetBanner({
   const hospitalSteps = useLiveQuery(buildChainStepQuery(department.hospitalId)).data;
   const chain = department.chains.regular ?? (hospitalSteps && getChain(hospitalSteps, 'regular'));
   if (chain === undefined || usesAssignedNurse(chain)) return null;
+  const applyPreset = () =>
+    applyChainPreset({ departmentId: department.id, preset: 'assigned_nurse_first' });
   const action = {
     label: t('assignBeds.preset.turnOn'),
-    onPress: () => offerPreset(department.id),
+    onPress: () => offerPreset(applyPreset),
   };
   return (
     <Banner

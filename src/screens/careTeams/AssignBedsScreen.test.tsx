@@ -1,11 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
+import { TEST_PIN } from '../../../dev/testLogins';
 import type { Staff } from '../../../domain/model/staff';
 import { resetScreenState, stubCollections } from '../../../test/support/adminScreens';
 import { buildStaff } from '../../../test/support/documents';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { getRequestInputs, mockResponses, pressButton } from '../../../test/support/screenActions';
 import { buildSharedPostSession, buildStaffSession } from '../../../test/support/sessions';
+import { sendRequest } from '../../services/firebase/requests';
 import type { Session } from '../../services/session/sessionStore';
 import { actorPromptStore } from '../../services/sharedPost/actorPrompt';
 import { AssignBedsScreen } from './AssignBedsScreen';
@@ -141,4 +143,20 @@ test('a shared post asks the PIN only of the person concerned or the head nurse'
     'head',
   ]);
   await act(async () => prompt?.dismissPrompt());
+});
+
+test('at a shared post, the PIN of the save also applies the offered preset', async () => {
+  const sharedPostActor = { staffId: 'head', pin: TEST_PIN };
+  mockResponses({ listBeds, saveAssignments: { shouldOfferPreset: true } });
+  await renderScreen([buildNurse('Ana'), HEAD_NURSE.staff], buildSharedPostSession());
+  pressBed('501');
+  await pressButton('Save');
+  await act(async () => actorPromptStore.getState().prompt?.submitActor(sharedPostActor));
+  await pressButton('Ring the bed’s nurse first');
+  expect(sendRequest).toHaveBeenLastCalledWith(
+    'handleCallRequest',
+    'applyChainPreset',
+    { departmentId: 'department-1', preset: 'assigned_nurse_first' },
+    { sharedPostActor },
+  );
 });

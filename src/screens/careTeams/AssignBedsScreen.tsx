@@ -3,7 +3,6 @@ import Building from 'lucide-react-native/icons/building';
 import { use, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Department } from '../../../domain/model/hospital';
-import { isOnShiftIn } from '../../../domain/shifts/shiftStatus';
 import { AdminLayout } from '../../components/admin/AdminLayout';
 import { PendingState } from '../../components/admin/PendingState';
 import { AssignmentEditor } from '../../components/careTeams/AssignmentEditor';
@@ -17,9 +16,10 @@ import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { ScreenFocusContext } from '../../context/ScreenFocusContext';
 import { useAssignmentDraft } from '../../hooks/careTeams/useAssignmentDraft';
 import { useBedAssignments } from '../../hooks/careTeams/useBedAssignments';
-import { useGoBack, useRouteParams } from '../../hooks/navigation/useAppNavigation';
+import { useGoBack } from '../../hooks/navigation/useAppNavigation';
 import { useLeaveConfirmation } from '../../hooks/navigation/useLeaveConfirmation';
 import { useManagedDepartments } from '../../hooks/useManagedDepartments';
+import { useSelectedDepartment } from '../../hooks/useSelectedDepartment';
 import { useMemberSession, useOwnStaffId } from '../../hooks/useSession';
 import { saveAssignments } from '../../services/careTeams/careTeams';
 import { confirmDiscard } from '../../services/feedback/confirmDiscard';
@@ -65,9 +65,9 @@ function DepartmentBeds({ department, departments, onSelectDepartment }: Departm
   async function saveDraft(): Promise<void> {
     await runWithErrorToast(async () => {
       const input = { departmentId: department.id, assignments: draft.selections };
-      const { shouldOfferPreset } = await saveAssignments(input);
+      const { applyOfferedPreset } = await saveAssignments(input);
       showToast(t('assignBeds.saved'));
-      if (shouldOfferPreset) await offerPreset(department.id);
+      if (applyOfferedPreset) await offerPreset(applyOfferedPreset);
       setIsSaved(true);
     });
   }
@@ -135,18 +135,12 @@ export function AssignBedsScreen() {
   const goBack = useGoBack();
   const session = useMemberSession();
   const managedDepartments = useManagedDepartments();
-  const [departmentId, setDepartmentId] = useState(useRouteParams<'AssignBeds'>()?.departmentId);
 
   const ownIds = getMemberDepartmentIds(session);
   const departments = session.departments.filter(
     (department) => ownIds.includes(department.id) || managedDepartments.includes(department),
   );
-  const isWorkingIn = ({ id }: Department) =>
-    session.status === 'staff' && isOnShiftIn(session.staff, id);
-  const department =
-    departments.find(({ id }) => id === departmentId) ??
-    departments.find(isWorkingIn) ??
-    departments[0];
+  const { department, selectDepartment } = useSelectedDepartment(departments);
 
   if (department === undefined) {
     return (
@@ -160,7 +154,7 @@ export function AssignBedsScreen() {
       key={department.id}
       department={department}
       departments={departments}
-      onSelectDepartment={setDepartmentId}
+      onSelectDepartment={selectDepartment}
     />
   );
 }

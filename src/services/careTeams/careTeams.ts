@@ -3,16 +3,24 @@ import type { Staff } from '../../../domain/model/staff';
 import type { CareTeamInput } from '../../../domain/requests/careTeams';
 import type { OperationInput } from '../../../domain/requests/endpoints';
 import { i18n } from '../../i18n/language';
-import { sendRequestAsStaff } from '../session/staffRequests';
+import { sendRequest } from '../firebase/requests';
+import { runAsStaff, sendRequestAsStaff } from '../session/staffRequests';
 
 // Each of these asks "Who are you?" at a shared post.
 
+/** `applyOfferedPreset` is null unless the server offers the preset. It needs no second PIN. */
 export function saveAssignments(input: CareTeamInput<'saveAssignments'>) {
   const canAct = (staff: Staff) =>
     canManageDepartment(staff, input.departmentId) ||
     input.assignments.every(({ staffId }) => staffId === staff.id);
   const subject = { title: i18n.t('assignBeds.title'), canAct };
-  return sendRequestAsStaff('handleCallRequest', 'saveAssignments', input, { subject });
+  const presetInput = { departmentId: input.departmentId, preset: 'assigned_nurse_first' } as const;
+  return runAsStaff(async (actorOptions) => {
+    const result = await sendRequest('handleCallRequest', 'saveAssignments', input, actorOptions);
+    const applyPreset = () =>
+      sendRequest('handleCallRequest', 'applyChainPreset', presetInput, actorOptions);
+    return { applyOfferedPreset: result.shouldOfferPreset ? applyPreset : null };
+  }, subject);
 }
 
 export async function applyChainPreset(

@@ -8,6 +8,15 @@ import { sendRequest, type RequestOptions } from '../firebase/requests';
 import { runWithSharedPostActor, type ActorSubject } from '../sharedPost/actorPrompt';
 import { getMemberSession } from './sessionStore';
 
+/** Passes `request` the options that name the person. A shared post first asks "Who are you?". */
+export function runAsStaff<Result>(
+  request: (actorOptions: Pick<RequestOptions, 'sharedPostActor'>) => Promise<Result>,
+  subject?: ActorSubject,
+): Promise<Result> {
+  if (getMemberSession().status === 'staff') return request({});
+  return runWithSharedPostActor((sharedPostActor) => request({ sharedPostActor }), subject);
+}
+
 /** Sends an operation that needs a person. A shared post first asks "Who are you?" for `subject`. */
 export function sendRequestAsStaff<
   Endpoint extends EndpointName,
@@ -18,10 +27,8 @@ export function sendRequestAsStaff<
   input: OperationInput<Endpoint, Name>,
   { subject, ...options }: Pick<RequestOptions, 'timeoutMs'> & { subject?: ActorSubject } = {},
 ): Promise<OperationResult<Endpoint, Name>> {
-  if (getMemberSession().status === 'staff')
-    return sendRequest(endpoint, operation, input, options);
-  return runWithSharedPostActor(
-    (sharedPostActor) => sendRequest(endpoint, operation, input, { ...options, sharedPostActor }),
+  return runAsStaff(
+    (actorOptions) => sendRequest(endpoint, operation, input, { ...options, ...actorOptions }),
     subject,
   );
 }

@@ -26,7 +26,7 @@ const store = createStore<{ prompt: ActorPrompt | null }>(() => ({
   prompt: null,
 }));
 
-/** The open "Who are you?" prompt. A PIN serves one request and is never kept. */
+/** The open "Who are you?" prompt. A PIN serves one action and is never stored. */
 export const actorPromptStore: ReadonlyStore<{ prompt: ActorPrompt | null }> = store;
 
 let promptCount = 0;
