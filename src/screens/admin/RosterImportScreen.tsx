@@ -18,9 +18,10 @@ import { TableSourceFields } from '../../components/imports/TableSourceFields';
 import { formatDayRange } from '../../components/schedule/scheduleLabels';
 import { useRosterImport } from '../../hooks/imports/useRosterImport';
 import type { TableSourceKind } from '../../hooks/imports/useTableImport';
-import { useAppNavigation, useRouteParams } from '../../hooks/navigation/useAppNavigation';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { useLeaveConfirmation } from '../../hooks/navigation/useLeaveConfirmation';
 import { useManagedDepartments } from '../../hooks/useManagedDepartments';
+import { useSelectedDepartment } from '../../hooks/useSelectedDepartment';
 import { useLanguage } from '../../i18n/useLanguage';
 import { requestConfirmation } from '../../services/feedback/confirmation';
 import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
@@ -137,17 +138,15 @@ function RosterImportForm({ departments, department, onSelectDepartment }: Roste
 }
 
 export function RosterImportScreen() {
-  const params = useRouteParams<'AdminRosterImport'>();
   const departments = useManagedDepartments();
-  const [departmentId, setDepartmentId] = useState(params?.departmentId);
-  const department = departments.find(({ id }) => id === departmentId) ?? departments[0];
+  const { department, selectDepartment } = useSelectedDepartment(departments);
   // Shifts offers to add the first department.
   if (!department) return <ShiftsScreen />;
   return (
     <RosterImportForm
       departments={departments}
       department={department}
-      onSelectDepartment={setDepartmentId}
+      onSelectDepartment={selectDepartment}
     />
   );
 }

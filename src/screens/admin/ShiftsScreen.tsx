@@ -22,6 +22,7 @@ import { useAppNavigation, useRouteParams } from '../../hooks/navigation/useAppN
 import { useDepartmentSchedule } from '../../hooks/schedule/useDepartmentSchedule';
 import { useHospitalTime } from '../../hooks/schedule/useHospitalTime';
 import { useManagedDepartments } from '../../hooks/useManagedDepartments';
+import { useSelectedDepartment } from '../../hooks/useSelectedDepartment';
 import { useStaffSession } from '../../hooks/useSession';
 import { createThemedStyles, useLayoutSize } from '../../theme';
 
@@ -29,14 +30,16 @@ const NEW_SLOT = { start: '07:00', end: '19:00', staffIds: [] };
 
 interface DepartmentShiftsProps {
   departments: Department[];
-  initialDepartmentId: string;
+  departmentId: string;
   initialDay?: string;
+  onSelectDepartment: (departmentId: string) => void;
 }
 
 function DepartmentShifts({
   departments,
-  initialDepartmentId,
+  departmentId,
   initialDay = '',
+  onSelectDepartment,
 }: DepartmentShiftsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -47,7 +50,6 @@ function DepartmentShifts({
   const isPhone = layoutSize === 'phone';
   const isDesktop = layoutSize === 'desktop';
   const today = useHospitalTime().day;
-  const [departmentId, setDepartmentId] = useState(initialDepartmentId);
   const [week, setWeek] = useState(getWeek(isDay(initialDay) ? initialDay : today));
   const source = useDepartmentSchedule(departmentId, getWeekDataRange(week));
   const [isAdding, setIsAdding] = useState(false);
@@ -80,7 +82,7 @@ function DepartmentShifts({
             label={t('common.department')}
             options={departments.map(({ id, name }) => ({ value: id, label: name }))}
             value={departmentId}
-            onChange={setDepartmentId}
+            onChange={onSelectDepartment}
             containerStyle={controlStyle}
           />
         )}
@@ -124,14 +126,15 @@ export function ShiftsScreen() {
   const { switchSection } = useSectionNavigation();
   const params = useRouteParams<'AdminShifts'>();
   const departments = useManagedDepartments();
-  const department = departments.find(({ id }) => id === params?.departmentId) ?? departments[0];
+  const { department, selectDepartment } = useSelectedDepartment(departments);
 
   return department ? (
     <DepartmentShifts
-      key={`${department.id} ${params?.day}`}
+      key={params?.day}
       departments={departments}
-      initialDepartmentId={department.id}
+      departmentId={department.id}
       initialDay={params?.day}
+      onSelectDepartment={selectDepartment}
     />
   ) : (
     <AdminLayout section="AdminShifts">

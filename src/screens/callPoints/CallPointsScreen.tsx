@@ -1,7 +1,7 @@
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Printer from 'lucide-react-native/icons/printer';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Department } from '../../../domain/model/hospital';
 import type { CallPoint } from '../../../domain/requests/callPoints';
@@ -13,8 +13,9 @@ import { IconButton } from '../../components/common/IconButton';
 import { LoadingState } from '../../components/common/LoadingState';
 import { SelectField } from '../../components/common/SelectField';
 import { useDepartmentCallPoints } from '../../hooks/callPoints/useCallPoints';
-import { useAppNavigation, useRouteParams } from '../../hooks/navigation/useAppNavigation';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { useManagedDepartments } from '../../hooks/useManagedDepartments';
+import { useSelectedDepartment } from '../../hooks/useSelectedDepartment';
 import { useStaffSession } from '../../hooks/useSession';
 import { describeError } from '../../i18n/labels';
 import { useLanguage } from '../../i18n/useLanguage';
@@ -78,8 +79,7 @@ function DepartmentCallPoints({ department, departmentField }: DepartmentCallPoi
 export function CallPointsScreen() {
   const { t } = useTranslation();
   const departments = useManagedDepartments().filter(({ active }) => active);
-  const [departmentId, setDepartmentId] = useState(useRouteParams<'CallPoints'>()?.departmentId);
-  const department = departments.find(({ id }) => id === departmentId) ?? departments[0];
+  const { department, selectDepartment } = useSelectedDepartment(departments);
 
   if (department === undefined) {
     return (
@@ -98,7 +98,7 @@ export function CallPointsScreen() {
             label={t('common.department')}
             options={departments.map(({ id, name }) => ({ value: id, label: name }))}
             value={department.id}
-            onChange={setDepartmentId}
+            onChange={selectDepartment}
           />
         )
       }

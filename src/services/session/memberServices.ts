@@ -1,5 +1,6 @@
 import { once } from 'es-toolkit';
 import { changeLanguage } from '../../i18n/language';
+import { restoreLastDepartment } from '../admin/lastDepartment';
 import { startRinging } from '../alerts/ringing';
 import { startAlerts, startSharedPostAlerts } from '../alerts/startAlerts';
 import { startOpenCalls } from '../calls/openCalls';
@@ -26,6 +27,7 @@ function getMemberId(session: Session): string | null {
 }
 
 function startServicesFor(session: MemberSession): Unsubscribe[] {
+  void restoreLastDepartment();
   void staffOutbox.resume();
   void staffChatCache.restoreChats();
   // They stop in this order, so that none reacts to the reset of a later one's store.
