@@ -32,3 +32,9 @@ export function useOwnStaffId(): string | null {
   const session = useMemberSession();
   return session.status === 'staff' ? session.staff.id : null;
 }
+
+/** False at a shared post. */
+export function useIsAdmin(): boolean {
+  const session = useMemberSession();
+  return session.status === 'staff' && session.staff.isAdmin;
+}

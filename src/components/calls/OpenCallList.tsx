@@ -1,4 +1,3 @@
-import Building from 'lucide-react-native/icons/building';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Moon from 'lucide-react-native/icons/moon';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -22,6 +21,7 @@ import { ListSection } from '../common/ListSection';
 import { LoadingState } from '../common/LoadingState';
 import { RecyclingList } from '../common/RecyclingList';
 import { HelpRequestCard } from '../help/HelpRequestCard';
+import { NoDepartmentState } from '../staff/NoDepartmentState';
 import { CallCard } from './CallCard';
 import { buildCallListItems, type CallListItem } from './callListItems';
 import { CallRow } from './CallRow';
@@ -53,15 +53,8 @@ function NoCallsState() {
   }
   if (status === 'error') return <ErrorState title={t('myCalls.loadFailed')} onRetry={reload} />;
   if (status !== 'live') return <LoadingState />;
-  if (staff.departmentIds.length === 0) {
-    return (
-      <EmptyState
-        icon={Building}
-        title={t('myCalls.noDepartment.title')}
-        message={t('myCalls.noDepartment.message')}
-      />
-    );
-  }
+  if (staff.departmentIds.length === 0)
+    return <NoDepartmentState message={t('myCalls.noDepartment.message')} />;
   if (staff.onShift && readiness === 'problem')
     return <EmptyState icon={TriangleAlert} tone="warning" title={t('myCalls.empty.title')} />;
   return staff.onShift ? (

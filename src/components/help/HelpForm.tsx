@@ -3,10 +3,12 @@ import { View } from 'react-native';
 import type { HelpLevel, HelpLocation } from '../../../domain/model/helpRequest';
 import { sendAndOpenHelpRequest } from '../../hooks/useHelpActions';
 import { useHelpLocation } from '../../hooks/useHelpLocation';
+import { useIsAdmin } from '../../hooks/useSession';
 import { createThemedStyles } from '../../theme';
 import { AppText } from '../common/AppText';
 import { ChipGroup } from '../common/ChipGroup';
 import { FieldFrame } from '../common/FieldFrame';
+import { OwnDepartmentsButton } from '../staff/OwnDepartmentsButton';
 import { HelpLevelButton } from './HelpLevelButton';
 
 /** The three levels. Critical comes first and waits for no choice. */
@@ -15,6 +17,7 @@ export function HelpForm({ origin = null }: { origin?: HelpLocation | null }) {
   const styles = useStyles();
   const { location, allowsLowerLevels, ...chipProps } = useHelpLocation(origin);
   const hasOptions = chipProps.options.length > 0;
+  const canJoinDepartment = useIsAdmin() && !hasOptions;
   const departmentId = location?.departmentId ?? null;
 
   const renderButton = (level: HelpLevel) => (
@@ -40,7 +43,8 @@ export function HelpForm({ origin = null }: { origin?: HelpLocation | null }) {
           <ChipGroup accessibilityLabel={t('help.where')} {...chipProps} />
         </FieldFrame>
       )}
-      {!allowsLowerLevels && (
+      {!allowsLowerLevels && canJoinDepartment && <OwnDepartmentsButton />}
+      {!allowsLowerLevels && !canJoinDepartment && (
         <AppText variant="secondary" tone="muted">
           {hasOptions ? t('help.chooseDepartment') : t('help.noDepartment')}
         </AppText>

@@ -1,27 +1,36 @@
 import Building2 from 'lucide-react-native/icons/building-2';
 import Siren from 'lucide-react-native/icons/siren';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isCallUrgent } from '../../../domain/calls/status';
 import type { DepartmentActivity } from '../../../domain/requests/overview';
 import { sortByLabel } from '../../../domain/text';
 import { useDepartmentActivity } from '../../hooks/admin/useOverview';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
+import { useOpenCalls } from '../../hooks/useOpenCalls';
 import { useStaffSession } from '../../hooks/useSession';
 import { ListRow } from '../common/ListRow';
 import { ListSection } from '../common/ListSection';
 import { LoadingState } from '../common/LoadingState';
 import { Pill } from '../common/Pill';
 import { LoadFailureBanner } from '../common/LoadFailureBanner';
+import { OwnDepartmentsSheet } from '../staff/OwnDepartmentsSheet';
 
-function ActivityRow({ name, activity }: { name: string; activity: DepartmentActivity }) {
+interface ActivityRowProps {
+  name: string;
+  activity: DepartmentActivity;
+  onPress: () => void;
+}
+
+function ActivityRow({ name, activity, onPress }: ActivityRowProps) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { departmentId, openCallCount, waitingCallCount, urgentCallCount, onShiftCount } = activity;
+  const { openCallCount, waitingCallCount, urgentCallCount, onShiftCount } = activity;
   return (
     <ListRow
       icon={Building2}
       title={name}
       subtitle={t('overview.activity', { calls: openCallCount, staff: onShiftCount })}
-      onPress={() => navigation.navigate('AdminShifts', { departmentId })}
+      onPress={onPress}
       trailing={
         <>
           {urgentCallCount > 0 && (
@@ -43,16 +52,50 @@ function ActivityRow({ name, activity }: { name: string; activity: DepartmentAct
 
 export function DepartmentActivitySection() {
   const { t } = useTranslation();
-  const departments = sortByLabel(useStaffSession().departments, ({ name }) => name);
+  const navigation = useAppNavigation();
+  const { staff, departments } = useStaffSession();
+  const { calls } = useOpenCalls();
   const { data, hasFailed, retry } = useDepartmentActivity();
+  const [joiningId, setJoiningId] = useState<string | null>(null);
+  const openCallList = () => navigation.navigate('Main', { screen: 'Calls' });
+
+  /** An administrator reads only the calls of her departments, and those that alerted her. */
+  function openActivity({ departmentId, openCallCount }: DepartmentActivity): void {
+    const urgentCall = calls.find(
+      (call) => call.departmentId === departmentId && isCallUrgent(call),
+    );
+    if (urgentCall) navigation.navigate('CallDetail', { callId: urgentCall.id });
+    else if (openCallCount === 0) navigation.navigate('AdminShifts', { departmentId });
+    else if (staff.departmentIds.includes(departmentId)) openCallList();
+    else setJoiningId(departmentId);
+  }
+
   if (hasFailed) return <LoadFailureBanner onRetry={retry} />;
   if (!data) return <LoadingState rowCount={2} />;
   return (
-    <ListSection title={t('overview.now')}>
-      {departments.map(({ id, name }) => {
-        const activity = data.departments.find(({ departmentId }) => departmentId === id);
-        return activity && <ActivityRow key={id} name={name} activity={activity} />;
-      })}
-    </ListSection>
+    <>
+      <ListSection title={t('overview.now')}>
+        {sortByLabel(departments, ({ name }) => name).map(({ id, name }) => {
+          const activity = data.departments.find(({ departmentId }) => departmentId === id);
+          return (
+            activity && (
+              <ActivityRow
+                key={id}
+                name={name}
+                activity={activity}
+                onPress={() => openActivity(activity)}
+              />
+            )
+          );
+        })}
+      </ListSection>
+      {joiningId !== null && (
+        <OwnDepartmentsSheet
+          suggestedIds={[joiningId]}
+          onSaved={openCallList}
+          onClose={() => setJoiningId(null)}
+        />
+      )}
+    </>
   );
 }

@@ -8,6 +8,7 @@ import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
 import { IconRow } from '../common/IconRow';
 import { Pill } from '../common/Pill';
+import { OwnDepartmentsButton } from '../staff/OwnDepartmentsButton';
 
 export function ProfileCard() {
   const { t } = useTranslation();
@@ -37,7 +38,8 @@ export function ProfileCard() {
         {ownDepartments.map(({ id, name }) => (
           <Pill key={id} tone="primary" size="large" label={name} />
         ))}
-        {ownDepartments.length === 0 && (
+        {ownDepartments.length === 0 && staff.isAdmin && <OwnDepartmentsButton />}
+        {ownDepartments.length === 0 && !staff.isAdmin && (
           <AppText variant="secondary" tone="muted">
             {t('profile.noDepartments')}
           </AppText>

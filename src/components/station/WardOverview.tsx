@@ -1,4 +1,3 @@
-import Building from 'lucide-react-native/icons/building';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -14,6 +13,7 @@ import { Banner } from '../common/Banner';
 import { EmptyState } from '../common/EmptyState';
 import { ErrorState } from '../common/ErrorState';
 import { LoadingState } from '../common/LoadingState';
+import { NoDepartmentState } from '../staff/NoDepartmentState';
 import { BedGrid } from './BedGrid';
 
 interface WardOverviewProps {
@@ -45,16 +45,8 @@ function UnknownCallsState({ board }: { board: Board }) {
 function NoCallsState({ board }: { board: Board }) {
   const { t } = useTranslation();
   const health = useServiceHealth();
-  if (board.departments.length === 0) {
-    return (
-      <EmptyState
-        icon={Building}
-        tone="neutral"
-        title={t('myCalls.noDepartment.title')}
-        message={t('station.empty.noDepartmentMessage')}
-      />
-    );
-  }
+  if (board.departments.length === 0)
+    return <NoDepartmentState message={t('station.empty.noDepartmentMessage')} />;
   if (health.status === 'failing')
     return <EmptyState icon={TriangleAlert} tone="warning" title={t('myCalls.empty.title')} />;
   return (

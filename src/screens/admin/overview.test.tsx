@@ -1,8 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { resetScreenState, stubCollections } from '../../../test/support/adminScreens';
+import { buildCall } from '../../../test/support/documents';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
-import { mockResponses } from '../../../test/support/screenActions';
-import { buildAdminSession } from '../../../test/support/sessions';
+import { getRequestInputs, mockResponses, pressButton } from '../../../test/support/screenActions';
+import { buildAdminSession, buildStaffSession } from '../../../test/support/sessions';
+import { resetStore, setStoreState } from '../../../test/support/stores';
+import { openCallsStore } from '../../services/calls/openCallsStore';
 import { AdminHomeScreen } from './AdminHomeScreen';
 
 jest.mock('../../services/firebase/database');
@@ -18,18 +21,27 @@ function buildActivity(counts: object) {
   };
 }
 
-async function renderOverview(responses: Parameters<typeof mockResponses>[0]) {
+async function renderOverview(
+  responses: Parameters<typeof mockResponses>[0],
+  session = buildAdminSession(),
+) {
   mockResponses({
     getDepartmentActivity: buildActivity({}),
     getPendingTasks: NO_TASKS,
     ...responses,
   });
-  renderWithProviders(<AdminHomeScreen />, { session: buildAdminSession() });
+  const { onNavigate } = renderWithProviders(<AdminHomeScreen />, { session });
   await act(() => jest.advanceTimersByTimeAsync(0));
+  return onNavigate;
+}
+
+function expectNavigation(onNavigate: jest.Mock, name: string, params: object) {
+  expect(onNavigate.mock.lastCall?.[0].payload).toMatchObject({ name, params });
 }
 
 beforeEach(() => {
   resetScreenState();
+  resetStore(openCallsStore);
   stubCollections({});
 });
 
@@ -72,4 +84,45 @@ test('a failed request never reads as nothing to do', async () => {
 
   expect(screen.queryByText('Nothing needs your attention')).toBeNull();
   expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
+
+describe('a department’s row', () => {
+  const getDepartmentActivity = buildActivity({ openCallCount: 2 });
+
+  test('opens its urgent call', async () => {
+    const calls = [buildCall({ id: 'water' }), buildCall({ id: 'fall', type: 'emergency' })];
+    setStoreState(openCallsStore, { calls: calls.map((call) => ({ ...call, roomId: call.id })) });
+    const onNavigate = await renderOverview({ getDepartmentActivity });
+
+    await pressButton(/Open calls: 2/);
+
+    expectNavigation(onNavigate, 'CallDetail', { callId: 'fall' });
+  });
+
+  test('opens the call list while no call is urgent', async () => {
+    const onNavigate = await renderOverview({ getDepartmentActivity });
+
+    await pressButton(/Open calls: 2/);
+
+    expectNavigation(onNavigate, 'Main', { screen: 'Calls' });
+  });
+
+  test('opens its shifts while no call is open', async () => {
+    const onNavigate = await renderOverview({});
+
+    await pressButton(/Open calls: 0/);
+
+    expectNavigation(onNavigate, 'AdminShifts', { departmentId: 'department-1' });
+  });
+
+  test('lets an administrator join the department whose calls she cannot read', async () => {
+    const session = buildStaffSession({ roleIds: ['admin'], departmentIds: [] });
+    const onNavigate = await renderOverview({ getDepartmentActivity }, session);
+
+    await pressButton(/Open calls: 2/);
+    await pressButton('Save changes');
+
+    expect(getRequestInputs('updateStaff')).toMatchObject([{ departmentIds: ['department-1'] }]);
+    expectNavigation(onNavigate, 'Main', { screen: 'Calls' });
+  });
 });
