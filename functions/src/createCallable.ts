@@ -23,6 +23,9 @@ const FUNCTIONS_ERROR_CODES: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   edit_conflict: 'aborted',
 };
 
+/** Chrome's maximum. By default a browser repeats the preflight, a round trip, after 5 s. */
+const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+
 /** Several times the depth of any operation's input. */
 const MAX_BODY_DEPTH = 20;
 
@@ -72,6 +75,8 @@ export function createCallable(
   const handleRequest = (...[request, response]: Parameters<typeof callable>) => {
     // An empty request is refused as `invalid_request`, with the usual CORS headers.
     if (!isDecodable(request.body)) request.body = { data: null };
+    if (request.method === 'OPTIONS')
+      response.setHeader('Access-Control-Max-Age', PREFLIGHT_MAX_AGE_SECONDS);
     return callable(request, response);
   };
   // The Firebase CLI reads the deployment's settings from the function's properties.

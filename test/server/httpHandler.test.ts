@@ -30,9 +30,10 @@ afterAll(async () => {
   await once(httpServer, 'close');
 });
 
+const getUrl = () => `http://${LOOPBACK_HOST}:${(httpServer.address() as AddressInfo).port}/`;
+
 async function postInput(inputJson: string) {
-  const { port } = httpServer.address() as AddressInfo;
-  const response = await fetch(`http://${LOOPBACK_HOST}:${port}/`, {
+  const response = await fetch(getUrl(), {
     method: 'POST',
     headers: { 'content-type': 'application/json', origin: ORIGIN },
     body: `{"data":{"operation":"getServerTime","input":${inputJson}}}`,
@@ -43,6 +44,18 @@ async function postInput(inputJson: string) {
 
 test('a valid request is answered', async () => {
   expect(await postInput('{}')).toMatchObject({ status: 200 });
+});
+
+test('a browser may cache the preflight for two hours', async () => {
+  const { headers } = await fetch(getUrl(), {
+    method: 'OPTIONS',
+    headers: { origin: ORIGIN, 'access-control-request-method': 'POST' },
+  });
+
+  expect(Object.fromEntries(headers)).toMatchObject({
+    'access-control-allow-origin': ORIGIN,
+    'access-control-max-age': '7200',
+  });
 });
 
 test.each([
