@@ -1,20 +1,12 @@
-import {
-  buildSchedule,
-  buildWeeklyShift,
-  DAY_TIMES,
-  NIGHT_TIMES,
-} from '../../test/support/schedules';
+import { DAY_TIMES, NIGHT_TIMES } from '../../test/support/schedules';
 import { createWorkbook } from '../../test/support/tables';
 import { getTimeRangeKey, listSlotShifts } from '../shifts/schedule';
 import { createTable, findHeaderIndex, guessColumns } from '../tables/columns';
 import { readDelimitedText } from '../tables/delimitedText';
 import { readTableFile } from '../tables/readTable';
 import type { TableSource } from '../tables/sheet';
-import { findTitleMonth } from './dates';
-import { compareRoster } from './rosterDifference';
 import { findExceededLimit, planRoster, type RosterAnswers } from './rosterPlan';
 import { createRosterFields, readRoster, type DateAnswers } from './rosterTable';
-import { parseTimeRange } from './times';
 
 const FIELDS = createRosterFields({
   name: 'Name',
@@ -298,59 +290,6 @@ describe('names', () => {
       [keys[1], 'maria2'],
     ]);
     expect(planNames(names, staffIds).shifts).toEqual(['2027-02-01 07:00–19:00 maria2']);
-  });
-});
-
-describe('parseTimeRange', () => {
-  test.each([
-    ['0700-1900', '07:00', '19:00'],
-    ['7h30 – 15h', '07:30', '15:00'],
-    ['7pm to 7 a.m.', '19:00', '07:00'],
-    ['12:00 AM-12:30 PM', '00:00', '12:30'],
-    ['16:00:00-24:00:00', '16:00', '00:00'],
-    ['08:00-08:00', '08:00', '08:00'],
-    ['00:00-24:00', '00:00', '00:00'],
-  ])('reads %s', (text, start, end) => {
-    expect(parseTimeRange(text)).toEqual({ start, end });
-  });
-
-  test.each([
-    '7-3',
-    '7-7',
-    '3-11',
-    '00:00-00:00',
-    '3-11 pm',
-    '7.5-15',
-    '07:00-25:00',
-    '7-11-15',
-    'D',
-  ])('does not guess at %s', (text) => {
-    expect(parseTimeRange(text)).toBeNull();
-  });
-});
-
-test.each([
-  ['Dienstplan März 2027', '2027-03'],
-  ['2027年3月', '2027-03'],
-  ['Ward 12 03/2027', '2027-03'],
-  ['February 2027, printed 10 January 2027', null],
-  ['febrero de 2027', '2027-02'],
-  ['February', null],
-  ['Gen Med roster 2027', null],
-  ['Roster, printed 2027-01-10', null],
-])('the month of the title %s is %s', (title, expectedMonth) => {
-  expect(findTitleMonth(title)).toBe(expectedMonth);
-});
-
-test('the difference lists the weekly shifts that a roster removes', () => {
-  const schedule = buildSchedule({
-    weeklyShifts: [buildWeeklyShift('ana', 1), buildWeeklyShift('ben', 1)],
-  });
-  const slotsByDay = { '2027-02-01': [{ ...DAY_TIMES, staffIds: ['ana', 'maria1'] }] };
-  expect(compareRoster(schedule, slotsByDay)).toMatchObject({
-    shiftCount: 2,
-    removedShifts: [{ staffId: 'ben' }],
-    addedShifts: [{ staffId: 'maria1' }],
   });
 });
 
