@@ -29,9 +29,7 @@ const assignmentListSchema = z
 
 export const careTeamSchemas = {
   // The person themselves or a manager of the department, on their own device or with a PIN.
-  /** Sets this person's beds in the department, and takes them from whoever had them. */
-  assignRooms: assignmentSchema.extend({ departmentId: idSchema }),
-  /** `assignRooms` for several people in one commit. */
+  /** Sets these people's beds in one commit, and takes them from whoever had them. */
   saveAssignments: z.strictObject({ departmentId: idSchema, assignments: assignmentListSchema }),
 
   // A manager of the department, on their own device or with a PIN.
@@ -72,7 +70,6 @@ export interface AssignmentResult {
 }
 
 export interface CareTeamResults {
-  assignRooms: AssignmentResult;
   saveAssignments: AssignmentResult;
   previewChain: { alerts: PreviewAlert[] };
 }

@@ -33,7 +33,10 @@ beforeEach(async () => {
 });
 
 function assignRooms({ caller }: { caller: Caller }, staffId: string, roomIds: string[]) {
-  return server.sendRequest(caller, 'assignRooms', { departmentId, staffId, roomIds });
+  return server.sendRequest(caller, 'saveAssignments', {
+    departmentId,
+    assignments: [{ staffId, roomIds }],
+  });
 }
 
 function saveAssignments({ caller }: TestStaff, assignments: RoomSelection[]) {
@@ -117,10 +120,10 @@ describe('rights', () => {
   async function listManagementOutcomes({ caller }: { caller: Caller }, staffId?: string) {
     const actor = staffId === undefined ? undefined : { staffId, pin: TEST_PIN };
     const preset = 'assigned_nurse_first';
-    const assignment = { departmentId, staffId: 'ben', roomIds: ['bed1'] };
+    const assignment = { departmentId, assignments: [{ staffId: 'ben', roomIds: ['bed1'] }] };
     const reasonRole = { departmentId, reasonKey: 'water', roleId: 'other' } as const;
     return [
-      await getOutcome(server.sendRequest(caller, 'assignRooms', assignment, actor)),
+      await getOutcome(server.sendRequest(caller, 'saveAssignments', assignment, actor)),
       await getOutcome(
         server.sendRequest(caller, 'applyChainPreset', { departmentId, preset }, actor),
       ),

@@ -32,8 +32,8 @@ export class CareTeam {
   }
 
   assignRooms({ id: staffId }: TestStaff, roomIds: string[], actor = this.head) {
-    const input = { departmentId: this.departmentId, staffId, roomIds };
-    return this.scenario.server.sendRequest(actor.caller, 'assignRooms', input);
+    const input = { departmentId: this.departmentId, assignments: [{ staffId, roomIds }] };
+    return this.scenario.server.sendRequest(actor.caller, 'saveAssignments', input);
   }
 
   setReasonRole(reasonKey: ReasonKey, roleId: string | null) {

@@ -107,10 +107,9 @@ export class RandomWard {
       case 'togglePreset':
         return this.togglePreset();
       case 'assignBed':
-        return server.sendRequest(member.caller, 'assignRooms', {
+        return server.sendRequest(member.caller, 'saveAssignments', {
           departmentId: hospital.department.id,
-          staffId: member.id,
-          roomIds: [hospital.room.id],
+          assignments: [{ staffId: member.id, roomIds: [hospital.room.id] }],
         });
       case 'setReasonRole':
         return server.sendRequest(this.admin.caller, 'setReasonRole', {

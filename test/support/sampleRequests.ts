@@ -99,7 +99,6 @@ export async function createSampleHospital(server: TestServer) {
     startCallPointTest: ['staff', { roomCode, idempotencyKey }],
     listCallPoints: ['admin', { departmentId }],
     offerCall: ['staff', { callId, colleagueId: admin.id }],
-    assignRooms: ['staff', { departmentId, staffId, roomIds: [roomId] }],
     saveAssignments: ['staff', { departmentId, assignments: [{ staffId, roomIds: [roomId] }] }],
     startBreak: ['staff', { minutes: 15 }],
     endBreak: ['staff', {}],

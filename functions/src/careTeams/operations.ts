@@ -1,19 +1,11 @@
 import { careTeamSchemas, type CareTeamResults } from '../../../domain/requests/careTeams';
 import { defineOperations } from '../core/operations';
-import { assignRooms, saveAssignments } from './assignRooms';
 import { endBreak, startBreak } from './breaks';
 import { previewChain } from './previewChain';
 import { applyChainPreset, setReasonRole } from './routingSettings';
+import { saveAssignments } from './saveAssignments';
 
 export const careTeamOperations = defineOperations<typeof careTeamSchemas, CareTeamResults>(
   careTeamSchemas,
-  {
-    assignRooms,
-    saveAssignments,
-    applyChainPreset,
-    setReasonRole,
-    previewChain,
-    startBreak,
-    endBreak,
-  },
+  { saveAssignments, applyChainPreset, setReasonRole, previewChain, startBreak, endBreak },
 );

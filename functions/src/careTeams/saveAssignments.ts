@@ -130,10 +130,3 @@ export async function saveAssignments(
     };
   });
 }
-
-export function assignRooms(
-  context: RequestContext,
-  { departmentId, ...selection }: CareTeamInput<'assignRooms'>,
-): Promise<AssignmentResult> {
-  return saveAssignments(context, { departmentId, assignments: [selection] });
-}
