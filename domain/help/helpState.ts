@@ -1,6 +1,8 @@
 import type { HelpLocation, HelpRequest } from '../model/helpRequest';
 import type { Staff } from '../model/staff';
 
+export const UNCLOSED_HELP_STATUSES: HelpRequest['status'][] = ['open', 'answered'];
+
 export function isSameLocation(first: HelpLocation, second: HelpLocation): boolean {
   return first.departmentId === second.departmentId && first.roomLabel === second.roomLabel;
 }

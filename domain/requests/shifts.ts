@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { countDays } from '../calendarDays';
-import { idSchema } from '../fields';
+import { expectedValuesSchema, idSchema } from '../fields';
 import { WEEKDAYS } from '../model/shift';
 import { getEnclosingRange } from '../shifts/schedule';
 
@@ -21,29 +21,29 @@ export const shiftSlotSchema = timeRangeSchema.extend({
 
 const slotsSchema = z.array(shiftSlotSchema).max(MAX_SLOTS_PER_DAY);
 
-/** The slots that the editor saw, by weekday or date. One without an entry is written unconditionally. */
-const expectedSlotsSchema = z.record(z.string(), z.unknown()).default({});
-
 const rosterCodeSchema = z.strictObject({
   code: z.string().min(1).max(MAX_ROSTER_CODE_LENGTH),
   times: timeRangeSchema.nullable(),
 });
 
-/** For an administrator or the department's head nurse. */
+/**
+ * For an administrator or the department's head nurse. `expected` holds the slots that the editor
+ * saw, by weekday or date. One without an entry is written unconditionally.
+ */
 export const scheduleSchemas = {
   /** Gives each of `weekdays` exactly these weekly slots. */
   saveSchedule: z.strictObject({
     departmentId: idSchema,
     weekdays: z.array(z.literal(WEEKDAYS)).min(1).max(WEEKDAYS.length),
     slots: slotsSchema,
-    expected: expectedSlotsSchema,
+    expected: expectedValuesSchema,
   }),
   /** Gives one date exactly these slots. Null returns it to the weekly ones. */
   saveScheduleDay: z.strictObject({
     departmentId: idSchema,
     day: z.iso.date(),
     slots: slotsSchema.nullable(),
-    expected: expectedSlotsSchema,
+    expected: expectedValuesSchema,
   }),
   /** Replaces all shifts of the listed dates, and remembers `codes` for the next import. */
   importRoster: z.strictObject({
@@ -53,7 +53,7 @@ export const scheduleSchemas = {
       return days.length > 0 && countDays(getEnclosingRange(days)) <= MAX_ROSTER_DAY_COUNT;
     }),
     codes: z.array(rosterCodeSchema).max(MAX_ROSTER_CODE_COUNT),
-    expected: expectedSlotsSchema,
+    expected: expectedValuesSchema,
   }),
 };
 

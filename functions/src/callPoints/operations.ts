@@ -7,13 +7,17 @@ import {
   type CallPointResults,
   type SerializedCallPoint,
 } from '../../../domain/requests/callPoints';
-import { sortByLabel } from '../../../domain/text';
 import { deliverAlerts } from '../alerts/outbox';
-import { readActiveDocument, runWithRoomCode, summarizeRoom } from '../calls/rooms';
+import {
+  readActiveDocument,
+  readActiveRooms,
+  runWithRoomCode,
+  summarizeRoom,
+} from '../calls/rooms';
 import { arriveAtCall } from '../calls/staffActions';
 import { writeCallUpdate } from '../calls/updateCall';
 import { requireDepartmentManager, requireStaff, type StaffContext } from '../core/authorization';
-import { readRequiredDocument, readValidDocuments } from '../core/collections';
+import { readRequiredDocument } from '../core/collections';
 import { getIdempotentReference } from '../core/idempotentReference';
 import { defineOperations, type RequestContext } from '../core/operations';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
@@ -72,13 +76,10 @@ async function listCallPoints(
   { departmentId }: CallPointInput<'listCallPoints'>,
 ): Promise<CallPointResults['listCallPoints']> {
   const context = await requireStaff(requestContext);
-  const { rooms, departments } = context.collections;
   requireDepartmentManager(context, departmentId);
-  await readRequiredDocument(departments.doc(departmentId));
   await enforceRateLimit(context, RATE_LIMITS.bedList, context.staff.id);
-  const departmentRooms = await readValidDocuments(rooms.where('departmentId', '==', departmentId));
-  const callPoints = departmentRooms.filter(({ active }) => active).map(serializeCallPoint);
-  return { callPoints: sortByLabel(callPoints, ({ label }) => label) };
+  const rooms = await readActiveRooms(context.collections, departmentId);
+  return { callPoints: rooms.map(serializeCallPoint) };
 }
 
 export const callPointOperations = defineOperations<typeof callPointSchemas, CallPointResults>(

@@ -4,12 +4,15 @@ import { isValidCode, ROOM_CODE_LENGTH } from '../../../domain/codes';
 import { hasErrorCode, RequestError } from '../../../domain/errors';
 import type { Department, Hospital, Room, RoomCodeEntry } from '../../../domain/model/hospital';
 import type { CallResults, RoomSummary } from '../../../domain/requests/calls';
+import { sortByLabel } from '../../../domain/text';
 import { requireBedsideDevice } from '../bedside/grants';
 import {
   getHospitalCollections,
   getRootCollections,
   readDocument,
   readRequiredDocument,
+  readValidDocuments,
+  type HospitalCollections,
 } from '../core/collections';
 import type { RequestContext } from '../core/operations';
 import { enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
@@ -62,6 +65,19 @@ export async function readActiveDocument<Model extends Room | Department>(
   const model = await readDocument(reference);
   if (!model?.active) throw createRoomNotFoundError();
   return model;
+}
+
+/** The department's active rooms, sorted by label. Rejects if the department does not exist. */
+export async function readActiveRooms(
+  { departments, rooms }: HospitalCollections,
+  departmentId: string,
+): Promise<Room[]> {
+  await readRequiredDocument(departments.doc(departmentId));
+  const departmentRooms = await readValidDocuments(rooms.where('departmentId', '==', departmentId));
+  return sortByLabel(
+    departmentRooms.filter(({ active }) => active),
+    ({ label }) => label,
+  );
 }
 
 export function summarizeRoom(hospital: Hospital, department: Department, room: Room): RoomSummary {

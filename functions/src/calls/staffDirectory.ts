@@ -1,6 +1,7 @@
 import { memoize, once } from 'es-toolkit';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { StaffDirectory } from '../../../domain/calls/staffDirectory';
+import { UNCLOSED_HELP_STATUSES } from '../../../domain/help/helpState';
 import { isDeviceOnline, type Device } from '../../../domain/model/device';
 import type { Staff } from '../../../domain/model/staff';
 import { isOnShiftIn } from '../../../domain/shifts/shiftStatus';
@@ -60,7 +61,7 @@ export function createStaffDirectory(
       readValidDocuments(
         collections.helpRequests
           .where('level', '==', 'critical_all')
-          .where('status', 'in', ['open', 'answered']),
+          .where('status', 'in', UNCLOSED_HELP_STATUSES),
       ),
     ),
   };

@@ -1,9 +1,10 @@
 import { compact } from 'es-toolkit';
+import { getCallLocation } from '../../../domain/help/origins';
 import type { HelpLevel, HelpLocation } from '../../../domain/model/helpRequest';
 import type { HelpInput, HelpResults } from '../../../domain/requests/help';
-import { sortByLabel } from '../../../domain/text';
+import { readActiveRooms } from '../calls/rooms';
 import { requireAccess, requireMember } from '../core/authorization';
-import { readDocument, readRequiredDocument, readValidDocuments } from '../core/collections';
+import { readDocument, readRequiredDocument } from '../core/collections';
 import type { RequestContext } from '../core/operations';
 import { enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
 import { getActor, type HelpContext } from './helpContext';
@@ -49,8 +50,7 @@ export async function readLocation(
   if (callId !== null) {
     const call = await readRequiredDocument(context.collections.calls.doc(callId));
     requireAccess(context, call);
-    const { departmentName, roomLabel } = call;
-    return { callId, departmentId: call.departmentId, departmentName, roomLabel };
+    return getCallLocation(call);
   }
   if (departmentId === null) return readDefaultLocation(context, location || null);
   requireDepartment(context, departmentId, level);
@@ -62,12 +62,8 @@ export async function listBeds(
   { departmentId }: HelpInput<'listBeds'>,
 ): Promise<HelpResults['listBeds']> {
   const context = await requireMember(requestContext);
-  const { rooms, departments } = context.collections;
   requireDepartment(context, departmentId, 'critical_all');
-  await readRequiredDocument(departments.doc(departmentId));
   await enforceRateLimit(context, RATE_LIMITS.bedList, getActor(context).id);
-  const beds = (await readValidDocuments(rooms.where('departmentId', '==', departmentId)))
-    .filter(({ active }) => active)
-    .map(({ id, label }) => ({ id, label }));
-  return { beds: sortByLabel(beds, ({ label }) => label) };
+  const rooms = await readActiveRooms(context.collections, departmentId);
+  return { beds: rooms.map(({ id, label }) => ({ id, label })) };
 }

@@ -1,6 +1,6 @@
 import { once } from 'es-toolkit';
 import * as v from 'valibot';
-import { isSender } from '../../../domain/help/helpState';
+import { isSender, UNCLOSED_HELP_STATUSES } from '../../../domain/help/helpState';
 import { findRepeatedRequest, repeatRequest, startRequest } from '../../../domain/help/sending';
 import type { HelpRequest } from '../../../domain/model/helpRequest';
 import type { HelpInput, HelpResults } from '../../../domain/requests/help';
@@ -38,7 +38,7 @@ async function readOwnRequests(
   { collections, staff }: HelpContext,
   senderId: string,
 ): Promise<HelpRequest[]> {
-  const activeRequests = collections.helpRequests.where('status', 'in', ['open', 'answered']);
+  const activeRequests = collections.helpRequests.where('status', 'in', UNCLOSED_HELP_STATUSES);
   const query = staff
     ? activeRequests.where('fromStaffId', '==', senderId)
     : activeRequests.where('sharedPostId', '==', senderId);

@@ -1,4 +1,5 @@
 import { OPEN_STATUSES } from '../../../domain/calls/status';
+import { UNCLOSED_HELP_STATUSES } from '../../../domain/help/helpState';
 import { updateQueryResults } from '../core/bulkWrites';
 import type { HospitalCollections } from '../core/collections';
 
@@ -8,7 +9,7 @@ export async function closeOpenRequests(
   now: Date,
 ): Promise<number> {
   const openCalls = collections.calls.where('status', 'in', OPEN_STATUSES);
-  const openHelpRequests = collections.helpRequests.where('status', 'in', ['open', 'answered']);
+  const openHelpRequests = collections.helpRequests.where('status', 'in', UNCLOSED_HELP_STATUSES);
   const callCount = await updateQueryResults(openCalls, {
     status: 'cancelled',
     statusChangedAt: now,

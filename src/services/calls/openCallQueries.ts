@@ -1,4 +1,5 @@
 import { OPEN_STATUSES } from '../../../domain/calls/status';
+import { UNCLOSED_HELP_STATUSES } from '../../../domain/help/helpState';
 import { callSchema, type Call } from '../../../domain/model/call';
 import type { DocumentSchema } from '../../../domain/model/document';
 import { helpRequestSchema, type HelpRequest } from '../../../domain/model/helpRequest';
@@ -44,8 +45,11 @@ export function buildOpenCallQueries(scope: CallScope): QuerySpec<Call>[] {
 }
 
 export function buildOpenHelpRequestQueries(scope: CallScope): QuerySpec<HelpRequest>[] {
-  const statuses: HelpRequest['status'][] = ['open', 'answered'];
-  return buildScopedQueries(scope, 'helpRequests', helpRequestSchema, ['status', 'in', statuses]);
+  return buildScopedQueries(scope, 'helpRequests', helpRequestSchema, [
+    'status',
+    'in',
+    UNCLOSED_HELP_STATUSES,
+  ]);
 }
 
 export function buildRefusedCallQueries(scope: CallScope): QuerySpec<RefusedCall>[] {
