@@ -13,8 +13,7 @@ import {
 import { sendHelpDraft, type HelpDraft } from '../services/calls/helpSheet';
 import { buildHelpRequestRef } from '../services/calls/openCallQueries';
 import { openCallsStore } from '../services/calls/openCallsStore';
-import { requestConfirmation, type ConfirmationOptions } from '../services/feedback/confirmation';
-import { runWithErrorToast } from '../services/feedback/runWithErrorToast';
+import { runDestructiveAction, runWithErrorToast } from '../services/feedback/runWithErrorToast';
 import { getMember, getMemberSession } from '../services/session/sessionStore';
 import { openLink } from './navigation/openLink';
 import { useLiveDocument, type LiveData } from './useLiveData';
@@ -45,10 +44,6 @@ export function useHelpRequest(helpRequestId: string): LiveData<HelpRequest | nu
   return listedRequest
     ? { status: 'ready', data: listedRequest, retry: liveRequest.retry }
     : liveRequest;
-}
-
-async function runIfConfirmed(options: ConfirmationOptions, action: () => Promise<void>) {
-  if (await requestConfirmation({ ...options, destructive: true })) await runWithErrorToast(action);
 }
 
 /** Each action is a button's props, or null if this member cannot take it now. */
@@ -85,7 +80,7 @@ export function useHelpRequestActions(request: HelpRequest) {
       };
       return {
         label: t('help.enough'),
-        onPress: () => runIfConfirmed(question, () => reportEnoughHelp(id)),
+        onPress: () => runDestructiveAction(() => reportEnoughHelp(id), question),
       };
     }
     if (!isSharedPost && !isSender(request, memberId)) return null;
@@ -97,7 +92,7 @@ export function useHelpRequestActions(request: HelpRequest) {
     };
     return {
       label: t('help.withdraw'),
-      onPress: () => runIfConfirmed(question, () => closeHelpRequest(id, t('help.withdraw'))),
+      onPress: () => runDestructiveAction(() => closeHelpRequest(id, t('help.withdraw')), question),
     };
   }
 

@@ -5,7 +5,7 @@ import {
   buildReleaseNoticeQuery,
   buildTeamNoticeQuery,
 } from '../services/notices/notices';
-import { useLiveQuery, type LiveData } from './useLiveData';
+import { combineLiveData, useLiveQuery, type LiveData } from './useLiveData';
 import { useStaffSession } from './useSession';
 
 /** The latest team messages and release news, newest first. */
@@ -14,16 +14,12 @@ export function useNotices(): LiveData<Notice[]> {
   const teamNotices = useLiveQuery(buildTeamNoticeQuery(hospital.id));
   const departmentNotices = useLiveQuery(buildDepartmentNoticeQuery(staff));
   const releaseNotices = useLiveQuery(buildReleaseNoticeQuery());
-
-  function retry() {
-    teamNotices.retry();
-    departmentNotices.retry();
-    releaseNotices.retry();
-  }
-
-  if (teamNotices.status !== 'ready') return { ...teamNotices, retry };
-  if (departmentNotices.status !== 'ready') return { ...departmentNotices, retry };
-  if (releaseNotices.status !== 'ready') return { ...releaseNotices, retry };
-  const notices = [...teamNotices.data, ...departmentNotices.data, ...releaseNotices.data];
-  return { status: 'ready', data: orderBy(notices, ['createdAt'], ['desc']), retry };
+  const sources = [teamNotices, departmentNotices, releaseNotices];
+  return combineLiveData(sources, () =>
+    orderBy(
+      sources.flatMap(({ data }) => data ?? []),
+      ['createdAt'],
+      ['desc'],
+    ),
+  );
 }

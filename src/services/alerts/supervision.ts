@@ -7,13 +7,9 @@ import { backgroundSession } from '../background/backgroundSession';
 import type { Unsubscribe } from '../firebase/types';
 import { HOME_LINK } from '../notifications/notificationLink';
 import { notifier } from '../notifications/notifier';
-import { sessionStore, type Session } from '../session/sessionStore';
+import { isOnDuty, sessionStore } from '../session/sessionStore';
 import { alertStore } from './alertStore';
 import { enqueueNotificationTask } from './notificationQueue';
-
-function isSupervised(session: Session): boolean {
-  return session.status === 'sharedPost' || (session.status === 'staff' && session.staff.onShift);
-}
 
 function scheduleWarning(): Promise<void> {
   return notifier.scheduleDisconnected(
@@ -39,9 +35,7 @@ function showRevocationNotification(): Promise<void> {
 
 function resetWarning(): void {
   const { session } = sessionStore.getState();
-  void enqueueNotificationTask(
-    isSupervised(session) ? scheduleWarning : notifier.cancelDisconnected,
-  );
+  void enqueueNotificationTask(isOnDuty(session) ? scheduleWarning : notifier.cancelDisconnected);
 }
 
 async function postponeWarningIfListening(): Promise<void> {
@@ -61,7 +55,7 @@ export function startSupervision(): Unsubscribe {
   // A warning that has launched the app sounds until a heartbeat is confirmed.
   if (AppState.currentState !== 'background') resetWarning();
   const stopWatchingShift = sessionStore.subscribe(({ session }, previous) => {
-    if (isSupervised(session) !== isSupervised(previous.session)) resetWarning();
+    if (isOnDuty(session) !== isOnDuty(previous.session)) resetWarning();
   });
   const stopWatchingHeartbeat = connectionStore.subscribe(({ lastConfirmedAt }, previous) => {
     if (lastConfirmedAt !== previous.lastConfirmedAt) void postponeWarningIfListening();

@@ -1,5 +1,5 @@
 import { i18n } from '../../i18n/language';
-import { getMember, isMemberSession, sessionStore } from '../session/sessionStore';
+import { getMemberId, sessionStore } from '../session/sessionStore';
 import { sendRequestAsStaff } from '../session/staffRequests';
 import { buildCallSubject } from '../sharedPost/actorSubjects';
 import { createChatCache } from './chatCache';
@@ -12,10 +12,7 @@ export const staffOutbox = new Outbox({
       ...options,
       subject: buildCallSubject(i18n.t('call.action.chat'), input.callId),
     }),
-  getSenderId() {
-    const { session } = sessionStore.getState();
-    return isMemberSession(session) ? getMember(session).id : null;
-  },
+  getSenderId: () => getMemberId(sessionStore.getState().session),
   canRetryUnattended: () => sessionStore.getState().session.status !== 'sharedPost',
 });
 

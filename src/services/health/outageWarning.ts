@@ -6,7 +6,7 @@ import type { Unsubscribe } from '../firebase/types';
 import { isAppInBackground } from '../lockScreen/lockScreenStore';
 import { HOME_LINK } from '../notifications/notificationLink';
 import { notifier } from '../notifications/notifier';
-import { isMemberSession, sessionStore } from '../session/sessionStore';
+import { isMemberSession, isOnDuty, sessionStore } from '../session/sessionStore';
 import { getOpenBoard } from '../station/openBoard';
 import { healthStore } from './healthStore';
 
@@ -17,9 +17,7 @@ type WarnedOutage = Outage | 'suspension';
 /** An outage does not wake someone who is off shift. */
 function getOutageToWarnOf(): WarnedOutage | undefined {
   const { session } = sessionStore.getState();
-  const isOnDuty =
-    session.status === 'staff' ? session.staff.onShift : session.status === 'sharedPost';
-  if (!isMemberSession(session) || !isOnDuty) return undefined;
+  if (!isMemberSession(session) || !isOnDuty(session)) return undefined;
   return session.hospital.isSuspended ? 'suspension' : healthStore.getState().faults.find(isOutage);
 }
 

@@ -1,7 +1,7 @@
 import { chunk, compact, unzip } from 'es-toolkit';
 import escapeHtml from 'escape-html';
-import { isRightToLeft } from '../../../domain/languages';
 import { lightTheme } from '../../theme';
+import { buildHtmlDocument } from '../printing/htmlDocument';
 import type { Report } from './report';
 import { drawHourChart, drawTrendChart, type Chart } from './reportCharts';
 import {
@@ -70,17 +70,13 @@ function renderColumns(...columns: string[]): string {
 export function buildReportHtml(report: Report, context: ReportContext): string {
   const { t, language } = context;
   const tables = buildReportTables(report, context, createDisplayFormats(context));
-  const title = escapeHtml(t('admin.sections.ResponseTimes.title'));
+  const title = t('admin.sections.ResponseTimes.title');
   const notes = compact([
     describeCompleteness(report, context),
     t('reports.unitMinutes'),
     describeDefinitions(context),
   ]);
-  return `<!doctype html>
-<html lang="${language}" dir="${isRightToLeft(language) ? 'rtl' : 'ltr'}">
-<head><meta charset="utf-8"><title>${title}</title><style>${STYLES}</style></head>
-<body>
-<header><h1>${title}</h1><p>${escapeHtml(describeScope(report, context))}</p></header>
+  const body = `<header><h1>${escapeHtml(title)}</h1><p>${escapeHtml(describeScope(report, context))}</p></header>
 ${renderColumns(renderTable(tables.comparison), renderTable(tables.dayParts))}
 ${renderColumns(
   renderChart(tables.trend.title, drawTrendChart(report, context, CHART_FRAME)),
@@ -90,7 +86,6 @@ ${renderSeries(tables.trend, DATES_PER_LINE)}
 ${renderSeries(tables.hours, HOURS_PER_LINE)}
 ${renderColumns(renderTable(tables.reasons), renderTable(tables.workload))}
 ${renderTable(tables.longestWaits)}
-<small>${escapeHtml(notes.join(' '))}</small>
-</body>
-</html>`;
+<small>${escapeHtml(notes.join(' '))}</small>`;
+  return buildHtmlDocument({ language, title, styles: STYLES, body });
 }

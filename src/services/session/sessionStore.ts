@@ -53,6 +53,15 @@ export function getMember(session: MemberSession): Staff | Device {
   return session.status === 'staff' ? session.staff : session.device;
 }
 
+export function getMemberId(session: Session): string | null {
+  return isMemberSession(session) ? getMember(session).id : null;
+}
+
+/** True for a shared post, and for a staff member on shift. */
+export function isOnDuty(session: Session): boolean {
+  return session.status === 'sharedPost' || (session.status === 'staff' && session.staff.onShift);
+}
+
 /** The departments whose calls the member may read. */
 export function getMemberDepartmentIds(session: MemberSession): string[] {
   return session.status === 'staff'
