@@ -1,7 +1,7 @@
 import type { Battery, BedsideDevice } from '../model/bedsideDevice';
 import { isDeviceOnline } from '../model/device';
 
-export const LOW_BATTERY_PERCENT = 20;
+const LOW_BATTERY_PERCENT = 20;
 
 /** `inactive`: the room was deactivated, so its device is not supervised. */
 export type BedsideState = 'online' | 'lowBattery' | 'offline' | 'inactive';

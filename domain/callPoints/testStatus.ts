@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import type { Call } from '../model/call';
 import type { Room } from '../model/hospital';
 
-export const TEST_VALIDITY_DAYS = 30;
+const TEST_VALIDITY_DAYS = 30;
 
 export function isTestCall({ tester }: Pick<Call, 'tester'>): boolean {
   return tester !== null;

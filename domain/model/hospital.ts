@@ -105,7 +105,6 @@ export const hospitalCodeEntrySchema = v.object({
   id: v.string(),
   hospitalId: v.string(),
 });
-export type HospitalCodeEntry = v.InferOutput<typeof hospitalCodeEntrySchema>;
 
 /** Stored under the room code. */
 export const roomCodeEntrySchema = v.object({

@@ -8,7 +8,7 @@ const translationsSchema = v.record(v.picklist(LANGUAGES), v.string());
 export type Translations = v.InferOutput<typeof translationsSchema>;
 
 /** What a player shows before it loads the audio. */
-export const voiceSummarySchema = v.object({
+const voiceSummarySchema = v.object({
   durationMs: v.number(),
   /** Waveform bars from 0 to 100. */
   levels: v.array(v.number()),
@@ -47,7 +47,6 @@ export function createVoiceFileSchema<Bytes>(bytesSchema: v.GenericSchema<unknow
     audio: bytesSchema,
   });
 }
-export type VoiceFile<Bytes> = v.InferOutput<ReturnType<typeof createVoiceFileSchema<Bytes>>>;
 
 /** The part of a call that chat maintains. */
 export const callChatFieldsSchema = v.object({

@@ -9,7 +9,7 @@ export const noticeTextSchema = z.strictObject({
 export type NoticeText = z.output<typeof noticeTextSchema>;
 
 /** A null `departmentId` addresses the whole hospital. */
-export const teamNoticeSchema = noticeTextSchema.extend({
+const teamNoticeSchema = noticeTextSchema.extend({
   departmentId: idSchema.nullable().default(null),
 });
 export type TeamNoticeInput = z.output<typeof teamNoticeSchema>;

@@ -1,7 +1,7 @@
 import { emptyInputSchema } from '../fields';
 import type { LocalInterval } from '../shifts/gaps';
 
-/** For administrators, who may not read the calls of other departments: these return only counts. */
+/** For administrators, who may not list the calls of other departments: these return only counts. */
 export const overviewSchemas = {
   getDepartmentActivity: emptyInputSchema,
   getPendingTasks: emptyInputSchema,

@@ -49,7 +49,7 @@ export function getTimeRangeKey({ start, end }: TimeRange): string {
   return `${start}–${end}`;
 }
 
-export function getShiftKey(shift: StaffShift): string {
+function getShiftKey(shift: StaffShift): string {
   return `${getTimeRangeKey(shift)} ${shift.staffId}`;
 }
 

@@ -1,7 +1,7 @@
 import { PROBED_SERVICES, type JobHeartbeat, type ProbedService } from '../model/alert';
 
 export const JOB_STALE_SECONDS = 60;
-export const OVERDUE_SECONDS = 15;
+const OVERDUE_SECONDS = 15;
 
 /** A fault because of which a call can go unheard, so that it sounds. */
 export type Outage = 'connection' | ProbedService | 'escalation';

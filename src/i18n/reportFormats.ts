@@ -7,7 +7,7 @@ import { getReasonCategory, type ReasonCategory } from '../../domain/reports/tot
 import { formatDay, formatDuration } from './dateFormats';
 
 /** Stands for a figure without a denominator, which must not read as zero. */
-export const NO_FIGURE = '–';
+const NO_FIGURE = '–';
 
 /** `2:36`, or `1:02:36` from one hour on. */
 export function formatWait(seconds: number | null): string {
