@@ -73,6 +73,7 @@ export function listWardCalls(options: WardCallOptions) {
     const dayStart = getDayStart(addCalendarDays(lastDay, -dayOffset), timeZone);
     const hour = index % 3 === 0 ? 24 * getFraction(index, 2) : 7 + 13 * getFraction(index, 2);
     const isEmergency = getFraction(index, 3) < 0.03;
+    const type = isEmergency ? 'emergency' : 'regular';
     const typicalSeconds = isEmergency ? 25 : 95 + dayOffset + 30 * getFraction(dayOffset, 5);
     const waitSeconds = Math.round(20 - typicalSeconds * Math.log(getFraction(index, 7)));
     const outcome = getFraction(index, 11);
@@ -82,7 +83,8 @@ export function listWardCalls(options: WardCallOptions) {
       id: `call-${index}`,
       roomId: `room-${roomLabel.replace(' ', '')}`,
       roomLabel,
-      type: isEmergency ? 'emergency' : 'regular',
+      type,
+      initialType: type,
       reasonKey: isEmergency ? null : REASONS[Math.floor(REASONS.length * getFraction(index, 17))],
       createdAt: addSeconds(dayStart, Math.floor(hour * 3600)),
       nurse: { id: `nurse-${nurseIndex}`, displayName: NURSE_NAMES[nurseIndex] ?? '' },

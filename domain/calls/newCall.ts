@@ -1,9 +1,12 @@
 import type { Call } from '../model/call';
+import type { ChainType } from '../model/chain';
 import type { Room } from '../model/hospital';
 import { INITIAL_CHAT_FIELDS } from '../model/message';
 import type { RoomSummary } from '../requests/calls';
 
-type PatientFields = Pick<Call, 'patientSessionId' | 'patientLang' | 'type' | 'reasonKey' | 'text'>;
+type PatientFields = Pick<Call, 'patientSessionId' | 'patientLang' | 'reasonKey' | 'text'> & {
+  type: ChainType;
+};
 
 /** A call whose chain has yet to start. */
 export function buildNewCall(
@@ -24,6 +27,7 @@ export function buildNewCall(
     departmentName: summary.departmentName,
     stationPhone: summary.stationPhone,
     longWaitSeconds: summary.longWaitSeconds,
+    initialType: patientFields.type,
     addedReasons: [],
     tester: null,
     enteredBy: null,

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { LANGUAGES } from '../languages';
 import { buildHolderRemoval, callActorSchema, callEventSchema, getHolder } from './callEvent';
-import { stepSettingsSchema } from './chain';
+import { CHAIN_TYPES, stepSettingsSchema } from './chain';
 import { callChatFieldsSchema } from './message';
 import { dateSchema } from './document';
 
@@ -56,6 +56,8 @@ const storedCallSchema = v.object({
   longWaitSeconds: v.number(),
 
   type: v.picklist(CALL_TYPES),
+  /** The `type` of the group's first request, which an urgent alert overwrites. Null in data format 1. */
+  initialType: v.optional(v.nullable(v.picklist(CHAIN_TYPES)), null),
   reasonKey: v.nullable(v.picklist(REASON_KEYS)),
   text: v.nullable(v.string()),
   addedReasons: v.optional(v.array(addedReasonSchema), () => []),

@@ -43,6 +43,17 @@ test('an arrival before an urgent alert does not answer it', () => {
   ]);
 });
 
+describe('an urgent alert keeps the type of its call:', () => {
+  test.each([
+    ['a regular one from a switch, without a reason', 'regular', null],
+    ['an emergency that replaced an unsent regular call', 'emergency', 'water'],
+  ] as const)('%s', (_name, type, reasonKey) => {
+    const events = [buildEvent('felt_worse', null, addSeconds(createdAt, 100))];
+    const records = buildRecords({ initialType: type, type: 'urgent_worse', reasonKey, events });
+    expect(records).toMatchObject([{ type }, { type: 'emergency' }]);
+  });
+});
+
 test('a record holds none of the patient’s words', () => {
   const records = buildRecords({ reasonKey: 'other', text: 'My catheter leaks' });
   expect(JSON.stringify(records)).not.toContain('catheter');

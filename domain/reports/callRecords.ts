@@ -22,8 +22,8 @@ function isUrgentAlert({ kind }: CallEvent): boolean {
   return kind === 'upgraded' || kind === 'felt_worse';
 }
 
-/** An urgent alert overwrites the call's type, but only a regular call starts with a reason. */
-function getInitialType(call: Call, firstCall: Call): ChainType {
+/** For a call without `initialType`. In data format 1, only a regular call starts with a reason. */
+function inferInitialType(call: Call, firstCall: Call): ChainType {
   if (call.type === 'regular') return 'regular';
   const hasReason = (firstCall.reasonKey ?? firstCall.text ?? firstCall.voiceFileId) !== null;
   return hasReason && call.events.some(isUrgentAlert) ? 'regular' : 'emergency';
@@ -57,7 +57,10 @@ export function buildCallRecords(
   const [firstCall = call] = sortByJoinOrder(groupCalls);
   const events = listEvents(call);
   const waits = [
-    { type: getInitialType(call, firstCall), ...measureWait(call, events, call.createdAt) },
+    {
+      type: call.initialType ?? inferInitialType(call, firstCall),
+      ...measureWait(call, events, call.createdAt),
+    },
     ...events.flatMap((event, index) =>
       isUrgentAlert(event)
         ? { type: 'emergency' as const, ...measureWait(call, events.slice(index), event.at) }

@@ -165,6 +165,7 @@ export function buildCall(overrides: Partial<Call> = {}): Call {
     holderStaffId: null,
     holderName: null,
     previousHolder: null,
+    initialType: null,
     addedReasons: [],
     tester: null,
     enteredBy: null,
