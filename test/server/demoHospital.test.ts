@@ -1,5 +1,6 @@
+import { createPatientCaller } from '../../dev/callers';
 import { DEMO_HOSPITAL_ID } from '../../dev/seed/demoData';
-import { createDemoCaller, getDemoStaffId } from '../../dev/seed/demoCallers';
+import { getDemoStaffId } from '../../dev/seed/demoCallers';
 import { openDemoHospital } from '../../dev/seed/openDemoHospital';
 import { runSimulatedStaff } from '../../dev/simulatedStaff';
 import { getHospitalCollections, readQuery } from '../../functions/src/core/collections';
@@ -8,7 +9,7 @@ import { createServerWithRealSender } from '../support/testServer';
 test("the sample calls get answered, and a newcomer's call keeps ringing Maria alone", async () => {
   const { dependencies, database, sendRequest, clock } = createServerWithRealSender();
   const room = await openDemoHospital(dependencies);
-  await sendRequest(createDemoCaller('newcomer', null), 'createCall', {
+  await sendRequest(createPatientCaller(), 'createCall', {
     roomCode: room?.roomCode ?? '',
     idempotencyKey: 'first-call',
     type: 'regular',
