@@ -2,6 +2,7 @@ import { DEFAULT_CHAINS } from '../../domain/model/chain';
 import { processDueWork } from '../../functions/src/escalation/escalationJob';
 import { CallScenario } from '../support/CallScenario';
 import { expectLog } from '../support/expectLog';
+import type { TestStaff } from '../support/TestHospital';
 
 let scenario: CallScenario;
 
@@ -166,6 +167,46 @@ describe('recipients', () => {
     await scenario.createCall();
     const languages = scenario.server.pushSender.deliveries.map(({ token, lang }) => [token, lang]);
     expect(Object.fromEntries(languages)).toEqual({ 'ana-device': 'es', 'ben-device': 'de' });
+  });
+});
+
+describe('the end of a shift while a call rings', () => {
+  function endShiftAtSecond(second: number, { caller }: TestStaff) {
+    scenario.skipToSecond(second);
+    scenario.takeAlerts();
+    return scenario.server.sendRequest(caller, 'setShift', { onShift: false });
+  }
+
+  test("of the last nurse starts the head nurse's step at once", async () => {
+    const nurse = await addFullStaff();
+    await scenario.createCall('regular');
+    await endShiftAtSecond(10, nurse);
+    expect(scenario.takeAlerts()).toEqual(['10 s head: regular loud', '10 s oncall: regular loud']);
+  });
+
+  test('of one of two nurses keeps the chain on schedule', async () => {
+    const nurse = await addFullStaff();
+    await scenario.addStaff('colleague');
+    await scenario.createCall('regular');
+    await endShiftAtSecond(10, nurse);
+    await scenario.runJobUntilSecond(90);
+    expect(scenario.takeAlerts()).toEqual(['90 s colleague: regular loud']);
+  });
+
+  test('rings the nurse who has come on shift since', async () => {
+    const nurse = await addFullStaff();
+    await scenario.createCall('regular');
+    await scenario.addStaff('successor');
+    await endShiftAtSecond(10, nurse);
+    expect(scenario.takeAlerts()).toEqual(['10 s successor: regular']);
+  });
+
+  test("of an emergency's only recipient alerts the hospital at once", async () => {
+    const nurse = await scenario.addStaff('nurse');
+    await scenario.addStaff('elsewhere', { departmentIds: [] });
+    await scenario.createCall('emergency');
+    await endShiftAtSecond(10, nurse);
+    expect(scenario.takeAlerts()).toEqual(['10 s elsewhere: emergency loud']);
   });
 });
 

@@ -67,3 +67,24 @@ test('a call passes on when the two nurses whom it rings go off shift at once', 
   await team.setShift(team.anna, false);
   expect(team.scenario.takeAlerts()).toEqual(['0 s head: regular loud']);
 });
+
+test('a ringing call passes to the incoming nurse when 20 nurses go off shift by the schedule', async () => {
+  const scenario = await CallScenario.create();
+  await Promise.all(DAY_WORKER_IDS.map((id) => scenario.addStaff(id)));
+  await scenario.addStaff('night-nurse', { onShift: false });
+  const { caller } = await scenario.hospital.addAdmin();
+  await scenario.server.sendRequest(caller, 'saveSchedule', {
+    departmentId: scenario.hospital.department.id,
+    weekdays: [1],
+    slots: [
+      { staffIds: DAY_WORKER_IDS, start: '08:00', end: '09:01' },
+      { staffIds: ['night-nurse'], start: '09:01', end: '17:00' },
+    ],
+  });
+  const callId = await scenario.createCall();
+
+  scenario.skipToSecond(60);
+  await runShiftJob(scenario.server.dependencies);
+
+  expect((await scenario.hospital.readCall(callId)).ringingStaffIds).toEqual(['night-nurse']);
+});

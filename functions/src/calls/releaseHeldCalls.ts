@@ -4,15 +4,8 @@ import { groupCalls } from '../../../domain/calls/callCards';
 import { stopRinging } from '../../../domain/calls/callUpdate';
 import { alertSubstitutes } from '../../../domain/calls/chainAlerts';
 import { returnToPool } from '../../../domain/calls/handOver';
-import { excludeStaff, type StaffDirectory } from '../../../domain/calls/staffDirectory';
-import {
-  isCallOpen,
-  isCallUrgent,
-  isCallWaiting,
-  OPEN_STATUSES,
-} from '../../../domain/calls/status';
-import { isOnBreak } from '../../../domain/careTeams/breaks';
-import type { Call } from '../../../domain/model/call';
+import { excludeStaff } from '../../../domain/calls/staffDirectory';
+import { isCallOpen, isCallWaiting, OPEN_STATUSES } from '../../../domain/calls/status';
 import type { Staff } from '../../../domain/model/staff';
 import type { PendingSend } from '../alerts/outbox';
 import {
@@ -24,13 +17,6 @@ import type { ServerDependencies } from '../core/dependencies';
 import type { OptimisticTransaction } from '../core/optimisticTransaction';
 import { writeDecision, type DecisionInput } from './updateCall';
 
-/** False if the first step targets all nurses and no break can have made it skip one. */
-async function needsSubstitutes({ chain, createdAt }: Call, directory: StaffDirectory) {
-  if (!chain[0]?.targets.includes('department_nurses')) return true;
-  const staffOnShift = await directory.listDepartmentStaffOnShift();
-  return staffOnShift.some((member) => isOnBreak(member, createdAt));
-}
-
 async function decideRelease(staffId: string, { call, directory, now }: DecisionInput) {
   if (!isCallOpen(call)) return { call };
   if (call.holderStaffId === staffId) {
@@ -38,18 +24,16 @@ async function decideRelease(staffId: string, { call, directory, now }: Decision
     return returnToPool(call, 'released', directory, now);
   }
   if (!isCallWaiting(call)) return { call };
-  const remainingDirectory = excludeStaff(directory, staffId);
-  if (!(await needsSubstitutes(call, remainingDirectory))) return { call };
   // The change to the call makes two concurrent leavers conflict, so neither relies on the other.
-  return alertSubstitutes(stopRinging(call, staffId), remainingDirectory, now);
+  return alertSubstitutes(stopRinging(call, staffId), excludeStaff(directory, staffId), now);
 }
 
-/** The regular calls for which this person's phone rings, except tests, which have no substitute. */
+/** The calls for which this person's phone rings, except tests, which have no substitute. */
 export async function readRingingCalls({ calls }: HospitalCollections, staffId: string) {
   const ringingCalls = await readValidDocuments(
     calls.where('ringingStaffIds', 'array-contains', staffId),
   );
-  return ringingCalls.filter((call) => !isCallUrgent(call) && !isTestCall(call));
+  return ringingCalls.filter((call) => !isTestCall(call));
 }
 
 /**
