@@ -2,6 +2,7 @@ import { delay } from 'es-toolkit';
 import { SIGNED_OUT_CALLER } from '../../dev/callers';
 import { TEST_PASSWORD } from '../../dev/testLogins';
 import { DEFAULT_CHAINS } from '../../domain/model/chain';
+import type { LogEntry } from '../../domain/model/logEntry';
 import { readDocument, readQuery } from '../../functions/src/core/collections';
 import { countOutcomes, getOutcome } from '../support/outcomes';
 import type { TestHospital, TestStaff } from '../support/TestHospital';
@@ -35,6 +36,10 @@ function updateStaff(
 
 function deactivateStaff(staff: TestStaff, actor = admin) {
   return server.sendRequest(actor.caller, 'deactivateStaff', { staffId: staff.id });
+}
+
+async function readLogEntries(action: LogEntry['action']): Promise<LogEntry[]> {
+  return (await hospital.readLogEntries()).filter((entry) => entry.action === action);
 }
 
 async function addAcceptedCall(): Promise<string> {
@@ -74,9 +79,8 @@ describe('accounts', () => {
   test('an edit is logged with old and new values', async () => {
     const surgery = await hospital.addDepartment({ name: 'Surgery' });
     await updateStaff(nurse, { roleIds: ['head_nurse'], departmentIds: [surgery.id] });
-    expect(await hospital.readLogEntries()).toMatchObject([
+    expect(await readLogEntries('staff_updated')).toMatchObject([
       {
-        action: 'staff_updated',
         actorId: admin.id,
         targetId: nurse.id,
         changes: [
@@ -94,6 +98,29 @@ describe('accounts', () => {
       status: 'received',
       holderStaffId: null,
     });
+  });
+
+  test("leaving the shift's last department logs the end of the shift", async () => {
+    await updateStaff(nurse, { departmentIds: [] });
+    expect(await readLogEntries('shift_ended')).toMatchObject([
+      { actorId: admin.id, targetId: nurse.id, departmentId: hospital.department.id },
+    ]);
+  });
+
+  test("leaving the shift's last department notifies the person", async () => {
+    server.pushSender.drainDeliveries();
+    await updateStaff(nurse, { departmentIds: [] });
+    expect(server.pushSender.drainDeliveries()).toMatchObject([
+      { token: nurse.token, kind: 'shift_end' },
+    ]);
+  });
+
+  test("leaving the shift's last department also releases a call held elsewhere", async () => {
+    const { id: departmentId } = await hospital.addDepartment();
+    const { id: callId } = await hospital.addCall({ departmentId, alertedStaffIds: [nurse.id] });
+    await server.sendRequest(nurse.caller, 'acceptCall', { callId });
+    await updateStaff(nurse, { departmentIds: [] });
+    expect(await hospital.readCall(callId)).toMatchObject({ holderStaffId: null });
   });
 
   test('a new role leaves held calls with their holder', async () => {

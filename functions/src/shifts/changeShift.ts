@@ -30,7 +30,58 @@ export async function hasNotifiableDevice(
   return devices.some((device) => device.notificationsGranted);
 }
 
-/** Logs one entry per department. Read `staff` in `transaction`. */
+/** For a person whom someone else takes off shift, since calls stop ringing their devices. */
+export function buildShiftEndAlert(
+  staff: Staff,
+  { departmentIds, actor }: ShiftChange,
+  endedAt: Date,
+): NewAlert | undefined {
+  if (!staff.onShift || departmentIds !== null || staff.id === actor?.id) return undefined;
+  return {
+    hospitalId: staff.hospitalId,
+    departmentId: null,
+    recipients: [staff],
+    payload: {
+      alertId: `shift_end_${staff.id}_${endedAt.getTime()}`,
+      kind: 'shift_end',
+      callId: null,
+      helpRequestId: null,
+      type: 'regular',
+      loud: false,
+      roomLabel: null,
+    },
+  };
+}
+
+/** Logs one entry per department. */
+export function logShiftChange(
+  transaction: OptimisticTransaction,
+  dependencies: ServerDependencies,
+  staff: Staff,
+  { departmentIds, actor }: ShiftChange,
+): void {
+  const collections = getHospitalCollections(dependencies.database, staff.hospitalId);
+  const onShift = departmentIds !== null;
+  const logChange = (action: 'shift_started' | 'shift_ended', changedIds: string[]) => {
+    const hasSwitched = staff.onShift !== onShift && onShift === (action === 'shift_started');
+    // The shift of a person without departments still has one entry.
+    for (const departmentId of changedIds.length === 0 && hasSwitched ? [null] : changedIds) {
+      addLogEntry(transaction, collections, {
+        action,
+        actor,
+        targetId: staff.id,
+        targetLabel: staff.displayName,
+        departmentId,
+        at: dependencies.getCurrentTime(),
+      });
+    }
+  };
+  const previousIds = listShiftDepartmentIds(staff);
+  logChange('shift_ended', difference(previousIds, departmentIds ?? []));
+  logChange('shift_started', difference(departmentIds ?? [], previousIds));
+}
+
+/** Read `staff` in `transaction`. */
 export async function writeShiftChange(
   transaction: OptimisticTransaction,
   dependencies: ServerDependencies,
@@ -45,28 +96,10 @@ export async function writeShiftChange(
     ...fields,
     ...(isFirstEnd && { offShiftPrompt: 'due' as const }),
   });
-
-  const logChange = (action: 'shift_started' | 'shift_ended', changedIds: string[]) => {
-    const hasSwitched =
-      staff.onShift !== fields.onShift && fields.onShift === (action === 'shift_started');
-    // The shift of a person without departments still has one entry.
-    for (const departmentId of changedIds.length === 0 && hasSwitched ? [null] : changedIds) {
-      addLogEntry(transaction, collections, {
-        action,
-        actor,
-        targetId: staff.id,
-        targetLabel: staff.displayName,
-        departmentId,
-        at: dependencies.getCurrentTime(),
-      });
-    }
-  };
-  const previousIds = listShiftDepartmentIds(staff);
-  const endedIds = difference(previousIds, departmentIds ?? []);
-  logChange('shift_ended', endedIds);
-  logChange('shift_started', difference(departmentIds ?? [], previousIds));
+  logShiftChange(transaction, dependencies, staff, { departmentIds, actor });
 
   if (departmentIds === null) return releaseHeldCalls(transaction, dependencies, staff);
+  const endedIds = difference(listShiftDepartmentIds(staff), departmentIds);
   return endedIds.length > 0 ? releaseHeldCalls(transaction, dependencies, staff, endedIds) : [];
 }
 

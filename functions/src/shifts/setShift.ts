@@ -1,14 +1,12 @@
 import { intersection } from 'es-toolkit';
 import type { z } from 'zod';
 import { RequestError } from '../../../domain/errors';
-import type { Staff } from '../../../domain/model/staff';
 import type { callSchemas } from '../../../domain/requests/calls';
 import { isOnShiftIn, subtractShiftDepartments } from '../../../domain/shifts/shiftStatus';
-import type { NewAlert } from '../alerts/outbox';
 import { requireActingStaff, requireDepartmentManager, requireStaff } from '../core/authorization';
 import { readRequiredDocument } from '../core/collections';
 import type { RequestContext } from '../core/operations';
-import { changeShift, hasNotifiableDevice } from './changeShift';
+import { buildShiftEndAlert, changeShift, hasNotifiableDevice } from './changeShift';
 
 export async function setShift(
   requestContext: RequestContext,
@@ -35,24 +33,6 @@ export async function setShift(
   });
 }
 
-function buildShiftEndAlert(staff: Staff, endedAt: Date): NewAlert {
-  return {
-    hospitalId: staff.hospitalId,
-    departmentId: null,
-    recipients: [staff],
-    payload: {
-      alertId: `shift_end_${staff.id}_${endedAt.getTime()}`,
-      kind: 'shift_end',
-      callId: null,
-      helpRequestId: null,
-      type: 'regular',
-      loud: false,
-      roomLabel: null,
-    },
-  };
-}
-
-/** Notifies a person whom someone else takes off shift, since calls stop ringing their devices. */
 export async function endStaffShift(
   requestContext: RequestContext,
   { staffId, departmentId }: z.output<typeof callSchemas.endStaffShift>,
@@ -64,13 +44,11 @@ export async function endStaffShift(
   if (!isOnShiftIn(target, departmentId)) return;
   await changeShift(context, { hospitalId, staffId }, (staff) => {
     const now = context.getCurrentTime();
-    const departmentIds = subtractShiftDepartments(staff, [departmentId]);
-    const shouldNotify = staff.onShift && departmentIds === null && staff.id !== actor.id;
+    const change = { departmentIds: subtractShiftDepartments(staff, [departmentId]), actor };
     return {
-      departmentIds,
-      actor,
+      ...change,
       staffChanges: { shiftSwitchedAt: now },
-      alert: shouldNotify ? buildShiftEndAlert(staff, now) : undefined,
+      alert: buildShiftEndAlert(staff, change, now),
     };
   });
 }

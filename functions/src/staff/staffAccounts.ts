@@ -2,11 +2,11 @@ import { difference } from 'es-toolkit';
 import type { z } from 'zod';
 import { applyEdit } from '../../../domain/edits';
 import { RequestError } from '../../../domain/errors';
-import { isAdminRole } from '../../../domain/model/staff';
+import { isAdminRole, type Staff } from '../../../domain/model/staff';
 import type { staffAdminSchemas } from '../../../domain/requests/accounts';
 import { buildShiftFields, subtractShiftDepartments } from '../../../domain/shifts/shiftStatus';
 import { addStaff, buildStaff, isRepeatedRegistration } from '../accounts/initialDocuments';
-import { deliverAlerts } from '../alerts/outbox';
+import { deliverAlerts, enqueueAlert } from '../alerts/outbox';
 import { releaseHeldCalls } from '../calls/releaseHeldCalls';
 import { readPersonalDevices } from '../calls/staffDirectory';
 import { listChanges, logAccountAction, logAction } from '../core/activityLog';
@@ -15,8 +15,12 @@ import { readRequiredDocument } from '../core/collections';
 import { runConfigurationTransaction } from '../core/configurationTransaction';
 import { createCredential } from '../core/credentials';
 import { getIdempotentReference } from '../core/idempotentReference';
-import { runOptimisticTransaction } from '../core/optimisticTransaction';
+import {
+  runOptimisticTransaction,
+  type OptimisticTransaction,
+} from '../core/optimisticTransaction';
 import { revokeRefreshTokens } from '../core/refreshTokens';
+import { buildShiftEndAlert, logShiftChange } from '../shifts/changeShift';
 import { buildRecheckFields } from '../shifts/scheduleChanges';
 import { requireAnotherAdmin } from './administrators';
 import { describeAssignment, readAssignment, readRequiredAssignment } from './assignments';
@@ -55,6 +59,27 @@ export async function createStaff(
   return { staffId: staff.id };
 }
 
+/** Ends the shift and releases the calls in `removedIds`. The caller writes `shiftFields`. */
+async function leaveDepartments(
+  transaction: OptimisticTransaction,
+  context: StaffContext,
+  staff: Staff,
+  removedIds: string[],
+) {
+  const now = context.getCurrentTime();
+  const departmentIds = subtractShiftDepartments(staff, removedIds);
+  const change = { departmentIds, actor: context.staff };
+  logShiftChange(transaction, context, staff, change);
+  const hasShiftEnded = staff.onShift && departmentIds === null;
+  const releasedIds = hasShiftEnded ? undefined : removedIds;
+  const callSends = await releaseHeldCalls(transaction, context, staff, releasedIds);
+  const alert = buildShiftEndAlert(staff, change, now);
+  return {
+    shiftFields: buildShiftFields(staff, departmentIds, now),
+    pendingSends: alert ? [...callSends, enqueueAlert(transaction, context, alert)] : callSends,
+  };
+}
+
 export async function updateStaff(
   context: StaffContext,
   { staffId, keptPostIds, ...edit }: z.output<typeof staffAdminSchemas.updateStaff>,
@@ -88,11 +113,12 @@ export async function updateStaff(
         { displayName: staff.displayName, ...describeAssignment(previousAssignment) },
         { displayName: fields.displayName, ...describeAssignment(assignment) },
       );
-      const removedDepartmentIds = difference(staff.departmentIds, fields.departmentIds);
-      const shiftFields = buildShiftFields(
+      const removedIds = difference(staff.departmentIds, fields.departmentIds);
+      const { shiftFields, pendingSends } = await leaveDepartments(
+        transaction,
+        context,
         staff,
-        subtractShiftDepartments(staff, removedDepartmentIds),
-        context.getCurrentTime(),
+        removedIds,
       );
       // Someone who returns to a department may still have dated shifts there.
       const scheduleFields = buildRecheckFields(staff, context.getCurrentTime());
@@ -105,7 +131,7 @@ export async function updateStaff(
       if (changes.length > 0)
         logAccountAction(transaction, context, 'staff_updated', staff, changes);
       return {
-        pendingSends: await releaseHeldCalls(transaction, context, staff, removedDepartmentIds),
+        pendingSends,
         removedPostIds: isDemotion
           ? await revokeDelegatedAccess(transaction, context, staff, keptPostIds)
           : [],
