@@ -12,6 +12,7 @@ import type { NotificationLink } from '../notifications/notificationLink';
 import { notifier } from '../notifications/notifier';
 import type { NotificationResponse } from '../notifications/notifier.types';
 import { alertStore, dismissAlerts, setMinimizedAlerts, setPendingLink } from './alertStore';
+import { getLinkedAlertKind } from './alertText';
 import { declineAlert } from './declines';
 import { enqueueNotificationTask } from './notificationQueue';
 import { ringingStore } from './ringing';
@@ -22,6 +23,7 @@ const SETTLED_ERROR_CODES = [
   'already_answered',
   'call_closed',
   'call_changed',
+  'help_closed',
   'not_found',
 ] as const;
 
@@ -59,9 +61,9 @@ function findRingingAlert(link: NotificationLink): RingingAlert | undefined {
 
 async function acceptFromNotification(link: NotificationLink): Promise<void> {
   const alert = findRingingAlert(link);
-  // Only a refused emergency links to the home screen. It rings again once the app has loaded it.
-  if (!alert && link.screen === 'home') return;
-  const kind = link.screen === 'help' ? 'help' : (link.kind ?? 'call');
+  const kind = getLinkedAlertKind(link);
+  // A refused emergency rings again once the app has loaded it.
+  if (!alert && kind === 'call_refused') return;
   try {
     // Nothing rings yet when the button has launched the app.
     await (alert
@@ -75,14 +77,22 @@ async function acceptFromNotification(link: NotificationLink): Promise<void> {
   }
 }
 
+function declineFromNotification(link: NotificationLink): void {
+  const alert = findRingingAlert(link);
+  if (alert) return declineAlert(alert);
+  // Nothing rings yet when the button has launched the app.
+  if (link.alertedAt === undefined) return;
+  const kind = getLinkedAlertKind(link);
+  declineAlert({ kind, requestId: link.id, alertedAt: new Date(link.alertedAt) });
+}
+
 export async function handleNotificationResponse({
   action,
   link,
 }: NotificationResponse): Promise<void> {
   if (action === 'accept') return acceptFromNotification(link);
   if (action === 'open') return setPendingLink(link);
-  const alert = findRingingAlert(link);
-  if (alert) declineAlert(alert);
+  declineFromNotification(link);
 }
 
 /** Resolves to whether the alert came back to this device. Rejects if it could not be sent. */

@@ -48,7 +48,7 @@ export function addReceivedAlert(alert: ReceivedAlert): void {
 }
 
 /** Silences this device until the next alert for the same call or help request. */
-export function dismissAlerts(alerts: RingingAlert[]): void {
+export function dismissAlerts(alerts: Pick<RingingAlert, 'requestId' | 'alertedAt'>[]): void {
   const added = Object.fromEntries(
     alerts.map(({ requestId, alertedAt }) => [requestId, alertedAt]),
   );

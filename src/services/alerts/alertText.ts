@@ -1,5 +1,9 @@
 import type { TFunction } from 'i18next';
-import { isTestAlert, type RingingAlert } from '../../../domain/alerts/ringingAlerts';
+import {
+  isTestAlert,
+  type RingingAlert,
+  type RingingKind,
+} from '../../../domain/alerts/ringingAlerts';
 import type { Alert } from '../../../domain/model/alert';
 import type { CallType } from '../../../domain/model/call';
 import { getCallTitle } from '../../i18n/callLabels';
@@ -51,6 +55,12 @@ export function getAlertLink({ kind, requestId }: RingingAlert): NotificationLin
   return { screen: kind === 'help' ? 'help' : 'call', id: requestId };
 }
 
+/** The inverse of `getAlertLink`. A hand-over is answered as a call is. */
+export function getLinkedAlertKind({ screen, kind }: NotificationLink): RingingKind {
+  if (screen === 'home') return 'call_refused';
+  return screen === 'help' ? 'help' : (kind ?? 'call');
+}
+
 /** Anyone can read a lock screen, so this names the room and the type, never the reason. */
 export function buildRingingContent(
   t: TFunction,
@@ -63,7 +73,7 @@ export function buildRingingContent(
     title: getAlertTitle(t, alert),
     body: otherCount > 0 ? `${location}\n${remainder}` : location,
     sound: alert.sound,
-    link: getAlertLink(alert),
+    link: { ...getAlertLink(alert), alertedAt: alert.alertedAt.toISOString() },
   };
 }
 

@@ -16,6 +16,8 @@ import { buildCall, buildHelpRequest } from '../../../test/support/documents';
 import { setStoreState } from '../../../test/support/stores';
 import { TEST_START_TIME } from '../../../test/support/TestClock';
 import { openCallsStore } from '../calls/openCallsStore';
+import { parseNotificationLink } from '../notifications/notificationLink';
+import { notifier } from '../notifications/notifier';
 
 jest.mock('../audio/ringer');
 jest.mock('../firebase/database');
@@ -55,6 +57,64 @@ it('keeps the call after "Still on my way"', async () => {
 
   expect(getRingingSound()).toBeNull();
   expect(getRequestInputs('declineCalls')).toEqual([]);
+});
+
+describe('"Can’t go" on a notification that outlived the process', () => {
+  const call = buildCall();
+
+  /** The button starts the process, which handles it before the open calls have loaded. */
+  async function pressSecondButtonAfterRestart(): Promise<void> {
+    const [{ link }] = jest.mocked(notifier.showRinging).mock.lastCall!;
+    setStoreState(openCallsStore, openCallsStore.getInitialState());
+    await restartAlertDevice();
+    await respondToNotification({ action: 'decline', link: parseNotificationLink(link) });
+  }
+
+  it('reaches the server', async () => {
+    await deliverCall(call);
+    await advanceTime(20_000);
+
+    await pressSecondButtonAfterRestart();
+
+    expect(getRequestInputs('declineCalls')).toEqual([DECLINE]);
+  });
+
+  it('keeps the call silent once it has loaded', async () => {
+    await deliverCall(call);
+    await pressSecondButtonAfterRestart();
+
+    await setOpenCalls([call]);
+
+    expect(getRingingSound()).toBeNull();
+  });
+
+  it('does not silence a later alert', async () => {
+    await deliverCall(call);
+    await advanceTime(90_000);
+    await pressSecondButtonAfterRestart();
+
+    await deliverCall(call);
+
+    expect(getRingingSound()).toBe('regular');
+  });
+
+  it('reaches the server for a help request', async () => {
+    setStoreState(openCallsStore, { helpRequests: [buildHelpRequest({ fromStaffId: 'staff-2' })] });
+    await deliverAlert({ kind: 'help', type: 'need_help', helpRequestId: 'help-request-1' });
+
+    await pressSecondButtonAfterRestart();
+
+    expect(getRequestInputs('declineHelpRequest')).toEqual([{ helpRequestId: 'help-request-1' }]);
+  });
+
+  it('is no decline on an arrival reminder', async () => {
+    await setOpenCalls([buildCall({ status: 'coming', holderStaffId: 'staff-1' })]);
+    await deliverAlert({ kind: 'arrival_reminder' });
+
+    await pressSecondButtonAfterRestart();
+
+    expect(getRequestInputs('declineCalls')).toEqual([]);
+  });
 });
 
 describe('"Can’t go" without a connection', () => {

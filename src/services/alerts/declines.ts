@@ -44,7 +44,7 @@ async function sendDeclines(batch: Decline[]): Promise<void> {
 }
 
 /** Silences this device at once, and tells the server as soon as it can be reached. */
-export function declineAlert(alert: RingingAlert): void {
+export function declineAlert(alert: Pick<RingingAlert, 'kind' | 'requestId' | 'alertedAt'>): void {
   const { kind, requestId, alertedAt } = alert;
   dismissAlerts([alert]);
   // A reminder's second button is "Still on my way", and a refused request has no call to decline.

@@ -12,8 +12,9 @@ import {
   startAlertDevice,
   stopAlertDevice,
 } from '../../../test/support/alertDevice';
-import { buildCall } from '../../../test/support/documents';
+import { buildCall, buildHelpRequest } from '../../../test/support/documents';
 import { setStoreState } from '../../../test/support/stores';
+import { TEST_START_TIME } from '../../../test/support/TestClock';
 import { i18n } from '../../i18n/language';
 import { playSoundOnce } from '../audio/ringer';
 import { openCallsStore } from '../calls/openCallsStore';
@@ -41,7 +42,12 @@ describe('on a locked phone', () => {
 
     expect(getRingingSound()).toBe('emergency');
     expect(notifier.showRinging).toHaveBeenLastCalledWith(
-      { title: 'Emergency', body: '211', sound: 'emergency', link: CALL_LINK },
+      {
+        title: 'Emergency',
+        body: '211',
+        sound: 'emergency',
+        link: { ...CALL_LINK, alertedAt: TEST_START_TIME.toISOString() },
+      },
       { accept: 'Accept', decline: 'Can’t go' },
     );
   });
@@ -118,6 +124,20 @@ describe('on a locked phone', () => {
 
     await respondToNotification({ action: 'accept', link: CALL_LINK });
 
+    expect(getRingingSound()).toBeNull();
+  });
+
+  it('silences a help request that the server reports as closed', async () => {
+    setStoreState(openCallsStore, { helpRequests: [buildHelpRequest({ fromStaffId: 'staff-2' })] });
+    await deliverAlert({ kind: 'help', type: 'need_help', helpRequestId: 'help-request-1' });
+    setRequestError('answerHelpRequest', new RequestError('help_closed', 'Withdrawn'));
+
+    await respondToNotification({
+      action: 'accept',
+      link: { screen: 'help', id: 'help-request-1' },
+    });
+
+    expect(getRequestInputs('answerHelpRequest')).toHaveLength(1);
     expect(getRingingSound()).toBeNull();
   });
 

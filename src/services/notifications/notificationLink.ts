@@ -7,6 +7,8 @@ const notificationLinkSchema = z.object({
   id: z.string(),
   /** The button of an arrival reminder marks the arrival instead of accepting. */
   kind: z.literal('arrival_reminder').optional(),
+  /** On a ringing notification: when its alert was sent, which a decline has to state. */
+  alertedAt: z.iso.datetime().optional(),
 });
 
 export type NotificationLink = z.infer<typeof notificationLinkSchema>;
