@@ -11,7 +11,6 @@ import { chatOperations } from './chat/operations';
 import { requireAdmin, type StaffContext } from './core/authorization';
 import type { ServerDependencies } from './core/dependencies';
 import { parseInput, type Caller, type Operation, type RequestContext } from './core/operations';
-import { checkSuspension } from './core/suspension';
 import { helpOperations } from './help/operations';
 import { hospitalOperations } from './hospital/operations';
 import { noticeOperations } from './notices/operations';
@@ -22,9 +21,6 @@ import { staffAdminOperations } from './staff/operations';
 import { translationOperations } from './translation/operations';
 
 type OperationTable = Record<string, Operation<RequestContext>>;
-
-/** The connection check and sign-out. */
-const OPERATIONS_DURING_SUSPENSION = ['getServerTime', 'unregisterDevice'];
 
 function restrictToAdmins(operations: Record<string, Operation<StaffContext>>): OperationTable {
   return mapValues(operations, (operation): Operation<RequestContext> => ({
@@ -68,9 +64,6 @@ export async function executeRequest(
   const operation = Object.hasOwn(operations, name) ? operations[name] : undefined;
   if (operation === undefined) {
     throw new RequestError('invalid_request', `${endpointName} has no operation "${name}"`);
-  }
-  if (caller.hospitalId !== null && !OPERATIONS_DURING_SUSPENSION.includes(name)) {
-    await checkSuspension(dependencies.database, caller.hospitalId);
   }
   const context = { ...dependencies, caller, sharedPostActor: sharedPostActor ?? null };
   const result = await operation.execute(context, input);

@@ -54,6 +54,16 @@ test('an invalid call is reported, and another call escalates', async () => {
   expect(scenario.takeAlerts()).toEqual(['90 s nurse: regular loud']);
 });
 
+test('a call can be accepted although the alert settings are invalid', async () => {
+  const colleague = await scenario.addStaff('colleague');
+  const callId = await scenario.createCall();
+  await scenario.server.database
+    .doc(`hospitals/${scenario.hospital.id}`)
+    .update({ alertSettings: { isCorrupt: true } });
+  await scenario.acceptCall(colleague, callId);
+  expect(await scenario.hospital.readCall(callId)).toMatchObject({ holderStaffId: 'colleague' });
+});
+
 test('a query that a check depends on rejects if one match is invalid', async () => {
   await corruptField('staff/nurse', 'isAdmin');
   await expect(readQuery(scenario.hospital.collections.staff)).rejects.toThrow(

@@ -8,7 +8,7 @@ import {
 } from '../core/collections';
 import type { RequestContext } from '../core/operations';
 import { enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
-import { checkSuspension } from '../core/suspension';
+import { readHospitalState, rejectIfSuspended } from '../core/suspension';
 
 /** Rejects with `errorCode` if no hospital has `hospitalCode`. */
 export async function findHospitalByCode(
@@ -20,7 +20,7 @@ export async function findHospitalByCode(
     ? await readDocument(getRootCollections(context.database).hospitalCodes.doc(hospitalCode))
     : undefined;
   if (entry !== undefined) {
-    await checkSuspension(context.database, entry.hospitalId);
+    rejectIfSuspended(await readHospitalState(context.database, entry.hospitalId));
     return getHospitalCollections(context.database, entry.hospitalId);
   }
 

@@ -100,7 +100,7 @@ export async function unregisterDevice(
   requestContext: RequestContext,
   { token }: { token: string },
 ): Promise<void> {
-  const context = await requireStaff(requestContext);
+  const context = await requireStaff(requestContext, { isAllowedDuringSuspension: true });
   const { collections, hospitalId, staff } = context;
   const device = await readDocument(collections.devices.doc(token));
   if (device !== undefined && device.staffId !== staff.id) {

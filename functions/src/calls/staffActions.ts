@@ -18,7 +18,6 @@ import {
   requireStaff,
   type StaffContext,
 } from '../core/authorization';
-import { readRequiredDocument } from '../core/collections';
 import type { RequestContext } from '../core/operations';
 import { updateCall, type Decide, type DecisionInput } from './updateCall';
 
@@ -44,12 +43,11 @@ export async function acceptCall(
   { callId }: { callId: string },
 ): Promise<void> {
   const context = await requireActingStaff(requestContext);
-  const { alertSettings: settings } = await readRequiredDocument(context.collections.hospital);
   await updateAccessibleCall(
     context,
     callId,
     ({ call, directory, now }) =>
-      applyAccept(call, { staff: context.staff, settings }, directory, now),
+      applyAccept(call, { staff: context.staff, settings: context.alertSettings }, directory, now),
     (input) => recordPassedTest(context, input),
   );
 }
@@ -59,9 +57,8 @@ export async function arriveAtCall(
   { callId }: { callId: string },
 ): Promise<void> {
   const context = await requireStaff(requestContext);
-  const { alertSettings: settings } = await readRequiredDocument(context.collections.hospital);
   await updateAccessibleCall(context, callId, ({ call, directory, now }) =>
-    applyArrival(call, { staff: context.staff, settings }, directory, now),
+    applyArrival(call, { staff: context.staff, settings: context.alertSettings }, directory, now),
   );
 }
 

@@ -3,22 +3,31 @@ import { canAccessRequest } from '../../../domain/calls/availableActions';
 import { RequestError } from '../../../domain/errors';
 import type { Call } from '../../../domain/model/call';
 import type { Device } from '../../../domain/model/device';
+import type { AlertSettings } from '../../../domain/model/hospital';
 import { isSignInRevoked, type Staff } from '../../../domain/model/staff';
 import { getHospitalCollections, readDocument, type HospitalCollections } from './collections';
 import { verifyCredential } from './credentials';
-import type { RequestContext } from './operations';
+import type { Caller, RequestContext } from './operations';
+import { readHospitalState, rejectIfSuspended } from './suspension';
 
 // An ID token outlives its revocation by up to an hour, so each check reads the live document.
 
 interface HospitalContext extends RequestContext {
   hospitalId: string;
   collections: HospitalCollections;
+  alertSettings: AlertSettings;
 }
 
 /** A staff member's own device, or a shared post with nobody identified. */
-export type MemberContext = HospitalContext & { departmentIds: string[] } & (
-    { staff: Staff; sharedPost: null } | { staff: null; sharedPost: Device }
-  );
+type Member = { departmentIds: string[] } & (
+  { staff: Staff; sharedPost: null } | { staff: null; sharedPost: Device }
+);
+
+export type MemberContext = HospitalContext & Member;
+
+interface MemberOptions {
+  isAllowedDuringSuspension?: boolean;
+}
 
 export interface StaffContext extends HospitalContext {
   staff: Staff;
@@ -55,34 +64,48 @@ async function requireActiveStaff(
   return staff;
 }
 
-export async function requireMember(context: RequestContext): Promise<MemberContext> {
-  const uid = requireUid(context);
-  const { hospitalId, isSharedPost, signInVersion } = context.caller;
-  if (hospitalId === null) throw new RequestError('forbidden', `Caller ${uid} has no hospital`);
-  const collections = getHospitalCollections(context.database, hospitalId);
-  const hospitalContext = { ...context, hospitalId, collections };
-
-  if (!isSharedPost) {
+async function identifyMember(
+  collections: HospitalCollections,
+  uid: string,
+  caller: Caller,
+): Promise<Member> {
+  if (!caller.isSharedPost) {
     const staff = await requireActiveStaff(collections, uid);
-    if (isSignInRevoked(staff, context.caller)) {
-      throw new RequestError('forbidden', `Sign-in version ${signInVersion} of ${uid} was revoked`);
+    if (isSignInRevoked(staff, caller)) {
+      const message = `Sign-in version ${caller.signInVersion} of ${uid} was revoked`;
+      throw new RequestError('forbidden', message);
     }
-    return { ...hospitalContext, staff, sharedPost: null, departmentIds: staff.departmentIds };
+    return { staff, sharedPost: null, departmentIds: staff.departmentIds };
   }
   const sharedPost = await readDocument(collections.devices.doc(uid));
   if (!sharedPost?.sharedPost)
     throw new RequestError('forbidden', `Shared post ${uid} was revoked`);
-  return {
-    ...hospitalContext,
-    staff: null,
-    sharedPost,
-    departmentIds: sharedPost.grantedDepartmentIds,
-  };
+  return { staff: null, sharedPost, departmentIds: sharedPost.grantedDepartmentIds };
+}
+
+/** Every operation of a hospital's member starts here, so this also enforces a suspension. */
+export async function requireMember(
+  context: RequestContext,
+  { isAllowedDuringSuspension = false }: MemberOptions = {},
+): Promise<MemberContext> {
+  const uid = requireUid(context);
+  const { hospitalId } = context.caller;
+  if (hospitalId === null) throw new RequestError('forbidden', `Caller ${uid} has no hospital`);
+  const collections = getHospitalCollections(context.database, hospitalId);
+  const [member, hospital] = await Promise.all([
+    identifyMember(collections, uid, context.caller),
+    readHospitalState(context.database, hospitalId),
+  ]);
+  if (!isAllowedDuringSuspension) rejectIfSuspended(hospital);
+  return { ...context, ...member, hospitalId, collections, alertSettings: hospital.alertSettings };
 }
 
 /** A staff member on their own sign-in. */
-export async function requireStaff(context: RequestContext): Promise<StaffContext> {
-  const member = await requireMember(context);
+export async function requireStaff(
+  context: RequestContext,
+  options?: MemberOptions,
+): Promise<StaffContext> {
+  const member = await requireMember(context, options);
   if (member.staff === null)
     throw new RequestError('forbidden', 'A shared post cannot run this operation');
   return member;

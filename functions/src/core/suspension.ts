@@ -1,23 +1,24 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import * as v from 'valibot';
 import { RequestError } from '../../../domain/errors';
-import { hospitalSchema } from '../../../domain/model/hospital';
+import { DEFAULT_ALERT_SETTINGS, hospitalSchema } from '../../../domain/model/hospital';
 import { getCollection, readDocument } from './collections';
 
 /** An invalid setting of the hospital must not keep staff from accepting calls. */
-const suspensionSchema = v.pick(hospitalSchema, ['id', 'isSuspended']);
+const hospitalStateSchema = v.object({
+  ...v.pick(hospitalSchema, ['id', 'isSuspended']).entries,
+  alertSettings: v.fallback(hospitalSchema.entries.alertSettings, DEFAULT_ALERT_SETTINGS),
+});
+type HospitalState = v.InferOutput<typeof hospitalStateSchema>;
 
-export function rejectIfSuspended({
-  id,
-  isSuspended,
-}: v.InferOutput<typeof suspensionSchema>): void {
+export function rejectIfSuspended({ id, isSuspended }: HospitalState): void {
   if (isSuspended) throw new RequestError('hospital_suspended', `Hospital ${id} is suspended`);
 }
 
-/** A hospital that does not exist passes, and the operation's own checks refuse it. */
-export async function checkSuspension(database: Firestore, hospitalId: string): Promise<void> {
-  const hospital = await readDocument(
-    getCollection(database, 'hospitals', suspensionSchema).doc(hospitalId),
+/** A hospital that does not exist gets the defaults, and the operation's own checks refuse it. */
+export async function readHospitalState(database: Firestore, id: string): Promise<HospitalState> {
+  const state = await readDocument(
+    getCollection(database, 'hospitals', hospitalStateSchema).doc(id),
   );
-  if (hospital !== undefined) rejectIfSuspended(hospital);
+  return state ?? { id, isSuspended: false, alertSettings: DEFAULT_ALERT_SETTINGS };
 }
