@@ -1,6 +1,5 @@
 import type { z } from 'zod';
 import { buildCallChain } from '../../../domain/calls/callChain';
-import { setStatus } from '../../../domain/calls/callUpdate';
 import { startChain } from '../../../domain/calls/chainAlerts';
 import { buildNewCall } from '../../../domain/calls/newCall';
 import {
@@ -36,7 +35,7 @@ import { rejectIfSuspended } from '../core/suspension';
 import type { CallGroup } from './callGroups';
 import { addCallRequest, getCallRequestReference } from './callRequests';
 import { readChainSources } from './chainSources';
-import { addReasonMessage, findOpenGroup } from './joinCall';
+import { addReasonMessage, findOpenGroup, resolveReplacedGroup } from './joinCall';
 import { recordRefusal } from './refusedCalls';
 import { getRoomActivities, readRoomWithActivity, type RoomActivity } from './roomActivities';
 import { readActiveDocument, runWithPatientRoom, summarizeRoom, type RoomLocation } from './rooms';
@@ -131,15 +130,13 @@ async function decideRequest(
   group: CallGroup | null,
 ): Promise<CallOutcome> {
   const { transaction, context, patientSessionId, type, now } = request;
-  const isReplacement = group !== null && isCallReplacedBy(group.call, type);
   const ownCall = group?.openCalls.find((call) => call.patientSessionId === patientSessionId);
-  if (group && ownCall && !isReplacement) return extendCall(request, group, ownCall);
+  if (group && ownCall && !isCallReplacedBy(group.call, type)) {
+    return extendCall(request, group, ownCall);
+  }
 
   if (!countRequest(request)) return refuseRequest(request);
-  if (group === null || !isReplacement) return addCall(request, group);
-  const resolvedCall = setStatus(group.call, 'resolved', null, now);
-  await writeCallUpdate(transaction, context, group, { call: resolvedCall });
-  return addCall(request, null);
+  return addCall(request, await resolveReplacedGroup(transaction, context, group, { type, now }));
 }
 
 async function writeCall(
@@ -176,8 +173,9 @@ async function writeCall(
   const [group, department] = await Promise.all([
     findOpenGroup(transaction, collections, room, patientSessionId),
     readActiveDocument(collections.departments.doc(room.departmentId)),
-    // Every alert needs this list, and the directory keeps it.
+    // The directory keeps these lists, which the first alert would otherwise wait for.
     directory.listDepartmentStaffOnShift(),
+    input.type === 'emergency' && directory.listOnCallDoctorsOnShift(),
   ]);
   const chain = await buildCallChain(chainSources, { ...input, department }, directory);
   const summary = summarizeRoom(hospital, department, room);

@@ -1,9 +1,7 @@
 import type { z } from 'zod';
 import { buildCallChain } from '../../../domain/calls/callChain';
-import { setStatus } from '../../../domain/calls/callUpdate';
 import { applyEntry } from '../../../domain/calls/enteredCalls';
 import { buildNewCall } from '../../../domain/calls/newCall';
-import { isCallReplacedBy } from '../../../domain/calls/status';
 import type { callSchemas } from '../../../domain/requests/calls';
 import { deliverAlerts, type PendingSend } from '../alerts/outbox';
 import { requireAccess, requireActingStaff, type StaffContext } from '../core/authorization';
@@ -16,7 +14,7 @@ import {
 } from '../core/optimisticTransaction';
 import { enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
 import { readChainSources } from './chainSources';
-import { findOpenGroup } from './joinCall';
+import { findOpenGroup, resolveReplacedGroup } from './joinCall';
 import { getRoomActivities, readRoomWithActivity } from './roomActivities';
 import { readActiveDocument, summarizeRoom } from './rooms';
 import { createStaffDirectory } from './staffDirectory';
@@ -55,13 +53,7 @@ async function writeEnteredCall(
     lastCallAt: now,
   });
 
-  let group = openGroup;
-  if (group !== null && isCallReplacedBy(group.call, type)) {
-    await writeCallUpdate(transaction, context, group, {
-      call: setStatus(group.call, 'resolved', null, now),
-    });
-    group = null;
-  }
+  const group = await resolveReplacedGroup(transaction, context, openGroup, { type, now });
   const newCall = buildNewCall(
     callId,
     room,

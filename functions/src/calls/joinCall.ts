@@ -1,14 +1,18 @@
 import { sortBy } from 'es-toolkit';
 import { isTestCall } from '../../../domain/callPoints/testStatus';
-import { OPEN_STATUSES } from '../../../domain/calls/status';
+import { setStatus } from '../../../domain/calls/callUpdate';
+import { isCallReplacedBy, OPEN_STATUSES } from '../../../domain/calls/status';
 import type { Call } from '../../../domain/model/call';
+import type { ChainType } from '../../../domain/model/chain';
 import type { Language } from '../../../domain/languages';
 import type { Room } from '../../../domain/model/hospital';
 import { getChatCollections } from '../chat/chatCollections';
 import { buildContentFields } from '../chat/messageContent';
 import { readValidDocuments, type HospitalCollections } from '../core/collections';
+import type { ServerDependencies } from '../core/dependencies';
 import type { OptimisticTransaction } from '../core/optimisticTransaction';
 import { readCallGroup, type CallGroup } from './callGroups';
+import { writeCallUpdate } from './updateCall';
 
 /**
  * The group that a request from `room` joins. A room has one, except in data format 1, where each
@@ -32,6 +36,19 @@ export async function findOpenGroup(
   if (call === undefined) return null;
   const group = await readCallGroup(transaction, collections, call);
   return group.openCalls.length > 0 ? group : null;
+}
+
+/** Resolves `group` if a new call of `type` replaces it. Returns the group that the call joins. */
+export async function resolveReplacedGroup(
+  transaction: OptimisticTransaction,
+  dependencies: ServerDependencies,
+  group: CallGroup | null,
+  { type, now }: { type: ChainType; now: Date },
+): Promise<CallGroup | null> {
+  if (group === null || !isCallReplacedBy(group.call, type)) return group;
+  const call = setStatus(group.call, 'resolved', null, now);
+  await writeCallUpdate(transaction, dependencies, group, { call });
+  return null;
 }
 
 /** A further text is also a chat message, which keeps it and lets each reader translate it. */
