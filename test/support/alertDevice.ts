@@ -23,6 +23,7 @@ import { getStaffSession, setSession } from '../../src/services/session/sessionS
 import { startBoard } from '../../src/services/station/startBoard';
 import { buildAlert } from './documents';
 import { provideJobHeartbeat } from './jobHeartbeat';
+import { applyQueryFilters } from './queryFilters';
 import { buildStaffSession } from './sessions';
 import { setStoreState } from './stores';
 import { TEST_START_TIME } from './TestClock';
@@ -52,9 +53,8 @@ export function setRequestError(operation: string, error: Error | null): void {
   else requestErrors.delete(operation);
 }
 
-function runAlertQuery({ where, limit }: QuerySpec<Alert>): Alert[] {
-  const since = (where?.[0]?.[2] ?? new Date(0)) as Date;
-  return deliveredAlerts.filter(({ createdAt }) => createdAt >= since).slice(0, limit);
+function runAlertQuery(spec: QuerySpec<Alert>): Alert[] {
+  return applyQueryFilters(spec, deliveredAlerts).slice(0, spec.limit);
 }
 
 /** The number of alerts that Firestore would send again after a reconnect. */

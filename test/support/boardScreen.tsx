@@ -13,11 +13,13 @@ import * as bedLists from '../../src/services/careTeams/bedLists';
 import type { ConnectionStatus } from '../../src/services/connection/connectionMonitor';
 import { recordConnectionStatus } from '../../src/services/connection/connectionStore';
 import { subscribeToQuery } from '../../src/services/firebase/database';
+import type { QuerySpec } from '../../src/services/firebase/types';
 import { startHealth } from '../../src/services/health/startHealth';
 import { getMember, type MemberSession } from '../../src/services/session/sessionStore';
 import { startBoard } from '../../src/services/station/startBoard';
 import { buildDevice, buildStaff } from './documents';
 import { provideJobHeartbeat } from './jobHeartbeat';
+import { applyQueryFilters } from './queryFilters';
 import { renderWithProviders } from './renderWithProviders';
 import { buildStaffSession } from './sessions';
 import { setStoreState } from './stores';
@@ -104,12 +106,19 @@ export function getRingingSound() {
   return ringingStore.getState().sound;
 }
 
-/** The observer of the latest listener on the collection `name`. */
-export function getQueryObserver(name: 'calls' | 'devices' | 'bedsideDevices') {
+/** The query and observer of the latest listener on the collection `name`. */
+function getListener(name: string) {
   const calls = jest.mocked(subscribeToQuery).mock.calls;
-  return calls.findLast(([{ path }]) => path.endsWith(`/${name}`))![1];
+  return calls.findLast(([{ path }]) => path.endsWith(`/${name}`))!;
 }
 
+export function getQueryObserver(name: 'devices' | 'bedsideDevices') {
+  return getListener(name)[1];
+}
+
+/** Reports those of `calls` that the board's query selects, as cancelled just now. */
 export function setCancelledCalls(calls: Call[]): void {
-  act(() => getQueryObserver('calls').onData(calls));
+  const [spec, observer] = getListener('calls');
+  const cancelledCalls = calls.map((call) => ({ ...call, statusChangedAt: new Date() }));
+  act(() => observer.onData(applyQueryFilters(spec as QuerySpec<Call>, cancelledCalls)));
 }

@@ -4,7 +4,7 @@ import { subMinutes } from 'date-fns/subMinutes';
 import { orderBy } from 'es-toolkit';
 import superjson from 'superjson';
 import * as v from 'valibot';
-import { isCallUrgent, URGENT_CALL_TYPES } from '../../../domain/calls/status';
+import { URGENT_CALL_TYPES } from '../../../domain/calls/status';
 import { callSchema, type Call } from '../../../domain/model/call';
 import { playSoundOnce } from '../audio/ringer';
 import { connectionStore } from '../connection/connectionStore';
@@ -61,7 +61,6 @@ function buildCancelledCallQuery(departmentId: string, since: Date): QuerySpec<C
     where: [
       ['departmentId', '==', departmentId],
       ['status', '==', 'cancelled'],
-      // Otherwise a board would keep every cancelled regular call in memory while it is open.
       ['type', 'in', URGENT_CALL_TYPES],
       ['statusChangedAt', '>=', since],
     ],
@@ -74,9 +73,7 @@ function subscribeToCancellations(memberId: string, departmentIds: string[], sin
     {
       onData: (calls) => {
         const knownIds = cancelledEmergencies.map(({ id }) => id);
-        cancelledEmergencies = calls.filter(
-          (call) => isCallUrgent(call) && call.statusActorId !== memberId,
-        );
+        cancelledEmergencies = calls.filter(({ statusActorId }) => statusActorId !== memberId);
         showNotices();
         const { cancelledCalls } = boardStore.getState();
         if (cancelledCalls.some(({ id }) => !knownIds.includes(id))) playSoundOnce('notice');
