@@ -3,6 +3,7 @@ import { JOB_STALE_SECONDS } from '../../domain/station/serviceHealth';
 import { expect as baseExpect, test } from '../support/browser/fixtures';
 import { getCompletedStep, getEmergencyButton } from '../support/browser/patientPage';
 import {
+  bundleServerProcess,
   createLossyTransport,
   postToServerProcess,
   repeatOutages,
@@ -24,6 +25,7 @@ const job = new ServerProcess('job');
 
 test.describe.configure({ timeout: SIZE.durationSeconds * 10_000 + 300_000 });
 
+test.beforeAll(bundleServerProcess);
 test.beforeEach(({ jobs }) => Promise.all([jobs.stop(), callable.start(), job.start()]));
 test.afterEach(() => Promise.all([callable.stop(), job.stop()]));
 
@@ -31,7 +33,7 @@ test('crashes, lost responses, failed sends, replays and outages lose and duplic
   server,
   hospital,
 }) => {
-  const load = await prepareLoad(server.dependencies.auth, hospital, SIZE);
+  const load = await prepareLoad(server, hospital, SIZE);
   const unstableClients = load.clients.filter((_client, index) => index % 2 === 0);
   const clientNetwork = {
     stop: () => Promise.all(unstableClients.map((client) => client.disconnect())),
@@ -41,7 +43,7 @@ test('crashes, lost responses, failed sends, replays and outages lose and duplic
   const stopReplaying = replayTriggers(server.dependencies, hospital);
   const controller = new AbortController();
   const outageCounts = Promise.all([
-    repeatOutages(callable, { upSeconds: 7, downSeconds: 1 }, controller.signal),
+    repeatOutages(callable, { upSeconds: 6, downSeconds: 1 }, controller.signal),
     repeatOutages(job, { upSeconds: 5, downSeconds: 2 }, controller.signal),
     repeatOutages(clientNetwork, { upSeconds: 4, downSeconds: 3 }, controller.signal),
   ]);
@@ -62,7 +64,7 @@ test('under load, each affected screen names its fault and recovers', async ({
   openPatient,
   t,
 }) => {
-  const load = await prepareLoad(server.dependencies.auth, hospital, SIZE);
+  const load = await prepareLoad(server, hospital, SIZE);
   const waitingCall = await hospital.addCall({ status: 'received' });
   const board = await openMember(await hospital.addSharedPost(), { size: 'desktop' });
   const nurse = await openMember(await hospital.addStaff({ device: 'none' }));

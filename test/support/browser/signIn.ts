@@ -10,14 +10,17 @@ import { SITE_ORIGIN, SITE_SETTINGS } from './site';
 const API_KEY = SITE_SETTINGS.EXPO_PUBLIC_FIREBASE_API_KEY;
 const AUTH_EMULATOR_URL = `http://${getEmulatorEnvironment('browser').FIREBASE_AUTH_EMULATOR_HOST}`;
 
-/** Signs `caller` in at the Auth emulator, with the claims that the sign-in operations give. */
-export async function signInCaller(adminAuth: Auth, caller: Caller) {
-  const { uid, hospitalId, isSharedPost, signInVersion } = caller;
-  if (uid === null) throw new Error('caller.uid must not be null');
-  const claims = isSharedPost
+function buildClaims({ uid, hospitalId, bedsideHospitalId, isSharedPost, signInVersion }: Caller) {
+  if (hospitalId === null) return bedsideHospitalId === null ? {} : { bedsideHospitalId };
+  return isSharedPost
     ? { hospitalId, sharedPost: true }
     : { hospitalId, staffId: uid, signInVersion };
-  const customToken = await adminAuth.createCustomToken(uid, hospitalId === null ? {} : claims);
+}
+
+/** Signs `caller` in at the Auth emulator, with the claims that the sign-in operations give. */
+export async function signInCaller(adminAuth: Auth, caller: Caller) {
+  if (caller.uid === null) throw new Error('caller.uid must not be null');
+  const customToken = await adminAuth.createCustomToken(caller.uid, buildClaims(caller));
 
   const app = initializeApp(
     { apiKey: API_KEY, projectId: SITE_SETTINGS.EXPO_PUBLIC_FIREBASE_PROJECT_ID },

@@ -1,20 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import { delay, retry } from 'es-toolkit';
-import type { ErrorCode } from '../../../domain/errors';
+import { delay, without } from 'es-toolkit';
 import type { Call } from '../../../domain/model/call';
 import type { ChainType } from '../../../domain/model/chain';
 import type { Room } from '../../../domain/model/hospital';
-import type { Operations } from '../../../dev/operations';
 import type { TestHospital } from '../TestHospital';
 import type { ListeningClient } from './ListeningClient';
 import { ESCALATION_SECONDS } from './loadHospital';
-
-/** Posts one request body to handleCallRequest. Rejects when the response is lost. */
-export type Transport = (body: unknown, idToken: string) => Promise<Response>;
+import { sendUntilResponse, sendValidRequest, type Transport } from './requests';
+import type { WardAssignments } from './WardAssignments';
 
 export interface JourneyPlan {
   type: ChainType;
+  isFromBedsideDevice: boolean;
+  /** When another nurse takes over the bed, relative to the patient's request. */
+  reassignment: 'none' | 'before' | 'concurrent';
   isLeftToEscalate: boolean;
+  /** By the bed's nurse, or else by the ward's first nurse. */
+  isDeclined: boolean;
   isHandedOver: boolean;
   hasChat: boolean;
   /** Otherwise the holder resolves without marking coming and arrival. */
@@ -22,72 +24,95 @@ export interface JourneyPlan {
 }
 
 export interface Participants {
+  /** A phone or a bedside device. */
   patient: { uid: string; idToken: string };
   room: Room;
   nurses: ListeningClient[];
+  assignments: WardAssignments;
+  /** Whether the ward's regular chain starts with the assigned nurse. */
+  usesPreset: boolean;
 }
 
 export interface JourneyResult extends JourneyPlan, Participants {
   callId: string;
   startedAtMs: number;
+  /** The bed's nurse during the call, or null. Two after a concurrent reassignment. */
+  assigneeIds: (string | null)[];
+  declinerId: string | null;
   /** For each contest between concurrent accepts, the staff who were told that they won. */
   acceptorIds: string[][];
   /** The trigger's event for each of the holder's own writes. */
   holderWrites: { before: Call; after: Call }[];
 }
 
-interface CallableResponse<Result> {
-  result?: { result: Result };
-  error?: { details?: { code: ErrorCode } };
+type Journey = JourneyPlan & Participants;
+
+async function startCall(transport: Transport, journey: Journey) {
+  const { type, room, nurses, assignments, reassignment } = journey;
+  async function reassignRoom(): Promise<void> {
+    const successor = nurses.find(({ staff }) => staff.id !== assignments.getAssigneeId(room.id));
+    if (successor === undefined) throw new Error('journey.nurses must have two members');
+    await assignments.takeOverRoom(transport, successor, room.id);
+  }
+  const input = {
+    roomCode: journey.isFromBedsideDevice ? null : room.roomCode,
+    idempotencyKey: randomUUID(),
+    type,
+    reasonKey: type === 'regular' ? ('water' as const) : null,
+    text: null,
+    lang: 'en' as const,
+  };
+  const sendCallRequest = () => sendValidRequest(transport, journey.patient, 'createCall', input);
+
+  if (reassignment === 'before') await reassignRoom();
+  const assigneeIds = [assignments.getAssigneeId(room.id)];
+  const startedAtMs = performance.now();
+  const [result] = await Promise.all([
+    sendCallRequest(),
+    reassignment === 'concurrent' && reassignRoom(),
+  ]);
+  if (reassignment === 'concurrent') assigneeIds.push(assignments.getAssigneeId(room.id));
+  return { ...result, startedAtMs, assigneeIds, sendCallRequest };
 }
 
-/** Repeats the same request until the server answers, as the app does after a lost response. */
-function sendUntilResponse<Name extends keyof Operations>(
+async function writeHolderStatuses(
+  hospital: TestHospital,
   transport: Transport,
-  sender: { idToken: string },
-  operation: Name,
-  input: Operations[Name]['input'],
-) {
-  return retry(
-    async () => {
-      const response = await transport({ operation, input }, sender.idToken);
-      const body = (await response.json()) as CallableResponse<Operations[Name]['result']>;
-      const errorCode = body.error?.details?.code;
-      if (!response.ok && !errorCode) throw new Error(`${operation} returned ${response.status}`);
-      return { result: body.result?.result, errorCode };
-    },
-    { retries: 240, delay: 250 },
-  );
+  { holder, callId, isVisited }: { holder: ListeningClient; callId: string; isVisited: boolean },
+): Promise<JourneyResult['holderWrites']> {
+  const statuses = isVisited
+    ? (['coming', 'with_patient', 'resolved'] as const)
+    : (['resolved'] as const);
+  const holderWrites: JourneyResult['holderWrites'] = [];
+  for (const status of statuses) {
+    const before = holderWrites.at(-1)?.after ?? (await hospital.readCall(callId));
+    await holder.writeHolderStatus(callId, status).catch(async (error: unknown) => {
+      // The rules refuse the repetition of a write whose response was lost. As on a phone, the
+      // server then confirms it.
+      if ((await hospital.readCall(callId)).status !== status) throw error;
+      await sendValidRequest(transport, holder, 'changeCallStatus', { callId, status });
+    });
+    holderWrites.push({ before, after: await hospital.readCall(callId) });
+  }
+  return holderWrites;
 }
 
 /** Runs one call from the patient's tap to Resolve. Any unexpected refusal rejects. */
 export async function runCallJourney(
   hospital: TestHospital,
   transport: Transport,
-  plan: JourneyPlan,
-  participants: Participants,
+  journey: Journey,
 ): Promise<JourneyResult> {
-  const { patient, room, nurses } = participants;
+  const { patient, nurses, isVisited } = journey;
+  const { callId, hospitalId, createdAtMs, startedAtMs, assigneeIds, sendCallRequest } =
+    await startCall(transport, journey);
 
-  async function send<Name extends keyof Operations>(
-    sender: { idToken: string },
-    operation: Name,
-    input: Operations[Name]['input'],
-  ) {
-    const { result, errorCode } = await sendUntilResponse(transport, sender, operation, input);
-    if (errorCode !== undefined) throw new Error(`${operation} was refused with ${errorCode}`);
-    return result as Operations[Name]['result'];
+  const bedNurse = nurses.find(({ staff }) => staff.id === assigneeIds[0]) ?? nurses[0];
+  const decliner = journey.isDeclined ? bedNurse : undefined;
+  async function sendDecline(): Promise<void> {
+    const declines = [{ callId, alertedAtMs: createdAtMs }];
+    if (decliner) await sendValidRequest(transport, decliner, 'declineCalls', { declines });
   }
-
-  const startedAtMs = performance.now();
-  const { callId, hospitalId } = await send(patient, 'createCall', {
-    roomCode: room.roomCode,
-    idempotencyKey: randomUUID(),
-    type: plan.type,
-    reasonKey: plan.type === 'regular' ? 'water' : null,
-    text: null,
-    lang: 'en',
-  });
 
   const acceptorIds: string[][] = [];
   async function acceptConcurrently(candidates: ListeningClient[]): Promise<ListeningClient> {
@@ -102,14 +127,18 @@ export async function runCallJourney(
     return acceptors[0];
   }
 
-  await delay(plan.isLeftToEscalate ? (ESCALATION_SECONDS + 2) * 1000 : 500);
-  let holder = await acceptConcurrently(nurses.slice(0, 2));
-  if (plan.isHandedOver) {
-    await send(holder, 'handOverCall', { callId, colleagueId: null });
-    holder = await acceptConcurrently(nurses.slice(2));
+  await delay(journey.isLeftToEscalate ? (ESCALATION_SECONDS + 2) * 1000 : 500);
+  await sendDecline();
+  const candidates = nurses.filter((nurse) => nurse !== decliner);
+  let holder = await acceptConcurrently(candidates.slice(0, 2));
+  if (journey.isHandedOver) {
+    await sendValidRequest(transport, holder, 'handOverCall', { callId, colleagueId: null });
+    // A phone's queue can repeat a decline in a later round, where it must change nothing.
+    await sendDecline();
+    holder = await acceptConcurrently(without(candidates, holder).slice(-2));
   }
-  if (plan.hasChat) {
-    await send(patient, 'sendMessage', {
+  if (journey.hasChat) {
+    await sendValidRequest(transport, patient, 'sendMessage', {
       hospitalId,
       callId,
       messageId: randomUUID(),
@@ -117,19 +146,17 @@ export async function runCallJourney(
       content: { kind: 'text', text: 'Please bring a blanket too' },
     });
   }
-  const statuses = plan.isVisited
-    ? (['coming', 'with_patient', 'resolved'] as const)
-    : (['resolved'] as const);
-  const holderWrites: JourneyResult['holderWrites'] = [];
-  for (const status of statuses) {
-    const before = holderWrites.at(-1)?.after ?? (await hospital.readCall(callId));
-    await holder.writeHolderStatus(callId, status).catch(async (error: unknown) => {
-      // The rules refuse the repetition of a write whose response was lost. As on a phone, the
-      // server then confirms it.
-      if ((await hospital.readCall(callId)).status !== status) throw error;
-      await send(holder, 'changeCallStatus', { callId, status });
-    });
-    holderWrites.push({ before, after: await hospital.readCall(callId) });
+  const holderWrites = await writeHolderStatuses(hospital, transport, {
+    holder,
+    callId,
+    isVisited,
+  });
+  if (journey.isFromBedsideDevice) {
+    await sendValidRequest(transport, patient, 'checkInBedsideDevice', { isIdle: true });
+    // The device now has another patient session, in which a late repeat must start no call.
+    await sendCallRequest();
   }
-  return { ...plan, ...participants, callId, startedAtMs, acceptorIds, holderWrites };
+
+  const declinerId = decliner?.staff.id ?? null;
+  return { ...journey, callId, startedAtMs, assigneeIds, declinerId, acceptorIds, holderWrites };
 }

@@ -2,18 +2,27 @@ import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import type { Page } from '@playwright/test';
-import { delay, retry } from 'es-toolkit';
+import { delay, noop, retry } from 'es-toolkit';
 import fc from 'fast-check';
 import type { Call } from '../../../domain/model/call';
 import { handleCallWritten } from '../../../functions/src/calls/statusLog';
 import type { ServerDependencies } from '../../../functions/src/core/dependencies';
+import { bundleFunctions } from '../../../scripts/lib/bundleFunctions';
 import { getEmulatorPorts, LOOPBACK_HOST } from '../../../scripts/lib/emulatorSettings';
+import { CACHE_DIRECTORY } from '../../../scripts/lib/paths';
 import type { TestHospital } from '../TestHospital';
-import type { Transport } from './callJourney';
 import { LOAD_SEED } from './loadScenario';
+import type { Transport } from './requests';
 
 /** The first port after the emulators' own. */
 const CALLABLE_PORT = getEmulatorPorts('browser').tasks + 1;
+
+const SERVER_DIRECTORY = path.join(CACHE_DIRECTORY, 'serverProcess');
+
+/** Call it once before starting a ServerProcess. A bundle restarts much faster than its sources. */
+export function bundleServerProcess(): Promise<void> {
+  return bundleFunctions('test/support/load/serverProcess.ts', SERVER_DIRECTORY);
+}
 
 /** A production handler in a child process. */
 export class ServerProcess {
@@ -22,8 +31,8 @@ export class ServerProcess {
   constructor(private readonly role: 'callable' | 'job') {}
 
   async start(): Promise<void> {
-    this.child = fork(path.join(__dirname, 'serverProcess.ts'), [this.role, `${CALLABLE_PORT}`], {
-      execArgv: ['--import', 'tsx'],
+    this.child = fork(path.join(SERVER_DIRECTORY, 'index.js'), [this.role, `${CALLABLE_PORT}`], {
+      execArgv: [],
       stdio: 'ignore',
     });
     await once(this.child, 'message', { signal: AbortSignal.timeout(60_000) });
@@ -103,7 +112,7 @@ export async function repeatOutages(
   signal: AbortSignal,
 ): Promise<number> {
   for (let outageCount = 0; ; outageCount += 1) {
-    await delay(upSeconds * 1000);
+    await delay(upSeconds * 1000, { signal }).catch(noop);
     if (signal.aborted) return outageCount;
     await target.stop();
     await delay(downSeconds * 1000);

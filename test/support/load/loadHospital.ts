@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import type { StepSettings } from '../../../domain/model/chain';
+import { PRESET_CHAINS, type StepSettings } from '../../../domain/model/chain';
 import type { Department, Room } from '../../../domain/model/hospital';
 import type { TestHospital, TestStaff } from '../TestHospital';
 
@@ -13,6 +13,12 @@ const LOAD_CHAIN: StepSettings[] = [0, ESCALATION_SECONDS].map((afterSeconds) =>
   repeatEverySeconds: 3600,
 }));
 
+/** "Assigned nurse first" with a short first step. Only a decline reaches its third step. */
+const PRESET_LOAD_CHAIN = PRESET_CHAINS.assigned_nurse_first.map((step, index) => ({
+  ...step,
+  afterSeconds: index < 2 ? index * ESCALATION_SECONDS : index * 1200,
+}));
+
 /** One department: 40 beds and 20 staff, of whom 4 are on shift. */
 export interface Ward {
   department: Department;
@@ -20,8 +26,15 @@ export interface Ward {
   nursesOnShift: TestStaff[];
 }
 
-export async function addWard(hospital: TestHospital, index: number): Promise<Ward> {
-  const department = await hospital.addDepartment({ name: `Ward ${index + 1}` });
+export async function addWard(
+  hospital: TestHospital,
+  index: number,
+  regularChain: StepSettings[] | null = null,
+): Promise<Ward> {
+  const department = await hospital.addDepartment({
+    name: `Ward ${index + 1}`,
+    chains: { regular: regularChain, emergency: null },
+  });
   const rooms = await Promise.all(
     range(40).map((bed) =>
       hospital.addRoom({ departmentId: department.id, label: `${index + 1}-${bed + 1}` }),
@@ -39,10 +52,13 @@ export async function addWard(hospital: TestHospital, index: number): Promise<Wa
   return { department, rooms, nursesOnShift: staff.filter(({ onShift }) => onShift) };
 }
 
+/** Every second ward uses the preset. */
 export async function addWards(hospital: TestHospital, wardCount: number): Promise<Ward[]> {
   await hospital.setChain('regular', LOAD_CHAIN);
   await hospital.setChain('emergency', LOAD_CHAIN);
   const wards: Ward[] = [];
-  for (const index of range(wardCount)) wards.push(await addWard(hospital, index));
+  for (const index of range(wardCount)) {
+    wards.push(await addWard(hospital, index, index % 2 === 0 ? PRESET_LOAD_CHAIN : null));
+  }
   return wards;
 }
