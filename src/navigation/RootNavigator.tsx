@@ -26,8 +26,8 @@ import { reportUserInput } from '../services/sharedPost/idleTimeout';
 import { useAppTheme, useLayoutSize, useReducedMotion, type AppTheme } from '../theme';
 import { MainTabs } from './MainTabs';
 import { navigationRef } from '../hooks/navigation/navigationRef';
-import { ScreenFocusProvider } from './ScreenFocusProvider';
 import { filterBySession, STACK_SCREENS } from './screens';
+import { StackScene } from './StackScene';
 import { useLinkingOptions } from './useLinkingOptions';
 
 const Stack = createStackNavigator();
@@ -101,9 +101,7 @@ export function RootNavigator() {
                     cardStyle: styles.fill,
                     ...((isMotionReduced || !isPhone) && { animation: 'none' }),
                   }}
-                  screenLayout={({ children }) => (
-                    <ScreenFocusProvider>{children}</ScreenFocusProvider>
-                  )}
+                  screenLayout={({ children }) => <StackScene>{children}</StackScene>}
                 >
                   {memberSession && <Stack.Screen name="Main" component={MainTabs} />}
                   {filterBySession(STACK_SCREENS, session).map(({ name, component }) => (

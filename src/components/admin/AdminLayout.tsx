@@ -1,15 +1,12 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { TAB_NAMES } from '../../hooks/navigation/routes';
 import { useGoBack } from '../../hooks/navigation/useAppNavigation';
 import { useLayoutSize } from '../../theme';
 import { Button, type ButtonProps } from '../common/Button';
 import { ScreenLayout } from '../common/ScreenLayout';
-import { TabBar } from '../common/TabBar';
 import type { AdminSectionName } from './adminSections';
 import { AdminSidebar } from './AdminSidebar';
-import { useSectionNavigation } from './useSectionNavigation';
 
 interface AdminLayoutProps extends Omit<ComponentProps<typeof ScreenLayout>, 'onBack'> {
   /** Highlighted in the sidebar. It gives the default title and, on wide screens, the subtitle. */
@@ -30,7 +27,6 @@ export function AdminLayout({
 }: AdminLayoutProps) {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const { openTab } = useSectionNavigation();
   const layoutSize = useLayoutSize();
   const isPhone = layoutSize === 'phone';
   const hasBackButton = isPhone || isSubpage;
@@ -39,9 +35,6 @@ export function AdminLayout({
 
   return (
     <View style={styles.row}>
-      {layoutSize === 'desktop' && (
-        <TabBar isRail names={TAB_NAMES} selectedName="AdminHome" onSelect={openTab} />
-      )}
       {!isPhone && <AdminSidebar section={section} />}
       <ScreenLayout
         title={t(`admin.sections.${section}.title`)}
