@@ -26,16 +26,23 @@ export function selectBoardContent<BoardCall extends Call>(
     departmentIds,
     filters,
   );
+  const boardHelpRequests = helpRequests.filter(({ departmentId }) =>
+    departmentIds.some((id) => id === departmentId),
+  );
+  const { all, waiting } = content.countsByStatus;
   return {
     ...content,
+    countsByStatus: {
+      ...content.countsByStatus,
+      all: all + boardHelpRequests.length,
+      waiting: waiting + boardHelpRequests.filter(({ status }) => status === 'open').length,
+    },
     /**
      * What the board rings for and acknowledges, which must match what the server counts it for:
      * all departments of a shared post, and the selected ones of a personal device.
      */
     monitoredCalls: session.status === 'sharedPost' ? boardCalls : monitoredCalls,
-    helpRequests: helpRequests.filter(({ departmentId }) =>
-      departmentIds.some((id) => id === departmentId),
-    ),
+    helpRequests: boardHelpRequests,
     refusedCalls,
     departments: session.departments.filter(({ id }) => departmentIds.includes(id)),
   };
