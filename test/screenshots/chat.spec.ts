@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import { range } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import type { Message } from '../../domain/model/message';
 import { DEFAULT_TIMEOUT_MS } from '../../src/services/firebase/requestErrors';
@@ -90,24 +89,26 @@ test('an unread message', async ({ hospital, openMember, t }) => {
     holderStaffId: nurse.id,
     holderName: nurse.displayName,
   });
-  const replies = range(24).map((index) =>
-    index % 2 === 0
-      ? buildMessage({
-          ...FROM_NURSE,
-          staffId: nurse.id,
-          text: null,
-          quickReplyKey: 'are_you_in_pain',
-        })
-      : buildMessage({ text: null, quickReplyKey: 'no' }),
+  const exchanges = [
+    ['what_do_you_need', 'drip_beeping'],
+    ['are_you_in_pain', 'yes'],
+    ['two_minutes', 'feel_sick'],
+    ['stay_in_bed', 'in_pain'],
+  ] as const;
+  const replies = [...exchanges, ...exchanges, ['on_my_way', 'thank_you'] as const].flatMap(
+    ([nurseKey, patientKey]) => [
+      buildMessage({ ...FROM_NURSE, staffId: nurse.id, text: null, quickReplyKey: nurseKey }),
+      buildMessage({ text: null, quickReplyKey: patientKey }),
+    ],
   );
   await addMessages(hospital, call, replies);
   const { page } = await openMember(nurse, { path: `/calls/${call.id}` });
   await page.getByRole('button', { name: t('call.action.chat') }).click();
+  const lastMessage = getMessageList(page, t).getByText(t('chat.quickReplies.thank_you'));
+  await expect(lastMessage).toBeInViewport();
   await getMessageList(page, t).hover();
   await page.mouse.wheel(0, -5000);
-  await expect(
-    getMessageList(page, t).getByText(t('chat.quickReplies.no'), { exact: true }).last(),
-  ).not.toBeInViewport();
+  await expect(lastMessage).not.toBeInViewport();
   await hospital.collections.calls.doc(call.id).update({ patientMessageCount: 1 });
   await page.getByText(t('chat.unreadMarker', { unreadCount: 1 })).waitFor();
   await captureScreen(page, 'chat-staff-unread');

@@ -9,6 +9,7 @@ interface Fiber {
   type: unknown;
   memoizedProps: TextProps | null;
   return: Fiber | null;
+  alternate: Fiber | null;
 }
 
 /**
@@ -27,8 +28,12 @@ export async function emulateFontScale(
 
       /** Reads the props of the components between `element` and its parent element. */
       function getMaxScale(element: Element): number {
-        const entry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'));
-        let fiber = (entry?.[1] as Fiber | undefined)?.return;
+        const getInternal = (prefix: string): unknown =>
+          Object.entries(element).find(([key]) => key.startsWith(prefix))?.[1];
+        const firstFiber = getInternal('__reactFiber$') as Fiber | undefined;
+        // React alternates between two fibers, and the element keeps pointing to the first.
+        const isCurrent = firstFiber?.memoizedProps === getInternal('__reactProps$');
+        let fiber = (isCurrent ? firstFiber : (firstFiber?.alternate ?? firstFiber))?.return;
         for (; fiber && typeof fiber.type !== 'string'; fiber = fiber.return) {
           const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
           if (allowFontScaling === false) return 1;
