@@ -33,6 +33,7 @@ const darkTones: Record<Tone, ToneColors> = {
 const gradients = {
   emergency: ['#D81E5B', '#B71C1C'],
   primary: ['#0A6FCB', '#004680'],
+  neutral: ['#5F6673', '#33373F'],
   brand: ['#D81E5B', '#0058A4'],
 } as const;
 

@@ -42,7 +42,7 @@ test('incoming requests from a colleague', async ({ hospital, server, openMember
   const { id: callId } = await hospital.addCall({ reasonKey: 'pain' });
   await server.sendRequest(colleague.caller, 'acceptCall', { callId });
   await server.sendRequest(colleague.caller, 'handOverCall', { callId, colleagueId: nurse.id });
-  await captureAlert(page, t('alert.handedOver'), 'hand-over');
+  await captureAlert(page, t('alert.handedOverBy', { name: colleague.displayName }), 'hand-over');
 
   await server.sendRequest(nurse.caller, 'acceptCall', { callId });
   await hospital.collections.calls

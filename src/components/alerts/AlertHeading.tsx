@@ -1,19 +1,20 @@
 import { View } from 'react-native';
-import { createThemedStyles, useIsCompactLayout } from '../../theme';
+import { createThemedStyles, useIsCompactLayout, type TextVariant } from '../../theme';
 import { AppText } from '../common/AppText';
 import { useAnnouncement } from '../common/useAnnouncement';
 
-/** With a location over `maxDisplayLength` characters, the display size can break a word. */
-const LOCATION_SIZES = {
-  compact: { maxDisplayLength: 6, longVariant: 'headline' },
-  regular: { maxDisplayLength: 10, longVariant: 'hero' },
-} as const;
+/** The largest size at which no word of `location` breaks. */
+function getLocationVariant(location: string, isCompactLayout: boolean): TextVariant {
+  const { length } = location;
+  if (!isCompactLayout) return length <= 10 ? 'display' : 'hero';
+  if (length <= 6) return 'display';
+  return length <= 10 ? 'hero' : 'headline';
+}
 
 /** What happened and where, on a gradient. A screen reader speaks each change. */
 export function AlertHeading({ title, location }: { title: string; location: string }) {
   const styles = useStyles();
-  const { maxDisplayLength, longVariant } =
-    LOCATION_SIZES[useIsCompactLayout() ? 'compact' : 'regular'];
+  const isCompactLayout = useIsCompactLayout();
   const liveRegionProps = useAnnouncement(`${title}\n${location}`, 'alert');
   return (
     <View style={styles.heading} {...liveRegionProps}>
@@ -22,7 +23,7 @@ export function AlertHeading({ title, location }: { title: string; location: str
       </AppText>
       <AppText
         role="heading"
-        variant={location.length <= maxDisplayLength ? 'display' : longVariant}
+        variant={getLocationVariant(location, isCompactLayout)}
         tone="onGradient"
         align="center"
       >

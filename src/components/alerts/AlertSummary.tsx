@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import type { RingingAlert } from '../../../domain/alerts/ringingAlerts';
 import { findHandOverSender } from '../../../domain/calls/handOver';
 import { isCallEscalated } from '../../../domain/calls/status';
+import { useCallDepartmentName } from '../../hooks/useCallDepartmentName';
 import { listCallNotes, listReasonLabels } from '../../i18n/callLabels';
-import { getAlertLocation, getAlertTitle } from '../../services/alerts/alertText';
+import { getAlertLocation, getAlertTitle, getTypeName } from '../../services/alerts/alertText';
 import { createThemedStyles } from '../../theme';
 import { CallWords } from '../calls/CallWords';
 import { ElapsedTimer } from '../calls/ElapsedTimer';
@@ -17,11 +18,12 @@ function getReasonText(t: TFunction, { call }: RingingAlert): string | null {
   return listReasonLabels(t, call?.calls ?? []).join(' · ') || null;
 }
 
-function listNotes(t: TFunction, { kind, call }: RingingAlert): string[] {
-  if (!call) return [];
-  const sender = kind === 'hand_over' ? findHandOverSender(call) : null;
-  const senderNotes = sender ? [t('alert.handedOverBy', { name: sender.displayName })] : [];
-  return [...senderNotes, ...listCallNotes(t, call)];
+/** A hand-over's title names its sender. */
+function getHeadingTitle(t: TFunction, alert: RingingAlert): string {
+  const sender = alert.kind === 'hand_over' && alert.call && findHandOverSender(alert.call);
+  if (!sender) return getAlertTitle(t, alert);
+  const title = t('alert.handedOverBy', { name: sender.displayName });
+  return alert.type === 'regular' ? title : `${getTypeName(t, alert.type)} · ${title}`;
 }
 
 export function AlertSummary({ alert }: { alert: RingingAlert }) {
@@ -29,12 +31,13 @@ export function AlertSummary({ alert }: { alert: RingingAlert }) {
   const styles = useStyles();
   const location = getAlertLocation(alert);
   const reason = getReasonText(t, alert);
-  const departmentName = alert.call?.departmentName;
+  const notes = alert.call ? listCallNotes(t, alert.call) : [];
+  const departmentName = useCallDepartmentName(alert.call);
 
   return (
     <View style={styles.summary}>
       <View style={styles.text}>
-        <AlertHeading title={getAlertTitle(t, alert)} location={location} />
+        <AlertHeading title={getHeadingTitle(t, alert)} location={location} />
         {reason !== null && (
           <AppText variant="heading" tone="onGradient" align="center">
             {reason}
@@ -49,7 +52,7 @@ export function AlertSummary({ alert }: { alert: RingingAlert }) {
             numberOfLines={4}
           />
         )}
-        {departmentName !== undefined && departmentName !== location && (
+        {departmentName !== null && departmentName !== location && (
           <AppText tone="onGradient" align="center">
             {departmentName}
           </AppText>
@@ -60,7 +63,7 @@ export function AlertSummary({ alert }: { alert: RingingAlert }) {
         {alert.call && isCallEscalated(alert.call) && (
           <Pill tone="onGradient" size="large" label={t('call.escalated')} />
         )}
-        {listNotes(t, alert).map((note) => (
+        {notes.map((note) => (
           <Pill key={note} tone="onGradient" size="large" label={note} />
         ))}
       </View>

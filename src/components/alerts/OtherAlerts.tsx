@@ -25,7 +25,7 @@ export function OtherAlerts({ alerts, onSelect }: OtherAlertsProps) {
   const styles = useStyles();
   return (
     <View style={styles.list}>
-      <View style={styles.details}>
+      <View style={[styles.details, styles.heading]}>
         <AppText variant="label" tone="onGradient">
           {t('alert.moreWaiting', { count: alerts.length })}
         </AppText>
@@ -34,15 +34,15 @@ export function OtherAlerts({ alerts, onSelect }: OtherAlertsProps) {
       {alerts.slice(0, MAX_LISTED_ALERTS).map((alert) => (
         <PressableSurface key={alert.requestId} style={styles.row} onPress={() => onSelect(alert)}>
           <IconRow icon={<IconCircle icon={getAlertIcon(alert)} tone="onGradient" size="sm" />}>
-            <AppText variant="bodyStrong" tone="onGradient">
-              {getAlertLocation(alert)}
-            </AppText>
             <View style={styles.details}>
-              <AppText variant="secondary" tone="onGradient">
-                {getAlertSubject(t, alert)}
+              <AppText variant="bodyStrong" tone="onGradient">
+                {getAlertLocation(alert)}
               </AppText>
               <ElapsedTimer tone="onGradient" start={alert.startedAt} variant="label" />
             </View>
+            <AppText variant="secondary" tone="onGradient">
+              {getAlertSubject(t, alert)}
+            </AppText>
             {alert.call && <CallWords card={alert.call} variant="secondary" tone="onGradient" />}
           </IconRow>
         </PressableSurface>
@@ -53,6 +53,7 @@ export function OtherAlerts({ alerts, onSelect }: OtherAlertsProps) {
 
 const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
   list: { alignSelf: 'stretch', gap: spacing.sm },
+  heading: { rowGap: spacing.sm },
   row: {
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.md,

@@ -23,6 +23,9 @@ import { CallSummary } from './CallSummary';
 import { CallTimeline } from './CallTimeline';
 import { ElapsedTimer } from './ElapsedTimer';
 
+/** A longer room label leaves no room for the timer beside it on a phone. */
+const MAX_LARGE_TITLE_LENGTH = 6;
+
 interface CallDetailProps {
   callId: string;
   /** A `screen` has a back button; a `panel` beside a list has a close button. */
@@ -60,7 +63,11 @@ export function CallDetail({ callId, presentation, onClose }: CallDetailProps) {
             <ErrorState message={describeError(t, liveCall.error)} onRetry={liveCall.retry} />
           ))}
         {liveCall.status === 'ready' && (
-          <EmptyState icon={PhoneOff} title={t('errors.not_found')} />
+          <EmptyState
+            icon={PhoneOff}
+            title={t('errors.not_found')}
+            action={{ label: t('common.done'), onPress: onClose }}
+          />
         )}
       </ScreenLayout>
     );
@@ -72,10 +79,12 @@ export function CallDetail({ callId, presentation, onClose }: CallDetailProps) {
   }
 
   const isOpen = isCallOpen(call);
+  const hasLargeTitle = departmentName === null && call.roomLabel.length <= MAX_LARGE_TITLE_LENGTH;
   return (
     <ScreenLayout
       {...layoutProps}
       title={call.roomLabel}
+      titleSize={hasLargeTitle ? 'large' : 'small'}
       subtitle={departmentName}
       trailing={
         (isOpen || isPanel) && (

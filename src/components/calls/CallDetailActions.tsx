@@ -89,18 +89,20 @@ export function CallDetailActions({ call, onResolved, onClose }: CallDetailActio
   return (
     <>
       <View style={styles.row}>
-        <CallChatButton card={call} style={styles.button} />
-        {laterAction && (
-          <Button
-            variant="successTint"
-            label={laterAction.label}
-            onPress={laterAction.runAction}
-            style={styles.button}
-          />
-        )}
-        {isOpen && !laterAction && (
-          <Button variant="emergencyTint" {...helpAction} style={styles.button} />
-        )}
+        <View style={styles.buttons}>
+          <CallChatButton card={call} style={styles.button} />
+          {laterAction && (
+            <Button
+              variant="successTint"
+              label={laterAction.label}
+              onPress={laterAction.runAction}
+              style={styles.button}
+            />
+          )}
+          {isOpen && !laterAction && (
+            <Button variant="emergencyTint" {...helpAction} style={styles.button} />
+          )}
+        </View>
         <ActionMenuButton title={call.roomLabel} actions={menuActions} />
       </View>
       {nextAction && (
@@ -121,6 +123,7 @@ export function CallDetailActions({ call, onResolved, onClose }: CallDetailActio
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  buttons: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md },
 }));

@@ -12,6 +12,7 @@ import { createThemedStyles, useIsCompactLayout, type Tone } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { IconCircle } from '../common/IconCircle';
+import { IconRow } from '../common/IconRow';
 import { PressableSurface } from '../common/PressableSurface';
 import { describeHolder, describeRinging } from '../station/boardLabels';
 import { CallWords } from './CallWords';
@@ -53,10 +54,15 @@ export const CallRow = memo(function CallRow({
       style={[styles.row, isCompactLayout && styles.stack, isSelected && styles.selected]}
     >
       <PressableSurface onPress={() => onOpen(call.id)} style={styles.summary}>
-        <IconCircle icon={getCallIcon(call)} tone={getRowTone(call)} size="sm" shape="square" />
-        <View style={styles.texts}>
+        <IconRow
+          icon={
+            <IconCircle icon={getCallIcon(call)} tone={getRowTone(call)} size="sm" shape="square" />
+          }
+        >
           <View style={styles.titleLine}>
-            <AppText variant="subheading">{call.roomLabel}</AppText>
+            <AppText variant="subheading" style={!isCompactLayout && styles.titleBesideTimer}>
+              {call.roomLabel}
+            </AppText>
             <ElapsedTimer start={call.createdAt} variant="label" />
           </View>
           <AppText variant="secondary" tone="muted">
@@ -68,7 +74,7 @@ export const CallRow = memo(function CallRow({
               {notes.join(' · ')}
             </AppText>
           )}
-        </View>
+        </IconRow>
       </PressableSurface>
       {acceptAction && (
         <Button
@@ -100,16 +106,15 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
   summary: {
     flexGrow: 1,
     flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'center',
     minHeight: sizes.touchTarget,
   },
-  texts: { flex: 1 },
+  // A long room label wraps within itself, which leaves the timer in its corner.
+  titleBesideTimer: { flex: 1 },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'baseline',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },

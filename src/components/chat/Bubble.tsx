@@ -5,7 +5,12 @@ import { View } from 'react-native';
 import type { SenderKind } from '../../../domain/model/message';
 import { createThemedStyles, useAppTheme } from '../../theme';
 import { AppText } from '../common/AppText';
-import { getBubbleColors, READER_SIZES, type BubbleVariant } from './chatAppearance';
+import {
+  getBubbleColors,
+  MAX_NOTE_SCALE,
+  READER_SIZES,
+  type BubbleVariant,
+} from './chatAppearance';
 
 interface BubbleProps {
   variant: BubbleVariant;
@@ -41,13 +46,19 @@ export function Bubble({
       ]}
     >
       {senderName && (
-        <AppText variant={sizes.noteStrong} tone="success">
+        <AppText variant={sizes.noteStrong} tone="success" maxFontSizeMultiplier={MAX_NOTE_SCALE}>
           {senderName}
         </AppText>
       )}
       {children}
       <View style={styles.footer}>
-        <AppText variant={sizes.note} color={colors.muted} style={styles.note} tabular>
+        <AppText
+          variant={sizes.note}
+          color={colors.muted}
+          style={styles.note}
+          maxFontSizeMultiplier={MAX_NOTE_SCALE}
+          tabular
+        >
           {note}
         </AppText>
         {NoteIcon && (

@@ -1,7 +1,7 @@
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { isCallOpen } from '../../../domain/calls/status';
@@ -32,7 +32,12 @@ function ChatContent({ call, chat, participant }: ChatPartProps) {
   const rows = buildMessageRows(call, chat, participant);
   const isFirstLoad = chat.status === 'loading' && chat.messages.length === 0;
 
-  if (isFirstLoad && chat.pendingMessages.length === 0) return <LoadingState />;
+  if (isFirstLoad && chat.pendingMessages.length === 0)
+    return (
+      <View style={styles.loading}>
+        <LoadingState />
+      </View>
+    );
   if (rows.length > 0)
     return <MessageList call={call} rows={rows} chat={chat} participant={participant} />;
   return (
@@ -88,7 +93,7 @@ interface ChatViewProps {
   call: Call;
   participant: ChatParticipant;
   title: string;
-  subtitle: string;
+  subtitle: string | null;
   trailing?: ReactNode;
   isOffline: boolean;
   /** Messages count as read only while this is true. */
@@ -130,5 +135,6 @@ export function ChatView({
 const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
   // Messages scroll under this line.
   content: { paddingTop: 0, borderTopWidth: sizes.border, borderTopColor: colors.border },
+  loading: { padding: spacing.xl },
   state: { flexGrow: 1, paddingHorizontal: spacing.lg },
 }));

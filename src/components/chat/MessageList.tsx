@@ -66,11 +66,12 @@ export function MessageList({ call, rows, chat, participant }: MessageListProps)
         ListHeaderComponent={
           chat.hasEarlierMessages ? (
             <Button
-              variant="text"
+              variant="outline"
               size={READER_SIZES[participant.kind].control}
               label={t('chat.showEarlier')}
               loading={chat.status === 'loading'}
               onPress={chat.loadEarlierMessages}
+              style={styles.earlierButton}
             />
           ) : null
         }
@@ -105,6 +106,7 @@ export function MessageList({ call, rows, chat, participant }: MessageListProps)
 
 const useStyles = createThemedStyles(({ colors, spacing, radii, shadows }) => ({
   list: { flex: 1 },
+  earlierButton: { alignSelf: 'center', maxWidth: '100%', marginBottom: spacing.sm },
   unreadMarker: {
     position: 'absolute',
     bottom: spacing.sm,

@@ -1,5 +1,4 @@
 import MessageSquareX from 'lucide-react-native/icons/message-square-x';
-import Trash from 'lucide-react-native/icons/trash';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -8,7 +7,6 @@ import { patientOutbox } from '../../services/chat/patientOutbox';
 import { isUrgentReply, type PendingMessage } from '../../services/chat/pendingMessage';
 import type { CallDraft } from '../../services/patient/roomState';
 import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
 import { describeDraft } from './describeDraft';
 
 export interface PatientUnsentMessageProps {
@@ -40,26 +38,21 @@ export function PatientUnsentMessage({ callIds, onCall }: PatientUnsentMessagePr
   const text = describeDraft(t, message.draft);
   const hasCallEnded = message.errorCode === 'call_closed';
   return (
-    <>
-      <Banner
-        size="large"
-        tone="warning"
-        icon={MessageSquareX}
-        title={t('chat.unsent.title')}
-        message={hasCallEnded ? t('chat.unsent.callEnded', { text }) : text}
-        action={
-          hasCallEnded
-            ? { label: t('chat.unsent.call'), onPress: () => sendAsCall(message) }
-            : { label: t('common.retry'), onPress: () => patientOutbox.retry(message.id) }
-        }
-      />
-      <Button
-        size="large"
-        variant="outline"
-        icon={Trash}
-        label={t('common.delete')}
-        onPress={() => patientOutbox.remove(message.id)}
-      />
-    </>
+    <Banner
+      size="large"
+      tone="warning"
+      icon={MessageSquareX}
+      title={t('chat.unsent.title')}
+      message={hasCallEnded ? t('chat.unsent.callEnded', { text }) : text}
+      action={
+        hasCallEnded
+          ? { label: t('chat.unsent.call'), onPress: () => sendAsCall(message) }
+          : { label: t('common.retry'), onPress: () => patientOutbox.retry(message.id) }
+      }
+      secondaryAction={{
+        label: t('common.delete'),
+        onPress: () => patientOutbox.remove(message.id),
+      }}
+    />
   );
 }

@@ -13,7 +13,7 @@ import { BottomSheet } from '../common/BottomSheet';
 import { IconButton } from '../common/IconButton';
 import { PressableSurface } from '../common/PressableSurface';
 import { LanguageOptions } from '../patient/LanguageOptions';
-import { READER_SIZES } from './chatAppearance';
+import { MAX_NOTE_SCALE, READER_SIZES } from './chatAppearance';
 import { MessageText } from './MessageText';
 
 interface TranslationMarkProps {
@@ -26,7 +26,11 @@ interface TranslationMarkProps {
 function TranslationMark({ label, tone, readerKind, onPress }: TranslationMarkProps) {
   const styles = useStyles();
   const content = (
-    <AppText variant={READER_SIZES[readerKind].noteStrong} tone={tone}>
+    <AppText
+      variant={READER_SIZES[readerKind].noteStrong}
+      tone={tone}
+      maxFontSizeMultiplier={MAX_NOTE_SCALE}
+    >
       {label}
     </AppText>
   );

@@ -12,6 +12,9 @@ export const READER_SIZES = {
   },
 } as const satisfies Record<SenderKind, object>;
 
+/** In large text, names, times and translation marks must stay smaller than the message. */
+export const MAX_NOTE_SCALE = 1.5;
+
 /**
  * `unsent` is the reader's own message after a failed attempt. `colleague` is another staff
  * member's message on a staff screen.

@@ -17,6 +17,11 @@ export const TONE_ICONS: Record<Tone, LucideIcon> = {
   emergency: CircleAlert,
 };
 
+interface BannerAction {
+  label: string;
+  onPress: () => unknown;
+}
+
 interface BannerProps {
   tone: Tone;
   message: string;
@@ -26,7 +31,9 @@ interface BannerProps {
   filled?: boolean;
   /** `large` keeps text at the 17-point minimum of patient screens. */
   size?: 'medium' | 'large';
-  action?: { label: string; onPress: () => unknown };
+  action?: BannerAction;
+  /** An alternative to `action`, such as discarding what it would send. */
+  secondaryAction?: BannerAction;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -38,6 +45,7 @@ export function Banner({
   filled = false,
   size = 'medium',
   action,
+  secondaryAction,
   style,
 }: BannerProps) {
   const { colors, sizes } = useAppTheme();
@@ -72,6 +80,14 @@ export function Banner({
           size={size}
           style={styles.action}
           {...action}
+        />
+      )}
+      {secondaryAction && (
+        <Button
+          variant={filled ? 'onGradientSecondary' : 'outline'}
+          size={size}
+          style={styles.action}
+          {...secondaryAction}
         />
       )}
     </View>

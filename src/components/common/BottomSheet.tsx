@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { use, useId, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { HeaderActionContext } from '../../context/HeaderActionContext';
@@ -13,6 +13,7 @@ import { confirmationStore } from '../../services/feedback/confirmation';
 import { confirmDiscard } from '../../services/feedback/confirmDiscard';
 import { AppModal } from './AppModal';
 import { ConfirmationHost } from './ConfirmationHost';
+import { DividedScrollView } from './DividedScrollView';
 import { IconButton } from './IconButton';
 import { ScreenHeader } from './ScreenHeader';
 import { ToastHost } from './ToastHost';
@@ -119,12 +120,13 @@ export function BottomSheet({
               {banner}
             </View>
             {scrollable ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
+              <DividedScrollView
+                hasHeader
+                hasFooter={Boolean(footer)}
                 contentContainerStyle={styles.content}
               >
                 {children}
-              </ScrollView>
+              </DividedScrollView>
             ) : (
               <View style={[styles.content, styles.fill]}>{children}</View>
             )}

@@ -30,7 +30,7 @@ export function EmptyState({ icon, title, message, tone, action, children }: Emp
           </AppText>
         )}
       </View>
-      {action && <Button {...action} />}
+      {action && <Button {...action} style={styles.action} />}
       {children}
     </View>
   );
@@ -45,5 +45,6 @@ const useStyles = createThemedStyles(({ spacing, sizes }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxxl,
   },
+  action: { minWidth: sizes.contentWidth.narrow / 3, maxWidth: '100%' },
   text: { gap: spacing.sm, width: '100%', maxWidth: sizes.contentWidth.narrow },
 }));

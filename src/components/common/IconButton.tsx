@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles, useAppTheme } from '../../theme';
-import { getButtonColors, type ButtonVariant } from './buttonColors';
+import { getButtonColors, type IconButtonVariant } from './buttonColors';
 import { CountBadge } from './CountBadge';
 import { PressableSurface } from './PressableSurface';
 import { useMirroredStyle } from './useMirroredStyle';
@@ -11,7 +11,7 @@ interface IconButtonProps {
   icon: LucideIcon;
   accessibilityLabel: string;
   onPress: () => unknown;
-  variant?: ButtonVariant;
+  variant?: IconButtonVariant;
   size?: 'medium' | 'large';
   badgeCount?: number;
   /** Mirrors the icon in a right-to-left layout. Set it for arrows. */

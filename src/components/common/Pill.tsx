@@ -3,12 +3,16 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles, useAppTheme, type Tone } from '../../theme';
 import { AppText } from './AppText';
 
+const TEXT_VARIANTS = { small: 'caption', large: 'label', patient: 'bodyStrong' } as const;
+
 interface PillProps {
   label: string;
   tone?: Tone | 'onGradient';
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
-  size?: 'small' | 'large';
+  /** `patient` keeps the text at the 17-point minimum of patient screens. */
+  size?: keyof typeof TEXT_VARIANTS;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -19,6 +23,7 @@ export function Pill({
   icon: Icon,
   trailingIcon: TrailingIcon,
   size = 'small',
+  maxFontSizeMultiplier,
   style,
 }: PillProps) {
   const { colors, sizes } = useAppTheme();
@@ -26,9 +31,21 @@ export function Pill({
   const { tint, text } =
     tone === 'onGradient' ? { tint: colors.gradientShade, text: colors.onGradient } : colors[tone];
   return (
-    <View style={[styles.pill, styles[size], { backgroundColor: tint }, style]}>
+    <View
+      style={[
+        styles.pill,
+        size === 'small' ? styles.small : styles.large,
+        { backgroundColor: tint },
+        style,
+      ]}
+    >
       {Icon && <Icon color={text} size={sizes.icon.xs} style={styles.icon} />}
-      <AppText variant={size === 'small' ? 'caption' : 'label'} color={text} style={styles.label}>
+      <AppText
+        variant={TEXT_VARIANTS[size]}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        color={text}
+        style={styles.label}
+      >
         {label}
       </AppText>
       {TrailingIcon && <TrailingIcon color={text} size={sizes.icon.xs} style={styles.icon} />}

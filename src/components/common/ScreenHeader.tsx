@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   createThemedStyles,
+  useAppTheme,
   useFontScale,
   useIsStackedLayout,
   useIsCompactLayout,
@@ -15,6 +16,12 @@ import { IconButton } from './IconButton';
 const MIN_TITLE_WIDTHS = { heading: 130, title: 180 };
 /** Keeps a word of twelve letters whole beside the back button of a 320 dp window. */
 const MAX_TITLE_SCALE = 1.5;
+/** The average width of a bold letter, as a fraction of the font size. */
+const LETTER_WIDTH_RATIO = 0.62;
+
+function getLongestWordLength(text: string): number {
+  return Math.max(...text.split(' ').map((word) => word.length));
+}
 
 export interface ScreenHeaderProps {
   title?: string;
@@ -37,19 +44,34 @@ export function ScreenHeader({
   audience = 'staff',
 }: ScreenHeaderProps) {
   const { t } = useTranslation();
+  const { typography } = useAppTheme();
   const styles = useStyles();
+  const titleScale = Math.min(useFontScale(), MAX_TITLE_SCALE);
   const isCompactLayout = useIsCompactLayout();
   const isTitleLarge = titleSize === 'large' && !isCompactLayout;
   const isPatient = audience === 'patient';
   const isStacked = useIsStackedLayout();
-  const hasTitleRow = isStacked && Boolean(onBack && trailing);
+  const hasTitleRow = isStacked && Boolean(title && onBack && trailing);
   const hasSubtitleRow = isStacked && Boolean(subtitle);
   const titleVariant = isTitleLarge ? 'title' : 'heading';
-  const minTitleWidth = MIN_TITLE_WIDTHS[titleVariant] * Math.min(useFontScale(), MAX_TITLE_SCALE);
+
+  /** A short title needs less than the minimum. In large text, it may wrap between words. */
+  function getMinTitleWidth(): number {
+    const defaultWidth = MIN_TITLE_WIDTHS[titleVariant];
+    if (subtitle && !hasSubtitleRow) return defaultWidth;
+    const letterCount = isStacked ? getLongestWordLength(title ?? '') : (title ?? '').length;
+    const letterWidth = typography[titleVariant].fontSize * LETTER_WIDTH_RATIO;
+    return Math.min(defaultWidth, letterCount * letterWidth);
+  }
+  const minTitleWidth = getMinTitleWidth() * titleScale;
 
   const subtitleView =
     typeof subtitle === 'string' ? (
-      <AppText variant={isPatient || isTitleLarge ? 'body' : 'secondary'} tone="muted">
+      <AppText
+        variant={isPatient || isTitleLarge ? 'body' : 'secondary'}
+        tone="muted"
+        maxFontSizeMultiplier={MAX_TITLE_SCALE}
+      >
         {subtitle}
       </AppText>
     ) : (
@@ -67,25 +89,28 @@ export function ScreenHeader({
   );
 
   return (
-    <View style={styles.header}>
-      {onBack && (
-        <IconButton
-          icon={ChevronLeft}
-          directional
-          size={isPatient ? 'large' : 'medium'}
-          accessibilityLabel={t('common.back')}
-          onPress={onBack}
-        />
-      )}
-      {!hasTitleRow && titles}
-      {trailing && <View style={styles.trailing}>{trailing}</View>}
-      {hasTitleRow && titles}
-      {hasSubtitleRow && <View style={styles.subtitleRow}>{subtitleView}</View>}
+    <View style={styles.container}>
+      <View style={[styles.header, isStacked && !onBack && styles.trailingAbove]}>
+        {onBack && (
+          <IconButton
+            icon={ChevronLeft}
+            directional
+            size={isPatient ? 'large' : 'medium'}
+            accessibilityLabel={t('common.back')}
+            onPress={onBack}
+          />
+        )}
+        {!hasTitleRow && titles}
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
+        {hasTitleRow && titles}
+      </View>
+      {hasSubtitleRow && subtitleView}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ spacing, sizes }) => ({
+  container: { gap: spacing.xs },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -94,14 +119,15 @@ const useStyles = createThemedStyles(({ spacing, sizes }) => ({
     columnGap: spacing.md,
     rowGap: spacing.xs,
   },
+  trailingAbove: { flexWrap: 'wrap-reverse' },
   titles: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
   subtitle: { marginTop: spacing.xs },
-  subtitleRow: { width: '100%' },
   trailing: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
     maxWidth: '100%',
+    marginStart: 'auto',
   },
 }));

@@ -1,7 +1,6 @@
 import { use, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
   useWindowDimensions,
   View,
   type StyleProp,
@@ -18,6 +17,7 @@ import {
   useLayoutSize,
   type AppTheme,
 } from '../../theme';
+import { DividedScrollView } from './DividedScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 /** In dp at a font scale of 1. Below it, a pinned header and footer would hide the content. */
@@ -112,13 +112,17 @@ export function ScreenLayout({
       <View style={[styles.fill, safeArea, hasSideFooter && styles.row]}>
         {isPinned && headerView}
         {scrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grow}>
+          <DividedScrollView
+            hasHeader={isPinned && hasHeader}
+            hasFooter={isPinned && Boolean(footer)}
+            contentContainerStyle={styles.grow}
+          >
             {!isPinned && headerView}
             <View style={[content, styles.grow, styles.bottomPadding, contentStyle]}>
               {children}
             </View>
             {!isPinned && !hasSideFooter && footerView}
-          </ScrollView>
+          </DividedScrollView>
         ) : (
           <View style={[content, styles.fill, contentStyle]}>{children}</View>
         )}

@@ -11,7 +11,7 @@ import { useStaffSession } from '../../hooks/useSession';
 import { AppText } from './AppText';
 import { BrandMark } from './BrandMark';
 import { PressableSurface } from './PressableSurface';
-import { createThemedStyles, useAppTheme } from '../../theme';
+import { createThemedStyles, useAppTheme, useIsStackedLayout } from '../../theme';
 import type { TabName } from '../../hooks/navigation/routes';
 
 const TAB_ICONS: Record<TabName, LucideIcon> = {
@@ -22,8 +22,9 @@ const TAB_ICONS: Record<TabName, LucideIcon> = {
   AdminHome: Settings,
 };
 
-/** Five labels share a phone's width, which leaves little room to enlarge them. */
+/** The labels share a phone's width, which leaves little room to enlarge them. */
 const MAX_LABEL_SCALE = 1.2;
+const MAX_ENLARGED_LABEL_COUNT = 4;
 
 interface TabBarProps {
   names: readonly TabName[];
@@ -38,6 +39,7 @@ export function TabBar({ names, selectedName, onSelect, isRail }: TabBarProps) {
   const { colors, sizes } = useAppTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isCrowded = useIsStackedLayout() && names.length > MAX_ENLARGED_LABEL_COUNT;
   const { isAdmin } = useStaffSession().staff;
   const safeArea = { paddingBottom: insets.bottom, paddingTop: isRail ? insets.top : 0 };
 
@@ -66,7 +68,7 @@ export function TabBar({ names, selectedName, onSelect, isRail }: TabBarProps) {
                 variant="caption"
                 color={color}
                 align="center"
-                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+                maxFontSizeMultiplier={isCrowded ? 1 : MAX_LABEL_SCALE}
               >
                 {name === 'AdminHome' && !isAdmin ? t('tabs.Manage') : t(`tabs.${name}`)}
               </AppText>

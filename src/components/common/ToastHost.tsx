@@ -31,7 +31,7 @@ const TOAST_CONFIG: ToastConfig = { card: (params) => <ToastCard {...params} /> 
 const BOTTOM_OFFSET = 88;
 
 interface ToastHostProps {
-  /** Pass `top` only where there is no header to cover. */
+  /** `top` leaves a button in each corner uncovered. Pass it only where there is no title. */
   position?: 'top' | 'bottom';
   isInModal?: boolean;
 }
@@ -40,6 +40,7 @@ function ToastLayer({ position }: Required<Pick<ToastHostProps, 'position'>>) {
   const { spacing } = useAppTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const safeArea = { marginTop: insets.top, marginBottom: insets.bottom };
   const request = useStore(toastStore, (state) => state.request);
 
   useEffect(() => {
@@ -53,12 +54,13 @@ function ToastLayer({ position }: Required<Pick<ToastHostProps, 'position'>>) {
   return (
     // The library's own keyboard avoidance works on iOS only.
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.overlay]}>
-      <View style={styles.fill}>
+      {/* The library reads its offsets once for each toast, so they cannot follow a rotation. */}
+      <View style={[styles.fill, safeArea, position === 'top' && styles.betweenCorners]}>
         <Toast
           config={TOAST_CONFIG}
           position={position}
-          topOffset={insets.top + spacing.md}
-          bottomOffset={insets.bottom + BOTTOM_OFFSET}
+          topOffset={spacing.sm}
+          bottomOffset={BOTTOM_OFFSET}
           avoidKeyboard={false}
           swipeable={false}
         />
@@ -82,6 +84,7 @@ export function ToastHost({ position = 'bottom', isInModal = false }: ToastHostP
 const useStyles = createThemedStyles(({ isDark, colors, spacing, radii, sizes, shadows }) => ({
   overlay: { pointerEvents: 'box-none' },
   fill: { flex: 1, pointerEvents: 'box-none' },
+  betweenCorners: { marginHorizontal: spacing.lg + sizes.touchTarget },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

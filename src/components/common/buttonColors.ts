@@ -19,8 +19,11 @@ function buildVariantColors({ colors }: AppTheme) {
   };
 }
 
-export type ButtonVariant = keyof ReturnType<typeof buildVariantColors>;
+export type IconButtonVariant = keyof ReturnType<typeof buildVariantColors>;
 
-export function getButtonColors(theme: AppTheme, variant: ButtonVariant) {
+/** An action is never bare text, so only an icon may go without a surface. */
+export type ButtonVariant = Exclude<IconButtonVariant, 'text' | 'emergencyText'>;
+
+export function getButtonColors(theme: AppTheme, variant: IconButtonVariant) {
   return { border: theme.colors.transparent, ...buildVariantColors(theme)[variant] };
 }

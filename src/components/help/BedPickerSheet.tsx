@@ -1,7 +1,6 @@
 import { partition } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
 import { MAX_ROOM_LABEL_LENGTH } from '../../../domain/limits';
 import type { HelpRequest } from '../../../domain/model/helpRequest';
 import { useRequestResult } from '../../hooks/useAsyncState';
@@ -10,10 +9,12 @@ import { describeError } from '../../i18n/labels';
 import { listBeds, setHelpLocation } from '../../services/calls/helpActions';
 import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 import { getMemberDepartmentIds } from '../../services/session/sessionStore';
-import { createThemedStyles, useIsStackedLayout } from '../../theme';
+import { createThemedStyles } from '../../theme';
+import { BedTileGrid } from '../careTeams/BedTileGrid';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { ChipGroup } from '../common/ChipGroup';
+import { ChipScroller } from '../common/ChipScroller';
 import { ErrorState } from '../common/ErrorState';
 import { LoadingState } from '../common/LoadingState';
 import { TextField } from '../common/TextField';
@@ -42,7 +43,6 @@ export function BedPickerSheet({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isStacked = useIsStackedLayout();
   const options = useDepartmentOptions(request);
   const [departmentId, setDepartmentId] = useState(request.departmentId ?? options[0]?.value ?? '');
   const [typedLocation, setTypedLocation] = useState('');
@@ -72,30 +72,32 @@ export function BedPickerSheet({
       }
     >
       {options.length > 1 && (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <ChipScroller>
           <ChipGroup
             accessibilityLabel={t('common.department')}
             options={options}
             value={departmentId}
             onChange={setDepartmentId}
           />
-        </ScrollView>
+        </ChipScroller>
       )}
       {beds.status === 'loading' && <LoadingState />}
       {beds.status === 'error' && (
         <ErrorState message={describeError(t, beds.error)} onRetry={beds.retry} />
       )}
-      <View style={styles.grid}>
-        {beds.data?.map(({ id, label }) => (
-          <Button
-            key={id}
-            label={label}
-            variant={label === selectedLabel ? 'primary' : 'outline'}
-            onPress={() => saveLocation(label)}
-            style={[styles.bed, isStacked && styles.wideBed]}
-          />
-        ))}
-      </View>
+      {beds.data && (
+        <BedTileGrid
+          beds={beds.data}
+          renderTile={({ label }) => (
+            <Button
+              label={label}
+              variant={label === selectedLabel ? 'primary' : 'outline'}
+              onPress={() => saveLocation(label)}
+              style={styles.bed}
+            />
+          )}
+        />
+      )}
       <TextField
         label={t('help.otherPlace')}
         placeholder={t('help.locationExample')}
@@ -110,8 +112,5 @@ export function BedPickerSheet({
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  // Four to a row. A longer label widens its own button.
-  bed: { minWidth: '23%', maxWidth: '100%', paddingHorizontal: spacing.sm },
-  wideBed: { minWidth: '48%' },
+  bed: { flexGrow: 1, paddingHorizontal: spacing.xs },
 }));

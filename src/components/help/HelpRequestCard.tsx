@@ -1,7 +1,9 @@
+import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { isResponder } from '../../../domain/help/helpState';
 import type { HelpRequest } from '../../../domain/model/helpRequest';
+import { useCallDepartmentName } from '../../hooks/useCallDepartmentName';
 import { openHelpRequest, useHelpRequestActions } from '../../hooks/useHelpActions';
 import { useOwnStaffId } from '../../hooks/useSession';
 import { RequestCard } from '../calls/RequestCard';
@@ -12,6 +14,7 @@ import { describeResponders, HELP_LEVEL_STYLES } from './helpLevels';
 export function HelpRequestCard({ request }: { request: HelpRequest }) {
   const { t } = useTranslation();
   const ownStaffId = useOwnStaffId();
+  const departmentName = useCallDepartmentName(request);
   const { answerAction, endAction } = useHelpRequestActions(request);
   const { icon, tone } = HELP_LEVEL_STYLES[request.level];
   const isOpen = request.status === 'open';
@@ -44,8 +47,12 @@ export function HelpRequestCard({ request }: { request: HelpRequest }) {
     <RequestCard
       testID="help-request-card"
       icon={icon}
-      title={t(`call.helpLevel.${request.level}`)}
-      subtitle={[request.roomLabel, request.departmentName, sender].filter(Boolean).join(' · ')}
+      title={request.roomLabel ?? request.departmentName}
+      subtitle={compact([
+        t(`call.helpLevel.${request.level}`),
+        request.roomLabel && departmentName,
+        sender,
+      ]).join(' · ')}
       createdAt={request.createdAt}
       tone={isOnGradient ? 'onGradient' : tone}
       badges={

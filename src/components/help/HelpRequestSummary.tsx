@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { HelpRequest } from '../../../domain/model/helpRequest';
+import { useCallDepartmentName } from '../../hooks/useCallDepartmentName';
 import { createThemedStyles } from '../../theme';
 import { AlertHeading } from '../alerts/AlertHeading';
 import { ElapsedTimer } from '../calls/ElapsedTimer';
@@ -13,14 +14,18 @@ export function HelpRequestSummary({ request }: { request: HelpRequest }) {
   const styles = useStyles();
   const { roomLabel, departmentName, fromStaffName, level, status, responders } = request;
   const isClosed = status === 'closed';
+  const otherDepartmentName = useCallDepartmentName(request);
+  const locationNote = roomLabel === null ? t('help.noBed') : otherDepartmentName;
 
   return (
     <View style={styles.summary}>
       <View style={styles.text}>
         <AlertHeading title={t(`call.helpLevel.${level}`)} location={roomLabel ?? departmentName} />
-        <AppText tone="onGradient" align="center">
-          {roomLabel === null ? t('help.noBed') : departmentName}
-        </AppText>
+        {locationNote !== null && (
+          <AppText tone="onGradient" align="center">
+            {locationNote}
+          </AppText>
+        )}
         <View style={styles.byline}>
           <AppText tone="onGradient" align="center" style={styles.sender}>
             {t('station.askedBy', { name: fromStaffName })}

@@ -49,7 +49,7 @@ export function HelpRequestView({ request, onBack }: { request: HelpRequest; onB
 
   return (
     <GradientSurface
-      gradient={tone}
+      gradient={status === 'closed' ? 'neutral' : tone}
       testID="help-request"
       style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
     >
@@ -98,7 +98,12 @@ export function HelpRequestView({ request, onBack }: { request: HelpRequest; onB
           <Button size="hero" variant={filledVariant} {...answerAction} />
         )}
         {status === 'closed' && (
-          <Button size="large" variant={filledVariant} label={t('common.close')} onPress={onBack} />
+          <Button
+            size="large"
+            variant="onPrimaryGradient"
+            label={t('common.close')}
+            onPress={onBack}
+          />
         )}
         <View style={styles.actions}>
           {declineAction && <Button {...secondaryProps} {...declineAction} />}

@@ -49,7 +49,7 @@ export function CallSummaryCard({ call }: { call: ActiveCall }) {
   const liveRegionProps = useAnnouncement(headline);
   const isUrgent = isCallUrgent(call);
   const icon = call.nurseName ? (
-    <Avatar name={call.nurseName} filled />
+    <Avatar name={call.nurseName} size="md" filled />
   ) : (
     <IconCircle
       icon={isUrgent ? Siren : BellRing}

@@ -52,7 +52,7 @@ export function RequestList({ status, requests }: RequestListProps) {
           {t(`patient.requests.${status}`)}
         </AppText>
         {pills.map((pill) => (
-          <Pill key={pill.label} size="large" tone={tone} {...pill} />
+          <Pill key={pill.label} size="patient" tone={tone} {...pill} />
         ))}
       </View>
       {texts.map((text, index) => (

@@ -36,6 +36,9 @@ const STATUS_STYLES = {
   off: { tone: 'neutral', icon: Moon },
 } as const;
 
+/** The pill is pinned above the calls, which need the room in large text. */
+const MAX_PILL_SCALE = 1.4;
+
 /** `working` needs every readiness check to pass and the list of calls to be live. */
 function useShiftStatus(): keyof typeof STATUS_STYLES {
   const { staff } = useStaffSession();
@@ -114,6 +117,7 @@ export function ShiftStatusPill({ shift }: { shift: OwnShift }) {
           <Pill
             size="large"
             label={label}
+            maxFontSizeMultiplier={MAX_PILL_SCALE}
             trailingIcon={shift.isOnShift ? ChevronDown : undefined}
             {...STATUS_STYLES[status]}
           />
@@ -128,10 +132,12 @@ export function ShiftStatusPill({ shift }: { shift: OwnShift }) {
 /** Empty during a shift. */
 export function GoOnShiftButton({ shift }: { shift: OwnShift }) {
   const { t } = useTranslation();
+  // The banner of a problem has the filled button then.
+  const hasProblem = useAlertReadiness().status === 'problem';
   if (shift.isOnShift) return null;
   return (
     <Button
-      variant="success"
+      variant={hasProblem ? 'successTint' : 'success'}
       size="large"
       icon={Power}
       label={t('shiftStatus.goOnShift')}

@@ -87,7 +87,7 @@ export function ActorPromptSheet({ prompt, staff }: ActorPromptSheetProps) {
               {actor.displayName}
             </AppText>
             <Button
-              variant="text"
+              variant="outline"
               label={t('sharedPost.notYou')}
               disabled={isChecking}
               onPress={() => selectActor(null)}
@@ -110,9 +110,8 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.md,
-    paddingStart: spacing.md,
-    paddingVertical: spacing.sm,
+    gap: spacing.md,
+    padding: spacing.md,
     borderRadius: radii.md,
     backgroundColor: colors.card,
   },

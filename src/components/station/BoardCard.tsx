@@ -115,7 +115,9 @@ export function BoardCard({
           {roomView}
           {detailsView}
         </OptionalPressable>
-        <View style={[styles.compactActions, !isNarrow && styles.sideActions]}>
+        <View
+          style={[styles.compactActions, isNarrow ? styles.stackedActions : styles.sideActions]}
+        >
           {timerView}
           {children}
         </View>
@@ -199,6 +201,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows }
     gap: spacing.xs,
     padding: spacing.md,
   },
+  stackedActions: { alignItems: 'stretch', paddingTop: 0, paddingHorizontal: spacing.lg },
   sideActions: { maxWidth: '48%', paddingStart: 0 },
 
   rowSummary: { justifyContent: 'center', paddingVertical: spacing.sm },

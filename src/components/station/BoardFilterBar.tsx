@@ -1,11 +1,12 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { STATUS_FILTERS } from '../../../domain/station/boardFilters';
 import type { Board } from '../../hooks/station/useBoard';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, useLayoutSize } from '../../theme';
 import { Chip } from '../common/Chip';
 import { ChipGroup } from '../common/ChipGroup';
+import { ChipScroller } from '../common/ChipScroller';
 
 interface BoardFilterBarProps {
   board: Board;
@@ -16,16 +17,12 @@ interface BoardFilterBarProps {
 export function BoardFilterBar({ board, onOpenDepartments }: BoardFilterBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isPhone = useLayoutSize() === 'phone';
   const { filters, saveFilters, countsByStatus } = board;
   // Until the calls have loaded, a zero would claim that there are none.
   const formatCount = (count: number) => (count === 0 && board.loadStatus !== 'live' ? '–' : count);
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.bar}
-      contentContainerStyle={styles.chips}
-    >
+  const chips = (
+    <View style={styles.chips}>
       <ChipGroup
         accessibilityLabel={t('station.statusFilter')}
         options={STATUS_FILTERS.map((value) => ({
@@ -42,11 +39,21 @@ export function BoardFilterBar({ board, onOpenDepartments }: BoardFilterBarProps
           onPress={onOpenDepartments}
         />
       )}
+    </View>
+  );
+  return isPhone ? (
+    <View style={styles.phoneBar}>
+      <ChipScroller>{chips}</ChipScroller>
+    </View>
+  ) : (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.bar}>
+      {chips}
     </ScrollView>
   );
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   bar: { flexGrow: 0, maxWidth: '100%' },
-  chips: { gap: spacing.sm },
+  phoneBar: { width: '100%' },
+  chips: { flexDirection: 'row', gap: spacing.sm },
 }));

@@ -101,20 +101,22 @@ export function BoardGrid({
       style={styles.grid}
       onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
     >
-      <RecyclingList
-        ref={listRef}
-        data={lines}
-        keyExtractor={({ key }) => key}
-        getItemType={(line) => (line === HEADER_LINE ? line.key : line.size)}
-        maintainVisibleContentPosition={REQUEST_LIST_PROPS.maintainVisibleContentPosition}
-        viewabilityConfig={VIEWABILITY_CONFIG}
-        onViewableItemsChanged={({ viewableItems }) =>
-          setVisibleIndexes(viewableItems.map(({ index }) => index))
-        }
-        ListFooterComponent={footer}
-        contentContainerStyle={styles.content}
-        renderItem={({ item }) => (header && item === HEADER_LINE ? header : renderLine(item))}
-      />
+      <View style={styles.bleed}>
+        <RecyclingList
+          ref={listRef}
+          data={lines}
+          keyExtractor={({ key }) => key}
+          getItemType={(line) => (line === HEADER_LINE ? line.key : line.size)}
+          maintainVisibleContentPosition={REQUEST_LIST_PROPS.maintainVisibleContentPosition}
+          viewabilityConfig={VIEWABILITY_CONFIG}
+          onViewableItemsChanged={({ viewableItems }) =>
+            setVisibleIndexes(viewableItems.map(({ index }) => index))
+          }
+          ListFooterComponent={footer}
+          contentContainerStyle={styles.content}
+          renderItem={({ item }) => (header && item === HEADER_LINE ? header : renderLine(item))}
+        />
+      </View>
       {firstHiddenLine && (
         <OffScreenButton
           requests={hiddenLines.flatMap((line) => line.requests)}
@@ -128,7 +130,9 @@ export function BoardGrid({
 const useStyles = createThemedStyles(({ spacing }) => ({
   // Cells pad themselves, and the negative margin lines the outer cards up with the header.
   grid: { flex: 1, marginHorizontal: -spacing.md / 2 },
-  content: { paddingBottom: spacing.lg },
+  // The list reaches a phone's edges, so that the filters in its header can scroll to them.
+  bleed: { flex: 1, marginHorizontal: spacing.md / 2 - spacing.xl },
+  content: { paddingBottom: spacing.lg, paddingHorizontal: spacing.xl - spacing.md / 2 },
   line: { flexDirection: 'row' },
   cell: { padding: spacing.md / 2 },
 }));

@@ -7,6 +7,7 @@ import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { useCachedChat } from '../../hooks/chat/useCachedChat';
 import { useVisibleChat } from '../../hooks/useAlertEffects';
 import { useCall } from '../../hooks/useCall';
+import { useCallDepartmentName } from '../../hooks/useCallDepartmentName';
 import { useConnectionStatus } from '../../hooks/useConnection';
 import { useMemberSession } from '../../hooks/useSession';
 import { useLanguage } from '../../i18n/useLanguage';
@@ -27,6 +28,7 @@ export function CallChatScreen() {
   const liveCall = useCall(callId);
   const cachedChat = useCachedChat(staffChatCache, callId, liveCall);
   const call = liveCall.data ?? cachedChat?.call;
+  const departmentName = useCallDepartmentName(call);
   useVisibleChat(callId, isFocused);
 
   if (!call) {
@@ -50,7 +52,7 @@ export function CallChatScreen() {
       call={call}
       participant={{ kind: 'staff', id: memberId, outbox: staffOutbox, cache: staffChatCache }}
       title={call.roomLabel}
-      subtitle={call.patientLang === language ? call.departmentName : languagePair}
+      subtitle={call.patientLang === language ? departmentName : languagePair}
       isOffline={isOffline}
       isVisible={isFocused}
       onBack={goBack}

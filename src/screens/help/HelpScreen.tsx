@@ -4,6 +4,7 @@ import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { HelpForm } from '../../components/help/HelpForm';
 import { HelpRequestCard } from '../../components/help/HelpRequestCard';
 import { ConnectionBanner } from '../../components/station/ConnectionBanner';
+import { HeaderActionContext } from '../../context/HeaderActionContext';
 import { useOpenCalls } from '../../hooks/useOpenCalls';
 import { useStaffSession } from '../../hooks/useSession';
 
@@ -12,14 +13,17 @@ export function HelpScreen() {
   const { staff } = useStaffSession();
   const { helpRequests } = useOpenCalls();
   return (
-    <ScreenLayout title={t('tabs.Help')} subtitle={t('help.subtitle')} hasTabBar>
-      <ConnectionBanner />
-      <HelpForm />
-      {helpRequests
-        .filter((request) => isParticipant(request, staff.id))
-        .map((request) => (
-          <HelpRequestCard key={request.id} request={request} />
-        ))}
-    </ScreenLayout>
+    // The header's help button would only open this form again.
+    <HeaderActionContext value={null}>
+      <ScreenLayout title={t('tabs.Help')} subtitle={t('help.subtitle')} hasTabBar>
+        <ConnectionBanner />
+        <HelpForm />
+        {helpRequests
+          .filter((request) => isParticipant(request, staff.id))
+          .map((request) => (
+            <HelpRequestCard key={request.id} request={request} />
+          ))}
+      </ScreenLayout>
+    </HeaderActionContext>
   );
 }
