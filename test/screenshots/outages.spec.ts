@@ -1,6 +1,7 @@
 import { createPatientCall, waitUntilAlertsWork } from '../support/browser/alerts';
 import { captureWithText } from '../support/browser/captureWithText';
 import { expect, test } from '../support/browser/fixtures';
+import { addBays } from '../support/browser/ward';
 
 const HEARTBEAT_PATH = 'system/escalationJob';
 
@@ -11,6 +12,7 @@ test('failing services on a board and a phone', async ({
   openMember,
   t,
 }) => {
+  await addBays(hospital, { firstBay: 205, bayCount: 6 });
   const nurse = await openMember(await hospital.addStaff({ device: 'none' }));
   const board = await openMember(await hospital.addSharedPost(), { size: 'desktop' });
   await waitUntilAlertsWork(nurse.page, t);
@@ -25,7 +27,7 @@ test('failing services on a board and a phone', async ({
   await captureWithText(nurse.page, t('outage.callFunction.title'), 'outage-calls-call-function');
 
   await setFailingServices('auth', 'site');
-  await hospital.addCall({ roomLabel: '207 · A', reasonKey: 'pain', nextEscalationAt: null });
+  await hospital.addCall({ reasonKey: 'pain', nextEscalationAt: null });
   await createPatientCall(server, await hospital.addRoom({ label: '211' }), { type: 'emergency' });
   await captureWithText(board.page, t('outage.site.title'), 'outage-board-auth-and-site');
 

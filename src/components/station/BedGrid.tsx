@@ -49,7 +49,7 @@ export function BedGrid({ board, beds, colleagues, onPressBed }: BedGridProps) {
   }
 
   return (
-    <Card testID="bed-grid">
+    <Card testID="bed-grid" style={styles.card}>
       {board.selectedDepartments
         .filter(({ id }) => id in bedsByDepartmentId)
         .map(({ id, name }) => (
@@ -80,6 +80,8 @@ export function BedGrid({ board, beds, colleagues, onPressBed }: BedGridProps) {
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
+  // As tall as the roster beside it.
+  card: { flexGrow: 1 },
   department: { gap: spacing.sm },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { padding: spacing.xs },

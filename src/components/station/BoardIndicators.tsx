@@ -37,7 +37,7 @@ export function ConnectionPill({ board }: { board: Board }) {
 
   function getStatus(): keyof typeof CONNECTION_STYLES {
     if (health.faults.includes('connection')) return 'lost';
-    if (health.status === 'failing') return 'degraded';
+    if (health.status === 'failing' || board.loadStatus === 'error') return 'degraded';
     return health.status === 'working' && board.loadStatus === 'live' ? 'connected' : 'connecting';
   }
 

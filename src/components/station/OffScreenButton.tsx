@@ -35,7 +35,7 @@ const useStyles = createThemedStyles(({ spacing, radii }) => ({
   button: {
     marginVertical: spacing.xs,
     alignSelf: 'center',
-    maxWidth: '100%',
-    borderRadius: radii.full,
+    maxWidth: '95%',
+    borderRadius: radii.xl,
   },
 }));

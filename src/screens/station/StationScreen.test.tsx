@@ -53,6 +53,11 @@ describe('cards', () => {
     expect(screen.getByText('All open –')).toBeOnTheScreen();
   });
 
+  test('a board whose calls failed to load does not claim to be connecting', async () => {
+    await renderBoard({ status: 'error' });
+    expect(screen.getByText('Not fully working')).toBeOnTheScreen();
+  });
+
   test('a held call names its holder', async () => {
     await renderBoard({ calls: [buildCall({ status: 'coming', holderName: 'Tom' })] });
     expect(screen.getByText('Tom is on the way')).toBeOnTheScreen();

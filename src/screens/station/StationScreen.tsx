@@ -10,6 +10,7 @@ import { SharedPostReadinessBanner } from '../../components/alerts/ReadinessBann
 import { SoundBlockedBanner } from '../../components/alerts/SoundBlockedBanner';
 import { CallDetail } from '../../components/calls/CallDetail';
 import { Chip } from '../../components/common/Chip';
+import { ChipScroller } from '../../components/common/ChipScroller';
 import { IconButton } from '../../components/common/IconButton';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { useSheetClosing } from '../../components/common/useSheetClosing';
@@ -112,7 +113,11 @@ export function StationScreen() {
   const controls = (
     <View style={controlsStyle}>
       {isStacked && deliveryBanners}
-      {!hasIndicatorsInHeader && <View style={styles.wrappingRow}>{indicators}</View>}
+      {!hasIndicatorsInHeader && (
+        <ChipScroller>
+          <View style={styles.wrappingRow}>{indicators}</View>
+        </ChipScroller>
+      )}
       {!hasWarningsBelowCards && warnings}
       <View style={[styles.wrappingRow, styles.filterRow]}>
         {hasDepartments && (

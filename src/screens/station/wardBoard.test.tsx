@@ -65,6 +65,12 @@ describe('calls', () => {
     expect(screen.getByText(/^Off screen: (\d+) · Waiting \1$/)).toBeOnTheScreen();
   });
 
+  test('an open help request is counted as waiting', async () => {
+    await renderBoard({ helpRequests: [buildHelpRequest()] });
+    expect(screen.getByText('All open 1')).toBeOnTheScreen();
+    expect(screen.getByText('Waiting 1')).toBeOnTheScreen();
+  });
+
   test('a test call is marked, and is neither rung nor counted', async () => {
     const calls = [buildCall({ tester: { id: 'staff-2', displayName: 'Tom' } })];
 
