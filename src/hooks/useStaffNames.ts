@@ -2,7 +2,7 @@ import { countBy, uniqBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import type { Staff } from '../../domain/model/staff';
 import { foldText } from '../../domain/text';
-import { getRoleName } from '../i18n/labels';
+import { listRoleNames } from '../i18n/labels';
 import { useMemberSession } from './useSession';
 
 type NamedStaff = Pick<Staff, 'displayName' | 'login' | 'roleIds'>;
@@ -30,9 +30,7 @@ export function useStaffNames(
   return (member) => {
     const hasNamesake = (nameCounts[getNameKey(member)] ?? 0) > 1;
     if (!hasNamesake) return member.displayName;
-    const roleNames = roles
-      .filter(({ id }) => includesRoles && member.roleIds.includes(id))
-      .map((role) => getRoleName(t, role));
+    const roleNames = includesRoles ? listRoleNames(t, roles, member.roleIds) : [];
     return `${member.displayName} (${[...roleNames, member.login].join(', ')})`;
   };
 }

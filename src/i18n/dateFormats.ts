@@ -7,7 +7,6 @@ const DATE_FORMATS = {
   timeWithSeconds: { hour: '2-digit', minute: '2-digit', second: '2-digit', hourCycle: 'h23' },
   date: { day: 'numeric', month: 'short', year: 'numeric' },
   weekdayAndDate: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
-  weekdayAndDay: { weekday: 'short', day: 'numeric', month: 'short' },
   longWeekdayAndDate: { weekday: 'long', day: 'numeric', month: 'long' },
   shortWeekdayAndDate: { weekday: 'short', day: 'numeric', month: 'short' },
   shortWeekday: { weekday: 'short' },

@@ -6,7 +6,7 @@ import { useHandOverCandidates, type HandOverCandidate } from '../../hooks/useHa
 import { useMemberSession } from '../../hooks/useSession';
 import { useStaffNames } from '../../hooks/useStaffNames';
 import { formatDate } from '../../i18n/dateFormats';
-import { getRoleName } from '../../i18n/labels';
+import { listRoleNames } from '../../i18n/labels';
 import { useLanguage } from '../../i18n/useLanguage';
 import { Avatar } from '../common/Avatar';
 import { Banner } from '../common/Banner';
@@ -33,9 +33,7 @@ function ColleagueRow({
   const language = useLanguage();
   const { roles, hospital } = useMemberSession();
   const { isPending, handlePress } = usePressProgress(() => onSelect(staff));
-  const roleNames = roles
-    .filter(({ id }) => staff.roleIds.includes(id))
-    .map((role) => getRoleName(t, role));
+  const roleNames = listRoleNames(t, roles, staff.roleIds);
 
   function describeAvailability(): string {
     if (isOffline) return t('station.roster.offline');

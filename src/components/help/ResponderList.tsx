@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { HelpRequest, Responder } from '../../../domain/model/helpRequest';
 import { useMemberSession } from '../../hooks/useSession';
-import { getRoleName } from '../../i18n/labels';
+import { listRoleNames } from '../../i18n/labels';
 import { createThemedStyles, useAppTheme } from '../../theme';
 import { AppText } from '../common/AppText';
 import { describeMissingAnswer } from './helpLevels';
@@ -45,11 +45,7 @@ export function ResponderList({ request }: { request: HelpRequest }) {
   const { roles } = useMemberSession();
   const missingAnswer = describeMissingAnswer(t, request);
   const declinedCount = request.declinedStaffIds.length;
-  const describeRoles = ({ roleIds }: Responder) =>
-    roles
-      .filter(({ id }) => roleIds.includes(id))
-      .map((role) => getRoleName(t, role))
-      .join(', ');
+  const describeRoles = ({ roleIds }: Responder) => listRoleNames(t, roles, roleIds).join(', ');
 
   return (
     <View testID="help-responders" aria-live="polite" style={styles.list}>

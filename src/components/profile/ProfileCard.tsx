@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStaffSession } from '../../hooks/useSession';
-import { getRoleName } from '../../i18n/labels';
+import { listRoleNames } from '../../i18n/labels';
 import { createThemedStyles } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
@@ -15,9 +15,7 @@ export function ProfileCard() {
   const styles = useStyles();
   const { staff, hospital, departments, roles } = useStaffSession();
   const ownDepartments = departments.filter(({ id }) => staff.departmentIds.includes(id));
-  const roleNames = roles
-    .filter(({ id }) => staff.roleIds.includes(id))
-    .map((role) => getRoleName(t, role));
+  const roleNames = listRoleNames(t, roles, staff.roleIds);
 
   return (
     <Card style={styles.card}>

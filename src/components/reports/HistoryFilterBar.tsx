@@ -30,7 +30,7 @@ export function HistoryFilterBar({ filter, onChange }: HistoryFilterBarProps) {
   const dayPresets = range(PRESET_DAY_COUNT)
     .map((dayCount) => addCalendarDays(today, -dayCount))
     .map((day) => ({
-      label: formatDay(day, 'weekdayAndDay', language),
+      label: formatDay(day, 'shortWeekdayAndDate', language),
       range: { firstDay: day, lastDay: day },
     }));
   return (

@@ -18,7 +18,7 @@ import { useLiveQuery } from '../../hooks/useLiveData';
 import { useManagedDepartments } from '../../hooks/useManagedDepartments';
 import { useStaffSession } from '../../hooks/useSession';
 import { useStaffNames } from '../../hooks/useStaffNames';
-import { getRoleName } from '../../i18n/labels';
+import { listRoleNames } from '../../i18n/labels';
 import { buildOnShiftStaffQuery } from '../../services/staff/staff';
 
 interface DepartmentSectionProps {
@@ -37,9 +37,7 @@ function DepartmentSection({ department, hasTitle, onShiftStaff }: DepartmentSec
 
   function describeMember(staff: Staff): string {
     const count = listAssignedRoomIds(staff, department.id).length;
-    const roleNames = roles
-      .filter(({ id }) => staff.roleIds.includes(id))
-      .map((role) => getRoleName(t, role));
+    const roleNames = listRoleNames(t, roles, staff.roleIds);
     return compact([...roleNames, count > 0 && t('assignBeds.bedCount', { count })]).join(' · ');
   }
 
