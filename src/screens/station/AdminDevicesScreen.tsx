@@ -3,6 +3,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Tablet from 'lucide-react-native/icons/tablet';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { BedsideDevice } from '../../../domain/model/bedsideDevice';
 import { AdminLayout } from '../../components/admin/AdminLayout';
 import { BedsideDeviceRow } from '../../components/bedside/BedsideDeviceRow';
 import { AppText } from '../../components/common/AppText';
@@ -15,11 +16,28 @@ import { LoadingState } from '../../components/common/LoadingState';
 import { RecyclingList } from '../../components/common/RecyclingList';
 import { ConnectionBanner } from '../../components/station/ConnectionBanner';
 import { DeviceRow } from '../../components/station/DeviceRow';
-import { useDevices } from '../../hooks/station/useDevices';
+import { useDevices, type NamedDevice } from '../../hooks/station/useDevices';
 import { formatDate } from '../../i18n/dateFormats';
 import { describeError } from '../../i18n/labels';
 import { useLanguage } from '../../i18n/useLanguage';
 import { createThemedStyles } from '../../theme';
+
+type ListItem =
+  | { kind: 'heading'; key: 'bedside.devices.title' | 'devices.personal' }
+  | { kind: 'noBedside'; key: string }
+  | { kind: 'bedside'; key: string; device: BedsideDevice }
+  | { kind: 'personal'; key: string; entry: NamedDevice };
+
+/** A hospital can have hundreds of either kind, so both are rows of the recycling list. */
+function buildListItems(bedsideDevices: BedsideDevice[], personalDevices: NamedDevice[]) {
+  const items: ListItem[] = [{ kind: 'heading', key: 'bedside.devices.title' }];
+  for (const device of bedsideDevices) items.push({ kind: 'bedside', key: device.id, device });
+  if (bedsideDevices.length === 0) items.push({ kind: 'noBedside', key: 'noBedside' });
+  if (personalDevices.length > 0) items.push({ kind: 'heading', key: 'devices.personal' });
+  for (const entry of personalDevices)
+    items.push({ kind: 'personal', key: entry.device.id, entry });
+  return items;
+}
 
 export function AdminDevicesScreen() {
   const { t } = useTranslation();
@@ -58,11 +76,26 @@ export function AdminDevicesScreen() {
           />
         )}
       </ListSection>
-      <ListSection title={t('bedside.devices.title')}>
-        {bedsideDevices.map((device) => (
-          <BedsideDeviceRow key={device.id} device={device} readAt={readAt} onRevoked={refresh} />
-        ))}
-        {bedsideDevices.length === 0 && (
+    </View>
+  );
+
+  function renderItem(item: ListItem) {
+    if (item.kind === 'heading') {
+      return (
+        <AppText role="heading" variant="secondaryStrong" tone="muted" style={styles.heading}>
+          {t(item.key)}
+        </AppText>
+      );
+    }
+    return (
+      <Card padded={false} style={styles.card}>
+        {item.kind === 'personal' && (
+          <DeviceRow {...item.entry} readAt={readAt} onRevoked={refresh} />
+        )}
+        {item.kind === 'bedside' && (
+          <BedsideDeviceRow device={item.device} readAt={readAt} onRevoked={refresh} />
+        )}
+        {item.kind === 'noBedside' && (
           <ListRow
             icon={BedSingle}
             tone="neutral"
@@ -70,14 +103,9 @@ export function AdminDevicesScreen() {
             subtitle={t('bedside.devices.emptyMessage')}
           />
         )}
-      </ListSection>
-      {personalDevices.length > 0 && (
-        <AppText role="heading" variant="secondaryStrong" tone="muted" style={styles.heading}>
-          {t('devices.personal')}
-        </AppText>
-      )}
-    </View>
-  );
+      </Card>
+    );
+  }
 
   return (
     <AdminLayout section="AdminDevices" scrollable={false}>
@@ -86,15 +114,12 @@ export function AdminDevicesScreen() {
       {!error && !isLoading && (
         <View style={styles.list}>
           <RecyclingList
-            data={personalDevices}
-            keyExtractor={({ device }) => device.id}
+            data={buildListItems(bedsideDevices, personalDevices)}
+            keyExtractor={({ key }) => key}
+            getItemType={({ kind }) => kind}
             ListHeaderComponent={header}
             contentContainerStyle={styles.content}
-            renderItem={({ item }) => (
-              <Card padded={false} style={styles.card}>
-                <DeviceRow {...item} readAt={readAt} onRevoked={refresh} />
-              </Card>
-            )}
+            renderItem={({ item }) => renderItem(item)}
           />
         </View>
       )}
@@ -114,6 +139,6 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  heading: { marginTop: spacing.sm, paddingHorizontal: spacing.xs },
+  heading: { marginTop: spacing.md, marginBottom: spacing.sm, paddingHorizontal: spacing.xs },
   card: { marginBottom: spacing.sm },
 }));
