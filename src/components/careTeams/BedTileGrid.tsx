@@ -1,4 +1,4 @@
-import { chunk, clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, useAppTheme, useFontScale } from '../../theme';
@@ -53,6 +53,31 @@ export function BedTile({ label, caption, variant, isChecked, onPress }: BedTile
   );
 }
 
+interface TileColumnsProps {
+  tiles: { id: string; element: ReactNode }[];
+  minTileWidth: number;
+}
+
+/** Holds the measured width, so that a new width moves the tiles without rendering them again. */
+function TileColumns({ tiles, minTileWidth }: TileColumnsProps) {
+  const styles = useStyles();
+  const { sizes } = useAppTheme();
+  const [width, setWidth] = useState<number>(sizes.contentWidth.narrow);
+  const columnCount = COLUMN_COUNTS.find((count) => count * minTileWidth <= width) ?? 1;
+  // Rounded down, because three thirds can exceed 100% and wrap.
+  const cellStyle = [styles.cell, { width: `${Math.floor(1000 / columnCount) / 10}%` as const }];
+
+  return (
+    <View style={styles.grid} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      {tiles.map(({ id, element }) => (
+        <View key={id} style={cellStyle}>
+          {element}
+        </View>
+      ))}
+    </View>
+  );
+}
+
 interface BedTileGridProps<Bed> {
   beds: Bed[];
   renderTile: (bed: Bed) => ReactNode;
@@ -63,32 +88,15 @@ export function BedTileGrid<Bed extends { id: string; label: string }>({
   beds,
   renderTile,
 }: BedTileGridProps<Bed>) {
-  const styles = useStyles();
-  const { sizes } = useAppTheme();
-  const [width, setWidth] = useState<number>(sizes.contentWidth.narrow);
   const averageLength = beds.reduce((sum, { label }) => sum + label.length, 0) / beds.length;
   const labelLength = clamp(Math.round(averageLength), MIN_LABEL_LENGTH, MAX_LABEL_LENGTH);
   const minTileWidth = TILE_MARGIN_WIDTH + labelLength * CHARACTER_WIDTH * useFontScale();
-  const columnCount = COLUMN_COUNTS.find((count) => count * minTileWidth <= width) ?? 1;
-
-  return (
-    <View style={styles.grid} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      {chunk(beds, columnCount).map((row, rowIndex) => (
-        <View key={rowIndex} style={styles.row}>
-          {row.map((bed) => (
-            <View key={bed.id} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
-              {renderTile(bed)}
-            </View>
-          ))}
-        </View>
-      ))}
-    </View>
-  );
+  const tiles = beds.map((bed) => ({ id: bed.id, element: renderTile(bed) }));
+  return <TileColumns tiles={tiles} minTileWidth={minTileWidth} />;
 }
 
 const useStyles = createThemedStyles(({ spacing, radii, sizes }) => ({
-  grid: { margin: -spacing.xs },
-  row: { flexDirection: 'row' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { padding: spacing.xs },
   tile: {
     flexGrow: 1,
