@@ -1,6 +1,6 @@
 export { createThemedStyles } from './createThemedStyles';
 export { lightTheme, type AppTheme, type GradientName, type Tone } from './themes';
-export type { TextVariant } from './tokens';
+export { typography, type TextVariant } from './tokens';
 export { useAppTheme } from './useAppTheme';
 export { useFontScale } from './useFontScale';
 export { useIsStackedLayout, useIsCompactLayout, useLayoutSize } from './useLayoutSize';

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import House from 'lucide-react-native/icons/house';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -36,7 +37,11 @@ function SidebarLink({ icon: Icon, label, isCurrent = false, onPress }: SidebarL
 }
 
 /** Without `section`, Home is the current page. */
-export function AdminSidebar({ section }: { section?: AdminSectionName }) {
+export const AdminSidebar = memo(function AdminSidebar({
+  section,
+}: {
+  section?: AdminSectionName;
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -74,7 +79,7 @@ export function AdminSidebar({ section }: { section?: AdminSectionName }) {
       </ScrollView>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
   sidebar: {

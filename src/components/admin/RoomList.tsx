@@ -1,6 +1,6 @@
 import QrCode from 'lucide-react-native/icons/qr-code';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Room } from '../../../domain/model/hospital';
@@ -16,11 +16,33 @@ import { RecyclingList } from '../common/RecyclingList';
 const MIN_SEARCHABLE_ROOM_COUNT = 10;
 const COLUMN_COUNTS = { phone: 1, tablet: 1, desktop: 3 };
 
-interface RoomListProps {
+interface RoomCardProps {
+  room: Room;
+  onSelect: (roomId: string) => void;
+}
+
+const RoomCard = memo(function RoomCard({ room, onSelect }: RoomCardProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.cell}>
+      <Card padded={false} style={styles.card}>
+        <ListRow
+          icon={QrCode}
+          tone={room.active ? 'primary' : 'neutral'}
+          title={room.label}
+          trailing={room.active ? null : <Pill label={t('admin.inactive')} />}
+          onPress={() => onSelect(room.id)}
+        />
+      </Card>
+    </View>
+  );
+});
+
+interface RoomListProps extends Pick<RoomCardProps, 'onSelect'> {
   rooms: Room[];
   /** Scrolls with the list, above the search field. */
   header: ReactNode;
-  onSelect: (room: Room) => void;
 }
 
 export function RoomList({ rooms, header, onSelect }: RoomListProps) {
@@ -51,19 +73,7 @@ export function RoomList({ rooms, header, onSelect }: RoomListProps) {
         </View>
       }
       ListEmptyComponent={<EmptyState icon={SearchX} tone="neutral" title={t('rooms.noMatch')} />}
-      renderItem={({ item: room }) => (
-        <View style={styles.cell}>
-          <Card padded={false} style={styles.card}>
-            <ListRow
-              icon={QrCode}
-              tone={room.active ? 'primary' : 'neutral'}
-              title={room.label}
-              trailing={room.active ? null : <Pill label={t('admin.inactive')} />}
-              onPress={() => onSelect(room)}
-            />
-          </Card>
-        </View>
-      )}
+      renderItem={({ item: room }) => <RoomCard room={room} onSelect={onSelect} />}
     />
   );
 }

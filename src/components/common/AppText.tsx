@@ -1,5 +1,5 @@
 import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
-import { useAppTheme, type AppTheme, type TextVariant, type Tone } from '../../theme';
+import { typography, useAppTheme, type AppTheme, type TextVariant, type Tone } from '../../theme';
 
 export type TextTone = Tone | 'default' | 'muted' | 'onGradient';
 
@@ -44,7 +44,7 @@ export function AppText({
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[
         styles.text,
-        theme.typography[variant],
+        variantStyles[variant],
         { color: color ?? getTextColor(theme, tone) },
         styles[align],
         tabular && styles.tabular,
@@ -54,6 +54,9 @@ export function AppText({
     />
   );
 }
+
+// react-native-web compiles a style sheet once, and an inline style on every render.
+const variantStyles = StyleSheet.create(typography);
 
 const styles = StyleSheet.create({
   // In CSS, unlike Yoga, a flex item does not shrink below its longest word by default.

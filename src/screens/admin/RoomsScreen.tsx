@@ -92,7 +92,7 @@ function DepartmentRooms({ department }: { department: Department }) {
         {hasRooms && (
           <RoomList
             rooms={rooms}
-            onSelect={(room) => setSelectedRoomId(room.id)}
+            onSelect={setSelectedRoomId}
             header={
               <>
                 {inactiveBanner}
