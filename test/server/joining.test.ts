@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
+import { RATE_LIMITS } from '../../functions/src/core/rateLimit';
 import { SIGNED_OUT_CALLER } from '../../dev/callers';
 import { TEST_PASSWORD } from '../../dev/testLogins';
 import { getStaffId } from '../../functions/src/accounts/initialDocuments';
-import { MAX_PENDING_REQUESTS } from '../../functions/src/accounts/joinRequests';
+import {
+  LONG_QUEUE_REQUEST_COUNT,
+  MAX_PENDING_REQUESTS,
+} from '../../functions/src/accounts/joinRequests';
 import { readQuery } from '../../functions/src/core/collections';
 import { buildStaff } from '../support/documents';
 import { countOutcomes, getOutcome } from '../support/outcomes';
@@ -37,9 +41,9 @@ const buildRegistration = () => ({
 const signIn = () => server.sendRequest(SIGNED_OUT_CALLER, 'signIn', buildSignInDetails());
 
 describe('join requests', () => {
-  function requestToJoin(registration = buildRegistration()) {
+  function requestToJoin(registration = buildRegistration(), caller = SIGNED_OUT_CALLER) {
     const departmentIds = [hospital.department.id];
-    return server.sendRequest(SIGNED_OUT_CALLER, 'requestToJoin', {
+    return server.sendRequest(caller, 'requestToJoin', {
       ...registration,
       departmentIds,
     });
@@ -127,13 +131,30 @@ describe('join requests', () => {
     expect(await hospital.readLogEntries()).toMatchObject([{ action: 'join_requested' }]);
   });
 
-  test('the number of pending requests is limited', async () => {
+  async function addPendingRequests(count: number) {
     const batch = server.database.batch();
-    for (const id of range(MAX_PENDING_REQUESTS).map(String)) {
+    for (const id of range(count).map(String)) {
       batch.set(hospital.collections.staff.doc(id), buildStaff({ id, status: 'pending' }));
     }
     await batch.commit();
+  }
+
+  test('the number of pending requests is limited', async () => {
+    await addPendingRequests(MAX_PENDING_REQUESTS);
     expect(await getOutcome(requestToJoin())).toBe('too_many_requests_pending');
+  });
+
+  test('an address that floods the queue is stopped, and others can still apply', async () => {
+    await addPendingRequests(LONG_QUEUE_REQUEST_COUNT);
+    const stranger = { ...SIGNED_OUT_CALLER, ipAddress: '192.0.2.2' };
+    const requestAsStranger = (login: string) =>
+      requestToJoin({ ...buildRegistration(), login }, stranger);
+    await Promise.all(
+      range(RATE_LIMITS.longJoinQueue.maxCount).map((index) => requestAsStranger(`flood${index}`)),
+    );
+
+    expect(await getOutcome(requestAsStranger('flood'))).toBe('too_many_requests_pending');
+    expect(await getOutcome(requestToJoin())).toBe('ok');
   });
 });
 
@@ -211,6 +232,12 @@ describe('invites', () => {
     const { token } = await createInvite();
     server.clock.advanceSeconds(24 * 60 * 60);
     expect(await getOutcome(claimInvite(token))).toBe('invite_expired');
+  });
+
+  test('an expired invite does not reveal that a login is taken', async () => {
+    const { token } = await createInvite();
+    server.clock.advanceSeconds(24 * 60 * 60);
+    expect(await getOutcome(claimInvite(token, { login: admin.login }))).toBe('invite_expired');
   });
 
   test('a revoked invite is refused', async () => {

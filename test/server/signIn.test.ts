@@ -1,4 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
+import { RECOVERY_CODE_LENGTH } from '../../domain/requests/accounts';
+import { FAILURE_RETENTION_HOURS } from '../../functions/src/core/lockouts';
 import { SIGNED_OUT_CALLER } from '../../dev/callers';
 import type { Operations } from '../../dev/operations';
 import { OTHER_TEST_PASSWORD, TEST_PASSWORD } from '../../dev/testLogins';
@@ -26,8 +29,8 @@ function signIn(overrides: Partial<Operations['signIn']['input']> = {}) {
   });
 }
 
-function guessPasswords(count: number) {
-  return countOutcomes(range(count).map((index) => signIn({ password: `guess ${index}` })));
+function guessPasswords(count: number, login = 'maria') {
+  return countOutcomes(range(count).map((index) => signIn({ login, password: `guess ${index}` })));
 }
 
 describe('signIn', () => {
@@ -130,6 +133,49 @@ describe('lockout', () => {
     await server.sendRequest(admin.caller, 'unlockStaff', { staffId: nurse.id });
     expect(await getOutcome(signIn())).toBe('ok');
   });
+});
+
+describe.each([
+  ['a real login', 'maria'],
+  ['an unknown login', 'nobody'],
+])('%s', (_name, login) => {
+  test('locks with the fifth of concurrent guesses', async () => {
+    expect(await guessPasswords(8, login)).toEqual({ wrong_details: 4, account_locked: 4 });
+  });
+
+  test('stays locked for 15 minutes, in any letter case', async () => {
+    await guessPasswords(MAX_FAILED_ATTEMPTS, login);
+    server.clock.advanceSeconds(LOCKOUT_SECONDS - 1);
+    expect(await guessPasswords(1, login.toUpperCase())).toEqual({ account_locked: 1 });
+    server.clock.advanceSeconds(1);
+    expect(await guessPasswords(1, login)).toEqual({ wrong_details: 1 });
+  });
+
+  test('starts a new count a day after its last failure', async () => {
+    await guessPasswords(MAX_FAILED_ATTEMPTS - 1, login);
+    server.clock.advanceSeconds(FAILURE_RETENTION_HOURS * 3600);
+    expect(await guessPasswords(1, login)).toEqual({ wrong_details: 1 });
+  });
+});
+
+test('a new account does not inherit the lockout of its login', async () => {
+  await guessPasswords(MAX_FAILED_ATTEMPTS, 'tom');
+  await hospital.addStaff({ login: 'tom', password: TEST_PASSWORD });
+  expect(await getOutcome(signIn({ login: 'tom' }))).toBe('ok');
+});
+
+test('a wrong recovery code gets the same refusal for any login', async () => {
+  const admin = await hospital.addAdmin();
+  const requests = [admin.login, 'maria', 'nobody'].map((login) =>
+    server.sendRequest(SIGNED_OUT_CALLER, 'recoverAdmin', {
+      hospitalCode: hospital.document.code,
+      login,
+      password: TEST_PASSWORD,
+      recoveryCode: 'A'.repeat(RECOVERY_CODE_LENGTH),
+      idempotencyKey: randomUUID(),
+    }),
+  );
+  expect(await countOutcomes(requests)).toEqual({ wrong_recovery_code: 3 });
 });
 
 describe('passwords', () => {

@@ -69,9 +69,12 @@ export async function findStaffByLogin(
   { hospital, staff }: HospitalCollections,
   login: string,
 ): Promise<Staff | undefined> {
-  const exactMatch = await readDocument(staff.doc(deriveId('staff', hospital.id, login)));
+  // Both reads always run, so that an unknown login takes as long as a real one.
+  const [exactMatch, matches] = await Promise.all([
+    readDocument(staff.doc(deriveId('staff', hospital.id, login))),
+    readQuery(staff.where('loginKey', '==', foldCase(login))),
+  ]);
   if (exactMatch && exactMatch.status !== 'rejected') return exactMatch;
-  const matches = await readQuery(staff.where('loginKey', '==', foldCase(login)));
   return matches.find(({ status }) => status !== 'rejected') ?? exactMatch ?? matches[0];
 }
 

@@ -12,7 +12,7 @@ import { enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
 import { describeAssignment, readAssignment, readDepartments } from '../staff/assignments';
 import { getInviteCollection } from '../staff/invites';
 import { findHospitalByCode, getAddressKey } from './hospitalLookup';
-import { addStaff, buildStaff, isRepeatedRegistration } from './initialDocuments';
+import { addStaff, buildStaff, requireAvailableLogin } from './initialDocuments';
 import { readSlipAssignment, rejectUnknownToken } from './slipClaims';
 
 async function findInvite(context: RequestContext, { hospitalCode, token }: InviteLink) {
@@ -63,9 +63,12 @@ export async function claimInvite(
 
   await runOptimisticTransaction(context.database, async (transaction) => {
     const currentInvite = await transaction.get(reference);
-    if (await isRepeatedRegistration(transaction, collections, login, logEntryId)) return;
+    const isRetry = (await transaction.get(collections.logEntries.doc(logEntryId))) !== undefined;
+    if (isRetry) return;
     const now = context.getCurrentTime();
+    // In this order, so that an expired or used invite does not reveal which logins exist.
     const { usesLeft } = requireOpenInvite(currentInvite, now);
+    await requireAvailableLogin(transaction, collections, login);
     const staff = buildStaff({
       roleIds: assignment.roles.map(({ id }) => id),
       departmentIds: assignment.departments.map(({ id }) => id),

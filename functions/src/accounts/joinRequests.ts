@@ -2,17 +2,36 @@ import type { z } from 'zod';
 import { RequestError } from '../../../domain/errors';
 import type { accountSchemas, JoinOptions } from '../../../domain/requests/accounts';
 import { addLogEntry, listChanges } from '../core/activityLog';
-import { readQuery, readRequiredDocument } from '../core/collections';
+import { readQuery, readRequiredDocument, type HospitalCollections } from '../core/collections';
 import { createCredential } from '../core/credentials';
 import { deriveId } from '../core/derivedIds';
 import type { RequestContext } from '../core/operations';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
-import { enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
+import { countWithinLimit, enforceRateLimit, RATE_LIMITS } from '../core/rateLimit';
 import { readDepartments } from '../staff/assignments';
 import { findHospitalByCode, getAddressKey } from './hospitalLookup';
 import { addStaff, buildStaff, isRepeatedRegistration } from './initialDocuments';
 
-export const MAX_PENDING_REQUESTS = 500;
+export const MAX_PENDING_REQUESTS = 1000;
+/** From this count on, each address adds only a few requests a day, so one cannot fill the queue. */
+export const LONG_QUEUE_REQUEST_COUNT = 500;
+
+async function enforceQueueLimits(
+  context: RequestContext,
+  { hospital, staff }: HospitalCollections,
+) {
+  const { count } = (await staff.where('status', '==', 'pending').count().get()).data();
+  if (count < LONG_QUEUE_REQUEST_COUNT) return;
+  const addressKey = getAddressKey(context, hospital.id);
+  const isAllowed =
+    count < MAX_PENDING_REQUESTS &&
+    (await countWithinLimit(context, RATE_LIMITS.longJoinQueue, addressKey));
+  if (isAllowed) return;
+  throw new RequestError(
+    'too_many_requests_pending',
+    `Hospital ${hospital.id} has ${count} pending requests`,
+  );
+}
 
 export async function getJoinOptions(
   context: RequestContext,
@@ -38,16 +57,10 @@ export async function requestToJoin(
   const collections = await findHospitalByCode(context, input.hospitalCode, 'hospital_not_found');
   const hospitalId = collections.hospital.id;
   await enforceRateLimit(context, RATE_LIMITS.registration, getAddressKey(context, hospitalId));
-
-  const pendingSnapshot = await collections.staff.where('status', '==', 'pending').count().get();
-  if (pendingSnapshot.data().count >= MAX_PENDING_REQUESTS) {
-    throw new RequestError(
-      'too_many_requests_pending',
-      `Hospital ${hospitalId} has ${MAX_PENDING_REQUESTS} pending requests`,
-    );
-  }
   const departments = await readDepartments(collections, input.departmentIds);
   const credential = await createCredential(input.password);
+  // After the hashing, during which a burst of requests would all have seen a short queue.
+  await enforceQueueLimits(context, collections);
   const logEntryId = deriveId('join', input.idempotencyKey, login);
 
   await runOptimisticTransaction(context.database, async (transaction) => {

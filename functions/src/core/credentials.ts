@@ -1,14 +1,20 @@
 import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
-import { addSeconds } from 'date-fns/addSeconds';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import * as v from 'valibot';
 import { RequestError, type ErrorCode } from '../../../domain/errors';
-import { dateSchema } from '../../../domain/model/document';
-import { LOCKOUT_SECONDS, MAX_FAILED_ATTEMPTS } from '../../../domain/limits';
+import { MAX_FAILED_ATTEMPTS } from '../../../domain/limits';
 import { addLogEntry } from './activityLog';
 import { getCollection, type HospitalCollections } from './collections';
 import type { ServerDependencies } from './dependencies';
+import { deriveId } from './derivedIds';
+import {
+  addFailure,
+  getUnknownLoginLockouts,
+  isLocked,
+  lockoutSchema,
+  UNLOCKED_FIELDS,
+} from './lockouts';
 import { runOptimisticTransaction } from './optimisticTransaction';
 
 const scryptParametersSchema = v.object({
@@ -29,12 +35,9 @@ const credentialSchema = v.object({
   parameters: scryptParametersSchema,
   /** A password that an administrator chose. It serves only to choose another. */
   isTemporary: v.optional(v.boolean(), false),
-  failedAttemptCount: v.number(),
-  lockedUntil: v.nullable(dateSchema),
+  ...lockoutSchema.entries,
 });
 export type Credential = v.InferOutput<typeof credentialSchema>;
-
-export const UNLOCKED_FIELDS = { failedAttemptCount: 0, lockedUntil: null };
 
 export function getCredentialCollection(collections: HospitalCollections) {
   return getCollection(collections.hospital, 'credentials', credentialSchema);
@@ -90,24 +93,26 @@ export async function matchesCredential(
 
 /**
  * Counts the attempt as failed before it is checked, so that concurrent guesses share the limit.
- * Resolves to the credential with that count.
+ * A missing credential locks like a stored one, so that a lockout does not reveal which logins exist.
  */
 function recordAttempt(
   { database, getCurrentTime }: ServerDependencies,
   reference: DocumentReference<Credential>,
-): Promise<Credential | 'locked' | undefined> {
+): Promise<'locked' | { credential: Credential | undefined; startsLockout: boolean }> {
+  const unknownLoginReference = getUnknownLoginLockouts(database).doc(deriveId(reference.path));
   return runOptimisticTransaction(database, async (transaction) => {
-    const credential = await transaction.get(reference);
-    if (credential === undefined) return undefined;
+    const [credential, unknownLoginLockout] = await Promise.all([
+      transaction.get(reference),
+      transaction.get(unknownLoginReference),
+    ]);
+    const previousLockout = credential ?? unknownLoginLockout ?? UNLOCKED_FIELDS;
     const now = getCurrentTime();
-    if (credential.lockedUntil !== null && credential.lockedUntil > now) return 'locked';
+    if (isLocked(previousLockout, now)) return 'locked';
 
-    const failedAttemptCount =
-      credential.lockedUntil === null ? credential.failedAttemptCount + 1 : 1;
-    const lockedUntil =
-      failedAttemptCount >= MAX_FAILED_ATTEMPTS ? addSeconds(now, LOCKOUT_SECONDS) : null;
-    transaction.update(reference, { failedAttemptCount, lockedUntil });
-    return { ...credential, failedAttemptCount, lockedUntil };
+    const lockout = addFailure(previousLockout, now);
+    if (credential === undefined) transaction.set(unknownLoginReference, lockout);
+    else transaction.update(reference, lockout);
+    return { credential, startsLockout: isLocked(lockout, now) };
   });
 }
 
@@ -145,15 +150,14 @@ export async function verifyCredential(
   errorCodes: { locked: ErrorCode; invalid: ErrorCode },
 ): Promise<Credential> {
   const reference = getCredentialReference(dependencies.collections, attempt.kind, attempt.staffId);
-  const credential = await recordAttempt(dependencies, reference);
-  if (credential === 'locked')
-    throw new RequestError(errorCodes.locked, 'The credential is locked');
+  const result = await recordAttempt(dependencies, reference);
+  if (result === 'locked') throw new RequestError(errorCodes.locked, 'The credential is locked');
+  const { credential, startsLockout } = result;
   if ((await matchesCredential(credential, attempt.secret)) && credential !== undefined) {
     await reference.update(UNLOCKED_FIELDS);
     return credential;
   }
-  if (!credential?.lockedUntil)
-    throw new RequestError(errorCodes.invalid, 'The secret does not match');
-  await logLockout(dependencies, attempt);
+  if (!startsLockout) throw new RequestError(errorCodes.invalid, 'The secret does not match');
+  if (credential !== undefined) await logLockout(dependencies, attempt);
   throw new RequestError(errorCodes.locked, `The secret failed ${MAX_FAILED_ATTEMPTS} times`);
 }

@@ -25,6 +25,7 @@ const LIMIT_SETTINGS = {
   unknownAccountCode: { maxCount: 200, windowSeconds: 900 },
   accountLookup: { maxCount: 3000, windowSeconds: 3600 },
   registration: { maxCount: 1000, windowSeconds: 3600 },
+  longJoinQueue: { maxCount: 10, windowSeconds: 86_400 },
   recovery: { maxCount: 20, windowSeconds: 900 },
   hospitalCreation: { maxCount: 30, windowSeconds: 3600 },
   wrongRoomCode: { maxCount: 60, windowSeconds: 600 },
@@ -78,18 +79,28 @@ function getCounter({ database, getCurrentTime }: Dependencies, limit: RateLimit
 }
 
 /**
- * Counts one event for `key` and throws `rate_limited` above the limit. The count precedes the
- * check, so concurrent requests cannot exceed the limit. It commits by itself: call it outside a
+ * Counts one event for `key`, and resolves to false above the limit. The count precedes the check,
+ * so concurrent requests cannot exceed the limit. It commits by itself: call it outside a
  * transaction body, which can run several times.
  */
+export async function countWithinLimit(
+  dependencies: Dependencies,
+  limit: RateLimit,
+  key: string,
+): Promise<boolean> {
+  const counter = getCounter(dependencies, limit, key);
+  await counter.incrementCount();
+  return (await counter.readCount()) <= limit.maxCount;
+}
+
+/** Like `countWithinLimit`, but throws `rate_limited` above the limit. */
 export async function enforceRateLimit(
   dependencies: Dependencies,
   limit: RateLimit,
   key: string,
 ): Promise<void> {
-  const counter = getCounter(dependencies, limit, key);
-  await counter.incrementCount();
-  if ((await counter.readCount()) > limit.maxCount) throw counter.createError();
+  const { createError } = getCounter(dependencies, limit, key);
+  if (!(await countWithinLimit(dependencies, limit, key))) throw createError();
 }
 
 /**

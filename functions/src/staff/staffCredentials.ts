@@ -11,8 +11,8 @@ import {
   getCredentialCollection,
   getCredentialOwnerId,
   getCredentialReference,
-  UNLOCKED_FIELDS,
 } from '../core/credentials';
+import { UNLOCKED_FIELDS } from '../core/lockouts';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
 import { generateCode } from '../core/randomCodes';
 
