@@ -230,6 +230,7 @@ export type AccountErrorCode =
   | 'invite_invalid'
   | 'invite_expired'
   | 'invite_used_up'
+  | 'slip_used'
   | 'wrong_recovery_code'
   /** With `logins`. */
   | 'admin_not_found'

@@ -151,7 +151,7 @@ describe('a sign-in slip', () => {
   test('works once, also when two people scan it together', async () => {
     const claims = [claimSlip(token), claimSlip(token, { password: OTHER_TEST_PASSWORD })];
 
-    expect(await countOutcomes(claims)).toEqual({ ok: 1, invite_used_up: 1 });
+    expect(await countOutcomes(claims)).toEqual({ ok: 1, slip_used: 1 });
   });
 
   test('accepts a retry after a lost response, which cannot set another password', async () => {
@@ -203,7 +203,7 @@ describe('a sign-in slip', () => {
       password: OTHER_TEST_PASSWORD,
     });
 
-    expect(await getOutcome(claimSlip(token))).toBe('invite_used_up');
+    expect(await getOutcome(claimSlip(token))).toBe('slip_used');
   });
 
   test.each([

@@ -30,7 +30,7 @@ async function findSlipOwnerId(
 
 function requireValidSlip(staff: Staff, now: Date): void {
   if (staff.activation === null) {
-    throw new RequestError('invite_used_up', `Staff member ${staff.id} has a password`);
+    throw new RequestError('slip_used', `Staff member ${staff.id} has a password`);
   }
   const status = getSlipStatus(staff, now);
   if (status === 'valid') return;

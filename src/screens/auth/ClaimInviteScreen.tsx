@@ -124,7 +124,7 @@ function InviteError({ error, onRetry }: { error: unknown; onRetry: () => void }
   const title = describeError(t, error);
 
   if (hasErrorCode(error, 'unreachable')) return <ErrorState onRetry={onRetry} />;
-  if (!hasErrorCode(error, 'invite_invalid', 'invite_expired', 'invite_used_up')) {
+  if (!hasErrorCode(error, 'invite_invalid', 'invite_expired', 'invite_used_up', 'slip_used')) {
     return <ErrorState title={title} onRetry={onRetry} />;
   }
   return (
@@ -132,7 +132,7 @@ function InviteError({ error, onRetry }: { error: unknown; onRetry: () => void }
       icon={TicketX}
       tone="warning"
       title={title}
-      message={t('claimInvite.askAgain')}
+      message={t(error.code === 'slip_used' ? 'slips.usedAdvice' : 'claimInvite.askAgain')}
       action={{ label: t('common.back'), onPress: goBack }}
     />
   );
