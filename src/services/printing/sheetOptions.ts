@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 import { LANGUAGES } from '../../../domain/languages';
-import { createStoredValue } from '../storage/storedValue';
+import { createStoredValue, listStoredKeys } from '../storage/storedValue';
+
+const KEY_PREFIX = 'wardlight.sheetOptions.v1.';
 
 export const SHEET_SIZES = ['page', 'card'] as const;
 
@@ -27,7 +29,22 @@ export const DEFAULT_SHEET_OPTIONS: SheetOptions = {
   hasCallButton: true,
 };
 
-/** Kept on the device, so that a reprint of one room matches the others. */
+/** The name goes too, because a sheet with only the name would promise an open network. */
+function omitProtectedWifi(options: SheetOptions): SheetOptions {
+  return options.wifiPassword === '' ? options : { ...options, wifiName: '', wifiPassword: '' };
+}
+
+/** Kept on the device, so that a reprint of one room matches the others. Storage is not encrypted. */
 export function createStoredSheetOptions(hospitalId: string) {
-  return createStoredValue(`wardlight.sheetOptions.v1.${hospitalId}`, sheetOptionsSchema);
+  const { read, write } = createStoredValue(KEY_PREFIX + hospitalId, sheetOptionsSchema);
+  return { read, write: (options: SheetOptions) => write(omitProtectedWifi(options)) };
+}
+
+/** Earlier builds stored the password. */
+export async function eraseStoredWifiPasswords(): Promise<void> {
+  for (const key of await listStoredKeys(KEY_PREFIX)) {
+    const storedOptions = createStoredSheetOptions(key.slice(KEY_PREFIX.length));
+    const options = await storedOptions.read();
+    if (options?.wifiPassword) storedOptions.write(options);
+  }
 }

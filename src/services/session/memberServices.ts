@@ -11,6 +11,7 @@ import type { Unsubscribe } from '../firebase/types';
 import { startDeviceChecks } from '../health/deviceChecks';
 import { startOutageWarning } from '../health/outageWarning';
 import { startHealth } from '../health/startHealth';
+import { eraseStoredWifiPasswords } from '../printing/sheetOptions';
 import { startBoard } from '../station/startBoard';
 import { startSession } from './session';
 import {
@@ -72,6 +73,7 @@ let startPromise: Promise<void> | undefined;
 /** Safe to call again. A start that failed, such as a failed download of the SDK, is repeated. */
 export function startMemberServices(): Promise<void> {
   watchSession();
+  void eraseStoredWifiPasswords();
   startPromise ??= startSession().catch((error: unknown) => {
     startPromise = undefined;
     throw error;

@@ -35,6 +35,12 @@ export function createStoredValue<Value>(
   };
 }
 
+/** Resolves to no keys if storage is blocked. */
+export async function listStoredKeys(prefix: string): Promise<string[]> {
+  const keys = await AsyncStorage.getAllKeys().catch(() => []);
+  return keys.filter((key) => key.startsWith(prefix));
+}
+
 /** Omits the items that do not match `itemSchema`, so that they cannot discard the others. */
 export function createListSchema<Item>(itemSchema: DocumentSchema<Item>): DocumentSchema<Item[]> {
   return v.pipe(
