@@ -5,6 +5,7 @@ import { getLabelKey, hasInvalidCharacters } from './labels';
 import type { RoomRow } from './roomTable';
 
 export type RowError =
+  | 'note'
   | 'extraCells'
   | 'missingDepartment'
   | 'missingRoom'
@@ -67,9 +68,10 @@ export function listNewDepartmentNames(
 }
 
 function findRowError(
-  row: ImportRow & Pick<RoomRow, 'hasExtraCells' | 'hasDateValue'>,
+  row: ImportRow & Pick<RoomRow, 'hasExtraCells' | 'hasDateValue' | 'isLikelyNote'>,
 ): RowError | null {
   const { departmentName, label } = row;
+  if (row.isLikelyNote) return 'note';
   if (row.hasExtraCells) return 'extraCells';
   if (departmentName === '') return 'missingDepartment';
   if (label === '') return 'missingRoom';

@@ -162,3 +162,39 @@ test('a row that an unquoted comma has split is a problem', async () => {
 test('a room that a spreadsheet turned into a date is a problem', async () => {
   expect(await listProblems('Department,Room\nICU,2027-04-11')).toEqual(['2 dateValue']);
 });
+
+describe('a note in the room column', () => {
+  async function listNotes(csv: string) {
+    return (await readRows(csv)).filter((row) => row.isLikelyNote).map(({ label }) => label);
+  }
+
+  test.each([
+    '* Isolation',
+    'Note: closed',
+    '注：装修中',
+    'Total ICU',
+    '3 beds',
+    'Updated 3 January 2027',
+    'Wegen Umbau geschlossen',
+  ])('is recognized in "%s"', async (note) => {
+    expect(await listNotes(`Room\n201\n202\n203\n${note}`)).toEqual([note]);
+  });
+
+  test('is recognized by the empty row above it', async () => {
+    expect(await listNotes('Room\n201\n202\n\nEast wing\n\n301')).toEqual(['East wing']);
+  });
+
+  test('is a problem, also beside a department', async () => {
+    expect(await listProblems('Ward,Room\nICU,1\nICU,Subtotal ICU')).toEqual(['3 note']);
+  });
+
+  test.each([
+    'Room\n201\n202\n#203\n204 Bathroom\nSide room',
+    'Room\nOak\nElm\n\nBirch',
+    'Room\nBay 1 bed A\nBay 1 bed B\nBay 1 shower room east',
+    'Ward,Room\nICU,1\nICU,2\nICU,Family room by the lift',
+    'Ward,Room\nTotal Joint Unit,1',
+  ])('is not found in %j', async (csv) => {
+    expect(await listNotes(csv)).toEqual([]);
+  });
+});

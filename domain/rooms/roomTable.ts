@@ -10,6 +10,7 @@ import {
 } from '../tables/columns';
 import type { TableRow } from '../tables/sheet';
 import { getLabelKey, normalizeLabel } from './labels';
+import { findNoteRowNumbers } from './noteRows';
 
 export interface RoomRow {
   /** One-based, as a spreadsheet shows it. */
@@ -20,6 +21,8 @@ export interface RoomRow {
   hasExtraCells: boolean;
   /** A spreadsheet turns a room such as 4-11 into a date. */
   hasDateValue?: boolean;
+  /** Such as a footnote or a total in the room column. */
+  isLikelyNote?: boolean;
   /** The cells of the unused columns. */
   otherCells?: string[];
 }
@@ -96,6 +99,7 @@ export function readRoomRows(
 ): RoomRow[] {
   const filledCells = listFilledCells(table, mapping);
   const unusedColumns = listUnusedColumns(table, mapping);
+  const noteRowNumbers = findNoteRowNumbers(table, [mapping.room, mapping.bed]);
 
   return table.rows.flatMap((row, index) => {
     const ownCells = readCells(row, mapping);
@@ -113,6 +117,7 @@ export function readRoomRows(
       label: hasLabel ? normalizeLabel(`${prefix} ${room} ${bed}`) : '',
       hasExtraCells: hasExtraCells(row, table, mapping),
       hasDateValue: DATE_VALUE.test(room) || DATE_VALUE.test(bed),
+      isLikelyNote: noteRowNumbers.has(row.rowNumber),
       otherCells: unusedColumns.map((columnIndex) => getCell(row, columnIndex)),
     };
   });

@@ -45,6 +45,7 @@ const TOTAL_WORDS = [
 ];
 /** "Total" or "Total beds: 40", but not the department "Total Joint Unit". */
 const TOTAL_LABEL = new RegExp(`^(${TOTAL_WORDS.join('|')})( (beds|rooms|staff))?( \\d+)?$`);
+const TOTAL_WORD = new RegExp(`(^| )(${TOTAL_WORDS.join('|')})( |\\d|$)`);
 
 function getHeadingKey(heading: string): string {
   const words = heading.replace(/\(.*?\)/g, '').replace(/[_.:#*/-]/g, ' ');
@@ -128,6 +129,11 @@ export function findWidestRowIndex(rows: TableRow[]): number {
 
 export function guessSheet(sheets: Sheet[], fields: TableField[]): Sheet | undefined {
   return maxBy(sheets, ({ rows }) => countKnownHeadings(rows, fields));
+}
+
+/** True for "Total ICU" and "40 beds in total" too, and so for some names. */
+export function hasTotalWord(text: string): boolean {
+  return TOTAL_WORD.test(getHeadingKey(text));
 }
 
 function isTotalsRow({ cells }: TableRow): boolean {

@@ -73,6 +73,16 @@ export function RoomImportPreview({ roomImport }: { roomImport: RoomImport }) {
           }}
         />
       )}
+      {tableReading?.hasNotes && roomImport.answers.shouldAddNotes === null && (
+        <Banner
+          tone="warning"
+          message={t('roomImport.notes.offer')}
+          action={{
+            label: t('roomImport.notes.add'),
+            onPress: () => roomImport.setAnswer('shouldAddNotes', true),
+          }}
+        />
+      )}
       {table && distinguishingColumn !== undefined && (
         <Banner
           tone="warning"

@@ -21,6 +21,13 @@ export function RoomQuestionFields({ roomImport }: { roomImport: RoomImport }) {
       trueLabel: t('roomImport.bedCounts.counts'),
       falseLabel: t('roomImport.bedCounts.names'),
     },
+    {
+      name: 'shouldAddNotes',
+      isAsked: tableReading?.hasNotes,
+      label: t('roomImport.notes.label'),
+      trueLabel: t('roomImport.notes.add'),
+      falseLabel: t('rosterImport.leaveOut'),
+    },
   ] as const;
 
   return questions

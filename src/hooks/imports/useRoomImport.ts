@@ -19,8 +19,8 @@ import { useTableImport, type TableSourceKind } from './useTableImport';
 export type RoomSourceKind = 'range' | TableSourceKind;
 
 /** Null until the user has answered. */
-type Answers = Record<'shouldFillDown' | 'hasBedCounts', boolean | null>;
-const NO_ANSWERS: Answers = { shouldFillDown: null, hasBedCounts: null };
+type Answers = Record<'shouldFillDown' | 'hasBedCounts' | 'shouldAddNotes', boolean | null>;
+const NO_ANSWERS: Answers = { shouldFillDown: null, hasBedCounts: null, shouldAddNotes: null };
 
 /** Holds the input of all three kinds, so that switching between them loses nothing. */
 export function useRoomImport(kind: RoomSourceKind, initialDepartmentName: string) {
@@ -71,7 +71,8 @@ export function useRoomImport(kind: RoomSourceKind, initialDepartmentName: strin
         ? []
         : readRoomRows(bedTable, mapping, answers.shouldFillDown);
     return {
-      rows,
+      rows: answers.shouldAddNotes ? rows.map((row) => ({ ...row, isLikelyNote: false })) : rows,
+      hasNotes: rows.some(({ isLikelyNote }) => isLikelyNote),
       hasTooManyRows,
       isBedColumnUndecided,
       canHoldBedCounts: asksForBedCounts,

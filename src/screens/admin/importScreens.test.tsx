@@ -53,6 +53,20 @@ describe('RoomImportScreen', () => {
     return rows.map((row) => Object.values(row).join(': '));
   }
 
+  test('leaves out a note in the room column', async () => {
+    await renderImport('beds.csv', 'Room\n7\n8\n* Closed until March');
+
+    expect(await submitTwoRooms()).toEqual(['Cardiology: 7', 'Cardiology: 8']);
+  });
+
+  test('adds a room that looks like a note on request', async () => {
+    await renderImport('beds.csv', 'Room\n7\nTotal care');
+
+    await pressButton('Add them as rooms');
+
+    expect(await submitTwoRooms()).toEqual(['Cardiology: 7', 'Cardiology: Total care']);
+  });
+
   test('imports the sheet that the user picks', async () => {
     const workbook = await createWorkbook({ Old: [['Room'], [1]], New: [['Room'], [7], [8]] });
     await renderImport('beds.xlsx', workbook);
