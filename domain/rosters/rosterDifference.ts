@@ -1,20 +1,43 @@
+import { partition } from 'es-toolkit';
 import type { Day } from '../calendarDays';
 import type { ShiftSlot } from '../model/shift';
-import { compareSlots, getDaySlots, listSlotShifts, type Schedule } from '../shifts/schedule';
+import {
+  compareSlots,
+  getDaySlots,
+  groupIntoSlots,
+  listSlotShifts,
+  type Schedule,
+} from '../shifts/schedule';
+import type { UnreadShiftMatcher } from './unreadShifts';
 
-/** What importing `slotsByDay` would change in one department's `schedule`, in order of date. */
-export function compareRoster(schedule: Schedule, slotsByDay: Record<Day, ShiftSlot[]>) {
-  const days = Object.keys(slotsByDay)
+/**
+ * What importing `fileSlotsByDay` would change in one department's `schedule`, in order of date.
+ * A shift that the file lacks is kept if an unreadable row may hold it.
+ */
+export function compareRoster(
+  schedule: Schedule,
+  fileSlotsByDay: Record<Day, ShiftSlot[]>,
+  mayHaveUnreadShift: UnreadShiftMatcher,
+) {
+  const days = Object.keys(fileSlotsByDay)
     .sort()
     .map((day) => {
       const currentSlots = getDaySlots(schedule, day);
-      return { day, currentSlots, ...compareSlots(currentSlots, slotsByDay[day] ?? []) };
+      const fileSlots = fileSlotsByDay[day] ?? [];
+      const { added, removed: missing } = compareSlots(currentSlots, fileSlots);
+      const [kept, removed] = partition(missing, ({ staffId }) => mayHaveUnreadShift(staffId, day));
+      const newSlots = groupIntoSlots([...listSlotShifts(fileSlots), ...kept]);
+      return { day, currentSlots, newSlots, added, removed, kept };
     });
+  const listShifts = (change: 'added' | 'removed' | 'kept') =>
+    days.flatMap((item) => item[change].map((shift) => ({ ...shift, day: item.day })));
   return {
     currentSlotsByDay: Object.fromEntries(days.map(({ day, currentSlots }) => [day, currentSlots])),
-    shiftCount: Object.values(slotsByDay).flatMap(listSlotShifts).length,
-    removedShifts: days.flatMap(({ day, removed }) => removed.map((shift) => ({ ...shift, day }))),
-    addedShifts: days.flatMap(({ day, added }) => added.map((shift) => ({ ...shift, day }))),
+    newSlotsByDay: Object.fromEntries(days.map(({ day, newSlots }) => [day, newSlots])),
+    shiftCount: Object.values(fileSlotsByDay).flatMap(listSlotShifts).length,
+    removedShifts: listShifts('removed'),
+    addedShifts: listShifts('added'),
+    keptShifts: listShifts('kept'),
   };
 }
 

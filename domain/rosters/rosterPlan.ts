@@ -9,6 +9,7 @@ import { getPersonNameKey } from '../tables/nameColumns';
 import { foldCase, foldText } from '../text';
 import type { RosterEntry, RosterProblem, RosterReading } from './rosterTable';
 import { parseTimeRange } from './times';
+import { createUnreadShiftMatcher, type UnreadShiftMatcher } from './unreadShifts';
 
 type Member = Pick<Staff, 'id' | 'displayName' | 'login'>;
 
@@ -45,6 +46,7 @@ export interface RosterPlan {
   nameQuestions: NameQuestion[];
   codeQuestions: CodeQuestion[];
   problems: RosterProblem[];
+  mayHaveUnreadShift: UnreadShiftMatcher;
   /** Every date for which the file has an entry. Null while a question is open. */
   slotsByDay: Record<Day, ShiftSlot[]> | null;
 }
@@ -59,6 +61,7 @@ function selectDepartment(reading: RosterReading, chosenName: string, answer: st
   const isSelected = ({ departmentName }: { departmentName: string }) =>
     name !== undefined && getKey(departmentName) === getKey(name);
   const unassignedEntries = reading.entries.filter(({ departmentName }) => departmentName === '');
+  const unassignedByRow = groupBy(unassignedEntries, ({ rowNumber }) => rowNumber);
   return {
     departmentQuestion: { names, name },
     entries: reading.entries.filter(isSelected),
@@ -67,6 +70,7 @@ function selectDepartment(reading: RosterReading, chosenName: string, answer: st
       ...uniqBy(unassignedEntries, ({ rowNumber }) => rowNumber).map((entry): RosterProblem => ({
         ...entry,
         kind: 'noDepartment',
+        days: unassignedByRow[entry.rowNumber]?.map(({ day }) => day) ?? [],
       })),
     ],
   };
@@ -96,7 +100,15 @@ function createNameMatcher(members: Member[], answers: RosterAnswers['staffIds']
     return staffId;
   }
 
-  return { findStaffId, questions };
+  /** For an unreadable row, which is not asked about. Null if `name` can mean anyone. */
+  function listPossibleStaffIds(name: string): string[] | null {
+    const { nameKey, candidateIds } = findCandidates(name);
+    if (candidateIds.length > 0) return candidateIds;
+    const answer = answers.get(`${nameKey}:null`);
+    return answer === undefined ? null : compact([answer]);
+  }
+
+  return { findStaffId, listPossibleStaffIds, questions };
 }
 
 /**
@@ -137,12 +149,20 @@ export function planRoster(
   );
   const nameMatcher = createNameMatcher(department.members, answers.staffIds);
   const codeReader = createCodeReader(answers.codes);
+  const matchedEntries = entries.map((entry) => ({
+    ...entry,
+    staffId: nameMatcher.findStaffId(entry),
+  }));
+  const unreadRows = problems.map(({ name, days }) => ({
+    staffIds: nameMatcher.listPossibleStaffIds(name),
+    days,
+  }));
   const slotsByDay = mapValues(
-    groupBy(entries, ({ day }) => day),
+    groupBy(matchedEntries, ({ day }) => day),
     (dayEntries) =>
       groupIntoSlots(
         dayEntries.flatMap((entry) => {
-          const staffId = nameMatcher.findStaffId(entry);
+          const { staffId } = entry;
           const times = staffId === null ? null : codeReader.findTimes(entry);
           return staffId && times ? [{ staffId, ...times }] : [];
         }),
@@ -160,6 +180,7 @@ export function planRoster(
     nameQuestions,
     codeQuestions,
     problems,
+    mayHaveUnreadShift: createUnreadShiftMatcher(reading.layout, matchedEntries, unreadRows),
     slotsByDay: isComplete ? slotsByDay : null,
   };
 }

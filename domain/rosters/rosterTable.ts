@@ -85,6 +85,8 @@ export interface RosterProblem {
     | 'extraCells'
     | 'secondTable'
     | 'noDepartment';
+  /** The dates on which the row may hold a shift. Null if that can be any date. */
+  days: Day[] | null;
   /** The cell at fault, if it has a text. */
   value?: string;
 }
@@ -177,12 +179,14 @@ function readShiftRows(source: RosterSource): RosterReading {
     const shift = times.every(Boolean)
       ? { code: times.join('–'), shiftName: shiftText }
       : { code: shiftText };
-    if (kind !== null) problems.push({ ...fields, kind });
+    const isRemark = compact(row.cells).length === 1;
+    const problem = { ...fields, days: isRemark ? [] : day === null ? null : [day] };
+    if (kind !== null) problems.push({ ...problem, kind });
     else if (day === null)
-      problems.push({ ...fields, kind: 'invalidDate', value: dateTexts[index] });
+      problems.push({ ...problem, kind: 'invalidDate', value: dateTexts[index] });
     else if (exceedsOneDay(day, endDays[index], times))
-      problems.push({ ...fields, kind: 'tooLong', value: endTexts[index] });
-    else if (shift.code === '') problems.push({ ...fields, kind: 'noTimes' });
+      problems.push({ ...problem, kind: 'tooLong', value: endTexts[index] });
+    else if (shift.code === '') problems.push({ ...problem, kind: 'noTimes' });
     else entries.push({ ...fields, day, ...shift });
   }
   const ignoredColumns = listUnusedColumns(table, mapping);
@@ -252,6 +256,8 @@ function readGrid(source: RosterSource, dayColumns: number[]): RosterReading {
     ? { orderQuestion: null, ...readDayNumbers(dates, source) }
     : { monthQuestion: null, ...omit(readDates(headings, source), ['order']) };
   const nextMonthRowNumber = questions.monthQuestion && findNextMonthRowNumber(source, dayColumns);
+  const namedRows = table.rows.filter((row) => readPersonName(row, mapping) !== '');
+  const usedCodes = new Set(namedRows.flatMap(({ cells }) => cells));
 
   const entries: RosterEntry[] = [];
   const problems: RosterProblem[] = [];
@@ -259,17 +265,22 @@ function readGrid(source: RosterSource, dayColumns: number[]): RosterReading {
     const { fields, kind } = readRow(row, source);
     const isNextMonth = row.rowNumber > (nextMonthRowNumber ?? Infinity);
     if (isNextMonth || isSecondHeader(row, dayColumns, source)) {
-      problems.push({ ...fields, kind: 'secondTable' });
+      problems.push({ ...fields, kind: 'secondTable', days: [] });
       break;
     }
     const cells = dayColumns
       .map((columnIndex, index) => ({ index, code: getDayCell(row, columnIndex, dayColumns) }))
       .filter(({ code }) => code !== '');
-    if (kind !== null && cells.length > 0) problems.push({ ...fields, kind });
+    if (kind !== null && cells.length > 0) {
+      // A row of weekdays or of head counts has no name either, but none of the people's codes.
+      const shiftCells = cells.filter(({ code }) => usedCodes.has(code) || parseTimeRange(code));
+      const shiftDays = compact(shiftCells.map(({ index }) => days?.[index]));
+      problems.push({ ...fields, kind, days: kind === 'noName' ? shiftDays : null });
+    }
     for (const { index, code } of kind === null ? cells : []) {
       const day = days?.[index];
       if (day) entries.push({ ...fields, day, code });
-      else problems.push({ ...fields, kind: 'invalidDate', value: headings[index] });
+      else problems.push({ ...fields, kind: 'invalidDate', value: headings[index], days: [] });
     }
   }
   const ignoredColumns = listUnusedColumns(table, mapping).filter(

@@ -27,6 +27,8 @@ const LIMITS = {
   staffCount: MAX_STAFF_PER_SLOT,
 };
 
+const SHIFT_TONES = { kept: 'primary', removed: 'warning', added: 'success' } as const;
+
 export function RosterImportPreview({ rosterImport }: { rosterImport: RosterImport }) {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -67,7 +69,7 @@ export function RosterImportPreview({ rosterImport }: { rosterImport: RosterImpo
     tone: 'emergency',
   });
   function listShiftItems(
-    status: 'removed' | 'added',
+    status: keyof typeof SHIFT_TONES,
     shifts: RosterDifference['addedShifts'] = [],
   ) {
     const statusLabel = t(`rosterImport.${status}`);
@@ -76,13 +78,14 @@ export function RosterImportPreview({ rosterImport }: { rosterImport: RosterImpo
       title: getName(shift.staffId),
       subtitle: `${formatShiftDay(shift.day)} · ${formatTimeRange(shift)}`,
       statusLabel,
-      tone: status === 'added' ? 'success' : 'warning',
+      tone: SHIFT_TONES[status],
     }));
   }
 
   const items = [
     ...plan.problems.map(createProblemItem),
     ...listShiftItems('removed', difference?.removedShifts),
+    ...listShiftItems('kept', difference?.keptShifts),
     ...listShiftItems('added', difference?.addedShifts),
   ];
   const counts = listPreviewCounts(t, items);
@@ -100,7 +103,7 @@ export function RosterImportPreview({ rosterImport }: { rosterImport: RosterImpo
     );
   }
 
-  const { shiftCount, addedShifts, removedShifts } = difference;
+  const { shiftCount, addedShifts, removedShifts, keptShifts } = difference;
   const unchangedCount = shiftCount - addedShifts.length;
   if (removedShifts.length > 0) {
     const label = t('rosterImport.removedCount', { number: removedShifts.length });
@@ -117,7 +120,10 @@ export function RosterImportPreview({ rosterImport }: { rosterImport: RosterImpo
       <Banner
         tone="primary"
         title={formatDayRange(dayRange, language)}
-        message={t('rosterImport.summary', { number: shiftCount })}
+        message={compact([
+          t('rosterImport.summary', { number: shiftCount }),
+          keptShifts.length > 0 && t('rosterImport.keptSummary', { number: keptShifts.length }),
+        ]).join(' ')}
       />
     </ImportPreviewList>
   );

@@ -91,16 +91,16 @@ export function useRosterImport(kind: TableSourceKind, department: Department) {
   const dayRange = slotsByDay && getEnclosingRange(Object.keys(slotsByDay));
   const current = useDepartmentSchedule(department.id, dayRange);
   const difference =
-    slotsByDay && current.status === 'ready'
-      ? compareRoster(current.data.schedule, slotsByDay)
+    plan && slotsByDay && current.status === 'ready'
+      ? compareRoster(current.data.schedule, slotsByDay, plan.mayHaveUnreadShift)
       : null;
 
   /** Refused if one of the dates no longer has the shifts that the difference was made from. */
   async function submit() {
-    if (!plan || !slotsByDay || !difference) return;
+    if (!plan || !difference) return;
     await importRoster({
       departmentId: department.id,
-      slotsByDay,
+      slotsByDay: difference.newSlotsByDay,
       codes: plan.codeQuestions
         .filter(({ code }) => code.length <= MAX_ROSTER_CODE_LENGTH)
         .slice(0, MAX_ROSTER_CODE_COUNT)

@@ -74,6 +74,18 @@ test('shows the shifts that would be removed, and asks before it sends anything'
   expect(getSentRequests()).toEqual([]);
 });
 
+test('a person whose row is unreadable keeps their shift', async () => {
+  pasteRoster('Date\tShift\tName', '2027-02-01\tD\tAna Soto', '2027-02-01\t\tBen Cole');
+
+  await pressButton('Save shifts');
+  await pressButton('Replace');
+
+  await screen.findByText('Roster imported');
+  expect(getSentRequests()[0]?.[1]).toMatchObject({
+    slotsByDay: { '2027-02-01': [{ ...DAY_TIMES, staffIds: ['ana', 'ben'] }] },
+  });
+});
+
 test('an answer about the date order does not carry over to another table', async () => {
   pasteRoster('Date\tShift\tName', '01/04/2027\tD\tAna Soto');
   await selectOption('Which date is 01/04/2027?', 'dayFirst');
