@@ -178,6 +178,10 @@ service cloud.firestore {
         allow list: if canManageDepartment(resource.data.departmentId);
       }
 
+      match /totalsGaps/{gapId} {
+        allow list: if isStaff();
+      }
+
       match /totalsStatus/current {
         allow get: if isStaff();
       }

@@ -26,7 +26,7 @@ export const callRecordSchema = v.object({
   arrivedByName: v.nullable(v.string()),
   /** Cancelled before an arrival. */
   isCancelled: v.boolean(),
-  /** Against the target that applied when the call was counted. */
+  /** Against the target that applied when the call was counted. It can hold without an arrival. */
   isOverTarget: v.boolean(),
 });
 export type CallRecord = v.InferOutput<typeof callRecordSchema>;
@@ -39,6 +39,8 @@ const figuresSchema = v.object({
   callCount: v.number(),
   cancelledCount: v.number(),
   overTargetCount: v.number(),
+  /** The part of `overTargetCount` that was cancelled or has no marked arrival. */
+  overTargetWithoutArrivalCount: v.optional(v.number(), 0),
   acceptHistogram: countsSchema,
   arriveHistogram: countsSchema,
 });
@@ -85,3 +87,11 @@ export const totalsStatusSchema = v.object({
   staffingSampledAt: dateSchema,
 });
 export type TotalsStatus = v.InferOutput<typeof totalsStatusSchema>;
+
+/** Days whose calls may be missing from the history and the totals, in the hospital's time zone. */
+export const totalsGapSchema = v.object({
+  id: v.string(),
+  firstDay: v.string(),
+  lastDay: v.string(),
+});
+export type TotalsGap = v.InferOutput<typeof totalsGapSchema>;

@@ -20,6 +20,17 @@ test.each([
   expect(buildRecords({ type, arriveSeconds })).toMatchObject([{ isOverTarget }]);
 });
 
+test.each([
+  ['cancelled within the target', { status: 'cancelled', acceptSeconds: 10 }, 300, false],
+  ['cancelled after the target', { status: 'cancelled', acceptSeconds: 10 }, 301, true],
+  ['accepted within the target and resolved late', { acceptSeconds: 300 }, 900, false],
+  ['accepted after the target', { acceptSeconds: 301 }, 900, true],
+  ['never accepted and resolved after the target', {}, 301, true],
+] as const)('a call without an arrival, %s', (_name, options, closeSeconds, isOverTarget) => {
+  const statusChangedAt = addSeconds(createdAt, closeSeconds);
+  expect(buildRecords({ ...options, statusChangedAt })).toMatchObject([{ isOverTarget }]);
+});
+
 test('a call-point test has no record', () => {
   expect(buildRecords({ tester: NURSE })).toEqual([]);
 });

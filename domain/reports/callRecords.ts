@@ -36,11 +36,16 @@ function measureWait(call: Call, events: CallEvent[], calledAt: Date) {
     events.find((event) => event.kind === kind && event.at >= calledAt);
   const acceptance = findFirst('accepted');
   const arrival = findFirst('arrived');
+  const closeSeconds = Math.max(0, differenceInSeconds(call.statusChangedAt, calledAt));
+  const lastAcceptance = events.findLast(({ kind, at }) => kind === 'accepted' && at >= calledAt);
+  // Without an arrival, the patient waited at least until the last acceptance or the cancellation.
+  const waitEnd = arrival ?? (call.status === 'cancelled' ? undefined : lastAcceptance);
   return {
     calledAt,
+    knownWaitSeconds: waitEnd ? differenceInSeconds(waitEnd.at, calledAt) : closeSeconds,
     acceptSeconds: acceptance ? differenceInSeconds(acceptance.at, calledAt) : null,
     arriveSeconds: arrival ? differenceInSeconds(arrival.at, calledAt) : null,
-    closeSeconds: Math.max(0, differenceInSeconds(call.statusChangedAt, calledAt)),
+    closeSeconds,
     acceptedByName: acceptance?.staffName ?? null,
     arrivedByName: arrival?.staffName ?? null,
     isCancelled: call.status === 'cancelled' && arrival === undefined,
@@ -67,7 +72,7 @@ export function buildCallRecords(
         : [],
     ),
   ];
-  const records = waits.map((wait, index) => ({
+  const records = waits.map(({ knownWaitSeconds, ...wait }, index) => ({
     ...wait,
     id: `${getGroupId(call)}_${index}`,
     callId: call.id,
@@ -76,7 +81,7 @@ export function buildCallRecords(
     roomLabel: call.roomLabel,
     isUrgentAlert: index > 0,
     reasonKey: wait.type === 'regular' ? (listReasons(firstCall)[0]?.reasonKey ?? null) : null,
-    isOverTarget: (wait.arriveSeconds ?? 0) > getTargetSeconds(alertSettings, wait.type),
+    isOverTarget: knownWaitSeconds > getTargetSeconds(alertSettings, wait.type),
   }));
   // Nobody waited for a call that was entered from the room, but its urgent alerts are real.
   return firstCall.enteredBy?.isInRoom ? records.slice(1) : records;

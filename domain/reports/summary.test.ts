@@ -38,6 +38,19 @@ test('a figure without calls is null, not zero', () => {
   });
 });
 
+test('a call that was given up after its target is over target, and adds no time to arrive', () => {
+  const totals = listTotals([
+    buildClosedCall({ createdAt: NOON, arriveSeconds: 15 }),
+    buildClosedCall({ createdAt: NOON, status: 'cancelled', acceptSeconds: 2400 }),
+    buildClosedCall({ createdAt: NOON, status: 'cancelled', acceptSeconds: 5 }),
+  ]);
+  expect(summarizeTotals(totals)).toMatchObject({
+    overTargetShare: 1 / 2,
+    overTargetWithoutArrivalCount: 1,
+    arriveP90Seconds: 15,
+  });
+});
+
 test('a type selects only its calls', () => {
   const totals = listTotals([
     buildClosedCall({ createdAt: NOON, arriveSeconds: 200 }),

@@ -12,6 +12,7 @@ const EMPTY_FIGURES: Figures = {
   callCount: 0,
   cancelledCount: 0,
   overTargetCount: 0,
+  overTargetWithoutArrivalCount: 0,
   acceptHistogram: {},
   arriveHistogram: {},
 };
@@ -29,6 +30,7 @@ function getRatio(numerator: number, denominator: number): number | null {
 
 function summarizeFigures(figures: Figures = EMPTY_FIGURES) {
   const { callCount, cancelledCount, overTargetCount, acceptHistogram, arriveHistogram } = figures;
+  const { overTargetWithoutArrivalCount } = figures;
   const arrivalCount = sumCounts(arriveHistogram);
   return {
     callCount,
@@ -36,12 +38,13 @@ function summarizeFigures(figures: Figures = EMPTY_FIGURES) {
     arrivalCount,
     unmarkedCount: callCount - cancelledCount - arrivalCount,
     overTargetCount,
+    overTargetWithoutArrivalCount,
     acceptMedianSeconds: getPercentileSeconds(acceptHistogram, 50),
     acceptP90Seconds: getPercentileSeconds(acceptHistogram, 90),
     arriveMedianSeconds: getPercentileSeconds(arriveHistogram, 50),
     arriveP90Seconds: getPercentileSeconds(arriveHistogram, 90),
-    /** Of the calls with a marked arrival. */
-    overTargetShare: getRatio(overTargetCount, arrivalCount),
+    /** A call without an arrival is left out unless it is known to be over target. */
+    overTargetShare: getRatio(overTargetCount, arrivalCount + overTargetWithoutArrivalCount),
     /** Of the calls that were not cancelled. */
     arrivalShare: getRatio(arrivalCount, callCount - cancelledCount),
   };

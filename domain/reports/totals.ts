@@ -51,6 +51,7 @@ export function buildRecordTotals(record: CallRecord, timeZone: string): Totals 
     callCount: 1,
     cancelledCount: Number(record.isCancelled),
     overTargetCount: Number(record.isOverTarget),
+    overTargetWithoutArrivalCount: Number(record.isOverTarget && record.arriveSeconds === null),
     acceptHistogram: createHistogram(record.isCancelled ? null : record.acceptSeconds),
     arriveHistogram,
   };

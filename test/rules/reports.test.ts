@@ -16,9 +16,12 @@ import { HOSPITAL_PATH, setUpRules } from './rulesEnvironment';
 
 const { seedDocument, listAllowedUsers } = setUpRules('demo-rules-reports');
 
-const DOCUMENT_PATHS = ['callRecords/item', 'periodTotals/item', 'totalsStatus/current'].map(
-  (path) => `${HOSPITAL_PATH}/${path}`,
-);
+const DOCUMENT_PATHS = [
+  'callRecords/item',
+  'periodTotals/item',
+  'totalsGaps/item',
+  'totalsStatus/current',
+].map((path) => `${HOSPITAL_PATH}/${path}`);
 
 // Here `colleague` is the head nurse of department-1, and `otherDepartmentNurse` of department-2.
 beforeAll(async () => {
@@ -68,6 +71,16 @@ test('only administrators list the history of all departments', async () => {
 test('only administrators list the totals of the hospital', async () => {
   const filters = [where('departmentId', '==', null), where('period', 'in', ['2026-03'])];
   expect(await listQueryReaders('periodTotals', ...filters)).toEqual(['admin']);
+});
+
+test('only the hospital’s staff list the gaps in its totals', async () => {
+  expect(await listQueryReaders('totalsGaps', where('lastDay', '>=', '2026-03-01'))).toEqual([
+    'nurse',
+    'colleague',
+    'otherDepartmentNurse',
+    'admin',
+    'demotedAdmin',
+  ]);
 });
 
 test('the head nurse of another department cannot open a call', async () => {

@@ -104,7 +104,7 @@ describe('in a ward', () => {
     const { collections, document } = scenario.hospital;
     const callId = await playResolvedCall();
     runBeforeNextCommit(runJob);
-    await countClosedCalls(collections, document, [callId]);
+    await countClosedCalls(collections, document, [callId], scenario.server.clock.getCurrentTime());
     expect(await readYear()).toMatchObject({ callCount: 1 });
   });
 
@@ -166,6 +166,17 @@ describe('in a ward', () => {
     expect(await readYear()).toMatchObject({ callCount: 1 });
   });
 
+  test('the day of an invalid call is recorded as incomplete', async () => {
+    expectLog(/calls\/invalid has invalid fields/);
+    const invalidCall = scenario.hospital.collections.calls.withConverter(null).doc('invalid');
+    const createdAt = new Date('2026-02-20T12:00:00Z');
+    await invalidCall.set({ status: 'resolved', isCounted: false, createdAt });
+    await runJob();
+    expect(await readQuery(getReports().totalsGaps)).toMatchObject([
+      { firstDay: '2026-02-20', lastDay: '2026-02-20' },
+    ]);
+  });
+
   test('a help request counts once it is closed, at its level', async () => {
     await scenario.hospital.addHelpRequest({ status: 'closed', level: 'critical_all' });
     await scenario.hospital.addHelpRequest({ status: 'open' });
@@ -185,6 +196,17 @@ describe('in a ward', () => {
     await Promise.all([runJob(), runJob()]);
     // The call rang two nurses, who were each on shift for half an hour.
     expect(await readYear()).toMatchObject({ alertsPerNurseHour: 2 / (2 * 0.5) });
+  });
+
+  test('hours that an outage lost do not raise the alerts per hour', async () => {
+    await runJob();
+    for (const hour of [0.5, 1.5, 2.5]) {
+      scenario.skipToSecond(hour * 3600);
+      await playResolvedCall();
+    }
+    scenario.skipToSecond(3 * 3600);
+    await runJob();
+    expect(await readYear()).toMatchObject({ callCount: 3, alertsPerNurseHour: 1 });
   });
 
   test('a deleted department loses its totals, and the hospital keeps its calls', async () => {

@@ -58,8 +58,12 @@ interface Wait {
   targetSeconds: number;
   accepted?: number;
   arrived?: number;
+  /** When the patient was last seen to be waiting. */
+  lastWaiting?: number;
   isCancelled?: boolean;
 }
+
+const countSeconds = ({ start }: Wait, end: Date) => (end.getTime() - start.getTime()) / 1000;
 
 /** Replays the timeline: each step ends every wait that is still open for it. */
 export function listExactWaits(call: Call): Wait[] {
@@ -67,10 +71,20 @@ export function listExactWaits(call: Call): Wait[] {
   for (const { kind, at } of listEvents(call)) {
     if (kind === 'felt_worse') waits.push({ start: at, targetSeconds: 60 });
     if (kind !== 'accepted' && kind !== 'arrived') continue;
-    for (const wait of waits) wait[kind] ??= (at.getTime() - wait.start.getTime()) / 1000;
+    for (const wait of waits) {
+      if (wait.arrived === undefined) wait.lastWaiting = countSeconds(wait, at);
+      wait[kind] ??= countSeconds(wait, at);
+    }
   }
   const isCancelled = (wait: Wait) => call.status === 'cancelled' && wait.arrived === undefined;
-  return waits.map((wait) => ({ ...wait, isCancelled: isCancelled(wait) }));
+  return waits.map((wait) => ({
+    ...wait,
+    isCancelled: isCancelled(wait),
+    lastWaiting:
+      isCancelled(wait) || wait.lastWaiting === undefined
+        ? countSeconds(wait, call.statusChangedAt)
+        : wait.lastWaiting,
+  }));
 }
 
 function expectPercentile(actual: number | null, samples: number[], percent: number): void {
@@ -88,8 +102,9 @@ export function expectExactFigures(figures: CallFigures, waits: Wait[]): void {
     callCount: waits.length,
     cancelledCount: waits.length - servedWaits.length,
     unmarkedCount: servedWaits.length - arriveSamples.length,
-    overTargetCount: waits.filter(({ arrived = 0, targetSeconds }) => arrived > targetSeconds)
-      .length,
+    overTargetCount: waits.filter(
+      ({ lastWaiting = 0, targetSeconds }) => lastWaiting > targetSeconds,
+    ).length,
   });
   expectPercentile(figures.acceptMedianSeconds, acceptSamples, 50);
   expectPercentile(figures.acceptP90Seconds, acceptSamples, 90);

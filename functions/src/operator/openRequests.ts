@@ -7,10 +7,12 @@ import type { HospitalCollections } from '../core/collections';
 export async function closeOpenRequests(
   collections: HospitalCollections,
   now: Date,
+  otherChanges: { isCounted?: true } = {},
 ): Promise<number> {
   const openCalls = collections.calls.where('status', 'in', OPEN_STATUSES);
   const openHelpRequests = collections.helpRequests.where('status', 'in', UNCLOSED_HELP_STATUSES);
   const callCount = await updateQueryResults(openCalls, {
+    ...otherChanges,
     status: 'cancelled',
     statusChangedAt: now,
     statusActorId: null,
@@ -19,6 +21,6 @@ export async function closeOpenRequests(
     arrivalTimer: null,
     nextEscalationAt: null,
   });
-  const helpChanges = { status: 'closed', nextEscalationAt: null } as const;
+  const helpChanges = { ...otherChanges, status: 'closed', nextEscalationAt: null } as const;
   return callCount + (await updateQueryResults(openHelpRequests, helpChanges));
 }

@@ -1,8 +1,8 @@
 // An import overwrites live documents and deletes none. These steps therefore edit the backup's copy
 // before it is imported: a document that they delete from the copy keeps its live state.
 import { getUnixTime } from 'date-fns/getUnixTime';
-import { chunk, keyBy } from 'es-toolkit';
-import type { CollectionReference, Firestore, Query } from 'firebase-admin/firestore';
+import { keyBy } from 'es-toolkit';
+import type { Firestore } from 'firebase-admin/firestore';
 import type { Hospital } from '../../../domain/model/hospital';
 import { getOutbox } from '../alerts/outbox';
 import { deleteQueryResults } from '../core/bulkWrites';
@@ -16,9 +16,10 @@ import {
 } from '../core/collections';
 import { getCredentialCollection, getCredentialReference } from '../core/credentials';
 import { getJobHeartbeatReference } from '../escalation/jobHeartbeat';
-import { getReportCollections } from '../reports/periodTotals';
 import { getShiftCollection } from '../shifts/scheduleStore';
+import { keepLiveDocuments } from './keepLiveDocuments';
 import { closeOpenRequests } from './openRequests';
+import { keepLiveHistory } from './restoreHistory';
 
 /** These grant access or ring, and a restored one may have been revoked or dismissed since. */
 const UNRESTORED_COLLECTION_IDS = [
@@ -31,8 +32,6 @@ const UNRESTORED_COLLECTION_IDS = [
   'refusedCalls',
 ];
 
-const CONCURRENT_DOCUMENT_COUNT = 100;
-
 export interface RestoreReport {
   code: string;
   name: string;
@@ -40,21 +39,6 @@ export interface RestoreReport {
   /** Active accounts that the live database lacks, so their later deactivation cannot be known. */
   restoredLogins: string[];
   isSuspended: boolean;
-}
-
-/** Deletes from the copy each result of `query` that has a valid document in `liveCollection`. */
-async function keepLiveDocuments<Model>(
-  query: Query<Model>,
-  liveCollection: CollectionReference<Model>,
-): Promise<void> {
-  for (const snapshots of chunk((await query.select().get()).docs, CONCURRENT_DOCUMENT_COUNT)) {
-    await Promise.all(
-      snapshots.map(async ({ ref }) => {
-        const liveDocuments = parseValidDocuments([await liveCollection.doc(ref.id).get()]);
-        if (liveDocuments.length > 0) await ref.delete();
-      }),
-    );
-  }
 }
 
 /** Resolves to the logins of the active accounts that return from the backup. */
@@ -88,28 +72,15 @@ async function keepLiveRoomCodes(copy: HospitalCollections, live: HospitalCollec
   const { roomCodes } = getRootCollections(database);
   const liveRooms = keyBy(await readValidDocuments(live.rooms), ({ id }) => id);
   for (const room of await readQuery(copy.rooms)) {
-    const roomCode = liveRooms[room.id]?.roomCode ?? room.roomCode;
+    const { roomCode, lastTest } = liveRooms[room.id] ?? room;
     if (roomCode === room.roomCode) continue;
     await database
       .batch()
-      .update(copy.rooms.doc(room.id), { roomCode })
+      .update(copy.rooms.doc(room.id), { roomCode, lastTest })
       .delete(roomCodes.doc(room.roomCode))
       .set(roomCodes.doc(roomCode), { id: roomCode, hospitalId, roomId: room.id })
       .commit();
   }
-}
-
-/**
- * The backup's totals lack what was counted since, and its calls and help requests can be open or
- * uncounted, although the live totals include them.
- */
-async function keepLiveHistory(copy: HospitalCollections, live: HospitalCollections) {
-  const copyReports = getReportCollections(copy);
-  const liveReports = getReportCollections(live);
-  await keepLiveDocuments(copy.calls, live.calls);
-  await keepLiveDocuments(copy.helpRequests, live.helpRequests);
-  await keepLiveDocuments(copyReports.periodTotals, liveReports.periodTotals);
-  await keepLiveDocuments(copyReports.totalsStatus.parent, liveReports.totalsStatus.parent);
 }
 
 /** Otherwise the shift job would apply past starts and ends again, with their reminders. */
@@ -126,9 +97,10 @@ async function skipPastBoundaries(copy: HospitalCollections, now: Date) {
 async function prepareHospital(
   copyDatabase: Firestore,
   liveDatabase: Firestore,
-  { id, code, name }: Hospital,
+  hospital: Hospital,
   now: Date,
 ): Promise<RestoreReport> {
+  const { id, code, name } = hospital;
   const copy = getHospitalCollections(copyDatabase, id);
   const live = getHospitalCollections(liveDatabase, id);
   // The operator may have deleted a missing hospital on purpose.
@@ -136,8 +108,9 @@ async function prepareHospital(
   const isSuspended = liveHospital?.isSuspended ?? true;
   await copy.hospital.update({ isSuspended });
 
-  await keepLiveHistory(copy, live);
-  const closedRequestCount = await closeOpenRequests(copy, now);
+  await keepLiveHistory(copy, live, hospital, now);
+  // Their real end is lost, and counting them as ended now would report waits of days.
+  const closedRequestCount = await closeOpenRequests(copy, now, { isCounted: true });
 
   for (const collectionId of UNRESTORED_COLLECTION_IDS) {
     await copyDatabase.recursiveDelete(copy.hospital.collection(collectionId));

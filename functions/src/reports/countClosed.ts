@@ -1,7 +1,7 @@
 // A document is marked in the commit that adds it, and that commit fails if the document or a
 // total has changed since it was read. Only closed documents are written, which nobody waits for.
 import { compact, uniq, uniqBy } from 'es-toolkit';
-import type { CollectionReference } from 'firebase-admin/firestore';
+import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import { getLocalDay } from '../../../domain/calendarDays';
 import { getGroupId } from '../../../domain/calls/callCards';
 import { isCallOpen } from '../../../domain/calls/status';
@@ -9,26 +9,44 @@ import type { Call } from '../../../domain/model/call';
 import type { Hospital } from '../../../domain/model/hospital';
 import { buildCallRecords, findLastCall } from '../../../domain/reports/callRecords';
 import { buildRecordTotals } from '../../../domain/reports/totals';
-import { reportInvalidDocument, type HospitalCollections } from '../core/collections';
+import { readDocument, reportInvalidDocument, type HospitalCollections } from '../core/collections';
 import {
   runOptimisticTransaction,
   type OptimisticTransaction,
 } from '../core/optimisticTransaction';
 import { readActiveStaff } from '../core/staffLookup';
 import { addToTotals, getReportCollections, type TotalsAddend } from './periodTotals';
+import { isStaffingLost } from './sampleStaffing';
 
-/** Marks an invalid document, which would otherwise stay at the head of the queue. */
+/** Marks an invalid document, which would otherwise stay at the head of the queue, and its day. */
+async function skipInvalidDocument(
+  transaction: OptimisticTransaction,
+  collections: HospitalCollections,
+  { timeZone }: Hospital,
+  reference: DocumentReference,
+): Promise<void> {
+  const snapshot = await reference.get();
+  if (snapshot.get('isCounted') === true) return;
+  const createdAt: unknown = snapshot.get('createdAt');
+  const timestamp = createdAt instanceof Timestamp ? createdAt : snapshot.createTime;
+  const day = getLocalDay((timestamp ?? snapshot.readTime).toDate(), timeZone);
+  const gap = { id: reference.id, firstDay: day, lastDay: day };
+  transaction.set(getReportCollections(collections).totalsGaps.doc(gap.id), gap);
+  transaction.update(reference, { isCounted: true });
+}
+
 async function readUncounted<Model extends { isCounted: boolean }>(
   transaction: OptimisticTransaction,
-  collection: CollectionReference<Model>,
-  ids: string[],
+  collections: HospitalCollections,
+  hospital: Hospital,
+  references: DocumentReference<Model>[],
 ): Promise<Model[]> {
-  const readModel = (id: string) =>
-    transaction.get(collection.doc(id)).catch((error: unknown) => {
+  const readModel = (reference: DocumentReference<Model>) =>
+    transaction.get(reference).catch((error: unknown) => {
       reportInvalidDocument(error);
-      transaction.update<{ isCounted: boolean }>(collection.doc(id), { isCounted: true });
+      return skipInvalidDocument(transaction, collections, hospital, reference.withConverter(null));
     });
-  const models = await Promise.all(ids.map(readModel));
+  const models = await Promise.all(references.map(readModel));
   return models.flatMap((model) => (model && !model.isCounted ? model : []));
 }
 
@@ -47,12 +65,18 @@ function listRecipientIds({ events }: Call): string[] {
   return events.flatMap(({ recipientIds }) => recipientIds ?? []);
 }
 
-/** One alert is one step of a call that rings one nurse of its department. */
+/**
+ * One alert is one step of a call that rings one nurse of its department. A call adds none if the
+ * nurses' hours at its time are lost, because reports divide the alerts by those hours.
+ */
 async function countNurseAlerts(
   collections: HospitalCollections,
   { timeZone }: Hospital,
-  calls: Call[],
+  closedCalls: Call[],
+  now: Date,
 ): Promise<TotalsAddend[]> {
+  const status = await readDocument(getReportCollections(collections).totalsStatus);
+  const calls = closedCalls.filter(({ createdAt }) => !isStaffingLost(status, createdAt, now));
   const staff = await readActiveStaff(collections, uniq(calls.flatMap(listRecipientIds)));
   const nurses = staff.filter(({ roleIds }) => roleIds.includes('nurse'));
   return calls.map((call) => {
@@ -73,11 +97,13 @@ export function countClosedCalls(
   collections: HospitalCollections,
   hospital: Hospital,
   callIds: string[],
+  now: Date,
 ): Promise<void> {
   const { calls } = collections;
   const { callRecords } = getReportCollections(collections);
   return runOptimisticTransaction(calls.firestore, async (transaction) => {
-    const uncountedCalls = await readUncounted(transaction, calls, callIds);
+    const references = callIds.map((id) => calls.doc(id));
+    const uncountedCalls = await readUncounted(transaction, collections, hospital, references);
     const groups = await Promise.all(
       uniqBy(uncountedCalls, getGroupId).map((call) =>
         readGroupCalls(transaction, collections, call),
@@ -102,7 +128,7 @@ export function countClosedCalls(
         day: getLocalDay(record.calledAt, hospital.timeZone),
         totals: buildRecordTotals(record, hospital.timeZone),
       })),
-      ...(await countNurseAlerts(collections, hospital, recordedCalls)),
+      ...(await countNurseAlerts(collections, hospital, recordedCalls, now)),
     ]);
   });
 }
@@ -110,16 +136,17 @@ export function countClosedCalls(
 /** A request counts once it is closed, because its level and department can change until then. */
 export function countClosedHelpRequests(
   collections: HospitalCollections,
-  { timeZone }: Hospital,
+  hospital: Hospital,
   requestIds: string[],
 ): Promise<void> {
   const { helpRequests } = collections;
   return runOptimisticTransaction(helpRequests.firestore, async (transaction) => {
-    const requests = await readUncounted(transaction, helpRequests, requestIds);
+    const references = requestIds.map((id) => helpRequests.doc(id));
+    const requests = await readUncounted(transaction, collections, hospital, references);
     for (const { id } of requests) transaction.update(helpRequests.doc(id), { isCounted: true });
     const addends = requests.map(({ departmentId, createdAt, level }) => ({
       departmentId,
-      day: getLocalDay(createdAt, timeZone),
+      day: getLocalDay(createdAt, hospital.timeZone),
       totals: { helpCountByLevel: { [level]: 1 } },
     }));
     await addToTotals(transaction, collections, addends);

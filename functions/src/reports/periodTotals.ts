@@ -4,6 +4,7 @@ import {
   callRecordSchema,
   parseTotals,
   periodTotalsSchema,
+  totalsGapSchema,
   totalsStatusSchema,
   type Totals,
 } from '../../../domain/model/report';
@@ -16,6 +17,7 @@ export function getReportCollections({ hospital }: HospitalCollections) {
   return {
     callRecords: getCollection(hospital, 'callRecords', callRecordSchema),
     periodTotals: getCollection(hospital, 'periodTotals', periodTotalsSchema),
+    totalsGaps: getCollection(hospital, 'totalsGaps', totalsGapSchema),
     totalsStatus: getCollection(hospital, 'totalsStatus', totalsStatusSchema).doc('current'),
   };
 }

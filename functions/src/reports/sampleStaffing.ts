@@ -1,8 +1,10 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { max } from 'date-fns/max';
 import { subDays } from 'date-fns/subDays';
+import { subMinutes } from 'date-fns/subMinutes';
 import { getLocalDay } from '../../../domain/calendarDays';
 import type { Hospital } from '../../../domain/model/hospital';
+import type { TotalsStatus } from '../../../domain/model/report';
 import { listShiftDepartmentIds } from '../../../domain/shifts/shiftStatus';
 import { readValidDocuments, type HospitalCollections } from '../core/collections';
 import { runOptimisticTransaction } from '../core/optimisticTransaction';
@@ -11,6 +13,12 @@ import { addToTotals, getReportCollections } from './periodTotals';
 const SAMPLE_INTERVAL_MINUTES = 15;
 /** After an outage, the nurses on shift now say little about the hours before. */
 const MAX_SAMPLE_MINUTES = 60;
+
+/** Whether `time` lies after the last sample, and too far back for the next one. */
+export function isStaffingLost(status: TotalsStatus | undefined, time: Date, now: Date): boolean {
+  if (status === undefined) return false;
+  return time >= status.staffingSampledAt && time < subMinutes(now, MAX_SAMPLE_MINUTES);
+}
 
 /** Calls from before the oldest stored one, or from before the retention period, may be purged. */
 async function findCompleteFrom({ calls }: HospitalCollections, hospital: Hospital, now: Date) {

@@ -24,7 +24,7 @@ async function updateTotals(database: Firestore, hospital: Hospital, now: Date):
       .where('isCounted', '==', false)
       .where('status', 'in', ['resolved', 'cancelled'])
       .limit(DOCUMENTS_PER_PAGE),
-    (callIds) => countClosedCalls(collections, hospital, callIds),
+    (callIds) => countClosedCalls(collections, hospital, callIds, now),
   );
   await processPages(
     helpRequests

@@ -39,6 +39,7 @@ async function purgeClosedCalls(
   collections: HospitalCollections,
   hospital: Hospital,
   cutoff: Date,
+  now: Date,
 ) {
   const { calls } = collections;
   const { callRecords } = getReportCollections(collections);
@@ -49,7 +50,7 @@ async function purgeClosedCalls(
     .limit(CALLS_PER_PAGE);
 
   await processPages(expiredCalls, async (callIds) => {
-    await countClosedCalls(collections, hospital, callIds);
+    await countClosedCalls(collections, hospital, callIds, now);
     const subcollections = await Promise.all(callIds.map((id) => calls.doc(id).listCollections()));
     await Promise.all([
       ...subcollections.flat().map(deleteQueryResults),
@@ -107,7 +108,7 @@ async function purgeHospital(database: Firestore, hospital: Hospital, now: Date)
   const alerts = getHospitalAlerts(database, hospital.id);
   const callRequests = getCallRequests(collections);
 
-  await purgeClosedCalls(collections, hospital, cutoff);
+  await purgeClosedCalls(collections, hospital, cutoff, now);
   await Promise.all([
     deleteQueryResults(alerts.where('callId', '==', null).where('createdAt', '<', cutoff)),
     deleteQueryResults(callRequests.where('callId', '==', null).where('createdAt', '<', cutoff)),

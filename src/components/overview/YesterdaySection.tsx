@@ -8,6 +8,7 @@ import { useLanguage } from '../../i18n/useLanguage';
 import { AppText } from '../common/AppText';
 import { StatCard, StatGrid } from '../common/StatCard';
 import { LoadFailureBanner } from '../common/LoadFailureBanner';
+import { MissingCallsBanner } from '../reports/MissingCallsBanner';
 
 export function YesterdaySection() {
   const { t } = useTranslation();
@@ -29,6 +30,7 @@ export function YesterdaySection() {
       <AppText role="heading" variant="secondaryStrong" tone="muted">
         {t('overview.yesterday')}
       </AppText>
+      <MissingCallsBanner range={dayRange} />
       <StatGrid>
         {Object.entries(valuesByLabel).map(([label, value]) => (
           <StatCard

@@ -60,8 +60,9 @@ function LongestWaitsCard({ report }: { report: Report }) {
 export function ReportView({ report, context }: { report: Report; context: ReportContext }) {
   const { t, language } = context;
   const completeness = describeCompleteness(report, context);
-  const tone = report.isCountingBehind ? 'warning' : 'primary';
-  const completenessBanner = completeness && <Banner tone={tone} message={completeness} />;
+  const { isCountingBehind, gapRange } = report.completeness;
+  const tone = isCountingBehind || gapRange ? 'warning' : 'primary';
+  const completenessBanner = completeness !== '' && <Banner tone={tone} message={completeness} />;
   const dates = formatDayRange(report.range, language);
   if (!hasActivity(report)) {
     return (

@@ -2,6 +2,7 @@ import { isEqual } from 'es-toolkit';
 import History from 'lucide-react-native/icons/history';
 import { useTranslation } from 'react-i18next';
 import type { CallRecord } from '../../../domain/model/report';
+import { getRecentRange } from '../../../domain/reports/periods';
 import { EmptyState } from '../../components/common/EmptyState';
 import { DayList } from '../../components/pagedList/DayList';
 import { PagedListLayout } from '../../components/pagedList/PagedListLayout';
@@ -11,8 +12,9 @@ import {
   WideCallRecordRow,
 } from '../../components/reports/CallRecordRow';
 import { HistoryFilterBar } from '../../components/reports/HistoryFilterBar';
+import { MissingCallsBanner } from '../../components/reports/MissingCallsBanner';
 import { useRouteParams } from '../../hooks/navigation/useAppNavigation';
-import { useInitialFilters } from '../../hooks/reports/useReportFilters';
+import { useInitialFilters, useToday } from '../../hooks/reports/useReportFilters';
 import { usePages } from '../../hooks/usePages';
 import { useStaffSession } from '../../hooks/useSession';
 import { fetchHistoryPage, type HistoryFilter } from '../../services/reports/history';
@@ -31,6 +33,7 @@ function CallHistory({ initialFilter }: { initialFilter: HistoryFilter }) {
   );
   const { filter, setFilter } = pages;
   const clearedFilter = { ...filter, ...NO_FILTERS };
+  const storedRange = getRecentRange(useToday(), hospital.alertSettings.retentionDays);
   const Row = isWide ? WideCallRecordRow : CallRecordRow;
 
   return (
@@ -40,6 +43,7 @@ function CallHistory({ initialFilter }: { initialFilter: HistoryFilter }) {
       csvLayout={buildHistoryLayout(t, hospital.timeZone, departments)}
       filterBar={<HistoryFilterBar filter={filter} onChange={setFilter} />}
     >
+      <MissingCallsBanner range={filter.range ?? storedRange} />
       <DayList
         pages={pages}
         getTime={({ calledAt }) => calledAt}

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { subHours } from 'date-fns/subHours';
-import { listDays } from '../../../domain/calendarDays';
+import { listDays, type DayRange } from '../../../domain/calendarDays';
 import { RequestError } from '../../../domain/errors';
 import { buildCallRecords } from '../../../domain/reports/callRecords';
 import { buildRecordTotals } from '../../../domain/reports/totals';
@@ -26,7 +26,7 @@ interface StoredCall {
 }
 
 /** Answers each query with the documents of its department and periods. */
-function storeCalls(calls: StoredCall[], completeFrom = new Date(0)) {
+function storeCalls(calls: StoredCall[], completeFrom = new Date(0), gaps: DayRange[] = []) {
   const documents = calls.flatMap(({ day, departmentId = null, ...options }) =>
     buildCallRecords(
       [buildClosedCall({ ...options, id: day, createdAt: new Date(day) })],
@@ -39,7 +39,8 @@ function storeCalls(calls: StoredCall[], completeFrom = new Date(0)) {
     })),
   );
   jest.mocked(fetchDocument).mockResolvedValue({ completeFrom, staffingSampledAt: new Date() });
-  jest.mocked(fetchQuery).mockImplementation(async ({ where = [] }) => {
+  jest.mocked(fetchQuery).mockImplementation(async ({ path, where = [] }) => {
+    if (path.endsWith('/totalsGaps')) return gaps;
     const filters = Object.fromEntries(where.map(([field, , value]) => [field, value]));
     const periods = (filters.period as string[] | undefined) ?? listDays(WEEK);
     return documents.filter(
@@ -79,6 +80,20 @@ test('a range that starts before the counting says from when it is complete', as
   expect(
     await screen.findByText('Figures are complete from Mar 4, 2026, 10:30.'),
   ).toBeOnTheScreen();
+});
+
+test('a report names the days whose calls were lost', async () => {
+  storeCalls([], new Date(0), [{ firstDay: '2026-03-04', lastDay: '2026-03-05' }]);
+  renderReport();
+  expect(await screen.findByText(/^Some calls of Mar 4.* may be missing/)).toBeOnTheScreen();
+});
+
+test('a previous period with lost calls is not compared', async () => {
+  const gap = { firstDay: '2026-02-26', lastDay: '2026-02-26' };
+  storeCalls([{ day: '2026-03-03', arriveSeconds: 10 }], new Date(0), [gap]);
+  renderReport();
+  await screen.findByText(/^There are no complete figures for Feb 23/);
+  expect(screen.queryByText(/may be missing/)).toBeNull();
 });
 
 test('a report says so when counting has stopped', async () => {

@@ -1,7 +1,6 @@
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { addCalendarDays, getDayStart, type DayRange } from '../../../domain/calendarDays';
-import { DATA_FORMAT_VERSION, type Hospital } from '../../../domain/model/hospital';
-import { callRecordSchema, type CallRecord, type TotalsStatus } from '../../../domain/model/report';
+import { addCalendarDays, getDayStart } from '../../../domain/calendarDays';
+import type { Hospital } from '../../../domain/model/hospital';
+import { callRecordSchema, type CallRecord } from '../../../domain/model/report';
 import { getPreviousRange } from '../../../domain/reports/periods';
 import {
   listReportPeriods,
@@ -11,11 +10,10 @@ import {
 import { fetchQuery } from '../firebase/database';
 import { getHospitalPath } from '../firebase/paths';
 import type { QuerySpec } from '../firebase/types';
-import { getServerTime } from '../serverClock';
-import { fetchPeriodTotals, fetchTotalsStatus } from './totals';
+import { fetchCompleteness } from './completeness';
+import { fetchPeriodTotals } from './totals';
 
 const LONGEST_WAIT_COUNT = 5;
-const MAX_STATUS_AGE_MINUTES = 60;
 
 /** Firestore walks the index from the longest wait until it has enough calls of the range. */
 async function fetchLongestWaits({ id, timeZone }: Hospital, scope: ReportScope) {
@@ -39,32 +37,22 @@ async function fetchLongestWaits({ id, timeZone }: Hospital, scope: ReportScope)
   return records.filter(({ arriveSeconds }) => arriveSeconds !== null);
 }
 
-/** True while the totals job fails, or an upgrade has yet to hand it the older calls. */
-function isCountingBehind(hospital: Hospital, status: TotalsStatus | null): boolean {
-  const lastRunTime = status?.staffingSampledAt ?? hospital.createdAt;
-  const isStale = differenceInMinutes(getServerTime(), lastRunTime) > MAX_STATUS_AGE_MINUTES;
-  return isStale || hospital.dataFormatVersion < DATA_FORMAT_VERSION;
-}
-
 export async function fetchReport(hospital: Hospital, scope: ReportScope) {
-  const [periodTotals, longestWaits, status] = await Promise.all([
+  const previousRange = getPreviousRange(scope.range);
+  const [periodTotals, longestWaits, getCompleteness] = await Promise.all([
     fetchPeriodTotals(hospital.id, scope.departmentId, listReportPeriods(scope.range)),
     fetchLongestWaits(hospital, scope),
-    fetchTotalsStatus(hospital.id),
+    fetchCompleteness(hospital, previousRange.firstDay),
   ]);
   const { current, previous, trend } = summarizeReport(periodTotals, scope);
-  const isComplete = ({ firstDay }: DayRange) =>
-    status !== null && getDayStart(firstDay, hospital.timeZone) >= status.completeFrom;
   return {
     ...scope,
     current,
     /** Null if calls of the previous period may be missing. */
-    previous: isComplete(getPreviousRange(scope.range)) ? previous : null,
+    previous: getCompleteness(previousRange).isComplete ? previous : null,
     trend,
     longestWaits,
-    isCountingBehind: isCountingBehind(hospital, status),
-    /** Set if calls of the range may be missing before this time. */
-    completeFrom: isComplete(scope.range) ? null : (status?.completeFrom ?? null),
+    completeness: getCompleteness(scope.range),
   };
 }
 export type Report = Awaited<ReturnType<typeof fetchReport>>;

@@ -18,6 +18,7 @@ import {
   getRecordReasonLabel,
   getTypeFilterLabel,
 } from '../../i18n/reportFormats';
+import { describeMissingCalls } from './completeness';
 import type { Report } from './report';
 
 /** The first cell of a row names it. */
@@ -61,15 +62,17 @@ export function describeScope(report: Report, { t, language, scopeName }: Report
   return [scopeName, rangeText, getTypeFilterLabel(t, report.type)].join(' · ');
 }
 
+/** Empty if the figures are complete. */
 export function describeCompleteness(
-  { completeFrom, isCountingBehind }: Report,
+  { completeness }: Report,
   { t, language, hospital }: ReportContext,
-): string | null {
-  if (isCountingBehind) return t('reports.countingBehind');
-  if (completeFrom === null) return null;
+): string {
+  const { completeFrom } = completeness;
+  const missingCalls = describeMissingCalls(completeness, t, language);
+  if (completeFrom === null) return missingCalls;
   const date = formatDate(completeFrom, 'date', language, hospital.timeZone);
   const time = formatDate(completeFrom, 'time', language, hospital.timeZone);
-  return t('reports.completeFrom', { date, time });
+  return `${t('reports.completeFrom', { date, time })} ${missingCalls}`.trim();
 }
 
 export function describeDefinitions({ t, hospital }: ReportContext): string {
@@ -92,6 +95,7 @@ function listFigureRows(t: TFunction, formats: CellFormats, columns: (CallFigure
     ['arriveMedian', 'arriveMedianSeconds', 'formatWait'],
     ['arriveP90', 'arriveP90Seconds', 'formatWait'],
     ['overTarget', 'overTargetShare', 'formatShare'],
+    ['overTargetWithoutArrival', 'overTargetWithoutArrivalCount', 'formatAmount'],
   ] as const;
   return rows.map(([label, field, format]) => [
     t(`reports.${label}`),

@@ -1,8 +1,11 @@
 import { chunk } from 'es-toolkit';
+import type { Day } from '../../../domain/calendarDays';
 import {
   periodTotalsSchema,
+  totalsGapSchema,
   totalsStatusSchema,
   type PeriodTotals,
+  type TotalsGap,
   type TotalsStatus,
 } from '../../../domain/model/report';
 import { fetchDocument, fetchQuery } from '../firebase/database';
@@ -33,4 +36,13 @@ export async function fetchPeriodTotals(
 export function fetchTotalsStatus(hospitalId: string): Promise<TotalsStatus | null> {
   const path = getHospitalPath(hospitalId, 'totalsStatus', 'current');
   return fetchDocument({ path, schema: totalsStatusSchema });
+}
+
+/** Those that end on `firstDay` or later. */
+export function fetchTotalsGaps(hospitalId: string, firstDay: Day): Promise<TotalsGap[]> {
+  return fetchQuery({
+    path: getHospitalPath(hospitalId, 'totalsGaps'),
+    schema: totalsGapSchema,
+    where: [['lastDay', '>=', firstDay]],
+  });
 }
