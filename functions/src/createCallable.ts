@@ -8,6 +8,7 @@ import {
 import { RequestError, type ErrorCode } from '../../domain/errors';
 import { parseSignInClaims } from '../../domain/model/staff';
 import type { EndpointName } from '../../domain/requests/endpoints';
+import { normalizeClientAddress } from './core/clientAddress';
 import type { ServerDependencies } from './core/dependencies';
 import type { Caller } from './core/operations';
 import { executeRequest } from './endpoints';
@@ -50,7 +51,7 @@ function getCaller({ auth, rawRequest }: CallableRequest): Caller {
     isSharedPost: auth?.token.sharedPost === true,
     bedsideHospitalId: typeof bedsideHospitalId === 'string' ? bedsideHospitalId : null,
     ...parseSignInClaims(auth?.token ?? {}),
-    ipAddress: peerAddress ?? rawRequest.ip ?? 'unknown',
+    ipAddress: normalizeClientAddress(peerAddress ?? rawRequest.ip ?? 'unknown'),
   };
 }
 

@@ -14,6 +14,7 @@ export interface Caller extends SignInClaims {
   isSharedPost: boolean;
   /** The claim of a bedside device, which acts as a patient and has no `hospitalId`. */
   bedsideHospitalId: string | null;
+  /** From `normalizeClientAddress`, so an IPv6 client has its /64 prefix. */
   ipAddress: string;
 }
 
