@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
 import { range } from 'es-toolkit';
+import { SIGNED_OUT_CALLER } from '../../dev/callers';
+import { TEST_PASSWORD } from '../../dev/testLogins';
 import { buildInviteUrl } from '../../domain/model/invite';
 import { captureScreen } from '../support/browser/captureScreen';
 import { captureWithText } from '../support/browser/captureWithText';
@@ -55,6 +58,10 @@ test('room import', async ({ hospital, openMember, t }) => {
     ]),
   );
   await captureWithText(page, t('roomImport.addToName'), 'admin-import-same-names');
+
+  const noteLines = ['Room', '301', '302', '303', 'Total: 3', '* 302 is closed until March'];
+  await chooseTableFile(page, t, createCsv('Third floor.csv', noteLines));
+  await captureWithText(page, t('roomImport.notes.offer'), 'admin-import-notes');
 
   await chooseTableFile(
     page,
@@ -149,4 +156,14 @@ test('sign-in slips', async ({ hospital, server, openClient, openMember, t }) =>
   const link = { hospitalCode: hospital.document.code, token: slips[0]?.token ?? '' };
   const { page: nursePage } = await openClient({ path: buildInviteUrl(SITE_ORIGIN, link) });
   await captureWithText(nursePage, t('slips.claimSubtitle'), 'claim-slip');
+
+  const claim = {
+    ...link,
+    password: TEST_PASSWORD,
+    lang: 'en',
+    idempotencyKey: randomUUID(),
+  } as const;
+  await server.sendRequest(SIGNED_OUT_CALLER, 'claimSlip', claim);
+  await nursePage.reload();
+  await captureWithText(nursePage, t('slips.usedAdvice'), 'claim-slip-used');
 });

@@ -5,8 +5,9 @@ import { addCalendarDays, getLocalDay, listDays } from '../../domain/calendarDay
 import { buildEvent } from '../../domain/model/callEvent';
 import { getRecentRange } from '../../domain/reports/periods';
 import { runOptimisticTransaction } from '../../functions/src/core/optimisticTransaction';
-import { addToTotals } from '../../functions/src/reports/periodTotals';
+import { addToTotals, getReportCollections } from '../../functions/src/reports/periodTotals';
 import { ROOT_DIRECTORY } from '../../scripts/lib/paths';
+import { formatDayRange } from '../../src/i18n/reportFormats';
 import { captureScreen } from '../support/browser/captureScreen';
 import { pressButton } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
@@ -123,4 +124,31 @@ test('reports that are empty, sparse, loading and failed', async ({ hospital, op
   await captureScreen(page, 'report-loading');
   await expect(page.getByText(t('errors.unreachable'))).toBeVisible({ timeout: 30_000 });
   await captureScreen(page, 'report-error');
+});
+
+test('reports with lost calls', async ({ hospital, openMember, language, t }) => {
+  const createdAt = addSeconds(new Date(), -86_400);
+  await addCountedCalls(hospital, [
+    { createdAt, acceptSeconds: 40, arriveSeconds: 130 },
+    { createdAt, acceptSeconds: 2340, status: 'cancelled' },
+    { createdAt, acceptSeconds: 600 },
+  ]);
+  await setCompleteFrom(hospital, new Date(0));
+  const lostRange = getRecentRange(getLocalDay(new Date(), hospital.document.timeZone), 3);
+  const { totalsGaps } = getReportCollections(hospital.collections);
+  await totalsGaps.doc('restore').set({ id: 'restore', ...lostRange });
+  const { page } = await openMember(await hospital.addAdmin(), { path: REPORT_PATH });
+  const scrollTarget = page.getByText(
+    t('reports.gap', { dates: formatDayRange(lostRange, language) }),
+  );
+
+  for (const [name, screenPath] of Object.entries({
+    report: REPORT_PATH,
+    history: HISTORY_PATH,
+    overview: '/admin',
+  })) {
+    await page.goto(screenPath);
+    await expect(scrollTarget).toBeVisible();
+    await captureScreen(page, `${name}-gap`, { scrollTarget });
+  }
 });

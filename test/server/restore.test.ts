@@ -5,6 +5,7 @@ import { parseTotals } from '../../domain/model/report';
 import { summarizeTotals } from '../../domain/reports/summary';
 import { getStaffId } from '../../functions/src/accounts/initialDocuments';
 import { getOutbox } from '../../functions/src/alerts/outbox';
+import { deleteQueryResults } from '../../functions/src/core/bulkWrites';
 import {
   getHospitalCollections,
   readQuery,
@@ -180,9 +181,12 @@ describe('access', () => {
     expect((await live.database.doc(path).get()).exists).toBe(false);
   });
 
-  test('a room code that was replaced after the backup stays replaced', async () => {
+  test('a room code that was replaced after the backup stays replaced and untested', async () => {
     const [oldRoom] = await readQuery(collections.rooms.limit(1));
     const roomId = String(oldRoom?.id);
+    const lastTest = { at: backup.clock.getCurrentTime(), testerName: 'Maria Santos' };
+    await collections.rooms.doc(roomId).update({ lastTest });
+    await takeBackup();
     await live.sendRequest(createCaller(adminId), 'replaceRoomCode', { roomId });
     const newRoom = await readRequiredDocument(collections.rooms.doc(roomId));
     await restoreBackup();
@@ -262,6 +266,45 @@ describe('report totals', () => {
     await completeMigrations(live, MIGRATIONS);
     expect(callCount).toBeGreaterThan(0);
     expect(await countCalls()).toBe(callCount);
+  });
+
+  describe('of a backup', () => {
+    const readGaps = () => readQuery(getReportCollections(collections).totalsGaps);
+    const deleteTotals = () => deleteQueryResults(getReportCollections(collections).periodTotals);
+    let backupCallCount: number;
+
+    beforeEach(async () => {
+      backupCallCount = await countCalls();
+      await takeBackup();
+      live.clock.advanceSeconds(BACKUP_AGE_SECONDS);
+    });
+
+    test('leave no gap if the live ones are intact', async () => {
+      await restoreBackup();
+      expect(await readGaps()).toEqual([]);
+    });
+
+    test('mark the days since as a gap if the live ones are lost', async () => {
+      await deleteTotals();
+      await restoreBackup();
+      expect(await readGaps()).toMatchObject([
+        { lastDay: live.clock.getCurrentTime().toISOString().slice(0, 10) },
+      ]);
+    });
+
+    test('replace lost ones that the job has started again', async () => {
+      await deleteTotals();
+      live.clock.advanceSeconds(3600);
+      await countCalls();
+      await restoreBackup();
+      expect(await countCalls()).toBe(backupCallCount);
+    });
+
+    test('do not count a lost call that was open as a wait of days', async () => {
+      await deleteQueryResults(collections.calls);
+      await restoreBackup();
+      expect(await countCalls()).toBe(backupCallCount);
+    });
   });
 });
 
