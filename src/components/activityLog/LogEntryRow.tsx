@@ -46,7 +46,7 @@ export function LogEntryRow({ entry }: { entry: LogEntry }) {
           ))}
         </View>
         <AppText variant="secondary" tone="muted" tabular>
-          {department ? `${department.name} · ${time}` : time}
+          {department && departments.length > 1 ? `${department.name} · ${time}` : time}
         </AppText>
       </View>
     </OptionalPressable>
@@ -63,7 +63,7 @@ const useStyles = createThemedStyles(({ spacing, radii }) => ({
     borderRadius: radii.lg,
   },
   body: { flex: 1, gap: spacing.xs / 2 },
-  wideBody: { flexDirection: 'row', gap: spacing.lg, paddingVertical: spacing.sm },
+  wideBody: { flexDirection: 'row', gap: spacing.lg, paddingVertical: spacing.sm + spacing.xs / 2 },
   text: { gap: spacing.xs / 2 },
   wideText: { flex: 1 },
 }));

@@ -81,13 +81,15 @@ export function LogFilterFields({ filter, onChange, horizontal = false }: LogFil
         error={staff.status === 'error' ? describeError(t, staff.error) : undefined}
         onChange={(staffId) => onChange({ ...filter, staffId })}
       />
-      <FilterSelect
-        containerStyle={fieldStyle}
-        label={t('common.department')}
-        options={departments.map(({ id, name }) => ({ value: id, label: name }))}
-        value={filter.departmentId}
-        onChange={(departmentId) => onChange({ ...filter, departmentId })}
-      />
+      {departments.length > 1 && (
+        <FilterSelect
+          containerStyle={fieldStyle}
+          label={t('common.department')}
+          options={departments.map(({ id, name }) => ({ value: id, label: name }))}
+          value={filter.departmentId}
+          onChange={(departmentId) => onChange({ ...filter, departmentId })}
+        />
+      )}
       <View style={[styles.fields, horizontal && [styles.row, styles.dayRange]]}>
         <DayField
           label={t('activityLog.from')}

@@ -1,5 +1,6 @@
 import Printer from 'lucide-react-native/icons/printer';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Room } from '../../../domain/model/hospital';
 import { roomFieldsSchema } from '../../../domain/requests/hospital';
 import { EditConflictContext } from '../../context/EditConflictContext';
@@ -13,7 +14,9 @@ import {
   replaceRoomCode,
   updateRoom,
 } from '../../services/admin/rooms';
+import { createThemedStyles } from '../../theme';
 import { SubmitSection } from '../auth/SubmitSection';
+import { AppText } from '../common/AppText';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { FormSelectField } from '../common/FormSelectField';
@@ -32,6 +35,7 @@ interface RoomEditorProps {
 
 export function RoomEditor({ room, onClose, onPrint }: RoomEditorProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { departmentOptions } = useAssignmentOptions();
   const { id: roomId, label, departmentId, active } = room;
   const savedValues = { label, departmentId, active };
@@ -70,7 +74,6 @@ export function RoomEditor({ room, onClose, onPrint }: RoomEditorProps) {
   return (
     <BottomSheet
       title={label}
-      subtitle={formatRoomCode(room)}
       onClose={onClose}
       hasUnsavedChanges={form.isDirty}
       footer={
@@ -87,7 +90,12 @@ export function RoomEditor({ room, onClose, onPrint }: RoomEditorProps) {
         )
       }
     >
-      <RoomQrCode url={getRoomUrl(room)} roomLabel={label} />
+      <View style={styles.code}>
+        <RoomQrCode url={getRoomUrl(room)} roomLabel={label} />
+        <AppText selectable variant="secondary" tone="muted" align="center">
+          {`${t('qrSheets.roomCode')} ${formatRoomCode(room)}`}
+        </AppText>
+      </View>
       <EditConflictContext value={conflicts}>
         <FormTextField
           control={form.control}
@@ -122,3 +130,5 @@ export function RoomEditor({ room, onClose, onPrint }: RoomEditorProps) {
     </BottomSheet>
   );
 }
+
+const useStyles = createThemedStyles(({ spacing }) => ({ code: { gap: spacing.sm } }));

@@ -6,12 +6,12 @@ import { listAdminSections } from './adminSections';
 import { useSectionNavigation } from './useSectionNavigation';
 
 /** The management sections that the user may open. */
-export function SectionList() {
+export function SectionList({ title }: { title?: string }) {
   const { t } = useTranslation();
   const { staff } = useStaffSession();
   const { openSection } = useSectionNavigation();
   return (
-    <ListSection>
+    <ListSection title={title}>
       {listAdminSections(staff).map(({ name, icon }) => (
         <ListRow
           key={name}

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import BedSingle from 'lucide-react-native/icons/bed-single';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import DoorOpen from 'lucide-react-native/icons/door-open';
@@ -32,14 +31,15 @@ interface SetupGuideProps {
   testRoom: Room | undefined;
 }
 
+/** Lists only the remaining steps, so that the overview below it stays on screen. */
 export function SetupGuide({ isDone, testRoom }: SetupGuideProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { openSection } = useSectionNavigation();
 
-  const nextStep = SETUP_STEPS.find((step) => !isDone[step]);
-  const completedCount = SETUP_STEPS.filter((step) => isDone[step]).length;
+  const remainingSteps = SETUP_STEPS.filter((step) => !isDone[step]);
+  const completedCount = SETUP_STEPS.length - remainingSteps.length;
   const progressText = t('setupGuide.progress', {
     completed: completedCount,
     total: SETUP_STEPS.length,
@@ -68,23 +68,14 @@ export function SetupGuide({ isDone, testRoom }: SetupGuideProps) {
           {progressText}
         </AppText>
       </View>
-      {SETUP_STEPS.map((step) => (
-        <View key={step} style={step === nextStep && styles.nextStep}>
+      {remainingSteps.map((step, index) => (
+        <View key={step} style={index === 0 && styles.nextStep}>
           <ListRow
             leading={
-              isDone[step] ? (
-                <IconCircle icon={Check} tone="success" size="sm" />
-              ) : (
-                <IconCircle
-                  icon={STEP_ICONS[step]}
-                  tone="primary"
-                  size="sm"
-                  filled={step === nextStep}
-                />
-              )
+              <IconCircle icon={STEP_ICONS[step]} tone="primary" size="sm" filled={index === 0} />
             }
             title={t(`setupGuide.steps.${step}.title`)}
-            subtitle={t(isDone[step] ? 'setupGuide.stepDone' : `setupGuide.steps.${step}.hint`)}
+            subtitle={t(`setupGuide.steps.${step}.hint`)}
             disabled={(step === 'print' || step === 'testCall') && testRoom === undefined}
             onPress={actions[step]}
           />

@@ -2,6 +2,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { formatTimeZone } from '../../../domain/accounts/timeZones';
 import { getLocalDay } from '../../../domain/calendarDays';
 import type { Pages } from '../../hooks/usePages';
 import { useMemberSession } from '../../hooks/useSession';
@@ -88,7 +89,7 @@ export function DayList<Filter, Item extends { id: string }>(props: DayListProps
             </AppText>
             {index === 0 && (
               <AppText variant="secondary" tone="muted">
-                {timeZone}
+                {formatTimeZone(timeZone)}
               </AppText>
             )}
           </View>
@@ -138,7 +139,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
   },
   row: { backgroundColor: colors.card },
   first: { borderTopStartRadius: radii.lg, borderTopEndRadius: radii.lg },
-  next: { borderTopWidth: sizes.border, borderTopColor: colors.background },
+  next: { borderTopWidth: sizes.border, borderTopColor: colors.neutral.tint },
   last: { borderBottomStartRadius: radii.lg, borderBottomEndRadius: radii.lg },
   footer: { paddingVertical: spacing.lg },
 }));

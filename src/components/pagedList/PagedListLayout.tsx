@@ -41,6 +41,14 @@ export function PagedListLayout<Filter, Item>({
     }
   }
 
+  const exportAction = {
+    label: t('activityLog.export'),
+    icon: Download,
+    loading: exportedCount !== null,
+    disabled: pages.items.length === 0,
+    onPress: () => void runWithErrorToast(exportItems),
+  };
+
   return (
     <AdminLayout
       section={section}
@@ -52,13 +60,7 @@ export function PagedListLayout<Filter, Item>({
           onPress={pages.refreshItems}
         />
       }
-      action={{
-        label: t('activityLog.export'),
-        icon: Download,
-        loading: exportedCount !== null,
-        disabled: pages.items.length === 0,
-        onPress: () => void runWithErrorToast(exportItems),
-      }}
+      action={pages.isLoading || pages.items.length > 0 ? exportAction : undefined}
     >
       {filterBar}
       {exportedCount !== null && (

@@ -30,7 +30,7 @@ export function DeviceSummary({ device, name, creatorName, readAt, trailing }: D
   const isOnline = isDeviceOnline(device, readAt ?? lastConfirmedTime ?? getServerTime());
   const mobileIcon = device.sharedPost ? Tablet : Smartphone;
   const departmentNames = departments
-    .filter(({ id }) => device.grantedDepartmentIds.includes(id))
+    .filter(({ id }) => departments.length > 1 && device.grantedDepartmentIds.includes(id))
     .map((department) => department.name);
   const lastSeen = formatDate(device.lastSeen, 'dateAndTime', language);
   // The first word sets the writing direction, so it has to be a translated one.

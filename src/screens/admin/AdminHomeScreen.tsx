@@ -41,7 +41,7 @@ export function AdminHomeScreen() {
           {hasDepartments && <DepartmentActivitySection />}
         </Columns>
         {hasDepartments && <YesterdaySection />}
-        {!hasSidebar && <SectionList />}
+        {!hasSidebar && <SectionList title={t('admin.title')} />}
       </ScreenLayout>
     </View>
   );

@@ -37,6 +37,9 @@ export function QrSheetsScreen() {
   );
   const firstSheet = ready?.sheets[0];
   const sharePdf = ready?.sharePdf;
+  const hasDepartmentChoice = params?.roomId === undefined && departmentOptions.length > 1;
+  // Another department may have rooms, so its field stays.
+  const hasOptions = hasDepartmentChoice || ready?.sheets.length !== 0;
 
   function renderPreview() {
     if (ready === undefined) return <PendingState sources={sources} />;
@@ -67,34 +70,38 @@ export function QrSheetsScreen() {
         }
       }
     >
-      <Columns>
-        <Card>
-          {params?.roomId === undefined && departmentOptions.length > 1 && (
-            <SelectField
-              label={t('common.department')}
-              options={[
-                { value: ALL_DEPARTMENTS, label: t('qrSheets.allDepartments') },
-                ...departmentOptions,
-              ]}
-              value={departmentId}
-              onChange={setDepartmentId}
-            />
-          )}
-          <SheetOptionFields options={options} onChange={updateOptions} />
-          <AppText variant="secondary" tone="muted">
-            {t('qrSheets.hint')}
-          </AppText>
-          {firstSheet && sharePdf && (
-            <Button
-              variant="outline"
-              icon={Share}
-              label={t('qrSheets.share')}
-              onPress={() => runWithErrorToast(sharePdf)}
-            />
-          )}
-        </Card>
-        {renderPreview()}
-      </Columns>
+      {hasOptions ? (
+        <Columns>
+          <Card>
+            <AppText variant="secondary" tone="muted">
+              {t('qrSheets.hint')}
+            </AppText>
+            {hasDepartmentChoice && (
+              <SelectField
+                label={t('common.department')}
+                options={[
+                  { value: ALL_DEPARTMENTS, label: t('qrSheets.allDepartments') },
+                  ...departmentOptions,
+                ]}
+                value={departmentId}
+                onChange={setDepartmentId}
+              />
+            )}
+            <SheetOptionFields options={options} onChange={updateOptions} />
+            {firstSheet && sharePdf && (
+              <Button
+                variant="outline"
+                icon={Share}
+                label={t('qrSheets.share')}
+                onPress={() => runWithErrorToast(sharePdf)}
+              />
+            )}
+          </Card>
+          {renderPreview()}
+        </Columns>
+      ) : (
+        renderPreview()
+      )}
     </AdminLayout>
   );
 }

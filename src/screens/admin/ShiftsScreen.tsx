@@ -54,8 +54,15 @@ function DepartmentShifts({
   const source = useDepartmentSchedule(departmentId, getWeekDataRange(week));
   const [isAdding, setIsAdding] = useState(false);
   const hasMembers = source.status === 'ready' && source.data.members.length > 0;
+  const lacksMembers = source.status === 'ready' && !hasMembers;
   const controlStyle = isPhone ? styles.phoneControl : styles.control;
-  const importButton = (
+  const addAction = {
+    icon: Plus,
+    label: t('schedule.add'),
+    disabled: !hasMembers,
+    onPress: () => setIsAdding(true),
+  };
+  const importButton = !lacksMembers && (
     <Button
       variant="outline"
       icon={FileUp}
@@ -69,12 +76,7 @@ function DepartmentShifts({
     <AdminLayout
       section="AdminShifts"
       trailing={isDesktop && importButton}
-      action={{
-        icon: Plus,
-        label: t('schedule.add'),
-        disabled: !hasMembers,
-        onPress: () => setIsAdding(true),
-      }}
+      action={lacksMembers ? undefined : addAction}
     >
       <View style={styles.toolbar}>
         {departments.length > 1 && (
@@ -86,11 +88,11 @@ function DepartmentShifts({
             containerStyle={controlStyle}
           />
         )}
-        <WeekStepper week={week} onChange={setWeek} style={controlStyle} />
+        {!lacksMembers && <WeekStepper week={week} onChange={setWeek} style={controlStyle} />}
         {!isDesktop && <View style={isPhone && styles.phoneControl}>{importButton}</View>}
       </View>
       {source.status !== 'ready' && <PendingState sources={[source]} />}
-      {source.status === 'ready' && !hasMembers && (
+      {lacksMembers && (
         <EmptyState
           icon={Users}
           title={t('schedule.noStaffTitle')}
@@ -99,7 +101,6 @@ function DepartmentShifts({
             staff.isAdmin
               ? {
                   icon: Users,
-                  variant: 'outline',
                   label: t('admin.sections.AdminStaff.title'),
                   onPress: () => switchSection('AdminStaff'),
                 }

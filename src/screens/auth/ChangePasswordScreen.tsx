@@ -1,4 +1,3 @@
-import KeyRound from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
 import { accountSchemas } from '../../../domain/requests/accounts';
 import { NEXT_INPUT_PROPS } from '../../components/auth/inputProps';
@@ -7,7 +6,6 @@ import { SubmitSection } from '../../components/auth/SubmitSection';
 import { Banner } from '../../components/common/Banner';
 import { Card } from '../../components/common/Card';
 import { FormTextField } from '../../components/common/FormTextField';
-import { IconCircle } from '../../components/common/IconCircle';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { showToast } from '../../services/feedback/toast';
 import { useRequestForm } from '../../hooks/useRequestForm';
@@ -40,7 +38,6 @@ export function ChangePasswordScreen() {
       onBack={goBack}
     >
       <Card style={styles.fields}>
-        <IconCircle icon={KeyRound} />
         <FormTextField
           control={form.control}
           name="currentPassword"
