@@ -69,3 +69,9 @@ test('a nurse starts where she is on shift, whatever she last chose', () => {
   selectSurgeryAndLeave(nurse);
   expect(openScreen(nurse)).toHaveTextContent('oncology');
 });
+
+test('a nurse on shift in two departments starts where her beds are', () => {
+  const bedAssignments = [{ departmentId: 'surgery', roomIds: ['room-1'], endedAt: null }];
+  const nurse = { departmentIds: ['cardiology', 'surgery'], onShift: true, bedAssignments };
+  expect(openScreen(nurse)).toHaveTextContent('surgery');
+});

@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 import { canManageDepartment } from '../../domain/accounts/management';
+import { listAssignedRoomIds } from '../../domain/careTeams/assignments';
 import type { Department } from '../../domain/model/hospital';
 import { isOnShiftIn } from '../../domain/shifts/shiftStatus';
 import { lastDepartmentStore, saveLastDepartment } from '../services/admin/lastDepartment';
@@ -10,7 +11,7 @@ type DepartmentRouteName = 'AdminShifts' | 'AdminRosterImport' | 'AssignBeds' | 
 
 /**
  * The one of `departments` that a screen shows, which is the first of these that exists: the
- * route's, a manager's last choice, one where the person is on shift, her own, any.
+ * route's, a manager's last choice, one where the person has beds, is on shift or belongs, any.
  */
 export function useSelectedDepartment(departments: Department[]) {
   const navigation = useAppNavigation();
@@ -29,6 +30,7 @@ export function useSelectedDepartment(departments: Department[]) {
   const department =
     departments.find(({ id }) => id === routeId) ??
     departments.find(({ id }) => id === lastId) ??
+    departments.find(({ id }) => staff && listAssignedRoomIds(staff, id).length > 0) ??
     departments.find(({ id }) => staff && isOnShiftIn(staff, id)) ??
     departments.find(({ id }) => staff?.departmentIds.includes(id)) ??
     departments[0];

@@ -84,7 +84,7 @@ test('"I feel worse" during the PIN for Resolve keeps the call ringing', async (
   await server.sendRequest(nurse.caller, 'changeCallStatus', { callId, status: 'with_patient' });
   const { page } = await openMember(await hospital.addSharedPost(), { size: 'desktop' });
   await pressButton(page, /^Resolve/);
-  await pressButton(page, new RegExp(nurse.displayName));
+  await expect(page.getByTestId('pin-pad')).toBeVisible();
 
   await server.sendRequest(patient, 'reportFeelingWorse', {
     ...call,

@@ -15,9 +15,10 @@ async function enterSharedMode(page: Page, t: TFunction): Promise<void> {
   await expect(page.getByTestId('station-board')).toContainText('Front desk');
 }
 
-async function acceptWithPin(page: Page, t: TFunction, name: string, pin: string): Promise<void> {
+/** For a ward with one nurse, whose name needs no choosing. */
+async function acceptWithPin(page: Page, t: TFunction, pin: string): Promise<void> {
   await pressButton(page, new RegExp(`^${t('call.action.accept')}`));
-  await pressButton(page, new RegExp(name));
+  await expect(page.getByTestId('pin-pad')).toBeVisible();
   await page.keyboard.type(pin);
 }
 
@@ -54,7 +55,7 @@ test('a shared device accepts a call in the name of the PIN’s owner, also afte
   await page.reload();
   const { callId } = await createPatientCall(server, hospital.room);
 
-  await acceptWithPin(page, t, nurse.displayName, TEST_PIN);
+  await acceptWithPin(page, t, TEST_PIN);
 
   await expect(getBoardCards(page)).toContainText(`${nurse.displayName} accepted`);
   await expect
@@ -69,7 +70,7 @@ test('a wrong PIN is refused and can be typed again', async ({ hospital, openMem
   await hospital.addCall({ status: 'received' });
   const { page } = await openMember(await hospital.addSharedPost(), { size: 'desktop' });
 
-  await acceptWithPin(page, t, nurse.displayName, '0000');
+  await acceptWithPin(page, t, '0000');
   await expect(page.getByText(t('errors.wrong_pin'))).toBeVisible();
   await page.keyboard.type(TEST_PIN);
 

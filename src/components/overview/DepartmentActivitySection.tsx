@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Siren from 'lucide-react-native/icons/siren';
 import { useState } from 'react';
@@ -72,22 +73,22 @@ export function DepartmentActivitySection() {
 
   if (hasFailed) return <LoadFailureBanner onRetry={retry} />;
   if (!data) return <LoadingState rowCount={2} />;
+
+  const rows = sortByLabel(departments, ({ name }) => name).flatMap(({ id, name }) => {
+    const activity = data.departments.find(({ departmentId }) => departmentId === id);
+    return activity ? [{ name, activity }] : [];
+  });
+  const [urgentRows, otherRows] = partition(rows, ({ activity }) => activity.urgentCallCount > 0);
   return (
     <>
       <ListSection title={t('overview.now')}>
-        {sortByLabel(departments, ({ name }) => name).map(({ id, name }) => {
-          const activity = data.departments.find(({ departmentId }) => departmentId === id);
-          return (
-            activity && (
-              <ActivityRow
-                key={id}
-                name={name}
-                activity={activity}
-                onPress={() => openActivity(activity)}
-              />
-            )
-          );
-        })}
+        {[...urgentRows, ...otherRows].map((row) => (
+          <ActivityRow
+            key={row.activity.departmentId}
+            {...row}
+            onPress={() => openActivity(row.activity)}
+          />
+        ))}
       </ListSection>
       {joiningId !== null && (
         <OwnDepartmentsSheet

@@ -26,21 +26,31 @@ interface ActorPromptSheetProps {
   staff: LiveData<Staff[]>;
 }
 
+/** Spares the choice of a name where there is none to make, as for a holder's own call. */
+function findSoleActor(candidates: Staff[]): Staff | null {
+  const [candidate] = candidates;
+  return candidates.length === 1 && candidate?.hasPin ? candidate : null;
+}
+
 export function ActorPromptSheet({ prompt, staff }: ActorPromptSheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { subject } = prompt;
+  const candidates = staff.data?.filter((member) => subject?.canAct?.(member) ?? true) ?? [];
   const [searchText, setSearchText] = useState('');
-  const [actor, setActor] = useState<Staff | null>(null);
+  // Undefined until the user chooses, and null after "Not you?".
+  const [chosenActor, setChosenActor] = useState<Staff | null>();
+  const actor = chosenActor === undefined ? findSoleActor(candidates) : chosenActor;
   const [pin, setPin] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
 
   useEffect(() => {
     const timer = setTimeout(prompt.dismissPrompt, PROMPT_IDLE_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [prompt, searchText, actor, pin]);
+  }, [prompt, searchText, chosenActor, pin]);
 
   function selectActor(nextActor: Staff | null) {
-    setActor(nextActor);
+    setChosenActor(nextActor);
     setPin('');
     setErrorMessage(undefined);
   }
@@ -56,7 +66,6 @@ export function ActorPromptSheet({ prompt, staff }: ActorPromptSheetProps) {
     });
   }
 
-  const { subject } = prompt;
   const isChecking = pin.length === PIN_LENGTH;
   return (
     <BottomSheet
@@ -73,7 +82,7 @@ export function ActorPromptSheet({ prompt, staff }: ActorPromptSheetProps) {
       )}
       {!actor && staff.status === 'ready' && (
         <StaffPicker
-          staff={staff.data.filter((member) => subject?.canAct?.(member) ?? true)}
+          staff={candidates}
           searchText={searchText}
           onSearchTextChange={setSearchText}
           onSelect={selectActor}

@@ -21,6 +21,7 @@ export function StaffImportScreen() {
   const navigation = useAppNavigation();
   const [kind, setKind] = useState<TableSourceKind>('file');
   const [isImported, setIsImported] = useState(false);
+  const [hasAddedPeople, setHasAddedPeople] = useState(false);
   const staffImport = useStaffImport(kind);
   const { tableImport, preview } = staffImport;
   const newRows = preview?.newRows ?? [];
@@ -34,25 +35,27 @@ export function StaffImportScreen() {
   async function submitImport() {
     const createdCount = await importStaffRows(newRows);
     showToast(t('staffImport.added', { number: createdCount }));
+    setHasAddedPeople(true);
     // Rows with problems stay on screen until the administrator has dealt with them.
     if (preview?.rows.every(({ status }) => isNewStatus(status) || status === 'existing')) {
       setIsImported(true);
     }
   }
 
+  const importAction = {
+    label:
+      newRows.length > 0 ? t('staffImport.submit', { number: newRows.length }) : t('common.add'),
+    disabled: newRows.length === 0,
+    onPress: () => runWithErrorToast(submitImport),
+  };
+  const slipsAction = { label: t('slips.title'), onPress: () => setIsImported(true) };
+
   return (
     <AdminLayout
       section="AdminStaff"
       isSubpage
       title={t('staffImport.title')}
-      action={{
-        label:
-          newRows.length > 0
-            ? t('staffImport.submit', { number: newRows.length })
-            : t('common.add'),
-        disabled: newRows.length === 0,
-        onPress: () => runWithErrorToast(submitImport),
-      }}
+      action={hasAddedPeople && newRows.length === 0 ? slipsAction : importAction}
     >
       <TableSourceChips
         accessibilityLabel={t('staffImport.source')}

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { printAsync } from 'expo-print';
 import { resetScreenState, stubCollections } from '../../../test/support/adminScreens';
@@ -7,6 +7,7 @@ import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { getRequestInputs, mockResponses, pressButton } from '../../../test/support/screenActions';
 import { buildAdminSession } from '../../../test/support/sessions';
 import { createWorkbook } from '../../../test/support/tables';
+import { subscribeToQuery } from '../../services/firebase/database';
 import { readPickedFile } from '../../services/imports/readPickedFile';
 import { RoomImportScreen } from './RoomImportScreen';
 import { SlipsScreen } from './SlipsScreen';
@@ -156,6 +157,19 @@ describe('StaffImportScreen', () => {
         ],
       },
     ]);
+  });
+
+  test('leads to the slips after an import that leaves rows with problems', async () => {
+    mockResponses({ importStaff: { createdCount: 1 } });
+    const { onNavigate } = renderWithProviders(<StaffImportScreen />, { session });
+    await chooseFile('staff.csv', 'Name,Role,Ward\nAna Li,Nurse,Cardiology\n,Nurse,Cardiology');
+    await pressButton('Add people (1)');
+    const staffObserver = jest.mocked(subscribeToQuery).mock.lastCall?.[1];
+    act(() => staffObserver?.onData([buildStaff({ displayName: 'Ana Li', login: 'ali' })]));
+
+    await pressButton('Sign-in slips');
+
+    expect(onNavigate.mock.lastCall?.[0].payload).toMatchObject({ name: 'AdminSlips' });
   });
 
   test('keeps the file and the answers after a failure', async () => {

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { resetScreenState, stubCollections } from '../../../test/support/adminScreens';
-import { buildCall } from '../../../test/support/documents';
+import { buildCall, buildDepartment } from '../../../test/support/documents';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { getRequestInputs, mockResponses, pressButton } from '../../../test/support/screenActions';
 import { buildAdminSession, buildStaffSession } from '../../../test/support/sessions';
@@ -49,6 +49,20 @@ test('a department with nobody on shift is marked', async () => {
   await renderOverview({ getDepartmentActivity: buildActivity({ onShiftCount: 0 }) });
 
   expect(screen.getByText('Nobody on shift')).toBeOnTheScreen();
+});
+
+test('a department with an urgent call is listed first', async () => {
+  const departments = [buildDepartment(), buildDepartment({ id: 'surgery', name: 'Surgery' })];
+  const getDepartmentActivity = {
+    departments: [
+      ...buildActivity({}).departments,
+      ...buildActivity({ departmentId: 'surgery', urgentCallCount: 1 }).departments,
+    ],
+  };
+
+  await renderOverview({ getDepartmentActivity }, buildAdminSession({ departments }));
+
+  expect(screen.getAllByText(/^(Cardiology|Surgery)$/)[0]).toHaveTextContent('Surgery');
 });
 
 test('a new call is counted within 30 seconds', async () => {

@@ -3,10 +3,14 @@ import { range } from 'es-toolkit';
 import { TEST_PIN } from '../../../dev/testLogins';
 import type { Staff } from '../../../domain/model/staff';
 import { resetScreenState, stubCollections } from '../../../test/support/adminScreens';
-import { buildStaff } from '../../../test/support/documents';
+import { buildDepartment, buildStaff } from '../../../test/support/documents';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { getRequestInputs, mockResponses, pressButton } from '../../../test/support/screenActions';
-import { buildSharedPostSession, buildStaffSession } from '../../../test/support/sessions';
+import {
+  buildAdminSession,
+  buildSharedPostSession,
+  buildStaffSession,
+} from '../../../test/support/sessions';
 import { sendRequest } from '../../services/firebase/requests';
 import type { Session } from '../../services/session/sessionStore';
 import { actorPromptStore } from '../../services/sharedPost/actorPrompt';
@@ -159,4 +163,16 @@ test('at a shared post, the PIN of the save also applies the offered preset', as
     { departmentId: 'department-1', preset: 'assigned_nurse_first' },
     { sharedPostActor },
   );
+});
+
+test('an administrator is led to add the rooms of a department without beds', async () => {
+  mockResponses({ listBeds: { beds: [] } });
+  stubCollections({});
+  const session = buildAdminSession({ departments: [buildDepartment({ id: 'empty' })] });
+  const { onNavigate } = renderWithProviders(<AssignBedsScreen />, { session });
+  await pressButton('Add rooms');
+  expect(onNavigate.mock.lastCall?.[0].payload).toMatchObject({
+    name: 'AdminRoomImport',
+    params: { departmentId: 'empty' },
+  });
 });

@@ -1,5 +1,6 @@
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import Building from 'lucide-react-native/icons/building';
+import Plus from 'lucide-react-native/icons/plus';
 import { use, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Department } from '../../../domain/model/hospital';
@@ -16,11 +17,11 @@ import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { ScreenFocusContext } from '../../context/ScreenFocusContext';
 import { useAssignmentDraft } from '../../hooks/careTeams/useAssignmentDraft';
 import { useBedAssignments } from '../../hooks/careTeams/useBedAssignments';
-import { useGoBack } from '../../hooks/navigation/useAppNavigation';
+import { useAppNavigation, useGoBack } from '../../hooks/navigation/useAppNavigation';
 import { useLeaveConfirmation } from '../../hooks/navigation/useLeaveConfirmation';
 import { useManagedDepartments } from '../../hooks/useManagedDepartments';
 import { useSelectedDepartment } from '../../hooks/useSelectedDepartment';
-import { useMemberSession, useOwnStaffId } from '../../hooks/useSession';
+import { useIsAdmin, useMemberSession, useOwnStaffId } from '../../hooks/useSession';
 import { saveAssignments } from '../../services/careTeams/careTeams';
 import { confirmDiscard } from '../../services/feedback/confirmDiscard';
 import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
@@ -32,6 +33,24 @@ interface DepartmentBedsProps {
   department: Department;
   departments: Department[];
   onSelectDepartment: (departmentId: string) => void;
+}
+
+function NoBedsState({ departmentId }: { departmentId: string }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isAdmin = useIsAdmin();
+  const action = {
+    icon: Plus,
+    label: t('setupGuide.steps.rooms.title'),
+    onPress: () => navigation.navigate('AdminRoomImport', { departmentId }),
+  };
+  return (
+    <EmptyState
+      icon={BedDouble}
+      title={t('assignBeds.noBeds.title')}
+      {...(isAdmin ? { action } : { message: t('assignBeds.noBeds.message') })}
+    />
+  );
 }
 
 function DepartmentBeds({ department, departments, onSelectDepartment }: DepartmentBedsProps) {
@@ -103,13 +122,7 @@ function DepartmentBeds({ department, departments, onSelectDepartment }: Departm
           </ChipScroller>
         )}
         {savedAssignments.status !== 'ready' && <PendingState sources={[savedAssignments]} />}
-        {savedAssignments.data && !hasBeds && (
-          <EmptyState
-            icon={BedDouble}
-            title={t('assignBeds.noBeds.title')}
-            message={t('assignBeds.noBeds.message')}
-          />
-        )}
+        {savedAssignments.data && !hasBeds && <NoBedsState departmentId={department.id} />}
         {savedAssignments.data && hasBeds && (
           <AssignmentEditor
             savedAssignments={savedAssignments.data}

@@ -39,6 +39,13 @@ it('does not address a staff member as a patient', () => {
   expect(screen.queryByText(/your bed|my room/)).not.toBeOnTheScreen();
 });
 
+it('leaves no typed code behind the bed that a staff member opens', async () => {
+  const { onNavigate } = renderWithProviders(<EnterRoomCodeScreen />);
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Room code'), 'ABCDEFGH23'));
+  fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
+  expect(onNavigate.mock.calls).toMatchObject([[{ ...ROOM_ACTION, type: 'REPLACE' }]]);
+});
+
 it('resumes the last room’s unsent call and links to it', async () => {
   const gateway = new FakePatientGateway();
   jest.mocked(createPatientGateway).mockReturnValue(gateway);

@@ -29,8 +29,10 @@ export function EnterRoomCodeScreen() {
 
   function openRoom() {
     const roomCode = parseRoomCode(text) ?? normalizeCode(text);
-    if (isValidCode(roomCode, ROOM_CODE_LENGTH)) navigation.navigate('Room', { roomCode });
-    else setIsMalformed(true);
+    if (!isValidCode(roomCode, ROOM_CODE_LENGTH)) setIsMalformed(true);
+    // Staff go from bed to bed, and Back would otherwise pass through every typed code.
+    else if (isStaff) navigation.replace('Room', { roomCode });
+    else navigation.navigate('Room', { roomCode });
   }
 
   const scanButton = Platform.OS !== 'web' && (
@@ -74,6 +76,7 @@ export function EnterRoomCodeScreen() {
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
+          autoFocus={isStaff}
           enterKeyHint="go"
           value={text}
           onChangeText={(nextText) => {

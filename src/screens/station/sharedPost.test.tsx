@@ -130,6 +130,21 @@ describe('"Who are you?"', () => {
     expect(screen.queryByText('Maria Santos')).not.toBeOnTheScreen();
   });
 
+  test('asks the only person who may act for the PIN at once', async () => {
+    await renderBoard({
+      session: buildSharedPostSession(),
+      calls: [buildCall({ status: 'coming', holderStaffId: 'staff-2', holderName: 'Tom' })],
+      staff: [buildStaff(), buildStaff({ id: 'staff-2', displayName: 'Tom', hasPin: true })],
+    });
+
+    await pressButton('I’m with the patient: 204 B');
+    await enterPin(TEST_PIN);
+
+    expect(jest.mocked(sendRequest).mock.lastCall?.[3]).toEqual({
+      sharedPostActor: { staffId: 'staff-2', pin: TEST_PIN },
+    });
+  });
+
   test("leaves out the staff of the post's other department", async () => {
     await renderBoard({
       session: buildSharedPostSession(),
