@@ -8,6 +8,27 @@ const SCREENSHOT_LANGUAGES = z
   .array(z.enum(LANGUAGES))
   .parse((process.env.SCREENSHOT_LANGUAGES ?? 'en,de,ar').split(','));
 
+const DISABLED_CHROMIUM_FEATURES = [
+  // Each browser context would render the address bar's popups, which takes a second of CPU time.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // Playwright's own list. Chromium reads only the last --disable-features, so it is repeated here.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'SuppressFullscreenFromUnfocusedView',
+  'ThirdPartyStoragePartitioning',
+];
+
 export default defineConfig<AppOptions>({
   globalSetup: './test/support/browser/globalSetup.ts',
   // The tests share one emulator project, which is cleared before each test.
@@ -25,6 +46,7 @@ export default defineConfig<AppOptions>({
         '--autoplay-policy=no-user-gesture-required',
         '--disable-background-networking',
         '--disable-component-update',
+        `--disable-features=${DISABLED_CHROMIUM_FEATURES.join(',')}`,
         '--disable-gpu',
         '--disable-quic',
         '--disable-sync',

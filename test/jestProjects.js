@@ -33,6 +33,11 @@ const UNTRANSPILED_APP_PACKAGES = [
   'standard-navigation',
 ];
 
+const setupFiles = [
+  '<rootDir>/test/support/limitStackTraces.ts',
+  '<rootDir>/test/support/setUpPropertyTests.ts',
+];
+
 function createNodeProject(displayName, testMatch) {
   return {
     displayName,
@@ -44,7 +49,7 @@ function createNodeProject(displayName, testMatch) {
     moduleNameMapper: { '^eld/small$': '<rootDir>/node_modules/eld/src/entries/static.small.js' },
     transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
     transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
-    setupFiles: ['<rootDir>/test/support/setUpPropertyTests.ts'],
+    setupFiles,
     setupFilesAfterEnv: ['<rootDir>/test/support/expectLog.ts'],
   };
 }
@@ -71,7 +76,7 @@ function createAppProject(platform) {
       `/node_modules/(?!${[...UNTRANSPILED_APP_PACKAGES, ...ES_MODULE_PACKAGES].join('|')})`,
       ...preset.transformIgnorePatterns.slice(1),
     ],
-    setupFiles: ['<rootDir>/test/support/setUpPropertyTests.ts'],
+    setupFiles,
     setupFilesAfterEnv: [
       '<rootDir>/test/support/expectLog.ts',
       ...(isNative ? ['<rootDir>/test/support/mockNativeModules.ts'] : []),
@@ -82,8 +87,9 @@ function createAppProject(platform) {
 const RUN_OPTIONS = {
   // Jest's default leaves one core idle, which is half of a CI machine.
   maxWorkers: Math.min(os.availableParallelism(), 6),
-  // A file's first test loads and transforms React Native's lazily required modules.
-  testTimeout: 60_000,
+  // A file's first test loads and transforms React Native's lazily required modules, and
+  // `npm test` gives the browser tests the CPU first.
+  testTimeout: 120_000,
 };
 
 module.exports = { createAppProject, createNodeProject, RUN_OPTIONS };

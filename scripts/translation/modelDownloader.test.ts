@@ -13,8 +13,6 @@ import { createDictionaryModel } from '../../test/support/translation/dictionary
 import { downloadModels } from './modelDownloader';
 import { startSourceWorker } from './sourceWorker';
 
-jest.setTimeout(60_000);
-
 const model = createDictionaryModel({ agua: 'water' });
 const modelHash = createHash('sha256').update(model.weights).digest('hex');
 const sharedVocabularyFiles = {

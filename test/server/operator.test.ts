@@ -178,10 +178,10 @@ describe('deletion', () => {
     });
     const { staff } = getHospitalCollections(server.database, DEMO_HOSPITAL_ID);
     expect(await readQuery(staff)).not.toEqual([]);
-  }, 90_000);
+  });
 
   test('by the command follows the typed code', async () => {
     expect(runDeleteCommand(DEMO_HOSPITAL_CODE.toLowerCase())).toMatchObject({ status: 0 });
     expect(await listStoredPaths()).toEqual([]);
-  }, 90_000);
+  });
 });

@@ -10,7 +10,7 @@ const runPrepareCommand = (database: string) =>
 
 test('refuses the live database', () => {
   expect(runPrepareCommand('(default)')).toMatchObject({ status: 1 });
-}, 90_000);
+});
 
 test('closes the calls of the named database only', async () => {
   const hospital = await live.createHospital();
@@ -22,4 +22,4 @@ test('closes the calls of the named database only', async () => {
   expect((await copy.readCall(id)).status).toBe('cancelled');
   expect(await hospital.readCall(liveCall.id)).toEqual(liveCall);
   await copyDatabase.terminate();
-}, 90_000);
+});

@@ -1,7 +1,7 @@
 import { addYears } from 'date-fns/addYears';
 import { subDays } from 'date-fns/subDays';
 import { memoize } from 'es-toolkit';
-import type { Firestore } from 'firebase-admin/firestore';
+import type { Firestore, WriteBatch } from 'firebase-admin/firestore';
 import { createSharedPostCaller, createStaffCaller } from '../../dev/callers';
 import { HOSPITAL_CODE_LENGTH, ROOM_CODE_LENGTH } from '../../domain/codes';
 import type { Call } from '../../domain/model/call';
@@ -90,15 +90,19 @@ export class TestHospital {
       ...overrides,
     });
     const hospital = new TestHospital(storage, document);
+    const { collections, department, room } = hospital;
     const { hospitalCodes } = getRootCollections(storage.database);
-    await Promise.all([
-      hospital.collections.hospital.set(document),
-      hospitalCodes.doc(document.code).set({ id: document.code, hospitalId: document.id }),
-      hospital.addDepartment(hospital.department),
-      hospital.addRoom(hospital.room),
-      ...createBuiltInRoles(document.id).map((role) => hospital.addRole(role)),
-      ...CHAIN_TYPES.map((type) => hospital.setChain(type, DEFAULT_CHAINS[type])),
-    ]);
+    const batch = storage.database
+      .batch()
+      .set(collections.hospital, document)
+      .set(hospitalCodes.doc(document.code), { id: document.code, hospitalId: document.id })
+      .set(collections.departments.doc(department.id), department);
+    hospital.writeRoom(batch, room);
+    for (const role of createBuiltInRoles(document.id)) {
+      batch.set(collections.roles.doc(role.id), role);
+    }
+    for (const type of CHAIN_TYPES) hospital.writeChain(batch, type, DEFAULT_CHAINS[type]);
+    await batch.commit();
     return hospital;
   }
 
@@ -110,16 +114,9 @@ export class TestHospital {
 
   async addRoom(overrides: Partial<Room> = {}): Promise<Room> {
     const room = this.buildRoom(overrides);
-    const { roomCodes } = getRootCollections(this.database);
-    await this.database
-      .batch()
-      .set(this.collections.rooms.doc(room.id), room)
-      .set(roomCodes.doc(room.roomCode), {
-        id: room.roomCode,
-        hospitalId: this.id,
-        roomId: room.id,
-      })
-      .commit();
+    const batch = this.database.batch();
+    this.writeRoom(batch, room);
+    await batch.commit();
     return room;
   }
 
@@ -135,9 +132,7 @@ export class TestHospital {
     for (const step of await readQuery(chainSteps.where('callType', '==', type))) {
       if (step.order >= steps.length) batch.delete(chainSteps.doc(step.id));
     }
-    for (const step of createChainSteps(this.id, type, steps)) {
-      batch.set(chainSteps.doc(step.id), step);
-    }
+    this.writeChain(batch, type, steps);
     await batch.commit();
   }
 
@@ -261,6 +256,22 @@ export class TestHospital {
 
   readLogEntries(): Promise<LogEntry[]> {
     return readQuery(this.collections.logEntries.orderBy('at'));
+  }
+
+  private writeRoom(batch: WriteBatch, room: Room): void {
+    const { roomCodes } = getRootCollections(this.database);
+    batch.set(this.collections.rooms.doc(room.id), room);
+    batch.set(roomCodes.doc(room.roomCode), {
+      id: room.roomCode,
+      hospitalId: this.id,
+      roomId: room.id,
+    });
+  }
+
+  private writeChain(batch: WriteBatch, type: ChainType, steps: StepSettings[]): void {
+    for (const step of createChainSteps(this.id, type, steps)) {
+      batch.set(this.collections.chainSteps.doc(step.id), step);
+    }
   }
 
   private buildDepartment(overrides: Partial<Department>): Department {

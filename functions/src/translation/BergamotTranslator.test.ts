@@ -8,8 +8,6 @@ import { installDictionaryModel } from '../../../test/support/translation/dictio
 import { BergamotTranslator } from './BergamotTranslator';
 import { MODEL_FILE_NAMES } from './modelFiles';
 
-jest.setTimeout(60_000);
-
 let modelsDirectory: string;
 let startWorker: jest.Mock<Worker, []>;
 let translator: BergamotTranslator;
