@@ -5,8 +5,6 @@ import { ConfirmationHost } from './src/components/common/ConfirmationHost';
 import { LanguageDirection } from './src/components/common/LanguageDirection';
 import { applyDeviceLanguage } from './src/i18n/deviceLanguage';
 import { RootScreen } from './src/navigation/RootScreen';
-import { registerHeadlessLaunch } from './src/services/alerts/headlessLaunch';
-import { setAppServices, type AppServices } from './src/services/appServices';
 import { prepareDocument } from './src/theme/prepareDocument';
 import { watchReducedMotion } from './src/theme/useReducedMotion';
 import { useSystemAppearance } from './src/theme/useSystemAppearance';
@@ -26,10 +24,8 @@ function App() {
   );
 }
 
-/** Called once by an entry point. The first render waits for none of the asynchronous steps. */
-export function startApp(services: AppServices): void {
-  setAppServices(services);
-  registerHeadlessLaunch();
+/** The first render waits for none of the asynchronous steps. */
+export function renderApp(): void {
   prepareDocument();
   void applyDeviceLanguage();
   void restoreThemePreference();

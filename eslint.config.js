@@ -5,7 +5,7 @@ const typescriptEslint = require('typescript-eslint');
 const importGraph = require('./scripts/lint/importGraphPlugin');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'bench/**'];
-const APP_FILES = ['src/**/*.{ts,tsx}', 'App*.tsx', 'index.ts'];
+const APP_FILES = ['src/**/*.{ts,tsx}', 'App*.tsx', 'index.ts', 'startApp*.ts'];
 
 /** Within src, each directory imports only itself and the ones after it. */
 const APP_LAYERS = [
@@ -23,7 +23,7 @@ const APP_LAYERS = [
 
 const IMPORT_BOUNDARIES = [
   {
-    target: ['./src', './domain', './functions', './index.ts', './App*.tsx'],
+    target: ['./src', './domain', './functions', './index.ts', './startApp*.ts', './App*.tsx'],
     from: ['./dev', './test', './bench', './scripts'],
     message: 'Production code must not import development or test code.',
   },
@@ -135,8 +135,18 @@ module.exports = defineConfig([
     },
   },
   {
-    // A patient's first download. These packages load later, through `import()`.
+    // The site's entry sends an emergency before the screens' packages have downloaded.
     files: ['index.ts'],
+    rules: {
+      'import-graph/no-entry-chunk-package': [
+        'error',
+        '^(expo|i18next|react$|zod|firebase/(auth|firestore|functions))',
+      ],
+    },
+  },
+  {
+    // A patient's screens. These packages load later, through `import()`.
+    files: ['App.tsx'],
     rules: {
       'import-graph/no-entry-chunk-package': [
         'error',

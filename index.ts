@@ -1,5 +1,4 @@
-import './src/services/firebase/preloadAppClient';
-import { startApp } from './App';
 import { readSettings } from './src/services/settings';
+import { startApp } from './startApp';
 
 startApp({ settings: readSettings() });

@@ -1,9 +1,11 @@
+// First, because it sets up Fast Refresh and the development server's chunk loader.
+import 'expo';
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { createElement } from 'react';
-import { startApp } from '../App';
 import { readSettings } from '../src/services/settings';
+import { startApp } from '../startApp';
 import { DemoPanel } from './DemoPanel';
 
 // dev/start.ts sets these variables.

@@ -22,3 +22,6 @@ export const ROOM_CALL_WINDOW_SECONDS = 5 * 60;
 export const URGENT_COOLDOWN_SECONDS = 60;
 
 export const DEVICE_OFFLINE_SECONDS = 90;
+
+/** A patient's request that is unacknowledged for this long shows the warning, even if it has not failed. */
+export const SLOW_REQUEST_MS = 3000;

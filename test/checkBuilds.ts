@@ -2,7 +2,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { DEMO_HOSPITAL_CODE, DEMO_PASSWORD } from '../dev/seed/demoData';
-import { SITE_SETTINGS } from './support/browser/site';
+import { INITIAL_SCRIPT_PATTERN, SITE_SETTINGS } from './support/browser/site';
 import { listFiles } from '../scripts/lib/files';
 import {
   CACHE_DIRECTORY,
@@ -74,15 +74,13 @@ async function findDevelopmentContent(directory: string): Promise<string[]> {
   return problems;
 }
 
-/** The compressed size of the scripts that must load before the call buttons appear. */
+/** The compressed size of the scripts that must load before the app shows the call buttons. */
 async function measureInitialScripts(): Promise<number> {
-  const html = await readFile(path.join(WEB_DIRECTORY, 'index.html'), 'utf8');
-  const scriptPaths = html.match(/(?<=<script src=")[^"]+/g);
-  if (scriptPaths === null) throw new Error('dist/index.html references no script');
+  const filePaths = await listFiles(WEB_DIRECTORY);
+  const scriptPaths = filePaths.filter((filePath) => INITIAL_SCRIPT_PATTERN.test(filePath));
+  if (scriptPaths.length === 0) throw new Error(`No file matches ${INITIAL_SCRIPT_PATTERN}`);
   let byteCount = 0;
-  for (const scriptPath of scriptPaths) {
-    byteCount += (await stat(path.join(WEB_DIRECTORY, `${scriptPath}.br`))).size;
-  }
+  for (const scriptPath of scriptPaths) byteCount += (await stat(`${scriptPath}.br`)).size;
   return byteCount;
 }
 

@@ -1,3 +1,4 @@
+import { rawTimeZones } from '@vvo/tzdb';
 import { searchTimeZones } from './timeZones';
 
 test.each([
@@ -6,15 +7,15 @@ test.each([
   ['Europe/Kiev', 'Europe/Kyiv'],
   ['new york', 'America/New_York'],
 ])('"%s" finds %s', (searchText, name) => {
-  expect(searchTimeZones(searchText).map((option) => option.name)).toContain(name);
+  expect(searchTimeZones(rawTimeZones, searchText).map((option) => option.name)).toContain(name);
 });
 
 test('a zone whose name matches precedes one that matches by another city', () => {
-  const names = searchTimeZones('lon').map((option) => option.name);
+  const names = searchTimeZones(rawTimeZones, 'lon').map((option) => option.name);
   expect(names.indexOf('Europe/London')).toBeLessThan(names.indexOf('Africa/Blantyre'));
 });
 
 test('"lo" ranks London among the first five zones', () => {
-  const names = searchTimeZones('lo').map((option) => option.name);
+  const names = searchTimeZones(rawTimeZones, 'lo').map((option) => option.name);
   expect(names.slice(0, 5)).toContain('Europe/London');
 });

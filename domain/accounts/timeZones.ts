@@ -1,4 +1,4 @@
-import { rawTimeZones } from '@vvo/tzdb';
+import type { RawTimeZone } from '@vvo/tzdb';
 import { partition } from 'es-toolkit';
 import { matchesSearch } from '../search';
 import { foldText, sortByLabel } from '../text';
@@ -15,12 +15,16 @@ function getCity({ name }: { name: string }): string {
 }
 
 /**
- * Zones whose city starts with `searchText` come first, then others whose name matches. The list
- * comes from the tz database and is in English, because Hermes has neither
+ * The list comes from the tz database and is in English, because Hermes has neither
  * `Intl.supportedValuesOf` nor `Intl.DisplayNames`.
  */
-export function searchTimeZones(searchText: string): TimeZoneOption[] {
-  const matches = rawTimeZones.filter(({ group, countryName, mainCities, alternativeName }) =>
+export async function loadTimeZones(): Promise<RawTimeZone[]> {
+  return (await import('./timeZoneList')).rawTimeZones;
+}
+
+/** Zones whose city starts with `searchText` come first, then others whose name matches. */
+export function searchTimeZones(timeZones: RawTimeZone[], searchText: string): TimeZoneOption[] {
+  const matches = timeZones.filter(({ group, countryName, mainCities, alternativeName }) =>
     matchesSearch([...group, ...mainCities, countryName, alternativeName], searchText),
   );
   const prefix = foldText(searchText).trim();

@@ -1,6 +1,6 @@
 import { groupBy, sumBy } from 'es-toolkit';
-import { strFromU8, unzipSync, zipSync, type Unzipped } from 'fflate';
-import readXlsxFile, { type Row } from 'read-excel-file/universal';
+import type { Unzipped, unzipSync } from 'fflate';
+import type { Row } from 'read-excel-file/universal';
 import { createRows, createTableSource, type TableRow, type TableSource } from './sheet';
 import { listSheetDetails, type SheetDetails } from './workbookXml';
 
@@ -12,9 +12,9 @@ const MINUTE_MS = 60_000;
 const LAST_EPOCH_YEAR = 1904;
 
 /** Returns null if the XML parts declare more than the limit. fflate never exceeds a declaration. */
-function unpackXmlParts(bytes: Uint8Array): Unzipped | null {
+function unpackXmlParts(bytes: Uint8Array, unzip: typeof unzipSync): Unzipped | null {
   let byteCount = 0;
-  const parts = unzipSync(bytes, {
+  const parts = unzip(bytes, {
     filter: ({ name, size, originalSize }) => {
       if (!/\.(xml|rels)$/.test(name)) return false;
       byteCount += Math.max(size, originalSize);
@@ -70,9 +70,11 @@ function createSheetRows(data: Row[], details: SheetDetails | undefined): TableR
   }));
 }
 
+/** Rejects only if the libraries cannot be downloaded. */
 export async function readWorkbook(bytes: Uint8Array): Promise<TableSource> {
+  const { readXlsxFile, strFromU8, unzipSync, zipSync } = await import('./workbookLibraries');
   try {
-    const parts = unpackXmlParts(bytes);
+    const parts = unpackXmlParts(bytes, unzipSync);
     if (parts === null) return { error: { code: 'tooLarge' } };
     const sheetDetails = listSheetDetails((path) => strFromU8(parts[path] ?? new Uint8Array()));
     const cellCount = sumBy(sheetDetails, (details) => details.cellCount);

@@ -2,6 +2,7 @@ import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { build, type BuildOptions } from 'esbuild';
 import { LANGUAGES } from '../../domain/languages';
+import { COMMON_CHUNK_META_NAME } from '../../src/launch/chunkLoader.web';
 import { buildLaunchTemplate } from '../../src/launch/launchMarkup';
 import { LAUNCH_STYLES } from '../../src/launch/launchStyles';
 import { readCatalog } from './catalogFiles';
@@ -52,25 +53,38 @@ async function bundleLaunchScript(siteDirectory: string): Promise<string> {
     entryNames: 'launch-[hash]',
     define: {
       POLYFILL_PATH: JSON.stringify(polyfillPath),
+      COMMON_CHUNK_PATH: JSON.stringify(await findChunkPath(siteDirectory, '__common')),
       STAFF_CHUNK_PATH: JSON.stringify(await findChunkPath(siteDirectory, 'deferredScreens')),
       FIRESTORE_CHUNK_PATH: JSON.stringify(await findChunkPath(siteDirectory, 'firestoreClient')),
     },
   });
 }
 
+/** Throws if Expo's page no longer contains `oldText`. */
+function replaceText(html: string, oldText: string, newLines: string[]): string {
+  if (!html.includes(oldText)) throw new Error(`The exported index.html lacks ${oldText}`);
+  return html.replace(oldText, () => newLines.join('\n'));
+}
+
+/** Lets the entry run before the common chunk arrives, and starts the downloads that follow it. */
+async function reorderChunks(siteDirectory: string, html: string): Promise<string> {
+  const commonPath = await findChunkPath(siteDirectory, '__common');
+  return replaceText(html, `<script src="${commonPath}" defer></script>`, [
+    `<meta name="${COMMON_CHUNK_META_NAME}" content="${commonPath}">`,
+    `<link rel="preload" as="script" href="${await findChunkPath(siteDirectory, 'appClient')}">`,
+    `<link rel="preload" as="script" href="${await findChunkPath(siteDirectory, 'App')}">`,
+    '<link rel="preconnect" href="https://identitytoolkit.googleapis.com" crossorigin>',
+  ]);
+}
+
 /** Adds the launch screen of a room link to an exported site, ahead of the app's scripts. */
 export async function addLaunchScreen(siteDirectory: string): Promise<void> {
   const htmlPath = path.join(siteDirectory, 'index.html');
-  const html = await readFile(htmlPath, 'utf8');
-  if (!html.includes(ROOT_ELEMENT)) throw new Error(`${htmlPath} lacks ${ROOT_ELEMENT}`);
-  const markup = [
+  const html = replaceText(await readFile(htmlPath, 'utf8'), ROOT_ELEMENT, [
     ROOT_ELEMENT,
     `<style>${lowerStyles(LAUNCH_STYLES)}</style>`,
     ...LANGUAGES.map((language) => buildLaunchTemplate(language, readCatalog(language).patient)),
     `<script src="${await bundleLaunchScript(siteDirectory)}"></script>`,
-  ];
-  await writeFile(
-    htmlPath,
-    html.replace(ROOT_ELEMENT, () => markup.join('\n')),
-  );
+  ]);
+  await writeFile(htmlPath, await reorderChunks(siteDirectory, html));
 }

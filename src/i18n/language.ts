@@ -1,11 +1,13 @@
 import './pluralRules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { isLanguage, type Language } from '../../domain/languages';
+import type { Language } from '../../domain/languages';
 import { CATALOG_LOADERS } from './catalogs';
+import { recordCurrentLanguage } from './currentLanguage';
 import patientCatalog from './locales/en.patient.json';
 
 export const i18n = createInstance();
+i18n.on('languageChanged', recordCurrentLanguage);
 
 // The `patient` namespace is built in, so that a patient can call when no catalog downloads.
 void i18n.use(initReactI18next).init({
@@ -38,8 +40,4 @@ export async function changeLanguage(language: Language): Promise<void> {
 /** Repeats the last change of language, whose download may have failed. */
 export function loadRequestedLanguage(): Promise<void> {
   return changeLanguage(requestedLanguage);
-}
-
-export function getCurrentLanguage(): Language {
-  return isLanguage(i18n.language) ? i18n.language : 'en';
 }

@@ -1,8 +1,8 @@
 // The entry of a script of its own, which runs while the app is still downloading. It shows the
 // call buttons of `launchMarkup.ts` on a room link, and keeps a tap for the app.
 import { isLanguage } from '../../domain/languages';
+import { SLOW_REQUEST_MS } from '../../domain/limits';
 import { getSystemLanguages } from '../i18n/systemLanguages.web';
-import { SLOW_REQUEST_MS } from '../services/patient/requestQueue';
 import type { StoredRoomState } from '../services/patient/roomState';
 import { getRoomKey, LANGUAGE_KEY, SESSION_KEY } from '../services/storage/storageKeys';
 import { LAUNCH_TAP_EVENT, readLaunchTap, writeLaunchTap, type LaunchTap } from './launchTap.web';
@@ -11,6 +11,7 @@ import { fetchSitePage, prepareForSiteOutage, reloadAfterRedeploy } from './site
 
 // The build inlines these paths, which contain a hash.
 declare const POLYFILL_PATH: string;
+declare const COMMON_CHUNK_PATH: string;
 declare const STAFF_CHUNK_PATH: string;
 declare const FIRESTORE_CHUNK_PATH: string;
 
@@ -40,7 +41,7 @@ function showTap(screen: HTMLElement, tap: LaunchTap): void {
 function recordTaps(screen: HTMLElement): void {
   for (const button of screen.querySelectorAll('button')) {
     button.addEventListener('click', () => {
-      if (screen.dataset.tap === 'emergency') return;
+      if (screen.dataset.tap === 'emergency' || screen.dataset.tap === 'sent') return;
       const tap = button.value as LaunchTap;
       writeLaunchTap(tap);
       showTap(screen, tap);
@@ -183,9 +184,10 @@ function preloadScript(href: string): void {
   document.head.append(Object.assign(document.createElement('link'), attributes));
 }
 
-/** The app requests the staff chunk only after the entry has run, and Firestore after both. */
+/** Left alone, the app would request each of these only after the previous one has run. */
 function preloadStaffChunks(): void {
   if (getPatientRoomCode() !== null) return;
+  preloadScript(COMMON_CHUNK_PATH);
   preloadScript(STAFF_CHUNK_PATH);
   if (hasStoredValue(SESSION_KEY)) preloadScript(FIRESTORE_CHUNK_PATH);
 }

@@ -85,7 +85,7 @@ export const LAUNCH_STYLES = `
   #launch footer .icon { flex: none; ${formatSquare(`${sizes.circle.md}px`)} }
   #launch footer b { display: block; ${formatFont('bodyStrong')} }
 
-  #launch :is(.progress, .warning), ${selectInTappedButton(':is(.hint, svg)')} { display: none }
+  #launch :is(.progress, .sent, .check, .warning), ${selectInTappedButton(':is(.hint, svg)')} { display: none }
   ${selectInTappedButton('.progress')} { display: block }
   ${selectInTappedButton('.icon::after')} {
     content: ''; ${formatSquare('40%')}; border: ${spacing.xs}px solid; border-radius: 50%;
@@ -97,6 +97,9 @@ export const LAUNCH_STYLES = `
     margin-top: ${spacing.md}px; padding: ${spacing.lg}px ${spacing.md}px;
     border-radius: ${radii.lg}px; background: ${colors.warning.fill}; color: ${colors.warning.onFill}
   }
+
+  #launch[data-tap='sent'] :is(.siren, .warning), #launch[data-tap='sent'] [value='emergency'] .hint { display: none }
+  #launch[data-tap='sent'] :is(.sent, .check) { display: block }
 
   @media (prefers-reduced-motion: reduce) { #launch .icon::after { animation: none !important } }
   @media (max-height: ${SHORT_WINDOW_HEIGHT - 1}px) {

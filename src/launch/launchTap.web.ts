@@ -10,11 +10,27 @@ export function readLaunchTap(): LaunchTap | undefined {
 }
 
 /** Device time. A browser can restore the history entry days later. */
-export function readLaunchTapTimeMs(): number {
+function readLaunchTapTimeMs(): number {
   return (window.history.state as { launchTapAtMs?: number } | null)?.launchTapAtMs ?? 0;
 }
 
 export function writeLaunchTap(launchTap: LaunchTap | undefined): void {
   const state = window.history.state as object | null;
   window.history.replaceState({ ...state, launchTap, launchTapAtMs: Date.now() }, '');
+}
+
+export type LaunchTapHandlers = Partial<Record<LaunchTap, (tappedAtMs: number) => void>>;
+
+/** Passes the waiting tap and each later one to its handler, once. Without one, it keeps waiting. */
+export function subscribeToLaunchTaps(handlers: LaunchTapHandlers): () => void {
+  function consumeTap(): void {
+    const tap = readLaunchTap();
+    const handleTap = tap && handlers[tap];
+    if (!handleTap) return;
+    handleTap(readLaunchTapTimeMs());
+    writeLaunchTap(undefined);
+  }
+  consumeTap();
+  window.addEventListener(LAUNCH_TAP_EVENT, consumeTap);
+  return () => window.removeEventListener(LAUNCH_TAP_EVENT, consumeTap);
 }

@@ -3,6 +3,7 @@ import {
   APP_SCRIPT_PATTERN,
   getLaunchButton,
   openLaunchScreen,
+  SCREENS_SCRIPT_PATTERN,
 } from '../support/browser/launchScreen';
 import {
   getCompletedStep,
@@ -27,6 +28,38 @@ test('an emergency tapped before the app loads is sent once', async ({
 
   await expect(getCompletedStep(page, t, 'sent')).toBeVisible();
   expect(await readCalls(hospital)).toMatchObject([{ type: 'emergency' }]);
+});
+
+test('an emergency is sent and acknowledged before the screens have downloaded', async ({
+  hospital,
+  openClient,
+  t,
+}) => {
+  const { page } = await openClient({ path: null });
+  const releaseApp = await openLaunchScreen(page, hospital.room.roomCode, SCREENS_SCRIPT_PATTERN);
+
+  await getLaunchButton(page, 'emergency').click();
+  await expect(page.getByText(t('patient.steps.sent'))).toBeVisible();
+  await getLaunchButton(page, 'emergency').click();
+  releaseApp();
+
+  await expect(getCompletedStep(page, t, 'sent')).toBeVisible();
+  expect(await readCalls(hospital)).toMatchObject([{ type: 'emergency', requestCount: 1 }]);
+});
+
+test('the launch screen warns of an emergency that the server has not acknowledged', async ({
+  hospital,
+  openClient,
+  t,
+}) => {
+  const { page, network } = await openClient({ path: null });
+  network.rejectRequests('createCall');
+  await openLaunchScreen(page, hospital.room.roomCode, SCREENS_SCRIPT_PATTERN);
+
+  await getLaunchButton(page, 'emergency').click();
+
+  await expect(page.getByText(t('patient.unsent.warning'))).toBeVisible();
+  await expect(page.getByText(t('patient.steps.sent'))).toBeHidden();
 });
 
 test('a reload does not repeat a tap that the app has handled', async ({
@@ -64,22 +97,24 @@ test('a press that lasts while the app appears still counts', async ({
   await expect(getCompletedStep(page, t, 'sent')).toBeVisible();
 });
 
-test('a failed download of the app shows the warning, and the tap is sent afterwards', async ({
-  hospital,
-  openClient,
-  t,
-}) => {
-  const { page } = await openClient({ path: null });
-  await page.route(APP_SCRIPT_PATTERN, (route) => route.abort());
-  await page.goto(`/r/${hospital.room.roomCode}`);
-  await expect(page.getByText(t('patient.unsent.warning'))).toBeVisible();
+for (const scriptPattern of [APP_SCRIPT_PATTERN, SCREENS_SCRIPT_PATTERN]) {
+  test(`a failed download of ${scriptPattern} shows the warning, and the tap is sent once`, async ({
+    hospital,
+    openClient,
+    t,
+  }) => {
+    const { page } = await openClient({ path: null });
+    await page.route(scriptPattern, (route) => route.abort());
+    await page.goto(`/r/${hospital.room.roomCode}`);
+    await expect(page.getByText(t('patient.unsent.warning'))).toBeVisible();
 
-  await getLaunchButton(page, 'emergency').click();
-  await page.unrouteAll();
+    await getLaunchButton(page, 'emergency').click();
+    await page.unrouteAll();
 
-  await expect(getCompletedStep(page, t, 'sent')).toBeVisible();
-  expect(await readCalls(hospital)).toMatchObject([{ type: 'emergency' }]);
-});
+    await expect(getCompletedStep(page, t, 'sent')).toBeVisible();
+    expect(await readCalls(hospital)).toMatchObject([{ type: 'emergency' }]);
+  });
+}
 
 test('a script error in the app shows the warning before any tap', async ({
   hospital,

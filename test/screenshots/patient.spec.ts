@@ -1,7 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { subMinutes } from 'date-fns/subMinutes';
+import { SLOW_REQUEST_MS } from '../../domain/limits';
 import { buildEvent } from '../../domain/model/callEvent';
-import { SLOW_REQUEST_MS } from '../../src/services/patient/requestQueue';
 import { captureScreen } from '../support/browser/captureScreen';
 import { expect, test } from '../support/browser/fixtures';
 import {

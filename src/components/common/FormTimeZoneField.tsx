@@ -4,16 +4,19 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { formatTimeZone, searchTimeZones } from '../../../domain/accounts/timeZones';
+import { formatTimeZone, loadTimeZones, searchTimeZones } from '../../../domain/accounts/timeZones';
+import { useRequestResult } from '../../hooks/useAsyncState';
 import { createThemedStyles, useAppTheme } from '../../theme';
 import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import { Card } from './Card';
 import { EmptyState } from './EmptyState';
+import { ErrorState } from './ErrorState';
 import { FieldConflict } from './FieldConflict';
 import { FieldFrame, useInputStyles } from './FieldFrame';
 import { ListRow } from './ListRow';
 import { ListDivider } from './ListSection';
+import { LoadingState } from './LoadingState';
 import { PressableSurface } from './PressableSurface';
 import { SearchField } from './SearchField';
 import { useFormField, type FormControlProps } from './useFormField';
@@ -30,32 +33,37 @@ function TimeZoneSheet({ value, onSelect, onClose }: TimeZoneSheetProps) {
   const { colors, sizes } = useAppTheme();
   const styles = useStyles();
   const [searchText, setSearchText] = useState('');
+  const timeZones = useRequestResult('timeZones', loadTimeZones);
   return (
     <BottomSheet title={t('timeZone.label')} scrollable={false} onClose={onClose}>
       <SearchField label={t('timeZone.search')} value={searchText} onChangeText={setSearchText} />
-      <Card padded={false} style={styles.list}>
-        <RecyclingList
-          data={searchTimeZones(searchText)}
-          keyExtractor={({ name }) => name}
-          ItemSeparatorComponent={ListDivider}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-          ListEmptyComponent={
-            <EmptyState icon={SearchX} tone="neutral" title={t('timeZone.noMatch')} />
-          }
-          renderItem={({ item }) => (
-            <ListRow
-              title={formatTimeZone(item.name)}
-              subtitle={item.description}
-              showChevron={false}
-              trailing={
-                item.name === value && <Check color={colors.primary.text} size={sizes.icon.md} />
-              }
-              onPress={() => onSelect(item.name)}
-            />
-          )}
-        />
-      </Card>
+      {timeZones.status === 'loading' && <LoadingState />}
+      {timeZones.status === 'error' && <ErrorState onRetry={timeZones.retry} />}
+      {timeZones.status === 'ready' && (
+        <Card padded={false} style={styles.list}>
+          <RecyclingList
+            data={searchTimeZones(timeZones.data, searchText)}
+            keyExtractor={({ name }) => name}
+            ItemSeparatorComponent={ListDivider}
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={{ disabled: true }}
+            ListEmptyComponent={
+              <EmptyState icon={SearchX} tone="neutral" title={t('timeZone.noMatch')} />
+            }
+            renderItem={({ item }) => (
+              <ListRow
+                title={formatTimeZone(item.name)}
+                subtitle={item.description}
+                showChevron={false}
+                trailing={
+                  item.name === value && <Check color={colors.primary.text} size={sizes.icon.md} />
+                }
+                onPress={() => onSelect(item.name)}
+              />
+            )}
+          />
+        </Card>
+      )}
     </BottomSheet>
   );
 }

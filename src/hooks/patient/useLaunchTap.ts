@@ -1,4 +1,4 @@
-import type { LaunchTap } from '../../launch/launchTap.web';
+import type { LaunchTapHandlers } from '../../launch/launchTap.web';
 
 /** Only the site has a launch screen with buttons. */
-export function useLaunchTap(_onTap: ((tap: LaunchTap, tappedAtMs: number) => void) | null): void {}
+export function useLaunchTap(_handlers: LaunchTapHandlers | null): void {}

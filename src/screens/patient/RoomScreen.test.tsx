@@ -15,7 +15,8 @@ import {
   tapButton,
 } from '../../../test/support/roomScreen';
 import { buildSharedPostSession } from '../../../test/support/sessions';
-import { getCurrentLanguage, i18n } from '../../i18n/language';
+import { getCurrentLanguage } from '../../i18n/currentLanguage';
+import { i18n } from '../../i18n/language';
 import { sendRequest } from '../../services/firebase/requests';
 import { MAX_RETRY_DELAY_MS } from '../../services/patient/requestQueue';
 import { STALE_REQUEST_MS } from '../../services/patient/requestStamp';

@@ -6,7 +6,6 @@ import { useRoomSession } from '../../hooks/patient/useRoomSession';
 import { useSystemBack } from '../../hooks/patient/useSystemBack';
 import { applyHospitalLanguage } from '../../i18n/deviceLanguage';
 import { useLanguage } from '../../i18n/useLanguage';
-import type { LaunchTap } from '../../launch/launchTap.web';
 import { playHaptic } from '../../services/feedback/haptics';
 import type { RoomSession } from '../../services/patient/roomSession';
 import { EMERGENCY_DRAFT, type CallDraft } from '../../services/patient/roomState';
@@ -71,15 +70,16 @@ export function useRoomFlow(session: RoomSession, onExit?: () => void) {
     openPage('write');
   }
 
-  function handleLaunchTap(tap: LaunchTap, tappedAtMs: number) {
-    if (tap === 'emergency') {
+  const launchTapHandlers = {
+    emergency(tappedAtMs: number) {
       session.sendLaunchEmergency(tappedAtMs);
       openPage('home');
-    } else if (view === 'landing') {
-      openPage('reason');
-    }
-  }
-  useLaunchTap(state.isRestored ? handleLaunchTap : null);
+    },
+    regular() {
+      if (view === 'landing') openPage('reason');
+    },
+  };
+  useLaunchTap(state.isRestored ? launchTapHandlers : null);
 
   return {
     session,

@@ -1,4 +1,4 @@
-import { retry, withTimeout } from 'es-toolkit';
+import { limitAsync, retry, withTimeout } from 'es-toolkit';
 import { Asset } from 'expo-asset';
 
 import { setAudioBlocked } from './audioStore';
@@ -23,11 +23,15 @@ async function fetchSound(url: string): Promise<Blob> {
   throw new Error(`${url} returned status ${response.status} and type "${blob.type}"`);
 }
 
+/** One at a time, so that the most urgent sound comes first and the calls get half of a slow link. */
+const downloadSound = limitAsync(
+  (url: string) => withTimeout(() => fetchSound(url), DOWNLOAD_TIMEOUT_MS),
+  1,
+);
+
 /** A browser releases an idle element's data, and could not download it again during an outage. */
 async function keepInMemory(sound: SoundName, url: string): Promise<void> {
-  const blob = await retry(() => withTimeout(() => fetchSound(url), DOWNLOAD_TIMEOUT_MS), {
-    delay: DOWNLOAD_RETRY_DELAY_MS,
-  });
+  const blob = await retry(() => downloadSound(url), { delay: DOWNLOAD_RETRY_DELAY_MS });
   objectUrls.set(sound, URL.createObjectURL(blob));
   // The playback of `silence` clears a block that only the failed download had caused.
   if (loopingSounds.has(sound) || sound === 'silence') await startPlayback(sound);

@@ -1,6 +1,6 @@
 import type { Call } from '../../../domain/model/call';
 import type { VoiceRecording } from '../../../domain/model/message';
-import { getCurrentLanguage } from '../../i18n/language';
+import { getCurrentLanguage } from '../../i18n/currentLanguage';
 import { sendRequest } from '../firebase/requests';
 import { PATIENT_CHAT_CACHE_KEY } from '../storage/storageKeys';
 import { createChatCache } from './chatCache';

@@ -1,5 +1,5 @@
 import type { OperationInput, OperationName } from '../../../domain/requests/endpoints';
-import { getCurrentLanguage } from '../../i18n/language';
+import { getCurrentLanguage } from '../../i18n/currentLanguage';
 import { sendRequest } from '../firebase/requests';
 import type { PatientGateway } from './patientGateway.types';
 import { ensurePatientSignIn } from './patientSignIn';

@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import { createStore } from 'zustand';
 import { RequestError } from '../../../domain/errors';
+import { SLOW_REQUEST_MS } from '../../../domain/limits';
 import { FakePatientGateway } from '../../../test/support/FakePatientGateway';
 import { recordServerTime } from '../serverClock';
 import { enqueueCall, enqueueCancellation, enqueueUrgentAlert } from './queueUpdates';
-import { createRequestQueue, MAX_RETRY_DELAY_MS, SLOW_REQUEST_MS } from './requestQueue';
+import { createRequestQueue, MAX_RETRY_DELAY_MS } from './requestQueue';
 import { STALE_REQUEST_MS } from './requestStamp';
 import {
   EMERGENCY_DRAFT,

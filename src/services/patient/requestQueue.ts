@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand';
 import { hasErrorCode } from '../../../domain/errors';
-import { URGENT_COOLDOWN_SECONDS } from '../../../domain/limits';
+import { SLOW_REQUEST_MS, URGENT_COOLDOWN_SECONDS } from '../../../domain/limits';
 import { getServerTime } from '../serverClock';
 import type { PatientGateway } from './patientGateway.types';
 import { enqueueCall, enqueueUrgentAlert, holdStaleRequests } from './queueUpdates';
@@ -21,8 +21,6 @@ import {
   type RoomState,
 } from './roomState';
 
-/** A request that is unacknowledged for this long shows the warning, even if it has not failed. */
-export const SLOW_REQUEST_MS = 3000;
 const FIRST_RETRY_DELAY_MS = 500;
 export const MAX_RETRY_DELAY_MS = 3000;
 

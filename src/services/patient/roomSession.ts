@@ -1,4 +1,4 @@
-import { createStore } from 'zustand';
+import { createStore } from 'zustand/vanilla';
 import { CHAT_RETENTION_MS } from '../../../domain/chat/limits';
 import { isValidCode, ROOM_CODE_LENGTH } from '../../../domain/codes';
 import { hasErrorCode } from '../../../domain/errors';
@@ -136,6 +136,14 @@ export function createRoomSession(roomCode: string | null, gateway: PatientGatew
     queue.flushRequests();
   }
 
+  /** A call signs in again by itself, and reports the failure if there still is one. */
+  function signInEarly(): void {
+    if (roomCode === null || !isValidCode(roomCode, ROOM_CODE_LENGTH)) return;
+    ensurePatientSignIn(roomCode).catch((error: unknown) =>
+      console.warn('The early patient sign-in failed', error),
+    );
+  }
+
   return {
     store: store as ReadonlyStore<RoomState>,
     sendCall: (draft: CallDraft) => enqueueRequest((state) => enqueueCall(state, draft)),
@@ -144,17 +152,22 @@ export function createRoomSession(roomCode: string | null, gateway: PatientGatew
       const stamp = { ...createRequestStamp(), queuedAtMs: tappedAtMs, queuedAtServerMs: null };
       enqueueRequest((state) => holdStaleRequests(enqueueCall(state, EMERGENCY_DRAFT, stamp)));
     },
+    /**
+     * Signs in, and sends a request that takes the handshake, the CORS preflight and any cold start
+     * off the first call. Resolves without waiting for either, once the stored state is restored.
+     */
+    async connect(): Promise<void> {
+      signInEarly();
+      gateway.syncClock().catch(() => {});
+      await restorePromise;
+    },
     /** Loads the room's current details, and signs in ahead of the first tap. */
     async refreshRoom(): Promise<void> {
       await restorePromise;
-      if (roomCode === null) return loadRoom();
-      if (!isValidCode(roomCode, ROOM_CODE_LENGTH)) {
+      if (roomCode !== null && !isValidCode(roomCode, ROOM_CODE_LENGTH)) {
         return store.setState({ roomLookup: 'not_found' });
       }
-      // A call signs in again by itself, and reports the failure if there still is one.
-      ensurePatientSignIn(roomCode).catch((error: unknown) =>
-        console.warn('The early patient sign-in failed', error),
-      );
+      signInEarly();
       await loadRoom();
     },
     confirmExpiredCalls: () => enqueueRequest(confirmUnsentCalls),

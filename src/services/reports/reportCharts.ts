@@ -1,6 +1,5 @@
 // Charts are SVG markup, so that the screen and the printed page draw the same ones.
-import { scaleBand, scaleLinear, scalePoint } from 'd3-scale';
-import { range } from 'es-toolkit';
+import { nice, ticks } from 'd3-array';
 import escapeHtml from 'escape-html';
 import { getTargetSeconds } from '../../../domain/reports/callRecords';
 import { getTrendUnit } from '../../../domain/reports/periods';
@@ -15,6 +14,8 @@ const FONT_SIZE = 12;
 const VALUE_TICK_COUNT = 3;
 /** The width that one date on the axis needs. */
 const DATE_LABEL_WIDTH = 72;
+/** The share of an hour's width that its bar fills. */
+const BAR_FILL_RATIO = 0.75;
 const LABELLED_HOURS = [0, 6, 12, 18];
 
 export interface ChartFrame {
@@ -43,10 +44,9 @@ function drawRule(y: number, { width }: ChartFrame, attributes: string): string 
 
 /** From zero to a round value above `values`. */
 function createValueAxis(values: number[], format: (tick: number) => string, frame: ChartFrame) {
-  const scale = scaleLinear()
-    .domain([0, Math.max(VALUE_TICK_COUNT, ...values)])
-    .nice(VALUE_TICK_COUNT)
-    .range([frame.height - MARGIN.bottom, MARGIN.top]);
+  const [, maxValue] = nice(0, Math.max(VALUE_TICK_COUNT, ...values), VALUE_TICK_COUNT);
+  const bottom = frame.height - MARGIN.bottom;
+  const scale = (value: number) => bottom - (value / maxValue) * (bottom - MARGIN.top);
   const drawTick = (tick: number) =>
     drawRule(scale(tick), frame, `stroke="${frame.theme.colors.neutral.tint}"`) +
     drawLabel(
@@ -56,7 +56,7 @@ function createValueAxis(values: number[], format: (tick: number) => string, fra
       'end',
       frame,
     );
-  return { scale, shapes: scale.ticks(VALUE_TICK_COUNT).map(drawTick) };
+  return { scale, shapes: ticks(0, maxValue, VALUE_TICK_COUNT).map(drawTick) };
 }
 
 function wrapSvg(shapes: string[], { width, height, theme }: ChartFrame): string {
@@ -86,22 +86,20 @@ export function drawTrendChart(report: Report, context: ReportContext, frame: Ch
     frame,
   );
   const [left, right] = [MARGIN.start + FONT_SIZE, frame.width - MARGIN.end - FONT_SIZE];
-  const dayScale = scalePoint(
-    trend.map(({ firstDay }) => firstDay),
-    [left, right],
-  );
-  const getX = (day: string) => dayScale(day) ?? left;
+  const periodWidth = (right - left) / Math.max(1, trend.length - 1);
+  const getX = (index: number) =>
+    (left + right) / 2 + (index - (trend.length - 1) / 2) * periodWidth;
   const listPoints = (field: 'arriveMedianSeconds' | 'arriveP90Seconds') =>
-    trend.map(({ firstDay, [field]: seconds }): [number, number] | null =>
-      seconds === null ? null : [getX(firstDay), axis.scale(seconds / 60)],
+    trend.map(({ [field]: seconds }, index): [number, number] | null =>
+      seconds === null ? null : [getX(index), axis.scale(seconds / 60)],
     );
-  const labelInterval = Math.ceil(DATE_LABEL_WIDTH / dayScale.step());
+  const labelInterval = Math.ceil(DATE_LABEL_WIDTH / periodWidth);
   const { formatPeriod } = createDisplayFormats(context);
-  const dateLabels = trend
-    .filter((_point, index) => index % labelInterval === 0)
-    .map(({ firstDay }) =>
-      drawBottomLabel(formatPeriod(firstDay, getTrendUnit(report.range)), getX(firstDay), frame),
-    );
+  const dateLabels = trend.flatMap(({ firstDay }, index) =>
+    index % labelInterval === 0
+      ? drawBottomLabel(formatPeriod(firstDay, getTrendUnit(report.range)), getX(index), frame)
+      : [],
+  );
   const targetStyle = `stroke="${colors.warning.text}" stroke-width="1.5" stroke-dasharray="5 4"`;
   const shapes = [
     ...axis.shapes,
@@ -126,9 +124,9 @@ export function drawHourChart(report: Report, context: ReportContext, frame: Cha
   const { colors } = frame.theme;
   const barColors = { day: colors.primary.text, night: colors.chartSecondary };
   const axis = createValueAxis(counts, (count) => formatAmount(count, language), frame);
-  const hourScale = scaleBand(range(counts.length), [MARGIN.start, frame.width - MARGIN.end]);
-  const barWidth = hourScale.paddingInner(0.25).bandwidth();
-  const getX = (hour: number) => hourScale(hour) ?? MARGIN.start;
+  const hourWidth = (frame.width - MARGIN.start - MARGIN.end) / counts.length;
+  const barWidth = hourWidth * BAR_FILL_RATIO;
+  const getX = (hour: number) => MARGIN.start + hour * hourWidth + (hourWidth - barWidth) / 2;
   const drawBar = (count: number, hour: number) =>
     `<rect x="${getX(hour)}" y="${axis.scale(count)}" width="${barWidth}" height="${axis.scale(0) - axis.scale(count)}" rx="2" fill="${barColors[getDayPart(hour)]}"/>`;
   const hourLabels = LABELLED_HOURS.map((hour) =>

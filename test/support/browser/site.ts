@@ -6,6 +6,9 @@ export const SITE_HOST = 'wardlight.example';
 export const SITE_ORIGIN = `https://${SITE_HOST}`;
 export const SITE_DIRECTORY = path.join(CACHE_DIRECTORY, 'site');
 
+/** The scripts that the app needs to show a room link's buttons. */
+export const INITIAL_SCRIPT_PATTERN = /\b(launch|__expo-metro-runtime|index|__common|App)-\w+\.js$/;
+
 /** The same for every checkout and run, so Metro's cache stays warm. */
 export const SITE_SETTINGS = {
   EXPO_PUBLIC_FIREBASE_API_KEY: 'browser-test-key',

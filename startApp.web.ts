@@ -1,0 +1,18 @@
+import { installChunkLoader } from './src/launch/chunkLoader.web';
+import { startLinkedRoom } from './src/launch/linkedRoom.web';
+import { setAppServices, type AppServices } from './src/services/appServices';
+import { preloadFirebase } from './src/services/firebase/preloadFirebase';
+
+/**
+ * Called once by an entry point. React and the screens are a lazy chunk, so that a patient signs in
+ * and an emergency is sent while they download. The launch script reports a failure.
+ */
+export function startApp(services: AppServices): void {
+  setAppServices(services);
+  installChunkLoader();
+  preloadFirebase();
+  void Promise.all([import('./App'), startLinkedRoom()]).then(([app, stopLinkedRoom]) => {
+    stopLinkedRoom();
+    app.renderApp();
+  });
+}
