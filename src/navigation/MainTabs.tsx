@@ -1,13 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigationState, useRoute } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TabBar } from '../components/common/TabBar';
 import type { TabRoutes } from '../hooks/navigation/routes';
 import { useMemberSession } from '../hooks/useSession';
 import { useLayoutSize } from '../theme';
 import { ScreenFocusProvider } from './ScreenFocusProvider';
-import { filterBySession, TAB_SCREENS } from './screens';
+import { filterByAudience, getAudience, TAB_SCREENS, type Audience } from './screens';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -22,13 +22,14 @@ function TabScene({ children }: { children: ReactNode }) {
   );
 }
 
-export function MainTabs() {
-  const session = useMemberSession();
-  const screens = filterBySession(TAB_SCREENS, session);
+interface TabNavigatorProps {
+  audience: Audience;
+  isAdminOnly: boolean;
+}
+
+const TabNavigator = memo(function TabNavigator({ audience, isAdminOnly }: TabNavigatorProps) {
+  const screens = filterByAudience(TAB_SCREENS, audience);
   const names = screens.map(({ name }) => name);
-  // Such as the creator of a new hospital, who has no calls to see and needs the set-up guide.
-  const isAdminOnly =
-    session.status === 'staff' && session.staff.isAdmin && session.staff.departmentIds.length === 0;
   const isRail = useLayoutSize() === 'desktop';
   return (
     <Tabs.Navigator
@@ -51,6 +52,14 @@ export function MainTabs() {
       ))}
     </Tabs.Navigator>
   );
+});
+
+export function MainTabs() {
+  const session = useMemberSession();
+  // Such as the creator of a new hospital, who has no calls to see and needs the set-up guide.
+  const isAdminOnly =
+    session.status === 'staff' && session.staff.isAdmin && session.staff.departmentIds.length === 0;
+  return <TabNavigator audience={getAudience(session)} isAdminOnly={isAdminOnly} />;
 }
 
 const styles = StyleSheet.create({ visible: { flex: 1 }, hidden: { display: 'none' } });

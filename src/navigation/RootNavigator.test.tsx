@@ -21,7 +21,7 @@ import { setSession, type Session } from '../services/session/sessionStore';
 import { navigationRef } from '../hooks/navigation/navigationRef';
 import { NavigatorRoot } from './NavigatorRoot';
 import { openLink } from '../hooks/navigation/openLink';
-import { filterBySession, STACK_SCREENS, TAB_SCREENS } from './screens';
+import { filterByAudience, getAudience, STACK_SCREENS, TAB_SCREENS } from './screens';
 
 jest.mock('../services/firebase/auth');
 jest.mock('../services/firebase/database');
@@ -113,7 +113,7 @@ describe.each([
     expect(getRouteName()).toBe(homeName);
   });
 
-  test.each(filterBySession([...TAB_SCREENS, ...STACK_SCREENS], session))(
+  test.each(filterByAudience([...TAB_SCREENS, ...STACK_SCREENS], getAudience(session)))(
     'a launch URL renders $name',
     async ({ name, path }) => {
       const filledPath = path.replace(/:(\w+)/g, (_match, key: string) => PATH_PARAMS[key] ?? '');

@@ -1,5 +1,12 @@
-import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type LinkingOptions,
+  type Theme,
+} from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -18,6 +25,7 @@ import { SharedPostHost } from '../components/station/SharedPostHost';
 import { HeaderActionContext } from '../context/HeaderActionContext';
 import { MemberSessionContext } from '../context/MemberSessionContext';
 import { ScreenBannerContext } from '../context/ScreenBannerContext';
+import type { RootRoutes } from '../hooks/navigation/routes';
 import { useSession } from '../hooks/useSession';
 import { useSessionStart } from '../hooks/useSessionStart';
 import { useLanguage } from '../i18n/useLanguage';
@@ -26,7 +34,7 @@ import { reportUserInput } from '../services/sharedPost/idleTimeout';
 import { useAppTheme, useLayoutSize, useReducedMotion, type AppTheme } from '../theme';
 import { MainTabs } from './MainTabs';
 import { navigationRef } from '../hooks/navigation/navigationRef';
-import { filterBySession, STACK_SCREENS } from './screens';
+import { filterByAudience, getAudience, STACK_SCREENS, type Audience } from './screens';
 import { StackScene } from './StackScene';
 import { useLinkingOptions } from './useLinkingOptions';
 
@@ -49,12 +57,57 @@ function createNavigationTheme({ isDark, colors }: AppTheme): Theme {
   };
 }
 
-export function RootNavigator() {
+interface AppNavigatorProps {
+  audience: Audience;
+  linking: LinkingOptions<RootRoutes>;
+}
+
+const AppNavigator = memo(function AppNavigator({ audience, linking }: AppNavigatorProps) {
   const { t } = useTranslation();
   const theme = useAppTheme();
   const language = useLanguage();
   const isPhone = useLayoutSize() === 'phone';
   const isMotionReduced = useReducedMotion();
+  const isMember = audience !== 'signedOut';
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={createNavigationTheme(theme)}
+      direction={isRightToLeft(language) ? 'rtl' : 'ltr'}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      <ScreenBannerContext value={BOARD_ALERT_BANNER}>
+        <HeaderActionContext value={isMember ? HELP_BUTTON : null}>
+          <ScreenBannerContext value={ALERT_BANNER}>
+            <Stack.Navigator
+              screenOptions={{
+                headerShown: false,
+                cardStyle: styles.fill,
+                ...((isMotionReduced || !isPhone) && { animation: 'none' }),
+              }}
+              screenLayout={({ children }) => <StackScene>{children}</StackScene>}
+            >
+              {isMember && <Stack.Screen name="Main" component={MainTabs} />}
+              {filterByAudience(STACK_SCREENS, audience).map(({ name, component }) => (
+                <Stack.Screen key={name} name={name} component={component} />
+              ))}
+            </Stack.Navigator>
+          </ScreenBannerContext>
+          {/* The app's own host is outside this context, and so has no help button. */}
+          {isMember && <ConfirmationHost />}
+          {isMember && audience !== 'sharedPost' && <AlertHost />}
+          {audience === 'sharedPost' && <SharedPostHost />}
+        </HeaderActionContext>
+        {isMember && <HelpSheetHost />}
+      </ScreenBannerContext>
+    </NavigationContainer>
+  );
+});
+
+export function RootNavigator() {
+  const { t } = useTranslation();
   const { retry, signOut } = useSessionStart();
   const session = useSession();
   const linking = useLinkingOptions(
@@ -85,38 +138,7 @@ export function RootNavigator() {
   return (
     <GestureHandlerRootView style={styles.fill} onTouchStart={reportUserInput}>
       <MemberSessionContext value={memberSession}>
-        <NavigationContainer
-          ref={navigationRef}
-          linking={linking}
-          theme={createNavigationTheme(theme)}
-          direction={isRightToLeft(language) ? 'rtl' : 'ltr'}
-          documentTitle={{ formatter: () => t('common.appName') }}
-        >
-          <ScreenBannerContext value={BOARD_ALERT_BANNER}>
-            <HeaderActionContext value={memberSession && HELP_BUTTON}>
-              <ScreenBannerContext value={ALERT_BANNER}>
-                <Stack.Navigator
-                  screenOptions={{
-                    headerShown: false,
-                    cardStyle: styles.fill,
-                    ...((isMotionReduced || !isPhone) && { animation: 'none' }),
-                  }}
-                  screenLayout={({ children }) => <StackScene>{children}</StackScene>}
-                >
-                  {memberSession && <Stack.Screen name="Main" component={MainTabs} />}
-                  {filterBySession(STACK_SCREENS, session).map(({ name, component }) => (
-                    <Stack.Screen key={name} name={name} component={component} />
-                  ))}
-                </Stack.Navigator>
-              </ScreenBannerContext>
-              {/* The app's own host is outside this context, and so has no help button. */}
-              {memberSession && <ConfirmationHost />}
-              {session.status === 'staff' && <AlertHost />}
-              {session.status === 'sharedPost' && <SharedPostHost />}
-            </HeaderActionContext>
-            {memberSession && <HelpSheetHost />}
-          </ScreenBannerContext>
-        </NavigationContainer>
+        <AppNavigator audience={getAudience(session)} linking={linking} />
       </MemberSessionContext>
     </GestureHandlerRootView>
   );

@@ -1,13 +1,14 @@
 import { useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { TabBar } from '../components/common/TabBar';
 import type { TabName } from '../hooks/navigation/routes';
 import { useAppNavigation } from '../hooks/navigation/useAppNavigation';
-import { useSession } from '../hooks/useSession';
+import { sessionStore } from '../services/session/sessionStore';
 import { useLayoutSize } from '../theme';
 import { ScreenFocusProvider } from './ScreenFocusProvider';
-import { filterBySession, STACK_SCREENS, TAB_SCREENS } from './screens';
+import { filterByAudience, getAudience, STACK_SCREENS, TAB_SCREENS } from './screens';
 
 function Rail({ names, isManagement }: { names: TabName[]; isManagement: boolean }) {
   const navigation = useAppNavigation();
@@ -28,15 +29,16 @@ function Rail({ names, isManagement }: { names: TabName[]; isManagement: boolean
 /** On a computer, the tabs stay beside every staff screen that is opened above them. */
 export function StackScene({ children }: { children: ReactNode }) {
   const route = useRoute();
-  const session = useSession();
+  const audience = useStore(sessionStore, ({ session }) => getAudience(session));
+  const isStaff = audience !== 'signedOut' && audience !== 'sharedPost';
   const isDesktop = useLayoutSize() === 'desktop';
   const screen = STACK_SCREENS.find(({ name }) => name === route.name);
   const isStaffScreen = screen !== undefined && !screen.audiences.includes('signedOut');
   return (
     <View style={styles.row}>
-      {isDesktop && isStaffScreen && session.status === 'staff' && (
+      {isDesktop && isStaffScreen && isStaff && (
         <Rail
-          names={filterBySession(TAB_SCREENS, session).map(({ name }) => name)}
+          names={filterByAudience(TAB_SCREENS, audience).map(({ name }) => name)}
           isManagement={!screen.audiences.includes('staff')}
         />
       )}

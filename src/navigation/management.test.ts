@@ -1,14 +1,16 @@
 import { buildAdminSession, buildStaffSession } from '../../test/support/sessions';
 import { listAdminSections } from '../components/admin/adminSections';
 import type { Session } from '../services/session/sessionStore';
-import { filterBySession, STACK_SCREENS, TAB_SCREENS } from './screens';
+import { filterByAudience, getAudience, STACK_SCREENS, TAB_SCREENS } from './screens';
 
 jest.mock('expo-camera', () => ({}));
 
 const HEAD_NURSE = buildStaffSession({ roleIds: ['head_nurse'] });
 
 function listRouteNames(session: Session): string[] {
-  return filterBySession([...TAB_SCREENS, ...STACK_SCREENS], session).map(({ name }) => name);
+  return filterByAudience([...TAB_SCREENS, ...STACK_SCREENS], getAudience(session)).map(
+    ({ name }) => name,
+  );
 }
 
 test.each([

@@ -49,7 +49,16 @@ import type { Session } from '../services/session/sessionStore';
  * A screen exists only for these users. `admin` is a staff member with the administrator role, and
  * `manager` is an administrator or a head nurse with a department.
  */
-type Audience = 'signedOut' | 'staff' | 'manager' | 'admin' | 'sharedPost';
+export type Audience = 'signedOut' | 'staff' | 'manager' | 'admin' | 'sharedPost';
+
+/** The audiences whose screens each audience can open. */
+const INCLUDED_AUDIENCES: Record<Audience, Audience[]> = {
+  signedOut: ['signedOut'],
+  sharedPost: ['sharedPost'],
+  staff: ['staff'],
+  manager: ['staff', 'manager'],
+  admin: ['staff', 'manager', 'admin'],
+};
 
 const ALL_AUDIENCES: Audience[] = ['signedOut', 'staff', 'sharedPost'];
 
@@ -171,21 +180,21 @@ export const STACK_SCREENS = NAMED_SCREENS.filter(
   ({ name }) => !TAB_NAMES.some((tabName) => tabName === name),
 );
 
-function getAudiences(session: Session): Audience[] {
+/** It changes far less often than the session, so the navigators render from it. */
+export function getAudience(session: Session): Audience {
   if (session.status !== 'staff')
-    return [session.status === 'sharedPost' ? 'sharedPost' : 'signedOut'];
-  if (session.staff.isAdmin) return ['staff', 'manager', 'admin'];
+    return session.status === 'sharedPost' ? 'sharedPost' : 'signedOut';
+  if (session.staff.isAdmin) return 'admin';
   return listManagedDepartments(session.staff, session.departments).length > 0
-    ? ['staff', 'manager']
-    : ['staff'];
+    ? 'manager'
+    : 'staff';
 }
 
-export function filterBySession<Screen extends ScreenEntry>(
+export function filterByAudience<Screen extends ScreenEntry>(
   screens: Screen[],
-  session: Session,
+  audience: Audience,
 ): Screen[] {
-  const audiences = getAudiences(session);
-  return screens.filter((screen) =>
-    screen.audiences.some((audience) => audiences.includes(audience)),
+  return screens.filter(({ audiences }) =>
+    INCLUDED_AUDIENCES[audience].some((included) => audiences.includes(included)),
   );
 }

@@ -1,6 +1,6 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { createURL, getInitialURL } from 'expo-linking';
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { Linking } from 'react-native';
 import type { RootRoutes } from '../hooks/navigation/routes';
 import { getAppServices } from '../services/appServices';
@@ -34,16 +34,19 @@ export function useLinkingOptions(isNavigatorMounted: boolean): LinkingOptions<R
   }, [isNavigatorMounted]);
 
   // NavigationContainer mounts again after each sign-in, and must not open a URL twice.
-  function consumeInitialUrl(): Promise<string | null> | string | null {
+  const consumeInitialUrl = useCallback(() => {
     const url = bufferedUrl.current ?? (isLaunchUrlConsumed.current ? null : getInitialURL());
     bufferedUrl.current = null;
     isLaunchUrlConsumed.current = true;
     return url;
-  }
+  }, []);
 
-  return {
-    prefixes: [createURL('/'), getAppServices().settings.webOrigin],
-    getInitialURL: consumeInitialUrl,
-    config: LINK_CONFIG,
-  };
+  return useMemo(
+    () => ({
+      prefixes: [createURL('/'), getAppServices().settings.webOrigin],
+      getInitialURL: consumeInitialUrl,
+      config: LINK_CONFIG,
+    }),
+    [consumeInitialUrl],
+  );
 }
