@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { listBedRanges } from '../../../domain/careTeams/bedRanges';
@@ -15,7 +15,25 @@ import { ChipGroup } from '../common/ChipGroup';
 import { ChipScroller } from '../common/ChipScroller';
 import { ListRow } from '../common/ListRow';
 import { ListSection } from '../common/ListSection';
-import { BedTile, BedTileGrid } from './BedTileGrid';
+import { BedTile, BedTileGrid, type BedTileProps } from './BedTileGrid';
+
+interface AssignmentTileProps extends Omit<BedTileProps, 'onPress'> {
+  roomId: string;
+  /** The owner after a tap. Null is the team, and undefined disables the tile. */
+  nextOwnerId: string | null | undefined;
+  onSetOwner: AssignmentDraft['setOwner'];
+}
+
+/** Memoized, so that a tap renders one tile instead of the whole department. */
+const AssignmentTile = memo(function AssignmentTile({
+  roomId,
+  nextOwnerId,
+  onSetOwner,
+  ...tileProps
+}: AssignmentTileProps) {
+  const handlePress = nextOwnerId === undefined ? undefined : () => onSetOwner(roomId, nextOwnerId);
+  return <BedTile {...tileProps} onPress={handlePress} />;
+});
 
 interface AssignmentEditorProps {
   savedAssignments: BedAssignments;
@@ -54,15 +72,16 @@ export function AssignmentEditor({
   function renderTile({ id, label }: DepartmentBed) {
     const owner = staff.find((member) => member.id === draft.owners[id]);
     const isChecked = owner !== undefined && owner === selectedStaff;
-    const changeRooms = isChecked ? draft.removeRooms : draft.addRooms;
     const uncheckedVariant = owner ? 'successTint' : 'outline';
     return (
-      <BedTile
+      <AssignmentTile
+        roomId={id}
         label={label}
         caption={owner ? getShortName(owner) : t('assignBeds.team')}
         variant={isChecked ? 'primary' : uncheckedVariant}
         isChecked={isChecked}
-        onPress={selectedStaff && (() => changeRooms(selectedStaff.id, [id]))}
+        nextOwnerId={selectedStaff && draft.getToggledOwnerId(selectedStaff.id, id)}
+        onSetOwner={draft.setOwner}
       />
     );
   }

@@ -15,7 +15,7 @@ const MAX_LABEL_LENGTH = 12;
 /** Powers of two keep the beds of a two-bed or four-bed room in one row. */
 const COLUMN_COUNTS = [8, 4, 3, 2];
 
-interface BedTileProps {
+export interface BedTileProps {
   label: string;
   caption?: string;
   variant: ButtonVariant;

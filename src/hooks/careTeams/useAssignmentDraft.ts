@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import {
   applyOwnerChanges,
   getOwnerWithout,
@@ -25,6 +25,12 @@ export function useAssignmentDraft(savedAssignments: BedAssignments | undefined)
   const onShiftStaffIds = savedAssignments?.assignments.map(({ staff }) => staff.id) ?? [];
   const owners = applyOwnerChanges(savedOwners, changes, onShiftStaffIds);
 
+  const setOwner = useCallback(
+    (roomId: string, ownerId: string | null) =>
+      setChanges((previous) => ({ ...previous, [roomId]: ownerId })),
+    [],
+  );
+
   function setOwners(roomIds: string[], getOwnerId: (roomId: string) => string | null): void {
     const entries = roomIds.map((roomId) => [roomId, getOwnerId(roomId)] as const);
     setChanges((previous) => ({ ...previous, ...Object.fromEntries(entries) }));
@@ -32,6 +38,13 @@ export function useAssignmentDraft(savedAssignments: BedAssignments | undefined)
 
   function addRooms(staffId: string, roomIds: string[]): void {
     setOwners(roomIds, () => staffId);
+  }
+
+  /** Who has the room after it is taken from `staffId` if they have it, or else given to them. */
+  function getToggledOwnerId(staffId: string, roomId: string): string | null {
+    return owners[roomId] === staffId
+      ? getOwnerWithout(savedOwners[roomId] ?? null, staffId)
+      : staffId;
   }
 
   function removeRooms(staffId: string, roomIds: string[]): void {
@@ -49,6 +62,8 @@ export function useAssignmentDraft(savedAssignments: BedAssignments | undefined)
     owners,
     selections: listChangedSelections(savedOwners, owners),
     listRoomIds: (staffId: string) => listRoomIdsOf(owners, staffId),
+    getToggledOwnerId,
+    setOwner,
     addRooms,
     removeRooms,
     splitRooms,
