@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Staff } from '../../../domain/model/staff';
 import { useStaffSession } from '../../hooks/useSession';
 import { createThemedStyles, useAppTheme } from '../../theme';
 import { AppText } from '../common/AppText';
@@ -36,6 +37,37 @@ function SidebarLink({ icon: Icon, label, isCurrent = false, onPress }: SidebarL
   );
 }
 
+interface SidebarLinksProps {
+  section: AdminSectionName | undefined;
+  staff: Staff;
+}
+
+const SidebarLinks = memo(function SidebarLinks({ section, staff }: SidebarLinksProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { openTab, switchSection } = useSectionNavigation();
+  return (
+    <>
+      <SidebarLink
+        icon={House}
+        label={t('admin.home')}
+        isCurrent={section === undefined}
+        onPress={() => openTab('AdminHome')}
+      />
+      <View style={styles.divider} />
+      {listAdminSections(staff).map(({ name, icon }) => (
+        <SidebarLink
+          key={name}
+          icon={icon}
+          label={t(`admin.sections.${name}.title`)}
+          isCurrent={name === section}
+          onPress={() => switchSection(name)}
+        />
+      ))}
+    </>
+  );
+});
+
 /** Without `section`, Home is the current page. */
 export const AdminSidebar = memo(function AdminSidebar({
   section,
@@ -46,7 +78,6 @@ export const AdminSidebar = memo(function AdminSidebar({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { hospital, staff } = useStaffSession();
-  const { openTab, switchSection } = useSectionNavigation();
   const safeArea = {
     paddingTop: insets.top,
     paddingBottom: insets.bottom,
@@ -60,22 +91,7 @@ export const AdminSidebar = memo(function AdminSidebar({
         <AppText variant="bodyStrong" style={styles.hospitalName}>
           {hospital.name}
         </AppText>
-        <SidebarLink
-          icon={House}
-          label={t('admin.home')}
-          isCurrent={section === undefined}
-          onPress={() => openTab('AdminHome')}
-        />
-        <View style={styles.divider} />
-        {listAdminSections(staff).map(({ name, icon }) => (
-          <SidebarLink
-            key={name}
-            icon={icon}
-            label={t(`admin.sections.${name}.title`)}
-            isCurrent={name === section}
-            onPress={() => switchSection(name)}
-          />
-        ))}
+        <SidebarLinks section={section} staff={staff} />
       </ScrollView>
     </View>
   );

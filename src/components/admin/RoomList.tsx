@@ -1,6 +1,6 @@
 import QrCode from 'lucide-react-native/icons/qr-code';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Room } from '../../../domain/model/hospital';
@@ -51,6 +51,10 @@ export function RoomList({ rooms, header, onSelect }: RoomListProps) {
   const layoutSize = useLayoutSize();
   const [searchText, setSearchText] = useState('');
   const matchingRooms = rooms.filter((room) => matchesSearch([room.label], searchText));
+  const renderRoom = useCallback(
+    ({ item }: { item: Room }) => <RoomCard room={item} onSelect={onSelect} />,
+    [onSelect],
+  );
 
   return (
     <RecyclingList
@@ -73,7 +77,7 @@ export function RoomList({ rooms, header, onSelect }: RoomListProps) {
         </View>
       }
       ListEmptyComponent={<EmptyState icon={SearchX} tone="neutral" title={t('rooms.noMatch')} />}
-      renderItem={({ item: room }) => <RoomCard room={room} onSelect={onSelect} />}
+      renderItem={renderRoom}
     />
   );
 }

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { isEqual } from 'es-toolkit';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { REASON_KEYS, type ReasonKey } from '../../../domain/model/call';
@@ -28,7 +29,8 @@ function isolateDirection(text: string): string {
   return `\u2068${text}\u2069`;
 }
 
-export function ChainPreview({
+/** Compares its props by value, because a save replaces the drafts with equal stored values. */
+export const ChainPreview = memo(function ChainPreview({
   callType,
   steps,
   departments,
@@ -93,7 +95,7 @@ export function ChainPreview({
       )}
     </View>
   );
-}
+}, isEqual);
 
 const useStyles = createThemedStyles(({ spacing, sizes }) => ({
   section: { gap: spacing.sm },

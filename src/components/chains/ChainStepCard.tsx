@@ -1,6 +1,8 @@
+import { isEqual } from 'es-toolkit';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Volume2 from 'lucide-react-native/icons/volume-2';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DEFAULT_REPEAT_SECONDS, type StepSettings } from '../../../domain/model/chain';
@@ -14,18 +16,25 @@ import { formatStartTime, formatStepDuration, getTargetName } from './chainLabel
 
 interface ChainStepCardProps {
   step: StepSettings;
-  number: number;
+  index: number;
   isLast: boolean;
   /** Omitted for someone who may not edit steps. */
-  onEdit?: () => void;
+  onEdit?: (index: number) => void;
 }
 
-export function ChainStepCard({ step, number, isLast, onEdit }: ChainStepCardProps) {
+/** Compares its props by value, because a save replaces each step with an equal stored one. */
+export const ChainStepCard = memo(function ChainStepCard({
+  step,
+  index,
+  isLast,
+  onEdit,
+}: ChainStepCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { roles } = useStaffSession();
   const isSingleRow = useLayoutSize() === 'desktop';
   const isStacked = useIsStackedLayout();
+  const number = index + 1;
   const repeatSeconds = step.repeatEverySeconds ?? (isLast ? DEFAULT_REPEAT_SECONDS : null);
 
   const startTime = (
@@ -72,7 +81,7 @@ export function ChainStepCard({ step, number, isLast, onEdit }: ChainStepCardPro
           <IconButton
             icon={Pencil}
             accessibilityLabel={t('chains.editStep', { number })}
-            onPress={onEdit}
+            onPress={() => onEdit(index)}
           />
         )}
       </View>
@@ -85,7 +94,7 @@ export function ChainStepCard({ step, number, isLast, onEdit }: ChainStepCardPro
       )}
     </Card>
   );
-}
+}, isEqual);
 
 const useStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },

@@ -47,9 +47,9 @@ export function ChainStepList({ callType, steps, canReset, onChange }: ChainStep
         <ChainStepCard
           key={step.afterSeconds}
           step={step}
-          number={index + 1}
+          index={index}
           isLast={index === steps.length - 1}
-          onEdit={staff.isAdmin ? () => setEditedIndex(index) : undefined}
+          onEdit={staff.isAdmin ? setEditedIndex : undefined}
         />
       ))}
       {callType === 'emergency' && emergencyRoleNames.length > 0 && (

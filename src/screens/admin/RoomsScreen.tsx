@@ -4,9 +4,9 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Printer from 'lucide-react-native/icons/printer';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Department } from '../../../domain/model/hospital';
+import type { Department, Room } from '../../../domain/model/hospital';
 import { AdminLayout } from '../../components/admin/AdminLayout';
 import { ButtonRow } from '../../components/admin/ButtonRow';
 import { DepartmentEditor } from '../../components/admin/DepartmentEditor';
@@ -26,18 +26,22 @@ import {
   useRouteParams,
 } from '../../hooks/navigation/useAppNavigation';
 
-function DepartmentRooms({ department }: { department: Department }) {
+interface RoomsContentProps {
+  rooms: Room[];
+  departmentId: string;
+  isDepartmentActive: boolean;
+  onSelect: (roomId: string) => void;
+}
+
+/** Takes the department's fields, because every change of a room also replaces the department. */
+const RoomsContent = memo(function RoomsContent({
+  rooms,
+  departmentId,
+  isDepartmentActive,
+  onSelect,
+}: RoomsContentProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const goBack = useGoBack();
-  const roomQuery = useRooms(department.id);
-  const [openEditor, setOpenEditor] = useState<'department' | 'newRoom' | null>(null);
-  const [selectedRoomId, setSelectedRoomId] = useState<string | null>(null);
-
-  const departmentId = department.id;
-  const rooms = roomQuery.data;
-  const selectedRoom = rooms?.find((room) => room.id === selectedRoomId);
-  const hasRooms = rooms !== undefined && rooms.length > 0;
   const importButton = {
     icon: FileUp,
     label: t('roomImport.title'),
@@ -46,12 +50,51 @@ function DepartmentRooms({ department }: { department: Department }) {
   const printButton = {
     icon: Printer,
     label: t('qrSheets.printAll'),
-    disabled: !department.active,
+    disabled: !isDepartmentActive,
     onPress: () => navigation.navigate('AdminQrSheets', { departmentId }),
   };
-  const inactiveBanner = !department.active && (
+  const inactiveBanner = !isDepartmentActive && (
     <Banner tone="warning" message={t('departments.inactiveNotice')} />
   );
+
+  if (rooms.length === 0) {
+    return (
+      <>
+        {inactiveBanner}
+        <EmptyState
+          icon={BedSingle}
+          title={t('rooms.emptyTitle')}
+          message={t('rooms.emptyMessage')}
+          action={{ ...importButton, variant: 'outline' }}
+        />
+      </>
+    );
+  }
+  return (
+    <RoomList
+      rooms={rooms}
+      onSelect={onSelect}
+      header={
+        <>
+          {inactiveBanner}
+          <ButtonRow buttons={[importButton, printButton]} />
+        </>
+      }
+    />
+  );
+});
+
+function DepartmentRooms({ department }: { department: Department }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const goBack = useGoBack();
+  const roomQuery = useRooms(department.id);
+  const [openEditor, setOpenEditor] = useState<'department' | 'newRoom' | null>(null);
+  const [selectedRoomId, setSelectedRoomId] = useState<string | null>(null);
+
+  const rooms = roomQuery.data;
+  const selectedRoom = rooms?.find((room) => room.id === selectedRoomId);
+  const hasRooms = rooms !== undefined && rooms.length > 0;
 
   function printRoom(roomId: string) {
     setSelectedRoomId(null);
@@ -78,27 +121,12 @@ function DepartmentRooms({ department }: { department: Department }) {
         action={{ icon: Plus, label: t('rooms.add'), onPress: () => setOpenEditor('newRoom') }}
       >
         {rooms === undefined && <PendingState sources={[roomQuery]} />}
-        {rooms?.length === 0 && (
-          <>
-            {inactiveBanner}
-            <EmptyState
-              icon={BedSingle}
-              title={t('rooms.emptyTitle')}
-              message={t('rooms.emptyMessage')}
-              action={{ ...importButton, variant: 'outline' }}
-            />
-          </>
-        )}
-        {hasRooms && (
-          <RoomList
+        {rooms && (
+          <RoomsContent
             rooms={rooms}
+            departmentId={department.id}
+            isDepartmentActive={department.active}
             onSelect={setSelectedRoomId}
-            header={
-              <>
-                {inactiveBanner}
-                <ButtonRow buttons={[importButton, printButton]} />
-              </>
-            }
           />
         )}
       </AdminLayout>
