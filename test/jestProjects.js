@@ -59,6 +59,10 @@ function createAppProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const otherPlatforms = ['ios', 'android', 'web'].filter((name) => name !== platform);
   const isNative = platform !== 'web';
+  const [babelJest, babelOptions] = preset.transform['\\.[jt]sx?$'];
+  // Expo's preset leaves `import()` to Metro, and Jest runs it only in its experimental ESM mode.
+  const plugins = ['@babel/plugin-transform-dynamic-import'];
+  const transformer = [babelJest, { ...babelOptions, plugins }];
   return {
     displayName: platform,
     rootDir,
@@ -71,7 +75,7 @@ function createAppProject(platform) {
       `\\.(${otherPlatforms.join('|')})\\.test\\.`,
     ],
     modulePathIgnorePatterns,
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: [
       `/node_modules/(?!${[...UNTRANSPILED_APP_PACKAGES, ...ES_MODULE_PACKAGES].join('|')})`,
       ...preset.transformIgnorePatterns.slice(1),
