@@ -1,7 +1,8 @@
 import { installChunkLoader } from './src/launch/chunkLoader.web';
 import { startLinkedRoom } from './src/launch/linkedRoom.web';
+import { isMemberLaunch } from './src/launch/roomLink.web';
 import { setAppServices, type AppServices } from './src/services/appServices';
-import { preloadFirebase } from './src/services/firebase/preloadFirebase';
+import { preloadFirebase, preloadMemberClient } from './src/services/firebase/preloadFirebase';
 
 /**
  * Called once by an entry point. React and the screens are a lazy chunk, so that a patient signs in
@@ -10,7 +11,8 @@ import { preloadFirebase } from './src/services/firebase/preloadFirebase';
 export function startApp(services: AppServices): void {
   setAppServices(services);
   installChunkLoader();
-  preloadFirebase();
+  if (isMemberLaunch()) preloadMemberClient();
+  else preloadFirebase();
   void Promise.all([import('./App'), startLinkedRoom()]).then(([app, stopLinkedRoom]) => {
     stopLinkedRoom();
     app.renderApp();

@@ -4,9 +4,9 @@ import { isLanguage } from '../../domain/languages';
 import { SLOW_REQUEST_MS } from '../../domain/limits';
 import { getSystemLanguages } from '../i18n/systemLanguages.web';
 import type { StoredRoomState } from '../services/patient/roomState';
-import { getRoomKey, LANGUAGE_KEY, SESSION_KEY } from '../services/storage/storageKeys';
+import { getRoomKey, LANGUAGE_KEY } from '../services/storage/storageKeys';
 import { LAUNCH_TAP_EVENT, readLaunchTap, writeLaunchTap, type LaunchTap } from './launchTap.web';
-import { getPatientRoomCode, hasStoredValue } from './roomLink.web';
+import { getPatientRoomCode, isMemberLaunch } from './roomLink.web';
 import { fetchSitePage, prepareForSiteOutage, reloadAfterRedeploy } from './siteFailures.web';
 
 // The build inlines these paths, which contain a hash.
@@ -189,7 +189,7 @@ function preloadStaffChunks(): void {
   if (getPatientRoomCode() !== null) return;
   preloadScript(COMMON_CHUNK_PATH);
   preloadScript(STAFF_CHUNK_PATH);
-  if (hasStoredValue(SESSION_KEY)) preloadScript(FIRESTORE_CHUNK_PATH);
+  if (isMemberLaunch()) preloadScript(FIRESTORE_CHUNK_PATH);
 }
 
 showLaunchScreen();

@@ -19,3 +19,8 @@ export function getPatientRoomCode(): string | null {
   const opensStaffApp = hasStoredValue(SESSION_KEY) && !isPatientChosen;
   return opensStaffApp || hasStoredValue(BEDSIDE_KEY) ? null : parseRoomCode(location.href);
 }
+
+/** Whether the page opens the staff app with a stored session. */
+export function isMemberLaunch(): boolean {
+  return getPatientRoomCode() === null && hasStoredValue(SESSION_KEY);
+}

@@ -1,3 +1,5 @@
+import { loadFirestoreClient } from './clients';
+
 /** Leaves the network to a call that is sent at once. */
 const FIRESTORE_DELAY_MS = 5000;
 
@@ -11,4 +13,9 @@ export function preloadFirebase(): void {
   import('./appClient')
     .then(() => setTimeout(() => import('./firestoreClient').catch(logFailure), FIRESTORE_DELAY_MS))
     .catch(logFailure);
+}
+
+/** Restores a member's sign-in and starts the SDK, while the CPU waits for the staff chunk. */
+export function preloadMemberClient(): void {
+  loadFirestoreClient('member').catch(logFailure);
 }
