@@ -78,7 +78,13 @@ export function ScreenHeader({
       subtitle && <View style={styles.subtitle}>{subtitle}</View>
     );
   const titles = (
-    <View style={[styles.titles, { flexBasis: hasTitleRow ? '100%' : minTitleWidth }]}>
+    <View
+      style={[
+        styles.titles,
+        isPatient && styles.patientTitles,
+        { flexBasis: hasTitleRow ? '100%' : minTitleWidth },
+      ]}
+    >
       {title && (
         <AppText role="heading" variant={titleVariant} maxFontSizeMultiplier={MAX_TITLE_SCALE}>
           {title}
@@ -121,6 +127,7 @@ const useStyles = createThemedStyles(({ spacing, sizes }) => ({
   },
   trailingAbove: { flexWrap: 'wrap-reverse' },
   titles: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
+  patientTitles: { minHeight: sizes.patientTouchTarget },
   subtitle: { marginTop: spacing.xs },
   trailing: {
     flexDirection: 'row',

@@ -10,10 +10,8 @@ import type { ActiveCall } from '../../services/patient/roomState';
 import { createThemedStyles, useAppTheme } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
-import { Card } from '../common/Card';
 import { IconCircle } from '../common/IconCircle';
-import { IconRow } from '../common/IconRow';
-import { useAnnouncement } from '../common/useAnnouncement';
+import { HeadlineCard } from './HeadlineCard';
 
 function getHeadlineKey({ status, isReassigning, isUrgentPending }: ActiveCall) {
   // The nurse who had the call may accept its urgent alert too.
@@ -44,9 +42,7 @@ function CallTimer({ createdAtMs }: { createdAtMs: number }) {
 
 export function CallSummaryCard({ call }: { call: ActiveCall }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const headline = t(`patient.status.${getHeadlineKey(call)}`, { name: call.nurseName });
-  const liveRegionProps = useAnnouncement(headline);
   const isUrgent = isCallUrgent(call);
   const icon = call.nurseName ? (
     <Avatar name={call.nurseName} size="md" filled />
@@ -59,21 +55,13 @@ export function CallSummaryCard({ call }: { call: ActiveCall }) {
   );
 
   return (
-    <Card style={styles.card}>
-      <IconRow icon={icon}>
-        <View {...liveRegionProps}>
-          <AppText role="heading" variant="heading">
-            {headline}
-          </AppText>
-        </View>
-        <CallTimer createdAtMs={call.createdAtMs} />
-      </IconRow>
-    </Card>
+    <HeadlineCard icon={icon} headline={headline}>
+      <CallTimer createdAtMs={call.createdAtMs} />
+    </HeadlineCard>
   );
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  card: { paddingVertical: spacing.md },
   timer: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
   timerIcon: { flexShrink: 0 },
   timerText: { flexShrink: 1 },

@@ -7,9 +7,9 @@ import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
-import { useAnnouncement } from '../../components/common/useAnnouncement';
 import { CallSteps } from '../../components/patient/CallSteps';
 import { EmergencyButton } from '../../components/patient/EmergencyButton';
+import { HeadlineCard } from '../../components/patient/HeadlineCard';
 import { RequestList } from '../../components/patient/RequestList';
 import { StationPhoneButton, StationPhoneCard } from '../../components/patient/StationPhone';
 import { WarningCard } from '../../components/patient/WarningCard';
@@ -36,21 +36,16 @@ function SendingCard({ type }: { type: 'emergency' | 'regular' }) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const styles = useStyles();
-  const title = t(`patient.unsent.${type}`);
-  const liveRegionProps = useAnnouncement(title);
   const { tint, text } = colors[type === 'emergency' ? 'emergency' : 'primary'];
+  const spinner = (
+    <View style={[styles.spinner, { backgroundColor: tint }]}>
+      <ActivityIndicator aria-hidden color={text} />
+    </View>
+  );
   return (
-    <Card style={styles.sendingCard} {...liveRegionProps}>
-      <View style={[styles.spinner, { backgroundColor: tint }]}>
-        <ActivityIndicator aria-hidden size="large" color={text} />
-      </View>
-      <AppText role="heading" variant="headline" align="center">
-        {title}
-      </AppText>
-      <AppText tone="muted" align="center">
-        {t('patient.unsent.keepOpen')}
-      </AppText>
-    </Card>
+    <HeadlineCard icon={spinner} headline={t(`patient.unsent.${type}`)}>
+      <AppText tone="muted">{t('patient.unsent.keepOpen')}</AppText>
+    </HeadlineCard>
   );
 }
 
@@ -73,6 +68,14 @@ export function UnsentCallView({ flow, request }: RoomViewProps & { request: Cre
       footer={
         <>
           {request.draft.type === 'regular' && <EmergencyButton onPress={flow.sendEmergency} />}
+          {isExpired && (
+            <Button
+              size="large"
+              icon={BellRing}
+              label={t('patient.expired.confirm')}
+              onPress={confirmExpiredCalls}
+            />
+          )}
           <Button
             size="large"
             variant="outline"
@@ -107,12 +110,6 @@ export function UnsentCallView({ flow, request }: RoomViewProps & { request: Cre
             title={t('patient.expired.title')}
             message={t('patient.expired.message')}
           />
-          <Button
-            size="large"
-            icon={BellRing}
-            label={t('patient.expired.confirm')}
-            onPress={confirmExpiredCalls}
-          />
           <StationPhoneCard phone={phone} />
         </>
       )}
@@ -126,11 +123,10 @@ export function UnsentCallView({ flow, request }: RoomViewProps & { request: Cre
   );
 }
 
-const useStyles = createThemedStyles(({ spacing, sizes, radii }) => ({
-  sendingCard: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xl },
+const useStyles = createThemedStyles(({ sizes, radii }) => ({
   spinner: {
-    width: sizes.circle.lg,
-    height: sizes.circle.lg,
+    width: sizes.circle.md,
+    height: sizes.circle.md,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.full,
