@@ -3,6 +3,11 @@ export { lightTheme, type AppTheme, type GradientName, type Tone } from './theme
 export { typography, type TextVariant } from './tokens';
 export { useAppTheme } from './useAppTheme';
 export { useFontScale } from './useFontScale';
-export { useIsStackedLayout, useIsCompactLayout, useLayoutSize } from './useLayoutSize';
+export {
+  useHasRoomForPinning,
+  useIsStackedLayout,
+  useIsCompactLayout,
+  useLayoutSize,
+} from './useLayoutSize';
 export { useReducedMotion } from './useReducedMotion';
 export { setThemePreference, THEME_PREFERENCES, useThemePreference } from './useThemePreference';

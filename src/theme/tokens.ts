@@ -25,6 +25,9 @@ export const breakpoints = { tablet: 768, desktop: 1100 } as const;
 export const COMPACT_LAYOUT_WIDTH = 340;
 export const STACKED_LAYOUT_WIDTH = 230;
 
+/** In dp divided by the font scale. In a lower window, what is pinned would hide the content. */
+export const MIN_HEIGHT_FOR_PINNING = 480;
+
 /** In dp. Below it, the call buttons and reason pictures are drawn smaller. */
 export const SHORT_WINDOW_HEIGHT = 720;
 

@@ -1,8 +1,9 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { Dimensions, Modal, ScrollView, Text } from 'react-native';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { pressButton } from '../../../test/support/screenActions';
 import { setStoreState } from '../../../test/support/stores';
+import { ScreenBannerContext } from '../../context/ScreenBannerContext';
 import { BottomSheet } from './BottomSheet';
 import { confirmationStore } from '../../services/feedback/confirmation';
 import { showToast } from '../../services/feedback/toast';
@@ -49,4 +50,28 @@ it('keeps a toast on screen when the sheet closes under it', () => {
   act(() => showToast('Changes saved'));
   rerender(<></>);
   expect(screen.getByText('Changes saved')).toBeOnTheScreen();
+});
+
+describe('an alert banner', () => {
+  function renderWithBanner(fontScale: number) {
+    Dimensions.set({ window: { width: 360, height: 740, scale: 2, fontScale } });
+    renderWithProviders(
+      <ScreenBannerContext value={<Text>502 B is calling</Text>}>
+        <BottomSheet title="Edit room" onClose={jest.fn()}>
+          {null}
+        </BottomSheet>
+      </ScreenBannerContext>,
+    );
+    return within(screen.UNSAFE_getByType(ScrollView));
+  }
+
+  it('is pinned above the content in regular text', () => {
+    const scrollingContent = renderWithBanner(1);
+    expect(screen.getByText('502 B is calling')).toBeOnTheScreen();
+    expect(scrollingContent.queryByText('502 B is calling')).toBeNull();
+  });
+
+  it('scrolls with the content in large text', () => {
+    expect(renderWithBanner(2).getByText('502 B is calling')).toBeOnTheScreen();
+  });
 });

@@ -8,7 +8,13 @@ import { HeaderActionContext } from '../../context/HeaderActionContext';
 import { ScreenBannerContext } from '../../context/ScreenBannerContext';
 import { ScreenFocusContext } from '../../context/ScreenFocusContext';
 import { useUnloadWarning } from '../../hooks/useUnloadWarning';
-import { createThemedStyles, useAppTheme, useLayoutSize, useReducedMotion } from '../../theme';
+import {
+  createThemedStyles,
+  useAppTheme,
+  useHasRoomForPinning,
+  useLayoutSize,
+  useReducedMotion,
+} from '../../theme';
 import { confirmationStore } from '../../services/feedback/confirmation';
 import { confirmDiscard } from '../../services/feedback/confirmDiscard';
 import { AppModal } from './AppModal';
@@ -57,6 +63,7 @@ export function BottomSheet({
   const isScreenFocused = use(ScreenFocusContext);
   const headerAction = use(HeaderActionContext);
   const banner = use(ScreenBannerContext);
+  const isBannerPinned = useHasRoomForPinning() || !scrollable;
   const hostId = useId();
   const isCoveredByModal = useStore(
     confirmationStore,
@@ -117,7 +124,7 @@ export function BottomSheet({
                   </>
                 }
               />
-              {banner}
+              {isBannerPinned && banner}
             </View>
             {scrollable ? (
               <DividedScrollView
@@ -125,6 +132,7 @@ export function BottomSheet({
                 hasFooter={Boolean(footer)}
                 contentContainerStyle={styles.content}
               >
+                {!isBannerPinned && banner}
                 {children}
               </DividedScrollView>
             ) : (

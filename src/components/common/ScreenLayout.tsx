@@ -14,14 +14,13 @@ import {
   createThemedStyles,
   useAppTheme,
   useFontScale,
+  useHasRoomForPinning,
   useLayoutSize,
   type AppTheme,
 } from '../../theme';
 import { DividedScrollView } from './DividedScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
-/** In dp at a font scale of 1. Below it, a pinned header and footer would hide the content. */
-const MIN_HEIGHT_FOR_PINNING = 480;
 /** In dp at a font scale of 1. From it, a patient's footer that cannot be pinned below goes beside. */
 const MIN_WIDTH_FOR_SIDE_FOOTER = 560;
 
@@ -63,7 +62,7 @@ export function ScreenLayout({
   const isPhone = layoutSize === 'phone';
   // At desktop width, which a tablet reaches in landscape, the tab bar is a rail at the side.
   const isAboveTabBar = hasTabBar && layoutSize !== 'desktop';
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const fontScale = useFontScale();
   const banner = use(ScreenBannerContext);
   const isFocused = use(ScreenFocusContext);
@@ -77,7 +76,7 @@ export function ScreenLayout({
     </>
   );
 
-  const isPinned = !scrollable || height / fontScale >= MIN_HEIGHT_FOR_PINNING;
+  const isPinned = useHasRoomForPinning() || !scrollable;
   // On a phone in landscape, the urgent button would otherwise be scrolled out of sight.
   const hasSideFooter =
     Boolean(footer) &&

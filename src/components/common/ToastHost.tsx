@@ -59,7 +59,7 @@ function ToastLayer({ position }: Required<Pick<ToastHostProps, 'position'>>) {
         <Toast
           config={TOAST_CONFIG}
           position={position}
-          topOffset={spacing.sm}
+          topOffset={spacing.lg}
           bottomOffset={BOTTOM_OFFSET}
           avoidKeyboard={false}
           swipeable={false}
