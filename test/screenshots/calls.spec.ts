@@ -132,6 +132,6 @@ test('call detail', async ({ hospital, server, openMember, t }) => {
   await captureScreen(page, 'calls-detail-resolved');
 
   await page.goto('/calls/unknown');
-  await expect(page.getByText(t('errors.not_found'))).toBeVisible();
+  await expect(page.getByText(t('callDetail.notFound'))).toBeVisible();
   await captureScreen(page, 'calls-detail-error');
 });

@@ -65,7 +65,8 @@ export function CallDetail({ callId, presentation, onClose }: CallDetailProps) {
         {liveCall.status === 'ready' && (
           <EmptyState
             icon={PhoneOff}
-            title={t('errors.not_found')}
+            tone="neutral"
+            title={t('callDetail.notFound')}
             action={{ label: t('common.done'), onPress: onClose }}
           />
         )}

@@ -55,8 +55,16 @@ function NoCallsState() {
   if (status !== 'live') return <LoadingState />;
   if (staff.departmentIds.length === 0)
     return <NoDepartmentState message={t('myCalls.noDepartment.message')} />;
-  if (staff.onShift && readiness === 'problem')
-    return <EmptyState icon={TriangleAlert} tone="warning" title={t('myCalls.empty.title')} />;
+  if (staff.onShift && readiness === 'problem') {
+    return (
+      <EmptyState
+        icon={TriangleAlert}
+        tone="warning"
+        title={t('myCalls.empty.title')}
+        message={t('myCalls.empty.problem')}
+      />
+    );
+  }
   return staff.onShift ? (
     <EmptyState
       icon={CircleCheck}

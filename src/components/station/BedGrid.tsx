@@ -13,7 +13,7 @@ import { createThemedStyles, useFontScale } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { BedTile } from './BedTile';
-import { getColumnCount } from './boardLayout';
+import { getBedColumnCount } from './boardLayout';
 
 /** In dp at a font scale of 1, with the gap between tiles. */
 const MIN_TILE_WIDTH = 100;
@@ -35,7 +35,7 @@ export function BedGrid({ board, beds, colleagues, onPressBed }: BedGridProps) {
   const [width, setWidth] = useState(0);
   const cellStyle = [
     styles.cell,
-    { width: `${100 / getColumnCount(width, minTileWidth)}%` as const },
+    { width: `${100 / getBedColumnCount(width, minTileWidth)}%` as const },
   ];
   const bedsByDepartmentId = groupBy(beds, ({ departmentId }) => departmentId);
   const callsByRoomId = new Map(board.openCalls.map((call) => [call.roomId, call]));

@@ -20,7 +20,7 @@ import { useStaffNames } from '../../hooks/useStaffNames';
 import { formatDate } from '../../i18n/dateFormats';
 import { getRoleName } from '../../i18n/labels';
 import { useLanguage } from '../../i18n/useLanguage';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, useIsStackedLayout } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { IconCircle } from '../common/IconCircle';
@@ -120,6 +120,7 @@ export function ShiftRosterList({ roster, onEndShift }: ShiftRosterListProps) {
   const managedDepartments = useManagedDepartments();
   const { t } = useTranslation();
   const styles = useStyles();
+  const isStacked = useIsStackedLayout();
   const { entries, hasFailed, confirmedAt } = roster;
   const getName = useStaffNames(roster.colleagues ?? []);
 
@@ -136,7 +137,7 @@ export function ShiftRosterList({ roster, onEndShift }: ShiftRosterListProps) {
     );
   }
   return (
-    <View role="list" testID="shift-roster" style={styles.list}>
+    <View role="list" testID="shift-roster" style={isStacked ? styles.stackedList : styles.list}>
       {entries.map((entry) => (
         <RosterRow
           key={entry.staff.id}
@@ -152,5 +153,6 @@ export function ShiftRosterList({ roster, onEndShift }: ShiftRosterListProps) {
 
 const useStyles = createThemedStyles(({ spacing, sizes, radii }) => ({
   list: { gap: spacing.xs },
+  stackedList: { gap: spacing.xl },
   row: { justifyContent: 'center', minHeight: sizes.touchTarget, borderRadius: radii.sm },
 }));

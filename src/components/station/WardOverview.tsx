@@ -47,8 +47,16 @@ function NoCallsState({ board }: { board: Board }) {
   const health = useServiceHealth();
   if (board.departments.length === 0)
     return <NoDepartmentState message={t('station.empty.noDepartmentMessage')} />;
-  if (health.status === 'failing')
-    return <EmptyState icon={TriangleAlert} tone="warning" title={t('myCalls.empty.title')} />;
+  if (health.status === 'failing') {
+    return (
+      <EmptyState
+        icon={TriangleAlert}
+        tone="warning"
+        title={t('myCalls.empty.title')}
+        message={t('myCalls.empty.problem')}
+      />
+    );
+  }
   return (
     <EmptyState
       icon={CircleCheck}

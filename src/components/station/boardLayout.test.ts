@@ -3,7 +3,7 @@ import { groupCalls } from '../../../domain/calls/callCards';
 import { OPEN_STATUSES } from '../../../domain/calls/status';
 import type { CallStatus } from '../../../domain/model/call';
 import { buildCall } from '../../../test/support/documents';
-import { arrangeRequests, isRequestWaiting } from './boardLayout';
+import { arrangeRequests, getBedColumnCount, isRequestWaiting } from './boardLayout';
 
 const TABLET = { width: 1220, height: 640 };
 
@@ -31,4 +31,13 @@ test('every request appears once, and no held one precedes a waiting one', () =>
       ]);
     }),
   );
+});
+
+test.each([
+  [330, 3],
+  [720, 7],
+  [1050, 8],
+  [1530, 12],
+])('a bed grid of %i dp has %i columns', (width, expectedCount) => {
+  expect(getBedColumnCount(width, 100)).toBe(expectedCount);
 });

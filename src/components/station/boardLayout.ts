@@ -12,6 +12,7 @@ const MIN_ROW_WIDTH = 520;
 const LARGE_CARD_HEIGHT = 210;
 /** Large cards may take this fraction of the list's height. The rest stays for the held calls. */
 const MAX_LARGE_CARD_FRACTION = 0.7;
+const BEDS_PER_BAY = 4;
 
 export interface BoardLine {
   key: string;
@@ -25,8 +26,14 @@ export function isRequestWaiting(request: OpenRequest): boolean {
   return isCallWaiting(request) && !isTestCall(request);
 }
 
-export function getColumnCount(width: number, minColumnWidth: number): number {
+function getColumnCount(width: number, minColumnWidth: number): number {
   return Math.max(1, Math.floor(width / minColumnWidth));
+}
+
+/** A wide grid has a multiple of four columns, which keeps a bay of two or four beds in one row. */
+export function getBedColumnCount(width: number, minTileWidth: number): number {
+  const columnCount = getColumnCount(width, minTileWidth);
+  return columnCount > 2 * BEDS_PER_BAY ? columnCount - (columnCount % BEDS_PER_BAY) : columnCount;
 }
 
 function buildLines(requests: OpenRequest[], size: CardSize, columnCount: number): BoardLine[] {

@@ -54,6 +54,12 @@ test('an empty list does not say that the device will ring while its sound is bl
   expect(screen.queryByText(/This device rings/)).not.toBeOnTheScreen();
 });
 
+test('an empty list warns that a call may not ring while the sound is blocked', () => {
+  setAudioBlocked(true);
+  renderMyCalls({});
+  expect(screen.getByText(/A call may not ring here/)).toBeOnTheScreen();
+});
+
 test('the choice of departments for a shift stays open when the first call arrives', async () => {
   setStoreState(openCallsStore, { ...openCallsStore.getInitialState(), status: 'live' });
   const session = buildStaffSession({
@@ -140,6 +146,22 @@ test('the list is ordered: urgent, waiting for you, held, then the rest of the w
     ...['Urgent', '501', 'Waiting for you', '502'],
     ...['You have', '503', 'Rest of the ward', '504'],
   ]);
+});
+
+test('an unanswered help request comes before an emergency that a colleague holds', () => {
+  renderMyCalls({
+    calls: [
+      buildCall({
+        roomLabel: '502',
+        type: 'emergency',
+        status: 'coming',
+        holderStaffId: 'staff-2',
+      }),
+    ],
+    helpRequests: [buildHelpRequest({ roomLabel: '501' })],
+  });
+  const roomLabels = screen.getAllByText(/^50\d$/).map(({ props }) => props.children);
+  expect(roomLabels).toEqual(['501', '502']);
 });
 
 test('one tap accepts a call that rings only a colleague', async () => {

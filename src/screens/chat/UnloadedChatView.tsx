@@ -1,7 +1,9 @@
+import PhoneOff from 'lucide-react-native/icons/phone-off';
 import { useTranslation } from 'react-i18next';
 
 import type { SenderKind } from '../../../domain/model/message';
 import { READER_SIZES } from '../../components/chat/chatAppearance';
+import { EmptyState } from '../../components/common/EmptyState';
 import { ErrorState } from '../../components/common/ErrorState';
 import { LoadingState } from '../../components/common/LoadingState';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
@@ -21,7 +23,9 @@ export function UnloadedChatView({ liveCall, readerKind, onBack }: UnloadedChatV
   return (
     <ScreenLayout audience={readerKind} title={t('call.action.chat')} onBack={onBack}>
       {liveCall.status === 'loading' && <LoadingState />}
-      {liveCall.status === 'ready' && <ErrorState size={size} message={t('errors.not_found')} />}
+      {liveCall.status === 'ready' && (
+        <EmptyState icon={PhoneOff} tone="neutral" title={t('callDetail.notFound')} />
+      )}
       {liveCall.status === 'error' && (
         <ErrorState
           size={size}

@@ -228,7 +228,7 @@ describe('the staff chat', () => {
   test('says so when the call no longer exists', async () => {
     await openStaffChat(null);
 
-    expect(screen.getByText('This no longer exists.')).toBeOnTheScreen();
+    expect(screen.getByText('This call no longer exists')).toBeOnTheScreen();
   });
 });
 

@@ -39,6 +39,8 @@ import { createThemedStyles, useIsStackedLayout, useLayoutSize } from '../../the
 
 /** Six columns of beds beside the roster, which a tablet in landscape has. */
 const MIN_WIDTH_FOR_ROSTER = 1000;
+/** On a narrower board, the indicators have a row of their own below the header. */
+const MIN_WIDTH_FOR_INDICATORS = 768;
 /** In a narrower header, the clock would make the indicators wrap whenever the board rings. */
 const MIN_WIDTH_FOR_CLOCK = 900;
 /** In a narrower header, Add call and Assign beds are only in the menu. */
@@ -84,7 +86,8 @@ export function StationScreen() {
   const hasDepartments = board.departments.length > 0;
   const hasRosterPanel = hasDepartments && width >= MIN_WIDTH_FOR_ROSTER && detailCallId === null;
   const hasPinnedControls = !isPhone && height >= MIN_HEIGHT_FOR_PINNED_CONTROLS;
-  const hasIndicatorsInHeader = !isPhone && detailCallId === null;
+  const boardWidth = detailCallId === null ? width : width - DETAIL_PANEL_WIDTH;
+  const hasIndicatorsInHeader = boardWidth >= MIN_WIDTH_FOR_INDICATORS;
   const hasActionsInHeader = hasRosterPanel && width >= MIN_WIDTH_FOR_ACTIONS;
   const names = board.selectedDepartments.map(({ name }) => name);
   const hasNamesInTitle = hasDepartments && names.length <= (hasRosterPanel ? 2 : 1);
@@ -162,7 +165,7 @@ export function StationScreen() {
                   />
                 </>
               )}
-              {hasIndicatorsInHeader && width >= MIN_WIDTH_FOR_CLOCK && <BoardClock />}
+              {boardWidth >= MIN_WIDTH_FOR_CLOCK && <BoardClock />}
               <IconButton
                 icon={Settings2}
                 accessibilityLabel={t('station.menu')}
