@@ -124,7 +124,7 @@ const useStyles = createThemedStyles(({ spacing, sizes }) => {
       flexDirection: 'row',
       alignItems: 'flex-start',
       justifyContent: 'space-between',
-      paddingTop: spacing.sm,
+      paddingTop: spacing.lg,
       paddingBottom: 0,
     },
     corner: { width: sizes.touchTarget },

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { RingingAlert } from '../../../domain/alerts/ringingAlerts';
 import { getAlertLocation, getAlertSubject } from '../../services/alerts/alertText';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, useIsCompactLayout } from '../../theme';
 import { CallWords } from '../calls/CallWords';
 import { ElapsedTimer } from '../calls/ElapsedTimer';
 import { AppText } from '../common/AppText';
@@ -23,6 +23,7 @@ interface OtherAlertsProps {
 export function OtherAlerts({ alerts, onSelect }: OtherAlertsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompactLayout = useIsCompactLayout();
   return (
     <View style={styles.list}>
       <View style={[styles.details, styles.heading]}>
@@ -35,7 +36,11 @@ export function OtherAlerts({ alerts, onSelect }: OtherAlertsProps) {
         <PressableSurface key={alert.requestId} style={styles.row} onPress={() => onSelect(alert)}>
           <IconRow icon={<IconCircle icon={getAlertIcon(alert)} tone="onGradient" size="sm" />}>
             <View style={styles.details}>
-              <AppText variant="bodyStrong" tone="onGradient">
+              <AppText
+                variant="bodyStrong"
+                tone="onGradient"
+                style={!isCompactLayout && styles.titleBesideTimer}
+              >
                 {getAlertLocation(alert)}
               </AppText>
               <ElapsedTimer tone="onGradient" start={alert.startedAt} variant="label" />
@@ -53,17 +58,18 @@ export function OtherAlerts({ alerts, onSelect }: OtherAlertsProps) {
 
 const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
   list: { alignSelf: 'stretch', gap: spacing.sm },
-  heading: { rowGap: spacing.sm },
+  heading: { alignItems: 'center', rowGap: spacing.sm },
   row: {
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: radii.md,
     backgroundColor: colors.gradientShade,
   },
+  titleBesideTimer: { flex: 1 },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'baseline',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },

@@ -1,6 +1,5 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { listBedRanges } from '../../../domain/careTeams/bedRanges';
 import type { Staff } from '../../../domain/model/staff';
 import type { AssignmentDraft } from '../../hooks/careTeams/useAssignmentDraft';
@@ -13,6 +12,7 @@ import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { ChipGroup } from '../common/ChipGroup';
 import { ChipScroller } from '../common/ChipScroller';
+import { DividedScrollView } from '../common/DividedScrollView';
 import { ListRow } from '../common/ListRow';
 import { ListSection } from '../common/ListSection';
 import { BedTile, BedTileGrid, type BedTileProps } from './BedTileGrid';
@@ -127,7 +127,11 @@ export function AssignmentEditor({
           />
         </ChipScroller>
       )}
-      <ScrollView contentContainerStyle={styles.content}>
+      <DividedScrollView
+        hasHeader
+        hasFooter={selectedStaff !== undefined}
+        contentContainerStyle={styles.content}
+      >
         {isStacked && hint}
         {!selectedStaff && (
           <Banner
@@ -142,7 +146,7 @@ export function AssignmentEditor({
         )}
         <BedTileGrid beds={beds} renderTile={renderTile} />
         {children}
-      </ScrollView>
+      </DividedScrollView>
     </>
   );
 }

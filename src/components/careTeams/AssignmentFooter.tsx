@@ -89,6 +89,7 @@ const useStyles = createThemedStyles(({ spacing, sizes }) => ({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     gap: spacing.sm,
     alignSelf: 'flex-end',
     width: '100%',

@@ -17,6 +17,8 @@ export function HelpForm({ origin = null }: { origin?: HelpLocation | null }) {
   const styles = useStyles();
   const { location, allowsLowerLevels, ...chipProps } = useHelpLocation(origin);
   const hasOptions = chipProps.options.length > 0;
+  const isOnlyDepartmentSelected =
+    !location?.roomLabel && chipProps.options.every(({ value }) => value === chipProps.value);
   const canJoinDepartment = useIsAdmin() && !hasOptions;
   const departmentId = location?.departmentId ?? null;
 
@@ -38,7 +40,7 @@ export function HelpForm({ origin = null }: { origin?: HelpLocation | null }) {
   return (
     <View style={styles.form}>
       {renderButton('critical_all')}
-      {hasOptions && (
+      {hasOptions && !isOnlyDepartmentSelected && (
         <FieldFrame label={t('help.where')}>
           <ChipGroup accessibilityLabel={t('help.where')} {...chipProps} />
         </FieldFrame>

@@ -97,15 +97,16 @@ export function HelpRequestView({ request, onBack }: { request: HelpRequest; onB
         {answerAction && !needsBed && (
           <Button size="hero" variant={filledVariant} {...answerAction} />
         )}
-        {status === 'closed' && (
-          <Button
-            size="large"
-            variant="onPrimaryGradient"
-            label={t('common.close')}
-            onPress={onBack}
-          />
-        )}
         <View style={styles.actions}>
+          {status === 'closed' && (
+            <Button
+              size="large"
+              variant="onPrimaryGradient"
+              label={t('common.close')}
+              onPress={onBack}
+              style={styles.action}
+            />
+          )}
           {declineAction && <Button {...secondaryProps} {...declineAction} />}
           {canPickBed && !needsBed && (
             <Button {...secondaryProps} label={t('help.changeBed')} onPress={openPicker} />

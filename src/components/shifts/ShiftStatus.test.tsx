@@ -131,3 +131,10 @@ test('a head nurse ends a colleague’s shift only in her own department', async
     { staffId: 'tom', departmentId: 'department-1' },
   ]);
 });
+
+test('the list of people on shift shows who is on a break', async () => {
+  stubCollections({ staff: [buildStaff({ id: 'tom', breakEndsAt: new Date(2100, 0) })] });
+  const session = buildStaffSession({ roleIds: ['head_nurse'] }, { departments });
+  renderWithProviders(<OnShiftScreen />, { session });
+  expect(await screen.findByText(/On break until/)).toBeOnTheScreen();
+});

@@ -19,7 +19,7 @@ import { formatDate } from '../../i18n/dateFormats';
 import { useLanguage } from '../../i18n/useLanguage';
 import { endBreak, startBreak } from '../../services/careTeams/careTeams';
 import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, useIsStackedLayout } from '../../theme';
 import { ActionMenu, type MenuAction } from '../common/ActionMenu';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -102,6 +102,8 @@ export function ShiftStatusPill({ shift }: { shift: OwnShift }) {
   const language = useLanguage();
   const { staff, hospital } = useStaffSession();
   const status = useShiftStatus();
+  const { tone, icon } = STATUS_STYLES[status];
+  const isStacked = useIsStackedLayout();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const time =
     staff.breakEndsAt && formatDate(staff.breakEndsAt, 'time', language, hospital.timeZone);
@@ -116,10 +118,11 @@ export function ShiftStatusPill({ shift }: { shift: OwnShift }) {
         >
           <Pill
             size="large"
+            tone={tone}
+            icon={isStacked ? undefined : icon}
             label={label}
             maxFontSizeMultiplier={MAX_PILL_SCALE}
             trailingIcon={shift.isOnShift ? ChevronDown : undefined}
-            {...STATUS_STYLES[status]}
           />
         </OptionalPressable>
       </View>

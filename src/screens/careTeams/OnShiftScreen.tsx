@@ -3,6 +3,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listAssignedRoomIds } from '../../../domain/careTeams/assignments';
+import { isOnBreak } from '../../../domain/careTeams/breaks';
 import type { Department } from '../../../domain/model/hospital';
 import type { Staff } from '../../../domain/model/staff';
 import { isOnShiftIn } from '../../../domain/shifts/shiftStatus';
@@ -16,10 +17,51 @@ import { ListSection } from '../../components/common/ListSection';
 import { EndShiftSheet } from '../../components/shifts/EndShiftSheet';
 import { useLiveQuery } from '../../hooks/useLiveData';
 import { useManagedDepartments } from '../../hooks/useManagedDepartments';
+import { useServerTime } from '../../hooks/useServerTime';
 import { useStaffSession } from '../../hooks/useSession';
 import { useStaffNames } from '../../hooks/useStaffNames';
+import { formatDate } from '../../i18n/dateFormats';
 import { listRoleNames } from '../../i18n/labels';
+import { useLanguage } from '../../i18n/useLanguage';
 import { buildOnShiftStaffQuery } from '../../services/staff/staff';
+
+interface MemberRowProps {
+  staff: Staff;
+  name: string;
+  departmentId: string;
+  onEndShift: () => void;
+}
+
+function MemberRow({ staff, name, departmentId, onEndShift }: MemberRowProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { roles, hospital } = useStaffSession();
+  const breakEndsAt = useServerTime((now) => isOnBreak(staff, now)) ? staff.breakEndsAt : null;
+  const bedCount = listAssignedRoomIds(staff, departmentId).length;
+  const details = compact([
+    ...listRoleNames(t, roles, staff.roleIds),
+    bedCount > 0 && t('assignBeds.bedCount', { count: bedCount }),
+    breakEndsAt &&
+      t('shiftStatus.onBreak', {
+        time: formatDate(breakEndsAt, 'time', language, hospital.timeZone),
+      }),
+  ]);
+  return (
+    <ListRow
+      leading={<Avatar name={staff.displayName} tone={breakEndsAt ? 'warning' : 'success'} />}
+      title={name}
+      subtitle={details.join(' · ')}
+      trailing={
+        <Button
+          variant="outline"
+          label={t('endShift.action')}
+          accessibilityLabel={`${t('endShift.action')}: ${name}`}
+          onPress={onEndShift}
+        />
+      }
+    />
+  );
+}
 
 interface DepartmentSectionProps {
   department: Department;
@@ -29,17 +71,10 @@ interface DepartmentSectionProps {
 
 function DepartmentSection({ department, hasTitle, onShiftStaff }: DepartmentSectionProps) {
   const { t } = useTranslation();
-  const { roles } = useStaffSession();
   const [endingStaffId, setEndingStaffId] = useState<string | null>(null);
   const members = onShiftStaff.filter((staff) => isOnShiftIn(staff, department.id));
   const getName = useStaffNames(members);
   const endingStaff = members.find(({ id }) => id === endingStaffId);
-
-  function describeMember(staff: Staff): string {
-    const count = listAssignedRoomIds(staff, department.id).length;
-    const roleNames = listRoleNames(t, roles, staff.roleIds);
-    return compact([...roleNames, count > 0 && t('assignBeds.bedCount', { count })]).join(' · ');
-  }
 
   return (
     <>
@@ -48,19 +83,12 @@ function DepartmentSection({ department, hasTitle, onShiftStaff }: DepartmentSec
           <ListRow icon={Moon} tone="warning" title={t('station.roster.empty')} />
         )}
         {sortByLabel(members, getName).map((staff) => (
-          <ListRow
+          <MemberRow
             key={staff.id}
-            leading={<Avatar name={staff.displayName} />}
-            title={getName(staff)}
-            subtitle={describeMember(staff)}
-            trailing={
-              <Button
-                variant="outline"
-                label={t('endShift.action')}
-                accessibilityLabel={`${t('endShift.action')}: ${getName(staff)}`}
-                onPress={() => setEndingStaffId(staff.id)}
-              />
-            }
+            staff={staff}
+            name={getName(staff)}
+            departmentId={department.id}
+            onEndShift={() => setEndingStaffId(staff.id)}
           />
         ))}
       </ListSection>

@@ -36,6 +36,11 @@ test('one tap sends the level and the department', async () => {
   expect(getInputs()).toMatchObject([{ level: 'need_help', departmentId: 'department-1' }]);
 });
 
+test('a member of one department is not asked where they are', () => {
+  renderScreen();
+  expect(screen.queryByText('Where are you?')).not.toBeOnTheScreen();
+});
+
 test('a failed request stays on screen, with its reason', async () => {
   failNextRequest();
   renderScreen();
