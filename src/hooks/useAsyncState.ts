@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { connectionStore } from '../services/connection/connectionStore';
 
 export type AsyncState<Data> =
   | { status: 'loading'; data?: undefined }
@@ -26,9 +27,12 @@ export function useAsyncState<Data>(
   };
 }
 
-/** `request` may return its data at once, if there is nothing to ask for. */
+/**
+ * `request` may return its data at once, if there is nothing to ask for. A failed request is sent
+ * again when the connection returns.
+ */
 export function useRequestResult<Data>(requestKey: string, request: () => Data | Promise<Data>) {
-  return useAsyncState<Data>(requestKey, (reportState) => {
+  const requestState = useAsyncState<Data>(requestKey, (reportState) => {
     let isCurrent = true;
     const result = request();
     if (!(result instanceof Promise)) {
@@ -41,4 +45,14 @@ export function useRequestResult<Data>(requestKey: string, request: () => Data |
     );
     return () => (isCurrent = false);
   });
+
+  const hasFailed = requestState.status === 'error';
+  const retryRequest = useEffectEvent(requestState.retry);
+  useEffect(() => {
+    if (!hasFailed) return;
+    return connectionStore.subscribe(({ status }, previous) => {
+      if (status === 'connected' && previous.status !== 'connected') retryRequest();
+    });
+  }, [hasFailed]);
+  return requestState;
 }
