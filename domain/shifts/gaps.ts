@@ -72,6 +72,18 @@ export function isWithinOneDay({ from, to }: LocalInterval): boolean {
   return toEpochMinute(to) - toEpochMinute(from) < MINUTES_PER_DAY;
 }
 
+/**
+ * Limits a gap of a day or more to `bounds`. Its own ends can be those of the searched dates, which
+ * are no shift's end or start.
+ */
+export function clipLongGap(gap: LocalInterval, bounds: LocalInterval): LocalInterval {
+  if (isWithinOneDay(gap)) return gap;
+  return {
+    from: isBefore(gap.from, bounds.from) ? bounds.from : gap.from,
+    to: isBefore(bounds.to, gap.to) ? bounds.to : gap.to,
+  };
+}
+
 /** Only a nurse or head nurse covers a department. */
 export function isNurse({ roleIds }: Pick<Staff, 'roleIds'>): boolean {
   return roleIds.includes('nurse') || roleIds.includes('head_nurse');
@@ -120,5 +132,7 @@ export function findUpcomingGaps(
 ): LocalInterval[] {
   if (schedule.weeklyShifts.length === 0 && schedule.days.length === 0) return [];
   const dayRange = { ...getUpcomingDayRange(now), firstDay: addCalendarDays(now.day, -1) };
-  return findGaps(schedule, members, dayRange).filter(({ to }) => isBefore(now, to));
+  return findGaps(schedule, members, dayRange)
+    .filter(({ to }) => isBefore(now, to))
+    .map((gap) => clipLongGap(gap, { from: now, to: gap.to }));
 }

@@ -9,7 +9,7 @@ import {
 } from '../../test/support/schedules';
 import { addCalendarDays, formatLocalTime, listDays } from '../calendarDays';
 import { WEEKDAYS } from '../model/shift';
-import { findGaps, isBefore } from './gaps';
+import { findGaps, findUpcomingGaps, isBefore } from './gaps';
 import { getStartDayRange, isRunning, listOccurrences } from './occurrences';
 import {
   buildDayException,
@@ -177,6 +177,15 @@ describe('findGaps', () => {
   });
 });
 
+test('an upcoming gap that began days ago starts now', () => {
+  const schedule = buildSchedule({ weeklyShifts: [buildWeeklyShift('ana', 3)] });
+  const now = { day: '2027-02-08', time: '09:30' };
+  expect(findUpcomingGaps(schedule, members, now)[0]).toEqual({
+    from: now,
+    to: { day: '2027-02-10', time: '07:00' },
+  });
+});
+
 describe('buildWeekView', () => {
   const dayShifts = WEEKDAYS.map((weekday) => buildWeeklyShift('ana', weekday));
   const nightShifts = WEEKDAYS.map((weekday) =>
@@ -187,6 +196,14 @@ describe('buildWeekView', () => {
     const schedule = buildSchedule({ weeklyShifts: [...dayShifts, ...nightShifts] });
     expect(buildWeekView(schedule, members, WEEK).gaps).toEqual([
       { from: { day: '2027-02-13', time: '19:00' }, to: { day: '2027-02-14', time: '07:00' } },
+    ]);
+  });
+
+  test('a gap of several days starts and ends with the week', () => {
+    const schedule = buildSchedule({ weeklyShifts: [buildWeeklyShift('ana', 3)] });
+    expect(buildWeekView(schedule, members, WEEK).gaps).toEqual([
+      { from: { day: '2027-02-08', time: '00:00' }, to: { day: '2027-02-10', time: '07:00' } },
+      { from: { day: '2027-02-10', time: '19:00' }, to: { day: '2027-02-15', time: '00:00' } },
     ]);
   });
 

@@ -2,7 +2,14 @@ import { difference, sortBy, uniqBy } from 'es-toolkit';
 import { addCalendarDays, listDays, type Day, type DayRange } from '../calendarDays';
 import type { ShiftSlot, TimeRange } from '../model/shift';
 import type { Staff } from '../model/staff';
-import { findGaps, getShiftInterval, hasOverlap, isWithinOneDay, type LocalInterval } from './gaps';
+import {
+  clipLongGap,
+  findGaps,
+  getShiftInterval,
+  hasOverlap,
+  isWithinOneDay,
+  type LocalInterval,
+} from './gaps';
 import {
   findSlot,
   getDaySlots,
@@ -78,5 +85,6 @@ export function buildWeekView(schedule: Schedule, members: Staff[], week: DayRan
       };
     }),
   }));
-  return { days, rows, gaps: gaps.filter((gap) => hasOverlap(gap, weekInterval)) };
+  const weekGaps = gaps.filter((gap) => hasOverlap(gap, weekInterval));
+  return { days, rows, gaps: weekGaps.map((gap) => clipLongGap(gap, weekInterval)) };
 }
