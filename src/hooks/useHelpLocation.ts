@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { findLikelyLocation } from '../../domain/help/origins';
 import type { HelpLocation } from '../../domain/model/helpRequest';
+import { listShiftDepartmentIds } from '../../domain/shifts/shiftStatus';
 import { getMember, getMemberDepartmentIds } from '../services/session/sessionStore';
 import { useOpenCalls } from './useOpenCalls';
 import { useMemberSession } from './useSession';
@@ -28,13 +29,16 @@ export function useHelpLocation(origin: HelpLocation | null) {
   const locations: HelpLocation[] = likelyLocation?.roomLabel
     ? [likelyLocation, ...departments]
     : departments;
+  const shiftIds = session.status === 'staff' ? listShiftDepartmentIds(session.staff) : [];
+  const shiftLocations = departments.filter(({ departmentId }) => shiftIds.includes(departmentId));
+  const defaultLocations = shiftLocations.length > 0 ? shiftLocations : departments;
   const location =
     locations.find((candidate) => getLocationKey(candidate) === chosenKey) ??
     likelyLocation ??
-    (locations.length === 1 ? locations[0] : undefined);
+    (defaultLocations.length === 1 ? defaultLocations[0] : undefined);
 
   return {
-    /** Undefined for a member of several departments or none, until they choose. */
+    /** Undefined for a member who works in several departments or none, until they choose. */
     location,
     /** Only Critical can name another department, unless it is for a call there. */
     allowsLowerLevels:

@@ -112,6 +112,16 @@ describe('Critical without a known department', () => {
     expect(await help.readRequests()).toMatchObject([{ departmentName: 'Cardiology / Surgery' }]);
   });
 
+  test("names only the department of the sender's shift", async () => {
+    const { id } = await scenario.hospital.addDepartment({ name: 'Surgery' });
+    const departmentIds = [scenario.hospital.department.id, id];
+    const floater = await scenario.addStaff('floater', { departmentIds, shiftDepartmentIds: [id] });
+    await help.requestHelp('critical_all', { departmentId: null }, floater);
+    expect(await help.readRequests()).toMatchObject([
+      { departmentId: id, departmentName: 'Surgery' },
+    ]);
+  });
+
   test('rings the hospital for a sender who has none', async () => {
     const porter = await scenario.addStaff('porter', { departmentIds: [] });
     await help.requestHelp('critical_all', { departmentId: null }, porter);

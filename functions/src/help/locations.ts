@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit';
 import { getCallLocation } from '../../../domain/help/origins';
 import type { HelpLevel, HelpLocation } from '../../../domain/model/helpRequest';
 import type { HelpInput, HelpResults } from '../../../domain/requests/help';
+import { listShiftDepartmentIds } from '../../../domain/shifts/shiftStatus';
 import { readActiveRooms } from '../calls/rooms';
 import { requireAccess, requireMember } from '../core/authorization';
 import { readDocument, readRequiredDocument } from '../core/collections';
@@ -28,12 +29,21 @@ export async function readDepartmentLocation(
   return { callId: null, departmentId, departmentName: name, roomLabel };
 }
 
-/** Names all of the sender's departments, because a guess could send everyone to the wrong ward. */
+/** Those of the sender's shift, or all of them for a sender who is off shift. */
+function listSenderDepartmentIds({ staff, sharedPost }: HelpContext): string[] {
+  if (sharedPost) return sharedPost.grantedDepartmentIds;
+  if (!staff) return [];
+  const shiftDepartmentIds = listShiftDepartmentIds(staff);
+  return shiftDepartmentIds.length > 0 ? shiftDepartmentIds : staff.departmentIds;
+}
+
+/** Names each of the sender's departments, because a guess could send everyone to the wrong ward. */
 async function readDefaultLocation(
-  { collections, staff, sharedPost }: HelpContext,
+  context: HelpContext,
   roomLabel: string | null,
 ): Promise<HelpLocation> {
-  const departmentIds = sharedPost?.grantedDepartmentIds ?? staff?.departmentIds ?? [];
+  const { collections } = context;
+  const departmentIds = listSenderDepartmentIds(context);
   const departments = compact(
     await Promise.all(departmentIds.map((id) => readDocument(collections.departments.doc(id)))),
   );

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { RequestError } from '../../../domain/errors';
+import { buildDepartment } from '../../../test/support/documents';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { pressButton } from '../../../test/support/screenActions';
 import { buildStaffSession } from '../../../test/support/sessions';
@@ -39,6 +40,16 @@ test('one tap sends the level and the department', async () => {
 test('a member of one department is not asked where they are', () => {
   renderScreen();
   expect(screen.queryByText('Where are you?')).not.toBeOnTheScreen();
+});
+
+test('a member of two departments who is on shift in one needs no choice', async () => {
+  const departments = [buildDepartment(), buildDepartment({ id: 'department-2', name: 'Surgery' })];
+  const departmentIds = departments.map(({ id }) => id);
+  renderScreen(
+    buildStaffSession({ departmentIds, shiftDepartmentIds: ['department-2'] }, { departments }),
+  );
+  await pressButton(/Need help/);
+  expect(getInputs()).toMatchObject([{ level: 'need_help', departmentId: 'department-2' }]);
 });
 
 test('a failed request stays on screen, with its reason', async () => {
