@@ -1,4 +1,5 @@
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { partition } from 'es-toolkit';
 import type { Call } from '../model/call';
 import type { StepSettings } from '../model/chain';
 import type { Staff } from '../model/staff';
@@ -67,7 +68,13 @@ async function listAlertRecipients(
 
 function addRecipientEvent(call: Call, kind: 'alerted' | 'escalated', staff: Staff[], now: Date) {
   if (kind === 'alerted' && staff.length === 0) return call;
-  const recipientIds = staff.slice(0, MAX_EVENT_RECIPIENT_IDS).map(({ id }) => id);
+  // Reports count the department's nurses among these ids, so the limit drops the others first.
+  const recipientIds = partition(staff, (member) =>
+    member.departmentIds.includes(call.departmentId),
+  )
+    .flat()
+    .slice(0, MAX_EVENT_RECIPIENT_IDS)
+    .map(({ id }) => id);
   return addEvent(call, kind, null, now, { recipientIds, recipientCount: staff.length });
 }
 
