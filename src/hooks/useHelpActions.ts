@@ -46,8 +46,11 @@ export function useHelpRequest(helpRequestId: string): LiveData<HelpRequest | nu
     : liveRequest;
 }
 
-/** Each action is a button's props, or null if this member cannot take it now. */
-export function useHelpRequestActions(request: HelpRequest) {
+/**
+ * Each action is a button's props, or null if this member cannot take it now. `onClosed` runs once
+ * the server has confirmed this member's Done or Withdraw.
+ */
+export function useHelpRequestActions(request: HelpRequest, onClosed?: () => void) {
   const { t } = useTranslation();
   const session = useMemberSession();
   const { id, level, status, responders } = request;
@@ -63,12 +66,17 @@ export function useHelpRequestActions(request: HelpRequest) {
     if (isAnswered && !isSharedPost) openHelpRequest(id);
   }
 
+  async function closeRequest(label: string) {
+    await closeHelpRequest(id, label);
+    onClosed?.();
+  }
+
   function getEndAction() {
     if (status === 'closed' || !(isInvolved || isSharedPost)) return null;
     if (status === 'answered') {
       return {
         label: t('common.done'),
-        onPress: () => runWithErrorToast(() => closeHelpRequest(id, t('common.done'))),
+        onPress: () => runWithErrorToast(() => closeRequest(t('common.done'))),
       };
     }
     if (isCritical && responders.length > 0) {
@@ -92,7 +100,7 @@ export function useHelpRequestActions(request: HelpRequest) {
     };
     return {
       label: t('help.withdraw'),
-      onPress: () => runDestructiveAction(() => closeHelpRequest(id, t('help.withdraw')), question),
+      onPress: () => runDestructiveAction(() => closeRequest(t('help.withdraw')), question),
     };
   }
 

@@ -59,7 +59,7 @@ test('sending Critical', async ({ hospital, openMember, t }) => {
   await expect(page.getByTestId('help-request').getByText(t('help.ringingEnded'))).toBeVisible();
   await captureScreen(page, 'help-ringing-ended');
 
-  await pressButton(page, t('common.done'));
+  await snapshot?.ref.update({ status: 'closed' });
   await expect(page.getByText(t('errors.help_closed'))).toBeVisible();
   await captureScreen(page, 'help-closed');
 });

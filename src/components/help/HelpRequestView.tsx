@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { use, useState } from 'react';
+import { use, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -33,12 +33,22 @@ export function HelpRequestView({ request, onBack }: { request: HelpRequest; onB
   const iconDiameter = (useWindowDimensions().height * ICON_HEIGHT_RATIO) / useFontScale();
   const isFocused = use(ScreenFocusContext);
   const alertBanner = use(ScreenBannerContext);
-  const { answerAction, declineAction, endAction, canPickBed } = useHelpRequestActions(request);
+  const [hasClosedRequest, setHasClosedRequest] = useState(false);
+  const { answerAction, declineAction, endAction, canPickBed } = useHelpRequestActions(
+    request,
+    () => setHasClosedRequest(true),
+  );
   const [isPickingBed, setIsPickingBed] = useState(false);
   const { level, status, roomLabel } = request;
   const tone = level === 'need_help' ? 'primary' : 'emergency';
   const filledVariant = level === 'need_help' ? 'onPrimaryGradient' : 'onGradient';
   const needsBed = canPickBed && roomLabel === null;
+
+  // Only while focused, because going back would close a call that has opened meanwhile.
+  const leaveScreen = useEffectEvent(onBack);
+  useEffect(() => {
+    if (hasClosedRequest && isFocused) leaveScreen();
+  }, [hasClosedRequest, isFocused]);
 
   const secondaryProps = {
     size: 'large',

@@ -12,6 +12,11 @@ import { HelpRequestScreen } from './HelpRequestScreen';
 
 jest.mock('../../services/firebase/database');
 jest.mock('../../services/firebase/requests');
+const mockGoBack = jest.fn();
+jest.mock('../../hooks/navigation/useAppNavigation', () => ({
+  ...jest.requireActual('../../hooks/navigation/useAppNavigation'),
+  useGoBack: () => mockGoBack,
+}));
 
 const OWN_ANSWER = { staffId: 'staff-1', name: 'Maria Santos', roleIds: ['nurse'] };
 
@@ -24,6 +29,7 @@ function renderRequest(overrides: Partial<HelpRequest>) {
 const listOperations = () => jest.mocked(sendRequest).mock.calls.map(([, operation]) => operation);
 
 beforeEach(() => {
+  mockGoBack.mockClear();
   jest.mocked(sendRequest).mockReset();
   jest.mocked(subscribeToDocument).mockReturnValue(() => undefined);
 });
@@ -39,6 +45,19 @@ test('one tap on "Enough help" does not end the alarm', async () => {
   await pressButton('Enough help');
   await pressButton('Keep ringing');
   expect(listOperations()).toEqual([]);
+});
+
+test('"Done" leaves the screen', async () => {
+  renderRequest({ status: 'answered', responders: [OWN_ANSWER] });
+  await pressButton('Done');
+  expect(mockGoBack).toHaveBeenCalledTimes(1);
+});
+
+test('a failed "Done" stays on the screen', async () => {
+  jest.mocked(sendRequest).mockRejectedValueOnce(new RequestError('unreachable', 'Timeout'));
+  renderRequest({ status: 'answered', responders: [OWN_ANSWER] });
+  await pressButton('Done');
+  expect(mockGoBack).not.toHaveBeenCalled();
 });
 
 test('"No doctor yet" goes when a doctor is coming', () => {
