@@ -1,5 +1,6 @@
 // Turns a roster's entries into shifts, and lists what the user has to be asked first.
 import { compact, groupBy, mapValues, memoize, uniqBy } from 'es-toolkit';
+import { removeTitle } from '../accounts/titles';
 import { countDays, type Day } from '../calendarDays';
 import type { RosterCode, ShiftSlot, TimeRange } from '../model/shift';
 import type { Staff } from '../model/staff';
@@ -76,11 +77,11 @@ function selectDepartment(reading: RosterReading, chosenName: string, answer: st
   };
 }
 
-/** A name that is not exactly one member's name or login is asked about. */
+/** A name that is not exactly one member's login or name, with or without its title, is asked about. */
 function createNameMatcher(members: Member[], answers: RosterAnswers['staffIds']) {
   const memberKeys = members.map(({ id, displayName, login }) => ({
     id,
-    keys: [displayName, login].map(getPersonNameKey),
+    keys: [displayName, removeTitle(displayName), login].map(getPersonNameKey),
   }));
   const findCandidates = memoize((name: string) => {
     const nameKey = getPersonNameKey(name);

@@ -13,6 +13,12 @@ describe('a grid', () => {
     ]);
   });
 
+  test('finds a member whose name it writes without the title', () => {
+    expect(planLines(['February 2027', 'Name;1', 'Lee Park;D']).shifts).toEqual([
+      '2027-02-01 07:00–19:00 lee',
+    ]);
+  });
+
   test('asks once about each unknown code, and not about written times', () => {
     const lines = ['March 2027', 'Name;1;2;3', 'Ana Sotó;E;e;08:00-16:00', 'Ben Cole;E;off'];
     expect(planLines(lines)).toMatchObject({

@@ -1,11 +1,13 @@
+import { removeTitle } from '../accounts/titles';
 import { foldCase, foldText } from '../text';
 
 const MAX_BASE_LENGTH = 24;
 const FALLBACK_BASE = 'staff';
 
-/** "José Núñez" and "Núñez, José" give "jnunez". */
+/** "José Núñez", "Dr José Núñez" and "Núñez, José" give "jnunez". */
 function createLoginBase(displayName: string): string {
-  const [firstWord = [], ...otherWords] = foldText(displayName.split(',').reverse().join(' '))
+  const name = removeTitle(displayName.split(',').reverse().join(' ').trim());
+  const [firstWord = [], ...otherWords] = foldText(name)
     .normalize()
     .replace(/\(.*?\)/g, '')
     .split(' ')

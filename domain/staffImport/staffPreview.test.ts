@@ -76,6 +76,14 @@ test('reads a list with a title, split names, several wards and two namesakes', 
   ]);
 });
 
+test.each(['Dr Lee Park', 'Prof. Dr. Lee Park', '"Park, Dr Lee"', 'L. Park'])(
+  'the login of %s takes no letter from a title',
+  async (name) => {
+    const { newRows } = await createPreview(`${HEADER}${name};Doctor;ICU`);
+    expect(newRows).toMatchObject([{ login: 'lpark' }]);
+  },
+);
+
 test.each([
   ['Name;Vorname;Role\nWeber;Tom;Nurse', 'Tom Weber'],
   ['Name;Surname;Role\nTom;Weber;Nurse', 'Tom Weber'],

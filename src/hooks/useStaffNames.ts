@@ -1,5 +1,6 @@
 import { countBy, uniqBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
+import { removeTitle } from '../../domain/accounts/titles';
 import type { Staff } from '../../domain/model/staff';
 import { foldText } from '../../domain/text';
 import { listRoleNames } from '../i18n/labels';
@@ -45,7 +46,8 @@ export function useShortStaffNames(staff: readonly NamedStaff[]): (member: Named
   const firstNameCounts = countBy(staff, (member) => foldText(getFirstName(member)));
   return (member) => {
     const firstName = getFirstName(member);
-    const isTitle = firstName.endsWith('.');
+    const isTitle =
+      firstName.endsWith('.') || removeTitle(member.displayName) !== member.displayName;
     return isTitle || firstNameCounts[foldText(firstName)] !== 1 ? getFullName(member) : firstName;
   };
 }

@@ -19,6 +19,7 @@ const FIELDS = createRosterFields({
 const MEMBERS = [
   { id: 'ana', login: 'asoto', displayName: 'Ana Sotó' },
   { id: 'ben', login: 'bcole', displayName: 'Ben Cole' },
+  { id: 'lee', login: 'lpark', displayName: 'Dr Lee Park' },
   { id: 'maria1', login: 'mgarcia', displayName: 'Maria Garcia' },
   { id: 'maria2', login: 'mgarcia2', displayName: 'Maria Garcia' },
 ];

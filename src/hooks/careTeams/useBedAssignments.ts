@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import { listAssignedRoomIds, listHandedBackRoomIds } from '../../../domain/careTeams/assignments';
 import type { Staff } from '../../../domain/model/staff';
 import { isOnShiftIn } from '../../../domain/shifts/shiftStatus';
@@ -17,7 +18,7 @@ export interface StaffBeds {
 export interface BedAssignments {
   /** Every active room, by label. */
   beds: DepartmentBed[];
-  /** Everyone on shift in the department, by name, with or without beds. */
+  /** Everyone on shift in the department, with or without beds: the nurses first, each group by name. */
   assignments: StaffBeds[];
   /** Those whose shift has just ended, with their beds that nobody has taken over yet. */
   handedBack: StaffBeds[];
@@ -31,7 +32,10 @@ export function useBedAssignments(departmentId: string): LiveData<BedAssignments
   if (bedList.status !== 'ready') return bedList;
 
   const beds = bedList.data;
-  const members = sortByLabel(colleagues.data, ({ displayName }) => displayName);
+  const members = partition(
+    sortByLabel(colleagues.data, ({ displayName }) => displayName),
+    ({ roleIds }) => roleIds.includes('nurse'),
+  ).flat();
   const selectBeds = (staff: Staff, roomIds: string[]): StaffBeds => ({
     staff,
     beds: beds.filter(({ id }) => roomIds.includes(id)),

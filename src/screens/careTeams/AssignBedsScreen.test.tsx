@@ -26,6 +26,7 @@ jest.mock('../../hooks/navigation/useAppNavigation', () => ({
 const ROOM_IDS = range(501, 533).map(String);
 const listBeds = { beds: ROOM_IDS.map((id) => ({ id, label: id })) };
 const HEAD_NURSE = buildStaffSession({ id: 'head', displayName: 'Helen', roleIds: ['head_nurse'] });
+const DOCTOR = buildStaff({ id: 'omar', displayName: 'Dr Omar Haddad', roleIds: ['doctor'] });
 
 function buildNurse(name: string, roomIds: string[] = [], endedAt: Date | null = null): Staff {
   const bedAssignments = [{ departmentId: 'department-1', roomIds, endedAt }];
@@ -52,6 +53,16 @@ function expectSaved(assignments: { staffId: string; roomIds: string[] }[]) {
 beforeEach(() => {
   resetScreenState();
   mockResponses({ listBeds, saveAssignments: { shouldOfferPreset: false } });
+});
+
+test('a nurse is chosen at first, although a doctor’s name sorts before hers', async () => {
+  await renderScreen([DOCTOR, buildNurse('Maria')]);
+  expect(screen.getByRole('radio', { name: /^Maria,/ })).toBeChecked();
+});
+
+test('a name that starts with a title is not shortened to the title', async () => {
+  await renderScreen([DOCTOR]);
+  expect(screen.getByText('Dr Omar Haddad 0')).toBeOnTheScreen();
 });
 
 test('three taps give 32 beds to the 4 nurses on shift', async () => {
