@@ -81,6 +81,11 @@ describe('pasted cells', () => {
   test('splits at commas that separate known headings', () => {
     expect(getCells(readPastedTable('Room,Bed\n12,A', fields))?.[1]).toEqual(['12', 'A']);
   });
+
+  test('splits a grid whose only known heading is followed by day numbers', () => {
+    const source = readPastedTable('February 2027\nRoom,1,2\n12,D,N', fields);
+    expect(getCells(source)?.[2]).toEqual(['12', 'D', 'N']);
+  });
 });
 
 describe('totals rows', () => {

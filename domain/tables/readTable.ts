@@ -5,6 +5,7 @@ import { readWorkbook } from './workbook';
 
 /** Includes the formats that are refused, so that they get the message for workbooks. */
 const WORKBOOK_EXTENSION = /\.(xls[xmb]?|ods|numbers)$/i;
+const MIN_GRID_COLUMN_COUNT = 3;
 
 /** Reads a workbook or UTF-8 delimited text, according to the extension of `fileName`. */
 export async function readTableFile(fileName: string, bytes: Uint8Array): Promise<TableSource> {
@@ -22,11 +23,15 @@ export async function readTableFile(fileName: string, bytes: Uint8Array): Promis
 }
 
 /**
- * Spreadsheets copy cells with tabs. Another delimiter counts only if it separates two known
- * headings, because a comma in a single pasted column belongs to the cell.
+ * Spreadsheets copy cells with tabs. Another delimiter counts only if it splits a row of headings,
+ * because a comma in a single pasted column belongs to the cell.
  */
 export function readPastedTable(text: string, fields: TableField[]): TableSource {
   const source = readDelimitedText(text);
   const rows = source.error ? [] : source.sheets.flatMap((sheet) => sheet.rows);
-  return countKnownHeadings(rows, fields) >= 2 ? source : readDelimitedText(text, '\t');
+  // A roster's grid has one known heading, which its dates follow.
+  const wideRows = rows.filter(({ cells }) => cells.length >= MIN_GRID_COLUMN_COUNT);
+  const hasHeadings =
+    countKnownHeadings(rows, fields) >= 2 || countKnownHeadings(wideRows, fields) >= 1;
+  return hasHeadings ? source : readDelimitedText(text, '\t');
 }

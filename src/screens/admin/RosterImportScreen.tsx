@@ -20,6 +20,7 @@ import { useRosterImport } from '../../hooks/imports/useRosterImport';
 import type { TableSourceKind } from '../../hooks/imports/useTableImport';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { useLeaveConfirmation } from '../../hooks/navigation/useLeaveConfirmation';
+import { useToday } from '../../hooks/reports/useReportFilters';
 import { useManagedDepartments } from '../../hooks/useManagedDepartments';
 import { useSelectedDepartment } from '../../hooks/useSelectedDepartment';
 import { useLanguage } from '../../i18n/useLanguage';
@@ -40,6 +41,7 @@ function RosterImportForm({ departments, department, onSelectDepartment }: Roste
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useAppNavigation();
+  const today = useToday();
   const [kind, setKind] = useState<TableSourceKind>('file');
   const [importedDay, setImportedDay] = useState<Day | null>(null);
   const rosterImport = useRosterImport(kind, department);
@@ -73,7 +75,8 @@ function RosterImportForm({ departments, department, onSelectDepartment }: Roste
     if (!isConfirmed) return;
     await rosterImport.submit();
     showToast(t('rosterImport.imported'));
-    setImportedDay(dayRange.firstDay);
+    const includesToday = dayRange.firstDay <= today && today <= dayRange.lastDay;
+    setImportedDay(includesToday ? today : dayRange.firstDay);
   }
 
   return (
