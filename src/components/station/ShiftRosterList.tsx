@@ -1,7 +1,8 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { compact } from 'es-toolkit';
+import { compact, isEqual } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { listAssignedRoomIds } from '../../../domain/careTeams/assignments';
@@ -29,7 +30,10 @@ import { OptionalPressable } from '../common/OptionalPressable';
 
 const MAX_SHOWN_OFFLINE_MINUTES = 120;
 
-function describeWorkload(t: TFunction, entry: RosterEntry, helpRequests: HelpRequest[]): string[] {
+/** Without the heartbeat's time, which changes every few seconds. */
+type RowEntry = Omit<RosterEntry, 'lastSeen'>;
+
+function describeWorkload(t: TFunction, entry: RowEntry, helpRequests: HelpRequest[]): string[] {
   const { staff, currentRoomLabel: room, acceptedRoomLabels } = entry;
   const helpRequest = helpRequests.find((request) => isParticipant(request, staff.id));
   return compact([
@@ -49,13 +53,15 @@ function describeOutage(t: TFunction, lastSeen: Date | null, now: Date | null): 
 }
 
 interface RosterRowProps {
-  entry: RosterEntry;
+  entry: RowEntry;
   name: string;
-  confirmedAt: Date | null;
-  onEndShift: (() => void) | undefined;
+  /** Null while the person is online. */
+  outageText: string | null;
+  onEndShift: ((staff: Staff) => void) | undefined;
 }
 
-function RosterRow({ entry, name, confirmedAt, onEndShift }: RosterRowProps) {
+/** Compares its props by value, because each colleague's heartbeat rebuilds every entry. */
+const RosterRow = memo(function RosterRow({ entry, name, outageText, onEndShift }: RosterRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const language = useLanguage();
@@ -89,7 +95,7 @@ function RosterRow({ entry, name, confirmedAt, onEndShift }: RosterRowProps) {
       <OptionalPressable
         accessible
         accessibilityHint={onEndShift && t('endShift.action')}
-        onPress={onEndShift}
+        onPress={onEndShift && (() => onEndShift(staff))}
         style={styles.row}
       >
         <IconRow icon={icon}>
@@ -99,16 +105,16 @@ function RosterRow({ entry, name, confirmedAt, onEndShift }: RosterRowProps) {
               {subtitle.charAt(0).toLocaleUpperCase(language) + subtitle.slice(1)}
             </AppText>
           )}
-          {!isOnline && (
+          {outageText !== null && (
             <AppText variant="secondaryStrong" tone="warning">
-              {describeOutage(t, entry.lastSeen, confirmedAt)}
+              {outageText}
             </AppText>
           )}
         </IconRow>
       </OptionalPressable>
     </View>
   );
-}
+}, isEqual);
 
 export interface ShiftRosterListProps {
   roster: ShiftRoster;
@@ -138,13 +144,13 @@ export function ShiftRosterList({ roster, onEndShift }: ShiftRosterListProps) {
   }
   return (
     <View role="list" testID="shift-roster" style={isStacked ? styles.stackedList : styles.list}>
-      {entries.map((entry) => (
+      {entries.map(({ lastSeen, ...entry }) => (
         <RosterRow
           key={entry.staff.id}
           entry={entry}
           name={getName(entry.staff)}
-          confirmedAt={confirmedAt}
-          onEndShift={canEndShift(entry.staff) ? () => onEndShift(entry.staff) : undefined}
+          outageText={entry.isOnline ? null : describeOutage(t, lastSeen, confirmedAt)}
+          onEndShift={canEndShift(entry.staff) ? onEndShift : undefined}
         />
       ))}
     </View>

@@ -5,6 +5,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { Call } from '../../../domain/model/call';
+import type { Staff } from '../../../domain/model/staff';
 import { AlertBanner } from '../../components/alerts/AlertBanner';
 import { SharedPostReadinessBanner } from '../../components/alerts/ReadinessBanner';
 import { SoundBlockedBanner } from '../../components/alerts/SoundBlockedBanner';
@@ -81,6 +82,7 @@ export function StationScreen() {
       call ? openCall(call.id) : setSheet({ name: 'addCall', bed }),
     [openCall],
   );
+  const openEndShift = useCallback((staff: Staff) => setSheet({ name: 'endShift', staff }), []);
 
   const detailCallId = isPhone ? null : selectedCallId;
   const hasDepartments = board.departments.length > 0;
@@ -194,12 +196,7 @@ export function StationScreen() {
                   roster={roster}
                   onPressBed={openBed}
                   rosterPanel={
-                    hasRosterPanel && (
-                      <ShiftRosterPanel
-                        roster={roster}
-                        onEndShift={(staff) => setSheet({ name: 'endShift', staff })}
-                      />
-                    )
+                    hasRosterPanel && <ShiftRosterPanel roster={roster} onEndShift={openEndShift} />
                   }
                 />
               </>
