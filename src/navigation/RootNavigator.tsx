@@ -57,12 +57,15 @@ function createNavigationTheme({ isDark, colors }: AppTheme): Theme {
   };
 }
 
-interface AppNavigatorProps {
+interface AudienceNavigatorProps {
   audience: Audience;
   linking: LinkingOptions<RootRoutes>;
 }
 
-const AppNavigator = memo(function AppNavigator({ audience, linking }: AppNavigatorProps) {
+const AudienceNavigator = memo(function AudienceNavigator({
+  audience,
+  linking,
+}: AudienceNavigatorProps) {
   const { t } = useTranslation();
   const theme = useAppTheme();
   const language = useLanguage();
@@ -138,7 +141,7 @@ export function RootNavigator() {
   return (
     <GestureHandlerRootView style={styles.fill} onTouchStart={reportUserInput}>
       <MemberSessionContext value={memberSession}>
-        <AppNavigator audience={getAudience(session)} linking={linking} />
+        <AudienceNavigator audience={getAudience(session)} linking={linking} />
       </MemberSessionContext>
     </GestureHandlerRootView>
   );
