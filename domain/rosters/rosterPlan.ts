@@ -8,7 +8,7 @@ import { MAX_ROSTER_DAY_COUNT, MAX_SLOTS_PER_DAY, MAX_STAFF_PER_SLOT } from '../
 import { getEnclosingRange, groupIntoSlots } from '../shifts/schedule';
 import { getPersonNameKey } from '../tables/nameColumns';
 import { foldCase, foldText } from '../text';
-import type { RosterEntry, RosterProblem, RosterReading } from './rosterTable';
+import type { RosterEntry, RosterProblem, RosterReading } from './rosterReading';
 import { parseTimeRange } from './times';
 import { createUnreadShiftMatcher, type UnreadShiftMatcher } from './unreadShifts';
 

@@ -1,5 +1,5 @@
 import type { Day } from '../calendarDays';
-import type { RosterReading } from './rosterTable';
+import type { RosterReading } from './rosterReading';
 
 interface UnreadRow {
   /** The members that the row's name can mean. Null if it can be anyone. */

@@ -1,5 +1,6 @@
 import { planRoster, type RosterAnswers } from '../../domain/rosters/rosterPlan';
-import { createRosterFields, readRoster, type DateAnswers } from '../../domain/rosters/rosterTable';
+import type { DateAnswers } from '../../domain/rosters/rosterReading';
+import { createRosterFields, readRoster } from '../../domain/rosters/rosterTable';
 import { getTimeRangeKey, listSlotShifts } from '../../domain/shifts/schedule';
 import { createTable, findHeaderIndex, guessColumns } from '../../domain/tables/columns';
 import { readDelimitedText } from '../../domain/tables/delimitedText';

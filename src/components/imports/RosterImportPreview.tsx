@@ -8,7 +8,7 @@ import {
   MAX_STAFF_PER_SLOT,
 } from '../../../domain/requests/shifts';
 import type { RosterDifference } from '../../../domain/rosters/rosterDifference';
-import type { RosterProblem } from '../../../domain/rosters/rosterTable';
+import type { RosterProblem } from '../../../domain/rosters/rosterReading';
 import { hasNameColumn } from '../../../domain/tables/nameColumns';
 import type { RosterImport } from '../../hooks/imports/useRosterImport';
 import { useMemberNames } from '../../hooks/schedule/useMemberNames';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { addMonths, DATE_ORDERS } from '../../../domain/rosters/dates';
 import type { NameQuestion, RosterPlan } from '../../../domain/rosters/rosterPlan';
-import type { RosterReading } from '../../../domain/rosters/rosterTable';
+import type { RosterReading } from '../../../domain/rosters/rosterReading';
 import type { RosterImport } from '../../hooks/imports/useRosterImport';
 import { useMemberNames } from '../../hooks/schedule/useMemberNames';
 import { formatDay } from '../../i18n/dateFormats';

@@ -5,11 +5,11 @@ import type { RosterCode } from '../../../domain/model/shift';
 import { MAX_ROSTER_CODE_COUNT, MAX_ROSTER_CODE_LENGTH } from '../../../domain/requests/shifts';
 import { compareRoster } from '../../../domain/rosters/rosterDifference';
 import { findExceededLimit, planRoster } from '../../../domain/rosters/rosterPlan';
+import type { DateAnswers } from '../../../domain/rosters/rosterReading';
 import {
   createRosterFields,
   MAX_ROSTER_ROW_COUNT,
   readRoster,
-  type DateAnswers,
 } from '../../../domain/rosters/rosterTable';
 import { getEnclosingRange } from '../../../domain/shifts/schedule';
 import { hasNameColumn } from '../../../domain/tables/nameColumns';

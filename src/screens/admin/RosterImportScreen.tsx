@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Day } from '../../../domain/calendarDays';
 import type { Department } from '../../../domain/model/hospital';
-import type { RosterColumn } from '../../../domain/rosters/rosterTable';
+import type { RosterColumn } from '../../../domain/rosters/rosterReading';
 import { AdminLayout } from '../../components/admin/AdminLayout';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
