@@ -10,6 +10,7 @@ test('the export holds every entry of the filtered log, and no other', async ({
 }) => {
   await hospital.collections.hospital.update({ timeZone: 'Asia/Tokyo' });
   const admin = await hospital.addAdmin();
+  await hospital.addDepartment({ id: 'surgery', name: 'Surgery' });
   const maria = await hospital.addStaff({ displayName: 'Maria Santos' });
   // More than one page of the export, all in the same millisecond.
   const matchingEntry = { actorId: maria.id, at: new Date('2026-07-10T14:59:59Z') };
@@ -43,6 +44,7 @@ test('the filters by person and department include a shift that the schedule sta
   openMember,
   t,
 }) => {
+  await hospital.addDepartment({ id: 'surgery', name: 'Surgery' });
   const maria = await hospital.addStaff({ displayName: 'Maria Santos' });
   const at = new Date();
   const shiftStart = { action: 'shift_started', actorId: null, actorName: null, at } as const;
