@@ -44,7 +44,10 @@ function ApplicationStep({
   const addIdempotencyKey = useIdempotencyKey();
   const form = useRequestForm({
     schema: applicationSchema,
-    defaultValues: { ...EMPTY_ACCOUNT, departmentIds: [] },
+    defaultValues: {
+      ...EMPTY_ACCOUNT,
+      departmentIds: departments.length === 1 ? departments.map(({ id }) => id) : [],
+    },
     errorFields: { login_taken: 'login' },
     onSubmit: async (application) => {
       await requestToJoin(addIdempotencyKey({ ...application, hospitalCode, lang }));

@@ -107,13 +107,20 @@ describe('Request to join', () => {
   });
 
   test('a request carries the chosen departments and leads to Pending approval', async () => {
-    mockResponses({ getJoinOptions });
+    const departments = [...getJoinOptions.departments, { id: 'd2', name: 'ICU' }];
+    mockResponses({ getJoinOptions: { ...getJoinOptions, departments } });
     await submitCode();
     fillFields(ACCOUNT);
     fireEvent.press(screen.getByRole('checkbox', { name: 'Surgery' }));
     await pressButton('Send request');
     expect(getRequestInputs('requestToJoin')).toMatchObject([{ departmentIds: ['d1'] }]);
     expect(screen.getByText('Pending approval')).toBeOnTheScreen();
+  });
+
+  test('the only department is already chosen', async () => {
+    mockResponses({ getJoinOptions });
+    await submitCode();
+    expect(screen.getByRole('checkbox', { name: 'Surgery' })).toBeChecked();
   });
 
   test('a taken login is shown at its field', async () => {
