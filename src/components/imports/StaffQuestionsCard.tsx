@@ -33,6 +33,12 @@ function QuestionField({ question, answer, onAnswer }: QuestionFieldProps) {
       ? t('tableImport.row', { number: rowNumbers[0] })
       : t('staffImport.questions.rowCount', { number: rowNumbers.length });
 
+  function getHint(): string {
+    if (question.isAdminRole) return t('staffImport.questions.adminHint');
+    const isNewRole = kind === 'role' && answer === 'create';
+    return isNewRole ? t('staffImport.questions.newRoleHint', { role: t('role.nurse') }) : rowText;
+  }
+
   return (
     <SelectField
       label={
@@ -40,7 +46,7 @@ function QuestionField({ question, answer, onAnswer }: QuestionFieldProps) {
           ? t(`staffImport.questions.empty.${kind}`)
           : t(`staffImport.questions.${kind}`, { text })
       }
-      hint={question.isAdminRole ? t('staffImport.questions.adminHint') : rowText}
+      hint={getHint()}
       options={[...(canCreate ? [createOption] : []), ...existingOptions, omitOption]}
       value={typeof answer === 'object' ? answer.id : (answer ?? null)}
       onChange={(value) => onAnswer(value === 'create' || value === 'omit' ? value : { id: value })}

@@ -142,6 +142,15 @@ describe('StaffImportScreen', () => {
     await pressButton('Add people (2)');
   }
 
+  test('says that no chain rings a new role', async () => {
+    renderWithProviders(<StaffImportScreen />, { session });
+    await chooseFile('staff.csv', csv);
+
+    selectValue('Role “Porter”', 'create');
+
+    expect(screen.getByText(/^No alert chain rings a new role yet/)).toBeOnTheScreen();
+  });
+
   test('creates an unknown role once and gives it to each of its rows', async () => {
     mockResponses({ createRole: { roleId: 'porter' }, importStaff: { createdCount: 2 } });
 
