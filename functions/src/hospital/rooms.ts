@@ -120,14 +120,19 @@ export async function updateRoom(
   await runConfigurationTransaction(context, async (transaction) => {
     const room = await transaction.getRequired(rooms.doc(roomId));
     const fields = applyEdit(pick(room, ['departmentId', 'label', 'active']), edit);
-    const oldDepartment = await transaction.getRequired(departments.doc(room.departmentId));
-    const newDepartment = await transaction.getRequired(departments.doc(fields.departmentId));
+    const [oldDepartment, newDepartment] = await Promise.all([
+      transaction.getRequired(departments.doc(room.departmentId)),
+      transaction.getRequired(departments.doc(fields.departmentId)),
+    ]);
     const changes = listChanges(
       { label: room.label, department: oldDepartment.name, active: room.active },
       { label: fields.label, department: newDepartment.name, active: fields.active },
     );
     if (changes.length === 0) return;
-    await requireUnusedLabel(context, fields, roomId);
+    await Promise.all([
+      requireUnusedLabel(context, fields, roomId),
+      updateRoomDevice(transaction, context.collections, { ...room, ...fields }),
+    ]);
     // An open call would go on alerting the department that the room has left.
     if (fields.departmentId !== room.departmentId) {
       const movedRoom = { ...room, ...fields };
@@ -138,7 +143,6 @@ export async function updateRoom(
 
     transaction.update(rooms.doc(roomId), fields);
     markRoomsChanged(transaction, context, fields.departmentId);
-    await updateRoomDevice(transaction, context.collections, { ...room, ...fields });
     logAction(transaction, context, {
       action: 'room_updated',
       ...getLogSubject({ ...fields, id: roomId }),
