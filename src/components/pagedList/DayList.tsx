@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { formatTimeZone } from '../../../domain/accounts/timeZones';
@@ -22,6 +22,8 @@ interface DayListProps<Filter, Item> {
   pages: Pages<Filter, Item>;
   getTime: (item: Item) => Date;
   renderRow: (item: Item) => ReactNode;
+  /** Scrolls with the list, and is mounted once its first page has loaded. */
+  header?: ReactElement;
   /** The first row of each day's card. */
   columnHeadings?: ReactNode;
   /** Shown for an empty list without filters. */
@@ -70,7 +72,7 @@ function NextPageState<Filter, Item>({ pages }: { pages: Pages<Filter, Item> }) 
 
 /** A paged list with one card for each day of the hospital's time zone. */
 export function DayList<Filter, Item extends { id: string }>(props: DayListProps<Filter, Item>) {
-  const { pages, getTime, renderRow, columnHeadings } = props;
+  const { pages, getTime, renderRow, header, columnHeadings } = props;
   const { items } = pages;
   const styles = useStyles();
   const language = useLanguage();
@@ -105,6 +107,7 @@ export function DayList<Filter, Item extends { id: string }>(props: DayListProps
   if (items.length === 0) {
     return (
       <ScrollView tabIndex={0} contentContainerStyle={styles.state}>
+        {!pages.isLoading && header}
         <FirstPageState {...props} />
       </ScrollView>
     );
@@ -117,6 +120,9 @@ export function DayList<Filter, Item extends { id: string }>(props: DayListProps
       keyExtractor={(item) => item.id}
       renderItem={renderItem}
       onEndReached={pages.hasMore ? pages.loadMore : undefined}
+      // Otherwise a header that appears late would be inserted above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={header}
       ListFooterComponent={
         <View style={styles.footer}>
           <NextPageState pages={pages} />

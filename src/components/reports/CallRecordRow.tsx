@@ -87,10 +87,11 @@ export function CallRecordRow(props: CallRecordRowProps) {
   const { record } = props;
   const language = useLanguage();
   const texts = useRecordTexts(props);
-  const subtitleLines = [
-    joinParts([texts.time, texts.acceptance], language),
-    joinParts([texts.department, texts.names], language),
-  ];
+  const { time, acceptance, department, names } = texts;
+  const subtitleLines =
+    props.list === 'history'
+      ? [joinParts([time, acceptance], language), joinParts([department, names], language)]
+      : [joinParts([time, department], language), joinParts([acceptance], language)];
   return (
     <ListRow
       icon={getCallIcon({ ...record, reasonKey: record.reasonKey ?? 'other' })}

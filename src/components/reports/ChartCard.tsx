@@ -6,13 +6,15 @@ import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import type { Chart, ChartFrame } from '../../services/reports/reportCharts';
 import type { ReportTable } from '../../services/reports/reportTables';
-import { createThemedStyles, useAppTheme } from '../../theme';
+import { createThemedStyles, useAppTheme, useFontScale } from '../../theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { FigureTable } from './FigureTable';
 import { ReportCard } from './ReportCard';
 
 const CHART_HEIGHT = 190;
+/** In SVG units. In a narrower chart, the labels of the hours overlap. */
+const MIN_CHART_WIDTH = 240;
 
 interface ChartCardProps {
   table: ReportTable;
@@ -23,14 +25,19 @@ function ChartView({ drawChart }: Pick<ChartCardProps, 'drawChart'>) {
   const theme = useAppTheme();
   const styles = useStyles();
   const [width, setWidth] = useState(0);
-  const chart = width > 0 ? drawChart({ width, height: CHART_HEIGHT, theme }) : null;
+  // SVG text ignores the font scale, so the whole chart is enlarged as far as `width` allows.
+  const scale = Math.max(1, Math.min(useFontScale(), width / MIN_CHART_WIDTH));
+  const height = CHART_HEIGHT * scale;
+  const chart = width > 0 ? drawChart({ width: width / scale, height: CHART_HEIGHT, theme }) : null;
   return (
     <View
       aria-hidden
       testID="chart"
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <View style={styles.plot}>{chart && <SvgXml xml={chart.svg} />}</View>
+      <View style={[styles.plot, { height }]}>
+        {chart && <SvgXml xml={chart.svg} width={width} height={height} />}
+      </View>
       <View style={styles.legend}>
         {chart?.legend.map(({ label, color }) => (
           <View key={label} style={styles.legendItem}>
@@ -68,7 +75,7 @@ export function ChartCard({ table, drawChart }: ChartCardProps) {
 }
 
 const useStyles = createThemedStyles(({ spacing, radii }) => ({
-  plot: { height: CHART_HEIGHT, overflow: 'hidden' },
+  plot: { overflow: 'hidden' },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, paddingTop: spacing.sm },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   swatch: { width: spacing.md, height: spacing.xs, borderRadius: radii.full },

@@ -43,9 +43,9 @@ function CallHistory({ initialFilter }: { initialFilter: HistoryFilter }) {
       csvLayout={buildHistoryLayout(t, hospital.timeZone, departments)}
       filterBar={<HistoryFilterBar filter={filter} onChange={setFilter} />}
     >
-      <MissingCallsBanner range={filter.range ?? storedRange} />
       <DayList
         pages={pages}
+        header={<MissingCallsBanner range={filter.range ?? storedRange} />}
         getTime={({ calledAt }) => calledAt}
         columnHeadings={isWide && <CallRecordHeadings />}
         renderRow={(record) => (

@@ -2,6 +2,7 @@ import { compact, sortBy } from 'es-toolkit';
 import History from 'lucide-react-native/icons/history';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatTimeZone } from '../../../domain/accounts/timeZones';
 import type { Call } from '../../../domain/model/call';
 import { AdminLayout } from '../../components/admin/AdminLayout';
 import { CallTimeline } from '../../components/calls/CallTimeline';
@@ -58,15 +59,16 @@ export function CallTimelineScreen() {
   const subtitleParts = call && [
     departments.length > 1 && call.departmentName,
     formatDate(call.createdAt, 'weekdayAndDate', language, hospital.timeZone),
-    hospital.timeZone,
   ];
+  const subtitle =
+    subtitleParts && `${compact(subtitleParts).join(' · ')}\n${formatTimeZone(hospital.timeZone)}`;
 
   return (
     <AdminLayout
       isSubpage
       section="CallHistory"
       title={call?.roomLabel ?? t('callDetail.title')}
-      subtitle={subtitleParts ? compact(subtitleParts).join(' · ') : undefined}
+      subtitle={subtitle ?? undefined}
     >
       {liveCall.status === 'loading' && <LoadingState />}
       {liveCall.status === 'error' && (

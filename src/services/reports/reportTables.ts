@@ -1,5 +1,6 @@
 // The screen, the printed page and the CSV file all show these tables.
 import type { TFunction } from 'i18next';
+import { formatTimeZone } from '../../../domain/accounts/timeZones';
 import type { Day } from '../../../domain/calendarDays';
 import type { Language } from '../../../domain/languages';
 import { HELP_LEVELS } from '../../../domain/model/helpRequest';
@@ -79,7 +80,7 @@ export function describeDefinitions({ t, hospital }: ReportContext): string {
   return t('reports.definitions', {
     regular: formatWait(hospital.alertSettings.regularTargetSeconds),
     emergency: formatWait(hospital.alertSettings.emergencyTargetSeconds),
-    timeZone: hospital.timeZone,
+    timeZone: formatTimeZone(hospital.timeZone),
   });
 }
 

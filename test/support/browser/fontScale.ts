@@ -15,7 +15,7 @@ interface Fiber {
 /**
  * Imitates the system font scale of a phone: `useFontScale` returns `fontScale`, and font sizes and
  * line heights are multiplied by it, within `allowFontScaling` and `maxFontSizeMultiplier`.
- * Returns a function that restores the page.
+ * SVG text keeps its size, as in react-native-svg. Returns a function that restores the page.
  */
 export async function emulateFontScale(
   page: Page,
@@ -64,6 +64,7 @@ export async function emulateFontScale(
           [...document.querySelectorAll('body *')].filter(
             (element) =>
               !scaledElements.has(element) &&
+              !(element instanceof SVGElement) &&
               (element.matches('input, textarea, select') ||
                 [...element.childNodes].some((node) => node instanceof Text)),
           ),
