@@ -117,3 +117,25 @@ test('roster import', async ({ hospital, server, openMember, t }) => {
   await expect(getButton(page, t('schedule.nextWeek'))).toBeVisible();
   await captureWithText(page, 'Grace Lim', 'shifts-roster-week');
 });
+
+test('a roster with an unreadable row', async ({ hospital, server, openMember, t }) => {
+  const { headNurse, monday } = await addSchedule(server, hospital);
+  const { page } = await openMember(headNurse, { path: '/admin/shifts' });
+  await expect(getButton(page, t('rosterImport.title'))).toBeEnabled();
+  await pressButton(page, t('rosterImport.title'));
+
+  await chooseRosterFile(page, t, [
+    ['Date', 'Shift', 'Name'],
+    [monday, '', 'Ben Okoro'],
+    ...['Aoife Byrne', 'Deepa Menon', 'Sam Cole', 'Ewa Nowak', 'Carmen Diaz'].map((name) => [
+      monday,
+      '07:00-19:00',
+      name,
+    ]),
+    ...[...NIGHT_NURSES, 'Ian Walsh'].map((name) => [monday, '19:00-07:00', name]),
+  ]);
+
+  const scrollTarget = page.getByText(t('rosterImport.kept'), { exact: true });
+  await expect(scrollTarget).toBeVisible();
+  await captureScreen(page, 'roster-import-kept', { scrollTarget });
+});

@@ -14,6 +14,7 @@ const PAGE_ROW_COUNT = 100;
 
 export interface PreviewItem {
   key: string | number;
+  /** Empty for a row without a name, whose `subtitle` is then its title. */
   title: string;
   subtitle: string;
   statusLabel: string;
@@ -66,8 +67,8 @@ export function ImportPreviewList({ counts, items, children }: ImportPreviewList
         {sortedItems.slice(0, visibleCount).map(({ key, title, subtitle, statusLabel, tone }) => (
           <ListRow
             key={key}
-            title={title || '—'}
-            subtitle={subtitle}
+            title={title || subtitle}
+            subtitle={title ? subtitle : undefined}
             trailing={<Pill tone={tone} label={statusLabel} />}
           />
         ))}

@@ -6,6 +6,8 @@ import { SelectField } from '../common/SelectField';
 export function RoomQuestionFields({ roomImport }: { roomImport: RoomImport }) {
   const { t } = useTranslation();
   const { tableReading, answers, setAnswer } = roomImport;
+  // Notes are left out until the user answers. The other questions have no default.
+  const values = { ...answers, shouldAddNotes: answers.shouldAddNotes ?? false };
   const questions = [
     {
       name: 'shouldFillDown',
@@ -40,7 +42,7 @@ export function RoomQuestionFields({ roomImport }: { roomImport: RoomImport }) {
           { value: 'true', label: trueLabel },
           { value: 'false', label: falseLabel },
         ]}
-        value={String(answers[name])}
+        value={String(values[name])}
         onChange={(value) => setAnswer(name, value === 'true')}
       />
     ));

@@ -13,11 +13,12 @@ import { hasNameColumn } from '../../../domain/tables/nameColumns';
 import type { RosterImport } from '../../hooks/imports/useRosterImport';
 import { useMemberNames } from '../../hooks/schedule/useMemberNames';
 import { formatDay } from '../../i18n/dateFormats';
+import { formatDayRange } from '../../i18n/reportFormats';
 import { useLanguage } from '../../i18n/useLanguage';
 import { PendingState } from '../admin/PendingState';
 import { Banner } from '../common/Banner';
 import { EmptyState } from '../common/EmptyState';
-import { formatDayRange, formatTimeRange } from '../schedule/scheduleLabels';
+import { formatTimeRange } from '../schedule/scheduleLabels';
 import { ImportPreviewList, listPreviewCounts, type PreviewItem } from './ImportPreviewList';
 import { describeTableError } from './tableLabels';
 
@@ -108,6 +109,10 @@ export function RosterImportPreview({ rosterImport }: { rosterImport: RosterImpo
   if (removedShifts.length > 0) {
     const label = t('rosterImport.removedCount', { number: removedShifts.length });
     counts.push({ tone: 'warning', label });
+  }
+  if (keptShifts.length > 0) {
+    const label = t('rosterImport.keptCount', { number: keptShifts.length });
+    counts.push({ tone: 'primary', label });
   }
   if (unchangedCount > 0) {
     counts.push({

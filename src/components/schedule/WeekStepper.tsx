@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { addCalendarDays, type DayRange } from '../../../domain/calendarDays';
 import { getWeek } from '../../../domain/shifts/schedule';
+import { formatDayRange } from '../../i18n/reportFormats';
 import { useLanguage } from '../../i18n/useLanguage';
 import { createThemedStyles } from '../../theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
-import { formatDayRange } from './scheduleLabels';
 
 interface WeekStepperProps {
   week: DayRange;

@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
-import type { DayRange } from '../../../domain/calendarDays';
 import type { Language } from '../../../domain/languages';
 import type { ShiftSlot, TimeRange, Weekday } from '../../../domain/model/shift';
 import { isWithinOneDay, type LocalInterval, type LocalTime } from '../../../domain/shifts/gaps';
@@ -14,12 +13,6 @@ const FIRST_DAYTIME_START = '05:00';
 export function formatWeekday(weekday: Weekday, language: Language): string {
   // 1 January 2024 was a Monday.
   return formatDate(new Date(2024, 0, weekday, 12), 'weekday', language);
-}
-
-export function formatDayRange({ firstDay, lastDay }: DayRange, language: Language): string {
-  const isOneYear = firstDay.slice(0, 4) === lastDay.slice(0, 4);
-  const firstText = formatDay(firstDay, isOneYear ? 'dayAndMonth' : 'date', language);
-  return `${firstText} – ${formatDay(lastDay, 'date', language)}`;
 }
 
 /** The isolate marks keep the start first inside right-to-left text. */

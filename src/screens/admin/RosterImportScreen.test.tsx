@@ -95,3 +95,15 @@ test('an answer about the date order does not carry over to another table', asyn
 
   expect(screen.getByRole('button', { name: 'Save shifts' })).toBeDisabled();
 });
+
+test('the preview counts the shifts that an unreadable row keeps', async () => {
+  pasteRoster('Date\tShift\tName', '2027-02-01\tD\tAna Soto', '2027-02-01\t\tBen Cole');
+
+  expect(await screen.findByText('Kept: 1')).toBeOnTheScreen();
+});
+
+test('a roster of one date is headed by that date, not by a range', async () => {
+  pasteRoster('Date\tShift\tName', '2027-02-01\tD\tAna Soto');
+
+  expect(await screen.findByText('Feb 1, 2027')).toBeOnTheScreen();
+});

@@ -15,7 +15,6 @@ import { RosterQuestions } from '../../components/imports/RosterQuestions';
 import { getColumnLabel } from '../../components/imports/tableLabels';
 import { TableSourceChips } from '../../components/imports/TableSourceChips';
 import { TableSourceFields } from '../../components/imports/TableSourceFields';
-import { formatDayRange } from '../../components/schedule/scheduleLabels';
 import { useRosterImport } from '../../hooks/imports/useRosterImport';
 import type { TableSourceKind } from '../../hooks/imports/useTableImport';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
@@ -23,6 +22,7 @@ import { useLeaveConfirmation } from '../../hooks/navigation/useLeaveConfirmatio
 import { useToday } from '../../hooks/reports/useReportFilters';
 import { useManagedDepartments } from '../../hooks/useManagedDepartments';
 import { useSelectedDepartment } from '../../hooks/useSelectedDepartment';
+import { formatDayRange } from '../../i18n/reportFormats';
 import { useLanguage } from '../../i18n/useLanguage';
 import { requestConfirmation } from '../../services/feedback/confirmation';
 import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
