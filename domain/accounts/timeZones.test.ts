@@ -19,3 +19,7 @@ test('"lo" ranks London among the first five zones', () => {
   const names = searchTimeZones(rawTimeZones, 'lo').map((option) => option.name);
   expect(names.slice(0, 5)).toContain('Europe/London');
 });
+
+test('without a search, the selected zone is first', () => {
+  expect(searchTimeZones(rawTimeZones, '', 'Europe/London')[0]?.name).toBe('Europe/London');
+});

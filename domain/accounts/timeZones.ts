@@ -22,18 +22,26 @@ export async function loadTimeZones(): Promise<RawTimeZone[]> {
   return (await import('./timeZoneList')).rawTimeZones;
 }
 
-/** Zones whose city starts with `searchText` come first, then others whose name matches. */
-export function searchTimeZones(timeZones: RawTimeZone[], searchText: string): TimeZoneOption[] {
+/**
+ * Zones whose city starts with `searchText` come first, then others whose name matches. Without a
+ * search, the zone `selectedName` comes first.
+ */
+export function searchTimeZones(
+  timeZones: RawTimeZone[],
+  searchText: string,
+  selectedName?: string,
+): TimeZoneOption[] {
   const matches = timeZones.filter(({ group, countryName, mainCities, alternativeName }) =>
     matchesSearch([...group, ...mainCities, countryName, alternativeName], searchText),
   );
   const prefix = foldText(searchText).trim();
-  const [cityMatches, otherMatches] = partition(
+  const [bestMatches, otherMatches] = partition(
     sortByLabel(matches, ({ name }) => name),
-    (zone) => prefix !== '' && foldText(getCity(zone)).startsWith(prefix),
+    (zone) =>
+      prefix === '' ? zone.name === selectedName : foldText(getCity(zone)).startsWith(prefix),
   );
   const rankedZones = [
-    ...sortByLabel(cityMatches, getCity),
+    ...sortByLabel(bestMatches, getCity),
     ...partition(otherMatches, ({ name }) => matchesSearch([name], searchText)).flat(),
   ];
   return rankedZones.map(({ name, countryName, mainCities }) => ({

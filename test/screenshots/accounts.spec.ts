@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { OTHER_TEST_PASSWORD, TEST_ACCOUNT } from '../../dev/testLogins';
 import { buildInviteUrl } from '../../domain/model/invite';
 import { getStaffId } from '../../functions/src/accounts/initialDocuments';
@@ -43,13 +44,26 @@ test('creating a hospital', async ({ openClient, t }) => {
   await captureWithText(page, t('recovery.saved'), 'account-save-codes');
 });
 
+test('the time zones while they download, and when that fails', async ({ openClient, t }) => {
+  const { page } = await openClient({ path: '/create-hospital' });
+  const download = new Promise<Route>((resolve) => {
+    void page.route('**/timeZoneList-*.js', resolve, { times: 1 });
+  });
+  await page.getByRole('button', { name: t('timeZone.label') }).click();
+  await captureWithText(page, t('common.loading'), 'account-time-zone-loading');
+  await (await download).abort();
+  await captureWithText(page, t('components.loadFailed.title'), 'account-time-zone-error');
+  await pressButton(page, t('common.retry'));
+  await captureWithText(page, 'Africa / Abidjan', 'account-time-zones');
+});
+
 test('requesting to join', async ({ hospital, openClient, t }) => {
   await hospital.addDepartment({ name: 'Orthopaedics' });
   await hospital.addDepartment({ name: 'Intensive care' });
   const { page } = await openClient({ path: '/join' });
   await captureWithText(page, t('join.subtitle'), 'account-join-code');
   await fillField(page, t('account.hospitalCode'), 'ZZZZZZ');
-  await pressButton(page, t('account.continue'));
+  await page.keyboard.press('Enter');
   await captureWithText(page, t('validation.hospital_not_found'), 'account-join-code-unknown');
   await fillField(page, t('account.hospitalCode'), hospital.document.code);
   await pressButton(page, t('account.continue'));

@@ -14,8 +14,6 @@ interface AuthLayoutProps extends Pick<ScreenHeaderProps, 'title' | 'onBack' | '
   subtitle?: string;
   /** Marks the last step of a flow with a check above the title. */
   isComplete?: boolean;
-  /** Names the app on a phone too, where longer forms need the space. */
-  showsBrand?: boolean;
   children: ReactNode;
 }
 
@@ -35,7 +33,6 @@ export function AuthLayout({
   title,
   subtitle,
   isComplete = false,
-  showsBrand = false,
   onBack,
   trailing,
   children,
@@ -48,7 +45,7 @@ export function AuthLayout({
       <ScreenLayout
         maxWidth="narrow"
         onBack={onBack}
-        trailing={trailing ?? (showsBrand && layoutSize === 'phone' && <BrandName />)}
+        trailing={trailing ?? (onBack && layoutSize === 'phone' && <BrandName />)}
         contentStyle={[styles.content, layoutSize !== 'phone' && styles.centeredContent]}
       >
         {isComplete && <IconCircle icon={Check} tone="success" size="lg" />}

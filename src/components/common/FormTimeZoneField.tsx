@@ -37,12 +37,12 @@ function TimeZoneSheet({ value, onSelect, onClose }: TimeZoneSheetProps) {
   return (
     <BottomSheet title={t('timeZone.label')} scrollable={false} onClose={onClose}>
       <SearchField label={t('timeZone.search')} value={searchText} onChangeText={setSearchText} />
-      {timeZones.status === 'loading' && <LoadingState />}
+      {timeZones.status === 'loading' && <LoadingState rowCount={6} />}
       {timeZones.status === 'error' && <ErrorState onRetry={timeZones.retry} />}
       {timeZones.status === 'ready' && (
         <Card padded={false} style={styles.list}>
           <RecyclingList
-            data={searchTimeZones(timeZones.data, searchText)}
+            data={searchTimeZones(timeZones.data, searchText, value)}
             keyExtractor={({ name }) => name}
             ItemSeparatorComponent={ListDivider}
             keyboardShouldPersistTaps="handled"

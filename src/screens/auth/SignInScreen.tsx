@@ -45,12 +45,7 @@ export function SignInScreen() {
   }
   if (applicant) return <JoinDecisionStep details={applicant} onBack={() => setApplicant(null)} />;
   return (
-    <AuthLayout
-      showsBrand
-      title={t('signIn.title')}
-      subtitle={t('signIn.subtitle')}
-      onBack={goBack}
-    >
+    <AuthLayout title={t('signIn.title')} subtitle={t('signIn.subtitle')} onBack={goBack}>
       <RevokedBanner />
       <HospitalCodeField
         control={control}
