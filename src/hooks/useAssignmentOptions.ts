@@ -27,6 +27,8 @@ export function useAssignmentOptions() {
     label: getRoleName(t, role),
   }));
   const departmentOptions = departments.map(({ id, name }) => ({ value: id, label: name }));
+  const getDepartmentNames = (ids: string[]) =>
+    selectOptions(departmentOptions, ids).map(({ label }) => label);
 
   return {
     roleOptions,
@@ -34,8 +36,10 @@ export function useAssignmentOptions() {
     /** A hospital with one department has nothing to choose. */
     defaultDepartmentIds: departments.length === 1 ? departments.map(({ id }) => id) : [],
     getRoleNames: (ids: string[]) => selectOptions(roleOptions, ids).map(({ label }) => label),
-    getDepartmentNames: (ids: string[]) =>
-      selectOptions(departmentOptions, ids).map(({ label }) => label),
+    getDepartmentNames,
+    /** For a row's subtitle. Empty in a hospital with one department. */
+    describeDepartments: (ids: string[]) =>
+      departments.length > 1 ? getDepartmentNames(ids).join(', ') : '',
     /** Drops the ids of deleted roles and departments, which a form could not deselect. */
     getExistingIds: (ids: { roleIds: string[]; departmentIds: string[] }) => ({
       roleIds: selectOptions(roleOptions, ids.roleIds).map(({ value }) => value),

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { range } from 'es-toolkit';
+import type { TFunction } from 'i18next';
 import { captureScreen } from '../support/browser/captureScreen';
 import { captureWithText } from '../support/browser/captureWithText';
 import { fillField, getButton, pressButton } from '../support/browser/controls';
@@ -13,6 +14,11 @@ async function captureDialog(page: Page, name: string) {
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
+async function waitForOverview(page: Page, t: TFunction) {
+  await expect(page.getByText(t('setupGuide.title'))).toBeVisible();
+  await expect(page.getByText(t('common.loading'))).toHaveCount(0);
+}
+
 test('administration of an empty hospital', async ({ hospital, openMember, t }) => {
   await hospital.collections.rooms.doc(hospital.room.id).delete();
   await hospital.collections.departments.doc(hospital.department.id).delete();
@@ -20,7 +26,8 @@ test('administration of an empty hospital', async ({ hospital, openMember, t }) 
     path: '/admin',
   });
 
-  await captureWithText(page, t('setupGuide.title'), 'admin-home-new');
+  await waitForOverview(page, t);
+  await captureScreen(page, 'admin-home-new');
   await page.goto('/admin/shifts');
   await captureWithText(page, t('departments.emptyTitle'), 'admin-shifts-no-department');
   await page.goto('/admin');
@@ -30,7 +37,7 @@ test('administration of an empty hospital', async ({ hospital, openMember, t }) 
   await pressButton(page, t('common.add'));
   await captureScreen(page, 'admin-department-invalid');
   await fillField(page, t('departments.name'), 'Oncology');
-  await pressButton(page, t('common.add'));
+  await page.keyboard.press('Enter');
   await captureWithText(page, t('rooms.emptyTitle'), 'admin-rooms-empty');
   await pressButton(page, t('rooms.add'));
   await captureDialog(page, 'admin-room-add');
@@ -55,7 +62,8 @@ test('departments, rooms and sheets', async ({ hospital, openMember, t }) => {
   );
   const { page } = await openMember(await hospital.addAdmin(), { path: '/admin' });
 
-  await captureWithText(page, t('setupGuide.title'), 'admin-home');
+  await waitForOverview(page, t);
+  await captureScreen(page, 'admin-home');
   await page.getByRole('button', { name: t('admin.sections.AdminDepartments.title') }).click();
   await expect(getButton(page, t('roomImport.title'))).toBeVisible();
   await captureScreen(page, 'admin-departments');

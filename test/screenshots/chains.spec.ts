@@ -44,7 +44,7 @@ test("the hospital's chains", async ({ hospital, server, openMember, t }) => {
   await page.getByRole('radio', { name: t('chains.types.emergency') }).click();
   await pressButton(page, t('chains.editStep', { number: 2 }));
   await fillField(page, t('chains.afterSeconds'), '30');
-  await pressButton(page, t('common.done'));
+  await page.keyboard.press('Enter');
   await captureWithText(page, t('chains.unsaved'), 'admin-chains-unsaved');
 
   const steps = DEFAULT_CHAINS.emergency.map((step) => ({

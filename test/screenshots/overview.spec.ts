@@ -1,5 +1,5 @@
 import { addCalendarDays, getLocalDay } from '../../domain/calendarDays';
-import { captureWithText } from '../support/browser/captureWithText';
+import { captureScreen } from '../support/browser/captureScreen';
 import { expect, test } from '../support/browser/fixtures';
 import { addCountedCalls } from '../support/browser/reports';
 import { listWardCalls } from '../support/closedCalls';
@@ -27,5 +27,6 @@ test('the overview of a busy hospital', async ({ hospital, server, openMember, t
   const { page } = await openMember(admin, { path: '/admin' });
 
   await expect(page.getByText(t('overview.untested', { number: 1 }))).toBeVisible();
-  await captureWithText(page, t('overview.now'), 'admin-overview');
+  await expect(page.getByText(t('overview.urgent', { number: 1 }))).toBeVisible();
+  await captureScreen(page, 'admin-overview');
 });

@@ -1,8 +1,8 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useGoBack } from '../../hooks/navigation/useAppNavigation';
-import { useLayoutSize } from '../../theme';
+import { createThemedStyles, useLayoutSize } from '../../theme';
 import { Button, type ButtonProps } from '../common/Button';
 import { ScreenLayout } from '../common/ScreenLayout';
 import type { AdminSectionName } from './adminSections';
@@ -26,12 +26,15 @@ export function AdminLayout({
   ...layoutProps
 }: AdminLayoutProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const goBack = useGoBack();
   const layoutSize = useLayoutSize();
   const isPhone = layoutSize === 'phone';
   const hasBackButton = isPhone || isSubpage;
   const headerButton = action && !isPhone ? <Button {...action} /> : null;
   const footerButton = action && isPhone ? <Button size="large" {...action} /> : null;
+  // ScreenLayout draws this line only under its own scroll view.
+  const hasListAboveFooter = layoutProps.scrollable === false && footerButton !== null;
 
   return (
     <View style={styles.row}>
@@ -58,10 +61,14 @@ export function AdminLayout({
             </>
           )
         }
+        contentStyle={hasListAboveFooter && styles.footerLine}
         {...layoutProps}
       />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ row: { flex: 1, flexDirection: 'row' } });
+const useStyles = createThemedStyles(({ colors, sizes }) => ({
+  row: { flex: 1, flexDirection: 'row' },
+  footerLine: { borderBottomWidth: sizes.border, borderBottomColor: colors.border },
+}));

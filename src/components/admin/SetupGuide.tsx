@@ -87,6 +87,6 @@ export function SetupGuide({ isDone, testRoom }: SetupGuideProps) {
 
 const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
   card: { padding: spacing.xs },
-  header: { gap: spacing.sm, padding: spacing.lg, paddingBottom: spacing.xs },
+  header: { gap: spacing.sm, padding: spacing.lg, paddingBottom: spacing.md },
   nextStep: { borderRadius: radii.md, backgroundColor: colors.primary.tint },
 }));

@@ -17,18 +17,17 @@ import { ChipGroup } from '../common/ChipGroup';
 import { EmptyState } from '../common/EmptyState';
 import { ListRow } from '../common/ListRow';
 import { Pill } from '../common/Pill';
-import { RecyclingList } from '../common/RecyclingList';
+import { CardList } from '../staff/CardList';
 import { describeLastTest } from './callPointLabels';
 
 function CallPointRow({ callPoint }: { callPoint: CallPoint }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const language = useLanguage();
   const { timeZone } = useStaffSession().hospital;
   const isDue = isCallPointUntested(callPoint, getServerTime());
   const tone = isDue ? 'warning' : 'success';
   return (
-    <Card padded={false} testID="call-point" style={styles.row}>
+    <Card padded={false} testID="call-point">
       <ListRow
         icon={isDue ? TriangleAlert : ClipboardCheck}
         tone={tone}
@@ -53,12 +52,10 @@ export function CallPointList({ callPoints }: { callPoints: CallPoint[] }) {
     return <EmptyState icon={BedSingle} tone="neutral" title={t('callPoints.empty')} />;
 
   return (
-    <RecyclingList
-      data={lists[filter]}
-      keyExtractor={({ id }) => id}
-      maintainVisibleContentPosition={{ disabled: true }}
-      renderItem={({ item }) => <CallPointRow callPoint={item} />}
-      ListHeaderComponent={
+    <CardList
+      items={lists[filter]}
+      renderCard={(callPoint) => <CallPointRow callPoint={callPoint} />}
+      header={
         <View style={styles.header}>
           <AppText variant="secondary" tone="muted">
             {t('callPoints.instructions')}
@@ -74,7 +71,7 @@ export function CallPointList({ callPoints }: { callPoints: CallPoint[] }) {
           />
         </View>
       }
-      ListEmptyComponent={
+      emptyState={
         <EmptyState icon={CircleCheck} tone="success" title={t('callPoints.allTested')} />
       }
     />
@@ -82,6 +79,5 @@ export function CallPointList({ callPoints }: { callPoints: CallPoint[] }) {
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  header: { gap: spacing.sm, paddingBottom: spacing.sm },
-  row: { margin: spacing.xs },
+  header: { gap: spacing.sm },
 }));

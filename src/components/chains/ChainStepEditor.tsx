@@ -69,6 +69,7 @@ export function ChainStepEditor({
         label={t('chains.afterSeconds')}
         hint={isFirst ? t('chains.firstStepHint') : undefined}
         editable={!isFirst}
+        onSubmitEditing={form.submit}
       />
       <FormChipField
         multiple
@@ -90,6 +91,7 @@ export function ChainStepEditor({
         name="repeatEverySeconds"
         label={t('chains.repeat')}
         hint={t('chains.repeatHint')}
+        onSubmitEditing={form.submit}
       />
       {step && !isFirst && (
         <Button

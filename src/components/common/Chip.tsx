@@ -35,11 +35,11 @@ export function Chip({
       style={styles.touchTarget}
     >
       <View style={[styles.chip, selected && styles.selected]}>
-        {Icon && <Icon color={color} size={sizes.icon.xs} />}
+        {Icon && <Icon color={color} size={sizes.icon.xs} style={styles.icon} />}
         <AppText variant="secondaryStrong" color={color} style={styles.label}>
           {label}
         </AppText>
-        {TrailingIcon && <TrailingIcon color={color} size={sizes.icon.xs} />}
+        {TrailingIcon && <TrailingIcon color={color} size={sizes.icon.xs} style={styles.icon} />}
       </View>
     </PressableSurface>
   );
@@ -63,4 +63,5 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
   },
   selected: { backgroundColor: colors.primary.fill, borderColor: colors.primary.fill },
   label: { flexShrink: 1 },
+  icon: { flexShrink: 0 },
 }));

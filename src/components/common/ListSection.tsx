@@ -14,17 +14,21 @@ export function ListDivider() {
   return <View style={useStyles().divider} />;
 }
 
+export function SectionTitle({ title }: { title: string }) {
+  return (
+    <AppText role="heading" variant="secondaryStrong" tone="muted" style={useStyles().title}>
+      {title}
+    </AppText>
+  );
+}
+
 /** Groups rows in one card, with a divider between each two. */
 export function ListSection({ title, footnote, children }: ListSectionProps) {
   const styles = useStyles();
   const rows = Children.toArray(children).filter(isValidElement);
   return (
     <View style={styles.section}>
-      {title && (
-        <AppText role="heading" variant="secondaryStrong" tone="muted" style={styles.title}>
-          {title}
-        </AppText>
-      )}
+      {title && <SectionTitle title={title} />}
       <Card padded={false}>
         {rows.map((row, index) => (
           <Fragment key={row.key}>

@@ -1,5 +1,5 @@
 import { partition } from 'es-toolkit';
-import Building2 from 'lucide-react-native/icons/building-2';
+import Building from 'lucide-react-native/icons/building';
 import Siren from 'lucide-react-native/icons/siren';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +28,7 @@ function ActivityRow({ name, activity, onPress }: ActivityRowProps) {
   const { openCallCount, waitingCallCount, urgentCallCount, onShiftCount } = activity;
   return (
     <ListRow
-      icon={Building2}
+      icon={Building}
       title={name}
       subtitle={t('overview.activity', { calls: openCallCount, staff: onShiftCount })}
       onPress={onPress}

@@ -5,7 +5,7 @@ import { useToday } from '../../hooks/reports/useReportFilters';
 import { useSummary } from '../../hooks/reports/useSummary';
 import { formatAmount, formatShare, formatWait } from '../../i18n/reportFormats';
 import { useLanguage } from '../../i18n/useLanguage';
-import { AppText } from '../common/AppText';
+import { SectionTitle } from '../common/ListSection';
 import { StatCard, StatGrid } from '../common/StatCard';
 import { LoadFailureBanner } from '../common/LoadFailureBanner';
 import { MissingCallsBanner } from '../reports/MissingCallsBanner';
@@ -27,9 +27,7 @@ export function YesterdaySection() {
   };
   return (
     <>
-      <AppText role="heading" variant="secondaryStrong" tone="muted">
-        {t('overview.yesterday')}
-      </AppText>
+      <SectionTitle title={t('overview.yesterday')} />
       <MissingCallsBanner range={dayRange} />
       <StatGrid>
         {Object.entries(valuesByLabel).map(([label, value]) => (

@@ -57,8 +57,20 @@ export function CreateInviteSheet({ onClose }: { onClose: () => void }) {
         options={roleOptions}
       />
       <DepartmentsField control={control} />
-      <FormTextField numeric control={control} name="maxUses" label={t('invites.maxUses')} />
-      <FormTextField numeric control={control} name="validDays" label={t('invites.validDays')} />
+      <FormTextField
+        numeric
+        control={control}
+        name="maxUses"
+        label={t('invites.maxUses')}
+        onSubmitEditing={form.submit}
+      />
+      <FormTextField
+        numeric
+        control={control}
+        name="validDays"
+        label={t('invites.validDays')}
+        onSubmitEditing={form.submit}
+      />
     </FormSheet>
   );
 }

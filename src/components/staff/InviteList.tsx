@@ -25,7 +25,7 @@ import { InviteLinkCard } from './InviteLinkCard';
 function useInviteDescription(invite: Invite) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { getRoleNames, getDepartmentNames } = useAssignmentOptions();
+  const { getRoleNames, describeDepartments } = useAssignmentOptions();
   const status = useServerTime((now) => getInviteStatus(invite, now));
   const summary = t('invites.summary', {
     usedCount: invite.maxUses - invite.usesLeft,
@@ -36,9 +36,7 @@ function useInviteDescription(invite: Invite) {
     status,
     title: getRoleNames([invite.roleId]).join(),
     // The translated text comes first, because it sets the writing direction.
-    subtitle: [summary, getDepartmentNames(invite.departmentIds).join(', ')]
-      .filter(Boolean)
-      .join('\n'),
+    subtitle: [summary, describeDepartments(invite.departmentIds)].filter(Boolean).join('\n'),
   };
 }
 

@@ -23,9 +23,9 @@ function JoinRequestCard({ applicant, onApprove }: { applicant: Staff; onApprove
   const { t } = useTranslation();
   const language = useLanguage();
   const styles = useStyles();
-  const { getDepartmentNames } = useAssignmentOptions();
+  const { describeDepartments } = useAssignmentOptions();
   const { id: staffId, displayName: name } = applicant;
-  const details = [applicant.login, getDepartmentNames(applicant.departmentIds).join(', ')];
+  const details = [applicant.login, describeDepartments(applicant.departmentIds)];
 
   const rejectRequest = () =>
     runDestructiveAction(() => rejectJoinRequest({ staffId }), {
@@ -53,6 +53,7 @@ function JoinRequestCard({ applicant, onApprove }: { applicant: Staff; onApprove
           onPress={rejectRequest}
         />
         <Button
+          variant="primaryTint"
           label={t('joinRequests.approve')}
           accessibilityLabel={t('joinRequests.approveNamed', { name })}
           style={styles.action}

@@ -17,21 +17,22 @@ export function SlipCard({ staff, onPress }: { staff: Staff; onPress: () => void
   const { t } = useTranslation();
   const language = useLanguage();
   const { timeZone } = useStaffSession().hospital;
-  const { getRoleNames, getDepartmentNames } = useAssignmentOptions();
+  const { getRoleNames, describeDepartments } = useAssignmentOptions();
   const status = getSlipStatus(staff, getServerTime());
   const expiresAt = staff.activation?.slipExpiresAt;
   const date = expiresAt && formatDate(expiresAt, 'dayAndMonth', language, timeZone);
+  // The translated text comes first, because it sets the writing direction.
   const details = [
-    staff.login,
+    t('staffAdmin.login', { login: staff.login }),
     ...getRoleNames(staff.roleIds),
-    ...getDepartmentNames(staff.departmentIds),
+    describeDepartments(staff.departmentIds),
   ];
 
   return (
     <Card padded={false}>
       <ListRow
         title={staff.displayName}
-        subtitle={details.join(' · ')}
+        subtitle={details.filter(Boolean).join(' · ')}
         leading={<Avatar name={staff.displayName} tone="primary" />}
         trailing={
           <Pill tone={STATUS_TONES[status]} label={t(`slips.status.${status}`, { date })} />

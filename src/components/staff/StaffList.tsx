@@ -43,7 +43,7 @@ function StaffPill({ staff, isLocked }: { staff: Staff; isLocked: boolean }) {
 /** `staff` holds active and deactivated people. */
 export function StaffList({ staff }: { staff: Staff[] }) {
   const { t } = useTranslation();
-  const { departmentOptions, getRoleNames, getDepartmentNames } = useAssignmentOptions();
+  const { getRoleNames, describeDepartments } = useAssignmentOptions();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const getStaffName = useStaffNames(staff, { includesRoles: false });
@@ -55,7 +55,7 @@ export function StaffList({ staff }: { staff: Staff[] }) {
   const isLocked = ({ id }: Staff) => lockouts.latestData?.staffIds.includes(id) ?? false;
   const getDetails = (member: Staff) => [
     getRoleNames(member.roleIds).join(', '),
-    departmentOptions.length > 1 ? getDepartmentNames(member.departmentIds).join(', ') : '',
+    describeDepartments(member.departmentIds),
   ];
   const matches = staff
     .filter((member) =>

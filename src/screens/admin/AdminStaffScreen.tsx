@@ -43,7 +43,11 @@ export function AdminStaffScreen() {
   }
 
   return (
-    <AdminLayout section="AdminStaff" scrollable={false} action={actions[tab]}>
+    <AdminLayout
+      section="AdminStaff"
+      scrollable={false}
+      action={allStaff.status === 'error' ? undefined : actions[tab]}
+    >
       <StaffTabBar value={tab} applicantCount={applicants.length} onChange={setTab} />
       {renderTab()}
       {openSheet === 'account' && <CreateStaffSheet onClose={closeSheet} />}

@@ -1,3 +1,4 @@
+import Building from 'lucide-react-native/icons/building';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
@@ -57,7 +58,7 @@ function DepartmentList() {
         {departments.map(({ id, name, active }) => (
           <ListRow
             key={id}
-            icon={DoorOpen}
+            icon={Building}
             tone={active ? 'primary' : 'neutral'}
             title={name}
             subtitle={t('departments.roomCount', { count: roomCounts.get(id) ?? 0 })}

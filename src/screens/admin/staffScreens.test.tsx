@@ -68,6 +68,12 @@ describe('People', () => {
     expect(screen.queryByText('Helen Carter')).not.toBeOnTheScreen();
   });
 
+  test('after a failed load, the retry is the only filled button', async () => {
+    stubCollections({ staff: 'error' });
+    await renderAsAdmin(<AdminStaffScreen />);
+    expect(screen.queryByRole('button', { name: 'New account' })).not.toBeOnTheScreen();
+  });
+
   test('a failed load offers a retry', async () => {
     stubCollections({ staff: 'error' });
     await renderAsAdmin(<AdminStaffScreen />);
