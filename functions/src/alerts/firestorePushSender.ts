@@ -34,6 +34,12 @@ export function createFirestorePushSender(
     }
   }
 
+  async function listTokensWithoutAlert(tokens: string[], alertId: string): Promise<string[]> {
+    const references = tokens.map((token) => getDeviceAlerts(collections, token).doc(alertId));
+    const snapshots = await database.getAll(...references);
+    return tokens.filter((_token, index) => !snapshots[index]?.exists);
+  }
+
   return {
     // The caller stores the device under this id, in one commit with Staff.pushTokens.
     register: async () => collections.devices.doc().id,
@@ -47,7 +53,9 @@ export function createFirestorePushSender(
         acknowledgedAt: null,
       };
       if (await createAlerts(tokens, alert)) return;
-      await Promise.all(tokens.map((token) => createAlerts([token], alert)));
+      // A retry after a timeout finds every alert, and must not add a commit for each device.
+      const missingTokens = await listTokensWithoutAlert(tokens, alert.id);
+      await Promise.all(missingTokens.map((token) => createAlerts([token], alert)));
     },
   };
 }
