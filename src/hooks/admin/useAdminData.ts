@@ -1,6 +1,6 @@
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import type { ChainStep } from '../../../domain/model/chain';
-import type { Room } from '../../../domain/model/hospital';
+import type { Department, Room } from '../../../domain/model/hospital';
 import type { Staff } from '../../../domain/model/staff';
 import { sortByLabel } from '../../../domain/text';
 import { buildChainStepQuery } from '../../services/admin/chains';
@@ -25,13 +25,26 @@ export function useRooms(departmentId?: string): LiveData<Room[]> {
   return rooms.status === 'ready' ? { ...rooms, data: sortedRooms } : rooms;
 }
 
-/** The number of rooms by department id, counted again whenever a department's rooms change. */
+function getCountKey({ id, roomsVersion }: Department): string {
+  return `${id}:${roomsVersion}`;
+}
+
+/** The number of rooms by department id. Only a department whose rooms changed is counted again. */
 export function useRoomCounts() {
   const { hospital, departments } = useStaffSession();
-  const requestKey = departments.map(({ id, roomsVersion }) => `${id}:${roomsVersion}`).join();
-  return useRequestResult(requestKey, async () => {
+  const cachedCounts = useRef(new Map<string, Promise<number>>());
+
+  function loadCount(department: Department): Promise<number> {
+    const key = getCountKey(department);
+    const count = cachedCounts.current.get(key) ?? countRooms(hospital.id, department.id);
+    cachedCounts.current.set(key, count);
+    count.catch(() => cachedCounts.current.delete(key));
+    return count;
+  }
+
+  return useRequestResult(departments.map(getCountKey).join(), async () => {
     const entries = departments.map(
-      async ({ id }) => [id, await countRooms(hospital.id, id)] as const,
+      async (department) => [department.id, await loadCount(department)] as const,
     );
     return new Map(await Promise.all(entries));
   });

@@ -80,6 +80,15 @@ describe('DepartmentsScreen', () => {
     expect(screen.queryByText('0 rooms')).toBeNull();
   });
 
+  test('counts the rooms again after a failure', async () => {
+    jest.mocked(countDocuments).mockRejectedValueOnce(new RequestError('unreachable', ''));
+    renderWithProviders(<DepartmentsScreen />, { session });
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('2 rooms')).toBeOnTheScreen();
+  });
+
   test('shows a name that is in use at its field and keeps the text', async () => {
     jest.mocked(sendRequest).mockRejectedValue(new RequestError('department_name_taken', ''));
     renderWithProviders(<DepartmentsScreen />, { session });
