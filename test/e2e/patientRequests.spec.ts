@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
+import { SLOW_REQUEST_MS } from '../../domain/limits';
 import { expect, test } from '../support/browser/fixtures';
 import {
   getCompletedStep,
@@ -9,6 +10,7 @@ import {
   readCalls,
   tapRegularCall,
 } from '../support/browser/patientPage';
+import { disableLongTimers } from '../support/browser/timers';
 
 const TWO_DAYS_MS = 48 * 3_600_000;
 
@@ -113,6 +115,25 @@ test('after "I feel worse" the patient no longer reads that the nurse is with th
   await expect(page.getByText(t('patient.worse.pending'))).toBeVisible();
   await expect(page.getByText(nurse.displayName)).toBeHidden();
   await expect(getCompletedStep(page, t, 'accepted')).toBeHidden();
+});
+
+test('the steps do not move when the server acknowledges the call', async ({
+  hospital,
+  openPatient,
+  t,
+}) => {
+  const { page, network } = await openPatient(hospital.room);
+  await page.getByText(hospital.department.name).waitFor();
+  await disableLongTimers(page, SLOW_REQUEST_MS);
+  network.blackhole();
+  await tapRegularCall(page, t);
+  await page.getByText(t('patient.unsent.regular')).waitFor();
+  const sendingBox = await page.getByRole('list').boundingBox();
+
+  network.restore();
+
+  await getCompletedStep(page, t, 'sent').waitFor();
+  expect(await page.getByRole('list').boundingBox()).toEqual(sendingBox);
 });
 
 test('the steps, station phone and urgent button fit a 360×740 page', async ({
