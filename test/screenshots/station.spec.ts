@@ -176,7 +176,7 @@ test("a staff member's board with long names and warnings", async ({ hospital, o
   await page.getByRole('button', { name: t('station.departmentFilter', { total: 2 }) }).click();
   await page.getByRole('checkbox', { name: surgery.name }).click();
   await captureScreen(page, 'station-department-filter');
-  await page.getByRole('button', { name: t('common.done') }).click();
+  await pressButton(page, t('common.done'));
 
   await page.getByRole('button', { name: t('station.menu') }).click();
   await captureScreen(page, 'station-options');

@@ -64,9 +64,7 @@ test('no Arabic sentence starts with a placeholder', () => {
 });
 
 // Without U+2068 and U+2069 around it, the room "204 B" reads "B 204" inside an Arabic sentence.
-test('Arabic sentences isolate the direction of every inserted name', () => {
-  const sentences = Object.values(readTexts('ar')).filter((text) =>
-    /\p{Script=Arabic}/u.test(text),
-  );
-  expect(sentences.filter((text) => /(?<!\u2068){{(?!count)/.test(text))).toEqual([]);
+test('Arabic texts isolate the direction of every inserted name', () => {
+  const texts = Object.values(readTexts('ar'));
+  expect(texts.filter((text) => /(?<!\u2068){{(?!count)/.test(text))).toEqual([]);
 });

@@ -115,6 +115,6 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows }
     backgroundColor: colors.card,
     boxShadow: shadows.raised,
   },
-  headerAction: { position: 'absolute', top: spacing.lg, end: spacing.lg },
+  headerAction: { position: 'absolute', top: spacing.xxl, end: spacing.xxl },
   summary: { alignItems: 'center', gap: spacing.md, marginBottom: spacing.sm },
 }));

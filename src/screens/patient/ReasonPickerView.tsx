@@ -83,7 +83,6 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     flexGrow: 1,
     flexBasis: '40%',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.sm,
     padding: spacing.md,
   },
