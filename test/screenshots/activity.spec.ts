@@ -23,7 +23,7 @@ const ENTRIES: Partial<LogEntry>[] = [
     ...ADMIN,
     action: 'chain_updated',
     targetId: 'emergency',
-    targetLabel: null,
+    targetLabel: 'emergency',
     changes: listChanges(
       { afterSeconds: 60, targets: ['head_nurse'] },
       { afterSeconds: 30, targets: ['whole_hospital'] },
