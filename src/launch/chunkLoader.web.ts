@@ -4,10 +4,8 @@ type LoadChunk = (path: string) => Promise<unknown>;
 export const COMMON_CHUNK_META_NAME = 'common-chunk';
 
 function loadScript(src: string): Promise<unknown> {
-  // Created here so that its stack names the site's script, which the launch script looks for.
-  const error = new Error(`The script ${src} failed to load`);
   return new Promise((onload, reject) => {
-    const onerror = () => reject(error);
+    const onerror = () => reject(new Error(`The script ${src} failed to load`));
     document.head.append(Object.assign(document.createElement('script'), { src, onload, onerror }));
   });
 }

@@ -8,6 +8,7 @@ import { getRoomKey, LANGUAGE_KEY } from '../services/storage/storageKeys';
 import { LAUNCH_TAP_EVENT, readLaunchTap, writeLaunchTap, type LaunchTap } from './launchTap.web';
 import { getPatientRoomCode, isMemberLaunch } from './roomLink.web';
 import { fetchSitePage, prepareForSiteOutage, reloadAfterRedeploy } from './siteFailures.web';
+import { START_FAILURE_EVENT } from './startFailure.web';
 
 // The build inlines these paths, which contain a hash.
 declare const POLYFILL_PATH: string;
@@ -98,15 +99,19 @@ function reportRunningFailure(screen: HTMLElement, roomCode: string): void {
 
 function reportScriptErrors(screen: HTMLElement, roomCode: string): void {
   let hasStartFailed = false;
+  const handleStartFailure = () => {
+    if (!hasStartFailed) reportStartFailure(screen);
+    hasStartFailed = true;
+  };
   const handleError = (event: Event) => {
     const hasDownloadFailed = event.target instanceof HTMLScriptElement && event.target.defer;
     if (hasAppRendered()) {
       if (hasAppThrown(event)) reportRunningFailure(screen, roomCode);
-    } else if (!hasStartFailed && (hasDownloadFailed || hasAppThrown(event))) {
-      hasStartFailed = true;
-      reportStartFailure(screen);
+    } else if (hasDownloadFailed || hasAppThrown(event)) {
+      handleStartFailure();
     }
   };
+  window.addEventListener(START_FAILURE_EVENT, handleStartFailure);
   window.addEventListener('error', handleError, true);
   window.addEventListener('unhandledrejection', handleError);
 }
@@ -152,9 +157,7 @@ function removeWhenAppRenders(screen: HTMLElement): void {
   observer.observe(document.documentElement, { subtree: true, childList: true, attributes: true });
 }
 
-function showLaunchScreen(): void {
-  const roomCode = getPatientRoomCode();
-  if (roomCode === null) return;
+function showLaunchScreen(roomCode: string): void {
   const { chosenLanguage, hasCall } = readStorage(roomCode);
   const language = [chosenLanguage, ...getSystemLanguages()].find(isLanguage) ?? 'en';
   const template = document.querySelector<HTMLTemplateElement>(`template[lang="${language}"]`);
@@ -186,14 +189,18 @@ function preloadScript(href: string): void {
 
 /** Left alone, the app would request each of these only after the previous one has run. */
 function preloadStaffChunks(): void {
-  if (getPatientRoomCode() !== null) return;
   preloadScript(COMMON_CHUNK_PATH);
   preloadScript(STAFF_CHUNK_PATH);
   if (isMemberLaunch()) preloadScript(FIRESTORE_CHUNK_PATH);
 }
 
-showLaunchScreen();
+const linkedRoomCode = getPatientRoomCode();
+if (linkedRoomCode === null) {
+  preloadStaffChunks();
+  window.addEventListener(START_FAILURE_EVENT, reloadWhenOnline);
+} else {
+  showLaunchScreen(linkedRoomCode);
+}
 loadPolyfills();
-preloadStaffChunks();
 reloadAfterRedeploy();
 prepareForSiteOutage();

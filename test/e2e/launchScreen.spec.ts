@@ -116,6 +116,23 @@ for (const scriptPattern of [APP_SCRIPT_PATTERN, SCREENS_SCRIPT_PATTERN]) {
   });
 }
 
+test('the staff app starts by itself after a failed download of its screens', async ({
+  openClient,
+  t,
+}) => {
+  const { page } = await openClient({ path: null });
+  await page.route(SCREENS_SCRIPT_PATTERN, (route) => route.abort());
+  const failureMessage = page.waitForEvent('console', (message) =>
+    message.text().includes('failed to start'),
+  );
+  await page.goto('/');
+  await failureMessage;
+
+  await page.unrouteAll();
+
+  await expect(page.getByRole('button', { name: t('welcome.patient') })).toBeVisible();
+});
+
 test('a script error in the app shows the warning before any tap', async ({
   hospital,
   openClient,
@@ -136,11 +153,12 @@ test('a script error in the app shows the warning before any tap', async ({
 
 test('a crash in the first render shows the warning', async ({ hospital, openClient, t }) => {
   const { page } = await openClient({ path: null });
-  // Only the room's session reads this key of its Map, and it does so during the render.
+  // Only the room's session reads this key of its Map: once in the entry, then during the render.
   await page.addInitScript((roomCode) => {
+    let readCount = 0;
     class FailingMap extends Map {
       override get(key: unknown) {
-        if (key === roomCode) throw new Error('Injected render failure');
+        if (key === roomCode && ++readCount > 1) throw new Error('Injected render failure');
         return super.get(key);
       }
     }
