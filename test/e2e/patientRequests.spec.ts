@@ -68,6 +68,7 @@ test('a further written reason joins the open call and shows with the first', as
   await expect
     .poll(() => readCalls(hospital))
     .toMatchObject([{ addedReasons: [{ text: 'My drip has come out' }] }]);
+  await expect(page.getByText(t('patient.requests.unsent'))).toBeHidden();
   await page.reload();
   await expect(page.getByText('My drip has come out')).toBeVisible();
   await expect(page.getByText(t('call.reason.water'))).toBeVisible();
