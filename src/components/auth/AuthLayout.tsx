@@ -1,7 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { HeaderActionContext } from '../../context/HeaderActionContext';
 import { createThemedStyles, useLayoutSize } from '../../theme';
 import { AppText } from '../common/AppText';
 import { BrandMark } from '../common/BrandMark';
@@ -39,13 +40,16 @@ export function AuthLayout({
 }: AuthLayoutProps) {
   const styles = useStyles();
   const layoutSize = useLayoutSize();
+  // A signed-in member's header holds the help button, which leaves no room in large text.
+  const hasHeaderAction = Boolean(use(HeaderActionContext));
+  const showsBrand = layoutSize === 'phone' && onBack !== undefined && !hasHeaderAction;
   return (
     <View style={styles.screen}>
       {layoutSize === 'desktop' && <BrandPanel showsFeatures style={styles.panel} />}
       <ScreenLayout
         maxWidth="narrow"
         onBack={onBack}
-        trailing={trailing ?? (onBack && layoutSize === 'phone' && <BrandName />)}
+        trailing={trailing ?? (showsBrand && <BrandName />)}
         contentStyle={[styles.content, layoutSize !== 'phone' && styles.centeredContent]}
       >
         {isComplete && <IconCircle icon={Check} tone="success" size="lg" />}
