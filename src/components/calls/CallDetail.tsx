@@ -1,5 +1,6 @@
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isCallOpen, isUrgentAlertPending } from '../../../domain/calls/status';
 import { hasErrorCode } from '../../../domain/errors';
@@ -17,11 +18,13 @@ import { ScreenLayout } from '../common/ScreenLayout';
 import { showToast } from '../../services/feedback/toast';
 import { HelpRequestCard } from '../help/HelpRequestCard';
 import { ConnectionBanner } from '../station/ConnectionBanner';
-import { CallDetailActions } from './CallDetailActions';
+import { CallDetailActions, type CallSheetName } from './CallDetailActions';
 import { CallAccessEnded } from './CallAccessEnded';
 import { CallSummary } from './CallSummary';
 import { CallTimeline } from './CallTimeline';
 import { ElapsedTimer } from './ElapsedTimer';
+import { HandOverSheet } from './HandOverSheet';
+import { SendToSheet } from './SendToSheet';
 
 /** A longer room label leaves no room for the timer beside it on a phone. */
 const MAX_LARGE_TITLE_LENGTH = 6;
@@ -40,6 +43,9 @@ export function CallDetail({ callId, presentation, onClose }: CallDetailProps) {
   const isSharedPost = useMemberSession().status === 'sharedPost';
   const call = liveCall.data;
   const departmentName = useCallDepartmentName(call);
+  // The sheets are outside the footer, which remounts when a phone is rotated.
+  const [openSheet, setOpenSheet] = useState<CallSheetName | null>(null);
+  const closeSheet = () => setOpenSheet(null);
   const isPanel = presentation === 'panel';
   const layoutProps = {
     testID: 'call-detail',
@@ -95,7 +101,14 @@ export function CallDetail({ callId, presentation, onClose }: CallDetailProps) {
           </>
         )
       }
-      footer={<CallDetailActions call={call} onResolved={closeResolvedCall} onClose={onClose} />}
+      footer={
+        <CallDetailActions
+          call={call}
+          onOpenSheet={setOpenSheet}
+          onResolved={closeResolvedCall}
+          onClose={onClose}
+        />
+      }
     >
       {!isPanel && <ConnectionBanner />}
       {call.status === 'resolved' && <Banner tone="success" message={t('callDetail.resolved')} />}
@@ -110,6 +123,8 @@ export function CallDetail({ callId, presentation, onClose }: CallDetailProps) {
           <HelpRequestCard key={request.id} request={request} />
         ))}
       <CallTimeline call={call} />
+      {openSheet === 'handOver' && <HandOverSheet call={call} onClose={closeSheet} />}
+      {openSheet === 'sendTo' && <SendToSheet call={call} onClose={closeSheet} />}
     </ScreenLayout>
   );
 }

@@ -7,7 +7,6 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -25,8 +24,6 @@ import { createThemedStyles } from '../../theme';
 import { ActionMenuButton, type MenuAction } from '../common/ActionMenu';
 import { Button } from '../common/Button';
 import { CallChatButton } from './CallChatButton';
-import { HandOverSheet } from './HandOverSheet';
-import { SendToSheet } from './SendToSheet';
 
 const ACTION_ICONS: Record<ProgressAction, LucideIcon> = {
   accept: Check,
@@ -35,20 +32,26 @@ const ACTION_ICONS: Record<ProgressAction, LucideIcon> = {
   resolved: CheckCheck,
 };
 
+export type CallSheetName = 'handOver' | 'sendTo';
+
 interface CallDetailActionsProps {
   call: CallCard;
+  onOpenSheet: (name: CallSheetName) => void;
   onResolved: () => void;
   onClose: () => void;
 }
 
 /** The next step is the one filled button, lowest. Above it are two buttons and a menu. */
-export function CallDetailActions({ call, onResolved, onClose }: CallDetailActionsProps) {
+export function CallDetailActions({
+  call,
+  onOpenSheet,
+  onResolved,
+  onClose,
+}: CallDetailActionsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const ownStaffId = useOwnStaffId();
   const { progressActions, resolveCall, cancelCall } = useCallActions(call, onResolved);
-  const [openSheet, setOpenSheet] = useState<'handOver' | 'sendTo' | null>(null);
-  const closeSheet = () => setOpenSheet(null);
   // A holder who is already at the bed skips "I'm coming", so that step keeps a button.
   const [nextAction, laterAction] = progressActions;
   const isOpen = isCallOpen(call);
@@ -64,13 +67,13 @@ export function CallDetailActions({ call, onResolved, onClose }: CallDetailActio
     isHandOverAllowed && {
       icon: Repeat2,
       label: t('call.action.handOver'),
-      onPress: () => setOpenSheet('handOver'),
+      onPress: () => onOpenSheet('handOver'),
     },
     !isHandOverAllowed &&
       isCallWaiting(call) && {
         icon: Forward,
         label: t('sendTo.action'),
-        onPress: () => setOpenSheet('sendTo'),
+        onPress: () => onOpenSheet('sendTo'),
       },
     canResolveWithoutArrival(call, ownStaffId) && {
       icon: CheckCheck,
@@ -116,8 +119,6 @@ export function CallDetailActions({ call, onResolved, onClose }: CallDetailActio
         />
       )}
       {!isOpen && <Button size="large" label={t('common.done')} onPress={onClose} />}
-      {openSheet === 'handOver' && <HandOverSheet call={call} onClose={closeSheet} />}
-      {openSheet === 'sendTo' && <SendToSheet call={call} onClose={closeSheet} />}
     </>
   );
 }

@@ -13,7 +13,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
 /** In dp at a font scale of 1. `trailing` wraps below a title that would be narrower. */
-const MIN_TITLE_WIDTHS = { heading: 130, title: 180 };
+const MIN_TITLE_WIDTHS = { heading: 120, title: 180 };
 /** Keeps a word of twelve letters whole beside the back button of a 320 dp window. */
 const MAX_TITLE_SCALE = 1.5;
 /** The average width of a bold letter, as a fraction of the font size. */

@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import type { Call } from '../../../domain/model/call';
 import { getSentRequests } from '../../../test/support/adminScreens';
 import { buildCall, buildStaff } from '../../../test/support/documents';
@@ -88,6 +89,18 @@ test('hand-over offers only colleagues on shift', async () => {
   await pressButton('Can’t go — hand over');
   expect(screen.getByText('Tom')).toBeOnTheScreen();
   expect(screen.queryByText('Amina')).not.toBeOnTheScreen();
+});
+
+test('the hand-over sheet stays open when the phone is rotated', async () => {
+  const portrait = Dimensions.get('window');
+  renderOwnCall({ status: 'accepted' });
+  await pressButton('More actions');
+  await pressButton('Can’t go — hand over');
+
+  act(() => Dimensions.set({ window: { ...portrait, width: 740, height: 360 } }));
+  act(() => Dimensions.set({ window: portrait }));
+
+  expect(screen.getByText('Tom')).toBeOnTheScreen();
 });
 
 test('hand-over marks a colleague without an online device', async () => {

@@ -78,10 +78,11 @@ export async function emulateFontScale(
       scaleNewText();
       observer.observe(document.body, { childList: true, subtree: true });
 
-      return () => {
+      return async () => {
         observer.disconnect();
         animations.forEach((animation) => animation.cancel());
         window.dispatchEvent(new Event('resize'));
+        await new Promise((resolve) => setTimeout(resolve, delayMs));
       };
     },
     { scale: fontScale, delayMs: RENDER_DELAY_MS },
