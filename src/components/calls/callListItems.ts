@@ -1,4 +1,3 @@
-import { partition } from 'es-toolkit';
 import type { CallCard } from '../../../domain/calls/callCards';
 import { splitCallsForStaff } from '../../../domain/calls/callSections';
 import type { HelpRequest } from '../../../domain/model/helpRequest';
@@ -20,10 +19,6 @@ function listRows(key: string, calls: CallCard[]): CallListItem[] {
   return calls.length === 0 ? [] : [{ key, kind: 'rows', calls }];
 }
 
-function listHelpRequests(requests: HelpRequest[]): CallListItem[] {
-  return requests.map((request) => ({ key: request.id, kind: 'helpRequest', request }));
-}
-
 function addHeading(name: SectionName, items: CallListItem[]): CallListItem[] {
   return items.length === 0 ? [] : [{ key: `heading:${name}`, kind: 'heading', name }, ...items];
 }
@@ -35,16 +30,15 @@ export function buildCallListItems(
   staffId: string,
 ): CallListItem[] {
   const { urgent, urgentOfColleagues, waiting, held, ward } = splitCallsForStaff(calls, staffId);
-  const [unansweredRequests, answeredRequests] = partition(
-    helpRequests,
-    ({ status }) => status === 'open',
-  );
   return [
     ...addHeading('urgent', [
       ...listCards(urgent),
-      ...listHelpRequests(unansweredRequests),
       ...listRows('rows:urgent', urgentOfColleagues),
-      ...listHelpRequests(answeredRequests),
+      ...helpRequests.map((request): CallListItem => ({
+        key: request.id,
+        kind: 'helpRequest',
+        request,
+      })),
     ]),
     ...addHeading('waiting', listCards(waiting)),
     ...addHeading('held', listCards(held)),
