@@ -9,7 +9,7 @@ import { createServerWithRealSender } from '../support/testServer';
 test("the sample calls get answered, and a newcomer's call keeps ringing Maria alone", async () => {
   const { dependencies, database, sendRequest, clock } = createServerWithRealSender();
   const room = await openDemoHospital(dependencies);
-  await sendRequest(createPatientCaller(), 'createCall', {
+  await sendRequest(createPatientCaller('newcomer'), 'createCall', {
     roomCode: room?.roomCode ?? '',
     idempotencyKey: 'first-call',
     type: 'regular',
