@@ -1,4 +1,4 @@
-import { Mutex } from 'es-toolkit';
+import { Mutex, retry } from 'es-toolkit';
 import type { Auth } from 'firebase-admin/auth';
 import { deleteApp, type FirebaseApp } from 'firebase/app';
 import {
@@ -24,6 +24,16 @@ import { getEmulatorPorts, LOOPBACK_HOST } from '../../../scripts/lib/emulatorSe
 import { buildOpenCallQueries } from '../../../src/services/calls/openCallQueries';
 import { signInCaller } from '../browser/signIn';
 import type { TestStaff } from '../TestHospital';
+
+const MAX_LOCK_RETRY_COUNT = 10;
+
+/**
+ * The emulator's rules wait for a lock on each document that they read. If a slow commit holds it,
+ * as a save of assignments does on a staff record, the emulator denies the write with this text.
+ */
+function isRuleLockTimeout(error: unknown): boolean {
+  return String(error).includes('Service call error. Function: [get]');
+}
 
 /** A staff phone without its screen: the client SDK, under the rules. */
 export class ListeningClient {
@@ -67,14 +77,16 @@ export class ListeningClient {
     await this.connection.acquire();
     this.connection.release();
     const path = `hospitals/${this.staff.hospitalId}/calls/${callId}`;
-    await runTransaction(this.firestore, async (transaction) => {
-      transaction.update(getReference(this.firestore, path), {
-        status,
-        statusActorId: this.staff.id,
-        statusChangedAt: serverTimestamp(),
-        [STATUS_TIME_FIELDS[status]]: serverTimestamp(),
+    const writeStatus = () =>
+      runTransaction(this.firestore, async (transaction) => {
+        transaction.update(getReference(this.firestore, path), {
+          status,
+          statusActorId: this.staff.id,
+          statusChangedAt: serverTimestamp(),
+          [STATUS_TIME_FIELDS[status]]: serverTimestamp(),
+        });
       });
-    });
+    await retry(writeStatus, { retries: MAX_LOCK_RETRY_COUNT, shouldRetry: isRuleLockTimeout });
   }
 
   async disconnect(): Promise<void> {
