@@ -1,6 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Moon from 'lucide-react-native/icons/moon';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,6 +21,7 @@ import { LoadingState } from '../common/LoadingState';
 import { RecyclingList } from '../common/RecyclingList';
 import { HelpRequestCard } from '../help/HelpRequestCard';
 import { NoDepartmentState } from '../staff/NoDepartmentState';
+import { AlertProblemState } from './AlertProblemState';
 import { CallCard } from './CallCard';
 import { buildCallListItems, type CallListItem } from './callListItems';
 import { CallRow } from './CallRow';
@@ -55,16 +55,7 @@ function NoCallsState() {
   if (status !== 'live') return <LoadingState />;
   if (staff.departmentIds.length === 0)
     return <NoDepartmentState message={t('myCalls.noDepartment.message')} />;
-  if (staff.onShift && readiness === 'problem') {
-    return (
-      <EmptyState
-        icon={TriangleAlert}
-        tone="warning"
-        title={t('myCalls.empty.title')}
-        message={t('myCalls.empty.problem')}
-      />
-    );
-  }
+  if (staff.onShift && readiness === 'problem') return <AlertProblemState />;
   return staff.onShift ? (
     <EmptyState
       icon={CircleCheck}

@@ -1,5 +1,4 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import type { Board } from '../../hooks/station/useBoard';
 import type { ShiftRoster } from '../../hooks/station/useShiftRoster';
 import { useServiceHealth } from '../../hooks/useServiceHealth';
 import { createThemedStyles } from '../../theme';
+import { AlertProblemState } from '../calls/AlertProblemState';
 import { Banner } from '../common/Banner';
 import { EmptyState } from '../common/EmptyState';
 import { ErrorState } from '../common/ErrorState';
@@ -47,16 +47,7 @@ function NoCallsState({ board }: { board: Board }) {
   const health = useServiceHealth();
   if (board.departments.length === 0)
     return <NoDepartmentState message={t('station.empty.noDepartmentMessage')} />;
-  if (health.status === 'failing') {
-    return (
-      <EmptyState
-        icon={TriangleAlert}
-        tone="warning"
-        title={t('myCalls.empty.title')}
-        message={t('myCalls.empty.problem')}
-      />
-    );
-  }
+  if (health.status === 'failing') return <AlertProblemState />;
   return (
     <EmptyState
       icon={CircleCheck}

@@ -3,6 +3,10 @@ import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AdminLayout } from '../../components/admin/AdminLayout';
+import {
+  ALL_DEPARTMENTS,
+  DepartmentFilterField,
+} from '../../components/admin/DepartmentFilterField';
 import { Columns } from '../../components/admin/Columns';
 import { PendingState } from '../../components/admin/PendingState';
 import { SheetOptionFields } from '../../components/admin/SheetOptionFields';
@@ -13,13 +17,10 @@ import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
 import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
-import { SelectField } from '../../components/common/SelectField';
 import { useRoomSheets } from '../../hooks/admin/useRoomSheets';
 import { useSheetOptions } from '../../hooks/admin/useSheetOptions';
 import { useAssignmentOptions } from '../../hooks/useAssignmentOptions';
 import { useRouteParams } from '../../hooks/navigation/useAppNavigation';
-
-const ALL_DEPARTMENTS = '*';
 
 export function QrSheetsScreen() {
   const { t } = useTranslation();
@@ -77,15 +78,7 @@ export function QrSheetsScreen() {
               {t('qrSheets.hint')}
             </AppText>
             {hasDepartmentChoice && (
-              <SelectField
-                label={t('common.department')}
-                options={[
-                  { value: ALL_DEPARTMENTS, label: t('qrSheets.allDepartments') },
-                  ...departmentOptions,
-                ]}
-                value={departmentId}
-                onChange={setDepartmentId}
-              />
+              <DepartmentFilterField value={departmentId} onChange={setDepartmentId} />
             )}
             <SheetOptionFields options={options} onChange={updateOptions} />
             {firstSheet && sharePdf && (

@@ -6,11 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { getSlipStatus, needsActivation } from '../../../domain/accounts/slips';
 import { sortByLabel } from '../../../domain/text';
 import { AdminLayout } from '../../components/admin/AdminLayout';
+import {
+  ALL_DEPARTMENTS,
+  DepartmentFilterField,
+} from '../../components/admin/DepartmentFilterField';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
-import { SelectField } from '../../components/common/SelectField';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { CardList, PendingList } from '../../components/staff/CardList';
 import { SlipCard } from '../../components/staff/SlipCard';
@@ -21,8 +24,6 @@ import { runWithErrorToast } from '../../services/feedback/runWithErrorToast';
 import { printer } from '../../services/printing/printer';
 import { printSlips, shareSlips } from '../../services/printing/slipPrinting';
 import { getServerTime } from '../../services/serverClock';
-
-const ALL_DEPARTMENTS = '*';
 
 export function SlipsScreen() {
   const { t } = useTranslation();
@@ -48,15 +49,7 @@ export function SlipsScreen() {
     <Card>
       <AppText tone="muted">{t('slips.hint')}</AppText>
       {departmentOptions.length > 1 && (
-        <SelectField
-          label={t('common.department')}
-          options={[
-            { value: ALL_DEPARTMENTS, label: t('qrSheets.allDepartments') },
-            ...departmentOptions,
-          ]}
-          value={departmentId}
-          onChange={setDepartmentId}
-        />
+        <DepartmentFilterField value={departmentId} onChange={setDepartmentId} />
       )}
       {waitingStaff.some((member) => getSlipStatus(member, now) === 'valid') && (
         <SwitchRow

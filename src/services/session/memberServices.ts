@@ -16,16 +16,12 @@ import { startBoard } from '../station/startBoard';
 import { startSession } from './session';
 import {
   getMember,
+  getMemberId,
   getSessionLanguage,
   isMemberSession,
   sessionStore,
   type MemberSession,
-  type Session,
 } from './sessionStore';
-
-function getMemberId(session: Session): string | null {
-  return isMemberSession(session) ? getMember(session).id : null;
-}
 
 function startServicesFor(session: MemberSession): Unsubscribe[] {
   void restoreLastDepartment();
