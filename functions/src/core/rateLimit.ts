@@ -78,19 +78,25 @@ function getCounter({ database, getCurrentTime }: Dependencies, limit: RateLimit
   };
 }
 
+async function countEvent(
+  counter: ReturnType<typeof getCounter>,
+  limit: RateLimit,
+): Promise<boolean> {
+  await counter.incrementCount();
+  return (await counter.readCount()) <= limit.maxCount;
+}
+
 /**
  * Counts one event for `key`, and resolves to false above the limit. The count precedes the check,
  * so concurrent requests cannot exceed the limit. It commits by itself: call it outside a
  * transaction body, which can run several times.
  */
-export async function countWithinLimit(
+export function countWithinLimit(
   dependencies: Dependencies,
   limit: RateLimit,
   key: string,
 ): Promise<boolean> {
-  const counter = getCounter(dependencies, limit, key);
-  await counter.incrementCount();
-  return (await counter.readCount()) <= limit.maxCount;
+  return countEvent(getCounter(dependencies, limit, key), limit);
 }
 
 /** Like `countWithinLimit`, but throws `rate_limited` above the limit. */
@@ -99,8 +105,8 @@ export async function enforceRateLimit(
   limit: RateLimit,
   key: string,
 ): Promise<void> {
-  const { createError } = getCounter(dependencies, limit, key);
-  if (!(await countWithinLimit(dependencies, limit, key))) throw createError();
+  const counter = getCounter(dependencies, limit, key);
+  if (!(await countEvent(counter, limit))) throw counter.createError();
 }
 
 /**
